@@ -1,0 +1,3 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
+LoadSkiaWeb({ locateFile: fileName => `/${fileName}` });

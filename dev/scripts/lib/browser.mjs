@@ -1,0 +1,32 @@
+import { chromium } from 'playwright-core';
+
+import { PREVIEW_URL } from '../../localConfig.js';
+import { findChromium } from './prerequisites.mjs';
+
+const OFFLINE_FLAGS = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--no-first-run'];
+const SOFTWARE_GPU_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'];
+const ACTION_TIMEOUT_MS = 60_000;
+const NAVIGATION_TIMEOUT_MS = 300_000;
+
+/** Launches headless Chromium with WebGL on the software GPU and no background requests. */
+export function launchBrowser() {
+    return chromium.launch({ executablePath: findChromium(), args: [...OFFLINE_FLAGS, ...SOFTWARE_GPU_FLAGS] });
+}
+
+/** Opens a blank phone-sized page with its own storage. `contextOptions` are Playwright's. */
+export async function createPhonePage(browser, contextOptions = {}) {
+    const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-GB', ...contextOptions });
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+    // Metro's sockets stay unconnected, so that saving a file does not reload the page during a run.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    return page;
+}
+
+/** Opens the browser preview as a fresh install and waits for Home. */
+export async function openPreview(browser, contextOptions) {
+    const page = await createPhonePage(browser, contextOptions);
+    await page.goto(PREVIEW_URL);
+    await page.getByRole('button', { name: 'Settings' }).waitFor({ timeout: NAVIGATION_TIMEOUT_MS });
+    return page;
+}

@@ -1,0 +1,105 @@
+const expoConfig = require('eslint-config-expo/flat');
+const jestPlugin = require('eslint-plugin-jest');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const NODE_GLOBALS = { __dirname: 'readonly', Buffer: 'readonly' };
+
+const DEVELOPMENT_IMPORTS = {
+    regex: '^\\.{1,2}/(.*/)?(dev|test|bench)/',
+    message: 'Production code must not import dev/, test/ or bench/.',
+};
+const SERVICE_IMPORTS = {
+    regex: '^(~|\\.{1,2})/(.*/)?services/',
+    message: "Only an entry imports services. Use useServices() or a thunk's extra argument.",
+};
+const DEVICE_IMPORTS = {
+    group: [
+        'firebase/*',
+        '@dr.pogodin/react-native-fs',
+        '@react-native-async-storage/*',
+        '@react-native-clipboard/*',
+        '@react-native-community/datetimepicker',
+        '@react-native-community/netinfo',
+        '@react-native-google-signin/*',
+        'expo-apple-authentication',
+        'expo-camera',
+        'expo-document-picker',
+        'expo-haptics',
+        'expo-image-manipulator',
+        'expo-linking',
+        'expo-media-library',
+        'expo-secure-store',
+        'expo-sharing',
+        'expo-video',
+        'react-native-compressor',
+        'react-native-create-thumbnail',
+        'react-native-image-picker',
+        'react-native-quick-*',
+    ],
+    message: 'Only src/services imports device modules and Firebase.',
+};
+const PAGE_IMPORTS = { group: ['~/pages/*'], message: 'Only pages and navigation import pages.' };
+const INTERFACE_IMPORTS = {
+    group: ['~/components/*', '~/navigation/*', '~/store/*', '~/tools/*'],
+    message: 'This layer is below components, navigation, store and tools.',
+};
+const IMPURE_IMPORTS = {
+    group: ['react', 'react-*', 'expo', 'expo-*', '@shopify/*', '~/global/*', '~/graphics/*', '~/media/*', '~/storage/*'],
+    message: 'color, letters and tickets are pure: no React, no React Native and no I/O.',
+};
+
+// CanvasKit does not implement these, so tests and the gallery could not render code that calls them.
+const UNSUPPORTED_SKIA_PROPERTIES = [
+    'measureText',
+    'MakeFromText',
+    'RuntimeShaderBuilder',
+    'MakeRuntimeShader',
+    'MakeArithmetic',
+    'MakeMerge',
+    'MakeSum',
+];
+
+function restrictImports(files, patterns) {
+    return { files, ignores: ['**/__tests__/**'], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+const APP_RESTRICTIONS = [DEVELOPMENT_IMPORTS, SERVICE_IMPORTS, DEVICE_IMPORTS];
+
+module.exports = defineConfig([
+    globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'coverage/', 'functions/generated/']),
+    expoConfig,
+    {
+        languageOptions: { ecmaVersion: 'latest' },
+        settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
+        rules: {
+            curly: 'error',
+            'no-nested-ternary': 'error',
+            'no-shadow': 'error',
+            'prefer-const': 'error',
+            'no-restricted-properties': [
+                'error',
+                ...UNSUPPORTED_SKIA_PROPERTIES.map(property => ({ property, message: 'CanvasKit does not implement it.' })),
+            ],
+        },
+    },
+    { files: ['src/**', 'App.js'], rules: { 'no-console': 'error' } },
+    restrictImports(['index.js', 'src/services/**', 'functions/**', 'reader/**'], [DEVELOPMENT_IMPORTS]),
+    restrictImports(['App.js', 'src/{pages,navigation}/**'], APP_RESTRICTIONS),
+    restrictImports(['src/{components,tools,store}/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS]),
+    restrictImports(['src/{global,graphics,storage,media}/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS, INTERFACE_IMPORTS]),
+    restrictImports(
+        ['src/{color,letters,tickets}/**'],
+        [...APP_RESTRICTIONS, PAGE_IMPORTS, INTERFACE_IMPORTS, IMPURE_IMPORTS],
+    ),
+    {
+        files: ['**/*.mjs', '**/*.config.js', '**/__tests__/**', '{bench,config,functions,test}/**', 'dev/functions/**'],
+        languageOptions: { globals: NODE_GLOBALS },
+    },
+    {
+        files: ['**/__tests__/**/*.js', 'test/**/*.js'],
+        extends: [jestPlugin.configs['flat/recommended']],
+        rules: {
+            'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assertFails', 'assertSucceeds'] }],
+        },
+    },
+]);
