@@ -1,0 +1,8 @@
+/** An expected failure. `code` selects the sentence that the user sees; `message` is for programmers. */
+export class AppError extends Error {
+    constructor(code, message, options) {
+        super(message, options);
+        this.name = 'AppError';
+        this.code = code;
+    }
+}

@@ -1,0 +1,25 @@
+/** Family names of the bundled fonts, for React Native text and for Skia. Each file is its own family. */
+export const FONT_FAMILIES = {
+    heading: 'Fraunces-SemiBold',
+    headingLight: 'Fraunces-Light',
+    letter: 'EBGaramond-Regular',
+    letterItalic: 'EBGaramond-Italic',
+    letterBold: 'EBGaramond-Bold',
+    letterBoldItalic: 'EBGaramond-BoldItalic',
+    handwriting: 'Caveat-Medium',
+    printed: 'CourierPrime-Regular',
+    printedBold: 'CourierPrime-Bold',
+};
+
+/** Font assets by family name. Files are required one by one, because a package's index bundles all of its weights. */
+export const FONT_ASSETS = {
+    [FONT_FAMILIES.heading]: require('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
+    [FONT_FAMILIES.headingLight]: require('@expo-google-fonts/fraunces/300Light/Fraunces_300Light.ttf'),
+    [FONT_FAMILIES.letter]: require('@expo-google-fonts/eb-garamond/400Regular/EBGaramond_400Regular.ttf'),
+    [FONT_FAMILIES.letterItalic]: require('@expo-google-fonts/eb-garamond/400Regular_Italic/EBGaramond_400Regular_Italic.ttf'),
+    [FONT_FAMILIES.letterBold]: require('@expo-google-fonts/eb-garamond/700Bold/EBGaramond_700Bold.ttf'),
+    [FONT_FAMILIES.letterBoldItalic]: require('@expo-google-fonts/eb-garamond/700Bold_Italic/EBGaramond_700Bold_Italic.ttf'),
+    [FONT_FAMILIES.handwriting]: require('@expo-google-fonts/caveat/500Medium/Caveat_500Medium.ttf'),
+    [FONT_FAMILIES.printed]: require('@expo-google-fonts/courier-prime/400Regular/CourierPrime_400Regular.ttf'),
+    [FONT_FAMILIES.printedBold]: require('@expo-google-fonts/courier-prime/700Bold/CourierPrime_700Bold.ttf'),
+};
