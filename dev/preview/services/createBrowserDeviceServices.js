@@ -1,0 +1,74 @@
+import { createFakeClipboard } from '../../../test/services/createFakeClipboard';
+import { createFakeConnectivity } from '../../../test/services/createFakeConnectivity';
+import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
+import { createFakeLinks } from '../../../test/services/createFakeLinks';
+import { createFakePhotoLibrary } from '../../../test/services/createFakePhotoLibrary';
+import BrowserDatePickerDialog from './BrowserDatePickerDialog';
+import { browserFileSystem, downloadFile } from './browserFiles';
+import { createBrowserCamera } from './createBrowserCamera';
+import { createBrowserCrypto } from './createBrowserCrypto';
+import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
+import { createBrowserMediaStore } from './createBrowserMediaStore';
+import { createBrowserDocumentPicker, createBrowserMediaPicker } from './createBrowserPickers';
+
+function createBrowserSecureStore() {
+    const store = createBrowserKeyValueStore('deckle-secret/');
+    return { getSecret: store.getItem, setSecret: (name, value) => store.setItems([[name, value]]) };
+}
+
+function createBrowserPhotoLibrary() {
+    const photoLibrary = createFakePhotoLibrary(browserFileSystem);
+
+    return {
+        ...photoLibrary,
+        async saveImage(fileUri) {
+            await photoLibrary.saveImage(fileUri);
+            downloadFile(fileUri);
+        },
+    };
+}
+
+function createBrowserClipboard() {
+    const clipboard = createFakeClipboard();
+
+    // A browser can refuse clipboard access, as headless Chromium does. The text then stays within the page.
+    return {
+        ...clipboard,
+        async copyText(text) {
+            await Promise.allSettled([clipboard.copyText(text), navigator.clipboard.writeText(text)]);
+        },
+        readText: () => navigator.clipboard.readText().catch(clipboard.readText),
+    };
+}
+
+function createBrowserConnectivity() {
+    const connectivity = createFakeConnectivity();
+    window.addEventListener('online', () => connectivity.setOnline(true));
+    window.addEventListener('offline', () => connectivity.setOnline(false));
+    return connectivity;
+}
+
+/** Creates the browser's stand-in for every device service. Saving and sharing download the file. */
+export async function createBrowserDeviceServices() {
+    const clipboard = createBrowserClipboard();
+
+    return {
+        keyValueStore: createBrowserKeyValueStore('deckle/'),
+        secureStore: createBrowserSecureStore(),
+        mediaStore: await createBrowserMediaStore('deckle-media'),
+        cacheStore: await createBrowserMediaStore('deckle-cache'),
+        crypto: createBrowserCrypto(),
+        // Chromium decodes no format that Skia lacks, so HEIC opens only on a phone.
+        photoDecoder: { decodePhoto: async asset => ({ bytes: await browserFileSystem.readFile(asset.uri) }) },
+        mediaPicker: createBrowserMediaPicker(),
+        photoLibrary: createBrowserPhotoLibrary(),
+        camera: createBrowserCamera(),
+        sharing: { shareFile: async fileUri => downloadFile(fileUri), shareText: clipboard.copyText },
+        clipboard,
+        documentPicker: createBrowserDocumentPicker(),
+        connectivity: createBrowserConnectivity(),
+        haptics: createFakeHaptics(),
+        links: createFakeLinks(),
+        datePicker: { DatePickerDialog: BrowserDatePickerDialog },
+    };
+}

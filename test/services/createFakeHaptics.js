@@ -1,0 +1,17 @@
+/** Creates haptics that record `playedEffects`. */
+export function createFakeHaptics() {
+    const playedEffects = [];
+
+    function playEffect(effectName) {
+        playedEffects.push(effectName);
+    }
+
+    return {
+        playTap: () => playEffect('tap'),
+        playSelection: () => playEffect('selection'),
+        playSuccess: () => playEffect('success'),
+        playError: () => playEffect('error'),
+
+        playedEffects,
+    };
+}

@@ -1,0 +1,43 @@
+import { createFakeCamera } from './createFakeCamera';
+import { createFakeClipboard } from './createFakeClipboard';
+import { createFakeConnectivity } from './createFakeConnectivity';
+import { createFakeDatePicker } from './createFakeDatePicker';
+import { createFakeDocumentPicker } from './createFakeDocumentPicker';
+import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeLinks } from './createFakeLinks';
+import { createFakeMediaPicker } from './createFakeMediaPicker';
+import { createFakePhotoLibrary } from './createFakePhotoLibrary';
+import { createFakeSharing } from './createFakeSharing';
+import { createMemoryFileSystem } from './createMemoryFileSystem';
+import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
+import { createMemoryMediaStore } from './createMemoryMediaStore';
+import { createMemorySecureStore } from './createMemorySecureStore';
+import { createNodeCrypto } from './createNodeCrypto';
+
+/** Creates every device service in memory, with Android's storage limits. `fileSystem` exists only in tests. */
+export function createMemoryDeviceServices() {
+    const mediaStore = createMemoryMediaStore();
+    const cacheStore = createMemoryMediaStore('file:///container/cache');
+    const fileSystem = createMemoryFileSystem([mediaStore, cacheStore]);
+
+    return {
+        keyValueStore: createMemoryKeyValueStore({ hasAndroidLimits: true }),
+        secureStore: createMemorySecureStore(),
+        mediaStore,
+        cacheStore,
+        crypto: createNodeCrypto(),
+        // Skia decodes every format that tests build, so no conversion is needed.
+        photoDecoder: { decodePhoto: async asset => ({ bytes: await fileSystem.readFile(asset.uri) }) },
+        mediaPicker: createFakeMediaPicker(fileSystem),
+        photoLibrary: createFakePhotoLibrary(fileSystem),
+        camera: createFakeCamera(),
+        sharing: createFakeSharing(fileSystem),
+        clipboard: createFakeClipboard(),
+        documentPicker: createFakeDocumentPicker(),
+        connectivity: createFakeConnectivity(),
+        haptics: createFakeHaptics(),
+        links: createFakeLinks(),
+        datePicker: createFakeDatePicker(),
+        fileSystem,
+    };
+}
