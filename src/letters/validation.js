@@ -1,0 +1,37 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import { encodePlaintext, MAX_PLAINTEXT_SIZE_BYTES } from './cipher';
+import { isPageEmpty, MAX_PAGE_COUNT } from './document';
+
+export const MAX_TITLE_LENGTH = 80;
+
+/** Returns whether `letter` would encrypt to more than the server accepts. */
+export function isLetterTooLarge(letter) {
+    return encodePlaintext(letter).length > MAX_PLAINTEXT_SIZE_BYTES;
+}
+
+/** Returns what the user must fix in `title`, or null. */
+export function findTitleError(title) {
+    const titleLength = countGraphemes(title.trim());
+    if (titleLength === 0) {
+        return 'Give your letter a title';
+    }
+    if (titleLength > MAX_TITLE_LENGTH) {
+        return `Shorten the title to ${MAX_TITLE_LENGTH} characters (it has ${titleLength})`;
+    }
+    return null;
+}
+
+/** Returns what the user must fix in the pages of `letter`, or null. */
+export function findPagesError(letter) {
+    if (letter.pages.every(isPageEmpty)) {
+        return 'Write something on at least one page';
+    }
+    if (letter.pages.length > MAX_PAGE_COUNT) {
+        return `A letter can have up to ${MAX_PAGE_COUNT} pages`;
+    }
+    if (isLetterTooLarge(letter)) {
+        return 'This letter is too long. Shorten it, or split it into two';
+    }
+    return null;
+}
