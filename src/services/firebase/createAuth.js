@@ -1,0 +1,71 @@
+import {
+    createUserWithEmailAndPassword,
+    EmailAuthProvider,
+    OAuthProvider,
+    onAuthStateChanged,
+    reauthenticateWithCredential,
+    sendPasswordResetEmail,
+    signInWithCredential,
+    signOut,
+    updateCurrentUser,
+} from 'firebase/auth';
+
+import { AppError } from '~/errors/AppError';
+
+import { revokeAppleAuthorization } from './revokeAppleAuthorization';
+import { runAccountRequest } from './runAccountRequest';
+
+function convertUser(firebaseUser) {
+    if (!firebaseUser) {
+        return null;
+    }
+    const { uid, email, providerData } = firebaseUser;
+    return { uid, email, providerIds: providerData.map(provider => provider.providerId) };
+}
+
+function createFirebaseCredential({ providerId, email, password, idToken, rawNonce }) {
+    return providerId === 'password'
+        ? EmailAuthProvider.credential(email, password)
+        : new OAuthProvider(providerId).credential({ idToken, rawNonce });
+}
+
+/**
+ * Returns the Firebase Auth operations. A credential is `{ providerId: 'password', email, password }` or
+ * `{ providerId, idToken, rawNonce }` from a federated provider.
+ */
+export function createAuth({ auth, stagingAuth, onUserChanged }) {
+    onAuthStateChanged(auth, firebaseUser => onUserChanged(convertUser(firebaseUser)));
+
+    // The SDK cannot abort a request. An attempt runs on stagingAuth, so a reply that arrives after a cancel or a
+    // timeout starts no session.
+    function startSession(requestUserCredential, abortSignal) {
+        return runAccountRequest(async timeoutSignal => {
+            const { user } = await requestUserCredential();
+            await signOut(stagingAuth);
+            if (abortSignal?.aborted || timeoutSignal.aborted) {
+                throw new AppError('cancelled', 'the sign-in was aborted before its reply arrived');
+            }
+            await updateCurrentUser(auth, user);
+            await onUserChanged(convertUser(user));
+            return convertUser(user);
+        });
+    }
+
+    return {
+        signIn: (credential, abortSignal) =>
+            startSession(() => signInWithCredential(stagingAuth, createFirebaseCredential(credential)), abortSignal),
+        signUp: ({ email, password }, abortSignal) =>
+            startSession(() => createUserWithEmailAndPassword(stagingAuth, email, password), abortSignal),
+        async signOut() {
+            await signOut(auth);
+            await onUserChanged(null);
+        },
+        sendPasswordReset: email => runAccountRequest(() => sendPasswordResetEmail(stagingAuth, email)),
+        reauthenticate: credential =>
+            runAccountRequest(async () => {
+                await auth.authStateReady();
+                await reauthenticateWithCredential(auth.currentUser, createFirebaseCredential(credential));
+            }),
+        revokeAppleAuthorization: credential => runAccountRequest(() => revokeAppleAuthorization(auth, credential)),
+    };
+}

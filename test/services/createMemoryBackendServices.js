@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+
+import { AppError } from '~/errors/AppError';
+
+import { createFakeBilling } from '../../dev/billing/createFakeBilling';
+import { createEmitter } from './createEmitter';
+import { createMemoryServer } from './createMemoryServer';
+
+export const TEST_ACCOUNT = { uid: 'test-user', email: 'writer@example.com', password: 'correct-password' };
+
+const READER_URL = 'https://letters.example.com';
+
+function createSession(initialUser) {
+    const changes = createEmitter();
+    let currentUser = initialUser;
+
+    return {
+        getUser: () => currentUser,
+        setUser(user) {
+            currentUser = user;
+            changes.emit(user);
+            return user;
+        },
+        subscribeToUser(listener) {
+            listener(currentUser);
+            return changes.subscribe(listener);
+        },
+    };
+}
+
+function createAuthRequests(server, session) {
+    function authenticateUser({ email, password }) {
+        const account = server.accounts.get(email);
+        if (!account || account.password !== password) {
+            throw new AppError('wrong-credentials', 'email or password does not match');
+        }
+        return account.user;
+    }
+
+    return {
+        signIn: credential => session.setUser(authenticateUser(credential)),
+        signUp({ email, password }) {
+            if (server.accounts.has(email)) {
+                throw new AppError('email-in-use', 'email has an account');
+            }
+            return session.setUser(server.addAccount({ uid: randomUUID(), email, password }));
+        },
+        sendPasswordReset: () => {},
+        reauthenticate: authenticateUser,
+    };
+}
+
+function createAccountRequests(server, session) {
+    const getEntitlement = userId => server.entitlements.get(userId) ?? null;
+
+    return {
+        getEntitlement,
+        verifyPurchase(transactionId) {
+            const { uid } = session.getUser();
+            const isRefunded = server.refundedUserIds.has(uid);
+            if (transactionId || getEntitlement(uid)) {
+                server.setEntitlement(uid, !isRefunded);
+            }
+            return { entitlement: getEntitlement(uid), isRefunded, appAccountToken: randomUUID() };
+        },
+        deleteAccount() {
+            const { uid, email } = session.getUser();
+            server.letters.forEach((letter, id) => letter.ownerId === uid && server.letters.delete(id));
+            server.entitlements.delete(uid);
+            server.accounts.delete(email);
+        },
+    };
+}
+
+function createLetterRequests({ letters }, session) {
+    function assertOwner(letter) {
+        if (letter && letter.ownerId !== session.getUser()?.uid) {
+            throw new AppError('permission-denied', `ownerId ${letter.ownerId} is not signed in`);
+        }
+    }
+
+    function updateLetter(id, getChanges) {
+        if (letters.has(id)) {
+            letters.set(id, { ...letters.get(id), ...getChanges(letters.get(id)) });
+        }
+    }
+
+    return {
+        createSharedLetter(id, sharedLetter) {
+            assertOwner(sharedLetter);
+            if (!letters.has(id)) {
+                letters.set(id, {
+                    ...sharedLetter,
+                    expiresAt: sharedLetter.expiresAt ?? null,
+                    revoked: false,
+                    openCount: 0,
+                });
+            }
+            return { expiresAt: letters.get(id).expiresAt };
+        },
+        getSharedLetter(id) {
+            const letter = letters.get(id) ?? null;
+            if (letter?.expiresAt && new Date(letter.expiresAt) <= new Date()) {
+                throw new AppError('permission-denied', `expiresAt ${letter.expiresAt} has passed`);
+            }
+            return letter;
+        },
+        revokeSharedLetter(id) {
+            assertOwner(letters.get(id));
+            updateLetter(id, () => ({ revoked: true, ciphertext: '' }));
+        },
+        deleteSharedLetter(id) {
+            assertOwner(letters.get(id));
+            letters.delete(id);
+        },
+        recordLetterOpen: id => updateLetter(id, letter => ({ openCount: letter.openCount + 1 })),
+    };
+}
+
+function createRemoteMethods(server, requests) {
+    const entries = Object.entries(requests).map(([name, request]) => [
+        name,
+        async (...args) => {
+            server.assertAvailable();
+            return request(...args);
+        },
+    ]);
+    return Object.fromEntries(entries);
+}
+
+/** Creates the backend services in memory. `isSignedIn` and `isPro` apply to TEST_ACCOUNT; `server` exists only in tests. */
+export function createMemoryBackendServices({ isPro = false, isSignedIn = isPro, server = createMemoryServer() } = {}) {
+    const testUser = server.addAccount(TEST_ACCOUNT);
+    const session = createSession(isSignedIn ? testUser : null);
+    if (isPro) {
+        server.setEntitlement(testUser.uid, true);
+    }
+
+    return {
+        auth: {
+            ...createRemoteMethods(server, createAuthRequests(server, session)),
+            signOut: async () => session.setUser(null),
+            subscribeToUser: session.subscribeToUser,
+        },
+        accountFunctions: createRemoteMethods(server, createAccountRequests(server, session)),
+        sharedLetters: {
+            ...createRemoteMethods(server, createLetterRequests(server, session)),
+            readerUrl: READER_URL,
+        },
+        billing: createFakeBilling(),
+        federatedSignIn: { providerIds: [] },
+        server,
+    };
+}
