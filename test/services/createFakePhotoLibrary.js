@@ -1,10 +1,12 @@
 import { AppError } from '~/errors/AppError';
 
+import { createEmitter } from './createEmitter';
 import { createFakePermission } from './createFakePermission';
 
 /** Creates a photo library that lists what `addPhoto` added, newest first, and records `savedImages`. */
 export function createFakePhotoLibrary(fileSystem) {
     const permission = createFakePermission();
+    const changes = createEmitter();
     const assets = [];
     const savedImages = [];
     let selectMoreCount = 0;
@@ -12,6 +14,7 @@ export function createFakePhotoLibrary(fileSystem) {
     return {
         ...permission,
         listPhotos: async ({ offset, limit }) => assets.slice(offset, offset + limit),
+        subscribeToPhotoChanges: changes.subscribe,
         async selectMorePhotos() {
             selectMoreCount += 1;
         },
@@ -27,6 +30,7 @@ export function createFakePhotoLibrary(fileSystem) {
         addPhoto({ bytes, width, height, capturedOn = null }) {
             const asset = { id: `photo-${assets.length + 1}`, uri: fileSystem.addFile(bytes), width, height, capturedOn };
             assets.unshift(asset);
+            changes.emit();
             return asset;
         },
     };

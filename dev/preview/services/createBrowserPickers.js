@@ -1,11 +1,11 @@
-import { format } from 'date-fns';
+import { formatIsoDate } from '~/global/dates';
 
 import { createFakeDocumentPicker } from '../../../test/services/createFakeDocumentPicker';
 import { createFakeMediaPicker } from '../../../test/services/createFakeMediaPicker';
 import { browserFileSystem, readBlob, selectFiles } from './browserFiles';
 
 async function readMediaFile(file) {
-    return { bytes: await readBlob(file), width: 0, height: 0, capturedOn: format(file.lastModified, 'yyyy-MM-dd') };
+    return { bytes: await readBlob(file), width: 0, height: 0, capturedOn: formatIsoDate(file.lastModified) };
 }
 
 /** Creates a media picker on the browser's file chooser. Dimensions are 0, as when a phone cannot read them. */

@@ -1,0 +1,42 @@
+import { imageSize } from 'image-size';
+
+import { AppError } from '~/errors/AppError';
+
+export const MAX_PHOTO_MEGAPIXELS = 250;
+
+/** Throws 'photo-too-large' for more than MAX_PHOTO_MEGAPIXELS. Unknown dimensions pass. */
+export function assertPhotoSize({ width, height }) {
+    if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
+        throw new AppError('photo-too-large', `${width} x ${height} exceeds MAX_PHOTO_MEGAPIXELS ${MAX_PHOTO_MEGAPIXELS}`);
+    }
+}
+
+function parseHeader(bytes) {
+    try {
+        return imageSize(bytes);
+    } catch {
+        return null;
+    }
+}
+
+/**
+ * Returns the `{ type, width, height }` that the first bytes of a file declare, or null when they declare none.
+ * Throws for an empty file and for a photo that is too large to decode.
+ */
+export function readPhotoHeader(bytes) {
+    if (bytes.length === 0) {
+        throw new AppError('photo-empty', 'bytes.length is 0');
+    }
+    const header = parseHeader(bytes);
+    if (header) {
+        assertPhotoSize(header);
+    }
+    return header;
+}
+
+/** Creates the error for a file that a decoder refused. Its `header` tells a damaged photo from another kind of file. */
+export function createDecodeError(header, cause) {
+    return header
+        ? new AppError('photo-undecodable', `decoding failed for header.type ${header.type}`, { cause })
+        : new AppError('photo-not-image', 'the file has no image header', { cause });
+}

@@ -1,0 +1,44 @@
+import { logError } from '~/global/logger';
+
+import { createCamera } from './createCamera';
+import { createClipboard } from './createClipboard';
+import { createConnectivity } from './createConnectivity';
+import { createCrypto } from './createCrypto';
+import { createDatePicker } from './createDatePicker';
+import { createDocumentPicker } from './createDocumentPicker';
+import { createHaptics } from './createHaptics';
+import { createKeyValueStore } from './createKeyValueStore';
+import { createLinks } from './createLinks';
+import { createMediaPicker } from './createMediaPicker';
+import { createMediaStore } from './createMediaStore';
+import { createPhotoDecoder } from './createPhotoDecoder';
+import { createPhotoLibrary } from './createPhotoLibrary';
+import { createSecureStore } from './createSecureStore';
+import { createSharing } from './createSharing';
+import { MEDIA_DIRECTORY, WORKING_DIRECTORY } from './files/directories';
+import { deleteTemporaryCopies } from './files/temporaryCopies';
+
+/** Creates every service that uses the phone, and deletes the last run's temporary copies. Call it once, at launch. */
+export function createDeviceServices() {
+    deleteTemporaryCopies().catch(error => logError('deleteTemporaryCopies', error));
+    const photoLibrary = createPhotoLibrary();
+
+    return {
+        keyValueStore: createKeyValueStore(),
+        secureStore: createSecureStore(),
+        mediaStore: createMediaStore(MEDIA_DIRECTORY),
+        cacheStore: createMediaStore(WORKING_DIRECTORY),
+        crypto: createCrypto(),
+        photoDecoder: createPhotoDecoder(),
+        mediaPicker: createMediaPicker(photoLibrary),
+        photoLibrary,
+        camera: createCamera(),
+        sharing: createSharing(),
+        clipboard: createClipboard(),
+        documentPicker: createDocumentPicker(),
+        connectivity: createConnectivity(),
+        haptics: createHaptics(),
+        links: createLinks(),
+        datePicker: createDatePicker(),
+    };
+}

@@ -1,0 +1,83 @@
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { AppError } from '~/errors/AppError';
+import { createDecodeError, readPhotoHeader } from '~/media/photoHeader';
+
+import { classifyWriteError, convertUriToPath, deletePath, readBytes } from './files/fileSystem';
+
+// A JPEG declares its size after its EXIF, XMP and ICC segments.
+const HEADER_SIZE_BYTES = 512 * 1024;
+const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
+// These are converted to PNG, because JPEG would blur a screenshot and put black behind transparency.
+const ALPHA_IMAGE_TYPES = ['png', 'webp', 'gif'];
+
+async function encodeImage(image, sourceType) {
+    const format = ALPHA_IMAGE_TYPES.includes(sourceType) ? SaveFormat.PNG : SaveFormat.JPEG;
+    let path;
+    try {
+        const { uri } = await image.saveAsync({ format, compress: 1 });
+        path = convertUriToPath(uri);
+    } catch (error) {
+        throw await classifyWriteError(error);
+    } finally {
+        image.release();
+    }
+    return readBytes(path).finally(() => deletePath(path));
+}
+
+async function renderUprightImage(source, targetSize) {
+    const context = ImageManipulator.manipulate(source);
+    try {
+        return await (targetSize ? context.resize(targetSize) : context).renderAsync();
+    } finally {
+        context.release();
+    }
+}
+
+// For a ph: URI expo-image ignores its size limit, and it stores the full photo in its disk cache.
+async function loadPhotoKitImage({ uri, width, height }, maxEdgePx) {
+    const limitedSize = width >= height ? { width: maxEdgePx } : { height: maxEdgePx };
+    try {
+        return await renderUprightImage(uri, Math.max(width, height) > maxEdgePx ? limitedSize : null);
+    } catch (error) {
+        throw new AppError('photo-unavailable', `PhotoKit request failed with code ${error.code}`, { cause: error });
+    }
+}
+
+// expo-image downsamples while it decodes, so a 200 MP photo is never in memory.
+async function loadFileImage(uri, header, maxEdgePx) {
+    try {
+        const image = await Image.loadAsync(uri, { maxWidth: maxEdgePx, maxHeight: maxEdgePx });
+        return await renderUprightImage(image).finally(() => image.release());
+    } catch (error) {
+        throw createDecodeError(header, error);
+    } finally {
+        // loadAsync has no cache option, and its cached copy would outlive a redaction.
+        await Image.clearDiskCache();
+    }
+}
+
+async function decodePhoto(asset, { maxEdgePx }) {
+    if (asset.uri.startsWith('ph://')) {
+        const image = await loadPhotoKitImage(asset, maxEdgePx);
+        return { bytes: await encodeImage(image, asset.fileName?.split('.').at(-1).toLowerCase()) };
+    }
+
+    const path = convertUriToPath(asset.uri);
+    const header = readPhotoHeader(await readBytes(path, HEADER_SIZE_BYTES));
+    if (SKIA_IMAGE_TYPES.includes(header?.type) && Math.max(header.width, header.height) <= maxEdgePx) {
+        return { bytes: await readBytes(path) };
+    }
+
+    const image = await loadFileImage(asset.uri, header, maxEdgePx);
+    return { bytes: await encodeImage(image, header?.type) };
+}
+
+/**
+ * Creates the service that turns an asset into `{ bytes }` that Skia decodes upright and within `maxEdgePx`. A file that
+ * already qualifies is returned unchanged. The system's decoder converts the rest, such as HEIC.
+ */
+export function createPhotoDecoder() {
+    return { decodePhoto };
+}

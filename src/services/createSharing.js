@@ -1,0 +1,23 @@
+import { Share } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+
+async function shareFile(fileUri, mimeType) {
+    try {
+        await shareAsync(fileUri, { mimeType });
+    } catch (error) {
+        // Android rejects the second tap of a double tap. The first has opened the sheet.
+        if (error.code !== 'ERR_SHARING_IN_PROGRESS') {
+            throw error;
+        }
+    }
+}
+
+async function shareText(text) {
+    // Android ignores `url`, and an app that receives a URL object can drop its fragment, which holds a letter's key.
+    await Share.share({ message: text });
+}
+
+/** Creates the share sheet. Both functions also resolve when the user dismisses it. */
+export function createSharing() {
+    return { shareFile, shareText };
+}

@@ -1,0 +1,13 @@
+import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
+
+// config/withAndroidBackupRules.js names this directory too.
+export const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
+export const WORKING_DIRECTORY = `${CachesDirectoryPath}/working`;
+export const PICKED_DIRECTORY = `${CachesDirectoryPath}/picked`;
+
+/** Directories that hold copies of the user's files. The last two belong to the Expo modules of those names. */
+export const TEMPORARY_COPY_DIRECTORIES = [
+    PICKED_DIRECTORY,
+    `${CachesDirectoryPath}/ImageManipulator`,
+    `${CachesDirectoryPath}/DocumentPicker`,
+];

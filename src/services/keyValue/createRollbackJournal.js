@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { logError } from '~/global/logger';
+
+import { writeEntries } from './asyncStorage';
+
+export const JOURNAL_KEY = 'rollbackJournal';
+
+/**
+ * Makes writes atomic on iOS. There AsyncStorage keeps each long value in its own file and the rest in a manifest, goes on
+ * after one of them fails, and then serves the unsaved values from memory. The journal holds the previous values until a
+ * write has finished. They are restored after a failure, or at the next launch after a kill.
+ */
+export function createRollbackJournal() {
+    let previousEntries = null;
+
+    async function rollBack() {
+        if (previousEntries) {
+            await writeEntries(previousEntries);
+            await clearJournal();
+        }
+    }
+
+    async function clearJournal() {
+        await AsyncStorage.removeItem(JOURNAL_KEY);
+        previousEntries = null;
+    }
+
+    async function rollBackInterruptedWrite() {
+        previousEntries = JSON.parse(await AsyncStorage.getItem(JOURNAL_KEY));
+        await rollBack();
+    }
+
+    async function commitEntries(entries) {
+        // An earlier rollback can have failed on a full disk. It must finish before the journal is replaced.
+        await rollBack();
+        previousEntries = await AsyncStorage.multiGet(entries.map(([key]) => key));
+        try {
+            await AsyncStorage.setItem(JOURNAL_KEY, JSON.stringify(previousEntries));
+            await writeEntries(entries);
+            await clearJournal();
+        } catch (error) {
+            await rollBack().catch(rollbackError => logError('rollBack', rollbackError));
+            throw error;
+        }
+    }
+
+    let lastOperation = rollBackInterruptedWrite().catch(error => logError('rollBackInterruptedWrite', error));
+
+    function enqueueOperation(operation) {
+        const result = lastOperation.then(operation);
+        lastOperation = Promise.allSettled([result]);
+        return result;
+    }
+
+    return {
+        runRead: enqueueOperation,
+        writeEntries: entries => enqueueOperation(() => commitEntries(entries)),
+    };
+}
