@@ -1,0 +1,34 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { FONT_FAMILIES } from '~/global/fonts';
+
+// CanvasKit has no system fonts. These families stand in for them, each for the characters that its pattern matches.
+const FALLBACK_PATTERNS = {
+    NotoColorEmoji: /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u,
+    NotoSerifSC: /[\u2190-\u26ff\u2e80-\u9fff\uff00-\uffef]/,
+};
+
+/**
+ * Creates the font half of a graphics service on CanvasKit. The fallback files total 40 MB, so the synchronous
+ * `readFallbackFont(fontFamily)` is called only when a text first needs that family.
+ */
+export function createCanvasKitFonts(readFallbackFont) {
+    const fontProvider = Skia.TypefaceFontProvider.Make();
+    const registeredFamilies = new Set();
+
+    function registerFont(fontFamily, bytes) {
+        fontProvider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes)), fontFamily);
+        registeredFamilies.add(fontFamily);
+    }
+
+    function resolveFontFamilies(fontFamily, text) {
+        const fallbackFamilies = Object.keys(FALLBACK_PATTERNS).filter(family => FALLBACK_PATTERNS[family].test(text));
+        fallbackFamilies
+            .filter(family => !registeredFamilies.has(family))
+            .forEach(family => registerFont(family, readFallbackFont(family)));
+        // The letter font has the widest coverage of the bundled ones: Greek, Cyrillic and Vietnamese.
+        return [fontFamily, ...fallbackFamilies, FONT_FAMILIES.letter];
+    }
+
+    return { fontProvider, registerFont, resolveFontFamilies };
+}

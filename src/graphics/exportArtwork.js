@@ -1,0 +1,98 @@
+import { AppError } from '~/errors/AppError';
+
+import { getFrameDelaysMs, getOutputFormat, getOutputSize, getPageCount, getPosterProgress } from './artwork';
+import { createGifEncoder } from './createGifEncoder';
+import { createImageCache } from './createImageCache';
+import { encodePdf } from './encodePdf';
+import { encodeImage, resizeImage } from './images';
+import { runWithRenderTarget } from './passes';
+import { loadPage } from './photoLoading';
+import { renderPageImage } from './renderPageImage';
+import { runInResourceScope } from './resourceScope';
+
+const THUMBNAIL_EDGE_PX = 640;
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+
+// A plan lists the `frames` to render, takes each one in `addImage`, and returns the file's bytes from `finishFile`.
+
+function planStill(artwork, pageIndex) {
+    let bytes;
+    return {
+        frames: [{ pageIndex, isPoster: true }],
+        addImage: image => (bytes = encodeImage(image, getOutputFormat(artwork))),
+        finishFile: () => bytes,
+    };
+}
+
+function planGif(artwork, pageIndex) {
+    const encoder = createGifEncoder();
+    const delaysMs = getFrameDelaysMs(artwork);
+    const posterIndex = Math.min(Math.round(getPosterProgress(artwork) * delaysMs.length), delaysMs.length - 1);
+    return {
+        frames: delaysMs.map((delayMs, frameIndex) => ({
+            pageIndex,
+            animationProgress: frameIndex / delaysMs.length,
+            delayMs,
+            isPoster: frameIndex === posterIndex,
+        })),
+        addImage: (image, frame) => encoder.addFrame(image, frame.delayMs),
+        finishFile: encoder.finishFile,
+    };
+}
+
+function planPdf(artwork) {
+    const jpegPages = [];
+    return {
+        frames: Array.from({ length: getPageCount(artwork) }, (_, pageIndex) => ({ pageIndex, isPoster: pageIndex === 0 })),
+        addImage: image => jpegPages.push(encodeImage(image, 'jpeg')),
+        finishFile: () => encodePdf(jpegPages),
+    };
+}
+
+const PLANNERS_BY_FORMAT = { jpeg: planStill, png: planStill, gif: planGif, pdf: planPdf };
+
+function encodeThumbnail(image, outputFormat) {
+    const format = outputFormat === 'png' ? 'png' : 'jpeg';
+    return { bytes: encodeImage(resizeImage(image, THUMBNAIL_EDGE_PX), format), format };
+}
+
+// A timer, unlike a resolved promise, lets the progress bar render and a press on Cancel arrive.
+async function yieldToEventLoop(signal) {
+    await new Promise(resolve => setTimeout(resolve, 0));
+    if (signal?.aborted) {
+        throw new AppError('cancelled', 'signal was aborted during the export');
+    }
+}
+
+/**
+ * Renders and encodes an artwork, and returns `{ bytes, format, width, height, thumbnail }`. A PDF holds every page;
+ * the other formats hold the page at `pageIndex`. An aborted `signal` rejects with the code 'cancelled'.
+ */
+export async function exportArtwork(artwork, { readFile, pageIndex = 0, onProgress, signal }) {
+    const format = getOutputFormat(artwork);
+    const { frames, addImage, finishFile } = PLANNERS_BY_FORMAT[format](artwork, pageIndex);
+    const imageCache = createImageCache();
+    let thumbnail;
+
+    function exportFrame(loadedArtwork, frame) {
+        const image = renderPageImage(loadedArtwork, frame);
+        addImage(image, frame);
+        if (frame.isPoster) {
+            thumbnail = encodeThumbnail(image, format);
+        }
+    }
+
+    try {
+        await yieldToEventLoop(signal);
+        for (const [frameIndex, frame] of frames.entries()) {
+            const loadedArtwork = await loadPage(artwork, frame.pageIndex, { readFile, imageCache, isOnScreen: false });
+            runWithRenderTarget({ imageCache }, () => runInResourceScope(() => exportFrame(loadedArtwork, frame)));
+            imageCache.evictImages(MAX_CACHE_BYTES);
+            onProgress?.((frameIndex + 1) / frames.length);
+            await yieldToEventLoop(signal);
+        }
+    } finally {
+        imageCache.dispose();
+    }
+    return { bytes: await finishFile(), format, ...getOutputSize(artwork, frames[0].pageIndex), thumbnail };
+}

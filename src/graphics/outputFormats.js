@@ -1,0 +1,24 @@
+import { limitSize } from './geometry';
+
+export const MAX_PHOTO_EDGE_PX = 4096;
+export const PREVIEW_PHOTO_EDGE_PX = 1600;
+export const PRINT_DPI = 300;
+
+export const OUTPUT_FORMATS = {
+    jpeg: { extension: 'jpg', mimeType: 'image/jpeg' },
+    png: { extension: 'png', mimeType: 'image/png' },
+    gif: { extension: 'gif', mimeType: 'image/gif' },
+    pdf: { extension: 'pdf', mimeType: 'application/pdf' },
+};
+
+/** Paper sizes in pixels at PRINT_DPI. */
+export const PAGE_SIZES = {
+    a4: { width: 2480, height: 3508 },
+    letter: { width: 2550, height: 3300 },
+    postcard: { width: 1800, height: 1200 },
+};
+
+/** The `getOutputSize` of a tool that exports at the resolution of its photo. */
+export function getSourceSize({ photos }) {
+    return limitSize(photos[0], MAX_PHOTO_EDGE_PX);
+}

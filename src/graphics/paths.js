@@ -1,0 +1,61 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { insetRect } from './geometry';
+import { createRandom } from './noise';
+import { trackResource } from './resourceScope';
+
+const DECKLE_VERTICES_PER_DEPTH = 1.5;
+// The share of a vertex's offset that the next vertex keeps. Higher values give longer waves.
+const DECKLE_CORRELATION = 0.9;
+const DECKLE_STEP_RATIO = 0.4;
+
+/** Creates a path from the calls that `addContours` makes on a Skia PathBuilder. */
+export function createPath(addContours) {
+    const builder = trackResource(Skia.PathBuilder.Make());
+    addContours(builder);
+    return trackResource(builder.build());
+}
+
+/** Creates the outline of `rect`, optionally with rounded corners. */
+export function createRectPath(rect, cornerRadius = 0) {
+    return trackResource(Skia.Path.RRect({ rect, rx: cornerRadius, ry: cornerRadius }));
+}
+
+/** Returns the union, difference or intersection of two paths. `operation` is a Skia PathOp. */
+export function combinePaths(firstPath, secondPath, operation) {
+    return trackResource(Skia.Path.MakeFromOp(firstPath, secondPath, operation));
+}
+
+function listCorners({ x, y, width, height }) {
+    return [
+        { x, y },
+        { x: x + width, y },
+        { x: x + width, y: y + height },
+        { x, y: y + height },
+    ];
+}
+
+/** Creates the outline of a sheet whose irregular edge lies up to `depth` pixels inside `rect`. */
+export function createDeckledPath(rect, { depth, seed = 0 }) {
+    const getRandom = createRandom(seed);
+    const corners = listCorners(insetRect(rect, depth / 2));
+    let offsetRatio = 0;
+
+    const vertices = corners.flatMap((start, cornerIndex) => {
+        const end = corners[(cornerIndex + 1) % corners.length];
+        const edgeLength = Math.hypot(end.x - start.x, end.y - start.y);
+        const direction = { x: (end.x - start.x) / edgeLength, y: (end.y - start.y) / edgeLength };
+        const vertexCount = Math.ceil((edgeLength / depth) * DECKLE_VERTICES_PER_DEPTH);
+
+        return Array.from({ length: vertexCount }, (_, vertexIndex) => {
+            offsetRatio = offsetRatio * DECKLE_CORRELATION + (2 * getRandom() - 1) * DECKLE_STEP_RATIO;
+            const offset = (Math.tanh(offsetRatio) * depth) / 2;
+            const distance = (edgeLength * vertexIndex) / vertexCount;
+            return {
+                x: start.x + direction.x * distance - direction.y * offset,
+                y: start.y + direction.y * distance + direction.x * offset,
+            };
+        });
+    });
+    return trackResource(Skia.Path.Polygon(vertices, true));
+}

@@ -1,0 +1,38 @@
+import { getPhotoRequests } from './artwork';
+import { ensureFontsLoaded } from './graphicsService';
+import { decodeImage, resizeImage } from './images';
+import { MAX_PHOTO_EDGE_PX, PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
+import { runWithRenderTarget } from './passes';
+import { runInResourceScope, untrackResource } from './resourceScope';
+
+// A request is rounded up to one of these, so a size that follows a gesture does not decode on every frame.
+const DECODE_EDGES_PX = [PREVIEW_PHOTO_EDGE_PX / 4, PREVIEW_PHOTO_EDGE_PX / 2, PREVIEW_PHOTO_EDGE_PX];
+
+/** Returns the photo's image from `imageCache`, or decodes it from the smaller file that satisfies `maxEdgePx`. */
+export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, isOnScreen }) {
+    const largestEdgePx = isOnScreen ? PREVIEW_PHOTO_EDGE_PX : MAX_PHOTO_EDGE_PX;
+    const edgePx = DECODE_EDGES_PX.find(candidateEdgePx => candidateEdgePx >= maxEdgePx) ?? largestEdgePx;
+    const fileName = edgePx > PREVIEW_PHOTO_EDGE_PX ? photo.fileName : photo.previewFileName;
+    const key = `${fileName}@${edgePx}`;
+
+    const cachedImage = imageCache.getImage(key);
+    if (cachedImage) {
+        return cachedImage;
+    }
+    const bytes = await readFile(fileName);
+    const decodeUntracked = () => untrackResource(resizeImage(decodeImage(bytes), edgePx));
+    const image = runWithRenderTarget({ isOnScreen }, () => runInResourceScope(decodeUntracked));
+    return imageCache.addImage(key, image);
+}
+
+/** Loads what a page needs and returns the artwork with an `image` on each photo that the page draws. */
+export async function loadPage(artwork, pageIndex, loadOptions) {
+    await ensureFontsLoaded();
+    const photos = [...artwork.photos];
+    // Sequential, so that only one file and one full decode are in memory at a time.
+    for (const { photoIndex, maxEdgePx = Infinity } of getPhotoRequests(artwork, pageIndex)) {
+        const photo = photos[photoIndex];
+        photos[photoIndex] = { ...photo, image: await loadPhotoImage(photo, maxEdgePx, loadOptions) };
+    }
+    return { ...artwork, photos };
+}

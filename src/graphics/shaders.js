@@ -1,0 +1,50 @@
+import { FilterMode, MipmapMode, processUniforms, Skia, TileMode } from '@shopify/react-native-skia';
+
+import { createPaint } from './paint';
+import { trackResource } from './resourceScope';
+
+// Sources are module constants, so this holds a fixed number of effects for the life of the app.
+const effectsBySource = new Map();
+
+function compileEffect(source) {
+    if (!effectsBySource.has(source)) {
+        const effect = Skia.RuntimeEffect.Make(source);
+        if (!effect) {
+            throw new Error(`SkSL source does not compile: ${source}`);
+        }
+        effectsBySource.set(source, effect);
+    }
+    return effectsBySource.get(source);
+}
+
+/** Creates a shader from SkSL `source`, with `uniforms` by name and `children` in the order of their declaration. */
+export function createShader(source, uniforms = {}, children = []) {
+    const effect = compileEffect(source);
+    return trackResource(effect.makeShaderWithChildren(processUniforms(effect, uniforms), children));
+}
+
+/** Converts a CSS colour to the value of a float3 uniform. */
+export function getColorUniform(color) {
+    const [red, green, blue] = Skia.Color(color);
+    return [red, green, blue];
+}
+
+/** Creates a shader that stretches `image` over `rect`, by default its own pixels, and repeats its edges outside. */
+export function createImageShader(image, rect = { x: 0, y: 0, width: image.width(), height: image.height() }) {
+    const scaleX = rect.width / image.width();
+    const scaleY = rect.height / image.height();
+    const matrix = trackResource(Skia.Matrix([scaleX, 0, rect.x, 0, scaleY, rect.y, 0, 0, 1]));
+    return trackResource(
+        image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear, matrix),
+    );
+}
+
+/** Fills `rect` with `shader`. `paintOptions` are those of createPaint. */
+export function drawShader(canvas, shader, rect, paintOptions) {
+    canvas.drawRect(rect, createPaint({ ...paintOptions, shader }));
+}
+
+/** Stretches `image` over `rect`. Unlike canvas.drawImageRect, it uses mipmaps, so a large reduction does not alias. */
+export function drawImage(canvas, image, rect, paintOptions) {
+    drawShader(canvas, createImageShader(image, rect), rect, paintOptions);
+}

@@ -1,0 +1,58 @@
+import { Skia } from '@shopify/react-native-skia';
+import { Asset } from 'expo-asset';
+
+import { runWithTimeout } from '~/errors/runWithTimeout';
+import { FONT_ASSETS } from '~/global/fonts';
+import { COLOR_SKSL } from '~/graphics/colorSksl';
+import { trackResource } from '~/graphics/resourceScope';
+import { createImageShader, createShader } from '~/graphics/shaders';
+
+const FONT_READ_TIMEOUT_MS = 10_000;
+
+// Display P3 and sRGB share their transfer function and white point, and differ only in their primaries.
+const DISPLAY_P3_TO_SRGB_SKSL = `${COLOR_SKSL}
+uniform shader image;
+
+half4 main(float2 position) {
+    float3x3 gamutMatrix = float3x3(1.22494, -0.04206, -0.01964, -0.22494, 1.04206, -0.07864, 0.0, 0.0, 1.09828);
+    float4 color = image.eval(position);
+    float3 linearColor = gamutMatrix * decodeSrgb(color.rgb / max(color.a, 0.0001));
+    return half4(encodeSrgb(saturate(linearColor)) * color.a, color.a);
+}
+`;
+
+// A native surface has no colour space unless it asks for Display P3, and Skia converts nothing that is drawn to it.
+// So Skia converts the image's own profile to Display P3, and the shader converts that to sRGB.
+function createSrgbShader(image) {
+    const surface = trackResource(Skia.Surface.MakeOffscreen(image.width(), image.height(), { colorSpace: 'display-p3' }));
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('transparent'));
+    canvas.drawImage(image, 0, 0);
+    surface.flush();
+    return createShader(DISPLAY_P3_TO_SRGB_SKSL, {}, [createImageShader(trackResource(surface.makeImageSnapshot()))]);
+}
+
+async function loadTypeface(assetModule) {
+    const { localUri } = await Asset.fromModule(assetModule).downloadAsync();
+    // On Android, Data.fromURI never settles when the read fails.
+    const data = await runWithTimeout(() => Skia.Data.fromURI(localUri), FONT_READ_TIMEOUT_MS);
+    return Skia.Typeface.MakeFreeTypeFaceFromData(data);
+}
+
+/** Creates what Skia needs from the phone: GPU surfaces, colour conversion and the bundled fonts. */
+export function createGraphics() {
+    const fontProvider = Skia.TypefaceFontProvider.Make();
+
+    async function registerFont([fontFamily, assetModule]) {
+        fontProvider.registerFont(await loadTypeface(assetModule), fontFamily);
+    }
+
+    return {
+        createSurface: (width, height) => Skia.Surface.MakeOffscreen(width, height),
+        createSrgbShader,
+        fontProvider,
+        loadFonts: () => Promise.all(Object.entries(FONT_ASSETS).map(registerFont)),
+        // Native Skia falls back to the system's fonts for other scripts and for emoji.
+        resolveFontFamilies: fontFamily => [fontFamily],
+    };
+}

@@ -1,0 +1,49 @@
+import { readFileSync } from 'node:fs';
+import { Skia } from '@shopify/react-native-skia';
+
+import { FONT_FAMILIES } from '~/global/fonts';
+import { createImageShader } from '~/graphics/shaders';
+
+import { createCanvasKitFonts } from '../../dev/preview/services/createCanvasKitFonts';
+
+// Jest replaces a required asset with a number, so the font files are read by path.
+const FONT_PATHS = {
+    [FONT_FAMILIES.heading]: 'fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
+    [FONT_FAMILIES.headingLight]: 'fraunces/300Light/Fraunces_300Light.ttf',
+    [FONT_FAMILIES.letter]: 'eb-garamond/400Regular/EBGaramond_400Regular.ttf',
+    [FONT_FAMILIES.letterItalic]: 'eb-garamond/400Regular_Italic/EBGaramond_400Regular_Italic.ttf',
+    [FONT_FAMILIES.letterBold]: 'eb-garamond/700Bold/EBGaramond_700Bold.ttf',
+    [FONT_FAMILIES.letterBoldItalic]: 'eb-garamond/700Bold_Italic/EBGaramond_700Bold_Italic.ttf',
+    [FONT_FAMILIES.handwriting]: 'caveat/500Medium/Caveat_500Medium.ttf',
+    [FONT_FAMILIES.printed]: 'courier-prime/400Regular/CourierPrime_400Regular.ttf',
+    [FONT_FAMILIES.printedBold]: 'courier-prime/700Bold/CourierPrime_700Bold.ttf',
+    NotoColorEmoji: 'noto-color-emoji/400Regular/NotoColorEmoji_400Regular.ttf',
+    NotoSerifSC: 'noto-serif-sc/400Regular/NotoSerifSC_400Regular.ttf',
+};
+
+function readFont(fontFamily) {
+    return new Uint8Array(readFileSync(require.resolve(`@expo-google-fonts/${FONT_PATHS[fontFamily]}`)));
+}
+
+// CanvasKit never frees a registered font, so the services of one test file share theirs.
+let sharedFonts;
+
+function getSharedFonts() {
+    if (!sharedFonts) {
+        sharedFonts = createCanvasKitFonts(readFont);
+        Object.values(FONT_FAMILIES).forEach(fontFamily => sharedFonts.registerFont(fontFamily, readFont(fontFamily)));
+    }
+    return sharedFonts;
+}
+
+/** Creates a graphics service on CanvasKit's CPU surfaces. Its fonts are ready at once, so a test can draw synchronously. */
+export function createTestGraphics() {
+    const { fontProvider, resolveFontFamilies } = getSharedFonts();
+    return {
+        createSurface: (width, height) => Skia.Surface.Make(width, height),
+        createSrgbShader: createImageShader,
+        fontProvider,
+        loadFonts: async () => {},
+        resolveFontFamilies,
+    };
+}
