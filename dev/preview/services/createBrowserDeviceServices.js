@@ -9,6 +9,7 @@ import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserCrypto } from './createBrowserCrypto';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserMediaStore } from './createBrowserMediaStore';
+import { createBrowserPhotoDecoder } from './createBrowserPhotoDecoder';
 import { createBrowserDocumentPicker, createBrowserMediaPicker } from './createBrowserPickers';
 
 function createBrowserSecureStore() {
@@ -58,8 +59,7 @@ export async function createBrowserDeviceServices() {
         mediaStore: await createBrowserMediaStore('deckle-media'),
         cacheStore: await createBrowserMediaStore('deckle-cache'),
         crypto: createBrowserCrypto(),
-        // Chromium decodes no format that Skia lacks, so HEIC opens only on a phone.
-        photoDecoder: { decodePhoto: async asset => ({ bytes: await browserFileSystem.readFile(asset.uri) }) },
+        photoDecoder: createBrowserPhotoDecoder(),
         mediaPicker: createBrowserMediaPicker(),
         photoLibrary: createBrowserPhotoLibrary(),
         camera: createBrowserCamera(),
