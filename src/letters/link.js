@@ -9,10 +9,14 @@ function decodeAsciiEscapes(text) {
     return text.replace(ENCODED_CHARACTER_PATTERN, (escape, hexCode) => String.fromCharCode(parseInt(hexCode, 16)));
 }
 
+/** Converts standard base64 to unpadded base64url. */
+export function convertToBase64Url(base64) {
+    return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+}
+
 /** Returns `<readerUrl>/l/<id>#k=<key>`, where the key is the base64 `shareKey` as unpadded base64url. */
 export function createLetterLink({ readerUrl, id, shareKey }) {
-    const key = shareKey.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
-    return `${readerUrl}/l/${id}#k=${key}`;
+    return `${readerUrl}/l/${id}#k=${convertToBase64Url(shareKey)}`;
 }
 
 /**

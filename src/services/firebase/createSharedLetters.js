@@ -55,11 +55,6 @@ function createDocumentData({ ownerId, ciphertext, nonce, envelopeId, paletteId,
 export function createSharedLetters({ firestore, readerUrl }) {
     const getReference = id => doc(firestore, COLLECTION_NAME, id);
 
-    /** Returns the base URL of letter links, without a trailing slash. */
-    function getReaderUrl() {
-        return readerUrl.replace(/\/$/, '');
-    }
-
     /** Creates the document, or adopts it if an earlier attempt stored it. Resolves to its stored `{ expiresAt }`. */
     function createSharedLetter(id, sharedLetter) {
         async function createIfMissing(transaction, abortSignal) {
@@ -111,12 +106,12 @@ export function createSharedLetters({ firestore, readerUrl }) {
     /** Asks serveReader to increment `openCount`. */
     function recordLetterOpen(id) {
         return runRequest('record open', async abortSignal => {
-            const response = await fetch(`${getReaderUrl()}/l/${id}/open`, { method: 'POST', signal: abortSignal });
+            const response = await fetch(`${readerUrl}/l/${id}/open`, { method: 'POST', signal: abortSignal });
             if (!response.ok) {
                 throw new AppError('server-error', `serveReader answered with status ${response.status}`);
             }
         });
     }
 
-    return { getReaderUrl, createSharedLetter, getSharedLetter, revokeSharedLetter, deleteSharedLetter, recordLetterOpen };
+    return { createSharedLetter, getSharedLetter, revokeSharedLetter, deleteSharedLetter, recordLetterOpen };
 }

@@ -1,0 +1,51 @@
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
+const { promisify } = require('node:util');
+const zlib = require('node:zlib');
+
+// `npm run build:reader` writes this directory.
+const GENERATED_DIRECTORY = path.join(__dirname, '..', 'generated');
+
+// Qualities 10 and 11 take about a second for the largest letter.
+const BROTLI_QUALITY = 9;
+const COMPRESSORS = {
+    br: body => promisify(zlib.brotliCompress)(body, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
+    gzip: promisify(zlib.gzip),
+};
+
+let pageTemplate;
+
+function getPageTemplate() {
+    pageTemplate ??= JSON.parse(readFileSync(path.join(GENERATED_DIRECTORY, 'page.json'), 'utf8'));
+    return pageTemplate;
+}
+
+/** Sends the reader page with `pageData` inlined. Cloud Functions does not compress responses, so this does. */
+async function sendPage(request, response, pageData) {
+    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = getPageTemplate();
+    // An escaped "<" cannot close the script element that holds the JSON.
+    const html = htmlBeforeData + JSON.stringify(pageData).replaceAll('<', '\\u003c') + htmlAfterData;
+    response.type('html').vary('Accept-Encoding').set('Content-Security-Policy', contentSecurityPolicy);
+
+    const encoding = Object.keys(COMPRESSORS).find(name => request.acceptsEncodings(name));
+    if (encoding) {
+        response.set('Content-Encoding', encoding).send(await COMPRESSORS[encoding](html));
+    } else {
+        response.send(html);
+    }
+}
+
+/** Sends a font file. Its name contains a content hash, so it can be cached without a limit. */
+function sendFont(response, fileName) {
+    const options = {
+        root: path.join(GENERATED_DIRECTORY, 'fonts'),
+        headers: { 'Cache-Control': 'public, max-age=31536000, immutable' },
+    };
+    response.sendFile(fileName, options, error => {
+        if (error && !response.headersSent) {
+            response.sendStatus(404);
+        }
+    });
+}
+
+module.exports = { sendFont, sendPage };

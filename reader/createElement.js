@@ -1,0 +1,11 @@
+/** Returns a DOM element with `attributes`. A string in `children` becomes a text node and is never parsed as HTML. */
+export function createElement(tag, attributes = {}, children = []) {
+    const element = document.createElement(tag);
+    for (const [name, value] of Object.entries(attributes)) {
+        element.setAttribute(name, value);
+    }
+    for (const child of children) {
+        element.append(child);
+    }
+    return element;
+}

@@ -1,0 +1,24 @@
+import { createSvgElement } from '~/components/letters/dom/createSvgElement';
+
+import { createElement } from './createElement';
+
+const EMPTY_ENVELOPE_DRAWING = {
+    width: 96,
+    height: 96,
+    shapes: [{ d: 'M10 40L48 12L86 40V84H10ZL40 62M86 40L56 62M10 84L48 56L86 84', stroke: 'currentColor', strokeWidth: 2 }],
+};
+
+/** Returns the view of an entry of READER_ERRORS. */
+export function createErrorView({ heading, message, isRetryable }) {
+    const view = createElement('div', { class: 'notice' }, [
+        createSvgElement(EMPTY_ENVELOPE_DRAWING),
+        createElement('h1', {}, [heading]),
+        createElement('p', {}, [message]),
+    ]);
+    if (isRetryable) {
+        const retryButton = createElement('button', { class: 'text-button' }, ['Retry']);
+        retryButton.addEventListener('click', () => location.reload());
+        view.append(retryButton);
+    }
+    return view;
+}

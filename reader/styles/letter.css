@@ -1,0 +1,72 @@
+.letter-view {
+    --sheet-width: min(100vw - 1.5rem, 44rem);
+    width: min(100% - 1.5rem, 44rem);
+    padding: clamp(0.75rem, 4vw, 3rem) 0 0.5rem;
+}
+
+.letter-view .letter-sheet {
+    min-height: calc(var(--sheet-width) * 1.414);
+}
+
+@media screen and (min-width: 40rem) {
+    .letter-view .letter-sheet {
+        --letter-line-height: 2.25rem;
+        min-height: clamp(28rem, 100vh - 12rem, var(--sheet-width) * 1.414);
+        font-size: 1.375rem;
+    }
+}
+
+.pager {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 1.5rem;
+    margin-top: 1.5rem;
+    font-variant-numeric: lining-nums tabular-nums;
+}
+
+.page-button {
+    display: grid;
+    place-items: center;
+}
+
+.page-button:disabled {
+    opacity: 0.3;
+    cursor: default;
+}
+
+.page-button::before {
+    content: '';
+    width: 9px;
+    height: 9px;
+    border: solid;
+    border-width: 2px 2px 0 0;
+    transform: translateX(-2px) rotate(45deg);
+}
+
+.page-button.previous {
+    transform: scaleX(-1);
+}
+
+@media screen and (prefers-reduced-motion: no-preference) {
+    .letter-view .letter-sheet {
+        --entry-transform: translateY(2rem) scale(0.9);
+        transform-origin: 50% 40vh;
+        animation: enter-sheet 500ms cubic-bezier(0.2, 0.8, 0.2, 1);
+    }
+
+    .letter-view [data-turn='forward'] {
+        --entry-transform: translateX(30%) rotate(3deg);
+    }
+
+    .letter-view [data-turn='back'] {
+        --entry-transform: translateX(-30%) rotate(-3deg);
+    }
+}
+
+@keyframes enter-sheet {
+    from {
+        opacity: 0;
+        transform: var(--entry-transform);
+    }
+}

@@ -1,0 +1,120 @@
+:root {
+    --background: #e6ddcf;
+    --glow: #f8f3e9;
+    --text: #2e2620;
+    --muted-text: #5c5147;
+}
+
+@media (prefers-color-scheme: dark) {
+    :root {
+        --background: #141210;
+        --glow: #302a24;
+        --text: #f1e9dc;
+        --muted-text: #b9ae9f;
+    }
+}
+
+html {
+    background: var(--background);
+    -webkit-text-size-adjust: 100%;
+}
+
+body {
+    display: flex;
+    flex-direction: column;
+    min-height: 100vh;
+    min-height: 100dvh;
+    margin: 0;
+    background: radial-gradient(90vmax 62vh at 50% 42vh, var(--glow), var(--background)) no-repeat;
+    color: var(--text);
+    font:
+        1.1875rem/1.4 'EB Garamond',
+        Garamond,
+        'Iowan Old Style',
+        Georgia,
+        serif;
+}
+
+main {
+    display: grid;
+    flex: 1;
+    grid-template-columns: minmax(0, 1fr);
+    place-items: center;
+    overflow-x: clip;
+}
+
+footer {
+    padding: 1rem;
+    color: var(--muted-text);
+    font-size: 0.9375rem;
+    text-align: center;
+}
+
+h1 {
+    margin: 0;
+    outline: none;
+    font-size: clamp(2rem, 6vmin, 2.75rem);
+    font-style: italic;
+    font-weight: 400;
+    line-height: 1.15;
+}
+
+button {
+    padding: 0;
+    border: 0;
+    background: none;
+    color: inherit;
+    font: inherit;
+    cursor: pointer;
+    -webkit-tap-highlight-color: transparent;
+}
+
+button:focus-visible {
+    outline: 2px solid var(--text);
+    outline-offset: 5px;
+}
+
+.text-button,
+.page-button {
+    min-width: 48px;
+    min-height: 48px;
+    border: 1px solid var(--muted-text);
+    border-radius: 24px;
+}
+
+.text-button {
+    padding: 0 2rem;
+}
+
+:is(.text-button, .page-button):enabled:active {
+    background: var(--text);
+    color: var(--background);
+}
+
+.notice {
+    max-width: 28rem;
+    padding: 1.5rem;
+    text-align: center;
+    text-wrap: balance;
+}
+
+.notice svg {
+    width: 6rem;
+    height: 6rem;
+    margin-bottom: 1rem;
+    color: var(--muted-text);
+}
+
+.notice p {
+    margin: 0.75rem 0 1.5rem;
+    color: var(--muted-text);
+}
+
+.visually-hidden {
+    position: absolute;
+    width: 1px;
+    height: 1px;
+    overflow: hidden;
+    clip-path: inset(50%);
+    user-select: none;
+}

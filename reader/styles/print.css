@@ -1,0 +1,53 @@
+@page {
+    margin: 22mm;
+}
+
+/* The printer supplies the paper, so every palette prints as dark text on white, one letter page per sheet. */
+@media print {
+    html,
+    body,
+    main {
+        display: block;
+        min-height: 0;
+        background: none;
+        color-scheme: light;
+    }
+
+    footer,
+    .pager,
+    .letter-paper,
+    .visually-hidden {
+        display: none;
+    }
+
+    .letter-view,
+    .letter-content {
+        width: auto;
+        padding: 0;
+    }
+
+    .letter-view .letter-sheet {
+        --letter-line-height: 21pt;
+        display: block;
+        min-height: 0;
+        color: #000;
+        font-size: 13pt;
+    }
+
+    .letter-sheet + .letter-sheet {
+        break-before: page;
+    }
+
+    .letter-title {
+        color: var(--letter-liner);
+    }
+
+    .letter-body mark {
+        -webkit-print-color-adjust: exact;
+        print-color-adjust: exact;
+    }
+
+    [data-ruled] .letter-body p::after {
+        display: none;
+    }
+}

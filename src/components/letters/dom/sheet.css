@@ -1,0 +1,79 @@
+/*
+ * A sheet of letter paper, for the web reader and the editor. attachPaper sets the --letter-* properties.
+ *
+ *   .letter-sheet > .letter-content > (.letter-title, .letter-body > p)
+ */
+
+.letter-sheet {
+    --letter-line-height: 1.875rem;
+    position: relative;
+    isolation: isolate;
+    color: var(--letter-ink);
+    caret-color: var(--letter-accent);
+    font-family: 'EB Garamond', Garamond, 'Iowan Old Style', Georgia, serif;
+    font-size: 1.1875rem;
+    line-height: var(--letter-line-height);
+}
+
+.letter-paper,
+.letter-paper svg {
+    position: absolute;
+    inset: 0;
+    z-index: -1;
+    width: 100%;
+    height: 100%;
+    pointer-events: none;
+}
+
+/* Inset, so that the shadow starts under a deckled edge and leaves no gap beside it. */
+.letter-paper::before {
+    content: '';
+    position: absolute;
+    inset: 12px;
+    z-index: -1;
+    box-shadow: 0 8px 22px 8px rgb(28 15 5 / 26%);
+}
+
+.letter-content {
+    padding: var(--letter-margin);
+    overflow-wrap: anywhere;
+}
+
+.letter-title {
+    margin: 0 0 0.5em;
+    color: var(--letter-accent);
+    font-family: inherit;
+    font-size: 1.58em;
+    font-style: italic;
+    font-weight: 400;
+    line-height: 1.27;
+}
+
+.letter-body p {
+    position: relative;
+    min-height: var(--letter-line-height);
+    margin: 0;
+    white-space: pre-wrap;
+}
+
+/* Inline boxes of another font would otherwise make a line taller and move the text off the rules. */
+.letter-body :is(strong, em, mark) {
+    line-height: 1;
+}
+
+.letter-body mark {
+    border-radius: 0.15em;
+    background: var(--letter-highlight);
+    color: var(--letter-ink);
+}
+
+[data-ruled] .letter-body p::after {
+    content: '';
+    position: absolute;
+    inset: 0 -3%;
+    z-index: -1;
+    background: linear-gradient(to top, transparent 3px, var(--letter-accent) 3px 4px, transparent 4px) top / 100%
+        var(--letter-line-height);
+    opacity: 0.22;
+    pointer-events: none;
+}
