@@ -18,7 +18,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     'culori',
 ];
 
-const SCREEN_TESTS = ['<rootDir>/{src,dev,test}/**/*.screen.test.js'];
 const PURE_DIRECTORIES = ['color', 'letters', 'tickets'];
 const SOURCE_ALIAS = { '^~/(.*)$': '<rootDir>/src/$1' };
 
@@ -58,6 +57,11 @@ function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatter
     };
 }
 
+function createScreenProject(displayName, preset) {
+    const project = createPhoneProject(displayName, preset, ['<rootDir>/{src,dev,test}/**/*.screen.test.js']);
+    return { ...project, setupFilesAfterEnv: [...project.setupFilesAfterEnv, '<rootDir>/test/setup/screenTests.js'] };
+}
+
 module.exports = {
     testTimeout: 60_000,
     workerIdleMemoryLimit: '1500MB',
@@ -69,8 +73,8 @@ module.exports = {
             ['<rootDir>/{src,dev,test}/**/*.test.js'],
             ['\\.screen\\.test\\.js$', `<rootDir>/src/(${PURE_DIRECTORIES.join('|')})/`, '<rootDir>/test/(rules|browser)/'],
         ),
-        createPhoneProject('ios', iosPreset, SCREEN_TESTS),
-        createPhoneProject('android', androidPreset, SCREEN_TESTS),
+        createScreenProject('ios', iosPreset),
+        createScreenProject('android', androidPreset),
         createNodeProject('server', ['<rootDir>/test/rules/**/*.test.js', '<rootDir>/functions/**/*.test.js']),
         createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.js']),
     ],

@@ -1,0 +1,50 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+
+import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+
+import Touchable from './Touchable';
+
+function getButtonColors(mode, accentColor, colors) {
+    const colorsByMode = {
+        contained: { backgroundColor: accentColor, color: colors.onPrimary },
+        tonal: { backgroundColor: colors.surfaceVariant, color: colors.onSurface },
+        text: { backgroundColor: 'transparent', color: accentColor },
+    };
+    return colorsByMode[mode];
+}
+
+/** A button whose label wraps at large text sizes, where Paper's truncates. `mode` is contained, tonal or text. */
+export default function AppButton({ label, icon, mode = 'contained', isDestructive, isBusy, isDisabled, style, ...props }) {
+    const { colors } = useTheme();
+    const { backgroundColor, color } = getButtonColors(mode, isDestructive ? colors.error : colors.primary, colors);
+
+    return (
+        <Touchable
+            aria-label={label}
+            aria-busy={isBusy}
+            isDisabled={isDisabled || isBusy}
+            style={[styles.button, { backgroundColor }, style]}
+            {...props}
+        >
+            {isBusy && <ActivityIndicator color={color} />}
+            {!isBusy && icon && <Icon source={icon} size={ICON_SIZES.md} color={color} />}
+            <Text variant="labelLarge" style={[styles.label, { color }]}>
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.sm,
+        borderRadius: RADII.md,
+    },
+    label: { flexShrink: 1, textAlign: 'center' },
+});

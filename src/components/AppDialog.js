@@ -1,0 +1,30 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { RADII, SPACING } from '~/global/theme';
+
+/** A dialog that scrolls and stays above the keyboard. Render it while it is open. */
+export default function AppDialog({ title, actions, onDismiss, children }) {
+    return (
+        <Portal>
+            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+                <View style={styles.container}>
+                    <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+                        <Dialog.Title>{title}</Dialog.Title>
+                        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                            {children}
+                        </ScrollView>
+                        <View style={styles.actions}>{actions}</View>
+                    </Dialog>
+                </View>
+            </KeyboardAvoidingView>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1 },
+    dialog: { maxHeight: '90%', borderRadius: RADII.lg },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm, padding: SPACING.lg },
+});

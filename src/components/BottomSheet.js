@@ -1,0 +1,46 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Modal, Portal, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SPACING } from '~/global/theme';
+
+import AppIconButton from './AppIconButton';
+
+/** A panel over the bottom of the screen. Render it while it is open; it hides while another screen is in front. */
+export default function BottomSheet({ title, onDismiss, children }) {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const isScreenFocused = useIsFocused();
+
+    if (!isScreenFocused) {
+        return null;
+    }
+
+    return (
+        <Portal>
+            <Modal
+                visible
+                onDismiss={onDismiss}
+                style={styles.modal}
+                contentContainerStyle={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+            >
+                <View style={styles.header}>
+                    <Text variant="titleLarge" role="heading" style={styles.title}>
+                        {title}
+                    </Text>
+                    <AppIconButton icon="close" label="Close" onPress={onDismiss} />
+                </View>
+                <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+            </Modal>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    modal: { justifyContent: 'flex-end', marginBottom: 0 },
+    sheet: { maxHeight: '88%', borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
+    header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
+    title: { flex: 1 },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

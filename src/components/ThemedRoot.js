@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import { createTheme } from '~/global/theme';
+import { selectSettings } from '~/store/reducers/settings';
+
+import ToastHost from './ToastHost';
+
+/** Applies the user's appearance settings to `children`, the status bar and toasts. */
+export default function ThemedRoot({ children }) {
+    const { colorScheme, accentId } = useSelector(selectSettings);
+    const systemColorScheme = useColorScheme();
+    const isDark = (colorScheme === 'system' ? systemColorScheme : colorScheme) === 'dark';
+    const theme = useMemo(() => createTheme({ isDark, accentId }), [isDark, accentId]);
+
+    return (
+        <View style={[styles.root, { backgroundColor: theme.colors.background }]}>
+            <StatusBar style={isDark ? 'light' : 'dark'} />
+            <PaperProvider theme={theme}>{children}</PaperProvider>
+            {/* Outside PaperProvider, so that a toast is drawn above dialogs. */}
+            <ThemeProvider theme={theme}>
+                <ToastHost />
+            </ThemeProvider>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { Text } from 'react-native';
+import { act, render, renderHook, screen, userEvent } from '@testing-library/react-native';
+
+import { AppError } from '~/errors/AppError';
+import { ServicesContext } from '~/global/ServicesContext';
+
+import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
+import RenderErrorBoundary from '../RenderErrorBoundary';
+import ToastHost from '../ToastHost';
+import { reportFailure, useAsyncAction } from '../useAsyncAction';
+
+function renderWithServices(element) {
+    render(<ServicesContext value={{ haptics: createFakeHaptics() }}>{element}</ServicesContext>);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('two calls before an action ends run it once', async () => {
+    const action = jest.fn(async () => {});
+    const { result } = renderHook(() => useAsyncAction('save', action));
+    const [runAction] = result.current;
+
+    await act(() => Promise.all([runAction(), runAction()]));
+
+    expect(action).toHaveBeenCalledTimes(1);
+});
+
+test("a failure is shown in the user's words", async () => {
+    renderWithServices(<ToastHost />);
+
+    act(() => reportFailure('save', new AppError('disk-full', 'ENOSPC')));
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+});
+
+test('the app renders again after a render error', async () => {
+    // React reports every caught render error on the console.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const Content = jest.fn(() => {
+        throw new Error('render failed');
+    });
+    renderWithServices(
+        <RenderErrorBoundary>
+            <Content />
+        </RenderErrorBoundary>,
+    );
+    Content.mockReturnValue(<Text>Recovered</Text>);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Back to Home' }));
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});

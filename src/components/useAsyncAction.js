@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+
+import { logError } from '~/global/logger';
+import { showErrorToast } from '~/global/toast';
+
+const COMMON_MESSAGES_BY_CODE = {
+    'disk-full': 'Your phone is out of storage. Free some space and try again.',
+    'file-missing': 'That file is no longer on this phone.',
+    offline: 'No connection. Check it and try again.',
+    timeout: 'No connection. Check it and try again.',
+};
+const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+
+/** Logs `error` and shows the sentence for its code. `messagesByCode` adds to the common sentences. */
+export function reportFailure(operationName, error, messagesByCode = {}) {
+    logError(operationName, error);
+    showErrorToast(messagesByCode[error.code] ?? COMMON_MESSAGES_BY_CODE[error.code] ?? DEFAULT_MESSAGE);
+}
+
+/**
+ * Returns `[runAction, isRunning]`. A call while `action` runs is ignored, so a double tap runs it once, and a failure
+ * is reported to the user.
+ */
+export function useAsyncAction(operationName, action, messagesByCode) {
+    const [isRunning, setIsRunning] = useState(false);
+    // A second tap can arrive before React renders isRunning.
+    const isRunningRef = useRef(false);
+
+    async function runAction(...args) {
+        if (isRunningRef.current) {
+            return;
+        }
+        isRunningRef.current = true;
+        setIsRunning(true);
+        try {
+            await action(...args);
+        } catch (error) {
+            reportFailure(operationName, error, messagesByCode);
+        } finally {
+            isRunningRef.current = false;
+            setIsRunning(false);
+        }
+    }
+
+    return [runAction, isRunning];
+}

@@ -1,0 +1,12 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the calendar day of `date` in the phone's time zone, as YYYY-MM-DD. */
+export function formatIsoDate(date) {
+    return format(date, 'yyyy-MM-dd');
+}
+
+/** Formats a YYYY-MM-DD day or an ISO timestamp with a date-fns `pattern`. A day is never shifted by the time zone. */
+export function formatDisplayDate(isoText, pattern = 'd MMM yyyy') {
+    return format(parseISO(isoText), pattern);
+}
