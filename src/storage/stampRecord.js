@@ -1,0 +1,5 @@
+export const STAMP_RECORD = {
+    kind: 'stamp',
+    fieldTypes: { id: 'string', creationId: 'string', denomination: 'string', postmarkDate: 'string', createdAt: 'string' },
+    migrations: [],
+};

@@ -1,0 +1,11 @@
+import { CREATION_RECORD } from '~/storage/creationRecord';
+import { LETTER_RECORD } from '~/storage/letterRecord';
+import { STAMP_RECORD } from '~/storage/stampRecord';
+import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
+
+import { createCollection } from './records';
+
+export const creationCollection = createCollection(CREATION_RECORD, 'createdAt');
+export const letterCollection = createCollection(LETTER_RECORD, 'updatedAt');
+export const stampCollection = createCollection(STAMP_RECORD, 'createdAt');
+export const ticketStubCollection = createCollection(TICKET_STUB_RECORD, 'createdAt');
