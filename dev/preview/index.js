@@ -1,3 +1,12 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
 
-LoadSkiaWeb({ locateFile: fileName => `/${fileName}` });
+const CANVASKIT_OPTIONS = { locateFile: fileName => `/${fileName}` };
+
+// Skia's modules read CanvasKit when they are imported, so the app is imported after CanvasKit has loaded.
+async function loadPreviewApp() {
+    const { createPreviewApp } = await import('./createPreviewApp');
+    return { default: await createPreviewApp() };
+}
+
+registerRootComponent(() => <WithSkiaWeb opts={CANVASKIT_OPTIONS} getComponent={loadPreviewApp} />);

@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider, useDispatch, useSelector } from 'react-redux';
+
+import RenderErrorBoundary from '~/components/RenderErrorBoundary';
+import ThemedRoot from '~/components/ThemedRoot';
+import { FONT_ASSETS } from '~/global/fonts';
+import { ServicesContext } from '~/global/ServicesContext';
+import { initializeGraphics } from '~/graphics/graphicsService';
+import RootNavigator from '~/navigation/RootNavigator';
+import { loadSettings } from '~/store/actions/settings';
+import { createStore } from '~/store/createStore';
+import { selectAreSettingsLoaded } from '~/store/reducers/settings';
+
+SplashScreen.preventAutoHideAsync();
+
+function AppContent() {
+    const dispatch = useDispatch();
+    const areSettingsLoaded = useSelector(selectAreSettingsLoaded);
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    const isReady = areSettingsLoaded && (areFontsLoaded || Boolean(fontError));
+
+    useEffect(() => {
+        dispatch(loadSettings());
+    }, [dispatch]);
+
+    useEffect(() => {
+        if (isReady) {
+            SplashScreen.hide();
+        }
+    }, [isReady]);
+
+    if (!isReady) {
+        return null;
+    }
+    return (
+        <ThemedRoot>
+            <RenderErrorBoundary>
+                <RootNavigator />
+            </RenderErrorBoundary>
+        </ThemedRoot>
+    );
+}
+
+/** The whole app. `services` is everything that touches the device or the network; each entry builds its own. */
+export default function App({ services }) {
+    const [store] = useState(() => {
+        initializeGraphics(services.graphics);
+        return createStore(services);
+    });
+
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider>
+                <ServicesContext value={services}>
+                    <StoreProvider store={store}>
+                        <AppContent />
+                    </StoreProvider>
+                </ServicesContext>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

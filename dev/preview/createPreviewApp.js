@@ -1,0 +1,24 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import App from '../../App';
+import { createEmulatorServices } from '../createEmulatorServices';
+import { printLogToConsole } from '../printLogToConsole';
+import { createBrowserDeviceServices } from './services/createBrowserDeviceServices';
+import { createBrowserGraphics } from './services/createBrowserGraphics';
+
+/** Returns the app on browser stand-ins and the emulators. Scripts control the stand-ins through `window.services`. */
+export async function createPreviewApp() {
+    const deviceServices = await createBrowserDeviceServices();
+    const services = {
+        ...deviceServices,
+        ...createEmulatorServices({ keyValueStore: deviceServices.keyValueStore, authPersistence: browserLocalPersistence }),
+        graphics: createBrowserGraphics(),
+        developerScreens: [],
+    };
+    window.services = services;
+    printLogToConsole();
+
+    return function PreviewApp() {
+        return <App services={services} />;
+    };
+}

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import AppIconButton from '~/components/AppIconButton';
+import { useServices } from '~/global/ServicesContext';
+import { createNavigationTheme, SPACING } from '~/global/theme';
+import { ACCOUNT_SCREENS } from '~/pages/account/screens';
+import { ALBUM_SCREENS } from '~/pages/album/screens';
+import { BACKUP_SCREENS } from '~/pages/backup/screens';
+import { EDITOR_SCREENS } from '~/pages/editor/screens';
+import Home from '~/pages/home/Home';
+import { LETTER_SCREENS } from '~/pages/letters/screens';
+import { LIVE_PHOTO_SCREENS } from '~/pages/livePhoto/screens';
+import { READER_SCREENS } from '~/pages/reader/screens';
+import { SETTINGS_SCREENS } from '~/pages/settings/screens';
+import { TICKET_SCREENS } from '~/pages/tickets/screens';
+
+import { ROUTES } from './routes';
+
+const Stack = createStackNavigator();
+
+// Each screen is `{ name, component, options }`.
+const APP_SCREENS = [
+    { name: ROUTES.home, component: Home, options: { title: 'Deckle', headerShown: false } },
+    ...EDITOR_SCREENS,
+    ...ALBUM_SCREENS,
+    ...TICKET_SCREENS,
+    ...LIVE_PHOTO_SCREENS,
+    ...LETTER_SCREENS,
+    ...READER_SCREENS,
+    ...ACCOUNT_SCREENS,
+    ...SETTINGS_SCREENS,
+    ...BACKUP_SCREENS,
+];
+
+function renderBackButton({ onPress }) {
+    return <AppIconButton icon="arrow-left" label="Back" onPress={onPress} style={styles.backButton} />;
+}
+
+export default function RootNavigator() {
+    const theme = useTheme();
+    const shouldReduceMotion = useReducedMotion();
+    const { developerScreens } = useServices();
+    const { fontFamily, fontWeight } = theme.fonts.titleLarge;
+
+    const screenOptions = {
+        animation: shouldReduceMotion ? 'none' : 'default',
+        cardStyle: styles.card,
+        headerLeft: renderBackButton,
+        headerMode: 'screen',
+        headerRightContainerStyle: styles.headerRight,
+        headerTitleStyle: { fontFamily, fontWeight },
+    };
+
+    return (
+        <NavigationContainer theme={createNavigationTheme(theme)}>
+            <Stack.Navigator screenOptions={screenOptions}>
+                {[...APP_SCREENS, ...developerScreens].map(screen => (
+                    <Stack.Screen key={screen.name} {...screen} />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flex: 1 },
+    backButton: { marginLeft: SPACING.xs },
+    headerRight: { paddingRight: SPACING.sm },
+});

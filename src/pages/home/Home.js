@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppIconButton from '~/components/AppIconButton';
+import SegmentedControl from '~/components/SegmentedControl';
+import { SPACING } from '~/global/theme';
+import { ROUTES } from '~/navigation/routes';
+import LetterCollection from '~/pages/letters/LetterCollection';
+import { updateSettings } from '~/store/actions/settings';
+import { selectSettings } from '~/store/reducers/settings';
+
+import ToolGrid from './ToolGrid';
+
+const HOME_MODES = [
+    { id: 'creative', title: 'Creative', icon: 'palette-outline' },
+    { id: 'letters', title: 'Letters', icon: 'email-outline' },
+];
+
+export default function Home({ navigation }) {
+    const dispatch = useDispatch();
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const { homeMode } = useSelector(selectSettings);
+    const headerStyle = { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+
+    return (
+        <View style={styles.screen}>
+            <View style={[styles.header, headerStyle]}>
+                <View style={styles.titleRow}>
+                    <Text variant="headlineMedium" role="heading" allowFontScaling={false} style={styles.title}>
+                        Deckle
+                    </Text>
+                    <AppIconButton
+                        icon="image-multiple-outline"
+                        label="Your creations"
+                        onPress={() => navigation.navigate(ROUTES.album)}
+                    />
+                    <AppIconButton
+                        icon="cog-outline"
+                        label="Settings"
+                        onPress={() => navigation.navigate(ROUTES.settings)}
+                    />
+                </View>
+                <SegmentedControl
+                    label="Mode"
+                    options={HOME_MODES}
+                    selectedId={homeMode}
+                    onSelect={modeId => dispatch(updateSettings({ homeMode: modeId }))}
+                    style={styles.modeSwitch}
+                />
+            </View>
+            {homeMode === 'letters' ? <LetterCollection /> : <ToolGrid />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    header: { borderBottomWidth: StyleSheet.hairlineWidth },
+    titleRow: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
+    title: { flex: 1 },
+    modeSwitch: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

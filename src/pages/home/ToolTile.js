@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { Image } from 'expo-image';
+import { Text, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import LockBadge, { getLockableLabel } from '~/components/LockBadge';
+import Touchable from '~/components/Touchable';
+import { RADII, SPACING } from '~/global/theme';
+import { selectIsItemLocked } from '~/store/reducers/account';
+import { TILE_PICTURES } from '~/tools/tilePictures';
+
+export default function ToolTile({ tile, width, onPress }) {
+    const { colors } = useTheme();
+    const isLocked = useSelector(state => selectIsItemLocked(state, tile));
+
+    return (
+        <Touchable aria-label={getLockableLabel(tile.title, isLocked)} onPress={onPress} style={[styles.tile, { width }]}>
+            <Image source={TILE_PICTURES[tile.id]} style={[styles.picture, { backgroundColor: colors.surfaceVariant }]} />
+            <Text variant="labelLarge">{tile.title}</Text>
+            {isLocked && <LockBadge style={styles.badge} />}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { gap: SPACING.xs, marginBottom: SPACING.xs },
+    picture: { width: '100%', aspectRatio: 1, borderRadius: RADII.md },
+    badge: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+
+test('a fresh install shows the four tool groups', async () => {
+    await renderApp();
+
+    for (const name of ['Photo Creation', 'Colour & Time', 'Tickets & Post', 'More']) {
+        expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    }
+});
+
+test('the mode is remembered after a restart', async () => {
+    const { user, services } = await renderApp();
+    await pressControl(user, 'Letters', 'radio');
+
+    await restartApp(services);
+
+    expect(await screen.findByRole('radio', { name: 'Letters' })).toBeChecked();
+});
+
+test('a tap plays haptic feedback', async () => {
+    const { user, services } = await renderApp();
+
+    await pressControl(user, 'Creative', 'radio');
+
+    expect(services.haptics.playedEffects).toHaveLength(1);
+});
+
+test('damaged settings start the app with the defaults', async () => {
+    const services = createTestServices();
+    await services.keyValueStore.setItems([['settings:app', '{"homeMode":']]);
+
+    await renderApp({ services });
+
+    expect(screen.getByRole('radio', { name: 'Creative' })).toBeChecked();
+});

@@ -1,0 +1,30 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { writeRecords } from '~/storage/records';
+
+import App from '../App';
+import { createTestServices } from './services/createTestServices';
+
+/**
+ * Starts the whole app on `services` and waits for its first screen. `records`, a list of `{ recordType, record }`, is
+ * stored first.
+ */
+export async function renderApp({ services = createTestServices(), records = [] } = {}) {
+    if (records.length > 0) {
+        await writeRecords(services.keyValueStore, records);
+    }
+    render(<App services={services} />);
+    await screen.findByLabelText('Mode', { includeHiddenElements: true });
+    return { user: userEvent.setup(), services };
+}
+
+/** Closes the running app and starts it again on the same `services`, and so on the same storage. */
+export function restartApp(services) {
+    screen.unmount();
+    return renderApp({ services });
+}
+
+/** Waits for the control with the accessible `name` and presses it. */
+export async function pressControl(user, name, role = 'button') {
+    await user.press(await screen.findByRole(role, { name, disabled: false }));
+}
