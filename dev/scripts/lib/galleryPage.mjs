@@ -1,0 +1,46 @@
+import { readFile } from 'node:fs/promises';
+
+import { PREVIEW_URL } from '../../localConfig.js';
+import { createPhonePage } from './browser.mjs';
+import { CommandError } from './command.mjs';
+
+async function loadGalleryPage(browser) {
+    const page = await createPhonePage(browser);
+    // CanvasKit reports an SkSL compile error only on the console.
+    page.on('console', message => {
+        if (/error/i.test(message.text())) {
+            console.error(message.text());
+        }
+    });
+    const [bundleResponse] = await Promise.all([
+        page.waitForResponse(/index\.bundle/, { timeout: 0 }),
+        page.goto(`${PREVIEW_URL}/gallery.html`),
+    ]);
+    if (!bundleResponse.ok()) {
+        const errorResponse = await fetch(bundleResponse.url());
+        throw new CommandError(`The gallery does not build: ${(await errorResponse.json()).message}`);
+    }
+    return page;
+}
+
+/** Opens the gallery page. `callGallery(name, argument)` calls a function of dev/gallery/createGallery.js in it. */
+export async function openGallery(browser) {
+    const page = await loadGalleryPage(browser);
+
+    function callGallery(name, argument) {
+        return page.evaluate(async call => (await globalThis.galleryPromise)[call.name](call.argument), { name, argument });
+    }
+
+    async function importPhoto(photoPath) {
+        const file = await readFile(photoPath).catch(error => {
+            throw new CommandError(`${photoPath} cannot be read (${error.code}).`);
+        });
+        const { photo, errorMessage } = await callGallery('importPhotoFile', new Uint8Array(file));
+        if (!photo) {
+            throw new CommandError(`${photoPath}: ${errorMessage}`);
+        }
+        return photo;
+    }
+
+    return { callGallery, importPhoto };
+}
