@@ -1,0 +1,95 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import AppButton from '~/components/AppButton';
+import FormTextField from '~/components/FormTextField';
+import Notice from '~/components/Notice';
+import ScrollScreen from '~/components/ScrollScreen';
+import { useServices } from '~/global/ServicesContext';
+import { SPACING } from '~/global/theme';
+
+import PasswordField from './PasswordField';
+import ProviderButtons from './ProviderButtons';
+import { MIN_PASSWORD_LENGTH, SIGN_IN_MODES } from './signInModes';
+import { useSignInForm } from './useSignInForm';
+
+function ModeLinks({ modeId, onSelect }) {
+    if (modeId !== 'signIn') {
+        return <AppButton mode="text" label="Sign in instead" onPress={() => onSelect('signIn')} />;
+    }
+    return (
+        <View style={styles.links}>
+            <AppButton mode="text" label="Create an account" onPress={() => onSelect('signUp')} />
+            <AppButton mode="text" label="Forgot password?" onPress={() => onSelect('passwordReset')} />
+        </View>
+    );
+}
+
+export default function SignIn() {
+    const { colors } = useTheme();
+    const { providerIds } = useServices().federatedSignIn;
+    const { form, modeId, resetEmail, isRunning, selectMode, submitForm, signInWithProvider, cancelRequest } =
+        useSignInForm();
+    const { heading, body, submitLabel, progressLabel } = SIGN_IN_MODES[modeId];
+    const hasPassword = modeId !== 'passwordReset';
+    const isNewPassword = modeId === 'signUp';
+
+    return (
+        <ScrollScreen>
+            <View style={styles.introduction}>
+                <Text variant="headlineMedium" role="heading">
+                    {heading}
+                </Text>
+                <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
+                    {body}
+                </Text>
+            </View>
+            {resetEmail && (
+                <Notice
+                    icon="email-check-outline"
+                    message={`If ${resetEmail} has an account, a reset link is on its way.`}
+                />
+            )}
+            <FormTextField
+                control={form.control}
+                name="email"
+                label="Email"
+                inputMode="email"
+                autoCapitalize="none"
+                autoComplete="email"
+                autoCorrect={false}
+                // iOS offers saved passwords only beside a username field.
+                textContentType="username"
+                enterKeyHint={hasPassword ? 'next' : 'send'}
+                submitBehavior="submit"
+                onSubmitEditing={hasPassword ? () => form.setFocus('password') : submitForm}
+            />
+            {hasPassword && (
+                <PasswordField
+                    control={form.control}
+                    isNewPassword={isNewPassword}
+                    counterText={isNewPassword ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+                    enterKeyHint="go"
+                    onSubmitEditing={submitForm}
+                />
+            )}
+            <View style={styles.actions}>
+                <AppButton label={isRunning ? progressLabel : submitLabel} isBusy={isRunning} onPress={submitForm} />
+                {isRunning ? (
+                    <AppButton mode="text" label="Cancel" onPress={cancelRequest} />
+                ) : (
+                    <ModeLinks modeId={modeId} onSelect={selectMode} />
+                )}
+            </View>
+            {hasPassword && providerIds.length > 0 && (
+                <ProviderButtons providerIds={providerIds} isDisabled={isRunning} onSelect={signInWithProvider} />
+            )}
+        </ScrollScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    introduction: { gap: SPACING.sm, marginVertical: SPACING.sm },
+    actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+    links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+});

@@ -1,0 +1,19 @@
+import { INVALID_EMAIL_MESSAGE } from './signInModes';
+
+/** Failures that the user corrects in a field of the sign-in form, by error code. */
+export const FIELD_ERRORS = {
+    'email-in-use': { fieldName: 'email', message: 'This address already has an account. Sign in to it instead.' },
+    'invalid-email': { fieldName: 'email', message: INVALID_EMAIL_MESSAGE },
+    'weak-password': { fieldName: 'password', message: 'Choose a stronger password.' },
+    'wrong-credentials': { fieldName: 'password', message: 'That email and password don’t match.' },
+};
+
+/** Sentences for the failures of an account request that typing cannot correct, by error code. */
+export const ACCOUNT_ERROR_MESSAGES = {
+    'account-disabled': 'This account has been disabled.',
+    'email-in-use': 'This address already has an account. Sign in the way you did before.',
+    'not-configured': 'Accounts and letter delivery are not set up in this version of Deckle.',
+    'provider-failed': 'That sign-in didn’t finish. Please try again.',
+    'service-unavailable': 'Deckle’s server isn’t answering. Please try again later.',
+    'too-many-attempts': 'Too many attempts. Wait a few minutes and try again.',
+};

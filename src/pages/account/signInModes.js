@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
+
+const emailSchema = v.pipe(v.string(), v.trim(), v.rfcEmail(INVALID_EMAIL_MESSAGE));
+const newPasswordSchema = v.pipe(
+    v.string(),
+    v.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+);
+export const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty('Enter your password.'));
+
+export const SIGN_IN_MODES = {
+    signIn: {
+        heading: 'Sign in to Deckle',
+        body: 'An account lets you send letters and keep PRO. Your photos stay on this phone.',
+        submitLabel: 'Sign in',
+        progressLabel: 'Signing in…',
+        schema: v.object({ email: emailSchema, password: currentPasswordSchema }),
+    },
+    signUp: {
+        heading: 'Create your account',
+        body: 'An email address and a password are all it takes. Your photos stay on this phone.',
+        submitLabel: 'Create account',
+        progressLabel: 'Creating your account…',
+        schema: v.object({ email: emailSchema, password: newPasswordSchema }),
+    },
+    passwordReset: {
+        heading: 'Reset your password',
+        body: 'We’ll email you a link to choose a new one.',
+        submitLabel: 'Send reset link',
+        progressLabel: 'Sending…',
+        schema: v.object({ email: emailSchema }),
+    },
+};
