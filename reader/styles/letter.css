@@ -8,6 +8,10 @@
     min-height: calc(var(--sheet-width) * 1.414);
 }
 
+.letter-view [hidden] {
+    display: none;
+}
+
 @media screen and (min-width: 40rem) {
     .letter-view .letter-sheet {
         --letter-line-height: 2.25rem;

@@ -22,6 +22,7 @@
 
     .letter-view,
     .letter-content {
+        display: block;
         width: auto;
         padding: 0;
     }
@@ -47,7 +48,7 @@
         print-color-adjust: exact;
     }
 
-    [data-ruled] .letter-body p::after {
+    [data-ruled] .letter-body::after {
         display: none;
     }
 }

@@ -42,9 +42,13 @@ function createFinish(d, design) {
     ];
 }
 
+function createSeamShadow(d) {
+    return { offset: [0, -1.4], shapes: [createShadow(d, { elevation: 1, opacity: 0.26 })] };
+}
+
 function createPocket(design) {
     const panels = design.panelPaths.flatMap(d => [
-        { offset: [0, -1.4], shapes: [createShadow(d, { elevation: 1, opacity: 0.26 })] },
+        createSeamShadow(d),
         { d, fill: design.paperColor },
         { d, stroke: LIGHT, strokeWidth: 0.5, opacity: 0.18 },
     ]);
@@ -91,7 +95,12 @@ function createOpenFlap(design) {
         `${createEdgePath(x => height - getDepth(x), inset)}V${height}H${inset}Z`;
     const outline = createMirroredPath(x => design.getFlapDepth(x) + design.getEdgeRelief(x), 0);
     const linerPath = createMirroredPath(x => Math.max(0, design.getFlapDepth(x) - 1.5 * LINER_INSET), LINER_INSET);
-    return [{ d: outline, fill: design.paperColor }, ...createLiner(linerPath, design), ...createFinish(outline, design)];
+    return [
+        createSeamShadow(outline),
+        { d: outline, fill: design.paperColor },
+        ...createLiner(linerPath, design),
+        ...createFinish(outline, design),
+    ];
 }
 
 function createDrawing(shapes) {

@@ -7,7 +7,7 @@ import {
     SIDE_SEAM_PANELS,
 } from './envelopeGeometry';
 import { LINER_PATTERNS } from './liners';
-import { createGoldFoil, createLighting, createShadow, LIGHT } from './materials';
+import { createGoldFoil, createShadow, LIGHT } from './materials';
 import {
     createCirclePath,
     createPolylinePath,
@@ -26,6 +26,12 @@ const NIGHT_SKY_COLOR = '#18213F';
 const GOLD_WAX_COLOR = '#BF953F';
 const FOIL_END = [ENVELOPE_SIZE.width, ENVELOPE_SIZE.height];
 const MEADOW_PLANT_COUNT = 27;
+const SILK_SHEEN = {
+    type: 'linear',
+    from: [170, 0],
+    to: [190, 240],
+    stops: [0.05, 0.22, 0, 0.3, 0, 0.06, 0.28, 0.02, 0.18].map((opacity, index) => [index / 8, LIGHT, opacity]),
+};
 
 function createMeadowPlant(index, colors) {
     const x = ((index + getNoise(index, 1)) * ENVELOPE_SIZE.width) / MEADOW_PLANT_COUNT;
@@ -88,7 +94,7 @@ function createSilk(d, color) {
     return [
         createShadow(d, { elevation: 1, opacity: 0.35 }),
         { d, fill: color },
-        { d, fill: createLighting({ from: [150, 0], to: [215, 0], lightOpacity: 0.42, shadeOpacity: 0.3 }) },
+        { d, fill: SILK_SHEEN },
         { d, stroke: LIGHT, strokeWidth: 0.6, opacity: 0.3 },
     ];
 }

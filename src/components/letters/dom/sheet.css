@@ -7,6 +7,8 @@
 .letter-sheet {
     --letter-line-height: 1.875rem;
     position: relative;
+    display: flex;
+    flex-direction: column;
     isolation: isolate;
     color: var(--letter-ink);
     caret-color: var(--letter-accent);
@@ -35,6 +37,9 @@
 }
 
 .letter-content {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
     padding: var(--letter-margin);
     overflow-wrap: anywhere;
 }
@@ -49,8 +54,12 @@
     line-height: 1.27;
 }
 
-.letter-body p {
+.letter-body {
     position: relative;
+    flex: 1;
+}
+
+.letter-body p {
     min-height: var(--letter-line-height);
     margin: 0;
     white-space: pre-wrap;
@@ -67,10 +76,10 @@
     color: var(--letter-ink);
 }
 
-[data-ruled] .letter-body p::after {
+[data-ruled] .letter-body::after {
     content: '';
     position: absolute;
-    inset: 0 -3%;
+    inset: 0;
     z-index: -1;
     background: linear-gradient(to top, transparent 3px, var(--letter-accent) 3px 4px, transparent 4px) top / 100%
         var(--letter-line-height);

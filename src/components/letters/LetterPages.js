@@ -1,0 +1,122 @@
+import { useRef, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import Animated, {
+    clamp,
+    useAnimatedScrollHandler,
+    useAnimatedStyle,
+    useReducedMotion,
+    useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import AppIconButton from '~/components/AppIconButton';
+import { SPACING } from '~/global/theme';
+
+import LetterSheet from './LetterSheet';
+
+const MAX_SHEET_WIDTH = 640;
+const TURN_TILT_DEGREES = 3;
+const TURN_SHRINK_FRACTION = 0.12;
+
+function TurningPage({ pageIndex, scrollPosition, width, isCurrent, children }) {
+    const shouldReduceMotion = useReducedMotion();
+    const turnStyle = useAnimatedStyle(() => {
+        const offset = shouldReduceMotion ? 0 : clamp(pageIndex - scrollPosition.get(), -1, 1);
+        return {
+            transform: [
+                { rotate: `${offset * TURN_TILT_DEGREES}deg` },
+                { scale: 1 - Math.abs(offset) * TURN_SHRINK_FRACTION },
+            ],
+        };
+    });
+
+    return (
+        <Animated.View aria-hidden={!isCurrent} style={[styles.page, { width }, turnStyle]}>
+            {children}
+        </Animated.View>
+    );
+}
+
+/** Fills a screen with the read-only pages of `letter`, which turn by a swipe or by the buttons under them. */
+export default function LetterPages({ letter }) {
+    const { width } = useWindowDimensions();
+    const shouldReduceMotion = useReducedMotion();
+    const scrollViewRef = useRef(null);
+    const scrollPosition = useSharedValue(0);
+    const [currentIndex, setCurrentIndex] = useState(0);
+    const pageCount = letter.pages.length;
+    const sheetWidth = Math.min(width - 2 * SPACING.md, MAX_SHEET_WIDTH);
+    const formatPageLabel = pageIndex => `Page ${pageIndex + 1} of ${pageCount}`;
+
+    const handleScroll = useAnimatedScrollHandler(event => {
+        const position = clamp(event.contentOffset.x / width, 0, pageCount - 1);
+        if (Math.round(position) !== Math.round(scrollPosition.get())) {
+            scheduleOnRN(setCurrentIndex, Math.round(position));
+        }
+        scrollPosition.set(position);
+    });
+
+    function turnToPage(pageIndex) {
+        setCurrentIndex(pageIndex);
+        scrollViewRef.current.scrollTo({ x: pageIndex * width, animated: !shouldReduceMotion });
+        AccessibilityInfo.announceForAccessibility(formatPageLabel(pageIndex));
+    }
+
+    return (
+        <View style={styles.container}>
+            <Animated.ScrollView
+                ref={scrollViewRef}
+                horizontal
+                pagingEnabled
+                scrollEnabled={pageCount > 1}
+                showsHorizontalScrollIndicator={false}
+                onScroll={handleScroll}
+                style={styles.container}
+            >
+                {letter.pages.map((_, pageIndex) => (
+                    <TurningPage
+                        key={pageIndex}
+                        pageIndex={pageIndex}
+                        scrollPosition={scrollPosition}
+                        width={width}
+                        isCurrent={pageIndex === currentIndex}
+                    >
+                        {Math.abs(pageIndex - currentIndex) <= 1 && (
+                            <LetterSheet letter={letter} pageIndex={pageIndex} width={sheetWidth} />
+                        )}
+                    </TurningPage>
+                ))}
+            </Animated.ScrollView>
+            {pageCount > 1 && (
+                <View style={styles.controls}>
+                    <AppIconButton
+                        icon="chevron-left"
+                        label="Previous page"
+                        isDisabled={currentIndex === 0}
+                        onPress={() => turnToPage(currentIndex - 1)}
+                    />
+                    <Text variant="labelLarge">{formatPageLabel(currentIndex)}</Text>
+                    <AppIconButton
+                        icon="chevron-right"
+                        label="Next page"
+                        isDisabled={currentIndex === pageCount - 1}
+                        onPress={() => turnToPage(currentIndex + 1)}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1 },
+    page: { height: '100%', alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
+    controls: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: SPACING.xl,
+        paddingBottom: SPACING.sm,
+    },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { FONT_FAMILIES } from '~/global/fonts';
+import { getPaperLayout } from '~/letters/artwork/paper';
+import { resolveLetterTheme } from '~/letters/themes';
+
+import Paper from './Paper';
+import RuledLines from './RuledLines';
+
+const PREVIEW_ASPECT_RATIO = 0.8;
+const FONT_SIZE_FRACTION = 0.26;
+const RULE_SPACING_FRACTION = 0.15;
+
+/** A decorative sample of a sheet for theme pickers. `themeIds` is `{ paletteId, stationeryId }`. */
+export default function PaperPreview({ themeIds, width, height = width / PREVIEW_ASPECT_RATIO }) {
+    const { colors } = resolveLetterTheme(themeIds).palette;
+
+    return (
+        <Paper themeIds={themeIds} width={width} style={[styles.paper, { height }]}>
+            {getPaperLayout(themeIds).isRuled && (
+                <RuledLines lineHeight={width * RULE_SPACING_FRACTION} color={colors.accent} />
+            )}
+            <Text
+                aria-hidden
+                allowFontScaling={false}
+                style={[styles.sample, { color: colors.accent, fontSize: width * FONT_SIZE_FRACTION }]}
+            >
+                Dear
+            </Text>
+        </Paper>
+    );
+}
+
+const styles = StyleSheet.create({
+    paper: { alignItems: 'center', justifyContent: 'center' },
+    sample: { fontFamily: FONT_FAMILIES.letterItalic },
+});
