@@ -1,0 +1,15 @@
+// Set before the Admin SDK loads, which otherwise probes the cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+const { createFunctions } = require('../../functions/createFunctions');
+const { parseFakeTransactionId } = require('../billing/fakeTransactionId');
+
+module.exports = createFunctions({
+    purchaseSecrets: [],
+    purchaseVerifier: { findTransaction: async transactionId => parseFakeTransactionId(transactionId) },
+    getAppLinkSettings: () => ({
+        appleAppId: 'DEVELOPMENT.app.deckle',
+        androidPackageName: 'app.deckle',
+        androidCertificateFingerprints: [],
+    }),
+});
