@@ -11,6 +11,8 @@ import { FONT_ASSETS } from '~/global/fonts';
 import { ServicesContext } from '~/global/ServicesContext';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import RootNavigator from '~/navigation/RootNavigator';
+import { startAccountSync } from '~/store/actions/account';
+import { startRequestQueue } from '~/store/actions/letterQueue';
 import { loadSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
 import { selectAreSettingsLoaded } from '~/store/reducers/settings';
@@ -26,6 +28,8 @@ function AppContent() {
     useEffect(() => {
         dispatch(loadSettings());
     }, [dispatch]);
+    useEffect(() => dispatch(startAccountSync()), [dispatch]);
+    useEffect(() => dispatch(startRequestQueue()), [dispatch]);
 
     useEffect(() => {
         if (isReady) {

@@ -11,6 +11,11 @@ function getRecordKey(recordType, id) {
     return `${recordType.kind}:${id}`;
 }
 
+async function listRecordKeys(keyValueStore, recordType) {
+    const keyPrefix = getRecordKey(recordType, '');
+    return (await keyValueStore.listKeys()).filter(key => key.startsWith(keyPrefix));
+}
+
 function getSchemaVersion(recordType) {
     return recordType.migrations.length + 1;
 }
@@ -68,9 +73,7 @@ export async function readRecord(keyValueStore, recordType, id) {
 
 /** Reads every record of a type as `{ records, unreadableCount }`. An unreadable record stays in storage. */
 export async function readAllRecords(keyValueStore, recordType) {
-    const keyPrefix = getRecordKey(recordType, '');
-    const keys = (await keyValueStore.listKeys()).filter(key => key.startsWith(keyPrefix));
-    const entries = await keyValueStore.getItems(keys);
+    const entries = await keyValueStore.getItems(await listRecordKeys(keyValueStore, recordType));
     const records = entries.map(entry => parseRecord(recordType, entry[1])).filter(Boolean);
     return { records, unreadableCount: entries.length - records.length };
 }
@@ -90,4 +93,9 @@ export async function writeRecords(keyValueStore, writes) {
 /** Removes `removals`, a list of `{ recordType, id }`, in one call to the key-value store. */
 export async function removeRecords(keyValueStore, removals) {
     await keyValueStore.removeItems(removals.map(({ recordType, id }) => getRecordKey(recordType, id)));
+}
+
+/** Removes every record of a type, the unreadable ones included. */
+export async function removeAllRecords(keyValueStore, recordType) {
+    await keyValueStore.removeItems(await listRecordKeys(keyValueStore, recordType));
 }

@@ -1,7 +1,13 @@
 import { AppError } from '~/errors/AppError';
 import { logError, logWarning } from '~/global/logger';
-import { readAllRecords, removeRecords, writeRecords } from '~/storage/records';
-import { collectionLoaded, collectionLoadFailed, recordsDeleted, recordsSaved } from '~/store/reducers/records';
+import { readAllRecords, removeAllRecords, removeRecords, writeRecords } from '~/storage/records';
+import {
+    collectionCleared,
+    collectionLoaded,
+    collectionLoadFailed,
+    recordsDeleted,
+    recordsSaved,
+} from '~/store/reducers/records';
 
 /** Reads a collection into the store unless it is there. A failure sets its load status to 'failed'. */
 export function loadCollection(collection) {
@@ -48,5 +54,13 @@ export function deleteRecords(removals) {
     return async (dispatch, getState, { keyValueStore }) => {
         await removeRecords(keyValueStore, removals);
         dispatch(recordsDeleted(removals.map(({ recordType, id }) => ({ kind: recordType.kind, id }))));
+    };
+}
+
+/** Removes every record of a collection, the unreadable ones included. */
+export function deleteAllRecords({ recordType }) {
+    return async (dispatch, getState, { keyValueStore }) => {
+        await removeAllRecords(keyValueStore, recordType);
+        dispatch(collectionCleared({ kind: recordType.kind }));
     };
 }

@@ -24,6 +24,9 @@ export const recordsSlice = createSlice({
         collectionLoadFailed(state, { payload: { kind } }) {
             getWritableCollection(state, kind).loadStatus = 'failed';
         },
+        collectionCleared(state, { payload: { kind } }) {
+            state[kind] = { ...PENDING_COLLECTION, loadStatus: 'loaded' };
+        },
         recordsSaved(state, { payload: writes }) {
             for (const { kind, record } of writes) {
                 getWritableCollection(state, kind).recordsById[record.id] = record;
@@ -37,7 +40,8 @@ export const recordsSlice = createSlice({
     },
 });
 
-export const { collectionLoaded, collectionLoadFailed, recordsSaved, recordsDeleted } = recordsSlice.actions;
+export const { collectionLoaded, collectionLoadFailed, collectionCleared, recordsSaved, recordsDeleted } =
+    recordsSlice.actions;
 
 /** Returns the selectors of one record type. `selectAll` sorts by the ISO timestamp `sortFieldName`, newest first. */
 export function createCollection(recordType, sortFieldName) {
