@@ -15,7 +15,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     'immer',
     'firebase',
     '@firebase',
-    'culori',
 ];
 
 const PURE_DIRECTORIES = ['color', 'letters', 'tickets'];

@@ -9,6 +9,9 @@ export const FONT_FAMILIES = {
     handwriting: 'Caveat-Medium',
     printed: 'CourierPrime-Regular',
     printedBold: 'CourierPrime-Bold',
+    condensed: 'Oswald-Regular',
+    condensedBold: 'Oswald-Bold',
+    script: 'Yellowtail-Regular',
 };
 
 /** Font assets by family name. Files are required one by one, because a package's index bundles all of its weights. */
@@ -22,4 +25,7 @@ export const FONT_ASSETS = {
     [FONT_FAMILIES.handwriting]: require('@expo-google-fonts/caveat/500Medium/Caveat_500Medium.ttf'),
     [FONT_FAMILIES.printed]: require('@expo-google-fonts/courier-prime/400Regular/CourierPrime_400Regular.ttf'),
     [FONT_FAMILIES.printedBold]: require('@expo-google-fonts/courier-prime/700Bold/CourierPrime_700Bold.ttf'),
+    [FONT_FAMILIES.condensed]: require('@expo-google-fonts/oswald/400Regular/Oswald_400Regular.ttf'),
+    [FONT_FAMILIES.condensedBold]: require('@expo-google-fonts/oswald/700Bold/Oswald_700Bold.ttf'),
+    [FONT_FAMILIES.script]: require('@expo-google-fonts/yellowtail/400Regular/Yellowtail_400Regular.ttf'),
 };
