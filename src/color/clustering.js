@@ -1,6 +1,10 @@
+import { findMaximum } from './findMaximum';
+
 // A point is `{ l, a, b, weight }`. The inner loops are indexed, because they run on the phone without a JIT.
 
-const MAX_ITERATION_COUNT = 8;
+const ITERATION_COUNT = 6;
+// Added to each squared distance, so that a point at the median has a finite weight.
+const MEDIAN_SMOOTHING = 1;
 
 /** Returns the squared Euclidean distance between two points. */
 export function getSquaredDistance(first, second) {
@@ -24,28 +28,6 @@ export function findNearestIndex(point, candidates) {
     return nearestIndex;
 }
 
-/** Returns the first item with the highest `getScore(item, index)`. */
-export function findMaximum(items, getScore) {
-    const scores = items.map(getScore);
-    return items[scores.indexOf(Math.max(...scores))];
-}
-
-/** Returns the weighted mean of `points`, with their total weight. */
-export function computeCentroid(points) {
-    let l = 0;
-    let a = 0;
-    let b = 0;
-    let weight = 0;
-    for (let index = 0; index < points.length; index++) {
-        const point = points[index];
-        l += point.l * point.weight;
-        a += point.a * point.weight;
-        b += point.b * point.weight;
-        weight += point.weight;
-    }
-    return { l: l / weight, a: a / weight, b: b / weight, weight };
-}
-
 /** Returns one array for each centre, holding the points that are nearest to it. */
 export function groupByNearest(points, centers) {
     const clusters = centers.map(() => []);
@@ -67,17 +49,33 @@ function selectSeeds(points, seedCount) {
     return seeds;
 }
 
-/** Partitions distinct points into `clusterCount` non-empty arrays by weighted k-means; fewer only with fewer points. */
-export function clusterPoints(points, clusterCount) {
-    let clusters = groupByNearest(points, selectSeeds(points, Math.min(clusterCount, points.length)));
-    for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-        const nextClusters = groupByNearest(points, clusters.map(computeCentroid));
-        const hasEmptyCluster = nextClusters.some(cluster => cluster.length === 0);
-        const hasConverged = nextClusters.every((cluster, index) => cluster.length === clusters[index].length);
-        if (hasEmptyCluster || hasConverged) {
-            break;
-        }
-        clusters = nextClusters;
+// One step of Weiszfeld's algorithm. The geometric median stays in a cluster's dense part, where a mean would not.
+function refineMedian(median, cluster) {
+    let l = 0;
+    let a = 0;
+    let b = 0;
+    let weightSum = 0;
+    for (let index = 0; index < cluster.length; index++) {
+        const point = cluster[index];
+        const weight = point.weight / Math.sqrt(getSquaredDistance(point, median) + MEDIAN_SMOOTHING);
+        l += point.l * weight;
+        a += point.a * weight;
+        b += point.b * weight;
+        weightSum += weight;
     }
-    return clusters;
+    return weightSum === 0 ? median : { l: l / weightSum, a: a / weightSum, b: b / weightSum };
+}
+
+/** Runs weighted k-medians and returns a different member of `points` for each of at most `clusterCount` clusters. */
+export function findMedoids(points, clusterCount) {
+    if (points.length <= clusterCount) {
+        return points;
+    }
+    let medians = selectSeeds(points, clusterCount);
+    for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+        const clusters = groupByNearest(points, medians);
+        medians = medians.map((median, index) => refineMedian(median, clusters[index]));
+    }
+    const unusedPoints = [...points];
+    return medians.flatMap(median => unusedPoints.splice(findNearestIndex(median, unusedPoints), 1));
 }

@@ -1,12 +1,12 @@
-import { parseHex, serializeHex } from 'culori/fn';
+import { convertToRgb, formatLowerCaseHex } from './colorSpaces';
 
 const MAX_CHANNEL_VALUE = 255;
 const TYPED_HEX_PATTERN = /^(?:#*|0x)([0-9a-f]{3}|[0-9a-f]{6})$/i;
 const IGNORED_CHARACTERS = /[\s'"‘’“”;,.]/g;
 
-/** Formats a culori sRGB colour as upper-case `#RRGGBB`, clipping channels that are out of gamut. */
-export function formatHex(rgbColor) {
-    return serializeHex(rgbColor).toUpperCase();
+/** Formats a culori or CSS colour as upper-case `#RRGGBB`, clipping channels that are out of gamut. */
+export function formatHex(color) {
+    return formatLowerCaseHex(color).toUpperCase();
 }
 
 /** Converts 8-bit channel values to a culori sRGB colour. */
@@ -16,7 +16,7 @@ export function convertBytesToRgb(red, green, blue) {
 
 /** Returns the 8-bit `[red, green, blue]` values of `hex`. */
 export function convertHexToBytes(hex) {
-    const { r, g, b } = parseHex(hex);
+    const { r, g, b } = convertToRgb(hex);
     return [r, g, b].map(channel => Math.round(channel * MAX_CHANNEL_VALUE));
 }
 
@@ -24,5 +24,5 @@ export function convertHexToBytes(hex) {
 export function parseTypedHex(text) {
     // NFKC maps the full-width characters of East Asian keyboards to ASCII.
     const match = TYPED_HEX_PATTERN.exec(text.normalize('NFKC').replace(IGNORED_CHARACTERS, ''));
-    return match && formatHex(parseHex(match[1]));
+    return match && formatHex(`#${match[1]}`);
 }

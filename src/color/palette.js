@@ -1,23 +1,31 @@
-import { convertRgbToOklab } from 'culori/fn';
-
-import { clusterPoints, computeCentroid, findNearestIndex, groupByNearest } from './clustering';
+import { findMedoids, getSquaredDistance, groupByNearest } from './clustering';
+import { convertToDin99 } from './colorSpaces';
+import { findMaximum } from './findMaximum';
 import { convertBytesToRgb, formatHex } from './hex';
+import { getLightness } from './tones';
 
 const MIN_VISIBLE_ALPHA = 128;
 // 4, 6 and 8 bits per channel. A finer histogram is built only when the coarser one has too few bins.
 const BIN_MASKS = [0xf0f0f0, 0xfcfcfc, 0xffffff];
-const MIN_BINS_PER_COLOR = 4;
-// Unscaled OKLab underweights hue and chroma, so clusters would differ in lightness alone.
-const CHROMA_SCALE = 2;
-// Extra clustering weight per unit of scaled chroma: viewers notice vivid areas more than their size predicts.
-const CHROMA_SALIENCE = 6;
+const MIN_BINS_PER_COLOR = 3;
 
-function sumBy(items, getValue) {
-    return items.reduce((sum, item) => sum + getValue(item), 0);
-}
+// Distances and chroma are in DIN99o units, which approximate CIEDE2000 once lightness is scaled by this factor.
+const LIGHTNESS_SCALE = 0.85;
+// A pixel of this chroma counts twice, because viewers notice vivid areas more than their size predicts.
+const DOUBLE_WEIGHT_CHROMA = 14;
+const MIN_VIVID_CHROMA = 28;
+const ACCENT_SEPARATION = 20;
+const ACCENT_RADIUS = 10;
+const MIN_ACCENT_PIXEL_SHARE = 0.003;
+// A subject that holds most of a photo's vivid pixels stands out at a much smaller size.
+const MIN_SOLE_ACCENT_PIXEL_SHARE = 0.0002;
 
 function countPixels(points) {
-    return sumBy(points, point => point.pixelCount);
+    return points.reduce((pixelCount, point) => pixelCount + point.pixelCount, 0);
+}
+
+function isWithinDistance(first, second, distance) {
+    return getSquaredDistance(first, second) < distance ** 2;
 }
 
 function buildHistogram(rgbaPixels, binMask) {
@@ -45,11 +53,10 @@ function buildHistogram(rgbaPixels, binMask) {
 
 function convertBinToPoint({ redSum, greenSum, blueSum, pixelCount }) {
     const rgbColor = convertBytesToRgb(redSum / pixelCount, greenSum / pixelCount, blueSum / pixelCount);
-    const oklabColor = convertRgbToOklab(rgbColor);
-    const a = oklabColor.a * CHROMA_SCALE;
-    const b = oklabColor.b * CHROMA_SCALE;
+    const { l, a, b } = convertToDin99(rgbColor);
     const chroma = Math.hypot(a, b);
-    return { l: oklabColor.l, a, b, chroma, weight: pixelCount * (1 + CHROMA_SALIENCE * chroma), pixelCount, rgbColor };
+    const weight = pixelCount * (1 + (chroma / DOUBLE_WEIGHT_CHROMA) ** 2);
+    return { l: l * LIGHTNESS_SCALE, a, b, weight, chroma, pixelCount, rgbColor };
 }
 
 function collectPoints(rgbaPixels, colorCount) {
@@ -63,23 +70,44 @@ function collectPoints(rgbaPixels, colorCount) {
     return bins.map(convertBinToPoint);
 }
 
-// A centroid can be a mixture that is nowhere in the photo, so the member nearest to it represents the cluster.
-function selectRepresentative(cluster) {
-    return cluster[findNearestIndex(computeCentroid(cluster), cluster)];
+// Returns the points of a vivid subject that was too small to get a cluster, or an empty array.
+function findAccentPoints(points, medoids) {
+    const vividPoints = points.filter(point => point.chroma >= MIN_VIVID_CHROMA);
+    const outliers = vividPoints.filter(
+        point => !medoids.some(medoid => isWithinDistance(point, medoid, ACCENT_SEPARATION)),
+    );
+    const heaviestOutlier = findMaximum(outliers, point => point.weight);
+    const accentPoints = outliers.filter(point => isWithinDistance(point, heaviestOutlier, ACCENT_RADIUS));
+
+    const accentPixelCount = countPixels(accentPoints);
+    const isSoleAccent = accentPixelCount > countPixels(vividPoints) / 2;
+    const minPixelShare = isSoleAccent ? MIN_SOLE_ACCENT_PIXEL_SHARE : MIN_ACCENT_PIXEL_SHARE;
+    return accentPixelCount >= countPixels(points) * minPixelShare ? accentPoints : [];
+}
+
+function selectPalettePoints(points, colorCount) {
+    const medoids = findMedoids(points, colorCount);
+    const accentPoints = findAccentPoints(points, medoids);
+    if (accentPoints.length === 0 || colorCount === 1) {
+        return medoids;
+    }
+    const otherPoints = points.filter(point => !accentPoints.includes(point));
+    return [...findMedoids(otherPoints, colorCount - 1), ...findMedoids(accentPoints, 1)];
 }
 
 /** Returns up to `colorCount` colours of the visible pixels as `[{ hex, weight }]`, heaviest first; weights sum to 1. */
 export function extractPalette(rgbaPixels, colorCount) {
     const points = collectPoints(rgbaPixels, colorCount);
-    if (points.length === 0) {
-        return [];
-    }
-    const colors = clusterPoints(points, colorCount).map(selectRepresentative);
+    const palettePoints = selectPalettePoints(points, colorCount);
+    const clusters = groupByNearest(points, palettePoints);
     const totalPixelCount = countPixels(points);
-    return groupByNearest(points, colors)
-        .map((cluster, index) => ({
-            hex: formatHex(colors[index].rgbColor),
-            weight: countPixels(cluster) / totalPixelCount,
-        }))
+    return palettePoints
+        .map((point, index) => ({ hex: formatHex(point.rgbColor), weight: countPixels(clusters[index]) / totalPixelCount }))
         .sort((first, second) => second.weight - first.weight);
+}
+
+/** Returns the hex values of `palette` from darkest to lightest. A transparent photo has none and shows as white. */
+export function sortPaletteByLightness(palette) {
+    const hexes = palette.length > 0 ? palette.map(color => color.hex) : ['#FFFFFF'];
+    return hexes.sort((first, second) => getLightness(first) - getLightness(second));
 }

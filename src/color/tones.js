@@ -1,21 +1,6 @@
-import {
-    clampChroma,
-    interpolate,
-    modeLrgb,
-    modeOklab,
-    modeOklch,
-    modeRgb,
-    useMode as registerMode,
-    wcagContrast,
-} from 'culori/fn';
-
-import { findMaximum } from './clustering';
+import { clampChroma, convertToOklch, createInterpolator, getWcagContrast } from './colorSpaces';
+import { findMaximum } from './findMaximum';
 import { formatHex } from './hex';
-
-const convertToRgb = registerMode(modeRgb);
-const convertToOklch = registerMode(modeOklch);
-registerMode(modeOklab);
-registerMode(modeLrgb);
 
 /** Returns the OKLab lightness of `hex`, from 0 (black) to 1 (white). */
 export function getLightness(hex) {
@@ -30,17 +15,17 @@ export function getChroma(hex) {
 /** Returns the colour with the hue of `hex` at an OKLab `lightness`, with its chroma limited to `maxChroma` and to sRGB. */
 export function setLightness(hex, lightness, maxChroma = Infinity) {
     const color = convertToOklch(hex);
-    return formatHex(convertToRgb(clampChroma({ ...color, l: lightness, c: Math.min(color.c, maxChroma) }, 'oklch')));
+    return formatHex(clampChroma({ ...color, l: lightness, c: Math.min(color.c, maxChroma) }, 'oklch'));
 }
 
 /** Mixes two colours in OKLab; `amount` 0 gives `firstHex` and 1 gives `secondHex`. */
 export function mixColors(firstHex, secondHex, amount) {
-    return formatHex(convertToRgb(interpolate([firstHex, secondHex], 'oklab')(amount)));
+    return formatHex(createInterpolator([firstHex, secondHex], 'oklab')(amount));
 }
 
 /** Returns the WCAG contrast ratio of two colours, from 1 to 21. */
 export function getContrastRatio(firstHex, secondHex) {
-    return wcagContrast(firstHex, secondHex);
+    return getWcagContrast(firstHex, secondHex);
 }
 
 /** Returns the candidate with the highest contrast against `backgroundHex`. */
