@@ -11,7 +11,7 @@ const BUILD_TOOL_PATTERNS = [
     /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
 ];
 const LICENSE_FILE_PATTERN = /^licen[cs]e/i;
-const COPYRIGHT_LINE_PATTERN = /^[ \t*#]*Copyright:? (?:\([cC]\)|©|\d{4}|[A-Z][a-z]).*$/gm;
+const COPYRIGHT_LINE_PATTERN = /^[ \t*#]*Copyright:? (?:\([cC]\)|©|\d{4}|(?!Holder)[A-Z][a-z]).*$/gm;
 
 function findInstallPath(lockedPackages, parentPath, packageName) {
     const installPath = path.posix.join(parentPath, 'node_modules', packageName);
@@ -51,10 +51,11 @@ function splitLicenseText(text) {
     return { copyright: [...new Set(copyrightLines)].join('\n'), terms: paragraphs.filter(Boolean).join('\n\n') };
 }
 
-function findMostCommonTerms(packages) {
-    const allTerms = packages.map(({ terms }) => terms).filter(Boolean);
-    const countUses = terms => allTerms.filter(otherTerms => otherTerms === terms).length;
-    return allTerms.toSorted((first, second) => countUses(second) - countUses(first))[0] ?? '';
+// The length is part of the weight, because several packages ship only a short reference to their licence.
+function selectRepresentativeTerms(packages) {
+    const allTerms = packages.map(({ terms }) => terms);
+    const getWeight = terms => terms.length * allTerms.filter(otherTerms => otherTerms === terms).length;
+    return allTerms.toSorted((first, second) => getWeight(second) - getWeight(first))[0];
 }
 
 /** Returns the app's npm packages as `[{ licenseId, terms, packages: [{ name, copyright }] }]`, with each licence's terms once. */
@@ -72,7 +73,7 @@ export async function collectLicenses() {
     return Object.entries(packagesByLicense)
         .map(([licenseId, packages]) => ({
             licenseId,
-            terms: findMostCommonTerms(packages),
+            terms: selectRepresentativeTerms(packages),
             packages: packages.map(({ name, copyright }) => ({ name, copyright })),
         }))
         .sort((first, second) => second.packages.length - first.packages.length);

@@ -1,8 +1,10 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
 
+import { logError } from '~/global/logger';
 import { selectUser, userChanged } from '~/store/reducers/account';
 
-import { loadEntitlement, submitTransaction, syncEntitlement } from './entitlement';
+import { loadEntitlement, saveEntitlement, submitTransaction, syncEntitlement } from './entitlement';
+import { deleteAllLetters, markAccountLettersRevoked } from './letters';
 
 /** Keeps the user and their entitlement current while the app runs. Returns the function that stops it. */
 export function startAccountSync() {
@@ -40,3 +42,27 @@ export const signUp = createAsyncThunk('account/signUp', (login, { extra, signal
 export const sendPasswordReset = createAsyncThunk('account/sendPasswordReset', (email, { extra }) =>
     extra.auth.sendPasswordReset(email),
 );
+
+/** Signs the current user in again with `credential`, because the server deletes an account only after a recent sign-in. */
+export function authorizeAccountDeletion(credential) {
+    return async (dispatch, getState, { auth }) => {
+        await auth.reauthenticate(credential);
+        if (credential.authorizationCode) {
+            // An outage at Apple must not prevent the deletion.
+            await auth.revokeAppleAuthorization(credential).catch(error => logError('revokeAppleAuthorization', error));
+        }
+    };
+}
+
+/** Deletes the account on the server, then its local data. The sign-out is last, so that a failed step can be retried. */
+export function deleteAccount({ userId, shouldDeleteLocalLetters }) {
+    return async (dispatch, getState, { accountFunctions, auth }) => {
+        await accountFunctions.deleteAccount();
+        await dispatch(markAccountLettersRevoked(userId));
+        if (shouldDeleteLocalLetters) {
+            await dispatch(deleteAllLetters());
+        }
+        await dispatch(saveEntitlement({ userId, entitlement: null }));
+        await auth.signOut();
+    };
+}

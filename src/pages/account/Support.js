@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import { SPACING } from '~/global/theme';
+import { selectHasPro } from '~/store/reducers/account';
+
+import ProBenefits from './ProBenefits';
+import PurchasePanel from './PurchasePanel';
+import SupportCollage from './SupportCollage';
+
+const OFFER_TEXT = {
+    heading: 'Pay once, keep it all',
+    body: 'Deckle has no adverts and no subscription. One purchase supports it and unlocks PRO on every phone you sign in to.',
+};
+const OWNED_TEXT = {
+    heading: 'PRO is yours',
+    body: 'Thank you for supporting Deckle. Everything below is unlocked on every phone you sign in to.',
+};
+
+export default function Support() {
+    const { colors } = useTheme();
+    const { width } = useWindowDimensions();
+    const hasPro = useSelector(selectHasPro);
+    const { heading, body } = hasPro ? OWNED_TEXT : OFFER_TEXT;
+
+    return (
+        <View style={styles.screen}>
+            <ScrollView>
+                <SupportCollage width={width} />
+                <View style={styles.content}>
+                    <View style={styles.introduction}>
+                        <Text variant="headlineMedium" role="heading" style={styles.centered}>
+                            {heading}
+                        </Text>
+                        <Text variant="bodyLarge" style={[styles.centered, { color: colors.onSurfaceVariant }]}>
+                            {body}
+                        </Text>
+                    </View>
+                    <ProBenefits width={width - 2 * SPACING.lg} />
+                </View>
+            </ScrollView>
+            <PurchasePanel hasPro={hasPro} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: { gap: SPACING.xxl, padding: SPACING.lg },
+    introduction: { gap: SPACING.sm },
+    centered: { textAlign: 'center' },
+});

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+import { showToast } from '~/global/toast';
+import { useSignInGate } from '~/navigation/useSignInGate';
+import { buyPro, restorePro } from '~/store/actions/entitlement';
+
+import { ACCOUNT_ERROR_MESSAGES } from './accountErrors';
+
+const THUNKS_BY_OPERATION = { buy: buyPro, restore: restorePro };
+const STATUS_WITHOUT_PRICE = { isAvailable: true, displayPrice: null };
+
+const UNLOCKED_MESSAGES = {
+    purchased: 'Thank you! PRO is unlocked.',
+    'already-owned': 'You already own PRO, so there was nothing to pay.',
+    restored: 'PRO is restored.',
+};
+const STILL_LOCKED_MESSAGES = {
+    cancelled: 'Purchase cancelled. You haven’t been charged.',
+    pending: 'Your purchase is waiting for approval. PRO unlocks by itself once it goes through.',
+    unverified: 'You’ve paid, but we couldn’t confirm it yet. Deckle will try again, or you can tap Restore purchase.',
+    refunded: 'This purchase was refunded, so PRO is locked.',
+    'nothing-to-restore': 'No purchase was found. Check that you’re signed in to the account that bought PRO.',
+};
+const ERROR_MESSAGES = {
+    ...ACCOUNT_ERROR_MESSAGES,
+    'purchase-claimed': 'This purchase belongs to another Deckle account. Sign in to that one to use PRO.',
+    'purchase-not-found': 'The store doesn’t recognise this purchase yet. Please try again later.',
+    'store-failed': 'The store couldn’t complete that. Please try again.',
+};
+
+/** Returns the store's `{ isAvailable, displayPrice }`, and asks again when the connection returns. */
+export function useBillingStatus() {
+    const { billing, connectivity } = useServices();
+    const [status, setStatus] = useState(STATUS_WITHOUT_PRICE);
+
+    useEffect(() => {
+        const loadStatus = () => billing.getStatus().then(setStatus, error => logError('getStatus', error));
+        loadStatus();
+        return connectivity.subscribeToConnectivity(isOnline => isOnline && loadStatus());
+    }, [billing, connectivity]);
+
+    return status;
+}
+
+/** Runs 'buy' or 'restore', after a sign-in if needed. Unlocking PRO closes the screen; other outcomes set `message`. */
+export function usePurchase() {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const runIfSignedIn = useSignInGate();
+    const { haptics } = useServices();
+    const [lastOperation, setLastOperation] = useState(null);
+    const [message, setMessage] = useState(null);
+
+    async function performOperation(operation) {
+        setLastOperation(operation);
+        setMessage(null);
+        const outcome = await dispatch(THUNKS_BY_OPERATION[operation]()).unwrap();
+
+        if (outcome in STILL_LOCKED_MESSAGES) {
+            setMessage(STILL_LOCKED_MESSAGES[outcome]);
+            return;
+        }
+        haptics.playSuccess();
+        showToast(UNLOCKED_MESSAGES[outcome]);
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
+    }
+
+    const [runOperation, isRunning] = useAsyncAction('purchase', performOperation, ERROR_MESSAGES);
+
+    return {
+        message,
+        runningOperation: isRunning ? lastOperation : null,
+        startOperation: operation => runIfSignedIn(() => runOperation(operation)),
+    };
+}

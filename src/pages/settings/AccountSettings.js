@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+import ConfirmDialog from '~/components/ConfirmDialog';
+import { useServices } from '~/global/ServicesContext';
+import { ROUTES } from '~/navigation/routes';
+import { selectHasPro, selectUser } from '~/store/reducers/account';
+
+import SettingsRow from './SettingsRow';
+import SettingsSection from './SettingsSection';
+
+const PRO_ROW = { icon: 'heart', title: 'PRO is unlocked', description: 'Thank you for supporting Deckle' };
+const FREE_ROW = { icon: 'heart-outline', title: 'Support us and unlock PRO', description: 'You have the free version' };
+
+export default function AccountSettings() {
+    const navigation = useNavigation();
+    const { auth } = useServices();
+    const user = useSelector(selectUser);
+    const hasPro = useSelector(selectHasPro);
+    const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+    async function signOut() {
+        await auth.signOut();
+        setIsConfirmingSignOut(false);
+    }
+
+    return (
+        <SettingsSection title="Account">
+            {user ? (
+                <SettingsRow icon="account-circle-outline" title="Signed in" description={user.email} />
+            ) : (
+                <SettingsRow
+                    icon="account-circle-outline"
+                    title="Sign in"
+                    description="To send letters and keep PRO"
+                    onPress={() => navigation.navigate(ROUTES.signIn)}
+                />
+            )}
+            <SettingsRow {...(hasPro ? PRO_ROW : FREE_ROW)} onPress={() => navigation.navigate(ROUTES.support)} />
+            {user && (
+                <>
+                    <SettingsRow icon="logout" title="Sign out" onPress={() => setIsConfirmingSignOut(true)} />
+                    <SettingsRow
+                        isDestructive
+                        icon="account-remove-outline"
+                        title="Delete account"
+                        onPress={() => navigation.navigate(ROUTES.deleteAccount)}
+                    />
+                </>
+            )}
+            {isConfirmingSignOut && (
+                <ConfirmDialog
+                    title="Sign out?"
+                    message="Your letters and creations stay on this phone. You’ll need to sign in again to send or revoke letters, or to use PRO."
+                    confirmLabel="Yes, sign out"
+                    onConfirm={signOut}
+                    onDismiss={() => setIsConfirmingSignOut(false)}
+                />
+            )}
+        </SettingsSection>
+    );
+}

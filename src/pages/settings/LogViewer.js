@@ -1,0 +1,75 @@
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppButton from '~/components/AppButton';
+import StatusMessage from '~/components/StatusMessage';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { formatDisplayDate } from '~/global/dates';
+import { getLogEntries, subscribeToLog } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+import { SPACING } from '~/global/theme';
+import { showToast } from '~/global/toast';
+
+const LOG_DESCRIPTION = 'The log lists problems since Deckle was opened. It holds no letter text, keys or links.';
+
+function LogRow({ entry }) {
+    const { colors } = useTheme();
+    const isError = entry.level === 'error';
+
+    return (
+        <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
+            <Text variant="labelMedium" style={{ color: isError ? colors.error : colors.warning }}>
+                {isError ? 'Error' : 'Warning'} at {formatDisplayDate(entry.loggedAt, 'HH:mm:ss')}
+            </Text>
+            <Text selectable variant="bodyMedium">
+                {entry.message}
+            </Text>
+        </View>
+    );
+}
+
+function LogHeader() {
+    const { clipboard } = useServices();
+    const [copyLog] = useAsyncAction('copy log', async () => {
+        const lines = getLogEntries().map(({ loggedAt, level, message }) => `${loggedAt} ${level} ${message}`);
+        await clipboard.copyText(lines.join('\n'));
+        showToast('Log copied');
+    });
+
+    return (
+        <View style={styles.header}>
+            <Text variant="bodyLarge">{LOG_DESCRIPTION}</Text>
+            <AppButton mode="tonal" icon="content-copy" label="Copy log" onPress={copyLog} />
+        </View>
+    );
+}
+
+export default function LogViewer() {
+    const insets = useSafeAreaInsets();
+    const entries = useSyncExternalStore(subscribeToLog, getLogEntries);
+
+    if (entries.length === 0) {
+        return <StatusMessage icon="check-circle-outline" title="Nothing to report" body={LOG_DESCRIPTION} />;
+    }
+    return (
+        <FlashList
+            data={[...entries].reverse()}
+            ListHeaderComponent={LogHeader}
+            renderItem={({ item }) => <LogRow entry={item} />}
+            contentContainerStyle={{ paddingBottom: insets.bottom }}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: SPACING.md, padding: SPACING.lg },
+    row: {
+        gap: SPACING.xs,
+        marginHorizontal: SPACING.lg,
+        paddingVertical: SPACING.md,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
+});

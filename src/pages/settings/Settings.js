@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import ScrollScreen from '~/components/ScrollScreen';
+import { useServices } from '~/global/ServicesContext';
+import { SPACING } from '~/global/theme';
+import { ROUTES } from '~/navigation/routes';
+
+import { version } from '../../../package.json';
+import AccountSettings from './AccountSettings';
+import AppearanceSettings from './AppearanceSettings';
+import SettingsRow from './SettingsRow';
+import SettingsSection from './SettingsSection';
+import StorageUsageRow from './StorageUsageRow';
+
+const ABOUT_ROWS = [
+    { routeName: ROUTES.privacyPolicy, icon: 'shield-lock-outline', title: 'Privacy policy' },
+    { routeName: ROUTES.notices, icon: 'scale-balance', title: 'Open-source notices' },
+    { routeName: ROUTES.logViewer, icon: 'text-box-search-outline', title: 'App log' },
+];
+
+export default function Settings({ navigation }) {
+    const { colors } = useTheme();
+    const { developerScreens } = useServices();
+
+    return (
+        <ScrollScreen contentStyle={styles.content}>
+            <AccountSettings />
+            <AppearanceSettings />
+            <SettingsSection title="On this phone">
+                <SettingsRow
+                    icon="archive-lock-outline"
+                    title="Letter backup"
+                    description="Save or restore your letters"
+                    onPress={() => navigation.navigate(ROUTES.letterBackup)}
+                />
+                <StorageUsageRow />
+            </SettingsSection>
+            <SettingsSection title="About">
+                {ABOUT_ROWS.map(({ routeName, icon, title }) => (
+                    <SettingsRow key={routeName} icon={icon} title={title} onPress={() => navigation.navigate(routeName)} />
+                ))}
+            </SettingsSection>
+            {developerScreens.length > 0 && (
+                <SettingsSection title="Developer">
+                    {developerScreens.map(({ name, options }) => (
+                        <SettingsRow
+                            key={name}
+                            icon="flask-outline"
+                            title={options.title}
+                            onPress={() => navigation.navigate(name)}
+                        />
+                    ))}
+                </SettingsSection>
+            )}
+            <Text variant="bodySmall" style={[styles.version, { color: colors.onSurfaceVariant }]}>
+                Deckle {version}
+            </Text>
+        </ScrollScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: SPACING.xl },
+    version: { textAlign: 'center' },
+});

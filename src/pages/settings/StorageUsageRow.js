@@ -1,0 +1,55 @@
+import { useCallback, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+
+import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+
+import SettingsRow from './SettingsRow';
+
+const BYTES_PER_KB = 1e3;
+const BYTES_PER_MB = 1e6;
+const BYTES_PER_GB = 1e9;
+
+function formatSize(sizeBytes) {
+    if (sizeBytes >= BYTES_PER_GB) {
+        return `${(sizeBytes / BYTES_PER_GB).toFixed(1)} GB`;
+    }
+    return sizeBytes >= BYTES_PER_MB
+        ? `${(sizeBytes / BYTES_PER_MB).toFixed(1)} MB`
+        : `${Math.ceil(sizeBytes / BYTES_PER_KB)} kB`;
+}
+
+async function measureFileBytes(fileStore) {
+    const files = await fileStore.listFiles();
+    return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+}
+
+async function measureRecordBytes(keyValueStore) {
+    const encoder = new TextEncoder();
+    const entries = await keyValueStore.getItems(await keyValueStore.listKeys());
+    return entries.reduce((totalBytes, [, value]) => totalBytes + encoder.encode(value).length, 0);
+}
+
+async function describeStorageUsage({ mediaStore, cacheStore, keyValueStore }) {
+    return [
+        `Creations: ${formatSize(await measureFileBytes(mediaStore))}`,
+        `Letters and other data: ${formatSize(await measureRecordBytes(keyValueStore))}`,
+        `Temporary files: ${formatSize(await measureFileBytes(cacheStore))}`,
+    ].join('\n');
+}
+
+export default function StorageUsageRow() {
+    const services = useServices();
+    const [description, setDescription] = useState('Measuring…');
+
+    useFocusEffect(
+        useCallback(() => {
+            describeStorageUsage(services).then(setDescription, error => {
+                logError('describeStorageUsage', error);
+                setDescription('Couldn’t be measured just now');
+            });
+        }, [services]),
+    );
+
+    return <SettingsRow icon="chart-donut" title="Storage used" description={description} />;
+}
