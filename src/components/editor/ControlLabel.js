@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+/** The visible name of a control. It takes the free space of its row; the control itself carries the accessible name. */
+export default function ControlLabel({ text }) {
+    const { colors } = useTheme();
+
+    return (
+        <Text aria-hidden variant="labelMedium" style={[styles.label, { color: colors.onSurfaceVariant }]}>
+            {text}
+        </Text>
+    );
+}
+
+const styles = StyleSheet.create({
+    label: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Touchable from '~/components/Touchable';
+import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+
+import { useEditor, useEditorState } from './editorContext';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { usePanelSizes } from './usePanelSizes';
+
+function TabButton({ tab, isSelected, onPress }) {
+    const { colors } = useTheme();
+    const color = isSelected ? colors.primary : colors.onSurfaceVariant;
+
+    return (
+        <Touchable role="tab" aria-label={tab.title} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+            <View style={[styles.tabIcon, isSelected && { backgroundColor: colors.primaryContainer }]}>
+                <Icon source={tab.icon} size={ICON_SIZES.md} color={color} />
+            </View>
+            <Text variant="labelSmall" style={{ color }}>
+                {tab.title}
+            </Text>
+        </Touchable>
+    );
+}
+
+/** The panel under the canvas. Each of `tabs` is `{ id, title, icon, content, isTall }`; only one content is mounted. */
+export default function ControlTabs({ tabs }) {
+    const { session } = useEditor();
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const isKeyboardVisible = useIsKeyboardVisible();
+    const { panelHeight, tallPanelHeight } = usePanelSizes();
+    const tabId = useEditorState(state => state.view.tabId);
+    const selectedTab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
+    const height = selectedTab.isTall && !isKeyboardVisible ? tallPanelHeight : panelHeight;
+
+    return (
+        <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+            <View style={{ height }}>
+                <ScrollView
+                    key={selectedTab.id}
+                    keyboardShouldPersistTaps="handled"
+                    persistentScrollbar
+                    contentContainerStyle={styles.content}
+                >
+                    {selectedTab.content}
+                </ScrollView>
+            </View>
+            {!isKeyboardVisible && (
+                <View style={{ paddingBottom: insets.bottom }}>
+                    <ScrollView
+                        horizontal
+                        role="tablist"
+                        showsHorizontalScrollIndicator={false}
+                        contentContainerStyle={styles.tabs}
+                    >
+                        {tabs.map(tab => (
+                            <TabButton
+                                key={tab.id}
+                                tab={tab}
+                                isSelected={tab === selectedTab}
+                                onPress={() => session.updateView({ tabId: tab.id })}
+                            />
+                        ))}
+                    </ScrollView>
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { borderTopWidth: StyleSheet.hairlineWidth },
+    content: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        gap: SPACING.xs,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.xs,
+    },
+    tabs: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+    tab: { flexGrow: 1, alignItems: 'center', padding: SPACING.xs },
+    tabIcon: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADII.full, overflow: 'hidden' },
+});

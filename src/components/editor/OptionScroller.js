@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '~/global/theme';
+
+/** A group of options that is centred when it fits, and otherwise scrolls from edge to edge of the panel. */
+export default function OptionScroller({ label, children }) {
+    return (
+        <View role="radiogroup" aria-label={label} style={styles.group}>
+            <ScrollView
+                horizontal
+                keyboardShouldPersistTaps="handled"
+                showsHorizontalScrollIndicator={false}
+                contentContainerStyle={styles.options}
+            >
+                {children}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { marginHorizontal: -SPACING.lg },
+    options: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,40 @@
+import { clampCrop, DEFAULT_CROP, getPhotoRect } from '~/graphics/photoPlacement';
+
+export const MAX_CROP_ZOOM = 5;
+
+// Below this fraction of the photo, an axis has no room to move.
+const MIN_SLACK_FRACTION = 0.001;
+
+/** Returns the photo's crop with `changes` applied, limited so that the photo still covers `frame.rect`. */
+export function adjustCrop(photo, frame, changes) {
+    const crop = { ...clampCrop(photo, frame.rect, photo.crop ?? DEFAULT_CROP), ...changes };
+    return clampCrop(photo, frame.rect, { ...crop, zoom: Math.min(crop.zoom, MAX_CROP_ZOOM) });
+}
+
+/** Returns the crop after the photo is dragged by `offset` output pixels. */
+export function moveCrop(photo, frame, offset) {
+    const { centerX, centerY } = adjustCrop(photo, frame);
+    const { width, height } = getPhotoRect(photo, frame.rect, photo.crop);
+    const radians = ((frame.rotationDegrees ?? 0) * Math.PI) / 180;
+    return adjustCrop(photo, frame, {
+        centerX: centerX - (offset.x * Math.cos(radians) + offset.y * Math.sin(radians)) / width,
+        centerY: centerY - (offset.y * Math.cos(radians) - offset.x * Math.sin(radians)) / height,
+    });
+}
+
+function getMinCenter(photo, frame, axisName) {
+    return adjustCrop(photo, frame, { [axisName]: 0 })[axisName];
+}
+
+/** Returns where the frame lies along `axisName` ('centerX' or 'centerY'): 0 at one edge of the photo, 1 at the other. */
+export function getCropPosition(photo, frame, axisName) {
+    const minCenter = getMinCenter(photo, frame, axisName);
+    const slack = 1 - 2 * minCenter;
+    return slack < MIN_SLACK_FRACTION ? null : (adjustCrop(photo, frame)[axisName] - minCenter) / slack;
+}
+
+/** Returns the crop whose getCropPosition along `axisName` is `position`. */
+export function setCropPosition(photo, frame, axisName, position) {
+    const minCenter = getMinCenter(photo, frame, axisName);
+    return adjustCrop(photo, frame, { [axisName]: minCenter + position * (1 - 2 * minCenter) });
+}
