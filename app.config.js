@@ -1,4 +1,28 @@
+const path = require('node:path');
+
+const { assertReleaseSettings, getLetterLinkLocation } = require('./config/buildSettings');
+const { PRIVACY_MANIFEST } = require('./config/privacyManifest');
 const { version } = require('./package.json');
+
+const APPLICATION_ID = 'app.deckle';
+const COLORS = { accent: '#A8322A', darkAccent: '#F2867A', background: '#FAF6EE', darkBackground: '#161413' };
+
+// The template and the libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+    'android.permission.ACCESS_WIFI_STATE',
+    'android.permission.SYSTEM_ALERT_WINDOW',
+    'android.permission.USE_BIOMETRIC',
+    'android.permission.USE_FINGERPRINT',
+];
+
+assertReleaseSettings(process.env);
+const letterLinkLocation = getLetterLinkLocation(process.env.EXPO_PUBLIC_READER_URL);
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+// Paths are absolute, because dev/ and dev/preview/ are project roots that share this file.
+function getAssetPath(fileName) {
+    return path.join(__dirname, 'assets', fileName);
+}
 
 module.exports = {
     name: 'Deckle',
@@ -7,6 +31,71 @@ module.exports = {
     version,
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: 'app.deckle' },
-    android: { package: 'app.deckle' },
+    primaryColor: COLORS.accent,
+    icon: getAssetPath('icon.png'),
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        usesAppleSignIn: true,
+        associatedDomains: letterLinkLocation ? [`applinks:${letterLinkLocation.host}`] : undefined,
+        privacyManifests: PRIVACY_MANIFEST,
+        // By default AsyncStorage keeps its records out of iCloud and device backups.
+        infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    },
+    android: {
+        package: APPLICATION_ID,
+        adaptiveIcon: {
+            foregroundImage: getAssetPath('adaptive-icon.png'),
+            monochromeImage: getAssetPath('adaptive-icon-monochrome.png'),
+            backgroundColor: COLORS.accent,
+        },
+        blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+        intentFilters: letterLinkLocation
+            ? [
+                  {
+                      action: 'VIEW',
+                      autoVerify: true,
+                      category: ['BROWSABLE', 'DEFAULT'],
+                      data: { scheme: 'https', ...letterLinkLocation },
+                  },
+              ]
+            : undefined,
+    },
+    plugins: [
+        [
+            'expo-splash-screen',
+            {
+                image: getAssetPath('splash-icon.png'),
+                imageWidth: 160,
+                backgroundColor: COLORS.background,
+                dark: { backgroundColor: COLORS.darkBackground },
+            },
+        ],
+        [
+            'expo-camera',
+            {
+                cameraPermission: 'Deckle uses the camera to scan the QR codes on tickets and letters.',
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
+        [
+            'expo-media-library',
+            {
+                photosPermission:
+                    'Deckle shows your photos so that you can choose one to create with. They stay on your phone.',
+                savePhotosPermission: 'Deckle saves the pictures that you make to your photo library.',
+                preventAutomaticLimitedAccessAlert: true,
+                granularPermissions: ['photo'],
+            },
+        ],
+        ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+        'expo-apple-authentication',
+        googleIosClientId && [
+            '@react-native-google-signin/google-signin',
+            { iosUrlScheme: googleIosClientId.split('.').reverse().join('.') },
+        ],
+        'react-native-quick-crypto',
+        [require.resolve('./config/withAndroidAccentColor'), { light: COLORS.accent, dark: COLORS.darkAccent }],
+        require.resolve('./config/withAndroidStorage'),
+    ].filter(Boolean),
 };

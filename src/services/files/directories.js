@@ -1,6 +1,6 @@
 import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 
-// config/withAndroidBackupRules.js names this directory too.
+// The backup rules in config/androidResources name this directory too.
 export const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
 export const WORKING_DIRECTORY = `${CachesDirectoryPath}/working`;
 export const PICKED_DIRECTORY = `${CachesDirectoryPath}/picked`;
