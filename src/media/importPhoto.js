@@ -1,15 +1,15 @@
-import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 
 import { extractPalette } from '~/color/palette';
 import { logError } from '~/global/logger';
 import { createRect, limitSize } from '~/graphics/geometry';
-import { convertToSrgb, decodeImage, encodeImage, getImageSize, readImagePixels, resizeImage } from '~/graphics/images';
+import { convertToSrgb, decodeImage, encodeImage, getImageSize, resizeImage, samplePixels } from '~/graphics/images';
 import { MAX_PHOTO_EDGE_PX, OUTPUT_FORMATS, PREVIEW_PHOTO_EDGE_PX } from '~/graphics/outputFormats';
 import { renderImage } from '~/graphics/passes';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { drawImage } from '~/graphics/shaders';
 
-import { assertPhotoSize, createDecodeError, readPhotoHeader } from './photoHeader';
+import { ALPHA_IMAGE_TYPES, assertPhotoSize, createDecodeError, readPhotoHeader } from './photoHeader';
 
 const PALETTE_COLOR_COUNT = 5;
 const PALETTE_SAMPLE_EDGE_PX = 160;
@@ -22,36 +22,26 @@ function decodeSourceImage(bytes, header) {
     }
 }
 
-function renderOnWhite(image, size) {
+function renderOnBackground(image, size, backgroundColor) {
     return renderImage(size, canvas => {
-        canvas.clear(Skia.Color('white'));
+        canvas.clear(Skia.Color(backgroundColor));
         drawImage(canvas, image, createRect(size));
     });
 }
 
-// Nearest-neighbour sampling keeps the photo's own colours, where averaging would turn a small red subject pink.
-function extractImagePalette(image) {
-    const size = getImageSize(image);
-    const sampleSize = limitSize(size, PALETTE_SAMPLE_EDGE_PX);
-    const sample = renderImage(sampleSize, canvas =>
-        canvas.drawImageRectOptions(image, createRect(size), createRect(sampleSize), FilterMode.Nearest, MipmapMode.None),
-    );
-    return extractPalette(readImagePixels(sample).data, PALETTE_COLOR_COUNT);
-}
-
-function normalizePhoto(sourceBytes) {
+function normalizePhoto(sourceBytes, backgroundColor) {
     const header = readPhotoHeader(sourceBytes);
-    // A screenshot stays lossless, so that its text keeps its edges.
-    const format = ['png', 'gif'].includes(header?.type) ? 'png' : 'jpeg';
+    const format = ALPHA_IMAGE_TYPES.includes(header?.type) ? 'png' : 'jpeg';
 
     return runInResourceScope(() => {
         const sourceImage = convertToSrgb(decodeSourceImage(sourceBytes, header));
         const size = limitSize(getImageSize(sourceImage), MAX_PHOTO_EDGE_PX);
-        const image = renderOnWhite(sourceImage, size);
+        const image = renderOnBackground(sourceImage, size, backgroundColor);
         const previewImage = resizeImage(image, PREVIEW_PHOTO_EDGE_PX);
         const bytes = encodeImage(image, format);
         const previewBytes = previewImage === image ? bytes : encodeImage(previewImage, format);
-        return { size, format, bytes, previewBytes, palette: extractImagePalette(previewImage) };
+        const palette = extractPalette(samplePixels(previewImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT);
+        return { size, format, bytes, previewBytes, palette };
     });
 }
 
@@ -71,14 +61,15 @@ async function savePhotoFiles({ cacheStore, crypto }, { format, bytes, previewBy
 }
 
 /**
- * Turns a picked asset into a photo whose two files are in `cacheStore`: upright, sRGB, opaque, at most MAX_PHOTO_EDGE_PX
- * long and without metadata. It releases the asset, also after a failure, which getPhotoErrorMessage explains.
+ * Turns a picked asset into a photo whose two files are in `cacheStore`: upright, sRGB, at most MAX_PHOTO_EDGE_PX long,
+ * without metadata, and over white unless `shouldKeepTransparency`. It releases the asset, also after a failure, which
+ * getPhotoErrorMessage explains.
  */
-export async function importPhoto(services, asset) {
+export async function importPhoto(services, asset, { shouldKeepTransparency = false } = {}) {
     try {
         assertPhotoSize(asset);
         const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
-        const photo = normalizePhoto(bytes);
+        const photo = normalizePhoto(bytes, shouldKeepTransparency ? 'transparent' : 'white');
         const fileNames = await savePhotoFiles(services, photo);
         return { ...fileNames, ...photo.size, capturedOn: asset.capturedOn ?? null, palette: photo.palette };
     } finally {

@@ -4,6 +4,9 @@ import { AppError } from '~/errors/AppError';
 
 export const MAX_PHOTO_MEGAPIXELS = 250;
 
+/** Header types that are re-encoded as PNG, because JPEG would blur a screenshot and lose transparency. */
+export const ALPHA_IMAGE_TYPES = ['png', 'webp', 'gif'];
+
 /** Throws 'photo-too-large' for more than MAX_PHOTO_MEGAPIXELS. Unknown dimensions pass. */
 export function assertPhotoSize({ width, height }) {
     if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {

@@ -2,15 +2,13 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { AppError } from '~/errors/AppError';
-import { createDecodeError, readPhotoHeader } from '~/media/photoHeader';
+import { ALPHA_IMAGE_TYPES, createDecodeError, readPhotoHeader } from '~/media/photoHeader';
 
 import { classifyWriteError, convertUriToPath, deletePath, readBytes } from './files/fileSystem';
 
 // A JPEG declares its size after its EXIF, XMP and ICC segments.
 const HEADER_SIZE_BYTES = 512 * 1024;
 const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
-// These are converted to PNG, because JPEG would blur a screenshot and put black behind transparency.
-const ALPHA_IMAGE_TYPES = ['png', 'webp', 'gif'];
 
 async function encodeImage(image, sourceType) {
     const format = ALPHA_IMAGE_TYPES.includes(sourceType) ? SaveFormat.PNG : SaveFormat.JPEG;

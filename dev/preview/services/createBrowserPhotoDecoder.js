@@ -3,7 +3,16 @@ import { createDecodeError, readPhotoHeader } from '~/media/photoHeader';
 
 import { browserFileSystem, readBlob } from './browserFiles';
 
-async function downsamplePhoto(bytes, header, maxEdgePx) {
+// Skia's web build fails to copy an image whose pixels are not 4 bytes, such as a greyscale one.
+function hasUnsupportedColorType(bytes) {
+    const { CanvasKit } = globalThis;
+    const image = CanvasKit.MakeImageFromEncoded(bytes);
+    const isUnsupported = image !== null && image.getImageInfo().colorType !== CanvasKit.ColorType.RGBA_8888;
+    image?.delete();
+    return isUnsupported;
+}
+
+async function convertPhoto(bytes, header, maxEdgePx) {
     const bitmap = await createImageBitmap(new Blob([bytes])).catch(error => {
         throw createDecodeError(header, error);
     });
@@ -22,8 +31,8 @@ export function createBrowserPhotoDecoder() {
         async decodePhoto(asset, { maxEdgePx }) {
             const bytes = await browserFileSystem.readFile(asset.uri);
             const header = readPhotoHeader(bytes);
-            const isOversized = header !== null && getLongEdge(header) > maxEdgePx;
-            return { bytes: isOversized ? await downsamplePhoto(bytes, header, maxEdgePx) : bytes };
+            const shouldConvert = header !== null && (getLongEdge(header) > maxEdgePx || hasUnsupportedColorType(bytes));
+            return { bytes: shouldConvert ? await convertPhoto(bytes, header, maxEdgePx) : bytes };
         },
     };
 }

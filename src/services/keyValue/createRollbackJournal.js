@@ -6,6 +6,9 @@ import { writeEntries } from './asyncStorage';
 
 export const JOURNAL_KEY = 'rollbackJournal';
 
+// From this length a value has its own file. Deleting that file then commits a write, even when the manifest has no space.
+const MIN_JOURNAL_LENGTH = 1025;
+
 /**
  * Makes writes atomic on iOS. There AsyncStorage keeps each long value in its own file and the rest in a manifest, goes on
  * after one of them fails, and then serves the unsaved values from memory. The journal holds the previous values until a
@@ -22,7 +25,7 @@ export function createRollbackJournal() {
     }
 
     async function clearJournal() {
-        await AsyncStorage.removeItem(JOURNAL_KEY);
+        await AsyncStorage.removeItem(JOURNAL_KEY).catch(error => logError('clearJournal', error));
         previousEntries = null;
     }
 
@@ -36,13 +39,13 @@ export function createRollbackJournal() {
         await rollBack();
         previousEntries = await AsyncStorage.multiGet(entries.map(([key]) => key));
         try {
-            await AsyncStorage.setItem(JOURNAL_KEY, JSON.stringify(previousEntries));
+            await AsyncStorage.setItem(JOURNAL_KEY, JSON.stringify(previousEntries).padEnd(MIN_JOURNAL_LENGTH));
             await writeEntries(entries);
-            await clearJournal();
         } catch (error) {
             await rollBack().catch(rollbackError => logError('rollBack', rollbackError));
             throw error;
         }
+        await clearJournal();
     }
 
     let lastOperation = rollBackInterruptedWrite().catch(error => logError('rollBackInterruptedWrite', error));

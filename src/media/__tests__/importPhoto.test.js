@@ -1,0 +1,156 @@
+import { ImageFormat } from '@shopify/react-native-skia';
+import { imageSize } from 'image-size';
+
+import { addExifOrientation, createBlackPng, createPngHeader } from '../../../test/pixels/imageFiles';
+import { findPixelBounds, getPixel } from '../../../test/pixels/measurePixels';
+import { createScenePhoto, createSolidPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
+import { decodePixels, readPixels } from '../../../test/pixels/renderPixels';
+import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
+import { importPhoto } from '../importPhoto';
+import { getPhotoErrorMessage } from '../photoErrors';
+
+const SCENE_PHOTO = createScenePhoto();
+const SCENE_JPEG = SCENE_PHOTO.image.encodeToBytes(ImageFormat.JPEG, 100);
+let services;
+
+beforeEach(() => {
+    services = createMemoryDeviceServices();
+});
+
+async function importFile(bytes, assetFields) {
+    services.mediaPicker.queuePhotos([{ bytes, ...assetFields }]);
+    const [asset] = await services.mediaPicker.pickPhotos({ maxCount: 1 });
+    return importPhoto(services, asset);
+}
+
+async function importPixels(bytes) {
+    const { fileName } = await importFile(bytes);
+    return decodePixels(await services.cacheStore.readFile(fileName));
+}
+
+async function readStoredSize(fileName) {
+    const { width, height } = imageSize(await services.cacheStore.readFile(fileName));
+    return [width, height];
+}
+
+test('a photo has its size, capture date and palette', async () => {
+    const bytes = createSolidPhoto({ width: 40, height: 30, color: '#C8503C' }).image.encodeToBytes();
+
+    expect(await importFile(bytes, { capturedOn: '2021-03-01' })).toMatchObject({
+        width: 40,
+        height: 30,
+        capturedOn: '2021-03-01',
+        palette: [{ hex: '#C8503C', weight: 1 }],
+    });
+});
+
+test('a 50 MP photo is stored at 4096 × 3084, with a smaller preview', async () => {
+    const photo = await importFile(createBlackPng({ width: 8160, height: 6144 }));
+
+    expect([photo.width, photo.height]).toEqual([4096, 3084]);
+    expect(await readStoredSize(photo.fileName)).toEqual([4096, 3084]);
+    expect(await readStoredSize(photo.previewFileName)).toEqual([1600, 1205]);
+});
+
+test('a screenshot keeps every pixel', async () => {
+    expect(await importPixels(SCENE_PHOTO.image.encodeToBytes())).toEqual(readPixels(SCENE_PHOTO));
+});
+
+test('transparency is composited over white', async () => {
+    const colors = [
+        [0, 0, 255, 128],
+        [0, 0, 0, 0],
+    ];
+
+    const pixels = await importPixels(
+        createTestPhoto({ width: 2, height: 1, getColor: x => colors[x] }).image.encodeToBytes(),
+    );
+
+    expect(getPixel(pixels, 0, 0)).toEqual([127, 127, 255, 255]);
+    expect(getPixel(pixels, 1, 0)).toEqual([255, 255, 255, 255]);
+});
+
+test('shouldKeepTransparency keeps the alpha channel', async () => {
+    const bytes = createSolidPhoto({ color: '#0000FF80' }).image.encodeToBytes();
+
+    const photo = await importPhoto(services, services.photoLibrary.addPhoto({ bytes }), { shouldKeepTransparency: true });
+
+    expect(getPixel(decodePixels(await services.cacheStore.readFile(photo.fileName)), 0, 0)).toEqual([0, 0, 255, 128]);
+});
+
+test.each([
+    [1, { x: 0, y: 0, width: 16 }],
+    [2, { x: 32, y: 0, width: 16 }],
+    [3, { x: 32, y: 24, width: 16 }],
+    [4, { x: 0, y: 24, width: 16 }],
+    [5, { x: 0, y: 0, width: 8 }],
+    [6, { x: 24, y: 0, width: 8 }],
+    [7, { x: 24, y: 32, width: 8 }],
+    [8, { x: 0, y: 32, width: 8 }],
+])('EXIF orientation %i moves the stored top-left corner to %j', async (orientation, expectedBounds) => {
+    const getColor = (x, y) => (x < 16 && y < 8 ? [0, 0, 0] : [255, 255, 255]);
+    const jpegBytes = createTestPhoto({ width: 48, height: 32, getColor }).image.encodeToBytes(ImageFormat.JPEG, 100);
+
+    const pixels = await importPixels(addExifOrientation(jpegBytes, orientation));
+
+    expect(findPixelBounds(pixels, ([red]) => red < 128)).toMatchObject(expectedBounds);
+});
+
+test('neither stored file holds the EXIF segment or appended data', async () => {
+    await importFile(new Uint8Array(Buffer.concat([addExifOrientation(SCENE_JPEG, 1), Buffer.from('ftypmp42')])));
+
+    const storedBytes = Buffer.concat([...services.cacheStore.files.values()].map(({ bytes }) => bytes));
+    expect(services.cacheStore.files.size).toBe(2);
+    expect(storedBytes.toString('latin1')).not.toMatch(/Exif|ftypmp42/);
+});
+
+test("the picker's copy is deleted", async () => {
+    await importFile(SCENE_JPEG);
+
+    expect(services.fileSystem.externalFiles.size).toBe(0);
+});
+
+test("the library's original is kept", async () => {
+    const asset = services.photoLibrary.addPhoto({ bytes: SCENE_JPEG });
+
+    await importPhoto(services, asset);
+
+    expect(services.fileSystem.externalFiles.has(asset.uri)).toBe(true);
+});
+
+test('an asset that reports more than 250 MP does not reach the decoder', async () => {
+    const decodePhoto = jest.spyOn(services.photoDecoder, 'decodePhoto');
+
+    await expect(importFile(SCENE_JPEG, { width: 20_000, height: 12_501 })).rejects.toMatchObject({
+        code: 'photo-too-large',
+    });
+
+    expect(decodePhoto).not.toHaveBeenCalled();
+});
+
+describe.each([
+    ['an empty file', new Uint8Array(), 'is empty'],
+    ['a text file', new TextEncoder().encode('Shopping list'), 'isn’t a photo'],
+    ['a PNG without pixels', createPngHeader({ width: 40, height: 30 }), 'is damaged'],
+    ['a header that declares more than 250 MP', createPngHeader({ width: 20_000, height: 12_501 }), 'up to 250 megapixels'],
+])('%s', (description, bytes, expectedCause) => {
+    test('is refused with its cause', async () => {
+        expect(await importFile(bytes).catch(getPhotoErrorMessage)).toContain(expectedCause);
+    });
+
+    test('leaves no file behind', async () => {
+        await expect(importFile(bytes)).rejects.toThrow();
+
+        expect([services.cacheStore.files.size, services.fileSystem.externalFiles.size]).toEqual([0, 0]);
+    });
+});
+
+test('a disk that fills between the two files leaves neither', async () => {
+    const { cacheStore } = services;
+    const { saveFile } = cacheStore;
+    cacheStore.saveFile = (fileName, bytes) => saveFile(fileName, bytes).then(() => cacheStore.setDiskFull(true));
+
+    await expect(importFile(SCENE_JPEG)).rejects.toMatchObject({ code: 'disk-full' });
+
+    expect(cacheStore.files.size).toBe(0);
+});

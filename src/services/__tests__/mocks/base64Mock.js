@@ -1,0 +1,4 @@
+// A mock of react-native-quick-base64. Like Buffer, it decodes both alphabets and does not pad URL-safe text.
+
+export const fromByteArray = (bytes, isUrlSafe) => Buffer.from(bytes).toString(isUrlSafe ? 'base64url' : 'base64');
+export const toByteArray = text => new Uint8Array(Buffer.from(text, 'base64'));

@@ -1,0 +1,214 @@
+import { DeviceEventEmitter, Linking, NativeModules, Share } from 'react-native';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { impactAsync } from 'expo-haptics';
+import { shareAsync } from 'expo-sharing';
+import { PaperProvider } from 'react-native-paper';
+
+import { subscribeToLog } from '~/global/logger';
+import { ServicesContext } from '~/global/ServicesContext';
+
+import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
+import { createClipboard } from '../createClipboard';
+import { createConnectivity } from '../createConnectivity';
+import { createCrypto } from '../createCrypto';
+import { createDocumentPicker } from '../createDocumentPicker';
+import { createHaptics } from '../createHaptics';
+import { createLinks } from '../createLinks';
+import { createSharing } from '../createSharing';
+import AndroidDatePickerDialog from '../datePicker/AndroidDatePickerDialog';
+import IosDatePickerDialog from '../datePicker/IosDatePickerDialog';
+import { addFile, CachesDirectoryPath, disk, resetDisk } from './mocks/fileSystemMock';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystemMock'));
+jest.mock('@react-native-clipboard/clipboard', () => ({ getString: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+// NetInfo's own JavaScript runs, because the polling is there. Only its native module is replaced.
+jest.mock('@react-native-community/netinfo', () => {
+    require('react-native').NativeModules.RNCNetInfo = {
+        configure: jest.fn(),
+        getCurrentState: jest.fn(),
+        addListener: jest.fn(),
+        removeListeners: jest.fn(),
+    };
+    return jest.requireActual('@react-native-community/netinfo');
+});
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-quick-base64', () => require('./mocks/base64Mock'));
+jest.mock('react-native-quick-crypto', () => require('node:crypto'));
+
+const LINK = 'https://example.com/l/id#k=key';
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    resetDisk();
+});
+
+describe('crypto', () => {
+    test('byte arrays of different lengths are unequal, not an error', () => {
+        expect(createCrypto().areBytesEqual(Uint8Array.of(1), Uint8Array.of(1, 2))).toBe(false);
+    });
+
+    test('base64url has its own alphabet and no padding', () => {
+        expect(createCrypto().encodeBase64Url(Uint8Array.of(0xfb, 0xff))).toBe('-_8');
+    });
+});
+
+describe('connectivity', () => {
+    const WIFI_STATE = { type: 'wifi', isConnected: true };
+    const OFFLINE_STATE = { type: 'none', isConnected: false };
+
+    test.each([
+        [WIFI_STATE, true],
+        [OFFLINE_STATE, false],
+        [{ type: 'unknown', isConnected: false }, true],
+    ])('the state %j gives isOnline %s', async (state, expectedIsOnline) => {
+        NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(state);
+
+        expect(await createConnectivity().getIsOnline()).toBe(expectedIsOnline);
+    });
+
+    test('no reachability request is made', async () => {
+        const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status: 204 });
+        NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(WIFI_STATE);
+
+        await createConnectivity().getIsOnline();
+
+        expect(fetchSpy).not.toHaveBeenCalled();
+    });
+
+    test('a listener is called only when the phone goes offline or online', async () => {
+        NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(WIFI_STATE);
+        const connectivity = createConnectivity();
+        const listener = jest.fn();
+        connectivity.subscribeToConnectivity(listener);
+        await connectivity.getIsOnline();
+
+        for (const state of [{ type: 'cellular', isConnected: true }, OFFLINE_STATE, OFFLINE_STATE, WIFI_STATE]) {
+            DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+        }
+
+        expect(listener.mock.calls).toEqual([[false], [true]]);
+    });
+});
+
+describe('document picker', () => {
+    function pickDocument(contents) {
+        const uri = addFile(`${CachesDirectoryPath}/DocumentPicker/copy 1.json`, contents);
+        getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'Letters.json', size: null }] });
+        return createDocumentPicker().pickDocument({ maxSizeBytes: 3 });
+    }
+
+    test('a document of exactly maxSizeBytes is returned with its name', async () => {
+        expect(await pickDocument([1, 2, 3])).toEqual({ fileName: 'Letters.json', bytes: Uint8Array.of(1, 2, 3) });
+    });
+
+    test('a larger document is refused and its copy is deleted', async () => {
+        await expect(pickDocument([1, 2, 3, 4])).rejects.toMatchObject({ code: 'file-too-large' });
+
+        expect(disk.files.size).toBe(0);
+    });
+
+    test('cancelling returns null', async () => {
+        getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+        expect(await createDocumentPicker().pickDocument({ maxSizeBytes: 3 })).toBeNull();
+    });
+
+    test('the second tap of a double tap returns null', async () => {
+        getDocumentAsync.mockRejectedValue({ code: 'ERR_PICKING_IN_PROGRESS' });
+
+        expect(await createDocumentPicker().pickDocument({ maxSizeBytes: 3 })).toBeNull();
+    });
+});
+
+describe('sharing', () => {
+    test('a link is shared as text, with its fragment', async () => {
+        const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+        await createSharing().shareText(LINK);
+
+        expect(shareSpy).toHaveBeenCalledWith({ message: LINK });
+    });
+
+    test('the second tap of a double tap is not an error', async () => {
+        shareAsync.mockRejectedValue({ code: 'ERR_SHARING_IN_PROGRESS' });
+
+        await expect(createSharing().shareFile('file:///a.pdf', 'application/pdf')).resolves.toBeUndefined();
+    });
+
+    test('an unreadable file is an error', async () => {
+        shareAsync.mockRejectedValue({ code: 'ERR_FILE_PERMISSION' });
+
+        await expect(createSharing().shareFile('file:///a.pdf', 'application/pdf')).rejects.toBeDefined();
+    });
+});
+
+describe('date picker', () => {
+    function DialogProviders({ children }) {
+        return (
+            <ServicesContext value={{ haptics: createFakeHaptics() }}>
+                <PaperProvider>{children}</PaperProvider>
+            </ServicesContext>
+        );
+    }
+
+    // The dialog's fade would otherwise update state after its test.
+    beforeAll(() => jest.useFakeTimers());
+    afterAll(() => jest.useRealTimers());
+
+    test("Android's dialog stays open across renders and confirms through the newest callback", () => {
+        const onConfirm = jest.fn();
+        render(<AndroidDatePickerDialog isoDate="2027-03-01" onConfirm={jest.fn()} />);
+        screen.rerender(<AndroidDatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />);
+
+        const [[{ value, onValueChange }], ...laterCalls] = DateTimePickerAndroid.open.mock.calls;
+        onValueChange({}, value);
+
+        expect(laterCalls).toEqual([]);
+        expect(onConfirm).toHaveBeenCalledWith('2027-03-01');
+    });
+
+    test("iOS's dialog confirms the local day that the wheels show", async () => {
+        const onConfirm = jest.fn();
+        render(<IosDatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />, { wrapper: DialogProviders });
+
+        fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(2027, 11, 31, 23, 59));
+        fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
+
+        expect(onConfirm.mock.calls).toEqual([['2027-12-31']]);
+    });
+});
+
+test('the clipboard reads as empty when Android holds an image', async () => {
+    Clipboard.getString.mockResolvedValue('null');
+
+    expect(await createClipboard().readText()).toBe('');
+});
+
+test('a failed haptic effect is logged and does not reject', async () => {
+    impactAsync.mockRejectedValue(new Error('No haptic engine'));
+    const logEntry = new Promise(subscribeToLog);
+
+    createHaptics().playTap();
+
+    expect((await logEntry).message).toContain('No haptic engine');
+});
+
+test('an incoming link keeps its fragment', () => {
+    const listener = jest.fn();
+    createLinks().subscribeToUrls(listener);
+
+    const [[, handleEvent]] = Linking.addEventListener.mock.calls;
+    handleEvent({ url: LINK });
+
+    expect(listener).toHaveBeenCalledWith(LINK);
+});
