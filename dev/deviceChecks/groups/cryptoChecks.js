@@ -1,0 +1,76 @@
+import { decryptLetter, encryptLetter } from '~/letters/cipher';
+import { createSharedLetterId } from '~/letters/id';
+import { createTicketSignature } from '~/tickets/signature';
+
+import { assertEqual, assertRejects } from '../assertions';
+// The expected values come from Node's crypto module.
+import VECTORS from '../fixtures/cryptoVectors.json';
+
+const UUID_PATTERN = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
+
+async function checkLetterVector({ crypto }) {
+    const { title } = await decryptLetter(crypto, VECTORS.letter, VECTORS.letter.linkKey);
+    assertEqual('title', title, VECTORS.letter.expectedTitle);
+}
+
+async function checkAlteredTag({ crypto }) {
+    const cipherOutput = crypto.decodeBase64(VECTORS.letter.ciphertext);
+    cipherOutput[cipherOutput.length - 1] ^= 1;
+    const alteredLetter = { ...VECTORS.letter, ciphertext: crypto.encodeBase64(cipherOutput) };
+    await assertRejects(decryptLetter(crypto, alteredLetter, VECTORS.letter.linkKey), 'decryption-failed');
+}
+
+async function checkLetterRoundTrip({ crypto }) {
+    const letter = await decryptLetter(crypto, VECTORS.letter, VECTORS.letter.linkKey);
+    const encryptedLetter = await encryptLetter(crypto, letter);
+    const linkKey = crypto.encodeBase64Url(crypto.decodeBase64(encryptedLetter.shareKey));
+    assertEqual('letter', await decryptLetter(crypto, encryptedLetter, linkKey), letter);
+}
+
+async function checkLetterId({ crypto }) {
+    assertEqual('id', await createSharedLetterId(crypto, VECTORS.letterId), VECTORS.letterId.expectedId);
+}
+
+async function checkTicketSignature({ crypto }) {
+    const { secret, fields, expectedSignature } = VECTORS.ticket;
+    assertEqual('signature', await createTicketSignature(crypto, crypto.decodeBase64(secret), fields), expectedSignature);
+}
+
+async function checkKeyDerivation({ crypto }) {
+    const { passphrase, salt, iterations, expectedKey } = VECTORS.pbkdf2;
+    const baseKey = await crypto.subtle.importKey('raw', new TextEncoder().encode(passphrase), 'PBKDF2', false, [
+        'deriveKey',
+    ]);
+    const algorithm = { name: 'PBKDF2', hash: 'SHA-256', salt: crypto.decodeBase64(salt), iterations };
+    const key = await crypto.subtle.deriveKey(algorithm, baseKey, { name: 'AES-GCM', length: 256 }, true, ['encrypt']);
+    assertEqual('key', crypto.encodeBase64(new Uint8Array(await crypto.subtle.exportKey('raw', key))), expectedKey);
+}
+
+function checkBase64({ crypto }) {
+    const bytes = Uint8Array.of(0, 0xfb, 0xff, 0).subarray(1, 3);
+    assertEqual('encoded texts', [crypto.encodeBase64(bytes), crypto.encodeBase64Url(bytes)], ['+/8=', '-_8']);
+    assertEqual('decoded bytes', [...crypto.decodeBase64Url('-_8')], [...bytes]);
+}
+
+function checkByteComparison({ crypto }) {
+    const compareWith = (...values) => crypto.areBytesEqual(Uint8Array.of(1, 2), Uint8Array.from(values));
+    assertEqual('results', [compareWith(1, 2), compareWith(1, 3), compareWith(1)], [true, false, false]);
+}
+
+function checkRandomValues({ crypto }) {
+    const keys = [crypto.getRandomBytes(32), crypto.getRandomBytes(32)].map(key => crypto.encodeBase64(key));
+    assertEqual('distinct key count', new Set(keys).size, 2);
+    assertEqual('UUID validity', UUID_PATTERN.test(crypto.createUuid()), true);
+}
+
+export const CRYPTO_CHECKS = [
+    { title: 'A known letter decrypts', run: checkLetterVector },
+    { title: 'An altered letter is refused', run: checkAlteredTag },
+    { title: 'A new letter encrypts and decrypts', run: checkLetterRoundTrip },
+    { title: 'SHA-256 letter id', run: checkLetterId },
+    { title: 'HMAC ticket signature', run: checkTicketSignature },
+    { title: 'PBKDF2 backup key', run: checkKeyDerivation },
+    { title: 'Base64 and base64url', run: checkBase64 },
+    { title: 'Byte comparison', run: checkByteComparison },
+    { title: 'Random keys and UUIDs', run: checkRandomValues },
+];

@@ -1,0 +1,136 @@
+import { runWithTimeout } from '~/errors/runWithTimeout';
+
+import { assertEqual } from '../assertions';
+import PHOTO_FILES from '../fixtures/photos.json';
+import QuestionDialog from '../QuestionDialog';
+import ScannerDialog from '../ScannerDialog';
+import { runWithFile, runWithPhoto } from '../temporaryFiles';
+
+const CHECK_LINK = 'deckle://deviceCheck#k=fragment';
+const LINK_TIMEOUT_MS = 10_000;
+
+// A check returns null when the tester cancels it.
+
+async function confirmWithTester(showDialog, question) {
+    const answer = await showDialog(onResult => <QuestionDialog question={question} onResult={onResult} />);
+    if (answer === false) {
+        throw new Error(`The answer to "${question}" was no`);
+    }
+    return answer && { detail: 'Confirmed' };
+}
+
+function runWithSampleFile(services, task) {
+    return runWithFile(services, services.crypto.decodeBase64(PHOTO_FILES.displayP3Jpeg), task);
+}
+
+function describePhoto({ width, height, capturedOn }) {
+    return { detail: `${width} × ${height}, ${capturedOn ?? 'no date'}` };
+}
+
+async function checkLibraryPhoto(services) {
+    const permission = await services.photoLibrary.requestPermission();
+    const [asset] = permission === 'denied' ? [] : await services.photoLibrary.listPhotos({ offset: 0, limit: 1 });
+    if (!asset) {
+        throw new Error(`the library lists no photo with permission ${permission}`);
+    }
+    return runWithPhoto(services, asset, describePhoto);
+}
+
+async function checkLibrarySave(services, showDialog) {
+    await runWithSampleFile(services, services.photoLibrary.saveImage);
+    return confirmWithTester(showDialog, 'Is a small red square now in the photo library?');
+}
+
+async function checkPhotoPicker(services) {
+    const [asset] = await services.mediaPicker.pickPhotos({ maxCount: 1 });
+    return asset ? runWithPhoto(services, asset, describePhoto) : null;
+}
+
+async function checkVideoPicker({ mediaPicker }) {
+    const asset = await mediaPicker.pickVideo();
+    if (!asset) {
+        return null;
+    }
+    await mediaPicker.releaseAsset(asset);
+    return { detail: `${asset.sizeBytes} bytes` };
+}
+
+async function checkDocumentPicker({ documentPicker }) {
+    const document = await documentPicker.pickDocument({ maxSizeBytes: 50_000_000 });
+    return document && { detail: `${document.fileName}, ${document.bytes.length} bytes` };
+}
+
+function checkFileSharing(services, showDialog) {
+    return runWithSampleFile(services, async fileUri => {
+        await services.sharing.shareFile(fileUri, 'image/jpeg');
+        return confirmWithTester(showDialog, 'Did a small red square arrive?');
+    });
+}
+
+async function checkTextSharing({ sharing }, showDialog) {
+    await sharing.shareText(CHECK_LINK);
+    return confirmWithTester(showDialog, `Did ${CHECK_LINK} arrive whole?`);
+}
+
+async function checkScanner({ camera }, showDialog) {
+    assertEqual('permission', await camera.requestPermission(), 'granted');
+    const text = await showDialog(onResult => <ScannerDialog onResult={onResult} />);
+    return text && { detail: text };
+}
+
+async function checkDatePicker({ datePicker: { DatePickerDialog } }, showDialog) {
+    const isoDate = await showDialog(onResult => (
+        <DatePickerDialog isoDate="2028-02-29" onConfirm={onResult} onDismiss={() => onResult(null)} />
+    ));
+    return isoDate && { detail: isoDate };
+}
+
+async function checkClipboard({ clipboard }) {
+    await clipboard.copyText(CHECK_LINK);
+    assertEqual('text', await clipboard.readText(), CHECK_LINK);
+}
+
+function checkHaptics({ haptics }, showDialog) {
+    haptics.playError();
+    return confirmWithTester(showDialog, 'Did the phone vibrate several times?');
+}
+
+async function checkIncomingLink({ links }) {
+    let unsubscribe;
+    const incomingUrl = new Promise(resolve => {
+        unsubscribe = links.subscribeToUrls(resolve);
+    });
+    try {
+        await links.openUrl(CHECK_LINK);
+        assertEqual('url', await runWithTimeout(() => incomingUrl, LINK_TIMEOUT_MS), CHECK_LINK);
+    } finally {
+        unsubscribe();
+    }
+}
+
+async function checkSignInPrompts({ federatedSignIn: { providerIds, requestCredential } }) {
+    for (const providerId of providerIds) {
+        const credential = await requestCredential(providerId);
+        if (!credential) {
+            return null;
+        }
+        assertEqual('type of idToken', typeof credential.idToken, 'string');
+    }
+    return { detail: providerIds.join(', ') || 'No provider is configured' };
+}
+
+export const INTERACTIVE_CHECKS = [
+    { title: 'Open the newest library photo', run: checkLibraryPhoto },
+    { title: 'Save to the photo library', run: checkLibrarySave },
+    { title: 'Pick a photo', run: checkPhotoPicker },
+    { title: 'Pick a video', run: checkVideoPicker },
+    { title: 'Pick a document', run: checkDocumentPicker },
+    { title: 'Share a file', run: checkFileSharing },
+    { title: 'Share a link', run: checkTextSharing },
+    { title: 'Scan a QR code', run: checkScanner },
+    { title: 'Pick a date', run: checkDatePicker },
+    { title: 'Copy and paste', run: checkClipboard },
+    { title: 'Haptics', run: checkHaptics },
+    { title: 'Receive a link', run: checkIncomingLink },
+    { title: 'Apple and Google prompts', run: checkSignInPrompts },
+];

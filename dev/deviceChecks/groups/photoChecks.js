@@ -1,0 +1,73 @@
+import { decodeImage, readImagePixels } from '~/graphics/images';
+import { runInResourceScope } from '~/graphics/resourceScope';
+
+import { assertClose, assertEqual, assertRejects } from '../assertions';
+// The files are stored as base64, because Android's build recompresses image assets.
+import PHOTO_FILES from '../fixtures/photos.json';
+import { runWithPhotoBytes } from '../temporaryFiles';
+
+const CHANNEL_TOLERANCE = 3;
+const BLACK = [0, 0, 0];
+const WHITE = [255, 255, 255];
+// The Display P3 fixtures store (200, 80, 60). A red value near 200 means that the profile was ignored.
+const CONVERTED_RED = [216, 69, 50];
+// A colour that an 8-bit detour through Display P3 would shift by 8 levels.
+const SATURATED_CYAN = [15, 235, 255];
+
+function createImportCheck(base64, { size, topLeftColor, topRightColor }) {
+    return services =>
+        runWithPhotoBytes(services, services.crypto.decodeBase64(base64), async photo => {
+            const bytes = await services.cacheStore.readFile(photo.fileName);
+            const { data, width, height } = runInResourceScope(() => readImagePixels(decodeImage(bytes)));
+            const getColor = x => [...data.subarray(x * 4, x * 4 + 3)];
+
+            assertEqual('size', [width, height], size);
+            assertClose('top-left colour', getColor(0), topLeftColor, CHANNEL_TOLERANCE);
+            assertClose('top-right colour', getColor(width - 1), topRightColor, CHANNEL_TOLERANCE);
+        });
+}
+
+function createRefusalCheck(text, expectedCode) {
+    return services =>
+        assertRejects(
+            runWithPhotoBytes(services, new TextEncoder().encode(text), () => {}),
+            expectedCode,
+        );
+}
+
+export const PHOTO_CHECKS = [
+    {
+        title: 'EXIF orientation',
+        run: createImportCheck(PHOTO_FILES.rotatedJpeg, { size: [32, 16], topLeftColor: BLACK, topRightColor: WHITE }),
+    },
+    {
+        title: 'Display P3 becomes sRGB',
+        run: createImportCheck(PHOTO_FILES.displayP3Jpeg, {
+            size: [16, 16],
+            topLeftColor: CONVERTED_RED,
+            topRightColor: CONVERTED_RED,
+        }),
+    },
+    {
+        title: 'A Display P3 HEIC named .jpg',
+        run: createImportCheck(PHOTO_FILES.displayP3Heic, {
+            size: [128, 64],
+            topLeftColor: CONVERTED_RED,
+            topRightColor: WHITE,
+        }),
+    },
+    {
+        title: 'sRGB is kept, over white',
+        run: createImportCheck(PHOTO_FILES.transparentPng, {
+            size: [2, 1],
+            topLeftColor: SATURATED_CYAN,
+            topRightColor: WHITE,
+        }),
+    },
+    {
+        title: '8160 px becomes 4096 px',
+        run: createImportCheck(PHOTO_FILES.oversizedPng, { size: [4096, 8], topLeftColor: BLACK, topRightColor: WHITE }),
+    },
+    { title: 'An empty file is refused', run: createRefusalCheck('', 'photo-empty') },
+    { title: 'A text file is refused', run: createRefusalCheck('Shopping list', 'photo-not-image') },
+];
