@@ -5,6 +5,7 @@ import { createGraphics } from '~/services/createGraphics';
 
 import App from '../App';
 import { createEmulatorServices } from './createEmulatorServices';
+import { DEVELOPER_SCREENS } from './deviceChecks/developerScreens';
 import { printLogToConsole } from './printLogToConsole';
 
 const deviceServices = createDeviceServices();
@@ -12,7 +13,7 @@ const services = {
     ...deviceServices,
     ...createEmulatorServices({ keyValueStore: deviceServices.keyValueStore, host: process.env.EXPO_PUBLIC_EMULATOR_HOST }),
     graphics: createGraphics(),
-    developerScreens: [],
+    developerScreens: DEVELOPER_SCREENS,
 };
 printLogToConsole();
 

@@ -2,6 +2,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import App from '../../App';
 import { createEmulatorServices } from '../createEmulatorServices';
+import { DEVELOPER_SCREENS } from '../deviceChecks/developerScreens';
 import { printLogToConsole } from '../printLogToConsole';
 import { createBrowserDeviceServices } from './services/createBrowserDeviceServices';
 import { createBrowserGraphics } from './services/createBrowserGraphics';
@@ -13,7 +14,7 @@ export async function createPreviewApp() {
         ...deviceServices,
         ...createEmulatorServices({ keyValueStore: deviceServices.keyValueStore, authPersistence: browserLocalPersistence }),
         graphics: createBrowserGraphics(),
-        developerScreens: [],
+        developerScreens: DEVELOPER_SCREENS,
     };
     window.services = services;
     printLogToConsole();
