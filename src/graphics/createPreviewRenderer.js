@@ -43,32 +43,27 @@ export function createPreviewRenderer({ readFile }) {
         return result;
     }
 
+    function runDraw(pixelScale, draw) {
+        const result = runWithRenderTarget({ pixelScale, isOnScreen: true, imageCache: passCache }, () =>
+            runInResourceScope(draw),
+        );
+        photoCache.evictImages(MAX_PHOTO_CACHE_BYTES);
+        passCache.evictImages(MAX_PASS_CACHE_BYTES);
+        return result;
+    }
+
     /** Records a page in output pixels, with its passes sized for `maxEdgePx` on screen. The caller disposes `picture`. */
     async function recordPreview(artwork, { maxEdgePx, ...frame }) {
         const loadedArtwork = await loadPage(artwork, frame.pageIndex, loadOptions);
         const outputSize = getOutputSize(artwork, frame.pageIndex);
         const pixelScale = Math.min(1, maxEdgePx / getLongEdge(outputSize));
-
-        const picture = runWithRenderTarget({ pixelScale, isOnScreen: true, imageCache: passCache }, () =>
-            runInResourceScope(() => recordPicture(loadedArtwork, outputSize, frame)),
-        );
-        photoCache.evictImages(MAX_PHOTO_CACHE_BYTES);
-        passCache.evictImages(MAX_PASS_CACHE_BYTES);
-        return { picture, outputSize };
+        return { picture: runDraw(pixelScale, () => recordPicture(loadedArtwork, outputSize, frame)), outputSize };
     }
 
     /** Renders a page to an image that a Canvas can show. The caller disposes it. */
     async function renderThumbnail(artwork, frame) {
         const loadedArtwork = await loadPage(artwork, frame.pageIndex, loadOptions);
-        // These passes stay on the GPU, so they must not reach the cache that on-screen pictures draw from.
-        const imageCache = createImageCache();
-        try {
-            return runWithRenderTarget({ isOnScreen: true, imageCache }, () =>
-                runInResourceScope(() => untrackResource(renderPageImage(loadedArtwork, frame))),
-            );
-        } finally {
-            imageCache.dispose();
-        }
+        return runDraw(1, () => untrackResource(renderPageImage(loadedArtwork, frame)));
     }
 
     /** Returns the pixels of a small copy of `photo`, for a histogram or an eyedropper. */

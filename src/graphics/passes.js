@@ -75,8 +75,8 @@ function serializeKeyPart(part) {
  * stay the same. The intermediate passes of `render` stay on the GPU and are freed when it returns.
  */
 export function getCachedImage(keyParts, render) {
-    const { imageCache, pixelScale } = renderTarget;
-    const key = JSON.stringify([pixelScale, ...keyParts.map(serializeKeyPart)]);
+    const { imageCache, pixelScale, isOnScreen } = renderTarget;
+    const key = JSON.stringify([pixelScale, isOnScreen, ...keyParts.map(serializeKeyPart)]);
     const renderUntracked = () => untrackResource(transferToTarget(runWithRenderTarget({ isOnScreen: false }, render)));
     return imageCache.getImage(key) ?? imageCache.addImage(key, runInResourceScope(renderUntracked));
 }

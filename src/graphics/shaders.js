@@ -30,13 +30,15 @@ export function getColorUniform(color) {
 }
 
 /** Creates a shader that stretches `image` over `rect`, by default its own pixels, and repeats its edges outside. */
-export function createImageShader(image, rect = { x: 0, y: 0, width: image.width(), height: image.height() }) {
+export function createImageShader(
+    image,
+    rect = { x: 0, y: 0, width: image.width(), height: image.height() },
+    mipmapMode = MipmapMode.Linear,
+) {
     const scaleX = rect.width / image.width();
     const scaleY = rect.height / image.height();
     const matrix = trackResource(Skia.Matrix([scaleX, 0, rect.x, 0, scaleY, rect.y, 0, 0, 1]));
-    return trackResource(
-        image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear, matrix),
-    );
+    return trackResource(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmapMode, matrix));
 }
 
 /** Fills `rect` with `shader`. `paintOptions` are those of createPaint. */

@@ -13,6 +13,8 @@ const TEXT_ALIGNS = {
 const VERTICAL_ALIGN_FRACTIONS = { top: 0, center: 0.5, bottom: 1 };
 // The first letter sets a paragraph's direction. The ranges hold Hebrew, Arabic and their neighbouring scripts.
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+// Two characters of one word. Scripts without case, such as Chinese, may break between any two letters.
+const WORD_INTERIOR_PATTERN = /^[\p{Lu}\p{Ll}\d][\p{Lu}\p{Ll}\d\p{P}]$/u;
 // A word that would need a smaller scale than this to fit on one line is broken across lines instead.
 const MIN_WHOLE_WORD_SCALE = 0.5;
 const BISECTION_STEP_COUNT = 6;
@@ -59,6 +61,10 @@ function findLargestScale(maxScale, isFitting) {
     return lowerScale;
 }
 
+function isInsideWord(text, index) {
+    return index > 0 && WORD_INTERIOR_PATTERN.test(text.slice(index - 1, index + 1));
+}
+
 // Text shrinks by a wider layout that is drawn scaled down, so it is shaped only once.
 function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infinity, ...style }) {
     if (!(width > 0 && height > 0)) {
@@ -69,13 +75,19 @@ function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infin
     // No scale removes a line break that the text itself holds.
     const allowedLineCount = Math.max(maxLineCount, paragraph.getLineMetrics().length);
 
-    paragraph.layout(width);
-    const wholeWordScale = Math.min(1, width / Math.ceil(paragraph.getMinIntrinsicWidth()));
-    const scale = findLargestScale(wholeWordScale < MIN_WHOLE_WORD_SCALE ? 1 : wholeWordScale, candidateScale => {
+    function layoutLines(candidateScale) {
         paragraph.layout(Math.ceil(width / candidateScale));
-        return paragraph.getHeight() * candidateScale <= height && paragraph.getLineMetrics().length <= allowedLineCount;
-    });
-    paragraph.layout(Math.ceil(width / scale));
+        return paragraph.getLineMetrics();
+    }
+    const isWithinBox = candidateScale =>
+        layoutLines(candidateScale).length <= allowedLineCount && paragraph.getHeight() * candidateScale <= height;
+    const hasWholeWords = candidateScale => !layoutLines(candidateScale).some(line => isInsideWord(text, line.startIndex));
+
+    const boxScale = findLargestScale(1, isWithinBox);
+    const scale = hasWholeWords(boxScale * MIN_WHOLE_WORD_SCALE)
+        ? findLargestScale(boxScale, candidateScale => hasWholeWords(candidateScale) && isWithinBox(candidateScale))
+        : boxScale;
+    layoutLines(scale);
     return { paragraph, scale };
 }
 

@@ -1,9 +1,10 @@
-import { Skia } from '@shopify/react-native-skia';
+import { BlendMode, Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 
 import { runWithTimeout } from '~/errors/runWithTimeout';
 import { FONT_ASSETS } from '~/global/fonts';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
+import { createPaint } from '~/graphics/paint';
 import { trackResource } from '~/graphics/resourceScope';
 import { createImageShader, createShader } from '~/graphics/shaders';
 
@@ -22,14 +23,13 @@ half4 main(float2 position) {
 `;
 
 // A native surface has no colour space unless it asks for Display P3, and Skia converts nothing that is drawn to it.
-// So Skia converts the image's own profile to Display P3, and the shader converts that to sRGB.
+// So on a Display P3 surface Skia converts the image's own profile, in floating point, and the shader does the rest.
 function createSrgbShader(image) {
     const surface = trackResource(Skia.Surface.MakeOffscreen(image.width(), image.height(), { colorSpace: 'display-p3' }));
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('transparent'));
-    canvas.drawImage(image, 0, 0);
+    const shader = createShader(DISPLAY_P3_TO_SRGB_SKSL, {}, [createImageShader(image)]);
+    surface.getCanvas().drawPaint(createPaint({ shader, blendMode: BlendMode.Src }));
     surface.flush();
-    return createShader(DISPLAY_P3_TO_SRGB_SKSL, {}, [createImageShader(trackResource(surface.makeImageSnapshot()))]);
+    return createImageShader(trackResource(surface.makeImageSnapshot()));
 }
 
 async function loadTypeface(assetModule) {

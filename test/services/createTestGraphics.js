@@ -18,6 +18,8 @@ const FONT_PATHS = {
     [FONT_FAMILIES.printed]: 'courier-prime/400Regular/CourierPrime_400Regular.ttf',
     [FONT_FAMILIES.printedBold]: 'courier-prime/700Bold/CourierPrime_700Bold.ttf',
     NotoColorEmoji: 'noto-color-emoji/400Regular/NotoColorEmoji_400Regular.ttf',
+    NotoNaskhArabic: 'noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf',
+    NotoSerifHebrew: 'noto-serif-hebrew/400Regular/NotoSerifHebrew_400Regular.ttf',
     NotoSerifSC: 'noto-serif-sc/400Regular/NotoSerifSC_400Regular.ttf',
 };
 

@@ -8,6 +8,8 @@ import { createCanvasKitFonts } from './createCanvasKitFonts';
 
 const FALLBACK_FONT_ASSETS = {
     NotoColorEmoji: require('@expo-google-fonts/noto-color-emoji/400Regular/NotoColorEmoji_400Regular.ttf'),
+    NotoNaskhArabic: require('@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf'),
+    NotoSerifHebrew: require('@expo-google-fonts/noto-serif-hebrew/400Regular/NotoSerifHebrew_400Regular.ttf'),
     NotoSerifSC: require('@expo-google-fonts/noto-serif-sc/400Regular/NotoSerifSC_400Regular.ttf'),
 };
 

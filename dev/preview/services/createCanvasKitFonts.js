@@ -5,6 +5,8 @@ import { FONT_FAMILIES } from '~/global/fonts';
 // CanvasKit has no system fonts. These families stand in for them, each for the characters that its pattern matches.
 const FALLBACK_PATTERNS = {
     NotoColorEmoji: /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u,
+    NotoNaskhArabic: /[\u0600-\u06ff]/,
+    NotoSerifHebrew: /[\u0590-\u05ff]/,
     NotoSerifSC: /[\u2190-\u26ff\u2e80-\u9fff\uff00-\uffef]/,
 };
 

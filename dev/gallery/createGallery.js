@@ -1,0 +1,62 @@
+import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
+import { exportArtwork } from '~/graphics/exportArtwork';
+import { initializeGraphics } from '~/graphics/graphicsService';
+import { encodeImage } from '~/graphics/images';
+import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
+import { runInResourceScope, trackResource } from '~/graphics/resourceScope';
+import { importPhoto } from '~/media/importPhoto';
+import { getPhotoErrorMessage } from '~/media/photoErrors';
+
+import { createMemoryMediaStore } from '../../test/services/createMemoryMediaStore';
+import { browserFileSystem } from '../preview/services/browserFiles';
+import { createBrowserCrypto } from '../preview/services/createBrowserCrypto';
+import { createBrowserGraphics } from '../preview/services/createBrowserGraphics';
+import { createBrowserPhotoDecoder } from '../preview/services/createBrowserPhotoDecoder';
+import { createBrowserMediaPicker } from '../preview/services/createBrowserPickers';
+import { createEntryArtwork, listEntries } from './galleryEntries';
+import { renderContactSheet } from './renderContactSheet';
+
+const SAMPLE_CAPTURE_DATE = '2026-06-14';
+
+/** Creates the functions that Node scripts call in the gallery page. They run the app's import, draw and export code. */
+export function createGallery() {
+    initializeGraphics(createBrowserGraphics());
+    const cacheStore = createMemoryMediaStore();
+    const { readFile } = cacheStore;
+    const previewRenderer = createPreviewRenderer({ readFile });
+    const services = {
+        cacheStore,
+        crypto: createBrowserCrypto(),
+        photoDecoder: createBrowserPhotoDecoder(),
+        mediaPicker: createBrowserMediaPicker(),
+    };
+
+    /** Resolves with `{ photo }`, or with the `{ errorMessage }` that the app would show. */
+    async function importPhotoFile(bytes) {
+        try {
+            return {
+                photo: await importPhoto(services, {
+                    uri: browserFileSystem.addFile(bytes),
+                    capturedOn: SAMPLE_CAPTURE_DATE,
+                }),
+            };
+        } catch (error) {
+            return { errorMessage: getPhotoErrorMessage(error) };
+        }
+    }
+
+    async function exportEntry({ entry, photos }) {
+        const artwork = createEntryArtwork(entry, photos);
+        const { bytes, format, thumbnail } = await exportArtwork(artwork, { readFile, pageIndex: entry.pageIndex });
+        return { bytes, extension: OUTPUT_FORMATS[format].extension, thumbnailBytes: thumbnail.bytes };
+    }
+
+    async function previewEntry({ entry, photos, maxEdgePx }) {
+        const artwork = createEntryArtwork(entry, photos);
+        const image = await previewRenderer.renderThumbnail(artwork, { maxEdgePx, pageIndex: entry.pageIndex });
+        const bytes = runInResourceScope(() => encodeImage(trackResource(image), 'png'));
+        return { bytes, extension: OUTPUT_FORMATS.png.extension, thumbnailBytes: bytes };
+    }
+
+    return { listEntries, importPhotoFile, exportEntry, previewEntry, renderContactSheet };
+}

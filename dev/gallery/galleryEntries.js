@@ -1,0 +1,29 @@
+import { findTool, TOOLS } from '~/tools/registry';
+
+import { getSample } from '../samples';
+
+const SCREEN_SIZE = { width: 1170, height: 2532 };
+const DEFAULT_STYLE_ID = 'default';
+
+function listToolEntries(tool) {
+    const styleVariants = tool.styles?.length
+        ? tool.styles.map(style => ({ name: style.id, params: { styleId: style.id } }))
+        : [{ name: DEFAULT_STYLE_ID }];
+    return [...styleVariants, ...(getSample(tool.id).variants ?? [])].map(variant => ({ ...variant, toolId: tool.id }));
+}
+
+/** Returns `{ toolId, name, params, outputFormat, pageIndex }` for every style and sample variant of every tool. */
+export function listEntries() {
+    return TOOLS.flatMap(listToolEntries);
+}
+
+/** Creates an entry's artwork from the tool's sample. `availablePhotos` repeat when the tool needs more. */
+export function createEntryArtwork(entry, availablePhotos) {
+    const tool = findTool(entry.toolId);
+    const sample = getSample(tool.id);
+    const { min, max } = tool.photoCount;
+    const photoCount = entry.photoCount ?? sample.photoCount ?? Math.min(Math.max(availablePhotos.length, min), max);
+    const photos = Array.from({ length: photoCount }, (_, index) => availablePhotos[index % availablePhotos.length]);
+    const params = { ...tool.createDefaultParams({ photos }), ...sample.params, ...entry.params };
+    return { tool, photos, params, screenSize: SCREEN_SIZE, outputFormat: entry.outputFormat };
+}
