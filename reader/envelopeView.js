@@ -1,7 +1,7 @@
 import { createSvgElement } from '~/components/letters/dom/createSvgElement';
-import { createEnvelopeLayers } from '~/letters/artwork/envelope';
+import { createEnvelopeLayers, ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
 import { createPaperDrawing } from '~/letters/artwork/paper';
-import { CARD_ASPECT_RATIO, OPENING_STEPS } from '~/letters/openingAnimation';
+import { OPENING_GEOMETRY, OPENING_STEPS } from '~/letters/openingAnimation';
 
 import { createElement } from './createElement';
 
@@ -9,8 +9,11 @@ function createLayer(className, drawing) {
     return createElement('span', { class: `layer ${className}` }, [createSvgElement(drawing)]);
 }
 
-// envelope.css holds the keyframes, and reads each step's duration and delay from the property `--<step name>`.
-function setTimingProperties(element) {
+// envelope.css holds the keyframes, and reads their distances, durations and delays from these properties.
+function setAnimationProperties(element) {
+    for (const [name, value] of Object.entries(OPENING_GEOMETRY)) {
+        element.style.setProperty(`--${name}`, value);
+    }
     for (const [stepName, { startMs, endMs }] of Object.entries(OPENING_STEPS)) {
         element.style.setProperty(`--${stepName}`, `${endMs - startMs}ms ${startMs}ms`);
     }
@@ -19,7 +22,7 @@ function setTimingProperties(element) {
 /** Returns the sealed envelope. A click calls `onOpenStart`, plays the opening animation and then calls `onOpenEnd`. */
 export function createEnvelopeView(letter, { onOpenStart, onOpenEnd }) {
     const layers = createEnvelopeLayers(letter);
-    const card = createLayer('card', createPaperDrawing(letter, CARD_ASPECT_RATIO));
+    const card = createLayer('card', createPaperDrawing(letter, ENVELOPE_ASPECT_RATIO));
     const button = createElement('button', { class: 'envelope', 'aria-label': 'Open the letter' }, [
         createLayer('open-flap', layers.openFlap),
         createLayer('interior', layers.interior),
@@ -35,7 +38,7 @@ export function createEnvelopeView(letter, { onOpenStart, onOpenEnd }) {
             matchMedia('(pointer: fine)').matches ? 'Click the envelope to open it' : 'Tap the envelope to open it',
         ]),
     ]);
-    setTimingProperties(view);
+    setAnimationProperties(view);
 
     async function openEnvelope() {
         onOpenStart();

@@ -46,7 +46,7 @@
 .card {
     display: grid;
     place-items: center;
-    transform: scale(0.92);
+    transform: scale(var(--cardScale));
     box-shadow: 0 0 14px -2px rgb(28 15 5 / 30%);
 }
 
@@ -57,7 +57,7 @@
     max-height: 80%;
     overflow: hidden;
     color: var(--letter-accent);
-    font-size: calc(var(--envelope-width) * 0.075);
+    font-size: calc(var(--envelope-width) * var(--cardFontFraction));
     font-style: italic;
     line-height: 1.27;
     overflow-wrap: anywhere;
@@ -143,13 +143,13 @@
 
 @keyframes slide-card {
     to {
-        transform: translateY(-72%) scale(0.92);
+        transform: translateY(calc(-100% * var(--cardRiseFraction))) scale(var(--cardScale));
     }
 }
 
 @keyframes lower-envelope {
     to {
-        transform: translateY(32%);
+        transform: translateY(calc(100% * var(--envelopeDropFraction)));
     }
 }
 

@@ -1,5 +1,10 @@
-/** The width over the height of the folded letter inside the envelope. */
-export const CARD_ASPECT_RATIO = 1.5;
+/** The card is the folded letter. Distances are fractions of the envelope's height, and the font size of its width. */
+export const OPENING_GEOMETRY = {
+    cardScale: 0.92,
+    cardRiseFraction: 0.72,
+    cardFontFraction: 0.075,
+    envelopeDropFraction: 0.32,
+};
 
 /** The timeline of the envelope-opening animation, which both readers play. */
 export const OPENING_STEPS = {

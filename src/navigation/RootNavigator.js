@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ import { SETTINGS_SCREENS } from '~/pages/settings/screens';
 import { TICKET_SCREENS } from '~/pages/tickets/screens';
 
 import { ROUTES } from './routes';
+import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createStackNavigator();
 
@@ -45,6 +46,8 @@ export default function RootNavigator() {
     const shouldReduceMotion = useReducedMotion();
     const { developerScreens } = useServices();
     const { fontFamily, fontWeight } = theme.fonts.titleLarge;
+    const navigationRef = useNavigationContainerRef();
+    useIncomingLinks(navigationRef);
 
     const screenOptions = {
         animation: shouldReduceMotion ? 'none' : 'default',
@@ -56,7 +59,7 @@ export default function RootNavigator() {
     };
 
     return (
-        <NavigationContainer theme={createNavigationTheme(theme)}>
+        <NavigationContainer ref={navigationRef} theme={createNavigationTheme(theme)}>
             <Stack.Navigator screenOptions={screenOptions}>
                 {[...APP_SCREENS, ...developerScreens].map(screen => (
                     <Stack.Screen key={screen.name} {...screen} />

@@ -1,0 +1,32 @@
+import AppButton from '~/components/AppButton';
+import CodeScanner from '~/components/CodeScanner';
+import { useServices } from '~/global/ServicesContext';
+import { showErrorToast } from '~/global/toast';
+import { parseLetterLink } from '~/letters/link';
+import { ROUTES } from '~/navigation/routes';
+
+/** Scans a letter's QR code and replaces itself with the reader. */
+export default function LetterScanner({ navigation }) {
+    const { haptics } = useServices();
+
+    function handleCodeScanned(text) {
+        if (parseLetterLink(text)) {
+            haptics.playSuccess();
+            navigation.replace(ROUTES.letterReader, { link: text });
+        } else {
+            haptics.playError();
+            showErrorToast("That code isn't a Deckle letter");
+        }
+    }
+
+    return (
+        <CodeScanner hint="Point the camera at the letter's QR code" onCodeScanned={handleCodeScanned}>
+            <AppButton
+                mode="tonal"
+                icon="link-variant"
+                label="Use a link instead"
+                onPress={() => navigation.popTo(ROUTES.openLetter)}
+            />
+        </CodeScanner>
+    );
+}

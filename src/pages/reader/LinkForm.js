@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
+
+import AppButton from '~/components/AppButton';
+import FormTextField from '~/components/FormTextField';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { useServices } from '~/global/ServicesContext';
+import { SPACING } from '~/global/theme';
+import { parseLetterLink } from '~/letters/link';
+
+const linkFormSchema = v.object({
+    link: v.pipe(
+        v.string(),
+        v.trim(),
+        v.nonEmpty('Paste the link you were sent'),
+        v.check(text => parseLetterLink(text) !== null, "That isn't a letter link. Copy the whole link and try again"),
+    ),
+});
+
+/** A field for a letter link, or for a message that contains one. Calls `onSubmit(link)` for a valid one. */
+export default function LinkForm({ onSubmit }) {
+    const { clipboard } = useServices();
+    const { control, handleSubmit, setValue } = useForm({
+        defaultValues: { link: '' },
+        resolver: valibotResolver(linkFormSchema),
+    });
+    // The field is uncontrolled, so it shows a pasted value only under a new key.
+    const [pasteCount, setPasteCount] = useState(0);
+    const submitForm = handleSubmit(({ link }) => onSubmit(link));
+
+    const [pasteLink] = useAsyncAction('pasteLink', async () => {
+        setValue('link', await clipboard.readText());
+        setPasteCount(pasteCount + 1);
+        await submitForm();
+    });
+
+    return (
+        <View style={styles.form}>
+            <FormTextField
+                key={pasteCount}
+                control={control}
+                name="link"
+                label="Letter link"
+                placeholder="https://"
+                inputMode="url"
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="go"
+                onSubmitEditing={() => submitForm()}
+                accessory={<AppButton mode="text" label="Paste" onPress={pasteLink} />}
+            />
+            <AppButton icon="email-open-outline" label="Open link" onPress={submitForm} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    form: { gap: SPACING.lg },
+});
