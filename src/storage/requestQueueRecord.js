@@ -1,0 +1,11 @@
+/**
+ * The revokes and deletes that the server has not confirmed, each `{ type, remoteId, ownerId, letterId }`. `letterId` is
+ * null in the delete of an abandoned upload. The queue is one record, so that launch reads it without listing any keys.
+ */
+export const REQUEST_QUEUE_RECORD = {
+    kind: 'requestQueue',
+    fieldTypes: { id: 'string', requests: 'array' },
+    migrations: [],
+};
+
+export const EMPTY_REQUEST_QUEUE = { id: 'letters', requests: [] };
