@@ -7,10 +7,13 @@ const HUE_OFFSETS_DEGREES = {
     triadic: [0, 120, 240],
 };
 
+/** Returns `hex` as a culori HSL colour. A grey, which has no hue, gets hue 0. */
+export function getHsl(hex) {
+    return { h: 0, ...convertToHsl(hex) };
+}
+
 /** Returns the colours of a 'complementary', 'analogous' or 'triadic' set on the HSL wheel, `baseHex` included. */
 export function createHarmony(baseHex, harmonyId) {
-    const baseColor = convertToHsl(baseHex);
-    // A grey has no hue.
-    const baseHue = baseColor.h ?? 0;
-    return HUE_OFFSETS_DEGREES[harmonyId].map(offset => formatHex({ ...baseColor, h: baseHue + offset }));
+    const baseColor = getHsl(baseHex);
+    return HUE_OFFSETS_DEGREES[harmonyId].map(offset => formatHex({ ...baseColor, h: baseColor.h + offset }));
 }

@@ -1,0 +1,6 @@
+export default {
+    params: {},
+    photoCount: 1,
+    variants: [{ name: 'without-photo', photoCount: 0 }],
+    changes: [{ params: { pickedHex: '#1E5AC8' } }],
+};

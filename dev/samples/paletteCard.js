@@ -1,0 +1,1 @@
+export default { params: {}, changes: [{ params: { title: 'The long way home, by the lake' } }] };

@@ -1,0 +1,36 @@
+import { createHarmony } from '~/color/harmonies';
+import { nameColors } from '~/color/names';
+import { sortPaletteByLightness } from '~/color/palette';
+import { findMostVividColor } from '~/color/tones';
+
+const STARTER_HEXES = ['#D2553F', '#E0A93B', '#5B8C5A', '#2F7F9E', '#7B5AA6'];
+const HARMONIES = [
+    { id: 'complementary', title: 'Complementary', description: 'Opposite on the wheel' },
+    { id: 'analogous', title: 'Analogous', description: 'Its nearest neighbours' },
+    { id: 'triadic', title: 'Triadic', description: 'Three, evenly spaced' },
+];
+
+/** Returns the colours that are offered as a base: the photo's palette, or a starter set without a photo. */
+export function listSuggestedHexes(photo) {
+    return photo ? sortPaletteByLightness(photo.palette) : STARTER_HEXES;
+}
+
+/** Returns the colour that the user picked, or until then the most vivid suggestion. */
+export function getBaseHex({ photos, params }) {
+    return params.pickedHex ?? findMostVividColor(listSuggestedHexes(photos[0]));
+}
+
+/** Returns the distinct colours of all three sets as `{ hex, name }`, the base colour first. */
+export function listRelatedColors(baseHex) {
+    return nameColors([...new Set(HARMONIES.flatMap(({ id }) => createHarmony(baseHex, id)))]);
+}
+
+/** Returns the named `baseColor` and its three `harmonies`, each `{ title, description, colors }`. */
+export function getHarmonySets(baseHex) {
+    const relatedColors = listRelatedColors(baseHex);
+    const harmonies = HARMONIES.map(harmony => ({
+        ...harmony,
+        colors: createHarmony(baseHex, harmony.id).map(hex => relatedColors.find(color => color.hex === hex)),
+    }));
+    return { baseColor: relatedColors[0], harmonies };
+}

@@ -1,0 +1,53 @@
+import ControlTabs from '~/components/editor/ControlTabs';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import SliderControl from '~/components/editor/SliderControl';
+import { PHOTOS_TAB } from '~/components/editor/standardTabs';
+
+import { ADJUSTMENTS } from './adjustments';
+import { selectPointIndex } from './curveGesture';
+import CurveGraph from './CurveGraph';
+import { CURVE_POINT_TITLES, moveCurvePoint } from './toneCurve';
+
+function AmountSlider({ adjustment: { maxAmount, step, formatAmount }, ...sliderProps }) {
+    return <SliderControl min={-maxAmount} max={maxAmount} step={step} formatValue={formatAmount} {...sliderProps} />;
+}
+
+function CurvePointSlider({ adjustment }) {
+    const { session } = useEditor();
+    const { curveParamName, maxAmount } = adjustment;
+    const pointIndex = useEditorState(selectPointIndex);
+
+    function handleChange(amount) {
+        const points = session.getState().params[curveParamName];
+        const point = { ...points[pointIndex], value: amount / maxAmount };
+        session.updateParams({ [curveParamName]: moveCurvePoint(points, pointIndex, point) });
+    }
+
+    return (
+        <AmountSlider
+            adjustment={adjustment}
+            label={CURVE_POINT_TITLES[pointIndex]}
+            selectValue={state => state.params[curveParamName][pointIndex].value * maxAmount}
+            onChange={handleChange}
+        />
+    );
+}
+
+function createAdjustmentTab(adjustment) {
+    const { id, title, icon } = adjustment;
+    const content = (
+        <>
+            <CurveGraph adjustment={adjustment} />
+            <CurvePointSlider adjustment={adjustment} />
+            <AmountSlider adjustment={adjustment} name={id} label="Overall" />
+        </>
+    );
+    return { id, title, icon, content, isTall: true };
+}
+
+const TABS = [...ADJUSTMENTS.map(createAdjustmentTab), PHOTOS_TAB];
+
+/** The controls of Light & Colour. */
+export default function LightAndColorControls() {
+    return <ControlTabs tabs={TABS} />;
+}

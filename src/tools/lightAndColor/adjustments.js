@@ -1,0 +1,47 @@
+function formatSigned(amount, decimalCount) {
+    const digits = Math.abs(amount).toFixed(decimalCount);
+    if (Number(digits) === 0) {
+        return digits;
+    }
+    return `${amount > 0 ? '+' : '−'}${digits}`;
+}
+
+/**
+ * The parameter `id` is an adjustment's overall amount, and its curve adds up to `maxAmount` either way at each tone.
+ * `increase` and `decrease` label the two directions on the graph.
+ */
+export const ADJUSTMENTS = [
+    {
+        id: 'exposure',
+        curveParamName: 'exposureCurve',
+        title: 'Exposure',
+        icon: 'brightness-6',
+        maxAmount: 2,
+        step: 0.05,
+        formatAmount: stops => `${formatSigned(stops, 2)} EV`,
+        increase: { title: 'Brighter', color: '#FFFFFF' },
+        decrease: { title: 'Darker', color: '#000000' },
+    },
+    {
+        id: 'temperature',
+        curveParamName: 'temperatureCurve',
+        title: 'Temperature',
+        icon: 'thermometer',
+        maxAmount: 100,
+        step: 1,
+        formatAmount: amount => formatSigned(amount, 0),
+        increase: { title: 'Warmer', color: '#F59E2B' },
+        decrease: { title: 'Cooler', color: '#3B8BEB' },
+    },
+    {
+        id: 'tint',
+        curveParamName: 'tintCurve',
+        title: 'Tint',
+        icon: 'invert-colors',
+        maxAmount: 100,
+        step: 1,
+        formatAmount: amount => formatSigned(amount, 0),
+        increase: { title: 'Magenta', color: '#DB4FC4' },
+        decrease: { title: 'Green', color: '#3FB456' },
+    },
+];

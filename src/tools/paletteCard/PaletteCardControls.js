@@ -1,0 +1,32 @@
+import ControlTabs from '~/components/editor/ControlTabs';
+import { useEditorState } from '~/components/editor/editorContext';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
+import TextControl from '~/components/editor/TextControl';
+
+import ColorValues from '../colorCards/ColorValues';
+import { listCardColors, suggestTitle } from './cardContent';
+
+function PhotoColorValues() {
+    const photo = useEditorState(state => state.photos[0]);
+
+    return <ColorValues namedColors={listCardColors(photo)} />;
+}
+
+function TitleControl() {
+    const photo = useEditorState(state => state.photos[0]);
+
+    return <TextControl name="title" placeholder={suggestTitle(photo, listCardColors(photo))} />;
+}
+
+const TABS = [
+    STYLE_TAB,
+    { id: 'values', title: 'Values', icon: 'content-copy', content: <PhotoColorValues /> },
+    { id: 'title', title: 'Title', icon: 'format-text', content: <TitleControl /> },
+    CROP_TAB,
+    PHOTOS_TAB,
+];
+
+/** The controls of Palette Card. */
+export default function PaletteCardControls() {
+    return <ControlTabs tabs={TABS} />;
+}

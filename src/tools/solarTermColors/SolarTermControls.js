@@ -1,0 +1,26 @@
+import { SOLAR_TERMS } from '~/color/solarTerms';
+import ControlTabs from '~/components/editor/ControlTabs';
+import { useEditorState, useParam } from '~/components/editor/editorContext';
+import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
+
+import ColorValues from '../colorCards/ColorValues';
+import TermPicker from './TermPicker';
+
+function TermColorValues() {
+    const termIndex = useParam('termIndex');
+
+    return <ColorValues namedColors={SOLAR_TERMS[termIndex].colors} />;
+}
+
+const TABS = [
+    { id: 'term', title: 'Term', icon: 'sun-angle-outline', content: <TermPicker /> },
+    { id: 'values', title: 'Values', icon: 'content-copy', content: <TermColorValues /> },
+    PHOTOS_TAB,
+];
+
+/** The controls of Solar-Term Colours. */
+export default function SolarTermControls() {
+    const hasPhoto = useEditorState(state => state.photos.length > 0);
+
+    return <ControlTabs tabs={hasPhoto ? [...TABS, CROP_TAB] : TABS} />;
+}

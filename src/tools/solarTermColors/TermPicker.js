@@ -1,0 +1,92 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import { getSolarTermIndex, SOLAR_TERMS } from '~/color/solarTerms';
+import { useEditor, useParam } from '~/components/editor/editorContext';
+import SelectionRing from '~/components/editor/SelectionRing';
+import Touchable from '~/components/Touchable';
+import { formatIsoDate } from '~/global/dates';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
+
+function TermOption({ term, isCurrent, isSelected, ...touchableProps }) {
+    const { colors } = useTheme();
+
+    return (
+        <Touchable
+            role="radio"
+            aria-label={isCurrent ? `${term.englishName}, now` : term.englishName}
+            aria-checked={isSelected}
+            {...touchableProps}
+        >
+            <SelectionRing isSelected={isSelected} borderRadius={RADII.md}>
+                <View style={styles.swatches}>
+                    {term.colors.map(({ hex }) => (
+                        <View key={hex} style={[styles.swatch, { backgroundColor: hex }]} />
+                    ))}
+                </View>
+                <View
+                    style={[styles.names, { backgroundColor: isCurrent ? colors.primaryContainer : colors.surfaceVariant }]}
+                >
+                    <View style={styles.firstLine}>
+                        <Text variant="titleMedium">{term.chineseName}</Text>
+                        {isCurrent && (
+                            <Text
+                                variant="labelSmall"
+                                style={[styles.badge, { color: colors.onPrimary, backgroundColor: colors.primary }]}
+                            >
+                                Now
+                            </Text>
+                        )}
+                    </View>
+                    <Text variant="labelMedium">{term.englishName}</Text>
+                </View>
+            </SelectionRing>
+        </Touchable>
+    );
+}
+
+/** The 24 terms with their colours. Today's term is highlighted, and the list opens on the selected one. */
+export default function TermPicker() {
+    const { session } = useEditor();
+    const selectedIndex = useParam('termIndex');
+    const currentIndex = getSolarTermIndex(formatIsoDate(new Date()));
+    const windowWidth = useWindowDimensions().width;
+    const scrollViewRef = useRef(null);
+
+    function centerOption({ nativeEvent: { layout } }) {
+        scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - (windowWidth - layout.width) / 2), animated: false });
+    }
+
+    return (
+        <View role="radiogroup" aria-label="Solar term" style={styles.group}>
+            <ScrollView
+                ref={scrollViewRef}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                contentContainerStyle={styles.options}
+            >
+                {SOLAR_TERMS.map((term, termIndex) => (
+                    <TermOption
+                        key={term.englishName}
+                        term={term}
+                        isCurrent={termIndex === currentIndex}
+                        isSelected={termIndex === selectedIndex}
+                        onLayout={event => termIndex === selectedIndex && centerOption(event)}
+                        onPress={() => session.updateParams({ termIndex })}
+                    />
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { marginHorizontal: -SPACING.lg },
+    options: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+    swatches: { flexDirection: 'row' },
+    swatch: { flexGrow: 1, minWidth: SPACING.xl, height: MIN_TARGET_SIZE },
+    names: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+    firstLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+    badge: { paddingHorizontal: SPACING.sm, borderRadius: RADII.full, overflow: 'hidden' },
+});

@@ -1,0 +1,107 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, LinearTransition } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
+
+import { nameColors } from '~/color/names';
+import ControlButton from '~/components/editor/ControlButton';
+import ControlRow from '~/components/editor/ControlRow';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import SelectionRing from '~/components/editor/SelectionRing';
+import { usePanelSizes } from '~/components/editor/usePanelSizes';
+import Touchable from '~/components/Touchable';
+import { RADII, SPACING } from '~/global/theme';
+
+import { getColorOrder, listWallpaperColors } from './drawSpectrumWallpaper';
+
+function arrangeColors(session, orderedHexes) {
+    session.updateParams({ colorOrder: getColorOrder(session.getState().photos[0], orderedHexes) });
+}
+
+function moveColor(session, hex, targetIndex) {
+    const hexes = listWallpaperColors(session.getState());
+    const otherHexes = hexes.filter(otherHex => otherHex !== hex);
+    session.updateView({ selectedHex: hex });
+    if (hexes[targetIndex] !== hex) {
+        arrangeColors(session, [...otherHexes.slice(0, targetIndex), hex, ...otherHexes.slice(targetIndex)]);
+    }
+}
+
+function createReorderGesture(session, rowWidth) {
+    const getIndexAt = (x, colorCount) => clamp(Math.floor((x / rowWidth) * colorCount), 0, colorCount - 1);
+    let drag;
+
+    return Gesture.Pan()
+        .withTestId('color-order-drag')
+        .runOnJS(true)
+        .activeOffsetX([-SPACING.sm, SPACING.sm])
+        .onBegin(({ x }) => {
+            const hexes = listWallpaperColors(session.getState());
+            drag = { hex: hexes[getIndexAt(x, hexes.length)], colorCount: hexes.length, step: session.createStep() };
+        })
+        .onUpdate(({ x }) => drag.step.run(() => moveColor(session, drag.hex, getIndexAt(x, drag.colorCount))));
+}
+
+/** Reorders the wallpaper's colours by a drag, or by selecting one and pressing a button. */
+export default function ColorOrderControl() {
+    const { session } = useEditor();
+    const { photoThumbnailSize } = usePanelSizes();
+    const hexes = useEditorState(listWallpaperColors, shallowEqual);
+    const selectedIndex = useEditorState(state => Math.max(0, hexes.indexOf(state.view.selectedHex)));
+    const [rowWidth, setRowWidth] = useState(0);
+    const gesture = useMemo(() => createReorderGesture(session, rowWidth), [session, rowWidth]);
+    const moveSelectedColor = offset => moveColor(session, hexes[selectedIndex], selectedIndex + offset);
+
+    return (
+        <>
+            <GestureDetector gesture={gesture}>
+                <View
+                    role="radiogroup"
+                    aria-label="Colour order"
+                    onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
+                    style={styles.row}
+                >
+                    {nameColors(hexes).map(({ hex, name }, index) => (
+                        <Animated.View key={hex} layout={LinearTransition} style={styles.column}>
+                            <Touchable
+                                role="radio"
+                                aria-label={name}
+                                aria-checked={index === selectedIndex}
+                                onPress={() => session.updateView({ selectedHex: hex })}
+                            >
+                                <SelectionRing isSelected={index === selectedIndex} borderRadius={RADII.md}>
+                                    <View style={{ height: photoThumbnailSize, backgroundColor: hex }} />
+                                </SelectionRing>
+                            </Touchable>
+                        </Animated.View>
+                    ))}
+                </View>
+            </GestureDetector>
+            <ControlRow>
+                <ControlButton
+                    icon="arrow-left"
+                    label="Earlier"
+                    isDisabled={selectedIndex === 0}
+                    onPress={() => moveSelectedColor(-1)}
+                />
+                <ControlButton
+                    icon="swap-horizontal"
+                    label="Reverse"
+                    onPress={() => arrangeColors(session, [...hexes].reverse())}
+                />
+                <ControlButton
+                    icon="arrow-right"
+                    label="Later"
+                    isDisabled={selectedIndex === hexes.length - 1}
+                    onPress={() => moveSelectedColor(1)}
+                />
+            </ControlRow>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    column: { flex: 1 },
+});

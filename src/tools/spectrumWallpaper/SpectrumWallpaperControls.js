@@ -1,0 +1,17 @@
+import ControlTabs from '~/components/editor/ControlTabs';
+import SliderControl from '~/components/editor/SliderControl';
+import { PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
+
+import ColorOrderControl from './ColorOrderControl';
+
+const TABS = [
+    STYLE_TAB,
+    { id: 'colors', title: 'Colours', icon: 'palette-outline', content: <ColorOrderControl /> },
+    { id: 'grain', title: 'Grain', icon: 'grain', content: <SliderControl name="grain" label="Grain" min={0} max={100} /> },
+    PHOTOS_TAB,
+];
+
+/** The controls of Spectrum Wallpaper. */
+export default function SpectrumWallpaperControls() {
+    return <ControlTabs tabs={TABS} />;
+}
