@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { AppError } from '~/errors/AppError';
+import { getLongEdge, limitSize } from '~/graphics/geometry';
 import { ALPHA_IMAGE_TYPES, createDecodeError, readPhotoHeader } from '~/media/photoHeader';
 
 import { classifyWriteError, convertUriToPath, deletePath, readBytes } from './files/fileSystem';
@@ -24,20 +25,26 @@ async function encodeImage(image, sourceType) {
     return readBytes(path).finally(() => deletePath(path));
 }
 
-async function renderUprightImage(source, targetSize) {
+async function renderUprightImage(source, maxEdgePx) {
     const context = ImageManipulator.manipulate(source);
     try {
-        return await (targetSize ? context.resize(targetSize) : context).renderAsync();
+        const image = await context.renderAsync();
+        if (getLongEdge(image) <= maxEdgePx) {
+            return image;
+        }
+        // Both edges are given, because iOS derives a fractional one, whose last row is partly transparent.
+        const size = limitSize(image, maxEdgePx);
+        image.release();
+        return await context.resize(size).renderAsync();
     } finally {
         context.release();
     }
 }
 
 // For a ph: URI expo-image ignores its size limit, and it stores the full photo in its disk cache.
-async function loadPhotoKitImage({ uri, width, height }, maxEdgePx) {
-    const limitedSize = width >= height ? { width: maxEdgePx } : { height: maxEdgePx };
+async function loadPhotoKitImage(uri, maxEdgePx) {
     try {
-        return await renderUprightImage(uri, Math.max(width, height) > maxEdgePx ? limitedSize : null);
+        return await renderUprightImage(uri, maxEdgePx);
     } catch (error) {
         throw new AppError('photo-unavailable', `PhotoKit request failed with code ${error.code}`, { cause: error });
     }
@@ -47,7 +54,7 @@ async function loadPhotoKitImage({ uri, width, height }, maxEdgePx) {
 async function loadFileImage(uri, header, maxEdgePx) {
     try {
         const image = await Image.loadAsync(uri, { maxWidth: maxEdgePx, maxHeight: maxEdgePx });
-        return await renderUprightImage(image).finally(() => image.release());
+        return await renderUprightImage(image, maxEdgePx).finally(() => image.release());
     } catch (error) {
         throw createDecodeError(header, error);
     } finally {
@@ -58,13 +65,13 @@ async function loadFileImage(uri, header, maxEdgePx) {
 
 async function decodePhoto(asset, { maxEdgePx }) {
     if (asset.uri.startsWith('ph://')) {
-        const image = await loadPhotoKitImage(asset, maxEdgePx);
+        const image = await loadPhotoKitImage(asset.uri, maxEdgePx);
         return { bytes: await encodeImage(image, asset.fileName?.split('.').at(-1).toLowerCase()) };
     }
 
     const path = convertUriToPath(asset.uri);
     const header = readPhotoHeader(await readBytes(path, HEADER_SIZE_BYTES));
-    if (SKIA_IMAGE_TYPES.includes(header?.type) && Math.max(header.width, header.height) <= maxEdgePx) {
+    if (SKIA_IMAGE_TYPES.includes(header?.type) && getLongEdge(header) <= maxEdgePx) {
         return { bytes: await readBytes(path) };
     }
 

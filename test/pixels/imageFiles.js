@@ -1,4 +1,4 @@
-import { crc32, deflateSync } from 'node:zlib';
+import { crc32 } from 'node:zlib';
 
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 
@@ -13,21 +13,10 @@ function createPngChunk(type, data) {
     return Buffer.concat([encodeUint32(data.length), body, encodeUint32(crc32(body))]);
 }
 
-/** Creates the start of a 1-bit indexed PNG file, which declares a size and holds no pixels. */
+/** Creates the start of an 8-bit RGB PNG file, which declares a size and holds no pixels. */
 export function createPngHeader({ width, height }) {
-    const header = Buffer.concat([encodeUint32(width), encodeUint32(height), Buffer.of(1, 3, 0, 0, 0)]);
+    const header = Buffer.concat([encodeUint32(width), encodeUint32(height), Buffer.of(8, 2, 0, 0, 0)]);
     return new Uint8Array(Buffer.concat([PNG_SIGNATURE, createPngChunk('IHDR', header)]));
-}
-
-/** Creates a black PNG file without rendering it, which is quick at any size. */
-export function createBlackPng({ width, height }) {
-    const rows = Buffer.alloc((1 + Math.ceil(width / 8)) * height);
-    const chunks = [
-        createPngChunk('PLTE', Buffer.of(0, 0, 0)),
-        createPngChunk('IDAT', deflateSync(rows)),
-        createPngChunk('IEND', Buffer.alloc(0)),
-    ];
-    return new Uint8Array(Buffer.concat([createPngHeader({ width, height }), ...chunks]));
 }
 
 /** Returns a copy of a JPEG file with an EXIF segment that holds only `orientation`, from 1 to 8. */

@@ -154,7 +154,7 @@ describe('photo decoder', () => {
 
     beforeEach(() => {
         loadedImage = { release: jest.fn() };
-        renderedImage = { saveAsync, release: jest.fn() };
+        renderedImage = { width: 1170, height: 2532, saveAsync, release: jest.fn() };
         context = { resize: jest.fn(() => context), renderAsync: async () => renderedImage, release: jest.fn() };
         Image.loadAsync.mockResolvedValue(loadedImage);
         ImageManipulator.manipulate.mockReturnValue(context);
@@ -207,14 +207,16 @@ describe('photo decoder', () => {
         await expect(decodeFile(contents)).rejects.toMatchObject({ code });
     });
 
-    test('a 48 MP PhotoKit asset is resized along its long edge', async () => {
-        await decodePhoto({ uri: 'ph://A1/L0/001', fileName: 'IMG_1.HEIC', width: 6048, height: 8064 });
+    test('a PhotoKit asset of 8160 × 6144 is resized to 4096 × 3084', async () => {
+        Object.assign(renderedImage, { width: 8160, height: 6144 });
 
-        expect(context.resize).toHaveBeenCalledWith({ height: 4096 });
+        await decodePhoto({ uri: 'ph://A1/L0/001', fileName: 'IMG_1.HEIC' });
+
+        expect(context.resize).toHaveBeenCalledWith({ width: 4096, height: 3084 });
     });
 
     test('a PhotoKit screenshot keeps its size and stays a PNG', async () => {
-        const bytes = await decodePhoto({ uri: 'ph://A1/L0/001', fileName: 'IMG_2.PNG', width: 1170, height: 2532 });
+        const bytes = await decodePhoto({ uri: 'ph://A1/L0/001', fileName: 'IMG_2.PNG' });
 
         expect(String(bytes)).toBe('png');
         expect(context.resize).not.toHaveBeenCalled();
