@@ -1,0 +1,1 @@
+export default { changes: [{ params: { strength: 30 } }] };

@@ -1,0 +1,41 @@
+import { createRect } from '~/graphics/geometry';
+import { getCachedImage } from '~/graphics/passes';
+import { drawImage } from '~/graphics/shaders';
+import { renderFlow } from '~/graphics/stylization/flow';
+import { createLayer, createSheet, renderPhotoLayer, renderSheetImage } from '~/graphics/stylization/sheet';
+import { MAX_STRENGTH } from '~/graphics/stylization/strength';
+
+import { createGouacheShader } from './gouache';
+import { createKuwaharaShader } from './kuwahara';
+import { createOilShader } from './oil';
+import { createWatercolorShader } from './watercolor';
+
+const SHADER_FACTORIES_BY_STYLE = { oil: createOilShader, watercolor: createWatercolorShader, gouache: createGouacheShader };
+const UNDERPAINTING_RADIUS = 4;
+// From this strength up no photographic detail is left, and the slider sets only how bold the brushwork is.
+const FULL_UNDERPAINTING_STRENGTH = 40;
+
+function renderUnderpainting(sheet, photo) {
+    const photoLayer = renderPhotoLayer(sheet, photo);
+    const shader = createKuwaharaShader(sheet, photoLayer, renderFlow(sheet, photoLayer), UNDERPAINTING_RADIUS);
+    return renderSheetImage(sheet, shader, { maxPixelsPerUnit: 1.5 });
+}
+
+function renderPainting(sheet, underpainting, styleId) {
+    const layer = createLayer(sheet, underpainting);
+    return renderSheetImage(sheet, SHADER_FACTORIES_BY_STYLE[styleId](sheet, layer, renderFlow(sheet, layer)));
+}
+
+/** Draws the photo as a painting. Its passes are cached per photo and style, so a change of strength only blends them. */
+export function drawPhotoPainting(canvas, { photos: [photo], params: { styleId, strength }, outputSize }) {
+    const rect = createRect(outputSize);
+    drawImage(canvas, photo.image, rect);
+    if (strength === 0) {
+        return;
+    }
+    const sheet = createSheet(outputSize);
+    const underpainting = getCachedImage(['underpainting', photo], () => renderUnderpainting(sheet, photo));
+    const painting = getCachedImage(['painting', photo, styleId], () => renderPainting(sheet, underpainting, styleId));
+    drawImage(canvas, underpainting, rect, { opacity: Math.min(1, strength / FULL_UNDERPAINTING_STRENGTH) });
+    drawImage(canvas, painting, rect, { opacity: strength / MAX_STRENGTH });
+}

@@ -1,0 +1,58 @@
+import { createSheetShader, SHEET_SKSL } from '~/graphics/stylization/sheet';
+
+import { renderBrushStrokes } from './brushStrokes';
+
+const BRUSHES = [
+    {
+        strokeLength: 104,
+        strokeWidth: 33,
+        minDetail: 0,
+        colorTolerance: 0.3,
+        colorVariation: 0.115,
+        bristleContrast: 0.06,
+        relief: 0.115,
+    },
+    {
+        strokeLength: 48,
+        strokeWidth: 14,
+        minDetail: 0.22,
+        colorTolerance: 0.24,
+        colorVariation: 0.125,
+        bristleContrast: 0.06,
+        relief: 0.115,
+    },
+    {
+        strokeLength: 21,
+        strokeWidth: 5.6,
+        minDetail: 0.68,
+        colorTolerance: 0.24,
+        colorVariation: 0.1,
+        bristleContrast: 0.05,
+        relief: 0.1,
+    },
+];
+
+const CANVAS_SKSL = `${SHEET_SKSL}
+uniform shader paintLayer;
+
+const float THREAD_SPACING = 3.2;
+const float3 DARKEST_PIGMENT = float3(0.035, 0.028, 0.04);
+const float3 LIGHTEST_PIGMENT = float3(1.0, 0.98, 0.93);
+const float SATURATION = 1.15;
+
+half4 main(float2 position) {
+    float3 paint = paintLayer.eval(position).rgb;
+    paint = mix(DARKEST_PIGMENT, LIGHTEST_PIGMENT, saturate(mix(float3(getLuma(paint)), paint, SATURATION)));
+
+    float2 threads = sin((position + 1.5 * sampleNoise(position / 7.0)) * 6.2831853 / THREAD_SPACING);
+    float thinness = smoothstep(0.35, 0.8, sampleFractalNoise(position / 38.0));
+    float weaveVisibility = 1.0 - smoothstep(0.2, 0.5, pixelSize / THREAD_SPACING);
+    float weave = (threads.x + threads.y) * (0.003 + 0.012 * thinness) * weaveVisibility;
+    return half4(saturate(paint + weave * (0.3 + 0.7 * paint)), 1.0);
+}
+`;
+
+/** Creates the shader of an oil painting: three coats of lit, bristled strokes on canvas. */
+export function createOilShader(sheet, underpaintingLayer, flowLayer) {
+    return createSheetShader(sheet, CANVAS_SKSL, [renderBrushStrokes(sheet, underpaintingLayer, flowLayer, BRUSHES)]);
+}
