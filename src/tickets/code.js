@@ -6,10 +6,13 @@ const LETTERS_BY_SIMILAR_DIGIT = { 0: 'O', 1: 'I', 8: 'B' };
 export const CODE_PATTERN_SOURCE = `[${BASE32_ALPHABET}]{${CODE_LENGTH}}`;
 const CODE_PATTERN = new RegExp(`^${CODE_PATTERN_SOURCE}$`);
 
-/** Creates a random code of 12 base32 characters. */
-export function createTicketCode(crypto) {
+/** Returns the 12 base32 characters of a ticket. They are a hash of its random `id`, so every draw prints the same code. */
+export async function createTicketCode(crypto, id) {
+    const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(id));
     // 256 is a multiple of the alphabet's length, so the remainder has no bias.
-    return Array.from(crypto.getRandomBytes(CODE_LENGTH), byte => BASE32_ALPHABET[byte % BASE32_ALPHABET.length]).join('');
+    return Array.from(new Uint8Array(digest, 0, CODE_LENGTH), byte => BASE32_ALPHABET[byte % BASE32_ALPHABET.length]).join(
+        '',
+    );
 }
 
 /** Returns `code` as it is printed, in groups of four. */

@@ -9,9 +9,8 @@ export async function createTicketSignature(crypto, secretBytes, { id, title, da
     return crypto.encodeBase64(new Uint8Array(await crypto.subtle.sign(ALGORITHM, cryptoKey, signedBytes)));
 }
 
-/** Returns the `{ id, code, signature }` of a new ticket with `title` and `date`. */
-export async function createTicketIdentity(crypto, secretBytes, { title, date }) {
-    const id = crypto.createUuid();
-    const code = createTicketCode(crypto);
+/** Returns the `{ id, code, signature }` that a ticket's QR code holds. */
+export async function createTicketIdentity(crypto, secretBytes, { id, title, date }) {
+    const code = await createTicketCode(crypto, id);
     return { id, code, signature: await createTicketSignature(crypto, secretBytes, { id, title, date, code }) };
 }

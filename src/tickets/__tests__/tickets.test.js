@@ -18,13 +18,17 @@ const STUB = {
 };
 const PAYLOAD = 'TKT1.0b9f6c1e-52d7-4a38-9e41-7c2d8f5a6b03.K7QOI2BXWM4D.q-7_0Zr5Jm1cXw9uT3hLkP2sVd8aYb4nGf6eRi-_oUw';
 
+function createTestTicket(secretBytes) {
+    return createTicketIdentity(crypto, secretBytes, { ...FIELDS, id: crypto.createUuid() });
+}
+
 function listStatuses(payloads) {
     return [...new Set(payloads.map(payload => verifyTicketPayload(crypto, payload, [STUB]).status))];
 }
 
 describe('code', () => {
-    test('codes are distinct, 12 characters long and use the whole base32 alphabet', () => {
-        const codes = Array.from({ length: 200 }, () => createTicketCode(crypto));
+    test('codes are distinct, 12 characters long and use the whole base32 alphabet', async () => {
+        const codes = await Promise.all(Array.from({ length: 200 }, () => createTicketCode(crypto, crypto.createUuid())));
 
         expect(new Set(codes).size).toBe(200);
         expect(codes.filter(code => code.length !== 12)).toEqual([]);
@@ -60,8 +64,8 @@ describe('signature', () => {
     });
 
     test('two tickets with the same fields are unrelated', async () => {
-        const firstTicket = await createTicketIdentity(crypto, SECRET_BYTES, FIELDS);
-        const secondTicket = await createTicketIdentity(crypto, SECRET_BYTES, FIELDS);
+        const firstTicket = await createTestTicket(SECRET_BYTES);
+        const secondTicket = await createTestTicket(SECRET_BYTES);
 
         expect(verifyTicketPayload(crypto, createTicketPayload(firstTicket), [secondTicket]).status).toBe('unknown');
     });
@@ -83,7 +87,7 @@ describe('payload', () => {
 
 describe('verification', () => {
     test('a payload is valid for its own stub among others', async () => {
-        const otherStub = await createTicketIdentity(crypto, SECRET_BYTES, FIELDS);
+        const otherStub = await createTestTicket(SECRET_BYTES);
 
         expect(verifyTicketPayload(crypto, PAYLOAD, [otherStub, STUB])).toEqual({ status: 'valid', stubId: STUB.id });
     });
@@ -108,7 +112,7 @@ describe('verification', () => {
     });
 
     test('a known signature under another id and code is invalid', async () => {
-        const otherTicket = await createTicketIdentity(crypto, SECRET_BYTES, FIELDS);
+        const otherTicket = await createTestTicket(SECRET_BYTES);
 
         expect(listStatuses([createTicketPayload({ ...otherTicket, signature: STUB.signature })])).toEqual(['invalid']);
     });
@@ -118,7 +122,7 @@ describe('verification', () => {
     });
 
     test("another device's ticket is unknown", async () => {
-        const otherTicket = await createTicketIdentity(crypto, crypto.getRandomBytes(32), FIELDS);
+        const otherTicket = await createTestTicket(crypto.getRandomBytes(32));
 
         expect(listStatuses([createTicketPayload(otherTicket)])).toEqual(['unknown']);
     });

@@ -1,0 +1,14 @@
+export default {
+    params: {
+        caption: 'The Coast',
+        message:
+            'Dear all,\nWe swam before breakfast and watched the sun go down from the end of the pier. Wish you were here!\nHome on Sunday.',
+        address: 'Everyone at home\n12 Example Lane\nAnytown\nAB1 2CD',
+    },
+    variants: [{ name: 'print', outputFormat: 'pdf' }],
+    changes: [
+        { params: { caption: 'The Hills' } },
+        { params: { message: 'Rain all week.' } },
+        { params: { address: 'Next door' } },
+    ],
+};

@@ -1,0 +1,88 @@
+import { formatDisplayDate } from '~/global/dates';
+import { FONT_FAMILIES } from '~/global/fonts';
+import { drawClipped } from '~/graphics/canvasState';
+import { getRectCenter, insetRect } from '~/graphics/geometry';
+import { drawGuillocheRosette } from '~/graphics/guilloche';
+import { createPaint } from '~/graphics/paint';
+import { drawPaper, drawShadow } from '~/graphics/paper';
+import { createRectPath } from '~/graphics/paths';
+import { listCirclesAlongLine, perforatePath } from '~/graphics/perforation';
+import { drawQrCode } from '~/graphics/qrCode';
+import { drawTextBoxes } from '~/graphics/textBoxes';
+import { formatTicketCode } from '~/tickets/code';
+import { createTicketPayload } from '~/tickets/payload';
+
+import { BOARDING_PASS_TICKET } from './boardingPassTicket';
+import { CINEMA_TICKET } from './cinemaTicket';
+import { CONCERT_TICKET } from './concertTicket';
+
+export const TICKET_STYLES = [CINEMA_TICKET, BOARDING_PASS_TICKET, CONCERT_TICKET];
+
+const SHADOW_MARGIN_PX = 44;
+const NOTCH_RADIUS_PX = 40;
+const TEAR_HOLES = { spacing: 26, radius: 6 };
+const QR_INK_COLOR = '#16120F';
+const SPECIMEN = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 64, letterSpacing: 10, align: 'center', degrees: -20 };
+
+function getStyle({ styleId }) {
+    return TICKET_STYLES.find(style => style.id === styleId);
+}
+
+/** Returns the size of the ticket with room for its shadow. */
+export function getTicketOutputSize({ params }) {
+    const { width, height } = getStyle(params).size;
+    return { width: width + 2 * SHADOW_MARGIN_PX, height: height + 2 * SHADOW_MARGIN_PX };
+}
+
+/** Returns the photo's frame in output pixels. */
+export function getTicketPhotoFrame({ params }) {
+    const { photoRect } = getStyle(params);
+    return { photoIndex: 0, rect: { ...photoRect, x: photoRect.x + SHADOW_MARGIN_PX, y: photoRect.y + SHADOW_MARGIN_PX } };
+}
+
+function getPrintedTexts({ title, date, seat, venue, identity }) {
+    return {
+        title: title.trim() || 'Your title',
+        date: formatDisplayDate(date, 'EEE d MMM yyyy').toUpperCase(),
+        seat: seat.trim() || 'Any',
+        venue: venue.trim() || 'To be announced',
+        code: identity ? formatTicketCode(identity.code) : '',
+    };
+}
+
+function createNotchedOutline({ createOutline, tearLine: { start, end } }) {
+    const notches = [start, end].map(point => ({ ...point, radius: NOTCH_RADIUS_PX }));
+    return perforatePath(createOutline(), [...notches, ...listCirclesAlongLine(start, end, TEAR_HOLES)]);
+}
+
+function drawCodePanel(canvas, { qrRect, qrPaperColor }, identity) {
+    canvas.drawPath(createRectPath(qrRect, 10), createPaint({ color: qrPaperColor }));
+    if (identity) {
+        drawQrCode(canvas, createTicketPayload(identity), qrRect, { color: QR_INK_COLOR });
+        return;
+    }
+    const rosetteRect = insetRect(qrRect, 20);
+    const center = getRectCenter(rosetteRect);
+    drawGuillocheRosette(canvas, {
+        center,
+        radius: rosetteRect.width / 2,
+        color: QR_INK_COLOR,
+        opacity: 0.3,
+        lineWidth: 1.5,
+    });
+    drawTextBoxes(canvas, [{ text: 'SPECIMEN', ...rosetteRect, ...SPECIMEN, color: QR_INK_COLOR }]);
+}
+
+/** Draws the ticket on a transparent background. Until it is signed, it is a specimen without a code. */
+export function drawPhotoTicket(canvas, { photos, params }) {
+    const style = getStyle(params);
+    const outline = createNotchedOutline(style);
+
+    canvas.save();
+    canvas.translate(SHADOW_MARGIN_PX, SHADOW_MARGIN_PX);
+    drawShadow(canvas, outline, { elevation: 10 });
+    drawPaper(canvas, outline, { color: style.paperColor });
+    drawClipped(canvas, outline, () => style.drawFace(canvas, photos[0], getPrintedTexts(params)));
+    drawCodePanel(canvas, style, params.identity);
+    canvas.restore();
+}

@@ -1,0 +1,33 @@
+import AppButton from '~/components/AppButton';
+import ControlHint from '~/components/editor/ControlHint';
+import ControlRow from '~/components/editor/ControlRow';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+
+/** Sticks a stamp from the user's collection on the back of the card, or takes it off. */
+export default function StampControls() {
+    const { session, pickPhotos } = useEditor();
+    const [frontPhoto, stamp] = useEditorState(state => state.photos);
+
+    async function chooseStamp() {
+        const [pickedStamp] = await pickPhotos({ maxCount: 1, albumToolId: 'stampStudio' });
+        if (pickedStamp) {
+            session.updateDocument({ photos: [frontPhoto, { ...pickedStamp, role: 'stamp' }] });
+        }
+    }
+
+    return (
+        <>
+            <ControlRow>
+                <AppButton mode="tonal" label={stamp ? 'Change stamp' : 'Choose a stamp'} onPress={chooseStamp} />
+                {stamp && (
+                    <AppButton
+                        mode="tonal"
+                        label="Remove stamp"
+                        onPress={() => session.updateDocument({ photos: [frontPhoto] })}
+                    />
+                )}
+            </ControlRow>
+            <ControlHint text="Posting a printed card? Leave the corner free for real postage." />
+        </>
+    );
+}

@@ -1,0 +1,48 @@
+import { formatDisplayDate } from '~/global/dates';
+import { drawClipped } from '~/graphics/canvasState';
+import { createRect } from '~/graphics/geometry';
+import { createPaint } from '~/graphics/paint';
+import { drawPaper } from '~/graphics/paper';
+
+import { CLASSIC_STAMP } from './classicStamp';
+import { ENGRAVED_STAMP } from './engravedStamp';
+import { drawPostmark } from './postmark';
+import { createStampOutline, getStampShape } from './stampShapes';
+
+export const STAMP_STYLES = [CLASSIC_STAMP, ENGRAVED_STAMP];
+
+// Without a darker rim, the teeth would disappear on a white background.
+const RIM_PAINT_OPTIONS = { color: '#6B5B40', opacity: 0.35, strokeWidth: 7, blurSigma: 3 };
+
+function getStyle({ styleId }) {
+    return STAMP_STYLES.find(style => style.id === styleId);
+}
+
+/** Returns the photo's frame in output pixels. */
+export function getStampPhotoFrame({ params }) {
+    return { photoIndex: 0, rect: getStyle(params).getPhotoRect(getStampShape(params)) };
+}
+
+function getPrintedTexts({ inscription, denomination, postmarkDate }) {
+    return {
+        inscription: inscription.trim().toUpperCase() || 'POSTAGE',
+        denomination: denomination.trim(),
+        issueYear: formatDisplayDate(postmarkDate, 'yyyy'),
+    };
+}
+
+/** Draws the stamp. Its perforations stay transparent, and the postmark ends at its edge. */
+export function drawStamp(canvas, { photos, params }) {
+    const style = getStyle(params);
+    const shape = getStampShape(params);
+    const outline = createStampOutline(shape, params.perforationSize);
+
+    drawPaper(canvas, outline, { color: style.paperColor, grainSize: 4 });
+    style.drawDesign(canvas, { photo: photos[0], shape, texts: getPrintedTexts(params), inkId: params.inkId });
+    drawClipped(canvas, outline, () => {
+        canvas.drawPath(outline, createPaint(RIM_PAINT_OPTIONS));
+        if (params.hasPostmark) {
+            drawPostmark(canvas, params, createRect(shape));
+        }
+    });
+}

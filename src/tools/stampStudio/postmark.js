@@ -1,0 +1,76 @@
+import { formatDisplayDate } from '~/global/dates';
+import { FONT_FAMILIES } from '~/global/fonts';
+import { drawArcText } from '~/graphics/arcText';
+import { createPaint } from '~/graphics/paint';
+import { createPath } from '~/graphics/paths';
+import { drawTextBoxes } from '~/graphics/textBoxes';
+import { drawWithUnevenInk } from '~/graphics/unevenInk';
+
+const INK_COLOR = '#17151C';
+const PATCH_COLOR = '#F7F0DE80';
+const PATCH_BLUR_SIGMA = 110;
+const DIE_SCALE = 0.9;
+const ORIGIN = { x: 0, y: 0 };
+const TILT_DEGREES = -9;
+const OUTER_RADIUS_PX = 340;
+const INNER_RADIUS_PX = 216;
+const WAVE = { count: 4, gap: 30, spacing: 84, halfLength: 150, amplitude: 56, halfCount: 4 };
+
+const LETTERING = {
+    fontFamily: FONT_FAMILIES.condensedBold,
+    fontSize: 84,
+    letterSpacing: 14,
+    color: INK_COLOR,
+    lineHeight: 1.1,
+};
+const DATE = { ...LETTERING, fontSize: 100, letterSpacing: 6, align: 'center' };
+
+function createCancellationWaves() {
+    return createPath(builder => {
+        for (let waveIndex = 0; waveIndex < WAVE.count; waveIndex++) {
+            builder.moveTo(
+                -OUTER_RADIUS_PX - WAVE.gap - WAVE.halfCount * WAVE.halfLength,
+                (waveIndex - (WAVE.count - 1) / 2) * WAVE.spacing,
+            );
+            for (let halfIndex = 0; halfIndex < WAVE.halfCount; halfIndex++) {
+                builder.rQuadTo(WAVE.halfLength / 2, WAVE.amplitude * (-1) ** halfIndex, WAVE.halfLength, 0);
+            }
+        }
+    });
+}
+
+// Black ink would vanish on a dark photo, so the print is faded where the die lands.
+function drawFadedPatch(canvas, center) {
+    canvas.drawCircle(center.x, center.y, OUTER_RADIUS_PX, createPaint({ color: PATCH_COLOR, blurSigma: PATCH_BLUR_SIGMA }));
+}
+
+function drawDie(canvas, { postmarkPlace, postmarkDate }) {
+    const linePaint = createPaint({ color: INK_COLOR, strokeWidth: 14 });
+    const ring = { center: ORIGIN, radius: (OUTER_RADIUS_PX + INNER_RADIUS_PX) / 2 };
+    const dateText = ['d MMM', 'yyyy']
+        .map(pattern => formatDisplayDate(postmarkDate, pattern))
+        .join('\n')
+        .toUpperCase();
+
+    canvas.drawCircle(0, 0, OUTER_RADIUS_PX, linePaint);
+    canvas.drawCircle(0, 0, INNER_RADIUS_PX, createPaint({ color: INK_COLOR, strokeWidth: 8 }));
+    canvas.drawPath(createCancellationWaves(), linePaint);
+    drawArcText(canvas, postmarkPlace.trim().toUpperCase() || 'POSTED', { ...ring, sweepDegrees: 250 }, LETTERING);
+    drawArcText(canvas, '• • •', { ...ring, sweepDegrees: 70, isAtBottom: true }, LETTERING);
+    drawTextBoxes(canvas, [{ text: dateText, x: -170, y: -124, width: 340, height: 240, ...DATE }]);
+}
+
+/** Strikes a date stamp with cancellation waves on the stamp that fills `bounds`. */
+export function drawPostmark(canvas, params, bounds) {
+    const center = { x: params.postmarkX * bounds.width, y: params.postmarkY * bounds.height };
+
+    drawFadedPatch(canvas, center);
+    drawWithUnevenInk(canvas, { bounds, unevenness: 0.6, grainSize: 4 }, () => {
+        canvas.save();
+        canvas.translate(center.x, center.y);
+        canvas.rotate(TILT_DEGREES, 0, 0);
+        canvas.scale(DIE_SCALE, DIE_SCALE);
+        drawDie(canvas, params);
+        canvas.restore();
+    });
+}

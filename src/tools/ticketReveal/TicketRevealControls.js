@@ -1,0 +1,80 @@
+import AppButton from '~/components/AppButton';
+import ControlHint from '~/components/editor/ControlHint';
+import ControlRow from '~/components/editor/ControlRow';
+import ControlTabs from '~/components/editor/ControlTabs';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import { STYLE_TAB } from '~/components/editor/standardTabs';
+import TextControl from '~/components/editor/TextControl';
+
+import { selectFoilState } from './foilState';
+import { getRevealLayout } from './revealLayout';
+import { createZigzagStroke } from './scratches';
+
+function SurpriseControls() {
+    const { session, pickPhotos } = useEditor();
+    const hasPhoto = useEditorState(state => state.photos.length > 0);
+
+    async function choosePicture(albumToolId) {
+        const photos = await pickPhotos({ maxCount: 1, albumToolId });
+        if (photos.length > 0) {
+            session.updateDocument({ photos, params: { strokes: [] } });
+            session.updateView({ tabId: 'scratch' });
+        }
+    }
+
+    return (
+        <>
+            <ControlHint text={hasPhoto ? 'Hide something else under the foil.' : 'Choose what to hide under the foil.'} />
+            <ControlRow>
+                <AppButton
+                    mode="tonal"
+                    icon="ticket-outline"
+                    label="A saved ticket"
+                    onPress={() => choosePicture('photoTicket')}
+                />
+                <AppButton mode="tonal" icon="image-outline" label="A photo" onPress={() => choosePicture()} />
+            </ControlRow>
+        </>
+    );
+}
+
+function ScratchControls() {
+    const { session } = useEditor();
+    const foilState = useEditorState(selectFoilState);
+
+    function revealPicture() {
+        const { photos, params } = session.getState();
+        session.updateParams({ strokes: [...params.strokes, createZigzagStroke(getRevealLayout(photos[0]))] });
+    }
+
+    return (
+        <>
+            <ControlHint text="Scratch the foil with your finger. The GIF replays it." />
+            <ControlRow>
+                <AppButton
+                    mode="tonal"
+                    label="Scratch for me"
+                    isDisabled={foilState === 'cleared'}
+                    onPress={revealPicture}
+                />
+                <AppButton
+                    mode="tonal"
+                    label="Cover again"
+                    isDisabled={foilState === 'covered'}
+                    onPress={() => session.updateParams({ strokes: [] })}
+                />
+            </ControlRow>
+        </>
+    );
+}
+
+const TABS = [
+    { id: 'surprise', title: 'Surprise', icon: 'gift-outline', content: <SurpriseControls /> },
+    { id: 'scratch', title: 'Scratch', icon: 'gesture', content: <ScratchControls /> },
+    { ...STYLE_TAB, title: 'Foil' },
+    { id: 'text', title: 'Text', icon: 'format-text', content: <TextControl name="coverText" /> },
+];
+
+export default function TicketRevealControls() {
+    return <ControlTabs tabs={TABS} />;
+}
