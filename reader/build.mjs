@@ -1,17 +1,20 @@
 import { createHash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'esbuild';
 
 const READER_DIRECTORY = import.meta.dirname;
 const OUTPUT_DIRECTORY = path.join(READER_DIRECTORY, '..', 'functions', 'generated');
+const FONT_VERSION = createRequire(import.meta.url)('@fontsource/eb-garamond/package.json').version;
 const BROWSER_TARGETS = ['chrome100', 'firefox100', 'safari15'];
 
 async function bundleReader() {
     const { outputFiles } = await build({
         entryPoints: [path.join(READER_DIRECTORY, 'main.js')],
         outdir: OUTPUT_DIRECTORY,
-        assetNames: 'fonts/[name]-[hash]',
+        // One version suffix compresses better than a hash per file, and also allows unlimited caching.
+        assetNames: `fonts/[name]-${FONT_VERSION.replaceAll('.', '-')}`,
         // Every browser in BROWSER_TARGETS reads WOFF2.
         loader: { '.woff2': 'file', '.woff': 'empty' },
         target: BROWSER_TARGETS,

@@ -6,11 +6,13 @@ const zlib = require('node:zlib');
 // `npm run build:reader` writes this directory.
 const GENERATED_DIRECTORY = path.join(__dirname, '..', 'generated');
 
-// Qualities 10 and 11 take about a second for the largest letter.
+// Quality 10 saves 1 kB, but takes longer than a slow connection needs to transfer it.
 const BROTLI_QUALITY = 9;
+// A lower memLevel makes shorter blocks, so the ciphertext and the script get separate Huffman tables.
+const GZIP_OPTIONS = { level: 9, memLevel: 5 };
 const COMPRESSORS = {
     br: body => promisify(zlib.brotliCompress)(body, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
-    gzip: promisify(zlib.gzip),
+    gzip: body => promisify(zlib.gzip)(body, GZIP_OPTIONS),
 };
 
 let pageTemplate;
@@ -35,7 +37,7 @@ async function sendPage(request, response, pageData) {
     }
 }
 
-/** Sends a font file. Its name contains a content hash, so it can be cached without a limit. */
+/** Sends a font file. Its name contains the font's version, so it can be cached without a limit. */
 function sendFont(response, fileName) {
     const options = {
         root: path.join(GENERATED_DIRECTORY, 'fonts'),

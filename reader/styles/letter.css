@@ -20,12 +20,18 @@
     }
 }
 
+/* It stays in view, because a page that ends at the window's edge would otherwise look like the whole letter. */
 .pager {
+    position: sticky;
+    bottom: 0.75rem;
     display: flex;
     align-items: center;
-    justify-content: center;
-    gap: 1.5rem;
-    margin-top: 1.5rem;
+    gap: 0.5rem;
+    width: fit-content;
+    margin: 1.25rem auto 0;
+    border-radius: 24px;
+    background: var(--glow);
+    box-shadow: 0 2px 10px rgb(28 15 5 / 24%);
     font-variant-numeric: lining-nums tabular-nums;
 }
 

@@ -78,12 +78,12 @@ button:focus-visible {
 .page-button {
     min-width: 48px;
     min-height: 48px;
-    border: 1px solid var(--muted-text);
     border-radius: 24px;
 }
 
 .text-button {
     padding: 0 2rem;
+    border: 1px solid;
 }
 
 :is(.text-button, .page-button):enabled:active {

@@ -79,7 +79,7 @@ export default function CodeScanner({ hint, isPaused = false, onCodeScanned, chi
     const insets = useSafeAreaInsets();
     const permission = usePermission(camera);
 
-    if (permission === 'undetermined') {
+    if (permission === null || permission === 'undetermined') {
         return <LoadingIndicator label="Starting the camera" />;
     }
     if (permission === 'denied') {

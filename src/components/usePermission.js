@@ -4,17 +4,20 @@ import { AppState } from 'react-native';
 import { logError } from '~/global/logger';
 
 /**
- * Returns the permission state of `service`, or 'undetermined' until it is known. It prompts on first use, and reads
+ * Returns the permission state of `service`, or null until it is read. It prompts on first use, and reads
  * the state again when the user returns from the system settings.
  */
 export function usePermission(service) {
-    const [permission, setPermission] = useState('undetermined');
+    const [permission, setPermission] = useState(null);
 
     useEffect(() => {
         async function updatePermission({ shouldPrompt }) {
             try {
                 const state = await service.getPermission();
-                setPermission(state === 'undetermined' && shouldPrompt ? await service.requestPermission() : state);
+                setPermission(state);
+                if (state === 'undetermined' && shouldPrompt) {
+                    setPermission(await service.requestPermission());
+                }
             } catch (error) {
                 logError('updatePermission', error);
                 setPermission('denied');

@@ -1,42 +1,63 @@
-import * as v from 'valibot';
-
 import { AppError } from '~/errors/AppError';
 
 export const MAX_PAGE_COUNT = 20;
 
-// v.object drops unknown keys, so node and mark attributes never reach a renderer.
-const markSchema = v.object({ type: v.picklist(['bold', 'italic', 'highlight']) });
-const textSchema = v.object({
-    type: v.literal('text'),
-    text: v.pipe(v.string(), v.minLength(1)),
-    marks: v.optional(v.array(markSchema)),
-});
-const hardBreakSchema = v.object({ type: v.literal('hardBreak') });
-const paragraphSchema = v.object({
-    type: v.literal('paragraph'),
-    content: v.optional(v.array(v.union([textSchema, hardBreakSchema]))),
-});
-const pageSchema = v.object({ type: v.literal('doc'), content: v.array(paragraphSchema) });
+const MARK_TYPES = ['bold', 'italic', 'highlight'];
 
-/** The pages of a letter: 1 to MAX_PAGE_COUNT ProseMirror documents. */
-export const pagesSchema = v.pipe(v.array(pageSchema), v.minLength(1), v.maxLength(MAX_PAGE_COUNT));
+// These parsers use no schema library, because the web reader inlines them and has a size budget. Each copies only the
+// fields that it knows, so node and mark attributes never reach a renderer. No message quotes letter text.
+function assertValid(isValid, expectation) {
+    if (!isValid) {
+        throw new AppError('invalid-document', `letter content is invalid: expected ${expectation}`);
+    }
+}
 
-const contentSchema = v.object({
-    title: v.string(),
-    pages: pagesSchema,
-    envelopeId: v.string(),
-    paletteId: v.string(),
-    stationeryId: v.nullish(v.string()),
-});
+function parseString(value, fieldName) {
+    assertValid(typeof value === 'string', `${fieldName} to be a string`);
+    return value;
+}
+
+function parseArray(value, fieldName, parseItem) {
+    assertValid(Array.isArray(value), `${fieldName} to be an array`);
+    return value.map(parseItem);
+}
+
+function parseMark(mark) {
+    assertValid(MARK_TYPES.includes(mark?.type), 'a mark of MARK_TYPES');
+    return { type: mark.type };
+}
+
+function parseInlineNode(node) {
+    if (node?.type === 'hardBreak') {
+        return { type: 'hardBreak' };
+    }
+    assertValid(node?.type === 'text' && node.text !== '', 'a hardBreak or a non-empty text node');
+    const marks = node.marks && { marks: parseArray(node.marks, 'marks', parseMark) };
+    return { type: 'text', text: parseString(node.text, 'text'), ...marks };
+}
+
+function parseParagraph(node) {
+    assertValid(node?.type === 'paragraph', 'a paragraph node');
+    const content = node.content && { content: parseArray(node.content, 'content', parseInlineNode) };
+    return { type: 'paragraph', ...content };
+}
+
+function parsePage(node) {
+    assertValid(node?.type === 'doc', 'a doc node');
+    return { type: 'doc', content: parseArray(node.content, 'content', parseParagraph) };
+}
 
 /** Returns the wire-format fields of `value` and nothing else, or throws the code 'invalid-document'. */
 export function parseLetterContent(value) {
-    const result = v.safeParse(contentSchema, value, { abortEarly: true });
-    if (!result.success) {
-        // Valibot's own message quotes the input, which would put letter text into the log.
-        throw new AppError('invalid-document', `letter content is invalid at ${v.getDotPath(result.issues[0]) ?? 'root'}`);
-    }
-    return result.output;
+    const pages = parseArray(value?.pages, 'pages', parsePage);
+    assertValid(pages.length >= 1 && pages.length <= MAX_PAGE_COUNT, `1 to ${MAX_PAGE_COUNT} pages, not ${pages.length}`);
+    return {
+        title: parseString(value.title, 'title'),
+        pages,
+        envelopeId: parseString(value.envelopeId, 'envelopeId'),
+        paletteId: parseString(value.paletteId, 'paletteId'),
+        ...(value.stationeryId && { stationeryId: parseString(value.stationeryId, 'stationeryId') }),
+    };
 }
 
 /** Returns a page with one empty paragraph. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const RULE_OPACITY = 0.22;
-const RULE_RISE_FRACTION = 0.1;
+const RULE_RISE_FRACTION = 0.2;
 
 /** Fills its parent with one rule per `lineHeight`, each just below a line's baseline. */
 export default function RuledLines({ lineHeight, color }) {

@@ -1,5 +1,5 @@
 import { resolveLetterTheme } from '../themes';
-import { createGoldFoil, createGrain, createLighting, createShadow, LIGHT } from './materials';
+import { createGoldFoil, createGrain, createShadow, LIGHT } from './materials';
 import { createPolylinePath, createRectanglePath, createStarPath, formatPath, getEdgeNoise, repeatPath } from './paths';
 import { createBerrySprig, createDaisy, createLeafSprig } from './plants';
 
@@ -11,13 +11,12 @@ const MAX_DECKLE_SAMPLE_COUNT = 2000;
 function createSheet(d, { size, colors, grainStrength }) {
     return [
         { d, fill: colors.paper },
-        { d, fill: createLighting({ from: [0, 0], to: [size.width, 0], lightOpacity: 0.03, shadeOpacity: 0.025 }) },
         { d, fill: createGrain(grainStrength) },
     ];
 }
 
 function createCutSheet(size, colors) {
-    return createSheet(createRectanglePath(size), { size, colors, grainStrength: 0.8 });
+    return createSheet(createRectanglePath(size), { size, colors, grainStrength: 1.1 });
 }
 
 function createDecklePath({ width, height }, { inset, seed }) {
@@ -44,7 +43,7 @@ function createDecklePaper(size, colors) {
         createShadow(fringe, { elevation: 0.5, opacity: 0.3 }),
         { d: fringe, fill: colors.paper },
         { d: fringe, fill: LIGHT, opacity: 0.3 },
-        ...createSheet(createDecklePath(size, { inset: 3, seed: 5 }), { size, colors, grainStrength: 1.25 }),
+        ...createSheet(createDecklePath(size, { inset: 3, seed: 5 }), { size, colors, grainStrength: 1.6 }),
     ];
 }
 
@@ -118,7 +117,7 @@ const PAPER_DESIGNS = {
     plain: { createShapes: createCutSheet, marginX: 28, marginY: 30 },
     ruled: { createShapes: createRuledPaper, marginX: 40, marginY: 30, isRuled: true },
     laid: { createShapes: createLaidPaper, marginX: 30, marginY: 48 },
-    botanical: { createShapes: createBotanicalPaper, marginX: 40, marginY: 54 },
+    botanical: { createShapes: createBotanicalPaper, marginX: 40, marginY: 58 },
     gilded: { createShapes: createGildedPaper, marginX: 36, marginY: 40 },
 };
 

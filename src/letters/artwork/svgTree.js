@@ -47,7 +47,7 @@ export function createSvgTree({ width, height, shapes }, idPrefix) {
         const createClipNode = d => createNode('clipPath', {}, [createNode('path', { d })]);
         const attributes = {
             ...(group.offset && { transform: `translate(${group.offset.join(' ')})` }),
-            // react-native-svg defaults to the even-odd rule on Android.
+            // react-native-svg defaults to the even-odd rule, and browsers to nonzero.
             ...(group.clip && { clipPath: getDefinitionUrl(group.clip, createClipNode), clipRule: 'nonzero' }),
         };
         return createNode('g', attributes, group.shapes.map(convertShape));

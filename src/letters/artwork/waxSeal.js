@@ -46,7 +46,7 @@ function createWaxShapes(color, emblemPath) {
     const outlinePoints = Array.from({ length: OUTLINE_POINT_COUNT }, (_, index) => {
         const turns = index / OUTLINE_POINT_COUNT;
         const getWave = (frequency, phase) => Math.sin(2 * Math.PI * turns * frequency + phase);
-        return offsetPoint(ORIGIN, turns, WAX_RADIUS + 0.8 * getWave(3, 1) + 0.6 * getWave(7, 4) + 0.3 * getWave(10, 2));
+        return offsetPoint(ORIGIN, turns, WAX_RADIUS + 0.7 * getWave(3, 1) + 0.5 * getWave(4, 4) + 0.4 * getWave(5, 2));
     });
     const outline = `${createPolylinePath(outlinePoints)}Z`;
     const die = createCirclePath(ORIGIN, DIE_RADIUS);

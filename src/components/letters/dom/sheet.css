@@ -21,7 +21,7 @@
 .letter-paper svg {
     position: absolute;
     inset: 0;
-    z-index: -1;
+    z-index: -2;
     width: 100%;
     height: 100%;
     pointer-events: none;
@@ -81,7 +81,7 @@
     position: absolute;
     inset: 0;
     z-index: -1;
-    background: linear-gradient(to top, transparent 3px, var(--letter-accent) 3px 4px, transparent 4px) top / 100%
+    background: linear-gradient(transparent 80%, var(--letter-accent) 0 calc(80% + 1px), transparent 0) top / 100%
         var(--letter-line-height);
     opacity: 0.22;
     pointer-events: none;

@@ -4,7 +4,6 @@ import { drawClipped } from '~/graphics/canvasState';
 import { createLinearGradient, createPaint, createRadialGradient } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { trackResource } from '~/graphics/resourceScope';
-import { createEnvelopeDrawing } from '~/letters/artwork/envelope';
 
 function parsePath(d) {
     return trackResource(Skia.Path.MakeFromSVGString(d));
@@ -70,9 +69,8 @@ function drawGroup(canvas, { shapes, clip, offset = [0, 0] }) {
     canvas.restore();
 }
 
-/** Draws the sealed envelope of `themeIds` with Skia, stretched over `rect`. Call it inside a resource scope. */
-export function drawEnvelope(canvas, themeIds, rect) {
-    const drawing = createEnvelopeDrawing(themeIds);
+/** Draws a drawing of ~/letters/artwork with Skia, stretched over `rect`. Call it inside a resource scope. */
+export function drawVectorDrawing(canvas, drawing, rect) {
     drawClipped(canvas, createRectPath(rect), () => {
         canvas.translate(rect.x, rect.y);
         canvas.scale(rect.width / drawing.width, rect.height / drawing.height);
