@@ -33,3 +33,13 @@ export function fitRect(size, bounds) {
     const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
     return insetRect(bounds, (bounds.width - size.width * scale) / 2, (bounds.height - size.height * scale) / 2);
 }
+
+/** Returns the corners of a rectangle, clockwise from the top left. */
+export function listCorners({ x, y, width, height }) {
+    return [
+        { x, y },
+        { x: x + width, y },
+        { x: x + width, y: y + height },
+        { x, y: y + height },
+    ];
+}

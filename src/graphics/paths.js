@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { insetRect } from './geometry';
+import { insetRect, listCorners } from './geometry';
 import { createRandom } from './noise';
 import { trackResource } from './resourceScope';
 
@@ -24,15 +24,6 @@ export function createRectPath(rect, cornerRadius = 0) {
 /** Returns the union, difference or intersection of two paths. `operation` is a Skia PathOp. */
 export function combinePaths(firstPath, secondPath, operation) {
     return trackResource(Skia.Path.MakeFromOp(firstPath, secondPath, operation));
-}
-
-function listCorners({ x, y, width, height }) {
-    return [
-        { x, y },
-        { x: x + width, y },
-        { x: x + width, y: y + height },
-        { x, y: y + height },
-    ];
 }
 
 /** Creates the outline of a sheet whose irregular edge lies up to `depth` pixels inside `rect`. */
