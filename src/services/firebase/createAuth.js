@@ -29,6 +29,13 @@ function createFirebaseCredential({ providerId, email, password, idToken, rawNon
         : new OAuthProvider(providerId).credential({ idToken, rawNonce });
 }
 
+// The result of a password reset must not reveal whether the address has an account.
+function ignoreUnknownUser(error) {
+    if (error.code !== 'auth/user-not-found') {
+        throw error;
+    }
+}
+
 /**
  * Returns the Firebase Auth operations. A credential is `{ providerId: 'password', email, password }` or
  * `{ providerId, idToken, rawNonce }` from a federated provider.
@@ -36,17 +43,27 @@ function createFirebaseCredential({ providerId, email, password, idToken, rawNon
 export function createAuth({ auth, stagingAuth, onUserChanged }) {
     onAuthStateChanged(auth, firebaseUser => onUserChanged(convertUser(firebaseUser)));
 
+    async function setSessionUser(firebaseUser) {
+        await updateCurrentUser(auth, firebaseUser);
+        await onUserChanged(convertUser(firebaseUser));
+    }
+
     // The SDK cannot abort a request. An attempt runs on stagingAuth, so a reply that arrives after a cancel or a
     // timeout starts no session.
     function startSession(requestUserCredential, abortSignal) {
         return runAccountRequest(async timeoutSignal => {
+            const getIsAborted = () => abortSignal?.aborted || timeoutSignal.aborted;
             const { user } = await requestUserCredential();
             await signOut(stagingAuth);
-            if (abortSignal?.aborted || timeoutSignal.aborted) {
+            if (getIsAborted()) {
                 throw new AppError('cancelled', 'the sign-in was aborted before its reply arrived');
             }
-            await updateCurrentUser(auth, user);
-            await onUserChanged(convertUser(user));
+
+            await setSessionUser(user);
+            if (getIsAborted()) {
+                await setSessionUser(null);
+                throw new AppError('cancelled', 'the sign-in was aborted while its session was stored');
+            }
             return convertUser(user);
         });
     }
@@ -56,11 +73,9 @@ export function createAuth({ auth, stagingAuth, onUserChanged }) {
             startSession(() => signInWithCredential(stagingAuth, createFirebaseCredential(credential)), abortSignal),
         signUp: ({ email, password }, abortSignal) =>
             startSession(() => createUserWithEmailAndPassword(stagingAuth, email, password), abortSignal),
-        async signOut() {
-            await signOut(auth);
-            await onUserChanged(null);
-        },
-        sendPasswordReset: email => runAccountRequest(() => sendPasswordResetEmail(stagingAuth, email)),
+        signOut: () => setSessionUser(null),
+        sendPasswordReset: email =>
+            runAccountRequest(() => sendPasswordResetEmail(stagingAuth, email).catch(ignoreUnknownUser)),
         reauthenticate: credential =>
             runAccountRequest(async () => {
                 await auth.authStateReady();

@@ -1,3 +1,5 @@
+import { logError } from '~/global/logger';
+
 const USER_KEY = 'signedInUser';
 
 /**
@@ -24,7 +26,7 @@ export function createUserCache(keyValueStore) {
             ? keyValueStore.setItems([[USER_KEY, JSON.stringify(user)]])
             : keyValueStore.removeItems([USER_KEY]);
         // The SDK's own session is authoritative, and it corrects a stale entry the next time it loads.
-        await write.catch(() => {});
+        await write.catch(error => logError('store signed-in user', error));
     }
 
     function addListener(listener) {
@@ -35,5 +37,5 @@ export function createUserCache(keyValueStore) {
         };
     }
 
-    return { getUser, setUser, addListener };
+    return { setUser, addListener };
 }
