@@ -1,12 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import ScrollScreen from '~/components/ScrollScreen';
 import { SPACING } from '~/global/theme';
 
-import BulletItem from './BulletItem';
 // Generated from PRIVACY_POLICY.md by `npm run build:notices`.
 import POLICY_BLOCKS from './generated/privacyPolicy.json';
+
+function ListItem({ text }) {
+    return (
+        <View style={styles.listItem}>
+            <Text aria-hidden variant="bodyLarge">
+                •
+            </Text>
+            <Text variant="bodyLarge" style={styles.listText}>
+                {text}
+            </Text>
+        </View>
+    );
+}
 
 function PolicyBlock({ type, text }) {
     if (type === 'heading') {
@@ -16,7 +28,7 @@ function PolicyBlock({ type, text }) {
             </Text>
         );
     }
-    return type === 'listItem' ? <BulletItem text={text} /> : <Text variant="bodyLarge">{text}</Text>;
+    return type === 'listItem' ? <ListItem text={text} /> : <Text variant="bodyLarge">{text}</Text>;
 }
 
 export default function PrivacyPolicy() {
@@ -31,5 +43,7 @@ export default function PrivacyPolicy() {
 
 const styles = StyleSheet.create({
     content: { gap: SPACING.md },
+    listItem: { flexDirection: 'row', gap: SPACING.md },
+    listText: { flex: 1 },
     heading: { marginTop: SPACING.lg },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import Constants from 'expo-constants';
 import { Text, useTheme } from 'react-native-paper';
 
 import ScrollScreen from '~/components/ScrollScreen';
@@ -6,7 +7,6 @@ import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 
-import { version } from '../../../package.json';
 import AccountSettings from './AccountSettings';
 import AppearanceSettings from './AppearanceSettings';
 import SettingsRow from './SettingsRow';
@@ -54,7 +54,7 @@ export default function Settings({ navigation }) {
                 </SettingsSection>
             )}
             <Text variant="bodySmall" style={[styles.version, { color: colors.onSurfaceVariant }]}>
-                Deckle {version}
+                Deckle {Constants.expoConfig?.version}
             </Text>
         </ScrollScreen>
     );

@@ -5,6 +5,7 @@ import { selectUser, userChanged } from '~/store/reducers/account';
 
 import { loadEntitlement, saveEntitlement, submitTransaction, syncEntitlement } from './entitlement';
 import { deleteAllLetters, markAccountLettersRevoked } from './letters';
+import { clearOpenedLetters } from './reader';
 
 /** Keeps the user and their entitlement current while the app runs. Returns the function that stops it. */
 export function startAccountSync() {
@@ -61,6 +62,7 @@ export function deleteAccount({ userId, shouldDeleteLocalLetters }) {
         await dispatch(markAccountLettersRevoked(userId));
         if (shouldDeleteLocalLetters) {
             await dispatch(deleteAllLetters());
+            await dispatch(clearOpenedLetters());
         }
         await dispatch(saveEntitlement({ userId, entitlement: null }));
         await auth.signOut();

@@ -1,0 +1,152 @@
+import { screen } from '@testing-library/react-native';
+
+import { AppError } from '~/errors/AppError';
+import { logError } from '~/global/logger';
+import { LETTER_RECORD } from '~/storage/letterRecord';
+import { readAllRecords } from '~/storage/records';
+
+import { createSentLetter } from '../../../../test/letters/letterFactories';
+import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
+import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
+import { createTestServices } from '../../../../test/services/createTestServices';
+
+async function openSettings(options) {
+    const { user, services } = await renderApp(options);
+    await pressControl(user, 'Settings');
+    return { user, services };
+}
+
+test('the theme and the accent colour are remembered after a restart', async () => {
+    const { user, services } = await openSettings();
+    await pressControl(user, 'Dark', 'radio');
+    await pressControl(user, 'Moss', 'radio');
+
+    await restartApp(services);
+    await pressControl(user, 'Settings');
+
+    expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Moss' })).toBeChecked();
+});
+
+test('storage used adds up the stored files', async () => {
+    const { user, services } = await renderApp();
+    await services.mediaStore.saveFile('first.jpg', new Uint8Array(1_000_000));
+    await services.mediaStore.saveFile('second.jpg', new Uint8Array(500_000));
+
+    await pressControl(user, 'Settings');
+
+    expect(await screen.findByText(/Creations: 1\.5 MB/)).toBeOnTheScreen();
+});
+
+test('signing out locks PRO', async () => {
+    const { user } = await openSettings({ services: createTestServices({ isPro: true }) });
+    await screen.findByRole('button', { name: 'PRO is unlocked' });
+
+    await pressControl(user, 'Sign out');
+    await pressControl(user, 'Yes, sign out');
+
+    expect(await screen.findByText('You have the free version')).toBeOnTheScreen();
+});
+
+test('the privacy policy opens', async () => {
+    const { user } = await openSettings();
+
+    await pressControl(user, 'Privacy policy');
+
+    expect(await screen.findByRole('heading', { name: 'When you send a letter' })).toBeOnTheScreen();
+});
+
+test("the notices show a package's copyright and licence", async () => {
+    const { user } = await openSettings();
+    await pressControl(user, 'Open-source notices');
+
+    await pressControl(user, '@babel/runtime, MIT');
+
+    expect(await screen.findByText(/^Copyright .*Permission is hereby granted/)).toBeOnTheScreen();
+});
+
+test('the copied log holds the error without its link', async () => {
+    const { user, services } = await openSettings();
+    logError('openLetter', new AppError('offline', 'no reply from https://letters.example.com/l/id#k=key'));
+    await pressControl(user, 'App log');
+
+    await pressControl(user, 'Copy log');
+
+    expect(services.clipboard.copiedTexts).toEqual([
+        expect.stringMatching(/openLetter: offline: no reply from \[redacted\]$/m),
+    ]);
+});
+
+describe('Delete account', () => {
+    async function openDeleteAccount() {
+        const records = [{ recordType: LETTER_RECORD, record: createSentLetter() }];
+        const { user, services } = await openSettings({ services: createTestServices({ isPro: true }), records });
+        await pressControl(user, 'Delete account');
+        return { user, services };
+    }
+
+    async function submitPassword(user, password = TEST_ACCOUNT.password) {
+        await user.paste(await screen.findByLabelText('Password'), password);
+        await pressControl(user, 'Delete my account');
+    }
+
+    const waitUntilSignedOut = () => screen.findByRole('button', { name: 'Sign in' });
+    const readLetters = async services => (await readAllRecords(services.keyValueStore, LETTER_RECORD)).records;
+
+    test('keeps local letters by default and marks the sent ones as revoked', async () => {
+        const { user, services } = await openDeleteAccount();
+
+        await submitPassword(user);
+        await waitUntilSignedOut();
+
+        expect(services.server.accounts.size).toBe(0);
+        expect(await readLetters(services)).toMatchObject([{ title: 'Spring', revoked: true }]);
+    });
+
+    test('with "delete local" leaves no letter or entitlement on the phone', async () => {
+        const { user, services } = await openDeleteAccount();
+        await pressControl(user, 'Delete local letters too', 'checkbox');
+
+        await submitPassword(user);
+        await waitUntilSignedOut();
+
+        expect(await readLetters(services)).toEqual([]);
+        expect(await services.keyValueStore.getItem(`entitlement:${TEST_ACCOUNT.uid}`)).toBeNull();
+    });
+
+    test('deletes nothing with a wrong password', async () => {
+        const { user, services } = await openDeleteAccount();
+
+        await submitPassword(user, 'wrong-password');
+
+        expect(await screen.findByText('That password isn’t right.')).toBeOnTheScreen();
+        expect(services.server.accounts.size).toBe(1);
+    });
+
+    test('deletes no local letter when the server fails', async () => {
+        const { user, services } = await openDeleteAccount();
+        jest.spyOn(services.accountFunctions, 'deleteAccount').mockRejectedValue(new AppError('timeout', 'no reply'));
+        await pressControl(user, 'Delete local letters too', 'checkbox');
+
+        await submitPassword(user);
+        await screen.findByText(/^No connection/);
+
+        expect(await readLetters(services)).toMatchObject([{ revoked: false }]);
+    });
+
+    test('completes on a second tap after its reply was lost', async () => {
+        const { user, services } = await openDeleteAccount();
+        const { deleteAccount } = services.accountFunctions;
+        jest.spyOn(services.accountFunctions, 'deleteAccount').mockImplementationOnce(async () => {
+            await deleteAccount();
+            throw new AppError('timeout', 'no reply');
+        });
+        await submitPassword(user);
+        await screen.findByText(/^No connection/);
+
+        await pressControl(user, 'Delete my account');
+        await waitUntilSignedOut();
+
+        expect(await readLetters(services)).toMatchObject([{ revoked: true }]);
+    });
+});

@@ -1,0 +1,172 @@
+import { createStore } from '~/store/createStore';
+import { selectHasPro, userChanged } from '~/store/reducers/account';
+
+import { createEmulatorServices } from '../../../../dev/createEmulatorServices';
+import { createEmulatorAccount } from '../../../../test/services/createEmulatorAccount';
+import { createFakeConnectivity } from '../../../../test/services/createFakeConnectivity';
+import { createMemoryKeyValueStore } from '../../../../test/services/createMemoryKeyValueStore';
+import { buyPro, loadEntitlement, restorePro, syncEntitlement } from '../entitlement';
+
+const INTERRUPTIBLE_SERVICE_NAMES = ['accountFunctions', 'billing', 'keyValueStore'];
+// verifyPurchase, its record write, the store request, verifyPurchase, its record write, finishTransaction.
+const STEP_NUMBERS = [1, 2, 3, 4, 5, 6];
+const PAYMENT_STEP_NUMBER = 3;
+
+afterEach(() => jest.restoreAllMocks());
+
+async function createDevice({ account, billing } = {}) {
+    const keyValueStore = createMemoryKeyValueStore();
+    const backend = createEmulatorServices({ keyValueStore });
+    const deviceAccount = account ?? (await createEmulatorAccount());
+    const user = await backend.auth.signIn(deviceAccount);
+    const services = {
+        ...backend,
+        billing: billing ?? backend.billing,
+        keyValueStore,
+        connectivity: createFakeConnectivity(),
+    };
+    return { account: deviceAccount, user, services };
+}
+
+async function launchApp({ user, services }) {
+    const store = createStore(services);
+    store.dispatch(userChanged(user));
+    await store.dispatch(loadEntitlement(user.uid));
+    await store.dispatch(syncEntitlement());
+    return { dispatch: store.dispatch, getHasPro: () => selectHasPro(store.getState()) };
+}
+
+async function createProDevice() {
+    const device = await createDevice();
+    const app = await launchApp(device);
+    await app.dispatch(buyPro()).unwrap();
+    return device;
+}
+
+// Service call number `stepNumber` takes effect and never returns, as if the process were killed before its reply.
+function runUntilStep({ user, services }, thunk, stepNumber) {
+    return new Promise(resolve => {
+        let callCount = 0;
+        const wrapMethod =
+            method =>
+            async (...args) => {
+                const result = await method(...args);
+                return ++callCount === stepNumber ? new Promise(() => resolve()) : result;
+            };
+        const wrapService = service => new Proxy(service, { get: (target, name) => wrapMethod(target[name]) });
+        const wrappedServices = INTERRUPTIBLE_SERVICE_NAMES.map(name => [name, wrapService(services[name])]);
+        const store = createStore({ ...services, ...Object.fromEntries(wrappedServices) });
+
+        store.dispatch(userChanged(user));
+        store.dispatch(thunk);
+    });
+}
+
+describe('a purchase', () => {
+    test.each(STEP_NUMBERS)('interrupted at step %i unlocks PRO at the next launch if it was paid', async stepNumber => {
+        const device = await createDevice();
+        await runUntilStep(device, buyPro(), stepNumber);
+
+        const app = await launchApp(device);
+
+        expect(app.getHasPro()).toBe(stepNumber >= PAYMENT_STEP_NUMBER);
+        expect(await device.services.billing.listUnfinishedTransactionIds()).toEqual([]);
+    });
+
+    test('unlocks PRO on a full disk, and again after a restart', async () => {
+        const device = await createDevice();
+        const app = await launchApp(device);
+        device.services.keyValueStore.setDiskFull(true);
+
+        expect(await app.dispatch(buyPro()).unwrap()).toBe('purchased');
+        expect(app.getHasPro()).toBe(true);
+        expect((await launchApp(device)).getHasPro()).toBe(true);
+    });
+
+    test('takes no payment while the server is unreachable', async () => {
+        const device = await createDevice();
+        const app = await launchApp(device);
+        jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+
+        await expect(app.dispatch(buyPro()).unwrap()).rejects.toMatchObject({ code: 'service-unavailable' });
+        expect(await device.services.billing.restorePurchase()).toBeNull();
+    });
+
+    test('takes no payment from an account that has PRO', async () => {
+        const secondDevice = await createDevice({ account: (await createProDevice()).account });
+        const app = await launchApp(secondDevice);
+
+        expect(await app.dispatch(buyPro()).unwrap()).toBe('already-owned');
+        expect(await secondDevice.services.billing.restorePurchase()).toBeNull();
+    });
+
+    test('is not undone by an older entitlement read that returns after it', async () => {
+        const device = await createDevice();
+        const app = await launchApp(device);
+        jest.spyOn(device.services.accountFunctions, 'getEntitlement').mockImplementation(async () => {
+            await app.dispatch(buyPro());
+            return null;
+        });
+
+        await app.dispatch(syncEntitlement());
+
+        expect(app.getHasPro()).toBe(true);
+    });
+
+    test.each([
+        ['Buy', buyPro],
+        ['Restore', restorePro],
+    ])('cannot be used by another account through %s', async (operationName, createThunk) => {
+        const { billing } = (await createProDevice()).services;
+        const app = await launchApp(await createDevice({ billing }));
+
+        await expect(app.dispatch(createThunk()).unwrap()).rejects.toMatchObject({ code: 'purchase-claimed' });
+        expect(app.getHasPro()).toBe(false);
+    });
+});
+
+test.each(STEP_NUMBERS)(
+    "a restore of a deleted account's purchase can be repeated after an interruption at step %i",
+    async stepNumber => {
+        const { accountFunctions, billing } = (await createProDevice()).services;
+        await accountFunctions.deleteAccount();
+        const device = await createDevice({ billing });
+        await runUntilStep(device, restorePro(), stepNumber);
+
+        const app = await launchApp(device);
+
+        expect(app.getHasPro()).toBe(stepNumber > PAYMENT_STEP_NUMBER);
+        expect(await app.dispatch(restorePro()).unwrap()).toBe('restored');
+    },
+);
+
+describe('the stored entitlement', () => {
+    test('unlocks PRO offline after a restart', async () => {
+        const device = await createProDevice();
+        device.services.connectivity.setOnline(false);
+
+        expect((await launchApp(device)).getHasPro()).toBe(true);
+    });
+
+    test('is kept when the server cannot be reached', async () => {
+        const device = await createProDevice();
+        jest.spyOn(device.services.accountFunctions, 'getEntitlement').mockRejectedValue(new Error('unreachable'));
+
+        expect((await launchApp(device)).getHasPro()).toBe(true);
+    });
+
+    test('does not unlock PRO for the next account on the device', async () => {
+        const { services } = await createProDevice();
+        const user = await services.auth.signIn(await createEmulatorAccount());
+        services.connectivity.setOnline(false);
+
+        expect((await launchApp({ user, services })).getHasPro()).toBe(false);
+    });
+
+    test('is replaced from the server when it is corrupt', async () => {
+        const device = await createProDevice();
+        await device.services.keyValueStore.setItems([[`entitlement:${device.user.uid}`, '{"pro":']]);
+
+        expect((await launchApp(device)).getHasPro()).toBe(true);
+    });
+});
