@@ -1,4 +1,4 @@
-const { defineList, defineSecret, defineString } = require('firebase-functions/params');
+const { defineSecret, defineString } = require('firebase-functions/params');
 
 const { createFunctions } = require('./createFunctions');
 const { createAppStoreVerifier } = require('./purchases/createAppStoreVerifier');
@@ -11,7 +11,7 @@ const applicationId = defineString('APPLICATION_ID', {
     default: 'app.deckle',
 });
 const appleTeamId = defineString('APPLE_TEAM_ID', { description: 'The team ID of the Apple Developer account' });
-const androidCertificateFingerprints = defineList('ANDROID_CERTIFICATE_FINGERPRINTS', {
+const androidCertificateFingerprints = defineString('ANDROID_CERTIFICATE_FINGERPRINTS', {
     description: 'SHA-256 fingerprints of the Android signing certificates, separated by commas',
 });
 const appStoreIssuerId = defineString('APP_STORE_ISSUER_ID', { description: 'The issuer ID of the In-App Purchase key' });
@@ -34,6 +34,9 @@ module.exports = createFunctions({
     getAppLinkSettings: () => ({
         appleAppId: `${appleTeamId.value()}.${applicationId.value()}`,
         androidPackageName: applicationId.value(),
-        androidCertificateFingerprints: androidCertificateFingerprints.value(),
+        androidCertificateFingerprints: androidCertificateFingerprints
+            .value()
+            .split(/[\s,]+/)
+            .filter(Boolean),
     }),
 });
