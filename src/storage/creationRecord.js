@@ -1,3 +1,7 @@
+/**
+ * A saved piece of work. Each `…Uri` is a file name in the media store. Optional fields: `photos` (what Edit again
+ * opens), `width`, `height`, `pageCount`, and `extraUris` (further output files by name, such as a live photo's video).
+ */
 export const CREATION_RECORD = {
     kind: 'creation',
     fieldTypes: {
@@ -12,3 +16,8 @@ export const CREATION_RECORD = {
     },
     migrations: [],
 };
+
+/** Returns the files that belong to this creation alone. Its `sourceUris` are shared with the creations edited from it. */
+export function listOutputFileNames({ outputUri, thumbnailUri, extraUris = {} }) {
+    return [outputUri, thumbnailUri, ...Object.values(extraUris)];
+}

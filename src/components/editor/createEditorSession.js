@@ -1,8 +1,10 @@
 import { configureStore, createSlice } from '@reduxjs/toolkit';
 
+import { INITIAL_ZOOM } from '~/components/zoom/zoomGeometry';
+
 export const MAX_UNDO_STEP_COUNT = 100;
 
-const INITIAL_VIEW = { pageIndex: 0, selectedPhotoIndex: 0 };
+const INITIAL_VIEW = { pageIndex: 0, selectedPhotoIndex: 0, zoom: INITIAL_ZOOM };
 
 function getDocument({ photos, params, isEdited }) {
     return { photos, params, isEdited };

@@ -1,0 +1,63 @@
+import { dragOnCanvas, openTool, saveCreation, waitForEditor } from '../editorActions.mjs';
+import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
+
+async function capturePicker({ page, captureScreen }, stateName, permission) {
+    await page.evaluate(state => {
+        window.services.photoLibrary.setPermission(state);
+        window.services.photoLibrary.setPromptResult(state);
+    }, permission);
+    await pressControl(page, 'Privacy Mosaic');
+    await page.getByRole('radio', { name: 'From Album' }).waitFor();
+    await captureScreen(`picker-${stateName}`);
+    await pressControl(page, 'Back');
+}
+
+async function captureMosaic({ page, captureScreen }) {
+    await openTool(page, 'Privacy Mosaic', [3]);
+    await dragOnCanvas(page, [
+        { x: 0.38, y: 0.3 },
+        { x: 0.64, y: 0.5 },
+    ]);
+    await captureScreen('rectangle');
+    await pressControl(page, 'Brush', 'radio');
+    await dragOnCanvas(page, [
+        { x: 0.3, y: 0.7 },
+        { x: 0.5, y: 0.64 },
+        { x: 0.7, y: 0.72 },
+    ]);
+    await pressControl(page, 'Zoom in');
+    await captureScreen('brush-zoomed');
+    await page.getByRole('button', { name: 'Hold to compare' }).hover();
+    await page.mouse.down();
+    await captureScreen('compare');
+    await page.mouse.up();
+}
+
+async function captureUnfinishedWork({ page, captureScreen }) {
+    await pressControl(page, 'Back');
+    await captureScreen('leave');
+    await pressControl(page, 'Keep for later');
+    await pressControl(page, 'Privacy Mosaic');
+    await page.getByRole('button', { name: 'Carry on editing' }).waitFor();
+    await captureScreen('resume');
+    await pressControl(page, 'Carry on editing');
+    await waitForEditor(page);
+}
+
+export async function captureFlow(flow) {
+    const { page, photos, captureScreen } = flow;
+    await capturePicker(flow, 'undetermined', 'undetermined');
+    await capturePicker(flow, 'denied', 'denied');
+    await capturePicker(flow, 'empty', 'granted');
+    await addLibraryPhotos(page, photos);
+    await capturePicker(flow, 'limited', 'limited');
+    await capturePicker(flow, 'granted', 'granted');
+
+    await captureMosaic(flow);
+    await captureUnfinishedWork(flow);
+    await pressControl(page, 'Export');
+    await captureScreen('export');
+    await pressControl(page, 'Close');
+    await saveCreation(page);
+    await captureScreen('saved');
+}

@@ -1,0 +1,135 @@
+import { useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/AppButton';
+import BottomBar from '~/components/BottomBar';
+import ControlRow from '~/components/editor/ControlRow';
+import RecordLoader from '~/components/RecordLoader';
+import ScreenHeader from '~/components/ScreenHeader';
+import StatusMessage from '~/components/StatusMessage';
+import { useSelection } from '~/components/useSelection';
+import { ROUTES } from '~/navigation/routes';
+import { useBackListener } from '~/navigation/useBackListener';
+import { updateSettings } from '~/store/actions/settings';
+import { creationCollection } from '~/store/reducers/collections';
+
+import CreationGrid from './CreationGrid';
+import DeleteCreationsDialog from './DeleteCreationsDialog';
+import ToolFilter from './ToolFilter';
+
+function SelectionActions({ selectedIds, onSelectAll, onEnd }) {
+    const [isConfirming, setIsConfirming] = useState(false);
+
+    useBackListener(event => {
+        event.preventDefault();
+        onEnd();
+    });
+
+    return (
+        <BottomBar>
+            <ScreenHeader title={`${selectedIds.length} selected`}>
+                <AppButton mode="text" label="Done" onPress={onEnd} />
+            </ScreenHeader>
+            <ControlRow>
+                <AppButton mode="tonal" label="Select all" onPress={onSelectAll} />
+                <AppButton
+                    isDestructive
+                    icon="trash-can-outline"
+                    label="Delete"
+                    aria-label="Delete selected"
+                    isDisabled={selectedIds.length === 0}
+                    onPress={() => setIsConfirming(true)}
+                />
+            </ControlRow>
+            {isConfirming && (
+                <DeleteCreationsDialog
+                    creationIds={selectedIds}
+                    onDeleted={onEnd}
+                    onDismiss={() => setIsConfirming(false)}
+                />
+            )}
+        </BottomBar>
+    );
+}
+
+function CreationBrowser({ creations }) {
+    const navigation = useNavigation();
+    const [filterToolId, setFilterToolId] = useState(null);
+    const { selectedIds, toggleItem, setSelectedItems } = useSelection(null);
+    const toolIds = useMemo(() => [...new Set(creations.map(creation => creation.tool))], [creations]);
+    const toolId = toolIds.includes(filterToolId) ? filterToolId : null;
+    const shownCreations = useMemo(
+        () => (toolId ? creations.filter(({ tool }) => tool === toolId) : creations),
+        [creations, toolId],
+    );
+
+    function selectTool(nextToolId) {
+        setFilterToolId(nextToolId);
+        // A delete must not include creations that the filter hides.
+        setSelectedItems(items => items && []);
+    }
+
+    function handlePress(creation) {
+        if (selectedIds) {
+            toggleItem(creation);
+        } else {
+            navigation.navigate(ROUTES.creationViewer, { creationId: creation.id });
+        }
+    }
+
+    return (
+        <>
+            {toolIds.length > 1 && <ToolFilter toolIds={toolIds} selectedToolId={toolId} onSelect={selectTool} />}
+            <CreationGrid
+                key={toolId}
+                creations={shownCreations}
+                selectedIds={selectedIds}
+                onPress={handlePress}
+                onLongPress={selectedIds ? undefined : creation => setSelectedItems([creation])}
+            />
+            {selectedIds ? (
+                <SelectionActions
+                    selectedIds={selectedIds}
+                    onSelectAll={() => setSelectedItems(shownCreations)}
+                    onEnd={() => setSelectedItems(null)}
+                />
+            ) : (
+                <ScreenHeader title="Album">
+                    <AppButton mode="text" label="Select" onPress={() => setSelectedItems([])} />
+                </ScreenHeader>
+            )}
+        </>
+    );
+}
+
+function EmptyAlbum() {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+
+    function openTools() {
+        dispatch(updateSettings({ homeMode: 'creative' }));
+        navigation.popTo(ROUTES.home);
+    }
+
+    return (
+        <StatusMessage
+            icon="image-multiple-outline"
+            title="Nothing here yet"
+            body="Everything you make is kept here, on this phone."
+        >
+            <ScreenHeader title="Album" />
+            <AppButton label="Make something" onPress={openTools} />
+        </StatusMessage>
+    );
+}
+
+export default function Album() {
+    const creations = useSelector(creationCollection.selectAll);
+
+    return (
+        <RecordLoader collection={creationCollection} itemName="creation">
+            {creations.length > 0 ? <CreationBrowser creations={creations} /> : <EmptyAlbum />}
+        </RecordLoader>
+    );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import SelectionMark from '~/components/SelectionMark';
+import Touchable from '~/components/Touchable';
+import { RADII, SPACING } from '~/global/theme';
+
+import { getCreationFormat, getCreationLabel } from './creationDetails';
+import CreationThumbnail from './CreationThumbnail';
+
+const MIN_COLUMN_WIDTH = 120;
+const BADGES_BY_FORMAT = { gif: 'GIF', pdf: 'PDF' };
+
+function CreationTile({ creation, selectedIds, onPress, onLongPress }) {
+    const { colors } = useTheme();
+    const badgeText = BADGES_BY_FORMAT[getCreationFormat(creation)];
+    const isSelected = selectedIds?.includes(creation.id);
+
+    return (
+        <Touchable
+            role={selectedIds ? 'checkbox' : 'button'}
+            aria-label={getCreationLabel(creation)}
+            aria-checked={isSelected}
+            onPress={() => onPress(creation)}
+            onLongPress={onLongPress && (() => onLongPress(creation))}
+            style={[styles.tile, { backgroundColor: isSelected ? colors.primaryContainer : colors.surfaceVariant }]}
+        >
+            <CreationThumbnail creation={creation} style={styles.thumbnail} />
+            {badgeText && (
+                <View style={[styles.badge, { backgroundColor: colors.inverseSurface }]}>
+                    <Text variant="labelSmall" style={{ color: colors.inverseOnSurface }}>
+                        {badgeText}
+                    </Text>
+                </View>
+            )}
+            {selectedIds && <SelectionMark isSelected={isSelected} />}
+        </Touchable>
+    );
+}
+
+/** A grid of `creations` that mounts only what is on screen. With `selectedIds`, its tiles are checkboxes. */
+export default function CreationGrid({ creations, ...tileProps }) {
+    const insets = useSafeAreaInsets();
+    const columnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
+
+    return (
+        <FlashList
+            data={creations}
+            numColumns={columnCount}
+            keyExtractor={creation => creation.id}
+            renderItem={({ item }) => <CreationTile creation={item} {...tileProps} />}
+            // By default the list would scroll to keep its old first row in place, which hides a new creation.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ padding: SPACING.sm, paddingBottom: insets.bottom + SPACING.sm }}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { aspectRatio: 1, margin: SPACING.xs, padding: SPACING.sm, borderRadius: RADII.md },
+    thumbnail: { flex: 1 },
+    badge: {
+        position: 'absolute',
+        left: SPACING.sm,
+        bottom: SPACING.sm,
+        paddingHorizontal: SPACING.xs,
+        borderRadius: RADII.sm,
+    },
+});

@@ -1,0 +1,126 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import BottomBar from '~/components/BottomBar';
+import ControlButton from '~/components/editor/ControlButton';
+import ControlHint from '~/components/editor/ControlHint';
+import ControlRow from '~/components/editor/ControlRow';
+import RecordLoader from '~/components/RecordLoader';
+import ScreenHeader from '~/components/ScreenHeader';
+import StatusMessage from '~/components/StatusMessage';
+import { formatDisplayDate } from '~/global/dates';
+import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+import { ROUTES } from '~/navigation/routes';
+import { useProGate } from '~/navigation/useProGate';
+import { creationCollection } from '~/store/reducers/collections';
+import { findTool } from '~/tools/registry';
+
+import { describeOutput, getCreationFormat, getToolTitle } from './creationDetails';
+import CreationImage from './CreationImage';
+import DeleteCreationsDialog from './DeleteCreationsDialog';
+import { useCreationActions } from './useCreationActions';
+
+function useIsFileMissing(fileName) {
+    const { mediaStore } = useServices();
+    const [isMissing, setIsMissing] = useState(false);
+
+    useEffect(() => {
+        mediaStore.hasFile(fileName).then(
+            hasFile => setIsMissing(!hasFile),
+            error => logError('hasFile', error),
+        );
+    }, [mediaStore, fileName]);
+
+    return isMissing;
+}
+
+function CreationActions({ creation, isFileMissing }) {
+    const navigation = useNavigation();
+    const runIfUnlocked = useProGate();
+    const { saveToPhotos, shareCreation } = useCreationActions();
+    const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+    const tool = findTool(creation.tool);
+
+    function editAgain() {
+        runIfUnlocked(tool, () => navigation.navigate(ROUTES.toolEditor, { toolId: tool.id, creationId: creation.id }));
+    }
+
+    return (
+        <>
+            <ControlRow>
+                <ControlButton
+                    icon="export-variant"
+                    label="Share"
+                    isDisabled={isFileMissing}
+                    onPress={() => shareCreation(creation)}
+                />
+                {getCreationFormat(creation) !== 'pdf' && (
+                    <ControlButton
+                        icon="tray-arrow-down"
+                        label="Save"
+                        aria-label="Save to Photos"
+                        isDisabled={isFileMissing}
+                        onPress={() => saveToPhotos(creation)}
+                    />
+                )}
+                {tool && <ControlButton icon="pencil-outline" label="Edit again" onPress={editAgain} />}
+                <ControlButton
+                    icon="trash-can-outline"
+                    label="Delete"
+                    aria-label="Delete creation"
+                    onPress={() => setIsConfirmingDelete(true)}
+                />
+            </ControlRow>
+            {isConfirmingDelete && (
+                <DeleteCreationsDialog
+                    creationIds={[creation.id]}
+                    onDeleted={navigation.goBack}
+                    onDismiss={() => setIsConfirmingDelete(false)}
+                />
+            )}
+        </>
+    );
+}
+
+function CreationPage({ creation }) {
+    const { colors } = useTheme();
+    const isFileMissing = useIsFileMissing(creation.outputUri);
+    const outputText = describeOutput({ ...creation, format: getCreationFormat(creation) });
+
+    return (
+        <View style={[styles.page, { backgroundColor: colors.canvas }]}>
+            <ScreenHeader title={getToolTitle(creation.tool)} />
+            {isFileMissing ? (
+                <StatusMessage
+                    icon="image-off-outline"
+                    title="This file is missing"
+                    body="It isn’t on this phone. That can happen after a restore from a backup that leaves pictures out."
+                />
+            ) : (
+                <CreationImage creation={creation} />
+            )}
+            <BottomBar>
+                <ControlHint text={`${formatDisplayDate(creation.createdAt)} · ${outputText}`} />
+                <CreationActions creation={creation} isFileMissing={isFileMissing} />
+            </BottomBar>
+        </View>
+    );
+}
+
+export default function CreationViewer({ route }) {
+    const creation = useSelector(state => creationCollection.selectById(state, route.params.creationId));
+
+    return (
+        <RecordLoader collection={creationCollection} itemName="creation">
+            {creation && <CreationPage key={creation.id} creation={creation} />}
+        </RecordLoader>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: { flex: 1 },
+});

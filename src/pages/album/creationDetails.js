@@ -1,0 +1,27 @@
+import { formatDisplayDate } from '~/global/dates';
+import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
+import { findTool } from '~/tools/registry';
+
+// Pages that make creations without being registry tools.
+const PAGE_TITLES = { livePhoto: 'Live Photo' };
+
+/** Returns the user's name for the tool or page `toolId` that made a creation. */
+export function getToolTitle(toolId) {
+    return findTool(toolId)?.title ?? PAGE_TITLES[toolId] ?? 'Creation';
+}
+
+/** Returns the screen-reader name of a creation. */
+export function getCreationLabel({ tool, createdAt }) {
+    return `${getToolTitle(tool)}, ${formatDisplayDate(createdAt)}`;
+}
+
+/** Returns the key of OUTPUT_FORMATS for a creation's output file. */
+export function getCreationFormat({ outputUri }) {
+    return Object.keys(OUTPUT_FORMATS).find(format => outputUri.endsWith(`.${OUTPUT_FORMATS[format].extension}`));
+}
+
+/** Describes a file, as in "JPEG · 2048 × 1536 px" or "PDF · 12 pages". */
+export function describeOutput({ format, width, height, pageCount }) {
+    const pageText = pageCount === 1 ? '1 page' : `${pageCount} pages`;
+    return `${format.toUpperCase()} · ${format === 'pdf' ? pageText : `${width} × ${height} px`}`;
+}

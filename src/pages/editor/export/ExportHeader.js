@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import AppButton from '~/components/AppButton';
+import { useEditor } from '~/components/editor/editorContext';
+import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
+import ScreenHeader from '~/components/ScreenHeader';
+import { useAsyncAction } from '~/components/useAsyncAction';
+
+import ExportSheet from './ExportSheet';
+import { resolveExportableArtwork } from './useExport';
+
+/** The editor's header with its Export button, which is Done while the keyboard is open, and the sheet that it opens. */
+export default function ExportHeader({ autosave }) {
+    const editor = useEditor();
+    const isKeyboardVisible = useIsKeyboardVisible();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const [openSheet] = useAsyncAction('openExportSheet', async () => {
+        setIsSheetOpen((await resolveExportableArtwork(editor)) !== null);
+    });
+
+    return (
+        <>
+            <ScreenHeader title={editor.tool.title}>
+                {isKeyboardVisible ? (
+                    <AppButton mode="tonal" label="Done" onPress={Keyboard.dismiss} />
+                ) : (
+                    <AppButton label="Export" onPress={openSheet} />
+                )}
+            </ScreenHeader>
+            {isSheetOpen && <ExportSheet autosave={autosave} onDismiss={() => setIsSheetOpen(false)} />}
+        </>
+    );
+}

@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import RecordLoader from '~/components/RecordLoader';
+import StatusMessage from '~/components/StatusMessage';
+import { useServices } from '~/global/ServicesContext';
+import { getCreationFormat, getToolTitle } from '~/pages/album/creationDetails';
+import CreationGrid from '~/pages/album/CreationGrid';
+import { creationCollection } from '~/store/reducers/collections';
+
+/** Offers the Album's images as assets: all of them, or those made with `toolId`. */
+export default function AlbumSource({ toolId, selectedIds, onPress }) {
+    const { mediaStore } = useServices();
+    const allCreations = useSelector(creationCollection.selectAll);
+    const creations = useMemo(
+        () =>
+            allCreations.filter(creation => getCreationFormat(creation) !== 'pdf' && (!toolId || creation.tool === toolId)),
+        [allCreations, toolId],
+    );
+
+    function handlePress({ id, tool, outputUri }) {
+        onPress({ id, uri: mediaStore.getFileUri(outputUri), sourceToolId: tool });
+    }
+
+    return (
+        <RecordLoader collection={creationCollection} itemName="creation">
+            {creations.length > 0 ? (
+                <CreationGrid creations={creations} selectedIds={selectedIds} onPress={handlePress} />
+            ) : (
+                <StatusMessage
+                    icon="image-multiple-outline"
+                    title="Nothing to choose yet"
+                    body={`What you make with ${toolId ? getToolTitle(toolId) : 'Deckle'} appears here.`}
+                />
+            )}
+        </RecordLoader>
+    );
+}

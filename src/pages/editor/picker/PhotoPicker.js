@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import AppButton from '~/components/AppButton';
+import BottomBar from '~/components/BottomBar';
+import BottomSheet from '~/components/BottomSheet';
+import ScreenHeader from '~/components/ScreenHeader';
+import SegmentedControl from '~/components/SegmentedControl';
+import TaskProgress from '~/components/TaskProgress';
+import { useSelection } from '~/components/useSelection';
+import { SPACING } from '~/global/theme';
+import { showToast } from '~/global/toast';
+
+import AlbumSource from './AlbumSource';
+import LibrarySource from './LibrarySource';
+import { usePhotoImport } from './usePhotoImport';
+
+const SOURCES = [
+    { id: 'library', title: 'Photos', icon: 'image-outline' },
+    { id: 'album', title: 'From Album', icon: 'image-multiple-outline' },
+];
+
+function getTitle({ maxCount, albumToolId }) {
+    if (albumToolId) {
+        return 'From your Album';
+    }
+    return maxCount > 1 ? 'Choose photos' : 'Choose a photo';
+}
+
+function getConfirmLabel(selectedCount, { minCount, maxCount }) {
+    if (selectedCount < minCount) {
+        return `Choose ${minCount} to ${maxCount} photos`;
+    }
+    return selectedCount === 1 ? 'Use 1 photo' : `Use ${selectedCount} photos`;
+}
+
+function ImportProgress({ progress: { index, count }, onCancel }) {
+    const label = count === 1 ? 'Opening your photo…' : `Opening photo ${index + 1} of ${count}…`;
+
+    return (
+        <BottomSheet title="One moment" onDismiss={onCancel}>
+            <TaskProgress label={label} fraction={index / count} onCancel={onCancel} />
+        </BottomSheet>
+    );
+}
+
+/**
+ * Picks `minCount` to `maxCount` photos from the library, the system's picker or the Album, imports them and passes them
+ * to `onPick`. With `albumToolId` it offers only that tool's creations, and keeps their transparency.
+ */
+export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, onPick }) {
+    const { colors } = useTheme();
+    const [sourceId, setSourceId] = useState(albumToolId ? 'album' : 'library');
+    const { selectedItems, selectedIds, toggleItem } = useSelection(maxCount > 1 ? [] : null);
+    const { importAssets, browsePhotos, cancelImport, progress } = usePhotoImport({
+        minCount,
+        maxCount,
+        shouldKeepTransparency: Boolean(albumToolId),
+        onPick,
+    });
+
+    function handlePress(asset) {
+        if (!selectedIds) {
+            importAssets([asset]);
+        } else if (selectedIds.length < maxCount || selectedIds.includes(asset.id)) {
+            toggleItem(asset);
+        } else {
+            showToast(`You can choose up to ${maxCount} photos.`);
+        }
+    }
+
+    return (
+        <View style={[styles.fill, { backgroundColor: colors.background }]}>
+            <ScreenHeader title={getTitle({ maxCount, albumToolId })}>
+                {!albumToolId && <AppButton mode="text" label="Browse" onPress={browsePhotos} />}
+            </ScreenHeader>
+            {!albumToolId && (
+                <SegmentedControl
+                    label="Source"
+                    options={SOURCES}
+                    selectedId={sourceId}
+                    onSelect={setSourceId}
+                    style={styles.sources}
+                />
+            )}
+            <View style={styles.fill}>
+                {sourceId === 'album' ? (
+                    <AlbumSource toolId={albumToolId} selectedIds={selectedIds} onPress={handlePress} />
+                ) : (
+                    <LibrarySource selectedIds={selectedIds} onPress={handlePress} onBrowse={browsePhotos} />
+                )}
+            </View>
+            {selectedIds && (
+                <BottomBar>
+                    <AppButton
+                        label={getConfirmLabel(selectedIds.length, { minCount, maxCount })}
+                        isDisabled={selectedIds.length < minCount}
+                        onPress={() => importAssets(selectedItems)}
+                    />
+                </BottomBar>
+            )}
+            {progress && <ImportProgress progress={progress} onCancel={cancelImport} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    sources: { marginHorizontal: SPACING.lg, marginVertical: SPACING.md },
+});

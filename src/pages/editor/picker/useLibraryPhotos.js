@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+
+const PAGE_SIZE = 120;
+
+/** Returns the library's `assets` (null while loading) a page at a time, and lists them again when the library changes. */
+export function useLibraryPhotos() {
+    const { photoLibrary } = useServices();
+    const [request, setRequest] = useState({ loadedAssets: [] });
+    const [{ assets, hasMore, error }, setResult] = useState({ assets: null });
+
+    useEffect(() => photoLibrary.subscribeToPhotoChanges(() => setRequest({ loadedAssets: [] })), [photoLibrary]);
+
+    useEffect(() => {
+        const { loadedAssets } = request;
+        let isCurrent = true;
+        photoLibrary.listPhotos({ offset: loadedAssets.length, limit: PAGE_SIZE }).then(
+            page => isCurrent && setResult({ assets: [...loadedAssets, ...page], hasMore: page.length === PAGE_SIZE }),
+            listError => {
+                logError('listPhotos', listError);
+                setResult({ assets: loadedAssets, error: listError });
+            },
+        );
+        return () => {
+            isCurrent = false;
+        };
+    }, [photoLibrary, request]);
+
+    return {
+        assets,
+        error,
+        loadMore: () => hasMore && setRequest({ loadedAssets: assets }),
+        reloadPhotos: () => setRequest({ loadedAssets: [] }),
+    };
+}
