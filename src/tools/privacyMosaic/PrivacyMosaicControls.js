@@ -1,0 +1,98 @@
+import ChoiceControl from '~/components/editor/ChoiceControl';
+import ControlButton from '~/components/editor/ControlButton';
+import ControlHint from '~/components/editor/ControlHint';
+import ControlRow from '~/components/editor/ControlRow';
+import ControlTabs from '~/components/editor/ControlTabs';
+import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
+import SliderControl from '~/components/editor/SliderControl';
+import { PHOTOS_TAB } from '~/components/editor/standardTabs';
+import { formatPercent } from '~/components/editor/valueFormats';
+
+import { selectBrushRadius, selectShape, SHAPES } from './drawingTools';
+import { MAX_BLOCK_SIZE_PX, MIN_BLOCK_SIZE_PX, MOSAIC_STYLES } from './mosaicOptions';
+import { createRegionActions, selectSelectedRegion } from './regionActions';
+import { createRectangle } from './regions';
+import RegionSliders from './RegionSliders';
+
+const CENTER_RECTANGLE = createRectangle({ x: 0.35, y: 0.35 }, { x: 0.65, y: 0.65 });
+
+function CoverControls() {
+    const { session } = useEditor();
+    const { addRegion, deleteSelectedRegion } = createRegionActions(session);
+    const shape = useEditorState(selectShape);
+    const hasSelection = useEditorState(state => Boolean(selectSelectedRegion(state)));
+
+    return (
+        <>
+            <ChoiceControl
+                label="Shape"
+                options={SHAPES}
+                selectValue={selectShape}
+                onChange={id => session.updateView({ shape: id, selectedRegionIndex: null })}
+            />
+            {shape === 'brush' && !hasSelection ? (
+                <SliderControl
+                    label="Brush size"
+                    min={0.005}
+                    max={0.1}
+                    step={0.005}
+                    formatValue={radius => formatPercent(2 * radius)}
+                    selectValue={selectBrushRadius}
+                    onChange={brushRadius => session.updateView({ brushRadius })}
+                />
+            ) : (
+                <ControlRow>
+                    <ControlButton icon="plus-box-outline" label="Add area" onPress={() => addRegion(CENTER_RECTANGLE)} />
+                    <ControlButton
+                        icon="trash-can-outline"
+                        label="Delete area"
+                        isDisabled={!hasSelection}
+                        onPress={deleteSelectedRegion}
+                    />
+                </ControlRow>
+            )}
+            <ControlHint text={hasSelection ? 'Drag the area to move it.' : 'Drag to cover. Tap an area to select it.'} />
+        </>
+    );
+}
+
+function FillDescription() {
+    const styleId = useParam('styleId');
+
+    return <ControlHint text={MOSAIC_STYLES.find(({ id }) => id === styleId).description} />;
+}
+
+const TABS = [
+    { id: 'cover', title: 'Cover', icon: 'selection-drag', content: <CoverControls /> },
+    {
+        id: 'fill',
+        title: 'Fill',
+        icon: 'checkerboard',
+        content: (
+            <>
+                <ChoiceControl name="styleId" label="Fill" options={MOSAIC_STYLES} />
+                <FillDescription />
+            </>
+        ),
+    },
+    {
+        id: 'blocks',
+        title: 'Blocks',
+        icon: 'grid',
+        content: (
+            <SliderControl
+                name="blockSizePx"
+                label="Block size"
+                min={MIN_BLOCK_SIZE_PX}
+                max={MAX_BLOCK_SIZE_PX}
+                formatValue={sizePx => `${sizePx} px`}
+            />
+        ),
+    },
+    { id: 'adjust', title: 'Adjust', icon: 'arrow-all', content: <RegionSliders />, isTall: true },
+    PHOTOS_TAB,
+];
+
+export default function PrivacyMosaicControls() {
+    return <ControlTabs tabs={TABS} />;
+}

@@ -1,0 +1,56 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { convertToCanvasRect, getRectStyle } from '~/components/editor/canvasGeometry';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from '~/components/editor/guideStyles';
+import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
+import { RADII } from '~/global/theme';
+import { insetRect, listCorners } from '~/graphics/geometry';
+
+import { selectSelectedRegion } from './regionActions';
+import { handleRegionTap, startRegionDrag } from './regionGestures';
+import { getRegionBounds } from './regions';
+
+const HANDLE_RADIUS = 6;
+
+/** Draws, selects, moves and resizes regions, and outlines the selected one. */
+export default function PrivacyMosaicOverlay({ artworkRect }) {
+    const { session } = useEditor();
+    const region = useEditorState(selectSelectedRegion);
+    const followDragRef = useRef(null);
+
+    useCanvasGestures({
+        onTap: point => handleRegionTap(session, point, artworkRect),
+        onDragStart(point) {
+            followDragRef.current = startRegionDrag(session, point, artworkRect);
+        },
+        onDrag: point => followDragRef.current(point),
+    });
+
+    if (!region) {
+        return null;
+    }
+    const rect = convertToCanvasRect(artworkRect, getRegionBounds(region, artworkRect));
+    const handleCenters = region.shape === 'rectangle' ? listCorners(rect) : [];
+
+    return (
+        <>
+            <View style={[GUIDE_OUTLINE_STYLE, getRectStyle(rect)]} />
+            {handleCenters.map((center, index) => (
+                <View
+                    key={index}
+                    style={[
+                        GUIDE_OUTLINE_STYLE,
+                        styles.handle,
+                        getRectStyle(insetRect({ ...center, width: 0, height: 0 }, -HANDLE_RADIUS)),
+                    ]}
+                />
+            ))}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    handle: { borderRadius: RADII.full, backgroundColor: GUIDE_COLORS.line },
+});

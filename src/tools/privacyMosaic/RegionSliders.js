@@ -1,0 +1,67 @@
+import ControlHint from '~/components/editor/ControlHint';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import SliderControl from '~/components/editor/SliderControl';
+import StepperControl from '~/components/editor/StepperControl';
+import { formatPercent } from '~/components/editor/valueFormats';
+
+import { createRegionActions, selectSelectedRegion } from './regionActions';
+import { getPointBounds, moveRegion, resizeRectangle } from './regions';
+
+const SLIDER_STEP = 0.01;
+
+function placeRegion(region, position) {
+    const bounds = getPointBounds(region);
+    const { x, y } = { ...bounds, ...position };
+    return moveRegion(region, { x: x - bounds.x, y: y - bounds.y });
+}
+
+function BoundsSlider({ label, fieldName, changeRegion }) {
+    const { updateSelectedRegion } = createRegionActions(useEditor().session);
+
+    return (
+        <SliderControl
+            label={label}
+            min={0}
+            max={1}
+            step={SLIDER_STEP}
+            formatValue={formatPercent}
+            selectValue={state => getPointBounds(selectSelectedRegion(state))[fieldName]}
+            onChange={value => updateSelectedRegion(region => changeRegion(region, { [fieldName]: value }))}
+        />
+    );
+}
+
+/** Selects, moves and resizes a region without a drag. */
+export default function RegionSliders() {
+    const { selectRegion } = createRegionActions(useEditor().session);
+    const regionCount = useEditorState(state => state.params.regions.length);
+    const selectedShape = useEditorState(state => selectSelectedRegion(state)?.shape);
+
+    if (regionCount === 0) {
+        return <ControlHint text="Cover an area first, then fine-tune it here." />;
+    }
+    return (
+        <>
+            <StepperControl
+                label="Area"
+                min={0}
+                max={regionCount - 1}
+                formatValue={index => (index === -1 ? 'Choose an area' : `Area ${index + 1} of ${regionCount}`)}
+                selectValue={state => (selectSelectedRegion(state) ? state.view.selectedRegionIndex : -1)}
+                onChange={selectRegion}
+            />
+            {selectedShape && (
+                <>
+                    <BoundsSlider label="Horizontal" fieldName="x" changeRegion={placeRegion} />
+                    <BoundsSlider label="Vertical" fieldName="y" changeRegion={placeRegion} />
+                </>
+            )}
+            {selectedShape === 'rectangle' && (
+                <>
+                    <BoundsSlider label="Width" fieldName="width" changeRegion={resizeRectangle} />
+                    <BoundsSlider label="Height" fieldName="height" changeRegion={resizeRectangle} />
+                </>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,16 @@
+export const MIN_BLOCK_SIZE_PX = 8;
+export const MAX_BLOCK_SIZE_PX = 64;
+
+export const MOSAIC_STYLES = [
+    {
+        id: 'secure',
+        title: 'Secure',
+        description: 'Uses only the colours around the area, so nothing under it can be recovered.',
+    },
+    { id: 'solid', title: 'Solid', description: 'Blacks the area out, so nothing under it can be recovered.' },
+    {
+        id: 'classic',
+        title: 'Classic',
+        description: 'Ordinary pixelation. It can be reversed, so don’t trust it with text or faces.',
+    },
+];
