@@ -12,6 +12,7 @@ import { ServicesContext } from '~/global/ServicesContext';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import RootNavigator from '~/navigation/RootNavigator';
 import { startAccountSync } from '~/store/actions/account';
+import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
 import { startRequestQueue } from '~/store/actions/letterQueue';
 import { loadSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
@@ -27,6 +28,7 @@ function AppContent() {
 
     useEffect(() => {
         dispatch(loadSettings());
+        dispatch(deleteUnreferencedFiles());
     }, [dispatch]);
     useEffect(() => dispatch(startAccountSync()), [dispatch]);
     useEffect(() => dispatch(startRequestQueue()), [dispatch]);

@@ -1,6 +1,5 @@
 export const ROUTES = {
     home: 'Home',
-    photoPicker: 'PhotoPicker',
     toolEditor: 'ToolEditor',
     album: 'Album',
     creationViewer: 'CreationViewer',
