@@ -1,3 +1,4 @@
+/** What a scan is verified against. `seat`, `venue`, `displayName` and `checkedInAt` are optional, and are not signed. */
 export const TICKET_STUB_RECORD = {
     kind: 'ticketStub',
     fieldTypes: {

@@ -6,13 +6,26 @@ function createServices() {
     return { secureStore: createMemorySecureStore(), crypto: createNodeCrypto() };
 }
 
-test('an empty secure store gets a 256-bit key that later loads return', async () => {
+// After a restart, a new service object reads the same secrets.
+function loadAfterRestart(services) {
+    return loadDeviceKey({ ...services, secureStore: { ...services.secureStore } });
+}
+
+test('an empty secure store gets a 256-bit key that survives a restart', async () => {
     const services = createServices();
 
     const deviceKey = await loadDeviceKey(services);
 
     expect(deviceKey.secret).toHaveLength(32);
-    expect(await loadDeviceKey(services)).toEqual(deviceKey);
+    expect(await loadAfterRestart(services)).toEqual(deviceKey);
+});
+
+test('concurrent first loads share one key', async () => {
+    const services = createServices();
+
+    const [firstKey, secondKey] = await Promise.all([loadDeviceKey(services), loadDeviceKey(services)]);
+
+    expect(firstKey).toEqual(secondKey);
 });
 
 test('two devices get different keys', async () => {
@@ -23,7 +36,7 @@ test('two devices get different keys', async () => {
 
 test('a secure store that throws keeps its key', async () => {
     const services = createServices();
-    const expectedKey = await loadDeviceKey(services);
+    const expectedKey = await loadAfterRestart(services);
 
     services.secureStore.setLocked(true);
     await expect(loadDeviceKey(services)).rejects.toMatchObject({ code: 'secure-store-unavailable' });

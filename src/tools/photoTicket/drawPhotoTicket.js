@@ -21,6 +21,7 @@ export const TICKET_STYLES = [CINEMA_TICKET, BOARDING_PASS_TICKET, CONCERT_TICKE
 const SHADOW_MARGIN_PX = 44;
 const NOTCH_RADIUS_PX = 40;
 const TEAR_HOLES = { spacing: 26, radius: 6 };
+const EMPTY_FIELD_TEXT = '—';
 const QR_INK_COLOR = '#16120F';
 const SPECIMEN = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 64, letterSpacing: 10, align: 'center', degrees: -20 };
 
@@ -44,8 +45,8 @@ function getPrintedTexts({ title, date, seat, venue, identity }) {
     return {
         title: title.trim() || 'Your title',
         date: formatDisplayDate(date, 'EEE d MMM yyyy').toUpperCase(),
-        seat: seat.trim() || 'Any',
-        venue: venue.trim() || 'To be announced',
+        seat: seat.trim() || EMPTY_FIELD_TEXT,
+        venue: venue.trim() || EMPTY_FIELD_TEXT,
         code: identity ? formatTicketCode(identity.code) : '',
     };
 }

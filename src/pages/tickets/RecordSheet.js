@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import BottomSheet from '~/components/BottomSheet';
+import ControlButton from '~/components/editor/ControlButton';
+import ControlRow from '~/components/editor/ControlRow';
+import DeleteCreationsDialog from '~/pages/album/DeleteCreationsDialog';
+import { useCreationActions } from '~/pages/album/useCreationActions';
+import { renameRecord } from '~/store/actions/stubsAndStamps';
+
+import RecordPreview from './RecordPreview';
+import TextPromptDialog from './TextPromptDialog';
+import { useLinkedCreation } from './useLinkedCreation';
+
+const MAX_NAME_LENGTH = 40;
+const NAME_RULE = {
+    isValid: name => countGraphemes(name.trim()) <= MAX_NAME_LENGTH,
+    errorMessage: `Shorten the name to ${MAX_NAME_LENGTH} characters.`,
+};
+
+/** Shows a ticket stub or a stamp of `collection`, with rename, share, save and delete. `children` are its details. */
+export default function RecordSheet({ collection, record, name, onDismiss, children }) {
+    const dispatch = useDispatch();
+    const creation = useLinkedCreation(record);
+    const { saveToPhotos, shareCreation } = useCreationActions();
+    const [dialogName, setDialogName] = useState(null);
+    const closeDialog = () => setDialogName(null);
+
+    async function saveName(newName) {
+        await dispatch(renameRecord(collection, record.id, newName));
+        closeDialog();
+    }
+
+    if (dialogName === 'rename') {
+        return (
+            <TextPromptDialog
+                title="Rename"
+                label="Name"
+                submitLabel="Save name"
+                initialText={name}
+                selectTextOnFocus
+                rule={NAME_RULE}
+                onSubmit={saveName}
+                onDismiss={closeDialog}
+            />
+        );
+    }
+    if (dialogName === 'delete') {
+        return <DeleteCreationsDialog creationIds={[record.creationId]} onDeleted={onDismiss} onDismiss={closeDialog} />;
+    }
+    return (
+        <BottomSheet title={name} onDismiss={onDismiss}>
+            <RecordPreview record={record} name={name} />
+            {children}
+            <ControlRow>
+                <ControlButton icon="pencil-outline" label="Rename" onPress={() => setDialogName('rename')} />
+                <ControlButton
+                    icon="export-variant"
+                    label="Share"
+                    isDisabled={!creation}
+                    onPress={() => shareCreation(creation)}
+                />
+                <ControlButton
+                    icon="tray-arrow-down"
+                    label="Save"
+                    aria-label="Save to Photos"
+                    isDisabled={!creation}
+                    onPress={() => saveToPhotos(creation)}
+                />
+                <ControlButton
+                    icon="trash-can-outline"
+                    label="Delete"
+                    aria-label={`Delete ${name}`}
+                    onPress={() => setDialogName('delete')}
+                />
+            </ControlRow>
+        </BottomSheet>
+    );
+}

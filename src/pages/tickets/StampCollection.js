@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import StatusMessage from '~/components/StatusMessage';
+import { SPACING } from '~/global/theme';
+import { stampCollection } from '~/store/reducers/collections';
+
+import LinkedRecordLoader from './LinkedRecordLoader';
+import NewCreationButton from './NewCreationButton';
+import { describeStamp, getStampName } from './recordDescriptions';
+import RecordSheet from './RecordSheet';
+import StampMount from './StampMount';
+
+const COLUMN_COUNT = 2;
+
+function AlbumPage({ stamps }) {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const [openStampId, setOpenStampId] = useState(null);
+    const openStamp = stamps.find(stamp => stamp.id === openStampId);
+    const ruleStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
+
+    const heading = (
+        <Text variant="titleLarge" role="heading" style={styles.heading}>
+            {stamps.length === 1 ? '1 stamp' : `${stamps.length} stamps`}
+        </Text>
+    );
+
+    return (
+        <View style={[styles.outerRule, ruleStyle, { marginBottom: insets.bottom + SPACING.md }]}>
+            <View style={[styles.innerRule, ruleStyle]}>
+                <FlashList
+                    data={stamps}
+                    numColumns={COLUMN_COUNT}
+                    keyExtractor={stamp => stamp.id}
+                    renderItem={({ item }) => <StampMount stamp={item} onPress={() => setOpenStampId(item.id)} />}
+                    ListHeaderComponent={heading}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    contentContainerStyle={styles.content}
+                />
+            </View>
+            {openStamp && (
+                <RecordSheet
+                    collection={stampCollection}
+                    record={openStamp}
+                    name={getStampName(openStamp)}
+                    onDismiss={() => setOpenStampId(null)}
+                >
+                    <Text variant="bodyMedium" style={styles.description}>
+                        {describeStamp(openStamp)}
+                    </Text>
+                </RecordSheet>
+            )}
+        </View>
+    );
+}
+
+export default function StampCollection() {
+    const stamps = useSelector(stampCollection.selectAll);
+
+    return (
+        <LinkedRecordLoader collection={stampCollection} itemName="stamp">
+            {stamps.length > 0 ? (
+                <AlbumPage stamps={stamps} />
+            ) : (
+                <StatusMessage
+                    icon="postage-stamp"
+                    title="No stamps yet"
+                    body="The stamps you make are mounted here, ready to go on a postcard."
+                >
+                    <NewCreationButton toolId="stampStudio" label="Make a stamp" />
+                </StatusMessage>
+            )}
+        </LinkedRecordLoader>
+    );
+}
+
+const styles = StyleSheet.create({
+    outerRule: { flex: 1, margin: SPACING.md, padding: SPACING.xs, borderWidth: 2 },
+    innerRule: { flex: 1, borderWidth: StyleSheet.hairlineWidth },
+    content: { padding: SPACING.sm },
+    heading: { padding: SPACING.sm, textAlign: 'center' },
+    description: { textAlign: 'center' },
+});
