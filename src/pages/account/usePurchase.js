@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -63,6 +64,7 @@ export function usePurchase() {
 
         if (outcome in STILL_LOCKED_MESSAGES) {
             setMessage(STILL_LOCKED_MESSAGES[outcome]);
+            AccessibilityInfo.announceForAccessibility(STILL_LOCKED_MESSAGES[outcome]);
             return;
         }
         haptics.playSuccess();
