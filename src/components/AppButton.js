@@ -15,18 +15,12 @@ function getButtonColors(mode, accentColor, colors) {
 }
 
 /** A button whose label wraps at large text sizes, where Paper's truncates. `mode` is contained, tonal or text. */
-export default function AppButton({ label, icon, mode = 'contained', isDestructive, isBusy, isDisabled, style, ...props }) {
+export default function AppButton({ label, icon, mode = 'contained', isDestructive, isBusy, style, ...props }) {
     const { colors } = useTheme();
     const { backgroundColor, color } = getButtonColors(mode, isDestructive ? colors.error : colors.primary, colors);
 
     return (
-        <Touchable
-            aria-label={label}
-            aria-busy={isBusy}
-            isDisabled={isDisabled || isBusy}
-            style={[styles.button, { backgroundColor }, style]}
-            {...props}
-        >
+        <Touchable aria-label={label} isBusy={isBusy} style={[styles.button, { backgroundColor }, style]} {...props}>
             {isBusy && <ActivityIndicator color={color} />}
             {!isBusy && icon && <Icon source={icon} size={ICON_SIZES.md} color={color} />}
             <Text variant="labelLarge" style={[styles.label, { color }]}>

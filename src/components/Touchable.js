@@ -4,7 +4,14 @@ import { useServices } from '~/global/ServicesContext';
 import { MIN_TARGET_SIZE, OPACITIES } from '~/global/theme';
 
 /** The base of every tappable control: a thumb-sized target with pressed and haptic feedback. */
-export default function Touchable({ role = 'button', isDisabled = false, onPress, style, ...pressableProps }) {
+export default function Touchable({
+    role = 'button',
+    isDisabled = false,
+    isBusy = false,
+    onPress,
+    style,
+    ...pressableProps
+}) {
     const { haptics } = useServices();
 
     function handlePress() {
@@ -15,7 +22,8 @@ export default function Touchable({ role = 'button', isDisabled = false, onPress
     return (
         <Pressable
             role={role}
-            disabled={isDisabled}
+            aria-busy={isBusy}
+            disabled={isDisabled || isBusy}
             onPress={handlePress}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDisabled && styles.disabled]}
             {...pressableProps}
