@@ -6,6 +6,8 @@ import { createImageShader } from '~/graphics/shaders';
 
 import { createCanvasKitFonts } from '../../dev/preview/services/createCanvasKitFonts';
 
+import '../setup/canvasKitRealm';
+
 // Jest replaces a required asset with a number, so the font files are read by path.
 const FONT_PATHS = {
     [FONT_FAMILIES.heading]: 'fraunces/600SemiBold/Fraunces_600SemiBold.ttf',

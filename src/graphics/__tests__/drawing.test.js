@@ -17,7 +17,7 @@ import { drawPixels, readPixels } from '../../../test/pixels/renderPixels';
 import { createRect, fitRect, limitSize } from '../geometry';
 import { decodeImage, samplePixels } from '../images';
 import { createRandom } from '../noise';
-import { createPaint } from '../paint';
+import { createLinearGradient, createPaint } from '../paint';
 import { drawPaper, drawShadow } from '../paper';
 import { combinePaths, createDeckledPath, createRectPath } from '../paths';
 import { clampCrop, drawPhoto } from '../photoPlacement';
@@ -93,6 +93,15 @@ describe('shaders', () => {
         );
 
         expect(getPixel(pixels, 5, 5)).toEqual([64, 128, 192, 255]);
+    });
+
+    test('a linear gradient runs from its first colour to its last', () => {
+        const gradient = { start: { x: 8, y: 0 }, end: { x: 56, y: 0 }, colors: ['red', 'blue'] };
+
+        const pixels = drawPixels(SIZE, canvas => drawShader(canvas, createLinearGradient(gradient), createRect(SIZE)));
+
+        expect(getPixel(pixels, 0, 0)).toEqual([255, 0, 0, 255]);
+        expect(getPixel(pixels, 63, 0)).toEqual([0, 0, 255, 255]);
     });
 
     test('a missing uniform is named in the error', () => {
