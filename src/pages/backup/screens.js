@@ -1,1 +1,5 @@
-export const BACKUP_SCREENS = [];
+import { ROUTES } from '~/navigation/routes';
+
+import LetterBackup from './LetterBackup';
+
+export const BACKUP_SCREENS = [{ name: ROUTES.letterBackup, component: LetterBackup, options: { title: 'Letter backup' } }];

@@ -1,5 +1,59 @@
-import StatusMessage from '~/components/StatusMessage';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 
+import AppButton from '~/components/AppButton';
+import RecordLoader from '~/components/RecordLoader';
+import { SPACING } from '~/global/theme';
+import { ROUTES } from '~/navigation/routes';
+import { letterCollection } from '~/store/reducers/collections';
+
+import CollectionTabs from './collection/CollectionTabs';
+import SearchField from './collection/SearchField';
+import SearchResults from './collection/SearchResults';
+
+const MIN_SEARCH_WIDTH = 120;
+
+/** Home's letter mode: search, Open a letter, and the three tabs. */
 export default function LetterCollection() {
-    return <StatusMessage icon="email-outline" title="No letters yet" body="Letters that you write appear here." />;
+    const navigation = useNavigation();
+    const [searchText, setSearchText] = useState('');
+    const query = searchText.trim();
+
+    return (
+        <>
+            <View style={styles.toolbar}>
+                <SearchField hasText={searchText !== ''} onChangeText={setSearchText} style={styles.searchField} />
+                {searchText === '' && (
+                    <AppButton
+                        mode="tonal"
+                        icon="email-open-outline"
+                        label="Open a letter"
+                        onPress={() => navigation.navigate(ROUTES.openLetter)}
+                    />
+                )}
+            </View>
+            <RecordLoader collection={letterCollection} itemName="letter">
+                {query !== '' && <SearchResults query={query} />}
+                {/* The tabs stay mounted during a search, so that the same one is open after it. */}
+                <View style={query === '' ? styles.tabs : styles.hiddenTabs}>
+                    <CollectionTabs />
+                </View>
+            </RecordLoader>
+        </>
+    );
 }
+
+const styles = StyleSheet.create({
+    toolbar: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.lg,
+        paddingTop: SPACING.md,
+        paddingBottom: SPACING.sm,
+    },
+    searchField: { flexGrow: 1, flexBasis: MIN_SEARCH_WIDTH },
+    tabs: { flex: 1 },
+    hiddenTabs: { display: 'none' },
+});

@@ -5,10 +5,13 @@ import { encryptLetter } from '~/letters/cipher';
 import { getExpiryTime, hasExpired } from '~/letters/expiry';
 import { createSharedLetterId } from '~/letters/id';
 import { selectUser } from '~/store/reducers/account';
-import { selectLetterById } from '~/store/reducers/letters';
+import { selectLetterById, selectLettersByStatus } from '~/store/reducers/letters';
 
 import { commitLetterChanges, createRequest, runWithLetterLock } from './letterChanges';
 import { flushRequestQueue } from './letterQueue';
+
+// The rules allow no listing, so each refresh downloads one whole document.
+const MAX_REFRESH_COUNT = 10;
 
 /** Rejects with the code 'not-configured' or 'offline' when a send cannot succeed. It makes no request. */
 export function assertDeliveryAvailable() {
@@ -118,3 +121,13 @@ export const refreshSentLetter = createAsyncThunk('letters/refresh', async (lett
     const sharedLetter = await extra.sharedLetters.getSharedLetter(letter.remoteId);
     await dispatch(applyServerState(letterId, sharedLetter));
 });
+
+/** Refreshes the newest letters whose link works and that were unopened. The Share screen refreshes any other. */
+export function refreshRecentLetters() {
+    return (dispatch, getState) => {
+        const letters = selectLettersByStatus(getState(), 'sent')
+            .filter(letter => !letter.openCount && !letter.revoked && !hasExpired(letter))
+            .slice(0, MAX_REFRESH_COUNT);
+        return Promise.all(letters.map(letter => dispatch(refreshSentLetter(letter.id))));
+    };
+}

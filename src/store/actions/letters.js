@@ -3,9 +3,8 @@ import { LETTER_RECORD } from '~/storage/letterRecord';
 import { letterCollection } from '~/store/reducers/collections';
 import { selectLetterById } from '~/store/reducers/letters';
 
-import { deleteRecords, listRecords } from './collections';
+import { deleteAllRecords, deleteRecords, listRecords } from './collections';
 import { commitLetterChanges, createRequest, runWithLetterLock } from './letterChanges';
-import { flushRequestQueue } from './letterQueue';
 
 function createDraft(id, content) {
     const now = new Date().toISOString();
@@ -50,30 +49,31 @@ export function copyLetterToDraft(letterId) {
 }
 
 // The requests are stored before the records go, because a record holds the only reference to its server document.
-function deleteLetters(letterIds) {
-    return runWithLetterLock(async (dispatch, getState) => {
-        const addedRequests = letterIds.flatMap(letterId => {
-            const letter = selectLetterById(getState(), letterId);
-            const upload = letter?.pendingSend ?? letter;
-            return upload?.ownerId ? [createRequest('delete', upload, letterId)] : [];
-        });
-        await dispatch(commitLetterChanges({ addedRequests }));
-        await dispatch(deleteRecords(letterIds.map(id => ({ recordType: LETTER_RECORD, id }))));
-        dispatch(flushRequestQueue());
+function queueServerDeletes(letters) {
+    const addedRequests = letters.flatMap(letter => {
+        const upload = letter.pendingSend ?? letter;
+        return upload.ownerId ? [createRequest('delete', upload, letter.id)] : [];
     });
+    return commitLetterChanges({ addedRequests });
 }
 
 /** Deletes a letter from this device, and queues the delete of its server document. */
 export function deleteLetter(letterId) {
-    return deleteLetters([letterId]);
+    return runWithLetterLock(async (dispatch, getState) => {
+        const letter = selectLetterById(getState(), letterId);
+        if (letter) {
+            await dispatch(queueServerDeletes([letter]));
+            await dispatch(deleteRecords([{ recordType: LETTER_RECORD, id: letterId }]));
+        }
+    });
 }
 
-/** Deletes every letter from this device, and queues the deletes of their server documents. */
+/** Deletes every letter from this device, unreadable ones too, and queues the deletes of their server documents. */
 export function deleteAllLetters() {
-    return async dispatch => {
-        const letters = await dispatch(listRecords(letterCollection));
-        await dispatch(deleteLetters(letters.map(letter => letter.id)));
-    };
+    return runWithLetterLock(async dispatch => {
+        await dispatch(queueServerDeletes(await dispatch(listRecords(letterCollection))));
+        await dispatch(deleteAllRecords(letterCollection));
+    });
 }
 
 /** Records that the server has deleted the account `ownerId`: its sent letters are revoked and its requests dropped. */

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { pressControl } from '../previewActions.mjs';
+
+const SAMPLE_LETTER = JSON.parse(await readFile(new URL('../../samples/letter.json', import.meta.url)));
+const OTHER_DRAFTS = [
+    [
+        'Notes from the night train',
+        'We crossed the border somewhere after two, and I thought of your garden.',
+        'airmail',
+        'sky',
+    ],
+    ['For your thirtieth', 'I have started this three times, so here is the short version.', 'lace', 'blush'],
+    ['The garden in October', 'The last of the tomatoes came in today, green and stubborn.', 'kraft', 'sage'],
+].map(([title, text, envelopeId, paletteId]) => ({
+    title,
+    pages: [{ type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text }] }] }],
+    envelopeId,
+    paletteId,
+}));
+
+function createDraftEntry(content, index) {
+    const id = randomUUID();
+    const createdAt = `2026-04-${20 - 3 * index}T12:00:00.000Z`;
+    const paragraphs = content.pages.flatMap(page => page.content);
+    const plainText = paragraphs.map(paragraph => paragraph.content?.map(node => node.text ?? '\n').join('')).join('\n');
+    const fields = { id, plainText, status: 'draft', revoked: false, createdAt, updatedAt: createdAt, schemaVersion: 1 };
+    return [`letter:${id}`, JSON.stringify({ ...content, ...fields })];
+}
+
+async function captureEmptyStates({ page, captureScreen }) {
+    await pressControl(page, 'Letters', 'radio');
+    for (const tabTitle of ['Private', 'Sent', 'Drafts']) {
+        await page.getByLabel(tabTitle, { exact: true }).click();
+        await captureScreen(`empty-${tabTitle.toLowerCase()}`);
+    }
+    await pressControl(page, 'New letter');
+    await page.getByLabel('Title').waitFor();
+    await captureScreen('editor-new');
+    await pressControl(page, 'Send');
+    await captureScreen('editor-invalid');
+}
+
+async function captureCollection({ page, captureScreen }) {
+    const entries = [SAMPLE_LETTER, ...OTHER_DRAFTS].map(createDraftEntry);
+    const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+    await page.evaluate(storedEntries => window.services.keyValueStore.setItems(storedEntries), entries);
+    await page.reload();
+    await page.getByRole('button', { name: 'New letter' }).waitFor();
+    await page.evaluate(newLogin => window.services.auth.signUp(newLogin), login);
+    await captureScreen('drafts');
+
+    await page.getByLabel('Search letters').fill('garden');
+    await captureScreen('search');
+    await page.getByLabel('Search letters').fill('submarine');
+    await captureScreen('search-empty');
+    await pressControl(page, 'Clear search');
+
+    await pressControl(page, `Delete ${OTHER_DRAFTS[0].title}`);
+    await captureScreen('delete');
+    await pressControl(page, 'Cancel');
+}
+
+async function captureEditor({ page, captureScreen }) {
+    await pressControl(page, SAMPLE_LETTER.title);
+    await page.getByLabel('Title').waitFor();
+    await captureScreen('editor');
+
+    await pressControl(page, 'Stationery');
+    for (const [pickerTitle, themeTitle] of [
+        ['Envelope', 'Airmail'],
+        ['Palette', 'Sky'],
+        ['Paper', 'Ruled'],
+    ]) {
+        await pressControl(page, pickerTitle, 'radio');
+        await pressControl(page, themeTitle, 'radio');
+        await captureScreen(`picker-${pickerTitle.toLowerCase()}`);
+    }
+    await pressControl(page, 'Close');
+
+    await pressControl(page, 'Next page');
+    await pressControl(page, 'Remove page');
+    await captureScreen('editor-page-removed');
+    await pressControl(page, 'Undo');
+}
+
+async function captureDelivery({ page, captureScreen }) {
+    await pressControl(page, 'Send');
+    await pressControl(page, '7 days', 'radio');
+    await captureScreen('send');
+    await pressControl(page, 'Seal and send');
+    await page.getByRole('button', { name: 'Share link' }).waitFor();
+    await captureScreen('share');
+
+    await page.evaluate(() => window.services.connectivity.setOnline(false));
+    await pressControl(page, 'Revoke');
+    await captureScreen('revoke');
+    await pressControl(page, 'Revoke letter');
+    await page.getByText('The link still works').waitFor();
+    await captureScreen('revoke-queued');
+    await page.evaluate(() => window.services.connectivity.setOnline(true));
+    await page.getByText('Letter revoked').waitFor();
+    await captureScreen('revoked');
+
+    await pressControl(page, 'Back');
+    await captureScreen('sent');
+    await pressControl(page, SAMPLE_LETTER.title);
+    await captureScreen('sent-letter');
+    await pressControl(page, 'Back');
+}
+
+async function captureBackup({ page, captureScreen }) {
+    await pressControl(page, 'Settings');
+    await pressControl(page, /^Letter backup/);
+    await captureScreen('backup');
+    await page.getByLabel('New passphrase').fill('short');
+    await pressControl(page, 'Create backup');
+    await captureScreen('backup-invalid');
+}
+
+export async function captureFlow(flow) {
+    await captureEmptyStates(flow);
+    await captureCollection(flow);
+    await captureEditor(flow);
+    await captureDelivery(flow);
+    await captureBackup(flow);
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Text, useTheme } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/AppButton';
+import RecordLoader from '~/components/RecordLoader';
+import ScrollScreen from '~/components/ScrollScreen';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { SPACING } from '~/global/theme';
+import { formatLetterCount } from '~/pages/letters/letterLabels';
+import { pickLetterBackup } from '~/store/actions/letterBackup';
+import { letterCollection } from '~/store/reducers/collections';
+import { selectLetters } from '~/store/reducers/letters';
+
+import { BACKUP_ERROR_MESSAGES } from './backupErrors';
+import BackupForm from './BackupForm';
+import RestoreDialog from './RestoreDialog';
+
+function Section({ title, description, children }) {
+    const { colors } = useTheme();
+
+    return (
+        <View style={styles.section}>
+            <Text variant="titleLarge" role="heading">
+                {title}
+            </Text>
+            <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+                {description}
+            </Text>
+            {children}
+        </View>
+    );
+}
+
+/** Writes the letters to one passphrase-encrypted file, and restores them from one. */
+export default function LetterBackup() {
+    const dispatch = useDispatch();
+    const letterCount = useSelector(state => selectLetters(state).length);
+    const [pickedFile, setPickedFile] = useState(null);
+    const [pickFile, isPicking] = useAsyncAction(
+        'pick backup',
+        async () => setPickedFile(await dispatch(pickLetterBackup())),
+        BACKUP_ERROR_MESSAGES,
+    );
+    const backupDescription =
+        letterCount > 0
+            ? `Save your ${formatLetterCount(letterCount)} and any links as one encrypted file, and keep it wherever you like.`
+            : 'There are no letters on this phone yet. Once you have written one, you can back it up here.';
+
+    return (
+        <RecordLoader collection={letterCollection} itemName="letter">
+            <ScrollScreen>
+                <Section title="Back up" description={backupDescription}>
+                    {letterCount > 0 && <BackupForm />}
+                </Section>
+                <Divider />
+                <Section
+                    title="Restore"
+                    description="Add the letters from a backup to this phone. Newer letters are kept, and revoked links stay revoked."
+                >
+                    <AppButton
+                        mode="tonal"
+                        icon="tray-arrow-down"
+                        label="Choose a backup file"
+                        isBusy={isPicking}
+                        onPress={pickFile}
+                    />
+                </Section>
+            </ScrollScreen>
+            {pickedFile && <RestoreDialog file={pickedFile} onDismiss={() => setPickedFile(null)} />}
+        </RecordLoader>
+    );
+}
+
+const styles = StyleSheet.create({
+    section: { gap: SPACING.md, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,65 @@
+import { useForm } from 'react-hook-form';
+import { Text } from 'react-native-paper';
+import { useDispatch } from 'react-redux';
+
+import AppButton from '~/components/AppButton';
+import AppDialog from '~/components/AppDialog';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { showToast } from '~/global/toast';
+import PasswordField from '~/pages/account/PasswordField';
+import { formatLetterCount } from '~/pages/letters/letterLabels';
+import { restoreLetterBackup } from '~/store/actions/letterBackup';
+
+import { BACKUP_ERROR_MESSAGES } from './backupErrors';
+
+function formatRestoreResult({ restoredCount, unchangedCount }) {
+    if (restoredCount === 0) {
+        return 'Everything in this backup is already on this phone';
+    }
+    return `${formatLetterCount(restoredCount)} restored${unchangedCount > 0 ? `, ${unchangedCount} already here` : ''}`;
+}
+
+/** Asks for the passphrase of the verified backup `file`, and restores its letters. */
+export default function RestoreDialog({ file, onDismiss }) {
+    const dispatch = useDispatch();
+    const { control, handleSubmit, setError } = useForm({ defaultValues: { passphrase: '' } });
+
+    async function restoreLetters({ passphrase }) {
+        try {
+            showToast(formatRestoreResult(await dispatch(restoreLetterBackup({ bytes: file.bytes, passphrase }))));
+            onDismiss();
+        } catch (error) {
+            if (error.code !== 'wrong-passphrase') {
+                throw error;
+            }
+            setError('passphrase', { message: "That passphrase doesn't open this backup" }, { shouldFocus: true });
+        }
+    }
+
+    const [submitForm, isRunning] = useAsyncAction(
+        'restore backup',
+        () => handleSubmit(restoreLetters)(),
+        BACKUP_ERROR_MESSAGES,
+    );
+
+    const actions = (
+        <>
+            <AppButton mode="tonal" label="Cancel" isDisabled={isRunning} onPress={onDismiss} />
+            <AppButton label="Restore" isBusy={isRunning} onPress={submitForm} />
+        </>
+    );
+
+    return (
+        <AppDialog title="Restore letters" actions={actions} onDismiss={onDismiss}>
+            <Text variant="bodyMedium">{`Enter the passphrase you chose for ${file.fileName}.`}</Text>
+            <PasswordField
+                autoFocus
+                control={control}
+                name="passphrase"
+                label="Passphrase"
+                enterKeyHint="done"
+                onSubmitEditing={submitForm}
+            />
+        </AppDialog>
+    );
+}

@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { encryptBackup } from '~/storage/letterBackup';
+
+import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
+import { fillField, openTab, renderLetters, revokeShownLetter } from '../../../../test/letters/letterScreens';
+import { pressControl } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+
+const PASSPHRASE = 'four quiet paper boats';
+
+async function openBackupScreen(options) {
+    const app = await renderLetters(options);
+    await pressControl(app.user, 'Settings');
+    await pressControl(app.user, /^Letter backup/);
+    return app;
+}
+
+async function createBackup(user, passphrase, confirmation = passphrase) {
+    await fillField(user, 'New passphrase', passphrase);
+    await fillField(user, 'Repeat passphrase', confirmation);
+    await pressControl(user, 'Create backup');
+}
+
+async function chooseFile({ user, services }, bytes) {
+    services.documentPicker.queueDocument({ fileName: 'letters.deckle', bytes });
+    await pressControl(user, 'Choose a backup file');
+}
+
+async function submitPassphrase(user, passphrase) {
+    await fillField(user, 'Passphrase', passphrase);
+    await pressControl(user, 'Restore');
+}
+
+test('after a restore on a second device, a sent letter opens and its link can be revoked', async () => {
+    const letter = createSentLetter();
+    const firstDevice = await openBackupScreen({ letters: [letter] });
+    const { server, sharing } = firstDevice.services;
+    await createBackup(firstDevice.user, PASSPHRASE);
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    screen.unmount();
+
+    const { user, services } = await openBackupScreen({ services: createTestServices({ isSignedIn: true, server }) });
+    await chooseFile({ user, services }, sharing.sharedFiles[0].bytes);
+    await submitPassphrase(user, PASSPHRASE);
+    await screen.findByText('1 letter restored');
+    await pressControl(user, 'Back');
+    await pressControl(user, 'Back');
+    await openTab(user, 'Sent');
+    await pressControl(user, 'Spring');
+    expect(await screen.findByText('The garden is in bloom.')).toBeOnTheScreen();
+    await pressControl(user, 'Share');
+    await revokeShownLetter(user);
+
+    await waitFor(() => expect(server.letters.get(letter.remoteId).revoked).toBe(true));
+});
+
+test.each([
+    ['short', 'short', /^Use at least 10 characters/],
+    [PASSPHRASE, 'four quiet paper goats', "The two passphrases don't match"],
+])('no backup is made for the passphrase %j repeated as %j', async (passphrase, confirmation, expectedMessage) => {
+    const { user, services } = await openBackupScreen({ letters: [createTestLetter()] });
+
+    await createBackup(user, passphrase, confirmation);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(services.sharing.sharedFiles).toEqual([]);
+});
+
+test('a wrong passphrase changes nothing, and can be corrected', async () => {
+    const { user, services } = await openBackupScreen();
+    await chooseFile({ user, services }, await encryptBackup(services.crypto, [createTestLetter()], PASSPHRASE));
+    const expectedItems = new Map(services.keyValueStore.items);
+
+    await submitPassphrase(user, 'four quiet paper goats');
+    await screen.findByText("That passphrase doesn't open this backup");
+    expect(services.keyValueStore.items).toEqual(expectedItems);
+    await submitPassphrase(user, PASSPHRASE);
+
+    expect(await screen.findByText('1 letter restored')).toBeOnTheScreen();
+});
+
+test('a truncated file is refused before the passphrase is asked for', async () => {
+    const app = await openBackupScreen();
+    const bytes = await encryptBackup(app.services.crypto, [createTestLetter()], PASSPHRASE);
+
+    await chooseFile(app, bytes.slice(0, -20));
+
+    expect(await screen.findByText('That backup is damaged or incomplete. Nothing was changed.')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Passphrase')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppButton from '~/components/AppButton';
+import BottomBar from '~/components/BottomBar';
+import { SPACING } from '~/global/theme';
+
+/** The two buttons under a letter. Each action is the props of an AppButton. */
+export default function ActionBar({ secondaryAction, primaryAction }) {
+    return (
+        <BottomBar>
+            <View style={styles.row}>
+                <AppButton mode="tonal" style={styles.button} {...secondaryAction} />
+                <AppButton style={styles.button} {...primaryAction} />
+            </View>
+        </BottomBar>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    button: { flexGrow: 1, minWidth: '40%' },
+});

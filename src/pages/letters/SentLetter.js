@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+
+import LetterPages from '~/components/letters/LetterPages';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { showToast } from '~/global/toast';
+import { ROUTES } from '~/navigation/routes';
+import { copyLetterToDraft } from '~/store/actions/letters';
+import { selectLetterById } from '~/store/reducers/letters';
+
+import ActionBar from './ActionBar';
+import { returnToTab } from './collection/letterTabs';
+import { getLinkState } from './letterLabels';
+
+/** Shows the sent letter `route.params.letterId` as its recipient sees it. */
+export default function SentLetter({ navigation, route }) {
+    const { letterId } = route.params;
+    const dispatch = useDispatch();
+    const { colors } = useTheme();
+    const letter = useSelector(state => selectLetterById(state, letterId));
+
+    const [editCopy] = useAsyncAction('copy letter', async () => {
+        // The screen stays mounted while it closes, so a second tap could make a second copy.
+        if (navigation.isFocused()) {
+            const draftId = await dispatch(copyLetterToDraft(letterId));
+            showToast('This is a new draft. The sent letter is unchanged.');
+            returnToTab(navigation, 'draft', { name: ROUTES.letterEditor, params: { letterId: draftId } });
+        }
+    });
+
+    return (
+        <View style={[styles.screen, { backgroundColor: colors.canvas }]}>
+            <LetterPages letter={letter} />
+            <ActionBar
+                secondaryAction={{ icon: 'pencil-outline', label: 'Edit a copy', onPress: editCopy }}
+                primaryAction={{
+                    icon: 'link-variant',
+                    label: getLinkState(letter) === 'active' ? 'Share' : 'Details',
+                    onPress: () => navigation.navigate(ROUTES.letterShare, { letterId }),
+                }}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { Divider } from 'react-native-paper';
+
+import { SPACING } from '~/global/theme';
+import { ROUTES } from '~/navigation/routes';
+
+import DeleteLetterDialog from './DeleteLetterDialog';
+import LetterRow from './LetterRow';
+
+// FlashList otherwise keeps the old first row in place, which hides a letter that was just added above it.
+const POSITION_OPTIONS = { disabled: true };
+
+/** Rows that open and delete `letters`. With a search `query`, each row marks its match. */
+export default function LetterList({ letters, query, header, bottomInset }) {
+    const navigation = useNavigation();
+    const [letterToDelete, setLetterToDelete] = useState(null);
+
+    function openLetter({ id, status }) {
+        navigation.navigate(status === 'sent' ? ROUTES.sentLetter : ROUTES.letterEditor, { letterId: id });
+    }
+
+    return (
+        <>
+            <FlashList
+                data={letters}
+                keyExtractor={letter => letter.id}
+                renderItem={({ item }) => (
+                    <LetterRow
+                        letter={item}
+                        query={query}
+                        onOpen={() => openLetter(item)}
+                        onDelete={() => setLetterToDelete(item)}
+                    />
+                )}
+                ListHeaderComponent={header}
+                ItemSeparatorComponent={RowDivider}
+                maintainVisibleContentPosition={POSITION_OPTIONS}
+                keyboardDismissMode="on-drag"
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
+            />
+            {letterToDelete && <DeleteLetterDialog letter={letterToDelete} onDismiss={() => setLetterToDelete(null)} />}
+        </>
+    );
+}
+
+function RowDivider() {
+    return <Divider style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+    divider: { marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import AppIconButton from '~/components/AppIconButton';
+import Envelope from '~/components/letters/Envelope';
+import Touchable from '~/components/Touchable';
+import { formatDisplayDate } from '~/global/dates';
+import { FONT_FAMILIES } from '~/global/fonts';
+import { SPACING } from '~/global/theme';
+import { findSnippet } from '~/letters/search';
+import { selectIsRevokeQueued } from '~/store/reducers/letters';
+
+import { getDisplayTitle, getLinkState } from '../letterLabels';
+
+const ENVELOPE_WIDTH = 78;
+const FIRST_LINE_PATTERN = /\S.{0,120}/u;
+const LINK_STATE_LABELS = { revoked: 'Revoked', expired: 'Expired', revokeQueued: 'Revoke pending, link still works' };
+const STATUS_LABELS = { private: 'Private', draft: 'Draft', sent: 'Sent' };
+
+function formatDetails(letter, { isRevokeQueued, shouldShowStatus }) {
+    const openedLabel = letter.openCount > 0 ? 'Opened' : 'Not opened yet';
+    const linkLabel = LINK_STATE_LABELS[getLinkState(letter, isRevokeQueued)] ?? openedLabel;
+    return [
+        shouldShowStatus && STATUS_LABELS[letter.status],
+        formatDisplayDate(letter.updatedAt),
+        letter.status === 'sent' && linkLabel,
+    ]
+        .filter(Boolean)
+        .join(' · ');
+}
+
+function MarkedSnippet({ snippet: { prefix, match, suffix }, style }) {
+    const { colors } = useTheme();
+
+    return (
+        <>
+            {prefix}
+            <Text style={[style, { backgroundColor: colors.primaryContainer, color: colors.onPrimaryContainer }]}>
+                {match}
+            </Text>
+            {suffix}
+        </>
+    );
+}
+
+/** One letter in a list. With a search `query` it marks the match, and names the tab that holds the letter. */
+export default function LetterRow({ letter, query, onOpen, onDelete }) {
+    const { colors } = useTheme();
+    const isRevokeQueued = useSelector(state => selectIsRevokeQueued(state, letter.id));
+    const title = getDisplayTitle(letter);
+    const firstLine = FIRST_LINE_PATTERN.exec(letter.plainText)?.[0] ?? 'Nothing written yet';
+    const details = formatDetails(letter, { isRevokeQueued, shouldShowStatus: Boolean(query) });
+    const titleSnippet = query ? findSnippet(letter.title, query) : null;
+    const bodySnippet = query ? findSnippet(letter.plainText, query) : null;
+    const mutedStyle = { color: colors.onSurfaceVariant };
+
+    return (
+        <View style={styles.row}>
+            <Touchable
+                aria-label={title}
+                accessibilityHint={`${details}. ${firstLine}`}
+                onPress={onOpen}
+                style={styles.summary}
+            >
+                <Envelope themeIds={letter} width={ENVELOPE_WIDTH} />
+                <View style={styles.text}>
+                    <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
+                        {titleSnippet ? <MarkedSnippet snippet={titleSnippet} style={styles.title} /> : title}
+                    </Text>
+                    <Text variant="bodyMedium" numberOfLines={bodySnippet ? 2 : 1} style={mutedStyle}>
+                        {bodySnippet ? <MarkedSnippet snippet={bodySnippet} style={styles.bodyMatch} /> : firstLine}
+                    </Text>
+                    <Text variant="bodySmall" style={isRevokeQueued ? { color: colors.warning } : mutedStyle}>
+                        {details}
+                    </Text>
+                </View>
+            </Touchable>
+            <AppIconButton icon="trash-can-outline" label={`Delete ${title}`} color={colors.outline} onPress={onDelete} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+    summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.md },
+    text: { flex: 1, gap: SPACING.xs / 2 },
+    title: { fontFamily: FONT_FAMILIES.heading, fontWeight: 'normal' },
+    bodyMatch: { fontWeight: 'bold' },
+});

@@ -1,0 +1,70 @@
+import { useCallback } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/AppButton';
+import StatusMessage from '~/components/StatusMessage';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
+import { ROUTES } from '~/navigation/routes';
+import { refreshRecentLetters } from '~/store/actions/letterDelivery';
+import { selectLettersByStatus } from '~/store/reducers/letters';
+
+import StationerySet from '../StationerySet';
+import LetterList from './LetterList';
+import { LETTER_TABS } from './letterTabs';
+
+const ILLUSTRATION_WIDTHS = { compact: 96, regular: 220 };
+const COMPACT_SCREEN_HEIGHT = 700;
+const FLOATING_BUTTON_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
+
+/** The letters whose status is the route's name, or that tab's empty state. */
+export default function LetterTab({ navigation, route: { name: status } }) {
+    const dispatch = useDispatch();
+    const { height, fontScale } = useWindowDimensions();
+    const letters = useSelector(state => selectLettersByStatus(state, status));
+    const { emptyTitle, emptyBody, illustration } = LETTER_TABS[status];
+
+    useFocusEffect(
+        useCallback(() => {
+            if (status === 'sent') {
+                dispatch(refreshRecentLetters());
+            }
+        }, [dispatch, status]),
+    );
+
+    function openNewLetter() {
+        navigation.navigate('draft');
+        navigation.navigate(ROUTES.letterEditor);
+    }
+
+    if (letters.length === 0) {
+        const width = ILLUSTRATION_WIDTHS[height < COMPACT_SCREEN_HEIGHT ? 'compact' : 'regular'];
+        return (
+            <StatusMessage
+                illustration={<StationerySet themeIds={illustration} width={width} />}
+                title={emptyTitle}
+                body={emptyBody}
+            >
+                <AppButton icon="feather" label="New letter" onPress={openNewLetter} />
+            </StatusMessage>
+        );
+    }
+    return (
+        <>
+            <LetterList letters={letters} bottomInset={FLOATING_BUTTON_HEIGHT * fontScale + SPACING.lg} />
+            <AppButton icon="feather" label="New letter" onPress={openNewLetter} style={styles.floatingButton} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    floatingButton: {
+        position: 'absolute',
+        right: SPACING.lg,
+        bottom: SPACING.lg,
+        minHeight: FLOATING_BUTTON_HEIGHT,
+        paddingHorizontal: SPACING.xl,
+        borderRadius: RADII.full,
+    },
+});

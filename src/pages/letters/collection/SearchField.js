@@ -1,0 +1,51 @@
+import { useRef } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+
+import AppIconButton from '~/components/AppIconButton';
+import { ICON_SIZES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
+
+/** The search box. It is uncontrolled, because a controlled value breaks composing keyboards such as pinyin. */
+export default function SearchField({ hasText, onChangeText, style }) {
+    const { colors, fonts, dark } = useTheme();
+    const inputRef = useRef(null);
+
+    function clearText() {
+        inputRef.current.clear();
+        inputRef.current.blur();
+        onChangeText('');
+    }
+
+    return (
+        <View style={[styles.field, { backgroundColor: colors.surfaceVariant }, style]}>
+            <Icon source="magnify" size={ICON_SIZES.md} color={colors.onSurfaceVariant} />
+            <TextInput
+                ref={inputRef}
+                role="searchbox"
+                aria-label="Search letters"
+                placeholder="Search"
+                placeholderTextColor={colors.onSurfaceVariant}
+                cursorColor={colors.primary}
+                keyboardAppearance={dark ? 'dark' : 'light'}
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="search"
+                onChangeText={onChangeText}
+                style={[styles.input, { color: colors.onSurface, fontSize: fonts.bodyLarge.fontSize }]}
+            />
+            {hasText && <AppIconButton icon="close" label="Clear search" onPress={clearText} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, borderRadius: RADII.md },
+    input: {
+        flex: 1,
+        width: 0,
+        minHeight: MIN_TARGET_SIZE,
+        paddingHorizontal: SPACING.sm,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+});

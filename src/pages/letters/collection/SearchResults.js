@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import { SPACING } from '~/global/theme';
+import { createLetterSearch } from '~/letters/search';
+import { selectLetters } from '~/store/reducers/letters';
+
+import { formatLetterCount } from '../letterLabels';
+import LetterList from './LetterList';
+
+/** The letters of all three tabs that match `query`. The summary is at the top, where the keyboard does not cover it. */
+export default function SearchResults({ query }) {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const letters = useSelector(selectLetters);
+    const findLetters = useMemo(() => createLetterSearch(letters), [letters]);
+    const matches = findLetters(query);
+    const summary =
+        matches.length > 0
+            ? `${formatLetterCount(matches.length)} found`
+            : 'No letters found. Try another word from a title or a page.';
+
+    const header = (
+        <Text variant="bodyMedium" aria-live="polite" style={[styles.summary, { color: colors.onSurfaceVariant }]}>
+            {summary}
+        </Text>
+    );
+    return <LetterList letters={matches} query={query} header={header} bottomInset={insets.bottom} />;
+}
+
+const styles = StyleSheet.create({
+    summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

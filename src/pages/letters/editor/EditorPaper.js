@@ -1,0 +1,49 @@
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useTheme } from 'react-native-paper';
+
+import { showErrorToast } from '~/global/toast';
+
+import PaperEditor from './dom/PaperEditor';
+
+// The sheet scrolls inside the document, so the web view itself must neither scroll nor inset its content.
+const WEB_VIEW_OPTIONS = {
+    automaticallyAdjustContentInsets: false,
+    bounces: false,
+    contentInsetAdjustmentBehavior: 'never',
+    hideKeyboardAccessoryView: true,
+    scrollEnabled: false,
+};
+
+/** Connects the web view to the letter's form and the app's theme. While `isCovered`, it gives up the keyboard. */
+export default function EditorPaper({ letterForm, pages, isCovered }) {
+    const { canvas, surface, onSurface, outlineVariant, primary, onPrimary, error, onError } = useTheme().colors;
+    const { fontScale } = useWindowDimensions();
+    const isScreenFocused = useIsFocused();
+
+    return (
+        <View style={[styles.paper, { backgroundColor: canvas }]}>
+            <PaperEditor
+                dom={WEB_VIEW_OPTIONS}
+                themeIds={letterForm.themeIds}
+                page={pages.currentPage}
+                titleError={letterForm.titleError}
+                colors={{ canvas, surface, onSurface, outlineVariant, primary, onPrimary, error, onError }}
+                // Android's web view applies the system font scale itself.
+                textScale={Platform.OS === 'ios' ? fontScale : 1}
+                isActive={isScreenFocused && !isCovered}
+                loadPage={pages.loadPage}
+                onTitleChange={letterForm.setTitle}
+                onPageChange={pages.updatePage}
+                onSizeLimit={() => showErrorToast('That is more than one letter can hold, so it was not added')}
+                onSelectPage={pages.selectPage}
+                onAddPage={pages.addPage}
+                onRemovePage={pages.removePage}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    paper: { flex: 1 },
+});

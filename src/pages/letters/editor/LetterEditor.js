@@ -1,0 +1,116 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/AppButton';
+import ConfirmDialog from '~/components/ConfirmDialog';
+import KeyboardScreen from '~/components/KeyboardScreen';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { useServices } from '~/global/ServicesContext';
+import { showErrorToast, showToast } from '~/global/toast';
+import { ROUTES } from '~/navigation/routes';
+import { useProGate } from '~/navigation/useProGate';
+import { saveLetter } from '~/store/actions/letters';
+import { selectLetterById } from '~/store/reducers/letters';
+
+import ActionBar from '../ActionBar';
+import { returnToTab } from '../collection/letterTabs';
+import EditorBanners from './EditorBanners';
+import EditorPaper from './EditorPaper';
+import SendSheet from './SendSheet';
+import ThemeSheet from './ThemeSheet';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
+import { useLetterForm } from './useLetterForm';
+import { usePages } from './usePages';
+import { useSendFlow } from './useSendFlow';
+
+const TITLES_BY_STATUS = { draft: 'Draft', private: 'Private', sent: 'Sent' };
+
+/** Edits the letter `route.params.letterId`, or a new one without it. */
+export default function LetterEditor({ navigation, route }) {
+    const dispatch = useDispatch();
+    const { crypto } = useServices();
+    const runIfUnlocked = useProGate();
+    const isFocused = useIsFocused();
+    const isKeyboardOpen = useIsKeyboardOpen();
+    const [letterId] = useState(() => route.params?.letterId ?? crypto.createUuid());
+    const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
+    const status = useSelector(state => selectLetterById(state, letterId)?.status);
+    const letterForm = useLetterForm(letterId);
+    const pages = usePages(letterForm);
+    const { autosave, themeIds } = letterForm;
+
+    function showFirstError(errors) {
+        if (errors.title) {
+            pages.selectPage(0);
+        } else {
+            showErrorToast(errors.pages.message);
+        }
+    }
+
+    async function fileAsPrivate(values) {
+        await dispatch(saveLetter({ letterId, values, shouldKeepPrivate: true }));
+        showToast('Letter kept private');
+        returnToTab(navigation, 'private');
+    }
+
+    const submitForm = onValid => letterForm.handleSubmit(onValid, showFirstError)();
+    const [keepPrivate] = useAsyncAction('keep private', () => submitForm(fileAsPrivate));
+    const sendFlow = useSendFlow({ letterId, isPrivate: status === 'private', themeIds, submitForm });
+
+    useLayoutEffect(() => {
+        navigation.setOptions({
+            title: TITLES_BY_STATUS[status] ?? 'New letter',
+            headerRight: () => <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />,
+        });
+    }, [navigation, status]);
+
+    // The stored status decides, because a send can complete just as it is cancelled, and a sent letter is read-only.
+    useEffect(() => {
+        if (status === 'sent' && isFocused) {
+            returnToTab(navigation, 'sent', { name: ROUTES.letterShare, params: { letterId } });
+        }
+    }, [navigation, status, isFocused, letterId]);
+
+    return (
+        <KeyboardScreen>
+            <EditorBanners autosave={autosave} pages={pages} />
+            <EditorPaper
+                letterForm={letterForm}
+                pages={pages}
+                isCovered={isThemeSheetOpen || sendFlow.isSheetOpen || autosave.isExitBlocked}
+            />
+            {!isKeyboardOpen && (
+                <ActionBar
+                    secondaryAction={{ icon: 'lock-outline', label: 'Keep private', onPress: keepPrivate }}
+                    primaryAction={{ icon: 'send', label: 'Send', onPress: sendFlow.startSend }}
+                />
+            )}
+            {isThemeSheetOpen && (
+                <ThemeSheet
+                    themeIds={themeIds}
+                    onSelect={(fieldName, theme) => runIfUnlocked(theme, () => letterForm.setField(fieldName, theme.id))}
+                    onDismiss={() => setIsThemeSheetOpen(false)}
+                />
+            )}
+            {sendFlow.isSheetOpen && (
+                <SendSheet
+                    letterId={letterId}
+                    lockedTheme={sendFlow.lockedTheme}
+                    isSending={sendFlow.isSending}
+                    onSend={sendFlow.confirmSend}
+                    onCancel={sendFlow.cancelSend}
+                />
+            )}
+            {autosave.isExitBlocked && (
+                <ConfirmDialog
+                    title="Leave without saving?"
+                    message="Your latest changes couldn't be saved, and will be lost if you leave now."
+                    confirmLabel="Leave"
+                    onConfirm={autosave.exitWithoutSaving}
+                    onDismiss={autosave.cancelExit}
+                />
+            )}
+        </KeyboardScreen>
+    );
+}

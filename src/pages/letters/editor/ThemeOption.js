@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import Envelope from '~/components/letters/Envelope';
+import PaperPreview from '~/components/letters/PaperPreview';
+import LockBadge, { getLockableLabel } from '~/components/LockBadge';
+import Touchable from '~/components/Touchable';
+import { RADII, SPACING } from '~/global/theme';
+import { selectIsItemLocked } from '~/store/reducers/account';
+
+import StationerySet from '../StationerySet';
+
+const BORDER_WIDTH = 2;
+const PREVIEWS_BY_FIELD_NAME = { envelopeId: Envelope, paletteId: StationerySet, stationeryId: PaperPreview };
+
+/** One choice in a picker, previewed together with the letter's other `themeIds`. */
+export default function ThemeOption({ fieldName, theme, themeIds, width, onPress }) {
+    const { colors } = useTheme();
+    const isLocked = useSelector(state => selectIsItemLocked(state, theme));
+    const isSelected = themeIds[fieldName] === theme.id;
+    const Preview = PREVIEWS_BY_FIELD_NAME[fieldName];
+
+    return (
+        <Touchable
+            role="radio"
+            aria-label={getLockableLabel(theme.title, isLocked)}
+            aria-checked={isSelected}
+            onPress={onPress}
+            style={[styles.option, { width, borderColor: isSelected ? colors.primary : 'transparent' }]}
+        >
+            <View>
+                <Preview themeIds={{ ...themeIds, [fieldName]: theme.id }} width={width - 2 * (SPACING.sm + BORDER_WIDTH)} />
+                {isLocked && <LockBadge style={styles.badge} />}
+            </View>
+            <Text variant="labelMedium" style={styles.title}>
+                {theme.title}
+            </Text>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    option: { gap: SPACING.sm, padding: SPACING.sm, borderWidth: BORDER_WIDTH, borderRadius: RADII.md },
+    badge: { position: 'absolute', top: -SPACING.xs, right: -SPACING.xs },
+    title: { textAlign: 'center' },
+});

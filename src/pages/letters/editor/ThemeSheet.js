@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
+
+import BottomSheet from '~/components/BottomSheet';
+import SegmentedControl from '~/components/SegmentedControl';
+import { SPACING } from '~/global/theme';
+import { ENVELOPES, PALETTES, STATIONERY } from '~/letters/themes';
+
+import ThemeOption from './ThemeOption';
+
+const COLUMN_COUNT = 3;
+const MAX_OPTION_WIDTH = 150;
+// Each id is the name of the form field that the picker sets.
+const PICKERS = [
+    { id: 'envelopeId', title: 'Envelope', themes: ENVELOPES },
+    { id: 'paletteId', title: 'Palette', themes: PALETTES },
+    { id: 'stationeryId', title: 'Paper', themes: STATIONERY },
+];
+
+/** The envelope, palette and paper pickers. `onSelect` receives the field's name and the theme. */
+export default function ThemeSheet({ themeIds, onSelect, onDismiss }) {
+    const appTheme = useTheme();
+    const { width } = useWindowDimensions();
+    const [fieldName, setFieldName] = useState(PICKERS[0].id);
+    // The sheet keeps the height of its tallest picker, so that the switch does not move under the thumb.
+    const [minHeight, setMinHeight] = useState(0);
+    const { title, themes } = PICKERS.find(picker => picker.id === fieldName);
+    const optionWidth = Math.min(Math.floor((width - 2 * SPACING.lg) / COLUMN_COUNT), MAX_OPTION_WIDTH);
+    // Without a backdrop, the letter behind the sheet shows each choice in its true colours.
+    const sheetTheme = { ...appTheme, colors: { ...appTheme.colors, backdrop: 'transparent' } };
+
+    return (
+        <ThemeProvider theme={sheetTheme}>
+            <BottomSheet title="Stationery" onDismiss={onDismiss}>
+                <SegmentedControl label="Stationery part" options={PICKERS} selectedId={fieldName} onSelect={setFieldName} />
+                <View
+                    role="radiogroup"
+                    aria-label={title}
+                    onLayout={event => setMinHeight(Math.floor(event.nativeEvent.layout.height))}
+                    style={[styles.grid, { minHeight }]}
+                >
+                    {themes.map(theme => (
+                        <ThemeOption
+                            key={theme.id}
+                            fieldName={fieldName}
+                            theme={theme}
+                            themeIds={themeIds}
+                            width={optionWidth}
+                            onPress={() => onSelect(fieldName, theme)}
+                        />
+                    ))}
+                </View>
+            </BottomSheet>
+        </ThemeProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
+});

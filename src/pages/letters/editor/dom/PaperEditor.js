@@ -1,0 +1,88 @@
+'use dom';
+
+import '~/components/letters/dom/sheet.css';
+import './paperEditor.css';
+
+import { useEffect, useRef } from 'react';
+import { EditorContent } from '@tiptap/react';
+
+import { attachPaper } from '~/components/letters/dom/attachPaper';
+
+import { FONT_FACE_RULES } from './fontFaces';
+import FormatToolbar from './FormatToolbar';
+import PageBar from './PageBar';
+import TitleInput from './TitleInput';
+import { useCaretVisibility } from './useCaretVisibility';
+import { focusEditor, usePageEditor } from './usePageEditor';
+
+function createColorProperties(colors) {
+    return Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color]));
+}
+
+/**
+ * The sheet that a letter is written on, with its page and format controls. On a phone it runs in a web view, so its
+ * props are JSON and its callbacks are asynchronous. Text comes in through `loadPage`, never as a prop: props are sent
+ * again on every render, and a web view that the system has reloaded starts from the first ones.
+ */
+export default function PaperEditor({
+    themeIds: { paletteId, stationeryId },
+    page,
+    titleError,
+    colors,
+    textScale,
+    isActive,
+    loadPage,
+    onTitleChange,
+    onPageChange,
+    onSizeLimit,
+    onSelectPage,
+    onAddPage,
+    onRemovePage,
+}) {
+    const scrollerRef = useRef(null);
+    const sheetRef = useRef(null);
+    const { editor, loadedPage } = usePageEditor({ pageKey: page.key, loadPage, onPageChange, onSizeLimit });
+
+    useCaretVisibility(editor, scrollerRef);
+
+    useEffect(() => attachPaper(sheetRef.current, { paletteId, stationeryId }), [paletteId, stationeryId]);
+
+    useEffect(() => {
+        document.documentElement.style.fontSize = `${100 * textScale}%`;
+    }, [textScale]);
+
+    useEffect(() => {
+        scrollerRef.current.scrollTo(0, 0);
+    }, [page.key]);
+
+    useEffect(() => {
+        // React Native's Keyboard.dismiss does not reach a field inside a web view.
+        if (!isActive) {
+            sheetRef.current.querySelector(':focus')?.blur();
+        }
+    }, [isActive]);
+
+    return (
+        <div className="paper-editor" style={createColorProperties(colors)}>
+            <style>{FONT_FACE_RULES}</style>
+            <div ref={scrollerRef} className="paper-scroller">
+                <PageBar page={page} onSelectPage={onSelectPage} onAddPage={onAddPage} onRemovePage={onRemovePage} />
+                <div ref={sheetRef} className="letter-sheet" translate="no">
+                    <div className="letter-content" hidden={!loadedPage}>
+                        {loadedPage?.isFirst && (
+                            <TitleInput
+                                initialTitle={loadedPage.title}
+                                errorMessage={titleError}
+                                onChange={onTitleChange}
+                                onSizeLimit={onSizeLimit}
+                                onSubmit={() => focusEditor(editor, 'start')}
+                            />
+                        )}
+                        <EditorContent editor={editor} className="body-field" />
+                    </div>
+                </div>
+            </div>
+            <FormatToolbar editor={editor} />
+        </div>
+    );
+}

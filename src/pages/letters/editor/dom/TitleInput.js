@@ -1,0 +1,52 @@
+import { useEffect, useId, useRef, useState } from 'react';
+
+// Room for a title that is too long to be shortened in place, but not for a pasted book.
+const MAX_INPUT_LENGTH = 2000;
+
+/** The title on the first page. It wraps like the reader's heading, and Return moves on to the text. */
+export default function TitleInput({ initialTitle, errorMessage, onChange, onSizeLimit, onSubmit }) {
+    const [title, setTitle] = useState(initialTitle);
+    const errorId = useId();
+    const errorRef = useRef(null);
+    const hasError = Boolean(errorMessage);
+
+    useEffect(() => {
+        errorRef.current?.scrollIntoView({ block: 'end' });
+    }, [hasError]);
+
+    function handleChange({ target, nativeEvent }) {
+        // An Android keyboard's keydown does not say which key it was, so Return is detected from the input.
+        if (nativeEvent.inputType === 'insertLineBreak') {
+            onSubmit();
+        } else if (target.value.length > MAX_INPUT_LENGTH) {
+            onSizeLimit();
+        } else {
+            const singleLineTitle = target.value.replaceAll('\n', ' ');
+            setTitle(singleLineTitle);
+            onChange(singleLineTitle);
+        }
+    }
+
+    return (
+        <>
+            <div className="letter-title title-field" data-title={title}>
+                <textarea
+                    rows={1}
+                    dir="auto"
+                    enterKeyHint="next"
+                    placeholder="Title"
+                    aria-label="Title"
+                    aria-invalid={hasError}
+                    aria-describedby={hasError ? errorId : undefined}
+                    value={title}
+                    onChange={handleChange}
+                />
+            </div>
+            {hasError && (
+                <p ref={errorRef} id={errorId} role="alert" className="title-error">
+                    {errorMessage}
+                </p>
+            )}
+        </>
+    );
+}

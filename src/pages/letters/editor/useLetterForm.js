@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDispatch, useStore } from 'react-redux';
+
+import { createEmptyPage } from '~/letters/document';
+import { DEFAULT_THEME_IDS } from '~/letters/themes';
+import { findPagesError, findTitleError, MAX_TITLE_LENGTH } from '~/letters/validation';
+import { saveLetter } from '~/store/actions/letters';
+import { selectLetterById } from '~/store/reducers/letters';
+
+import { useAutosave } from './useAutosave';
+
+const EMPTY_LETTER = { title: '', pages: [createEmptyPage()], ...DEFAULT_THEME_IDS };
+
+// In the form, each page has a key, which stays the same when other pages are added or removed.
+function createFormValues(letter) {
+    const { title, pages, envelopeId, paletteId, stationeryId } = { ...EMPTY_LETTER, ...letter };
+    const keyedPages = pages.map((page, pageIndex) => ({ ...page, key: String(pageIndex) }));
+    return { title, pages: keyedPages, envelopeId, paletteId, stationeryId };
+}
+
+function validateFormValues(values) {
+    const messages = { title: findTitleError(values.title), pages: findPagesError(values) };
+    const errors = Object.entries(messages)
+        .filter(([, message]) => message !== null)
+        .map(([fieldName, message]) => [fieldName, { type: 'validate', message }]);
+    return { values, errors: Object.fromEntries(errors) };
+}
+
+/** The autosaved form of the letter `letterId`, which need not exist yet. Typing does not render the screen again. */
+export function useLetterForm(letterId) {
+    const dispatch = useDispatch();
+    const store = useStore();
+    const [defaultValues] = useState(() => createFormValues(selectLetterById(store.getState(), letterId)));
+    const { control, formState, getValues, handleSubmit, setValue } = useForm({
+        defaultValues,
+        resolver: validateFormValues,
+    });
+    const [envelopeId, paletteId, stationeryId] = useWatch({ control, name: ['envelopeId', 'paletteId', 'stationeryId'] });
+    const autosave = useAutosave(() => dispatch(saveLetter({ letterId, values: getValues() })));
+    const titleError = formState.errors.title?.message ?? null;
+
+    function setField(fieldName, value, options) {
+        setValue(fieldName, value, options);
+        autosave.scheduleSave();
+    }
+
+    // A title that is too long is reported as it is typed; a missing one only on Send or Keep private.
+    function setTitle(title) {
+        setField('title', title, { shouldValidate: titleError !== null || title.length > MAX_TITLE_LENGTH });
+    }
+
+    return {
+        themeIds: { envelopeId, paletteId, stationeryId },
+        titleError,
+        autosave,
+        getValues,
+        handleSubmit,
+        setField,
+        setTitle,
+    };
+}

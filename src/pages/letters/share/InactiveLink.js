@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import Envelope from '~/components/letters/Envelope';
+import { SPACING } from '~/global/theme';
+
+const ENVELOPE_WIDTH = 210;
+
+/** Stands in for a link that is no longer offered, and says why. */
+export default function InactiveLink({ letter, title, body }) {
+    const { colors } = useTheme();
+
+    return (
+        <View aria-live="polite" style={styles.message}>
+            <Envelope themeIds={letter} width={ENVELOPE_WIDTH} style={styles.envelope} />
+            <Text variant="headlineSmall" role="heading" style={styles.text}>
+                {title}
+            </Text>
+            <Text variant="bodyLarge" style={[styles.text, { color: colors.onSurfaceVariant }]}>
+                {body}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    message: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
+    envelope: { marginVertical: SPACING.lg },
+    text: { textAlign: 'center' },
+});

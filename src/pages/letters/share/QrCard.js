@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import Paper from '~/components/letters/Paper';
+import { getPaperShadow } from '~/components/letters/shadows';
+import VectorDrawing from '~/components/letters/VectorDrawing';
+import { FONT_FAMILIES } from '~/global/fonts';
+import { createEnvelopeLayers } from '~/letters/artwork/envelope';
+import { resolveLetterTheme } from '~/letters/themes';
+
+import { getQrCardLayout, QR_CARD_HEADING, QR_COLORS } from './qrCardLayout';
+
+// The rest of the square is the quiet zone.
+const MODULE_AREA_FRACTION = 0.86;
+
+function createRectStyle({ x, y, width, height }) {
+    return { position: 'absolute', left: x, top: y, width, height };
+}
+
+/** The QR code of `link` on a card that stands in the letter's open envelope. */
+export default function QrCard({ themeIds: { envelopeId, paletteId }, link, width }) {
+    const layers = useMemo(() => createEnvelopeLayers({ envelopeId, paletteId }), [envelopeId, paletteId]);
+    const { height, flap, envelope, card, heading, headingFontSize, code } = getQrCardLayout(width);
+    const { accent } = resolveLetterTheme({ paletteId }).palette.colors;
+
+    return (
+        <View accessible role="img" aria-label="QR code of the link" style={[styles.picture, { width, height }]}>
+            <View style={createRectStyle(flap)}>
+                <VectorDrawing drawing={layers.openFlap} />
+            </View>
+            <View style={[createRectStyle(envelope), { boxShadow: getPaperShadow(width) }]}>
+                <VectorDrawing drawing={layers.interior} />
+            </View>
+            <Paper themeIds={{ paletteId }} width={card.width} style={createRectStyle(card)} />
+            <Text
+                allowFontScaling={false}
+                style={[createRectStyle(heading), styles.heading, { color: accent, fontSize: headingFontSize }]}
+            >
+                {QR_CARD_HEADING}
+            </Text>
+            <View style={[createRectStyle(code), styles.code]}>
+                <QRCode
+                    value={link}
+                    size={code.width * MODULE_AREA_FRACTION}
+                    color={QR_COLORS.modules}
+                    backgroundColor={QR_COLORS.background}
+                />
+            </View>
+            <View style={createRectStyle(envelope)}>
+                <VectorDrawing drawing={layers.plainPocket} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    picture: { alignSelf: 'center' },
+    heading: { fontFamily: FONT_FAMILIES.letterItalic, textAlign: 'center' },
+    code: { alignItems: 'center', justifyContent: 'center', backgroundColor: QR_COLORS.background },
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/AppButton';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/global/toast';
+import { ROUTES } from '~/navigation/routes';
+import { revokeLetter } from '~/store/actions/letterDelivery';
+import { selectUser } from '~/store/reducers/account';
+
+import { getSenderName } from '../letterLabels';
+import InactiveLink from './InactiveLink';
+
+/** Says that a letter's revoke has not reached the server, and offers what it is waiting for. */
+export default function QueuedRevoke({ letter }) {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const user = useSelector(selectUser);
+    const isOwner = user?.uid === letter.ownerId;
+    const body = isOwner
+        ? 'It will be revoked as soon as Deckle is open and can connect.'
+        : `Sign in as ${getSenderName(letter)} to finish revoking it.`;
+
+    const [retryRevoke, isRetrying] = useAsyncAction('retry revoke', async () => {
+        if (!(await dispatch(revokeLetter(letter.id)))) {
+            showErrorToast("That didn't get through. Deckle will keep trying.");
+        }
+    });
+
+    return (
+        <>
+            <InactiveLink letter={letter} title="The link still works" body={body} />
+            {isOwner ? (
+                <AppButton label="Try now" isBusy={isRetrying} onPress={retryRevoke} />
+            ) : (
+                <AppButton
+                    label={user ? 'Switch account' : 'Sign in'}
+                    onPress={() => navigation.navigate(user ? ROUTES.settings : ROUTES.signIn)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,73 @@
+import { mixColors } from '~/color/tones';
+import { drawVectorDrawing } from '~/components/letters/drawVectorDrawing';
+import { FONT_FAMILIES } from '~/global/fonts';
+import { createRect, insetRect } from '~/graphics/geometry';
+import { ensureFontsLoaded } from '~/graphics/graphicsService';
+import { encodeImage } from '~/graphics/images';
+import { createPaint } from '~/graphics/paint';
+import { drawShadow } from '~/graphics/paper';
+import { renderImage } from '~/graphics/passes';
+import { createRectPath } from '~/graphics/paths';
+import { drawQrCode } from '~/graphics/qrCode';
+import { runInResourceScope } from '~/graphics/resourceScope';
+import { drawText } from '~/graphics/text';
+import { createEnvelopeLayers } from '~/letters/artwork/envelope';
+import { createPaperDrawing } from '~/letters/artwork/paper';
+import { resolveLetterTheme } from '~/letters/themes';
+
+import { getQrCardLayout, QR_CARD_HEADING, QR_COLORS } from './qrCardLayout';
+
+const IMAGE_SIZE = { width: 1638, height: 2048 };
+const ENVELOPE_WIDTH_PX = 1200;
+const TOP_MARGIN_PX = 130;
+const CAPTION_RECT = { x: 0, y: 1880, width: IMAGE_SIZE.width, height: 90 };
+const CAPTION_FONT_SIZE_PX = 54;
+const ELEVATION_PX = 22;
+const BACKGROUND_TINT_FRACTION = 0.45;
+
+function drawCard(canvas, { card, heading, headingFontSize, code }, { link, palette }) {
+    // The shadow starts under the sheet, so that it leaves no gap beside the deckled edge.
+    drawShadow(canvas, createRectPath(insetRect(card, ELEVATION_PX)), { elevation: ELEVATION_PX });
+    drawVectorDrawing(canvas, createPaperDrawing({ paletteId: palette.id }, card.width / card.height), card);
+    drawText(canvas, QR_CARD_HEADING, heading, {
+        fontFamily: FONT_FAMILIES.letterItalic,
+        fontSize: headingFontSize,
+        color: palette.colors.accent,
+        align: 'center',
+    });
+    canvas.drawRect(code, createPaint({ color: QR_COLORS.background }));
+    drawQrCode(canvas, link, code, { color: QR_COLORS.modules });
+}
+
+function drawQrCard(canvas, themeIds, link) {
+    const { palette } = resolveLetterTheme(themeIds);
+    const { paper, envelope, ink } = palette.colors;
+    const layers = createEnvelopeLayers(themeIds);
+    const layout = getQrCardLayout(ENVELOPE_WIDTH_PX);
+
+    canvas.drawRect(createRect(IMAGE_SIZE), createPaint({ color: mixColors(paper, envelope, BACKGROUND_TINT_FRACTION) }));
+    drawText(canvas, 'Scan with your camera to open it', CAPTION_RECT, {
+        fontFamily: FONT_FAMILIES.letter,
+        fontSize: CAPTION_FONT_SIZE_PX,
+        color: ink,
+        align: 'center',
+    });
+
+    canvas.translate((IMAGE_SIZE.width - ENVELOPE_WIDTH_PX) / 2, TOP_MARGIN_PX);
+    drawShadow(canvas, createRectPath(layout.envelope), { elevation: ELEVATION_PX });
+    drawVectorDrawing(canvas, layers.openFlap, layout.flap);
+    drawVectorDrawing(canvas, layers.interior, layout.envelope);
+    drawCard(canvas, layout, { link, palette });
+    drawVectorDrawing(canvas, layers.plainPocket, layout.envelope);
+}
+
+/** Returns a PNG of the QR code of `link` on a card in the envelope of `themeIds`. */
+export async function renderQrCard(themeIds, link) {
+    await ensureFontsLoaded();
+    return runInResourceScope(() =>
+        encodeImage(
+            renderImage(IMAGE_SIZE, canvas => drawQrCard(canvas, themeIds, link)),
+            'png',
+        ),
+    );
+}

@@ -1,0 +1,124 @@
+import { createDecipheriv, createHash, pbkdf2Sync } from 'node:crypto';
+
+import { createPage } from '../../../test/letters/contentFactories';
+import { createSentLetter, createTestLetter } from '../../../test/letters/letterFactories';
+import { createNodeCrypto } from '../../../test/services/createNodeCrypto';
+import { decryptBackup, encryptBackup } from '../letterBackup';
+import { LETTER_RECORD } from '../letterRecord';
+import { mergeLetters } from '../mergeLetters';
+
+const crypto = createNodeCrypto();
+const PASSPHRASE = 'café by the harbour';
+const LATER_TIME = '2026-09-01T00:00:00.000Z';
+
+describe('the backup file', () => {
+    const letters = [createSentLetter(), createTestLetter({ pages: [createPage('你好\n👨‍👩‍👧', 'שלום')] })];
+    let bytes;
+
+    beforeAll(async () => {
+        bytes = await encryptBackup(crypto, letters, PASSPHRASE);
+    });
+
+    function replaceByte(index, value) {
+        return bytes.map((byte, byteIndex) => (byteIndex === index ? value : byte));
+    }
+
+    function replaceChecksum(fileBytes) {
+        const body = fileBytes.slice(0, -32);
+        return new Uint8Array([...body, ...createHash('sha256').update(body).digest()]);
+    }
+
+    test('returns every letter with its share key', async () => {
+        expect(await decryptBackup(crypto, bytes, PASSPHRASE)).toMatchObject(letters);
+    });
+
+    test('opens with the passphrase in another Unicode form', async () => {
+        expect(await decryptBackup(crypto, bytes, PASSPHRASE.normalize('NFD'))).toHaveLength(letters.length);
+    });
+
+    test("opens with Node's own PBKDF2 and AES-GCM at the documented offsets", () => {
+        const key = pbkdf2Sync(PASSPHRASE, bytes.slice(9, 25), 600_000, 32, 'sha256');
+        const decipher = createDecipheriv('aes-256-gcm', key, bytes.slice(25, 37));
+        decipher.setAAD(bytes.slice(0, 37)).setAuthTag(bytes.slice(-48, -32));
+
+        const plaintext = Buffer.concat([decipher.update(bytes.slice(37, -48)), decipher.final()]).toString();
+
+        expect(JSON.parse(plaintext.split('\n')[0])).toMatchObject({ shareKey: letters[0].shareKey, schemaVersion: 1 });
+    });
+
+    test('leaves out an unconfirmed upload', async () => {
+        const draftBytes = await encryptBackup(
+            crypto,
+            [createTestLetter({ pendingSend: { remoteId: 'upload' } })],
+            PASSPHRASE,
+        );
+
+        expect((await decryptBackup(crypto, draftBytes, PASSPHRASE))[0]).not.toHaveProperty('pendingSend');
+    });
+
+    test('rejects a wrong passphrase', async () => {
+        await expect(decryptBackup(crypto, bytes, 'another passphrase')).rejects.toMatchObject({ code: 'wrong-passphrase' });
+    });
+
+    test.each([
+        ['an empty file', 'not-a-backup', () => new Uint8Array()],
+        ['another kind of file', 'not-a-backup', () => new TextEncoder().encode('%PDF-1.7 and more')],
+        ['a file cut inside its header', 'backup-damaged', () => bytes.slice(0, 8)],
+        ['a file without its last byte', 'backup-damaged', () => bytes.slice(0, -1)],
+        ['a changed byte', 'backup-damaged', () => replaceByte(60, bytes[60] ^ 1)],
+        [
+            'a changed byte under a matching checksum',
+            'wrong-passphrase',
+            () => replaceChecksum(replaceByte(60, bytes[60] ^ 1)),
+        ],
+        ['a newer file version', 'backup-too-new', () => replaceByte(8, 2)],
+    ])('rejects %s as %s', async (_, code, createBytes) => {
+        await expect(decryptBackup(crypto, createBytes(), PASSPHRASE)).rejects.toMatchObject({ code });
+    });
+
+    test('rejects records of a newer schemaVersion', async () => {
+        const migrations = jest.replaceProperty(LETTER_RECORD, 'migrations', [record => record]);
+        const newerBytes = await encryptBackup(crypto, letters, PASSPHRASE);
+        migrations.restore();
+
+        await expect(decryptBackup(crypto, newerBytes, PASSPHRASE)).rejects.toMatchObject({ code: 'backup-too-new' });
+    });
+});
+
+describe('mergeLetters', () => {
+    const draft = createTestLetter({ id: 'letter' });
+    const newerDraft = { ...draft, title: 'Summer', updatedAt: LATER_TIME };
+    const sentLetter = createSentLetter({ id: 'letter' });
+    const revokedLetter = { ...sentLetter, revoked: true };
+
+    test('adds a letter that is missing', () => {
+        expect(mergeLetters([], [draft])).toEqual([draft]);
+    });
+
+    test('replaces an older draft', () => {
+        expect(mergeLetters([draft], [newerDraft])).toEqual([newerDraft]);
+    });
+
+    test('keeps a newer draft', () => {
+        expect(mergeLetters([newerDraft], [draft])).toEqual([]);
+    });
+
+    test('never undoes a revoke', () => {
+        expect(mergeLetters([revokedLetter], [{ ...sentLetter, updatedAt: LATER_TIME }])).toEqual([]);
+    });
+
+    test('applies a revoke from the backup', () => {
+        expect(mergeLetters([sentLetter], [revokedLetter])).toEqual([revokedLetter]);
+    });
+
+    test.each([
+        ['sent here and edited there', sentLetter, newerDraft],
+        ['edited here and sent there', newerDraft, sentLetter],
+        ['sent from both devices', sentLetter, createSentLetter({ id: 'letter', updatedAt: LATER_TIME })],
+    ])('keeps both versions of a letter %s, once', (_, localLetter, backupLetter) => {
+        const [copy] = mergeLetters([localLetter], [backupLetter]);
+
+        expect(copy).toEqual({ ...backupLetter, id: expect.stringMatching(/^letter-/) });
+        expect(mergeLetters([localLetter, copy], [backupLetter])).toEqual([]);
+    });
+});

@@ -1,0 +1,154 @@
+import { getReaderUrl } from '../../dev/localConfig';
+import { pressControl } from '../../dev/screenshots/previewActions.mjs';
+import { createPhonePage, launchBrowser, openPreview } from '../../dev/scripts/lib/browser.mjs';
+import { createEmulatorAccount } from '../services/createEmulatorAccount';
+
+let browser;
+let page;
+let body;
+
+function listParagraphs(locator) {
+    return locator.locator('p').allTextContents();
+}
+
+function pasteData(dataByType) {
+    return body.evaluate((element, entries) => {
+        const clipboardData = new DataTransfer();
+        entries.forEach(([type, data]) => clipboardData.setData(type, data));
+        element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }));
+    }, Object.entries(dataByType));
+}
+
+async function typeWithMark(markLabel, text) {
+    await pressControl(page, markLabel);
+    await page.keyboard.insertText(text);
+    await pressControl(page, markLabel);
+}
+
+async function turnPage(buttonName, expectedStatus) {
+    await pressControl(page, buttonName);
+    await page.getByText(expectedStatus).waitFor();
+}
+
+beforeAll(async () => {
+    browser = await launchBrowser();
+    page = await openPreview(browser, { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
+    body = page.getByRole('textbox', { name: 'Letter text' });
+    await pressControl(page, 'Letters', 'radio');
+}, 300_000);
+
+afterAll(() => browser.close());
+
+async function startLetter(title) {
+    await pressControl(page, 'New letter');
+    await page.getByLabel('Title', { exact: true }).fill(title);
+    await page.keyboard.press('Enter');
+}
+
+afterEach(() => pressControl(page, 'Back'));
+
+test('acceptance check 3: three pages with bold and highlight reopen from Drafts in the real editor', async () => {
+    await startLetter('Spring');
+    await page.keyboard.insertText('Dear ');
+    await typeWithMark('Bold', 'friend');
+    await turnPage('Add page', 'Page 2 of 2');
+    await typeWithMark('Highlight', 'Lilac');
+    await page.keyboard.insertText(' is out');
+    await turnPage('Add page', 'Page 3 of 3');
+    await typeWithMark('Italic', 'Yours');
+
+    await pressControl(page, 'Back');
+    await page.getByRole('tab', { name: 'Drafts', selected: true }).waitFor();
+    await pressControl(page, 'Spring');
+
+    expect(await page.getByLabel('Title', { exact: true }).inputValue()).toBe('Spring');
+    expect(await body.locator('p').innerHTML()).toBe('Dear <strong>friend</strong>');
+    await turnPage('Next page', 'Page 2 of 3');
+    expect(await body.locator('p').innerHTML()).toBe('<mark>Lilac</mark> is out');
+    await turnPage('Next page', 'Page 3 of 3');
+    expect(await body.locator('p').innerHTML()).toBe('<em>Yours</em>');
+});
+
+test('each page has its own undo history', async () => {
+    await startLetter('History');
+    await page.keyboard.insertText('One');
+    await turnPage('Add page', 'Page 2 of 2');
+    await page.keyboard.insertText('Two');
+    await turnPage('Previous page', 'Page 1 of 2');
+
+    await pressControl(page, 'Undo typing');
+
+    expect(await listParagraphs(body)).toEqual(['']);
+    await turnPage('Next page', 'Page 2 of 2');
+    expect(await listParagraphs(body)).toEqual(['Two']);
+});
+
+test('pasted HTML keeps its text and only the three marks', async () => {
+    await startLetter('Rich paste');
+
+    await pasteData({
+        'text/html':
+            '<h1 style="color:red"><b>a</b><i>b</i><mark>c</mark><u>d</u><a href="#e">e</a><img><script>f</script></h1>',
+    });
+
+    expect(await body.innerHTML()).toBe('<p dir="auto"><strong>a</strong><em>b</em><mark>c</mark>de</p>');
+});
+
+test('pasted plain text keeps its blank lines, asterisks and tags', async () => {
+    const lines = ['**not bold**', '', '', '</script><b>text</b>'];
+    await startLetter('Plain paste');
+
+    await pasteData({ 'text/plain': lines.join('\r\n') });
+
+    expect(await listParagraphs(body)).toEqual(lines);
+});
+
+test('a paste that takes the whole letter past its size limit is refused with a message', async () => {
+    const longText = 'long '.repeat(45_000);
+    await startLetter('Large paste');
+    await pasteData({ 'text/plain': longText });
+    await turnPage('Add page', 'Page 2 of 2');
+    await page.keyboard.insertText('Kept');
+
+    await pasteData({ 'text/plain': longText });
+
+    await page.getByText('That is more than one letter can hold, so it was not added').waitFor();
+    expect(await listParagraphs(body)).toEqual(['Kept']);
+});
+
+test('a letter in several scripts looks the same in the editor and in a second browser, and no request reveals it', async () => {
+    const lines = ['مرحبا بالعالم', 'שלום עולם', '', '你好世界 👨‍👩‍👧', 'w'.repeat(300), 'The wisteria is in bloom.'];
+    const describeParagraphs = locator =>
+        locator.locator('p').evaluateAll(paragraphs =>
+            paragraphs.map(paragraph => ({
+                text: paragraph.textContent,
+                direction: getComputedStyle(paragraph).direction,
+                hasOverflow: paragraph.scrollWidth > paragraph.clientWidth || paragraph.clientWidth > innerWidth,
+            })),
+        );
+    const expectedParagraphs = lines.map((text, index) => ({
+        text,
+        direction: index < 2 ? 'rtl' : 'ltr',
+        hasOverflow: false,
+    }));
+    const recipientPage = await createPhonePage(browser, { viewport: page.viewportSize(), reducedMotion: 'reduce' });
+    const requests = [];
+    for (const recordedPage of [page, recipientPage]) {
+        recordedPage.on('request', request => requests.push([request.url(), request.headers(), request.postData()]));
+    }
+    await page.evaluate(account => window.services.auth.signIn(account), await createEmulatorAccount());
+    await startLetter('Many scripts');
+    await pasteData({ 'text/plain': lines.join('\n') });
+    expect(await describeParagraphs(body)).toEqual(expectedParagraphs);
+
+    await pressControl(page, 'Send');
+    await pressControl(page, 'Seal and send');
+    const link = await page.getByText(getReaderUrl()).textContent();
+    await recipientPage.goto(link);
+    await pressControl(recipientPage, 'Open the letter');
+    await recipientPage.getByRole('heading', { name: 'Many scripts' }).waitFor();
+
+    expect(await describeParagraphs(recipientPage.getByRole('article'))).toEqual(expectedParagraphs);
+    expect(JSON.stringify(requests)).toContain(':commit');
+    expect(JSON.stringify(requests)).not.toMatch(new RegExp(`Many scripts|wisteria|${link.split('#k=')[1]}`));
+});

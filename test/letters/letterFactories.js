@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+
+import { getPlainText } from '~/letters/document';
+import { LETTER_RECORD } from '~/storage/letterRecord';
+import { writeRecords } from '~/storage/records';
+
+import { TEST_ACCOUNT } from '../services/createMemoryBackendServices';
+import { createLetterContent } from './contentFactories';
+
+const CREATED_AT = '2026-03-14T12:00:00.000Z';
+
+/** Returns the record of a valid draft. */
+export function createTestLetter(overrides) {
+    const letter = {
+        id: randomUUID(),
+        ...createLetterContent(),
+        status: 'draft',
+        revoked: false,
+        createdAt: CREATED_AT,
+        updatedAt: CREATED_AT,
+        ...overrides,
+    };
+    return { ...letter, plainText: getPlainText(letter.pages) };
+}
+
+/** Returns the record of a letter that TEST_ACCOUNT has sent. */
+export function createSentLetter(overrides) {
+    return createTestLetter({
+        status: 'sent',
+        remoteId: randomUUID().slice(0, 22),
+        shareKey: Buffer.alloc(32, 251).toString('base64'),
+        ownerId: TEST_ACCOUNT.uid,
+        ownerEmail: TEST_ACCOUNT.email,
+        sentAt: CREATED_AT,
+        expiresAt: null,
+        openCount: 0,
+        ...overrides,
+    });
+}
+
+/** Stores `letters` on the device of `services`, and a document for each sent one on its in-memory server. */
+export async function storeLetters({ keyValueStore, server }, letters) {
+    await writeRecords(
+        keyValueStore,
+        letters.map(record => ({ recordType: LETTER_RECORD, record })),
+    );
+    for (const { remoteId, ownerId, revoked, openCount, expiresAt } of letters.filter(letter => letter.status === 'sent')) {
+        server.letters.set(remoteId, { ownerId, revoked, openCount, expiresAt, ciphertext: 'AAAA', nonce: 'AAAA' });
+    }
+}
