@@ -22,6 +22,12 @@ float2 getNormal(float2 direction) {
     return float2(-direction.y, direction.x);
 }
 
+// Raises the saturation of muted colours more than that of strong ones, so skin does not turn red.
+float3 addVibrance(float3 color, float amount) {
+    float3 chroma = color - getLuma(color);
+    return saturate(color + chroma * amount * exp(-6.0 * length(chroma)));
+}
+
 // Returns the distance to the nearest edge as a fraction of the sheet's short side.
 float getEdgeDistance(float2 position) {
     float2 distances = min(position, sheetSize - position);

@@ -23,9 +23,10 @@ const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
 // A rotation by the golden angle, so that no two grids line up.
 const float2x2 GRID_ROTATION = float2x2(-0.737369, 0.675490, -0.675490, -0.737369);
 
-// A painter never mixes quite the same colour twice.
+// Shifts a stroke's lightness and hue. The hue moves mostly between warm and cool, since green stains greys and skin.
 float3 varyColor(float3 color, float2 seed) {
-    float3 hueShift = float3(hashPoint2(seed + 5.0), hashPoint(seed + 9.0)) - 0.5;
+    float2 random = hashPoint2(seed + 5.0) - 0.5;
+    float3 hueShift = random.x * float3(0.9, 0.1, -1.1) + random.y * float3(0.25, -0.25, 0.1);
     float lightnessShift = hashPoint(seed + 3.0) - 0.5;
     return color + colorVariation * (0.25 + sqrt(color * (1.0 - color))) * (lightnessShift + 0.5 * hueShift);
 }

@@ -8,7 +8,7 @@ const SHAPE_RADIUS = 6.5;
 const LOCAL_CONTRAST = 0.5;
 const FLAT_BRUSH = { colorVariation: 0.05, bristleContrast: 0.035, relief: 0 };
 const BRUSHES = [
-    { ...FLAT_BRUSH, strokeLength: 190, strokeWidth: 52, minDetail: 0, colorTolerance: 0.2 },
+    { ...FLAT_BRUSH, strokeLength: 190, strokeWidth: 52, minDetail: 0, colorTolerance: 0.15 },
     { ...FLAT_BRUSH, strokeLength: 50, strokeWidth: 17, minDetail: 0.35, colorTolerance: 0.17 },
 ];
 
@@ -17,7 +17,7 @@ const PALETTE_SKSL = `${SHEET_SKSL}
 uniform shader photoLayer;
 
 const float TONE_COUNT = 6.0;
-const float SATURATION = 1.4;
+const float VIBRANCE = 0.8;
 // Gouache dries matt, so it has no deep black.
 const float3 DARKEST_PIGMENT = float3(0.10, 0.12, 0.19);
 const float3 LIGHTEST_PIGMENT = float3(1.03, 1.0, 0.95);
@@ -26,7 +26,7 @@ half4 main(float2 position) {
     float3 color = photoLayer.eval(position).rgb;
     float luma = getLuma(color);
     float flatLuma = (floor(luma * TONE_COUNT) + 0.5) / TONE_COUNT;
-    color = saturate(mix(luma, flatLuma, 0.7) + (color - luma) * SATURATION);
+    color = addVibrance(color + 0.7 * (flatLuma - luma), VIBRANCE);
     return half4(saturate(mix(DARKEST_PIGMENT, LIGHTEST_PIGMENT, color)), 1.0);
 }
 `;

@@ -17,7 +17,7 @@ uniform shader contourLayer;
 
 const float3 PAPER_COLOR = float3(0.99, 0.978, 0.95);
 const float PAPER_GRAIN_SIZE = 4.2;
-const float SATURATION = 1.35;
+const float VIBRANCE = 0.8;
 const int WASH_COUNT = 5;
 
 float2 sampleWarp(float2 point) {
@@ -26,8 +26,7 @@ float2 sampleWarp(float2 point) {
 
 // Returns the optical density, per channel, of the pigment that gives this colour on white paper.
 float3 getPigment(float3 color) {
-    float3 vividColor = saturate(mix(float3(getLuma(color)), color, SATURATION));
-    return -log(mix(float3(0.15, 0.17, 0.225), float3(1.0), vividColor));
+    return -log(mix(float3(0.15, 0.17, 0.225), float3(1.0), addVibrance(color, VIBRANCE)));
 }
 
 float getShade(float3 color) {
@@ -39,9 +38,10 @@ float stackWashes(float2 position, float shade, float slope, float wetness) {
     float washedShade = 0.0;
     for (int wash = 0; wash < WASH_COUNT; wash++) {
         float2 noisePoint = position / 42.0 + 19.0 * float(wash);
-        float threshold = (float(wash) + 0.45) / float(WASH_COUNT + 1) + 0.1 * (sampleFractalNoise(noisePoint) - 0.5);
+        float threshold = (float(wash) + 0.5) / float(WASH_COUNT + 1);
+        threshold += min(0.1, 0.3 * threshold) * (sampleFractalNoise(noisePoint) - 0.5);
         float depth = (shade - threshold) / (slope + 0.0016);
-        float softness = wetness * 16.0 * smoothstep(0.3, 0.7, sampleNoise(noisePoint * 0.4));
+        float softness = wetness * 22.0 * smoothstep(0.2, 0.7, sampleNoise(noisePoint * 0.4));
         float rim = exp(-max(depth, 0.0) / 2.2) / (1.0 + softness);
         washedShade += saturate(0.5 + depth / (pixelSize + softness)) * (1.0 + 0.75 * rim);
     }
@@ -56,7 +56,7 @@ float sampleBackrun(float2 position) {
 
 // Returns the coverage of the painted area, which exceeds 1 along its rim.
 float samplePaintedArea(float2 position, float paperHeight) {
-    float depth = getEdgeDistance(position) - 0.006 - 0.055 * sampleFractalNoise(position / 150.0) - 0.003 * paperHeight;
+    float depth = getEdgeDistance(position) - 0.006 - 0.055 * sampleFractalNoise(position / 150.0 + 23.5) - 0.003 * paperHeight;
     return smoothstep(0.0, 0.0016, depth) * (mix(0.2 + 0.6 * sampleNoise(position / 120.0), 1.0, smoothstep(0.0, 0.08, depth)) + 0.3 * exp(-abs(depth) * 260.0));
 }
 
@@ -73,17 +73,18 @@ half4 main(float2 position) {
     float2 nearShades = float2(getShade(shapeLayer.eval(point + float2(1.0, 0.0)).rgb), getShade(shapeLayer.eval(point + float2(0.0, 1.0)).rgb));
     float slope = length(nearShades - getShade(shapeColor));
     float washedShade = stackWashes(position, shade + 0.022 * (0.5 - paperHeight), slope, wetness);
-    float3 density = getPigment(color) * mix(1.0, washedShade / max(shade, 0.05), 0.8);
+    float3 density = getPigment(color) * mix(1.0, washedShade / max(shade, 0.05), mix(0.45, 0.8, smoothstep(0.05, 0.2, shade)));
 
     // Pigments settle unevenly and separate a little from each other.
     float2 settling = sampleWarp(point / 85.0 + 11.0);
-    density *= 1.0 + mix(0.45, 0.9, flatness) * (settling.x + settling.y * float3(0.4, -0.05, -0.35));
+    density *= 1.0 + mix(0.55, 1.1, flatness) * (settling.x + settling.y * float3(0.35, -0.05, -0.3)) / (1.0 + 0.6 * density);
     density *= 1.0 + flatness * sampleBackrun(position);
     float granulation = 1.0 + (0.5 - samplePaperHeight(position, 2.6)) * (0.3 + 0.5 * settling.y);
-    density *= 0.88 * granulation * samplePaintedArea(position, paperHeight);
+    float paintedArea = samplePaintedArea(position, paperHeight);
+    density *= 0.88 * granulation * paintedArea;
 
     float2 edges = decodeEdges(contourLayer.eval(position));
-    float underdrawing = smoothstep(0.18, 0.8, edges.x) * paperHeight * smoothstep(0.01, 0.03, getEdgeDistance(position));
+    float underdrawing = smoothstep(0.18, 0.8, edges.x) * paperHeight * paintedArea;
     float paperLight = 1.0 + 0.06 * (paperHeight - samplePaperHeight(position + 1.1, PAPER_GRAIN_SIZE));
     return half4(saturate(PAPER_COLOR * paperLight * exp(-density - 0.6 * underdrawing)), 1.0);
 }

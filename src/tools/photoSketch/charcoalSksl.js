@@ -36,7 +36,7 @@ half4 main(float2 position) {
     color = mix(color, CHALK_COLOR, getDeposit(chalk, paperHeight));
 
     float2 edges = decodeEdges(contour);
-    float lines = smoothstep(0.08, 0.6, 0.55 * edges.x + 0.55 * edges.y) * (0.5 + 0.55 * sampleNoise(position / 31.0));
+    float lines = smoothstep(0.0, 0.52, 0.55 * edges.x + 0.55 * edges.y) * (0.5 + 0.55 * sampleNoise(position / 31.0));
     float strokes = 0.42 * broadStroke.x * smoothstep(0.25, 0.8, broadStroke.y)
         + 0.46 * narrowStroke.x * smoothstep(0.25, 0.75, narrowStroke.y)
         + 0.4 * crossStroke.x * smoothstep(0.55, 0.9, crossStroke.y);

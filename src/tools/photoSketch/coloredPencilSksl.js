@@ -3,11 +3,11 @@ import { SKETCH_SKSL } from './sketchSksl';
 /** Coloured pencil: layers of hatching in slightly different hues mix on the paper, inside contours of the local colour. */
 export const COLORED_PENCIL_SKSL = `${SKETCH_SKSL}
 const float3 PAPER_COLOR = float3(0.99, 0.98, 0.955);
-const float SATURATION = 1.3;
+const float VIBRANCE = 0.6;
 
 // Returns the optical density, per channel, of the pigment that gives this colour on white paper.
 float3 getPigment(float3 color) {
-    return -log(0.1 + 0.9 * saturate(mix(float3(getLuma(color)), color, SATURATION)));
+    return -log(0.1 + 0.9 * addVibrance(color, VIBRANCE));
 }
 
 float3 sampleHatching(float2 position, float angle, float spacing, float strokeLength, float3 hueBias) {
@@ -28,7 +28,7 @@ half4 main(float2 position) {
     float3 pigment = getPigment(photoLayer.eval(position).rgb);
     float3 formShading = pigment * mix(0.34, 0.56, detail) * max(0.0, 1.0 + detail * decodeStreak(contour));
     float2 edges = decodeEdges(contour);
-    float3 lines = smoothstep(0.06, 0.55, 0.9 * edges.x + 0.2 * edges.y) * (0.6 * pigment + float3(0.34, 0.44, 0.44));
+    float3 lines = smoothstep(0.0, 0.5, 0.9 * edges.x + 0.25 * edges.y) * (0.45 * pigment + float3(0.34, 0.44, 0.44));
 
     float3 density = hatching * (1.0 - 0.45 * detail) + (formShading + lines) * getMarginFade(position, 0.5);
     float paperHeight = samplePaperHeight(position, 1.25);

@@ -1,10 +1,18 @@
+import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { createRect } from '~/graphics/geometry';
 import { getCachedImage } from '~/graphics/passes';
 import { createImageShader, createShader, drawImage, drawShader } from '~/graphics/shaders';
 import { renderContours } from '~/graphics/stylization/contours';
 import { normalizeExposure } from '~/graphics/stylization/exposure';
 import { renderFlow } from '~/graphics/stylization/flow';
-import { blurLayer, createSheet, createSheetShader, renderPhotoLayer, renderSheetImage } from '~/graphics/stylization/sheet';
+import {
+    blurLayer,
+    createSheet,
+    createSheetShader,
+    renderLayer,
+    renderPhotoLayer,
+    renderSheetImage,
+} from '~/graphics/stylization/sheet';
 import { MAX_STRENGTH } from '~/graphics/stylization/strength';
 
 import { CHARCOAL_SKSL } from './charcoalSksl';
@@ -16,21 +24,44 @@ const SKSL_BY_STYLE = { pencil: PENCIL_SKSL, ink: INK_SKSL, charcoal: CHARCOAL_S
 const LOCAL_CONTRAST = 0.8;
 const SOFT_PHOTO_BLUR_SIGMA = 1.8;
 
-// The strokes arrive before the photo leaves, so a middle strength is a tinted drawing and not a double exposure.
-const STRENGTH_SKSL = `
+// A bilateral filter on a spiral of samples. It removes the pores, weave and sensor noise that an artist leaves out.
+const SIMPLIFY_SKSL = `
+uniform shader photoLayer;
+
+const int SAMPLE_COUNT = 22;
+const float GOLDEN_ANGLE = 2.399963;
+const float COLOR_SIGMA = 0.14;
+
+half4 main(float2 position) {
+    float3 centerColor = photoLayer.eval(position).rgb;
+    float4 sum = float4(centerColor, 1.0);
+    for (int index = 1; index <= SAMPLE_COUNT; index++) {
+        float angle = float(index) * GOLDEN_ANGLE;
+        float3 color = photoLayer.eval(position + 0.8 * sqrt(float(index)) * float2(cos(angle), sin(angle))).rgb;
+        float3 difference = (color - centerColor) / COLOR_SIGMA;
+        sum += float4(color, 1.0) * exp(-0.5 * dot(difference, difference));
+    }
+    return half4(sum.rgb / sum.a, 1.0);
+}
+`;
+
+// The photo's tones fade faster than its colours, so a middle strength is a tinted drawing and not a double exposure.
+const STRENGTH_SKSL = `${COLOR_SKSL}
 uniform shader photo;
 uniform shader sketch;
 uniform float amount;
 
 half4 main(float2 position) {
-    float3 tint = mix(photo.eval(position).rgb, float3(1.0), amount);
-    float3 strokes = mix(sketch.eval(position).rgb, float3(1.0), pow(1.0 - amount, 1.5));
-    return half4(tint * strokes, 1.0);
+    float3 photoColor = photo.eval(position).rgb;
+    float photoShare = (1.0 - amount) * (1.0 - amount);
+    float3 tint = (photoColor - getLuma(photoColor)) * amount * (1.0 - amount);
+    return half4(saturate(mix(sketch.eval(position).rgb, photoColor, photoShare) + tint), 1.0);
 }
 `;
 
 function renderSketch(sheet, photo, styleId) {
-    const photoLayer = normalizeExposure(sheet, renderPhotoLayer(sheet, photo), { localContrast: LOCAL_CONTRAST });
+    const exposedLayer = normalizeExposure(sheet, renderPhotoLayer(sheet, photo), { localContrast: LOCAL_CONTRAST });
+    const photoLayer = renderLayer(sheet, createShader(SIMPLIFY_SKSL, {}, [exposedLayer]));
     const softPhotoLayer = blurLayer(sheet, photoLayer, SOFT_PHOTO_BLUR_SIGMA);
     const flowLayer = renderFlow(sheet, photoLayer);
     const layers = [photoLayer, softPhotoLayer, flowLayer, renderContours(sheet, photoLayer, flowLayer)];

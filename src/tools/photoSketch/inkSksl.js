@@ -20,7 +20,7 @@ float sampleXdog(float2 position) {
     float shade = mix(sampleSoftShade(position), sampleShade(position), 0.4);
     float detail = smoothstep(0.15, 0.6, decodeDetail(flowLayer.eval(position)));
     float shadow = smoothstep(0.64, 1.05, shade + 0.22 * detail * decodeStreak(contour)) * mix(0.03, 0.3, detail);
-    return (edges.x + 0.12 * edges.y + shadow) * getMarginFade(position, 0.0) - mix(0.1, 0.18, smoothstep(0.1, 0.4, shade));
+    return (edges.x + 0.16 * edges.y + shadow) * getMarginFade(position, 0.0) - mix(0.085, 0.16, smoothstep(0.1, 0.4, shade));
 }
 
 half4 main(float2 position) {

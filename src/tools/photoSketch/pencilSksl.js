@@ -15,7 +15,7 @@ float sampleHatching(float2 position, float angle, float spacing, float strokeLe
 
 float sampleContour(float2 position) {
     float2 edges = decodeEdges(contourLayer.eval(position));
-    return smoothstep(0.06, 0.55, 0.9 * edges.x + 0.2 * edges.y);
+    return smoothstep(0.0, 0.45, 0.9 * edges.x + 0.25 * edges.y);
 }
 
 half4 main(float2 position) {
@@ -31,7 +31,7 @@ half4 main(float2 position) {
 
     // A second, fainter contour strays from the first, like a construction line.
     float2 stray = 8.0 * (float2(sampleNoise(position / 47.0), sampleNoise(position / 53.0 + 31.0)) - 0.5);
-    float contours = sampleContour(position) * (0.6 + 1.2 * shade) * (0.75 + 0.6 * sampleNoise(position / 23.0));
+    float contours = sampleContour(position) * (0.6 + 0.85 * shade) * (0.75 + 0.6 * sampleNoise(position / 23.0));
     contours += 0.14 * sampleContour(position + stray);
 
     float graphite = hatching * (1.0 - 0.5 * detail) + (formShading + contours) * getMarginFade(position, 0.5);

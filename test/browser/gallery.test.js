@@ -1,0 +1,97 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+
+import { launchBrowser } from '../../dev/scripts/lib/browser.mjs';
+import { openGallery } from '../../dev/scripts/lib/galleryPage.mjs';
+import { getMeanDifference } from '../pixels/measurePixels';
+
+const SCRIPT_PATH = path.join(__dirname, '../../dev/scripts/gallery.mjs');
+const PHOTO_SIZE = { width: 1000, height: 750 };
+const SCENE_CSS = `radial-gradient(circle at 70% 30%, #f49630 12%, transparent 12.2%),
+    radial-gradient(ellipse at 20% 100%, #1e2c3a 20%, #4a803e 45%, transparent 45.2%), linear-gradient(#6eaae8, #f4e8d8)`;
+const PHONE_PREVIEW_EDGE_PX = 640;
+const COMPARISON_SIZE = { width: 320, height: 240 };
+// The mean difference per channel, out of 255, that paper grain finer than a preview pixel accounts for.
+const PREVIEW_TOLERANCE = 3;
+
+jest.setTimeout(300_000);
+
+let browser;
+let scratchPage;
+let directory;
+let photoPath;
+
+function runGalleryCommand(...options) {
+    const commandArguments = [SCRIPT_PATH, '--output-directory', path.join(directory, 'output'), ...options];
+    return spawnSync(process.execPath, commandArguments, { encoding: 'utf8' });
+}
+
+async function decodeForComparison({ bytes }) {
+    const data = await scratchPage.evaluate(
+        async ({ fileBytes, width, height }) => {
+            const resizeOptions = { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' };
+            const context = new OffscreenCanvas(width, height).getContext('2d');
+            context.drawImage(await createImageBitmap(new Blob([Uint8Array.from(fileBytes)]), resizeOptions), 0, 0);
+            return context.getImageData(0, 0, width, height).data;
+        },
+        { fileBytes: [...bytes], ...COMPARISON_SIZE },
+    );
+    return { data, ...COMPARISON_SIZE };
+}
+
+beforeAll(async () => {
+    directory = await mkdtemp(path.join(os.tmpdir(), 'deckle-gallery-'));
+    photoPath = path.join(directory, 'scene.png');
+    browser = await launchBrowser();
+    scratchPage = await browser.newPage({ viewport: PHOTO_SIZE });
+    await scratchPage.setContent(`<html style="height: 100%; background: ${SCENE_CSS}"></html>`);
+    await scratchPage.screenshot({ path: photoPath });
+});
+
+afterAll(async () => {
+    await browser.close();
+    await rm(directory, { recursive: true });
+});
+
+test('the gallery command writes a file per style and a contact sheet', async () => {
+    const { status } = runGalleryCommand(
+        '--photo',
+        photoPath,
+        '--tool',
+        'photoSketch',
+        '--style',
+        'ink',
+        '--style',
+        'charcoal',
+    );
+
+    expect(status).toBe(0);
+    expect(await readdir(path.join(directory, 'output'))).toEqual([
+        'contact-sheet.png',
+        'photoSketch-charcoal.jpg',
+        'photoSketch-ink.jpg',
+    ]);
+});
+
+test('the gallery command exits 1 with the user’s message for a refused photo', async () => {
+    const emptyPath = path.join(directory, 'empty.jpg');
+    await writeFile(emptyPath, '');
+
+    expect(runGalleryCommand('--photo', emptyPath)).toMatchObject({
+        status: 1,
+        stderr: expect.stringContaining('That file is empty.'),
+    });
+});
+
+// The CPU is too slow to render these tools at the size of a real preview, so this comparison needs the GPU.
+test.each(['photoSketch', 'photoPainting'])('a phone-sized preview of %s has the strokes of its export', async toolId => {
+    const { callGallery, importPhoto } = await openGallery(browser);
+    const request = { entry: { toolId }, photos: [await importPhoto(photoPath)], maxEdgePx: PHONE_PREVIEW_EDGE_PX };
+
+    const previewPixels = await decodeForComparison(await callGallery('previewEntry', request));
+    const exportPixels = await decodeForComparison(await callGallery('exportEntry', request));
+
+    expect(getMeanDifference(previewPixels, exportPixels)).toBeLessThan(PREVIEW_TOLERANCE);
+});
