@@ -1,0 +1,4 @@
+export default {
+    params: { caption: 'One for the fridge door', date: '2026-06-14' },
+    changes: [{ params: { caption: 'Home again' } }, { params: { date: '1999-12-31' } }, { params: { isDateShown: false } }],
+};

@@ -1,0 +1,96 @@
+import { BlendMode } from '@shopify/react-native-skia';
+import { clamp } from 'react-native-reanimated';
+
+import { formatDisplayDate } from '~/global/dates';
+import { drawRotated } from '~/graphics/canvasState';
+import { createDotMatrixPath, getDotMatrixWidth } from '~/graphics/dotMatrix';
+import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
+import { createLinearGradient, createPaint } from '~/graphics/paint';
+import { drawPaper } from '~/graphics/paper';
+import { createRectPath } from '~/graphics/paths';
+import { drawShader } from '~/graphics/shaders';
+import { drawCard } from '~/graphics/tabletop';
+
+import { createEmulsionShader, drawSheen, EMULSIONS } from './emulsion';
+import { createStripPath, drawEdgePrint, PX_PER_MM } from './filmEdges';
+import { drawCaption } from './instantPrint';
+
+const FRAME_HEIGHT_PX = 24 * PX_PER_MM;
+// From a half-frame camera's picture to a panoramic camera's.
+const FRAME_WIDTH_RANGE_PX = { min: 18 * PX_PER_MM, max: 58 * PX_PER_MM };
+const FRAME_GAP_PX = 1.6 * PX_PER_MM;
+const FRAME_CORNER_RADIUS_PX = 16;
+const REBATE_HEIGHT_PX = 5.5 * PX_PER_MM;
+const MARGINS_PX = { top: 230, side: 380, bottom: 620 };
+const CAPTION_INSET_PX = 110;
+const DATE_IMPRINT = { dotPitch: 8.5, inset: 70, color: '#FFA340', glowColor: '#FF4D12' };
+
+const PAPER_COLOR = '#F1ECE1';
+const FILM_BASE_COLOR = '#1B110D';
+const LIGHT_LEAK_COLORS = ['#FFB347', '#C2380F', '#3A0A05', '#000000'];
+const INK_COLOR = '#1D1B22';
+
+function getLayout(photo) {
+    const { min, max } = FRAME_WIDTH_RANGE_PX;
+    const { top, side, bottom } = MARGINS_PX;
+    const frameWidth = Math.round(clamp((FRAME_HEIGHT_PX * photo.width) / photo.height, min, max));
+    const width = frameWidth + 2 * side;
+    const stripBottom = top + FRAME_HEIGHT_PX + 2 * REBATE_HEIGHT_PX;
+    return {
+        outputSize: { width, height: stripBottom + bottom },
+        photoRect: { x: side, y: top + REBATE_HEIGHT_PX, width: frameWidth, height: FRAME_HEIGHT_PX },
+        captionRect: insetRect({ x: 0, y: stripBottom, width, height: bottom }, CAPTION_INSET_PX),
+        tiltDegrees: -2,
+    };
+}
+
+function drawFrame(canvas, rect, photo, opacity) {
+    const shader = createEmulsionShader(photo, rect, EMULSIONS.slide);
+    canvas.drawPath(createRectPath(rect, FRAME_CORNER_RADIUS_PX), createPaint({ shader, opacity, blurSigma: 2 }));
+}
+
+function drawDateImprint(canvas, { x, y, width, height }, date) {
+    const { dotPitch, inset, color, glowColor } = DATE_IMPRINT;
+    const text = formatDisplayDate(date, "d M ''yy");
+    const origin = { x: x + width - inset - getDotMatrixWidth(text, dotPitch), y: y + height - 2 * inset };
+    const dots = createDotMatrixPath(text, { ...origin, dotPitch });
+    canvas.drawPath(dots, createPaint({ color: glowColor, blurSigma: dotPitch / 2, strokeWidth: dotPitch / 2 }));
+    canvas.drawPath(dots, createPaint({ color }));
+}
+
+// The leak fades out before it reaches the user's own frame.
+function drawLightLeak(canvas, stripRect, photoRect) {
+    const gradient = createLinearGradient({
+        start: { x: -FRAME_GAP_PX, y: 0 },
+        end: { x: photoRect.x, y: 0 },
+        colors: LIGHT_LEAK_COLORS,
+    });
+    drawShader(canvas, gradient, stripRect, { blendMode: BlendMode.Screen });
+}
+
+function drawStrip(canvas, photoRect, { photo, date }) {
+    const stripRect = insetRect(photoRect, -2 * MARGINS_PX.side, -REBATE_HEIGHT_PX);
+    const framePitch = photoRect.width + FRAME_GAP_PX;
+
+    drawCard(canvas, createStripPath(stripRect), () => {
+        drawPaper(canvas, createRectPath(stripRect), { color: FILM_BASE_COLOR });
+        drawEdgePrint(canvas, stripRect);
+        drawFrame(canvas, photoRect, photo, 1);
+        [-framePitch, framePitch].forEach(offset =>
+            drawFrame(canvas, { ...photoRect, x: photoRect.x + offset }, photo, 0.6),
+        );
+        if (date) {
+            drawDateImprint(canvas, photoRect, date);
+        }
+        drawLightLeak(canvas, stripRect, photoRect);
+        drawSheen(canvas, stripRect);
+    });
+}
+
+function drawScene(canvas, { outputSize, photoRect, captionRect, tiltDegrees }, content) {
+    drawPaper(canvas, createRectPath(createRect(outputSize)), { color: PAPER_COLOR, grainSize: 3, roughness: 1.2 });
+    drawRotated(canvas, tiltDegrees, getRectCenter(photoRect), () => drawStrip(canvas, photoRect, content));
+    drawCaption(canvas, captionRect, content, INK_COLOR);
+}
+
+export const FILM_STYLE = { id: 'film', title: 'Film', isPro: true, getLayout, drawScene };

@@ -1,0 +1,52 @@
+import ChoiceControl from '~/components/editor/ChoiceControl';
+import ControlHint from '~/components/editor/ControlHint';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+
+const LAYOUTS = [
+    {
+        id: 'pair',
+        title: 'With front',
+        outputFormat: 'jpeg',
+        params: { isFrontShown: true },
+        hint: 'Both sides in one picture.',
+    },
+    {
+        id: 'back',
+        title: 'Back only',
+        outputFormat: 'jpeg',
+        params: { isFrontShown: false },
+        hint: 'The back, in the shape of your photo.',
+    },
+    { id: 'duplex', title: 'PDF', outputFormat: 'pdf', params: {}, hint: 'Two pages, to print on both sides of one sheet.' },
+];
+
+// The export sheet sets the output format too, so the layout is derived from it and is not a parameter of its own.
+function selectLayoutId({ params, view }) {
+    if (view.outputFormat === 'pdf') {
+        return 'duplex';
+    }
+    return params.isFrontShown ? 'pair' : 'back';
+}
+
+function findLayout(layoutId) {
+    return LAYOUTS.find(layout => layout.id === layoutId);
+}
+
+/** Chooses between the back with its front, the back alone and a two-sided PDF. */
+export default function LayoutControls() {
+    const { session } = useEditor();
+    const { hint } = findLayout(useEditorState(selectLayoutId));
+
+    function changeLayout(layoutId) {
+        const { outputFormat, params } = findLayout(layoutId);
+        session.updateView({ outputFormat });
+        session.updateParams(params);
+    }
+
+    return (
+        <>
+            <ChoiceControl label="Layout" options={LAYOUTS} selectValue={selectLayoutId} onChange={changeLayout} />
+            <ControlHint text={hint} />
+        </>
+    );
+}

@@ -1,0 +1,66 @@
+import { drawRotated } from '~/graphics/canvasState';
+import { createRect, getLongEdge, getRectCenter } from '~/graphics/geometry';
+import { getPixelScale, runWithRenderTarget } from '~/graphics/passes';
+import { createRectPath } from '~/graphics/paths';
+import { drawPhoto } from '~/graphics/photoPlacement';
+import { drawCard, drawLinen } from '~/graphics/tabletop';
+
+import { ARCHIVE_STYLE } from './archiveStyle';
+import { getBackRect, getPairLayout, getTiltDegrees } from './backLayout';
+import { LAB_PRINT_STYLE } from './labPrintStyle';
+import { RULED_STYLE } from './ruledStyle';
+
+export const BACK_STYLES = [LAB_PRINT_STYLE, RULED_STYLE, ARCHIVE_STYLE];
+
+/** In the order of the PDF's pages. */
+export const SIDES = [
+    { title: 'Front', drawSide: drawFront },
+    { title: 'Back', drawSide: drawBack },
+];
+
+const LINEN_LIGHTNESS = 0.78;
+const PAIR_DROPS_PX = [-44, 36];
+
+function getStyle({ styleId }) {
+    return BACK_STYLES.find(style => style.id === styleId);
+}
+
+function drawFront(canvas, rect, { photos }) {
+    drawPhoto(canvas, photos[0], rect);
+}
+
+function drawBack(canvas, rect, { photos, params }) {
+    const backRect = getBackRect(rect);
+    const scale = rect.width / backRect.width;
+    const content = { photo: photos[0], notes: params.notes.trim(), date: params.isDateShown ? params.date : null };
+
+    canvas.save();
+    canvas.translate(rect.x, rect.y);
+    canvas.scale(scale, rect.height / backRect.height);
+    runWithRenderTarget({ pixelScale: getPixelScale() * scale }, () => getStyle(params).drawBack(canvas, backRect, content));
+    canvas.restore();
+}
+
+function drawPair(canvas, context) {
+    const [photo] = context.photos;
+    const { cornerRadius } = getStyle(context.params);
+
+    drawLinen(canvas, context.outputSize, { photo, lightness: LINEN_LIGHTNESS });
+    getPairLayout(photo).rects.forEach((rect, sideIndex) =>
+        drawRotated(canvas, getTiltDegrees(PAIR_DROPS_PX[sideIndex], getLongEdge(rect)), getRectCenter(rect), () =>
+            drawCard(canvas, createRectPath(rect, cornerRadius), () => SIDES[sideIndex].drawSide(canvas, rect, context)),
+        ),
+    );
+}
+
+/** Draws one side to the edges of a PDF page, both sides on a table, or the back alone. */
+export function drawPhotoBack(canvas, context) {
+    const pageRect = createRect(context.outputSize);
+    if (context.outputFormat === 'pdf') {
+        SIDES[context.pageIndex].drawSide(canvas, pageRect, context);
+    } else if (context.params.isFrontShown) {
+        drawPair(canvas, context);
+    } else {
+        drawBack(canvas, pageRect, context);
+    }
+}

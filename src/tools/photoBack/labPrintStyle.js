@@ -1,0 +1,109 @@
+import { MipmapMode } from '@shopify/react-native-skia';
+
+import { formatDisplayDate } from '~/global/dates';
+import { FONT_FAMILIES } from '~/global/fonts';
+import { drawRotated } from '~/graphics/canvasState';
+import { createDotMatrixPath } from '~/graphics/dotMatrix';
+import { getLongEdge, getRectCenter, insetRect } from '~/graphics/geometry';
+import { drawHandwriting, PENS } from '~/graphics/handwriting';
+import { createPaint } from '~/graphics/paint';
+import { getCachedImage, renderPass } from '~/graphics/passes';
+import { createRectPath } from '~/graphics/paths';
+import { createImageShader, createShader, drawShader } from '~/graphics/shaders';
+import { drawTextBoxes } from '~/graphics/textBoxes';
+import { drawWithUnevenInk } from '~/graphics/unevenInk';
+
+import { drawAgedPaper } from './agedPaper';
+import { getTiltDegrees } from './backLayout';
+
+const MARGIN = 170;
+const NOTES_INSET = { x: 200, y: 480 };
+const NOTES_DROP = -70;
+const STAMP_SIZE = { width: 720, height: 280 };
+const DOT_PITCH = 8.5;
+const WATERMARK_TILE = { x: 0, y: 0, width: 1000, height: 520 };
+const COLORS = { paper: '#F7F5EF', watermark: '#6F7480', stamp: '#6B3F94', backprint: '#3C3A44', pen: '#1C348F' };
+const NOTES_STYLE = { pen: PENS.ballpoint, fontSize: 210, lineHeight: 1.1, verticalAlign: 'center', color: COLORS.pen };
+
+const WATERMARK_SKSL = `
+uniform shader tile;
+uniform float2 tileSize;
+
+const float2x2 ROTATION = float2x2(0.866, 0.5, -0.5, 0.866);
+const float OPACITY = 0.15;
+
+half4 main(float2 position) {
+    float2 point = ROTATION * position;
+    point.x += floor(point.y / tileSize.y) * tileSize.x / 2.0;
+    return tile.eval(mod(point, tileSize)) * OPACITY;
+}
+`;
+
+function drawWatermarkTile(canvas) {
+    const box = { x: 0, width: WATERMARK_TILE.width, align: 'center', color: COLORS.watermark };
+    drawTextBoxes(canvas, [
+        { ...box, text: 'Deckle', y: 120, height: 190, fontFamily: FONT_FAMILIES.heading, fontSize: 140 },
+        {
+            ...box,
+            text: 'PHOTO PAPER',
+            y: 285,
+            height: 90,
+            fontFamily: FONT_FAMILIES.condensed,
+            fontSize: 54,
+            letterSpacing: 15,
+        },
+    ]);
+}
+
+function drawWatermark(canvas, rect) {
+    const tile = getCachedImage(['labWatermark'], () => renderPass(WATERMARK_TILE, drawWatermarkTile));
+    // With mipmaps, the jump in coordinates between two tiles would draw a line.
+    const tileShader = createImageShader(tile, WATERMARK_TILE, MipmapMode.None);
+    const uniforms = { tileSize: [WATERMARK_TILE.width, WATERMARK_TILE.height] };
+    drawShader(canvas, createShader(WATERMARK_SKSL, uniforms, [tileShader]), rect);
+}
+
+// A minilab prints the frame number, the date and its cyan, magenta, yellow and density corrections.
+function drawBackprint(canvas, rect, date) {
+    const text = ['<014>', date && formatDisplayDate(date, 'yyyy.MM.dd'), 'N N N +1'].filter(Boolean).join('  ');
+    const origin = { x: NOTES_INSET.x, y: rect.height - 1.5 * MARGIN };
+    const bounds = { ...rect, y: origin.y - DOT_PITCH, height: MARGIN };
+
+    drawWithUnevenInk(canvas, { bounds, unevenness: 0.7, grainSize: 3 }, () =>
+        canvas.drawPath(
+            createDotMatrixPath(text, { ...origin, dotPitch: DOT_PITCH }),
+            createPaint({ color: COLORS.backprint }),
+        ),
+    );
+}
+
+function drawDateStamp(canvas, rect, date) {
+    const stampRect = { x: rect.width - MARGIN - STAMP_SIZE.width, y: 0.8 * MARGIN, ...STAMP_SIZE };
+    const box = { ...insetRect(stampRect, 40), align: 'center', color: COLORS.stamp, fontFamily: FONT_FAMILIES.condensed };
+    const dateText = formatDisplayDate(date, 'dd MMM yyyy').toUpperCase();
+
+    drawRotated(canvas, 4, getRectCenter(stampRect), () =>
+        drawWithUnevenInk(canvas, { bounds: insetRect(stampRect, -10), unevenness: 0.75, grainSize: 3 }, () => {
+            canvas.drawPath(createRectPath(stampRect, 26), createPaint({ color: COLORS.stamp, strokeWidth: 9 }));
+            drawTextBoxes(canvas, [
+                { ...box, text: 'PHOTOGRAPHED', y: stampRect.y + 24, height: 80, fontSize: 48, letterSpacing: 20 },
+                { ...box, text: dateText, y: stampRect.y + 80, height: 186, fontSize: 120, letterSpacing: 5 },
+            ]);
+        }),
+    );
+}
+
+function drawBack(canvas, rect, { notes, date }) {
+    const notesRect = insetRect(rect, NOTES_INSET.x, NOTES_INSET.y);
+    const tiltDegrees = getTiltDegrees(NOTES_DROP, getLongEdge(notesRect));
+
+    drawAgedPaper(canvas, rect, { color: COLORS.paper, roughness: 0.6, age: 0.3 });
+    drawWatermark(canvas, rect);
+    drawBackprint(canvas, rect, date);
+    if (date) {
+        drawDateStamp(canvas, rect, date);
+    }
+    drawRotated(canvas, tiltDegrees, getRectCenter(rect), () => drawHandwriting(canvas, notes, notesRect, NOTES_STYLE));
+}
+
+export const LAB_PRINT_STYLE = { id: 'labPrint', title: 'Lab Print', isPro: false, cornerRadius: 8, drawBack };

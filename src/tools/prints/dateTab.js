@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import DateControl from '~/components/editor/DateControl';
+import { useEditor } from '~/components/editor/editorContext';
+import SwitchControl from '~/components/editor/SwitchControl';
+import { SPACING } from '~/global/theme';
+
+import { selectPrintDate } from './printDate';
+
+export const DATE_TAB = { id: 'date', title: 'Date', icon: 'calendar-blank-outline', content: <PrintDateControls /> };
+
+function PrintDateControls() {
+    const { session } = useEditor();
+
+    return (
+        <View style={styles.row}>
+            <View style={styles.field}>
+                <DateControl
+                    label="Date"
+                    selectValue={selectPrintDate}
+                    onChange={date => session.updateParams({ date, isDateShown: true })}
+                />
+            </View>
+            <SwitchControl name="isDateShown" label="Show date" />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: SPACING.md },
+    field: { flexGrow: 1 },
+});

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppIconButton from '~/components/AppIconButton';
+import ChoiceControl from '~/components/editor/ChoiceControl';
+import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
+import TextControl from '~/components/editor/TextControl';
+import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
+import SegmentedControl from '~/components/SegmentedControl';
+import { SPACING } from '~/global/theme';
+
+import { SIGNATURE_FONTS } from './signatureOptions';
+import SignaturePad from './SignaturePad';
+import { hasSignature } from './signatureShape';
+
+const MODES = [
+    { id: 'drawn', title: 'Draw', icon: 'draw' },
+    { id: 'typed', title: 'Type', icon: 'keyboard-outline' },
+];
+
+function ModeBar({ signatureMode }) {
+    const { session } = useEditor();
+    const isSigned = useEditorState(state => hasSignature(state.params));
+
+    return (
+        <View style={styles.modeBar}>
+            <SegmentedControl
+                label="How to sign"
+                options={MODES}
+                selectedId={signatureMode}
+                onSelect={id => session.updateParams({ signatureMode: id })}
+                style={styles.modes}
+            />
+            <AppIconButton
+                icon="eraser"
+                label="Clear signature"
+                isDisabled={!isSigned}
+                onPress={() => session.updateParams(signatureMode === 'drawn' ? { strokes: [] } : { signatureText: '' })}
+            />
+        </View>
+    );
+}
+
+/** Takes a signature from the pad or from the keyboard. Switching between them keeps both. */
+export default function SignatureInput() {
+    const signatureMode = useParam('signatureMode');
+    // The keyboard shortens the panel, which then has room for the field and the lettering only.
+    const isKeyboardVisible = useIsKeyboardVisible();
+
+    return (
+        <>
+            {!isKeyboardVisible && <ModeBar signatureMode={signatureMode} />}
+            {signatureMode === 'drawn' ? (
+                <SignaturePad />
+            ) : (
+                <View style={styles.typing}>
+                    <TextControl name="signatureText" placeholder="Your name" autoCapitalize="words" autoCorrect={false} />
+                    <ChoiceControl name="fontId" label="Lettering" options={SIGNATURE_FONTS} />
+                </View>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    modeBar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: SPACING.xs },
+    modes: { flex: 1 },
+    typing: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
+});

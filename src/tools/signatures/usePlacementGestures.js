@@ -1,0 +1,45 @@
+import { useRef } from 'react';
+import { clamp } from 'react-native-reanimated';
+
+import { useEditor } from '~/components/editor/editorContext';
+
+import { getMarkPosition, placeMark } from './placement';
+import { SIZE_RANGE } from './signatureOptions';
+
+/** Returns the handlers for useCanvasGestures that move and resize the mark whose size `getMarkSize` returns. */
+export function usePlacementGestures(getMarkSize) {
+    const { session } = useEditor();
+    const startRectRef = useRef(null);
+
+    function getPhotoSize() {
+        return session.getState().photos[0];
+    }
+
+    function getMarkRect() {
+        const { params } = session.getState();
+        return placeMark(getPhotoSize(), getMarkSize(getPhotoSize(), params), params);
+    }
+
+    function moveMark(rect, offset) {
+        const photoSize = getPhotoSize();
+        const movedRect = { ...rect, x: rect.x + offset.x * photoSize.width, y: rect.y + offset.y * photoSize.height };
+        session.updateParams(getMarkPosition(photoSize, movedRect));
+    }
+
+    return {
+        onDragStart() {
+            startRectRef.current = getMarkRect();
+        },
+        onDrag(point, startPoint) {
+            moveMark(startRectRef.current, { x: point.x - startPoint.x, y: point.y - startPoint.y });
+        },
+        onTap(point) {
+            const { width, height } = getMarkRect();
+            moveMark({ x: -width / 2, y: -height / 2, width, height }, point);
+        },
+        onPinch(scaleChange) {
+            const { size } = session.getState().params;
+            session.updateParams({ size: clamp(size * scaleChange, SIZE_RANGE.min, SIZE_RANGE.max) });
+        },
+    };
+}
