@@ -3,6 +3,9 @@ import { registerRootComponent } from 'expo';
 
 const CANVASKIT_OPTIONS = { locateFile: fileName => `/${fileName}` };
 
+// Skia's web canvas tags its sRGB pixels as Display P3, which would oversaturate the artwork.
+Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', { set() {} });
+
 // Skia's modules read CanvasKit when they are imported, so the app is imported after CanvasKit has loaded.
 async function loadPreviewApp() {
     const { createPreviewApp } = await import('./createPreviewApp');
