@@ -1,0 +1,65 @@
+import { BlendMode } from '@shopify/react-native-skia';
+
+import { drawClipped, drawRotated } from '~/graphics/canvasState';
+import { createPaint } from '~/graphics/paint';
+import { drawShadow } from '~/graphics/paper';
+import { createRectPath } from '~/graphics/paths';
+import { drawPhoto } from '~/graphics/photoPlacement';
+import { getPhotoTint } from '~/graphics/photoTint';
+
+import { drawBackdrop } from './drawBackdrop';
+import { drawRib, drawTassel } from './fanFittings';
+import { getFanLayout } from './fanLayout';
+import { getFanPose } from './fanTimeline';
+import { createLightShader } from './flowingLight';
+
+// In card heights.
+const CARD = { cornerRadius: 0.055, edgeWidth: 0.006, elevation: 0.035 };
+const GILT_COLOR = '#D8BC7E';
+const SHADOW_OPACITY = 0.55;
+
+function drawCardPhoto(canvas, photos, { pivot, angles, photoRects, bounds }, cardIndex) {
+    if (photos.length === 1) {
+        // Undoing the card's open angle makes the slices join into one upright picture when the fan is open.
+        drawRotated(canvas, -angles[cardIndex], pivot, () => drawPhoto(canvas, photos[0], bounds, { crop: photos[0].crop }));
+    } else {
+        drawPhoto(canvas, photos[cardIndex], photoRects[cardIndex], { crop: photos[cardIndex].crop });
+    }
+}
+
+function drawCard(canvas, photos, layout, { cardIndex, openness, lightPosition }) {
+    const { pivot, angles, cardRect } = layout;
+    const degrees = angles[cardIndex] * openness;
+    const outline = createRectPath(cardRect, CARD.cornerRadius * cardRect.height);
+    const strokeWidth = CARD.edgeWidth * cardRect.height;
+    const shader = createLightShader(layout, degrees, lightPosition);
+
+    drawRotated(canvas, degrees, pivot, () => {
+        drawShadow(canvas, outline, { elevation: CARD.elevation * cardRect.height, opacity: SHADOW_OPACITY });
+        drawClipped(canvas, outline, () => drawCardPhoto(canvas, photos, layout, cardIndex));
+        canvas.drawPath(outline, createPaint({ shader, blendMode: BlendMode.Screen }));
+        canvas.drawPath(outline, createPaint({ color: GILT_COLOR, strokeWidth }));
+        canvas.drawPath(outline, createPaint({ shader, blendMode: BlendMode.Plus, strokeWidth }));
+    });
+}
+
+/** Draws one frame of the fan. While the user drags it, the preview's `params.heldPose` replaces the animation's pose. */
+export function drawFlowingLightFan(canvas, context) {
+    const { photos, params, outputSize, animationProgress } = context;
+    const layout = getFanLayout(context);
+    const { pivot, angles } = layout;
+    const pose = params.heldPose ?? getFanPose(animationProgress);
+    const tint = getPhotoTint(photos);
+    const outerToInnerIndices = [...angles.keys()].sort(
+        (first, second) => Math.abs(angles[second]) - Math.abs(angles[first]),
+    );
+
+    drawBackdrop(canvas, outputSize, tint);
+    for (const degrees of angles) {
+        drawRotated(canvas, degrees * pose.openness, pivot, () => drawRib(canvas, layout));
+    }
+    for (const cardIndex of outerToInnerIndices) {
+        drawCard(canvas, photos, layout, { ...pose, cardIndex });
+    }
+    drawTassel(canvas, layout, tint);
+}

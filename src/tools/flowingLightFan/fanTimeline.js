@@ -1,0 +1,40 @@
+/** At each of these speeds, every delay is a whole number of the GIF format's 10 ms units. */
+export const SPEEDS = [0.5, 0.75, 1, 1.5, 2];
+
+const FRAME_DELAY_MS = 60;
+const OPEN_REST_MS = 900;
+const CLOSED_REST_MS = 240;
+// Each frame is quantised and compressed in JavaScript, so the frame counts set the export's time and size.
+const CLOSING_FRAME_COUNT = 8;
+const OPENING_FRAME_COUNT = 12;
+const SWEEP_FRAME_COUNT = 23;
+const POSTER_SWEEP_FRAME = 15;
+
+function createClosingFrame(index) {
+    const openness = (1 + Math.cos((Math.PI * index) / CLOSING_FRAME_COUNT)) / 2;
+    return { openness, lightPosition: 1, delayMs: index === 0 ? OPEN_REST_MS : FRAME_DELAY_MS };
+}
+
+function createSweepFrame(index) {
+    const openness = 1 - (1 - Math.min(1, index / OPENING_FRAME_COUNT) ** 1.5) ** 3;
+    return { openness, lightPosition: index / SWEEP_FRAME_COUNT, delayMs: index === 0 ? CLOSED_REST_MS : FRAME_DELAY_MS };
+}
+
+// The loop starts with the fan open, because apps that do not play a GIF show its first frame.
+const FRAMES = [
+    ...Array.from({ length: CLOSING_FRAME_COUNT }, (_, index) => createClosingFrame(index)),
+    ...Array.from({ length: SWEEP_FRAME_COUNT }, (_, index) => createSweepFrame(index)),
+];
+
+/** The fan is open, and the light has just passed its middle. */
+export const POSTER_PROGRESS = (CLOSING_FRAME_COUNT + POSTER_SWEEP_FRAME) / FRAMES.length;
+
+/** Returns the fan's `openness` (0 is closed) and its `lightPosition`, from 0 (left of the cards) to 1 (right of them). */
+export function getFanPose(animationProgress) {
+    return FRAMES[Math.round(animationProgress * FRAMES.length) % FRAMES.length];
+}
+
+/** Returns the delay of each frame at the chosen speed. */
+export function getFanFrameDelaysMs({ params }) {
+    return FRAMES.map(frame => frame.delayMs / params.speed);
+}

@@ -1,0 +1,34 @@
+import { createPhotoRequest } from '~/graphics/photoRequest';
+
+import { drawFlowingLightFan } from './drawFlowingLightFan';
+import FanDragOverlay from './FanDragOverlay';
+import { getFanOutputSize, getFanPhotoFrame, SPREAD_RANGE } from './fanLayout';
+import { getFanFrameDelaysMs, POSTER_PROGRESS } from './fanTimeline';
+import FlowingLightFanControls from './FlowingLightFanControls';
+
+// Photos are requested for the spread at which their frames are largest, so that a drag never decodes them again.
+function getPhotoRequests({ photos, outputFormat }) {
+    const params = { spread: photos.length === 1 ? SPREAD_RANGE.max : SPREAD_RANGE.min };
+    return photos.map((_, photoIndex) =>
+        createPhotoRequest(photos, getFanPhotoFrame({ photos, params, outputFormat }, photoIndex)),
+    );
+}
+
+export const flowingLightFanTool = {
+    id: 'flowingLightFan',
+    title: 'Flowing-Light Fan',
+    groupId: 'colorAndTime',
+    isPro: true,
+    photoCount: { min: 1, max: 7 },
+    outputFormats: ['gif', 'jpeg'],
+    formatTitles: { gif: 'Animation', jpeg: 'Still' },
+    posterProgress: POSTER_PROGRESS,
+    createDefaultParams: () => ({ spread: 0.85, speed: 1 }),
+    getOutputSize: getFanOutputSize,
+    getFrameDelaysMs: getFanFrameDelaysMs,
+    getPhotoFrame: context => getFanPhotoFrame(context, context.selectedPhotoIndex),
+    getPhotoRequests,
+    drawArtwork: drawFlowingLightFan,
+    Overlay: FanDragOverlay,
+    Controls: FlowingLightFanControls,
+};

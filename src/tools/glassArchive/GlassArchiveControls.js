@@ -1,0 +1,63 @@
+import { useLayoutEffect } from 'react';
+
+import ControlTabs from '~/components/editor/ControlTabs';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import { selectSelectedPhotoIndex } from '~/components/editor/photoSelectors';
+import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
+import TextControl from '~/components/editor/TextControl';
+
+import { findPageIndex, listArchiveMonths } from './archiveMonths';
+import ArchivePhotoControls from './ArchivePhotoControls';
+
+const TABS = [
+    { ...PHOTOS_TAB, title: 'Photos', icon: 'image-multiple-outline', content: <ArchivePhotoControls /> },
+    CROP_TAB,
+    {
+        id: 'title',
+        title: 'Title',
+        icon: 'format-text',
+        content: <TextControl name="title" placeholder="Shown on every card" />,
+    },
+];
+
+function selectSelectionPageIndex(state) {
+    return findPageIndex(state.photos, selectSelectedPhotoIndex(state));
+}
+
+// Leads the user through the photos that need a date, one after the other.
+function useUndatedPhotoSelection() {
+    const { session } = useEditor();
+    const undatedIndex = useEditorState(state => state.photos.findIndex(photo => !photo.capturedOn));
+
+    useLayoutEffect(() => {
+        if (undatedIndex !== -1) {
+            session.updateView({ selectedPhotoIndex: undatedIndex });
+        }
+    }, [session, undatedIndex]);
+}
+
+// Keeps the selected photo on screen: the page follows the selection, and turning the page selects its cover.
+function useSelectionOnPage() {
+    const { session, selectPageIndex } = useEditor();
+    const selectionPageIndex = useEditorState(selectSelectionPageIndex);
+    const shownPageIndex = useEditorState(selectPageIndex);
+
+    useLayoutEffect(() => {
+        session.updateView({ pageIndex: selectSelectionPageIndex(session.getState()) });
+    }, [session, selectionPageIndex]);
+
+    useLayoutEffect(() => {
+        const state = session.getState();
+        const pageIndex = selectPageIndex(state);
+        if (pageIndex !== selectSelectionPageIndex(state)) {
+            session.updateView({ selectedPhotoIndex: listArchiveMonths(state.photos)[pageIndex].coverIndex });
+        }
+    }, [session, selectPageIndex, shownPageIndex]);
+}
+
+export default function GlassArchiveControls() {
+    useUndatedPhotoSelection();
+    useSelectionOnPage();
+
+    return <ControlTabs tabs={TABS} />;
+}

@@ -1,0 +1,84 @@
+import { getDate } from 'date-fns/getDate';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+import { FONT_FAMILIES } from '~/global/fonts';
+import { createRect } from '~/graphics/geometry';
+import { createBlurredPhotoShader, drawGlass, getGlassMaterial } from '~/graphics/glass';
+import { createPaint } from '~/graphics/paint';
+import { drawPhoto } from '~/graphics/photoPlacement';
+import { drawShader } from '~/graphics/shaders';
+import { drawText } from '~/graphics/text';
+import { drawHeading, drawMonthHeading } from '~/tools/calendars/monthHeading';
+
+import { getArchiveLayout } from './archiveLayout';
+
+const BACKDROP_BLUR_SIGMA_PX = 26;
+const GLASS_BLUR_SIGMA_PX = 90;
+const CARD_CORNER_RADIUS_PX = 110;
+const HEADING_FONT_SIZE_PX = 170;
+const CAPTION_STYLE = { fontFamily: FONT_FAMILIES.letterItalic, fontSize: 72, maxLineCount: 1, align: 'left' };
+const TIMELINE = {
+    dotY: 84,
+    emptyRadius: 5,
+    filledRadius: 15,
+    emptyOpacity: 0.55,
+    labelY: 112,
+    labelHeight: 52,
+    fontSize: 34,
+};
+
+// One dot per day of the month. The days on which a photo was taken are larger and numbered.
+function drawTimeline(canvas, rect, { monthStart, monthPhotos, color }) {
+    const photographedDays = new Set(monthPhotos.map(photo => getDate(parseISO(photo.capturedOn))));
+    const dayCount = getDaysInMonth(monthStart);
+    const width = rect.width / dayCount;
+    const filledPaint = createPaint({ color });
+    const emptyPaint = createPaint({ color, opacity: TIMELINE.emptyOpacity });
+
+    for (let day = 1; day <= dayCount; day++) {
+        const x = rect.x + (day - 1) * width;
+        if (photographedDays.has(day)) {
+            const labelRect = { x, y: rect.y + TIMELINE.labelY, width, height: TIMELINE.labelHeight };
+            canvas.drawCircle(x + width / 2, rect.y + TIMELINE.dotY, TIMELINE.filledRadius, filledPaint);
+            drawHeading(canvas, String(day), labelRect, { fontSize: TIMELINE.fontSize, color, align: 'center' });
+        } else {
+            canvas.drawCircle(x + width / 2, rect.y + TIMELINE.dotY, TIMELINE.emptyRadius, emptyPaint);
+        }
+    }
+}
+
+function formatCaption(title, photoCount) {
+    const countText = photoCount === 1 ? '1 photo' : `${photoCount} photos`;
+    return title.trim() ? `${title.trim()} · ${countText}` : countText;
+}
+
+function drawLettering(canvas, { month, headingRect, captionRect, timelineRect }, { photos, params }, color) {
+    const monthPhotos = month.photoIndices.map(photoIndex => photos[photoIndex]);
+
+    drawText(canvas, formatCaption(params.title, monthPhotos.length), captionRect, { ...CAPTION_STYLE, color });
+    if (month.isoMonth) {
+        const monthStart = parseISO(month.isoMonth);
+        drawMonthHeading(canvas, monthStart, headingRect, { fontSize: HEADING_FONT_SIZE_PX, color });
+        drawTimeline(canvas, timelineRect, { monthStart, monthPhotos, color });
+    } else {
+        drawHeading(canvas, 'Undated', headingRect, { fontSize: HEADING_FONT_SIZE_PX, color });
+    }
+}
+
+/** Draws one month's photos on a frosted card, over the month's blurred cover. */
+export function drawGlassArchive(canvas, context) {
+    const { photos, outputSize } = context;
+    const layout = getArchiveLayout(context);
+    const cover = photos[layout.month.coverIndex];
+    const material = getGlassMaterial(cover);
+    const blurredPhotoShader = createBlurredPhotoShader(cover, outputSize, GLASS_BLUR_SIGMA_PX);
+
+    drawShader(canvas, createBlurredPhotoShader(cover, outputSize, BACKDROP_BLUR_SIGMA_PX), createRect(outputSize));
+    drawGlass(canvas, layout.cardRect, { blurredPhotoShader, material, cornerRadius: CARD_CORNER_RADIUS_PX });
+    for (const { photoIndex, rect } of layout.tiles) {
+        const photo = photos[photoIndex];
+        drawPhoto(canvas, photo, rect, { crop: photo.crop, cornerRadius: layout.tileCornerRadius });
+    }
+    drawLettering(canvas, layout, context, material.inkColor);
+}

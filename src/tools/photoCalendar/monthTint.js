@@ -1,0 +1,11 @@
+import { getChroma } from '~/color/tones';
+import { getPhotoTint } from '~/graphics/photoTint';
+
+const MIN_TINT_CHROMA = 0.04;
+
+/** Returns the colour of a page. A photo that serves several months lends another of its colours to each in turn. */
+export function getMonthTint({ photo, repeatIndex }) {
+    const vividColors = photo.palette.map(({ hex }) => hex).filter(hex => getChroma(hex) >= MIN_TINT_CHROMA);
+    const tints = [...new Set([getPhotoTint([photo]), ...vividColors])];
+    return tints[repeatIndex % tints.length];
+}
