@@ -1,6 +1,6 @@
 export default {
     params: { termIndex: 16 },
-    photoCount: 0,
-    variants: [{ name: 'with-photo', photoCount: 1 }],
+    photoCount: 1,
+    variants: [{ name: 'without-photo', photoCount: 0 }],
     changes: [{ params: { termIndex: 2 } }, { params: { referenceDate: '2040-06-01' } }],
 };

@@ -30,7 +30,7 @@ function CopyButton({ title, value }) {
                 </Text>
                 <Icon source="content-copy" size={ICON_SIZES.sm} color={colors.onSurfaceVariant} />
             </View>
-            <Text variant="labelLarge">{value}</Text>
+            <Text variant="labelMedium">{value}</Text>
         </Touchable>
     );
 }

@@ -3,12 +3,12 @@ import { createPaint } from '~/graphics/paint';
 import { drawPaper } from '~/graphics/paper';
 import { createRectPath } from '~/graphics/paths';
 
-export const CARD_COLORS = { paper: '#FAF7F0', ink: '#26211D', mutedInk: '#675E55', rule: '#CFC7B9' };
+export const CARD_COLORS = { paper: '#FAF7F0', ink: '#26211D', mutedInk: '#544B43', rule: '#CFC7B9' };
 
 const RULE_WIDTH_PX = 3;
 const SWATCH_ROUGHNESS = 0.5;
 const MIN_SWATCH_CONTRAST_RATIO = 1.12;
-const TEXT_LIGHTNESSES = [0.14, 0.99];
+const TEXT_LIGHTNESSES = [0.12, 1];
 const MAX_TEXT_CHROMA = 0.03;
 
 /** Fills `rect` with card stock. */
@@ -29,7 +29,7 @@ export function drawRule(canvas, rect) {
     canvas.drawRect({ ...rect, height: RULE_WIDTH_PX }, createPaint({ color: CARD_COLORS.rule }));
 }
 
-/** Returns a near-black or near-white of the background's hue, whichever is more legible on it. */
+/** Returns white or a near-black of the background's hue, whichever is more legible on it. */
 export function getTextColor(backgroundHex) {
     const candidates = TEXT_LIGHTNESSES.map(lightness => setLightness(backgroundHex, lightness, MAX_TEXT_CHROMA));
     return selectReadableColor(backgroundHex, candidates);

@@ -1,13 +1,27 @@
 import { nameColors } from '~/color/names';
+import AppButton from '~/components/AppButton';
 import ControlHint from '~/components/editor/ControlHint';
 import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditorState } from '~/components/editor/editorContext';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import { PHOTOS_TAB } from '~/components/editor/standardTabs';
 import SwatchControl from '~/components/editor/SwatchControl';
 
 import ColorValues from '../colorCards/ColorValues';
 import { getBaseHex, listRelatedColors, listSuggestedHexes } from './harmonySets';
 import HexField from './HexField';
+
+function AddPhotoButton() {
+    const { session, pickPhotos } = useEditor();
+
+    async function addPhoto() {
+        const photos = await pickPhotos({ maxCount: 1 });
+        if (photos.length > 0) {
+            session.updateDocument({ photos, params: { pickedHex: null } });
+        }
+    }
+
+    return <AppButton mode="tonal" icon="eyedropper" label="Pick from a photo" onPress={addPhoto} />;
+}
 
 function SuggestedColors() {
     const photo = useEditorState(state => state.photos[0]);
@@ -21,11 +35,7 @@ function SuggestedColors() {
                 options={nameColors(hexes).map(({ hex, name }) => ({ id: hex, title: name, color: hex }))}
                 selectValue={state => hexes[hexes.indexOf(getBaseHex(state))]}
             />
-            <ControlHint
-                text={
-                    photo ? 'Or tap or drag on the photo to pick any colour.' : 'Or add a photo and pick any colour from it.'
-                }
-            />
+            {photo ? <ControlHint text="Tap or drag on the photo to pick any colour." /> : <AddPhotoButton />}
         </>
     );
 }

@@ -6,21 +6,23 @@ import TextField from '~/components/TextField';
 
 import { getBaseHex } from './harmonySets';
 
-/** An input for the base colour. The card follows each valid value; an invalid one is reported when typing ends. */
+/** An input for the base colour. The card follows a valid value; an invalid one is reported when typing ends. */
 export default function HexField() {
     const { session } = useEditor();
     const [input, setInput] = useState(() => ({ key: 0, initialHex: getBaseHex(session.getState()) }));
     const [hasError, setHasError] = useState(false);
-    const typingRef = useRef({ hex: input.initialHex, isValid: true, step: null });
+    const typingRef = useRef(null);
+    const expectedHexRef = useRef(input.initialHex);
 
-    // The input is uncontrolled, so it remounts when anything else changes the colour, but not on every frame of a drag.
+    // The input is uncontrolled, so it remounts when anything else changes the colour, though not during a drag.
     useEffect(
         () =>
             session.subscribe(() => {
                 const state = session.getState();
                 const hex = getBaseHex(state);
-                if (hex !== typingRef.current.hex && !state.view.isSampling) {
-                    typingRef.current = { hex, isValid: true, step: null };
+                if (hex !== expectedHexRef.current && !state.view.isSampling) {
+                    expectedHexRef.current = hex;
+                    typingRef.current = null;
                     setInput(({ key }) => ({ key: key + 1, initialHex: hex }));
                     setHasError(false);
                 }
@@ -29,19 +31,27 @@ export default function HexField() {
     );
 
     function handleChangeText(text) {
+        const { step, originalHex } = typingRef.current ?? {
+            step: session.createStep(),
+            originalHex: expectedHexRef.current,
+        };
         const hex = parseTypedHex(text);
-        typingRef.current.isValid = hex !== null;
+        typingRef.current = { step, originalHex, isInvalid: hex === null };
+        expectedHexRef.current = hex ?? originalHex;
         setHasError(false);
         if (hex) {
-            typingRef.current.hex = hex;
-            typingRef.current.step ??= session.createStep();
-            typingRef.current.step.run(() => session.updateParams({ pickedHex: hex }));
+            step.run(() => session.updateParams({ pickedHex: hex }));
+        } else {
+            // The first three digits of a mistyped value were a valid colour, which must not stay.
+            step.cancel();
         }
     }
 
     function handleBlur() {
-        typingRef.current.step = null;
-        setHasError(!typingRef.current.isValid);
+        if (typingRef.current) {
+            setHasError(typingRef.current.isInvalid);
+            typingRef.current = null;
+        }
     }
 
     return (

@@ -1,4 +1,5 @@
 import { getHsl } from '~/color/harmonies';
+import { formatHex } from '~/color/hex';
 import { createRect, insetRect } from '~/graphics/geometry';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawText } from '~/graphics/text';
@@ -13,6 +14,8 @@ import { getRelationshipLayout } from './relationshipLayout';
 const BASE_PADDING_PX = 80;
 const BASE_VALUES_WIDTH_PX = 560;
 const BASE_VALUES_FONT_SIZE_PX = 46;
+const TONE_LIGHTNESSES = [0.92, 0.8, 0.68, 0.56, 0.4, 0.27, 0.14];
+const TONE_GAP_PX = 20;
 const COLUMN_GAP_PX = 60;
 const WHEEL_HEIGHT_PX = 500;
 const HEADING_HEIGHT_PX = 100;
@@ -50,6 +53,14 @@ function drawBaseColor(canvas, rect, { hex, name }) {
     });
 }
 
+function drawToneScale(canvas, rect, baseHex) {
+    splitIntoColumns(rect, TONE_LIGHTNESSES.length, TONE_GAP_PX).forEach((toneRect, index) => {
+        const hex = formatHex({ ...getHsl(baseHex), l: TONE_LIGHTNESSES[index] });
+        drawSwatch(canvas, toneRect, hex);
+        drawText(canvas, hex, toneRect, { ...TEXT_STYLES.values, align: 'center', color: getTextColor(hex) });
+    });
+}
+
 function drawHarmony(canvas, columnRect, { title, description, colors }, baseHex) {
     const wheelRect = { ...columnRect, height: WHEEL_HEIGHT_PX };
     const headingRect = createRowBelow(wheelRect, HEADING_HEIGHT_PX, LABEL_GAP_PX);
@@ -74,12 +85,14 @@ function drawHarmony(canvas, columnRect, { title, description, colors }, baseHex
 
 /** Draws the base colour, beside its photo if there is one, above its three harmonies. */
 export function drawColorRelationship(canvas, { photos, params }) {
-    const { size, photoRect, baseRect, harmoniesRect } = getRelationshipLayout({ photos });
+    const { size, photoRect, toneScaleRect, baseRect, harmoniesRect } = getRelationshipLayout({ photos });
     const { baseColor, harmonies } = getHarmonySets(getBaseHex({ photos, params }));
 
     drawCardStock(canvas, createRect(size));
     if (photoRect) {
         drawPhoto(canvas, photos[0], photoRect);
+    } else {
+        drawToneScale(canvas, toneScaleRect, baseColor.hex);
     }
     drawBaseColor(canvas, baseRect, baseColor);
     splitIntoColumns(harmoniesRect, harmonies.length, COLUMN_GAP_PX).forEach((columnRect, index) => {

@@ -3,7 +3,7 @@ import { nameColors } from '~/color/names';
 import { sortPaletteByLightness } from '~/color/palette';
 import { findMostVividColor } from '~/color/tones';
 
-const STARTER_HEXES = ['#D2553F', '#E0A93B', '#5B8C5A', '#2F7F9E', '#7B5AA6'];
+const STARTER_HEXES = ['#C0432F', '#E0A93B', '#5B8C5A', '#2F7F9E', '#7B5AA6'];
 const HARMONIES = [
     { id: 'complementary', title: 'Complementary', description: 'Opposite on the wheel' },
     { id: 'analogous', title: 'Analogous', description: 'Its nearest neighbours' },

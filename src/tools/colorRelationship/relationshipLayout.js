@@ -8,7 +8,8 @@ import {
 } from '../colorCards/cardLayout';
 
 const GUTTER_PX = 20;
-const LARGE_SWATCH_HEIGHT_PX = 1200;
+const LARGE_SWATCH_HEIGHT_PX = 960;
+const TONE_SCALE_HEIGHT_PX = 240;
 const SMALL_SWATCH_HEIGHT_PX = 350;
 const MIN_STACKED_ASPECT_RATIO = 1.2;
 const MAX_SIDE_PHOTO_SIZE = { width: 1300, height: 1560 };
@@ -17,7 +18,8 @@ const HARMONIES_HEIGHT_PX = 1370;
 
 function getHeaderLayout(photo) {
     if (!photo) {
-        return { baseRect: createTopRow(LARGE_SWATCH_HEIGHT_PX) };
+        const baseRect = createTopRow(LARGE_SWATCH_HEIGHT_PX);
+        return { baseRect, toneScaleRect: createRowBelow(baseRect, TONE_SCALE_HEIGHT_PX, GUTTER_PX) };
     }
     const aspectRatio = getFrameAspectRatio(photo);
     if (aspectRatio >= MIN_STACKED_ASPECT_RATIO) {
@@ -29,9 +31,10 @@ function getHeaderLayout(photo) {
     return { photoRect, baseRect: createColumnAfter(photoRect, CONTENT_WIDTH_PX - width - GUTTER_PX, GUTTER_PX) };
 }
 
-/** Returns the card's `size`, `baseRect`, `harmoniesRect` and, with a photo, `photoRect`. */
+/** Returns the card's `size`, `baseRect`, `harmoniesRect` and either `photoRect` or, without a photo, `toneScaleRect`. */
 export function getRelationshipLayout({ photos }) {
-    const { photoRect, baseRect } = getHeaderLayout(photos[0]);
-    const harmoniesRect = { ...createTopRow(HARMONIES_HEIGHT_PX), y: baseRect.y + baseRect.height + HARMONIES_GAP_PX };
-    return { size: getCardSize(harmoniesRect), photoRect, baseRect, harmoniesRect };
+    const header = getHeaderLayout(photos[0]);
+    const { y } = createRowBelow(header.toneScaleRect ?? header.baseRect, HARMONIES_HEIGHT_PX, HARMONIES_GAP_PX);
+    const harmoniesRect = { ...createTopRow(HARMONIES_HEIGHT_PX), y };
+    return { ...header, harmoniesRect, size: getCardSize(harmoniesRect) };
 }

@@ -14,8 +14,8 @@ export function selectPointIndex(state) {
     return state.view.curvePointIndex ?? MIDTONES_POINT_INDEX;
 }
 
-/** Creates the drag of the point whose tone is nearest the finger. The point moves by the drag's offset, without a jump. */
-export function createCurveGesture(session, curveParamName, graphSize) {
+// Babel turns a function that is passed straight to a gesture into a worklet, which would get its own copy of `drag`.
+function createDragHandlers(session, curveParamName, graphSize) {
     let drag;
 
     function beginDrag({ x, y }) {
@@ -33,10 +33,16 @@ export function createCurveGesture(session, curveParamName, graphSize) {
         step.run(() => session.updateParams({ [curveParamName]: moveCurvePoint(points, pointIndex, point) }));
     }
 
+    return { beginDrag, updateDrag };
+}
+
+/** Creates the drag of the point whose tone is nearest the finger. The point moves by the drag's offset, without a jump. */
+export function createCurveGesture(session, curveParamName, graphSize) {
+    const handlers = createDragHandlers(session, curveParamName, graphSize);
     return Gesture.Pan()
         .withTestId('curve-drag')
         .runOnJS(true)
         .minDistance(MIN_DRAG_DISTANCE_PT)
-        .onBegin(beginDrag)
-        .onUpdate(updateDrag);
+        .onBegin(handlers.beginDrag)
+        .onUpdate(handlers.updateDrag);
 }

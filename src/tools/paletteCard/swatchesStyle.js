@@ -1,4 +1,4 @@
-import { findMostVividColor, setLightness } from '~/color/tones';
+import { setLightness } from '~/color/tones';
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, fitRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { drawPaper, drawShadow } from '~/graphics/paper';
@@ -19,12 +19,13 @@ const DECKLE_DEPTH_PX = 12;
 const PRINT_ELEVATION_PX = 16;
 const CHIP_SIZE = { width: 396, height: 640 };
 const CHIP_GAP_PX = 30;
-const CHIP_OVERLAP_PX = 70;
+const CHIP_OVERLAP_PX = 40;
+const CHIP_BORDER_PX = 14;
 const CHIP_LABEL_HEIGHT_PX = 240;
 const CHIP_PADDING_PX = 26;
 const CHIP_ELEVATION_PX = 20;
 const CHIP_TILTS_DEGREES = [-2.2, 1.2, -0.7, 1.6, -1.2];
-const BACKGROUND_LIGHTNESS = 0.89;
+const BACKGROUND_LIGHTNESS = 0.87;
 const MAX_BACKGROUND_CHROMA = 0.022;
 
 function getLayout(photo, colorCount) {
@@ -54,13 +55,13 @@ function drawChip(canvas, chipRect, color) {
     const swatchRect = { ...chipRect, height: chipRect.height - CHIP_LABEL_HEIGHT_PX };
     drawShadow(canvas, createRectPath(chipRect), { elevation: CHIP_ELEVATION_PX });
     drawCardStock(canvas, chipRect);
-    drawSwatch(canvas, swatchRect, color.hex);
+    drawSwatch(canvas, insetRect(swatchRect, CHIP_BORDER_PX), color.hex);
     drawColorLabel(canvas, color, insetRect(createRowBelow(swatchRect, CHIP_LABEL_HEIGHT_PX), CHIP_PADDING_PX));
 }
 
 function drawCard(canvas, { size, captionRect, titleRect, photoRect, chipRects }, content) {
-    const vividHex = findMostVividColor(content.colors.map(color => color.hex));
-    drawCardStock(canvas, createRect(size), setLightness(vividHex, BACKGROUND_LIGHTNESS, MAX_BACKGROUND_CHROMA));
+    const darkestHex = content.colors.at(-1).hex;
+    drawCardStock(canvas, createRect(size), setLightness(darkestHex, BACKGROUND_LIGHTNESS, MAX_BACKGROUND_CHROMA));
     drawCaption(canvas, content.caption, captionRect, { align: 'center', color: CARD_COLORS.ink });
     drawText(canvas, content.title, titleRect, { ...TEXT_STYLES.title, align: 'center' });
     drawPrint(canvas, photoRect, content.photo);

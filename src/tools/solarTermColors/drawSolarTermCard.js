@@ -37,8 +37,8 @@ const INK_EDGE_DEPTH_PX = 7;
 const MEDALLION = { diameter: 620, rightMargin: 70, overlap: 240, borderWidth: 22 };
 const CARTOUCHE = { width: 250, height: 640, margin: 80, padding: 16, keylineWidth: 3, nameHeight: 470, fontSize: 156 };
 const SEAL = { size: 104, color: '#B5352B', edgeDepth: 5, fontSize: 58 };
-// Mid grey is neutral under the overlay blend mode, so only the paper's grain shows through the ink.
-const GRAIN_PAPER = { color: '#808080', roughness: 2.2 };
+// Mid grey is neutral under the hard-light blend mode, so only the paper's grain shows through the ink.
+const GRAIN_PAPER = { color: '#808080', roughness: 1.5 };
 
 /** Returns the card's `size` and the rectangles of its parts. The picture is the photo, or without one the scene. */
 export function getSolarTermLayout({ photos: [photo] }) {
@@ -60,7 +60,7 @@ function drawScene(canvas, termIndex, rect, outline) {
             sceneCanvas.scale(rect.width / SCENE_SIZE, rect.height / SCENE_SIZE);
             drawTermScene(sceneCanvas, termIndex);
             sceneCanvas.restore();
-            sceneCanvas.drawPaint(createPaint({ shader: createPaperShader(GRAIN_PAPER), blendMode: BlendMode.Overlay }));
+            sceneCanvas.drawPaint(createPaint({ shader: createPaperShader(GRAIN_PAPER), blendMode: BlendMode.HardLight }));
         }),
     );
     drawClipped(canvas, outline, () => drawImage(canvas, image, rect));

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, LinearTransition } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
 import { nameColors } from '~/color/names';
@@ -11,37 +11,10 @@ import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import SelectionRing from '~/components/editor/SelectionRing';
 import { usePanelSizes } from '~/components/editor/usePanelSizes';
 import Touchable from '~/components/Touchable';
-import { RADII, SPACING } from '~/global/theme';
+import { RADII } from '~/global/theme';
 
-import { getColorOrder, listWallpaperColors } from './drawSpectrumWallpaper';
-
-function arrangeColors(session, orderedHexes) {
-    session.updateParams({ colorOrder: getColorOrder(session.getState().photos[0], orderedHexes) });
-}
-
-function moveColor(session, hex, targetIndex) {
-    const hexes = listWallpaperColors(session.getState());
-    const otherHexes = hexes.filter(otherHex => otherHex !== hex);
-    session.updateView({ selectedHex: hex });
-    if (hexes[targetIndex] !== hex) {
-        arrangeColors(session, [...otherHexes.slice(0, targetIndex), hex, ...otherHexes.slice(targetIndex)]);
-    }
-}
-
-function createReorderGesture(session, rowWidth) {
-    const getIndexAt = (x, colorCount) => clamp(Math.floor((x / rowWidth) * colorCount), 0, colorCount - 1);
-    let drag;
-
-    return Gesture.Pan()
-        .withTestId('color-order-drag')
-        .runOnJS(true)
-        .activeOffsetX([-SPACING.sm, SPACING.sm])
-        .onBegin(({ x }) => {
-            const hexes = listWallpaperColors(session.getState());
-            drag = { hex: hexes[getIndexAt(x, hexes.length)], colorCount: hexes.length, step: session.createStep() };
-        })
-        .onUpdate(({ x }) => drag.step.run(() => moveColor(session, drag.hex, getIndexAt(x, drag.colorCount))));
-}
+import { listWallpaperColors } from './colorOrder';
+import { arrangeColors, createReorderGesture, moveColor } from './reorderColors';
 
 /** Reorders the wallpaper's colours by a drag, or by selecting one and pressing a button. */
 export default function ColorOrderControl() {

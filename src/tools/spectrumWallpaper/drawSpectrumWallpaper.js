@@ -1,25 +1,12 @@
 import { convertToOklab } from '~/color/colorSpaces';
-import { sortPaletteByLightness } from '~/color/palette';
 import { createRect } from '~/graphics/geometry';
 import { getPixelScale } from '~/graphics/passes';
 import { createShader, drawShader } from '~/graphics/shaders';
 
+import { listWallpaperColors } from './colorOrder';
 import { MAX_COLOR_COUNT, WALLPAPER_SKSL_BY_STYLE_ID } from './wallpaperSksl';
 
 const LIGHTNESS_PER_GRAIN_STEP = 0.0022;
-
-/** Returns the photo's colours from top to bottom. `colorOrder` holds lightness ranks, so it applies to any photo. */
-export function listWallpaperColors({ photos, params }) {
-    const hexes = sortPaletteByLightness(photos[0].palette);
-    const orderedHexes = params.colorOrder.flatMap(rank => hexes[rank] ?? []);
-    return [...new Set([...orderedHexes, ...hexes])];
-}
-
-/** Returns the `colorOrder` that arranges the colours of `photo` as `orderedHexes`. */
-export function getColorOrder(photo, orderedHexes) {
-    const hexes = sortPaletteByLightness(photo.palette);
-    return orderedHexes.map(hex => hexes.indexOf(hex));
-}
 
 // The uniform array has a fixed length, so a short palette repeats its last colour.
 function createColorUniforms(hexes) {

@@ -52,7 +52,7 @@ float3 getOklabColor(float2 point) {
 `;
 
 const RADIAL_SKSL = `
-const float2 CENTER = float2(0.5, 0.7);
+const float2 CENTER = float2(0.5, 0.94);
 
 float3 getOklabColor(float2 point) {
     float radius = length((point - CENTER) * outputSize) / length(CENTER * outputSize);

@@ -18,6 +18,10 @@ import { drawBamboo, drawPines, drawWillow, drawWisteria } from './trees';
 import { drawFireflies, drawGeese, drawPetals, drawRain, drawSnow, drawStars, drawSwallows } from './weather';
 
 const HIGHLIGHT_COLOR = '#FFFDF6';
+const MAX_NIGHT_SKY_LIGHTNESS = 0.5;
+const FOLIAGE_LIGHTNESS_OFFSETS = [0.07, 0, -0.08, -0.17];
+const ACCENT_LIGHTNESS_OFFSETS = [0.07, 0, -0.05];
+const PALE_SUN_TERM_NAMES = ['Rain Water', 'Grain Rain', 'Start of Summer', 'Start of Autumn', 'Minor Cold'];
 
 // The layers in front of the sky, from back to front.
 const LAYERS_BY_TERM_NAME = {
@@ -47,6 +51,17 @@ const LAYERS_BY_TERM_NAME = {
     'Major Cold': [drawSnowfield, drawSnow, drawBlossomBranch],
 };
 
+function createTones(hex, lightnessOffsets) {
+    return lightnessOffsets.map(offset => setLightness(hex, getLightness(hex) + offset));
+}
+
+function getSunColor(term, { sky, accent }) {
+    if (PALE_SUN_TERM_NAMES.includes(term.englishName)) {
+        return HIGHLIGHT_COLOR;
+    }
+    return getLightness(sky) < MAX_NIGHT_SKY_LIGHTNESS ? accent : mixColors(accent, sky, 0.3);
+}
+
 // Each list of tones runs from light to dark.
 function createSceneColors(term) {
     const [sky, distance, foliage, ink, accent] = term.colors.map(color => color.hex);
@@ -57,11 +72,9 @@ function createSceneColors(term) {
         ink,
         accent,
         highlight: HIGHLIGHT_COLOR,
-        foliageTones: [
-            mixColors(foliage, HIGHLIGHT_COLOR, 0.2),
-            ...[0, 0.25, 0.5].map(amount => mixColors(foliage, ink, amount)),
-        ],
-        accentTones: [mixColors(accent, HIGHLIGHT_COLOR, 0.22), accent, setLightness(accent, getLightness(accent) - 0.06)],
+        sun: getSunColor(term, { sky, accent }),
+        foliageTones: createTones(foliage, FOLIAGE_LIGHTNESS_OFFSETS),
+        accentTones: createTones(accent, ACCENT_LIGHTNESS_OFFSETS),
     };
 }
 

@@ -1,4 +1,4 @@
-import { getLightness, mixColors } from '~/color/tones';
+import { mixColors } from '~/color/tones';
 import { createLinearGradient, createPaint, createRadialGradient } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
 
@@ -6,7 +6,6 @@ import { SCENE_SIZE } from './strokes';
 
 const RIDGE_VERTEX_COUNT = 200;
 const SUN = { x: 630, equinoxY: 400, seasonalRange: 130, radius: 96, glowRadius: 380 };
-const MAX_NIGHT_LIGHTNESS = 0.5;
 const WATERLINE_Y = 730;
 const RIPPLE_COUNT = 16;
 
@@ -14,23 +13,18 @@ function createVerticalPaint(topY, bottomY, colors) {
     return createPaint({ shader: createLinearGradient({ start: { x: 0, y: topY }, end: { x: 0, y: bottomY }, colors }) });
 }
 
-function getSunColor({ sky, accent }) {
-    return getLightness(sky) < MAX_NIGHT_LIGHTNESS ? accent : mixColors(accent, sky, 0.3);
-}
-
 /** Draws the sky and its sun or moon. `sunHeight` runs from -1 at the winter solstice to 1 at the summer solstice. */
 export function drawSky({ canvas, brush, colors }, sunHeight) {
     const center = { x: SUN.x, y: SUN.equinoxY - sunHeight * SUN.seasonalRange };
-    const sunColor = getSunColor(colors);
-    const skyColors = [mixColors(colors.sky, colors.ink, 0.06), colors.sky, mixColors(colors.sky, colors.accent, 0.2)];
+    const skyColors = [mixColors(colors.sky, colors.ink, 0.06), colors.sky, mixColors(colors.sky, colors.sun, 0.24)];
     const glow = createRadialGradient({
         center,
         radius: SUN.glowRadius,
-        colors: [`${sunColor}55`, `${sunColor}14`, `${sunColor}00`],
+        colors: [`${colors.sun}55`, `${colors.sun}14`, `${colors.sun}00`],
     });
     canvas.drawPaint(createVerticalPaint(0, WATERLINE_Y, skyColors));
     canvas.drawPaint(createPaint({ shader: glow }));
-    brush.drawDot(center, SUN.radius, sunColor);
+    brush.drawDot(center, SUN.radius, colors.sun);
 }
 
 // Sums sine octaves. `getProfile` shapes each one, which makes the difference between hills and peaks.
@@ -102,7 +96,7 @@ export function drawLake(scene) {
         createVerticalPaint(WATERLINE_Y, SCENE_SIZE, waterColors),
     );
 
-    const reflectionPaint = createPaint({ color: getSunColor(colors), opacity: 0.8 });
+    const reflectionPaint = createPaint({ color: colors.sun, opacity: 0.8 });
     const ripplePaint = createPaint({ color: colors.sky, opacity: 0.6 });
     for (let index = 0; index < RIPPLE_COUNT; index++) {
         const y = WATERLINE_Y + 8 + 4 * index ** 1.45;
