@@ -1,6 +1,13 @@
 import { AppError } from '~/errors/AppError';
 
-import { getFrameDelaysMs, getOutputFormat, getOutputSize, getPageCount, getPosterProgress } from './artwork';
+import {
+    getFrameDelaysMs,
+    getOutputFormat,
+    getOutputSize,
+    getPageCount,
+    getPhotoRequests,
+    getPosterProgress,
+} from './artwork';
 import { createGifEncoder } from './createGifEncoder';
 import { createImageCache } from './createImageCache';
 import { encodePdf } from './encodePdf';
@@ -42,9 +49,15 @@ function planGif(artwork, pageIndex) {
 
 function planPdf(artwork) {
     const jpegPages = [];
+    const frames = Array.from({ length: getPageCount(artwork) }, (_, pageIndex) => ({
+        pageIndex,
+        isPoster: pageIndex === 0,
+    }));
+    const getPhotoIndex = ({ pageIndex }) => getPhotoRequests(artwork, pageIndex)[0]?.photoIndex ?? -1;
     return {
-        frames: Array.from({ length: getPageCount(artwork) }, (_, pageIndex) => ({ pageIndex, isPoster: pageIndex === 0 })),
-        addImage: image => jpegPages.push(encodeImage(image, 'jpeg')),
+        // Pages that share a photo are rendered together, so it is decoded once although the cache holds only one.
+        frames: frames.sort((first, second) => getPhotoIndex(first) - getPhotoIndex(second)),
+        addImage: (image, { pageIndex }) => (jpegPages[pageIndex] = encodeImage(image, 'jpeg')),
         finishFile: () => encodePdf(jpegPages),
     };
 }
@@ -94,5 +107,6 @@ export async function exportArtwork(artwork, { readFile, pageIndex = 0, onProgre
     } finally {
         imageCache.dispose();
     }
-    return { bytes: await finishFile(), format, ...getOutputSize(artwork, frames[0].pageIndex), thumbnail };
+    const outputSize = getOutputSize(artwork, frames.find(frame => frame.isPoster).pageIndex);
+    return { bytes: await finishFile(), format, ...outputSize, thumbnail };
 }

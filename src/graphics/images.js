@@ -18,7 +18,9 @@ export function getImageSize(image) {
 
 /** Decodes a JPEG, PNG, WebP or GIF file to an upright image. Throws the code 'image-unreadable' for other bytes. */
 export function decodeImage(bytes) {
-    const lazyImage = Skia.Image.MakeImageFromEncoded(trackResource(Skia.Data.fromBytes(bytes)));
+    // Native Data.fromBytes reads the whole underlying buffer, whatever the view's byteOffset and length.
+    const exactBytes = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+    const lazyImage = Skia.Image.MakeImageFromEncoded(trackResource(Skia.Data.fromBytes(exactBytes)));
     // A lazy image is decoded again by each GPU context and after each cache purge; a raster copy is decoded once.
     const image = lazyImage && trackResource(lazyImage).makeNonTextureImage();
     if (!image) {

@@ -8,7 +8,7 @@ import { runInResourceScope } from '~/graphics/resourceScope';
 import { createTestGraphics } from '../services/createTestGraphics';
 
 const DEFAULT_MAX_EDGE_PX = 256;
-export const TEST_SCREEN_SIZE = { width: 1170, height: 2532 };
+const TEST_SCREEN_SIZE = { width: 1170, height: 2532 };
 
 initializeGraphics(createTestGraphics());
 

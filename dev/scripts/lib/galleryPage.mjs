@@ -17,8 +17,12 @@ async function loadGalleryPage(browser) {
         page.goto(`${PREVIEW_URL}/gallery.html`),
     ]);
     if (!bundleResponse.ok()) {
+        // Chromium discards the body of a failed script, which holds Metro's error.
         const errorResponse = await fetch(bundleResponse.url());
-        throw new CommandError(`The gallery does not build: ${(await errorResponse.json()).message}`);
+        const reason = errorResponse.ok
+            ? 'a file changed during the build. Try again.'
+            : (await errorResponse.json()).message;
+        throw new CommandError(`The gallery does not build: ${reason}`);
     }
     return page;
 }

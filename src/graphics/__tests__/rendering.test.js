@@ -212,6 +212,23 @@ describe('photo requests', () => {
         expect(readFile.mock.calls).toEqual([[photos[2].fileName]]);
     });
 
+    test('a PDF renders the pages of one photo together and keeps its page order', async () => {
+        const drawArtwork = jest.fn((canvas, { pageIndex }) => pageIndex);
+        const artwork = createArtwork({
+            photos: [gradientPhoto, createSolidPhoto({ color: 'red' })],
+            outputFormat: 'pdf',
+            getPageCount: () => 4,
+            getOutputSize: ({ pageIndex }) => ({ width: 10 + pageIndex, height: 10 }),
+            getPhotoRequests: ({ pageIndex }) => [{ photoIndex: pageIndex % 2 }],
+            drawArtwork,
+        });
+
+        const { pages } = readPdf((await exportFile(artwork)).bytes);
+
+        expect(drawArtwork.mock.results.map(result => result.value)).toEqual([0, 2, 1, 3]);
+        expect(pages.map(page => page.images[0].width)).toEqual([10, 11, 12, 13]);
+    });
+
     test('a small request is scaled down from the preview copy', async () => {
         const photo = createSolidPhoto({ color: 'red', width: 1000, height: 10 });
         const readFile = jest.fn(readPhotoFile);

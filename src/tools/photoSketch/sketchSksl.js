@@ -28,7 +28,7 @@ Hatch findHatch(float2 position, float angle, float spacing, float strokeLength)
     float group = floor((row + 2.0 * rowRandom.y) / STROKES_PER_GROUP);
     float2 groupRandom = hashPoint2(float2(floor(angle * 100.0), group));
     float rowLength = strokeLength * (0.75 + 0.6 * groupRandom.y);
-    float along = (dot(position, direction) + 0.5 * across) / rowLength + groupRandom.x + 0.28 * rowRandom.x;
+    float along = (dot(position, direction) + 0.5 * across) / rowLength + groupRandom.x + 0.45 * rowRandom.x;
     float groupPressure = 0.72 + 0.4 * hashPoint(float2(group, floor(along)));
     float2 random = hashPoint2(float2(row, floor(along) + floor(angle * 100.0)));
     float phase = 2.0 * fract(along) - 1.0;
