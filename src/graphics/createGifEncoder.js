@@ -8,7 +8,7 @@ const TRANSPARENT_INDEX = 0;
 const TRANSPARENT_ENTRY = [0, 0, 0];
 const MAX_COLOR_COUNT = 255;
 // The quantiser's time grows with the square of the number of distinct colours that it is given.
-const PALETTE_SAMPLE_COUNT = 4096;
+const PALETTE_SAMPLE_COUNT = 2048;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const DISPOSAL_KEEP_FRAME = 1;
 

@@ -17,7 +17,7 @@ uniform shader contourLayer;
 
 const float3 PAPER_COLOR = float3(0.99, 0.978, 0.95);
 const float PAPER_GRAIN_SIZE = 4.2;
-const float VIBRANCE = 0.8;
+const float VIBRANCE = 1.0;
 const int WASH_COUNT = 5;
 
 float2 sampleWarp(float2 point) {
@@ -26,7 +26,7 @@ float2 sampleWarp(float2 point) {
 
 // Returns the optical density, per channel, of the pigment that gives this colour on white paper.
 float3 getPigment(float3 color) {
-    return -log(mix(float3(0.15, 0.17, 0.225), float3(1.0), addVibrance(color, VIBRANCE)));
+    return -log(mix(float3(0.125, 0.135, 0.2), float3(1.0), addVibrance(color, VIBRANCE)));
 }
 
 float getShade(float3 color) {
@@ -43,7 +43,7 @@ float stackWashes(float2 position, float shade, float slope, float wetness) {
         float depth = (shade - threshold) / (slope + 0.0016);
         float softness = wetness * 22.0 * smoothstep(0.2, 0.7, sampleNoise(noisePoint * 0.4));
         float rim = exp(-max(depth, 0.0) / 2.2) / (1.0 + softness);
-        washedShade += saturate(0.5 + depth / (pixelSize + softness)) * (1.0 + 0.75 * rim);
+        washedShade += saturate(0.5 + depth / (pixelSize + softness)) * (1.0 + 0.95 * rim);
     }
     return washedShade / float(WASH_COUNT + 1);
 }
@@ -72,8 +72,11 @@ half4 main(float2 position) {
     float shade = getShade(color);
     float2 nearShades = float2(getShade(shapeLayer.eval(point + float2(1.0, 0.0)).rgb), getShade(shapeLayer.eval(point + float2(0.0, 1.0)).rgb));
     float slope = length(nearShades - getShade(shapeColor));
-    float washedShade = stackWashes(position, shade + 0.022 * (0.5 - paperHeight), slope, wetness);
-    float3 density = getPigment(color) * mix(1.0, washedShade / max(shade, 0.05), mix(0.45, 0.8, smoothstep(0.05, 0.2, shade)));
+    float highlightReserve = 0.1 * (1.0 - flatness) * (1.0 - shade);
+    float washedShade = stackWashes(position, shade - highlightReserve + 0.022 * (0.5 - paperHeight), slope, wetness);
+    // A pale sky keeps a continuous tint; elsewhere the lightest tones are reserved as bare paper.
+    float washShare = 0.9 - 0.5 * flatness * (1.0 - smoothstep(0.05, 0.2, shade));
+    float3 density = getPigment(color) * mix(1.0, washedShade / max(shade, 0.05), washShare);
 
     // Pigments settle unevenly and separate a little from each other.
     float2 settling = sampleWarp(point / 85.0 + 11.0);
@@ -81,7 +84,7 @@ half4 main(float2 position) {
     density *= 1.0 + flatness * sampleBackrun(position);
     float granulation = 1.0 + (0.5 - samplePaperHeight(position, 2.6)) * (0.3 + 0.5 * settling.y);
     float paintedArea = samplePaintedArea(position, paperHeight);
-    density *= 0.88 * granulation * paintedArea;
+    density *= 0.93 * granulation * paintedArea;
 
     float2 edges = decodeEdges(contourLayer.eval(position));
     float underdrawing = smoothstep(0.18, 0.8, edges.x) * paperHeight * paintedArea;
