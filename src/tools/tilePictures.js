@@ -1,2 +1,44 @@
 /** A picture of what each tool makes, by tile id. `npm run build:pictures` renders the files. */
-export const TILE_PICTURES = {};
+export const TILE_PICTURES = {
+    album: require('../../assets/tiles/album.jpg'),
+    bubbleStamp: require('../../assets/tiles/bubbleStamp.jpg'),
+    colorRelationship: require('../../assets/tiles/colorRelationship.jpg'),
+    customSignature: require('../../assets/tiles/customSignature.jpg'),
+    flowingLightFan: require('../../assets/tiles/flowingLightFan.jpg'),
+    glassArchive: require('../../assets/tiles/glassArchive.jpg'),
+    glassCalendar: require('../../assets/tiles/glassCalendar.jpg'),
+    instantJournal: require('../../assets/tiles/instantJournal.jpg'),
+    lightAndColor: require('../../assets/tiles/lightAndColor.jpg'),
+    livePhoto: require('../../assets/tiles/livePhoto.jpg'),
+    motionCard: require('../../assets/tiles/motionCard.jpg'),
+    paletteCard: require('../../assets/tiles/paletteCard.jpg'),
+    photoBack: require('../../assets/tiles/photoBack.jpg'),
+    photoCalendar: require('../../assets/tiles/photoCalendar.jpg'),
+    photoPainting: require('../../assets/tiles/photoPainting.jpg'),
+    photoSketch: require('../../assets/tiles/photoSketch.jpg'),
+    photoTicket: require('../../assets/tiles/photoTicket.jpg'),
+    postcard: require('../../assets/tiles/postcard.jpg'),
+    privacyMosaic: require('../../assets/tiles/privacyMosaic.jpg'),
+    scanAndVerify: require('../../assets/tiles/scanAndVerify.jpg'),
+    solarTermColors: require('../../assets/tiles/solarTermColors.jpg'),
+    spectrumWallpaper: require('../../assets/tiles/spectrumWallpaper.jpg'),
+    stampCollection: require('../../assets/tiles/stampCollection.jpg'),
+    stampStudio: require('../../assets/tiles/stampStudio.jpg'),
+    ticketReveal: require('../../assets/tiles/ticketReveal.jpg'),
+    ticketStubs: require('../../assets/tiles/ticketStubs.jpg'),
+};
+
+/** A picture of one PRO style of each tool that has any, by tool id. */
+export const PRO_STYLE_PICTURES = {
+    instantJournal: require('../../assets/tiles/instantJournalPro.jpg'),
+    paletteCard: require('../../assets/tiles/paletteCardPro.jpg'),
+    photoBack: require('../../assets/tiles/photoBackPro.jpg'),
+    photoCalendar: require('../../assets/tiles/photoCalendarPro.jpg'),
+    photoPainting: require('../../assets/tiles/photoPaintingPro.jpg'),
+    photoSketch: require('../../assets/tiles/photoSketchPro.jpg'),
+    photoTicket: require('../../assets/tiles/photoTicketPro.jpg'),
+    postcard: require('../../assets/tiles/postcardPro.jpg'),
+    spectrumWallpaper: require('../../assets/tiles/spectrumWallpaperPro.jpg'),
+    stampStudio: require('../../assets/tiles/stampStudioPro.jpg'),
+    ticketReveal: require('../../assets/tiles/ticketRevealPro.jpg'),
+};

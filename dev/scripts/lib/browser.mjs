@@ -23,10 +23,15 @@ export async function createPhonePage(browser, contextOptions = {}) {
     return page;
 }
 
-/** Opens the browser preview as a fresh install and waits for Home. */
-export async function openPreview(browser, contextOptions) {
-    const page = await createPhonePage(browser, contextOptions);
+async function loadHome(page) {
     await page.goto(PREVIEW_URL);
     await page.getByRole('button', { name: 'Settings' }).waitFor({ timeout: NAVIGATION_TIMEOUT_MS });
+}
+
+/** Opens the browser preview as a fresh install and waits for Home. Rejects at once when the app throws. */
+export async function openPreview(browser, contextOptions) {
+    const page = await createPhonePage(browser, contextOptions);
+    const startupError = new Promise((resolve, reject) => page.once('pageerror', reject));
+    await Promise.race([startupError, loadHome(page)]);
     return page;
 }

@@ -7,7 +7,7 @@ import PaperPreview from '~/components/letters/PaperPreview';
 import { RADII, SPACING } from '~/global/theme';
 import { ENVELOPES, PALETTES, STATIONERY } from '~/letters/themes';
 import { TOOLS } from '~/tools/registry';
-import { TILE_PICTURES } from '~/tools/tilePictures';
+import { PRO_STYLE_PICTURES, TILE_PICTURES } from '~/tools/tilePictures';
 
 const LARGE_FONT_SCALE = 1.3;
 
@@ -27,6 +27,10 @@ const getProPaletteId = sampleIndex => PRO_PALETTES[sampleIndex % PRO_PALETTES.l
 
 function ToolSample({ id, width }) {
     return <Image source={TILE_PICTURES[id]} style={[styles.picture, { width }]} />;
+}
+
+function StyleSample({ id, width }) {
+    return <Image source={PRO_STYLE_PICTURES[id]} style={[styles.picture, { width }]} />;
 }
 
 function EnvelopeSample({ id, index, width }) {
@@ -81,7 +85,7 @@ const BENEFIT_GROUPS = [
         maxColumnCount: 3,
         Sample: StationerySample,
     },
-    { heading: `${PRO_STYLE_COUNT} more styles`, items: TOOLS_WITH_PRO_STYLES, maxColumnCount: 3, Sample: ToolSample },
+    { heading: `${PRO_STYLE_COUNT} more styles`, items: TOOLS_WITH_PRO_STYLES, maxColumnCount: 3, Sample: StyleSample },
 ];
 
 /** Everything that is marked `isPro` in the tool registry and the letter themes. */
