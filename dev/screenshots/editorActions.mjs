@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { pressControl } from './previewActions.mjs';
 
 /** Waits until the editor shows its preview. */
@@ -43,4 +45,15 @@ export async function saveCreation(page) {
     await pressControl(page, 'Export');
     await pressControl(page, /^Save to .*Album$/);
     await page.getByRole('button', { name: 'Edit again' }).waitFor();
+}
+
+/** Signs up a new account and buys PRO, starting and ending on Home. */
+export async function unlockPro(page) {
+    const login = { email: `${randomUUID()}@example.com`, password: 'correct-password' };
+    await page.evaluate(credentials => window.services.auth.signUp(credentials), login);
+    await pressControl(page, 'Settings');
+    await pressControl(page, 'Support us and unlock PRO');
+    await pressControl(page, /^Buy PRO/);
+    await page.getByRole('button', { name: 'PRO is unlocked' }).waitFor();
+    await pressControl(page, 'Back');
 }

@@ -1,6 +1,6 @@
 /**
  * A saved piece of work. Each `…Uri` is a file name in the media store. Optional fields: `photos` (what Edit again
- * opens), `width`, `height`, `pageCount`, and `extraUris` (further output files by name, such as a live photo's video).
+ * opens), `pageCount`, and `extraUris` (further output files by name, such as a live photo's video).
  */
 export const CREATION_RECORD = {
     kind: 'creation',
@@ -11,6 +11,8 @@ export const CREATION_RECORD = {
         params: 'object',
         outputUri: 'string',
         thumbnailUri: 'string',
+        width: 'number',
+        height: 'number',
         createdAt: 'string',
         updatedAt: 'string',
     },

@@ -1,20 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
-import { openTool } from '../editorActions.mjs';
+import { openTool, unlockPro } from '../editorActions.mjs';
 import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
 
 // The tiles from this one on open pages, not the editor.
 const FIRST_PAGE_TILE_TITLE = 'Scan & Verify';
-
-async function unlockPro(page) {
-    const login = { email: `${randomUUID()}@example.com`, password: 'correct-password' };
-    await page.evaluate(credentials => window.services.auth.signUp(credentials), login);
-    await pressControl(page, 'Settings');
-    await pressControl(page, 'Support us and unlock PRO');
-    await pressControl(page, /^Buy PRO/);
-    await page.getByRole('button', { name: 'PRO is unlocked' }).waitFor();
-    await pressControl(page, 'Back');
-}
 
 async function listToolTitles(page) {
     const tiles = page.getByRole('button').filter({ has: page.locator('[data-expoimage]') });

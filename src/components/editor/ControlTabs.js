@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,8 @@ import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { useEditor, useEditorState } from './editorContext';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { usePanelSizes } from './usePanelSizes';
+
+const FIELD_LABEL_HEIGHT = SPACING.xl;
 
 function TabButton({ tab, isSelected, onPress }) {
     const { colors } = useTheme();
@@ -25,6 +28,31 @@ function TabButton({ tab, isSelected, onPress }) {
     );
 }
 
+function TabContent({ isKeyboardVisible, children }) {
+    const scrollViewRef = useRef(null);
+
+    // A tall panel shrinks for the keyboard, and iOS then leaves the focused field wherever it was.
+    function scrollToFocusedField() {
+        const scrollView = scrollViewRef.current;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
+            scrollView.scrollTo({ y: Math.max(0, y - FIELD_LABEL_HEIGHT) }),
+        );
+    }
+
+    return (
+        <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            onLayout={() => isKeyboardVisible && scrollToFocusedField()}
+            contentContainerStyle={styles.content}
+        >
+            {children}
+        </ScrollView>
+    );
+}
+
 /** The panel under the canvas. Each of `tabs` is `{ id, title, icon, content, isTall }`; only one content is mounted. */
 export default function ControlTabs({ tabs }) {
     const { session } = useEditor();
@@ -37,19 +65,14 @@ export default function ControlTabs({ tabs }) {
     const height = selectedTab.isTall && !isKeyboardVisible ? tallPanelHeight : panelHeight;
 
     return (
-        <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+        <View style={[styles.section, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
             <View style={{ height }}>
-                <ScrollView
-                    key={selectedTab.id}
-                    keyboardShouldPersistTaps="handled"
-                    persistentScrollbar
-                    contentContainerStyle={styles.content}
-                >
+                <TabContent key={selectedTab.id} isKeyboardVisible={isKeyboardVisible}>
                     {selectedTab.content}
-                </ScrollView>
+                </TabContent>
             </View>
             {!isKeyboardVisible && (
-                <View style={{ paddingBottom: insets.bottom }}>
+                <View style={[styles.section, { paddingBottom: insets.bottom, borderColor: colors.surfaceVariant }]}>
                     <ScrollView
                         horizontal
                         role="tablist"
@@ -72,7 +95,7 @@ export default function ControlTabs({ tabs }) {
 }
 
 const styles = StyleSheet.create({
-    panel: { borderTopWidth: StyleSheet.hairlineWidth },
+    section: { borderTopWidth: StyleSheet.hairlineWidth },
     content: {
         flexGrow: 1,
         justifyContent: 'center',

@@ -1,5 +1,8 @@
 import { useRef } from 'react';
 
+import { getPosterProgress } from '~/graphics/artwork';
+import { DEFAULT_CROP } from '~/graphics/photoPlacement';
+
 import ControlHint from './ControlHint';
 import { adjustCrop, getCropPosition, MAX_CROP_ZOOM, moveCrop, setCropPosition } from './cropGeometry';
 import { useEditor, useEditorState } from './editorContext';
@@ -60,9 +63,6 @@ function PositionSlider({ label, axisName }) {
     const selectPosition = state => readCrop(state, (photo, frame) => getCropPosition(photo, frame, axisName));
     const isMovable = useEditorState(state => selectPosition(state) !== null);
 
-    if (!isMovable) {
-        return null;
-    }
     return (
         <SliderControl
             label={label}
@@ -70,7 +70,8 @@ function PositionSlider({ label, axisName }) {
             max={1}
             step={SLIDER_STEP}
             formatValue={formatPercent}
-            selectValue={selectPosition}
+            isDisabled={!isMovable}
+            selectValue={state => selectPosition(state) ?? DEFAULT_CROP[axisName]}
             onChange={position => updateCrop((photo, frame) => setCropPosition(photo, frame, axisName, position))}
         />
     );
@@ -102,13 +103,13 @@ function CroppedPhotoStepper() {
 }
 
 function FrameCropControls() {
-    const { selectPhotoFrame } = useEditor();
+    const { tool, selectPhotoFrame } = useEditor();
     const { readCrop, updateCrop } = useCrop();
     const animationProgress = useEditorState(state => selectPhotoFrame(state)?.animationProgress);
 
     useCropGestures();
     useViewOverride('isCropping', true);
-    useViewOverride('animationProgress', animationProgress);
+    useViewOverride('animationProgress', animationProgress ?? getPosterProgress({ tool }));
 
     return (
         <>
@@ -124,6 +125,7 @@ function FrameCropControls() {
             />
             <PositionSlider label="Horizontal" axisName="centerX" />
             <PositionSlider label="Vertical" axisName="centerY" />
+            <ControlHint text="You can also drag and pinch the photo." />
         </>
     );
 }

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
 import { useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/AppButton';
 import AppIconButton from '~/components/AppIconButton';
 import Touchable from '~/components/Touchable';
-import { RADII } from '~/global/theme';
+import { RADII, SPACING } from '~/global/theme';
 
 import ControlButton from './ControlButton';
 import ControlRow from './ControlRow';
@@ -55,18 +55,33 @@ function usePhotoStrip() {
     };
 }
 
-/** The work's photos, with the actions that the tool's `photoCount` allows: add, replace, remove and reorder. */
-export default function PhotoStrip() {
-    const { tool, getPhotoUri } = useEditor();
-    const { colors } = useTheme();
-    const { photoThumbnailSize } = usePanelSizes();
-    const { photos, selectedIndex, selectPhoto, movePhoto, addPhotos, replacePhoto, removePhoto } = usePhotoStrip();
-    const { min, max } = tool.photoCount;
-    const sizeStyle = { width: photoThumbnailSize, height: photoThumbnailSize };
+function PhotoThumbnail({ photo, isSelected }) {
+    const { getPhotoUri } = useEditor();
+    const size = usePanelSizes().photoThumbnailSize;
 
-    if (photos.length === 0) {
-        return <AppButton mode="tonal" icon="image-plus-outline" label="Add a photo" onPress={addPhotos} />;
-    }
+    return (
+        <SelectionRing isSelected={isSelected} borderRadius={RADII.sm}>
+            <Image source={getPhotoUri(photo)} alt="" cachePolicy="memory" style={{ width: size, height: size }} />
+        </SelectionRing>
+    );
+}
+
+function SinglePhoto({ strip: { photos, replacePhoto, removePhoto }, isOptional }) {
+    return (
+        <View style={styles.singlePhoto}>
+            <PhotoThumbnail photo={photos[0]} />
+            <AppButton mode="tonal" icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
+            {isOptional && <AppButton mode="tonal" label="Remove" onPress={removePhoto} />}
+        </View>
+    );
+}
+
+function PhotoSequence({ strip, min, max }) {
+    const { photos, selectedIndex, selectPhoto, movePhoto, addPhotos, replacePhoto, removePhoto } = strip;
+    const { colors } = useTheme();
+    const size = usePanelSizes().photoThumbnailSize;
+    const addButtonStyle = [styles.addButton, { width: size, height: size, borderColor: colors.outline }];
+
     return (
         <>
             <OptionScroller label="Photos">
@@ -78,51 +93,54 @@ export default function PhotoStrip() {
                         aria-checked={index === selectedIndex}
                         onPress={() => selectPhoto(index)}
                     >
-                        <SelectionRing isSelected={max > 1 && index === selectedIndex} borderRadius={RADII.sm}>
-                            <Image source={getPhotoUri(photo)} alt="" cachePolicy="memory" style={sizeStyle} />
-                        </SelectionRing>
+                        <PhotoThumbnail photo={photo} isSelected={index === selectedIndex} />
                     </Touchable>
                 ))}
                 {photos.length < max && (
-                    <AppIconButton
-                        icon="plus"
-                        label="Add photos"
-                        onPress={addPhotos}
-                        style={[styles.addButton, sizeStyle, { borderColor: colors.outline }]}
-                    />
+                    <AppIconButton icon="plus" label="Add photos" onPress={addPhotos} style={addButtonStyle} />
                 )}
             </OptionScroller>
             <ControlRow>
-                {max > 1 && (
-                    <ControlButton
-                        icon="arrow-left"
-                        label="Earlier"
-                        isDisabled={selectedIndex === 0}
-                        onPress={() => movePhoto(-1)}
-                    />
-                )}
-                {max > 1 && (
-                    <ControlButton
-                        icon="arrow-right"
-                        label="Later"
-                        isDisabled={selectedIndex === photos.length - 1}
-                        onPress={() => movePhoto(1)}
-                    />
-                )}
+                <ControlButton
+                    icon="arrow-left"
+                    label="Earlier"
+                    isDisabled={selectedIndex === 0}
+                    onPress={() => movePhoto(-1)}
+                />
+                <ControlButton
+                    icon="arrow-right"
+                    label="Later"
+                    isDisabled={selectedIndex === photos.length - 1}
+                    onPress={() => movePhoto(1)}
+                />
                 <ControlButton icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
-                {min < max && (
-                    <ControlButton
-                        icon="trash-can-outline"
-                        label="Remove"
-                        isDisabled={photos.length <= min}
-                        onPress={removePhoto}
-                    />
-                )}
+                <ControlButton
+                    icon="trash-can-outline"
+                    label="Remove"
+                    isDisabled={photos.length <= min}
+                    onPress={removePhoto}
+                />
             </ControlRow>
         </>
     );
 }
 
+/** The work's photos, with the actions that the tool's `photoCount` allows: add, replace, remove and reorder. */
+export default function PhotoStrip() {
+    const { min, max } = useEditor().tool.photoCount;
+    const strip = usePhotoStrip();
+
+    if (strip.photos.length === 0) {
+        return <AppButton mode="tonal" icon="image-plus-outline" label="Add a photo" onPress={strip.addPhotos} />;
+    }
+    return max === 1 ? (
+        <SinglePhoto strip={strip} isOptional={min === 0} />
+    ) : (
+        <PhotoSequence strip={strip} min={min} max={max} />
+    );
+}
+
 const styles = StyleSheet.create({
+    singlePhoto: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
     addButton: { borderWidth: 1, borderStyle: 'dashed', borderRadius: RADII.sm },
 });

@@ -5,7 +5,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
 
 import AppIconButton from '~/components/AppIconButton';
-import { MIN_TARGET_SIZE, SPACING } from '~/global/theme';
+import { MIN_TARGET_SIZE, OPACITIES, SPACING } from '~/global/theme';
 
 import ControlLabel from './ControlLabel';
 import { useEditor, useEditorState } from './editorContext';
@@ -26,7 +26,7 @@ function ValueLabel({ selectValue, formatValue }) {
     );
 }
 
-function SliderTrack({ label, min, max, step, selectValue, formatValue, onChange }) {
+function SliderTrack({ label, min, max, step, selectValue, formatValue, isDisabled, onChange }) {
     const { session } = useEditor();
     const { colors } = useTheme();
     const value = useEditorState(selectValue);
@@ -44,24 +44,26 @@ function SliderTrack({ label, min, max, step, selectValue, formatValue, onChange
     return (
         <Slider
             tapToSeek
+            disabled={isDisabled}
             accessibilityLabel={label}
             accessibilityValue={{ text: formatValue(value) }}
             minimumValue={min}
             maximumValue={max}
             step={step}
-            value={value}
+            // The library treats 0 as no value.
+            value={value || Number.EPSILON}
             minimumTrackTintColor={colors.primary}
             maximumTrackTintColor={colors.outline}
             thumbTintColor={colors.primary}
             onValueChange={handleValueChange}
             onSlidingComplete={handleSlidingComplete}
-            style={styles.track}
+            style={[styles.track, isDisabled && styles.disabled]}
         />
     );
 }
 
 /** A slider with its value and with buttons that do the same without a drag. A drag is one undo step. */
-export default function SliderControl({ label, min, max, step = 1, formatValue = String, ...bindingProps }) {
+export default function SliderControl({ label, min, max, step = 1, formatValue = String, isDisabled, ...bindingProps }) {
     const { session } = useEditor();
     const { colors } = useTheme();
     const { selectValue, changeValue } = useBinding(bindingProps);
@@ -69,7 +71,11 @@ export default function SliderControl({ label, min, max, step = 1, formatValue =
     const noun = label.toLowerCase();
 
     function changeRoundedValue(value) {
-        changeValue(Number(clamp(value, min, max).toFixed(VALUE_DECIMAL_COUNT)));
+        const roundedValue = Number(clamp(value, min, max).toFixed(VALUE_DECIMAL_COUNT));
+        // A press at the end of the range must not become an undo step.
+        if (Math.abs(roundedValue - selectValue(session.getState())) > step / 2) {
+            changeValue(roundedValue);
+        }
     }
 
     function incrementValue(direction) {
@@ -86,6 +92,7 @@ export default function SliderControl({ label, min, max, step = 1, formatValue =
                 icon="minus"
                 label={`Decrease ${noun}`}
                 color={colors.onSurfaceVariant}
+                isDisabled={isDisabled}
                 onPress={() => incrementValue(-1)}
             />
             <SliderTrack
@@ -95,12 +102,14 @@ export default function SliderControl({ label, min, max, step = 1, formatValue =
                 step={step}
                 selectValue={selectValue}
                 formatValue={formatValue}
+                isDisabled={isDisabled}
                 onChange={changeRoundedValue}
             />
             <AppIconButton
                 icon="plus"
                 label={`Increase ${noun}`}
                 color={colors.onSurfaceVariant}
+                isDisabled={isDisabled}
                 onPress={() => incrementValue(1)}
             />
         </View>
@@ -111,5 +120,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
     caption: { minWidth: '22%', maxWidth: '45%' },
     value: { fontVariant: ['tabular-nums'] },
+    disabled: { opacity: OPACITIES.disabled },
     track: { flex: 1, height: MIN_TARGET_SIZE },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -18,9 +18,12 @@ import { useStyleThumbnails } from './useStyleThumbnails';
 // Four thumbnails fill the row exactly. Smaller ones leave part of a fifth in view, which shows that the row scrolls.
 const FULL_ROW_STYLE_COUNT = 4;
 const SCROLLING_SIZE_RATIO = 0.84;
+// The width at which the longest word of a title fits at the default text size.
+const TITLE_WIDTH = 78;
 
 function StyleOption({ toolStyle, thumbnailUri, size, isSelected, onPress }) {
     const { colors } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const isLocked = useSelector(state => selectIsItemLocked(state, toolStyle));
 
     return (
@@ -29,13 +32,16 @@ function StyleOption({ toolStyle, thumbnailUri, size, isSelected, onPress }) {
             aria-label={getLockableLabel(toolStyle.title, isLocked)}
             aria-checked={isSelected}
             onPress={onPress}
-            style={styles.option}
+            style={[styles.option, { maxWidth: Math.max(size + SPACING.sm, TITLE_WIDTH * fontScale) }]}
         >
             <SelectionRing isSelected={isSelected} borderRadius={RADII.sm}>
                 <Image source={thumbnailUri} alt="" cachePolicy="none" style={{ width: size, height: size }} />
                 {isLocked && <LockBadge style={styles.badge} />}
             </SelectionRing>
-            <Text variant="labelMedium" style={{ color: isSelected ? colors.primary : colors.onSurfaceVariant }}>
+            <Text
+                variant="labelMedium"
+                style={[styles.title, { color: isSelected ? colors.primary : colors.onSurfaceVariant }]}
+            >
                 {toolStyle.title}
             </Text>
         </Touchable>
@@ -68,6 +74,7 @@ export default function StylePicker() {
 }
 
 const styles = StyleSheet.create({
-    option: { alignItems: 'center', gap: SPACING.xs / 2 },
+    title: { textAlign: 'center' },
+    option: { alignSelf: 'flex-start', alignItems: 'center', gap: SPACING.xs / 2 },
     badge: { position: 'absolute', top: SPACING.xs / 2, right: SPACING.xs / 2 },
 });

@@ -51,6 +51,7 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         // The default checks would traverse the whole history on every frame of a drag.
         middleware: () => [],
     });
+    let viewOverrides = [];
     let stepCount = 0;
     let runningStepId = null;
 
@@ -86,11 +87,27 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         };
     }
 
+    function updateView(changes) {
+        store.dispatch(actions.viewChanged(changes));
+    }
+
+    /** Sets `view[name]` until the returned function is called. Of several overrides, the latest that remains applies. */
+    function overrideView(name, value) {
+        const override = { name, value };
+        viewOverrides.push(override);
+        updateView({ [name]: value });
+        return () => {
+            viewOverrides = viewOverrides.filter(other => other !== override);
+            updateView({ [name]: viewOverrides.findLast(other => other.name === name)?.value });
+        };
+    }
+
     return {
         ...store,
         updateDocument,
         updateParams: changes => updateDocument({ params: changes }),
-        updateView: changes => store.dispatch(actions.viewChanged(changes)),
+        updateView,
+        overrideView,
         createStep,
         undo: () => store.dispatch(actions.stepUndone()),
         redo: () => store.dispatch(actions.stepRedone()),

@@ -6,11 +6,5 @@ import { useEditor } from './editorContext';
 export function useViewOverride(name, value) {
     const { session } = useEditor();
 
-    useLayoutEffect(() => {
-        const previousValue = session.getState().view[name];
-        session.updateView({ [name]: value });
-        return () => {
-            session.updateView({ [name]: previousValue });
-        };
-    }, [session, name, value]);
+    useLayoutEffect(() => session.overrideView(name, value), [session, name, value]);
 }

@@ -1,8 +1,16 @@
+import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 
 import ToolEditor from './ToolEditor';
 
-export const EDITOR_SCREENS = [
+const EDITOR_OPTIONS = {
+    title: '',
     // The swipe that goes back would take over a drag that starts near the canvas's edge.
-    { name: ROUTES.toolEditor, component: ToolEditor, options: { title: '', gestureEnabled: false } },
-];
+    gestureEnabled: false,
+    // A long title gives way to the Export button.
+    headerTitleAlign: 'left',
+    headerTitleContainerStyle: { flexShrink: 1 },
+    headerRightContainerStyle: { flexBasis: 'auto', flexShrink: 0, paddingRight: SPACING.sm },
+};
+
+export const EDITOR_SCREENS = [{ name: ROUTES.toolEditor, component: ToolEditor, options: EDITOR_OPTIONS }];

@@ -1,10 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getLongEdge } from '~/graphics/geometry';
 
 import { getPointBounds } from './regions';
 
-// JPEG mixes the pixels of each 16 px tile, so the rest of a partly covered tile holds traces of the covered part.
-const JPEG_TILE_PX = 16;
-const DABS_PER_RADIUS = 4;
+// JPEG mixes the pixels of each 16 px tile and blends its colours into the adjacent tiles, so all of those hold traces of
+// a covered pixel. In a lossless photo only resizing spreads a pixel.
+const JPEG_SPREAD = { tilePx: 16, marginPx: 16 };
+const LOSSLESS_SPREAD = { tilePx: 1, marginPx: 2 };
+const DABS_PER_RADIUS = 3;
 
 /** Returns the number of blocks across and down a photo of `size`. */
 export function getGridSize(size, blockSizePx) {
@@ -29,27 +33,27 @@ function listDabCenters(points, spacing) {
     });
 }
 
-// One box per row of tiles, as wide as the circle's longest chord in that row.
-function listDabBoxes({ x, y }, radius) {
+// One box per row, as wide as the circle's longest chord in that row.
+function listDabBoxes({ x, y }, radius, rowHeight) {
     const boxes = [];
-    for (let top = Math.floor((y - radius) / JPEG_TILE_PX) * JPEG_TILE_PX; top < y + radius; top += JPEG_TILE_PX) {
-        const bottom = top + JPEG_TILE_PX;
+    for (let top = Math.floor((y - radius) / rowHeight) * rowHeight; top < y + radius; top += rowHeight) {
+        const bottom = top + rowHeight;
         const halfChord = Math.sqrt(radius ** 2 - Math.max(top - y, y - bottom, 0) ** 2);
         boxes.push({ left: x - halfChord, top, right: x + halfChord, bottom });
     }
     return boxes;
 }
 
-function listBrushBoxes(region, size) {
+function listBrushBoxes(region, size, rowHeight) {
     const radius = region.radius * getLongEdge(size);
     const points = region.points.map(({ x, y }) => ({ x: x * size.width, y: y * size.height }));
-    return listDabCenters(points, radius / DABS_PER_RADIUS).flatMap(center => listDabBoxes(center, radius));
+    return listDabCenters(points, radius / DABS_PER_RADIUS).flatMap(center => listDabBoxes(center, radius, rowHeight));
 }
 
-function getBlockRange(startPx, endPx, blockSizePx, blockCount) {
-    const tileStartPx = Math.floor(startPx / JPEG_TILE_PX) * JPEG_TILE_PX;
-    const tileEndPx = Math.max(Math.ceil(endPx / JPEG_TILE_PX) * JPEG_TILE_PX, tileStartPx + JPEG_TILE_PX);
-    return [Math.max(0, Math.floor(tileStartPx / blockSizePx)), Math.min(blockCount, Math.ceil(tileEndPx / blockSizePx))];
+function getBlockRange(startPx, endPx, blockSizePx, { tilePx, marginPx }) {
+    const spreadStartPx = Math.max(0, Math.floor((startPx - marginPx) / tilePx) * tilePx);
+    const spreadEndPx = Math.max(0, Math.ceil((endPx + marginPx) / tilePx) * tilePx);
+    return [Math.floor(spreadStartPx / blockSizePx), Math.ceil(spreadEndPx / blockSizePx)];
 }
 
 function listRowRuns(flags, row) {
@@ -63,19 +67,24 @@ function listRowRuns(flags, row) {
     return runs;
 }
 
-/** Returns the blocks that hide `regions` on a photo of `size`, as horizontal runs in grid coordinates. */
-export function listCoveredRuns(regions, size, blockSizePx) {
+// Memoised, so that a frame of a drag rasterises only the region that it changes.
+const listRegionRuns = weakMapMemoize((region, spread, width, height, blockSizePx) => {
+    const size = { width, height };
     const gridSize = getGridSize(size, blockSizePx);
     // The extra 0 ends a run that reaches the right edge.
     const flagRows = Array.from({ length: gridSize.height }, () => new Uint8Array(gridSize.width + 1));
-    const boxes = regions.flatMap(region => (region.shape === 'brush' ? listBrushBoxes : listRectangleBoxes)(region, size));
+    const boxes = region.shape === 'brush' ? listBrushBoxes(region, size, blockSizePx) : listRectangleBoxes(region, size);
 
     for (const { left, top, right, bottom } of boxes) {
-        const [startColumn, endColumn] = getBlockRange(left, right, blockSizePx, gridSize.width);
-        const [startRow, endRow] = getBlockRange(top, bottom, blockSizePx, gridSize.height);
-        for (let row = startRow; row < endRow; row++) {
-            flagRows[row].fill(1, startColumn, endColumn);
-        }
+        const [startColumn, endColumn] = getBlockRange(left, right, blockSizePx, spread);
+        const [startRow, endRow] = getBlockRange(top, bottom, blockSizePx, spread);
+        flagRows.slice(startRow, endRow).forEach(flags => flags.fill(1, startColumn, endColumn));
     }
     return flagRows.flatMap(listRowRuns);
+});
+
+/** Returns the blocks that hide `regions` of `photo`, as horizontal runs in grid coordinates. Runs can overlap. */
+export function listCoveredRuns(regions, { photo, outputSize: { width, height }, blockSizePx }) {
+    const spread = photo.fileName.endsWith('.png') ? LOSSLESS_SPREAD : JPEG_SPREAD;
+    return regions.flatMap(region => listRegionRuns(region, spread, width, height, blockSizePx));
 }

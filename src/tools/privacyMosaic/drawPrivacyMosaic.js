@@ -19,9 +19,9 @@ function createFillPaint(styleId, mosaic) {
 
 /** Draws the photo with its regions hidden. All regions form one cover, so none takes colours from under another. */
 export function drawPrivacyMosaic(canvas, { photos: [photo], params: { styleId, blockSizePx, regions }, outputSize }) {
-    const coveredRuns = listCoveredRuns(regions, outputSize, blockSizePx);
-    const gridSize = getGridSize(outputSize, blockSizePx);
-    const paint = createFillPaint(styleId, { photo, outputSize, gridSize, blockSizePx, coveredRuns });
+    const grid = { photo, outputSize, blockSizePx, gridSize: getGridSize(outputSize, blockSizePx) };
+    const coveredRuns = listCoveredRuns(regions, grid);
+    const paint = createFillPaint(styleId, { ...grid, coveredRuns });
     // An anti-aliased seam between two rows of blocks would let the photo through.
     paint.setAntiAlias(false);
 

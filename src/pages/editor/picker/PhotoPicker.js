@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import AppButton from '~/components/AppButton';
 import BottomBar from '~/components/BottomBar';
 import BottomSheet from '~/components/BottomSheet';
+import ControlHint from '~/components/editor/ControlHint';
 import ScreenHeader from '~/components/ScreenHeader';
 import SegmentedControl from '~/components/SegmentedControl';
 import TaskProgress from '~/components/TaskProgress';
@@ -28,11 +29,15 @@ function getTitle({ maxCount, albumToolId }) {
     return maxCount > 1 ? 'Choose photos' : 'Choose a photo';
 }
 
-function getConfirmLabel(selectedCount, { minCount, maxCount }) {
-    if (selectedCount < minCount) {
-        return `Choose ${minCount} to ${maxCount} photos`;
-    }
-    return selectedCount === 1 ? 'Use 1 photo' : `Use ${selectedCount} photos`;
+function ConfirmBar({ selectedCount, minCount, maxCount, onConfirm }) {
+    const label = { 0: 'Use photos', 1: 'Use 1 photo' }[selectedCount] ?? `Use ${selectedCount} photos`;
+
+    return (
+        <BottomBar>
+            <ControlHint text={`Choose ${minCount} to ${maxCount} photos.`} />
+            <AppButton label={label} isDisabled={selectedCount < minCount} onPress={onConfirm} />
+        </BottomBar>
+    );
 }
 
 function ImportProgress({ progress: { index, count }, onCancel }) {
@@ -92,13 +97,12 @@ export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, onPic
                 )}
             </View>
             {selectedIds && (
-                <BottomBar>
-                    <AppButton
-                        label={getConfirmLabel(selectedIds.length, { minCount, maxCount })}
-                        isDisabled={selectedIds.length < minCount}
-                        onPress={() => importAssets(selectedItems)}
-                    />
-                </BottomBar>
+                <ConfirmBar
+                    selectedCount={selectedIds.length}
+                    minCount={minCount}
+                    maxCount={maxCount}
+                    onConfirm={() => importAssets(selectedItems)}
+                />
             )}
             {progress && <ImportProgress progress={progress} onCancel={cancelImport} />}
         </View>
