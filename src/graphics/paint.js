@@ -12,15 +12,12 @@ function applyStroke(paint, { strokeWidth, strokeCap = StrokeCap.Round, dashInte
     }
 }
 
-function applyFilters(paint, { blurSigma, imageFilter, colorFilter }) {
+function applyFilters(paint, { blurSigma, imageFilter }) {
     if (blurSigma > 0) {
         paint.setMaskFilter(trackResource(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true)));
     }
     if (imageFilter) {
         paint.setImageFilter(imageFilter);
-    }
-    if (colorFilter) {
-        paint.setColorFilter(colorFilter);
     }
 }
 

@@ -75,7 +75,7 @@ half4 main(float2 position) {
     float highlightReserve = 0.1 * (1.0 - flatness) * (1.0 - shade);
     float washedShade = stackWashes(position, shade - highlightReserve + 0.022 * (0.5 - paperHeight), slope, wetness);
     // A pale sky keeps a continuous tint; elsewhere the lightest tones are reserved as bare paper.
-    float washShare = 0.9 - 0.5 * flatness * (1.0 - smoothstep(0.05, 0.2, shade));
+    float washShare = 0.9 - 0.5 * flatness * (smoothstep(0.035, 0.06, shade) - smoothstep(0.06, 0.2, shade));
     float3 density = getPigment(color) * mix(1.0, washedShade / max(shade, 0.05), washShare);
 
     // Pigments settle unevenly and separate a little from each other.
