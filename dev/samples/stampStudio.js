@@ -21,6 +21,7 @@ export default {
         { params: { denomination: '£2' } },
         { params: { inkId: 'carmine' }, given: { params: { styleId: 'engraved' } } },
         { params: { hasPostmark: false } },
+        { params: { isPostmarkWhite: true }, given: { params: { isPostmarkWhite: false } } },
         { params: { postmarkX: 0.3 } },
         { params: { postmarkY: 0.7 } },
         { params: { postmarkPlace: 'Oban' } },

@@ -1,5 +1,6 @@
 import { PathOp } from '@shopify/react-native-skia';
 
+import { listCorners } from './geometry';
 import { combinePaths, createPath } from './paths';
 
 /** Returns circles `{ x, y, radius }` about `spacing` apart from `start` to `end`, both included. */
@@ -13,13 +14,8 @@ export function listCirclesAlongLine(start, end, { spacing, radius }) {
 }
 
 /** Returns circles along the edges of `rect`, with one on each corner. */
-export function listCirclesAlongRect({ x, y, width, height }, circleOptions) {
-    const corners = [
-        { x, y },
-        { x: x + width, y },
-        { x: x + width, y: y + height },
-        { x, y: y + height },
-    ];
+export function listCirclesAlongRect(rect, circleOptions) {
+    const corners = listCorners(rect);
     return corners.flatMap((corner, index) => listCirclesAlongLine(corners.at(index - 1), corner, circleOptions).slice(1));
 }
 

@@ -1,7 +1,7 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
+import { drawLayer } from './layers';
 import { NOISE_SKSL } from './noise';
-import { createPaint } from './paint';
 import { getPixelScale } from './passes';
 import { createShader, drawShader } from './shaders';
 
@@ -26,8 +26,8 @@ export function drawWithUnevenInk(canvas, { bounds, unevenness, grainSize }, dra
     const gapOpacity = Math.sqrt(unevenness) * Math.min(1, (grainSize * getPixelScale()) / 2);
     const inkLoss = createShader(INK_LOSS_SKSL, { unevenness, grainSize, gapOpacity });
 
-    canvas.saveLayer(createPaint(), bounds);
-    draw();
-    drawShader(canvas, inkLoss, bounds, { blendMode: BlendMode.DstOut });
-    canvas.restore();
+    drawLayer(canvas, bounds, {}, () => {
+        draw();
+        drawShader(canvas, inkLoss, bounds, { blendMode: BlendMode.DstOut });
+    });
 }

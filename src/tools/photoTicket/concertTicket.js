@@ -4,6 +4,7 @@ import { FONT_FAMILIES } from '~/global/fonts';
 import { createFoilShader, FOIL_COLORS } from '~/graphics/foil';
 import { createRect } from '~/graphics/geometry';
 import { drawGuillocheRosette, drawGuillocheWaves } from '~/graphics/guilloche';
+import { drawLayer } from '~/graphics/layers';
 import { createLinearGradient, createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
@@ -33,10 +34,10 @@ function drawFadingPhoto(canvas, photo) {
         end: { x: PHOTO_RECT.width, y: 0 },
         colors: ['#00000000', '#00000030', '#000000A0', '#000000EA', '#000000FF'],
     });
-    canvas.saveLayer(createPaint(), PHOTO_RECT);
-    drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop });
-    canvas.drawPaint(createPaint({ shader: fade, blendMode: BlendMode.DstOut }));
-    canvas.restore();
+    drawLayer(canvas, PHOTO_RECT, {}, () => {
+        drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop });
+        canvas.drawPaint(createPaint({ shader: fade, blendMode: BlendMode.DstOut }));
+    });
 }
 
 function drawHologram(canvas) {

@@ -1,18 +1,21 @@
 import ControlHint from '~/components/editor/ControlHint';
 import ControlRow from '~/components/editor/ControlRow';
 import DateControl from '~/components/editor/DateControl';
-import { useEditor } from '~/components/editor/editorContext';
+import { useEditor, useParam } from '~/components/editor/editorContext';
 import SliderControl from '~/components/editor/SliderControl';
 import SwitchControl from '~/components/editor/SwitchControl';
 import TextControl from '~/components/editor/TextControl';
 import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
 import { formatPercent } from '~/components/editor/valueFormats';
 
+import { CLASSIC_STAMP } from './classicStamp';
+
 const POSITION_SLIDER_PROPS = { min: 0, max: 1, step: 0.01, formatValue: formatPercent };
 
 /** The postmark's place, date and position. While these are shown, a tap or a drag on the stamp moves it. */
 export default function PostmarkControls() {
     const { session } = useEditor();
+    const isClassic = useParam('styleId') === CLASSIC_STAMP.id;
 
     function movePostmark({ x, y }) {
         session.updateParams({ hasPostmark: true, postmarkX: x, postmarkY: y });
@@ -27,7 +30,8 @@ export default function PostmarkControls() {
                 <DateControl name="postmarkDate" label="Date" />
             </ControlRow>
             <SwitchControl name="hasPostmark" label="Show the postmark" />
-            <ControlHint text="Tap or drag on the stamp to move it." />
+            {isClassic && <SwitchControl name="isPostmarkWhite" label="White ink on the photo" />}
+            <ControlHint text="Tap or drag on the stamp to move the postmark." />
             <SliderControl name="postmarkX" label="Horizontal" {...POSITION_SLIDER_PROPS} />
             <SliderControl name="postmarkY" label="Vertical" {...POSITION_SLIDER_PROPS} />
         </>

@@ -1,12 +1,13 @@
 import { findMostVividColor, setLightness } from '~/color/tones';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawArcText } from '~/graphics/arcText';
-import { getRectCenter, insetRect } from '~/graphics/geometry';
+import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawTextBoxes } from '~/graphics/textBoxes';
 
-import { getDesignRect } from './stampShapes';
+import { drawPostmark } from './postmark';
+import { createShapePath, getDesignRect } from './stampShapes';
 
 const CAPTION_HEIGHT_PX = 250;
 const RING_WIDTH_PX = 190;
@@ -60,6 +61,11 @@ function drawDesign(canvas, { photo, shape, texts }) {
     drawLettering(canvas, photoRect, texts, color);
 }
 
+function drawCancellation(canvas, params, shape) {
+    const whiteInkPath = params.isPostmarkWhite ? createShapePath(shape, getPhotoRect(shape)) : null;
+    drawPostmark(canvas, params, { bounds: createRect(shape), whiteInkPath });
+}
+
 export const CLASSIC_STAMP = {
     id: 'classic',
     title: 'Classic',
@@ -67,4 +73,5 @@ export const CLASSIC_STAMP = {
     paperColor: '#FAF6EC',
     getPhotoRect,
     drawDesign,
+    drawCancellation,
 };

@@ -1,12 +1,10 @@
 import { formatDisplayDate } from '~/global/dates';
 import { drawClipped } from '~/graphics/canvasState';
-import { createRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { drawPaper } from '~/graphics/paper';
 
 import { CLASSIC_STAMP } from './classicStamp';
 import { ENGRAVED_STAMP } from './engravedStamp';
-import { drawPostmark } from './postmark';
 import { createStampOutline, getStampShape } from './stampShapes';
 
 export const STAMP_STYLES = [CLASSIC_STAMP, ENGRAVED_STAMP];
@@ -42,7 +40,7 @@ export function drawStamp(canvas, { photos, params }) {
     drawClipped(canvas, outline, () => {
         canvas.drawPath(outline, createPaint(RIM_PAINT_OPTIONS));
         if (params.hasPostmark) {
-            drawPostmark(canvas, params, createRect(shape));
+            style.drawCancellation(canvas, params, shape);
         }
     });
 }

@@ -9,6 +9,7 @@ import { drawTextBoxes } from '~/graphics/textBoxes';
 import { drawWithUnevenInk } from '~/graphics/unevenInk';
 
 import { createEngravingShader } from './engraving';
+import { drawPostmark, getPostmarkCenter } from './postmark';
 import { createShapePath, getDesignRect } from './stampShapes';
 
 export const ENGRAVING_INKS = [
@@ -25,6 +26,7 @@ const BANNER_HEIGHT_PX = 176;
 const RING_WIDTH_PX = 250;
 const VIGNETTE_CORNER_RADIUS_PX = 420;
 const MEDALLION_RADIUS_PX = 196;
+const FADED_RADIUS_PX = 330;
 const CORNER_ROSETTE_RADIUS_PX = 70;
 
 const INSCRIPTION = {
@@ -134,6 +136,18 @@ function drawDesign(canvas, { photo, shape, texts, inkId }) {
     });
 }
 
+function drawCancellation(canvas, params, shape) {
+    // The postmark's lettering would be lost among the engraved lines, so they fade under it.
+    const { x, y } = getPostmarkCenter(params, shape);
+    canvas.drawCircle(
+        x,
+        y,
+        FADED_RADIUS_PX,
+        createPaint({ color: PAPER_COLOR, opacity: 0.5, blurSigma: FADED_RADIUS_PX / 3 }),
+    );
+    drawPostmark(canvas, params, { bounds: createRect(shape), whiteInkPath: null });
+}
+
 export const ENGRAVED_STAMP = {
     id: 'engraved',
     title: 'Engraved',
@@ -141,4 +155,5 @@ export const ENGRAVED_STAMP = {
     paperColor: PAPER_COLOR,
     getPhotoRect,
     drawDesign,
+    drawCancellation,
 };

@@ -1,9 +1,17 @@
+import { getLightness } from '~/color/tones';
 import { formatIsoDate } from '~/global/dates';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 
 import { drawStamp, getStampPhotoFrame, STAMP_STYLES } from './drawStamp';
 import { getStampShape } from './stampShapes';
 import StampStudioControls from './StampStudioControls';
+
+// Above mid-grey, because the postmark starts in the lower half, which is usually darker than the mean.
+const DARK_PHOTO_MAX_LIGHTNESS = 0.68;
+
+function isDarkPhoto({ palette }) {
+    return palette.reduce((sum, { hex, weight }) => sum + weight * getLightness(hex), 0) < DARK_PHOTO_MAX_LIGHTNESS;
+}
 
 function createStampRecords({ creation, params }) {
     const record = {
@@ -30,7 +38,7 @@ export const stampStudioTool = {
         denomination: { label: 'Value', maxLength: 8 },
         postmarkPlace: { label: 'Place', maxLength: 24 },
     },
-    createDefaultParams: () => ({
+    createDefaultParams: ({ photos }) => ({
         styleId: 'classic',
         shapeId: 'portrait',
         perforationSize: 4,
@@ -38,6 +46,7 @@ export const stampStudioTool = {
         denomination: '1st',
         inkId: 'blue',
         hasPostmark: true,
+        isPostmarkWhite: photos.some(isDarkPhoto),
         postmarkX: 0.79,
         postmarkY: 0.63,
         postmarkPlace: '',

@@ -1,3 +1,5 @@
+import { BlendMode } from '@shopify/react-native-skia';
+
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawArcText } from '~/graphics/arcText';
@@ -7,14 +9,13 @@ import { drawTextBoxes } from '~/graphics/textBoxes';
 import { drawWithUnevenInk } from '~/graphics/unevenInk';
 
 const INK_COLOR = '#17151C';
-const PATCH_COLOR = '#F7F0DE80';
-const PATCH_BLUR_SIGMA = 110;
+const WHITE_INK_COLOR = '#FBF6EA';
 const DIE_SCALE = 0.9;
 const ORIGIN = { x: 0, y: 0 };
-const TILT_DEGREES = -9;
+const TILT_DEGREES = -20;
 const OUTER_RADIUS_PX = 340;
 const INNER_RADIUS_PX = 216;
-const WAVE = { count: 4, gap: 30, spacing: 84, halfLength: 150, amplitude: 56, halfCount: 4 };
+const WAVE = { count: 4, gap: 30, spacing: 84, halfLength: 150, amplitude: 56, halfCount: 3 };
 
 const LETTERING = {
     fontFamily: FONT_FAMILIES.condensedBold,
@@ -39,11 +40,6 @@ function createCancellationWaves() {
     });
 }
 
-// Black ink would vanish on a dark photo, so the print is faded where the die lands.
-function drawFadedPatch(canvas, center) {
-    canvas.drawCircle(center.x, center.y, OUTER_RADIUS_PX, createPaint({ color: PATCH_COLOR, blurSigma: PATCH_BLUR_SIGMA }));
-}
-
 function drawDie(canvas, { postmarkPlace, postmarkDate }) {
     const linePaint = createPaint({ color: INK_COLOR, strokeWidth: 14 });
     const ring = { center: ORIGIN, radius: (OUTER_RADIUS_PX + INNER_RADIUS_PX) / 2 };
@@ -60,17 +56,24 @@ function drawDie(canvas, { postmarkPlace, postmarkDate }) {
     drawTextBoxes(canvas, [{ text: dateText, x: -170, y: -124, width: 340, height: 240, ...DATE }]);
 }
 
-/** Strikes a date stamp with cancellation waves on the stamp that fills `bounds`. */
-export function drawPostmark(canvas, params, bounds) {
-    const center = { x: params.postmarkX * bounds.width, y: params.postmarkY * bounds.height };
+/** Returns the centre of the postmark on a stamp of `size`. */
+export function getPostmarkCenter({ postmarkX, postmarkY }, size) {
+    return { x: postmarkX * size.width, y: postmarkY * size.height };
+}
 
-    drawFadedPatch(canvas, center);
-    drawWithUnevenInk(canvas, { bounds, unevenness: 0.6, grainSize: 4 }, () => {
+/** Strikes a date stamp with cancellation waves on the stamp that fills `bounds`. Inside `whiteInkPath`, if any, it is white. */
+export function drawPostmark(canvas, params, { bounds, whiteInkPath }) {
+    const center = getPostmarkCenter(params, bounds);
+
+    drawWithUnevenInk(canvas, { bounds, unevenness: 0.65, grainSize: 4 }, () => {
         canvas.save();
         canvas.translate(center.x, center.y);
         canvas.rotate(TILT_DEGREES, 0, 0);
         canvas.scale(DIE_SCALE, DIE_SCALE);
         drawDie(canvas, params);
         canvas.restore();
+        if (whiteInkPath) {
+            canvas.drawPath(whiteInkPath, createPaint({ color: WHITE_INK_COLOR, blendMode: BlendMode.SrcATop }));
+        }
     });
 }

@@ -32,7 +32,7 @@ function ScratchableFoil({ hasStrokes }) {
 
     function extendStroke(point) {
         const state = session.getState();
-        const stroke = state.params.strokes.at(-1);
+        const stroke = state.params.strokes.at(-1) ?? [point];
         const spacing = Math.hypot(point.x - stroke.at(-1).x, point.y - stroke.at(-1).y);
         if (spacing >= MIN_POINT_SPACING && selectFoilState(state) !== 'cleared') {
             updateStrokes([...state.params.strokes.slice(0, -1), [...stroke, point]]);
@@ -47,6 +47,7 @@ function ScratchableFoil({ hasStrokes }) {
 function ClearingFoil() {
     const shouldReduceMotion = useReducedMotion();
     const [startTimeMs] = useState(Date.now);
+    // An object, so that a frame with an unchanged fraction still schedules the next one.
     const [progress, setProgress] = useState({ fraction: shouldReduceMotion ? 1 : 0 });
 
     useEffect(() => {

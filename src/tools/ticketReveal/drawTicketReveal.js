@@ -5,6 +5,7 @@ import { drawClipped } from '~/graphics/canvasState';
 import { createFoilShader, FOIL_COLORS } from '~/graphics/foil';
 import { createRect, insetRect } from '~/graphics/geometry';
 import { drawGuillocheWaves } from '~/graphics/guilloche';
+import { drawLayer } from '~/graphics/layers';
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createPaint } from '~/graphics/paint';
 import { createPath, createRectPath } from '~/graphics/paths';
@@ -101,11 +102,11 @@ function drawFoil(canvas, style, layout, { params, animationProgress }) {
     const { scratchProgress, clearingProgress } = getRevealPhases(animationProgress);
     const strokes = params.strokes.length > 0 ? params.strokes : [createZigzagStroke(layout)];
 
-    canvas.saveLayer(createPaint(), layout.panelRect);
-    drawCover(canvas, style, layout.panelRect, params.coverText);
-    eraseStrokes(canvas, scaleStrokes(trimStrokes(strokes, scratchProgress), layout.size));
-    canvas.drawPaint(createPaint(createEraser({ pressure: clearingProgress, flakeSize: CLEARING_FLAKE_SIZE_PX })));
-    canvas.restore();
+    drawLayer(canvas, layout.panelRect, {}, () => {
+        drawCover(canvas, style, layout.panelRect, params.coverText);
+        eraseStrokes(canvas, scaleStrokes(trimStrokes(strokes, scratchProgress), layout.size));
+        canvas.drawPaint(createPaint(createEraser({ pressure: clearingProgress, flakeSize: CLEARING_FLAKE_SIZE_PX })));
+    });
 }
 
 /** Draws the scratch card. The animation replays the user's strokes, or a zigzag when there are none, then clears. */

@@ -2,6 +2,7 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
 import { insetRect } from '~/graphics/geometry';
+import { drawLayer } from '~/graphics/layers';
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createNormalizedPhotoShader } from '~/graphics/normalizedPhoto';
 import { createLinearGradient, createPaint } from '~/graphics/paint';
@@ -17,9 +18,16 @@ const SKY_RECT = insetRect(CARD_RECT, 44);
 const PHOTO_RECT = { x: 110, y: 190, width: 1560, height: 920 };
 // The letters are laid out around the origin, then stretched and slanted into place.
 const LETTERS_BOX = { x: -770, y: -410, width: 1540, height: 820 };
-const LETTERS = { centerX: 880, centerY: 650, slant: -0.07, maxStretch: 2.2, depthPx: 48, depthStepPx: 4 };
+const LETTERS = { centerX: 880, centerY: 650, slant: -0.07, maxStretch: 1.7, emboldening: 28, depthPx: 48, depthStepPx: 4 };
 
-const BLOCK = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 760, lineHeight: 1.02, maxLineCount: 2, align: 'center' };
+const BLOCK = {
+    fontFamily: FONT_FAMILIES.condensedBold,
+    fontSize: 760,
+    letterSpacing: 24,
+    lineHeight: 1.02,
+    maxLineCount: 2,
+    align: 'center',
+};
 const SCRIPT = { fontFamily: FONT_FAMILIES.script, fontSize: 190, degrees: -5 };
 
 const SUNBURST_SKSL = `
@@ -52,24 +60,26 @@ function drawLetters(canvas, { text, stretchX, stretchY }, { offsetPx = 0, ...pa
 }
 
 function drawLargeLetters(canvas, photo, text) {
-    const { width, height } = layoutText(text, LETTERS_BOX, BLOCK);
+    const { width, height, fontSize } = layoutText(text, LETTERS_BOX, BLOCK);
     const stretchX = Math.min(LETTERS.maxStretch, LETTERS_BOX.width / width);
     const stretchY = Math.min(LETTERS.maxStretch, LETTERS_BOX.height / height);
     const letters = { text, stretchX, stretchY };
+    // A stroke shrinks with the text, but the outlines must not.
+    const getStrokeWidth = outlinePx => LETTERS.emboldening + (2 * outlinePx * BLOCK.fontSize) / fontSize;
 
-    drawLetters(canvas, letters, { offsetPx: LETTERS.depthPx, color: COLORS.navy, strokeWidth: 74 });
+    drawLetters(canvas, letters, { offsetPx: LETTERS.depthPx, color: COLORS.navy, strokeWidth: getStrokeWidth(17) });
     for (let offsetPx = LETTERS.depthPx; offsetPx > 0; offsetPx -= LETTERS.depthStepPx) {
-        drawLetters(canvas, letters, { offsetPx, color: COLORS.red, strokeWidth: 56 });
+        drawLetters(canvas, letters, { offsetPx, color: COLORS.red, strokeWidth: getStrokeWidth(11) });
     }
-    drawLetters(canvas, letters, { color: COLORS.navy, strokeWidth: 62 });
-    drawLetters(canvas, letters, { color: COLORS.paper, strokeWidth: 46 });
+    drawLetters(canvas, letters, { color: COLORS.navy, strokeWidth: getStrokeWidth(13) });
+    drawLetters(canvas, letters, { color: COLORS.paper, strokeWidth: getStrokeWidth(5) });
 
-    canvas.saveLayer(createPaint(), CARD_RECT);
-    drawLetters(canvas, letters, {});
-    // The stroke makes the letters bolder than the font, so that they show more of the photo.
-    drawLetters(canvas, letters, { strokeWidth: 28 });
-    drawShader(canvas, createNormalizedPhotoShader(photo, PHOTO_RECT, 0), CARD_RECT, { blendMode: BlendMode.SrcIn });
-    canvas.restore();
+    drawLayer(canvas, CARD_RECT, {}, () => {
+        drawLetters(canvas, letters, {});
+        // The stroke makes the letters bolder than the font, so that they show more of the photo.
+        drawLetters(canvas, letters, { strokeWidth: LETTERS.emboldening });
+        drawShader(canvas, createNormalizedPhotoShader(photo, PHOTO_RECT, 0), CARD_RECT, { blendMode: BlendMode.SrcIn });
+    });
 }
 
 function drawFront(canvas, photo, caption) {

@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+
+import { formatTicketCode } from '~/tickets/code';
+import { createTicketPayload } from '~/tickets/payload';
+
+import { publishLetter } from '../../../../test/letters/publishLetter';
+import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+import { fillField, findVerdict, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
+import { storeTestTicket } from '../../../../test/tickets/ticketFactories';
+
+async function renderScanner(services) {
+    const { user } = await renderApp({ services });
+    await openScanner(user);
+    return user;
+}
+
+async function renderScannerWithTicket() {
+    const services = createTestServices();
+    const stub = await storeTestTicket(services);
+    return { user: await renderScanner(services), services, stub, payload: createTicketPayload(stub) };
+}
+
+async function submitTypedCode(user, typedText) {
+    await pressControl(user, 'Type the code');
+    fillField('Ticket code', typedText);
+    await pressControl(user, 'Check code');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("another device's ticket is Unknown", async () => {
+    const { services } = await renderScannerWithTicket();
+
+    await scanCode(services, createTicketPayload(await storeTestTicket(createTestServices())));
+
+    expect(await findVerdict()).toBe('Unknown');
+    expect(screen.queryByRole('button', { name: 'Check in' })).not.toBeOnTheScreen();
+    expect(services.haptics.playedEffects.at(-1)).toBe('error');
+});
+
+test('a ticket that stays in view for five seconds gives one result and one haptic', async () => {
+    const { user, services, payload } = await renderScannerWithTicket();
+    const startTimeMs = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(startTimeMs);
+    await scanCode(services, payload);
+    await pressControl(user, 'Check another ticket');
+
+    for (let elapsedMs = 100; elapsedMs <= 5000; elapsedMs += 100) {
+        clock.mockReturnValue(startTimeMs + elapsedMs);
+        await scanCode(services, payload);
+    }
+
+    expect(screen.queryByRole('heading', { name: 'Valid' })).not.toBeOnTheScreen();
+    expect(services.haptics.playedEffects.filter(effect => effect !== 'tap')).toEqual(['success']);
+});
+
+test('a checked-in ticket is still Valid after a restart, and says when it was checked in', async () => {
+    const { user, services, payload } = await renderScannerWithTicket();
+    await scanCode(services, payload);
+    await pressControl(user, 'Check in');
+    const checkInText = (await screen.findByText(/^Checked in .* at \d\d:\d\d/)).props.children;
+
+    await openScanner((await restartApp(services)).user);
+    await scanCode(services, payload);
+
+    expect(await findVerdict()).toBe('Valid');
+    expect(screen.getByText(`Already used. ${checkInText}`)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Check in' })).not.toBeOnTheScreen();
+});
+
+test('a check-in that cannot be saved says so and stays on offer', async () => {
+    const { user, services, payload } = await renderScannerWithTicket();
+    await scanCode(services, payload);
+    services.keyValueStore.setDiskFull(true);
+
+    await pressControl(user, 'Check in');
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Check in', disabled: false })).toBeOnTheScreen();
+});
+
+test('a code typed in lower case with a space and a hyphen gives Code matches', async () => {
+    const { user, stub } = await renderScannerWithTicket();
+
+    await submitTypedCode(user, formatTicketCode(stub.code).toLowerCase().replace('-', ' '));
+
+    expect(await findVerdict()).toBe('Code matches');
+    expect(screen.getByText('1 Mar 2027 · Boathouse · Seat F12')).toBeOnTheScreen();
+});
+
+test('an incomplete typed code gets an error beside its field', async () => {
+    const user = await renderScanner(createTestServices());
+
+    await submitTypedCode(user, 'ABCD-EFGH');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/12 letters and digits/);
+});
+
+test('without camera access, the screen offers Settings and a code can still be typed', async () => {
+    const services = createTestServices();
+    const stub = await storeTestTicket(services);
+    services.camera.setPermission('denied');
+    const { user } = await renderApp({ services });
+
+    await pressControl(user, 'Scan & Verify');
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    await submitTypedCode(user, stub.code);
+
+    expect(await findVerdict()).toBe('Code matches');
+});
+
+test("a letter's QR code opens the reader", async () => {
+    const services = createTestServices();
+    await renderScanner(services);
+
+    await scanCode(services, (await publishLetter(services)).link);
+
+    expect(await screen.findByRole('button', { name: 'Open the letter' })).toBeOnTheScreen();
+});
+
+test('a new phone that has the records but no key and no pictures verifies old tickets', async () => {
+    const [oldServices, newServices] = [createTestServices(), createTestServices()];
+    const stub = await storeTestTicket(oldServices);
+    await newServices.keyValueStore.setItems([...oldServices.keyValueStore.items]);
+    await renderScanner(newServices);
+
+    await scanCode(newServices, createTicketPayload(stub));
+
+    expect(await findVerdict()).toBe('Valid');
+});
+
+test('a ticket whose creation record is damaged is still Valid', async () => {
+    const services = createTestServices();
+    const stub = await storeTestTicket(services);
+    await services.keyValueStore.setItems([[`creation:${stub.creationId}`, '{"truncated']]);
+    await renderScanner(services);
+
+    await scanCode(services, createTicketPayload(stub));
+
+    expect(await findVerdict()).toBe('Valid');
+});

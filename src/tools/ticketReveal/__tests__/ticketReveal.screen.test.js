@@ -1,0 +1,72 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ticketRevealTool } from '..';
+import { dragOnCanvas, getEditorState, openTab, openTool, saveCreation } from '../../../../test/editor/editorActions';
+import { getMeanDifference } from '../../../../test/pixels/measurePixels';
+import { readGif } from '../../../../test/pixels/readGif';
+import { pressControl } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+import { storeTestTicket } from '../../../../test/tickets/ticketFactories';
+import { CLEARED_PROGRESS, SCRATCHED_PROGRESS } from '../revealTimeline';
+
+const WHOLE_CARD_ZIGZAG = Array.from({ length: 20 }, (_, index) => ({ x: index / 19, y: index % 2 }));
+
+function expectPreviewProgress(expectedProgress) {
+    return waitFor(() => expect(getEditorState().view.animationProgress).toBeCloseTo(expectedProgress));
+}
+
+test('a short drag scratches under the finger with haptics, and the preview holds there', async () => {
+    const { services } = await openTool(ticketRevealTool);
+    await expectPreviewProgress(0);
+
+    await dragOnCanvas({ x: 0.2, y: 0.4 }, { x: 0.6, y: 0.7 });
+
+    await expectPreviewProgress(SCRATCHED_PROGRESS);
+    expect(getEditorState().params.strokes[0].at(-1)).toEqual({ x: expect.closeTo(0.6), y: expect.closeTo(0.7) });
+    expect(services.haptics.playedEffects.at(-1)).toBe('selection');
+});
+
+test('a drag over most of the foil clears it with one success haptic, and one Undo covers it again', async () => {
+    const { user, services } = await openTool(ticketRevealTool);
+
+    await dragOnCanvas(...WHOLE_CARD_ZIGZAG);
+
+    await expectPreviewProgress(CLEARED_PROGRESS);
+    expect(services.haptics.playedEffects.filter(effect => effect === 'success')).toHaveLength(1);
+    await pressControl(user, 'Undo');
+    await expectPreviewProgress(0);
+});
+
+test('buttons uncover and cover the picture without a drag', async () => {
+    const { user } = await openTool(ticketRevealTool);
+    await openTab(user, 'Scratch');
+
+    await pressControl(user, 'Scratch for me');
+    await expectPreviewProgress(CLEARED_PROGRESS);
+
+    await pressControl(user, 'Cover again');
+    await expectPreviewProgress(0);
+});
+
+test('Export asks for something to hide first', async () => {
+    const { user } = await openTool(ticketRevealTool);
+
+    await pressControl(user, 'Export');
+
+    expect(await screen.findByText('Choose a ticket or a photo to hide first.')).toBeOnTheScreen();
+});
+
+test('a saved ticket exports as a GIF that rests on the cover and on the ticket', async () => {
+    const services = createTestServices();
+    await storeTestTicket(services);
+    const { user } = await openTool(ticketRevealTool, { services, maxRenderEdgePx: 64 });
+    await pressControl(user, 'A saved ticket');
+    await pressControl(user, /^Photo Ticket, /);
+    await screen.findByRole('button', { name: 'Scratch for me' });
+
+    const creation = await saveCreation(user, services);
+
+    const { frames } = readGif(await services.mediaStore.readFile(creation.outputUri));
+    expect(getMeanDifference(frames[0], frames.at(-1))).toBeGreaterThan(15);
+    expect(Math.min(frames[0].delayMs, frames.at(-1).delayMs)).toBeGreaterThan(1000);
+});

@@ -1,0 +1,58 @@
+import { createTicketPayload } from '~/tickets/payload';
+
+import photoTicketSample from '../../dev/samples/photoTicket';
+import { drawPhotos } from '../../dev/screenshots/drawnPhotos.mjs';
+import { launchBrowser } from '../../dev/scripts/lib/browser.mjs';
+import { openGallery } from '../../dev/scripts/lib/galleryPage.mjs';
+import { readPdf } from '../pixels/readPdf';
+import { readQrCode } from '../pixels/readQrCode';
+
+// These tests need full-size exports, which take a minute each on CanvasKit's CPU backend.
+
+const CHAT_COMPRESSION = { longEdgePx: 1080, quality: 0.6 };
+
+let browser;
+let gallery;
+let photo;
+
+beforeAll(async () => {
+    browser = await launchBrowser();
+    gallery = await openGallery(browser);
+    const [photoBytes] = await drawPhotos(browser);
+    ({ photo } = await gallery.callGallery('importPhotoFile', new Uint8Array(photoBytes)));
+}, 300_000);
+
+afterAll(() => browser.close());
+
+async function exportSample(entry) {
+    return (await gallery.callGallery('exportEntry', { entry, photos: [photo] })).bytes;
+}
+
+// Runs in a page, on Chromium's own scaler and JPEG codec.
+async function recompressPicture({ bytes, longEdgePx, quality }) {
+    const bitmap = await createImageBitmap(new Blob([bytes]));
+    const scale = longEdgePx / Math.max(bitmap.width, bitmap.height);
+    const [width, height] = [bitmap.width, bitmap.height].map(length => Math.round(length * scale));
+    const context = new OffscreenCanvas(width, height).getContext('2d');
+
+    context.drawImage(bitmap, 0, 0, width, height);
+    context.drawImage(await createImageBitmap(await context.canvas.convertToBlob({ type: 'image/jpeg', quality })), 0, 0);
+    return { data: context.getImageData(0, 0, width, height).data, width, height };
+}
+
+test.each(['cinema', 'boardingPass', 'concert'])('a %s ticket scans at 1080 px and JPEG quality 60', async styleId => {
+    const bytes = await exportSample({ toolId: 'photoTicket', params: { styleId } });
+    const page = await browser.newPage();
+
+    const pixels = await page.evaluate(recompressPicture, { bytes, ...CHAT_COMPRESSION });
+
+    expect(readQrCode(pixels)).toBe(createTicketPayload(photoTicketSample.params.identity));
+});
+
+test("a postcard's PDF has a front and a back of 6 × 4 inches at 300 dpi", async () => {
+    const expectedPage = { widthPt: 432, heightPt: 288, images: [{ width: 1800, height: 1200 }] };
+
+    const bytes = await exportSample({ toolId: 'postcard', outputFormat: 'pdf' });
+
+    expect(readPdf(bytes).pages).toEqual([expectedPage, expectedPage]);
+});

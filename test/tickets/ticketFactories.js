@@ -1,0 +1,43 @@
+import { loadDeviceKey } from '~/storage/deviceKey';
+import { writeRecords } from '~/storage/records';
+import { STAMP_RECORD } from '~/storage/stampRecord';
+import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
+import { createTicketIdentity } from '~/tickets/signature';
+
+import { storeTestCreation } from '../editor/createTestCreation';
+
+async function storeWithCreation(services, { tool, recordType, fields }) {
+    const creation = await storeTestCreation(services, { id: fields.id, tool, sourceUris: [`${fields.id}-source.png`] });
+    const record = { ...fields, creationId: creation.id, createdAt: creation.createdAt };
+    await writeRecords(services.keyValueStore, [{ recordType, record }]);
+    return record;
+}
+
+/** Stores a ticket that is signed with the device key of `services`, and resolves with its stub. */
+export async function storeTestTicket(services, overrides) {
+    const fields = {
+        id: services.crypto.createUuid(),
+        title: 'Midsummer',
+        date: '2027-03-01',
+        seat: 'F12',
+        venue: 'Boathouse',
+        ...overrides,
+    };
+    const identity = await createTicketIdentity(services.crypto, (await loadDeviceKey(services)).secret, fields);
+    return storeWithCreation(services, {
+        tool: 'photoTicket',
+        recordType: TICKET_STUB_RECORD,
+        fields: { ...fields, ...identity },
+    });
+}
+
+/** Stores a stamp with its creation, and resolves with the stamp. */
+export function storeTestStamp(services) {
+    const fields = {
+        id: services.crypto.createUuid(),
+        displayName: 'Tulips',
+        denomination: '85p',
+        postmarkDate: '2027-03-01',
+    };
+    return storeWithCreation(services, { tool: 'stampStudio', recordType: STAMP_RECORD, fields });
+}
