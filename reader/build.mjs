@@ -24,7 +24,9 @@ async function bundleReader() {
         write: false,
     });
     const listFiles = extension => outputFiles.filter(file => file.path.endsWith(extension));
-    return { script: listFiles('.js')[0].text, style: listFiles('.css')[0].text, fontFiles: listFiles('.woff2') };
+    // The empty loader leaves this source behind, which Chromium reports as a request.
+    const style = listFiles('.css')[0].text.replaceAll(',url() format("woff")', '');
+    return { script: listFiles('.js')[0].text, style, fontFiles: listFiles('.woff2') };
 }
 
 function createHashSource(text) {

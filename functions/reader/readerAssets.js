@@ -1,4 +1,4 @@
-const { readFileSync } = require('node:fs');
+const { readFile } = require('node:fs/promises');
 const path = require('node:path');
 const { promisify } = require('node:util');
 const zlib = require('node:zlib');
@@ -15,16 +15,13 @@ const COMPRESSORS = {
     gzip: body => promisify(zlib.gzip)(body, GZIP_OPTIONS),
 };
 
-let pageTemplate;
-
-function getPageTemplate() {
-    pageTemplate ??= JSON.parse(readFileSync(path.join(GENERATED_DIRECTORY, 'page.json'), 'utf8'));
-    return pageTemplate;
+async function readPageTemplate() {
+    return JSON.parse(await readFile(path.join(GENERATED_DIRECTORY, 'page.json'), 'utf8'));
 }
 
 /** Sends the reader page with `pageData` inlined. Cloud Functions does not compress responses, so this does. */
 async function sendPage(request, response, pageData) {
-    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = getPageTemplate();
+    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = await readPageTemplate();
     // An escaped "<" cannot close the script element that holds the JSON.
     const html = htmlBeforeData + JSON.stringify(pageData).replaceAll('<', '\\u003c') + htmlAfterData;
     response.type('html').vary('Accept-Encoding').set('Content-Security-Policy', contentSecurityPolicy);

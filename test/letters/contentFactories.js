@@ -25,3 +25,6 @@ export function createLetterContent(overrides) {
         ...overrides,
     };
 }
+
+/** Texts that a reader must not interpret as HTML. */
+export const MARKUP_TEXTS = ['<img src=x onerror=alert(1)>', '</script><script>alert(1)</script>'];

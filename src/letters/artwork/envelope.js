@@ -113,13 +113,15 @@ export function createEnvelopeDrawing(themeIds) {
     return createDrawing([...createPocket(design), ...createFlap(design), ...design.seal.intact]);
 }
 
-/** Returns the envelope as separate drawings of one size, back to front, for the opening animation. */
+/** Returns the envelope as separate drawings of one size, back to front. `pocket` is `plainPocket` with the broken seal. */
 export function createEnvelopeLayers(themeIds) {
     const design = createDesign(themeIds);
+    const pocketShapes = createPocket(design);
     return {
         openFlap: createDrawing(createOpenFlap(design)),
         interior: createDrawing(createInterior(design)),
-        pocket: createDrawing([...createPocket(design), ...design.seal.pocketFragment]),
+        plainPocket: createDrawing(pocketShapes),
+        pocket: createDrawing([...pocketShapes, ...design.seal.pocketFragment]),
         closedFlap: createDrawing([...createFlap(design), ...design.seal.flapFragment]),
         seal: createDrawing(design.seal.intact),
     };

@@ -32,7 +32,7 @@
     content: '';
     position: absolute;
     inset: 12px;
-    z-index: -1;
+    z-index: -3;
     box-shadow: 0 8px 22px 8px rgb(28 15 5 / 26%);
 }
 
