@@ -1,5 +1,5 @@
-export const CARD_WIDTH_PX = 2400;
-export const CARD_MARGIN_PX = 150;
+const CARD_WIDTH_PX = 2400;
+const CARD_MARGIN_PX = 150;
 export const CONTENT_WIDTH_PX = CARD_WIDTH_PX - 2 * CARD_MARGIN_PX;
 
 const DEFAULT_ASPECT_RATIO_RANGE = { min: 0.45, max: 5 };

@@ -22,8 +22,10 @@ export function drawHueWheel(canvas, rect, { baseHex, hexes }) {
     const wheelColors = WHEEL_COLORS.map(color => Skia.Color(color));
     const shader = trackResource(Skia.Shader.MakeSweepGradient(0, 0, wheelColors, null, TileMode.Clamp));
     const points = hexes.map(hex => {
-        const radians = (getHsl(hex).h * Math.PI) / 180;
-        return { x: radius * Math.cos(radians), y: radius * Math.sin(radians) };
+        const { h, s } = getHsl(hex);
+        const radians = (h * Math.PI) / 180;
+        // A grey has no hue, so it sits at the centre.
+        return s === 0 ? { x: 0, y: 0 } : { x: radius * Math.cos(radians), y: radius * Math.sin(radians) };
     });
 
     canvas.save();
