@@ -117,6 +117,17 @@ async function captureBackup({ page, captureScreen }) {
     await page.getByLabel('New passphrase').fill('short');
     await pressControl(page, 'Create backup');
     await captureScreen('backup-invalid');
+
+    const passphrase = randomUUID();
+    await page.getByLabel('New passphrase').fill(passphrase);
+    await page.getByLabel('Repeat passphrase').fill(passphrase);
+    const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, 'Create backup')]);
+    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Choose a backup file')]);
+    const buffer = await readFile(await download.path());
+    await fileChooser.setFiles({ name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer });
+    await pressControl(page, 'Restore');
+    await page.getByText("That passphrase doesn't open this backup").waitFor();
+    await captureScreen('restore');
 }
 
 export async function captureFlow(flow) {

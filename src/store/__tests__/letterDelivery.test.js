@@ -1,5 +1,3 @@
-import { setLogLevel } from 'firebase/firestore/lite';
-
 import { decryptLetter } from '~/letters/cipher';
 import { convertToBase64Url } from '~/letters/link';
 import { refreshRecentLetters, refreshSentLetter, revokeLetter, sendLetter } from '~/store/actions/letterDelivery';
@@ -35,9 +33,6 @@ afterEach(() => jest.useRealTimers());
 describe('sending through a faulty connection to the emulator', () => {
     let proxy;
     let device;
-
-    // The SDK prints every failed request.
-    beforeAll(() => setLogLevel('silent'));
 
     beforeEach(async () => {
         proxy = await startFirestoreProxy();

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import jsQR from 'jsqr';
+import QRCode from 'react-native-qrcode-svg';
 
 import { createPage } from '../../../../test/letters/contentFactories';
 import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
@@ -280,7 +281,7 @@ describe('the Share screen', () => {
         return app;
     }
 
-    test('the share sheet and the clipboard get the whole link, with its fragment', async () => {
+    test('the QR code, the share sheet and the clipboard get the whole link, with its fragment', async () => {
         const letter = createSentLetter();
         const key = Buffer.from(letter.shareKey, 'base64').toString('base64url');
         const expectedLink = `https://letters.example.com/l/${letter.remoteId}#k=${key}`;
@@ -289,6 +290,7 @@ describe('the Share screen', () => {
         await pressControl(user, 'Share link');
         await pressControl(user, 'Copy link');
 
+        expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(expectedLink);
         expect(services.sharing.sharedTexts).toEqual([expectedLink]);
         expect(services.clipboard.copiedTexts).toEqual([expectedLink]);
     });

@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +12,7 @@ import { selectLetters } from '~/store/reducers/letters';
 import LetterTab from './LetterTab';
 import { LETTER_TABS } from './letterTabs';
 
-const TAB_BAR_HEIGHT = 58;
+const ICON_AREA_HEIGHT = 42;
 const Tab = createBottomTabNavigator();
 
 function createTabOptions({ title, icon }) {
@@ -29,14 +30,16 @@ function CollectionTabs() {
     const { colors, fonts } = useTheme();
     const { haptics } = useServices();
     const insets = useSafeAreaInsets();
+    const { fontScale } = useWindowDimensions();
     const store = useStore();
     const [initialStatus] = useState(() => selectLetters(store.getState())[0]?.status ?? 'draft');
 
     const screenOptions = {
         headerShown: false,
+        tabBarAllowFontScaling: true,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelStyle: fonts.labelMedium,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: ICON_AREA_HEIGHT + fonts.labelMedium.lineHeight * fontScale + insets.bottom },
     };
 
     return (

@@ -18,9 +18,9 @@ const FIRST_LINE_PATTERN = /\S.{0,120}/u;
 const LINK_STATE_LABELS = { revoked: 'Revoked', expired: 'Expired', revokeQueued: 'Revoke pending, link still works' };
 const STATUS_LABELS = { private: 'Private', draft: 'Draft', sent: 'Sent' };
 
-function formatDetails(letter, { isRevokeQueued, shouldShowStatus }) {
+function formatDetails(letter, { linkState, shouldShowStatus }) {
     const openedLabel = letter.openCount > 0 ? 'Opened' : 'Not opened yet';
-    const linkLabel = LINK_STATE_LABELS[getLinkState(letter, isRevokeQueued)] ?? openedLabel;
+    const linkLabel = LINK_STATE_LABELS[linkState] ?? openedLabel;
     return [
         shouldShowStatus && STATUS_LABELS[letter.status],
         formatDisplayDate(letter.updatedAt),
@@ -47,10 +47,10 @@ function MarkedSnippet({ snippet: { prefix, match, suffix }, style }) {
 /** One letter in a list. With a search `query` it marks the match, and names the tab that holds the letter. */
 export default function LetterRow({ letter, query, onOpen, onDelete }) {
     const { colors } = useTheme();
-    const isRevokeQueued = useSelector(state => selectIsRevokeQueued(state, letter.id));
+    const linkState = useSelector(state => getLinkState(letter, selectIsRevokeQueued(state, letter.id)));
     const title = getDisplayTitle(letter);
     const firstLine = FIRST_LINE_PATTERN.exec(letter.plainText)?.[0] ?? 'Nothing written yet';
-    const details = formatDetails(letter, { isRevokeQueued, shouldShowStatus: Boolean(query) });
+    const details = formatDetails(letter, { linkState, shouldShowStatus: Boolean(query) });
     const titleSnippet = query ? findSnippet(letter.title, query) : null;
     const bodySnippet = query ? findSnippet(letter.plainText, query) : null;
     const mutedStyle = { color: colors.onSurfaceVariant };
@@ -71,7 +71,7 @@ export default function LetterRow({ letter, query, onOpen, onDelete }) {
                     <Text variant="bodyMedium" numberOfLines={bodySnippet ? 2 : 1} style={mutedStyle}>
                         {bodySnippet ? <MarkedSnippet snippet={bodySnippet} style={styles.bodyMatch} /> : firstLine}
                     </Text>
-                    <Text variant="bodySmall" style={isRevokeQueued ? { color: colors.warning } : mutedStyle}>
+                    <Text variant="bodySmall" style={linkState === 'revokeQueued' ? { color: colors.warning } : mutedStyle}>
                         {details}
                     </Text>
                 </View>

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
 import ConfirmDialog from '~/components/ConfirmDialog';
+import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
 import KeyboardScreen from '~/components/KeyboardScreen';
 import { useAsyncAction } from '~/components/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
@@ -19,7 +20,6 @@ import EditorBanners from './EditorBanners';
 import EditorPaper from './EditorPaper';
 import SendSheet from './SendSheet';
 import ThemeSheet from './ThemeSheet';
-import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 import { useLetterForm } from './useLetterForm';
 import { usePages } from './usePages';
 import { useSendFlow } from './useSendFlow';
@@ -32,7 +32,7 @@ export default function LetterEditor({ navigation, route }) {
     const { crypto } = useServices();
     const runIfUnlocked = useProGate();
     const isFocused = useIsFocused();
-    const isKeyboardOpen = useIsKeyboardOpen();
+    const isKeyboardVisible = useIsKeyboardVisible();
     const [letterId] = useState(() => route.params?.letterId ?? crypto.createUuid());
     const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
     const status = useSelector(state => selectLetterById(state, letterId)?.status);
@@ -80,7 +80,7 @@ export default function LetterEditor({ navigation, route }) {
                 pages={pages}
                 isCovered={isThemeSheetOpen || sendFlow.isSheetOpen || autosave.isExitBlocked}
             />
-            {!isKeyboardOpen && (
+            {!isKeyboardVisible && (
                 <ActionBar
                     secondaryAction={{ icon: 'lock-outline', label: 'Keep private', onPress: keepPrivate }}
                     primaryAction={{ icon: 'send', label: 'Send', onPress: sendFlow.startSend }}

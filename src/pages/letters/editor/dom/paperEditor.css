@@ -70,10 +70,11 @@
     white-space: pre-wrap;
 }
 
+/* A textarea clips its content, so the padding leaves room for the overhang of italic letters. */
 .title-field textarea {
     grid-area: 1 / 1;
-    margin: 0;
-    padding: 0;
+    margin: 0 -0.3em;
+    padding: 0 0.3em;
     border: 0;
     border-radius: 0;
     outline: none;
