@@ -5,11 +5,6 @@ import { isPageEmpty, MAX_PAGE_COUNT } from './document';
 
 export const MAX_TITLE_LENGTH = 80;
 
-/** Returns whether `letter` would encrypt to more than the server accepts. */
-export function isLetterTooLarge(letter) {
-    return encodePlaintext(letter).length > MAX_PLAINTEXT_SIZE_BYTES;
-}
-
 /** Returns what the user must fix in `title`, or null. */
 export function findTitleError(title) {
     const titleLength = countGraphemes(title.trim());
@@ -30,7 +25,7 @@ export function findPagesError(letter) {
     if (letter.pages.length > MAX_PAGE_COUNT) {
         return `A letter can have up to ${MAX_PAGE_COUNT} pages`;
     }
-    if (isLetterTooLarge(letter)) {
+    if (encodePlaintext(letter).length > MAX_PLAINTEXT_SIZE_BYTES) {
         return 'This letter is too long. Shorten it, or split it into two';
     }
     return null;
