@@ -62,7 +62,7 @@ half4 main(float2 position) {
     float incidence = dot(normalize(normal + offset / halfSize + 0.001), LIGHT_DIRECTION);
     float reflection = pow(abs(incidence), 3.0) * (incidence > 0.0 ? 1.0 : 0.6);
     float rim = 1.0 - smoothstep(0.5 * rimWidth, 1.3 * rimWidth, edgeDistance);
-    float highlight = rim * (0.2 + 0.62 * reflection) + 0.16 * bevel * reflection;
+    float highlight = rim * (0.28 + 0.6 * reflection) + 0.16 * bevel * reflection;
     color = mix(mix(body, color, 0.55 * bevel), float3(1.0), highlight);
     return half4(saturate(color + (hashPoint(floor(position / 2.0)) - 0.5) * grainAmplitude), 1.0);
 }

@@ -1,16 +1,18 @@
+import { useLayoutEffect } from 'react';
+import { monthsInYear } from 'date-fns/constants';
+
 import ChoiceControl from '~/components/editor/ChoiceControl';
 import ControlHint from '~/components/editor/ControlHint';
 import ControlRow from '~/components/editor/ControlRow';
 import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditorState } from '~/components/editor/editorContext';
+import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
 import StepperControl from '~/components/editor/StepperControl';
 import { useViewOverride } from '~/components/editor/useViewOverride';
 
 import { formatMonthName } from './calendarPage';
 import MonthPhotoControls from './MonthPhotoControls';
-import { getMonthPhotoIndex, MONTH_INDICES } from './monthPhotos';
-import { useShownMonth } from './useShownMonth';
+import { getMonthPhotoIndex } from './monthPhotos';
 
 const YEAR_RANGE = { min: 1900, max: 2200 };
 const FIRST_WEEKDAYS = [
@@ -23,17 +25,20 @@ const PAPER_SIZES = [
     { id: 'letter', title: 'US Letter' },
 ];
 
+// The value counts months from the year 0, so a step from December leads to January of the next year.
 function MonthStepper() {
-    const { monthIndex, showMonth } = useShownMonth();
+    const { session } = useEditor();
 
     return (
         <StepperControl
             label="Month"
-            min={0}
-            max={MONTH_INDICES.at(-1)}
-            formatValue={index => formatMonthName(index, 'MMM')}
-            selectValue={() => monthIndex}
-            onChange={showMonth}
+            min={YEAR_RANGE.min * monthsInYear}
+            max={(YEAR_RANGE.max + 1) * monthsInYear - 1}
+            formatValue={monthCount => formatMonthName(monthCount % monthsInYear, 'MMM')}
+            selectValue={({ params }) => params.year * monthsInYear + params.monthIndex}
+            onChange={monthCount =>
+                session.updateParams({ year: Math.floor(monthCount / monthsInYear), monthIndex: monthCount % monthsInYear })
+            }
         />
     );
 }
@@ -51,7 +56,7 @@ const DATE_CONTROLS = (
 const PAPER_CONTROLS = (
     <>
         <ChoiceControl name="paperSize" label="Paper" options={PAPER_SIZES} />
-        <ControlHint text="Export this month as a picture, or the whole year as a PDF to print." />
+        <ControlHint text="A month exports as a picture, a year as a PDF." />
     </>
 );
 
@@ -63,10 +68,20 @@ const TABS = [
     { id: 'paper', title: 'Paper', icon: 'printer-outline', content: PAPER_CONTROLS },
 ];
 
-export default function CalendarControls() {
-    const { monthIndex } = useShownMonth();
-    const photoIndex = useEditorState(state => getMonthPhotoIndex(state.photos, monthIndex));
+// While the year is previewed, the editor's page stepper and the month controls both choose the month on screen.
+function useMonthAsPage() {
+    const { session } = useEditor();
+    const monthIndex = useParam('monthIndex');
+    const pageIndex = useEditorState(state => state.view.pageIndex);
 
+    useLayoutEffect(() => session.updateView({ pageIndex: monthIndex }), [session, monthIndex]);
+    useLayoutEffect(() => session.updateParams({ monthIndex: session.getState().view.pageIndex }), [session, pageIndex]);
+}
+
+export default function CalendarControls() {
+    const photoIndex = useEditorState(({ photos, params }) => getMonthPhotoIndex(photos, params.monthIndex));
+
+    useMonthAsPage();
     // "Hold to compare" shows the selected photo.
     useViewOverride('selectedPhotoIndex', photoIndex);
 

@@ -1,17 +1,16 @@
 import ControlButton from '~/components/editor/ControlButton';
 import ControlRow from '~/components/editor/ControlRow';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
 
 import { formatMonthName } from './calendarPage';
 import CaptionedPhotoStrip from './CaptionedPhotoStrip';
 import { assignMonthPhotos, getMonthPhoto, MONTH_INDICES } from './monthPhotos';
-import { useShownMonth } from './useShownMonth';
 
 /** The twelve months with their photos, and the actions that move or replace them. */
 export default function MonthPhotoControls() {
     const { session, pickPhotos } = useEditor();
     const photos = useEditorState(state => state.photos);
-    const { monthIndex, showMonth } = useShownMonth();
+    const monthIndex = useParam('monthIndex');
     const items = MONTH_INDICES.map(index => ({
         photo: getMonthPhoto(photos, index),
         caption: formatMonthName(index, 'MMM'),
@@ -20,7 +19,7 @@ export default function MonthPhotoControls() {
 
     function swapPhotos(otherIndex) {
         const swappedPhotos = { [monthIndex]: items[otherIndex].photo, [otherIndex]: items[monthIndex].photo };
-        showMonth(otherIndex, assignMonthPhotos(photos, swappedPhotos));
+        session.updateDocument({ photos: assignMonthPhotos(photos, swappedPhotos), params: { monthIndex: otherIndex } });
     }
 
     async function replacePhoto() {
@@ -39,7 +38,12 @@ export default function MonthPhotoControls() {
 
     return (
         <>
-            <CaptionedPhotoStrip label="Months" items={items} selectedIndex={monthIndex} onSelect={showMonth} />
+            <CaptionedPhotoStrip
+                label="Months"
+                items={items}
+                selectedIndex={monthIndex}
+                onSelect={index => session.updateParams({ monthIndex: index })}
+            />
             <ControlRow>
                 <ControlButton
                     icon="arrow-left"

@@ -1,4 +1,4 @@
-import { setLightness } from '~/color/tones';
+import { mixColors, setLightness } from '~/color/tones';
 import { createRect, getRectCenter } from '~/graphics/geometry';
 import { createRandom } from '~/graphics/noise';
 import { createPaint, createRadialGradient } from '~/graphics/paint';
@@ -6,6 +6,14 @@ import { getCachedImage, renderPass } from '~/graphics/passes';
 import { drawImage, drawShader } from '~/graphics/shaders';
 
 const PASS_EDGE_PX = 1280;
+// A warm tint turns muddy brown when it is darkened, so the glow is mixed with night blue first.
+const NIGHT = { color: '#28309A', amount: 0.5 };
+// From the middle outwards: the OKLab lightness and the greatest chroma of the glow.
+const GLOW_TONES = [
+    [0.38, 0.075],
+    [0.23, 0.045],
+    [0.15, 0.02],
+];
 // Out-of-focus lights, from large faint discs to bright specks. Radii are fractions of the artwork's height.
 const BOKEH_LAYERS = [
     { count: 14, maxRadius: 0.085, maxOpacity: 0.07, blurRatio: 0.22 },
@@ -35,7 +43,8 @@ export function drawBackdrop(canvas, outputSize, tint) {
     const rect = createRect(outputSize);
 
     function drawLayers(passCanvas) {
-        const colors = [setLightness(tint, 0.38, 0.06), setLightness(tint, 0.23, 0.032), setLightness(tint, 0.15, 0.015)];
+        const glowColor = mixColors(tint, NIGHT.color, NIGHT.amount);
+        const colors = GLOW_TONES.map(tone => setLightness(glowColor, ...tone));
         drawShader(passCanvas, createRadialGradient({ center: getRectCenter(rect), radius: rect.height, colors }), rect);
         drawBokeh(passCanvas, outputSize, [setLightness(tint, 0.8), '#FFDFA0']);
     }

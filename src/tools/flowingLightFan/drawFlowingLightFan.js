@@ -14,9 +14,21 @@ import { getFanPose } from './fanTimeline';
 import { createLightShader } from './flowingLight';
 
 // In card heights.
-const CARD = { cornerRadius: 0.055, edgeWidth: 0.006, elevation: 0.035 };
+const CARD = { cornerRadius: 0.055, edgeWidth: 0.0055, elevation: 0.035 };
 const GILT_COLOR = '#D8BC7E';
-const SHADOW_OPACITY = 0.55;
+// The folds of a single photo are faint, because they may cross a face.
+const EDGE_OPACITIES = { sliced: { gilt: 0.14, shadow: 0.24 }, separate: { gilt: 1, shadow: 0.55 } };
+
+function createCardOutline({ cardRect }) {
+    return createRectPath(cardRect, CARD.cornerRadius * cardRect.height);
+}
+
+// Drawn for all cards before any photo, so the gilt border shows around the outline of the whole fan.
+function drawCardFrame(canvas, layout) {
+    const strokeWidth = 2 * CARD.edgeWidth * layout.cardRect.height;
+    drawRib(canvas, layout);
+    canvas.drawPath(createCardOutline(layout), createPaint({ color: GILT_COLOR, strokeWidth }));
+}
 
 function drawCardPhoto(canvas, photos, { pivot, angles, photoRects, bounds }, cardIndex) {
     if (photos.length === 1) {
@@ -30,15 +42,16 @@ function drawCardPhoto(canvas, photos, { pivot, angles, photoRects, bounds }, ca
 function drawCard(canvas, photos, layout, { cardIndex, openness, lightPosition }) {
     const { pivot, angles, cardRect } = layout;
     const degrees = angles[cardIndex] * openness;
-    const outline = createRectPath(cardRect, CARD.cornerRadius * cardRect.height);
+    const outline = createCardOutline(layout);
+    const opacities = photos.length === 1 ? EDGE_OPACITIES.sliced : EDGE_OPACITIES.separate;
     const strokeWidth = CARD.edgeWidth * cardRect.height;
     const shader = createLightShader(layout, degrees, lightPosition);
 
     drawRotated(canvas, degrees, pivot, () => {
-        drawShadow(canvas, outline, { elevation: CARD.elevation * cardRect.height, opacity: SHADOW_OPACITY });
+        drawShadow(canvas, outline, { elevation: CARD.elevation * cardRect.height, opacity: opacities.shadow });
         drawClipped(canvas, outline, () => drawCardPhoto(canvas, photos, layout, cardIndex));
         canvas.drawPath(outline, createPaint({ shader, blendMode: BlendMode.Screen }));
-        canvas.drawPath(outline, createPaint({ color: GILT_COLOR, strokeWidth }));
+        canvas.drawPath(outline, createPaint({ color: GILT_COLOR, opacity: opacities.gilt, strokeWidth }));
         canvas.drawPath(outline, createPaint({ shader, blendMode: BlendMode.Plus, strokeWidth }));
     });
 }
@@ -56,7 +69,7 @@ export function drawFlowingLightFan(canvas, context) {
 
     drawBackdrop(canvas, outputSize, tint);
     for (const degrees of angles) {
-        drawRotated(canvas, degrees * pose.openness, pivot, () => drawRib(canvas, layout));
+        drawRotated(canvas, degrees * pose.openness, pivot, () => drawCardFrame(canvas, layout));
     }
     for (const cardIndex of outerToInnerIndices) {
         drawCard(canvas, photos, layout, { ...pose, cardIndex });

@@ -8,7 +8,9 @@ const CLOSED_REST_MS = 240;
 const CLOSING_FRAME_COUNT = 8;
 const OPENING_FRAME_COUNT = 12;
 const SWEEP_FRAME_COUNT = 23;
-const POSTER_SWEEP_FRAME = 15;
+const POSTER_SWEEP_FRAME = 13;
+// The beam starts just beside the closed fan, so that the cards open into it.
+const START_LIGHT_POSITION = 0.22;
 
 function createClosingFrame(index) {
     const openness = (1 + Math.cos((Math.PI * index) / CLOSING_FRAME_COUNT)) / 2;
@@ -17,7 +19,8 @@ function createClosingFrame(index) {
 
 function createSweepFrame(index) {
     const openness = 1 - (1 - Math.min(1, index / OPENING_FRAME_COUNT) ** 1.5) ** 3;
-    return { openness, lightPosition: index / SWEEP_FRAME_COUNT, delayMs: index === 0 ? CLOSED_REST_MS : FRAME_DELAY_MS };
+    const lightPosition = START_LIGHT_POSITION + ((1 - START_LIGHT_POSITION) * index) / SWEEP_FRAME_COUNT;
+    return { openness, lightPosition, delayMs: index === 0 ? CLOSED_REST_MS : FRAME_DELAY_MS };
 }
 
 // The loop starts with the fan open, because apps that do not play a GIF show its first frame.

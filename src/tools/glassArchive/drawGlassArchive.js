@@ -17,7 +17,14 @@ const BACKDROP_BLUR_SIGMA_PX = 26;
 const GLASS_BLUR_SIGMA_PX = 90;
 const CARD_CORNER_RADIUS_PX = 110;
 const HEADING_FONT_SIZE_PX = 170;
-const CAPTION_STYLE = { fontFamily: FONT_FAMILIES.letterItalic, fontSize: 72, maxLineCount: 1, align: 'left' };
+const CAPTION_STYLE = {
+    fontFamily: FONT_FAMILIES.letterItalic,
+    fontSize: 72,
+    maxLineCount: 1,
+    align: 'left',
+    verticalAlign: 'center',
+};
+const COUNT_WIDTH_PX = 320;
 const TIMELINE = {
     dotY: 84,
     emptyRadius: 5,
@@ -48,15 +55,18 @@ function drawTimeline(canvas, rect, { monthStart, monthPhotos, color }) {
     }
 }
 
-function formatCaption(title, photoCount) {
+// The title and the count are separate paragraphs, so that a right-to-left title cannot reorder the count's words.
+function drawCaption(canvas, rect, { title, photoCount, color }) {
     const countText = photoCount === 1 ? '1 photo' : `${photoCount} photos`;
-    return title.trim() ? `${title.trim()} · ${countText}` : countText;
+
+    drawText(canvas, title, { ...rect, width: rect.width - COUNT_WIDTH_PX }, { ...CAPTION_STYLE, color });
+    drawText(canvas, countText, rect, { ...CAPTION_STYLE, color, align: title ? 'right' : 'left' });
 }
 
 function drawLettering(canvas, { month, headingRect, captionRect, timelineRect }, { photos, params }, color) {
     const monthPhotos = month.photoIndices.map(photoIndex => photos[photoIndex]);
 
-    drawText(canvas, formatCaption(params.title, monthPhotos.length), captionRect, { ...CAPTION_STYLE, color });
+    drawCaption(canvas, captionRect, { title: params.title.trim(), photoCount: monthPhotos.length, color });
     if (month.isoMonth) {
         const monthStart = parseISO(month.isoMonth);
         drawMonthHeading(canvas, monthStart, headingRect, { fontSize: HEADING_FONT_SIZE_PX, color });

@@ -50,6 +50,21 @@ function drawAdjacentMonths(canvas, page, headingRect, colors) {
     }
 }
 
+function drawCellRules(canvas, rect, columns, colors) {
+    const rowCount = columns[0].days.length;
+    const paint = createPaint({ color: colors.rule, strokeWidth: CELL_RULE_WIDTH_PX });
+
+    for (let columnIndex = 1; columnIndex < columns.length; columnIndex++) {
+        const { x } = getColumnRect(rect, columns, columnIndex);
+        canvas.drawLine(x, rect.y, x, rect.y + rect.height, paint);
+    }
+    for (let rowIndex = 1; rowIndex <= rowCount; rowIndex++) {
+        const y = rect.y + (rect.height * rowIndex) / rowCount;
+        canvas.drawLine(rect.x, y, rect.x + rect.width, y, paint);
+    }
+    drawRule(canvas, rect, { color: colors.ink });
+}
+
 // Each day has its number in the corner of a ruled cell, which leaves room to write.
 function drawPlanner(canvas, page, rect, colors) {
     const columns = listWeekdayColumns(page.monthStart, page.firstWeekday);
@@ -71,21 +86,6 @@ function drawPlanner(canvas, page, rect, colors) {
         drawDayColumn(canvas, days, daysBox, { ...textStyle, fontFamily, fontSize: DAY.fontSize });
     }
     drawCellRules(canvas, cellsRect, columns, colors);
-}
-
-function drawCellRules(canvas, rect, columns, colors) {
-    const rowCount = columns[0].days.length;
-    const paint = createPaint({ color: colors.rule, strokeWidth: CELL_RULE_WIDTH_PX });
-
-    for (let columnIndex = 1; columnIndex < columns.length; columnIndex++) {
-        const { x } = getColumnRect(rect, columns, columnIndex);
-        canvas.drawLine(x, rect.y, x, rect.y + rect.height, paint);
-    }
-    for (let rowIndex = 1; rowIndex <= rowCount; rowIndex++) {
-        const y = rect.y + (rect.height * rowIndex) / rowCount;
-        canvas.drawLine(rect.x, y, rect.x + rect.width, y, paint);
-    }
-    drawRule(canvas, rect, { color: colors.ink });
 }
 
 // A wide frame would cut the heads off an upright photo, so that gets a narrow one.

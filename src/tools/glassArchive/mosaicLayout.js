@@ -8,6 +8,8 @@ const ASPECT_RATIO_RANGE = { min: 0.66, max: 2.4 };
 const MAX_STRETCH = 1.2;
 // The first photo counts as this many when rows are filled, so its row has fewer and larger tiles.
 const FIRST_PHOTO_WEIGHT = 2.2;
+// Rows read more naturally, so columns are used only where they show much more, as with three upright photos.
+const MIN_COLUMN_AREA_GAIN = 1.25;
 const GAP_RANGE_PX = { min: 12, max: 28 };
 const TOTAL_GAP_PX = 100;
 
@@ -48,11 +50,7 @@ function divideLength(length, weights, gap) {
     }));
 }
 
-/** Arranges photos, in order, in rows of equal width. Returns their `size`, at most `maxSize`, their `rects` and the `gap`. */
-export function layoutJustifiedRows(photoSizes, maxSize) {
-    const aspectRatios = photoSizes.map(({ width, height }) =>
-        clamp(width / height, ASPECT_RATIO_RANGE.min, ASPECT_RATIO_RANGE.max),
-    );
+function layoutRows(aspectRatios, maxSize) {
     const rows = findBestRows(aspectRatios, maxSize);
     const rowHeights = listRowHeights(rows);
     const size = {
@@ -69,4 +67,30 @@ export function layoutJustifiedRows(photoSizes, maxSize) {
         })),
     );
     return { size, rects, gap };
+}
+
+function transposeSize({ width, height }) {
+    return { width: height, height: width };
+}
+
+function layoutColumns(aspectRatios, maxSize) {
+    const { size, rects, gap } = layoutRows(
+        aspectRatios.map(aspectRatio => 1 / aspectRatio),
+        transposeSize(maxSize),
+    );
+    return { size: transposeSize(size), rects: rects.map(rect => ({ x: rect.y, y: rect.x, ...transposeSize(rect) })), gap };
+}
+
+function getArea({ size }) {
+    return size.width * size.height;
+}
+
+/** Arranges photos, in order, in a rectangle of at most `maxSize`. Returns its `size`, their `rects` and the `gap`. */
+export function layoutMosaic(photoSizes, maxSize) {
+    const aspectRatios = photoSizes.map(({ width, height }) =>
+        clamp(width / height, ASPECT_RATIO_RANGE.min, ASPECT_RATIO_RANGE.max),
+    );
+    const rowLayout = layoutRows(aspectRatios, maxSize);
+    const columnLayout = layoutColumns(aspectRatios, maxSize);
+    return getArea(columnLayout) > getArea(rowLayout) * MIN_COLUMN_AREA_GAIN ? columnLayout : rowLayout;
 }

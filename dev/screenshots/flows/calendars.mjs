@@ -1,0 +1,56 @@
+import { dragOnCanvas, openTool, unlockPro } from '../editorActions.mjs';
+import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
+
+const UNDATED_PHOTO_COUNT = 3;
+
+async function saveAndReturnHome(page) {
+    await pressControl(page, /^Save to .*Album$/);
+    await page.getByRole('button', { name: 'Edit again' }).waitFor();
+    await pressControl(page, 'Back');
+}
+
+async function captureCalendar({ page, captureScreen }) {
+    await openTool(page, 'Glass Calendar');
+    await pressControl(page, 'Photos', 'tab');
+    await pressControl(page, 'September', 'radio');
+    await captureScreen('month-photos');
+    await pressControl(page, 'Export');
+    await pressControl(page, 'Whole year', 'radio');
+    await captureScreen('export-year');
+    await pressControl(page, 'This month', 'radio');
+    await saveAndReturnHome(page);
+}
+
+async function captureArchive({ page, photos, captureScreen }) {
+    await openTool(page, 'Glass Archive');
+    await pressControl(page, 'Add');
+    // Files from Browse have no capture date.
+    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Browse')]);
+    await fileChooser.setFiles(
+        photos
+            .slice(-UNDATED_PHOTO_COUNT)
+            .map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+    );
+    await page.getByText(/^Undated/).waitFor();
+    await captureScreen('archive-undated');
+    await pressControl(page, 'Export');
+    await saveAndReturnHome(page);
+}
+
+async function captureFan({ page, captureScreen }) {
+    await openTool(page, 'Flowing-Light Fan');
+    await dragOnCanvas(
+        page,
+        [0.5, 0.65].map(x => ({ x, y: 0.4 })),
+    );
+    await captureScreen('fan-dragged');
+}
+
+/** Captures the states of the calendars, the archive and the fan that the tools flow does not reach. */
+export async function captureFlow(flow) {
+    await addLibraryPhotos(flow.page, flow.photos);
+    await unlockPro(flow.page);
+    await captureCalendar(flow);
+    await captureArchive(flow);
+    await captureFan(flow);
+}
