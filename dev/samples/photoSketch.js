@@ -1,1 +1,4 @@
-export default { changes: [{ params: { strength: 30 } }] };
+export default {
+    testPhotoSize: { width: 48, height: 36 },
+    changes: [{ params: { strength: 30 } }],
+};

@@ -5,8 +5,8 @@ export function findExportError({ tool, photos, params }) {
     return findTextError(tool.textFields ?? {}, params) ?? tool.findExportError?.({ photos, params }) ?? null;
 }
 
-/** Returns whether the tool, its style or another chosen option needs PRO. */
+/** Returns whether the tool or its chosen style needs PRO. */
 export function isProArtwork({ tool, params }) {
     const toolStyle = tool.styles?.find(({ id }) => id === params.styleId);
-    return [tool, toolStyle, ...(tool.listProItems?.({ params }) ?? [])].some(item => item?.isPro);
+    return Boolean(tool.isPro || toolStyle?.isPro);
 }

@@ -18,8 +18,8 @@ export default function AlbumSource({ toolId, selectedIds, onPress }) {
         [allCreations, toolId],
     );
 
-    function handlePress({ id, tool, outputUri }) {
-        onPress({ id, uri: mediaStore.getFileUri(outputUri), sourceToolId: tool });
+    function handlePress({ id, outputUri }) {
+        onPress({ id, uri: mediaStore.getFileUri(outputUri) });
     }
 
     return (

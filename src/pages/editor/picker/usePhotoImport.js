@@ -24,8 +24,7 @@ async function importEachAsset(services, assets, { shouldKeepTransparency, onPro
                 await services.mediaPicker.releaseAsset(asset);
             } else {
                 onProgress({ index, count: assets.length });
-                const photo = await importPhoto(services, asset, { shouldKeepTransparency });
-                photos.push({ ...photo, sourceToolId: asset.sourceToolId });
+                photos.push(await importPhoto(services, asset, { shouldKeepTransparency }));
             }
         } catch (error) {
             reportPhotoError(error);

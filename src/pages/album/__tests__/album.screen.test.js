@@ -1,0 +1,210 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { CREATION_RECORD } from '~/storage/creationRecord';
+import { STAMP_RECORD } from '~/storage/stampRecord';
+import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
+
+import { createTestCreation, storeTestCreation } from '../../../../test/editor/createTestCreation';
+import { fireGesture } from '../../../../test/editor/editorActions';
+import { pressControl, renderApp } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+
+const TILE_LABEL_PATTERN = /, \d+ Jun 2026$/;
+const CREATED_AT = '2026-06-15T12:00:00.000Z';
+
+async function openAlbum(creationFields, { services = createTestServices(), records } = {}) {
+    for (const fields of creationFields) {
+        await storeTestCreation(services, fields);
+    }
+    const { user } = await renderApp({ services, records });
+    await pressControl(user, 'Album');
+    return { user, services };
+}
+
+async function listTileTitles() {
+    const tiles = await screen.findAllByLabelText(TILE_LABEL_PATTERN);
+    return tiles.map(tile => tile.props.accessibilityLabel.replace(TILE_LABEL_PATTERN, ''));
+}
+
+async function openViewer(fields) {
+    const app = await openAlbum([fields]);
+    await pressControl(app.user, TILE_LABEL_PATTERN);
+    fireEvent(await screen.findByTestId('creation-image'), 'layout', {
+        nativeEvent: { layout: { width: 390, height: 600 } },
+    });
+    return app;
+}
+
+function getViewerImageProps() {
+    return within(screen.getByTestId('creation-image')).UNSAFE_getByType(Image).props;
+}
+
+describe('grid', () => {
+    test('the empty Album leads to the tools', async () => {
+        const { user } = await openAlbum([]);
+
+        await pressControl(user, 'Make something');
+
+        expect(await screen.findByLabelText('Privacy Mosaic')).toBeOnTheScreen();
+    });
+
+    test('lists the newest creation first', async () => {
+        await openAlbum([{ tool: 'privacyMosaic' }, { tool: 'postcard' }]);
+
+        expect(await listTileTitles()).toEqual(['Postcard', 'Privacy Mosaic']);
+    });
+
+    test('filters by tool', async () => {
+        const { user } = await openAlbum([{ tool: 'privacyMosaic' }, { tool: 'postcard' }]);
+
+        await pressControl(user, 'Postcard', 'radio');
+
+        expect(await listTileTitles()).toEqual(['Postcard']);
+    });
+
+    test('mounts only the tiles near the screen', async () => {
+        const records = Array.from({ length: 1000 }, () => ({ recordType: CREATION_RECORD, record: createTestCreation() }));
+
+        await openAlbum([], { records });
+
+        expect((await listTileTitles()).length).toBeLessThan(120);
+    });
+
+    test('finds thumbnails after the app’s container has moved', async () => {
+        const services = createTestServices();
+        const { thumbnailUri } = await storeTestCreation(services);
+        services.mediaStore.setDirectoryUri('file:///moved/media');
+
+        await openAlbum([], { services });
+
+        const tile = await screen.findByLabelText(TILE_LABEL_PATTERN);
+        expect(within(tile).UNSAFE_getByType(Image).props.source).toBe(`file:///moved/media/${thumbnailUri}`);
+    });
+});
+
+describe('selection', () => {
+    async function requestDeleteOfAll(user) {
+        await pressControl(user, 'Select');
+        await pressControl(user, 'Select all');
+        await pressControl(user, 'Delete selected');
+    }
+
+    test('a delete spares the creations that the filter hides', async () => {
+        const { user, services } = await openAlbum([{ tool: 'privacyMosaic' }, { tool: 'postcard' }, { tool: 'postcard' }]);
+        await pressControl(user, 'Postcard', 'radio');
+
+        await requestDeleteOfAll(user);
+        await user.press(await screen.findByLabelText('Delete'));
+
+        expect(await listTileTitles()).toEqual(['Privacy Mosaic']);
+        expect(services.mediaStore.files.size).toBe(2);
+    });
+
+    test('a delete names the stub and the stamp that go with it, and leaves nothing behind', async () => {
+        const stub = {
+            id: 'a',
+            creationId: 'ticket',
+            title: 'Gig',
+            date: '2026-06-15',
+            code: 'A',
+            signature: 'A',
+            createdAt: CREATED_AT,
+        };
+        const stamp = {
+            id: 'b',
+            creationId: 'stamp',
+            denomination: '1st',
+            postmarkDate: '2026-06-15',
+            createdAt: CREATED_AT,
+        };
+        const records = [
+            { recordType: TICKET_STUB_RECORD, record: stub },
+            { recordType: STAMP_RECORD, record: stamp },
+        ];
+        const { user, services } = await openAlbum([{ id: 'ticket' }, { id: 'stamp' }], { records });
+
+        await requestDeleteOfAll(user);
+        await screen.findByText(/deletes 1 ticket stub.*removes 1 stamp/);
+        await user.press(await screen.findByLabelText('Delete'));
+
+        await screen.findByText('Nothing here yet');
+        expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual([]);
+    });
+
+    test('Cancel deletes nothing', async () => {
+        const { user } = await openAlbum([{}]);
+
+        await requestDeleteOfAll(user);
+        await pressControl(user, 'Cancel');
+
+        expect(await listTileTitles()).toHaveLength(1);
+    });
+
+    test('Back ends a selection that a long press started', async () => {
+        const { user } = await openAlbum([{}]);
+        fireEvent(await screen.findByLabelText(TILE_LABEL_PATTERN), 'longPress');
+        await screen.findByText('1 selected');
+
+        await pressControl(user, 'Back');
+
+        expect(await screen.findByLabelText('Select')).toBeOnTheScreen();
+    });
+});
+
+describe('viewer', () => {
+    test('Save adds the output to Photos', async () => {
+        const { user, services } = await openViewer({ outputUri: 'output.png' });
+
+        await pressControl(user, 'Save to Photos');
+
+        expect(services.photoLibrary.savedImages).toMatchObject([{ fileUri: services.mediaStore.getFileUri('output.png') }]);
+    });
+
+    test('a double tap zooms in', async () => {
+        await openViewer({});
+
+        await fireGesture('zoom-double-tap', [{ x: 195, y: 300 }]);
+
+        expect(getViewerImageProps().style.at(-1).transform).toContainEqual({ scale: 2.5 });
+    });
+
+    test('a PDF shows its first page, and can be shared but not saved to Photos', async () => {
+        const { user, services } = await openViewer({ outputUri: 'year.pdf', thumbnailUri: 'page.jpg', pageCount: 12 });
+
+        await pressControl(user, 'Share');
+
+        expect(getViewerImageProps().source).toMatch(/page\.jpg$/);
+        expect(screen.queryByLabelText('Save to Photos')).toBeNull();
+        expect(services.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
+    });
+
+    test('with Reduce Motion a GIF waits for Play', async () => {
+        const { user } = await openViewer({ outputUri: 'card.gif', thumbnailUri: 'still.jpg' });
+        expect(getViewerImageProps().source).toMatch(/still\.jpg$/);
+
+        await pressControl(user, 'Play');
+
+        expect(getViewerImageProps().source).toMatch(/card\.gif$/);
+    });
+
+    test('a creation whose file is missing says so, and can be deleted', async () => {
+        const { user, services } = await openAlbum([{}]);
+        services.mediaStore.files.clear();
+
+        await pressControl(user, TILE_LABEL_PATTERN);
+        await screen.findByText('This file is missing');
+        await pressControl(user, 'Delete creation');
+        await user.press(await screen.findByLabelText('Delete'));
+
+        expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+    });
+
+    test('Edit again says when the source photos are missing', async () => {
+        const { user } = await openViewer({ tool: 'postcard', photos: [{ fileName: 'a.jpg', previewFileName: 'b.jpg' }] });
+
+        await pressControl(user, 'Edit again');
+
+        expect(await screen.findByText('This can’t be edited again')).toBeOnTheScreen();
+    });
+});

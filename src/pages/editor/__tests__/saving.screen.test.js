@@ -1,0 +1,226 @@
+import { AppState } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
+import { TOOLS } from '~/tools/registry';
+
+import {
+    addLibraryPhotos,
+    choosePhotos,
+    dragSlider,
+    getEditorState,
+    openTab,
+    openTool,
+    saveCreation,
+    waitForEditor,
+} from '../../../../test/editor/editorActions';
+import { getPixel } from '../../../../test/pixels/measurePixels';
+import { createScenePhoto, createSolidPhoto } from '../../../../test/pixels/photoFactories';
+import { decodePixels } from '../../../../test/pixels/renderPixels';
+import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
+
+jest.mock('~/tools/registry', () => jest.requireActual('../../../../test/editor/createTestRegistry').createTestRegistry());
+
+const [tool] = TOOLS;
+
+function countCreations({ keyValueStore }) {
+    return [...keyValueStore.items.keys()].filter(key => key.startsWith('creation:')).length;
+}
+
+async function startExport(user, buttonName = 'Save to Photos and Album') {
+    await pressControl(user, 'Export');
+    await pressControl(user, buttonName);
+}
+
+async function resumeWork(user) {
+    await pressControl(user, tool.title);
+    await pressControl(user, 'Carry on editing');
+}
+
+describe('export', () => {
+    test('Save adds the page on screen to Photos', async () => {
+        const { user, services } = await openTool(tool, {
+            photos: ['white', 'blue'].map(color => createSolidPhoto({ color })),
+        });
+        await pressControl(user, 'Next page');
+
+        await saveCreation(user, services);
+
+        expect(getPixel(decodePixels(services.photoLibrary.savedImages[0].bytes), 9, 9)).toEqual([0, 0, 255, 255]);
+    });
+
+    test('Share sends the chosen format and keeps it in the Album', async () => {
+        const { user, services } = await openTool(tool);
+        await pressControl(user, 'Export');
+
+        await pressControl(user, 'PDF', 'radio');
+        await pressControl(user, 'Share');
+
+        await waitFor(() => expect(services.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]));
+        expect(countCreations(services)).toBe(1);
+    });
+
+    test('the creation holds the parameters derived from the last edit', async () => {
+        const { user, services } = await openTool(tool);
+        await user.type(screen.getByLabelText('Caption'), 'hi');
+
+        expect((await saveCreation(user, services)).params.heading).toBe('HI');
+    });
+
+    test('a double tap saves once', async () => {
+        const { user, services } = await openTool(tool);
+        await pressControl(user, 'Export');
+        const saveButton = await screen.findByLabelText('Save to Photos and Album');
+
+        act(() => [1, 2].forEach(() => fireEvent.press(saveButton)));
+
+        await screen.findByText('Saved to Photos');
+        expect(services.photoLibrary.savedImages).toHaveLength(1);
+    });
+
+    test('a refused photo library permission keeps the creation in the Album', async () => {
+        const { user, services } = await openTool(tool);
+        services.photoLibrary.setPermission('denied');
+
+        await startExport(user);
+
+        expect(await screen.findByText(/isn’t allowed to add to Photos/)).toBeOnTheScreen();
+        expect(countCreations(services)).toBe(1);
+    });
+
+    test('a full disk is reported, and the export works once there is space', async () => {
+        const { user, services } = await openTool(tool);
+        services.mediaStore.setDiskFull(true);
+        await startExport(user);
+        await screen.findByText(/out of storage/);
+
+        services.mediaStore.setDiskFull(false);
+        await pressControl(user, 'Save to Photos and Album');
+
+        await screen.findByLabelText('Edit again');
+        expect(countCreations(services)).toBe(1);
+    });
+
+    test('Cancel stops an export and saves nothing', async () => {
+        const { user, services } = await openTool(tool);
+        const { readFile } = services.cacheStore;
+        const pendingReads = [];
+        services.cacheStore.readFile = fileName =>
+            new Promise(resolve => pendingReads.push(() => resolve(readFile(fileName))));
+        await startExport(user);
+        await screen.findByRole('progressbar');
+
+        await pressControl(user, 'Cancel');
+        pendingReads.forEach(finishRead => finishRead());
+
+        await screen.findByLabelText('Share');
+        expect(services.mediaStore.files.size).toBe(0);
+    });
+
+    test('text over its limit is kept and blocks the export', async () => {
+        const { user } = await openTool(tool);
+        await user.type(screen.getByLabelText('Caption'), 'abcdefg');
+
+        await pressControl(user, 'Export');
+
+        expect(screen.getByRole('alert')).toHaveTextContent('Caption: 2 characters too many.');
+        expect(getEditorState().params.caption).toBe('abcdefg');
+        expect(screen.queryByLabelText('Share')).toBeNull();
+    });
+
+    test('a PRO style in restored work leads a free user to Support', async () => {
+        const record = {
+            id: tool.id,
+            creationId: 'next',
+            photos: [],
+            params: { styleId: 'gold' },
+            updatedAt: '2027-01-01T12:00:00Z',
+        };
+        const { user, services } = await renderApp({ records: [{ recordType: UNFINISHED_WORK_RECORD, record }] });
+        addLibraryPhotos(services, [createScenePhoto()]);
+        await resumeWork(user);
+        await choosePhotos(user, 1);
+
+        await startExport(user);
+
+        expect(await screen.findByLabelText(/^Restore purchase/)).toBeOnTheScreen();
+        expect(countCreations(services)).toBe(0);
+    });
+
+    test('Edit again opens the saved edit, and its export is a second creation with the same sources', async () => {
+        const { user, services } = await openTool(tool);
+        await dragSlider('Tint', 40);
+        const { sourceUris } = await saveCreation(user, services);
+
+        await pressControl(user, 'Edit again');
+        await waitForEditor();
+
+        expect(await saveCreation(user, services)).toMatchObject({ sourceUris, params: { tint: 40 } });
+        expect(countCreations(services)).toBe(2);
+    });
+});
+
+describe('unfinished work', () => {
+    test('is on disk after a pause, and is restored after a restart', async () => {
+        const { services } = await openTool(tool);
+        await dragSlider('Tint', 40);
+        await waitFor(() => expect(services.keyValueStore.items.get('unfinishedWork:tint')).toContain('"tint":40'));
+
+        const { user } = await restartApp(services);
+        await resumeWork(user);
+        await waitForEditor();
+
+        expect(getEditorState().params.tint).toBe(40);
+    });
+
+    test('is written at once when the app goes to the background', async () => {
+        const { services } = await openTool(tool);
+        const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+        await dragSlider('Tint', 40);
+
+        handleAppStateChange('background');
+
+        expect(services.keyValueStore.items.get('unfinishedWork:tint')).toContain('"tint":40');
+    });
+
+    test('Keep for later deletes the photos that the edit no longer uses', async () => {
+        const { user, services } = await openTool(tool, { photos: [createScenePhoto(), createScenePhoto()] });
+        await openTab(user, 'Photo');
+        await pressControl(user, 'Remove');
+        const [{ fileName, previewFileName }] = getEditorState().photos;
+
+        await pressControl(user, 'Back');
+        await pressControl(user, 'Keep for later');
+
+        expect([...services.cacheStore.files.keys()]).toEqual([fileName, previewFileName]);
+    });
+
+    test('can be discarded when it is offered', async () => {
+        const { services } = await openTool(tool);
+        const { user } = await restartApp(services);
+
+        await pressControl(user, tool.title);
+        await pressControl(user, 'Discard and start again');
+
+        expect(await screen.findByLabelText('Library photo')).toBeOnTheScreen();
+        expect(services.cacheStore.files.size).toBe(0);
+    });
+
+    test('untouched work is discarded without a question', async () => {
+        const { user, services } = await openTool(tool);
+
+        await pressControl(user, 'Back');
+
+        expect(await screen.findByLabelText('Mode')).toBeOnTheScreen();
+        expect([...services.cacheStore.files.keys(), ...services.keyValueStore.items.keys()]).toEqual([]);
+    });
+
+    test('a failed autosave tells the user', async () => {
+        const { services } = await openTool(tool);
+        services.keyValueStore.setDiskFull(true);
+
+        await dragSlider('Tint', 40);
+
+        expect(await screen.findByText(/can’t be kept for later/)).toBeOnTheScreen();
+    });
+});

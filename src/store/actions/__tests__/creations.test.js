@@ -1,0 +1,231 @@
+import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
+import { readRecord } from '~/storage/records';
+import { STAMP_RECORD } from '~/storage/stampRecord';
+import { listPhotoFileNames } from '~/storage/unfinishedWorkRecord';
+import { createStore } from '~/store/createStore';
+
+import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
+import { deleteCreations, saveCreation } from '../creations';
+import { deleteUnreferencedFiles } from '../fileCleanup';
+import { discardUnfinishedWork, loadUnfinishedWork, saveUnfinishedWork } from '../unfinishedWork';
+
+const BYTES = Uint8Array.of(1, 2, 3);
+const PHOTO = { fileName: 'photo.jpg', previewFileName: 'photo-preview.jpg' };
+const WORK_ID = 'stampStudio';
+const WRITE_METHODS = [
+    ['keyValueStore', 'setItems'],
+    ['keyValueStore', 'removeItems'],
+    ['mediaStore', 'saveFile'],
+    ['mediaStore', 'deleteFile'],
+    ['cacheStore', 'deleteFile'],
+];
+
+function runThunk(services, thunk) {
+    return createStore(services).dispatch(thunk);
+}
+
+function saveStamp(services, id) {
+    const createRecords = ({ createdAt }) => [
+        {
+            recordType: STAMP_RECORD,
+            record: { id, creationId: id, denomination: '1st', postmarkDate: '2027-01-01', createdAt },
+        },
+    ];
+    const output = { bytes: BYTES, format: 'png', width: 1, height: 1, thumbnail: { bytes: BYTES, format: 'png' } };
+    const extraFiles = { video: { bytes: BYTES, extension: 'mov' } };
+    return runThunk(
+        services,
+        saveCreation({ id, toolId: WORK_ID, params: {}, photos: [PHOTO], output, extraFiles, createRecords }),
+    );
+}
+
+async function exportWork(services) {
+    await saveStamp(services, 'first');
+    await runThunk(services, discardUnfinishedWork(WORK_ID, [PHOTO]));
+}
+
+async function createServicesWithWork() {
+    const services = createMemoryDeviceServices();
+    await Promise.all(listPhotoFileNames([PHOTO]).map(fileName => services.cacheStore.saveFile(fileName, BYTES)));
+    await runThunk(services, saveUnfinishedWork({ id: WORK_ID, creationId: 'first', photos: [PHOTO], params: {} }));
+    return services;
+}
+
+async function createServicesWithCreation() {
+    const services = await createServicesWithWork();
+    await exportWork(services);
+    return services;
+}
+
+function listStoredNames({ keyValueStore, mediaStore, cacheStore }) {
+    const [keys, mediaFileNames, cacheFileNames] = [keyValueStore.items, mediaStore.files, cacheStore.files].map(map =>
+        [...map.keys()].sort(),
+    );
+    return { keys, mediaFileNames, cacheFileNames };
+}
+
+// Returns services on the same storage that call `interceptWrite(writeIndex, runWrite)` for each write.
+function interceptWrites(services, interceptWrite) {
+    const interceptedServices = { ...services };
+    let writeCount = 0;
+    for (const [serviceName, methodName] of WRITE_METHODS) {
+        const write = (...args) => interceptWrite(writeCount++, () => services[serviceName][methodName](...args));
+        interceptedServices[serviceName] = { ...interceptedServices[serviceName], [methodName]: write };
+    }
+    return interceptedServices;
+}
+
+// Resolves with true when `task` reaches write number `killIndex`, which never happens, and with false when it ends first.
+function killAtWrite(services, killIndex, task) {
+    return new Promise((resolve, reject) => {
+        const interceptWrite = (writeIndex, runWrite) =>
+            writeIndex < killIndex ? runWrite() : new Promise(() => resolve(true));
+        task(interceptWrites(services, interceptWrite)).then(() => resolve(false), reject);
+    });
+}
+
+// Returns the distinct states that the next launch leaves, over a kill at each write of `task`.
+async function listStatesAfterKills(createServices, task) {
+    const states = new Set();
+    for (let killIndex = 0, isKilled = true; isKilled; killIndex++) {
+        const services = await createServices();
+        isKilled = await killAtWrite(services, killIndex, task);
+        await runThunk(services, deleteUnreferencedFiles()).unwrap();
+        states.add(JSON.stringify(listStoredNames(services)));
+    }
+    return [...states].map(json => JSON.parse(json));
+}
+
+describe('export', () => {
+    test('stores the output, the sources and the tool’s records', async () => {
+        const services = await createServicesWithCreation();
+
+        const creation = await readRecord(services.keyValueStore, CREATION_RECORD, 'first');
+
+        expect(listStoredNames(services)).toEqual({
+            keys: ['creation:first', 'stamp:first'],
+            mediaFileNames: [...listOutputFileNames(creation), ...creation.sourceUris].sort(),
+            cacheFileNames: [],
+        });
+    });
+
+    test('a kill at any write leaves the unfinished work or the whole creation', async () => {
+        const expectedStates = [await createServicesWithWork(), await createServicesWithCreation()].map(listStoredNames);
+
+        expect(await listStatesAfterKills(createServicesWithWork, exportWork)).toEqual(expectedStates);
+    });
+
+    test.each([0, 1, 2, 3, 4, 5, 6])('a disk that fills at write %i leaves no record and no file', async fullIndex => {
+        const services = await createServicesWithWork();
+        const fillingServices = interceptWrites(services, (writeIndex, runWrite) => {
+            [services.mediaStore, services.keyValueStore].forEach(store => store.setDiskFull(writeIndex >= fullIndex));
+            return runWrite();
+        });
+
+        await expect(saveStamp(fillingServices, 'first')).rejects.toMatchObject({ code: 'disk-full' });
+
+        const { keys, mediaFileNames } = listStoredNames(services);
+        expect(keys.filter(key => key.endsWith(':first'))).toEqual([]);
+        expect(mediaFileNames).toEqual([]);
+    });
+
+    test('a failure keeps the sources that an earlier creation uses', async () => {
+        const services = await createServicesWithCreation();
+        const { mediaFileNames } = listStoredNames(services);
+        services.keyValueStore.setDiskFull(true);
+
+        await expect(saveStamp(services, 'second')).rejects.toMatchObject({ code: 'disk-full' });
+
+        expect(listStoredNames(services).mediaFileNames).toEqual(mediaFileNames);
+    });
+});
+
+describe('delete', () => {
+    const EMPTY_STATE = { keys: [], mediaFileNames: [], cacheFileNames: [] };
+    const deleteFirstCreation = services => runThunk(services, deleteCreations(['first']));
+
+    test('a kill at any write leaves the whole creation or nothing', async () => {
+        const expectedStates = [listStoredNames(await createServicesWithCreation()), EMPTY_STATE];
+
+        expect(await listStatesAfterKills(createServicesWithCreation, deleteFirstCreation)).toEqual(expectedStates);
+    });
+
+    test('works on a full disk', async () => {
+        const services = await createServicesWithCreation();
+        services.keyValueStore.setDiskFull(true);
+
+        await deleteFirstCreation(services);
+
+        expect(listStoredNames(services)).toEqual(EMPTY_STATE);
+    });
+
+    test('keeps the sources that another creation uses', async () => {
+        const services = await createServicesWithCreation();
+        await saveStamp(services, 'second');
+
+        await deleteFirstCreation(services);
+
+        expect(await services.mediaStore.hasFile(PHOTO.fileName)).toBe(true);
+    });
+
+    test('keeps the sources that an unreadable creation could use', async () => {
+        const services = await createServicesWithCreation();
+        services.keyValueStore.items.set('creation:damaged', '{');
+
+        await deleteFirstCreation(services);
+
+        expect(listStoredNames(services).mediaFileNames).toEqual(listPhotoFileNames([PHOTO]).sort());
+    });
+});
+
+describe('launch cleanup', () => {
+    test.each([
+        ['creation:first', createServicesWithCreation],
+        [`unfinishedWork:${WORK_ID}`, createServicesWithWork],
+    ])('deletes no file when %s cannot be read', async (key, createServices) => {
+        const services = await createServices();
+        await killAtWrite(services, 1, killedServices => saveStamp(killedServices, 'second'));
+        services.keyValueStore.items.set(key, '{');
+        const { mediaFileNames, cacheFileNames } = listStoredNames(services);
+
+        await runThunk(services, deleteUnreferencedFiles()).unwrap();
+
+        expect(listStoredNames(services)).toMatchObject({ mediaFileNames, cacheFileNames });
+    });
+
+    test('lists no records after a normal exit', async () => {
+        const services = await createServicesWithCreation();
+        const listKeysSpy = jest.spyOn(services.keyValueStore, 'listKeys');
+
+        await runThunk(services, deleteUnreferencedFiles()).unwrap();
+
+        expect(listKeysSpy).not.toHaveBeenCalled();
+    });
+});
+
+describe('unfinished work', () => {
+    test('loses only its photos when the system empties the cache', async () => {
+        const services = await createServicesWithWork();
+        services.cacheStore.files.clear();
+
+        expect(await runThunk(services, loadUnfinishedWork(WORK_ID))).toMatchObject({
+            photos: [],
+            params: {},
+            missingPhotoCount: 1,
+        });
+    });
+
+    test('is not offered once its creation exists', async () => {
+        const services = await createServicesWithWork();
+        await saveStamp(services, 'first');
+
+        expect(await runThunk(services, loadUnfinishedWork(WORK_ID))).toBeNull();
+    });
+
+    test('does not block its tool when it is damaged', async () => {
+        const services = createMemoryDeviceServices();
+        services.keyValueStore.items.set(`unfinishedWork:${WORK_ID}`, '{');
+
+        expect(await runThunk(services, loadUnfinishedWork(WORK_ID))).toBeNull();
+    });
+});

@@ -1,0 +1,142 @@
+import { createHash } from 'node:crypto';
+
+import { createEditorSession } from '~/components/editor/createEditorSession';
+import { getFrameDelaysMs, getOutputSize } from '~/graphics/artwork';
+import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
+import { exportArtwork } from '~/graphics/exportArtwork';
+import { createRect } from '~/graphics/geometry';
+import { renderPass } from '~/graphics/passes';
+import { drawImage } from '~/graphics/shaders';
+
+import { limitRenderSize } from '../../../test/editor/limitRenderSize';
+import { loadToolSample } from '../../../test/editor/toolSamples';
+import { countUndisposedObjects } from '../../../test/pixels/countUndisposedObjects';
+import { getMeanDifference } from '../../../test/pixels/measurePixels';
+import { readPhotoFile } from '../../../test/pixels/photoFactories';
+import { createTestArtwork, decodePixels, drawPixels } from '../../../test/pixels/renderPixels';
+import { TOOLS } from '../registry';
+
+const FILE_EDGE_PX = 64;
+const COMPARED_EXPORT_EDGE_PX = 192;
+const PREVIEW_EDGE_PX = 96;
+const GIF_FRAME_COUNT = 5;
+// The mean difference per channel, out of 255, that grain, dither and JPEG compression account for.
+const PREVIEW_TOLERANCE = 5;
+
+// Keeps the animation's duration with fewer frames, because each frame costs as much as a still.
+function reduceFrameCount(artwork) {
+    const durationMs = getFrameDelaysMs(artwork).reduce((sum, delayMs) => sum + delayMs, 0);
+    const delaysMs = Array(GIF_FRAME_COUNT).fill(durationMs / GIF_FRAME_COUNT);
+    return { ...artwork, tool: { ...artwork.tool, getFrameDelaysMs: () => delaysMs } };
+}
+
+async function hashExportedFile(artwork, pageIndex) {
+    const { bytes } = await exportArtwork(reduceFrameCount(artwork), { readFile: readPhotoFile, pageIndex });
+    return createHash('sha256').update(bytes).digest('hex');
+}
+
+async function drawPreview(artwork, size) {
+    const renderer = createPreviewRenderer({ readFile: readPhotoFile });
+    const { picture, outputSize } = await renderer.recordPreview(artwork, { maxEdgePx: PREVIEW_EDGE_PX });
+    const pixels = drawPixels(size, canvas => {
+        const screenImage = renderPass(outputSize, screenCanvas => screenCanvas.drawPicture(picture));
+        drawImage(canvas, screenImage, createRect(size));
+    });
+    picture.dispose();
+    await renderer.dispose();
+    return pixels;
+}
+
+beforeEach(() => limitRenderSize(FILE_EDGE_PX));
+
+describe.each(TOOLS.map(tool => [tool.id, tool]))('%s', (toolId, tool) => {
+    const { photos, params: sampleParams, changes = [] } = loadToolSample(tool);
+    const createArtwork = ({ params, outputFormat } = {}) =>
+        createTestArtwork(tool, { photos, params: { ...sampleParams, ...params }, outputFormat });
+    let sampleHash;
+
+    beforeAll(async () => {
+        limitRenderSize(FILE_EDGE_PX);
+        sampleHash = await hashExportedFile(createArtwork());
+    });
+
+    test('its sample changes every parameter', () => {
+        const changedNames = ['styleId', ...changes.flatMap(change => Object.keys(change.params))];
+
+        expect(changedNames).toEqual(expect.arrayContaining(Object.keys(tool.createDefaultParams({ photos }))));
+    });
+
+    test('each parameter changes the exported file', async () => {
+        const ineffectiveChanges = [];
+        for (const { params, given } of changes) {
+            const baseHash = given ? await hashExportedFile(createArtwork(given), given.pageIndex) : sampleHash;
+            const changedArtwork = createArtwork({ ...given, params: { ...given?.params, ...params } });
+            if ((await hashExportedFile(changedArtwork, given?.pageIndex)) === baseHash) {
+                ineffectiveChanges.push(params);
+            }
+        }
+
+        expect(ineffectiveChanges).toEqual([]);
+    });
+
+    test('each style exports a different file', async () => {
+        const otherStyles = (tool.styles ?? []).filter(({ id }) => id !== createArtwork().params.styleId);
+        const hashes = [sampleHash];
+        for (const { id } of otherStyles) {
+            hashes.push(await hashExportedFile(createArtwork({ params: { styleId: id } })));
+        }
+
+        expect(new Set(hashes).size).toBe(hashes.length);
+    });
+
+    test.each(['undo', 'reset'])('%s restores the exported file', async methodName => {
+        const { params } = createArtwork();
+        const session = createEditorSession({ photos: [], params, createInitialParams: () => createArtwork().params });
+        session.updateParams(Object.assign({ styleId: null }, ...changes.map(change => change.params)));
+
+        session[methodName]();
+
+        expect(await hashExportedFile({ ...createArtwork(), params: session.getState().params })).toBe(sampleHash);
+    });
+
+    test('the preview matches the scaled-down export', async () => {
+        const artwork = createArtwork();
+        limitRenderSize(COMPARED_EXPORT_EDGE_PX);
+        // A still of the same draw stands for a GIF's poster frame and a PDF's first page.
+        const outputFormat = tool.outputFormats[0] === 'png' ? 'png' : 'jpeg';
+        const { bytes } = await exportArtwork({ ...artwork, outputFormat }, { readFile: readPhotoFile });
+        const expectedPixels = decodePixels(bytes, PREVIEW_EDGE_PX);
+
+        const previewPixels = await drawPreview({ ...artwork, outputFormat }, expectedPixels);
+
+        expect(getMeanDifference(previewPixels, expectedPixels)).toBeLessThan(PREVIEW_TOLERANCE);
+    });
+
+    test('a preview and an export dispose every Skia object', async () => {
+        const undisposedCount = await countUndisposedObjects(async () => {
+            await drawPreview(createArtwork(), { width: 1, height: 1 });
+            await hashExportedFile(createArtwork());
+        });
+
+        expect(undisposedCount).toBe(0);
+    });
+});
+
+test.each(TOOLS.filter(tool => tool.getPhotoFrame).map(tool => [tool.id, tool]))(
+    '%s draws the crop of the photo in its frame',
+    async (toolId, tool) => {
+        const artwork = createTestArtwork(tool, { ...loadToolSample(tool), outputFormat: tool.outputFormats[0] });
+        const { photoIndex } = tool.getPhotoFrame({
+            ...artwork,
+            outputSize: getOutputSize(artwork),
+            pageIndex: 0,
+            selectedPhotoIndex: 0,
+        });
+        const photos = artwork.photos.with(photoIndex, {
+            ...artwork.photos[photoIndex],
+            crop: { centerX: 0.7, centerY: 0.3, zoom: 3 },
+        });
+
+        expect(await hashExportedFile({ ...artwork, photos })).not.toBe(await hashExportedFile(artwork));
+    },
+);
