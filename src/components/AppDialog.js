@@ -1,10 +1,14 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { RADII, SPACING } from '~/global/theme';
 
 /** A dialog that scrolls and stays above the keyboard. Render it while it is open. */
 export default function AppDialog({ title, actions, onDismiss, children }) {
+    // KeyboardAvoidingView does not know of a keyboard that opened before it mounted.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
+
     return (
         <Portal>
             <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -24,7 +28,8 @@ export default function AppDialog({ title, actions, onDismiss, children }) {
 
 const styles = StyleSheet.create({
     container: { flex: 1 },
-    dialog: { maxHeight: '90%', borderRadius: RADII.lg },
+    // On iOS, Paper wraps the dialog in a view of the dialog's own height, so a smaller percentage would cut its content.
+    dialog: { flexShrink: 1, maxHeight: '100%', marginVertical: SPACING.lg, borderRadius: RADII.lg },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm, padding: SPACING.lg },
 });

@@ -38,8 +38,9 @@ export default function BottomSheet({ title, onDismiss, children }) {
 }
 
 const styles = StyleSheet.create({
-    modal: { justifyContent: 'flex-end', marginBottom: 0 },
-    sheet: { maxHeight: '88%', borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
+    modal: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
+    // On iOS, Paper wraps the sheet in a view of the sheet's own height, so a smaller percentage would cut its content.
+    sheet: { maxHeight: '100%', borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
     header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
     title: { flex: 1 },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { useTheme } from 'react-native-paper';
@@ -12,8 +12,6 @@ import { formatIsoDate } from '~/global/dates';
 export default function IosDatePickerDialog({ isoDate, onConfirm, onDismiss }) {
     const theme = useTheme();
     const [selectedDate, setSelectedDate] = useState(() => parseISO(isoDate));
-
-    useEffect(() => Keyboard.dismiss(), []);
 
     const actions = (
         <>
