@@ -3,11 +3,14 @@ import { Text, useTheme } from 'react-native-paper';
 
 import { RADII, SPACING } from '~/global/theme';
 
+import { useAnnouncement } from './useAnnouncement';
+
 /** The label, outline, counter and error message around a form control. */
 export default function FieldFrame({ label, counterText, errorMessage, isFocused, style, children }) {
     const { colors } = useTheme();
     const outlineColor = isFocused ? colors.primary : colors.outline;
     const captionStyle = { color: colors.onSurfaceVariant };
+    useAnnouncement(errorMessage);
 
     return (
         <View style={[styles.field, style]}>

@@ -5,7 +5,15 @@ import { useTheme } from 'react-native-paper';
 export default function LoadingIndicator({ label = 'Loading' }) {
     const { colors } = useTheme();
 
-    return <ActivityIndicator aria-label={label} size="large" color={colors.primary} style={styles.indicator} />;
+    return (
+        <ActivityIndicator
+            accessible
+            accessibilityLabel={label}
+            size="large"
+            color={colors.primary}
+            style={styles.indicator}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { useEffect, useMemo } from 'react';
+import { Appearance, StyleSheet, useColorScheme, View } from 'react-native';
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -9,12 +9,16 @@ import { selectSettings } from '~/store/reducers/settings';
 
 import ToastHost from './ToastHost';
 
-/** Applies the user's appearance settings to `children`, the status bar and toasts. */
+/** Applies the user's appearance settings to `children`, toasts and the system's bars, keyboard and dialogs. */
 export default function ThemedRoot({ children }) {
     const { colorScheme, accentId } = useSelector(selectSettings);
     const systemColorScheme = useColorScheme();
     const isDark = (colorScheme === 'system' ? systemColorScheme : colorScheme) === 'dark';
     const theme = useMemo(() => createTheme({ isDark, accentId }), [isDark, accentId]);
+
+    useEffect(() => {
+        Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
+    }, [colorScheme]);
 
     return (
         <View style={[styles.root, { backgroundColor: theme.colors.background }]}>

@@ -4,6 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import { useAnnouncement } from '~/components/useAnnouncement';
 import { SPACING } from '~/global/theme';
 import { createLetterSearch } from '~/letters/search';
 import { selectLetters } from '~/store/reducers/letters';
@@ -23,8 +24,10 @@ export default function SearchResults({ query }) {
             ? `${formatLetterCount(matches.length)} found`
             : 'No letters found. Try another word from a title or a page.';
 
+    useAnnouncement(summary);
+
     const header = (
-        <Text variant="bodyMedium" aria-live="polite" style={[styles.summary, { color: colors.onSurfaceVariant }]}>
+        <Text variant="bodyMedium" style={[styles.summary, { color: colors.onSurfaceVariant }]}>
             {summary}
         </Text>
     );

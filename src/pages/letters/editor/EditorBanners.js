@@ -1,17 +1,14 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/AppButton';
 import AppIconButton from '~/components/AppIconButton';
+import { useAnnouncement } from '~/components/useAnnouncement';
 import { SPACING } from '~/global/theme';
 
 function Banner({ message, isError, children }) {
     const { colors } = useTheme();
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(message);
-    }, [message]);
+    useAnnouncement(message);
 
     return (
         <View style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
