@@ -1,5 +1,5 @@
 import { getPhotoRequests } from './artwork';
-import { ensureFontsLoaded } from './graphicsService';
+import { ensureFontsLoaded, getGraphicsService } from './graphicsService';
 import { decodeImage, resizeImage } from './images';
 import { MAX_PHOTO_EDGE_PX, PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
 import { runWithRenderTarget } from './passes';
@@ -20,12 +20,13 @@ export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, i
         return cachedImage;
     }
     const bytes = await readFile(fileName);
+    await getGraphicsService().waitUntilGpuAvailable();
     const decodeUntracked = () => untrackResource(resizeImage(decodeImage(bytes), edgePx));
     const image = runWithRenderTarget({ isOnScreen }, () => runInResourceScope(decodeUntracked));
     return imageCache.addImage(key, image);
 }
 
-/** Loads what a page needs and returns the artwork with an `image` on each photo that the page draws. */
+/** Resolves once a page can be drawn, to the artwork with an `image` on each photo that the page draws. */
 export async function loadPage(artwork, pageIndex, loadOptions) {
     await ensureFontsLoaded();
     const photos = [...artwork.photos];
@@ -34,5 +35,6 @@ export async function loadPage(artwork, pageIndex, loadOptions) {
         const photo = photos[photoIndex];
         photos[photoIndex] = { ...photo, image: await loadPhotoImage(photo, maxEdgePx, loadOptions) };
     }
+    await getGraphicsService().waitUntilGpuAvailable();
     return { ...artwork, photos };
 }

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 
@@ -9,6 +10,8 @@ import { trackResource } from '~/graphics/resourceScope';
 import { createImageShader, createShader } from '~/graphics/shaders';
 
 const FONT_READ_TIMEOUT_MS = 10_000;
+// An iOS app is 'inactive' just before it enters the background.
+const STATES_WITHOUT_GPU = ['inactive', 'background'];
 
 // Display P3 and sRGB share their transfer function and white point, and differ only in their primaries.
 const DISPLAY_P3_TO_SRGB_SKSL = `${COLOR_SKSL}
@@ -39,6 +42,20 @@ async function loadTypeface(assetModule) {
     return Skia.Typeface.MakeFreeTypeFaceFromData(data);
 }
 
+// iOS aborts GPU commands in the background, where JavaScript runs on for a while, and Skia reports no error.
+async function waitUntilGpuAvailable() {
+    if (STATES_WITHOUT_GPU.includes(AppState.currentState)) {
+        await new Promise(resolve => {
+            const subscription = AppState.addEventListener('change', appState => {
+                if (appState === 'active') {
+                    subscription.remove();
+                    resolve();
+                }
+            });
+        });
+    }
+}
+
 /** Creates what Skia needs from the phone: GPU surfaces, colour conversion and the bundled fonts. */
 export function createGraphics() {
     const fontProvider = Skia.TypefaceFontProvider.Make();
@@ -54,5 +71,6 @@ export function createGraphics() {
         loadFonts: () => Promise.all(Object.entries(FONT_ASSETS).map(registerFont)),
         // Native Skia falls back to the system's fonts for other scripts and for emoji.
         resolveFontFamilies: fontFamily => [fontFamily],
+        waitUntilGpuAvailable,
     };
 }

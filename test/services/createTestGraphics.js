@@ -51,6 +51,7 @@ export function createTestGraphics() {
         createSrgbShader: createImageShader,
         fontProvider,
         loadFonts: async () => {},
+        waitUntilGpuAvailable: async () => {},
         resolveFontFamilies,
     };
 }

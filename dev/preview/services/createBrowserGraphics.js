@@ -48,5 +48,6 @@ export function createBrowserGraphics() {
         fontProvider,
         loadFonts: () => Promise.all(Object.entries(FONT_ASSETS).map(loadFont)),
         resolveFontFamilies,
+        waitUntilGpuAvailable: async () => {},
     };
 }

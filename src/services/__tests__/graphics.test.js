@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { AppState } from 'react-native';
 import { Skia } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
+import { exportArtwork } from '~/graphics/exportArtwork';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import { convertToSrgb, readImagePixels } from '~/graphics/images';
 import { runInResourceScope } from '~/graphics/resourceScope';
@@ -49,3 +51,23 @@ test('rejects with a timeout when a font read never settles', async () => {
 
     expect(outcome.reason).toMatchObject({ code: 'timeout' });
 });
+
+test.each(['inactive', 'background'])(
+    'an export that starts in the app state %s draws once the app is active',
+    async state => {
+        jest.useFakeTimers();
+        AppState.currentState = state;
+        const listenerSpy = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
+        initializeGraphics({ ...createGraphics(), loadFonts: async () => {} });
+        const tool = { outputFormats: ['png'], getOutputSize: () => ({ width: 4, height: 4 }), drawArtwork: jest.fn() };
+
+        const exportPromise = exportArtwork({ tool, photos: [], params: {} }, {});
+        await jest.runAllTimersAsync();
+        expect(tool.drawArtwork).not.toHaveBeenCalled();
+
+        AppState.currentState = 'active';
+        listenerSpy.mock.lastCall[1]('active');
+        await Promise.all([exportPromise, jest.runAllTimersAsync()]);
+        expect(tool.drawArtwork).toHaveBeenCalledTimes(1);
+    },
+);
