@@ -3,9 +3,9 @@ import { isLandscapePhoto } from '~/tools/calendars/monthPhotos';
 
 import { GLASS_STYLES } from './glassStyles';
 
-// The photo fills the page, so the page takes the orientation that crops most photos least.
+// On a landscape page, an upright photo cannot move sideways, so the pane may cover its subject.
 function getDefaultStyleId(photos) {
-    return photos.filter(isLandscapePhoto).length > photos.length / 2 ? 'left' : 'bottom';
+    return photos.every(isLandscapePhoto) ? 'left' : 'bottom';
 }
 
 export const glassCalendarTool = createCalendarTool({
