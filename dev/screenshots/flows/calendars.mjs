@@ -21,10 +21,17 @@ async function captureCalendar({ page, captureScreen }) {
     await saveAndReturnHome(page);
 }
 
+// Runs in the page, whose picker dates every file by its modification time.
+function removePickedDates() {
+    const { mediaPicker } = window.services;
+    const { pickPhotos } = mediaPicker;
+    mediaPicker.pickPhotos = async options => (await pickPhotos(options)).map(asset => ({ ...asset, capturedOn: null }));
+}
+
 async function captureArchive({ page, photos, captureScreen }) {
     await openTool(page, 'Glass Archive');
     await pressControl(page, 'Add');
-    // Files from Browse have no capture date.
+    await page.evaluate(removePickedDates);
     const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Browse')]);
     await fileChooser.setFiles(
         photos
