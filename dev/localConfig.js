@@ -11,6 +11,8 @@ const PORTS = {
     metro: 8081,
     preview: 8082,
 };
+// The emulators that the app itself calls.
+const EMULATOR_PORTS = [PORTS.auth, PORTS.firestore, PORTS.functions];
 const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
 const TEST_LOGIN = { email: 'writer@example.com', password: 'deckle-dev' };
 
@@ -19,4 +21,4 @@ function getReaderUrl(host = LOOPBACK_HOST) {
     return `http://${host}:${PORTS.functions}/${PROJECT_ID}/us-central1/serveReader`;
 }
 
-module.exports = { PROJECT_ID, LOOPBACK_HOST, PORTS, PREVIEW_URL, TEST_LOGIN, getReaderUrl };
+module.exports = { PROJECT_ID, LOOPBACK_HOST, PORTS, EMULATOR_PORTS, PREVIEW_URL, TEST_LOGIN, getReaderUrl };

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
-import { getReaderUrl, LOOPBACK_HOST, PORTS, PREVIEW_URL, TEST_LOGIN } from '../localConfig.js';
+import { EMULATOR_PORTS, getReaderUrl, LOOPBACK_HOST, PORTS, PREVIEW_URL, TEST_LOGIN } from '../localConfig.js';
+import { findAdb, reverseDevicePorts } from './lib/adb.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { startEmulators } from './lib/emulators.mjs';
 import { findLanAddress, forwardPortToLoopback } from './lib/lan.mjs';
@@ -9,7 +10,13 @@ import { startPhoneBundler, startPreview } from './lib/metro.mjs';
 import { assertPortsFree } from './lib/network.mjs';
 import { runWithProcessCleanup } from './lib/processes.mjs';
 
-const EMULATOR_PORTS = [PORTS.auth, PORTS.firestore, PORTS.functions];
+// A failure is only a warning, because iOS and the browser preview do not need adb.
+async function connectAndroidDevices() {
+    const adbPath = findAdb();
+    if (adbPath) {
+        await reverseDevicePorts(adbPath).catch(error => console.warn(error.message));
+    }
+}
 
 function printAddresses(host) {
     console.log(`
@@ -34,6 +41,7 @@ async function runServers() {
         await Promise.all(EMULATOR_PORTS.map(port => forwardPortToLoopback(host, port)));
     }
     const bundlers = await Promise.all([startPhoneBundler({ host, isLan: values.lan }), startPreview()]);
+    await connectAndroidDevices();
     printAddresses(host);
 
     const [exitCode] = await Promise.race([emulators, ...bundlers].map(child => once(child, 'exit')));
