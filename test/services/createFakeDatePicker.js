@@ -1,5 +1,14 @@
 import { useState } from 'react';
-import { Button, TextInput, View } from 'react-native';
+import { Pressable, Text, TextInput, View } from 'react-native';
+
+// React Native's Button warns under Jest on Android, where its ripple finds no native view.
+function DialogButton({ title, onPress }) {
+    return (
+        <Pressable role="button" onPress={onPress}>
+            <Text>{title}</Text>
+        </Pressable>
+    );
+}
 
 function DatePickerDialog({ isoDate, onConfirm, onDismiss }) {
     const [selectedIsoDate, setSelectedIsoDate] = useState(isoDate);
@@ -7,8 +16,8 @@ function DatePickerDialog({ isoDate, onConfirm, onDismiss }) {
     return (
         <View>
             <TextInput accessibilityLabel="Selected date" value={selectedIsoDate} onChangeText={setSelectedIsoDate} />
-            <Button title="Cancel" onPress={() => onDismiss()} />
-            <Button title="OK" onPress={() => onConfirm(selectedIsoDate)} />
+            <DialogButton title="Cancel" onPress={() => onDismiss()} />
+            <DialogButton title="OK" onPress={() => onConfirm(selectedIsoDate)} />
         </View>
     );
 }
