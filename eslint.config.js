@@ -2,6 +2,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const { PHONE_RESTRICTIONS } = require('./config/phoneRestrictions');
+
 const NODE_GLOBALS = { __dirname: 'readonly', Buffer: 'readonly' };
 
 const DEVELOPMENT_IMPORTS = {
@@ -57,7 +59,7 @@ const UNSUPPORTED_SKIA_PROPERTIES = [
     'MakeArithmetic',
     'MakeMerge',
     'MakeSum',
-];
+].map(property => ({ property, message: 'CanvasKit does not implement it.' }));
 
 function restrictImports(files, patterns) {
     return { files, ignores: ['**/__tests__/**'], rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -76,13 +78,19 @@ module.exports = defineConfig([
             'no-nested-ternary': 'error',
             'no-shadow': 'error',
             'prefer-const': 'error',
-            'no-restricted-properties': [
-                'error',
-                ...UNSUPPORTED_SKIA_PROPERTIES.map(property => ({ property, message: 'CanvasKit does not implement it.' })),
-            ],
+            'no-restricted-properties': ['error', ...UNSUPPORTED_SKIA_PROPERTIES],
         },
     },
     { files: ['src/**', 'App.js'], rules: { 'no-console': 'error' } },
+    {
+        files: ['App.js', 'index.js', 'src/**', 'dev/*.js', 'dev/{billing,deviceChecks,samples}/**'],
+        ignores: ['**/__tests__/**', '**/dom/**'],
+        rules: {
+            'no-restricted-globals': ['error', ...PHONE_RESTRICTIONS.globals],
+            'no-restricted-properties': ['error', ...UNSUPPORTED_SKIA_PROPERTIES, ...PHONE_RESTRICTIONS.properties],
+            'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS.syntax],
+        },
+    },
     restrictImports(['index.js', 'src/services/**', 'functions/**', 'reader/**'], [DEVELOPMENT_IMPORTS]),
     restrictImports(['App.js', 'src/{pages,navigation}/**'], APP_RESTRICTIONS),
     restrictImports(['src/{components,tools,store}/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS]),
