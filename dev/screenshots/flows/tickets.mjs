@@ -92,7 +92,7 @@ async function captureStamps({ page, captureScreen }) {
     await pressControl(page, 'Stamp Collection');
     await captureScreen('stamps-empty');
 
-    for (const [shapeIndex, shapeTitle] of ['Landscape', 'Portrait', 'Round'].entries()) {
+    for (const [shapeIndex, shapeTitle] of ['Wide', 'Tall', 'Round'].entries()) {
         await openTool(page, 'New stamp', [shapeIndex + 1]);
         await pressControl(page, 'Shape', 'tab');
         await pressControl(page, shapeTitle, 'radio');

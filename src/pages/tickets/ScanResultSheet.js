@@ -1,11 +1,12 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
 import BottomSheet from '~/components/BottomSheet';
 import Notice from '~/components/Notice';
+import { useAnnouncement } from '~/components/useAnnouncement';
 import { useAsyncAction } from '~/components/useAsyncAction';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { setTicketCheckedIn } from '~/store/actions/stubsAndStamps';
@@ -42,9 +43,7 @@ function Verdict({ status }) {
     const { title, icon, colorName, body } = VERDICTS_BY_STATUS[status];
     const textStyle = { color: colors.background };
 
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
+    useAnnouncement(title);
 
     return (
         <View style={[styles.verdict, { backgroundColor: colors[colorName] }]}>

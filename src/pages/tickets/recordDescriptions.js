@@ -11,7 +11,7 @@ export function getStubName({ displayName, title }) {
 
 /** Returns a stub's date, venue and seat on one line. */
 export function describeStub({ date, venue, seat }) {
-    return joinDetails([formatDisplayDate(date), venue, seat && `Seat ${seat}`]);
+    return joinDetails([formatDisplayDate(date), venue, seat && `Seat\u00A0${seat}`]);
 }
 
 /** Returns when a stub was checked in, in the phone's time zone. */

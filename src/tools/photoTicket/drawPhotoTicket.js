@@ -22,6 +22,8 @@ const SHADOW_MARGIN_PX = 44;
 const NOTCH_RADIUS_PX = 40;
 const TEAR_HOLES = { spacing: 26, radius: 6 };
 const EMPTY_FIELD_TEXT = '—';
+// The pale core of the card, which outlines a dark ticket on a dark background.
+const CUT_EDGE_PAINT_OPTIONS = { color: '#CFC7B8', opacity: 0.4, strokeWidth: 2 };
 const QR_INK_COLOR = '#16120F';
 const SPECIMEN = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 64, letterSpacing: 10, align: 'center', degrees: -20 };
 
@@ -84,6 +86,7 @@ export function drawPhotoTicket(canvas, { photos, params }) {
     drawShadow(canvas, outline, { elevation: 10 });
     drawPaper(canvas, outline, { color: style.paperColor });
     drawClipped(canvas, outline, () => style.drawFace(canvas, photos[0], getPrintedTexts(params)));
+    canvas.drawPath(outline, createPaint(CUT_EDGE_PAINT_OPTIONS));
     drawCodePanel(canvas, style, params.identity);
     canvas.restore();
 }

@@ -36,7 +36,7 @@ const TABS = [
     STYLE_TAB,
     { id: 'shape', title: 'Shape', icon: 'postage-stamp', content: SHAPE_CONTROLS },
     { id: 'print', title: 'Print', icon: 'format-text', content: <PrintControls /> },
-    { id: 'postmark', title: 'Postmark', icon: 'stamper', content: <PostmarkControls /> },
+    { id: 'postmark', title: 'Postmark', icon: 'stamper', content: <PostmarkControls />, isTall: true },
     CROP_TAB,
     PHOTOS_TAB,
 ];

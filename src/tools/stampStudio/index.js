@@ -1,5 +1,5 @@
-import { getLightness } from '~/color/tones';
 import { formatIsoDate } from '~/global/dates';
+import { getPhotoLightness } from '~/graphics/photoTint';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 
 import { drawStamp, getStampPhotoFrame, STAMP_STYLES } from './drawStamp';
@@ -8,10 +8,6 @@ import StampStudioControls from './StampStudioControls';
 
 // Above mid-grey, because the postmark starts in the lower half, which is usually darker than the mean.
 const DARK_PHOTO_MAX_LIGHTNESS = 0.68;
-
-function isDarkPhoto({ palette }) {
-    return palette.reduce((sum, { hex, weight }) => sum + weight * getLightness(hex), 0) < DARK_PHOTO_MAX_LIGHTNESS;
-}
 
 function createStampRecords({ creation, params }) {
     const record = {
@@ -46,7 +42,7 @@ export const stampStudioTool = {
         denomination: '1st',
         inkId: 'blue',
         hasPostmark: true,
-        isPostmarkWhite: photos.some(isDarkPhoto),
+        isPostmarkWhite: getPhotoLightness(photos) < DARK_PHOTO_MAX_LIGHTNESS,
         postmarkX: 0.79,
         postmarkY: 0.63,
         postmarkPlace: '',

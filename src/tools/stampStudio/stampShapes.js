@@ -3,8 +3,8 @@ import { createRectPath } from '~/graphics/paths';
 import { listCirclesAlongRect, perforatePath } from '~/graphics/perforation';
 
 export const STAMP_SHAPES = [
-    { id: 'portrait', title: 'Portrait', width: 1680, height: 2048, isRound: false },
-    { id: 'landscape', title: 'Landscape', width: 2240, height: 1680, isRound: false },
+    { id: 'portrait', title: 'Tall', width: 1680, height: 2048, isRound: false },
+    { id: 'landscape', title: 'Wide', width: 2240, height: 1680, isRound: false },
     { id: 'square', title: 'Square', width: 2048, height: 2048, isRound: false },
     { id: 'round', title: 'Round', width: 2048, height: 2048, isRound: true },
 ];

@@ -26,13 +26,8 @@ function SurpriseControls() {
         <>
             <ControlHint text={hasPhoto ? 'Hide something else under the foil.' : 'Choose what to hide under the foil.'} />
             <ControlRow>
-                <AppButton
-                    mode="tonal"
-                    icon="ticket-outline"
-                    label="A saved ticket"
-                    onPress={() => choosePicture('photoTicket')}
-                />
-                <AppButton mode="tonal" icon="image-outline" label="A photo" onPress={() => choosePicture()} />
+                <AppButton mode="tonal" label="A saved ticket" onPress={() => choosePicture('photoTicket')} />
+                <AppButton mode="tonal" label="A photo" onPress={() => choosePicture()} />
             </ControlRow>
         </>
     );

@@ -30,7 +30,7 @@ test('the stub holds the trimmed fields, signed with the device key', async () =
     fillField('Seat', 'F12 ');
     await pressControl(user, /^Date, /);
     fillField('Selected date', '2027-03-01');
-    await pressControl(user, 'OK');
+    fireEvent.press(screen.getByText('OK'));
 
     const stub = await saveTicket(user, services);
 
