@@ -9,7 +9,7 @@ import { drawText, layoutText } from './text';
 
 /** `spreadEm` is how far the ink runs past a glyph's outline, and `fading` how much it thins under a light hand. */
 export const PENS = {
-    feltTip: { spreadEm: 0.011, fading: 0.24 },
+    feltTip: { spreadEm: 0.009, fading: 0.24 },
     ballpoint: { spreadEm: 0, fading: 0.42 },
 };
 
@@ -33,11 +33,13 @@ half4 main(float2 position) {
     // The coarse warp makes every repeat of a letter different; the fine one is ink wicking into the paper.
     float2 warpedPoint = point + 0.075 * sampleOffset(point * 1.1) + 0.007 * sampleOffset(point * 42.0);
     float4 ink = float4(0.0);
+    float coverage = 0.0;
     for (int tap = 0; tap < TAP_COUNT; tap++) {
         float angle = radians(360.0) * float(tap) / float(TAP_COUNT);
-        ink += glyphs.eval((warpedPoint + spreadEm * float2(cos(angle), sin(angle))) * fontSize) / float(TAP_COUNT);
+        float4 tapColor = glyphs.eval((warpedPoint + spreadEm * float2(cos(angle), sin(angle))) * fontSize);
+        ink += tapColor / float(TAP_COUNT);
+        coverage = max(coverage, tapColor.a);
     }
-    float coverage = saturate(ink.a * (1.0 + 110.0 * spreadEm));
     float lightness = 0.6 * sampleNoise(point * 3.5) + 0.4 * sampleNoise(point * float2(55.0, 22.0));
     // Ink pools along a stroke's edges, so only its middle fades.
     float alpha = coverage * (1.0 - fading * smoothstep(0.25, 0.8, lightness) * ink.a);

@@ -1,4 +1,4 @@
-import { setLightness } from '~/color/tones';
+import { mixColors, setLightness } from '~/color/tones';
 
 import { drawClipped } from './canvasState';
 import { createRect } from './geometry';
@@ -10,7 +10,9 @@ import { getPhotoTint } from './photoTint';
 import { createShader, drawShader, getColorUniform } from './shaders';
 
 const THREAD_PITCH_PX = 7;
-const MAX_LINEN_CHROMA = 0.03;
+const FLAX_COLOR = '#CCC7AE';
+const DYE_SHARE = 0.55;
+const MAX_DYE_CHROMA = 0.06;
 const CARD_ELEVATION_PX = 24;
 const CARD_EDGE_WIDTH_PX = 4;
 // The light comes from the top left. Each stroke is shifted so that the clip leaves it on two sides only.
@@ -46,9 +48,10 @@ half4 main(float2 position) {
 
 /** Covers `size` with linen that is dyed in the photo's tint at an OKLab `lightness`. */
 export function drawLinen(canvas, size, { photo, lightness }) {
+    const dyeColor = setLightness(getPhotoTint([photo]), lightness, MAX_DYE_CHROMA);
     const devicePitch = THREAD_PITCH_PX * getPixelScale();
     const shader = createShader(LINEN_SKSL, {
-        clothColor: getColorUniform(setLightness(getPhotoTint([photo]), lightness, MAX_LINEN_CHROMA)),
+        clothColor: getColorUniform(setLightness(mixColors(FLAX_COLOR, dyeColor, DYE_SHARE), lightness)),
         size: [size.width, size.height],
         threadPitch: THREAD_PITCH_PX,
         threadContrast: Math.min(1, devicePitch / 2),

@@ -10,6 +10,7 @@ uniform shader blurredPhoto;
 uniform float2 center;
 uniform float radius;
 uniform float pixelSize;
+uniform float3 inkColor;
 uniform float isInkLight;
 uniform float2 signatureHalfSize;
 
@@ -17,9 +18,10 @@ const float REFRACTIVE_INDEX = 1.45;
 const float DISPERSION = 0.035;
 const int WAVELENGTH_COUNT = 5;
 const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
-// The limits of the background's luminance that keep light and dark ink legible.
-const float MAX_LUMINANCE = 0.2;
-const float MIN_LUMINANCE = 0.34;
+// The contrast ratio between the ink and the glass behind it, and the flare that WCAG adds to both luminances.
+const float INK_CONTRAST = 4.0;
+const float FLARE = 0.05;
+const float MIN_MILKY_LUMINANCE = 0.32;
 const float3 SMOKE_ABSORPTION = float3(1.14, 1.0, 0.8);
 
 float3 samplePhoto(float2 point) {
@@ -68,10 +70,13 @@ float3 frostGlass(float3 color, float2 point, float thickness) {
     float frost = (1.0 - smoothstep(0.5, 1.5, distanceRatio)) * (1.0 - smoothstep(0.72, 1.0, length(point)));
     float3 frostedColor = mix(color, blurredColor, 0.5 * frost);
     float luminance = getLuma(blurredColor) + 0.001;
+    float inkLuminance = getLuma(decodeSrgb(inkColor)) + FLARE;
+    float maxLuminance = max(inkLuminance / INK_CONTRAST - FLARE, 0.01);
+    float minLuminance = max(inkLuminance * INK_CONTRAST - FLARE, MIN_MILKY_LUMINANCE);
     // The smoke absorbs least of the photo's own hue and of blue, so it deepens a bright area instead of greying it.
     float3 absorption = SMOKE_ABSORPTION * max(1.7 - 0.7 * blurredColor / luminance, 0.3);
-    float3 smokedColor = frostedColor * pow(float3(min(1.0, MAX_LUMINANCE / luminance)), thickness * absorption);
-    float milkiness = saturate((MIN_LUMINANCE - luminance) / (1.01 - luminance));
+    float3 smokedColor = frostedColor * pow(float3(min(1.0, maxLuminance / luminance)), thickness * absorption);
+    float milkiness = saturate((minLuminance - luminance) / (1.01 - luminance));
     float3 milkyColor = mix(frostedColor, float3(1.0), thickness * milkiness);
     return mix(milkyColor, smokedColor, isInkLight);
 }

@@ -3,7 +3,7 @@ import { drawLayer } from '~/graphics/layers';
 import { createBlurFilter } from '~/graphics/paint';
 import { getCachedImage, getPixelScale, renderPass } from '~/graphics/passes';
 import { createPhotoShader, drawPhoto } from '~/graphics/photoPlacement';
-import { createImageShader, createShader, drawShader } from '~/graphics/shaders';
+import { createImageShader, createShader, drawShader, getColorUniform } from '~/graphics/shaders';
 import { drawSignature } from '~/tools/signatures/drawSignature';
 import { placeMark, scaleByShortEdge } from '~/tools/signatures/placement';
 import { getInk } from '~/tools/signatures/signatureOptions';
@@ -52,6 +52,7 @@ export function drawBubbleStamp(canvas, { photos: [photo], params, outputSize })
         center,
         radius,
         pixelSize: 1 / getPixelScale(),
+        inkColor: getColorUniform(ink.color),
         isInkLight: Number(ink.isLight),
         signatureHalfSize: shape ? getSignatureHalfSize(shape) : [0, 0],
     };

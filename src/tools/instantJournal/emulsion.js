@@ -31,7 +31,8 @@ half4 main(float2 position) {
     float3 color = photo.eval(position).rgb;
     color = pow(saturate(mix(float3(getLuma(color)), color, saturation)), float3(0.9));
     color = mix(color, smoothstep(0.0, 1.0, color), 0.35);
-    color *= 1.0 - 0.22 * edgeFlaws * smoothstep(0.3, 0.75, length(offset / bounds.zw));
+    // The vignette spares highlights, which it would turn grey.
+    color *= 1.0 - (0.3 - 0.22 * color) * edgeFlaws * smoothstep(0.3, 0.75, length(offset / bounds.zw));
     color = mix(blackColor, whiteColor, color);
 
     // The developer spreads thinly along the edges and stains them.

@@ -1,20 +1,26 @@
-import { insetRect } from '~/graphics/geometry';
 import { createRandom } from '~/graphics/noise';
-import { createRectPath } from '~/graphics/paths';
-import { listCirclesAlongRect, perforatePath } from '~/graphics/perforation';
+import { createPath, createRectPath } from '~/graphics/paths';
+import { listCirclesAlongRect } from '~/graphics/perforation';
 
 import { EMULSIONS } from './emulsion';
 
-const SCALLOP = { spacing: 52, radius: 38, radiusRange: 9, centerOffset: 29 };
+const SCALLOP = { spacing: 52, minDepth: 9, depthRange: 8 };
 
-// The cutter of a roll-film print takes shallow bites of uneven depth out of each edge.
+// Each scallop is a quadratic curve, whose control point lies at twice its depth.
 function createScallopedPath(rect) {
     const getRandom = createRandom('scallops');
-    const bites = listCirclesAlongRect(insetRect(rect, -SCALLOP.centerOffset), SCALLOP);
-    return perforatePath(
-        createRectPath(rect),
-        bites.map(bite => ({ ...bite, radius: bite.radius + SCALLOP.radiusRange * getRandom() })),
-    );
+    const cusps = listCirclesAlongRect(rect, SCALLOP);
+
+    return createPath(builder => {
+        builder.moveTo(cusps.at(-1).x, cusps.at(-1).y);
+        for (const [index, end] of cusps.entries()) {
+            const start = cusps.at(index - 1);
+            const depthRatio = (2 * (SCALLOP.minDepth + SCALLOP.depthRange * getRandom())) / SCALLOP.spacing;
+            const controlX = (start.x + end.x) / 2 - (end.y - start.y) * depthRatio;
+            const controlY = (start.y + end.y) / 2 + (end.x - start.x) * depthRatio;
+            builder.quadTo(controlX, controlY, end.x, end.y);
+        }
+    });
 }
 
 /** An embossed, off-white frame around a warm picture. */

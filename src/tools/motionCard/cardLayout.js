@@ -8,7 +8,7 @@ const ASPECT_RATIO_RANGE = { min: 0.75, max: 1.6 };
 const MARGIN_PX = 36;
 const TITLE_GAP_PX = 22;
 const TITLE_HEIGHT_PX = 92;
-const PAGER_HEIGHT_PX = { titled: 58, untitled: 84 };
+const PAGER_HEIGHT_PX = { titled: 66, untitled: 84 };
 const PAGER_BOTTOM_OFFSET_PX = 42;
 
 // The median suits most of the photos and does not change when they are reordered.

@@ -3,8 +3,7 @@ import ControlTabs from '~/components/editor/ControlTabs';
 import SliderControl from '~/components/editor/SliderControl';
 import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
 import TextControl from '~/components/editor/TextControl';
-import { getLongEdge } from '~/graphics/geometry';
-import { getPhotoRect } from '~/graphics/photoPlacement';
+import { createPhotoRequest } from '~/graphics/photoRequest';
 
 import { getCardLayout } from './cardLayout';
 import { drawMotionCard } from './drawMotionCard';
@@ -38,10 +37,7 @@ const TABS = [
 
 function getPhotoRequests(context) {
     const { photoRect } = getCardLayout(context);
-    return context.photos.map((photo, photoIndex) => ({
-        photoIndex,
-        maxEdgePx: getLongEdge(getPhotoRect(photo, photoRect, photo.crop)),
-    }));
+    return context.photos.map((_, photoIndex) => createPhotoRequest(context.photos, { photoIndex, rect: photoRect }));
 }
 
 function getPhotoFrame(context) {

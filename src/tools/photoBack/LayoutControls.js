@@ -2,6 +2,8 @@ import ChoiceControl from '~/components/editor/ChoiceControl';
 import ControlHint from '~/components/editor/ControlHint';
 import { useEditor, useEditorState } from '~/components/editor/editorContext';
 
+const BACK_PAGE_INDEX = 1;
+
 const LAYOUTS = [
     {
         id: 'pair',
@@ -39,7 +41,7 @@ export default function LayoutControls() {
 
     function changeLayout(layoutId) {
         const { outputFormat, params } = findLayout(layoutId);
-        session.updateView({ outputFormat });
+        session.updateView({ outputFormat, pageIndex: BACK_PAGE_INDEX });
         session.updateParams(params);
     }
 

@@ -4,121 +4,16 @@ import { drawArcText } from '~/graphics/arcText';
 import { drawRotated } from '~/graphics/canvasState';
 import { getRectCenter, insetRect, listCorners } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
-import { drawPaper, drawShadow } from '~/graphics/paper';
-import { createRectPath } from '~/graphics/paths';
-import { perforatePath } from '~/graphics/perforation';
-import { drawText, layoutText } from '~/graphics/text';
 import { drawTextBoxes } from '~/graphics/textBoxes';
 import { drawWithUnevenInk } from '~/graphics/unevenInk';
 
 import { drawAgedPaper } from './agedPaper';
-import { listRulePositions } from './rules';
+import { drawLabel, getLabelRect } from './archiveLabel';
 
-const LABEL = { maxWidth: 2300, maxHeight: 2000, minMargin: 230, notchRadius: 70, padding: 150, tiltDegrees: -1 };
-const LABEL_BORDERS = [
-    { inset: 46, strokeWidth: 22 },
-    { inset: 78, strokeWidth: 5 },
-];
-// Offsets from the top of the label's content.
-const ROWS = { headingRule: 190, fields: 220, fieldsRule: 420, notesLabel: 450, notes: 540 };
-const SWATCH = { width: 130, height: 70, gap: 14, topMargin: 50 };
-const SEAL = { radius: 250, innerRadius: 150, textRadius: 198, inset: 110, tiltDegrees: -14 };
-const FORMATS = [
-    { name: 'Portrait', maxAspectRatio: 0.95 },
-    { name: 'Square', maxAspectRatio: 1.05 },
-    { name: 'Landscape', maxAspectRatio: 2.2 },
-    { name: 'Panorama', maxAspectRatio: Infinity },
-];
-const COLORS = { board: '#B9A07A', label: '#F4ECD8', print: '#A3302A', typing: '#24201E', seal: '#27406E' };
-
-const HEADING_STYLE = { fontFamily: FONT_FAMILIES.heading, fontSize: 112, letterSpacing: 12, align: 'center' };
-const CAPTION_STYLE = { fontFamily: FONT_FAMILIES.condensed, fontSize: 44, letterSpacing: 12, height: 70 };
-const TYPING_STYLE = { fontFamily: FONT_FAMILIES.printed, fontSize: 92, lineHeight: 1.4, color: COLORS.typing };
-const SEAL_STYLE = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 58, letterSpacing: 12, color: COLORS.seal };
-
-function getLabelRect(rect) {
-    const { maxWidth, maxHeight, minMargin } = LABEL;
-    return insetRect(
-        rect,
-        Math.max(minMargin, (rect.width - maxWidth) / 2),
-        Math.max(minMargin, (rect.height - maxHeight) / 2),
-    );
-}
-
-function createLabelPath(labelRect, inset) {
-    const notches = listCorners(labelRect).map(corner => ({ ...corner, radius: LABEL.notchRadius + inset }));
-    return perforatePath(createRectPath(insetRect(labelRect, inset)), notches);
-}
-
-function getNotesRect(formRect) {
-    return {
-        ...formRect,
-        y: formRect.y + ROWS.notes,
-        height: formRect.height - ROWS.notes - SWATCH.height - SWATCH.topMargin,
-    };
-}
-
-function getFormatName({ width, height }) {
-    return FORMATS.find(format => width / height < format.maxAspectRatio).name;
-}
-
-function listFields({ x, y, width }, { photo, date }) {
-    const box = { y: y + ROWS.fields, width: 0.54 * width };
-    return [
-        { ...box, x, caption: 'DATE', value: date ? formatDisplayDate(date) : '' },
-        { ...box, x: x + box.width, width: width - box.width, caption: 'FORMAT', value: getFormatName(photo) },
-    ];
-}
-
-function drawPrintedForm(canvas, formRect, content) {
-    const { x, y, width } = formRect;
-    const color = COLORS.print;
-    const notesRect = getNotesRect(formRect);
-    const rulePositions = listRulePositions(
-        notesRect,
-        layoutText(content.notes, notesRect, TYPING_STYLE),
-        TYPING_STYLE.lineHeight,
-    );
-    const solidPaint = createPaint({ color, strokeWidth: 4 });
-    const dottedPaint = createPaint({ color, opacity: 0.7, strokeWidth: 5, dashIntervals: [0.1, 15] });
-
-    [ROWS.headingRule, ROWS.fieldsRule].forEach(offset => canvas.drawLine(x, y + offset, x + width, y + offset, solidPaint));
-    rulePositions.forEach(ruleY => canvas.drawLine(x, ruleY, x + width, ruleY, dottedPaint));
-    drawTextBoxes(canvas, [
-        { text: 'PHOTOGRAPH ARCHIVE', x, y, width, height: ROWS.headingRule - 30, ...HEADING_STYLE, color },
-        ...listFields(formRect, content).map(field => ({ ...field, text: field.caption, ...CAPTION_STYLE, color })),
-        { text: 'DESCRIPTION', x, y: y + ROWS.notesLabel, width, ...CAPTION_STYLE, color },
-    ]);
-}
-
-function drawTypedEntries(canvas, formRect, content) {
-    const toValueBox = field => ({ ...field, text: field.value, y: field.y + 60, height: 130, ...TYPING_STYLE });
-    drawTextBoxes(canvas, listFields(formRect, content).map(toValueBox));
-    drawText(canvas, content.notes, getNotesRect(formRect), TYPING_STYLE);
-}
-
-function drawColorPatches(canvas, { x, y, height }, palette) {
-    palette.forEach(({ hex }, index) => {
-        const rect = { ...SWATCH, x: x + index * (SWATCH.width + SWATCH.gap), y: y + height - SWATCH.height };
-        canvas.drawRect(rect, createPaint({ color: hex }));
-    });
-}
-
-function drawLabel(canvas, labelRect, content) {
-    const outline = createLabelPath(labelRect, 0);
-    const formRect = insetRect(labelRect, LABEL.padding);
-
-    drawShadow(canvas, outline, { elevation: 6, opacity: 0.4 });
-    drawPaper(canvas, outline, { color: COLORS.label, grainSize: 2.5 });
-    drawWithUnevenInk(canvas, { bounds: labelRect, unevenness: 0.35, grainSize: 2 }, () => {
-        for (const { inset, strokeWidth } of LABEL_BORDERS) {
-            canvas.drawPath(createLabelPath(labelRect, inset), createPaint({ color: COLORS.print, strokeWidth }));
-        }
-        drawPrintedForm(canvas, formRect, content);
-        drawTypedEntries(canvas, formRect, content);
-        drawColorPatches(canvas, formRect, content.photo.palette);
-    });
-}
+const LABEL_TILT_DEGREES = -1;
+const COLORS = { board: '#B9A07A', seal: '#27406E' };
+const SEAL = { radius: 200, innerRadius: 118, textRadius: 157, inset: 24, tiltDegrees: -14 };
+const SEAL_STYLE = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 48, letterSpacing: 10, color: COLORS.seal };
 
 function drawSeal(canvas, center, date) {
     const bounds = insetRect({ ...center, width: 0, height: 0 }, -SEAL.radius - 10);
@@ -132,7 +27,7 @@ function drawSeal(canvas, center, date) {
             drawArcText(canvas, 'PRIVATE', arc, SEAL_STYLE);
             drawArcText(canvas, 'COLLECTION', { ...arc, isAtBottom: true }, SEAL_STYLE);
             drawTextBoxes(canvas, [
-                { text: centerText, ...bounds, ...SEAL_STYLE, fontSize: 96, letterSpacing: 4, align: 'center' },
+                { text: centerText, ...bounds, ...SEAL_STYLE, fontSize: 76, letterSpacing: 4, align: 'center' },
             ]);
         }),
     );
@@ -140,11 +35,18 @@ function drawSeal(canvas, center, date) {
 
 function drawBack(canvas, rect, content) {
     const labelRect = getLabelRect(rect);
-    const [, , bottomRightCorner] = listCorners(insetRect(labelRect, SEAL.inset, SEAL.inset / 2));
+    const [, , bottomRightCorner] = listCorners(insetRect(labelRect, SEAL.inset));
 
     drawAgedPaper(canvas, rect, { color: COLORS.board, grainSize: 3, roughness: 2, age: 1 });
-    drawRotated(canvas, LABEL.tiltDegrees, getRectCenter(rect), () => drawLabel(canvas, labelRect, content));
+    drawRotated(canvas, LABEL_TILT_DEGREES, getRectCenter(rect), () => drawLabel(canvas, labelRect, content));
     drawSeal(canvas, bottomRightCorner, content.date);
 }
 
-export const ARCHIVE_STYLE = { id: 'archive', title: 'Archive', isPro: true, cornerRadius: 24, drawBack };
+export const ARCHIVE_STYLE = {
+    id: 'archive',
+    title: 'Archive',
+    isPro: true,
+    cornerRadius: 24,
+    linenLightness: 0.4,
+    drawBack,
+};

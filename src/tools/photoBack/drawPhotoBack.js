@@ -18,7 +18,6 @@ export const SIDES = [
     { title: 'Back', drawSide: drawBack },
 ];
 
-const LINEN_LIGHTNESS = 0.78;
 const PAIR_DROPS_PX = [-44, 36];
 
 function getStyle({ styleId }) {
@@ -43,9 +42,9 @@ function drawBack(canvas, rect, { photos, params }) {
 
 function drawPair(canvas, context) {
     const [photo] = context.photos;
-    const { cornerRadius } = getStyle(context.params);
+    const { cornerRadius, linenLightness } = getStyle(context.params);
 
-    drawLinen(canvas, context.outputSize, { photo, lightness: LINEN_LIGHTNESS });
+    drawLinen(canvas, context.outputSize, { photo, lightness: linenLightness });
     getPairLayout(photo).rects.forEach((rect, sideIndex) =>
         drawRotated(canvas, getTiltDegrees(PAIR_DROPS_PX[sideIndex], getLongEdge(rect)), getRectCenter(rect), () =>
             drawCard(canvas, createRectPath(rect, cornerRadius), () => SIDES[sideIndex].drawSide(canvas, rect, context)),

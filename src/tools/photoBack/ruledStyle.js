@@ -12,7 +12,8 @@ const MARGIN = 190;
 const HEADER_HEIGHT = 400;
 const HEADER_RULE_GAP = 20;
 const NOTES_PADDING = { top: 70, bottom: 90 };
-const DATE_WIDTH = 1060;
+const DATE_LABEL_RECT = { x: MARGIN, y: 290, width: 220, height: 90 };
+const DATE_RECT = { x: MARGIN + DATE_LABEL_RECT.width, y: 200, width: 1400, height: 220 };
 const COLORS = { paper: '#F8F2E2', headerRule: '#D0584E', rule: '#7FA6C9', print: '#B2473E', pen: '#1F2540' };
 const WRITING_STYLE = { fontSize: 206, lineHeight: 1.2, color: COLORS.pen };
 const LABEL_STYLE = { fontFamily: FONT_FAMILIES.condensed, fontSize: 54, letterSpacing: 14, color: COLORS.print };
@@ -29,20 +30,19 @@ function drawBack(canvas, rect, { notes, date }) {
         width: rect.width - 2 * MARGIN,
         height: rect.height - notesTop - NOTES_PADDING.bottom,
     };
-    const dateRect = { x: MARGIN + 220, y: HEADER_HEIGHT - 200, width: DATE_WIDTH, height: 220 };
     const metrics = layoutHandwriting(notes, notesRect, WRITING_STYLE);
 
     drawAgedPaper(canvas, rect, { color: COLORS.paper, grainSize: 2.5, roughness: 1.2, age: 0.35 });
     drawWithUnevenInk(canvas, { bounds: rect, unevenness: 0.35, grainSize: 3 }, () => {
         [HEADER_HEIGHT, HEADER_HEIGHT + HEADER_RULE_GAP].forEach(y => drawRule(canvas, rect, y, COLORS.headerRule));
         listRulePositions(notesRect, metrics, WRITING_STYLE.lineHeight).forEach(y => drawRule(canvas, rect, y, COLORS.rule));
-        drawTextBoxes(canvas, [{ text: 'DATE', x: MARGIN, y: HEADER_HEIGHT - 110, width: 220, height: 90, ...LABEL_STYLE }]);
+        drawTextBoxes(canvas, [{ text: 'DATE', ...DATE_LABEL_RECT, ...LABEL_STYLE }]);
     });
     if (date) {
         const dateStyle = { ...WRITING_STYLE, pen: PENS.ballpoint, maxLineCount: 1, verticalAlign: 'bottom' };
-        drawHandwriting(canvas, formatDisplayDate(date, 'd MMMM yyyy'), dateRect, dateStyle);
+        drawHandwriting(canvas, formatDisplayDate(date, 'd MMMM yyyy'), DATE_RECT, dateStyle);
     }
     drawHandwriting(canvas, notes, notesRect, { ...WRITING_STYLE, pen: PENS.ballpoint });
 }
 
-export const RULED_STYLE = { id: 'ruled', title: 'Ruled', isPro: false, cornerRadius: 56, drawBack };
+export const RULED_STYLE = { id: 'ruled', title: 'Ruled', isPro: false, cornerRadius: 56, linenLightness: 0.66, drawBack };

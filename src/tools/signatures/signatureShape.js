@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
 import { balanceTextRect } from '~/graphics/balancedText';
+import { insetRect } from '~/graphics/geometry';
 import { runInResourceScope, trackResource } from '~/graphics/resourceScope';
 import { drawText, layoutText } from '~/graphics/text';
 
@@ -9,6 +10,8 @@ import { getStrokeSvgPath, PAD_SIZE } from './strokes';
 
 const TEXT_BOX = { x: 0, y: 0, width: 900, height: 900 };
 const TEXT_STYLE = { fontSize: 110, lineHeight: 1.15, align: 'center' };
+// Slanted letters reach this far past the measured ends of their line.
+const TEXT_OVERHANG = 20;
 // A dot or a tick is enlarged no more than a signature of this diagonal, or it would become a blot.
 const MIN_DIAGONAL = PAD_SIZE.width / 4;
 
@@ -31,7 +34,7 @@ function createTypedShape({ signatureText, fontId }) {
     const textRect = runInResourceScope(() => balanceTextRect(text, TEXT_BOX, style));
     const { width, height } = runInResourceScope(() => layoutText(text, textRect, style));
     return {
-        bounds: { x: (TEXT_BOX.width - width) / 2, y: 0, width, height },
+        bounds: insetRect({ x: (TEXT_BOX.width - width) / 2, y: 0, width, height }, -TEXT_OVERHANG, 0),
         drawShape: (canvas, paint) => drawText(canvas, text, textRect, { ...style, paint }),
     };
 }

@@ -1,0 +1,100 @@
+import { getOutputSize, getPhotoRequests } from '~/graphics/artwork';
+import { exportArtwork } from '~/graphics/exportArtwork';
+
+import { photoBackTool } from '..';
+import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
+import { findChangedBounds } from '../../../../test/pixels/findChangedBounds';
+import { getMeanLuma } from '../../../../test/pixels/measurePixels';
+import { createGradientPhoto, readPhotoFile } from '../../../../test/pixels/photoFactories';
+import { readPdf } from '../../../../test/pixels/readPdf';
+import { createTestArtwork, readPixels, renderPixels } from '../../../../test/pixels/renderPixels';
+import { getPairLayout } from '../backLayout';
+import { BACK_STYLES } from '../drawPhotoBack';
+import { listRulePositions } from '../rules';
+
+const PHOTO = createGradientPhoto({ width: 96, height: 64 });
+
+function getSize(photoSize, options) {
+    return getOutputSize(createTestArtwork(photoBackTool, { photos: [photoSize], ...options }));
+}
+
+function renderBack(params, photo = PHOTO) {
+    return renderPixels(photoBackTool, { photos: [photo], params: { isFrontShown: false, ...params }, maxEdgePx: 120 });
+}
+
+function renderPdfPage(pageIndex) {
+    return renderPixels(photoBackTool, { photos: [PHOTO], outputFormat: 'pdf', pageIndex, maxEdgePx: PHOTO.width });
+}
+
+test.each([
+    [4032, 3024, { width: 2731, height: 2048 }],
+    [600, 900, { width: 2048, height: 3072 }],
+    [4000, 1000, { width: 4096, height: 1024 }],
+])('the back of a %i × %i photo has its proportions', (width, height, expectedSize) => {
+    expect(getSize({ width, height }, { params: { isFrontShown: false } })).toEqual(expectedSize);
+});
+
+test('a portrait photo lies beside its back, and a landscape photo above it', () => {
+    const [portraitFront, portraitBack] = getPairLayout({ width: 600, height: 900 }).rects;
+    const [landscapeFront, landscapeBack] = getPairLayout({ width: 900, height: 600 }).rects;
+
+    expect(portraitBack.x).toBeGreaterThan(portraitFront.x + portraitFront.width);
+    expect(landscapeBack.y).toBeGreaterThan(landscapeFront.y + landscapeFront.height);
+});
+
+test('the back alone decodes no photo', () => {
+    expect(getPhotoRequests(createTestArtwork(photoBackTool, { photos: [PHOTO], params: { isFrontShown: false } }))).toEqual(
+        [],
+    );
+});
+
+describe.each(BACK_STYLES)('$id', ({ id: styleId }) => {
+    test('twenty lines of notes fit between the top and bottom edges', () => {
+        const blankPixels = renderBack({ styleId });
+
+        const bounds = findChangedBounds(renderBack({ styleId, notes: 'WWWW WWWW 你好 WWWWWW\n'.repeat(20) }), blankPixels);
+
+        expect(bounds.y).toBeGreaterThan(0);
+        expect(bounds.y + bounds.height).toBeLessThan(blankPixels.height);
+    });
+
+    test('the date is drawn only while it is shown', () => {
+        const undatedPixels = renderBack({ styleId, date: '2026-06-14', isDateShown: false });
+
+        expect(findChangedBounds(renderBack({ styleId, date: '2026-06-14' }), undatedPixels)).not.toBeNull();
+        expect(findChangedBounds(renderBack({ styleId, date: '1999-12-31', isDateShown: false }), undatedPixels)).toBeNull();
+    });
+});
+
+test('rules follow the written lines and continue to the bottom at the same pitch', () => {
+    const metrics = { baselines: [80, 205], fontSize: 100 };
+
+    expect(listRulePositions({ y: 1000, height: 500 }, metrics, 1.2)).toEqual([1092, 1217, 1337, 1457]);
+});
+
+describe('two-sided PDF', () => {
+    test.each([
+        [3000, 2000, { width: 6, height: 4 }],
+        [1000, 1000, { width: 4, height: 4 }],
+        [4000, 1000, { width: 10, height: 2.5 }],
+    ])('a %i × %i photo prints at %j inches and 300 dpi', (width, height, expectedInches) => {
+        const size = getSize({ width, height }, { outputFormat: 'pdf' });
+
+        expect({ width: size.width / 300, height: size.height / 300 }).toEqual(expectedInches);
+    });
+
+    test('the first page is the whole photo and the second is paper', () => {
+        expect(findChangedBounds(renderPdfPage(0), readPixels(PHOTO))).toBeNull();
+        expect(getMeanLuma(renderPdfPage(1))).toBeGreaterThan(230);
+    });
+
+    test('opens with two pages of one size, each with one image at 300 dpi', async () => {
+        limitRenderSize(150);
+        const artwork = createTestArtwork(photoBackTool, { photos: [PHOTO], outputFormat: 'pdf' });
+        const expectedPage = { widthPt: 36, heightPt: 24, images: [{ width: 150, height: 100 }] };
+
+        const { bytes } = await exportArtwork(artwork, { readFile: readPhotoFile });
+
+        expect(readPdf(bytes).pages).toEqual([expectedPage, expectedPage]);
+    });
+});

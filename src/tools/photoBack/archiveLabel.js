@@ -1,0 +1,124 @@
+import { formatDisplayDate } from '~/global/dates';
+import { FONT_FAMILIES } from '~/global/fonts';
+import { insetRect, listCorners } from '~/graphics/geometry';
+import { createPaint } from '~/graphics/paint';
+import { drawPaper, drawShadow } from '~/graphics/paper';
+import { createRectPath } from '~/graphics/paths';
+import { perforatePath } from '~/graphics/perforation';
+import { drawText, layoutText } from '~/graphics/text';
+import { drawTextBoxes } from '~/graphics/textBoxes';
+import { drawWithUnevenInk } from '~/graphics/unevenInk';
+
+import { listRulePositions } from './rules';
+
+const LABEL = { maxWidth: 2500, maxHeight: 2250, minMargin: 230, notchRadius: 70, padding: 150 };
+const LABEL_BORDERS = [
+    { inset: 46, strokeWidth: 22 },
+    { inset: 78, strokeWidth: 5 },
+];
+// Offsets from the top of the label's content.
+const ROWS = { headingRule: 190, fields: 220, values: 275, fieldsRule: 420, notesLabel: 450, notes: 540 };
+const SWATCH = { width: 130, height: 70, gap: 14, topMargin: 50 };
+const FORMATS = [
+    { name: 'Portrait', maxAspectRatio: 0.95 },
+    { name: 'Square', maxAspectRatio: 1.05 },
+    { name: 'Landscape', maxAspectRatio: 2.2 },
+    { name: 'Panorama', maxAspectRatio: Infinity },
+];
+const COLORS = { label: '#F4ECD8', print: '#A3302A', typing: '#24201E' };
+
+const HEADING_STYLE = { fontFamily: FONT_FAMILIES.heading, fontSize: 112, letterSpacing: 12, align: 'center', height: 160 };
+const CAPTION_STYLE = { fontFamily: FONT_FAMILIES.condensed, fontSize: 44, letterSpacing: 12, height: 70 };
+const TYPING_STYLE = { fontFamily: FONT_FAMILIES.printed, fontSize: 92, lineHeight: 1.4, color: COLORS.typing };
+
+/** Returns the rectangle of the label on a back that fills `rect`. */
+export function getLabelRect(rect) {
+    const { maxWidth, maxHeight, minMargin } = LABEL;
+    return insetRect(
+        rect,
+        Math.max(minMargin, (rect.width - maxWidth) / 2),
+        Math.max(minMargin, (rect.height - maxHeight) / 2),
+    );
+}
+
+function createLabelPath(labelRect, inset) {
+    const notches = listCorners(labelRect).map(corner => ({ ...corner, radius: LABEL.notchRadius + inset }));
+    return perforatePath(createRectPath(insetRect(labelRect, inset)), notches);
+}
+
+function getNotesRect(formRect) {
+    return {
+        ...formRect,
+        y: formRect.y + ROWS.notes,
+        height: formRect.height - ROWS.notes - SWATCH.height - SWATCH.topMargin,
+    };
+}
+
+function getFormatName({ width, height }) {
+    return FORMATS.find(format => width / height < format.maxAspectRatio).name;
+}
+
+function listFields({ x, y, width }, { photo, date }) {
+    const box = { y: y + ROWS.fields, width: 0.54 * width };
+    return [
+        { ...box, x, caption: 'DATE', value: date ? formatDisplayDate(date) : '' },
+        { ...box, x: x + box.width, width: width - box.width, caption: 'FORMAT', value: getFormatName(photo) },
+    ];
+}
+
+function drawPrintedForm(canvas, formRect, content) {
+    const { x, y, width } = formRect;
+    const color = COLORS.print;
+    const notesRect = getNotesRect(formRect);
+    const rulePositions = listRulePositions(
+        notesRect,
+        layoutText(content.notes, notesRect, TYPING_STYLE),
+        TYPING_STYLE.lineHeight,
+    );
+    const solidPaint = createPaint({ color, strokeWidth: 4 });
+    const dottedPaint = createPaint({ color, opacity: 0.7, strokeWidth: 5, dashIntervals: [0.1, 15] });
+
+    [ROWS.headingRule, ROWS.fieldsRule].forEach(offset => canvas.drawLine(x, y + offset, x + width, y + offset, solidPaint));
+    rulePositions.forEach(ruleY => canvas.drawLine(x, ruleY, x + width, ruleY, dottedPaint));
+    drawTextBoxes(canvas, [
+        { text: 'PHOTOGRAPH ARCHIVE', x, y, width, ...HEADING_STYLE, color },
+        ...listFields(formRect, content).map(field => ({ ...field, text: field.caption, ...CAPTION_STYLE, color })),
+        { text: 'DESCRIPTION', x, y: y + ROWS.notesLabel, width, ...CAPTION_STYLE, color },
+    ]);
+}
+
+function drawTypedEntries(canvas, formRect, content) {
+    const createValueBox = field => ({
+        ...field,
+        text: field.value,
+        y: formRect.y + ROWS.values,
+        height: ROWS.fieldsRule - ROWS.values,
+        ...TYPING_STYLE,
+    });
+    drawTextBoxes(canvas, listFields(formRect, content).map(createValueBox));
+    drawText(canvas, content.notes, getNotesRect(formRect), TYPING_STYLE);
+}
+
+function drawColorPatches(canvas, { x, y, height }, palette) {
+    palette.forEach(({ hex }, index) => {
+        const rect = { ...SWATCH, x: x + index * (SWATCH.width + SWATCH.gap), y: y + height - SWATCH.height };
+        canvas.drawRect(rect, createPaint({ color: hex }));
+    });
+}
+
+/** Draws a gummed label with a printed form, the typewritten `content` and patches of the photo's palette. */
+export function drawLabel(canvas, labelRect, content) {
+    const outline = createLabelPath(labelRect, 0);
+    const formRect = insetRect(labelRect, LABEL.padding);
+
+    drawShadow(canvas, outline, { elevation: 6, opacity: 0.4 });
+    drawPaper(canvas, outline, { color: COLORS.label, grainSize: 2.5 });
+    drawWithUnevenInk(canvas, { bounds: labelRect, unevenness: 0.35, grainSize: 2 }, () => {
+        for (const { inset, strokeWidth } of LABEL_BORDERS) {
+            canvas.drawPath(createLabelPath(labelRect, inset), createPaint({ color: COLORS.print, strokeWidth }));
+        }
+        drawPrintedForm(canvas, formRect, content);
+        drawTypedEntries(canvas, formRect, content);
+        drawColorPatches(canvas, formRect, content.photo.palette);
+    });
+}
