@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Appearance, Keyboard } from 'react-native';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ServicesContext } from '~/global/ServicesContext';
@@ -11,6 +12,8 @@ import AppDialog from '../AppDialog';
 import BottomSheet from '../BottomSheet';
 import TextField from '../TextField';
 import ThemedRoot from '../ThemedRoot';
+import ZoomableArea from '../zoom/ZoomableArea';
+import { INITIAL_ZOOM } from '../zoom/zoomGeometry';
 
 jest.mock('@react-navigation/native', () => ({
     ...jest.requireActual('@react-navigation/native'),
@@ -66,4 +69,18 @@ test("a field's error is announced", async () => {
     await screen.findByRole('alert');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter an email address.');
+});
+
+test.each([
+    ['leaves drags to the swipe back', 1, false],
+    ['pans once it is zoomed', 2, true],
+])('a picture %s', (_, scale, isPanEnabled) => {
+    const size = { width: 300, height: 300 };
+    render(
+        <ZoomableArea testID="picture" contentSize={size} zoom={{ ...INITIAL_ZOOM, scale }} renderContent={() => null} />,
+    );
+
+    fireEvent(screen.getByTestId('picture'), 'layout', { nativeEvent: { layout: size } });
+
+    expect(getByGestureTestId('zoom-pan').config.enabled).toBe(isPanEnabled);
 });

@@ -20,7 +20,7 @@ export default function StepperControl({ label, min, max, formatValue = String, 
                 isDisabled={value <= min}
                 onPress={() => changeValue(value - 1)}
             />
-            <Text variant="titleSmall" aria-live="polite" style={styles.value}>
+            <Text variant="titleSmall" accessibilityLiveRegion="polite" style={styles.value}>
                 {formatValue(value)}
             </Text>
             <AppIconButton

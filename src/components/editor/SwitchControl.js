@@ -15,7 +15,7 @@ export default function SwitchControl({ label, ...bindingProps }) {
     return (
         <View style={styles.row}>
             <ControlLabel text={label} />
-            <Switch aria-label={label} value={isOn} hitSlop={SPACING.md} onValueChange={changeValue} />
+            <Switch accessibilityLabel={label} value={isOn} hitSlop={SPACING.md} onValueChange={changeValue} />
         </View>
     );
 }

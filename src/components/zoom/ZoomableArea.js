@@ -13,7 +13,7 @@ function GestureSurface({ layout, zoom, onZoomChange, interaction, renderContent
     const contentRect = getContentRect(layout, zoom);
 
     useLayoutEffect(() => {
-        setArea({ layout, contentRect, onZoomChange, interaction });
+        setArea({ layout, zoom, contentRect, onZoomChange, interaction });
     });
 
     return (

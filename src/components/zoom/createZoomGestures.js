@@ -96,8 +96,9 @@ export function createZoomGestures() {
     let area;
     const getArea = () => area;
     // Babel turns a callback that is chained directly on Gesture.Pan() into a worklet, which copies its closure's variables.
+    const panGesture = configurePan(Gesture.Pan(), getArea);
     const gestures = [
-        configurePan(Gesture.Pan(), getArea),
+        panGesture,
         configurePinch(Gesture.Pinch(), getArea),
         ...configureTaps(Gesture.Tap(), Gesture.Tap(), getArea),
     ];
@@ -106,6 +107,8 @@ export function createZoomGestures() {
         gesture: Gesture.Simultaneous(...gestures.map(gesture => gesture.runOnJS(true))),
         setArea(nextArea) {
             area = nextArea;
+            // A pan with nothing to move would only take the touch from iOS's swipe back.
+            panGesture.enabled(Boolean(area.interaction) || area.zoom.scale > 1);
         },
     };
 }

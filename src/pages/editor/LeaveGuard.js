@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 
@@ -18,7 +17,6 @@ export default function LeaveGuard({ autosave, isRestored }) {
     useBackListener(event => {
         if (isRestored || session.getState().undoStack.length > 0) {
             event.preventDefault();
-            Keyboard.dismiss();
             setBlockedAction(event.data.action);
         } else {
             autosave.discardWork();
