@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     '@reduxjs',
     'react-redux',
     'immer',
+    'mediabunny',
     'firebase',
     '@firebase',
 ];

@@ -4,6 +4,7 @@ import { NETWORK_CHECKS } from './groups/networkChecks';
 import { PHOTO_CHECKS } from './groups/photoChecks';
 import { STORAGE_CHECKS } from './groups/storageChecks';
 import { TOOL_CHECKS } from './groups/toolChecks';
+import { VIDEO_CHECKS } from './groups/videoChecks';
 
 /**
  * A check is `{ title, run(services, showDialog) }`, with a unique title. It fails by throwing, returns null when the tester
@@ -13,6 +14,7 @@ export const CHECK_GROUPS = [
     { title: 'Crypto', checks: CRYPTO_CHECKS },
     { title: 'Storage', checks: STORAGE_CHECKS },
     { title: 'Photo import', checks: PHOTO_CHECKS },
+    { title: 'Video', checks: VIDEO_CHECKS },
     { title: 'Network', checks: NETWORK_CHECKS },
     { title: 'Export at 12 MP', checks: TOOL_CHECKS },
     { title: 'Interactive', checks: INTERACTIVE_CHECKS, isInteractive: true },

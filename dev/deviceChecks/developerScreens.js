@@ -1,4 +1,4 @@
-import DeviceChecks from './DeviceChecks';
-
 /** The screens that the development entries add to Settings. */
-export const DEVELOPER_SCREENS = [{ name: 'DeviceChecks', component: DeviceChecks, options: { title: 'Device Checks' } }];
+export const DEVELOPER_SCREENS = [
+    { name: 'DeviceChecks', getComponent: () => require('./DeviceChecks').default, options: { title: 'Device Checks' } },
+];

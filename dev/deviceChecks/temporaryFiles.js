@@ -1,8 +1,9 @@
 import { importPhoto } from '~/media/importPhoto';
+import { closeVideo, openVideo } from '~/media/video/openVideo';
 
-/** Runs `task(fileUri)` on a cache file that holds `bytes`. Its name ends in .jpg, whatever its content. */
-export async function runWithFile({ cacheStore, crypto }, bytes, task) {
-    const fileName = `deviceCheck-${crypto.createUuid()}.jpg`;
+/** Runs `task(fileUri)` on a cache file that holds `bytes`. Its name ends in `extension`, whatever its content. */
+export async function runWithFile({ cacheStore, crypto }, bytes, task, extension = 'jpg') {
+    const fileName = `deviceCheck-${crypto.createUuid()}.${extension}`;
     await cacheStore.saveFile(fileName, bytes);
     try {
         return await task(cacheStore.getFileUri(fileName));
@@ -24,4 +25,14 @@ export async function runWithPhoto(services, asset, task) {
 /** Imports the file `bytes` through the phone's decoder, and runs `task(photo)`. */
 export function runWithPhotoBytes(services, bytes, task) {
     return runWithFile(services, bytes, uri => runWithPhoto(services, { uri }, task));
+}
+
+/** Opens the video `asset`, runs `task(video)` and closes it. */
+export async function runWithVideo(services, asset, task) {
+    const video = await openVideo(services, asset);
+    try {
+        return await task(video);
+    } finally {
+        await closeVideo(services, video);
+    }
 }

@@ -1,4 +1,4 @@
-import { AppError } from '~/errors/AppError';
+import { assertNotAborted } from '~/errors/assertNotAborted';
 
 import {
     getFrameDelaysMs,
@@ -64,7 +64,8 @@ function planPdf(artwork) {
 
 const PLANNERS_BY_FORMAT = { jpeg: planStill, png: planStill, gif: planGif, pdf: planPdf };
 
-function encodeThumbnail(image, outputFormat) {
+/** Returns `{ bytes, format }` of the thumbnail for an output in `outputFormat`. */
+export function encodeThumbnail(image, outputFormat) {
     const format = outputFormat === 'png' ? 'png' : 'jpeg';
     return { bytes: encodeImage(resizeImage(image, THUMBNAIL_EDGE_PX), format), format };
 }
@@ -72,9 +73,7 @@ function encodeThumbnail(image, outputFormat) {
 // A timer, unlike a resolved promise, lets the progress bar render and a press on Cancel arrive.
 async function yieldToEventLoop(signal) {
     await new Promise(resolve => setTimeout(resolve, 0));
-    if (signal?.aborted) {
-        throw new AppError('cancelled', 'signal was aborted during the export');
-    }
+    assertNotAborted(signal);
 }
 
 /**

@@ -15,6 +15,7 @@ import { createPhotoDecoder } from './createPhotoDecoder';
 import { createPhotoLibrary } from './createPhotoLibrary';
 import { createSecureStore } from './createSecureStore';
 import { createSharing } from './createSharing';
+import { createVideo } from './createVideo';
 import { MEDIA_DIRECTORY, WORKING_DIRECTORY } from './files/directories';
 import { deleteTemporaryCopies } from './files/temporaryCopies';
 
@@ -32,6 +33,7 @@ export function createDeviceServices() {
         photoDecoder: createPhotoDecoder(),
         mediaPicker: createMediaPicker(photoLibrary),
         photoLibrary,
+        video: createVideo(),
         camera: createCamera(),
         sharing: createSharing(),
         clipboard: createClipboard(),

@@ -1,45 +1,15 @@
 import { Image } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { AppError } from '~/errors/AppError';
-import { getLongEdge, limitSize } from '~/graphics/geometry';
-import { ALPHA_IMAGE_TYPES, createDecodeError, readPhotoHeader } from '~/media/photoHeader';
+import { getLongEdge } from '~/graphics/geometry';
+import { createDecodeError, readPhotoHeader } from '~/media/photoHeader';
 
-import { classifyWriteError, convertUriToPath, deletePath, readBytes } from './files/fileSystem';
+import { convertUriToPath, readBytes } from './files/fileSystem';
+import { encodeImage, renderUprightImage } from './nativeImages';
 
 // A JPEG declares its size after its EXIF, XMP and ICC segments.
 const HEADER_SIZE_BYTES = 512 * 1024;
 const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
-
-async function encodeImage(image, sourceType) {
-    const format = ALPHA_IMAGE_TYPES.includes(sourceType) ? SaveFormat.PNG : SaveFormat.JPEG;
-    let path;
-    try {
-        const { uri } = await image.saveAsync({ format, compress: 1 });
-        path = convertUriToPath(uri);
-    } catch (error) {
-        throw await classifyWriteError(error);
-    } finally {
-        image.release();
-    }
-    return readBytes(path).finally(() => deletePath(path));
-}
-
-async function renderUprightImage(source, maxEdgePx) {
-    const context = ImageManipulator.manipulate(source);
-    try {
-        const image = await context.renderAsync();
-        if (getLongEdge(image) <= maxEdgePx) {
-            return image;
-        }
-        // Both edges are given, because iOS derives a fractional one, whose last row is partly transparent.
-        const size = limitSize(image, maxEdgePx);
-        image.release();
-        return await context.resize(size).renderAsync();
-    } finally {
-        context.release();
-    }
-}
 
 // For a ph: URI expo-image ignores its size limit, and it stores the full photo in its disk cache.
 async function loadPhotoKitImage(uri, maxEdgePx) {

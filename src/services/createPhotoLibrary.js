@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { requireNativeModule } from 'expo';
 import {
     addListener,
     Asset,
@@ -46,15 +47,20 @@ async function requestWriteAccess() {
     return readResponse.granted || (await requestPermissionsAsync(true, MEDIA_TYPES)).granted;
 }
 
-async function saveImage(fileUri) {
+async function saveAsset(writeAsset) {
     if (!(await requestWriteAccess())) {
         throw new AppError('permission-denied', 'photo library write permission is denied');
     }
     try {
-        await Asset.create(fileUri);
+        await writeAsset();
     } catch (error) {
         throw await classifyWriteError(error);
     }
+}
+
+// The module exists only on iOS. Android's Motion Photo is one file, which saveImage saves.
+function saveLivePhoto(photoUri, movieUri) {
+    return saveAsset(() => requireNativeModule('LivePhotoLibrary').saveLivePhoto(photoUri, movieUri));
 }
 
 /** Creates the photo library. On iOS `selectMorePhotos` resolves at once, and its result arrives as a photo change. */
@@ -65,7 +71,9 @@ export function createPhotoLibrary() {
             requestResponse: () => requestPermissionsAsync(false, MEDIA_TYPES),
         }),
         listPhotos,
-        saveImage,
+        saveImage: fileUri => saveAsset(() => Asset.create(fileUri)),
+        livePhotoFormat: Platform.OS === 'ios' ? 'pairedMovie' : 'motionPhoto',
+        saveLivePhoto,
         selectMorePhotos: () => presentPermissionsPicker(MEDIA_TYPES),
         subscribeToPhotoChanges(listener) {
             const subscription = addListener(() => listener());

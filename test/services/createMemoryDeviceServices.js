@@ -8,6 +8,7 @@ import { createFakeLinks } from './createFakeLinks';
 import { createFakeMediaPicker } from './createFakeMediaPicker';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeSharing } from './createFakeSharing';
+import { createFakeVideo } from './createFakeVideo';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
 import { createMemoryMediaStore } from './createMemoryMediaStore';
@@ -30,6 +31,7 @@ export function createMemoryDeviceServices() {
         photoDecoder: { decodePhoto: async asset => ({ bytes: await fileSystem.readFile(asset.uri) }) },
         mediaPicker: createFakeMediaPicker(fileSystem),
         photoLibrary: createFakePhotoLibrary(fileSystem),
+        video: createFakeVideo(fileSystem),
         camera: createFakeCamera(),
         sharing: createFakeSharing(fileSystem),
         clipboard: createFakeClipboard(),

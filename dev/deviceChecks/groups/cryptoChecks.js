@@ -1,5 +1,6 @@
 import { decryptLetter, encryptLetter } from '~/letters/cipher';
 import { createSharedLetterId } from '~/letters/id';
+import { decryptBackup, encryptBackup } from '~/storage/letterBackup';
 import { createTicketSignature } from '~/tickets/signature';
 
 import { assertEqual, assertRejects } from '../assertions';
@@ -38,12 +39,23 @@ async function checkTicketSignature({ crypto }) {
 
 async function checkKeyDerivation({ crypto }) {
     const { passphrase, salt, iterations, expectedKey } = VECTORS.pbkdf2;
-    const baseKey = await crypto.subtle.importKey('raw', new TextEncoder().encode(passphrase), 'PBKDF2', false, [
-        'deriveKey',
-    ]);
+    const passphraseBytes = new TextEncoder().encode(passphrase);
+    const baseKey = await crypto.subtle.importKey('raw', passphraseBytes, { name: 'PBKDF2' }, false, ['deriveBits']);
     const algorithm = { name: 'PBKDF2', hash: 'SHA-256', salt: crypto.decodeBase64(salt), iterations };
-    const key = await crypto.subtle.deriveKey(algorithm, baseKey, { name: 'AES-GCM', length: 256 }, true, ['encrypt']);
-    assertEqual('key', crypto.encodeBase64(new Uint8Array(await crypto.subtle.exportKey('raw', key))), expectedKey);
+    const keyBytes = await crypto.subtle.deriveBits(algorithm, baseKey, 256);
+
+    assertEqual('key', crypto.encodeBase64(new Uint8Array(keyBytes)), expectedKey);
+}
+
+async function checkBackupRoundTrip({ crypto }) {
+    const { passphrase } = VECTORS.pbkdf2;
+    const content = await decryptLetter(crypto, VECTORS.letter, VECTORS.letter.linkKey);
+    const createdAt = new Date().toISOString();
+    const letter = { ...content, id: 'deviceCheck', status: 'draft', revoked: false, createdAt, updatedAt: createdAt };
+
+    const [restoredLetter] = await decryptBackup(crypto, await encryptBackup(crypto, [letter], passphrase), passphrase);
+
+    assertEqual('pages', restoredLetter.pages, letter.pages);
 }
 
 function checkBase64({ crypto }) {
@@ -70,6 +82,7 @@ export const CRYPTO_CHECKS = [
     { title: 'SHA-256 letter id', run: checkLetterId },
     { title: 'HMAC ticket signature', run: checkTicketSignature },
     { title: 'PBKDF2 backup key', run: checkKeyDerivation },
+    { title: 'A new backup encrypts and decrypts', run: checkBackupRoundTrip },
     { title: 'Base64 and base64url', run: checkBase64 },
     { title: 'Byte comparison', run: checkByteComparison },
     { title: 'Random keys and UUIDs', run: checkRandomValues },

@@ -1,10 +1,12 @@
 import { runWithTimeout } from '~/errors/runWithTimeout';
+import { exportLivePhoto } from '~/media/livePhoto/exportLivePhoto';
+import { MAX_SEGMENT_SECONDS, resolveStillTime, snapSegment } from '~/media/video/timeline';
 
 import { assertEqual } from '../assertions';
 import PHOTO_FILES from '../fixtures/photos.json';
 import QuestionDialog from '../QuestionDialog';
 import ScannerDialog from '../ScannerDialog';
-import { runWithFile, runWithPhoto } from '../temporaryFiles';
+import { runWithFile, runWithPhoto, runWithVideo } from '../temporaryFiles';
 
 const CHECK_LINK = 'deckle://deviceCheck#k=fragment';
 const LINK_TIMEOUT_MS = 10_000;
@@ -46,13 +48,25 @@ async function checkPhotoPicker(services) {
     return asset ? runWithPhoto(services, asset, describePhoto) : null;
 }
 
-async function checkVideoPicker({ mediaPicker }) {
-    const asset = await mediaPicker.pickVideo();
+async function saveFirstSegment(services, video) {
+    const { livePhotoFormat, saveImage, saveLivePhoto } = services.photoLibrary;
+    const segment = snapSegment(video.timeline, { startTime: 0, endTime: MAX_SEGMENT_SECONDS });
+    const stillTime = resolveStillTime(video.timeline, segment, null);
+    const { output, movie } = await exportLivePhoto(services, { video, segment, stillTime });
+
+    function savePair(photoUri) {
+        return runWithFile(services, movie.bytes, movieUri => saveLivePhoto(photoUri, movieUri), movie.extension);
+    }
+    await runWithFile(services, output.bytes, livePhotoFormat === 'pairedMovie' ? savePair : saveImage, 'MP.jpg');
+}
+
+async function checkLivePhotoSave(services, showDialog) {
+    const asset = await services.mediaPicker.pickVideo();
     if (!asset) {
         return null;
     }
-    await mediaPicker.releaseAsset(asset);
-    return { detail: `${asset.sizeBytes} bytes` };
+    await runWithVideo(services, asset, video => saveFirstSegment(services, video));
+    return confirmWithTester(showDialog, 'Does the newest photo in the library move, upright and with its sound?');
 }
 
 async function checkDocumentPicker({ documentPicker }) {
@@ -123,7 +137,7 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Open the newest library photo', run: checkLibraryPhoto },
     { title: 'Save to the photo library', run: checkLibrarySave },
     { title: 'Pick a photo', run: checkPhotoPicker },
-    { title: 'Pick a video', run: checkVideoPicker },
+    { title: 'Save a picked video as a live photo', run: checkLivePhotoSave },
     { title: 'Pick a document', run: checkDocumentPicker },
     { title: 'Share a file', run: checkFileSharing },
     { title: 'Share a link', run: checkTextSharing },

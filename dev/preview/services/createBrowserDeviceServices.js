@@ -11,6 +11,7 @@ import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserMediaStore } from './createBrowserMediaStore';
 import { createBrowserPhotoDecoder } from './createBrowserPhotoDecoder';
 import { createBrowserDocumentPicker, createBrowserMediaPicker } from './createBrowserPickers';
+import { createBrowserVideo } from './createBrowserVideo';
 
 function createBrowserSecureStore() {
     const store = createBrowserKeyValueStore('deckle-secret/');
@@ -62,6 +63,7 @@ export async function createBrowserDeviceServices() {
         photoDecoder: createBrowserPhotoDecoder(),
         mediaPicker: createBrowserMediaPicker(),
         photoLibrary: createBrowserPhotoLibrary(),
+        video: createBrowserVideo(),
         camera: createBrowserCamera(),
         sharing: { shareFile: async fileUri => downloadFile(fileUri), shareText: clipboard.copyText },
         clipboard,

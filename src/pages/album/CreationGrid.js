@@ -7,7 +7,7 @@ import SelectionMark from '~/components/SelectionMark';
 import Touchable from '~/components/Touchable';
 import { RADII, SPACING } from '~/global/theme';
 
-import { getCreationFormat, getCreationLabel } from './creationDetails';
+import { getCreationFormat, getCreationLabel, getVideoFileName } from './creationDetails';
 import CreationThumbnail from './CreationThumbnail';
 
 const MIN_COLUMN_WIDTH = 120;
@@ -15,7 +15,7 @@ const BADGES_BY_FORMAT = { gif: 'GIF', pdf: 'PDF' };
 
 function CreationTile({ creation, selectedIds, onPress, onLongPress }) {
     const { colors } = useTheme();
-    const badgeText = BADGES_BY_FORMAT[getCreationFormat(creation)];
+    const badgeText = getVideoFileName(creation) ? 'LIVE' : BADGES_BY_FORMAT[getCreationFormat(creation)];
     const isSelected = selectedIds?.includes(creation.id);
 
     return (

@@ -19,9 +19,11 @@ import { useProGate } from '~/navigation/useProGate';
 import { creationCollection } from '~/store/reducers/collections';
 import { findTool } from '~/tools/registry';
 
-import { describeOutput, getCreationFormat, getToolTitle } from './creationDetails';
+import { describeOutput, getCreationFormat, getToolTitle, getVideoFileName } from './creationDetails';
 import CreationImage from './CreationImage';
 import DeleteCreationsDialog from './DeleteCreationsDialog';
+import LivePhotoShareSheet from './LivePhotoShareSheet';
+import LivePhotoView from './LivePhotoView';
 import { useCreationActions } from './useCreationActions';
 
 function useIsFileMissing(fileName) {
@@ -38,10 +40,33 @@ function useIsFileMissing(fileName) {
     return isMissing;
 }
 
+function ShareButton({ creation, isDisabled }) {
+    const { shareCreation, shareVideo } = useCreationActions();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+    return (
+        <>
+            <ControlButton
+                icon="export-variant"
+                label="Share"
+                isDisabled={isDisabled}
+                onPress={() => (getVideoFileName(creation) ? setIsSheetOpen(true) : shareCreation(creation))}
+            />
+            {isSheetOpen && (
+                <LivePhotoShareSheet
+                    onShareVideo={() => shareVideo(creation)}
+                    onSharePhoto={() => shareCreation(creation)}
+                    onDismiss={() => setIsSheetOpen(false)}
+                />
+            )}
+        </>
+    );
+}
+
 function CreationActions({ creation, isFileMissing }) {
     const navigation = useNavigation();
     const runIfUnlocked = useProGate();
-    const { saveToPhotos, shareCreation } = useCreationActions();
+    const { saveToPhotos } = useCreationActions();
     const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
     const tool = findTool(creation.tool);
 
@@ -52,12 +77,7 @@ function CreationActions({ creation, isFileMissing }) {
     return (
         <>
             <ControlRow>
-                <ControlButton
-                    icon="export-variant"
-                    label="Share"
-                    isDisabled={isFileMissing}
-                    onPress={() => shareCreation(creation)}
-                />
+                <ShareButton creation={creation} isDisabled={isFileMissing} />
                 {getCreationFormat(creation) !== 'pdf' && (
                     <ControlButton
                         icon="tray-arrow-down"
@@ -88,7 +108,8 @@ function CreationActions({ creation, isFileMissing }) {
 
 function CreationPage({ creation }) {
     const { colors } = useTheme();
-    const isFileMissing = useIsFileMissing(creation.outputUri);
+    const isFileMissing = useIsFileMissing(getVideoFileName(creation) ?? creation.outputUri);
+    const OutputView = getVideoFileName(creation) ? LivePhotoView : CreationImage;
     const outputText = describeOutput({ ...creation, format: getCreationFormat(creation) });
 
     return (
@@ -101,7 +122,7 @@ function CreationPage({ creation }) {
                     body="It isn’t on this phone. That can happen after a restore from a backup that leaves pictures out."
                 />
             ) : (
-                <CreationImage creation={creation} />
+                <OutputView creation={creation} />
             )}
             <BottomBar>
                 <ControlHint text={`${formatDisplayDate(creation.createdAt)} · ${outputText}`} />

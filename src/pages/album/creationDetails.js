@@ -20,6 +20,11 @@ export function getCreationFormat({ outputUri }) {
     return Object.keys(OUTPUT_FORMATS).find(format => outputUri.endsWith(`.${OUTPUT_FORMATS[format].extension}`));
 }
 
+/** Returns the file name of a live photo's video, or undefined for any other creation. */
+export function getVideoFileName({ extraUris }) {
+    return extraUris?.video;
+}
+
 /** Describes a file, as in "JPEG · 2048 × 1536 px" or "PDF · 12 pages". */
 export function describeOutput({ format, width, height, pageCount }) {
     const pageText = pageCount === 1 ? '1 page' : `${pageCount} pages`;

@@ -1,9 +1,6 @@
 import { ROUTES } from '~/navigation/routes';
 
-import Album from './Album';
-import CreationViewer from './CreationViewer';
-
 export const ALBUM_SCREENS = [
-    { name: ROUTES.album, component: Album, options: { title: 'Album' } },
-    { name: ROUTES.creationViewer, component: CreationViewer, options: { title: '' } },
+    { name: ROUTES.album, getComponent: () => require('./Album').default, options: { title: 'Album' } },
+    { name: ROUTES.creationViewer, getComponent: () => require('./CreationViewer').default, options: { title: '' } },
 ];

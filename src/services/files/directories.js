@@ -5,9 +5,10 @@ export const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
 export const WORKING_DIRECTORY = `${CachesDirectoryPath}/working`;
 export const PICKED_DIRECTORY = `${CachesDirectoryPath}/picked`;
 
-/** Directories that hold copies of the user's files. The last two belong to the Expo modules of those names. */
+/** Directories that hold copies of the user's files. All but the first belong to libraries. */
 export const TEMPORARY_COPY_DIRECTORIES = [
     PICKED_DIRECTORY,
     `${CachesDirectoryPath}/ImageManipulator`,
     `${CachesDirectoryPath}/DocumentPicker`,
+    `${CachesDirectoryPath}/thumbnails`,
 ];

@@ -30,20 +30,26 @@ export async function getFileSize(path) {
     }
 }
 
-/** Reads a file, or its first `maxByteCount` bytes. Rejects with 'file-missing'. */
-export async function readBytes(path, maxByteCount = Infinity) {
-    const bytes = new Uint8Array(Math.min(await getFileSize(path), maxByteCount));
+/** Reads the bytes of a file from offset `start` up to `end`, or up to the end of the file. Rejects with 'file-missing'. */
+export async function readByteRange(path, start, end) {
+    const bytes = new Uint8Array(Math.min(end, await getFileSize(path)) - start);
     let offset = 0;
     while (offset < bytes.length) {
+        const chunkSizeBytes = Math.min(CHUNK_SIZE_BYTES, bytes.length - offset);
         // Android makes a single InputStream.read call, which can return fewer bytes than requested.
-        const chunk = toByteArray(await read(path, Math.min(CHUNK_SIZE_BYTES, bytes.length - offset), offset, 'base64'));
+        const chunk = toByteArray(await read(path, chunkSizeBytes, start + offset, 'base64'));
         if (chunk.length === 0) {
-            throw new AppError('file-missing', `file ended at offset ${offset} of ${bytes.length}`);
+            throw new AppError('file-missing', `file ended at offset ${start + offset} of ${start + bytes.length}`);
         }
         bytes.set(chunk, offset);
         offset += chunk.length;
     }
     return bytes;
+}
+
+/** Reads a file, or its first `maxByteCount` bytes. Rejects with 'file-missing'. */
+export function readBytes(path, maxByteCount = Infinity) {
+    return readByteRange(path, 0, maxByteCount);
 }
 
 /** Creates or replaces a file. A failure can leave part of it behind. */

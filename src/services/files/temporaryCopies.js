@@ -31,14 +31,26 @@ export async function deletePickerCopy(uri) {
     }
 }
 
-/** Deletes the one or two further copies that the Android picker makes of each file and never reports. */
-export async function deleteUnreportedPickerCopies() {
+async function deleteTemporaryFiles(isMatchingName) {
     const entries = await readDir(TemporaryDirectoryPath);
-    const copies = entries.filter(({ name }) => name.startsWith(ANDROID_PICKER_FILE_PREFIX));
-    await Promise.all(copies.map(({ path }) => deletePath(path)));
+    await Promise.all(entries.filter(({ name }) => isMatchingName(name)).map(({ path }) => deletePath(path)));
+}
+
+/** Deletes the one or two further copies that the Android picker makes of each file and never reports. */
+export function deleteUnreportedPickerCopies() {
+    return deleteTemporaryFiles(name => name.startsWith(ANDROID_PICKER_FILE_PREFIX));
+}
+
+/** Deletes the partial file that react-native-compressor leaves, and never reports, when it fails or is cancelled. */
+export function deleteEncoderOutputs() {
+    return deleteTemporaryFiles(name => name.endsWith('.mp4'));
 }
 
 /** Deletes the copies that a killed process left behind. Call it only at launch, when none is in use. */
 export async function deleteTemporaryCopies() {
-    await Promise.all([...TEMPORARY_COPY_DIRECTORIES.map(deletePath), deleteUnreportedPickerCopies()]);
+    await Promise.all([
+        ...TEMPORARY_COPY_DIRECTORIES.map(deletePath),
+        deleteUnreportedPickerCopies(),
+        deleteEncoderOutputs(),
+    ]);
 }

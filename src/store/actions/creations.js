@@ -8,7 +8,7 @@ import { deleteRecords, listRecords, saveRecords } from './collections';
 import { deleteFiles, runWithPendingCleanup } from './fileCleanup';
 
 function createCreation({ id, toolId, params, photos, output, extraFiles = {} }) {
-    const { format, thumbnail, width, height, pageCount } = output;
+    const { format, thumbnail, width, height, pageCount, fileNameSuffix = '' } = output;
     const createdAt = new Date().toISOString();
     const extraEntries = Object.entries(extraFiles).map(([name, { extension }]) => [name, `${id}-${name}.${extension}`]);
 
@@ -19,7 +19,7 @@ function createCreation({ id, toolId, params, photos, output, extraFiles = {} })
         photos,
         params,
         // The share sheet and the photo library show this name.
-        outputUri: `deckle-${id}.${OUTPUT_FORMATS[format].extension}`,
+        outputUri: `deckle-${id}${fileNameSuffix}.${OUTPUT_FORMATS[format].extension}`,
         thumbnailUri: `${id}-thumbnail.${OUTPUT_FORMATS[thumbnail.format].extension}`,
         extraUris: Object.fromEntries(extraEntries),
         width,

@@ -1,0 +1,53 @@
+import { pressControl } from '../previewActions.mjs';
+import { recordClip } from '../recordClip.mjs';
+
+async function chooseVideo(page, buffer) {
+    const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        pressControl(page, /^Choose a(nother)? video$/),
+    ]);
+    await fileChooser.setFiles({ name: 'clip.mp4', mimeType: 'video/mp4', buffer });
+}
+
+async function beginFilmstripDrag(page, fromFraction, toFraction) {
+    const { x, y, width, height } = await page.getByTestId('filmstrip').boundingBox();
+    await page.mouse.move(x + width * fromFraction, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + width * toFraction, y + height / 2, { steps: 8 });
+}
+
+// Runs in the page. The next save waits until resumeSave is called.
+function suspendNextSave() {
+    const { video } = window.services;
+    const { extractFrame } = video;
+    const resumption = new Promise(resolve => (window.resumeSave = resolve));
+    video.extractFrame = (uri, time) => resumption.then(() => extractFrame(uri, time));
+}
+
+export async function captureFlow({ page, photos, captureScreen }) {
+    await pressControl(page, 'Video to Live Photo');
+    await captureScreen('start');
+
+    await chooseVideo(page, await recordClip(page, photos[0], 0.5));
+    await page.getByText('That video is too short').waitFor();
+    await captureScreen('refused');
+
+    await chooseVideo(page, await recordClip(page, photos[0], 8));
+    await beginFilmstripDrag(page, 0.25, 0.46);
+    await page.getByText('First frame').waitFor();
+    await captureScreen('trimming');
+    await page.mouse.up();
+    await pressControl(page, 'Shorter');
+    await pressControl(page, 'Next frame');
+    await captureScreen('key-frame');
+
+    await page.evaluate(suspendNextSave);
+    await pressControl(page, 'Save live photo');
+    await captureScreen('saving');
+    await page.evaluate(() => window.resumeSave());
+    await page.getByText('Saved to Photos').waitFor();
+    await page.getByText('Saved to Photos').waitFor({ state: 'hidden' });
+    await captureScreen('viewer');
+    await pressControl(page, 'Share');
+    await captureScreen('share');
+}

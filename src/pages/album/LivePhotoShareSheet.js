@@ -1,0 +1,31 @@
+import { Text } from 'react-native-paper';
+
+import AppButton from '~/components/AppButton';
+import BottomSheet from '~/components/BottomSheet';
+import { useServices } from '~/global/ServicesContext';
+
+const TEXTS_BY_FORMAT = {
+    pairedMovie: { photoLabel: 'Share as still photo', hint: 'To send the Live Photo itself, share it from Photos.' },
+    motionPhoto: {
+        photoLabel: 'Share as motion photo',
+        hint: 'A motion photo holds the video and its sound too, but some apps show it as a still.',
+    },
+};
+
+/** Offers the two files of a live photo, because the system's share sheet takes one. */
+export default function LivePhotoShareSheet({ onShareVideo, onSharePhoto, onDismiss }) {
+    const { photoLabel, hint } = TEXTS_BY_FORMAT[useServices().photoLibrary.livePhotoFormat];
+
+    function closeAndShare(shareFile) {
+        onDismiss();
+        shareFile();
+    }
+
+    return (
+        <BottomSheet title="Share" onDismiss={onDismiss}>
+            <Text variant="bodyLarge">A video plays anywhere. {hint}</Text>
+            <AppButton icon="movie-open-outline" label="Share as video" onPress={() => closeAndShare(onShareVideo)} />
+            <AppButton mode="tonal" icon="image-outline" label={photoLabel} onPress={() => closeAndShare(onSharePhoto)} />
+        </BottomSheet>
+    );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import AppButton from '~/components/AppButton';
+import AppIconButton from '~/components/AppIconButton';
+import ScreenHeader from '~/components/ScreenHeader';
+import StatusMessage from '~/components/StatusMessage';
+import { showErrorToast } from '~/global/toast';
+import { MAX_VIDEO_SECONDS } from '~/media/video/inspectVideo';
+
+import FrameStack from './FrameStack';
+import LivePhotoEditor from './LivePhotoEditor';
+import ProgressSheet from './ProgressSheet';
+import { usePickedVideo } from './usePickedVideo';
+
+const INTRODUCTION = {
+    illustration: <FrameStack />,
+    title: 'Make a photo that moves',
+    body: `Choose a video of up to ${MAX_VIDEO_SECONDS} seconds and keep its best moment, with its sound and without its location.`,
+};
+
+export default function LivePhoto() {
+    const [refusal, setRefusal] = useState(null);
+    const { video, progress, isPicking, pickVideo, cancelOpening } = usePickedVideo(showRefusal);
+
+    function showRefusal({ title, body }) {
+        if (video) {
+            showErrorToast(`${title}. ${body}`);
+        } else {
+            setRefusal({ icon: 'video-off-outline', title, body });
+        }
+    }
+
+    return (
+        <>
+            <ScreenHeader title="Live Photo">
+                {video && (
+                    <AppIconButton
+                        icon="movie-open-plus-outline"
+                        label="Choose another video"
+                        isBusy={isPicking}
+                        onPress={pickVideo}
+                    />
+                )}
+            </ScreenHeader>
+            {video ? (
+                <LivePhotoEditor key={video.asset.uri} video={video} />
+            ) : (
+                <StatusMessage {...(refusal ?? INTRODUCTION)}>
+                    <AppButton
+                        icon="movie-open-outline"
+                        label={refusal ? 'Choose another video' : 'Choose a video'}
+                        isBusy={isPicking}
+                        onPress={pickVideo}
+                    />
+                </StatusMessage>
+            )}
+            {progress !== null && (
+                <ProgressSheet
+                    title="Opening"
+                    label="Getting your video ready…"
+                    fraction={progress}
+                    onCancel={cancelOpening}
+                />
+            )}
+        </>
+    );
+}

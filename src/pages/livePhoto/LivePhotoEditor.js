@@ -1,0 +1,109 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+
+import AppButton from '~/components/AppButton';
+import BottomBar from '~/components/BottomBar';
+import LivePhotoPlayer from '~/components/LivePhotoPlayer';
+import { useServices } from '~/global/ServicesContext';
+import { listSegmentFrameTimes, MAX_SEGMENT_SECONDS, resolveStillTime, snapSegment } from '~/media/video/timeline';
+
+import Filmstrip from './Filmstrip';
+import KeyFrameControl from './KeyFrameControl';
+import ProgressSheet from './ProgressSheet';
+import SegmentControls from './SegmentControls';
+import { useLivePhotoSave } from './useLivePhotoSave';
+
+function SaveButton({ selection }) {
+    const { startSave, cancelSave, isSaving, progress } = useLivePhotoSave();
+
+    return (
+        <>
+            <AppButton
+                icon="tray-arrow-down"
+                label="Save live photo"
+                isBusy={isSaving}
+                onPress={() => startSave(selection)}
+            />
+            {isSaving && (
+                <ProgressSheet title="Saving" label="Making your live photo…" fraction={progress} onCancel={cancelSave} />
+            )}
+        </>
+    );
+}
+
+// During a drag the preview shows the frame at the dragged handle.
+function getPausedFrame(draggedHandle, frameTimes, stillTime) {
+    const framesByHandle = {
+        startTime: { time: frameTimes[0], caption: 'First frame' },
+        endTime: { time: frameTimes.at(-1), caption: 'Last frame' },
+    };
+    return framesByHandle[draggedHandle] ?? { time: stillTime };
+}
+
+/** Lets the user choose a segment and a key frame of an open video, and save them. */
+export default function LivePhotoEditor({ video }) {
+    const { timeline } = video;
+    const { colors } = useTheme();
+    const { haptics } = useServices();
+    const [segment, setSegment] = useState(() => snapSegment(timeline, { startTime: 0, endTime: MAX_SEGMENT_SECONDS }));
+    const [selectedStillTime, setSelectedStillTime] = useState(null);
+    const [draggedHandle, setDraggedHandle] = useState(null);
+    const [isPaused, setIsPaused] = useState(useReducedMotion());
+    const playheadTime = useSharedValue(0);
+
+    const frameTimes = listSegmentFrameTimes(timeline, segment);
+    const stillTime = resolveStillTime(timeline, segment, selectedStillTime);
+    const pausedFrame = getPausedFrame(draggedHandle, frameTimes, stillTime);
+    const isPlaying = !isPaused && draggedHandle === null;
+
+    useEffect(() => {
+        if (!isPlaying) {
+            playheadTime.set(pausedFrame.time);
+        }
+    }, [isPlaying, pausedFrame.time, playheadTime]);
+
+    function handleSegmentDrag(nextSegment) {
+        if (nextSegment.startTime !== segment.startTime || nextSegment.endTime !== segment.endTime) {
+            haptics.playSelection();
+            setSegment(nextSegment);
+        }
+    }
+
+    function selectKeyFrame(time) {
+        setSelectedStillTime(time);
+        setIsPaused(true);
+    }
+
+    return (
+        <View style={[styles.editor, { backgroundColor: colors.canvas }]}>
+            <LivePhotoPlayer
+                uri={video.asset.uri}
+                segment={segment}
+                isPaused={!isPlaying}
+                pausedTime={pausedFrame.time}
+                pausedCaption={pausedFrame.caption}
+                onPausedChange={setIsPaused}
+                onTimeUpdate={time => isPlaying && playheadTime.set(time)}
+            />
+            <BottomBar>
+                <Filmstrip
+                    video={video}
+                    segment={segment}
+                    stillTime={stillTime}
+                    playheadTime={playheadTime}
+                    onSegmentChange={handleSegmentDrag}
+                    onHandleChange={setDraggedHandle}
+                />
+                <SegmentControls timeline={timeline} segment={segment} onChange={setSegment} />
+                <KeyFrameControl frameTimes={frameTimes} stillTime={stillTime} onChange={selectKeyFrame} />
+                <SaveButton selection={{ video, segment, stillTime }} />
+            </BottomBar>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    editor: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { MAX_VIDEO_GIGABYTES, MAX_VIDEO_SECONDS } from '~/media/video/inspectVideo';
+import { MIN_SEGMENT_SECONDS } from '~/media/video/timeline';
+
+const MESSAGES_BY_CODE = {
+    'video-too-long': {
+        title: 'That video is too long',
+        body: `Choose one of up to ${MAX_VIDEO_SECONDS} seconds, or shorten it in Photos first.`,
+    },
+    'video-too-short': {
+        title: 'That video is too short',
+        body: `A live photo needs at least ${MIN_SEGMENT_SECONDS} second of video.`,
+    },
+    'video-too-large': { title: 'That video is too large', body: `Deckle opens videos of up to ${MAX_VIDEO_GIGABYTES} GB.` },
+    'video-unreadable': {
+        title: 'That video can’t be read',
+        body: 'It’s damaged, or it isn’t an MP4 or MOV video that this phone can play.',
+    },
+    // The picker uses this code for videos too.
+    'photo-unavailable': {
+        title: 'That video couldn’t be loaded',
+        body: 'If it’s stored in the cloud, check your connection.',
+    },
+    'disk-full': { title: 'Your phone is out of storage', body: 'Free some space and try again.' },
+};
+const DEFAULT_MESSAGE = { title: 'That video couldn’t be opened', body: 'Try again, or choose another one.' };
+
+/** Returns the `{ title, body }` that tell the user why a video could not be picked or opened. */
+export function getVideoErrorMessage(error) {
+    return MESSAGES_BY_CODE[error.code] ?? DEFAULT_MESSAGE;
+}

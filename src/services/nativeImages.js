@@ -1,0 +1,38 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { getLongEdge, limitSize } from '~/graphics/geometry';
+import { ALPHA_IMAGE_TYPES } from '~/media/photoHeader';
+
+import { classifyWriteError, convertUriToPath, deletePath, readBytes } from './files/fileSystem';
+
+/** Encodes and releases a rendered image: as PNG when `sourceType` can be transparent, and as JPEG otherwise. */
+export async function encodeImage(image, sourceType) {
+    const format = ALPHA_IMAGE_TYPES.includes(sourceType) ? SaveFormat.PNG : SaveFormat.JPEG;
+    let path;
+    try {
+        const { uri } = await image.saveAsync({ format, compress: 1 });
+        path = convertUriToPath(uri);
+    } catch (error) {
+        throw await classifyWriteError(error);
+    } finally {
+        image.release();
+    }
+    return readBytes(path).finally(() => deletePath(path));
+}
+
+/** Renders `source`, a URI or another Expo module's native image, upright and within `maxEdgePx`. */
+export async function renderUprightImage(source, maxEdgePx) {
+    const context = ImageManipulator.manipulate(source);
+    try {
+        const image = await context.renderAsync();
+        if (getLongEdge(image) <= maxEdgePx) {
+            return image;
+        }
+        // Both edges are given, because iOS derives a fractional one, whose last row is partly transparent.
+        const size = limitSize(image, maxEdgePx);
+        image.release();
+        return await context.resize(size).renderAsync();
+    } finally {
+        context.release();
+    }
+}
