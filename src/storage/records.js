@@ -20,8 +20,17 @@ function getSchemaVersion(recordType) {
     return recordType.migrations.length + 1;
 }
 
-function hasFieldType(value, expectedType) {
-    return expectedType === 'array' ? Array.isArray(value) : value !== null && typeof value === expectedType;
+// A plain loop without calls, because it runs for every record of a collection and the phone has no JIT.
+function hasRequiredFields(record, { fieldTypes }) {
+    for (const fieldName in fieldTypes) {
+        const value = record[fieldName];
+        const expectedType = fieldTypes[fieldName];
+        const isValid = expectedType === 'array' ? Array.isArray(value) : value !== null && typeof value === expectedType;
+        if (!isValid) {
+            return false;
+        }
+    }
+    return true;
 }
 
 /** Returns `record` as it is stored, with the current schemaVersion. */
@@ -41,13 +50,7 @@ export function migrateRecord(recordType, storedRecord) {
     for (let version = storedVersion; version < currentVersion; version++) {
         record = { ...recordType.migrations[version - 1](record), schemaVersion: version + 1 };
     }
-
-    for (const fieldName in recordType.fieldTypes) {
-        if (!hasFieldType(record[fieldName], recordType.fieldTypes[fieldName])) {
-            return null;
-        }
-    }
-    return record;
+    return hasRequiredFields(record, recordType) ? record : null;
 }
 
 function parseRecord(recordType, json) {

@@ -21,8 +21,7 @@ export function loadCollection(collection) {
             if (unreadableCount > 0) {
                 logWarning(`loadCollection: kind ${kind} has unreadableCount ${unreadableCount}`);
             }
-            const recordsById = Object.fromEntries(records.map(record => [record.id, Object.freeze(record)]));
-            dispatch(collectionLoaded({ kind, recordsById, unreadableCount }));
+            dispatch(collectionLoaded({ kind, records, unreadableCount }));
         } catch (error) {
             logError('loadCollection', error);
             dispatch(collectionLoadFailed({ kind }));

@@ -7,16 +7,25 @@ function getWritableCollection(state, kind) {
     return state[kind];
 }
 
+// Immer does not traverse a frozen object, so the size of the records adds nothing to the cost of an action.
+function indexRecords(loadedRecords, savedRecordsById) {
+    const recordsById = {};
+    loadedRecords.forEach(record => {
+        recordsById[record.id] = Object.freeze(record);
+    });
+    // A record that was saved during the load is newer than the loaded one.
+    return Object.freeze(Object.assign(recordsById, savedRecordsById));
+}
+
 /** The stored records that have been loaded or written, as one collection per record kind. */
 export const recordsSlice = createSlice({
     name: 'records',
     initialState: {},
     reducers: {
-        collectionLoaded(state, { payload: { kind, recordsById, unreadableCount } }) {
+        collectionLoaded(state, { payload: { kind, records, unreadableCount } }) {
             const collection = getWritableCollection(state, kind);
             if (collection.loadStatus !== 'loaded') {
-                // A record that was saved during the load is newer than the loaded one. Immer does not traverse a frozen object.
-                collection.recordsById = Object.freeze({ ...recordsById, ...original(state)[kind]?.recordsById });
+                collection.recordsById = indexRecords(records, original(state)[kind]?.recordsById);
                 collection.unreadableCount = unreadableCount;
                 collection.loadStatus = 'loaded';
             }
