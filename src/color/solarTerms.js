@@ -1,5 +1,3 @@
-import { SearchSunLongitude, SunPosition } from 'astronomy-engine';
-
 import solarTermPalettes from './solarTermPalettes.json';
 
 const FULL_CIRCLE_DEGREES = 360;
@@ -16,6 +14,11 @@ const SEARCH_MARGIN_DAYS = 7;
 /** The 24 terms from Start of Spring. Each has five named colours, in the order sky, distance, foliage, ink, accent. */
 export const SOLAR_TERMS = solarTermPalettes;
 
+// Required on first use, so that the app does not build the library's tables at launch.
+function loadAstronomy() {
+    return require('astronomy-engine');
+}
+
 function normalizeDegrees(degrees) {
     return (degrees + FULL_CIRCLE_DEGREES) % FULL_CIRCLE_DEGREES;
 }
@@ -28,12 +31,16 @@ export function getSolarTermLongitude(termIndex) {
 /** Returns the term of a `YYYY-MM-DD` date, from 0 (Start of Spring) to 23. A term starts on its day in UTC+8. */
 export function getSolarTermIndex(isoDate) {
     const endOfDay = new Date(Date.parse(isoDate) + DAY_MS - CALENDAR_UTC_OFFSET_MS);
-    return Math.floor(normalizeDegrees(SunPosition(endOfDay).elon - FIRST_TERM_LONGITUDE_DEGREES) / TERM_SPAN_DEGREES);
+    const longitudeDegrees = loadAstronomy().SunPosition(endOfDay).elon;
+    return Math.floor(normalizeDegrees(longitudeDegrees - FIRST_TERM_LONGITUDE_DEGREES) / TERM_SPAN_DEGREES);
 }
 
 function findTermStartMs(termIndex, estimatedStartMs) {
     const searchStart = new Date(estimatedStartMs - SEARCH_MARGIN_DAYS * DAY_MS);
-    return SearchSunLongitude(getSolarTermLongitude(termIndex), searchStart, 2 * SEARCH_MARGIN_DAYS).date.getTime();
+    const longitudeDegrees = getSolarTermLongitude(termIndex);
+    return loadAstronomy()
+        .SearchSunLongitude(longitudeDegrees, searchStart, 2 * SEARCH_MARGIN_DAYS)
+        .date.getTime();
 }
 
 function estimateDurationMs(degrees) {

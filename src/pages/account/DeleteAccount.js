@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
@@ -22,7 +22,7 @@ import { IDENTITY_PROVIDERS } from './identityProviders';
 import PasswordField from './PasswordField';
 import { currentPasswordSchema } from './signInModes';
 
-const passwordResolver = valibotResolver(v.object({ password: currentPasswordSchema }));
+const passwordResolver = standardSchemaResolver(v.object({ password: currentPasswordSchema }));
 
 const ERROR_MESSAGES = {
     ...ACCOUNT_ERROR_MESSAGES,

@@ -1,11 +1,11 @@
 import { ROUTES } from '~/navigation/routes';
 
-import DeleteAccount from './DeleteAccount';
-import SignIn from './SignIn';
-import Support from './Support';
-
 export const ACCOUNT_SCREENS = [
-    { name: ROUTES.signIn, component: SignIn, options: { title: 'Account' } },
-    { name: ROUTES.support, component: Support, options: { title: 'Support us' } },
-    { name: ROUTES.deleteAccount, component: DeleteAccount, options: { title: 'Delete account' } },
+    { name: ROUTES.signIn, getComponent: () => require('./SignIn').default, options: { title: 'Account' } },
+    { name: ROUTES.support, getComponent: () => require('./Support').default, options: { title: 'Support us' } },
+    {
+        name: ROUTES.deleteAccount,
+        getComponent: () => require('./DeleteAccount').default,
+        options: { title: 'Delete account' },
+    },
 ];

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
@@ -21,7 +21,7 @@ export function useSignInForm() {
     const pendingRequestRef = useRef(null);
     const form = useForm({
         defaultValues: { email: '', password: '' },
-        resolver: valibotResolver(SIGN_IN_MODES[modeId].schema),
+        resolver: standardSchemaResolver(SIGN_IN_MODES[modeId].schema),
     });
 
     useEffect(() => navigation.addListener('beforeRemove', () => pendingRequestRef.current?.abort()), [navigation]);

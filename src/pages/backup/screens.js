@@ -1,5 +1,9 @@
 import { ROUTES } from '~/navigation/routes';
 
-import LetterBackup from './LetterBackup';
-
-export const BACKUP_SCREENS = [{ name: ROUTES.letterBackup, component: LetterBackup, options: { title: 'Letter backup' } }];
+export const BACKUP_SCREENS = [
+    {
+        name: ROUTES.letterBackup,
+        getComponent: () => require('./LetterBackup').default,
+        options: { title: 'Letter backup' },
+    },
+];

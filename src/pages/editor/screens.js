@@ -1,8 +1,6 @@
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 
-import ToolEditor from './ToolEditor';
-
 const EDITOR_OPTIONS = {
     title: '',
     // The swipe that goes back would take over a drag that starts near the canvas's edge.
@@ -13,4 +11,6 @@ const EDITOR_OPTIONS = {
     headerRightContainerStyle: { flexBasis: 'auto', flexShrink: 0, paddingRight: SPACING.sm },
 };
 
-export const EDITOR_SCREENS = [{ name: ROUTES.toolEditor, component: ToolEditor, options: EDITOR_OPTIONS }];
+export const EDITOR_SCREENS = [
+    { name: ROUTES.toolEditor, getComponent: () => require('./ToolEditor').default, options: EDITOR_OPTIONS },
+];

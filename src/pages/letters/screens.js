@@ -1,11 +1,7 @@
 import { ROUTES } from '~/navigation/routes';
 
-import LetterEditor from './editor/LetterEditor';
-import SentLetter from './SentLetter';
-import LetterShare from './share/LetterShare';
-
 export const LETTER_SCREENS = [
-    { name: ROUTES.letterEditor, component: LetterEditor },
-    { name: ROUTES.sentLetter, component: SentLetter, options: { title: 'Sent letter' } },
-    { name: ROUTES.letterShare, component: LetterShare, options: { title: 'Share' } },
+    { name: ROUTES.letterEditor, getComponent: () => require('./editor/LetterEditor').default },
+    { name: ROUTES.sentLetter, getComponent: () => require('./SentLetter').default, options: { title: 'Sent letter' } },
+    { name: ROUTES.letterShare, getComponent: () => require('./share/LetterShare').default, options: { title: 'Share' } },
 ];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -15,8 +15,8 @@ const linkFormSchema = v.object({
     link: v.pipe(
         v.string(),
         v.trim(),
-        v.nonEmpty('Paste the link you were sent'),
-        v.check(text => parseLetterLink(text) !== null, "That isn't a letter link. Copy the whole link and try again"),
+        v.nonEmpty('Paste the link you were sent.'),
+        v.check(text => parseLetterLink(text) !== null, 'That isn’t a letter link. Copy the whole link and try again.'),
     ),
 });
 
@@ -25,7 +25,7 @@ export default function LinkForm({ onSubmit }) {
     const { clipboard } = useServices();
     const { control, handleSubmit, setValue } = useForm({
         defaultValues: { link: '' },
-        resolver: valibotResolver(linkFormSchema),
+        resolver: standardSchemaResolver(linkFormSchema),
     });
     // The field is uncontrolled, so it shows a pasted value only under a new key.
     const [pasteCount, setPasteCount] = useState(0);

@@ -1,11 +1,11 @@
 import { ROUTES } from '~/navigation/routes';
 
-import LetterReader from './LetterReader';
-import LetterScanner from './LetterScanner';
-import OpenLetter from './OpenLetter';
-
 export const READER_SCREENS = [
-    { name: ROUTES.letterReader, component: LetterReader, options: { title: 'Letter' } },
-    { name: ROUTES.openLetter, component: OpenLetter, options: { title: 'Open a letter' } },
-    { name: ROUTES.letterScanner, component: LetterScanner, options: { title: 'Scan a letter' } },
+    { name: ROUTES.letterReader, getComponent: () => require('./LetterReader').default, options: { title: 'Letter' } },
+    { name: ROUTES.openLetter, getComponent: () => require('./OpenLetter').default, options: { title: 'Open a letter' } },
+    {
+        name: ROUTES.letterScanner,
+        getComponent: () => require('./LetterScanner').default,
+        options: { title: 'Scan a letter' },
+    },
 ];

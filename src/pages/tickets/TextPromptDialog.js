@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { check, object, pipe, string } from 'valibot';
 
@@ -18,7 +18,10 @@ export default function TextPromptDialog({
     ...fieldProps
 }) {
     const schema = object({ text: pipe(string(), check(rule.isValid, rule.errorMessage)) });
-    const { control, handleSubmit } = useForm({ defaultValues: { text: initialText }, resolver: valibotResolver(schema) });
+    const { control, handleSubmit } = useForm({
+        defaultValues: { text: initialText },
+        resolver: standardSchemaResolver(schema),
+    });
     const [submitText, isSubmitting] = useAsyncAction('submitText', () => handleSubmit(({ text }) => onSubmit(text))());
 
     const actions = (

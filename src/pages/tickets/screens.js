@@ -1,15 +1,16 @@
 import { ROUTES } from '~/navigation/routes';
 
 import NewCreationButton from './NewCreationButton';
-import ScanAndVerify from './ScanAndVerify';
-import StampCollection from './StampCollection';
-import TicketStubs from './TicketStubs';
 
 export const TICKET_SCREENS = [
-    { name: ROUTES.scanAndVerify, component: ScanAndVerify, options: { title: 'Scan & Verify' } },
+    {
+        name: ROUTES.scanAndVerify,
+        getComponent: () => require('./ScanAndVerify').default,
+        options: { title: 'Scan & Verify' },
+    },
     {
         name: ROUTES.ticketStubs,
-        component: TicketStubs,
+        getComponent: () => require('./TicketStubs').default,
         options: {
             title: 'Ticket Stubs',
             headerRight: () => <NewCreationButton mode="text" toolId="photoTicket" label="New" aria-label="New ticket" />,
@@ -17,7 +18,7 @@ export const TICKET_SCREENS = [
     },
     {
         name: ROUTES.stampCollection,
-        component: StampCollection,
+        getComponent: () => require('./StampCollection').default,
         options: {
             title: 'Stamp Collection',
             headerRight: () => <NewCreationButton mode="text" toolId="stampStudio" label="New" aria-label="New stamp" />,
