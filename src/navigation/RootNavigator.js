@@ -23,7 +23,7 @@ import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createStackNavigator();
 
-// Each screen is `{ name, component, options }`.
+// Each screen is `{ name, getComponent, options }`, so its modules are evaluated when it first opens and not at launch.
 const APP_SCREENS = [
     { name: ROUTES.home, component: Home, options: { title: 'Deckle', headerShown: false } },
     ...EDITOR_SCREENS,
@@ -52,6 +52,8 @@ export default function RootNavigator() {
     const screenOptions = {
         animation: shouldReduceMotion ? 'none' : 'default',
         cardStyle: styles.card,
+        // Without an animation a detached screen gets `display: 'none'`, in which a FlashList would mount all of its rows.
+        detachPreviousScreen: !shouldReduceMotion,
         headerLeft: renderBackButton,
         headerMode: 'screen',
         headerRightContainerStyle: styles.headerRight,

@@ -36,7 +36,7 @@ export default function LetterCollection() {
             <RecordLoader collection={letterCollection} itemName="letter">
                 {query !== '' && <SearchResults query={query} />}
                 {/* The tabs stay mounted during a search, so that the same one is open after it. */}
-                <View style={query === '' ? styles.tabs : styles.hiddenTabs}>
+                <View aria-hidden={query !== ''} style={query === '' ? styles.tabs : styles.hiddenTabs}>
                     <CollectionTabs />
                 </View>
             </RecordLoader>
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     },
     searchField: { flexGrow: 1, flexBasis: MIN_SEARCH_WIDTH },
     tabs: { flex: 1 },
-    hiddenTabs: { display: 'none' },
+    // With `display: 'none'` every row would measure 0 points, and the list would mount all of them to fill its height.
+    hiddenTabs: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
 });
