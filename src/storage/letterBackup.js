@@ -1,4 +1,5 @@
 import { AppError } from '~/errors/AppError';
+import { concatenateBytes } from '~/global/concatenateBytes';
 import { getPlainText, parseLetterContent } from '~/letters/document';
 
 import { LETTER_RECORD } from './letterRecord';
@@ -24,16 +25,6 @@ const LINE_FEED = 0x0a;
 
 export const MAX_BACKUP_SIZE_MB = 100;
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1024 * 1024;
-
-function concatenateBytes(parts) {
-    const bytes = new Uint8Array(parts.reduce((sizeBytes, part) => sizeBytes + part.length, 0));
-    let offset = 0;
-    for (const part of parts) {
-        bytes.set(part, offset);
-        offset += part.length;
-    }
-    return bytes;
-}
 
 async function computeChecksum(crypto, bytes) {
     return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));

@@ -1,13 +1,9 @@
+import { concatenateBytes } from '~/global/concatenateBytes';
+
 /** Joins `fields`. Each is a Uint8Array, an array of bytes, or a string, which is written as UTF-8. */
 export function joinFields(...fields) {
     const parts = fields.map(field => (typeof field === 'string' ? new TextEncoder().encode(field) : field));
-    const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-    let offset = 0;
-    for (const part of parts) {
-        bytes.set(part, offset);
-        offset += part.length;
-    }
-    return bytes;
+    return concatenateBytes(parts);
 }
 
 /** Returns the big-endian bytes of 16-bit integers. */

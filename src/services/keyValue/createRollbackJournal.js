@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createSerialQueue } from '~/global/createSerialQueue';
 import { logError } from '~/global/logger';
 
 import { writeEntries } from './asyncStorage';
@@ -48,13 +49,8 @@ export function createRollbackJournal() {
         await clearJournal();
     }
 
-    let lastOperation = rollBackInterruptedWrite().catch(error => logError('rollBackInterruptedWrite', error));
-
-    function enqueueOperation(operation) {
-        const result = lastOperation.then(operation);
-        lastOperation = Promise.allSettled([result]);
-        return result;
-    }
+    const enqueueOperation = createSerialQueue();
+    enqueueOperation(rollBackInterruptedWrite).catch(error => logError('rollBackInterruptedWrite', error));
 
     return {
         runRead: enqueueOperation,

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
+
+import { subscribeToForeground } from '~/global/subscribeToForeground';
 
 import { getSeekTime } from './getSeekTime';
 
@@ -41,8 +42,7 @@ export default function VideoPlayer({ uri, segment: { startTime, endTime }, paus
         }
         playFrom(player, startTime);
         // The player pauses itself in the background and does not resume.
-        const subscription = AppState.addEventListener('change', state => state === 'active' && player.play());
-        return () => subscription.remove();
+        return subscribeToForeground(() => player.play());
     }, [player, pausedTime, startTime]);
 
     useEventListener(player, 'playToEnd', () => isPlaying && playFrom(player, startTime));

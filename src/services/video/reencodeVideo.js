@@ -1,6 +1,7 @@
 import { Video } from 'react-native-compressor';
 
 import { assertNotAborted } from '~/errors/assertNotAborted';
+import { createSerialQueue } from '~/global/createSerialQueue';
 
 import { classifyWriteError, convertUriToPath, getFileSize } from '../files/fileSystem';
 import { deleteEncoderOutputs, movePickerCopy } from '../files/temporaryCopies';
@@ -10,7 +11,7 @@ import { deleteEncoderOutputs, movePickerCopy } from '../files/temporaryCopies';
 const ENCODER_OPTIONS = { compressionMethod: 'manual', maxSize: 1920, bitrate: 12_000_000, progressDivider: 2 };
 
 // Jobs run one at a time, because the end of each deletes every encoder output.
-let previousJob = Promise.resolve();
+const enqueueJob = createSerialQueue();
 
 async function runEncoder(uri, { onProgress, signal }) {
     assertNotAborted(signal);
@@ -31,8 +32,7 @@ async function runEncoder(uri, { onProgress, signal }) {
  * `signal` rejects at once with 'cancelled', and the output is deleted when the encoder has finished.
  */
 export function reencodeVideo(uri, { onProgress, signal }) {
-    const job = previousJob.then(() => runEncoder(uri, { onProgress, signal }));
-    previousJob = job.catch(() => {});
+    const job = enqueueJob(() => runEncoder(uri, { onProgress, signal }));
     // On iOS cancelCompression can reject the native promise twice, which is a fatal error in Nitro.
     const abort = new Promise(resolve => signal?.addEventListener('abort', resolve));
     return Promise.race([job, abort]).finally(() => assertNotAborted(signal));
