@@ -12,7 +12,7 @@ const DEFINITIONS = `<defs>
     <filter id="shadow" x="-30%" y="-30%" width="160%" height="160%">
         <feDropShadow dy="12" stdDeviation="14" flood-color="#30100A" flood-opacity="0.4"/>
     </filter>
-    <linearGradient id="ground" x2="0.4" y2="1"><stop stop-color="#BF4134"/><stop offset="1" stop-color="#8F2620"/></linearGradient>
+    <linearGradient id="background" x2="0.4" y2="1"><stop stop-color="#BF4134"/><stop offset="1" stop-color="#8F2620"/></linearGradient>
     <linearGradient id="wax" x2="0.7" y2="1"><stop stop-color="#D5503F"/><stop offset="1" stop-color="#92261F"/></linearGradient>
     <linearGradient id="rim" x2="0.7" y2="1"><stop stop-color="#7C1C17"/><stop offset="1" stop-color="#E46F5D"/></linearGradient>
 </defs>`;
@@ -58,7 +58,7 @@ const ICONS = [
 function createIconSvg({ mark, scale, hasBackground }) {
     return `<svg width="${ICON_SIZE_PX}" height="${ICON_SIZE_PX}">
         ${DEFINITIONS}
-        ${hasBackground ? '<rect width="100%" height="100%" fill="url(#ground)"/>' : ''}
+        ${hasBackground ? '<rect width="100%" height="100%" fill="url(#background)"/>' : ''}
         <g transform-origin="center" transform="rotate(-5) scale(${scale})">${mark}</g>
     </svg>`;
 }
