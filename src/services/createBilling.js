@@ -1,4 +1,5 @@
-import { requireOptionalNativeModule } from 'expo';
+import { Platform } from 'react-native';
+import { requireNativeModule } from 'expo';
 
 import { AppError } from '~/errors/AppError';
 
@@ -48,6 +49,5 @@ function createUnavailableBilling() {
 
 /** Returns the Billing service: StoreKit 2 on iOS, and one that reports buying as unavailable on Android. */
 export function createBilling() {
-    const storeBilling = requireOptionalNativeModule('StoreBilling');
-    return storeBilling ? createStoreKitBilling(storeBilling) : createUnavailableBilling();
+    return Platform.OS === 'ios' ? createStoreKitBilling(requireNativeModule('StoreBilling')) : createUnavailableBilling();
 }

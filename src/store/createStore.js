@@ -8,7 +8,11 @@ import { settingsSlice } from './reducers/settings';
 
 function createFailureLogger() {
     const listener = createListenerMiddleware();
-    listener.startListening({ matcher: isRejected, effect: action => logError(action.type, action.error) });
+    listener.startListening({
+        // An aborted thunk was cancelled by the user, which is not a failure.
+        predicate: action => isRejected(action) && !action.meta.aborted,
+        effect: action => logError(action.type, action.error),
+    });
     return listener.middleware;
 }
 

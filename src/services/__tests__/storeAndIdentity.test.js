@@ -1,14 +1,14 @@
 import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { requireOptionalNativeModule } from 'expo';
+import { requireNativeModule } from 'expo';
 import { signInAsync } from 'expo-apple-authentication';
 
 import { createNodeCrypto } from '../../../test/services/createNodeCrypto';
 import { createBilling } from '../createBilling';
 import { createFederatedSignIn } from '../createFederatedSignIn';
 
-jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-apple-authentication', () => ({ AppleAuthenticationScope: { EMAIL: 1 }, signInAsync: jest.fn() }));
 jest.mock('@react-native-google-signin/google-signin', () => ({
     GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signIn: jest.fn(), signOut: jest.fn() },
@@ -17,9 +17,11 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 
 const createCodedError = code => Object.assign(new Error(code), { code });
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('billing', () => {
     function createBillingOnModule(nativeModule) {
-        requireOptionalNativeModule.mockReturnValueOnce(nativeModule);
+        requireNativeModule.mockReturnValueOnce(nativeModule);
         return createBilling();
     }
 
@@ -48,8 +50,9 @@ describe('billing', () => {
         expect(listener).toHaveBeenCalledWith('42');
     });
 
-    test('without the native module cannot buy and has nothing to restore', async () => {
-        const billing = createBillingOnModule(null);
+    test('on Android cannot buy and has nothing to restore', async () => {
+        jest.replaceProperty(Platform, 'OS', 'android');
+        const billing = createBilling();
 
         expect(await billing.getStatus()).toMatchObject({ isAvailable: false });
         expect(await billing.restorePurchase()).toBeNull();
@@ -59,8 +62,6 @@ describe('billing', () => {
 describe('federated sign-in', () => {
     const ALL_CLIENT_IDS = { apple: 'app.deckle', googleWeb: 'web-client', googleIos: 'ios-client' };
     const createService = (clientIds = ALL_CLIENT_IDS) => createFederatedSignIn({ clientIds, crypto: createNodeCrypto() });
-
-    afterEach(() => jest.restoreAllMocks());
 
     test.each([
         ['ios', ALL_CLIENT_IDS, ['apple.com', 'google.com']],

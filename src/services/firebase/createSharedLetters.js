@@ -89,7 +89,7 @@ export function createSharedLetters({ firestore, readerUrl }) {
             try {
                 await updateDoc(getReference(id), { revoked: true, ciphertext: '' });
             } catch (error) {
-                // The rules deny an update of a missing document as they deny a stranger's, so a read tells them apart.
+                // The rules deny an update of a missing document like one by a non-owner, so a read distinguishes them.
                 const snapshot = await getDoc(getReference(id));
                 if (snapshot.exists() && !snapshot.get('revoked')) {
                     throw error;

@@ -20,6 +20,7 @@ beforeAll(async () => {
 
 afterEach(() => {
     jest.useRealTimers();
+    jest.restoreAllMocks();
     proxy.setFault('none');
 });
 
@@ -87,7 +88,7 @@ test('a read over a reset connection rejects with offline', async () => {
 test('a read from a server that never answers rejects with timeout within 15 s', async () => {
     const { id } = await createLetter();
     await recipient.getSharedLetter(id);
-    jest.spyOn(global, 'fetch').mockReturnValueOnce(new Promise(() => {}));
+    jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
     jest.useFakeTimers();
 
     const pendingError = recipient.getSharedLetter(id).catch(error => error);
@@ -103,7 +104,7 @@ test('a create does not commit when its read returns after the timeout', async (
     ];
     const lateResponse = { ok: true, json: async () => missingDocumentReply };
     jest.useFakeTimers();
-    const fetchSpy = jest.spyOn(global, 'fetch').mockClear();
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
     fetchSpy.mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, 20_000, lateResponse)));
 
     const pendingError = owner.createSharedLetter(id, sharedLetter).catch(error => error);
