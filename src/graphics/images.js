@@ -4,7 +4,8 @@ import { AppError } from '~/errors/AppError';
 
 import { createRect, getLongEdge, limitSize } from './geometry';
 import { getGraphicsService } from './graphicsService';
-import { renderImage, renderShaderImage } from './passes';
+import { createPaint } from './paint';
+import { renderImage } from './passes';
 import { trackResource } from './resourceScope';
 import { drawImage } from './shaders';
 
@@ -30,8 +31,12 @@ export function decodeImage(bytes) {
 }
 
 /** Returns an image that resizes, samples and encodes with sRGB values, whichever colour profile `image` has. */
-export function convertToSrgb(image) {
-    return renderShaderImage(getImageSize(image), getGraphicsService().createSrgbShader(image));
+export function convertToSrgb(image, backgroundColor = 'transparent') {
+    const shader = getGraphicsService().createSrgbShader(image);
+    return renderImage(getImageSize(image), canvas => {
+        canvas.clear(Skia.Color(backgroundColor));
+        canvas.drawPaint(createPaint({ shader }));
+    });
 }
 
 /** Scales `image` down to a long edge of `maxEdgePx`. A smaller image is returned as it is. */

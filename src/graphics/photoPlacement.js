@@ -1,6 +1,7 @@
-import { getRectCenter } from './geometry';
+import { createRect, getLongEdge, getRectCenter } from './geometry';
+import { PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
 import { createPaint } from './paint';
-import { createImageShader } from './shaders';
+import { createImageShader, createPixelShader, drawShader } from './shaders';
 
 /** A crop names the point of the photo, in fractions, that lies at the frame's centre. Zoom 1 just covers the frame. */
 export const DEFAULT_CROP = { centerX: 0.5, centerY: 0.5, zoom: 1 };
@@ -42,4 +43,16 @@ export function createPhotoShader(photo, frameRect, crop) {
 export function drawPhoto(canvas, photo, frameRect, { crop, cornerRadius = 0, ...paintOptions } = {}) {
     const paint = createPaint({ ...paintOptions, shader: createPhotoShader(photo, frameRect, crop) });
     canvas.drawRRect({ rect: frameRect, rx: cornerRadius, ry: cornerRadius }, paint);
+}
+
+/** Creates a shader of the photo for a tool whose output has the photo's own size. */
+export function createSourceShader({ image }, outputSize) {
+    // Only an export has an image larger than the preview's copy. It is drawn pixel for pixel, so it needs no mipmaps.
+    const isUnscaled = getLongEdge(outputSize) > PREVIEW_PHOTO_EDGE_PX && image.width() === outputSize.width;
+    return isUnscaled ? createPixelShader(image) : createImageShader(image, createRect(outputSize));
+}
+
+/** Fills an output of the photo's own size with the photo. */
+export function drawSourcePhoto(canvas, photo, outputSize) {
+    drawShader(canvas, createSourceShader(photo, outputSize), createRect(outputSize));
 }

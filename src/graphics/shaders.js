@@ -41,6 +41,11 @@ export function createImageShader(
     return trackResource(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmapMode, matrix));
 }
 
+/** Creates a shader of the image's own pixels. It blends none of them, and Skia builds no mipmaps for it. */
+export function createPixelShader(image) {
+    return trackResource(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None));
+}
+
 /** Fills `rect` with `shader`. `paintOptions` are those of createPaint. */
 export function drawShader(canvas, shader, rect, paintOptions) {
     canvas.drawRect(rect, createPaint({ ...paintOptions, shader }));

@@ -1,13 +1,9 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { extractPalette } from '~/color/palette';
 import { logError } from '~/global/logger';
-import { createRect, limitSize } from '~/graphics/geometry';
+import { getGraphicsService } from '~/graphics/graphicsService';
 import { convertToSrgb, decodeImage, encodeImage, getImageSize, resizeImage, samplePixels } from '~/graphics/images';
 import { MAX_PHOTO_EDGE_PX, OUTPUT_FORMATS, PREVIEW_PHOTO_EDGE_PX } from '~/graphics/outputFormats';
-import { renderImage } from '~/graphics/passes';
 import { runInResourceScope } from '~/graphics/resourceScope';
-import { drawImage } from '~/graphics/shaders';
 
 import { ALPHA_IMAGE_TYPES, assertPhotoSize, createDecodeError, readPhotoHeader } from './photoHeader';
 
@@ -22,26 +18,17 @@ function decodeSourceImage(bytes, header) {
     }
 }
 
-function renderOnBackground(image, size, backgroundColor) {
-    return renderImage(size, canvas => {
-        canvas.clear(Skia.Color(backgroundColor));
-        drawImage(canvas, image, createRect(size));
-    });
-}
-
 function normalizePhoto(sourceBytes, backgroundColor) {
     const header = readPhotoHeader(sourceBytes);
     const format = ALPHA_IMAGE_TYPES.includes(header?.type) ? 'png' : 'jpeg';
 
     return runInResourceScope(() => {
-        const sourceImage = convertToSrgb(decodeSourceImage(sourceBytes, header));
-        const size = limitSize(getImageSize(sourceImage), MAX_PHOTO_EDGE_PX);
-        const image = renderOnBackground(sourceImage, size, backgroundColor);
+        const image = resizeImage(convertToSrgb(decodeSourceImage(sourceBytes, header), backgroundColor), MAX_PHOTO_EDGE_PX);
         const previewImage = resizeImage(image, PREVIEW_PHOTO_EDGE_PX);
         const bytes = encodeImage(image, format);
         const previewBytes = previewImage === image ? bytes : encodeImage(previewImage, format);
         const palette = extractPalette(samplePixels(previewImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT);
-        return { size, format, bytes, previewBytes, palette };
+        return { size: getImageSize(image), format, bytes, previewBytes, palette };
     });
 }
 
@@ -69,6 +56,7 @@ export async function importPhoto(services, asset, { shouldKeepTransparency = fa
     try {
         assertPhotoSize(asset);
         const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
+        await getGraphicsService().waitUntilGpuAvailable();
         const photo = normalizePhoto(bytes, shouldKeepTransparency ? 'transparent' : 'white');
         const fileNames = await savePhotoFiles(services, photo);
         return { ...fileNames, ...photo.size, capturedOn: asset.capturedOn ?? null, palette: photo.palette };

@@ -7,7 +7,7 @@ import { FONT_ASSETS } from '~/global/fonts';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { createPaint } from '~/graphics/paint';
 import { trackResource } from '~/graphics/resourceScope';
-import { createImageShader, createShader } from '~/graphics/shaders';
+import { createPixelShader, createShader } from '~/graphics/shaders';
 
 const FONT_READ_TIMEOUT_MS = 10_000;
 // An iOS app is 'inactive' just before it enters the background.
@@ -29,10 +29,10 @@ half4 main(float2 position) {
 // So on a Display P3 surface Skia converts the image's own profile, in floating point, and the shader does the rest.
 function createSrgbShader(image) {
     const surface = trackResource(Skia.Surface.MakeOffscreen(image.width(), image.height(), { colorSpace: 'display-p3' }));
-    const shader = createShader(DISPLAY_P3_TO_SRGB_SKSL, {}, [createImageShader(image)]);
+    const shader = createShader(DISPLAY_P3_TO_SRGB_SKSL, {}, [createPixelShader(image)]);
     surface.getCanvas().drawPaint(createPaint({ shader, blendMode: BlendMode.Src }));
     surface.flush();
-    return createImageShader(trackResource(surface.makeImageSnapshot()));
+    return createPixelShader(trackResource(surface.makeImageSnapshot()));
 }
 
 async function loadTypeface(assetModule) {

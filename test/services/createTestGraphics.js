@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
-import { createImageShader } from '~/graphics/shaders';
+import { createPixelShader } from '~/graphics/shaders';
 
 import { createCanvasKitFonts } from '../../dev/preview/services/createCanvasKitFonts';
 
@@ -48,7 +48,7 @@ export function createTestGraphics() {
     const { fontProvider, resolveFontFamilies } = getSharedFonts();
     return {
         createSurface: (width, height) => Skia.Surface.Make(width, height),
-        createSrgbShader: createImageShader,
+        createSrgbShader: createPixelShader,
         fontProvider,
         loadFonts: async () => {},
         waitUntilGpuAvailable: async () => {},

@@ -2,7 +2,7 @@ import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/Jsi
 import { Asset } from 'expo-asset';
 
 import { FONT_ASSETS } from '~/global/fonts';
-import { createImageShader } from '~/graphics/shaders';
+import { createPixelShader } from '~/graphics/shaders';
 
 import { createCanvasKitFonts } from './createCanvasKitFonts';
 
@@ -44,7 +44,7 @@ export function createBrowserGraphics() {
     return {
         createSurface,
         // CanvasKit's surfaces are sRGB, so Skia converts an image as it draws it.
-        createSrgbShader: createImageShader,
+        createSrgbShader: createPixelShader,
         fontProvider,
         loadFonts: () => Promise.all(Object.entries(FONT_ASSETS).map(loadFont)),
         resolveFontFamilies,

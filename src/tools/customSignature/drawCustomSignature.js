@@ -1,5 +1,5 @@
-import { createRect, getRectCenter } from '~/graphics/geometry';
-import { drawPhoto } from '~/graphics/photoPlacement';
+import { getRectCenter } from '~/graphics/geometry';
+import { drawSourcePhoto } from '~/graphics/photoPlacement';
 import { drawSignature } from '~/tools/signatures/drawSignature';
 import { placeMark, scaleByShortEdge } from '~/tools/signatures/placement';
 import { getInk } from '~/tools/signatures/signatureOptions';
@@ -17,7 +17,7 @@ export function getSignatureSize(photoSize, params) {
 
 /** Draws the photo with the signature on it. */
 export function drawCustomSignature(canvas, { photos, params, outputSize }) {
-    drawPhoto(canvas, photos[0], createRect(outputSize));
+    drawSourcePhoto(canvas, photos[0], outputSize);
     if (hasSignature(params)) {
         drawSignature(canvas, createSignatureShape(params), {
             center: getRectCenter(placeMark(outputSize, getSignatureSize(outputSize, params), params)),

@@ -1,15 +1,13 @@
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { createRect } from '~/graphics/geometry';
-import { createImageShader, createShader, drawShader } from '~/graphics/shaders';
+import { createSourceShader } from '~/graphics/photoPlacement';
+import { createShader, drawShader } from '~/graphics/shaders';
 
 import { ADJUSTMENTS } from './adjustments';
-import { CURVE_SEGMENT_COUNT, getCurveSegments } from './toneCurve';
+import { getCurveSegments } from './toneCurve';
 
-const CONTROL_POINT_COUNT = 4;
-
-// Each float3 uniform holds exposure, temperature and tint, so the three curves are evaluated together.
+// The arrays hold exposure, temperature and tint. Each float4 holds a curve's four segments, which are evaluated together.
 const LIGHT_AND_COLOR_SKSL = `${COLOR_SKSL}
-const int SEGMENT_COUNT = ${CURVE_SEGMENT_COUNT};
 const float3 LUMINANCE_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
 const float3 STOPS_PER_TEMPERATURE_STEP = float3(0.006, 0.0, -0.009);
 const float3 STOPS_PER_TINT_STEP = float3(0.0, -0.006, 0.0);
@@ -17,19 +15,25 @@ const float3 STOPS_PER_TINT_STEP = float3(0.0, -0.006, 0.0);
 uniform shader photo;
 uniform float3 overallAmounts;
 uniform float3 maxAmounts;
-uniform float3 controlTones[SEGMENT_COUNT * ${CONTROL_POINT_COUNT}];
-uniform float3 controlValues[SEGMENT_COUNT * ${CONTROL_POINT_COUNT}];
+uniform float3 blackValues;
+uniform float4 startTones[3];
+uniform float4 inverseWidths[3];
+uniform float4 linearTerms[3];
+uniform float4 squareTerms[3];
+uniform float4 cubeTerms[3];
+
+// The segments below the tone add their whole rise, and those above it add nothing.
+float getRise(float tone, float4 start, float4 inverseWidth, float4 linear, float4 square, float4 cube) {
+    float4 progress = saturate((tone - start) * inverseWidth);
+    return dot(progress, linear + progress * (square + progress * cube));
+}
 
 float3 evaluateCurves(float tone) {
-    float3 values = controlValues[0];
-    for (int index = 0; index < SEGMENT_COUNT * ${CONTROL_POINT_COUNT}; index += ${CONTROL_POINT_COUNT}) {
-        float3 progress = saturate((tone - controlTones[index]) / (controlTones[index + 3] - controlTones[index]));
-        float3 remainder = 1.0 - progress;
-        float3 bezier = remainder * remainder * (remainder * controlValues[index] + 3.0 * progress * controlValues[index + 1])
-            + progress * progress * (3.0 * remainder * controlValues[index + 2] + progress * controlValues[index + 3]);
-        values += bezier - controlValues[index];
-    }
-    return values;
+    return blackValues + float3(
+        getRise(tone, startTones[0], inverseWidths[0], linearTerms[0], squareTerms[0], cubeTerms[0]),
+        getRise(tone, startTones[1], inverseWidths[1], linearTerms[1], squareTerms[1], cubeTerms[1]),
+        getRise(tone, startTones[2], inverseWidths[2], linearTerms[2], squareTerms[2], cubeTerms[2])
+    );
 }
 
 half4 main(float2 position) {
@@ -44,20 +48,34 @@ half4 main(float2 position) {
 }
 `;
 
+// Expands a cubic Bézier segment into a polynomial of the progress along it.
+function expandSegment([start, firstHandle, secondHandle, end]) {
+    return {
+        startTone: start.tone,
+        inverseWidth: 1 / (end.tone - start.tone),
+        linearTerm: 3 * (firstHandle.value - start.value),
+        squareTerm: 3 * (start.value - 2 * firstHandle.value + secondHandle.value),
+        cubeTerm: end.value - start.value + 3 * (firstHandle.value - secondHandle.value),
+    };
+}
+
 function createUniforms(params) {
-    const curves = ADJUSTMENTS.map(({ curveParamName }) => getCurveSegments(params[curveParamName]).flat());
-    const interleavedPoints = curves[0].flatMap((_, index) => curves.map(controlPoints => controlPoints[index]));
+    const curves = ADJUSTMENTS.map(({ curveParamName }) => params[curveParamName]);
+    const segments = curves.flatMap(getCurveSegments).map(expandSegment);
     return {
         overallAmounts: ADJUSTMENTS.map(({ id }) => params[id]),
         maxAmounts: ADJUSTMENTS.map(({ maxAmount }) => maxAmount),
-        controlTones: interleavedPoints.map(point => point.tone),
-        controlValues: interleavedPoints.map(point => point.value),
+        blackValues: curves.map(([blackPoint]) => blackPoint.value),
+        startTones: segments.map(segment => segment.startTone),
+        inverseWidths: segments.map(segment => segment.inverseWidth),
+        linearTerms: segments.map(segment => segment.linearTerm),
+        squareTerms: segments.map(segment => segment.squareTerm),
+        cubeTerms: segments.map(segment => segment.cubeTerm),
     };
 }
 
 /** Draws the photo with exposure, temperature and tint applied in linear light, in one pass. */
 export function drawLightAndColor(canvas, { photos, params, outputSize }) {
-    const rect = createRect(outputSize);
-    const shader = createShader(LIGHT_AND_COLOR_SKSL, createUniforms(params), [createImageShader(photos[0].image, rect)]);
-    drawShader(canvas, shader, rect);
+    const shader = createShader(LIGHT_AND_COLOR_SKSL, createUniforms(params), [createSourceShader(photos[0], outputSize)]);
+    drawShader(canvas, shader, createRect(outputSize));
 }

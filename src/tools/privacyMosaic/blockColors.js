@@ -1,10 +1,9 @@
-import { BlendMode, FilterMode, MipmapMode, TileMode } from '@shopify/react-native-skia';
+import { BlendMode } from '@shopify/react-native-skia';
 
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createPaint } from '~/graphics/paint';
 import { getCachedImage, renderImage, renderShaderImage } from '~/graphics/passes';
-import { trackResource } from '~/graphics/resourceScope';
-import { createShader } from '~/graphics/shaders';
+import { createPixelShader, createShader } from '~/graphics/shaders';
 
 // Samples this far apart skip a block's outermost pixels, into which JPEG blends the neighbouring block's colour.
 const SECURE_SAMPLE_SPACING_PX = 4;
@@ -75,11 +74,7 @@ half4 main(float2 position) {
 }
 `;
 
-/** Creates a shader of single pixels. Filtering and mipmaps would blend covered pixels into uncovered ones. */
-export function createPixelShader(image) {
-    return trackResource(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None));
-}
-
+// Every pass reads single pixels, because filtering and mipmaps would blend covered pixels into uncovered ones.
 function renderBlockAverages({ photo, outputSize, gridSize, blockSizePx }, sampleSpacing) {
     const [imageWidth, imageHeight] = [photo.image.width(), photo.image.height()];
 

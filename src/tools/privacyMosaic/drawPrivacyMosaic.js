@@ -1,8 +1,9 @@
-import { createRect, insetRect } from '~/graphics/geometry';
+import { insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
-import { drawPhoto } from '~/graphics/photoPlacement';
+import { drawSourcePhoto } from '~/graphics/photoPlacement';
+import { createPixelShader } from '~/graphics/shaders';
 
-import { createPixelShader, renderClassicBlocks, renderSecureBlocks } from './blockColors';
+import { renderClassicBlocks, renderSecureBlocks } from './blockColors';
 import { getGridSize, listCoveredRuns } from './coveredBlocks';
 
 const SOLID_COLOR = '#161413';
@@ -25,7 +26,7 @@ export function drawPrivacyMosaic(canvas, { photos: [photo], params: { styleId, 
     // An anti-aliased seam between two rows of blocks would let the photo through.
     paint.setAntiAlias(false);
 
-    drawPhoto(canvas, photo, createRect(outputSize));
+    drawSourcePhoto(canvas, photo, outputSize);
     canvas.save();
     canvas.scale(blockSizePx, blockSizePx);
     coveredRuns.forEach(run => canvas.drawRect(insetRect(run, -COLOR_BLEED_PX / blockSizePx), paint));
