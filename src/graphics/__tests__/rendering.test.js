@@ -134,6 +134,20 @@ describe('GIF export', () => {
         expect(getMeanDifference(frames[0], frames[2])).toBe(0);
     });
 
+    test('a change of one pixel keeps its colour', async () => {
+        function drawLatePixel(canvas, { animationProgress }) {
+            if (animationProgress > 0) {
+                canvas.drawRect({ x: 77, y: 55, width: 1, height: 1 }, createPaint({ color: 'red' }));
+            }
+        }
+        const artwork = { ...movingArtwork, tool: { ...movingArtwork.tool, drawArtwork: drawLatePixel } };
+
+        const { frames } = readGif((await exportFile(artwork)).bytes);
+
+        const [red, green] = getPixel(frames[1], 77, 55);
+        expect(red - green).toBeGreaterThan(240);
+    });
+
     test('a gradient has no bands: local averages follow the source', async () => {
         const { bytes } = await exportFile(createArtwork({ outputFormat: 'gif', getFrameDelaysMs: () => [100] }));
         const [frame] = readGif(bytes).frames;
