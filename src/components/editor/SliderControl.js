@@ -8,6 +8,7 @@ import AppIconButton from '~/components/AppIconButton';
 import { MIN_TARGET_SIZE, OPACITIES, SPACING } from '~/global/theme';
 
 import ControlLabel from './ControlLabel';
+import { selectIsDragging } from './createEditorSession';
 import { useEditor, useEditorState } from './editorContext';
 import { useBinding } from './useBinding';
 
@@ -29,16 +30,23 @@ function ValueLabel({ selectValue, formatValue }) {
 function SliderTrack({ label, min, max, step, selectValue, formatValue, isDisabled, onChange }) {
     const { session } = useEditor();
     const { colors } = useTheme();
-    const value = useEditorState(selectValue);
+    // The track renders once after a drag, not on each frame. Under a finger the native thumb moves by itself.
+    const value = useEditorState(selectValue, (previous, next) => previous === next || selectIsDragging(session.getState()));
     const dragStepRef = useRef(null);
 
+    function handleSlidingStart() {
+        dragStepRef.current = session.startDrag();
+    }
+
     function handleValueChange(nextValue) {
+        // A screen reader changes the value without starting a drag.
         dragStepRef.current ??= session.createStep();
         dragStepRef.current.run(() => onChange(nextValue));
     }
 
     function handleSlidingComplete() {
         dragStepRef.current = null;
+        session.endDrag();
     }
 
     return (
@@ -55,6 +63,7 @@ function SliderTrack({ label, min, max, step, selectValue, formatValue, isDisabl
             minimumTrackTintColor={colors.primary}
             maximumTrackTintColor={colors.outline}
             thumbTintColor={colors.primary}
+            onSlidingStart={handleSlidingStart}
             onValueChange={handleValueChange}
             onSlidingComplete={handleSlidingComplete}
             style={[styles.track, isDisabled && styles.disabled]}

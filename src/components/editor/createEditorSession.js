@@ -40,6 +40,11 @@ const { actions, reducer } = createSlice({
     },
 });
 
+/** Returns whether a drag is changing the document. */
+export function selectIsDragging({ stepId, view }) {
+    return stepId === view.dragStepId;
+}
+
 /**
  * Creates the state of one edit: the document (`photos` and `params`) with its history, and the `view`, which is neither
  * undone nor saved. It has its own store, so that a frame of a drag notifies nothing outside the editor.
@@ -91,6 +96,13 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         store.dispatch(actions.viewChanged(changes));
     }
 
+    /** Creates the undo step of a drag, which lasts until `endDrag` or until another edit. */
+    function startDrag() {
+        const step = createStep();
+        updateView({ dragStepId: stepCount });
+        return step;
+    }
+
     /** Sets `view[name]` until the returned function is called. Of several overrides, the latest that remains applies. */
     function overrideView(name, value) {
         const override = { name, value };
@@ -109,6 +121,8 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         updateView,
         overrideView,
         createStep,
+        startDrag,
+        endDrag: () => updateView({ dragStepId: undefined }),
         undo: () => store.dispatch(actions.stepUndone()),
         redo: () => store.dispatch(actions.stepRedone()),
         reset,

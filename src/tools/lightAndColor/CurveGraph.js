@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
+import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
 
-import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
+import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import Touchable from '~/components/Touchable';
 import { ICON_SIZES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
@@ -15,39 +16,64 @@ import { CURVE_POINT_TITLES } from './toneCurve';
 
 const STROKE_WIDTH_PT = 2;
 
-function Curve({ curveParamName, graphSize }) {
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+function createCurveShape(graphSize, points) {
+    return { path: createCurvePath(graphSize, points), positions: points.map(point => convertToPosition(graphSize, point)) };
+}
+
+// A shared value, so that a drag moves the line and the handles without a React render.
+function useCurveShape(curveParamName, graphSize) {
+    const { session } = useEditor();
+    const shape = useSharedValue(createCurveShape(graphSize, session.getState().params[curveParamName]));
+
+    useEffect(() => {
+        const updateShape = () => shape.set(createCurveShape(graphSize, session.getState().params[curveParamName]));
+        updateShape();
+        return session.subscribe(updateShape);
+    }, [session, shape, curveParamName, graphSize]);
+
+    return shape;
+}
+
+function CurveHandle({ shape, curvePointIndex }) {
     const { session } = useEditor();
     const { colors } = useTheme();
-    const points = useParam(curveParamName);
-    const selectedIndex = useEditorState(selectPointIndex);
+    const isSelected = useEditorState(state => selectPointIndex(state) === curvePointIndex);
+    const backgroundColor = isSelected ? colors.primary : colors.surface;
+    const positionStyle = useAnimatedStyle(() => {
+        const { x, y } = shape.get().positions[curvePointIndex];
+        return { transform: [{ translateX: x }, { translateY: y }] };
+    });
+
+    return (
+        <Animated.View style={[styles.handlePosition, positionStyle]}>
+            <Touchable
+                role="radio"
+                aria-label={CURVE_POINT_TITLES[curvePointIndex]}
+                aria-checked={isSelected}
+                onPress={() => session.updateView({ curvePointIndex })}
+                style={styles.target}
+            >
+                <View style={[styles.handle, { backgroundColor, borderColor: colors.primary }]} />
+            </Touchable>
+        </Animated.View>
+    );
+}
+
+function Curve({ curveParamName, graphSize }) {
+    const { colors } = useTheme();
+    const shape = useCurveShape(curveParamName, graphSize);
+    const pathProps = useAnimatedProps(() => ({ d: shape.get().path }));
 
     return (
         <>
             <Svg aria-hidden {...graphSize} style={StyleSheet.absoluteFill}>
-                <Path
-                    d={createCurvePath(graphSize, points)}
-                    fill="none"
-                    stroke={colors.primary}
-                    strokeWidth={STROKE_WIDTH_PT}
-                />
+                <AnimatedPath animatedProps={pathProps} fill="none" stroke={colors.primary} strokeWidth={STROKE_WIDTH_PT} />
             </Svg>
-            {CURVE_POINT_TITLES.map((title, curvePointIndex) => {
-                const { x, y } = convertToPosition(graphSize, points[curvePointIndex]);
-                const isSelected = curvePointIndex === selectedIndex;
-                const backgroundColor = isSelected ? colors.primary : colors.surface;
-                return (
-                    <Touchable
-                        key={title}
-                        role="radio"
-                        aria-label={title}
-                        aria-checked={isSelected}
-                        onPress={() => session.updateView({ curvePointIndex })}
-                        style={[styles.target, { left: x, top: y }]}
-                    >
-                        <View style={[styles.handle, { backgroundColor, borderColor: colors.primary }]} />
-                    </Touchable>
-                );
-            })}
+            {CURVE_POINT_TITLES.map((title, curvePointIndex) => (
+                <CurveHandle key={title} shape={shape} curvePointIndex={curvePointIndex} />
+            ))}
         </>
     );
 }
@@ -84,6 +110,7 @@ export default function CurveGraph({ adjustment }) {
 
 const styles = StyleSheet.create({
     graph: { flex: 1, minHeight: 2 * MIN_TARGET_SIZE, marginTop: SPACING.sm, borderRadius: RADII.md },
-    target: { position: 'absolute', alignItems: 'center', justifyContent: 'center', margin: -MIN_TARGET_SIZE / 2 },
+    handlePosition: { position: 'absolute', left: -MIN_TARGET_SIZE / 2, top: -MIN_TARGET_SIZE / 2 },
+    target: { alignItems: 'center', justifyContent: 'center' },
     handle: { width: ICON_SIZES.sm, height: ICON_SIZES.sm, borderWidth: STROKE_WIDTH_PT, borderRadius: RADII.full },
 });

@@ -23,7 +23,7 @@ function createDragHandlers(session, curveParamName, graphSize) {
         const { tone } = convertToCurvePoint(graphSize, { x, y });
         const nearestPoint = findMaximum(points, point => -Math.abs(point.tone - tone));
         const pointIndex = points.indexOf(nearestPoint);
-        drag = { points, pointIndex, origin: convertToPosition(graphSize, nearestPoint), step: session.createStep() };
+        drag = { points, pointIndex, origin: convertToPosition(graphSize, nearestPoint), step: session.startDrag() };
         session.updateView({ curvePointIndex: pointIndex });
     }
 
@@ -44,5 +44,6 @@ export function createCurveGesture(session, curveParamName, graphSize) {
         .runOnJS(true)
         .minDistance(MIN_DRAG_DISTANCE_PT)
         .onBegin(handlers.beginDrag)
-        .onUpdate(handlers.updateDrag);
+        .onUpdate(handlers.updateDrag)
+        .onFinalize(session.endDrag);
 }

@@ -28,7 +28,7 @@ export function createCanvasInteraction({ session, gestureTargets }) {
             return null;
         }
         const startPoint = clampPoint(point);
-        const step = session.createStep();
+        const step = session.startDrag();
         step.run(() => handlersRef.current.onDragStart?.(startPoint));
 
         return {
@@ -38,6 +38,7 @@ export function createCanvasInteraction({ session, gestureTargets }) {
                 if (isCancelled) {
                     step.cancel();
                 }
+                session.endDrag();
             },
         };
     }

@@ -8,7 +8,7 @@ import { getSourceSize } from '~/graphics/outputFormats';
 import { drawPhoto } from '~/graphics/photoPlacement';
 
 // Constant, so that the keyboard or a taller panel does not invalidate the cached passes.
-const PREVIEW_EDGE_PX = 1280;
+export const PREVIEW_EDGE_PX = 1280;
 
 const ORIGINAL_PHOTO_TOOL = {
     outputFormats: ['png'],
