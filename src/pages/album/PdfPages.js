@@ -30,6 +30,7 @@ export default function PdfPages({ creation }) {
     const [pageIndex, setPageIndex] = useState(0);
     const pages = usePdfPages(creation.outputUri);
     const page = pages[pageIndex];
+    const { pageCount = pages.length } = creation;
     // A data URI, unlike a cache file, leaves no copy behind when the creation is deleted.
     const pageUri = useMemo(() => page && `data:image/jpeg;base64,${crypto.encodeBase64(page.jpegBytes)}`, [crypto, page]);
 
@@ -40,13 +41,13 @@ export default function PdfPages({ creation }) {
                 size={page ?? creation}
                 label={getToolTitle(creation.tool)}
             />
-            {creation.pageCount > 1 && (
+            {pageCount > 1 && (
                 <Stepper
                     label="Page"
                     value={pageIndex}
                     min={0}
                     max={pages.length - 1}
-                    formatValue={index => `Page ${index + 1} of ${creation.pageCount}`}
+                    formatValue={index => `Page ${index + 1} of ${pageCount}`}
                     onChange={setPageIndex}
                     style={styles.stepper}
                 />

@@ -1,12 +1,15 @@
+import { ImageFormat } from '@shopify/react-native-skia';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { encodePdf } from '~/graphics/encodePdf';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
 
 import { createTestCreation, storeTestCreation } from '../../../../test/editor/createTestCreation';
 import { fireGesture } from '../../../../test/editor/editorActions';
+import { createSolidPhoto } from '../../../../test/pixels/photoFactories';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 
@@ -34,6 +37,14 @@ async function openViewer(fields) {
         nativeEvent: { layout: { width: 390, height: 600 } },
     });
     return app;
+}
+
+function encodeJpegPage(color) {
+    return createSolidPhoto({ color }).image.encodeToBytes(ImageFormat.JPEG);
+}
+
+async function openPdfViewer(jpegPages) {
+    return openViewer({ outputUri: 'year.pdf', bytes: await encodePdf(jpegPages), pageCount: jpegPages.length });
 }
 
 function getViewerImageProps() {
@@ -169,14 +180,22 @@ describe('viewer', () => {
         expect(getViewerImageProps().style.at(-1).transform).toContainEqual({ scale: 2.5 });
     });
 
-    test('a PDF shows its first page, and can be shared but not saved to Photos', async () => {
-        const { user, services } = await openViewer({ outputUri: 'year.pdf', thumbnailUri: 'page.jpg', pageCount: 12 });
+    test('a PDF can be shared but not saved to Photos', async () => {
+        const { user, services } = await openPdfViewer([encodeJpegPage('red')]);
 
         await pressControl(user, 'Share');
 
-        expect(getViewerImageProps().source).toMatch(/page\.jpg$/);
         expect(screen.queryByLabelText('Save to Photos')).toBeNull();
         expect(services.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
+    });
+
+    test('Next page shows the second page as the PDF holds it', async () => {
+        const jpegPages = ['red', 'blue'].map(encodeJpegPage);
+        const { user, services } = await openPdfViewer(jpegPages);
+
+        await pressControl(user, 'Next page');
+
+        expect(getViewerImageProps().source).toBe(`data:image/jpeg;base64,${services.crypto.encodeBase64(jpegPages[1])}`);
     });
 
     test('with Reduce Motion a GIF waits for Play', async () => {
