@@ -1,4 +1,5 @@
 import ControlTabs from '~/components/editor/ControlTabs';
+import { useEditor } from '~/components/editor/editorContext';
 import SliderControl from '~/components/editor/SliderControl';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
 import SwitchControl from '~/components/editor/SwitchControl';
@@ -6,6 +7,18 @@ import TextControl from '~/components/editor/TextControl';
 import { createRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { drawPhoto } from '~/graphics/photoPlacement';
+
+function AnimationSwitch() {
+    const { session } = useEditor();
+
+    return (
+        <SwitchControl
+            label="Animate"
+            selectValue={state => state.view.outputFormat === 'gif'}
+            onChange={isAnimated => session.updateView({ outputFormat: isAnimated ? 'gif' : 'png' })}
+        />
+    );
+}
 
 const TABS = [
     {
@@ -16,7 +29,7 @@ const TABS = [
             <>
                 <SliderControl name="tint" label="Tint" min={0} max={100} />
                 <TextControl name="caption" />
-                <SwitchControl name="isAnimated" label="Animate" />
+                <AnimationSwitch />
             </>
         ),
     },
@@ -45,9 +58,8 @@ function createTestTool() {
         photoCount: { min: 1, max: 3 },
         outputFormats: ['png', 'pdf', 'gif'],
         textFields: { caption: { label: 'Caption', maxLength: 5 } },
-        createDefaultParams: () => ({ styleId: 'red', tint: 0, caption: '', isAnimated: false }),
+        createDefaultParams: () => ({ styleId: 'red', tint: 0, caption: '' }),
         deriveParams: async ({ params }) => ({ heading: params.caption.toUpperCase() }),
-        getOutputFormats: ({ params }) => (params.isAnimated ? ['gif'] : ['png', 'pdf']),
         getOutputSize: () => ({ width: 32, height: 32 }),
         getPageCount: ({ photos }) => photos.length,
         getFrameDelaysMs: () => [70, 70],

@@ -4,14 +4,9 @@ import { getOutputSize, getPageCount } from '~/graphics/artwork';
 import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
 import { getPhotoStore } from '~/store/actions/unfinishedWork';
 
-/** Returns the formats in which the tool can export these photos and parameters. */
-export function listOutputFormats({ tool, photos, params }) {
-    return tool.getOutputFormats?.({ photos, params }) ?? tool.outputFormats;
-}
-
 function createSelectors(tool, screenSize) {
     function selectArtwork({ photos, params, view }) {
-        const outputFormats = listOutputFormats({ tool, photos, params });
+        const { outputFormats } = tool;
         const outputFormat = outputFormats.includes(view.outputFormat) ? view.outputFormat : outputFormats[0];
         return { tool, photos, params, screenSize, outputFormat };
     }

@@ -16,14 +16,13 @@ import { describeOutput } from '~/pages/album/creationDetails';
 import { useCreationActions } from '~/pages/album/useCreationActions';
 import { selectIsItemLocked } from '~/store/reducers/account';
 
-import { listOutputFormats } from '../createEditor';
 import { isProArtwork } from './exportChecks';
 import { useExport } from './useExport';
 
 function FormatPicker({ artwork, pageIndex, onSelect }) {
     const { colors } = useTheme();
     const { tool, outputFormat } = artwork;
-    const options = listOutputFormats(artwork).map(id => ({ id, title: tool.formatTitles?.[id] ?? id.toUpperCase() }));
+    const options = tool.outputFormats.map(id => ({ id, title: tool.formatTitles?.[id] ?? id.toUpperCase() }));
 
     return (
         <>
