@@ -9,7 +9,10 @@ import { createMemoryKeyValueStore } from '../../../../test/services/createMemor
 import { createFirebaseServices } from '../createFirebaseServices';
 import { revokeAppleAuthorization } from '../revokeAppleAuthorization';
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+});
 
 function createDevice(keyValueStore = createMemoryKeyValueStore()) {
     return { keyValueStore, ...createEmulatorServices({ keyValueStore }) };
@@ -101,6 +104,8 @@ describe('sign-in', () => {
     test("without a connection rejects as 'offline'", async () => {
         const account = await createEmulatorAccount();
         disconnectNetwork();
+        // After a failed fetch the SDK does not clear its 30 s timer, which would keep the Jest worker alive.
+        jest.useFakeTimers();
 
         await expect(createDevice().auth.signIn(account)).rejects.toMatchObject({ code: 'offline' });
     });
