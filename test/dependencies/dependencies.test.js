@@ -1,0 +1,152 @@
+import { GifReader } from 'omggif';
+
+import { createMemoryDeviceServices } from '../services/createMemoryDeviceServices';
+import { createTestClip, listExpectedFrameIndexes, listStoredFrameIndexes } from '../video/createTestClip';
+import { loadWithPhoneGlobals } from './loadWithPhoneGlobals';
+
+// The start marker, a JFIF segment, the frame header of a 3 × 2 px grey image, a scan without data and the end marker.
+const JPEG_BYTES = new Uint8Array(
+    Buffer.from('ffd8ffe000104a46494600010100000100010000ffc0000b080002000301011100ffda0002ffd9', 'hex'),
+);
+const FIREBASE_OPTIONS = { apiKey: 'demo', projectId: 'demo-dependencies', appId: 'demo' };
+
+// Every request gets `responseBody`, so nothing leaves the process.
+function loadFirebase(moduleName, responseBody, status = 200) {
+    const fetch = async () => ({ ok: status === 200, status, json: async () => responseBody });
+    const sdk = loadWithPhoneGlobals(['firebase/app', moduleName], { fetch });
+    return { sdk, app: sdk.initializeApp(FIREBASE_OPTIONS) };
+}
+
+test('a library that needs a browser fails to load', () => {
+    expect(() => loadWithPhoneGlobals(['exifr/dist/lite.umd.js'])).toThrow("reading 'includes'");
+});
+
+test('pdf-lib writes a page for a JPEG', async () => {
+    const { encodePdf, PDFDocument } = loadWithPhoneGlobals(['~/graphics/encodePdf', '@cantoo/pdf-lib']);
+
+    const document = await PDFDocument.load(await encodePdf([JPEG_BYTES]));
+
+    expect(document.getPageCount()).toBe(1);
+});
+
+test('gifenc encodes a frame', () => {
+    const { applyPalette, GIFEncoder, quantize } = loadWithPhoneGlobals(['gifenc']);
+    const pixels = new Uint8Array([255, 0, 0, 255, 0, 0, 255, 255]);
+    const palette = quantize(pixels, 2);
+    const encoder = GIFEncoder();
+
+    encoder.writeFrame(applyPalette(pixels, palette), 2, 1, { palette });
+    encoder.finish();
+
+    const decodedPixels = new Uint8Array(pixels.length);
+    new GifReader(encoder.bytes()).decodeAndBlitFrameRGBA(0, decodedPixels);
+    expect(decodedPixels).toEqual(pixels);
+});
+
+test("image-size reads a JPEG's size", () => {
+    const { imageSize } = loadWithPhoneGlobals(['image-size']);
+
+    expect(imageSize(JPEG_BYTES)).toMatchObject({ type: 'jpg', width: 3, height: 2 });
+});
+
+test.each(['pairedMovie', 'motionPhoto'])('mediabunny trims a video for the format %s', async livePhotoFormat => {
+    const { createLivePhotoFiles } = loadWithPhoneGlobals(['~/media/livePhoto/livePhotoFiles']);
+    const services = { ...createMemoryDeviceServices(), photoLibrary: { livePhotoFormat } };
+    const segment = { startTime: 2, endTime: 4.5 };
+    services.mediaPicker.queueVideo({ bytes: await createTestClip() });
+    const asset = await services.mediaPicker.pickVideo();
+
+    const { movie } = await createLivePhotoFiles(services, { asset, segment, jpegBytes: JPEG_BYTES, stillTime: 0.5 });
+
+    expect(listStoredFrameIndexes(movie.bytes)).toEqual(listExpectedFrameIndexes(segment));
+});
+
+test('qrcode encodes text as it does in Node', () => {
+    const { create } = loadWithPhoneGlobals(['qrcode']);
+    const text = 'https://example.com/l/春';
+
+    expect([...create(text).modules.data]).toEqual([...require('qrcode').create(text).modules.data]);
+});
+
+test('perfect-freehand outlines a stroke', () => {
+    const { getStroke } = loadWithPhoneGlobals(['perfect-freehand']);
+    const points = [0, 50, 100].map(x => ({ x, y: 0 }));
+
+    const outline = getStroke(points, { size: 10, thinning: 0 });
+
+    expect(Math.max(...outline.map(([, y]) => y))).toBeCloseTo(5);
+});
+
+test('culori measures contrast', () => {
+    const { wcagContrast } = loadWithPhoneGlobals(['culori/require']);
+
+    expect(wcagContrast('#000000', '#FFFFFF')).toBe(21);
+});
+
+test("astronomy-engine finds the Sun's longitude at a solstice", () => {
+    const { getSolarTermIndex, getSolarTermLongitude } = loadWithPhoneGlobals(['~/color/solarTerms']);
+
+    expect(getSolarTermLongitude(getSolarTermIndex('2026-06-22'))).toBe(90);
+});
+
+test('date-fns formats a date', () => {
+    const { formatDisplayDate } = loadWithPhoneGlobals(['~/global/dates']);
+
+    expect(formatDisplayDate('2026-03-20')).toBe('20 Mar 2026');
+});
+
+test('unicode-segmenter counts a joined emoji as one character', () => {
+    const { countGraphemes } = loadWithPhoneGlobals(['unicode-segmenter/grapheme']);
+
+    expect(countGraphemes('👩‍👩‍👧春')).toBe(2);
+});
+
+test("valibot's form resolver reports an invalid field", async () => {
+    const { object, pipe, rfcEmail, string, valibotResolver } = loadWithPhoneGlobals([
+        'valibot',
+        '@hookform/resolvers/valibot',
+    ]);
+    const validateValues = valibotResolver(object({ email: pipe(string(), rfcEmail('invalid')) }));
+
+    const { errors } = await validateValues({ email: 'name@' }, undefined, { fields: {} });
+
+    expect(errors.email.message).toBe('invalid');
+});
+
+test('Redux Toolkit aborts a running thunk', async () => {
+    const { configureStore, createAsyncThunk } = loadWithPhoneGlobals(['@reduxjs/toolkit']);
+    const store = configureStore({ reducer: () => null });
+    const request = store.dispatch(createAsyncThunk('request', () => new Promise(() => {}))());
+
+    request.abort();
+
+    expect((await request).meta.aborted).toBe(true);
+});
+
+test('Firebase Auth reports a refused password', async () => {
+    const { sdk, app } = loadFirebase('firebase/auth', { error: { message: 'INVALID_LOGIN_CREDENTIALS' } }, 400);
+    const storage = { getItem: async () => null, setItem: async () => {}, removeItem: async () => {} };
+    const auth = sdk.initializeAuth(app, { persistence: sdk.getReactNativePersistence(storage) });
+
+    const request = sdk.signInWithEmailAndPassword(auth, 'writer@example.com', 'password');
+
+    await expect(request).rejects.toMatchObject({ code: 'auth/invalid-credential' });
+});
+
+test('Firestore reads a document', async () => {
+    const name = `projects/${FIREBASE_OPTIONS.projectId}/databases/(default)/documents/letters/first`;
+    const found = { name, fields: { revoked: { booleanValue: true } }, updateTime: '2026-03-20T12:00:00Z' };
+    const { sdk, app } = loadFirebase('firebase/firestore/lite', [{ found }]);
+
+    const snapshot = await sdk.getDoc(sdk.doc(sdk.getFirestore(app), 'letters', 'first'));
+
+    expect(snapshot.get('revoked')).toBe(true);
+});
+
+test('Firebase Functions returns the result of a call', async () => {
+    const { sdk, app } = loadFirebase('firebase/functions', { result: 'deleted' });
+
+    const { data } = await sdk.httpsCallable(sdk.getFunctions(app), 'deleteAccount')();
+
+    expect(data).toBe('deleted');
+});
