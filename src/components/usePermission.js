@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { logError } from '~/global/logger';
+import { subscribeToForeground } from '~/global/subscribeToForeground';
 
 /**
  * Returns the permission state of `service`, or null until it is read. It prompts on first use, and reads
@@ -25,12 +25,7 @@ export function usePermission(service) {
         }
 
         updatePermission({ shouldPrompt: true });
-        const subscription = AppState.addEventListener('change', appState => {
-            if (appState === 'active') {
-                updatePermission({ shouldPrompt: false });
-            }
-        });
-        return () => subscription.remove();
+        return subscribeToForeground(() => updatePermission({ shouldPrompt: false }));
     }, [service]);
 
     return permission;

@@ -10,3 +10,8 @@ export function formatIsoDate(date) {
 export function formatDisplayDate(isoText, pattern = 'd MMM yyyy') {
     return format(parseISO(isoText), pattern);
 }
+
+/** Formats an ISO timestamp in the phone's time zone, as in "1 Mar 2027 at 19:30". */
+export function formatDisplayTime(isoTimestamp) {
+    return formatDisplayDate(isoTimestamp, "d MMM yyyy 'at' HH:mm");
+}

@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 
 import { runWithTimeout } from '~/errors/runWithTimeout';
 import { FONT_ASSETS } from '~/global/fonts';
+import { subscribeToForeground } from '~/global/subscribeToForeground';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { createPaint } from '~/graphics/paint';
 import { trackResource } from '~/graphics/resourceScope';
@@ -46,11 +47,9 @@ async function loadTypeface(assetModule) {
 async function waitUntilGpuAvailable() {
     if (STATES_WITHOUT_GPU.includes(AppState.currentState)) {
         await new Promise(resolve => {
-            const subscription = AppState.addEventListener('change', appState => {
-                if (appState === 'active') {
-                    subscription.remove();
-                    resolve();
-                }
+            const unsubscribe = subscribeToForeground(() => {
+                unsubscribe();
+                resolve();
             });
         });
     }

@@ -1,12 +1,14 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
+import { formatCount } from '~/global/formatCount';
+
 /** Returns the sentence for a `text` that exceeds the `maxLength` of one of a tool's `textFields`, or null. */
 export function findLengthError(text, { label, maxLength }) {
     const excessCount = countGraphemes(text) - maxLength;
     if (excessCount <= 0) {
         return null;
     }
-    return `${label}: ${excessCount} ${excessCount === 1 ? 'character' : 'characters'} too many.`;
+    return `${label}: ${formatCount(excessCount, 'character')} too many.`;
 }
 
 /** Returns the sentence for the first of `textFields` whose parameter is too long or missing, or null. */

@@ -13,6 +13,7 @@ import { useAsyncAction } from '~/components/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
+import { closeScreen } from '~/navigation/closeScreen';
 import { authorizeAccountDeletion, deleteAccount } from '~/store/actions/account';
 import { selectUser } from '~/store/reducers/account';
 
@@ -78,9 +79,7 @@ export default function DeleteAccount({ navigation }) {
         }
         await dispatch(deleteAccount({ userId: uid, shouldDeleteLocalLetters }));
         showToast('Your account has been deleted.');
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
+        closeScreen(navigation);
     }
 
     function handleFailure(error) {

@@ -6,7 +6,8 @@ import AppButton from '~/components/AppButton';
 import Notice from '~/components/Notice';
 import { SPACING } from '~/global/theme';
 
-import { useBillingStatus, usePurchase } from './usePurchase';
+import { useBillingStatus } from './useBillingStatus';
+import { usePurchase } from './usePurchase';
 
 const UNAVAILABLE_MESSAGE =
     'PRO can’t be bought on this phone. If you bought it on an iPhone, restore it with the same account.';

@@ -1,19 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '~/components/useAsyncAction';
-import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { showToast } from '~/global/toast';
+import { closeScreen } from '~/navigation/closeScreen';
 import { useSignInGate } from '~/navigation/useSignInGate';
 import { buyPro, restorePro } from '~/store/actions/entitlement';
 
 import { ACCOUNT_ERROR_MESSAGES } from './accountErrors';
 
 const THUNKS_BY_OPERATION = { buy: buyPro, restore: restorePro };
-const STATUS_WITHOUT_PRICE = { isAvailable: true, displayPrice: null };
 
 const UNLOCKED_MESSAGES = {
     purchased: 'Thank you! PRO is unlocked.',
@@ -33,20 +32,6 @@ const ERROR_MESSAGES = {
     'purchase-not-found': 'The store doesn’t recognise this purchase yet. Please try again later.',
     'store-failed': 'The store couldn’t complete that. Please try again.',
 };
-
-/** Returns the store's `{ isAvailable, displayPrice }`, and asks again when the connection returns. */
-export function useBillingStatus() {
-    const { billing, connectivity } = useServices();
-    const [status, setStatus] = useState(STATUS_WITHOUT_PRICE);
-
-    useEffect(() => {
-        const loadStatus = () => billing.getStatus().then(setStatus, error => logError('getStatus', error));
-        loadStatus();
-        return connectivity.subscribeToConnectivity(isOnline => isOnline && loadStatus());
-    }, [billing, connectivity]);
-
-    return status;
-}
 
 /** Runs 'buy' or 'restore', after a sign-in if needed. Unlocking PRO closes the screen; other outcomes set `message`. */
 export function usePurchase() {
@@ -69,9 +54,7 @@ export function usePurchase() {
         }
         haptics.playSuccess();
         showToast(UNLOCKED_MESSAGES[outcome]);
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
+        closeScreen(navigation);
     }
 
     const [runOperation, isRunning] = useAsyncAction('purchase', performOperation, ERROR_MESSAGES);

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 
 import { reportFailure, useAsyncAction } from '~/components/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
+import { closeScreen } from '~/navigation/closeScreen';
 import { sendPasswordReset, signIn, signUp } from '~/store/actions/account';
 
 import { ACCOUNT_ERROR_MESSAGES, FIELD_ERRORS } from './accountErrors';
@@ -32,13 +33,7 @@ export function useSignInForm() {
         setModeId(nextModeId);
     }
 
-    function closeScreen() {
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
-    }
-
-    async function sendRequest(thunk, { fieldErrors, onSuccess = closeScreen }) {
+    async function sendRequest(thunk, { fieldErrors, onSuccess = () => closeScreen(navigation) }) {
         pendingRequestRef.current = dispatch(thunk);
         const { error, meta } = await pendingRequestRef.current;
         const fieldError = fieldErrors[error?.code];
@@ -49,7 +44,7 @@ export function useSignInForm() {
             form.setError(fieldError.fieldName, { message: fieldError.message }, { shouldFocus: true });
         } else if (!meta.aborted) {
             reportFailure('sign in', error, ACCOUNT_ERROR_MESSAGES);
-            closeScreen();
+            closeScreen(navigation);
         }
     }
 

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AppList from '~/components/AppList';
 import SelectionMark from '~/components/SelectionMark';
 import Touchable from '~/components/Touchable';
 import { RADII, SPACING } from '~/global/theme';
@@ -46,13 +46,10 @@ export default function CreationGrid({ creations, ...tileProps }) {
     const columnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
 
     return (
-        <FlashList
+        <AppList
             data={creations}
             numColumns={columnCount}
-            keyExtractor={creation => creation.id}
             renderItem={({ item }) => <CreationTile creation={item} {...tileProps} />}
-            // By default the list would scroll to keep its old first row in place, which hides a new creation.
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ padding: SPACING.sm, paddingBottom: insets.bottom + SPACING.sm }}
         />
     );

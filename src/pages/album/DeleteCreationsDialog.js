@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
+import { formatCount } from '~/global/formatCount';
 import { loadCollection } from '~/store/actions/collections';
 import { deleteCreations, filterLinkedRecords } from '~/store/actions/creations';
 import { stampCollection, ticketStubCollection } from '~/store/reducers/collections';
@@ -25,7 +26,7 @@ function describeDeletion(stubCount, stampCount) {
     const sentences = [
         stubCount === 1 && 'This also deletes 1 ticket stub, so that ticket will no longer verify.',
         stubCount > 1 && `This also deletes ${stubCount} ticket stubs, so those tickets will no longer verify.`,
-        stampCount > 0 && `This also removes ${stampCount} ${stampCount === 1 ? 'stamp' : 'stamps'} from your collection.`,
+        stampCount > 0 && `This also removes ${formatCount(stampCount, 'stamp')} from your collection.`,
         'Copies that you saved to Photos stay there. This can’t be undone.',
     ];
     return sentences.filter(Boolean).join(' ');

@@ -7,8 +7,8 @@ import AppButton from '~/components/AppButton';
 import RecordLoader from '~/components/RecordLoader';
 import ScrollScreen from '~/components/ScrollScreen';
 import { useAsyncAction } from '~/components/useAsyncAction';
+import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
-import { formatLetterCount } from '~/pages/letters/letterLabels';
 import { pickLetterBackup } from '~/store/actions/letterBackup';
 import { letterCollection } from '~/store/reducers/collections';
 import { selectLetters } from '~/store/reducers/letters';
@@ -45,7 +45,7 @@ export default function LetterBackup() {
     );
     const backupDescription =
         letterCount > 0
-            ? `Save your ${formatLetterCount(letterCount)} and any links as one encrypted file, and keep it wherever you like.`
+            ? `Save your ${formatCount(letterCount, 'letter')} and any links as one encrypted file, and keep it wherever you like.`
             : 'There are no letters on this phone yet. Once you have written one, you can back it up here.';
 
     return (

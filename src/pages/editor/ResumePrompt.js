@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import AppButton from '~/components/AppButton';
 import StatusMessage from '~/components/StatusMessage';
 import { useAsyncAction } from '~/components/useAsyncAction';
-import { formatDisplayDate } from '~/global/dates';
+import { formatDisplayTime } from '~/global/dates';
 import { useServices } from '~/global/ServicesContext';
 import { RADII } from '~/global/theme';
 import { getPhotoStore } from '~/store/actions/unfinishedWork';
@@ -16,7 +16,7 @@ export default function ResumePrompt({ unfinishedWork, sourceCreation, onResume,
     const { photos, missingPhotoCount, updatedAt } = unfinishedWork;
     const fileName = photos[0]?.previewFileName;
     const photoUri = fileName && getPhotoStore(services, sourceCreation, fileName).getFileUri(fileName);
-    const editedSentence = `You last changed it on ${formatDisplayDate(updatedAt, "d MMMM 'at' HH:mm")}.`;
+    const editedSentence = `You last changed it on ${formatDisplayTime(updatedAt)}.`;
     const missingSentence =
         'Your phone has since cleared photos from it to free space, so you’ll need to choose them again.';
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import AppButton from '~/components/AppButton';
 import AppIconButton from '~/components/AppIconButton';
+import ProgressSheet from '~/components/ProgressSheet';
 import ScreenHeader from '~/components/ScreenHeader';
 import StatusMessage from '~/components/StatusMessage';
 import { showErrorToast } from '~/global/toast';
@@ -9,7 +10,6 @@ import { MAX_VIDEO_SECONDS } from '~/media/video/inspectVideo';
 
 import FrameStack from './FrameStack';
 import LivePhotoEditor from './LivePhotoEditor';
-import ProgressSheet from './ProgressSheet';
 import { usePickedVideo } from './usePickedVideo';
 
 const INTRODUCTION = {

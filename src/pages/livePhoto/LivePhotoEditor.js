@@ -6,12 +6,12 @@ import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import AppButton from '~/components/AppButton';
 import BottomBar from '~/components/BottomBar';
 import LivePhotoPlayer from '~/components/LivePhotoPlayer';
+import ProgressSheet from '~/components/ProgressSheet';
 import { useServices } from '~/global/ServicesContext';
 import { listSegmentFrameTimes, MAX_SEGMENT_SECONDS, resolveStillTime, snapSegment } from '~/media/video/timeline';
 
 import Filmstrip from './Filmstrip';
 import KeyFrameControl from './KeyFrameControl';
-import ProgressSheet from './ProgressSheet';
 import SegmentControls from './SegmentControls';
 import { useLivePhotoSave } from './useLivePhotoSave';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
+import AppList from '~/components/AppList';
 import ConfirmDialog from '~/components/ConfirmDialog';
 import KeyboardScreen from '~/components/KeyboardScreen';
 import RecordLoader from '~/components/RecordLoader';
@@ -57,9 +57,8 @@ export default function OpenLetter({ navigation }) {
     return (
         <KeyboardScreen>
             <RecordLoader collection={openedLetterCollection} itemName="saved link">
-                <FlashList
+                <AppList
                     data={openedLetters}
-                    keyExtractor={({ id }) => id}
                     renderItem={({ item }) => (
                         <OpenedLetterRow
                             openedLetter={item}
@@ -68,8 +67,6 @@ export default function OpenLetter({ navigation }) {
                         />
                     )}
                     ListHeaderComponent={header}
-                    // By default FlashList would scroll the form out of view when a letter is added at the top.
-                    maintainVisibleContentPosition={{ disabled: true }}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
                 />

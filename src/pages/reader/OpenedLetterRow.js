@@ -4,7 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import AppIconButton from '~/components/AppIconButton';
 import Envelope from '~/components/letters/Envelope';
 import Touchable from '~/components/Touchable';
-import { formatDisplayDate } from '~/global/dates';
+import { formatDisplayTime } from '~/global/dates';
 import { SPACING } from '~/global/theme';
 import { resolveLetterTheme } from '~/letters/themes';
 
@@ -14,7 +14,7 @@ const ENVELOPE_WIDTH = 72;
 export default function OpenedLetterRow({ openedLetter, onOpen, onRemove }) {
     const { colors } = useTheme();
     const envelopeName = `${resolveLetterTheme(openedLetter).envelope.title} envelope`;
-    const openedTime = formatDisplayDate(openedLetter.openedAt, 'd MMM yyyy, HH:mm');
+    const openedTime = formatDisplayTime(openedLetter.openedAt);
 
     return (
         <View style={styles.row}>

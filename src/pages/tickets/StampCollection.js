@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import AppList from '~/components/AppList';
 import StatusMessage from '~/components/StatusMessage';
+import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { stampCollection } from '~/store/reducers/collections';
 
@@ -26,20 +27,18 @@ function AlbumPage({ stamps }) {
 
     const heading = (
         <Text variant="titleLarge" role="heading" style={styles.heading}>
-            {stamps.length === 1 ? '1 stamp' : `${stamps.length} stamps`}
+            {formatCount(stamps.length, 'stamp')}
         </Text>
     );
 
     return (
         <View style={[styles.outerRule, ruleStyle, { marginBottom: insets.bottom + SPACING.md }]}>
             <View style={[styles.innerRule, ruleStyle]}>
-                <FlashList
+                <AppList
                     data={stamps}
                     numColumns={COLUMN_COUNT}
-                    keyExtractor={stamp => stamp.id}
                     renderItem={({ item }) => <StampMount stamp={item} onPress={() => setOpenStampId(item.id)} />}
                     ListHeaderComponent={heading}
-                    maintainVisibleContentPosition={{ disabled: true }}
                     contentContainerStyle={styles.content}
                 />
             </View>

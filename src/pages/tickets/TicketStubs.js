@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
+import AppList from '~/components/AppList';
 import Notice from '~/components/Notice';
 import StatusMessage from '~/components/StatusMessage';
 import { useAsyncAction } from '~/components/useAsyncAction';
@@ -42,12 +42,9 @@ function Wallet({ stubs }) {
 
     return (
         <>
-            <FlashList
+            <AppList
                 data={stubs}
-                keyExtractor={stub => stub.id}
                 renderItem={({ item }) => <WalletPocket stub={item} onPress={() => setOpenStubId(item.id)} />}
-                // Otherwise a new stub would be inserted above the visible rows.
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}
             />
             {openStub && <StubSheet stub={openStub} onDismiss={() => setOpenStubId(null)} />}

@@ -1,4 +1,4 @@
-import { formatDisplayDate } from '~/global/dates';
+import { formatDisplayDate, formatDisplayTime } from '~/global/dates';
 
 function joinDetails(details) {
     return details.filter(Boolean).join(' · ');
@@ -16,7 +16,7 @@ export function describeStub({ date, venue, seat }) {
 
 /** Returns when a stub was checked in, in the phone's time zone. */
 export function describeCheckIn({ checkedInAt }) {
-    return `Checked in ${formatDisplayDate(checkedInAt, "d MMM yyyy 'at' HH:mm")}`;
+    return `Checked in ${formatDisplayTime(checkedInAt)}`;
 }
 
 /** Returns the name under which a stamp is listed. */

@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppButton from '~/components/AppButton';
+import AppList from '~/components/AppList';
 import LoadingIndicator from '~/components/LoadingIndicator';
 import SelectionMark from '~/components/SelectionMark';
 import StatusMessage from '~/components/StatusMessage';
@@ -80,13 +80,11 @@ export default function LibraryGrid({ isLimited, browseButton, ...tileProps }) {
                     {browseButton}
                 </StatusMessage>
             ) : (
-                <FlashList
+                <AppList
                     data={assets}
                     numColumns={columnCount}
-                    keyExtractor={asset => asset.id}
                     renderItem={({ item }) => <PhotoTile asset={item} {...tileProps} />}
                     onEndReached={loadMore}
-                    maintainVisibleContentPosition={{ disabled: true }}
                     contentContainerStyle={{ paddingBottom: insets.bottom }}
                 />
             )}

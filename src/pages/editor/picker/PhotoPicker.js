@@ -4,11 +4,10 @@ import { useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/AppButton';
 import BottomBar from '~/components/BottomBar';
-import BottomSheet from '~/components/BottomSheet';
 import ControlHint from '~/components/editor/ControlHint';
+import ProgressSheet from '~/components/ProgressSheet';
 import ScreenHeader from '~/components/ScreenHeader';
 import SegmentedControl from '~/components/SegmentedControl';
-import TaskProgress from '~/components/TaskProgress';
 import { useSelection } from '~/components/useSelection';
 import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
@@ -43,11 +42,7 @@ function ConfirmBar({ selectedCount, minCount, maxCount, onConfirm }) {
 function ImportProgress({ progress: { index, count }, onCancel }) {
     const label = count === 1 ? 'Opening your photo…' : `Opening photo ${index + 1} of ${count}…`;
 
-    return (
-        <BottomSheet title="One moment" onDismiss={onCancel}>
-            <TaskProgress label={label} fraction={index / count} onCancel={onCancel} />
-        </BottomSheet>
-    );
+    return <ProgressSheet title="One moment" label={label} fraction={index / count} onCancel={onCancel} />;
 }
 
 /**

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { Divider } from 'react-native-paper';
 
+import AppList from '~/components/AppList';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 
 import DeleteLetterDialog from './DeleteLetterDialog';
 import LetterRow from './LetterRow';
-
-// FlashList otherwise keeps the old first row in place, which hides a letter that was just added above it.
-const POSITION_OPTIONS = { disabled: true };
 
 /** Rows that open and delete `letters`. With a search `query`, each row marks its match. */
 export default function LetterList({ letters, query, header, bottomInset }) {
@@ -24,9 +21,8 @@ export default function LetterList({ letters, query, header, bottomInset }) {
 
     return (
         <>
-            <FlashList
+            <AppList
                 data={letters}
-                keyExtractor={letter => letter.id}
                 renderItem={({ item }) => (
                     <LetterRow
                         letter={item}
@@ -37,7 +33,6 @@ export default function LetterList({ letters, query, header, bottomInset }) {
                 )}
                 ListHeaderComponent={header}
                 ItemSeparatorComponent={RowDivider}
-                maintainVisibleContentPosition={POSITION_OPTIONS}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}

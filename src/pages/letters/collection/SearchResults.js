@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '~/components/useAnnouncement';
+import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { createLetterSearch } from '~/letters/search';
 import { selectLetters } from '~/store/reducers/letters';
 
-import { formatLetterCount } from '../letterLabels';
 import LetterList from './LetterList';
 
 /** The letters of all three tabs that match `query`. The summary is at the top, where the keyboard does not cover it. */
@@ -21,7 +21,7 @@ export default function SearchResults({ query }) {
     const matches = findLetters(query);
     const summary =
         matches.length > 0
-            ? `${formatLetterCount(matches.length)} found`
+            ? `${formatCount(matches.length, 'letter')} found`
             : 'No letters found. Try another word from a title or a page.';
 
     useAnnouncement(summary);

@@ -1,19 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { formatDisplayDate } from '~/global/dates';
+import { formatDisplayTime } from '~/global/dates';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { hasExpired } from '~/letters/expiry';
 
 import { formatOpenCount } from '../letterLabels';
 
-const TIME_PATTERN = "d MMM yyyy 'at' HH:mm";
-
 function formatExpiry(letter) {
     if (!letter.expiresAt) {
         return 'Never expires';
     }
-    return `${hasExpired(letter) ? 'Expired' : 'Expires'} ${formatDisplayDate(letter.expiresAt, TIME_PATTERN)}`;
+    return `${hasExpired(letter) ? 'Expired' : 'Expires'} ${formatDisplayTime(letter.expiresAt)}`;
 }
 
 function Detail({ icon, text }) {
@@ -35,7 +33,7 @@ export default function DeliveryDetails({ letter }) {
 
     return (
         <View style={[styles.details, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-            <Detail icon="send-outline" text={`Sent ${formatDisplayDate(letter.sentAt, TIME_PATTERN)}`} />
+            <Detail icon="send-outline" text={`Sent ${formatDisplayTime(letter.sentAt)}`} />
             <Detail icon="email-open-outline" text={formatOpenCount(letter.openCount)} />
             {!letter.revoked && <Detail icon="timer-sand" text={formatExpiry(letter)} />}
         </View>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { getRectStyle } from '~/components/editor/canvasGeometry';
 import Paper from '~/components/letters/Paper';
 import { getPaperShadow } from '~/components/letters/shadows';
 import VectorDrawing from '~/components/letters/VectorDrawing';
@@ -14,10 +15,6 @@ import { getQrCardLayout, QR_CARD_HEADING, QR_COLORS } from './qrCardLayout';
 // The rest of the square is the quiet zone.
 const MODULE_AREA_FRACTION = 0.86;
 
-function createRectStyle({ x, y, width, height }) {
-    return { position: 'absolute', left: x, top: y, width, height };
-}
-
 /** The QR code of `link` on a card that stands in the letter's open envelope. */
 export default function QrCard({ themeIds: { envelopeId, paletteId }, link, width }) {
     const layers = useMemo(() => createEnvelopeLayers({ envelopeId, paletteId }), [envelopeId, paletteId]);
@@ -26,20 +23,20 @@ export default function QrCard({ themeIds: { envelopeId, paletteId }, link, widt
 
     return (
         <View accessible role="img" aria-label="QR code of the link" style={[styles.picture, { width, height }]}>
-            <View style={createRectStyle(flap)}>
+            <View style={getRectStyle(flap)}>
                 <VectorDrawing drawing={layers.openFlap} />
             </View>
-            <View style={[createRectStyle(envelope), { boxShadow: getPaperShadow(width) }]}>
+            <View style={[getRectStyle(envelope), { boxShadow: getPaperShadow(width) }]}>
                 <VectorDrawing drawing={layers.interior} />
             </View>
-            <Paper themeIds={{ paletteId }} width={card.width} style={createRectStyle(card)} />
+            <Paper themeIds={{ paletteId }} width={card.width} style={getRectStyle(card)} />
             <Text
                 allowFontScaling={false}
-                style={[createRectStyle(heading), styles.heading, { color: accent, fontSize: headingFontSize }]}
+                style={[getRectStyle(heading), styles.heading, { color: accent, fontSize: headingFontSize }]}
             >
                 {QR_CARD_HEADING}
             </Text>
-            <View style={[createRectStyle(code), styles.code]}>
+            <View style={[getRectStyle(code), styles.code]}>
                 <QRCode
                     value={link}
                     size={code.width * MODULE_AREA_FRACTION}
@@ -47,7 +44,7 @@ export default function QrCard({ themeIds: { envelopeId, paletteId }, link, widt
                     backgroundColor={QR_COLORS.background}
                 />
             </View>
-            <View style={createRectStyle(envelope)}>
+            <View style={getRectStyle(envelope)}>
                 <VectorDrawing drawing={layers.plainPocket} />
             </View>
         </View>

@@ -1,5 +1,5 @@
-import BottomSheet from '~/components/BottomSheet';
-import TaskProgress from '~/components/TaskProgress';
+import BottomSheet from './BottomSheet';
+import TaskProgress from './TaskProgress';
 
 /** Covers the screen while a task runs. Dismissing it cancels the task. */
 export default function ProgressSheet({ title, label, fraction, onCancel }) {
