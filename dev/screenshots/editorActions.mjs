@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { pressControl } from './previewActions.mjs';
+import { pressControl, signUpAccount, startDrag } from './previewActions.mjs';
 
 /** Waits until the editor shows its preview. */
 export function waitForEditor(page) {
@@ -30,13 +28,7 @@ export async function openTool(page, title, photoIndices = [0, 1, 2]) {
 
 /** Drags through `points`, which are fractions of the canvas area. */
 export async function dragOnCanvas(page, points) {
-    const { x, y, width, height } = await page.getByTestId('artwork-canvas').boundingBox();
-    for (const [pointIndex, point] of points.entries()) {
-        await page.mouse.move(x + point.x * width, y + point.y * height, { steps: 4 });
-        if (pointIndex === 0) {
-            await page.mouse.down();
-        }
-    }
+    await startDrag(page, page.getByTestId('artwork-canvas'), points);
     await page.mouse.up();
 }
 
@@ -47,10 +39,15 @@ export async function saveCreation(page) {
     await page.getByRole('button', { name: 'Edit again' }).waitFor();
 }
 
+/** Leaves the editor and discards its edited work. */
+export async function discardEdit(page) {
+    await pressControl(page, 'Back');
+    await pressControl(page, 'Discard');
+}
+
 /** Signs up a new account and buys PRO, starting and ending on Home. */
 export async function unlockPro(page) {
-    const login = { email: `${randomUUID()}@example.com`, password: 'correct-password' };
-    await page.evaluate(credentials => window.services.auth.signUp(credentials), login);
+    await signUpAccount(page);
     await pressControl(page, 'Settings');
     await pressControl(page, 'Support us and unlock PRO');
     await pressControl(page, /^Buy PRO/);

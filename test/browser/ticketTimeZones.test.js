@@ -1,6 +1,6 @@
 import { drawPhotos } from '../../dev/screenshots/drawnPhotos.mjs';
 import { openTool, saveCreation } from '../../dev/screenshots/editorActions.mjs';
-import { addLibraryPhotos, pressControl } from '../../dev/screenshots/previewActions.mjs';
+import { addLibraryPhotos, chooseFiles, pressControl } from '../../dev/screenshots/previewActions.mjs';
 import { launchBrowser, openPreview } from '../../dev/scripts/lib/browser.mjs';
 
 let browser;
@@ -28,8 +28,7 @@ async function exportTicket(isoDate) {
 
 async function scanPicture(bytes) {
     await pressControl(page, 'Scan & Verify');
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Scan an image file')]);
-    await fileChooser.setFiles({ name: 'ticket.png', mimeType: 'image/png', buffer: Buffer.from(bytes) });
+    await chooseFiles(page, 'Scan an image file', { name: 'ticket.png', mimeType: 'image/png', buffer: Buffer.from(bytes) });
 }
 
 test('a ticket for 1 March that is made in Auckland is Valid for 1 March in Honolulu', async () => {

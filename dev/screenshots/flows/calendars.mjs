@@ -1,5 +1,5 @@
 import { dragOnCanvas, openTool, unlockPro } from '../editorActions.mjs';
-import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
+import { addLibraryPhotos, chooseFiles, pressControl } from '../previewActions.mjs';
 
 const UNDATED_PHOTO_COUNT = 3;
 
@@ -32,8 +32,9 @@ async function captureArchive({ page, photos, captureScreen }) {
     await openTool(page, 'Glass Archive');
     await pressControl(page, 'Add');
     await page.evaluate(removePickedDates);
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Browse')]);
-    await fileChooser.setFiles(
+    await chooseFiles(
+        page,
+        'Browse',
         photos
             .slice(-UNDATED_PHOTO_COUNT)
             .map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),

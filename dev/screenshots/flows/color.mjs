@@ -1,48 +1,48 @@
-import { choosePhotos, openTool } from '../editorActions.mjs';
-import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
-
-function openTab(page, name) {
-    return page.getByRole('tab', { name, exact: true }).click();
-}
-
-// The points are fractions of the element. The pointer stays down.
-async function startDrag(page, locator, startPoint, endPoint) {
-    const { x, y, width, height } = await locator.boundingBox();
-    await page.mouse.move(x + startPoint.x * width, y + startPoint.y * height);
-    await page.mouse.down();
-    await page.mouse.move(x + endPoint.x * width, y + endPoint.y * height, { steps: 6 });
-}
+import { choosePhotos, discardEdit, openTool } from '../editorActions.mjs';
+import { addLibraryPhotos, pressControl, startDrag } from '../previewActions.mjs';
 
 async function captureCurve({ page, captureScreen }) {
     const graph = page.getByLabel('Temperature curve');
     await openTool(page, 'Light & Colour');
-    await openTab(page, 'Temperature');
-    await startDrag(page, graph, { x: 0.28, y: 0.5 }, { x: 0.22, y: 0.8 });
+    await pressControl(page, 'Temperature', 'tab');
+    await startDrag(page, graph, [
+        { x: 0.28, y: 0.5 },
+        { x: 0.22, y: 0.8 },
+    ]);
     await page.mouse.up();
-    await startDrag(page, graph, { x: 0.72, y: 0.5 }, { x: 0.72, y: 0.1 });
+    await startDrag(page, graph, [
+        { x: 0.72, y: 0.5 },
+        { x: 0.72, y: 0.1 },
+    ]);
     await page.mouse.up();
     await captureScreen('curve');
 }
 
 async function captureColorOrder({ page, captureScreen }) {
     await openTool(page, 'Spectrum Wallpaper');
-    await openTab(page, 'Colours');
-    await startDrag(page, page.getByLabel('Colour order'), { x: 0.9, y: 0.5 }, { x: 0.7, y: 0.5 });
+    await pressControl(page, 'Colours', 'tab');
+    await startDrag(page, page.getByLabel('Colour order'), [
+        { x: 0.9, y: 0.5 },
+        { x: 0.7, y: 0.5 },
+    ]);
     await page.mouse.up();
     await captureScreen('wallpaper-order');
 }
 
 async function captureColorPicking({ page, captureScreen }) {
     await openTool(page, 'Colour Relationship');
-    await openTab(page, 'Hex');
+    await pressControl(page, 'Hex', 'tab');
     await page.getByLabel('Hex value').fill('#12345');
     await page.getByLabel('Hex value').blur();
     await captureScreen('hex-error');
 
-    await openTab(page, 'Pick');
+    await pressControl(page, 'Pick', 'tab');
     await pressControl(page, 'Pick from a photo');
     await choosePhotos(page, [0]);
-    await startDrag(page, page.getByTestId('artwork-canvas'), { x: 0.3, y: 0.2 }, { x: 0.47, y: 0.2 });
+    await startDrag(page, page.getByTestId('artwork-canvas'), [
+        { x: 0.3, y: 0.2 },
+        { x: 0.47, y: 0.2 },
+    ]);
     await captureScreen('loupe');
     await page.mouse.up();
 }
@@ -51,7 +51,7 @@ async function captureCopiedValue({ page, captureScreen }) {
     await openTool(page, 'Solar-Term Colours');
     await captureScreen('current-term');
     await page.getByRole('radio', { checked: false }).nth(10).click();
-    await openTab(page, 'Values');
+    await pressControl(page, 'Values', 'tab');
     await pressControl(page, /^Copy Hex/);
     await captureScreen('copied-value');
 }
@@ -61,7 +61,6 @@ export async function captureFlow(flow) {
     await addLibraryPhotos(flow.page, flow.photos.slice(-1));
     for (const captureState of [captureCurve, captureColorOrder, captureColorPicking, captureCopiedValue]) {
         await captureState(flow);
-        await pressControl(flow.page, 'Back');
-        await pressControl(flow.page, 'Discard');
+        await discardEdit(flow.page);
     }
 }

@@ -1,19 +1,8 @@
-import { pressControl } from '../previewActions.mjs';
+import { chooseFiles, pressControl, startDrag } from '../previewActions.mjs';
 import { recordClip } from '../recordClip.mjs';
 
 async function chooseVideo(page, buffer) {
-    const [fileChooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        pressControl(page, /^Choose a(nother)? video$/),
-    ]);
-    await fileChooser.setFiles({ name: 'clip.mp4', mimeType: 'video/mp4', buffer });
-}
-
-async function beginFilmstripDrag(page, fromFraction, toFraction) {
-    const { x, y, width, height } = await page.getByTestId('filmstrip').boundingBox();
-    await page.mouse.move(x + width * fromFraction, y + height / 2);
-    await page.mouse.down();
-    await page.mouse.move(x + width * toFraction, y + height / 2, { steps: 8 });
+    await chooseFiles(page, /^Choose a(nother)? video$/, { name: 'clip.mp4', mimeType: 'video/mp4', buffer });
 }
 
 // Runs in the page. The next save waits until resumeSave is called.
@@ -33,7 +22,10 @@ export async function captureFlow({ page, photos, captureScreen }) {
     await captureScreen('refused');
 
     await chooseVideo(page, await recordClip(page, photos[0], 8));
-    await beginFilmstripDrag(page, 0.25, 0.46);
+    await startDrag(page, page.getByTestId('filmstrip'), [
+        { x: 0.25, y: 0.5 },
+        { x: 0.46, y: 0.5 },
+    ]);
     await page.getByText('First frame').waitFor();
     await captureScreen('trimming');
     await page.mouse.up();
