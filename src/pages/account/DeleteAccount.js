@@ -93,7 +93,7 @@ export default function DeleteAccount({ navigation }) {
     }
 
     const [submitForm, isDeleting] = useAsyncAction(
-        'delete account',
+        'deleteAccount',
         () => form.handleSubmit(requestDeletion)().catch(handleFailure),
         ERROR_MESSAGES,
     );

@@ -43,7 +43,7 @@ export function useSignInForm() {
         } else if (fieldError) {
             form.setError(fieldError.fieldName, { message: fieldError.message }, { shouldFocus: true });
         } else if (!meta.aborted) {
-            reportFailure('sign in', error, ACCOUNT_ERROR_MESSAGES);
+            reportFailure('signIn', error, ACCOUNT_ERROR_MESSAGES);
             closeScreen(navigation);
         }
     }
@@ -68,7 +68,7 @@ export function useSignInForm() {
         }
     }
 
-    const [runRequest, isRunning] = useAsyncAction('sign in', request => request(), ACCOUNT_ERROR_MESSAGES);
+    const [runRequest, isRunning] = useAsyncAction('signIn', request => request(), ACCOUNT_ERROR_MESSAGES);
 
     return {
         form,

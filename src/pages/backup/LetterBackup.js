@@ -39,7 +39,7 @@ export default function LetterBackup() {
     const letterCount = useSelector(state => selectLetters(state).length);
     const [pickedFile, setPickedFile] = useState(null);
     const [pickFile, isPicking] = useAsyncAction(
-        'pick backup',
+        'pickBackup',
         async () => setPickedFile(await dispatch(pickLetterBackup())),
         BACKUP_ERROR_MESSAGES,
     );

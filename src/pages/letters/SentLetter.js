@@ -20,7 +20,7 @@ export default function SentLetter({ navigation, route }) {
     const { colors } = useTheme();
     const letter = useSelector(state => selectLetterById(state, letterId));
 
-    const [editCopy] = useAsyncAction('copy letter', async () => {
+    const [editCopy] = useAsyncAction('copyLetter', async () => {
         // The screen stays mounted while it closes, so a second tap could make a second copy.
         if (navigation.isFocused()) {
             const draftId = await dispatch(copyLetterToDraft(letterId));

@@ -41,7 +41,7 @@ export default function AppearanceSettings() {
     function saveChanges(changes) {
         dispatch(updateSettings(changes))
             .unwrap()
-            .catch(error => reportFailure('save appearance', error));
+            .catch(error => reportFailure('saveAppearance', error));
     }
 
     return (

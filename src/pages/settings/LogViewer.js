@@ -33,7 +33,7 @@ function LogRow({ entry }) {
 
 function LogHeader() {
     const { clipboard } = useServices();
-    const [copyLog] = useAsyncAction('copy log', async () => {
+    const [copyLog] = useAsyncAction('copyLog', async () => {
         const lines = getLogEntries().map(({ loggedAt, level, message }) => `${loggedAt} ${level} ${message}`);
         await clipboard.copyText(lines.join('\n'));
         showToast('Log copied');

@@ -10,8 +10,7 @@ export function createAuthPersistence(keyValueStore) {
     return getReactNativePersistence({
         getItem: key => keyValueStore.getItem(key),
         // Auth signs the user out when a write fails at startup, as it does on a full disk.
-        setItem: (key, value) =>
-            keyValueStore.setItems([[key, value]]).catch(error => logError('store Auth session', error)),
+        setItem: (key, value) => keyValueStore.setItems([[key, value]]).catch(error => logError('storeAuthSession', error)),
         removeItem: key => keyValueStore.removeItems([key]),
     });
 }

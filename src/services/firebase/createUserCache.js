@@ -26,7 +26,7 @@ export function createUserCache(keyValueStore) {
             ? keyValueStore.setItems([[USER_KEY, JSON.stringify(user)]])
             : keyValueStore.removeItems([USER_KEY]);
         // The SDK's own session is authoritative, and it corrects a stale entry the next time it loads.
-        await write.catch(error => logError('store signed-in user', error));
+        await write.catch(error => logError('storeSignedInUser', error));
     }
 
     function addListener(listener) {
