@@ -58,5 +58,5 @@ export function createGallery() {
         return { bytes, extension: OUTPUT_FORMATS.png.extension, thumbnailBytes: bytes };
     }
 
-    return { listEntries, importPhotoFile, exportEntry, previewEntry, renderContactSheet };
+    return { listEntries, readFile, importPhotoFile, exportEntry, previewEntry, renderContactSheet };
 }

@@ -1,13 +1,12 @@
-import { mkdir, readdir, readFile } from 'node:fs/promises';
+import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { drawPhotos } from '../screenshots/drawnPhotos.mjs';
 import { launchBrowser, openPreview } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { ensureEmulators } from './lib/emulators.mjs';
 import { ensurePreview } from './lib/metro.mjs';
-import { listPhotoPaths } from './lib/photoDirectory.mjs';
+import { loadPhotos } from './lib/photoDirectory.mjs';
 import { runWithProcessCleanup } from './lib/processes.mjs';
 
 const FLOWS_URL = new URL('../screenshots/flows/', import.meta.url);
@@ -50,14 +49,6 @@ async function readOptions() {
     };
 }
 
-async function loadPhotos(browser, photoDirectory) {
-    if (!photoDirectory) {
-        return drawPhotos(browser);
-    }
-    const photoPaths = await listPhotoPaths(photoDirectory);
-    return Promise.all(photoPaths.map(photoPath => readFile(photoPath)));
-}
-
 // Runs in the page. JavaScript-driven transitions change inline styles, so they have ended when the DOM stops changing.
 async function waitUntilSettled() {
     const IDLE_DURATION_MS = 200;
@@ -87,7 +78,10 @@ async function runFlow(flowName, { browser, photos, outputDirectory, contextOpti
     const { captureFlow } = await import(new URL(`${flowName}.mjs`, FLOWS_URL));
     const page = await openPreview(browser, contextOptions);
     page.on('pageerror', error => console.error(`${flowName}: ${error.message}`));
-    page.on('console', message => message.type() === 'error' && console.error(`${flowName}: ${message.text()}`));
+    page.on(
+        'console',
+        message => ['error', 'warning'].includes(message.type()) && console.error(`${flowName}: ${message.text()}`),
+    );
 
     function captureScreen(stateName, targetPage = page) {
         return captureBothSchemes(targetPage, path.join(outputDirectory, `${flowName}-${stateName}`));

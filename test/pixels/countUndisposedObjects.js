@@ -1,5 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
+import { observeResults } from './observeResults';
+
 // A canvas belongs to its surface, and effects and typefaces are kept for the life of the app.
 const UNOWNED_TYPE_NAMES = ['Canvas', 'RuntimeEffect', 'Typeface'];
 
@@ -24,20 +26,14 @@ function listFactories() {
     return [Skia, ...instances.map(Object.getPrototypeOf)];
 }
 
-function spyOnMethods(factory) {
+function listMethods(factory) {
     return Object.entries(Object.getOwnPropertyDescriptors(factory))
         .filter(([name, { value }]) => typeof value === 'function' && name !== 'constructor')
-        .map(([name]) => jest.spyOn(factory, name));
+        .map(([name]) => [factory, name]);
 }
 
 /** Runs `task` and resolves with the number of Skia objects that it created and did not dispose. */
 export async function countUndisposedObjects(task) {
-    const spies = listFactories().flatMap(spyOnMethods);
-    try {
-        await task();
-        const results = spies.flatMap(spy => spy.mock.results.map(result => result.value));
-        return new Set(results.filter(isUndisposed)).size;
-    } finally {
-        spies.forEach(spy => spy.mockRestore());
-    }
+    const results = await observeResults(listFactories().flatMap(listMethods), task);
+    return new Set(results.filter(isUndisposed)).size;
 }

@@ -1,12 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+// CommonJS, because Jest and the benchmark's plain Node process both import this file.
+const { randomUUID } = require('node:crypto');
+const { deleteApp, initializeApp } = require('firebase-admin/app');
+const { getAuth } = require('firebase-admin/auth');
+const { getFirestore } = require('firebase-admin/firestore');
 
-import { LOOPBACK_HOST, PORTS } from '../../dev/localConfig';
+const { LOOPBACK_HOST, PORTS } = require('../../dev/localConfig');
 
 /** Connects the Admin SDK to the emulators, by default in a new, empty project. */
-export function createAdminClients(projectId = `demo-${randomUUID()}`) {
+function createAdminClients(projectId = `demo-${randomUUID()}`) {
     // The Admin SDK otherwise probes the cloud metadata server for credentials.
     process.env.METADATA_SERVER_DETECTION = 'none';
     process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${PORTS.firestore}`;
@@ -23,3 +24,5 @@ export function createAdminClients(projectId = `demo-${randomUUID()}`) {
         },
     };
 }
+
+module.exports = { createAdminClients };

@@ -4,7 +4,8 @@ import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
 // The tiles from this one on open pages, not the editor.
 const FIRST_PAGE_TILE_TITLE = 'Scan & Verify';
 
-async function listToolTitles(page) {
+/** Returns the titles of the Home tiles that open the editor. */
+export async function listToolTitles(page) {
     const tiles = page.getByRole('button').filter({ has: page.locator('[data-expoimage]') });
     const titles = await tiles.evaluateAll(buttons => buttons.map(button => button.ariaLabel));
     return titles.slice(0, titles.indexOf(FIRST_PAGE_TILE_TITLE));

@@ -28,10 +28,15 @@ async function loadHome(page) {
     await page.getByRole('button', { name: 'Settings' }).waitFor({ timeout: NAVIGATION_TIMEOUT_MS });
 }
 
-/** Opens the browser preview as a fresh install and waits for Home. Rejects at once when the app throws. */
-export async function openPreview(browser, contextOptions) {
-    const page = await createPhonePage(browser, contextOptions);
+/** Loads the browser preview in `page` and waits for Home. Rejects at once when the app throws. */
+export async function loadPreview(page) {
     const startupError = new Promise((resolve, reject) => page.once('pageerror', reject));
     await Promise.race([startupError, loadHome(page)]);
+}
+
+/** Opens the browser preview as a fresh install, on Home. */
+export async function openPreview(browser, contextOptions) {
+    const page = await createPhonePage(browser, contextOptions);
+    await loadPreview(page);
     return page;
 }

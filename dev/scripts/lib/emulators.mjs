@@ -19,7 +19,8 @@ async function writeCliConfig() {
     await writeFile(path.join(storeDirectory, 'firebase-tools.json'), JSON.stringify({ motd: { fetched: Date.now() } }));
 }
 
-async function buildReader() {
+/** Builds the page that serveReader serves. */
+export async function buildReader() {
     const exitCode = await runProcess('node', ['reader/build.mjs']);
     if (exitCode !== 0) {
         throw new CommandError(`The web reader's build exited with code ${exitCode}.`);

@@ -4,7 +4,7 @@ import { PREVIEW_URL } from '../../localConfig.js';
 import { createPhonePage } from './browser.mjs';
 import { CommandError } from './command.mjs';
 
-async function loadGalleryPage(browser) {
+async function loadGalleryPage(browser, pageName) {
     const page = await createPhonePage(browser);
     // CanvasKit reports an SkSL compile error only on the console.
     page.on('console', message => {
@@ -14,7 +14,7 @@ async function loadGalleryPage(browser) {
     });
     const [bundleResponse] = await Promise.all([
         page.waitForResponse(/index\.bundle/, { timeout: 0 }),
-        page.goto(`${PREVIEW_URL}/gallery.html`),
+        page.goto(`${PREVIEW_URL}/${pageName}.html`),
     ]);
     if (!bundleResponse.ok()) {
         // Chromium discards the body of a failed script, which holds Metro's error.
@@ -27,9 +27,9 @@ async function loadGalleryPage(browser) {
     return page;
 }
 
-/** Opens the gallery page. `callGallery(name, argument)` calls a function of dev/gallery/createGallery.js in it. */
-export async function openGallery(browser) {
-    const page = await loadGalleryPage(browser);
+/** Opens the gallery, or a page that extends it. `callGallery(name, argument)` calls a function of createGallery in it. */
+export async function openGallery(browser, pageName = 'gallery') {
+    const page = await loadGalleryPage(browser, pageName);
 
     function callGallery(name, argument) {
         return page.evaluate(async call => (await globalThis.galleryPromise)[call.name](call.argument), { name, argument });
@@ -46,5 +46,5 @@ export async function openGallery(browser) {
         return photo;
     }
 
-    return { callGallery, importPhoto };
+    return { page, callGallery, importPhoto };
 }

@@ -1,10 +1,10 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { drawPhotos } from '../../screenshots/drawnPhotos.mjs';
 import { CommandError } from './command.mjs';
 
-/** Returns the paths of the JPEG and PNG files in `photoDirectory`, sorted by name. */
-export async function listPhotoPaths(photoDirectory) {
+async function listPhotoPaths(photoDirectory) {
     const fileNames = await readdir(photoDirectory).catch(error => {
         throw new CommandError(`--photo-directory ${photoDirectory} cannot be read: ${error.code}`);
     });
@@ -13,4 +13,13 @@ export async function listPhotoPaths(photoDirectory) {
         throw new CommandError(`--photo-directory ${photoDirectory} holds no JPEG or PNG file.`);
     }
     return photoNames.map(fileName => path.join(photoDirectory, fileName));
+}
+
+/** Returns the JPEG and PNG files of `photoDirectory` in name order, or photos drawn in `browser` without one. */
+export async function loadPhotos(browser, photoDirectory) {
+    if (!photoDirectory) {
+        return drawPhotos(browser);
+    }
+    const photoPaths = await listPhotoPaths(photoDirectory);
+    return Promise.all(photoPaths.map(photoPath => readFile(photoPath)));
 }

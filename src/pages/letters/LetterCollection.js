@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     searchField: { flexGrow: 1, flexBasis: MIN_SEARCH_WIDTH },
     tabs: { flex: 1 },
     // With `display: 'none'` every row would measure 0 points, and the list would mount all of them to fill its height.
-    hiddenTabs: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    hiddenTabs: { position: 'absolute', inset: 0, zIndex: -1, opacity: 0, pointerEvents: 'none' },
 });
