@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+import { ICON_SIZES, MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
 import Touchable from './Touchable';
 
@@ -15,7 +15,7 @@ function getButtonColors(mode, accentColor, colors) {
 }
 
 /** A button whose label wraps at large text sizes, where Paper's truncates. `mode` is contained, tonal or text. */
-export default function AppButton({ label, icon, mode = 'contained', isDestructive, isBusy, style, ...props }) {
+export default function AppButton({ label, icon, mode = 'contained', isDestructive, isBusy, isInHeader, style, ...props }) {
     const { colors } = useTheme();
     const { backgroundColor, color } = getButtonColors(mode, isDestructive ? colors.error : colors.primary, colors);
 
@@ -23,7 +23,11 @@ export default function AppButton({ label, icon, mode = 'contained', isDestructi
         <Touchable aria-label={label} isBusy={isBusy} style={[styles.button, { backgroundColor }, style]} {...props}>
             {isBusy && <ActivityIndicator color={color} />}
             {!isBusy && icon && <Icon source={icon} size={ICON_SIZES.md} color={color} />}
-            <Text variant="labelLarge" style={[styles.label, { color }]}>
+            <Text
+                variant="labelLarge"
+                maxFontSizeMultiplier={isInHeader ? MAX_FONT_SCALES.header : undefined}
+                style={[styles.label, { color }]}
+            >
                 {label}
             </Text>
         </Touchable>

@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { RADII, SPACING } from '~/global/theme';
+import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
 /** A dialog that scrolls and stays above the keyboard. Render it while it is open. */
 export default function AppDialog({ title, actions, onDismiss, children }) {
@@ -14,7 +14,7 @@ export default function AppDialog({ title, actions, onDismiss, children }) {
             <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
                 <View style={styles.container}>
                     <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-                        <Dialog.Title>{title}</Dialog.Title>
+                        <Dialog.Title maxFontSizeMultiplier={MAX_FONT_SCALES.heading}>{title}</Dialog.Title>
                         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                             {children}
                         </ScrollView>

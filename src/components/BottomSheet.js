@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Modal, Portal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '~/global/theme';
+import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
 import AppIconButton from './AppIconButton';
 
@@ -26,7 +26,12 @@ export default function BottomSheet({ title, onDismiss, children }) {
                 contentContainerStyle={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
             >
                 <View style={styles.header}>
-                    <Text variant="titleLarge" role="heading" style={styles.title}>
+                    <Text
+                        variant="titleLarge"
+                        maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+                        role="heading"
+                        style={styles.title}
+                    >
                         {title}
                     </Text>
                     <AppIconButton icon="close" label="Close" onPress={onDismiss} />

@@ -87,7 +87,7 @@ export default function CodeScanner({ hint, isPaused = false, onCodeScanned, chi
             <StatusMessage
                 icon="camera-off-outline"
                 title="Camera access is off"
-                body="Deckle needs the camera to read QR codes. It doesn't take or keep any pictures."
+                body="Deckle needs the camera to read QR codes. It doesn’t take or keep any pictures."
             >
                 <AppButton label="Open Settings" onPress={links.openSettings} />
                 {children}

@@ -8,16 +8,21 @@ export function getLockableLabel(title, isLocked) {
     return isLocked ? `${title}, needs PRO` : title;
 }
 
-/** Marks an item that needs PRO. The item's own label says so to screen readers. */
-export default function LockBadge({ style }) {
+/** Marks an item that needs PRO. The item's own label says so to screen readers. `isCompact` leaves only the lock. */
+export default function LockBadge({ isCompact = false, style }) {
     const { colors, fonts } = useTheme();
 
     return (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.inverseSurface }, style]}>
+        <View
+            aria-hidden
+            style={[styles.badge, isCompact && styles.compactBadge, { backgroundColor: colors.inverseSurface }, style]}
+        >
             <Icon source="lock" size={fonts.labelSmall.fontSize} color={colors.inverseOnSurface} />
-            <Text variant="labelSmall" allowFontScaling={false} style={{ color: colors.inverseOnSurface }}>
-                PRO
-            </Text>
+            {!isCompact && (
+                <Text variant="labelSmall" allowFontScaling={false} style={{ color: colors.inverseOnSurface }}>
+                    PRO
+                </Text>
+            )}
         </View>
     );
 }
@@ -31,4 +36,5 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.xs / 2,
         borderRadius: RADII.sm,
     },
+    compactBadge: { paddingVertical: SPACING.xs, borderRadius: RADII.full },
 });

@@ -30,7 +30,7 @@ export default function RecordLoader({ collection, itemName, children }) {
         return (
             <StatusMessage
                 icon="alert-circle-outline"
-                title={`Your ${itemName}s didn't load`}
+                title={`Your ${itemName}s didn’t load`}
                 body="Nothing has been deleted."
             >
                 <AppButton label="Retry" onPress={() => dispatch(loadCollection(collection))} />
@@ -40,8 +40,8 @@ export default function RecordLoader({ collection, itemName, children }) {
 
     const unreadableMessage =
         unreadableCount === 1
-            ? `1 ${itemName} can't be opened. It is still kept on this phone.`
-            : `${unreadableCount} ${itemName}s can't be opened. They are still kept on this phone.`;
+            ? `1 ${itemName} can’t be opened. It is still kept on this phone.`
+            : `${unreadableCount} ${itemName}s can’t be opened. They are still kept on this phone.`;
 
     return (
         <>

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+import { ICON_SIZES, MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
 /** Fills a screen with an empty, error or permission state. It shows `illustration` or `icon`; `children` are buttons. */
 export default function StatusMessage({ icon, illustration, title, body, children }) {
@@ -14,7 +14,12 @@ export default function StatusMessage({ icon, illustration, title, body, childre
                     <Icon source={icon} size={ICON_SIZES.xl} color={colors.primary} />
                 </View>
             )}
-            <Text variant="headlineSmall" role="heading" style={styles.title}>
+            <Text
+                variant="headlineSmall"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+                role="heading"
+                style={styles.title}
+            >
                 {title}
             </Text>
             <Text variant="bodyLarge" style={[styles.body, { color: colors.onSurfaceVariant }]}>
@@ -30,5 +35,5 @@ const styles = StyleSheet.create({
     icon: { padding: SPACING.xl, borderRadius: RADII.full },
     title: { marginTop: SPACING.xl, textAlign: 'center' },
     body: { marginTop: SPACING.sm, textAlign: 'center' },
-    actions: { marginTop: SPACING.xl, gap: SPACING.sm },
+    actions: { minWidth: '50%', marginTop: SPACING.xl, gap: SPACING.sm },
 });

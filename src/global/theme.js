@@ -8,6 +8,10 @@ export const RADII = { sm: 6, md: 12, lg: 20, full: 999 };
 export const ICON_SIZES = { sm: 16, md: 20, lg: 24, xl: 40 };
 export const OPACITIES = { pressed: 0.6, disabled: 0.4 };
 export const MIN_TARGET_SIZE = 44;
+// Above this system font scale, layouts give up a column or a picture so that words stay whole.
+export const LARGE_FONT_SCALE = 1.3;
+// The header has a fixed height, and a long word of a heading would be wider than a small phone.
+export const MAX_FONT_SCALES = { header: 1.3, heading: 1.5 };
 
 export const ACCENTS = [
     {

@@ -10,8 +10,8 @@ export const READER_ERRORS = {
         message: 'Part of it was cut off on the way. Ask the sender for the whole link.',
     },
     'decryption-failed': {
-        heading: "This letter can't be decrypted",
-        message: "The link's key doesn't match this letter. Ask the sender to share the link again.",
+        heading: 'This letter can’t be decrypted',
+        message: 'The link’s key doesn’t match this letter. Ask the sender to share the link again.',
     },
     offline: { heading: 'No connection', message: 'Check your connection, then try again.', isRetryable: true },
 };

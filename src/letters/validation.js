@@ -9,10 +9,10 @@ export const MAX_TITLE_LENGTH = 80;
 export function findTitleError(title) {
     const titleLength = countGraphemes(title.trim());
     if (titleLength === 0) {
-        return 'Give your letter a title';
+        return 'Give your letter a title.';
     }
     if (titleLength > MAX_TITLE_LENGTH) {
-        return `Shorten the title to ${MAX_TITLE_LENGTH} characters (it has ${titleLength})`;
+        return `Shorten the title to ${MAX_TITLE_LENGTH} characters (it has ${titleLength}).`;
     }
     return null;
 }
@@ -26,7 +26,7 @@ export function findPagesError(letter) {
         return `A letter can have up to ${MAX_PAGE_COUNT} pages`;
     }
     if (encodePlaintext(letter).length > MAX_PLAINTEXT_SIZE_BYTES) {
-        return 'This letter is too long. Shorten it, or split it into two';
+        return 'This letter is too long. Shorten it, or split it into two.';
     }
     return null;
 }

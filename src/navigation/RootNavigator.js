@@ -57,6 +57,7 @@ export default function RootNavigator() {
         headerLeft: renderBackButton,
         headerMode: 'screen',
         headerRightContainerStyle: styles.headerRight,
+        headerTitleAllowFontScaling: false,
         headerTitleStyle: { fontFamily, fontWeight },
     };
 

@@ -57,7 +57,7 @@ test('acceptance check 6: a second device without an account shows the same enve
 test('acceptance check 7: one changed character of the key shows a decryption error and no content', async () => {
     await launchSecondDevice(changeKeyCharacter(await sendLetter()));
 
-    expect(await screen.findByRole('heading', { name: "This letter can't be decrypted" })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'This letter can’t be decrypted' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Open the letter' })).toBeNull();
     expect(screen.queryByText(/Spring|friend|Lilac/, { includeHiddenElements: true })).toBeNull();
 });

@@ -208,7 +208,7 @@ describe('errors', () => {
         ['an expired letter', { expiresAt: new Date(0) }, keepLink, 'Letter no longer available', 'has expired'],
         ['an unknown id', {}, replaceId, 'Letter no longer available', 'was deleted'],
         ['a short key', {}, link => link.slice(0, -1), 'This link is incomplete', 'whole link'],
-        ['a changed key', {}, changeKeyCharacter, "This letter can't be decrypted", "key doesn't match"],
+        ['a changed key', {}, changeKeyCharacter, 'This letter can’t be decrypted', 'key doesn’t match'],
     ])('%s shows its own message and no envelope', async (description, fields, alterLink, expectedHeading, expectedText) => {
         await page.goto(alterLink((await server.publishLetter(fields)).link));
 

@@ -42,7 +42,7 @@ async function createLinks(page) {
             { name: 'revoked', link: revokedLetter.link, text: /took it back/ },
             { name: 'not-found', link: link.replace(id, 'A'.repeat(id.length)), text: /It was deleted/ },
             { name: 'incomplete', link: link.slice(0, -1), text: /link is incomplete/ },
-            { name: 'wrong-key', link: changeKeyCharacter(link), text: /can't be decrypted/ },
+            { name: 'wrong-key', link: changeKeyCharacter(link), text: /can’t be decrypted/ },
         ],
     };
 }

@@ -36,7 +36,7 @@ function StyleOption({ toolStyle, thumbnailUri, size, isSelected, onPress }) {
         >
             <SelectionRing isSelected={isSelected} borderRadius={RADII.sm}>
                 <Image source={thumbnailUri} alt="" cachePolicy="none" style={{ width: size, height: size }} />
-                {isLocked && <LockBadge style={styles.badge} />}
+                {isLocked && <LockBadge isCompact style={styles.badge} />}
             </SelectionRing>
             <Text
                 variant="labelMedium"

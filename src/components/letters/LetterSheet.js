@@ -1,8 +1,10 @@
 import { FlatList, PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { Icon } from 'react-native-paper';
 
+import { useScrollOverflow } from '~/components/useScrollOverflow';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { SPACING } from '~/global/theme';
+import { ICON_SIZES, SPACING } from '~/global/theme';
 import { getPaperLayout } from '~/letters/artwork/paper';
 import { resolveLetterTheme } from '~/letters/themes';
 
@@ -28,6 +30,7 @@ function scaleFont({ fontSize, lineHeight }, fontScale) {
  */
 export default function LetterSheet({ letter, pageIndex, width }) {
     const { fontScale } = useWindowDimensions();
+    const { hasMoreBelow, scrollProps } = useScrollOverflow(FADE_HEIGHT);
     const { colors } = resolveLetterTheme(letter).palette;
     const { marginXFraction, marginYFraction, isRuled } = getPaperLayout(letter);
     const font = scaleFont(BODY_FONT, fontScale);
@@ -46,6 +49,7 @@ export default function LetterSheet({ letter, pageIndex, width }) {
         <Paper themeIds={letter} width={width} style={styles.fill}>
             <View style={[styles.fill, { marginVertical: width * marginYFraction - FADE_HEIGHT }]}>
                 <FlatList
+                    {...scrollProps}
                     data={letter.pages[pageIndex].content}
                     renderItem={({ item }) => (
                         <LetterParagraph paragraph={item} colors={colors} font={font} isRuled={isRuled} />
@@ -59,6 +63,12 @@ export default function LetterSheet({ letter, pageIndex, width }) {
                 />
                 <LinearGradient colors={[colors.paper, transparentPaper]} style={[fadeStyle, styles.topFade]} />
                 <LinearGradient colors={[transparentPaper, colors.paper]} style={[fadeStyle, styles.bottomFade]} />
+                {/* A page that is cut between two paragraphs would otherwise look complete. */}
+                {hasMoreBelow && (
+                    <View testID="more-text-mark" style={styles.moreTextMark}>
+                        <Icon source="chevron-double-down" size={ICON_SIZES.md} color={colors.accent} />
+                    </View>
+                )}
             </View>
         </Paper>
     );
@@ -71,4 +81,5 @@ const styles = StyleSheet.create({
     fade: { position: 'absolute', height: FADE_HEIGHT, pointerEvents: 'none' },
     topFade: { top: 0 },
     bottomFade: { bottom: 0 },
+    moreTextMark: { position: 'absolute', bottom: -SPACING.sm, alignSelf: 'center', pointerEvents: 'none' },
 });

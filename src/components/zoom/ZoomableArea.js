@@ -6,7 +6,8 @@ import { SPACING } from '~/global/theme';
 import { createRect, insetRect } from '~/graphics/geometry';
 
 import { createZoomGestures } from './createZoomGestures';
-import { getContentRect } from './zoomGeometry';
+import PanButtons from './PanButtons';
+import { getContentRect, panZoom } from './zoomGeometry';
 
 function GestureSurface({ layout, zoom, onZoomChange, interaction, renderContent }) {
     const [{ gesture, setArea }] = useState(createZoomGestures);
@@ -17,11 +18,18 @@ function GestureSurface({ layout, zoom, onZoomChange, interaction, renderContent
     });
 
     return (
-        <GestureDetector gesture={gesture}>
-            <View collapsable={false} style={StyleSheet.absoluteFill}>
-                {renderContent(contentRect)}
-            </View>
-        </GestureDetector>
+        <>
+            <GestureDetector gesture={gesture}>
+                <View collapsable={false} style={StyleSheet.absoluteFill}>
+                    {renderContent(contentRect)}
+                </View>
+            </GestureDetector>
+            <PanButtons
+                bounds={layout.bounds}
+                contentRect={contentRect}
+                onPan={offset => onZoomChange(currentZoom => panZoom(layout, currentZoom, offset))}
+            />
+        </>
     );
 }
 

@@ -94,12 +94,12 @@ test.each([
 
 describe('validation', () => {
     test('a blank title is an error', () => {
-        expect(findTitleError('  ')).toBe('Give your letter a title');
+        expect(findTitleError('  ')).toBe('Give your letter a title.');
     });
 
     test('the title limit counts an emoji sequence as one character', () => {
         expect(findTitleError(FAMILY_EMOJI.repeat(80))).toBeNull();
-        expect(findTitleError(FAMILY_EMOJI.repeat(81))).toBe('Shorten the title to 80 characters (it has 81)');
+        expect(findTitleError(FAMILY_EMOJI.repeat(81))).toBe('Shorten the title to 80 characters (it has 81).');
     });
 
     test.each([

@@ -4,12 +4,10 @@ import { Text, useTheme } from 'react-native-paper';
 
 import Envelope from '~/components/letters/Envelope';
 import PaperPreview from '~/components/letters/PaperPreview';
-import { RADII, SPACING } from '~/global/theme';
+import { LARGE_FONT_SCALE, RADII, SPACING } from '~/global/theme';
 import { ENVELOPES, PALETTES, STATIONERY } from '~/letters/themes';
 import { TOOLS } from '~/tools/registry';
 import { PRO_STYLE_PICTURES, TILE_PICTURES } from '~/tools/tilePictures';
-
-const LARGE_FONT_SCALE = 1.3;
 
 const listProItems = (items = []) => items.filter(item => item.isPro);
 

@@ -15,12 +15,12 @@ export default function LetterScanner({ navigation }) {
             navigation.replace(ROUTES.letterReader, { link: text });
         } else {
             haptics.playError();
-            showErrorToast("That code isn't a Deckle letter");
+            showErrorToast('That code isn’t a Deckle letter');
         }
     }
 
     return (
-        <CodeScanner hint="Point the camera at the letter's QR code" onCodeScanned={handleCodeScanned}>
+        <CodeScanner hint="Point the camera at the letter’s QR code." onCodeScanned={handleCodeScanned}>
             <AppButton
                 mode="tonal"
                 icon="link-variant"

@@ -16,12 +16,12 @@ const ERRORS_BY_CODE = {
     'not-configured': {
         icon: 'cloud-off-outline',
         heading: 'Letter delivery is not set up',
-        message: "This copy of Deckle can't fetch letters. Open the link in your browser instead.",
+        message: 'This copy of Deckle can’t fetch letters. Open the link in your browser instead.',
     },
 };
 const UNEXPECTED_ERROR = {
     icon: 'alert-circle-outline',
-    heading: "The letter didn't load",
+    heading: 'The letter didn’t load',
     message: 'Something went wrong on our side. Please try again.',
     isRetryable: true,
 };

@@ -13,7 +13,9 @@ export const TICKET_SCREENS = [
         getComponent: () => require('./TicketStubs').default,
         options: {
             title: 'Ticket Stubs',
-            headerRight: () => <NewCreationButton mode="text" toolId="photoTicket" label="New" aria-label="New ticket" />,
+            headerRight: () => (
+                <NewCreationButton isInHeader mode="text" toolId="photoTicket" label="New" aria-label="New ticket" />
+            ),
         },
     },
     {
@@ -21,7 +23,9 @@ export const TICKET_SCREENS = [
         getComponent: () => require('./StampCollection').default,
         options: {
             title: 'Stamp Collection',
-            headerRight: () => <NewCreationButton mode="text" toolId="stampStudio" label="New" aria-label="New stamp" />,
+            headerRight: () => (
+                <NewCreationButton isInHeader mode="text" toolId="stampStudio" label="New" aria-label="New stamp" />
+            ),
         },
     },
 ];

@@ -70,8 +70,19 @@ describe('history', () => {
 describe('a frame of a slider drag', () => {
     const moveSlider = value => runWithPreviewFrame(() => fireEvent(screen.getByLabelText('Tint'), 'valueChange', value));
 
-    test('renders only the canvas, the slider and its value', async () => {
+    test('reaches the track when the drag ends, so that Undo can move the thumb back', async () => {
         await openTool(tool);
+        fireEvent(screen.getByLabelText('Tint'), 'slidingStart', 0);
+        await moveSlider(20);
+
+        fireEvent(screen.getByLabelText('Tint'), 'slidingComplete', 20);
+
+        expect(screen.getByLabelText('Tint')).toHaveAccessibilityValue({ text: '20' });
+    });
+
+    test('renders only the canvas, the native slider and its value', async () => {
+        await openTool(tool);
+        fireEvent(screen.getByLabelText('Tint'), 'slidingStart', 0);
         await moveSlider(10);
         const propsByNode = new Map(
             screen.root.findAll(node => typeof node.type === 'string').map(node => [node, node.props]),
@@ -80,7 +91,7 @@ describe('a frame of a slider drag', () => {
         await moveSlider(20);
 
         const isExpected = node =>
-            node && (['ArtworkCanvas', 'SliderTrack', 'ValueLabel'].includes(node.type.name) || isExpected(node.parent));
+            node && (['ArtworkCanvas', 'SliderComponent', 'ValueLabel'].includes(node.type.name) || isExpected(node.parent));
         const renderedNodes = [...propsByNode.keys()].filter(node => node.props !== propsByNode.get(node));
         expect(renderedNodes).toContain(screen.getByText('20'));
         expect(renderedNodes.filter(node => !isExpected(node)).map(node => node.type)).toEqual([]);
@@ -117,6 +128,18 @@ describe('canvas', () => {
         const zoomedRect = getDrawnArtworkRect();
         expect(zoomedRect.width).toBeCloseTo(3 * width);
         expect(zoomedRect.x + zoomedRect.width / 4).toBeCloseTo(x + width / 4);
+    });
+
+    test('buttons pan a zoomed canvas as far as its edge', async () => {
+        const { user } = await openTool(tool);
+        const { x } = getDrawnArtworkRect();
+        await pressControl(user, 'Zoom in');
+
+        await pressControl(user, 'Look left');
+        await pressControl(user, 'Look left');
+
+        expect(getDrawnArtworkRect().x).toBeCloseTo(x);
+        expect(screen.getByLabelText('Look left')).toBeDisabled();
     });
 
     test('the page stepper shows the next page', async () => {

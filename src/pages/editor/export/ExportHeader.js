@@ -23,9 +23,9 @@ export default function ExportHeader({ autosave }) {
         <>
             <ScreenHeader title={editor.tool.title}>
                 {isKeyboardVisible ? (
-                    <AppButton mode="tonal" label="Done" onPress={Keyboard.dismiss} />
+                    <AppButton isInHeader mode="tonal" label="Done" onPress={Keyboard.dismiss} />
                 ) : (
-                    <AppButton label="Export" onPress={openSheet} />
+                    <AppButton isInHeader label="Export" onPress={openSheet} />
                 )}
             </ScreenHeader>
             {isSheetOpen && <ExportSheet autosave={autosave} onDismiss={() => setIsSheetOpen(false)} />}

@@ -73,7 +73,7 @@ export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, onPic
     return (
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
             <ScreenHeader title={getTitle({ maxCount, albumToolId })}>
-                {!albumToolId && <AppButton mode="text" label="Browse" onPress={browsePhotos} />}
+                {!albumToolId && <AppButton isInHeader mode="text" label="Browse" onPress={browsePhotos} />}
             </ScreenHeader>
             {!albumToolId && (
                 <SegmentedControl

@@ -3,7 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import jsQR from 'jsqr';
 import QRCode from 'react-native-qrcode-svg';
 
+import { parseLetterLink } from '~/letters/link';
+
 import { createPage } from '../../../../test/letters/contentFactories';
+import { openOnSecondDevice, sendThroughEmulators } from '../../../../test/letters/emulatorDelivery';
 import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
 import {
     fillField,
@@ -138,12 +141,12 @@ describe('autosave', () => {
         const { user, services } = await openLetter();
         services.keyValueStore.setDiskFull(true);
         await fillField(user, 'Letter text', 'Lilac');
-        await screen.findByText("Your latest changes aren't saved. Your phone is out of storage.");
+        await screen.findByText('Your latest changes aren’t saved. Your phone is out of storage.');
 
         services.keyValueStore.setDiskFull(false);
         await pressControl(user, 'Retry');
 
-        await waitFor(() => expect(screen.queryByText(/aren't saved/)).not.toBeOnTheScreen());
+        await waitFor(() => expect(screen.queryByText(/aren’t saved/)).not.toBeOnTheScreen());
         expect(readStoredLetters(services)).toMatchObject([{ plainText: 'Lilac' }]);
     });
 
@@ -183,7 +186,7 @@ describe('the editor', () => {
     });
 
     test.each([
-        ['Send', { title: '' }, 'Give your letter a title'],
+        ['Send', { title: '' }, 'Give your letter a title.'],
         ['Keep private', { pages: [createPage(' ')] }, 'Write something on at least one page'],
     ])('%s says what to fix in an incomplete letter', async (buttonName, overrides, expectedMessage) => {
         const { user, services } = await openLetter(createTestLetter(overrides));
@@ -198,7 +201,7 @@ describe('the editor', () => {
         const { user } = await openLetter();
 
         await fillField(user, 'Title', 'a'.repeat(81));
-        await screen.findByText('Shorten the title to 80 characters (it has 81)');
+        await screen.findByText('Shorten the title to 80 characters (it has 81).');
         await fillField(user, 'Title', 'a'.repeat(80));
 
         await waitFor(() => expect(screen.queryByText(/Shorten the title/)).not.toBeOnTheScreen());
@@ -299,7 +302,7 @@ describe('the Share screen', () => {
         const { services } = await openShare(createSentLetter({ envelopeId: 'airmail', paletteId: 'midnight' }));
 
         await pressTwice('Save QR');
-        await screen.findByText('QR card saved to your photos');
+        await screen.findByText('QR card saved to Photos');
 
         const cards = services.photoLibrary.savedImages.map(image => decodePixels(image.bytes));
         expect(cards.map(({ data, width, height }) => jsQR(data, width, height)?.data)).toEqual([await findShownLink()]);
@@ -340,4 +343,21 @@ describe('the Share screen', () => {
         expect(await screen.findByText('Sign in as other@example.com to finish revoking it.')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Switch account' })).toBeOnTheScreen();
     });
+});
+
+test('no request of a send and a read holds the key, the title or the body', async () => {
+    const fetchSpy = jest.spyOn(global, 'fetch');
+    const { link } = await sendThroughEmulators();
+    const { user } = await openOnSecondDevice(link);
+    await pressControl(user, 'Open the letter');
+    await screen.findByText('The garden is in bloom.');
+
+    const requests = JSON.stringify(fetchSpy.mock.calls);
+    fetchSpy.mockRestore();
+
+    const { id, key } = parseLetterLink(link);
+    const secrets = [key, Buffer.from(key, 'base64url').toString('base64'), 'Spring', 'garden'];
+    expect(requests).toContain(':commit');
+    expect(requests).toContain(`/l/${id}/open`);
+    expect(secrets.filter(secret => requests.includes(secret))).toEqual([]);
 });

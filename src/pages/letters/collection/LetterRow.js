@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -7,7 +7,7 @@ import Envelope from '~/components/letters/Envelope';
 import Touchable from '~/components/Touchable';
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { SPACING } from '~/global/theme';
+import { LARGE_FONT_SCALE, SPACING } from '~/global/theme';
 import { findSnippet } from '~/letters/search';
 import { selectIsRevokeQueued } from '~/store/reducers/letters';
 
@@ -47,6 +47,7 @@ function MarkedSnippet({ snippet: { prefix, match, suffix }, style }) {
 /** One letter in a list. With a search `query` it marks the match, and names the tab that holds the letter. */
 export default function LetterRow({ letter, query, onOpen, onDelete }) {
     const { colors } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const linkState = useSelector(state => getLinkState(letter, selectIsRevokeQueued(state, letter.id)));
     const title = getDisplayTitle(letter);
     const firstLine = FIRST_LINE_PATTERN.exec(letter.plainText)?.[0] ?? 'Nothing written yet';
@@ -63,7 +64,7 @@ export default function LetterRow({ letter, query, onOpen, onDelete }) {
                 onPress={onOpen}
                 style={styles.summary}
             >
-                <Envelope themeIds={letter} width={ENVELOPE_WIDTH} />
+                {fontScale <= LARGE_FONT_SCALE && <Envelope themeIds={letter} width={ENVELOPE_WIDTH} />}
                 <View style={styles.text}>
                     <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
                         {titleSnippet ? <MarkedSnippet snippet={titleSnippet} style={styles.title} /> : title}

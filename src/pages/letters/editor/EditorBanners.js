@@ -27,7 +27,7 @@ export default function EditorBanners({ autosave, pages }) {
     return (
         <>
             {autosave.failureCode !== null && (
-                <Banner isError message={`Your latest changes aren't saved.${failureReason}`}>
+                <Banner isError message={`Your latest changes aren’t saved.${failureReason}`}>
                     <AppButton mode="text" label="Retry" onPress={autosave.flushChanges} />
                 </Banner>
             )}

@@ -61,7 +61,9 @@ export default function LetterEditor({ navigation, route }) {
     useLayoutEffect(() => {
         navigation.setOptions({
             title: TITLES_BY_STATUS[status] ?? 'New letter',
-            headerRight: () => <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />,
+            headerRight: () => (
+                <AppButton isInHeader mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
+            ),
         });
     }, [navigation, status]);
 
@@ -105,7 +107,7 @@ export default function LetterEditor({ navigation, route }) {
             {autosave.isExitBlocked && (
                 <ConfirmDialog
                     title="Leave without saving?"
-                    message="Your latest changes couldn't be saved, and will be lost if you leave now."
+                    message="Your latest changes couldn’t be saved, and will be lost if you leave now."
                     confirmLabel="Leave"
                     onConfirm={autosave.exitWithoutSaving}
                     onDismiss={autosave.cancelExit}

@@ -31,7 +31,7 @@ export default function ThemeOption({ fieldName, theme, themeIds, width, onPress
         >
             <View>
                 <Preview themeIds={{ ...themeIds, [fieldName]: theme.id }} width={width - 2 * (SPACING.sm + BORDER_WIDTH)} />
-                {isLocked && <LockBadge style={styles.badge} />}
+                {isLocked && <LockBadge isCompact style={styles.badge} />}
             </View>
             <Text variant="labelMedium" style={styles.title}>
                 {theme.title}

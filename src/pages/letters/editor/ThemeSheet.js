@@ -4,7 +4,7 @@ import { ThemeProvider, useTheme } from 'react-native-paper';
 
 import BottomSheet from '~/components/BottomSheet';
 import SegmentedControl from '~/components/SegmentedControl';
-import { SPACING } from '~/global/theme';
+import { LARGE_FONT_SCALE, SPACING } from '~/global/theme';
 import { ENVELOPES, PALETTES, STATIONERY } from '~/letters/themes';
 
 import ThemeOption from './ThemeOption';
@@ -21,12 +21,13 @@ const PICKERS = [
 /** The envelope, palette and paper pickers. `onSelect` receives the field's name and the theme. */
 export default function ThemeSheet({ themeIds, onSelect, onDismiss }) {
     const appTheme = useTheme();
-    const { width } = useWindowDimensions();
+    const { width, fontScale } = useWindowDimensions();
     const [fieldName, setFieldName] = useState(PICKERS[0].id);
     // The sheet keeps the height of its tallest picker, so that the switch does not move under the thumb.
     const [minHeight, setMinHeight] = useState(0);
     const { title, themes } = PICKERS.find(picker => picker.id === fieldName);
-    const optionWidth = Math.min(Math.floor((width - 2 * SPACING.lg) / COLUMN_COUNT), MAX_OPTION_WIDTH);
+    const columnCount = fontScale > LARGE_FONT_SCALE ? COLUMN_COUNT - 1 : COLUMN_COUNT;
+    const optionWidth = Math.min(Math.floor((width - 2 * SPACING.lg) / columnCount), MAX_OPTION_WIDTH);
     // Without a backdrop, the letter behind the sheet shows each choice in its true colours.
     const sheetTheme = { ...appTheme, colors: { ...appTheme.colors, backdrop: 'transparent' } };
 

@@ -17,7 +17,7 @@ function getFailureMessages(isPrivate) {
         timeout: `No connection, ${outcome}`,
         'not-configured': `Delivery is not set up in this copy of Deckle, ${outcome}`,
         'permission-denied': `Your sign-in was not accepted, ${outcome}. Sign in again from Settings.`,
-        'server-error': `Delivery isn't working just now, ${outcome}`,
+        'server-error': `Delivery isn’t working just now, ${outcome}`,
     };
 }
 

@@ -20,12 +20,12 @@ async function saveQrCard({ cacheStore, links, photoLibrary }, letter, link) {
     await cacheStore.saveFile(QR_FILE_NAME, await renderQrCard(letter, link));
     try {
         await photoLibrary.saveImage(cacheStore.getFileUri(QR_FILE_NAME));
-        showToast('QR card saved to your photos');
+        showToast('QR card saved to Photos');
     } catch (error) {
         if (error.code !== 'permission-denied') {
             throw error;
         }
-        showToast('Allow Deckle to add photos, then save again.', { label: 'Open settings', onPress: links.openSettings });
+        showToast('Allow Deckle to add photos, then save again.', { label: 'Open Settings', onPress: links.openSettings });
     } finally {
         // The picture holds the letter's key.
         await cacheStore.deleteFile(QR_FILE_NAME);
@@ -79,8 +79,8 @@ export default function ActiveLink({ letter }) {
 
 const styles = StyleSheet.create({
     actions: { gap: SPACING.sm, marginTop: SPACING.sm },
-    buttonRow: { flexDirection: 'row', gap: SPACING.sm },
-    button: { flex: 1 },
+    buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    button: { flexGrow: 1, minWidth: '40%' },
     linkBlock: { gap: SPACING.xs },
     link: { fontFamily: FONT_FAMILIES.printed, letterSpacing: 0 },
 });

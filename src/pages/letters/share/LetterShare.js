@@ -19,7 +19,7 @@ const CLOSED_LINK_BODY = 'Nobody can open it any more. Your own copy stays in Se
 const MESSAGES_BY_LINK_STATE = {
     revoked: { title: 'Letter revoked', body: CLOSED_LINK_BODY },
     expired: { title: 'The link has expired', body: CLOSED_LINK_BODY },
-    notConfigured: { title: 'Delivery is not set up', body: "This copy of Deckle can't show or revoke the letter's link." },
+    notConfigured: { title: 'Delivery is not set up', body: 'This copy of Deckle can’t show or revoke the letter’s link.' },
 };
 
 /** The link, open count, expiry and revoke of the sent letter `route.params.letterId`. */

@@ -23,7 +23,7 @@ export default function QueuedRevoke({ letter }) {
 
     const [retryRevoke, isRetrying] = useAsyncAction('retry revoke', async () => {
         if (!(await dispatch(revokeLetter(letter.id)))) {
-            showErrorToast("That didn't get through. Deckle will keep trying.");
+            showErrorToast('That didn’t get through. Deckle will keep trying.');
         }
     });
 

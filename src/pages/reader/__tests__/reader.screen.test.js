@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, FlatList } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createLetterContent, createPage, MARKUP_TEXTS } from '../../../../test/letters/contentFactories';
@@ -55,6 +55,18 @@ describe('the reader', () => {
 
         expect(await screen.findByText('The garden is in bloom.')).toBeOnTheScreen();
         expect(services.server.letters.get(id).openCount).toBe(1);
+    });
+
+    test('marks a page that continues below until its end is in view', async () => {
+        await readLetter();
+        const sheet = screen.UNSAFE_getByType(FlatList);
+        fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 400 } } });
+        fireEvent(sheet, 'contentSizeChange', 300, 900);
+        expect(screen.getByTestId('more-text-mark')).toBeOnTheScreen();
+
+        fireEvent.scroll(sheet, { nativeEvent: { contentOffset: { y: 500 } } });
+
+        expect(screen.queryByTestId('more-text-mark')).toBeNull();
     });
 
     test('counts a double tap once', async () => {
@@ -134,7 +146,7 @@ describe('the reader', () => {
             'This link is incomplete',
             /whole link/,
         ],
-        ['an altered ciphertext', { ciphertext: 'A'.repeat(64) }, "This letter can't be decrypted", /key doesn't match/],
+        ['an altered ciphertext', { ciphertext: 'A'.repeat(64) }, 'This letter can’t be decrypted', /key doesn’t match/],
     ])('explains %s and offers no Retry', async (description, options, expectedHeading, expectedText) => {
         await launchFromLink(options);
 
@@ -157,7 +169,7 @@ describe('the reader', () => {
 
     test.each([
         ['timeout', 'No connection'],
-        ['server-error', "The letter didn't load"],
+        ['server-error', 'The letter didn’t load'],
     ])('offers Retry after a %s', async (failureCode, expectedHeading) => {
         const services = createTestServices();
         services.server.setFailureCode(failureCode);
@@ -205,7 +217,7 @@ describe('Open a letter', () => {
         await user.paste(screen.getByLabelText('Letter link'), 'https://example.com');
         await pressControl(user, 'Open link');
 
-        expect(await screen.findByText(/isn't a letter link/)).toBeOnTheScreen();
+        expect(await screen.findByText(/isn’t a letter link/)).toBeOnTheScreen();
     });
 });
 
@@ -275,7 +287,7 @@ describe('the scanner', () => {
         emitCodeAt(8000);
 
         expect(countErrorHaptics(services)).toBe(2);
-        expect(await screen.findByText("That code isn't a Deckle letter")).toBeOnTheScreen();
+        expect(await screen.findByText('That code isn’t a Deckle letter')).toBeOnTheScreen();
     });
 
     test('switches the torch on', async () => {
