@@ -6,7 +6,7 @@ import { decodeImage, encodeImage, getImageSize } from '~/graphics/images';
 import { renderImage } from '~/graphics/passes';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { drawImage } from '~/graphics/shaders';
-import { drawText } from '~/graphics/text';
+import { drawText } from '~/graphics/typography/text';
 
 const PICTURE_EDGE_PX = 480;
 const LABEL_HEIGHT_PX = 40;

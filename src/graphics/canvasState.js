@@ -1,5 +1,7 @@
 import { ClipOp } from '@shopify/react-native-skia';
 
+import { createPaint } from './paint';
+
 /** Runs `draw` with the canvas clipped to `path`. */
 export function drawClipped(canvas, path, draw) {
     canvas.save();
@@ -13,5 +15,16 @@ export function drawRotated(canvas, degrees, center, draw) {
     canvas.save();
     canvas.rotate(degrees, center.x, center.y);
     draw();
+    canvas.restore();
+}
+
+/** Composites what `draw` draws inside `rect` as one layer. `paintOptions` are those of createPaint. */
+export function drawLayer(canvas, rect, paintOptions, draw) {
+    canvas.save();
+    // The native saveLayer keeps a dangling pointer to plain bounds, so a clip limits the layer instead.
+    canvas.clipRect(rect, ClipOp.Intersect, false);
+    canvas.saveLayer(createPaint(paintOptions));
+    draw();
+    canvas.restore();
     canvas.restore();
 }

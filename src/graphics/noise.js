@@ -1,8 +1,3 @@
-const UINT32_RANGE = 2 ** 32;
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-const MULBERRY_INCREMENT = 0x6d2b79f5;
-
 /** SkSL hash and value-noise functions with results in 0..1. The hashes avoid sin(), whose precision varies by GPU. */
 export const NOISE_SKSL = `
 float hashPoint(float2 point) {
@@ -32,18 +27,3 @@ float sampleFractalNoise(float2 point) {
     return (4.0 * sampleNoise(point) + 2.0 * sampleNoise(secondPoint) + sampleNoise(octaveStep * secondPoint)) / 7.0;
 }
 `;
-
-function hashText(text) {
-    return [...text].reduce((hash, character) => Math.imul(hash ^ character.codePointAt(0), FNV_PRIME), FNV_OFFSET_BASIS);
-}
-
-/** Creates a Mulberry32 generator of numbers in [0, 1). The same `seed`, a number or a string, gives the same sequence. */
-export function createRandom(seed) {
-    let state = hashText(String(seed));
-    return () => {
-        state = (state + MULBERRY_INCREMENT) | 0;
-        let mixed = Math.imul(state ^ (state >>> 15), state | 1);
-        mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
-        return ((mixed ^ (mixed >>> 14)) >>> 0) / UINT32_RANGE;
-    };
-}

@@ -1,13 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { insetRect, listCorners } from './geometry';
-import { createRandom } from './noise';
 import { trackResource } from './resourceScope';
-
-const DECKLE_VERTICES_PER_DEPTH = 1.5;
-// The share of a vertex's offset that the next vertex keeps. Higher values give longer waves.
-const DECKLE_CORRELATION = 0.9;
-const DECKLE_STEP_RATIO = 0.4;
 
 /** Creates a path from the calls that `addContours` makes on a Skia PathBuilder. */
 export function createPath(addContours) {
@@ -26,27 +19,7 @@ export function combinePaths(firstPath, secondPath, operation) {
     return trackResource(Skia.Path.MakeFromOp(firstPath, secondPath, operation));
 }
 
-/** Creates the outline of a sheet whose irregular edge lies up to `depth` pixels inside `rect`. */
-export function createDeckledPath(rect, { depth, seed = 0 }) {
-    const getRandom = createRandom(seed);
-    const corners = listCorners(insetRect(rect, depth / 2));
-    let offsetRatio = 0;
-
-    const vertices = corners.flatMap((start, cornerIndex) => {
-        const end = corners[(cornerIndex + 1) % corners.length];
-        const edgeLength = Math.hypot(end.x - start.x, end.y - start.y);
-        const direction = { x: (end.x - start.x) / edgeLength, y: (end.y - start.y) / edgeLength };
-        const vertexCount = Math.ceil((edgeLength / depth) * DECKLE_VERTICES_PER_DEPTH);
-
-        return Array.from({ length: vertexCount }, (_, vertexIndex) => {
-            offsetRatio = offsetRatio * DECKLE_CORRELATION + (2 * getRandom() - 1) * DECKLE_STEP_RATIO;
-            const offset = (Math.tanh(offsetRatio) * depth) / 2;
-            const distance = (edgeLength * vertexIndex) / vertexCount;
-            return {
-                x: start.x + direction.x * distance - direction.y * offset,
-                y: start.y + direction.y * distance + direction.x * offset,
-            };
-        });
-    });
-    return trackResource(Skia.Path.Polygon(vertices, true));
+/** Creates one path of `circles`, each `{ x, y, radius }`. */
+export function createCirclesPath(circles) {
+    return createPath(builder => circles.forEach(({ x, y, radius }) => builder.addCircle(x, y, radius)));
 }

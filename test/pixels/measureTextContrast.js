@@ -1,6 +1,6 @@
 import { convertBytesToRgb, formatHex } from '~/color/hex';
 import { getContrastRatio } from '~/color/tones';
-import * as textModule from '~/graphics/text';
+import * as textModule from '~/graphics/typography/text';
 
 import { listPixels } from './measurePixels';
 import { createSolidPhoto, createTestPhoto } from './photoFactories';

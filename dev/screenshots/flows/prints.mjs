@@ -4,7 +4,7 @@ import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
 
 const { default: signatureSample } = await importSource('dev/samples/customSignature.js');
 const { default: backSample } = await importSource('dev/samples/photoBack.js');
-const { PAD_SIZE } = await importSource('src/tools/signatures/strokes.js');
+const { PAD_SIZE } = await importSource('src/tools/shared/signatures/strokes.js');
 
 function openTab(page, name) {
     return page.getByRole('tab', { name }).click();

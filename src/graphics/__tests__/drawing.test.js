@@ -14,16 +14,18 @@ import {
 } from '../../../test/pixels/measurePixels';
 import { createGradientPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
 import { drawPixels, readPixels } from '../../../test/pixels/renderPixels';
+import { createRandom } from '../createRandom';
 import { createRect, fitRect, limitSize } from '../geometry';
 import { decodeImage, samplePixels } from '../images';
-import { createRandom } from '../noise';
+import { createDeckledPath } from '../materials/deckledEdge';
+import { drawPaper } from '../materials/paper';
+import { drawShadow } from '../materials/shadows';
 import { createLinearGradient, createPaint } from '../paint';
-import { drawPaper, drawShadow } from '../paper';
-import { combinePaths, createDeckledPath, createRectPath } from '../paths';
+import { combinePaths, createRectPath } from '../paths';
 import { clampCrop, drawPhoto } from '../photoPlacement';
 import { runInResourceScope } from '../resourceScope';
 import { createShader, drawImage, drawShader, getColorUniform } from '../shaders';
-import { drawText, layoutText } from '../text';
+import { drawText, layoutText } from '../typography/text';
 
 const SIZE = { width: 64, height: 64 };
 const isVisible = ([, , , alpha]) => alpha > 32;

@@ -2,7 +2,8 @@ import { cropPixels, getLumaDeviation, getMeanColor, getMeanLuma, getPixel } fro
 import { createSolidPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
 import { drawPixels } from '../../../test/pixels/renderPixels';
 import { createRect, insetRect } from '../geometry';
-import { createBlurredPhotoShader, drawGlass, getGlassMaterial } from '../glass';
+import { drawGlass, getGlassMaterial } from '../materials/glass';
+import { createBlurredPhotoShader } from '../photoBlur';
 import { drawPhoto } from '../photoPlacement';
 import { drawShader } from '../shaders';
 

@@ -20,7 +20,7 @@ import { createPaint } from '../paint';
 import { getCachedImage, renderPass } from '../passes';
 import { drawPhoto } from '../photoPlacement';
 import { drawImage } from '../shaders';
-import { drawText } from '../text';
+import { drawText } from '../typography/text';
 
 const gradientPhoto = createGradientPhoto({ width: 128, height: 96 });
 

@@ -1,13 +1,13 @@
+import { drawLayer } from '~/graphics/canvasState';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
-import { drawLayer } from '~/graphics/layers';
 import { createBlurFilter } from '~/graphics/paint';
 import { getCachedImage, getPixelScale, renderPass } from '~/graphics/passes';
 import { createPhotoShader, drawPhoto } from '~/graphics/photoPlacement';
 import { createImageShader, createShader, drawShader, getColorUniform } from '~/graphics/shaders';
-import { drawSignature } from '~/tools/signatures/drawSignature';
-import { placeMark, scaleByShortEdge } from '~/tools/signatures/placement';
-import { getInk } from '~/tools/signatures/signatureOptions';
-import { createSignatureShape, hasSignature } from '~/tools/signatures/signatureShape';
+import { drawSignature } from '~/tools/shared/signatures/drawSignature';
+import { placeMark, scaleByShortEdge } from '~/tools/shared/signatures/placement';
+import { getInk } from '~/tools/shared/signatures/signatureOptions';
+import { createSignatureShape, hasSignature } from '~/tools/shared/signatures/signatureShape';
 
 import { BUBBLE_SKSL } from './bubbleSksl';
 

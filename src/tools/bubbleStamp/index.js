@@ -1,4 +1,4 @@
-import { createSignatureTool } from '~/tools/signatures/createSignatureTool';
+import { createSignatureTool } from '~/tools/shared/signatures/createSignatureTool';
 
 import { drawBubbleStamp, getBubbleSize } from './drawBubbleStamp';
 

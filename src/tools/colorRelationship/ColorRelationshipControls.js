@@ -5,8 +5,8 @@ import ControlTabs from '~/components/editor/ControlTabs';
 import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import { PHOTOS_TAB } from '~/components/editor/standardTabs';
 import SwatchControl from '~/components/editor/SwatchControl';
+import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
-import ColorValues from '../colorCards/ColorValues';
 import { getBaseHex, listRelatedColors, listSuggestedHexes } from './harmonySets';
 import HexField from './HexField';
 

@@ -6,8 +6,8 @@ import { clamp } from 'react-native-reanimated';
 import { useEditor } from '~/components/editor/editorContext';
 import { RADII, SPACING } from '~/global/theme';
 import { getLongEdge, scaleSize } from '~/graphics/geometry';
+import { getTextColor } from '~/tools/shared/colorCards/cardStock';
 
-import { getTextColor } from '../colorCards/cardStock';
 import SampleMarker from './SampleMarker';
 
 const RADIUS_PT = 56;

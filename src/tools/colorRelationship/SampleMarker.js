@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '~/global/theme';
-
-import { getTextColor } from '../colorCards/cardStock';
+import { getTextColor } from '~/tools/shared/colorCards/cardStock';
 
 /** A ring around the sampled `point` that contrasts with the colour `hex` under it. */
 export default function SampleMarker({ point, hex }) {

@@ -2,11 +2,11 @@ import { getHsl } from '~/color/harmonies';
 import { formatHex } from '~/color/hex';
 import { createRect, insetRect } from '~/graphics/geometry';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawText } from '~/graphics/text';
+import { createColumnAfter, createRowBelow, splitIntoColumns, splitIntoRows } from '~/graphics/rectLayout';
+import { drawText } from '~/graphics/typography/text';
+import { drawCardStock, drawSwatch, getTextColor } from '~/tools/shared/colorCards/cardStock';
+import { drawColorLabel, formatColorValues, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
 
-import { createColumnAfter, createRowBelow, splitIntoColumns, splitIntoRows } from '../colorCards/cardLayout';
-import { drawCardStock, drawSwatch, getTextColor } from '../colorCards/cardStock';
-import { drawColorLabel, formatColorValues, TEXT_STYLES } from '../colorCards/cardText';
 import { drawHueWheel } from './drawHueWheel';
 import { getBaseHex, getHarmonySets } from './harmonySets';
 import { getRelationshipLayout } from './relationshipLayout';

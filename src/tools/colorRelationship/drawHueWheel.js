@@ -4,8 +4,7 @@ import { getHsl } from '~/color/harmonies';
 import { getRectCenter } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { trackResource } from '~/graphics/resourceScope';
-
-import { CARD_COLORS } from '../colorCards/cardStock';
+import { CARD_COLORS } from '~/tools/shared/colorCards/cardStock';
 
 // Hues 0 to 360 in steps of 60. HSL is linear in sRGB between them, so the gradient is the exact wheel.
 const WHEEL_COLORS = ['#DE7878', '#DEDE78', '#78DE78', '#78DEDE', '#7878DE', '#DE78DE', '#DE7878'];

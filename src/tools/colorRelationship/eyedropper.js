@@ -3,8 +3,8 @@ import { clamp } from 'react-native-reanimated';
 import { convertBytesToRgb, formatHex } from '~/color/hex';
 import { mixColors } from '~/color/tones';
 import { getPhotoRect } from '~/graphics/photoPlacement';
+import { CARD_COLORS } from '~/tools/shared/colorCards/cardStock';
 
-import { CARD_COLORS } from '../colorCards/cardStock';
 import { getRelationshipLayout } from './relationshipLayout';
 
 const CHANNEL_COUNT = 4;

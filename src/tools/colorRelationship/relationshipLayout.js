@@ -1,13 +1,12 @@
+import { createColumnAfter, createRowBelow } from '~/graphics/rectLayout';
 import {
     CONTENT_WIDTH_PX,
-    createColumnAfter,
-    createRowBelow,
     createTopRow,
     getCardSize,
     getFrameAspectRatio,
-} from '../colorCards/cardLayout';
+    GUTTER_PX,
+} from '~/tools/shared/colorCards/cardLayout';
 
-const GUTTER_PX = 20;
 const LARGE_SWATCH_HEIGHT_PX = 960;
 const TONE_SCALE_HEIGHT_PX = 240;
 const SMALL_SWATCH_HEIGHT_PX = 350;

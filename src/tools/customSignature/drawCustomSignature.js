@@ -1,9 +1,9 @@
 import { getRectCenter } from '~/graphics/geometry';
 import { drawSourcePhoto } from '~/graphics/photoPlacement';
-import { drawSignature } from '~/tools/signatures/drawSignature';
-import { placeMark, scaleByShortEdge } from '~/tools/signatures/placement';
-import { getInk } from '~/tools/signatures/signatureOptions';
-import { createSignatureShape, hasSignature } from '~/tools/signatures/signatureShape';
+import { drawSignature } from '~/tools/shared/signatures/drawSignature';
+import { placeMark, scaleByShortEdge } from '~/tools/shared/signatures/placement';
+import { getInk } from '~/tools/shared/signatures/signatureOptions';
+import { createSignatureShape, hasSignature } from '~/tools/shared/signatures/signatureShape';
 
 /** Returns the signature's size on a photo of `photoSize`. The `size` parameter sets its diagonal. */
 export function getSignatureSize(photoSize, params) {

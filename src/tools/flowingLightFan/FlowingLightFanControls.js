@@ -35,6 +35,7 @@ const TABS = [
     CROP_TAB,
 ];
 
+/** The controls of Flowing-Light Fan. */
 export default function FlowingLightFanControls() {
     return <ControlTabs tabs={TABS} />;
 }

@@ -1,6 +1,6 @@
 import { mixColors, setLightness } from '~/color/tones';
+import { createRandom } from '~/graphics/createRandom';
 import { createRect, getRectCenter } from '~/graphics/geometry';
-import { createRandom } from '~/graphics/noise';
 import { createPaint, createRadialGradient } from '~/graphics/paint';
 import { getCachedImage, renderPass } from '~/graphics/passes';
 import { drawImage, drawShader } from '~/graphics/shaders';

@@ -1,11 +1,11 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { drawClipped, drawRotated } from '~/graphics/canvasState';
+import { drawShadow } from '~/graphics/materials/shadows';
 import { createPaint } from '~/graphics/paint';
-import { drawShadow } from '~/graphics/paper';
 import { createRectPath } from '~/graphics/paths';
+import { getPhotoTint } from '~/graphics/photoColors';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { getPhotoTint } from '~/graphics/photoTint';
 
 import { drawBackdrop } from './drawBackdrop';
 import { drawRib, drawTassel } from './fanFittings';

@@ -1,4 +1,4 @@
-import { createPhotoRequest } from '~/graphics/photoRequest';
+import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
 import { drawFlowingLightFan } from './drawFlowingLightFan';
 import FanDragOverlay from './FanDragOverlay';
@@ -26,9 +26,9 @@ export const flowingLightFanTool = {
     createDefaultParams: () => ({ spread: 0.85, speed: 1 }),
     getOutputSize: getFanOutputSize,
     getFrameDelaysMs: getFanFrameDelaysMs,
-    getPhotoFrame: context => getFanPhotoFrame(context, context.selectedPhotoIndex),
     getPhotoRequests,
+    getPhotoFrame: context => getFanPhotoFrame(context, context.selectedPhotoIndex),
     drawArtwork: drawFlowingLightFan,
-    Overlay: FanDragOverlay,
     Controls: FlowingLightFanControls,
+    Overlay: FanDragOverlay,
 };

@@ -4,7 +4,7 @@ import ControlButton from '~/components/editor/ControlButton';
 import ControlRow from '~/components/editor/ControlRow';
 import { formatDisplayDate, formatIsoDate } from '~/global/dates';
 import { useServices } from '~/global/ServicesContext';
-import CaptionedPhotoStrip from '~/tools/calendars/CaptionedPhotoStrip';
+import CaptionedPhotoStrip from '~/tools/shared/calendars/CaptionedPhotoStrip';
 
 import { listArchiveMonths } from './archiveMonths';
 import { useArchivePhotos } from './useArchivePhotos';

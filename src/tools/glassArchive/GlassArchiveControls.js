@@ -55,6 +55,7 @@ function useSelectionOnPage() {
     }, [session, selectPageIndex, shownPageIndex]);
 }
 
+/** The controls of Glass Archive. */
 export default function GlassArchiveControls() {
     useUndatedPhotoSelection();
     useSelectionOnPage();

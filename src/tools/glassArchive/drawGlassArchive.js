@@ -4,12 +4,13 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { FONT_FAMILIES } from '~/global/fonts';
 import { createRect } from '~/graphics/geometry';
-import { createBlurredPhotoShader, drawGlass, getGlassMaterial } from '~/graphics/glass';
+import { drawGlass, getGlassMaterial } from '~/graphics/materials/glass';
 import { createPaint } from '~/graphics/paint';
+import { createBlurredPhotoShader } from '~/graphics/photoBlur';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawShader } from '~/graphics/shaders';
-import { drawText } from '~/graphics/text';
-import { drawHeading, drawMonthHeading } from '~/tools/calendars/monthHeading';
+import { drawText } from '~/graphics/typography/text';
+import { drawHeading, drawMonthHeading } from '~/tools/shared/calendars/monthHeading';
 
 import { getArchiveLayout } from './archiveLayout';
 

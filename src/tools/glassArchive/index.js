@@ -1,5 +1,5 @@
 import { formatDisplayDate } from '~/global/dates';
-import { createPhotoRequest } from '~/graphics/photoRequest';
+import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
 import { ARCHIVE_PAGE_SIZE, getArchiveLayout } from './archiveLayout';
 import { findPageIndex, listArchiveMonths } from './archiveMonths';
@@ -30,8 +30,8 @@ export const glassArchiveTool = {
     getOutputSize: () => ARCHIVE_PAGE_SIZE,
     getPageCount: ({ photos }) => listArchiveMonths(photos).length,
     getPageTitle,
-    getPhotoFrame,
     getPhotoRequests: context => getArchiveLayout(context).tiles.map(tile => createPhotoRequest(context.photos, tile)),
+    getPhotoFrame,
     drawArtwork: drawGlassArchive,
     Controls: GlassArchiveControls,
 };

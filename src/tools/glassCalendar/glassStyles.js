@@ -1,10 +1,11 @@
 import { createRect, insetRect } from '~/graphics/geometry';
-import { createBlurredPhotoShader, drawGlass, getGlassMaterial } from '~/graphics/glass';
+import { drawGlass, getGlassMaterial } from '~/graphics/materials/glass';
+import { createBlurredPhotoShader } from '~/graphics/photoBlur';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawMonthGrid } from '~/tools/calendars/drawMonthGrid';
-import { drawSidePanel } from '~/tools/calendars/drawSidePanel';
-import { drawMonthHeading, drawRule } from '~/tools/calendars/monthHeading';
-import { getPrintableRect } from '~/tools/calendars/printableRect';
+import { drawMonthGrid } from '~/tools/shared/calendars/drawMonthGrid';
+import { drawSidePanel } from '~/tools/shared/calendars/drawSidePanel';
+import { drawMonthHeading, drawRule } from '~/tools/shared/calendars/monthHeading';
+import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
 
 const CORNER_RADIUS_PX = 96;
 const BLUR_SIGMA_PX = 42;

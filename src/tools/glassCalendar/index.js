@@ -1,5 +1,5 @@
-import { createCalendarTool } from '~/tools/calendars/createCalendarTool';
-import { isLandscapePhoto } from '~/tools/calendars/monthPhotos';
+import { createCalendarTool } from '~/tools/shared/calendars/createCalendarTool';
+import { isLandscapePhoto } from '~/tools/shared/calendars/monthPhotos';
 
 import { GLASS_STYLES } from './glassStyles';
 

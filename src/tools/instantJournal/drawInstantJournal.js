@@ -1,16 +1,14 @@
+import { getOption } from '~/tools/shared/getOption';
+
 import { FILM_STYLE } from './filmStyle';
 import { CLASSIC_STYLE, SQUARE_STYLE, WIDE_STYLE } from './linenStyles';
 import { TAPED_STYLE } from './tapedStyle';
 
 export const JOURNAL_STYLES = [CLASSIC_STYLE, SQUARE_STYLE, WIDE_STYLE, TAPED_STYLE, FILM_STYLE];
 
-function getStyle({ styleId }) {
-    return JOURNAL_STYLES.find(style => style.id === styleId);
-}
-
 /** Returns the `outputSize`, and the `photoRect` and `captionRect` before they are turned by `tiltDegrees`. */
 export function getJournalLayout({ photos, params }) {
-    return getStyle(params).getLayout(photos[0]);
+    return getOption(JOURNAL_STYLES, params.styleId).getLayout(photos[0]);
 }
 
 /** Returns the frame in which the photo is cropped. */
@@ -22,5 +20,5 @@ export function getJournalPhotoFrame(context) {
 /** Draws the photo as a captioned print or film strip that lies on cloth or paper. */
 export function drawInstantJournal(canvas, { photos, params }) {
     const content = { photo: photos[0], caption: params.caption.trim(), date: params.isDateShown ? params.date : null };
-    getStyle(params).drawScene(canvas, getJournalLayout({ photos, params }), content);
+    getOption(JOURNAL_STYLES, params.styleId).drawScene(canvas, getJournalLayout({ photos, params }), content);
 }

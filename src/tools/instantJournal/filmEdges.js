@@ -1,11 +1,11 @@
 import { PathOp } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
+import { createRandom } from '~/graphics/createRandom';
 import { getRectCenter } from '~/graphics/geometry';
-import { createRandom } from '~/graphics/noise';
 import { createPaint } from '~/graphics/paint';
 import { combinePaths, createPath, createRectPath } from '~/graphics/paths';
-import { drawTextBoxes } from '~/graphics/textBoxes';
+import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
 /** Output pixels per millimetre of film. The measurements are those of 35 mm stock. */
 export const PX_PER_MM = 56;

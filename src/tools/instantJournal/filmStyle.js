@@ -3,17 +3,17 @@ import { clamp } from 'react-native-reanimated';
 
 import { formatDisplayDate } from '~/global/dates';
 import { drawRotated } from '~/graphics/canvasState';
-import { createDotMatrixPath, getDotMatrixWidth } from '~/graphics/dotMatrix';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
+import { drawPaper } from '~/graphics/materials/paper';
+import { drawCard } from '~/graphics/materials/shadows';
 import { createLinearGradient, createPaint } from '~/graphics/paint';
-import { drawPaper } from '~/graphics/paper';
 import { createRectPath } from '~/graphics/paths';
 import { drawShader } from '~/graphics/shaders';
-import { drawCard } from '~/graphics/tabletop';
+import { createDotMatrixPath, getDotMatrixWidth } from '~/graphics/typography/dotMatrix';
 
+import { drawCaption } from './caption';
 import { createEmulsionShader, drawSheen, EMULSIONS } from './emulsion';
 import { createStripPath, drawEdgePrint, PX_PER_MM } from './filmEdges';
-import { drawCaption } from './instantPrint';
 
 const FRAME_HEIGHT_PX = 24 * PX_PER_MM;
 // From a half-frame camera's picture to a panoramic camera's.

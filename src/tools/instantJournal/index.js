@@ -1,20 +1,7 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
-import { DATE_TAB } from '~/tools/prints/dateTab';
-import { DEFAULT_DATE_PARAMS, deriveDateParams } from '~/tools/prints/printDate';
+import { DEFAULT_DATE_PARAMS, deriveDateParams } from '~/tools/shared/prints/printDate';
 
 import { drawInstantJournal, getJournalLayout, getJournalPhotoFrame, JOURNAL_STYLES } from './drawInstantJournal';
-
-const CAPTION_CONTROL = <TextControl name="caption" placeholder="A few words to remember it by" />;
-
-const TABS = [
-    STYLE_TAB,
-    { id: 'caption', title: 'Caption', icon: 'format-text', content: CAPTION_CONTROL },
-    DATE_TAB,
-    CROP_TAB,
-    PHOTOS_TAB,
-];
+import InstantJournalControls from './InstantJournalControls';
 
 export const instantJournalTool = {
     id: 'instantJournal',
@@ -30,5 +17,5 @@ export const instantJournalTool = {
     getOutputSize: context => getJournalLayout(context).outputSize,
     getPhotoFrame: getJournalPhotoFrame,
     drawArtwork: drawInstantJournal,
-    Controls: () => <ControlTabs tabs={TABS} />,
+    Controls: InstantJournalControls,
 };

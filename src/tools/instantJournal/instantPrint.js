@@ -1,23 +1,17 @@
-import { formatDisplayDate } from '~/global/dates';
 import { drawClipped, drawRotated } from '~/graphics/canvasState';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
-import { drawHandwriting, PENS } from '~/graphics/handwriting';
+import { createPaperShader } from '~/graphics/materials/paper';
+import { drawCard } from '~/graphics/materials/shadows';
 import { createPaint } from '~/graphics/paint';
-import { createPaperShader } from '~/graphics/paper';
 import { getPixelScale } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
 import { createShader, drawShader } from '~/graphics/shaders';
-import { drawCard } from '~/graphics/tabletop';
 
+import { CAPTION_PADDING_PX, drawCaption } from './caption';
 import { createEmulsionShader, drawSheen } from './emulsion';
 
 const EMBOSS_PITCH_PX = 15;
 const WINDOW_CORNER_RADIUS_PX = 6;
-const CAPTION_PADDING_PX = 36;
-const CAPTION_TILT_DEGREES = -1;
-const DATE_HEIGHT_PX = 96;
-const CAPTION_STYLE = { pen: PENS.feltTip, fontSize: 184, lineHeight: 1, align: 'center', verticalAlign: 'center' };
-const DATE_STYLE = { pen: PENS.feltTip, fontSize: 88, lineHeight: 1, align: 'right' };
 
 const FRAME_SKSL = `
 uniform shader paper;
@@ -51,20 +45,6 @@ export function createPrintLayout({ outputSize, photoSize, border, tiltDegrees }
     const photoRect = { x: cardRect.x + border.side, y: cardRect.y + border.top, ...photoSize };
     const captionRect = { ...photoRect, y: photoRect.y + photoRect.height, height: border.bottom };
     return { outputSize, cardRect, photoRect, captionRect: insetRect(captionRect, 0, CAPTION_PADDING_PX), tiltDegrees };
-}
-
-/** Writes the caption in `rect` with a felt pen, and the date, unless it is null, in its bottom right corner. */
-export function drawCaption(canvas, rect, { caption, date }, color) {
-    const textRect = insetRect(rect, CAPTION_PADDING_PX, 0);
-    const captionHeight = rect.height - (date ? DATE_HEIGHT_PX : 0);
-
-    drawRotated(canvas, CAPTION_TILT_DEGREES, getRectCenter(rect), () => {
-        drawHandwriting(canvas, caption, { ...textRect, height: captionHeight }, { ...CAPTION_STYLE, color });
-        if (date) {
-            const dateRect = { ...textRect, y: rect.y + captionHeight, height: DATE_HEIGHT_PX };
-            drawHandwriting(canvas, formatDisplayDate(date, 'd MMMM yyyy'), dateRect, { ...DATE_STYLE, color });
-        }
-    });
 }
 
 function createFrameShader({ captionRect }, { paperColor, roughness, embossDepth, podDepth }) {

@@ -1,4 +1,4 @@
-import { drawLinen } from '~/graphics/tabletop';
+import { drawLinen } from '~/graphics/materials/linen';
 
 import { createPrintLayout, drawInstantPrint } from './instantPrint';
 import { EMBOSSED_STOCK, SCALLOPED_STOCK, SMOOTH_STOCK } from './printStocks';

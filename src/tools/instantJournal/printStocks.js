@@ -1,6 +1,6 @@
-import { createRandom } from '~/graphics/noise';
+import { createRandom } from '~/graphics/createRandom';
+import { listCirclesAlongRect } from '~/graphics/materials/perforation';
 import { createPath, createRectPath } from '~/graphics/paths';
-import { listCirclesAlongRect } from '~/graphics/perforation';
 
 import { EMULSIONS } from './emulsion';
 

@@ -3,9 +3,9 @@ import { clamp } from 'react-native-reanimated';
 import { setLightness } from '~/color/tones';
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, getRectCenter } from '~/graphics/geometry';
-import { createPaperShader } from '~/graphics/paper';
+import { createPaperShader } from '~/graphics/materials/paper';
 import { getPixelScale } from '~/graphics/passes';
-import { getPhotoTint } from '~/graphics/photoTint';
+import { getPhotoTint } from '~/graphics/photoColors';
 import { createShader, drawShader } from '~/graphics/shaders';
 
 import { createPrintLayout, drawInstantPrint } from './instantPrint';

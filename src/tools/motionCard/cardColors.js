@@ -1,5 +1,5 @@
 import { mixColors, setLightness } from '~/color/tones';
-import { getPhotoLightness, getPhotoTint } from '~/graphics/photoTint';
+import { getPhotoLightness, getPhotoTint } from '~/graphics/photoColors';
 
 const BRIGHT_PHOTO_LIGHTNESS = 0.6;
 // Each tone is the OKLab lightness and the greatest chroma that setLightness gives to a tint.

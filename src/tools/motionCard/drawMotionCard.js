@@ -1,13 +1,13 @@
 import { FONT_FAMILIES } from '~/global/fonts';
-import { balanceTextRect } from '~/graphics/balancedText';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect } from '~/graphics/geometry';
+import { drawShadow } from '~/graphics/materials/shadows';
 import { createLinearGradient, createPaint } from '~/graphics/paint';
-import { drawShadow } from '~/graphics/paper';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawShader } from '~/graphics/shaders';
-import { drawText } from '~/graphics/text';
+import { balanceTextRect } from '~/graphics/typography/balancedText';
+import { drawText } from '~/graphics/typography/text';
 
 import { getCardColors } from './cardColors';
 import { getCardLayout } from './cardLayout';

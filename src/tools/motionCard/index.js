@@ -1,39 +1,9 @@
-import ChoiceControl from '~/components/editor/ChoiceControl';
-import ControlTabs from '~/components/editor/ControlTabs';
-import SliderControl from '~/components/editor/SliderControl';
-import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
-import { createPhotoRequest } from '~/graphics/photoRequest';
+import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
 import { getCardLayout } from './cardLayout';
 import { drawMotionCard } from './drawMotionCard';
-import { getRestProgress, listFrames, LOOP_STYLES, STEP_DURATIONS_MS } from './timeline';
-
-const DEFAULT_SPEED = 4;
-
-function formatSpeed(speed) {
-    return `${Number((STEP_DURATIONS_MS[DEFAULT_SPEED] / STEP_DURATIONS_MS[speed]).toFixed(2))}×`;
-}
-
-// The styles differ only in motion, so still thumbnails could not tell them apart.
-const MOTION_CONTROLS = (
-    <>
-        <ChoiceControl name="styleId" label="Style" options={LOOP_STYLES} />
-        <SliderControl name="speed" label="Speed" min={0} max={STEP_DURATIONS_MS.length - 1} formatValue={formatSpeed} />
-    </>
-);
-
-const TABS = [
-    { id: 'motion', title: 'Motion', icon: 'motion-play-outline', content: MOTION_CONTROLS },
-    {
-        id: 'title',
-        title: 'Title',
-        icon: 'format-text',
-        content: <TextControl name="title" placeholder="Name the moment" />,
-    },
-    { ...PHOTOS_TAB, title: 'Frames', icon: 'image-multiple-outline' },
-    CROP_TAB,
-];
+import MotionCardControls from './MotionCardControls';
+import { DEFAULT_SPEED, getRestProgress, listFrames, LOOP_STYLES } from './timeline';
 
 function getPhotoRequests(context) {
     const { photoRect } = getCardLayout(context);
@@ -60,5 +30,5 @@ export const motionCardTool = {
     getPhotoRequests,
     getPhotoFrame,
     drawArtwork: drawMotionCard,
-    Controls: () => <ControlTabs tabs={TABS} />,
+    Controls: MotionCardControls,
 };

@@ -1,7 +1,10 @@
+import { getOption } from '~/tools/shared/getOption';
+
 import { DISSOLVE, SLIDE } from './transitions';
 
 /** The time from one photo to the next at each value of the `speed` parameter. A GIF counts in steps of 10 ms. */
 export const STEP_DURATIONS_MS = [3000, 2400, 2000, 1600, 1200, 800, 600, 400, 300, 200];
+export const DEFAULT_SPEED = 4;
 
 // Each frame is quantised and compressed in JavaScript, so the frame count sets the export's time and size.
 const MAX_FRAME_COUNT = 30;
@@ -44,7 +47,7 @@ function countTransitionFrames({ frameDelayMs }, stepCount, stepMs) {
  * `progress` towards `nextPhotoIndex` grows by `progressStep` per frame.
  */
 export function listFrames({ photos, params }) {
-    const { transition } = LOOP_STYLES.find(style => style.id === params.styleId);
+    const { transition } = getOption(LOOP_STYLES, params.styleId);
     const steps = listSteps(photos.length, params.styleId);
     const stepMs = STEP_DURATIONS_MS[params.speed];
     const isFlipBook = stepMs <= MAX_FLIP_BOOK_STEP_MS;

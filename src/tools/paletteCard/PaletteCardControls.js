@@ -2,8 +2,8 @@ import ControlTabs from '~/components/editor/ControlTabs';
 import { useEditorState } from '~/components/editor/editorContext';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
 import TextControl from '~/components/editor/TextControl';
+import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
-import ColorValues from '../colorCards/ColorValues';
 import { listCardColors, suggestTitle } from './cardContent';
 
 function PhotoColorValues() {

@@ -1,22 +1,20 @@
 import { sortPaletteByLightness } from '~/color/palette';
+import { getOption } from '~/tools/shared/getOption';
 
 import { getCardContent } from './cardContent';
-import { posterStyle } from './posterStyle';
-import { stripStyle } from './stripStyle';
-import { swatchesStyle } from './swatchesStyle';
+import { POSTER_STYLE } from './posterStyle';
+import { STRIP_STYLE } from './stripStyle';
+import { SWATCHES_STYLE } from './swatchesStyle';
 
-const STYLES_BY_ID = { strip: stripStyle, swatches: swatchesStyle, poster: posterStyle };
+export const PALETTE_CARD_STYLES = [STRIP_STYLE, SWATCHES_STYLE, POSTER_STYLE];
 
 /** Returns the layout of the chosen style. Every style's layout has a `size` and a `photoRect`. */
 export function getPaletteCardLayout({ photos: [photo], params }) {
-    return STYLES_BY_ID[params.styleId].getLayout(photo, sortPaletteByLightness(photo.palette).length);
+    return getOption(PALETTE_CARD_STYLES, params.styleId).getLayout(photo, sortPaletteByLightness(photo.palette).length);
 }
 
 /** Draws the photo with its named colours. */
 export function drawPaletteCard(canvas, { photos, params }) {
-    STYLES_BY_ID[params.styleId].drawCard(
-        canvas,
-        getPaletteCardLayout({ photos, params }),
-        getCardContent(photos[0], params),
-    );
+    const style = getOption(PALETTE_CARD_STYLES, params.styleId);
+    style.drawCard(canvas, getPaletteCardLayout({ photos, params }), getCardContent(photos[0], params));
 }

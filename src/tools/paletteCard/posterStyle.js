@@ -4,11 +4,11 @@ import { createRect, insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawText } from '~/graphics/text';
-
-import { createRowBelow, getFrameAspectRatio, splitIntoRows } from '../colorCards/cardLayout';
-import { drawCardStock, drawSwatch, getTextColor } from '../colorCards/cardStock';
-import { drawCaption, formatColorValues, TEXT_STYLES } from '../colorCards/cardText';
+import { createRowBelow, splitIntoRows } from '~/graphics/rectLayout';
+import { drawText } from '~/graphics/typography/text';
+import { getFrameAspectRatio } from '~/tools/shared/colorCards/cardLayout';
+import { drawCardStock, drawSwatch, getTextColor } from '~/tools/shared/colorCards/cardStock';
+import { drawCaption, formatColorValues, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
 
 const POSTER_SIZE = { width: 2400, height: 3600 };
 const ARCH_RECT = { x: 250, y: 230, width: 1900, height: 2690 };
@@ -75,4 +75,4 @@ function drawCard(canvas, { size, photoRect, bandRects }, { photo, colors, title
 }
 
 /** A dark 2:3 poster with an arched window, in which the photo rests on bands of its colours. */
-export const posterStyle = { getLayout, drawCard };
+export const POSTER_STYLE = { id: 'poster', title: 'Poster', isPro: true, getLayout, drawCard };

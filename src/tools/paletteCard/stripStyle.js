@@ -1,21 +1,17 @@
 import { createRect } from '~/graphics/geometry';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawText } from '~/graphics/text';
-
+import { createColumnAfter, createRowBelow, splitIntoColumns, splitIntoRows } from '~/graphics/rectLayout';
+import { drawText } from '~/graphics/typography/text';
 import {
     CONTENT_WIDTH_PX,
-    createColumnAfter,
-    createRowBelow,
     createTopRow,
     getCardSize,
     getFrameAspectRatio,
-    splitIntoColumns,
-    splitIntoRows,
-} from '../colorCards/cardLayout';
-import { drawCardStock, drawRule, drawSwatch } from '../colorCards/cardStock';
-import { COLOR_LABEL_HEIGHT_PX, drawCaption, drawColorLabel, TEXT_STYLES } from '../colorCards/cardText';
+    GUTTER_PX,
+} from '~/tools/shared/colorCards/cardLayout';
+import { drawCardStock, drawRule, drawSwatch } from '~/tools/shared/colorCards/cardStock';
+import { COLOR_LABEL_HEIGHT_PX, drawCaption, drawColorLabel, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
 
-const GUTTER_PX = 20;
 const STRIP_THICKNESS_PX = 340;
 const LABEL_GAP_PX = 40;
 const SIDE_LABEL_WIDTH_PX = 370;
@@ -77,4 +73,4 @@ function drawCard(canvas, { size, photoRect, swatchRects, labelRects, footerRect
 }
 
 /** A gallery print with a strip of colours along the photo's long edge. */
-export const stripStyle = { getLayout, drawCard };
+export const STRIP_STYLE = { id: 'strip', title: 'Strip', isPro: false, getLayout, drawCard };

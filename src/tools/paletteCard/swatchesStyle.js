@@ -1,14 +1,16 @@
 import { setLightness } from '~/color/tones';
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, fitRect, getRectCenter, insetRect } from '~/graphics/geometry';
-import { drawPaper, drawShadow } from '~/graphics/paper';
-import { createDeckledPath, createRectPath } from '~/graphics/paths';
+import { createDeckledPath } from '~/graphics/materials/deckledEdge';
+import { drawPaper } from '~/graphics/materials/paper';
+import { drawShadow } from '~/graphics/materials/shadows';
+import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawText } from '~/graphics/text';
-
-import { createRowBelow, createTopRow, getCardSize, getFrameAspectRatio, splitIntoColumns } from '../colorCards/cardLayout';
-import { CARD_COLORS, drawCardStock, drawSwatch } from '../colorCards/cardStock';
-import { drawCaption, drawColorLabel, TEXT_STYLES } from '../colorCards/cardText';
+import { createRowBelow, splitIntoColumns } from '~/graphics/rectLayout';
+import { drawText } from '~/graphics/typography/text';
+import { createTopRow, getCardSize, getFrameAspectRatio } from '~/tools/shared/colorCards/cardLayout';
+import { CARD_COLORS, drawCardStock, drawSwatch } from '~/tools/shared/colorCards/cardStock';
+import { drawCaption, drawColorLabel, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
 
 const CAPTION_HEIGHT_PX = 60;
 const TITLE_HEIGHT_PX = 190;
@@ -73,4 +75,4 @@ function drawCard(canvas, { size, captionRect, titleRect, photoRect, chipRects }
 }
 
 /** Paint chips laid over a deckle-edged print. */
-export const swatchesStyle = { getLayout, drawCard };
+export const SWATCHES_STYLE = { id: 'swatches', title: 'Swatches', isPro: false, getLayout, drawCard };

@@ -1,6 +1,7 @@
 import ChoiceControl from '~/components/editor/ChoiceControl';
 import ControlHint from '~/components/editor/ControlHint';
 import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import { getOption } from '~/tools/shared/getOption';
 
 const BACK_PAGE_INDEX = 1;
 
@@ -30,17 +31,13 @@ function selectLayoutId({ params, view }) {
     return params.isFrontShown ? 'pair' : 'back';
 }
 
-function findLayout(layoutId) {
-    return LAYOUTS.find(layout => layout.id === layoutId);
-}
-
 /** Chooses between the back with its front, the back alone and a two-sided PDF. */
 export default function LayoutControls() {
     const { session } = useEditor();
-    const { hint } = findLayout(useEditorState(selectLayoutId));
+    const { hint } = getOption(LAYOUTS, useEditorState(selectLayoutId));
 
     function changeLayout(layoutId) {
-        const { outputFormat, params } = findLayout(layoutId);
+        const { outputFormat, params } = getOption(LAYOUTS, layoutId);
         session.updateView({ outputFormat, pageIndex: BACK_PAGE_INDEX });
         session.updateParams(params);
     }

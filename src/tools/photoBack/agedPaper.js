@@ -1,5 +1,5 @@
+import { createPaperShader } from '~/graphics/materials/paper';
 import { NOISE_SKSL } from '~/graphics/noise';
-import { createPaperShader } from '~/graphics/paper';
 import { createShader, drawShader } from '~/graphics/shaders';
 
 const AGING_SKSL = `${NOISE_SKSL}

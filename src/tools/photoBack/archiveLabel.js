@@ -1,15 +1,16 @@
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { insetRect, listCorners } from '~/graphics/geometry';
+import { drawPaper } from '~/graphics/materials/paper';
+import { perforatePath } from '~/graphics/materials/perforation';
+import { drawShadow } from '~/graphics/materials/shadows';
+import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
-import { drawPaper, drawShadow } from '~/graphics/paper';
 import { createRectPath } from '~/graphics/paths';
-import { perforatePath } from '~/graphics/perforation';
-import { drawText, layoutText } from '~/graphics/text';
-import { drawTextBoxes } from '~/graphics/textBoxes';
-import { drawWithUnevenInk } from '~/graphics/unevenInk';
+import { drawText, layoutText } from '~/graphics/typography/text';
+import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
-import { listRulePositions } from './rules';
+import { listRulePositions } from './rulePositions';
 
 const LABEL = { maxWidth: 2500, maxHeight: 2250, minMargin: 230, notchRadius: 70, padding: 150 };
 const LABEL_BORDERS = [

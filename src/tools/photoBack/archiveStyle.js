@@ -1,11 +1,11 @@
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { drawArcText } from '~/graphics/arcText';
 import { drawRotated } from '~/graphics/canvasState';
 import { getRectCenter, insetRect, listCorners } from '~/graphics/geometry';
+import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
-import { drawTextBoxes } from '~/graphics/textBoxes';
-import { drawWithUnevenInk } from '~/graphics/unevenInk';
+import { drawArcText } from '~/graphics/typography/arcText';
+import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
 import { drawAgedPaper } from './agedPaper';
 import { drawLabel, getLabelRect } from './archiveLabel';

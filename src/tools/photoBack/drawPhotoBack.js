@@ -1,9 +1,11 @@
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, getLongEdge, getRectCenter } from '~/graphics/geometry';
+import { drawLinen } from '~/graphics/materials/linen';
+import { drawCard } from '~/graphics/materials/shadows';
 import { getPixelScale, runWithRenderTarget } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawCard, drawLinen } from '~/graphics/tabletop';
+import { getOption } from '~/tools/shared/getOption';
 
 import { ARCHIVE_STYLE } from './archiveStyle';
 import { getBackRect, getPairLayout, getTiltDegrees } from './backLayout';
@@ -20,10 +22,6 @@ export const SIDES = [
 
 const PAIR_DROPS_PX = [-44, 36];
 
-function getStyle({ styleId }) {
-    return BACK_STYLES.find(style => style.id === styleId);
-}
-
 function drawFront(canvas, rect, { photos }) {
     drawPhoto(canvas, photos[0], rect);
 }
@@ -36,13 +34,15 @@ function drawBack(canvas, rect, { photos, params }) {
     canvas.save();
     canvas.translate(rect.x, rect.y);
     canvas.scale(scale, rect.height / backRect.height);
-    runWithRenderTarget({ pixelScale: getPixelScale() * scale }, () => getStyle(params).drawBack(canvas, backRect, content));
+    runWithRenderTarget({ pixelScale: getPixelScale() * scale }, () =>
+        getOption(BACK_STYLES, params.styleId).drawBack(canvas, backRect, content),
+    );
     canvas.restore();
 }
 
 function drawPair(canvas, context) {
     const [photo] = context.photos;
-    const { cornerRadius, linenLightness } = getStyle(context.params);
+    const { cornerRadius, linenLightness } = getOption(BACK_STYLES, context.params.styleId);
 
     drawLinen(canvas, context.outputSize, { photo, lightness: linenLightness });
     getPairLayout(photo).rects.forEach((rect, sideIndex) =>

@@ -1,22 +1,8 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
-import { DATE_TAB } from '~/tools/prints/dateTab';
-import { DEFAULT_DATE_PARAMS, deriveDateParams } from '~/tools/prints/printDate';
+import { DEFAULT_DATE_PARAMS, deriveDateParams } from '~/tools/shared/prints/printDate';
 
 import { getBackOutputSize } from './backLayout';
 import { BACK_STYLES, drawPhotoBack, SIDES } from './drawPhotoBack';
-import LayoutControls from './LayoutControls';
-
-const NOTES_CONTROL = <TextControl name="notes" placeholder="Who, where and what happened" multiline />;
-
-const TABS = [
-    STYLE_TAB,
-    { id: 'notes', title: 'Notes', icon: 'format-text', content: NOTES_CONTROL },
-    DATE_TAB,
-    { id: 'layout', title: 'Layout', icon: 'view-agenda-outline', content: <LayoutControls /> },
-    PHOTOS_TAB,
-];
+import PhotoBackControls from './PhotoBackControls';
 
 function getPhotoRequests({ params, outputFormat, pageIndex }) {
     const hasFront = outputFormat === 'pdf' ? pageIndex === 0 : params.isFrontShown;
@@ -35,10 +21,10 @@ export const photoBackTool = {
     textFields: { notes: { label: 'Notes', maxLength: 400 } },
     createDefaultParams: () => ({ styleId: 'labPrint', notes: '', isFrontShown: true, ...DEFAULT_DATE_PARAMS }),
     deriveParams: deriveDateParams,
+    getOutputSize: getBackOutputSize,
     getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? SIDES.length : 1),
     getPageTitle: ({ pageIndex }) => SIDES[pageIndex].title,
-    getOutputSize: getBackOutputSize,
     getPhotoRequests,
     drawArtwork: drawPhotoBack,
-    Controls: () => <ControlTabs tabs={TABS} />,
+    Controls: PhotoBackControls,
 };

@@ -1,12 +1,12 @@
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { drawHandwriting, layoutHandwriting, PENS } from '~/graphics/handwriting';
+import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
-import { drawTextBoxes } from '~/graphics/textBoxes';
-import { drawWithUnevenInk } from '~/graphics/unevenInk';
+import { drawHandwriting, layoutHandwriting, PENS } from '~/graphics/typography/handwriting';
+import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
 import { drawAgedPaper } from './agedPaper';
-import { listRulePositions } from './rules';
+import { listRulePositions } from './rulePositions';
 
 const MARGIN = 190;
 const HEADER_HEIGHT = 400;

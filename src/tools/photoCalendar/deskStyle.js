@@ -1,12 +1,13 @@
 import { findMostVividColor, setLightness } from '~/color/tones';
 import { drawClipped } from '~/graphics/canvasState';
 import { insetRect } from '~/graphics/geometry';
+import { createDeckledPath } from '~/graphics/materials/deckledEdge';
+import { drawPaper } from '~/graphics/materials/paper';
 import { createPaint } from '~/graphics/paint';
-import { drawPaper } from '~/graphics/paper';
-import { createDeckledPath, createRectPath } from '~/graphics/paths';
+import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawSidePanel } from '~/tools/calendars/drawSidePanel';
-import { getPrintableRect } from '~/tools/calendars/printableRect';
+import { drawSidePanel } from '~/tools/shared/calendars/drawSidePanel';
+import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
 
 import { getMonthTint } from './monthTint';
 

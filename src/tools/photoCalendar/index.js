@@ -1,4 +1,4 @@
-import { createCalendarTool } from '~/tools/calendars/createCalendarTool';
+import { createCalendarTool } from '~/tools/shared/calendars/createCalendarTool';
 
 import { DESK_STYLE } from './deskStyle';
 import { WALL_STYLE } from './wallStyle';

@@ -1,5 +1,5 @@
 import { getChroma } from '~/color/tones';
-import { getPhotoTint } from '~/graphics/photoTint';
+import { getPhotoTint } from '~/graphics/photoColors';
 
 const MIN_TINT_CHROMA = 0.04;
 

@@ -6,11 +6,11 @@ import { FONT_FAMILIES } from '~/global/fonts';
 import { insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawCapitals, drawDayColumn, drawMonthGrid, getColumnRect } from '~/tools/calendars/drawMonthGrid';
-import { listWeekdayColumns } from '~/tools/calendars/monthGrid';
-import { drawMonthHeading, drawMonthNumeral, drawRule } from '~/tools/calendars/monthHeading';
-import { isLandscapePhoto } from '~/tools/calendars/monthPhotos';
-import { getPrintableRect } from '~/tools/calendars/printableRect';
+import { drawCapitals, drawDayColumn, drawMonthGrid, getColumnRect } from '~/tools/shared/calendars/drawMonthGrid';
+import { listWeekdayColumns } from '~/tools/shared/calendars/monthGrid';
+import { drawMonthHeading, drawMonthNumeral, drawRule } from '~/tools/shared/calendars/monthHeading';
+import { isLandscapePhoto } from '~/tools/shared/calendars/monthPhotos';
+import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
 
 import { getMonthTint } from './monthTint';
 

@@ -3,14 +3,20 @@ import { getCachedImage } from '~/graphics/passes';
 import { drawImage } from '~/graphics/shaders';
 import { renderFlow } from '~/graphics/stylization/flow';
 import { createLayer, createSheet, renderPhotoLayer, renderSheetImage } from '~/graphics/stylization/sheet';
-import { MAX_STRENGTH } from '~/graphics/stylization/strength';
+import { getOption } from '~/tools/shared/getOption';
+import { MAX_STRENGTH } from '~/tools/shared/stylizedPhoto/strength';
 
 import { createGouacheShader } from './gouache';
 import { createKuwaharaShader } from './kuwahara';
 import { createOilShader } from './oil';
 import { createWatercolorShader } from './watercolor';
 
-const SHADER_FACTORIES_BY_STYLE = { oil: createOilShader, watercolor: createWatercolorShader, gouache: createGouacheShader };
+export const PAINTING_STYLES = [
+    { id: 'oil', title: 'Oil', isPro: false, createShader: createOilShader },
+    { id: 'watercolor', title: 'Watercolour', isPro: false, createShader: createWatercolorShader },
+    { id: 'gouache', title: 'Gouache', isPro: true, createShader: createGouacheShader },
+];
+
 const UNDERPAINTING_RADIUS = 4;
 // From this strength up no photographic detail is left, and the slider sets only how bold the brushwork is.
 const FULL_UNDERPAINTING_STRENGTH = 40;
@@ -23,7 +29,7 @@ function renderUnderpainting(sheet, photo) {
 
 function renderPainting(sheet, underpainting, styleId) {
     const layer = createLayer(sheet, underpainting);
-    return renderSheetImage(sheet, SHADER_FACTORIES_BY_STYLE[styleId](sheet, layer, renderFlow(sheet, layer)));
+    return renderSheetImage(sheet, getOption(PAINTING_STYLES, styleId).createShader(sheet, layer, renderFlow(sheet, layer)));
 }
 
 /** Draws the photo as a painting. Its passes are cached per photo and style, so a change of strength only blends them. */

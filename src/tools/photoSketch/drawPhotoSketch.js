@@ -13,14 +13,21 @@ import {
     renderPhotoLayer,
     renderSheetImage,
 } from '~/graphics/stylization/sheet';
-import { MAX_STRENGTH } from '~/graphics/stylization/strength';
+import { getOption } from '~/tools/shared/getOption';
+import { MAX_STRENGTH } from '~/tools/shared/stylizedPhoto/strength';
 
 import { CHARCOAL_SKSL } from './charcoalSksl';
 import { COLORED_PENCIL_SKSL } from './coloredPencilSksl';
 import { INK_SKSL } from './inkSksl';
 import { PENCIL_SKSL } from './pencilSksl';
 
-const SKSL_BY_STYLE = { pencil: PENCIL_SKSL, ink: INK_SKSL, charcoal: CHARCOAL_SKSL, coloredPencil: COLORED_PENCIL_SKSL };
+export const SKETCH_STYLES = [
+    { id: 'pencil', title: 'Pencil', isPro: false, sksl: PENCIL_SKSL },
+    { id: 'ink', title: 'Ink', isPro: false, sksl: INK_SKSL },
+    { id: 'charcoal', title: 'Charcoal', isPro: false, sksl: CHARCOAL_SKSL },
+    { id: 'coloredPencil', title: 'Coloured Pencil', isPro: true, sksl: COLORED_PENCIL_SKSL },
+];
+
 const LOCAL_CONTRAST = 0.8;
 const SOFT_PHOTO_BLUR_SIGMA = 1.8;
 
@@ -65,7 +72,7 @@ function renderSketch(sheet, photo, styleId) {
     const softPhotoLayer = blurLayer(sheet, photoLayer, SOFT_PHOTO_BLUR_SIGMA);
     const flowLayer = renderFlow(sheet, photoLayer);
     const layers = [photoLayer, softPhotoLayer, flowLayer, renderContours(sheet, photoLayer, flowLayer)];
-    return renderSheetImage(sheet, createSheetShader(sheet, SKSL_BY_STYLE[styleId], layers));
+    return renderSheetImage(sheet, createSheetShader(sheet, getOption(SKETCH_STYLES, styleId).sksl, layers));
 }
 
 /** Draws the photo as a sketch. The sketch is cached per photo and style, so a change of strength costs one blend. */

@@ -2,21 +2,23 @@ import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
 import { getRectCenter, insetRect } from '~/graphics/geometry';
-import { drawGuillocheRosette } from '~/graphics/guilloche';
+import { drawGuillocheRosette } from '~/graphics/materials/guilloche';
+import { drawPaper } from '~/graphics/materials/paper';
+import { listCirclesAlongLine, perforatePath } from '~/graphics/materials/perforation';
+import { drawShadow } from '~/graphics/materials/shadows';
 import { createPaint } from '~/graphics/paint';
-import { drawPaper, drawShadow } from '~/graphics/paper';
 import { createRectPath } from '~/graphics/paths';
-import { listCirclesAlongLine, perforatePath } from '~/graphics/perforation';
 import { drawQrCode } from '~/graphics/qrCode';
-import { drawTextBoxes } from '~/graphics/textBoxes';
+import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 import { formatTicketCode } from '~/tickets/code';
 import { createTicketPayload } from '~/tickets/payload';
+import { getOption } from '~/tools/shared/getOption';
 
-import { BOARDING_PASS_TICKET } from './boardingPassTicket';
-import { CINEMA_TICKET } from './cinemaTicket';
-import { CONCERT_TICKET } from './concertTicket';
+import { BOARDING_PASS_STYLE } from './boardingPassStyle';
+import { CINEMA_STYLE } from './cinemaStyle';
+import { CONCERT_STYLE } from './concertStyle';
 
-export const TICKET_STYLES = [CINEMA_TICKET, BOARDING_PASS_TICKET, CONCERT_TICKET];
+export const TICKET_STYLES = [CINEMA_STYLE, BOARDING_PASS_STYLE, CONCERT_STYLE];
 
 const SHADOW_MARGIN_PX = 44;
 const NOTCH_RADIUS_PX = 40;
@@ -27,19 +29,15 @@ const CUT_EDGE_PAINT_OPTIONS = { color: '#CFC7B8', opacity: 0.4, strokeWidth: 2 
 const QR_INK_COLOR = '#16120F';
 const SPECIMEN = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 64, letterSpacing: 10, align: 'center', degrees: -20 };
 
-function getStyle({ styleId }) {
-    return TICKET_STYLES.find(style => style.id === styleId);
-}
-
 /** Returns the size of the ticket with room for its shadow. */
 export function getTicketOutputSize({ params }) {
-    const { width, height } = getStyle(params).size;
+    const { width, height } = getOption(TICKET_STYLES, params.styleId).size;
     return { width: width + 2 * SHADOW_MARGIN_PX, height: height + 2 * SHADOW_MARGIN_PX };
 }
 
 /** Returns the photo's frame in output pixels. */
 export function getTicketPhotoFrame({ params }) {
-    const { photoRect } = getStyle(params);
+    const { photoRect } = getOption(TICKET_STYLES, params.styleId);
     return { photoIndex: 0, rect: { ...photoRect, x: photoRect.x + SHADOW_MARGIN_PX, y: photoRect.y + SHADOW_MARGIN_PX } };
 }
 
@@ -78,7 +76,7 @@ function drawCodePanel(canvas, { qrRect, qrPaperColor }, identity) {
 
 /** Draws the ticket on a transparent background. Until it is signed, it is a specimen without a code. */
 export function drawPhotoTicket(canvas, { photos, params }) {
-    const style = getStyle(params);
+    const style = getOption(TICKET_STYLES, params.styleId);
     const outline = createNotchedOutline(style);
 
     canvas.save();

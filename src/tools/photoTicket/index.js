@@ -1,17 +1,8 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
 import { formatIsoDate } from '~/global/dates';
 
 import { drawPhotoTicket, getTicketOutputSize, getTicketPhotoFrame, TICKET_STYLES } from './drawPhotoTicket';
-import TicketForm from './TicketForm';
+import PhotoTicketControls from './PhotoTicketControls';
 import { createTicketRecords, deriveTicketParams, findSigningError } from './ticketIssuing';
-
-const TABS = [
-    { id: 'details', title: 'Details', icon: 'ticket-outline', content: <TicketForm />, isTall: true },
-    STYLE_TAB,
-    CROP_TAB,
-    PHOTOS_TAB,
-];
 
 export const photoTicketTool = {
     id: 'photoTicket',
@@ -33,5 +24,5 @@ export const photoTicketTool = {
     getOutputSize: getTicketOutputSize,
     getPhotoFrame: getTicketPhotoFrame,
     drawArtwork: drawPhotoTicket,
-    Controls: () => <ControlTabs tabs={TABS} />,
+    Controls: PhotoTicketControls,
 };

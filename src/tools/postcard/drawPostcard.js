@@ -1,25 +1,27 @@
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect } from '~/graphics/geometry';
+import { drawPaper } from '~/graphics/materials/paper';
+import { drawShadow } from '~/graphics/materials/shadows';
 import { PAGE_SIZES } from '~/graphics/outputFormats';
-import { drawPaper, drawShadow } from '~/graphics/paper';
 import { createRectPath } from '~/graphics/paths';
+import { getOption } from '~/tools/shared/getOption';
 
+import { AIR_MAIL_STYLE } from './airMailStyle';
+import { CLASSIC_STYLE } from './classicStyle';
+import { GILDED_STYLE } from './gildedStyle';
+import { GREETINGS_STYLE } from './greetingsStyle';
 import { drawPostcardBack } from './postcardBack';
 import { CARD_RECT } from './postcardLayout';
-import { AIR_MAIL_POSTCARD } from './styles/airMail';
-import { CLASSIC_POSTCARD } from './styles/classic';
-import { GILDED_POSTCARD } from './styles/gilded';
-import { GREETINGS_POSTCARD } from './styles/greetings';
-import { SEPIA_POSTCARD } from './styles/sepia';
-import { TRAVEL_POSTER_POSTCARD } from './styles/travelPoster';
+import { SEPIA_STYLE } from './sepiaStyle';
+import { TRAVEL_POSTER_STYLE } from './travelPosterStyle';
 
 export const POSTCARD_STYLES = [
-    CLASSIC_POSTCARD,
-    AIR_MAIL_POSTCARD,
-    SEPIA_POSTCARD,
-    GREETINGS_POSTCARD,
-    TRAVEL_POSTER_POSTCARD,
-    GILDED_POSTCARD,
+    CLASSIC_STYLE,
+    AIR_MAIL_STYLE,
+    SEPIA_STYLE,
+    GREETINGS_STYLE,
+    TRAVEL_POSTER_STYLE,
+    GILDED_STYLE,
 ];
 
 const BACKDROP_COLOR = '#CFC6B6';
@@ -29,10 +31,6 @@ const BOTH_SIDES_SIZE = {
     height: 2 * CARD_RECT.height + 3 * BACKDROP_MARGIN_PX,
 };
 
-function getStyle({ styleId }) {
-    return POSTCARD_STYLES.find(style => style.id === styleId);
-}
-
 /** Returns the size of one side for a PDF page, and of both sides for a picture. */
 export function getPostcardOutputSize({ outputFormat }) {
     return outputFormat === 'pdf' ? PAGE_SIZES.postcard : BOTH_SIDES_SIZE;
@@ -40,7 +38,7 @@ export function getPostcardOutputSize({ outputFormat }) {
 
 /** Returns the photo's frame in output pixels, or null on the PDF page of the back. */
 export function getPostcardPhotoFrame({ params, outputFormat, pageIndex }) {
-    const rect = getStyle(params).getPhotoRect(params.caption.trim());
+    const rect = getOption(POSTCARD_STYLES, params.styleId).getPhotoRect(params.caption.trim());
     if (outputFormat === 'pdf') {
         return pageIndex === 0 ? { photoIndex: 0, rect } : null;
     }
@@ -61,7 +59,7 @@ function drawSide(canvas, { paperColor, drawFace }, outline) {
 
 /** Draws one side to the edges of a PDF page, or the front above the back in a picture. */
 export function drawPostcard(canvas, context) {
-    const style = getStyle(context.params);
+    const style = getOption(POSTCARD_STYLES, context.params.styleId);
     const sides = listSides(canvas, style, context);
     if (context.outputFormat === 'pdf') {
         drawSide(canvas, sides[context.pageIndex], createRectPath(CARD_RECT));

@@ -3,12 +3,12 @@ import { Skia } from '@shopify/react-native-skia';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawRotated } from '~/graphics/canvasState';
 import { fitRect, getRectCenter, insetRect } from '~/graphics/geometry';
+import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
 import { trackResource } from '~/graphics/resourceScope';
 import { drawImage } from '~/graphics/shaders';
-import { drawText, layoutText } from '~/graphics/text';
-import { drawTextBoxes } from '~/graphics/textBoxes';
-import { drawWithUnevenInk } from '~/graphics/unevenInk';
+import { drawText, layoutText } from '~/graphics/typography/text';
+import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
 import { CARD_RECT } from './postcardLayout';
 

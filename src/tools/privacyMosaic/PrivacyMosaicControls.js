@@ -7,6 +7,7 @@ import { useEditor, useEditorState, useParam } from '~/components/editor/editorC
 import SliderControl from '~/components/editor/SliderControl';
 import { PHOTOS_TAB } from '~/components/editor/standardTabs';
 import { formatPercent } from '~/components/editor/valueFormats';
+import { getOption } from '~/tools/shared/getOption';
 
 import { selectBrushRadius, selectShape, SHAPES } from './drawingTools';
 import { MAX_BLOCK_SIZE_PX, MIN_BLOCK_SIZE_PX, MOSAIC_STYLES } from './mosaicOptions';
@@ -59,7 +60,7 @@ function CoverControls() {
 function FillDescription() {
     const styleId = useParam('styleId');
 
-    return <ControlHint text={MOSAIC_STYLES.find(({ id }) => id === styleId).description} />;
+    return <ControlHint text={getOption(MOSAIC_STYLES, styleId).description} />;
 }
 
 const TABS = [
@@ -93,6 +94,7 @@ const TABS = [
     PHOTOS_TAB,
 ];
 
+/** The controls of Privacy Mosaic. */
 export default function PrivacyMosaicControls() {
     return <ControlTabs tabs={TABS} />;
 }

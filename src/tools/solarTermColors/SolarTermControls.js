@@ -2,8 +2,8 @@ import { SOLAR_TERMS } from '~/color/solarTerms';
 import ControlTabs from '~/components/editor/ControlTabs';
 import { useEditorState, useParam } from '~/components/editor/editorContext';
 import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
+import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
-import ColorValues from '../colorCards/ColorValues';
 import TermPicker from './TermPicker';
 
 function TermColorValues() {

@@ -1,8 +1,9 @@
 import { getSolarTermIndex } from '~/color/solarTerms';
 import { formatIsoDate } from '~/global/dates';
 
-import { drawSolarTermCard, getSolarTermLayout } from './drawSolarTermCard';
+import { drawSolarTermColors } from './drawSolarTermColors';
 import SolarTermControls from './SolarTermControls';
+import { getSolarTermLayout } from './solarTermLayout';
 
 function createDefaultParams() {
     const referenceDate = formatIsoDate(new Date());
@@ -23,6 +24,6 @@ export const solarTermColorsTool = {
     createDefaultParams,
     getOutputSize: context => getSolarTermLayout(context).size,
     getPhotoFrame,
-    drawArtwork: drawSolarTermCard,
+    drawArtwork: drawSolarTermColors,
     Controls: SolarTermControls,
 };

@@ -2,9 +2,10 @@ import { convertToOklab } from '~/color/colorSpaces';
 import { createRect } from '~/graphics/geometry';
 import { getPixelScale } from '~/graphics/passes';
 import { createShader, drawShader } from '~/graphics/shaders';
+import { getOption } from '~/tools/shared/getOption';
 
 import { listWallpaperColors } from './colorOrder';
-import { MAX_COLOR_COUNT, WALLPAPER_SKSL_BY_STYLE_ID } from './wallpaperSksl';
+import { MAX_COLOR_COUNT, WALLPAPER_STYLES } from './wallpaperStyles';
 
 const LIGHTNESS_PER_GRAIN_STEP = 0.0022;
 
@@ -19,7 +20,7 @@ function createColorUniforms(hexes) {
 /** Fills the screen with the photo's colours, blended in OKLab. */
 export function drawSpectrumWallpaper(canvas, { photos, params, outputSize }) {
     const hexes = listWallpaperColors({ photos, params });
-    const shader = createShader(WALLPAPER_SKSL_BY_STYLE_ID[params.styleId], {
+    const shader = createShader(getOption(WALLPAPER_STYLES, params.styleId).sksl, {
         oklabColors: createColorUniforms(hexes),
         colorCount: hexes.length,
         outputSize: [outputSize.width, outputSize.height],

@@ -8,14 +8,14 @@ import TextControl from '~/components/editor/TextControl';
 import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
 import { formatPercent } from '~/components/editor/valueFormats';
 
-import { CLASSIC_STAMP } from './classicStamp';
+import { CLASSIC_STYLE } from './classicStyle';
 
 const POSITION_SLIDER_PROPS = { min: 0, max: 1, step: 0.01, formatValue: formatPercent };
 
 /** The postmark's place, date and position. While these are shown, a tap or a drag on the stamp moves it. */
 export default function PostmarkControls() {
     const { session } = useEditor();
-    const isClassic = useParam('styleId') === CLASSIC_STAMP.id;
+    const isClassic = useParam('styleId') === CLASSIC_STYLE.id;
 
     function movePostmark({ x, y }) {
         session.updateParams({ hasPostmark: true, postmarkX: x, postmarkY: y });

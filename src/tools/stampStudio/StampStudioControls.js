@@ -7,12 +7,12 @@ import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTab
 import SwatchControl from '~/components/editor/SwatchControl';
 import TextControl from '~/components/editor/TextControl';
 
-import { ENGRAVED_STAMP, ENGRAVING_INKS } from './engravedStamp';
+import { ENGRAVED_STYLE, ENGRAVING_INKS } from './engravedStyle';
 import PostmarkControls from './PostmarkControls';
 import { PERFORATION_SIZE_RANGE, STAMP_SHAPES } from './stampShapes';
 
 function PrintControls() {
-    const isEngraved = useParam('styleId') === ENGRAVED_STAMP.id;
+    const isEngraved = useParam('styleId') === ENGRAVED_STYLE.id;
 
     return (
         <>
@@ -41,6 +41,7 @@ const TABS = [
     PHOTOS_TAB,
 ];
 
+/** The controls of Stamp Studio. */
 export default function StampStudioControls() {
     return <ControlTabs tabs={TABS} />;
 }

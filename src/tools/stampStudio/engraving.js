@@ -1,7 +1,7 @@
 import { COLOR_SKSL } from '~/graphics/colorSksl';
-import { createNormalizedPhotoShader } from '~/graphics/normalizedPhoto';
 import { getPixelScale } from '~/graphics/passes';
 import { createShader, getColorUniform } from '~/graphics/shaders';
+import { createNormalizedPhotoShader } from '~/graphics/stylization/normalizedPhoto';
 
 const DETAIL_BLUR_SIGMA = 0.7;
 const FORM_BLUR_SIGMA = 13;

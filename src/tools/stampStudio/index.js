@@ -1,8 +1,8 @@
 import { formatIsoDate } from '~/global/dates';
-import { getPhotoLightness } from '~/graphics/photoTint';
+import { getPhotoLightness } from '~/graphics/photoColors';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 
-import { drawStamp, getStampPhotoFrame, STAMP_STYLES } from './drawStamp';
+import { drawStampStudio, getStampPhotoFrame, STAMP_STYLES } from './drawStampStudio';
 import { getStampShape } from './stampShapes';
 import StampStudioControls from './StampStudioControls';
 
@@ -51,6 +51,6 @@ export const stampStudioTool = {
     createRecords: createStampRecords,
     getOutputSize: ({ params }) => getStampShape(params),
     getPhotoFrame: getStampPhotoFrame,
-    drawArtwork: drawStamp,
+    drawArtwork: drawStampStudio,
     Controls: StampStudioControls,
 };

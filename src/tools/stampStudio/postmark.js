@@ -2,11 +2,11 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { drawArcText } from '~/graphics/arcText';
+import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
-import { drawTextBoxes } from '~/graphics/textBoxes';
-import { drawWithUnevenInk } from '~/graphics/unevenInk';
+import { drawArcText } from '~/graphics/typography/arcText';
+import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
 const INK_COLOR = '#17151C';
 const WHITE_INK_COLOR = '#FBF6EA';

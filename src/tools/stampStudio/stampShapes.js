@@ -1,6 +1,7 @@
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
+import { listCirclesAlongRect, perforatePath } from '~/graphics/materials/perforation';
 import { createRectPath } from '~/graphics/paths';
-import { listCirclesAlongRect, perforatePath } from '~/graphics/perforation';
+import { getOption } from '~/tools/shared/getOption';
 
 export const STAMP_SHAPES = [
     { id: 'portrait', title: 'Tall', width: 1680, height: 2048, isRound: false },
@@ -18,7 +19,7 @@ const HOLE_SPACING_IN_RADII = 3.3;
 
 /** Returns the shape that `params` selects. */
 export function getStampShape({ shapeId }) {
-    return STAMP_SHAPES.find(shape => shape.id === shapeId);
+    return getOption(STAMP_SHAPES, shapeId);
 }
 
 /** Returns the printed area of a stamp. */

@@ -70,6 +70,7 @@ const TABS = [
     { id: 'text', title: 'Text', icon: 'format-text', content: <TextControl name="coverText" /> },
 ];
 
+/** The controls of Ticket Reveal. */
 export default function TicketRevealControls() {
     return <ControlTabs tabs={TABS} />;
 }

@@ -14,15 +14,15 @@ export const ticketRevealTool = {
     styles: REVEAL_STYLES,
     photoCount: { min: 0, max: 1 },
     outputFormats: ['gif'],
-    posterProgress: 0.4 * SCRATCHED_PROGRESS,
     textFields: { coverText: { label: 'Cover text', maxLength: 40 } },
+    posterProgress: 0.4 * SCRATCHED_PROGRESS,
     createDefaultParams: () => ({ styleId: 'silver', coverText: 'A surprise for you', strokes: [] }),
     findExportError: ({ photos }) => (photos.length > 0 ? null : 'Choose a ticket or a photo to hide first.'),
-    getPhotoRequests: ({ photos }) =>
-        photos.map((photo, photoIndex) => ({ photoIndex, maxEdgePx: getLongEdge(getRevealLayout(photo).size) })),
     getOutputSize: ({ photos }) => getRevealLayout(photos[0]).size,
     getFrameDelaysMs: getRevealFrameDelaysMs,
+    getPhotoRequests: ({ photos }) =>
+        photos.map((photo, photoIndex) => ({ photoIndex, maxEdgePx: getLongEdge(getRevealLayout(photo).size) })),
     drawArtwork: drawTicketReveal,
-    Overlay: ScratchOverlay,
     Controls: TicketRevealControls,
+    Overlay: ScratchOverlay,
 };

@@ -6,6 +6,7 @@ const MIN_ASPECT_RATIO = 0.45;
 const MAX_ASPECT_RATIO = 2.5;
 const MARGIN_PX = 34;
 const HEADER_HEIGHT_PX = 104;
+export const PANEL_CORNER_RADIUS_PX = 16;
 
 /** Returns the `size` of the card and the `panelRect` under its foil, which has the proportions of `photo`, if any. */
 export function getRevealLayout(photo) {

@@ -5,8 +5,8 @@ import { findChangedBounds } from '../../../../test/pixels/findChangedBounds';
 import { cropPixels, findPixelBounds, getMeanLuma, getPixel, listPixels } from '../../../../test/pixels/measurePixels';
 import { createSolidPhoto } from '../../../../test/pixels/photoFactories';
 import { drawPixels, renderPixels } from '../../../../test/pixels/renderPixels';
+import { drawCaption } from '../caption';
 import { getJournalLayout, JOURNAL_STYLES } from '../drawInstantJournal';
-import { drawCaption } from '../instantPrint';
 import { drawWashiTape } from '../washiTape';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';

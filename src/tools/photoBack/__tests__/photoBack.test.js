@@ -10,7 +10,7 @@ import { readPdf } from '../../../../test/pixels/readPdf';
 import { createTestArtwork, readPixels, renderPixels } from '../../../../test/pixels/renderPixels';
 import { getPairLayout } from '../backLayout';
 import { BACK_STYLES } from '../drawPhotoBack';
-import { listRulePositions } from '../rules';
+import { listRulePositions } from '../rulePositions';
 
 const PHOTO = createGradientPhoto({ width: 96, height: 64 });
 

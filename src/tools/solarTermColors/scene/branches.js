@@ -1,4 +1,5 @@
-import { advanceNode, getAlternatingSign, rotateNode, SHAPES, traceStem } from './strokes';
+import { SHAPES } from './brush';
+import { advanceNode, getAlternatingSign, rotateNode, traceStem } from './nodes';
 
 const DOWN_DEGREES = 90;
 const PETAL_COUNT = 5;

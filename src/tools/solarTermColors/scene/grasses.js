@@ -1,4 +1,5 @@
-import { advanceNode, getAlternatingSign, rotateNode, SCENE_SIZE, SHAPES, traceStem } from './strokes';
+import { SHAPES } from './brush';
+import { advanceNode, getAlternatingSign, rotateNode, SCENE_SIZE, traceStem } from './nodes';
 
 // A tall clump on the left and a low one on the right leave the middle of the scene open.
 const CLUMPS = [

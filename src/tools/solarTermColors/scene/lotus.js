@@ -1,7 +1,8 @@
 import { createPaint } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
 
-import { advanceNode, rotateNode, SCENE_SIZE, SHAPES, traceStem } from './strokes';
+import { SHAPES } from './brush';
+import { advanceNode, rotateNode, SCENE_SIZE, traceStem } from './nodes';
 
 const LEAVES = [
     { x: 880, y: 850, radius: 70, tiltDegrees: 2 },

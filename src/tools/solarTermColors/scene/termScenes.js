@@ -1,6 +1,6 @@
 import { getSolarTermLongitude, SOLAR_TERMS } from '~/color/solarTerms';
 import { getLightness, mixColors, setLightness } from '~/color/tones';
-import { createRandom } from '~/graphics/noise';
+import { createRandom } from '~/graphics/createRandom';
 
 import {
     drawBlossomBranch,
@@ -10,9 +10,9 @@ import {
     drawOsmanthusBranch,
     drawPersimmonBranch,
 } from './branches';
+import { createSceneBrush } from './brush';
 import { drawMeadowGrass, drawReeds, drawRice, drawWheat } from './grasses';
 import { drawLotus } from './lotus';
-import { createSceneBrush } from './strokes';
 import { drawHills, drawLake, drawMountains, drawSky, drawSnowfield } from './terrain';
 import { drawBamboo, drawPines, drawWillow, drawWisteria } from './trees';
 import { drawFireflies, drawGeese, drawPetals, drawRain, drawSnow, drawStars, drawSwallows } from './weather';

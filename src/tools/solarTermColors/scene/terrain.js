@@ -2,7 +2,7 @@ import { mixColors } from '~/color/tones';
 import { createLinearGradient, createPaint, createRadialGradient } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
 
-import { SCENE_SIZE } from './strokes';
+import { SCENE_SIZE } from './nodes';
 
 const RIDGE_VERTEX_COUNT = 200;
 const SUN = { x: 630, equinoxY: 400, seasonalRange: 130, radius: 96, glowRadius: 380 };

@@ -1,6 +1,7 @@
 import { mixColors } from '~/color/tones';
 
-import { advanceNode, getAlternatingSign, rotateNode, SHAPES, traceStem } from './strokes';
+import { SHAPES } from './brush';
+import { advanceNode, getAlternatingSign, rotateNode, traceStem } from './nodes';
 
 const BAMBOO_CULMS = [
     { x: 235, leanDegrees: 7, width: 13, inkAmount: 0 },

@@ -1,4 +1,5 @@
-import { SCENE_SIZE, SHAPES } from './strokes';
+import { SHAPES } from './brush';
+import { SCENE_SIZE } from './nodes';
 
 const SWALLOWS = [
     { x: 590, y: 250, degrees: -28, length: 84 },

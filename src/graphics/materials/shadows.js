@@ -1,0 +1,46 @@
+import { drawClipped } from '../canvasState';
+import { createPaint } from '../paint';
+
+const SHADOW_COLOR = '#1c140c';
+// A tight contact shadow under a wide ambient one. Offsets and blurs are multiples of the elevation.
+const SHADOW_LAYERS = [
+    { offsetRatio: 0.12, blurRatio: 0.16, opacityRatio: 0.7 },
+    { offsetRatio: 0.7, blurRatio: 1, opacityRatio: 1 },
+];
+
+const CARD_ELEVATION_PX = 24;
+const CARD_EDGE_WIDTH_PX = 4;
+// The light comes from the top left. Each stroke is shifted so that the clip leaves it on two sides only.
+const CARD_EDGE_STROKES = [
+    { color: 'white', opacity: 0.3, offset: CARD_EDGE_WIDTH_PX / 2 },
+    { color: 'black', opacity: 0.2, offset: -CARD_EDGE_WIDTH_PX / 2 },
+];
+
+/** Draws the soft shadow of a sheet with the outline `path` that lies `elevation` pixels above the background. */
+export function drawShadow(canvas, path, { elevation, opacity = 0.28 }) {
+    for (const { offsetRatio, blurRatio, opacityRatio } of SHADOW_LAYERS) {
+        const paint = createPaint({
+            color: SHADOW_COLOR,
+            opacity: opacity * opacityRatio,
+            blurSigma: elevation * blurRatio,
+        });
+        canvas.save();
+        canvas.translate(0, elevation * offsetRatio);
+        canvas.drawPath(path, paint);
+        canvas.restore();
+    }
+}
+
+/** Lays a card on the table: its shadow, what `drawFace` draws inside `outline`, and its lit and shaded edges. */
+export function drawCard(canvas, outline, drawFace) {
+    drawShadow(canvas, outline, { elevation: CARD_ELEVATION_PX, opacity: 0.42 });
+    drawClipped(canvas, outline, () => {
+        drawFace();
+        for (const { offset, ...paintOptions } of CARD_EDGE_STROKES) {
+            canvas.save();
+            canvas.translate(offset, offset);
+            canvas.drawPath(outline, createPaint({ ...paintOptions, strokeWidth: CARD_EDGE_WIDTH_PX }));
+            canvas.restore();
+        }
+    });
+}

@@ -1,0 +1,33 @@
+import { BlendMode } from '@shopify/react-native-skia';
+
+import { drawLayer } from '../canvasState';
+import { NOISE_SKSL } from '../noise';
+import { getPixelScale } from '../passes';
+import { createShader, drawShader } from '../shaders';
+
+const INK_LOSS_SKSL = `${NOISE_SKSL}
+uniform float unevenness;
+uniform float grainSize;
+uniform float gapOpacity;
+
+half4 main(float2 position) {
+    float2 point = position / grainSize;
+    // Where the pressure was low, the ink reaches only the peaks of the paper.
+    float lowPressure = smoothstep(0.3, 0.8, sampleFractalNoise(point / 70.0)) * unevenness;
+    float threshold = 0.8 - 0.4 * lowPressure;
+    float gap = smoothstep(threshold - 0.08, threshold + 0.08, sampleFractalNoise(point));
+    return half4(0.0, 0.0, 0.0, max(gapOpacity * gap, 0.35 * lowPressure));
+}
+`;
+
+/** Prints what `draw` draws inside `bounds` as ink on rough paper. `unevenness` is from 0 to 1. */
+export function drawWithUnevenInk(canvas, { bounds, unevenness, grainSize }, draw) {
+    // Gaps finer than a device pixel fade, as they do when the export is scaled down.
+    const gapOpacity = Math.sqrt(unevenness) * Math.min(1, (grainSize * getPixelScale()) / 2);
+    const inkLoss = createShader(INK_LOSS_SKSL, { unevenness, grainSize, gapOpacity });
+
+    drawLayer(canvas, bounds, {}, () => {
+        draw();
+        drawShader(canvas, inkLoss, bounds, { blendMode: BlendMode.DstOut });
+    });
+}

@@ -1,8 +1,0 @@
-import { getLongEdge } from './geometry';
-import { getPhotoRect } from './photoPlacement';
-
-/** Returns the entry of `getPhotoRequests` that decodes a photo just large enough to fill `rect` with its crop. */
-export function createPhotoRequest(photos, { photoIndex, rect }) {
-    const photo = photos[photoIndex];
-    return { photoIndex, maxEdgePx: getLongEdge(getPhotoRect(photo, rect, photo.crop)) };
-}

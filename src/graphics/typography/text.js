@@ -1,0 +1,122 @@
+import { Skia, TextAlign, TextDirection } from '@shopify/react-native-skia';
+
+import { getGraphicsService } from '../graphicsService';
+import { trackResource } from '../resourceScope';
+
+const TEXT_ALIGNS = {
+    start: TextAlign.Start,
+    center: TextAlign.Center,
+    end: TextAlign.End,
+    left: TextAlign.Left,
+    right: TextAlign.Right,
+};
+const VERTICAL_ALIGN_FRACTIONS = { top: 0, center: 0.5, bottom: 1 };
+// The first letter sets a paragraph's direction. The ranges hold Hebrew, Arabic and their neighbouring scripts.
+const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+// Two characters of one word. Scripts without case, such as Chinese, may break between any two letters.
+const WORD_INTERIOR_PATTERN = /^[\p{Lu}\p{Ll}\d][\p{Lu}\p{Ll}\d\p{P}]$/u;
+// A word that would need a smaller scale than this to fit on one line is broken across lines instead.
+const MIN_WHOLE_WORD_SCALE = 0.5;
+const BISECTION_STEP_COUNT = 6;
+
+function buildParagraph(
+    text,
+    { fontFamily, fontSize, color = 'black', paint, align = 'start', lineHeight, letterSpacing = 0 },
+) {
+    const { fontProvider, resolveFontFamilies } = getGraphicsService();
+    const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(text);
+    const paragraphStyle = {
+        textAlign: TEXT_ALIGNS[align],
+        textDirection: isRightToLeft ? TextDirection.RTL : TextDirection.LTR,
+    };
+    const textStyle = {
+        fontFamilies: resolveFontFamilies(fontFamily, text),
+        fontSize,
+        color: Skia.Color(color),
+        // Letter spacing would break the joins of Arabic script.
+        letterSpacing: isRightToLeft ? 0 : letterSpacing,
+        // Native Skia throws on a property whose value is undefined.
+        ...(lineHeight && { heightMultiplier: lineHeight, halfLeading: true }),
+    };
+
+    const builder = trackResource(Skia.ParagraphBuilder.Make(paragraphStyle, fontProvider));
+    builder.pushStyle(textStyle, ...(paint ? [paint] : []));
+    builder.addText(text);
+    return trackResource(builder.build());
+}
+
+function findLargestScale(maxScale, isFitting) {
+    if (isFitting(maxScale)) {
+        return maxScale;
+    }
+    let lowerScale = maxScale / 2;
+    while (!isFitting(lowerScale)) {
+        lowerScale /= 2;
+    }
+    let upperScale = lowerScale * 2;
+    for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
+        const middleScale = (lowerScale + upperScale) / 2;
+        [lowerScale, upperScale] = isFitting(middleScale) ? [middleScale, upperScale] : [lowerScale, middleScale];
+    }
+    return lowerScale;
+}
+
+function isInsideWord(text, index) {
+    return index > 0 && WORD_INTERIOR_PATTERN.test(text.slice(index - 1, index + 1));
+}
+
+// Text shrinks by a wider layout that is drawn scaled down, so it is shaped only once.
+function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infinity, ...style }) {
+    if (!(width > 0 && height > 0)) {
+        throw new Error(`text box width ${width} and height ${height} must be positive`);
+    }
+    const paragraph = buildParagraph(text, style);
+    paragraph.layout(Number.MAX_SAFE_INTEGER);
+    // No scale removes a line break that the text itself holds.
+    const allowedLineCount = Math.max(maxLineCount, paragraph.getLineMetrics().length);
+
+    function layoutLines(candidateScale) {
+        paragraph.layout(Math.ceil(width / candidateScale));
+        return paragraph.getLineMetrics();
+    }
+    const isWithinBox = candidateScale =>
+        layoutLines(candidateScale).length <= allowedLineCount && paragraph.getHeight() * candidateScale <= height;
+    const hasWholeWords = candidateScale => !layoutLines(candidateScale).some(line => isInsideWord(text, line.startIndex));
+
+    const boxScale = findLargestScale(1, isWithinBox);
+    const scale = hasWholeWords(boxScale * MIN_WHOLE_WORD_SCALE)
+        ? findLargestScale(boxScale, candidateScale => hasWholeWords(candidateScale) && isWithinBox(candidateScale))
+        : boxScale;
+    layoutLines(scale);
+    return { paragraph, scale };
+}
+
+function getMetrics({ paragraph, scale }, fontSize) {
+    return {
+        width: Math.max(0, paragraph.getLongestLine()) * scale,
+        height: paragraph.getHeight() * scale,
+        fontSize: fontSize * scale,
+        baselines: paragraph.getLineMetrics().map(line => line.baseline * scale),
+    };
+}
+
+/** Returns the metrics that drawText would return for a box of `boxSize`, whose height is optional. */
+export function layoutText(text, boxSize, style) {
+    return getMetrics(fitParagraph(text, boxSize, style), style.fontSize);
+}
+
+/**
+ * Draws all of `text` inside `rect`: it wraps, then shrinks until it fits the height and `style.maxLineCount`.
+ * Returns the `width`, `height` and `fontSize` as drawn, and the `baselines` measured from the top of the text.
+ */
+export function drawText(canvas, text, rect, { verticalAlign = 'top', ...style }) {
+    const fittedText = fitParagraph(text, rect, style);
+    const metrics = getMetrics(fittedText, style.fontSize);
+
+    canvas.save();
+    canvas.translate(rect.x, rect.y + (rect.height - metrics.height) * VERTICAL_ALIGN_FRACTIONS[verticalAlign]);
+    canvas.scale(fittedText.scale, fittedText.scale);
+    fittedText.paragraph.paint(canvas, 0, 0);
+    canvas.restore();
+    return metrics;
+}

@@ -1,0 +1,36 @@
+import ChoiceControl from '~/components/editor/ChoiceControl';
+import ControlTabs from '~/components/editor/ControlTabs';
+import SliderControl from '~/components/editor/SliderControl';
+import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
+import TextControl from '~/components/editor/TextControl';
+
+import { DEFAULT_SPEED, LOOP_STYLES, STEP_DURATIONS_MS } from './timeline';
+
+function formatSpeed(speed) {
+    return `${Number((STEP_DURATIONS_MS[DEFAULT_SPEED] / STEP_DURATIONS_MS[speed]).toFixed(2))}×`;
+}
+
+// The styles differ only in motion, so still thumbnails could not tell them apart.
+const MOTION_CONTROLS = (
+    <>
+        <ChoiceControl name="styleId" label="Style" options={LOOP_STYLES} />
+        <SliderControl name="speed" label="Speed" min={0} max={STEP_DURATIONS_MS.length - 1} formatValue={formatSpeed} />
+    </>
+);
+
+const TABS = [
+    { id: 'motion', title: 'Motion', icon: 'motion-play-outline', content: MOTION_CONTROLS },
+    {
+        id: 'title',
+        title: 'Title',
+        icon: 'format-text',
+        content: <TextControl name="title" placeholder="Name the moment" />,
+    },
+    { ...PHOTOS_TAB, title: 'Frames', icon: 'image-multiple-outline' },
+    CROP_TAB,
+];
+
+/** The controls of Motion Card. */
+export default function MotionCardControls() {
+    return <ControlTabs tabs={TABS} />;
+}

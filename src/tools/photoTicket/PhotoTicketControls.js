@@ -1,0 +1,16 @@
+import ControlTabs from '~/components/editor/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
+
+import TicketForm from './TicketForm';
+
+const TABS = [
+    { id: 'details', title: 'Details', icon: 'ticket-outline', content: <TicketForm />, isTall: true },
+    STYLE_TAB,
+    CROP_TAB,
+    PHOTOS_TAB,
+];
+
+/** The controls of Photo Ticket. */
+export default function PhotoTicketControls() {
+    return <ControlTabs tabs={TABS} />;
+}

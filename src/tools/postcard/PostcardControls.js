@@ -1,0 +1,27 @@
+import ControlTabs from '~/components/editor/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
+import TextControl from '~/components/editor/TextControl';
+
+import StampControls from './StampControls';
+
+const WORDS_CONTROLS = (
+    <>
+        <TextControl name="caption" placeholder="A place or a title for the front" autoCapitalize="words" />
+        <TextControl name="message" placeholder="Wish you were here" multiline />
+    </>
+);
+const ADDRESS_CONTROL = <TextControl name="address" placeholder="Name, street and town" autoCapitalize="words" multiline />;
+
+const TABS = [
+    STYLE_TAB,
+    { id: 'words', title: 'Words', icon: 'format-text', content: WORDS_CONTROLS, isTall: true },
+    { id: 'address', title: 'Address', icon: 'map-marker-outline', content: ADDRESS_CONTROL },
+    { id: 'stamp', title: 'Stamp', icon: 'postage-stamp', content: <StampControls /> },
+    CROP_TAB,
+    PHOTOS_TAB,
+];
+
+/** The controls of Postcard. */
+export default function PostcardControls() {
+    return <ControlTabs tabs={TABS} />;
+}

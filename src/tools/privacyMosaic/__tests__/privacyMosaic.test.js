@@ -1,0 +1,140 @@
+import { ImageFormat } from '@shopify/react-native-skia';
+import * as fc from 'fast-check';
+
+import { createRandom } from '~/graphics/createRandom';
+import { exportArtwork } from '~/graphics/exportArtwork';
+import { importPhoto } from '~/media/importPhoto';
+
+import { privacyMosaicTool } from '..';
+import { cropPixels, getLumaDeviation, getMeanColor, getPixel } from '../../../../test/pixels/measurePixels';
+import { createGradientPhoto, createSolidPhoto, createTestPhoto } from '../../../../test/pixels/photoFactories';
+import { createTestArtwork, readPixels, renderPixels } from '../../../../test/pixels/renderPixels';
+import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
+import { createRectangle } from '../regions';
+
+const SIZE = { width: 130, height: 98 };
+const SECRET_RECT = { x: 37, y: 21, width: 50, height: 22 };
+
+function createRegion({ x, y, width, height }) {
+    return createRectangle(
+        { x: x / SIZE.width, y: y / SIZE.height },
+        { x: (x + width) / SIZE.width, y: (y + height) / SIZE.height },
+    );
+}
+
+function isInRect({ x, y, width, height }, pixelX, pixelY) {
+    return pixelX >= x && pixelX < x + width && pixelY >= y && pixelY < y + height;
+}
+
+// A gradient, with noise from `seed` wherever `isSecret(x, y)` holds.
+function createSecretPhoto(seed, isSecret) {
+    const getRandom = createRandom(seed);
+    const getColor = (x, y) => (isSecret(x, y) ? [0, 0, 0].map(() => 255 * getRandom()) : [x, 2 * y, 128]);
+    return createTestPhoto({ ...SIZE, getColor });
+}
+
+function renderMosaic(photo, params) {
+    return renderPixels(privacyMosaicTool, { photos: [photo], params });
+}
+
+function checkSecretHidden(isSecret, params) {
+    const [first, second] = ['1234', '9876'].map(seed => renderMosaic(createSecretPhoto(seed, isSecret), params));
+    return Buffer.from(first.data).equals(Buffer.from(second.data));
+}
+
+async function exportPhotoFile(bytes) {
+    const services = createMemoryDeviceServices();
+    const photo = await importPhoto(services, { uri: services.fileSystem.addFile(bytes) });
+    const artwork = createTestArtwork(privacyMosaicTool, {
+        photos: [photo],
+        params: { regions: [createRegion(SECRET_RECT)] },
+    });
+    return exportArtwork(artwork, { readFile: services.cacheStore.readFile });
+}
+
+describe('the output does not depend on the covered pixels', () => {
+    test.each(['PNG', 'JPEG'])('from a %s file to the exported file and its thumbnail', async formatName => {
+        const photos = ['1234', '9876'].map(seed => createSecretPhoto(seed, (x, y) => isInRect(SECRET_RECT, x, y)));
+
+        const [first, second] = await Promise.all(
+            photos.map(({ image }) => exportPhotoFile(image.encodeToBytes(ImageFormat[formatName], 90))),
+        );
+
+        expect(first).toEqual(second);
+    });
+
+    test('for any overlapping rectangles and block size', () => {
+        const rectArbitrary = fc.record({
+            x: fc.nat(80),
+            y: fc.nat(58),
+            width: fc.integer({ min: 1, max: 50 }),
+            height: fc.integer({ min: 1, max: 40 }),
+        });
+        const paramsArbitrary = fc.record({
+            blockSizePx: fc.integer({ min: 8, max: 64 }),
+            styleId: fc.constantFrom('secure', 'solid'),
+        });
+
+        fc.assert(
+            fc.property(fc.array(rectArbitrary, { minLength: 1, maxLength: 3 }), paramsArbitrary, (rects, params) => {
+                const isSecret = (x, y) => rects.some(rect => isInRect(rect, x, y));
+                expect(checkSecretHidden(isSecret, { ...params, regions: rects.map(createRegion) })).toBe(true);
+            }),
+            { numRuns: 25 },
+        );
+    });
+
+    test('along the whole of a brush stroke with distant points', () => {
+        const points = [0.2, 0.8].map(x => ({ x, y: 0.5 }));
+        const isSecret = (x, y) => Math.hypot(Math.max(26 - x, x - 104, 0), y - 49) < 12;
+
+        expect(checkSecretHidden(isSecret, { regions: [{ shape: 'brush', radius: 0.1, points }] })).toBe(true);
+    });
+
+    test('when the whole photo is covered', () => {
+        expect(checkSecretHidden(() => true, { regions: [createRegion({ x: 0, y: 0, ...SIZE })] })).toBe(true);
+    });
+});
+
+test('pixels away from the regions are unchanged', () => {
+    const photo = createGradientPhoto(SIZE);
+    const lowerRect = { x: 0, y: 50, width: SIZE.width, height: 48 };
+
+    const pixels = renderMosaic(photo, { regions: [createRegion(SECRET_RECT)] });
+
+    expect(cropPixels(pixels, lowerRect)).toEqual(cropPixels(readPixels(photo), lowerRect));
+});
+
+test('Secure fills a region with varied blocks of the surrounding colour', () => {
+    const photo = createSolidPhoto({ ...SIZE, color: 'rgb(200, 100, 50)' });
+
+    const pixels = cropPixels(renderMosaic(photo, { regions: [createRegion(SECRET_RECT)] }), SECRET_RECT);
+
+    expect(getMeanColor(pixels)).toEqual([200, 100, 50, 255].map(value => expect.closeTo(value, -1)));
+    expect(getLumaDeviation(pixels)).toBeGreaterThan(4);
+});
+
+test('Classic fills a block with the mean of its pixels', () => {
+    const photo = createSecretPhoto('noise', () => true);
+    const blockRect = { x: 48, y: 24, width: 24, height: 24 };
+
+    const pixels = renderMosaic(photo, { styleId: 'classic', blockSizePx: 24, regions: [createRegion(blockRect)] });
+
+    const expectedColor = getMeanColor(cropPixels(readPixels(photo), blockRect));
+    expect(getPixel(pixels, 50, 30)).toEqual(expectedColor.map(value => expect.closeTo(value, -0.4)));
+    expect(getLumaDeviation(cropPixels(pixels, blockRect))).toBeCloseTo(0);
+});
+
+test('the export of a photo with a location holds no EXIF segment', async () => {
+    const jpegBytes = createGradientPhoto(SIZE).image.encodeToBytes(ImageFormat.JPEG, 90);
+    const gpsPointerDirectory = '0001 8825 0004 00000001 0000001a 00000000';
+    const gpsDirectory = '0001 0001 0002 00000002 4e000000 00000000';
+    const segmentHex = `ffe1 0034 457869660000 4d4d002a00000008 ${gpsPointerDirectory} ${gpsDirectory}`;
+    const segment = Buffer.from(segmentHex.replaceAll(' ', ''), 'hex');
+
+    const { bytes, thumbnail } = await exportPhotoFile(
+        new Uint8Array(Buffer.concat([jpegBytes.subarray(0, 2), segment, jpegBytes.subarray(2)])),
+    );
+
+    expect([segment, bytes, thumbnail.bytes].map(file => Buffer.from(file).includes('Exif'))).toEqual([true, false, false]);
+});

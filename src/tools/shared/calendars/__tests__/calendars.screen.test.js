@@ -1,0 +1,124 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { glassCalendarTool } from '~/tools/glassCalendar';
+import { photoCalendarTool } from '~/tools/photoCalendar';
+
+import {
+    addLibraryPhotos,
+    choosePhotos,
+    dragSlider,
+    getEditor,
+    getEditorState,
+    openTab,
+    openTool,
+    runWithPreviewFrame,
+    saveCreation,
+} from '../../../../../test/editor/editorActions';
+import { limitRenderSize } from '../../../../../test/editor/limitRenderSize';
+import { createScenePhoto, createSolidPhoto } from '../../../../../test/pixels/photoFactories';
+import { readPdf } from '../../../../../test/pixels/readPdf';
+import { pressControl, renderApp } from '../../../../../test/renderApp';
+import { createTestServices } from '../../../../../test/services/createTestServices';
+import { getMonthPhoto, MONTH_INDICES } from '../monthPhotos';
+
+const RENDER_EDGE_PX = 32;
+const MAY_INDEX = 4;
+
+async function openCalendarAtMay() {
+    const photos = ['red', 'lime', 'blue'].map(color => createSolidPhoto({ color }));
+    const app = await openTool(photoCalendarTool, { photos, maxRenderEdgePx: RENDER_EDGE_PX });
+    await openTab(app.user, 'Photos');
+    await pressControl(app.user, 'May', 'radio');
+    return app;
+}
+
+function listMonthFileNames() {
+    return MONTH_INDICES.map(monthIndex => getMonthPhoto(getEditorState().photos, monthIndex).fileName);
+}
+
+test('a PRO tile shows its lock and opens Support, then opens the tool after the purchase', async () => {
+    const services = createTestServices({ isSignedIn: true });
+    addLibraryPhotos(services, [createScenePhoto()]);
+    limitRenderSize(RENDER_EDGE_PX);
+    const { user } = await renderApp({ services });
+    const tile = await screen.findByRole('button', { name: 'Glass Calendar, needs PRO' });
+    expect(within(tile).getByText('PRO', { includeHiddenElements: true })).toBeOnTheScreen();
+
+    await user.press(tile);
+    await pressControl(user, /^Buy PRO/);
+    await choosePhotos(user, 1);
+
+    expect(screen.getByLabelText(`${glassCalendarTool.title} preview`)).toBeOnTheScreen();
+});
+
+test('the month, year, first weekday and paper are saved with the creation', async () => {
+    const { user, services } = await openCalendarAtMay();
+    const { year } = getEditorState().params;
+
+    await openTab(user, 'Month');
+    await pressControl(user, 'Next month');
+    await pressControl(user, 'Next year');
+    await pressControl(user, 'Sun', 'radio');
+    await openTab(user, 'Paper');
+    await pressControl(user, 'US Letter', 'radio');
+
+    const { params } = await saveCreation(user, services, 'This month');
+    expect(params).toMatchObject({ monthIndex: MAY_INDEX + 1, year: year + 1, firstWeekday: 0, paperSize: 'letter' });
+});
+
+test('Replace changes the photo of the shown month only', async () => {
+    const { user } = await openCalendarAtMay();
+    const previousFileNames = listMonthFileNames();
+
+    await pressControl(user, 'Replace');
+    await choosePhotos(user, 1);
+
+    expect(MONTH_INDICES.filter(index => listMonthFileNames()[index] !== previousFileNames[index])).toEqual([MAY_INDEX]);
+});
+
+test('Later swaps the photos of two months and follows the moved one', async () => {
+    const { user } = await openCalendarAtMay();
+    const [mayFileName, juneFileName] = listMonthFileNames().slice(MAY_INDEX);
+
+    await pressControl(user, 'Later');
+
+    expect(listMonthFileNames().slice(MAY_INDEX, MAY_INDEX + 2)).toEqual([juneFileName, mayFileName]);
+    expect(screen.getByRole('radio', { name: 'June' })).toBeChecked();
+});
+
+test('Crop applies to the photo of the shown month', async () => {
+    const { user } = await openCalendarAtMay();
+
+    await openTab(user, 'Crop');
+    await dragSlider('Zoom', 2);
+
+    expect(getEditorState().photos.map(photo => photo.crop?.zoom)).toEqual([undefined, 2, undefined]);
+});
+
+test('the month after December is January of the next year', async () => {
+    const { user } = await openCalendarAtMay();
+    const { year } = getEditorState().params;
+    await pressControl(user, 'December', 'radio');
+
+    await openTab(user, 'Month');
+    await pressControl(user, 'Next month');
+
+    expect(getEditorState().params).toMatchObject({ year: year + 1, monthIndex: 0 });
+});
+
+test("turning a page of the year's preview chooses that month", async () => {
+    const { user } = await openCalendarAtMay();
+    await runWithPreviewFrame(() => getEditor().session.updateView({ outputFormat: 'pdf' }));
+
+    await pressControl(user, 'Next page');
+
+    expect(screen.getByRole('radio', { name: 'June' })).toBeChecked();
+});
+
+test('Whole year saves a PDF of twelve pages', async () => {
+    const { user, services } = await openCalendarAtMay();
+
+    const creation = await saveCreation(user, services, 'Whole year');
+
+    expect(readPdf(await services.mediaStore.readFile(creation.outputUri)).pages).toHaveLength(12);
+});

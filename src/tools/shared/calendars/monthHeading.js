@@ -1,0 +1,37 @@
+import { format } from 'date-fns/format';
+
+import { FONT_FAMILIES } from '~/global/fonts';
+import { createPaint } from '~/graphics/paint';
+import { getPixelScale } from '~/graphics/passes';
+import { drawText } from '~/graphics/typography/text';
+
+const LINE_STYLE = { lineHeight: 1, verticalAlign: 'center', maxLineCount: 1 };
+const WORD_SPACING_RATIO = 0.22;
+const RULE_WIDTH_PX = 3;
+
+/** Draws a horizontal hairline from `x`, `y`. `paintOptions` are those of createPaint. */
+export function drawRule(canvas, { x, y, width }, paintOptions) {
+    canvas.drawRect({ x, y, width, height: Math.max(RULE_WIDTH_PX, 1 / getPixelScale()) }, createPaint(paintOptions));
+}
+
+/** Draws one line of display type and returns its metrics. It is bold unless `style` names another font. */
+export function drawHeading(canvas, text, rect, style) {
+    return drawText(canvas, text, rect, { ...LINE_STYLE, fontFamily: FONT_FAMILIES.heading, ...style });
+}
+
+/** Draws the month's number, 01 to 12, in a light weight. */
+export function drawMonthNumeral(canvas, monthStart, rect, style) {
+    drawHeading(canvas, format(monthStart, 'MM'), rect, { ...style, fontFamily: FONT_FAMILIES.headingLight });
+}
+
+/** Draws the name of the month in bold, followed by its year in a light weight. */
+export function drawMonthHeading(canvas, monthStart, rect, { fontSize, color, yearColor = color }) {
+    const { width } = drawHeading(canvas, format(monthStart, 'MMMM'), rect, { fontSize, color });
+    const yearOffset = width + fontSize * WORD_SPACING_RATIO;
+    const yearRect = { ...rect, x: rect.x + yearOffset, width: rect.width - yearOffset };
+    drawHeading(canvas, format(monthStart, 'yyyy'), yearRect, {
+        fontFamily: FONT_FAMILIES.headingLight,
+        fontSize,
+        color: yearColor,
+    });
+}

@@ -1,0 +1,36 @@
+import { FONT_FAMILIES } from '~/global/fonts';
+import { FOIL_COLORS } from '~/graphics/materials/foil';
+import { getPhotoLightness } from '~/graphics/photoColors';
+
+import { getOption } from '../getOption';
+
+export const SIZE_RANGE = { min: 0.1, max: 0.9 };
+
+export const SIGNATURE_FONTS = [
+    { id: 'script', title: 'Script', fontFamily: FONT_FAMILIES.script },
+    { id: 'pen', title: 'Pen', fontFamily: FONT_FAMILIES.handwriting },
+    { id: 'italic', title: 'Italic', fontFamily: FONT_FAMILIES.letterItalic },
+    { id: 'serif', title: 'Serif', fontFamily: FONT_FAMILIES.heading },
+];
+
+export const INKS = [
+    { id: 'white', title: 'White', color: '#FFFFFF', isLight: true },
+    { id: 'black', title: 'Black', color: '#17151A', isLight: false },
+    { id: 'gold', title: 'Gold', color: '#DDB55C', isLight: true, foilColors: FOIL_COLORS.gold },
+    { id: 'blue', title: 'Blue', color: '#16348C', isLight: false },
+    { id: 'red', title: 'Red', color: '#B01E1A', isLight: false },
+    { id: 'rose', title: 'Rose', color: '#FFC4CC', isLight: true },
+    { id: 'green', title: 'Green', color: '#14523A', isLight: false },
+];
+
+const BRIGHT_PHOTO_LIGHTNESS = 0.68;
+
+/** Returns the chosen one of INKS. */
+export function getInk({ inkId }) {
+    return getOption(INKS, inkId);
+}
+
+/** Returns black for a bright photo and white for any other. */
+export function selectDefaultInkId(photo) {
+    return getPhotoLightness([photo]) > BRIGHT_PHOTO_LIGHTNESS ? 'black' : 'white';
+}

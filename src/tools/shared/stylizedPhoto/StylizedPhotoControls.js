@@ -1,0 +1,18 @@
+import ControlTabs from '~/components/editor/ControlTabs';
+import SliderControl from '~/components/editor/SliderControl';
+import { PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
+
+import { MAX_STRENGTH } from './strength';
+
+const STRENGTH_TAB = {
+    id: 'strength',
+    title: 'Strength',
+    icon: 'tune-variant',
+    content: <SliderControl name="strength" label="Strength" min={0} max={MAX_STRENGTH} />,
+};
+const TABS = [STYLE_TAB, STRENGTH_TAB, PHOTOS_TAB];
+
+/** The controls of Photo Sketch and Photo Painting. */
+export default function StylizedPhotoControls() {
+    return <ControlTabs tabs={TABS} />;
+}

@@ -1,0 +1,171 @@
+import { runWithRenderTarget } from '~/graphics/passes';
+import { createShader, drawShader } from '~/graphics/shaders';
+import { FLOW_SKSL, renderFlow } from '~/graphics/stylization/flow';
+import { createSheet, renderPhotoLayer } from '~/graphics/stylization/sheet';
+import { photoPaintingTool } from '~/tools/photoPainting';
+import { photoSketchTool } from '~/tools/photoSketch';
+
+import {
+    cropPixels,
+    getLumaDeviation,
+    getMeanColor,
+    getMeanDifference,
+    getMeanLuma,
+    listLumas,
+} from '../../../../../test/pixels/measurePixels';
+import { createScenePhoto, createSolidPhoto, createTestPhoto } from '../../../../../test/pixels/photoFactories';
+import { drawPixels, readPixels, renderPixels } from '../../../../../test/pixels/renderPixels';
+
+const SIZE = { width: 48, height: 48 };
+const CENTER_RECT = { x: 8, y: 8, width: 32, height: 32 };
+const TOOLS = [photoSketchTool, photoPaintingTool];
+const STYLE_IDS = TOOLS.flatMap(tool => tool.styles.map(style => style.id));
+
+function renderStyle(styleId, photo, strength = 100) {
+    const tool = TOOLS.find(({ styles }) => styles.some(style => style.id === styleId));
+    return renderPixels(tool, { photos: [photo], params: { styleId, strength } });
+}
+
+function renderFlatColor(styleId, color) {
+    return cropPixels(renderStyle(styleId, createSolidPhoto({ ...SIZE, color })), CENTER_RECT);
+}
+
+function createGreyPhoto(getLevel) {
+    return createTestPhoto({ ...SIZE, getColor: (x, y) => Array(3).fill(getLevel(x, y)) });
+}
+
+function renderGreyLevels(styleId, getLevel) {
+    return renderStyle(styleId, createGreyPhoto(getLevel));
+}
+
+function getColumnLuma(pixels, x, width) {
+    return getMeanLuma(cropPixels(pixels, { ...CENTER_RECT, x, width }));
+}
+
+/** Returns how much the centre differs from itself when shifted, which is least along the direction of its strokes. */
+function getShiftDifference(pixels, shiftX, shiftY) {
+    const shiftedRect = { ...CENTER_RECT, x: CENTER_RECT.x + shiftX, y: CENTER_RECT.y + shiftY };
+    return getMeanDifference(cropPixels(pixels, CENTER_RECT), cropPixels(pixels, shiftedRect));
+}
+
+describe.each(['pencil', 'oil'])('%s strength', styleId => {
+    const photo = createScenePhoto({ width: 32, height: 24 });
+
+    test('0 returns the source pixels', () => {
+        expect(renderStyle(styleId, photo, 0)).toEqual(readPixels(photo));
+    });
+
+    test('moves further from the photo as it rises', () => {
+        const [low, middle, high] = [10, 50, 100].map(strength =>
+            getMeanDifference(renderStyle(styleId, photo, strength), readPixels(photo)),
+        );
+
+        expect(low).toBeLessThan(middle);
+        expect(middle).toBeLessThan(high);
+    });
+});
+
+describe.each(STYLE_IDS)('%s', styleId => {
+    test('keeps an edge in its place', () => {
+        const pixels = renderGreyLevels(styleId, x => (x < 24 ? 30 : 230));
+
+        expect(getColumnLuma(pixels, 26, 2) - getColumnLuma(pixels, 21, 2)).toBeGreaterThan(100);
+    });
+
+    test('renders a white photo of one pixel as a light pixel', () => {
+        expect(getMeanLuma(renderStyle(styleId, createSolidPhoto({ width: 1, height: 1, color: 'white' })))).toBeGreaterThan(
+            180,
+        );
+    });
+});
+
+test('a preview and an export lay their strokes on a sheet of the same size', () => {
+    const outputSize = { width: 4096, height: 3072 };
+
+    const previewSheet = runWithRenderTarget({ pixelScale: 750 / 4096 }, () => createSheet(outputSize));
+
+    expect(previewSheet.width).toBeCloseTo(createSheet(outputSize).width);
+});
+
+test.each([30, 90, 135])('strokes follow stripes that run at %i degrees', expectedDegrees => {
+    const DEGREES_SKSL = `${FLOW_SKSL}
+        uniform shader flowLayer;
+        half4 main(float2 position) {
+            float2 tangent = decodeTangent(flowLayer.eval(position));
+            return half4(degrees(atan(tangent.y, tangent.x)) / 255.0, 0.0, 0.0, 1.0);
+        }`;
+    const angle = (expectedDegrees * Math.PI) / 180;
+    const photo = createGreyPhoto((x, y) => 128 + 100 * Math.sin((y * Math.cos(angle) - x * Math.sin(angle)) / 2));
+    const sheet = { ...SIZE, pixelsPerUnit: 1 };
+
+    const pixels = drawPixels(SIZE, canvas => {
+        const flowLayer = renderFlow(sheet, renderPhotoLayer(sheet, photo));
+        drawShader(canvas, createShader(DEGREES_SKSL, {}, [flowLayer]), CENTER_RECT);
+    });
+
+    expect(getMeanColor(cropPixels(pixels, CENTER_RECT))[0]).toBeCloseTo(expectedDegrees, -1);
+});
+
+describe('Photo Sketch', () => {
+    test('Pencil leaves white as bare paper and builds darker tones in order', () => {
+        const [white, grey, black] = ['white', 'grey', 'black'].map(color => getMeanLuma(renderFlatColor('pencil', color)));
+
+        expect(white).toBeGreaterThan(240);
+        expect(grey).toBeLessThan(white - 20);
+        expect(black).toBeLessThan(100);
+    });
+
+    test('Pencil hatches a flat tone along the rising diagonal', () => {
+        const pixels = renderGreyLevels('pencil', () => 110);
+
+        expect(getShiftDifference(pixels, 1, 1)).toBeGreaterThan(1.5 * getShiftDifference(pixels, 1, -1));
+    });
+
+    test('Pencil widens the tonal range of a dark, flat photo', () => {
+        const pixels = renderGreyLevels('pencil', x => (x < 24 ? 40 : 70));
+
+        expect(getColumnLuma(pixels, 30, 10) - getColumnLuma(pixels, 8, 10)).toBeGreaterThan(60);
+    });
+
+    test('Ink outlines the boundary of two light areas and leaves both bare', () => {
+        const pixels = renderGreyLevels('ink', x => (x < 24 ? 215 : 255));
+
+        expect(getColumnLuma(pixels, 23, 1)).toBeLessThan(100);
+        expect(Math.min(getColumnLuma(pixels, 8, 8), getColumnLuma(pixels, 30, 8))).toBeGreaterThan(235);
+    });
+
+    test('Charcoal puts white chalk on toned paper', () => {
+        const pixels = renderGreyLevels('charcoal', () => 255);
+
+        expect(getColumnLuma(pixels, 0, 1)).toBeLessThan(215);
+        expect(Math.max(...listLumas(pixels))).toBeGreaterThan(230);
+    });
+
+    test.each([
+        ['pencil', false],
+        ['coloredPencil', true],
+    ])('%s keeps the hue of the photo: %s', (styleId, isHueExpected) => {
+        const [red, , blue] = getMeanColor(renderFlatColor(styleId, '#2060d0'));
+
+        expect(blue > red + 20).toBe(isHueExpected);
+    });
+});
+
+describe('Photo Painting', () => {
+    test.each(['oil', 'watercolor', 'gouache'])('%s keeps the hue of a flat colour and gives it texture', styleId => {
+        const pixels = renderFlatColor(styleId, '#c05030');
+
+        const [red, green, blue] = getMeanColor(pixels);
+        expect(red).toBeGreaterThan(green + 50);
+        expect(green).toBeGreaterThan(blue);
+        expect(getLumaDeviation(pixels)).toBeGreaterThan(1);
+    });
+
+    test('Watercolour leaves a highlight as bare paper', () => {
+        expect(getMeanLuma(renderFlatColor('watercolor', '#fcfcfc'))).toBeGreaterThan(243);
+    });
+
+    test('Gouache has no deep black', () => {
+        expect(Math.min(...listLumas(renderFlatColor('gouache', 'black')))).toBeGreaterThan(25);
+    });
+});

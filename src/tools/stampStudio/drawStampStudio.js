@@ -1,0 +1,43 @@
+import { formatDisplayDate } from '~/global/dates';
+import { drawClipped } from '~/graphics/canvasState';
+import { drawPaper } from '~/graphics/materials/paper';
+import { createPaint } from '~/graphics/paint';
+import { getOption } from '~/tools/shared/getOption';
+
+import { CLASSIC_STYLE } from './classicStyle';
+import { ENGRAVED_STYLE } from './engravedStyle';
+import { createStampOutline, getStampShape } from './stampShapes';
+
+export const STAMP_STYLES = [CLASSIC_STYLE, ENGRAVED_STYLE];
+
+// Without a darker rim, the teeth would disappear on a white background.
+const RIM_PAINT_OPTIONS = { color: '#6B5B40', opacity: 0.35, strokeWidth: 7, blurSigma: 3 };
+
+/** Returns the photo's frame in output pixels. */
+export function getStampPhotoFrame({ params }) {
+    return { photoIndex: 0, rect: getOption(STAMP_STYLES, params.styleId).getPhotoRect(getStampShape(params)) };
+}
+
+function getPrintedTexts({ inscription, denomination, postmarkDate }) {
+    return {
+        inscription: inscription.trim().toUpperCase() || 'POSTAGE',
+        denomination: denomination.trim(),
+        issueYear: formatDisplayDate(postmarkDate, 'yyyy'),
+    };
+}
+
+/** Draws the stamp. Its perforations stay transparent, and the postmark ends at its edge. */
+export function drawStampStudio(canvas, { photos, params }) {
+    const style = getOption(STAMP_STYLES, params.styleId);
+    const shape = getStampShape(params);
+    const outline = createStampOutline(shape, params.perforationSize);
+
+    drawPaper(canvas, outline, { color: style.paperColor, grainSize: 4 });
+    style.drawDesign(canvas, { photo: photos[0], shape, texts: getPrintedTexts(params), inkId: params.inkId });
+    drawClipped(canvas, outline, () => {
+        canvas.drawPath(outline, createPaint(RIM_PAINT_OPTIONS));
+        if (params.hasPostmark) {
+            style.drawCancellation(canvas, params, shape);
+        }
+    });
+}
