@@ -4,7 +4,8 @@ import { PREVIEW_URL } from '../../localConfig.js';
 import { findChromium } from './prerequisites.mjs';
 
 const OFFLINE_FLAGS = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--no-first-run'];
-const SOFTWARE_GPU_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'];
+// Only WebGL needs the software GPU. Chromium's CPU compositor draws the rest of a page faster.
+const SOFTWARE_GPU_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'];
 const ACTION_TIMEOUT_MS = 60_000;
 const NAVIGATION_TIMEOUT_MS = 300_000;
 
