@@ -47,7 +47,7 @@ async function startLetter(title) {
 
 afterEach(() => pressControl(page, 'Back'));
 
-test('acceptance check 3: three pages with bold and highlight reopen from Drafts in the real editor', async () => {
+test('three pages with bold and highlight reopen from Drafts in the real editor', async () => {
     await startLetter('Spring');
     await page.keyboard.insertText('Dear ');
     await typeWithMark('Bold', 'friend');

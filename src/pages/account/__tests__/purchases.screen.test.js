@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createEmulatorServices } from '../../dev/createEmulatorServices';
-import { createTestLetter } from '../letters/letterFactories';
-import { renderLetters } from '../letters/letterScreens';
-import { pressControl, renderApp, restartApp } from '../renderApp';
-import { createEmulatorAccount } from '../services/createEmulatorAccount';
-import { createEmulatorTestServices } from '../services/createEmulatorTestServices';
-import { signInThroughForm } from '../signInThroughForm';
+import { createEmulatorServices } from '../../../../dev/createEmulatorServices';
+import { createTestLetter } from '../../../../test/letters/letterFactories';
+import { renderLetters } from '../../../../test/letters/letterScreens';
+import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
+import { createEmulatorAccount } from '../../../../test/services/createEmulatorAccount';
+import { createEmulatorTestServices } from '../../../../test/services/createEmulatorTestServices';
+import { signInThroughForm } from '../../../../test/signInThroughForm';
 
-jest.mock('~/pages/letters/editor/dom/PaperEditor', () => require('../letters/FakePaperEditor'));
+jest.mock('~/pages/letters/editor/dom/PaperEditor', () => require('../../../../test/letters/FakePaperEditor'));
 
 afterEach(() => jest.restoreAllMocks());
 
