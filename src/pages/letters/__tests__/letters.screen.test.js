@@ -343,6 +343,21 @@ describe('the Share screen', () => {
         expect(await screen.findByText('Sign in as other@example.com to finish revoking it.')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Switch account' })).toBeOnTheScreen();
     });
+
+    test('deleting the local letters after Switch account leads back to the empty collection', async () => {
+        const { user } = await openShare(createSentLetter({ ownerId: 'other-user' }));
+        await revokeShownLetter(user);
+        await pressControl(user, 'Switch account');
+
+        await pressControl(user, 'Delete account');
+        await pressControl(user, 'Delete local letters too', 'checkbox');
+        await fillField(user, 'Password', TEST_ACCOUNT.password);
+        await pressControl(user, 'Delete my account');
+        await screen.findByRole('button', { name: 'Sign in' });
+        await pressControl(user, 'Back');
+
+        expect(await screen.findByText('No sent letters yet')).toBeOnTheScreen();
+    });
 });
 
 test('no request of a send and a read holds the key, the title or the body', async () => {

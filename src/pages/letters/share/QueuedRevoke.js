@@ -8,6 +8,7 @@ import { ROUTES } from '~/navigation/routes';
 import { revokeLetter } from '~/store/actions/letterDelivery';
 import { selectUser } from '~/store/reducers/account';
 
+import { returnToTab } from '../collection/letterTabs';
 import { getSenderName } from '../letterLabels';
 import InactiveLink from './InactiveLink';
 
@@ -21,11 +22,16 @@ export default function QueuedRevoke({ letter }) {
         ? 'It will be revoked as soon as Deckle is open and can connect.'
         : `Sign in as ${getSenderName(letter)} to finish revoking it.`;
 
-    const [retryRevoke, isRetrying] = useAsyncAction('retry revoke', async () => {
+    const [retryRevoke, isRetrying] = useAsyncAction('retryRevoke', async () => {
         if (!(await dispatch(revokeLetter(letter.id)))) {
             showErrorToast('That didn’t get through. Deckle will keep trying.');
         }
     });
+
+    // Settings can delete every local letter, so the screens that show this one are closed first.
+    function openSettings() {
+        returnToTab(navigation, 'sent', { name: ROUTES.settings });
+    }
 
     return (
         <>
@@ -35,7 +41,7 @@ export default function QueuedRevoke({ letter }) {
             ) : (
                 <AppButton
                     label={user ? 'Switch account' : 'Sign in'}
-                    onPress={() => navigation.navigate(user ? ROUTES.settings : ROUTES.signIn)}
+                    onPress={user ? openSettings : () => navigation.navigate(ROUTES.signIn)}
                 />
             )}
         </>
