@@ -7,7 +7,8 @@ import { AppError } from '~/errors/AppError';
  *   migrations  migrations[i] converts a record of schemaVersion i + 1 to the next version
  */
 
-function getRecordKey(recordType, id) {
+/** Returns the key under which a record is stored. */
+export function getRecordKey(recordType, id) {
     return `${recordType.kind}:${id}`;
 }
 
