@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TOOLS } from '~/tools/registry';
 
@@ -59,6 +59,21 @@ test('with limited access, newly selected photos replace the empty state', async
 
     expect(await screen.findByLabelText('Library photo, 1 Mar 2026')).toBeOnTheScreen();
     expect(services.photoLibrary.getSelectMoreCount()).toBe(1);
+});
+
+test('a listing that fails after a newer one has succeeded does not hide the photos', async () => {
+    let failFirstListing;
+    const firstListing = new Promise((resolve, reject) => (failFirstListing = reject));
+    const { services } = await openPicker(({ photoLibrary }) => {
+        jest.spyOn(photoLibrary, 'listPhotos').mockReturnValueOnce(firstListing);
+    });
+    await waitFor(() => expect(services.photoLibrary.listPhotos).toHaveBeenCalled());
+    act(() => addLibraryPhotos(services, PHOTOS));
+    await screen.findAllByLabelText(/^Library photo/);
+
+    await act(async () => failFirstListing(new Error('query failed')));
+
+    expect(screen.getAllByLabelText(/^Library photo/)).toHaveLength(PHOTOS.length);
 });
 
 test('photos open in the order of their selection, up to the tool’s limit', async () => {

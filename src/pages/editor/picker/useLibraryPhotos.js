@@ -5,6 +5,16 @@ import { useServices } from '~/global/ServicesContext';
 
 const PAGE_SIZE = 120;
 
+async function loadNextPage(photoLibrary, loadedAssets) {
+    try {
+        const page = await photoLibrary.listPhotos({ offset: loadedAssets.length, limit: PAGE_SIZE });
+        return { assets: [...loadedAssets, ...page], hasMore: page.length === PAGE_SIZE };
+    } catch (error) {
+        logError('listPhotos', error);
+        return { assets: loadedAssets, error };
+    }
+}
+
 /** Returns the library's `assets` (null while loading) a page at a time, and lists them again when the library changes. */
 export function useLibraryPhotos() {
     const { photoLibrary } = useServices();
@@ -14,15 +24,8 @@ export function useLibraryPhotos() {
     useEffect(() => photoLibrary.subscribeToPhotoChanges(() => setRequest({ loadedAssets: [] })), [photoLibrary]);
 
     useEffect(() => {
-        const { loadedAssets } = request;
         let isCurrent = true;
-        photoLibrary.listPhotos({ offset: loadedAssets.length, limit: PAGE_SIZE }).then(
-            page => isCurrent && setResult({ assets: [...loadedAssets, ...page], hasMore: page.length === PAGE_SIZE }),
-            listError => {
-                logError('listPhotos', listError);
-                setResult({ assets: loadedAssets, error: listError });
-            },
-        );
+        loadNextPage(photoLibrary, request.loadedAssets).then(result => isCurrent && setResult(result));
         return () => {
             isCurrent = false;
         };
