@@ -50,5 +50,5 @@ export function createBrowserCamera() {
 }
 
 const styles = StyleSheet.create({
-    buttonContainer: { position: 'absolute', top: '10%', alignSelf: 'center' },
+    buttonContainer: { position: 'absolute', top: '13%', alignSelf: 'center' },
 });

@@ -126,7 +126,7 @@ async function captureBackup({ page, captureScreen }) {
     const buffer = await readFile(await download.path());
     await fileChooser.setFiles({ name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer });
     await pressControl(page, 'Restore');
-    await page.getByText("That passphrase doesn't open this backup").waitFor();
+    await page.getByText('open this backup').waitFor();
     await captureScreen('restore');
 }
 

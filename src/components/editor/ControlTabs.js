@@ -53,7 +53,10 @@ function TabContent({ isKeyboardVisible, children }) {
     );
 }
 
-/** The panel under the canvas. Each of `tabs` is `{ id, title, icon, content, isTall }`; only one content is mounted. */
+/**
+ * The panel under the canvas. Each of `tabs` is `{ id, title, icon, content }`, and only one content is mounted. A tab that
+ * `isTall` gets the tall panel, and one that `shouldFitContent` gets as much of it as it needs.
+ */
 export default function ControlTabs({ tabs }) {
     const { session } = useEditor();
     const { colors } = useTheme();
@@ -63,10 +66,11 @@ export default function ControlTabs({ tabs }) {
     const tabId = useEditorState(state => state.view.tabId);
     const selectedTab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
     const height = selectedTab.isTall && !isKeyboardVisible ? tallPanelHeight : panelHeight;
+    const heightStyle = selectedTab.shouldFitContent ? { minHeight: panelHeight, maxHeight: tallPanelHeight } : { height };
 
     return (
         <View style={[styles.section, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-            <View style={{ height }}>
+            <View style={heightStyle}>
                 <TabContent key={selectedTab.id} isKeyboardVisible={isKeyboardVisible}>
                     {selectedTab.content}
                 </TabContent>

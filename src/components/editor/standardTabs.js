@@ -4,4 +4,4 @@ import StylePicker from './StylePicker';
 
 export const STYLE_TAB = { id: 'style', title: 'Style', icon: 'palette-swatch-outline', content: <StylePicker /> };
 export const PHOTOS_TAB = { id: 'photos', title: 'Photo', icon: 'image-outline', content: <PhotoStrip /> };
-export const CROP_TAB = { id: 'crop', title: 'Crop', icon: 'crop', content: <CropControls />, isTall: true };
+export const CROP_TAB = { id: 'crop', title: 'Crop', icon: 'crop', content: <CropControls />, shouldFitContent: true };

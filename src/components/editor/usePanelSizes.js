@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { LARGE_FONT_SCALE } from '~/global/theme';
 
 const SHORT_SCREEN_HEIGHT = 700;
-const SHORT_SCREEN_SIZES = { panelHeight: 120, tallPanelHeight: 200, styleThumbnailSize: 56, photoThumbnailSize: 48 };
+const SHORT_SCREEN_SIZES = { panelHeight: 120, tallPanelHeight: 216, styleThumbnailSize: 56, photoThumbnailSize: 48 };
 const REGULAR_SIZES = { panelHeight: 168, tallPanelHeight: 290, styleThumbnailSize: 74, photoThumbnailSize: 68 };
 
 /** Returns the sizes of the control panel in points. Its height is fixed, so the canvas keeps its size from tab to tab. */
