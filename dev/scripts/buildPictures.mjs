@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { buildAppIcons } from '../pictures/appIcons.mjs';
 import { buildTilePictures } from '../pictures/tilePictures.mjs';
-import { launchBrowser } from './lib/browser.mjs';
+import { runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { ensurePreview } from './lib/metro.mjs';
 import { REPOSITORY_DIRECTORY, runWithProcessCleanup } from './lib/processes.mjs';
@@ -20,17 +20,14 @@ async function buildPictures() {
     }
     await ensurePreview();
 
-    const browser = await launchBrowser();
-    try {
+    await runWithBrowser(async browser => {
         await buildAppIcons(browser, ASSET_DIRECTORY);
         await buildTilePictures(browser, {
             sampleDirectory: values['sample-directory'],
             outputDirectory: path.join(ASSET_DIRECTORY, 'tiles'),
             tileIds: values.tile,
         });
-    } finally {
-        await browser.close();
-    }
+    });
 }
 
 runCommand(() => runWithProcessCleanup(buildPictures));

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { launchBrowser } from './lib/browser.mjs';
+import { runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { openGallery } from './lib/galleryPage.mjs';
 import { ensurePreview } from './lib/metro.mjs';
@@ -65,12 +65,7 @@ async function writeGallery(browser, { photoPaths, outputDirectory, toolIds, sty
 async function runGallery() {
     const options = parseOptions();
     await ensurePreview();
-    const browser = await launchBrowser();
-    try {
-        await writeGallery(browser, options);
-    } finally {
-        await browser.close();
-    }
+    await runWithBrowser(browser => writeGallery(browser, options));
 }
 
 runCommand(() => runWithProcessCleanup(runGallery));

@@ -2,7 +2,7 @@ import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { launchBrowser, openPreview } from './lib/browser.mjs';
+import { openPreview, runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { ensureEmulators } from './lib/emulators.mjs';
 import { ensurePreview } from './lib/metro.mjs';
@@ -103,15 +103,12 @@ async function captureScreenshots() {
     await mkdir(options.outputDirectory, { recursive: true });
     await Promise.all([ensureEmulators(), ensurePreview()]);
 
-    const browser = await launchBrowser();
-    try {
+    await runWithBrowser(async browser => {
         const photos = await loadPhotos(browser, options.photoDirectory);
         for (const flowName of options.flowNames) {
             await runFlow(flowName, { ...options, browser, photos });
         }
-    } finally {
-        await browser.close();
-    }
+    });
 }
 
 runCommand(() => runWithProcessCleanup(captureScreenshots));

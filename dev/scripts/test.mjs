@@ -1,6 +1,6 @@
 import os from 'node:os';
 
-import { launchBrowser, openPreview } from './lib/browser.mjs';
+import { openPreview, runWithBrowser } from './lib/browser.mjs';
 import { runCommand } from './lib/command.mjs';
 import { ensureEmulators } from './lib/emulators.mjs';
 import { ensurePreview } from './lib/metro.mjs';
@@ -17,9 +17,7 @@ function runJestProjects(projectNames, workerCount) {
 
 // Metro builds a bundle on its first request, which takes longer than a test's timeout.
 async function buildPreviewBundle() {
-    const browser = await launchBrowser();
-    await openPreview(browser);
-    await browser.close();
+    await runWithBrowser(openPreview);
 }
 
 async function runTests() {

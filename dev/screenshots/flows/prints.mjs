@@ -1,23 +1,14 @@
 import { importSource } from '../../scripts/lib/importSource.mjs';
-import { dragOnCanvas, openTool, saveCreation } from '../editorActions.mjs';
+import { discardEdit, dragOnCanvas, openTool, saveCreation } from '../editorActions.mjs';
 import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
 
 const { default: signatureSample } = await importSource('dev/samples/customSignature.js');
 const { default: backSample } = await importSource('dev/samples/photoBack.js');
 const { PAD_SIZE } = await importSource('src/tools/shared/signatures/strokes.js');
 
-function openTab(page, name) {
-    return page.getByRole('tab', { name }).click();
-}
-
 async function fillField(page, name, text) {
-    await openTab(page, name);
+    await pressControl(page, name, 'tab');
     await page.getByRole('textbox', { name }).fill(text);
-}
-
-async function discardEdit(page) {
-    await pressControl(page, 'Back');
-    await pressControl(page, /^Discard/);
 }
 
 async function drawSampleSignature(page) {
@@ -49,7 +40,7 @@ async function captureSignatures({ page, captureScreen }) {
     await page.getByRole('radio', { name: 'Type' }).click();
     await page.getByRole('textbox', { name: 'Signature' }).fill(signatureSample.params.signatureText);
     await captureScreen('bubble-typed');
-    await openTab(page, 'Position');
+    await pressControl(page, 'Position', 'tab');
     await dragOnCanvas(page, [
         { x: 0.8, y: 0.6 },
         { x: 0.6, y: 0.5 },
@@ -69,7 +60,7 @@ async function capturePhotoBack({ page, captureScreen }) {
     await openTool(page, 'Photo Backs', [2]);
     await fillField(page, 'Notes', backSample.params.notes);
     await captureScreen('back-notes');
-    await openTab(page, 'Layout');
+    await pressControl(page, 'Layout', 'tab');
     await page.getByRole('radio', { name: 'PDF' }).click();
     await captureScreen('back-duplex');
 }

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { getReaderUrl } from '../../localConfig.js';
 import { createPhonePage } from '../../scripts/lib/browser.mjs';
 import { importSource } from '../../scripts/lib/importSource.mjs';
-import { pressControl } from '../previewActions.mjs';
+import { pressControl, signUpAccount } from '../previewActions.mjs';
 
 const { default: SAMPLE_LETTER } = await importSource('dev/samples/letter.json');
 const { changeKeyCharacter, prepareSharedLetter } = await importSource('test/letters/publishLetter.js');
@@ -29,8 +27,7 @@ async function sendSampleLetter(page, ownerId, themeIds) {
 }
 
 async function createLinks(page) {
-    const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
-    const { uid } = await page.evaluate(credential => window.services.auth.signUp(credential), login);
+    const { uid } = await signUpAccount(page);
     const letters = await Promise.all(THEME_VARIANTS.map(themeIds => sendSampleLetter(page, uid, themeIds)));
     const revokedLetter = await sendSampleLetter(page, uid);
     await page.evaluate(id => window.services.sharedLetters.revokeSharedLetter(id), revokedLetter.id);

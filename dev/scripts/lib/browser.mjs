@@ -14,6 +14,16 @@ export function launchBrowser() {
     return chromium.launch({ executablePath: findChromium(), args: [...OFFLINE_FLAGS, ...SOFTWARE_GPU_FLAGS] });
 }
 
+/** Runs `task(browser)` in a new Chromium, and closes it afterwards. */
+export async function runWithBrowser(task) {
+    const browser = await launchBrowser();
+    try {
+        return await task(browser);
+    } finally {
+        await browser.close();
+    }
+}
+
 /** Opens a blank phone-sized page with its own storage. `contextOptions` are Playwright's. */
 export async function createPhonePage(browser, contextOptions = {}) {
     const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-GB', ...contextOptions });
