@@ -2,8 +2,8 @@ import { clampCrop, DEFAULT_CROP, getPhotoRect } from '~/graphics/photoPlacement
 
 export const MAX_CROP_ZOOM = 5;
 
-// Below this fraction of the photo, an axis has no room to move.
-const MIN_SLACK_FRACTION = 0.001;
+// Below this fraction of the photo, an axis cannot be moved.
+const MIN_RANGE_FRACTION = 0.001;
 
 /** Returns the photo's crop with `changes` applied, limited so that the photo still covers `frame.rect`. */
 export function adjustCrop(photo, frame, changes) {
@@ -29,8 +29,8 @@ function getMinCenter(photo, frame, axisName) {
 /** Returns where the frame lies along `axisName` ('centerX' or 'centerY'): 0 at one edge of the photo, 1 at the other. */
 export function getCropPosition(photo, frame, axisName) {
     const minCenter = getMinCenter(photo, frame, axisName);
-    const slack = 1 - 2 * minCenter;
-    return slack < MIN_SLACK_FRACTION ? null : (adjustCrop(photo, frame)[axisName] - minCenter) / slack;
+    const centerRange = 1 - 2 * minCenter;
+    return centerRange < MIN_RANGE_FRACTION ? null : (adjustCrop(photo, frame)[axisName] - minCenter) / centerRange;
 }
 
 /** Returns the crop whose getCropPosition along `axisName` is `position`. */

@@ -40,7 +40,7 @@ function GestureSurface({ layout, zoom, onZoomChange, interaction, renderContent
  */
 export default function ZoomableArea({ contentSize, testID, ...surfaceProps }) {
     const [bounds, setBounds] = useState(null);
-    const hasRoom = bounds !== null && bounds.width > 0 && bounds.height > 0;
+    const hasArea = bounds !== null && bounds.width > 0 && bounds.height > 0;
 
     function handleLayout({ nativeEvent }) {
         setBounds(insetRect(createRect(nativeEvent.layout), SPACING.md));
@@ -48,7 +48,7 @@ export default function ZoomableArea({ contentSize, testID, ...surfaceProps }) {
 
     return (
         <View testID={testID} onLayout={handleLayout} style={styles.area}>
-            {hasRoom && contentSize && <GestureSurface layout={{ contentSize, bounds }} {...surfaceProps} />}
+            {hasArea && contentSize && <GestureSurface layout={{ contentSize, bounds }} {...surfaceProps} />}
         </View>
     );
 }

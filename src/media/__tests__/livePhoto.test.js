@@ -185,7 +185,7 @@ describe('timeline', () => {
                 expect(frameIndexes.length).toBeGreaterThanOrEqual(30);
                 expect(frameIndexes.length).toBeLessThanOrEqual(90);
             }),
-            { numRuns: 12 },
+            { seed: 1, numRuns: 12 },
         );
     });
 

@@ -15,7 +15,7 @@ function getPocketColors({ dark, colors }) {
         : { backgroundColor: colors.primary, color: colors.onPrimary, borderColor: colors.primaryContainer };
 }
 
-function TuckedTicket({ creation }) {
+function ClippedTicket({ creation }) {
     const aspectRatio = creation.width / creation.height;
 
     return (
@@ -37,7 +37,7 @@ export default function WalletPocket({ stub, onPress }) {
 
     return (
         <Touchable aria-label={label} onPress={onPress} style={styles.row}>
-            {creation && <TuckedTicket creation={creation} />}
+            {creation && <ClippedTicket creation={creation} />}
             <View style={[styles.pocket, { backgroundColor, boxShadow: `0 -4px 8px -5px ${theme.colors.shadow}` }]}>
                 <View style={[styles.stitching, { borderColor }]}>
                     <View style={styles.texts}>

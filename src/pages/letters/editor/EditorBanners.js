@@ -34,7 +34,7 @@ export default function EditorBanners({ autosave, pages }) {
             {pages.removedPageIndex !== null && (
                 <Banner message={`Page ${pages.removedPageIndex + 1} removed`}>
                     <AppButton mode="text" label="Undo" onPress={pages.undoRemoval} />
-                    <AppIconButton icon="close" label="Dismiss" onPress={pages.forgetRemovals} />
+                    <AppIconButton icon="close" label="Dismiss" onPress={pages.clearRemovals} />
                 </Banner>
             )}
         </>

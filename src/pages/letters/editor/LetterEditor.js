@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -6,6 +6,7 @@ import AppButton from '~/components/AppButton';
 import ConfirmDialog from '~/components/ConfirmDialog';
 import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
 import KeyboardScreen from '~/components/KeyboardScreen';
+import ScreenHeader from '~/components/ScreenHeader';
 import { useAsyncAction } from '~/components/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast, showToast } from '~/global/toast';
@@ -48,24 +49,15 @@ export default function LetterEditor({ navigation, route }) {
         }
     }
 
-    async function fileAsPrivate(values) {
+    async function saveAsPrivate(values) {
         await dispatch(saveLetter({ letterId, values, shouldKeepPrivate: true }));
         showToast('Letter kept private');
         returnToTab(navigation, 'private');
     }
 
     const submitForm = onValid => letterForm.handleSubmit(onValid, showFirstError)();
-    const [keepPrivate] = useAsyncAction('keep private', () => submitForm(fileAsPrivate));
+    const [keepPrivate] = useAsyncAction('keepPrivate', () => submitForm(saveAsPrivate));
     const sendFlow = useSendFlow({ letterId, isPrivate: status === 'private', themeIds, submitForm });
-
-    useLayoutEffect(() => {
-        navigation.setOptions({
-            title: TITLES_BY_STATUS[status] ?? 'New letter',
-            headerRight: () => (
-                <AppButton isInHeader mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
-            ),
-        });
-    }, [navigation, status]);
 
     // The stored status decides, because a send can complete just as it is cancelled, and a sent letter is read-only.
     useEffect(() => {
@@ -76,6 +68,9 @@ export default function LetterEditor({ navigation, route }) {
 
     return (
         <KeyboardScreen>
+            <ScreenHeader title={TITLES_BY_STATUS[status] ?? 'New letter'}>
+                <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
+            </ScreenHeader>
             <EditorBanners autosave={autosave} pages={pages} />
             <EditorPaper
                 letterForm={letterForm}

@@ -78,6 +78,6 @@ export function usePages({ getValues, setField }) {
         addPage: () => insertPage({ ...createEmptyPage(), key: crypto.createUuid() }, currentPage.index + 1),
         removePage,
         undoRemoval,
-        forgetRemovals: () => setRemoval(null),
+        clearRemovals: () => setRemoval(null),
     };
 }

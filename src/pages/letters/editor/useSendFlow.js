@@ -52,8 +52,8 @@ export function useSendFlow({ letterId, isPrivate, themeIds, submitForm }) {
         }
     }
 
-    const [startSend] = useAsyncAction('start send', () => submitForm(openSheet), failureMessages);
-    const [runUpload, isSending] = useAsyncAction('send letter', uploadLetter, failureMessages);
+    const [startSend] = useAsyncAction('startSend', () => submitForm(openSheet), failureMessages);
+    const [runUpload, isSending] = useAsyncAction('sendLetter', uploadLetter, failureMessages);
 
     function confirmSend(expiryDays) {
         runIfUnlocked({ isPro: Boolean(lockedTheme) }, () => runUpload(expiryDays));

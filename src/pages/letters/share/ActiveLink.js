@@ -43,9 +43,9 @@ export default function ActiveLink({ letter }) {
         shareKey: letter.shareKey,
     });
 
-    const [shareLink] = useAsyncAction('share link', () => services.sharing.shareText(link));
-    const [saveQr, isSavingQr] = useAsyncAction('save QR card', () => saveQrCard(services, letter, link));
-    const [copyLink] = useAsyncAction('copy link', async () => {
+    const [shareLink] = useAsyncAction('shareLink', () => services.sharing.shareText(link));
+    const [saveQr, isSavingQr] = useAsyncAction('saveQrCard', () => saveQrCard(services, letter, link));
+    const [copyLink] = useAsyncAction('copyLink', async () => {
         await services.clipboard.copyText(link);
         showToast('Link copied');
     });

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
 import ConfirmDialog from '~/components/ConfirmDialog';
 import ScrollScreen from '~/components/ScrollScreen';
 import { useServices } from '~/global/ServicesContext';
+import { subscribeToForeground } from '~/global/subscribeToForeground';
 import { refreshSentLetter, revokeLetter } from '~/store/actions/letterDelivery';
 import { selectIsRevokeQueued, selectLetterById } from '~/store/reducers/letters';
 
@@ -35,9 +35,8 @@ export default function LetterShare({ route }) {
 
     useEffect(() => {
         const refreshLetter = () => dispatch(refreshSentLetter(letterId));
-        const subscription = AppState.addEventListener('change', appState => appState === 'active' && refreshLetter());
         refreshLetter();
-        return () => subscription.remove();
+        return subscribeToForeground(refreshLetter);
     }, [dispatch, letterId]);
 
     async function confirmRevoke() {

@@ -1,6 +1,6 @@
 import { useEffect, useId, useRef, useState } from 'react';
 
-// Room for a title that is too long to be shortened in place, but not for a pasted book.
+// Far above MAX_TITLE_LENGTH, so that the user can shorten a long title. Only a very large paste is refused.
 const MAX_INPUT_LENGTH = 2000;
 
 /** The title on the first page. It wraps like the reader's heading, and Return moves on to the text. */
