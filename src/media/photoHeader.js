@@ -14,7 +14,8 @@ export function assertPhotoSize({ width, height }) {
     }
 }
 
-function parseHeader(bytes) {
+/** Returns the `{ type, width, height }` in an image's header, or null. */
+export function parsePhotoHeader(bytes) {
     try {
         return imageSize(bytes);
     } catch {
@@ -30,7 +31,7 @@ export function readPhotoHeader(bytes) {
     if (bytes.length === 0) {
         throw new AppError('photo-empty', 'bytes.length is 0');
     }
-    const header = parseHeader(bytes);
+    const header = parsePhotoHeader(bytes);
     if (header) {
         assertPhotoSize(header);
     }

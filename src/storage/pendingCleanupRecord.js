@@ -1,4 +1,11 @@
-/** Exists while media files and their records may disagree. A launch that finds it looks for unreferenced files. */
-export const PENDING_CLEANUP_RECORD = { kind: 'pendingCleanup', fieldTypes: { id: 'string' }, migrations: [] };
+/**
+ * Exists while media files and their records may disagree. `creationIds` are the creations whose export or delete has
+ * started and not finished, which tells their leftover files from those of a creation whose record was lost.
+ */
+export const PENDING_CLEANUP_RECORD = {
+    kind: 'pendingCleanup',
+    fieldTypes: { id: 'string', creationIds: 'array' },
+    migrations: [],
+};
 
 export const PENDING_CLEANUP_ID = 'media';

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -11,6 +11,7 @@ import StatusMessage from '~/components/StatusMessage';
 import { useSelection } from '~/components/useSelection';
 import { ROUTES } from '~/navigation/routes';
 import { useBackListener } from '~/navigation/useBackListener';
+import { recoverLostCreations } from '~/store/actions/fileCleanup';
 import { updateSettings } from '~/store/actions/settings';
 import { creationCollection } from '~/store/reducers/collections';
 
@@ -29,7 +30,7 @@ function SelectionActions({ selectedIds, onSelectAll, onEnd }) {
     return (
         <BottomBar>
             <ScreenHeader title={`${selectedIds.length} selected`}>
-                <AppButton mode="text" label="Done" onPress={onEnd} />
+                <AppButton isInHeader mode="text" label="Done" onPress={onEnd} />
             </ScreenHeader>
             <ControlRow>
                 <AppButton mode="tonal" label="Select all" onPress={onSelectAll} />
@@ -96,7 +97,7 @@ function CreationBrowser({ creations }) {
                 />
             ) : (
                 <ScreenHeader title="Album">
-                    <AppButton mode="text" label="Select" onPress={() => setSelectedItems([])} />
+                    <AppButton isInHeader mode="text" label="Select" onPress={() => setSelectedItems([])} />
                 </ScreenHeader>
             )}
         </>
@@ -125,7 +126,12 @@ function EmptyAlbum() {
 }
 
 export default function Album() {
+    const dispatch = useDispatch();
     const creations = useSelector(creationCollection.selectAll);
+
+    useEffect(() => {
+        dispatch(recoverLostCreations());
+    }, [dispatch]);
 
     return (
         <RecordLoader collection={creationCollection} itemName="creation">

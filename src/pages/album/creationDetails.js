@@ -2,8 +2,8 @@ import { formatDisplayDate } from '~/global/dates';
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
 import { findTool } from '~/tools/registry';
 
-// Pages that make creations without being registry tools.
-const PAGE_TITLES = { livePhoto: 'Live Photo' };
+// Values of a creation's `tool` that are not in the registry.
+const PAGE_TITLES = { livePhoto: 'Live Photo', recovered: 'Recovered' };
 
 /** Returns the user's name for the tool or page `toolId` that made a creation. */
 export function getToolTitle(toolId) {
@@ -27,6 +27,9 @@ export function getVideoFileName({ extraUris }) {
 
 /** Describes a file, as in "JPEG · 2048 × 1536 px" or "PDF · 12 pages". */
 export function describeOutput({ format, width, height, pageCount }) {
+    if (format === 'pdf' && !pageCount) {
+        return 'PDF';
+    }
     const pageText = pageCount === 1 ? '1 page' : `${pageCount} pages`;
     return `${format.toUpperCase()} · ${format === 'pdf' ? pageText : `${width} × ${height} px`}`;
 }

@@ -52,9 +52,9 @@ export function saveCreation(request) {
     return async (dispatch, getState, { cacheStore, keyValueStore, mediaStore }) => {
         const creation = createCreation(request);
         const writes = [{ recordType: CREATION_RECORD, record: creation }, ...(request.createRecords?.(creation) ?? [])];
-        const newSourceFileNames = await listMissingFileNames(mediaStore, creation.sourceUris);
 
-        await runWithPendingCleanup(keyValueStore, async () => {
+        async function writeCreation() {
+            const newSourceFileNames = await listMissingFileNames(mediaStore, creation.sourceUris);
             try {
                 await saveOutputFiles(mediaStore, creation, request);
                 for (const fileName of newSourceFileNames) {
@@ -68,7 +68,9 @@ export function saveCreation(request) {
                 }
                 throw error;
             }
-        });
+        }
+
+        await dispatch(runWithPendingCleanup([creation.id], writeCreation));
         return creation;
     };
 }
@@ -93,7 +95,7 @@ function selectUnusedSourceFileNames(state, deletedCreations) {
 
 /** Deletes creations with their ticket stubs, stamps and unfinished edits in one write, and then their files. */
 export function deleteCreations(creationIds) {
-    return async (dispatch, getState, { keyValueStore, mediaStore }) => {
+    return async (dispatch, getState, { mediaStore }) => {
         const idSet = new Set(creationIds);
         const creations = (await dispatch(listRecords(creationCollection))).filter(creation => idSet.has(creation.id));
         const ticketStubs = filterLinkedRecords(await dispatch(listRecords(ticketStubCollection)), creationIds);
@@ -105,10 +107,12 @@ export function deleteCreations(creationIds) {
             ...createRemovals(stampCollection.recordType, stamps),
         ];
 
-        await runWithPendingCleanup(keyValueStore, async () => {
-            await dispatch(deleteRecords(removals));
-            await deleteFiles(mediaStore, creations.flatMap(listOutputFileNames));
-            await deleteFiles(mediaStore, selectUnusedSourceFileNames(getState(), creations));
-        });
+        await dispatch(
+            runWithPendingCleanup(creationIds, async () => {
+                await dispatch(deleteRecords(removals));
+                await deleteFiles(mediaStore, creations.flatMap(listOutputFileNames));
+                await deleteFiles(mediaStore, selectUnusedSourceFileNames(getState(), creations));
+            }),
+        );
     };
 }

@@ -1,9 +1,8 @@
 import { AppError } from '~/errors/AppError';
-import { logError } from '~/global/logger';
 import { importPhoto } from '~/media/importPhoto';
-import { CREATION_RECORD } from '~/storage/creationRecord';
-import { readRecord, removeRecords, writeRecords } from '~/storage/records';
-import { listPhotoFileNames, UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
+import { readOrQuarantineRecord } from '~/storage/quarantine';
+import { removeRecords, writeRecords } from '~/storage/records';
+import { checkWorkExported, listPhotoFileNames, UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
 
 import { deleteFiles } from './fileCleanup';
 
@@ -18,29 +17,14 @@ async function filterAvailablePhotos(services, sourceCreation, photos) {
     return photos.filter((_, index) => flagsByPhoto[index].every(Boolean));
 }
 
-async function readUnfinishedWork(keyValueStore, workId) {
-    try {
-        const work = await readRecord(keyValueStore, UNFINISHED_WORK_RECORD, workId);
-        const isExported = work !== null && (await readRecord(keyValueStore, CREATION_RECORD, work.creationId)) !== null;
-        return isExported ? null : work;
-    } catch (error) {
-        // A damaged record must not lock the user out of the tool.
-        if (error.code !== 'record-unreadable') {
-            throw error;
-        }
-        logError('readUnfinishedWork', error);
-        return null;
-    }
-}
-
 /**
  * Resolves with the unfinished work `workId`, or null. The system can empty the cache, so its `photos` are those whose
  * files still exist, and `missingPhotoCount` counts the others.
  */
 export function loadUnfinishedWork(workId, sourceCreation) {
     return async (dispatch, getState, services) => {
-        const work = await readUnfinishedWork(services.keyValueStore, workId);
-        if (!work) {
+        const work = await readOrQuarantineRecord(services.keyValueStore, UNFINISHED_WORK_RECORD, workId);
+        if (!work || (await checkWorkExported(services.keyValueStore, work))) {
             return null;
         }
         const photos = await filterAvailablePhotos(services, sourceCreation, work.photos);

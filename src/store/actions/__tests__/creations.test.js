@@ -4,12 +4,13 @@ import { STAMP_RECORD } from '~/storage/stampRecord';
 import { listPhotoFileNames } from '~/storage/unfinishedWorkRecord';
 import { createStore } from '~/store/createStore';
 
+import { createScenePhoto } from '../../../../test/pixels/photoFactories';
 import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
 import { deleteCreations, saveCreation } from '../creations';
 import { deleteUnreferencedFiles } from '../fileCleanup';
 import { discardUnfinishedWork, loadUnfinishedWork, saveUnfinishedWork } from '../unfinishedWork';
 
-const BYTES = Uint8Array.of(1, 2, 3);
+const BYTES = createScenePhoto({ width: 4, height: 3 }).image.encodeToBytes();
 const PHOTO = { fileName: 'photo.jpg', previewFileName: 'photo-preview.jpg' };
 const WORK_ID = 'stampStudio';
 const WRITE_METHODS = [
@@ -24,7 +25,7 @@ function runThunk(services, thunk) {
     return createStore(services).dispatch(thunk);
 }
 
-function saveStamp(services, id) {
+function createStampThunk(id) {
     const createRecords = ({ createdAt }) => [
         {
             recordType: STAMP_RECORD,
@@ -33,10 +34,11 @@ function saveStamp(services, id) {
     ];
     const output = { bytes: BYTES, format: 'png', width: 1, height: 1, thumbnail: { bytes: BYTES, format: 'png' } };
     const extraFiles = { video: { bytes: BYTES, extension: 'mov' } };
-    return runThunk(
-        services,
-        saveCreation({ id, toolId: WORK_ID, params: {}, photos: [PHOTO], output, extraFiles, createRecords }),
-    );
+    return saveCreation({ id, toolId: WORK_ID, params: {}, photos: [PHOTO], output, extraFiles, createRecords });
+}
+
+function saveStamp(services, id) {
+    return runThunk(services, createStampThunk(id));
 }
 
 async function exportWork(services) {
@@ -129,6 +131,24 @@ describe('export', () => {
         expect(mediaFileNames).toEqual([]);
     });
 
+    test('works when the pendingCleanup record is damaged', async () => {
+        const services = await createServicesWithWork();
+        services.keyValueStore.items.set('pendingCleanup:media', '{');
+
+        expect(await saveStamp(services, 'first')).toMatchObject({ id: 'first' });
+    });
+
+    test('keeps its sources when the creation that shares them is deleted meanwhile', async () => {
+        const services = await createServicesWithCreation();
+        const { saveFile } = services.mediaStore;
+        services.mediaStore.saveFile = (...args) => new Promise(setImmediate).then(() => saveFile(...args));
+        const { dispatch } = createStore(services);
+
+        await Promise.all([dispatch(createStampThunk('second')), dispatch(deleteCreations(['first']))]);
+
+        expect(await services.mediaStore.hasFile(PHOTO.fileName)).toBe(true);
+    });
+
     test('a failure keeps the sources that an earlier creation uses', async () => {
         const services = await createServicesWithCreation();
         const { mediaFileNames } = listStoredNames(services);
@@ -191,6 +211,48 @@ describe('launch cleanup', () => {
         await runThunk(services, deleteUnreferencedFiles()).unwrap();
 
         expect(listStoredNames(services)).toMatchObject({ mediaFileNames, cacheFileNames });
+    });
+
+    test('deletes the working copies of exported work although other work cannot be read', async () => {
+        const services = await createServicesWithWork();
+        await saveStamp(services, 'first');
+        services.keyValueStore.items.set('unfinishedWork:postcard', '{');
+
+        await runThunk(services, deleteUnreferencedFiles()).unwrap();
+
+        expect(listStoredNames(services).cacheFileNames).toEqual([]);
+    });
+
+    test('keeps the files of an export that is in progress', async () => {
+        const services = await createServicesWithWork();
+        let cleanup;
+        const store = createStore(
+            interceptWrites(services, async (writeIndex, runWrite) => {
+                await runWrite();
+                cleanup ??= services.mediaStore.files.size > 0 ? store.dispatch(deleteUnreferencedFiles()) : undefined;
+                await new Promise(setImmediate);
+            }),
+        );
+
+        await store.dispatch(createStampThunk('first'));
+        await cleanup.unwrap();
+
+        const expectedFileNames = listStoredNames(await createServicesWithCreation()).mediaFileNames;
+        expect(listStoredNames(services).mediaFileNames).toEqual(expectedFileNames);
+    });
+
+    test('gives an output whose record was lost a new one, and deletes the interrupted export', async () => {
+        const services = await createServicesWithCreation();
+        const lostCreation = await readRecord(services.keyValueStore, CREATION_RECORD, 'first');
+        services.keyValueStore.items.clear();
+        await killAtWrite(services, 3, killedServices => saveStamp(killedServices, 'second'));
+
+        await runThunk(services, deleteUnreferencedFiles()).unwrap();
+
+        expect(listStoredNames(services)).toMatchObject({
+            keys: ['creation:first'],
+            mediaFileNames: listOutputFileNames(lostCreation).sort(),
+        });
     });
 
     test('lists no records after a normal exit', async () => {
