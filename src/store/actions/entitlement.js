@@ -6,6 +6,8 @@ import { ENTITLEMENT_RECORD } from '~/storage/entitlementRecord';
 import { readRecord, removeRecords, writeRecords } from '~/storage/records';
 import { entitlementChanged, selectEntitlement, selectUser } from '~/store/reducers/account';
 
+const VERIFICATION_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
 // Callers do not unwrap this thunk: the server holds the entitlement, so a failed write must not fail a purchase.
 export const saveEntitlement = createAsyncThunk('entitlement/save', async ({ userId, entitlement }, { dispatch, extra }) => {
     dispatch(entitlementChanged({ userId, entitlement }));
@@ -46,6 +48,10 @@ export const submitTransaction = createAsyncThunk(
     },
 );
 
+function isVerificationDue(entitlement) {
+    return entitlement?.pro === true && Date.now() - Date.parse(entitlement.verifiedAt) > VERIFICATION_INTERVAL_MS;
+}
+
 /** Submits unfinished store transactions and refreshes the entitlement. Does nothing offline or signed out. */
 export const syncEntitlement = createAsyncThunk('entitlement/sync', async (_, { dispatch, getState, extra }) => {
     const userId = selectUser(getState())?.uid;
@@ -61,6 +67,10 @@ export const syncEntitlement = createAsyncThunk('entitlement/sync', async (_, { 
     // A purchase that was verified during the read is newer than its result.
     if (selectEntitlement(getState()) === previousEntitlement) {
         await dispatch(saveEntitlement({ userId, entitlement }));
+    }
+    // The server learns of a refund only when it asks the store.
+    if (isVerificationDue(selectEntitlement(getState()))) {
+        await dispatch(verifyPurchase(null));
     }
 });
 

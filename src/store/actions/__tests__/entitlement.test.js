@@ -1,10 +1,14 @@
+import { subHours } from 'date-fns/subHours';
+
 import { createStore } from '~/store/createStore';
 import { selectHasPro, userChanged } from '~/store/reducers/account';
 
 import { createEmulatorServices } from '../../../../dev/createEmulatorServices';
 import { createEmulatorAccount } from '../../../../test/services/createEmulatorAccount';
 import { createFakeConnectivity } from '../../../../test/services/createFakeConnectivity';
+import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
 import { createMemoryKeyValueStore } from '../../../../test/services/createMemoryKeyValueStore';
+import { createTestServices } from '../../../../test/services/createTestServices';
 import { buyPro, loadEntitlement, restorePro, syncEntitlement } from '../entitlement';
 
 const INTERRUPTIBLE_SERVICE_NAMES = ['accountFunctions', 'billing', 'keyValueStore'];
@@ -166,6 +170,32 @@ describe('the stored entitlement', () => {
     test('is replaced from the server when it is corrupt', async () => {
         const device = await createProDevice();
         await device.services.keyValueStore.setItems([[`entitlement:${device.user.uid}`, '{"pro":']]);
+
+        expect((await launchApp(device)).getHasPro()).toBe(true);
+    });
+});
+
+describe('a refund that the store did not report to the app', () => {
+    function createRefundedDevice(hoursSinceVerification) {
+        const services = createTestServices({ isPro: true });
+        const { entitlements, refundedUserIds } = services.server;
+        entitlements.get(TEST_ACCOUNT.uid).verifiedAt = subHours(new Date(), hoursSinceVerification).toISOString();
+        refundedUserIds.add(TEST_ACCOUNT.uid);
+        return { user: TEST_ACCOUNT, services };
+    }
+
+    test.each([
+        [23, true],
+        [25, false],
+    ])('%i hours after the last verification leaves hasPro %s', async (hoursSinceVerification, expectedHasPro) => {
+        const app = await launchApp(createRefundedDevice(hoursSinceVerification));
+
+        expect(app.getHasPro()).toBe(expectedHasPro);
+    });
+
+    test('leaves PRO unlocked while the store cannot be reached', async () => {
+        const device = createRefundedDevice(25);
+        jest.spyOn(device.services.accountFunctions, 'verifyPurchase').mockRejectedValue(new Error('unreachable'));
 
         expect((await launchApp(device)).getHasPro()).toBe(true);
     });
