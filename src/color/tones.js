@@ -18,6 +18,15 @@ export function setLightness(hex, lightness, maxChroma = Infinity) {
     return formatHex(clampChroma({ ...color, l: lightness, c: Math.min(color.c, maxChroma) }, 'oklch'));
 }
 
+/** Returns a colour with the hue of `hex` for each `{ lightness, maxChroma }` in `tonesByName`, under the same name. */
+export function createTonalColors(hex, tonesByName) {
+    const entries = Object.entries(tonesByName).map(([name, tone]) => [
+        name,
+        setLightness(hex, tone.lightness, tone.maxChroma),
+    ]);
+    return Object.fromEntries(entries);
+}
+
 /** Mixes two colours in OKLab; `amount` 0 gives `firstHex` and 1 gives `secondHex`. */
 export function mixColors(firstHex, secondHex, amount) {
     return formatHex(createInterpolator([firstHex, secondHex], 'oklab')(amount));

@@ -1,4 +1,4 @@
-// An artwork is { tool, photos, params, screenSize, outputFormat }. This module calls the tool's hooks and holds their defaults.
+// An artwork is { tool, photos, params, screenSize, outputFormat }. This module calls the tool's hooks, with defaults.
 
 /** Returns the artwork's output format, by default the tool's first. */
 export function getOutputFormat({ tool, outputFormat }) {

@@ -11,4 +11,12 @@ float3 encodeSrgb(float3 linearColor) {
 float getLuma(float3 color) {
     return dot(color, float3(0.299, 0.587, 0.114));
 }
+
+float getLuminance(float3 linearColor) {
+    return dot(linearColor, float3(0.2126, 0.7152, 0.0722));
+}
+
+float3 scaleSaturation(float3 color, float scale) {
+    return mix(float3(getLuma(color)), color, scale);
+}
 `;

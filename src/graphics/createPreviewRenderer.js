@@ -1,6 +1,7 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 
 import { AppError } from '~/errors/AppError';
+import { createSerialQueue } from '~/global/createSerialQueue';
 
 import { drawPage, getOutputFormat, getOutputSize } from './artwork';
 import { createImageCache } from './createImageCache';
@@ -30,7 +31,7 @@ export function createPreviewRenderer({ readFile }) {
     const photoCache = createImageCache();
     const passCache = createImageCache();
     const loadOptions = { readFile, imageCache: photoCache, isOnScreen: true };
-    let queueTail = Promise.resolve();
+    const enqueueSerialTask = createSerialQueue();
     let isDisposed = false;
 
     // Tasks run one at a time, so results arrive in order and no task evicts an image that another is waiting to draw.
@@ -38,9 +39,7 @@ export function createPreviewRenderer({ readFile }) {
         if (isDisposed) {
             return Promise.reject(new AppError('cancelled', 'the preview renderer is disposed'));
         }
-        const result = queueTail.then(task);
-        queueTail = Promise.allSettled([result]);
-        return result;
+        return enqueueSerialTask(task);
     }
 
     function runDraw(pixelScale, draw) {
@@ -74,9 +73,10 @@ export function createPreviewRenderer({ readFile }) {
 
     async function dispose() {
         isDisposed = true;
-        await queueTail;
-        photoCache.dispose();
-        passCache.dispose();
+        await enqueueSerialTask(() => {
+            photoCache.dispose();
+            passCache.dispose();
+        });
     }
 
     return {

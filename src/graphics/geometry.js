@@ -1,6 +1,28 @@
+export const ORIGIN = { x: 0, y: 0 };
+
+/** Converts an angle from degrees to radians. */
+export function convertToRadians(degrees) {
+    return (degrees * Math.PI) / 180;
+}
+
+/** Returns the distance between two points. */
+export function getDistance(start, end) {
+    return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
 /** Returns the rectangle of `size` at the origin. */
 export function createRect({ width, height }) {
     return { x: 0, y: 0, width, height };
+}
+
+/** Returns the square around the point `center`. */
+export function createSquare({ x, y }, halfWidth) {
+    return { x: x - halfWidth, y: y - halfWidth, width: 2 * halfWidth, height: 2 * halfWidth };
+}
+
+/** Returns `rect` moved right by `offsetX` and down by `offsetY`. */
+export function offsetRect(rect, offsetX, offsetY = offsetX) {
+    return { ...rect, x: rect.x + offsetX, y: rect.y + offsetY };
 }
 
 /** Returns `rect` with each edge moved inwards. A negative inset grows it. */
@@ -16,6 +38,11 @@ export function getRectCenter({ x, y, width, height }) {
 /** Returns the greater of a size's width and height. */
 export function getLongEdge({ width, height }) {
     return Math.max(width, height);
+}
+
+/** Returns the smaller of a size's width and height. */
+export function getShortEdge({ width, height }) {
+    return Math.min(width, height);
 }
 
 /** Scales `size` to whole pixels, at least 1 × 1. */

@@ -43,17 +43,37 @@ function parseColors(colors) {
     return colors.map(color => Skia.Color(color));
 }
 
-/** Creates a gradient shader between two points. Without `positions`, the colours are evenly spaced. */
-export function createLinearGradient({ start, end, colors, positions = null }) {
-    return trackResource(Skia.Shader.MakeLinearGradient(start, end, parseColors(colors), positions, TileMode.Clamp));
+/** Creates a gradient of evenly spaced colours between two points. */
+export function createLinearGradient({ start, end, colors }) {
+    return trackResource(Skia.Shader.MakeLinearGradient(start, end, parseColors(colors), null, TileMode.Clamp));
 }
 
-/** Creates a gradient shader from `center` outwards. Without `positions`, the colours are evenly spaced. */
-export function createRadialGradient({ center, radius, colors, positions = null }) {
-    return trackResource(Skia.Shader.MakeRadialGradient(center, radius, parseColors(colors), positions, TileMode.Clamp));
+/** Creates a linear gradient from `top` to `bottom`. */
+export function createVerticalGradient(top, bottom, colors) {
+    return createLinearGradient({ start: { x: 0, y: top }, end: { x: 0, y: bottom }, colors });
+}
+
+/** Creates a linear gradient from `left` to `right`. */
+export function createHorizontalGradient(left, right, colors) {
+    return createLinearGradient({ start: { x: left, y: 0 }, end: { x: right, y: 0 }, colors });
+}
+
+/** Creates a gradient of evenly spaced colours that runs clockwise around the origin from the positive x axis. */
+export function createSweepGradient(colors) {
+    return trackResource(Skia.Shader.MakeSweepGradient(0, 0, parseColors(colors), null, TileMode.Clamp));
+}
+
+/** Creates a gradient of evenly spaced colours from `center` outwards. */
+export function createRadialGradient({ center, radius, colors }) {
+    return trackResource(Skia.Shader.MakeRadialGradient(center, radius, parseColors(colors), null, TileMode.Clamp));
 }
 
 /** Creates a Gaussian blur image filter that repeats the edge pixels. */
-export function createBlurFilter(sigma) {
-    return trackResource(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp, null));
+export function createBlurFilter(sigmaX, sigmaY = sigmaX) {
+    return trackResource(Skia.ImageFilter.MakeBlur(sigmaX, sigmaY, TileMode.Clamp, null));
+}
+
+/** Creates an image filter that draws its input over a blurred shadow, which lies `offsetY` below it. */
+export function createDropShadowFilter({ color, sigma, offsetY = 0 }) {
+    return trackResource(Skia.ImageFilter.MakeDropShadow(0, offsetY, sigma, sigma, Skia.Color(color), null));
 }

@@ -14,6 +14,16 @@ export function createRectPath(rect, cornerRadius = 0) {
     return trackResource(Skia.Path.RRect({ rect, rx: cornerRadius, ry: cornerRadius }));
 }
 
+/** Creates the closed outline through `vertices`. */
+export function createPolygonPath(vertices) {
+    return trackResource(Skia.Path.Polygon(vertices, true));
+}
+
+/** Creates a path from SVG path data. */
+export function parseSvgPath(svgPath) {
+    return trackResource(Skia.Path.MakeFromSVGString(svgPath));
+}
+
 /** Returns the union, difference or intersection of two paths. `operation` is a Skia PathOp. */
 export function combinePaths(firstPath, secondPath, operation) {
     return trackResource(Skia.Path.MakeFromOp(firstPath, secondPath, operation));

@@ -8,8 +8,8 @@ import { createImageShader, drawShader } from './shaders';
 const BLUR_PASS_EDGE_PX = 640;
 const BLUR_RADIUS_IN_SIGMAS = 3;
 
-/** Creates a shader of `photo`, cropped to cover `size` and blurred by `blurSigma` output pixels. */
-export function createBlurredPhotoShader(photo, size, blurSigma) {
+/** Renders `photo` at a low resolution, cropped to cover `size` and blurred by `blurSigma` output pixels. */
+export function renderBlurredPhoto(photo, size, blurSigma) {
     const rect = createRect(size);
     // The overscan keeps transparent pixels from outside the photo out of the blur.
     const overscanRect = insetRect(rect, -BLUR_RADIUS_IN_SIGMAS * blurSigma);
@@ -17,5 +17,10 @@ export function createBlurredPhotoShader(photo, size, blurSigma) {
         drawShader(canvas, createPhotoShader(photo, rect, photo.crop), overscanRect, {
             imageFilter: createBlurFilter(blurSigma),
         });
-    return createImageShader(renderPass(size, drawBlurredPhoto, { maxEdgePx: BLUR_PASS_EDGE_PX }), rect);
+    return renderPass(size, drawBlurredPhoto, { maxEdgePx: BLUR_PASS_EDGE_PX });
+}
+
+/** Creates a shader that stretches the image of renderBlurredPhoto over `size`. */
+export function createBlurredPhotoShader(photo, size, blurSigma) {
+    return createImageShader(renderBlurredPhoto(photo, size, blurSigma), createRect(size));
 }

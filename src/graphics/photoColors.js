@@ -1,5 +1,5 @@
 import { findMaximum } from '~/color/findMaximum';
-import { getChroma, getLightness } from '~/color/tones';
+import { findMostVividColor, getChroma, getLightness } from '~/color/tones';
 
 /** Returns the palette colour that characterises `photos`: a vivid one, unless it covers very little of them. */
 export function getPhotoTint(photos) {
@@ -11,4 +11,9 @@ export function getPhotoTint(photos) {
 export function getPhotoLightness(photos) {
     const entries = photos.flatMap(photo => photo.palette);
     return entries.reduce((sum, { hex, weight }) => sum + getLightness(hex) * weight, 0) / photos.length;
+}
+
+/** Returns the most vivid palette colour of `photo`, however little of it that covers. */
+export function getPhotoAccent(photo) {
+    return findMostVividColor(photo.palette.map(({ hex }) => hex));
 }

@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '~/global/theme';
 
 /** A group of options that is centred when it fits, and otherwise scrolls from edge to edge of the panel. */
-export default function OptionScroller({ label, children }) {
+export default function OptionScroller({ label, scrollViewRef, children }) {
     return (
         <View role="radiogroup" aria-label={label} style={styles.group}>
             <ScrollView
+                ref={scrollViewRef}
                 horizontal
                 keyboardShouldPersistTaps="handled"
                 showsHorizontalScrollIndicator={false}

@@ -1,8 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { createRandom } from '../createRandom';
-import { insetRect, listCorners } from '../geometry';
-import { trackResource } from '../resourceScope';
+import { getDistance, insetRect, listCorners } from '../geometry';
+import { createPolygonPath } from '../paths';
 
 const DECKLE_VERTICES_PER_DEPTH = 1.5;
 // The share of a vertex's offset that the next vertex keeps. Higher values give longer waves.
@@ -17,7 +15,7 @@ export function createDeckledPath(rect, { depth, seed = 0 }) {
 
     const vertices = corners.flatMap((start, cornerIndex) => {
         const end = corners[(cornerIndex + 1) % corners.length];
-        const edgeLength = Math.hypot(end.x - start.x, end.y - start.y);
+        const edgeLength = getDistance(start, end);
         const direction = { x: (end.x - start.x) / edgeLength, y: (end.y - start.y) / edgeLength };
         const vertexCount = Math.ceil((edgeLength / depth) * DECKLE_VERTICES_PER_DEPTH);
 
@@ -31,5 +29,5 @@ export function createDeckledPath(rect, { depth, seed = 0 }) {
             };
         });
     });
-    return trackResource(Skia.Path.Polygon(vertices, true));
+    return createPolygonPath(vertices);
 }

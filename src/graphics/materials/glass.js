@@ -1,12 +1,14 @@
-import { getLightness, setLightness } from '~/color/tones';
+import { createTonalColors } from '~/color/tones';
 
 import { COLOR_SKSL } from '../colorSksl';
+import { CONSTANTS_SKSL } from '../constantsSksl';
+import { getPixelSize } from '../fineDetail';
 import { getRectCenter } from '../geometry';
 import { NOISE_SKSL } from '../noise';
 import { createPaint } from '../paint';
 import { getPixelScale } from '../passes';
 import { createRectPath } from '../paths';
-import { getPhotoTint } from '../photoColors';
+import { getPhotoLightness, getPhotoTint } from '../photoColors';
 import { createShader, getColorUniform } from '../shaders';
 import { drawShadow } from './shadows';
 
@@ -15,11 +17,10 @@ const RIM_WIDTH_PX = 5;
 const GRAIN_AMPLITUDE = 0.022;
 const SHADOW = { elevation: 48, opacity: 0.24 };
 
-// Each tone is the OKLab lightness and the greatest chroma that setLightness gives to the photo's tint.
-const PALE_TONES = { body: [0.985, 0.012], ink: [0.2, 0.04] };
-const SMOKED_TONES = { body: [0.94, 0.012], ink: [0.99, 0.008] };
+const PALE_TONES = { bodyColor: { lightness: 0.985, maxChroma: 0.012 }, inkColor: { lightness: 0.2, maxChroma: 0.04 } };
+const SMOKED_TONES = { bodyColor: { lightness: 0.94, maxChroma: 0.012 }, inkColor: { lightness: 0.99, maxChroma: 0.008 } };
 
-const GLASS_SKSL = `${COLOR_SKSL}${NOISE_SKSL}
+const GLASS_SKSL = `${CONSTANTS_SKSL}${COLOR_SKSL}${NOISE_SKSL}
 uniform shader blurredPhoto;
 uniform float2 center;
 uniform float2 halfSize;
@@ -32,14 +33,13 @@ uniform float grainAmplitude;
 const float BEVEL_WIDTH = 56.0;
 const float REFRACTION_DISTANCE = 110.0;
 const float SATURATION = 1.25;
-const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
 // These two limits keep the ink above a WCAG contrast of 4.5 at every pixel, whatever lies behind the glass.
 const float MIN_PALE_OPACITY = 0.56;
 const float MAX_SMOKED_LUMINANCE = 0.145;
 
 float3 applySmoke(float3 color) {
     float3 linearColor = decodeSrgb(mix(color, float3(1.0), 0.11) * bodyColor);
-    float luminance = dot(linearColor, float3(0.2126, 0.7152, 0.0722));
+    float luminance = getLuminance(linearColor);
     return encodeSrgb(linearColor * MAX_SMOKED_LUMINANCE / length(float2(luminance, MAX_SMOKED_LUMINANCE)));
 }
 
@@ -51,7 +51,7 @@ half4 main(float2 position) {
     float bevel = pow(saturate(1.0 - edgeDistance / BEVEL_WIDTH), 3.0);
 
     float3 color = blurredPhoto.eval(position - normal * bevel * REFRACTION_DISTANCE).rgb;
-    color = saturate(mix(float3(getLuma(color)), color, SATURATION));
+    color = saturate(scaleSaturation(color, SATURATION));
     float3 body = mix(applySmoke(color), mix(color, bodyColor, MIN_PALE_OPACITY), isPale);
 
     // The bevel is polished: it is clearer than the frosted body, and reflects where it faces the light or lies opposite.
@@ -66,11 +66,8 @@ half4 main(float2 position) {
 
 /** Returns the glass that suits `photo`, pale or smoked, with the `inkColor` that is legible anywhere on it. */
 export function getGlassMaterial(photo) {
-    const meanLightness = photo.palette.reduce((sum, { hex, weight }) => sum + getLightness(hex) * weight, 0);
-    const isPale = meanLightness >= MIN_PALE_PHOTO_LIGHTNESS;
-    const tones = isPale ? PALE_TONES : SMOKED_TONES;
-    const tint = getPhotoTint([photo]);
-    return { isPale, bodyColor: setLightness(tint, ...tones.body), inkColor: setLightness(tint, ...tones.ink) };
+    const isPale = getPhotoLightness([photo]) >= MIN_PALE_PHOTO_LIGHTNESS;
+    return { isPale, ...createTonalColors(getPhotoTint([photo]), isPale ? PALE_TONES : SMOKED_TONES) };
 }
 
 /** Draws a pane of frosted glass through which `blurredPhotoShader` shows. `cornerRadius` must exceed BEVEL_WIDTH. */
@@ -82,7 +79,7 @@ export function drawGlass(canvas, rect, { blurredPhotoShader, material, cornerRa
         cornerRadius,
         bodyColor: getColorUniform(material.bodyColor),
         isPale: Number(material.isPale),
-        rimWidth: Math.max(RIM_WIDTH_PX, 1 / getPixelScale()),
+        rimWidth: Math.max(RIM_WIDTH_PX, getPixelSize()),
         grainAmplitude: GRAIN_AMPLITUDE * getPixelScale(),
     };
 

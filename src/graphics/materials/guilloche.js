@@ -1,12 +1,13 @@
-import { getPixelScale } from '../passes';
+import { CONSTANTS_SKSL } from '../constantsSksl';
+import { getPixelSize } from '../fineDetail';
+import { createSquare } from '../geometry';
 import { createShader, drawShader, getColorUniform } from '../shaders';
 
-const LINE_SKSL = `
+const LINE_SKSL = `${CONSTANTS_SKSL}
 uniform float3 inkColor;
 uniform float lineWidth;
 uniform float pixelSize;
 
-const float TAU = 6.2831853;
 
 // A line lies at each whole phase. The gradient is the change of phase per output pixel.
 float getLineCoverage(float phase, float gradient) {
@@ -53,7 +54,7 @@ half4 main(float2 position) {
 `;
 
 function getLineUniforms({ color, lineWidth }) {
-    return { inkColor: getColorUniform(color), lineWidth, pixelSize: 1 / getPixelScale() };
+    return { inkColor: getColorUniform(color), lineWidth, pixelSize: getPixelSize() };
 }
 
 /** Fills `rect` with the interlaced waves of security print, `spacing` pixels apart. */
@@ -63,6 +64,6 @@ export function drawGuillocheWaves(canvas, rect, { spacing, opacity, ...line }) 
 
 /** Draws the engine-turned rosette of a banknote. */
 export function drawGuillocheRosette(canvas, { center, radius, opacity, ...line }) {
-    const bounds = { x: center.x - radius, y: center.y - radius, width: 2 * radius, height: 2 * radius };
+    const bounds = createSquare(center, radius);
     drawShader(canvas, createShader(ROSETTE_SKSL, { ...getLineUniforms(line), center, radius }), bounds, { opacity });
 }

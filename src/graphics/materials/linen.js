@@ -1,8 +1,9 @@
 import { mixColors, setLightness } from '~/color/tones';
 
+import { CONSTANTS_SKSL } from '../constantsSksl';
+import { getGrainContrast, isPatternResolved } from '../fineDetail';
 import { createRect } from '../geometry';
 import { NOISE_SKSL } from '../noise';
-import { getPixelScale } from '../passes';
 import { getPhotoTint } from '../photoColors';
 import { createShader, drawShader, getColorUniform } from '../shaders';
 
@@ -11,7 +12,7 @@ const FLAX_COLOR = '#CCC7AE';
 const DYE_SHARE = 0.55;
 const MAX_DYE_CHROMA = 0.06;
 
-const LINEN_SKSL = `${NOISE_SKSL}
+const LINEN_SKSL = `${CONSTANTS_SKSL}${NOISE_SKSL}
 uniform float3 clothColor;
 uniform float2 size;
 uniform float threadPitch;
@@ -27,7 +28,7 @@ half4 main(float2 position) {
     float2 point = position / threadPitch;
     point += 1.6 * float2(sampleNoise(point / 37.0), sampleNoise(point / 37.0 + 23.0));
     float2 cell = floor(point);
-    float2 profile = sin(radians(180.0) * (point - cell));
+    float2 profile = sin(0.5 * TAU * (point - cell));
     float weave = mix(profile.x, profile.y, mod(cell.x + cell.y, 2.0)) - 0.64;
     float threads = sampleThread(cell.x, point.y) + sampleThread(cell.y + 517.0, point.x);
     float folds = sampleNoise(position / 900.0) - sampleNoise(position / 900.0 + 0.25);
@@ -39,14 +40,12 @@ half4 main(float2 position) {
 /** Covers `size` with linen that is dyed in the photo's tint at an OKLab `lightness`. */
 export function drawLinen(canvas, size, { photo, lightness }) {
     const dyeColor = setLightness(getPhotoTint([photo]), lightness, MAX_DYE_CHROMA);
-    const devicePitch = THREAD_PITCH_PX * getPixelScale();
     const shader = createShader(LINEN_SKSL, {
         clothColor: getColorUniform(setLightness(mixColors(FLAX_COLOR, dyeColor, DYE_SHARE), lightness)),
         size: [size.width, size.height],
         threadPitch: THREAD_PITCH_PX,
-        threadContrast: Math.min(1, devicePitch / 2),
-        // A regular weave under 4 device pixels per thread would show moiré.
-        weaveContrast: devicePitch < 4 ? 0 : 1,
+        threadContrast: getGrainContrast(THREAD_PITCH_PX / 2),
+        weaveContrast: isPatternResolved(THREAD_PITCH_PX) ? 1 : 0,
     });
     drawShader(canvas, shader, createRect(size));
 }

@@ -1,6 +1,6 @@
+import { getGrainContrast } from '../fineDetail';
 import { NOISE_SKSL } from '../noise';
 import { createPaint } from '../paint';
-import { getPixelScale } from '../passes';
 import { createShader, getColorUniform } from '../shaders';
 
 const PAPER_SKSL = `${NOISE_SKSL}
@@ -33,8 +33,7 @@ half4 main(float2 position) {
 
 /** Creates a shader of paper with grain and fibres. `grainSize` is in output pixels; `roughness` 0 is a flat colour. */
 export function createPaperShader({ color, grainSize = 2, roughness = 1 }) {
-    // Grain finer than a device pixel fades, as it does when the export is scaled down.
-    const grainContrast = Math.min(1, grainSize * getPixelScale());
+    const grainContrast = getGrainContrast(grainSize);
     return createShader(PAPER_SKSL, { paperColor: getColorUniform(color), grainSize, roughness, grainContrast });
 }
 

@@ -1,11 +1,11 @@
 import { PathOp } from '@shopify/react-native-skia';
 
-import { listCorners } from '../geometry';
+import { getDistance, listCorners } from '../geometry';
 import { combinePaths, createCirclesPath } from '../paths';
 
 /** Returns circles `{ x, y, radius }` about `spacing` apart from `start` to `end`, both included. */
 export function listCirclesAlongLine(start, end, { spacing, radius }) {
-    const gapCount = Math.round(Math.hypot(end.x - start.x, end.y - start.y) / spacing);
+    const gapCount = Math.round(getDistance(start, end) / spacing);
     return Array.from({ length: gapCount + 1 }, (_, index) => ({
         x: start.x + ((end.x - start.x) * index) / gapCount,
         y: start.y + ((end.y - start.y) * index) / gapCount,

@@ -1,8 +1,8 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { drawLayer } from '../canvasState';
+import { getGrainContrast } from '../fineDetail';
 import { NOISE_SKSL } from '../noise';
-import { getPixelScale } from '../passes';
 import { createShader, drawShader } from '../shaders';
 
 const INK_LOSS_SKSL = `${NOISE_SKSL}
@@ -22,8 +22,7 @@ half4 main(float2 position) {
 
 /** Prints what `draw` draws inside `bounds` as ink on rough paper. `unevenness` is from 0 to 1. */
 export function drawWithUnevenInk(canvas, { bounds, unevenness, grainSize }, draw) {
-    // Gaps finer than a device pixel fade, as they do when the export is scaled down.
-    const gapOpacity = Math.sqrt(unevenness) * Math.min(1, (grainSize * getPixelScale()) / 2);
+    const gapOpacity = Math.sqrt(unevenness) * getGrainContrast(grainSize / 2);
     const inkLoss = createShader(INK_LOSS_SKSL, { unevenness, grainSize, gapOpacity });
 
     drawLayer(canvas, bounds, {}, () => {

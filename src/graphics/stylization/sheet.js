@@ -1,6 +1,7 @@
 import { MipmapMode } from '@shopify/react-native-skia';
 
 import { COLOR_SKSL } from '../colorSksl';
+import { CONSTANTS_SKSL } from '../constantsSksl';
 import { createRect, getLongEdge } from '../geometry';
 import { NOISE_SKSL } from '../noise';
 import { createBlurFilter, createPaint } from '../paint';
@@ -14,7 +15,7 @@ const MIN_PIXELS_PER_UNIT = 0.5;
 const BLUR_SIGMA_PX = 3;
 
 /** The start of every shader that createSheetShader compiles. Positions and lengths are in sheet units. */
-export const SHEET_SKSL = `${NOISE_SKSL}${COLOR_SKSL}
+export const SHEET_SKSL = `${CONSTANTS_SKSL}${NOISE_SKSL}${COLOR_SKSL}
 uniform float2 sheetSize;
 uniform float pixelSize;
 

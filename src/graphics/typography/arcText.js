@@ -1,4 +1,4 @@
-import { createRect } from '../geometry';
+import { convertToRadians, createRect } from '../geometry';
 import { createPaint } from '../paint';
 import { getCachedImage, renderPass } from '../passes';
 import { createImageShader, createShader } from '../shaders';
@@ -26,7 +26,7 @@ half4 main(float2 position) {
  */
 export function drawArcText(canvas, text, { center, radius, sweepDegrees, isAtBottom = false }, style) {
     const stripRect = createRect({
-        width: (radius * sweepDegrees * Math.PI) / 180,
+        width: radius * convertToRadians(sweepDegrees),
         height: style.fontSize * STRIP_HEIGHT_EM,
     });
     const textBox = { text, ...stripRect, ...style, align: 'center' };

@@ -1,5 +1,6 @@
 import { FONT_FAMILIES } from '~/global/fonts';
 
+import { CONSTANTS_SKSL } from '../constantsSksl';
 import { createRect, insetRect } from '../geometry';
 import { NOISE_SKSL } from '../noise';
 import { getCachedImage, renderPass } from '../passes';
@@ -16,7 +17,7 @@ export const PENS = {
 // Room for flourishes and for the warp, which both reach outside the text box.
 const OVERHANG_EM = 0.4;
 
-const PEN_SKSL = `${NOISE_SKSL}
+const PEN_SKSL = `${CONSTANTS_SKSL}${NOISE_SKSL}
 uniform shader glyphs;
 uniform float fontSize;
 uniform float spreadEm;
@@ -35,7 +36,7 @@ half4 main(float2 position) {
     float4 ink = float4(0.0);
     float coverage = 0.0;
     for (int tap = 0; tap < TAP_COUNT; tap++) {
-        float angle = radians(360.0) * float(tap) / float(TAP_COUNT);
+        float angle = TAU * float(tap) / float(TAP_COUNT);
         float4 tapColor = glyphs.eval((warpedPoint + spreadEm * float2(cos(angle), sin(angle))) * fontSize);
         ink += tapColor / float(TAP_COUNT);
         coverage = max(coverage, tapColor.a);

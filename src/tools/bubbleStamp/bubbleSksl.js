@@ -1,10 +1,11 @@
 import { COLOR_SKSL } from '~/graphics/colorSksl';
+import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
 
 /**
  * Ray-traces a glass bubble that rests on the photo, seen from above and lit by a window at the top left. Points are in
  * radii from the bubble's centre, and colours are in linear light.
  */
-export const BUBBLE_SKSL = `${COLOR_SKSL}
+export const BUBBLE_SKSL = `${CONSTANTS_SKSL}${COLOR_SKSL}
 uniform shader photo;
 uniform shader blurredPhoto;
 uniform float2 center;
@@ -17,7 +18,6 @@ uniform float2 signatureHalfSize;
 const float REFRACTIVE_INDEX = 1.45;
 const float DISPERSION = 0.035;
 const int WAVELENGTH_COUNT = 5;
-const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
 // The contrast ratio between the ink and the glass behind it, and the flare that WCAG adds to both luminances.
 const float INK_CONTRAST = 4.0;
 const float FLARE = 0.05;

@@ -1,7 +1,8 @@
 import { drawLayer } from '~/graphics/canvasState';
+import { getPixelSize } from '~/graphics/fineDetail';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
-import { createBlurFilter } from '~/graphics/paint';
-import { getCachedImage, getPixelScale, renderPass } from '~/graphics/passes';
+import { getCachedImage } from '~/graphics/passes';
+import { renderBlurredPhoto } from '~/graphics/photoBlur';
 import { createPhotoShader, drawPhoto } from '~/graphics/photoPlacement';
 import { createImageShader, createShader, drawShader, getColorUniform } from '~/graphics/shaders';
 import { drawSignature } from '~/tools/shared/signatures/drawSignature';
@@ -16,7 +17,6 @@ const SIGNATURE_DIAGONAL = 1.62;
 const SHADOW_REACH = 0.5;
 
 const BLUR_SIGMA_RATIO = 0.02;
-const BLURRED_PHOTO_EDGE_PX = 384;
 
 /** Returns the bubble's size on a photo of `photoSize`. The `size` parameter sets its diameter. */
 export function getBubbleSize(photoSize, params) {
@@ -24,14 +24,9 @@ export function getBubbleSize(photoSize, params) {
     return { width: diameter, height: diameter };
 }
 
-function createBlurredPhotoShader(photo, photoRect) {
-    const drawBlurredPhoto = canvas =>
-        drawPhoto(canvas, photo, photoRect, {
-            imageFilter: createBlurFilter(scaleByShortEdge(photoRect, BLUR_SIGMA_RATIO)),
-        });
-    const image = getCachedImage(['bubbleBlur', photo], () =>
-        renderPass(photoRect, drawBlurredPhoto, { maxEdgePx: BLURRED_PHOTO_EDGE_PX }),
-    );
+function createCachedBlurShader(photo, photoRect) {
+    const blurSigma = scaleByShortEdge(photoRect, BLUR_SIGMA_RATIO);
+    const image = getCachedImage(['bubbleBlur', photo], () => renderBlurredPhoto(photo, photoRect, blurSigma));
     return createImageShader(image, photoRect);
 }
 
@@ -51,12 +46,12 @@ export function drawBubbleStamp(canvas, { photos: [photo], params, outputSize })
     const uniforms = {
         center,
         radius,
-        pixelSize: 1 / getPixelScale(),
+        pixelSize: getPixelSize(),
         inkColor: getColorUniform(ink.color),
         isInkLight: Number(ink.isLight),
         signatureHalfSize: shape ? getSignatureHalfSize(shape) : [0, 0],
     };
-    const children = [createPhotoShader(photo, photoRect), createBlurredPhotoShader(photo, photoRect)];
+    const children = [createPhotoShader(photo, photoRect), createCachedBlurShader(photo, photoRect)];
 
     drawPhoto(canvas, photo, photoRect);
     drawLayer(canvas, shadowRect, { opacity: params.opacity }, () => {

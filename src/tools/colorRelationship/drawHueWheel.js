@@ -1,9 +1,6 @@
-import { Skia, TileMode } from '@shopify/react-native-skia';
-
 import { getHsl } from '~/color/harmonies';
-import { getRectCenter } from '~/graphics/geometry';
-import { createPaint } from '~/graphics/paint';
-import { trackResource } from '~/graphics/resourceScope';
+import { convertToRadians, getRectCenter, ORIGIN } from '~/graphics/geometry';
+import { createPaint, createSweepGradient } from '~/graphics/paint';
 import { CARD_COLORS } from '~/tools/shared/colorCards/cardStock';
 
 // Hues 0 to 360 in steps of 60. HSL is linear in sRGB between them, so the gradient is the exact wheel.
@@ -18,13 +15,12 @@ const MARKER_BORDER_PX = 9;
 export function drawHueWheel(canvas, rect, { baseHex, hexes }) {
     const center = getRectCenter(rect);
     const radius = rect.height / 2 - BASE_MARKER_RADIUS_PX;
-    const wheelColors = WHEEL_COLORS.map(color => Skia.Color(color));
-    const shader = trackResource(Skia.Shader.MakeSweepGradient(0, 0, wheelColors, null, TileMode.Clamp));
+    const shader = createSweepGradient(WHEEL_COLORS);
     const points = hexes.map(hex => {
         const { h, s } = getHsl(hex);
-        const radians = (h * Math.PI) / 180;
+        const radians = convertToRadians(h);
         // A grey has no hue, so it sits at the centre.
-        return s === 0 ? { x: 0, y: 0 } : { x: radius * Math.cos(radians), y: radius * Math.sin(radians) };
+        return s === 0 ? ORIGIN : { x: radius * Math.cos(radians), y: radius * Math.sin(radians) };
     });
 
     canvas.save();

@@ -1,16 +1,16 @@
 import { createColumnAfter, createRowBelow } from '~/graphics/rectLayout';
+import { clampAspectRatio, isLandscapePhoto } from '~/tools/shared/aspectRatio';
 import {
     CONTENT_WIDTH_PX,
     createTopRow,
+    FRAME_ASPECT_RATIO_RANGE,
     getCardSize,
-    getFrameAspectRatio,
     GUTTER_PX,
 } from '~/tools/shared/colorCards/cardLayout';
 
 const LARGE_SWATCH_HEIGHT_PX = 960;
 const TONE_SCALE_HEIGHT_PX = 240;
 const SMALL_SWATCH_HEIGHT_PX = 350;
-const MIN_STACKED_ASPECT_RATIO = 1.2;
 const MAX_SIDE_PHOTO_SIZE = { width: 1300, height: 1560 };
 const HARMONIES_GAP_PX = 130;
 const HARMONIES_HEIGHT_PX = 1370;
@@ -20,8 +20,8 @@ function getHeaderLayout(photo) {
         const baseRect = createTopRow(LARGE_SWATCH_HEIGHT_PX);
         return { baseRect, toneScaleRect: createRowBelow(baseRect, TONE_SCALE_HEIGHT_PX, GUTTER_PX) };
     }
-    const aspectRatio = getFrameAspectRatio(photo);
-    if (aspectRatio >= MIN_STACKED_ASPECT_RATIO) {
+    const aspectRatio = clampAspectRatio(photo, FRAME_ASPECT_RATIO_RANGE);
+    if (isLandscapePhoto(photo)) {
         const photoRect = createTopRow(CONTENT_WIDTH_PX / aspectRatio);
         return { photoRect, baseRect: createRowBelow(photoRect, SMALL_SWATCH_HEIGHT_PX, GUTTER_PX) };
     }

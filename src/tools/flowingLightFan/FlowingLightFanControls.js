@@ -3,12 +3,10 @@ import ControlTabs from '~/components/editor/ControlTabs';
 import { useEditor } from '~/components/editor/editorContext';
 import SliderControl from '~/components/editor/SliderControl';
 import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
-import { formatPercent } from '~/components/editor/valueFormats';
+import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 
 import { SPREAD_RANGE } from './fanLayout';
 import { SPEEDS } from './fanTimeline';
-
-const SPREAD_STEP = 0.01;
 
 function MotionControls() {
     const { session } = useEditor();
@@ -16,7 +14,7 @@ function MotionControls() {
     return (
         <>
             <ControlHint text="Drag out from the middle to open the fan." />
-            <SliderControl name="spread" label="Spread" {...SPREAD_RANGE} step={SPREAD_STEP} formatValue={formatPercent} />
+            <SliderControl name="spread" label="Spread" {...PERCENT_SLIDER_PROPS} {...SPREAD_RANGE} />
             <SliderControl
                 label="Speed"
                 min={0}

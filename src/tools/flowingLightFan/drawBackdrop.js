@@ -1,4 +1,4 @@
-import { mixColors, setLightness } from '~/color/tones';
+import { createTonalColors, mixColors, setLightness } from '~/color/tones';
 import { createRandom } from '~/graphics/createRandom';
 import { createRect, getRectCenter } from '~/graphics/geometry';
 import { createPaint, createRadialGradient } from '~/graphics/paint';
@@ -8,12 +8,13 @@ import { drawImage, drawShader } from '~/graphics/shaders';
 const PASS_EDGE_PX = 1280;
 // A warm tint turns muddy brown when it is darkened, so the glow is mixed with night blue first.
 const NIGHT = { color: '#28309A', amount: 0.5 };
-// From the middle outwards: the OKLab lightness and the greatest chroma of the glow.
-const GLOW_TONES = [
-    [0.38, 0.075],
-    [0.23, 0.045],
-    [0.15, 0.02],
-];
+const GLOW_TONES = {
+    inner: { lightness: 0.38, maxChroma: 0.075 },
+    middle: { lightness: 0.23, maxChroma: 0.045 },
+    outer: { lightness: 0.15, maxChroma: 0.02 },
+};
+const BOKEH_LIGHTNESS = 0.8;
+const GOLD_BOKEH_COLOR = '#FFDFA0';
 // Out-of-focus lights, from large faint discs to bright specks. Radii are fractions of the artwork's height.
 const BOKEH_LAYERS = [
     { count: 14, maxRadius: 0.085, maxOpacity: 0.07, blurRatio: 0.22 },
@@ -44,9 +45,10 @@ export function drawBackdrop(canvas, outputSize, tint) {
 
     function drawLayers(passCanvas) {
         const glowColor = mixColors(tint, NIGHT.color, NIGHT.amount);
-        const colors = GLOW_TONES.map(tone => setLightness(glowColor, ...tone));
+        const { inner, middle, outer } = createTonalColors(glowColor, GLOW_TONES);
+        const colors = [inner, middle, outer];
         drawShader(passCanvas, createRadialGradient({ center: getRectCenter(rect), radius: rect.height, colors }), rect);
-        drawBokeh(passCanvas, outputSize, [setLightness(tint, 0.8), '#FFDFA0']);
+        drawBokeh(passCanvas, outputSize, [setLightness(tint, BOKEH_LIGHTNESS), GOLD_BOKEH_COLOR]);
     }
 
     const image = getCachedImage(['fanBackdrop', outputSize, tint], () =>

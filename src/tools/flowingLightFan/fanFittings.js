@@ -1,4 +1,5 @@
 import { setLightness } from '~/color/tones';
+import { createSquare, ORIGIN } from '~/graphics/geometry';
 import { createLinearGradient, createPaint } from '~/graphics/paint';
 import { createPath, createRectPath } from '~/graphics/paths';
 
@@ -10,6 +11,7 @@ const RIVET_RADIUS = 0.024;
 const CORD_WIDTH = 0.007;
 const CAP_RECT = { x: -0.019, y: 0.125, width: 0.038, height: 0.036 };
 const THREADS = { count: 13, width: 0.005, topSpan: 0.026, bottomSpan: 0.07 };
+const SILK_LIGHTNESSES = [0.56, 0.72, 0.64];
 const BRASS_COLORS = ['#8A6A32', '#F6E3AE', '#C9A45C', '#6E5224'];
 
 function createBrassPaint({ x, width }) {
@@ -53,13 +55,13 @@ export function drawRib(canvas, layout) {
 
 /** Draws the rivet, and the tassel that hangs from it in silk of the colour `tint`. */
 export function drawTassel(canvas, layout, tint) {
-    const silkColors = [0.56, 0.72, 0.64].map(lightness => setLightness(tint, lightness));
+    const silkColors = SILK_LIGHTNESSES.map(lightness => setLightness(tint, lightness));
 
     drawInCardUnits(canvas, layout, () => {
         canvas.drawLine(0, 0, 0, CAP_RECT.y, createPaint({ color: silkColors[1], strokeWidth: CORD_WIDTH }));
         drawThreads(canvas, silkColors);
         drawBrass(canvas, CAP_RECT, CORD_WIDTH);
         canvas.drawCircle(0, 0, RIVET_RADIUS + CORD_WIDTH, createPaint({ color: BRASS_COLORS.at(-1) }));
-        drawBrass(canvas, { x: -RIVET_RADIUS, y: -RIVET_RADIUS, width: 2 * RIVET_RADIUS, height: 2 * RIVET_RADIUS });
+        drawBrass(canvas, createSquare(ORIGIN, RIVET_RADIUS));
     });
 }

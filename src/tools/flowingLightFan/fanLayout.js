@@ -1,6 +1,6 @@
 import { clamp } from 'react-native-reanimated';
 
-import { createRect, fitRect, getRectCenter, insetRect, listCorners } from '~/graphics/geometry';
+import { convertToRadians, createRect, fitRect, getRectCenter, insetRect, listCorners, ORIGIN } from '~/graphics/geometry';
 
 export const SPREAD_RANGE = { min: 0.1, max: 1 };
 
@@ -8,7 +8,6 @@ const OUTPUT_SIZES = { gif: { width: 960, height: 720 }, jpeg: { width: 2880, he
 const MARGIN_FRACTION = 0.04;
 const MAX_TOTAL_DEGREES = 160;
 const MAX_STEP_DEGREES = 40;
-const ORIGIN = { x: 0, y: 0 };
 
 // Lengths are in card heights. A rib reaches from the pivot to the foot of its card.
 const PHOTO_CARD = { width: 0.72, baseRibLength: 0.16, ribLengthPerCard: 0.055, subjectHeight: 0.6, maxShift: 0.16 };
@@ -19,10 +18,6 @@ export const TASSEL_LENGTH = 0.3;
 function getCardMetrics(photoCount) {
     const ribLength = PHOTO_CARD.baseRibLength + photoCount * PHOTO_CARD.ribLengthPerCard;
     return photoCount === 1 ? SLICED_CARDS : { cardCount: photoCount, cardWidth: PHOTO_CARD.width, ribLength };
-}
-
-function convertToRadians(degrees) {
-    return (degrees * Math.PI) / 180;
 }
 
 function rotatePoint({ x, y }, degrees, center) {

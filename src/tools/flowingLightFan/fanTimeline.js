@@ -1,3 +1,5 @@
+import { easeInOut, getLoopFrame } from '~/tools/shared/animation';
+
 /** At each of these speeds, every delay is a whole number of the GIF format's 10 ms units. */
 export const SPEEDS = [0.5, 0.75, 1, 1.5, 2];
 
@@ -13,12 +15,17 @@ const POSTER_SWEEP_FRAME = 13;
 const START_LIGHT_POSITION = 0.22;
 
 function createClosingFrame(index) {
-    const openness = (1 + Math.cos((Math.PI * index) / CLOSING_FRAME_COUNT)) / 2;
+    const openness = 1 - easeInOut(index / CLOSING_FRAME_COUNT);
     return { openness, lightPosition: 1, delayMs: index === 0 ? OPEN_REST_MS : FRAME_DELAY_MS };
 }
 
+// A cubic ease-out whose first frames accelerate from rest.
+function easeOpening(progress) {
+    return 1 - (1 - progress ** 1.5) ** 3;
+}
+
 function createSweepFrame(index) {
-    const openness = 1 - (1 - Math.min(1, index / OPENING_FRAME_COUNT) ** 1.5) ** 3;
+    const openness = easeOpening(Math.min(1, index / OPENING_FRAME_COUNT));
     const lightPosition = START_LIGHT_POSITION + ((1 - START_LIGHT_POSITION) * index) / SWEEP_FRAME_COUNT;
     return { openness, lightPosition, delayMs: index === 0 ? CLOSED_REST_MS : FRAME_DELAY_MS };
 }
@@ -34,7 +41,7 @@ export const POSTER_PROGRESS = (CLOSING_FRAME_COUNT + POSTER_SWEEP_FRAME) / FRAM
 
 /** Returns the fan's `openness` (0 is closed) and its `lightPosition`, from 0 (left of the cards) to 1 (right of them). */
 export function getFanPose(animationProgress) {
-    return FRAMES[Math.round(animationProgress * FRAMES.length) % FRAMES.length];
+    return getLoopFrame(FRAMES, animationProgress);
 }
 
 /** Returns the delay of each frame at the chosen speed. */

@@ -1,4 +1,4 @@
-import { insetRect } from '~/graphics/geometry';
+import { insetRect, offsetRect } from '~/graphics/geometry';
 
 import { listArchiveMonths } from './archiveMonths';
 import { layoutMosaic } from './mosaicLayout';
@@ -39,7 +39,7 @@ export function getArchiveLayout({ photos, pageIndex }) {
         timelineRect: { x, y: mosaicTop + size.height, width, height: footerHeight },
         tiles: rects.map((rect, index) => ({
             photoIndex: photoIndices[index],
-            rect: { ...rect, x: mosaicLeft + rect.x, y: mosaicTop + rect.y },
+            rect: offsetRect(rect, mosaicLeft, mosaicTop),
         })),
         tileCornerRadius: gap,
     };

@@ -3,6 +3,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 import { FONT_FAMILIES } from '~/global/fonts';
+import { formatCount } from '~/global/formatCount';
 import { createRect } from '~/graphics/geometry';
 import { drawGlass, getGlassMaterial } from '~/graphics/materials/glass';
 import { createPaint } from '~/graphics/paint';
@@ -58,7 +59,7 @@ function drawTimeline(canvas, rect, { monthStart, monthPhotos, color }) {
 
 // The title and the count are separate paragraphs, so that a right-to-left title cannot reorder the count's words.
 function drawCaption(canvas, rect, { title, photoCount, color }) {
-    const countText = photoCount === 1 ? '1 photo' : `${photoCount} photos`;
+    const countText = formatCount(photoCount, 'photo');
 
     drawText(canvas, title, { ...rect, width: rect.width - COUNT_WIDTH_PX }, { ...CAPTION_STYLE, color });
     drawText(canvas, countText, rect, { ...CAPTION_STYLE, color, align: title ? 'right' : 'left' });

@@ -1,6 +1,7 @@
 import { clamp } from 'react-native-reanimated';
 
 import { findMaximum } from '~/color/findMaximum';
+import { clampAspectRatio } from '~/tools/shared/aspectRatio';
 
 // A panorama or a tall screenshot is cropped to this range, so that it does not flatten its row.
 const ASPECT_RATIO_RANGE = { min: 0.66, max: 2.4 };
@@ -18,7 +19,7 @@ function sumValues(values) {
 }
 
 // Each photo goes to the row in which its middle falls, when all photos are laid end to end and cut into equal lengths.
-function splitIntoRows(aspectRatios, rowCount) {
+function groupIntoRows(aspectRatios, rowCount) {
     const weights = aspectRatios.map((aspectRatio, index) => aspectRatio * (index === 0 ? FIRST_PHOTO_WEIGHT : 1));
     const rowWeight = sumValues(weights) / rowCount;
     const rows = Array.from({ length: rowCount }, () => []);
@@ -38,7 +39,7 @@ function listRowHeights(rows) {
 function findBestRows(aspectRatios, maxSize) {
     const targetHeight = maxSize.height / maxSize.width;
     const estimatedRowCount = Math.ceil(Math.sqrt(sumValues(aspectRatios) * targetHeight));
-    const candidates = [-1, 0, 1].map(offset => splitIntoRows(aspectRatios, Math.max(1, estimatedRowCount + offset)));
+    const candidates = [-1, 0, 1].map(offset => groupIntoRows(aspectRatios, Math.max(1, estimatedRowCount + offset)));
     return findMaximum(candidates, rows => -Math.abs(Math.log(sumValues(listRowHeights(rows)) / targetHeight)));
 }
 
@@ -87,9 +88,7 @@ function getArea({ size }) {
 
 /** Arranges photos, in order, in a rectangle of at most `maxSize`. Returns its `size`, their `rects` and the `gap`. */
 export function layoutMosaic(photoSizes, maxSize) {
-    const aspectRatios = photoSizes.map(({ width, height }) =>
-        clamp(width / height, ASPECT_RATIO_RANGE.min, ASPECT_RATIO_RANGE.max),
-    );
+    const aspectRatios = photoSizes.map(size => clampAspectRatio(size, ASPECT_RATIO_RANGE));
     const rowLayout = layoutRows(aspectRatios, maxSize);
     const columnLayout = layoutColumns(aspectRatios, maxSize);
     return getArea(columnLayout) > getArea(rowLayout) * MIN_COLUMN_AREA_GAIN ? columnLayout : rowLayout;

@@ -2,9 +2,10 @@ import { createRect, insetRect } from '~/graphics/geometry';
 import { drawGlass, getGlassMaterial } from '~/graphics/materials/glass';
 import { createBlurredPhotoShader } from '~/graphics/photoBlur';
 import { drawPhoto } from '~/graphics/photoPlacement';
+import { drawHairline } from '~/graphics/typography/hairline';
 import { drawMonthGrid } from '~/tools/shared/calendars/drawMonthGrid';
 import { drawSidePanel } from '~/tools/shared/calendars/drawSidePanel';
-import { drawMonthHeading, drawRule } from '~/tools/shared/calendars/monthHeading';
+import { drawMonthHeading } from '~/tools/shared/calendars/monthHeading';
 import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
 
 const CORNER_RADIUS_PX = 96;
@@ -20,7 +21,7 @@ function drawWidePanel(canvas, page, rect, { color }) {
     const gridRect = { ...insetRect(rect, -WIDE_GRID.overhang), y: rect.y + gridOffset, height: rect.height - gridOffset };
 
     drawMonthHeading(canvas, page.monthStart, { ...rect, height: WIDE_HEADING.height }, { ...WIDE_HEADING, color });
-    drawRule(canvas, { ...rect, y: rect.y + WIDE_HEADING.height }, { color, opacity: RULE_OPACITY });
+    drawHairline(canvas, { ...rect, y: rect.y + WIDE_HEADING.height }, { color, opacity: RULE_OPACITY });
     drawMonthGrid(canvas, page, gridRect, { ...WIDE_GRID, color });
 }
 

@@ -1,5 +1,5 @@
+import { isLandscapePhoto } from '~/tools/shared/aspectRatio';
 import { createCalendarTool } from '~/tools/shared/calendars/createCalendarTool';
-import { isLandscapePhoto } from '~/tools/shared/calendars/monthPhotos';
 
 import { GLASS_STYLES } from './glassStyles';
 

@@ -1,4 +1,5 @@
 import { getOption } from '~/tools/shared/getOption';
+import { getShownDate } from '~/tools/shared/prints/printDate';
 
 import { FILM_STYLE } from './filmStyle';
 import { CLASSIC_STYLE, SQUARE_STYLE, WIDE_STYLE } from './linenStyles';
@@ -19,6 +20,6 @@ export function getJournalPhotoFrame(context) {
 
 /** Draws the photo as a captioned print or film strip that lies on cloth or paper. */
 export function drawInstantJournal(canvas, { photos, params }) {
-    const content = { photo: photos[0], caption: params.caption.trim(), date: params.isDateShown ? params.date : null };
+    const content = { photo: photos[0], caption: params.caption.trim(), date: getShownDate(params) };
     getOption(JOURNAL_STYLES, params.styleId).drawScene(canvas, getJournalLayout({ photos, params }), content);
 }

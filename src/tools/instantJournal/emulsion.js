@@ -1,6 +1,6 @@
 import { COLOR_SKSL } from '~/graphics/colorSksl';
+import { getGrainContrast } from '~/graphics/fineDetail';
 import { NOISE_SKSL } from '~/graphics/noise';
-import { getPixelScale } from '~/graphics/passes';
 import { createPhotoShader } from '~/graphics/photoPlacement';
 import { createShader, drawShader, getColorUniform } from '~/graphics/shaders';
 
@@ -29,7 +29,7 @@ const float3 DEVELOPER_COLOR = float3(0.55, 0.36, 0.2);
 half4 main(float2 position) {
     float2 offset = position - bounds.xy - bounds.zw / 2.0;
     float3 color = photo.eval(position).rgb;
-    color = pow(saturate(mix(float3(getLuma(color)), color, saturation)), float3(0.9));
+    color = pow(saturate(scaleSaturation(color, saturation)), float3(0.9));
     color = mix(color, smoothstep(0.0, 1.0, color), 0.35);
     // The vignette spares highlights, which it would turn grey.
     color *= 1.0 - (0.3 - 0.22 * color) * edgeFlaws * smoothstep(0.3, 0.75, length(offset / bounds.zw));
@@ -70,7 +70,7 @@ export function createEmulsionShader(photo, rect, emulsion) {
         blackColor: getColorUniform(emulsion.blackColor),
         whiteColor: getColorUniform(emulsion.whiteColor),
         grainSize: GRAIN_SIZE_PX,
-        grainContrast: Math.min(1, GRAIN_SIZE_PX * getPixelScale()),
+        grainContrast: getGrainContrast(GRAIN_SIZE_PX),
     };
     return createShader(EMULSION_SKSL, uniforms, [createPhotoShader(photo, rect, photo.crop)]);
 }

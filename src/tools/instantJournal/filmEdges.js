@@ -17,6 +17,7 @@ const HOLE_PITCH_PX = 4.75 * PX_PER_MM;
 const BAND_HEIGHT_PX = 2 * PX_PER_MM;
 const MARK_PITCH_PX = 4 * HOLE_PITCH_PX;
 const CENTER_FRAME_NUMBER = 14;
+const DATA_BAR_PROBABILITY = 0.55;
 const BARCODE = { offset: 4.6 * PX_PER_MM, barCount: 31, barWidth: 0.4 * PX_PER_MM, trackHeight: 0.72 * PX_PER_MM };
 const EDGE_PRINT_COLOR = '#E9A648';
 const EDGE_TEXT_STYLE = { fontFamily: FONT_FAMILIES.condensed, fontSize: 74, letterSpacing: 9, color: EDGE_PRINT_COLOR };
@@ -50,7 +51,7 @@ function createBarcodePath(left, bottom, seed) {
             if (barIndex % 2 === 0) {
                 builder.addRect({ x, y: bottom - 2 * height, width, height });
             }
-            if (getRandom() < 0.55) {
+            if (getRandom() < DATA_BAR_PROBABILITY) {
                 builder.addRect({ x, y: bottom - height, width, height });
             }
         }

@@ -3,10 +3,10 @@ import { clamp } from 'react-native-reanimated';
 
 import { formatDisplayDate } from '~/global/dates';
 import { drawRotated } from '~/graphics/canvasState';
-import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
+import { createRect, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
 import { drawPaper } from '~/graphics/materials/paper';
 import { drawCard } from '~/graphics/materials/shadows';
-import { createLinearGradient, createPaint } from '~/graphics/paint';
+import { createHorizontalGradient, createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { drawShader } from '~/graphics/shaders';
 import { createDotMatrixPath, getDotMatrixWidth } from '~/graphics/typography/dotMatrix';
@@ -20,6 +20,7 @@ const FRAME_HEIGHT_PX = 24 * PX_PER_MM;
 const FRAME_WIDTH_RANGE_PX = { min: 18 * PX_PER_MM, max: 58 * PX_PER_MM };
 const FRAME_GAP_PX = 1.6 * PX_PER_MM;
 const FRAME_CORNER_RADIUS_PX = 16;
+const ADJACENT_FRAME_OPACITY = 0.6;
 const REBATE_HEIGHT_PX = 5.5 * PX_PER_MM;
 const MARGINS_PX = { top: 230, side: 380, bottom: 620 };
 const CAPTION_INSET_PX = 110;
@@ -60,11 +61,7 @@ function drawDateImprint(canvas, { x, y, width, height }, date) {
 
 // The leak fades out before it reaches the user's own frame.
 function drawLightLeak(canvas, stripRect, photoRect) {
-    const gradient = createLinearGradient({
-        start: { x: -FRAME_GAP_PX, y: 0 },
-        end: { x: photoRect.x, y: 0 },
-        colors: LIGHT_LEAK_COLORS,
-    });
+    const gradient = createHorizontalGradient(-FRAME_GAP_PX, photoRect.x, LIGHT_LEAK_COLORS);
     drawShader(canvas, gradient, stripRect, { blendMode: BlendMode.Screen });
 }
 
@@ -76,9 +73,9 @@ function drawStrip(canvas, photoRect, { photo, date }) {
         drawPaper(canvas, createRectPath(stripRect), { color: FILM_BASE_COLOR });
         drawEdgePrint(canvas, stripRect);
         drawFrame(canvas, photoRect, photo, 1);
-        [-framePitch, framePitch].forEach(offset =>
-            drawFrame(canvas, { ...photoRect, x: photoRect.x + offset }, photo, 0.6),
-        );
+        for (const offsetX of [-framePitch, framePitch]) {
+            drawFrame(canvas, offsetRect(photoRect, offsetX, 0), photo, ADJACENT_FRAME_OPACITY);
+        }
         if (date) {
             drawDateImprint(canvas, photoRect, date);
         }

@@ -1,10 +1,12 @@
 import { drawClipped, drawRotated } from '~/graphics/canvasState';
+import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
+import { isPatternResolved } from '~/graphics/fineDetail';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { createPaperShader } from '~/graphics/materials/paper';
 import { drawCard } from '~/graphics/materials/shadows';
 import { createPaint } from '~/graphics/paint';
-import { getPixelScale } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
+import { createRowBelow } from '~/graphics/rectLayout';
 import { createShader, drawShader } from '~/graphics/shaders';
 
 import { CAPTION_PADDING_PX, drawCaption } from './caption';
@@ -13,7 +15,7 @@ import { createEmulsionShader, drawSheen } from './emulsion';
 const EMBOSS_PITCH_PX = 15;
 const WINDOW_CORNER_RADIUS_PX = 6;
 
-const FRAME_SKSL = `
+const FRAME_SKSL = `${CONSTANTS_SKSL}
 uniform shader paper;
 uniform float embossPitch;
 uniform float embossDepth;
@@ -28,7 +30,7 @@ float getPodHeight(float2 position) {
 }
 
 half4 main(float2 position) {
-    float2 phase = radians(360.0) * float2(position.x + position.y, position.x - position.y) / (1.414 * embossPitch);
+    float2 phase = TAU * float2(position.x + position.y, position.x - position.y) / (1.414 * embossPitch);
     float emboss = sin(phase.x) * (0.6 + 0.4 * cos(phase.y)) + 0.5 * sin(phase.y);
     float podSlope = getPodHeight(position + float2(2.0, 4.0)) - getPodHeight(position);
     return half4(saturate(paper.eval(position).rgb * (1.0 + embossDepth * emboss + podDepth * podSlope)), 1.0);
@@ -43,15 +45,14 @@ export function createPrintLayout({ outputSize, photoSize, border, tiltDegrees }
         (outputSize.height - photoSize.height - border.top - border.bottom) / 2,
     );
     const photoRect = { x: cardRect.x + border.side, y: cardRect.y + border.top, ...photoSize };
-    const captionRect = { ...photoRect, y: photoRect.y + photoRect.height, height: border.bottom };
+    const captionRect = createRowBelow(photoRect, border.bottom);
     return { outputSize, cardRect, photoRect, captionRect: insetRect(captionRect, 0, CAPTION_PADDING_PX), tiltDegrees };
 }
 
 function createFrameShader({ captionRect }, { paperColor, roughness, embossDepth, podDepth }) {
     const uniforms = {
         embossPitch: EMBOSS_PITCH_PX,
-        // A regular pattern under 4 device pixels per period would show moiré.
-        embossDepth: EMBOSS_PITCH_PX * getPixelScale() < 4 ? 0 : embossDepth,
+        embossDepth: isPatternResolved(EMBOSS_PITCH_PX) ? embossDepth : 0,
         podCenter: getRectCenter(captionRect),
         podSize: [captionRect.width, captionRect.height],
         podDepth,

@@ -1,12 +1,11 @@
-import { clamp } from 'react-native-reanimated';
-
 import { setLightness } from '~/color/tones';
 import { drawRotated } from '~/graphics/canvasState';
+import { getPixelSize } from '~/graphics/fineDetail';
 import { createRect, getRectCenter } from '~/graphics/geometry';
 import { createPaperShader } from '~/graphics/materials/paper';
-import { getPixelScale } from '~/graphics/passes';
 import { getPhotoTint } from '~/graphics/photoColors';
 import { createShader, drawShader } from '~/graphics/shaders';
+import { clampAspectRatio } from '~/tools/shared/aspectRatio';
 
 import { createPrintLayout, drawInstantPrint } from './instantPrint';
 import { EMBOSSED_STOCK } from './printStocks';
@@ -38,7 +37,7 @@ half4 main(float2 position) {
 `;
 
 function getLayout(photo) {
-    const stretch = Math.sqrt(clamp(photo.width / photo.height, ASPECT_RATIO_RANGE.min, ASPECT_RATIO_RANGE.max));
+    const stretch = Math.sqrt(clampAspectRatio(photo, ASPECT_RATIO_RANGE));
     const photoSize = { width: Math.round(PHOTO_EDGE_PX * stretch), height: Math.round(PHOTO_EDGE_PX / stretch) };
     const outputSize = {
         width: photoSize.width + 2 * (BORDER.side + PAGE_MARGIN_PX),
@@ -49,7 +48,7 @@ function getLayout(photo) {
 
 function drawJournalPage(canvas, size) {
     const paper = createPaperShader({ color: '#EADFC8', grainSize: 2.5, roughness: 1.2 });
-    drawShader(canvas, createShader(JOURNAL_PAGE_SKSL, { pixelSize: 1 / getPixelScale() }, [paper]), createRect(size));
+    drawShader(canvas, createShader(JOURNAL_PAGE_SKSL, { pixelSize: getPixelSize() }, [paper]), createRect(size));
 }
 
 function listTapes({ x, y, width }, tint) {

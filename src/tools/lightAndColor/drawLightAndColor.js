@@ -8,7 +8,6 @@ import { getCurveSegments } from './toneCurve';
 
 // The arrays hold exposure, temperature and tint. Each float4 holds a curve's four segments, which are evaluated together.
 const LIGHT_AND_COLOR_SKSL = `${COLOR_SKSL}
-const float3 LUMINANCE_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
 const float3 STOPS_PER_TEMPERATURE_STEP = float3(0.006, 0.0, -0.009);
 const float3 STOPS_PER_TINT_STEP = float3(0.0, -0.006, 0.0);
 
@@ -43,7 +42,7 @@ half4 main(float2 position) {
 
     float3 whiteBalance = exp2(amounts.y * STOPS_PER_TEMPERATURE_STEP + amounts.z * STOPS_PER_TINT_STEP);
     // Dividing by its luminance keeps white balance from changing the exposure.
-    float3 gains = exp2(amounts.x) * whiteBalance / dot(whiteBalance, LUMINANCE_WEIGHTS);
+    float3 gains = exp2(amounts.x) * whiteBalance / getLuminance(whiteBalance);
     return half4(encodeSrgb(saturate(decodeSrgb(color) * gains)) * source.a, source.a);
 }
 `;

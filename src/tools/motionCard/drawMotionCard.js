@@ -2,12 +2,13 @@ import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect } from '~/graphics/geometry';
 import { drawShadow } from '~/graphics/materials/shadows';
-import { createLinearGradient, createPaint } from '~/graphics/paint';
+import { createPaint, createVerticalGradient } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawShader } from '~/graphics/shaders';
 import { balanceTextRect } from '~/graphics/typography/balancedText';
 import { drawText } from '~/graphics/typography/text';
+import { getLoopFrame } from '~/tools/shared/animation';
 
 import { getCardColors } from './cardColors';
 import { getCardLayout } from './cardLayout';
@@ -58,14 +59,9 @@ function drawFramePhotos(canvas, rect, photos, frame) {
 export function drawMotionCard(canvas, context) {
     const { photos, params, outputSize, animationProgress } = context;
     const { photoRect, titleRect, pagerCenter } = getCardLayout(context);
-    const frames = listFrames(context);
-    const frame = frames[Math.round(animationProgress * frames.length) % frames.length];
+    const frame = getLoopFrame(listFrames(context), animationProgress);
     const { top, bottom, ink } = getCardColors(photos, frame);
-    const gradient = createLinearGradient({
-        start: { x: 0, y: 0 },
-        end: { x: 0, y: outputSize.height },
-        colors: [top, bottom],
-    });
+    const gradient = createVerticalGradient(0, outputSize.height, [top, bottom]);
     const title = params.title.trim();
     const photoOutline = createRectPath(photoRect, PHOTO_CORNER_RADIUS_PX);
 

@@ -1,20 +1,14 @@
-import { Skia, TileMode } from '@shopify/react-native-skia';
-
-import { createPaint } from '~/graphics/paint';
+import { createBlurFilter, createPaint } from '~/graphics/paint';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { trackResource } from '~/graphics/resourceScope';
+import { easeInOut } from '~/tools/shared/animation';
 
 // The sigma of the motion blur, as a share of the distance that a slide covers in one frame.
 const MOTION_BLUR_RATIO = 0.1;
 
-function easeInOut(progress) {
-    return (1 - Math.cos(Math.PI * progress)) / 2;
-}
-
 // Motion blur lets a slide of a few frames read as one movement.
 function drawSlide(canvas, rect, photos, { direction, progress, progressStep }) {
     const frameDistance = rect.width * (easeInOut(progress + progressStep / 2) - easeInOut(progress - progressStep / 2));
-    const imageFilter = trackResource(Skia.ImageFilter.MakeBlur(MOTION_BLUR_RATIO * frameDistance, 0, TileMode.Clamp, null));
+    const imageFilter = createBlurFilter(MOTION_BLUR_RATIO * frameDistance, 0);
 
     canvas.saveLayer(createPaint({ imageFilter }));
     photos.forEach((photo, index) => {

@@ -6,7 +6,7 @@ import { createPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { createRowBelow, splitIntoRows } from '~/graphics/rectLayout';
 import { drawText } from '~/graphics/typography/text';
-import { getFrameAspectRatio } from '~/tools/shared/colorCards/cardLayout';
+import { clampAspectRatio } from '~/tools/shared/aspectRatio';
 import { drawCardStock, drawSwatch, getTextColor } from '~/tools/shared/colorCards/cardStock';
 import { drawCaption, formatColorValues, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
 
@@ -25,7 +25,7 @@ const BACKGROUND_LIGHTNESSES = { deep: 0.2, soft: 0.33 };
 const MAX_BACKGROUND_CHROMA = 0.045;
 
 function getLayout(photo, colorCount) {
-    const photoHeight = Math.round(ARCH_RECT.width / getFrameAspectRatio(photo, PHOTO_ASPECT_RATIO_RANGE));
+    const photoHeight = Math.round(ARCH_RECT.width / clampAspectRatio(photo, PHOTO_ASPECT_RATIO_RANGE));
     const photoRect = { ...ARCH_RECT, height: photoHeight };
     const bandRects = splitIntoRows(createRowBelow(photoRect, ARCH_RECT.height - photoRect.height), colorCount);
     return { size: POSTER_SIZE, photoRect, bandRects };

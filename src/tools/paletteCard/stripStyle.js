@@ -1,15 +1,17 @@
 import { createRect } from '~/graphics/geometry';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { createColumnAfter, createRowBelow, splitIntoColumns, splitIntoRows } from '~/graphics/rectLayout';
+import { drawHairline } from '~/graphics/typography/hairline';
 import { drawText } from '~/graphics/typography/text';
+import { clampAspectRatio } from '~/tools/shared/aspectRatio';
 import {
     CONTENT_WIDTH_PX,
     createTopRow,
+    FRAME_ASPECT_RATIO_RANGE,
     getCardSize,
-    getFrameAspectRatio,
     GUTTER_PX,
 } from '~/tools/shared/colorCards/cardLayout';
-import { drawCardStock, drawRule, drawSwatch } from '~/tools/shared/colorCards/cardStock';
+import { CARD_COLORS, drawCardStock, drawSwatch } from '~/tools/shared/colorCards/cardStock';
 import { COLOR_LABEL_HEIGHT_PX, drawCaption, drawColorLabel, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
 
 const STRIP_THICKNESS_PX = 340;
@@ -48,7 +50,7 @@ function getPortraitLayout(aspectRatio, colorCount) {
 }
 
 function getLayout(photo, colorCount) {
-    const aspectRatio = getFrameAspectRatio(photo);
+    const aspectRatio = clampAspectRatio(photo, FRAME_ASPECT_RATIO_RANGE);
     const layout =
         aspectRatio < 1 ? getPortraitLayout(aspectRatio, colorCount) : getLandscapeLayout(aspectRatio, colorCount);
     return { ...layout, size: getCardSize(layout.footerRect) };
@@ -57,7 +59,7 @@ function getLayout(photo, colorCount) {
 function drawFooter(canvas, footerRect, { title, caption }) {
     const titleRect = { ...footerRect, width: footerRect.width - CAPTION_WIDTH_PX };
     const captionRect = { ...footerRect, height: footerRect.height - CAPTION_LIFT_PX };
-    drawRule(canvas, footerRect);
+    drawHairline(canvas, footerRect, { color: CARD_COLORS.rule });
     drawText(canvas, title, titleRect, { ...TEXT_STYLES.title, align: 'left', verticalAlign: 'bottom' });
     drawCaption(canvas, caption, captionRect, { align: 'right', verticalAlign: 'bottom' });
 }

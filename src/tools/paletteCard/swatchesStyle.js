@@ -8,7 +8,8 @@ import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { createRowBelow, splitIntoColumns } from '~/graphics/rectLayout';
 import { drawText } from '~/graphics/typography/text';
-import { createTopRow, getCardSize, getFrameAspectRatio } from '~/tools/shared/colorCards/cardLayout';
+import { clampAspectRatio } from '~/tools/shared/aspectRatio';
+import { createTopRow, FRAME_ASPECT_RATIO_RANGE, getCardSize } from '~/tools/shared/colorCards/cardLayout';
 import { CARD_COLORS, drawCardStock, drawSwatch } from '~/tools/shared/colorCards/cardStock';
 import { drawCaption, drawColorLabel, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
 
@@ -31,7 +32,7 @@ const BACKGROUND_LIGHTNESS = 0.87;
 const MAX_BACKGROUND_CHROMA = 0.022;
 
 function getLayout(photo, colorCount) {
-    const aspectRatio = getFrameAspectRatio(photo);
+    const aspectRatio = clampAspectRatio(photo, FRAME_ASPECT_RATIO_RANGE);
     const captionRect = createTopRow(CAPTION_HEIGHT_PX);
     const titleRect = createRowBelow(captionRect, TITLE_HEIGHT_PX);
     const photoRow = createRowBelow(titleRect, Math.round(MAX_PHOTO_EDGE_PX / Math.max(1, aspectRatio)), PHOTO_GAP_PX);

@@ -1,7 +1,7 @@
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawRotated } from '~/graphics/canvasState';
-import { getRectCenter, insetRect, listCorners } from '~/graphics/geometry';
+import { createSquare, getRectCenter, insetRect, listCorners } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
 import { drawArcText } from '~/graphics/typography/arcText';
@@ -12,11 +12,11 @@ import { drawLabel, getLabelRect } from './archiveLabel';
 
 const LABEL_TILT_DEGREES = -1;
 const COLORS = { board: '#B9A07A', seal: '#27406E' };
-const SEAL = { radius: 200, innerRadius: 118, textRadius: 157, inset: 24, tiltDegrees: -14 };
+const SEAL = { radius: 200, innerRadius: 118, textRadius: 157, inset: 24, inkMargin: 10, tiltDegrees: -14 };
 const SEAL_STYLE = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 48, letterSpacing: 10, color: COLORS.seal };
 
 function drawSeal(canvas, center, date) {
-    const bounds = insetRect({ ...center, width: 0, height: 0 }, -SEAL.radius - 10);
+    const bounds = createSquare(center, SEAL.radius + SEAL.inkMargin);
     const arc = { center, radius: SEAL.textRadius, sweepDegrees: 170 };
     const centerText = date ? formatDisplayDate(date, 'yyyy') : 'FILED';
 

@@ -1,8 +1,8 @@
-import { createRect, getLongEdge, limitSize, scaleSize } from '~/graphics/geometry';
+import { createRect, getLongEdge, getShortEdge, limitSize, scaleSize } from '~/graphics/geometry';
 import { MAX_PHOTO_EDGE_PX, PRINT_DPI } from '~/graphics/outputFormats';
 
-/** A back is drawn in units of which its short edge has this many. */
-export const BACK_SHORT_EDGE = 2048;
+// A back is drawn in its own units. This is the length of its short edge.
+const BACK_SHORT_EDGE = 2048;
 
 // A 3:2 photo prints at 6 × 4 in, and a panorama still fits on A4 or US Letter.
 const PRINT_SHORT_EDGE_PX = 4 * PRINT_DPI;
@@ -13,7 +13,7 @@ const PAIR_MARGIN_PX = 170;
 const PAIR_GAP_PX = 130;
 
 function scaleToShortEdge(size, shortEdge) {
-    return scaleSize(size, shortEdge / Math.min(size.width, size.height));
+    return scaleSize(size, shortEdge / getShortEdge(size));
 }
 
 /** Returns the rotation that lowers one end of `length` by `drop`. A fixed angle would swing a panorama out of its margins. */

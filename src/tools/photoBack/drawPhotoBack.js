@@ -6,6 +6,7 @@ import { getPixelScale, runWithRenderTarget } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { getOption } from '~/tools/shared/getOption';
+import { getShownDate } from '~/tools/shared/prints/printDate';
 
 import { ARCHIVE_STYLE } from './archiveStyle';
 import { getBackRect, getPairLayout, getTiltDegrees } from './backLayout';
@@ -29,7 +30,7 @@ function drawFront(canvas, rect, { photos }) {
 function drawBack(canvas, rect, { photos, params }) {
     const backRect = getBackRect(rect);
     const scale = rect.width / backRect.width;
-    const content = { photo: photos[0], notes: params.notes.trim(), date: params.isDateShown ? params.date : null };
+    const content = { photo: photos[0], notes: params.notes.trim(), date: getShownDate(params) };
 
     canvas.save();
     canvas.translate(rect.x, rect.y);

@@ -1,11 +1,13 @@
-import { findMostVividColor, setLightness } from '~/color/tones';
+import { createTonalColors, setLightness } from '~/color/tones';
 import { drawClipped } from '~/graphics/canvasState';
 import { insetRect } from '~/graphics/geometry';
 import { createDeckledPath } from '~/graphics/materials/deckledEdge';
 import { drawPaper } from '~/graphics/materials/paper';
 import { createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
+import { getPhotoAccent } from '~/graphics/photoColors';
 import { drawPhoto } from '~/graphics/photoPlacement';
+import { createColumnAfter } from '~/graphics/rectLayout';
 import { drawSidePanel } from '~/tools/shared/calendars/drawSidePanel';
 import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
 
@@ -16,30 +18,37 @@ const CORNER_RADIUS_PX = 36;
 // The sheet's torn edge overlaps the photo, and shows the paper's undyed core beyond the dyed surface.
 const CORE_EDGE = { overlap: 58, depth: 30 };
 const SURFACE_EDGE = { overlap: 32, depth: 22 };
+const TONES = {
+    core: { lightness: 0.95, maxChroma: 0.015 },
+    surface: { lightness: 0.33, maxChroma: 0.05 },
+    ink: { lightness: 0.97, maxChroma: 0.012 },
+};
+const ACCENT_LIGHTNESS = 0.83;
+const MAX_ACCENT_CHROMA = 0.11;
 
 function getPhotoFrameRect(pageSize) {
     const bounds = getPrintableRect(pageSize);
     return { ...bounds, width: bounds.width - PANEL.width };
 }
 
-function drawTornSheet(canvas, rect, { tint, seed }) {
+function drawTornSheet(canvas, rect, { colors, seed }) {
     const createEdgePath = ({ overlap, depth }) => createDeckledPath(insetRect(rect, -overlap), { depth, seed });
-    canvas.drawPath(createEdgePath(CORE_EDGE), createPaint({ color: setLightness(tint, 0.95, 0.015) }));
-    drawPaper(canvas, createEdgePath(SURFACE_EDGE), { color: setLightness(tint, 0.33, 0.05), grainSize: 3 });
+    canvas.drawPath(createEdgePath(CORE_EDGE), createPaint({ color: colors.core }));
+    drawPaper(canvas, createEdgePath(SURFACE_EDGE), { color: colors.surface, grainSize: 3 });
 }
 
 function drawMonthPage(canvas, page, pageSize) {
-    const tint = getMonthTint(page);
+    const colors = createTonalColors(getMonthTint(page), TONES);
     const photoRect = getPhotoFrameRect(pageSize);
-    const panelRect = { ...photoRect, x: photoRect.x + photoRect.width, width: PANEL.width };
+    const panelRect = createColumnAfter(photoRect, PANEL.width);
 
     drawClipped(canvas, createRectPath(getPrintableRect(pageSize), CORNER_RADIUS_PX), () => {
         drawPhoto(canvas, page.photo, photoRect, { crop: page.photo.crop });
-        drawTornSheet(canvas, panelRect, { tint, seed: page.monthIndex });
+        drawTornSheet(canvas, panelRect, { colors, seed: page.monthIndex });
     });
     drawSidePanel(canvas, page, insetRect(panelRect, PANEL.paddingX, PANEL.paddingY), {
-        color: setLightness(tint, 0.97, 0.012),
-        accentColor: setLightness(findMostVividColor(page.photo.palette.map(({ hex }) => hex)), 0.83, 0.11),
+        color: colors.ink,
+        accentColor: setLightness(getPhotoAccent(page.photo), ACCENT_LIGHTNESS, MAX_ACCENT_CHROMA),
     });
 }
 

@@ -1,15 +1,17 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 
-import { setLightness } from '~/color/tones';
+import { createTonalColors } from '~/color/tones';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { drawPhoto } from '~/graphics/photoPlacement';
-import { drawCapitals, drawDayColumn, drawMonthGrid, getColumnRect } from '~/tools/shared/calendars/drawMonthGrid';
+import { createColumnAfter, createRowBelow, splitIntoColumns } from '~/graphics/rectLayout';
+import { drawHairline } from '~/graphics/typography/hairline';
+import { isLandscapePhoto } from '~/tools/shared/aspectRatio';
+import { drawCapitals, drawDayColumn, drawMonthGrid } from '~/tools/shared/calendars/drawMonthGrid';
 import { listWeekdayColumns } from '~/tools/shared/calendars/monthGrid';
-import { drawMonthHeading, drawMonthNumeral, drawRule } from '~/tools/shared/calendars/monthHeading';
-import { isLandscapePhoto } from '~/tools/shared/calendars/monthPhotos';
+import { drawMonthHeading, drawMonthNumeral } from '~/tools/shared/calendars/monthHeading';
 import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
 
 import { getMonthTint } from './monthTint';
@@ -24,17 +26,13 @@ const DAY = { fontSize: 58, paddingX: 22, centerY: 54 };
 const CELL_RULE_WIDTH_PX = 2;
 const SMALL_MONTH = { width: 310, gap: 60, top: 76, titleHeight: 44, gridHeight: 224 };
 const SMALL_GRID_STYLE = { fontSize: 25, titleFontSize: 20, titleLength: 1 };
-
-function getColors(page) {
-    const tint = getMonthTint(page);
-    return {
-        ink: setLightness(tint, 0.25, 0.02),
-        accent: setLightness(tint, 0.5, 0.14),
-        block: setLightness(tint, 0.52, 0.09),
-        rule: setLightness(tint, 0.84, 0.02),
-        weekend: setLightness(tint, 0.968, 0.01),
-    };
-}
+const TONES = {
+    ink: { lightness: 0.25, maxChroma: 0.02 },
+    accent: { lightness: 0.5, maxChroma: 0.14 },
+    block: { lightness: 0.52, maxChroma: 0.09 },
+    rule: { lightness: 0.84, maxChroma: 0.02 },
+    weekend: { lightness: 0.968, maxChroma: 0.01 },
+};
 
 function drawAdjacentMonths(canvas, page, headingRect, colors) {
     const { width, gap, top, titleHeight, gridHeight } = SMALL_MONTH;
@@ -43,7 +41,7 @@ function drawAdjacentMonths(canvas, page, headingRect, colors) {
     for (const [index, monthOffset] of [-1, 1].entries()) {
         const monthStart = addMonths(page.monthStart, monthOffset);
         const titleRect = { x: left + index * (width + gap), y: headingRect.y + top, width, height: titleHeight };
-        const gridRect = { ...titleRect, y: titleRect.y + titleHeight, height: gridHeight };
+        const gridRect = createRowBelow(titleRect, gridHeight);
         const gridStyle = { ...SMALL_GRID_STYLE, color: colors.ink, accentColor: colors.accent };
         drawCapitals(canvas, format(monthStart, 'MMMM'), titleRect, { fontSize: gridStyle.fontSize, color: colors.accent });
         drawMonthGrid(canvas, { ...page, monthStart }, gridRect, gridStyle);
@@ -54,15 +52,14 @@ function drawCellRules(canvas, rect, columns, colors) {
     const rowCount = columns[0].days.length;
     const paint = createPaint({ color: colors.rule, strokeWidth: CELL_RULE_WIDTH_PX });
 
-    for (let columnIndex = 1; columnIndex < columns.length; columnIndex++) {
-        const { x } = getColumnRect(rect, columns, columnIndex);
+    for (const { x } of splitIntoColumns(rect, columns.length).slice(1)) {
         canvas.drawLine(x, rect.y, x, rect.y + rect.height, paint);
     }
     for (let rowIndex = 1; rowIndex <= rowCount; rowIndex++) {
         const y = rect.y + (rect.height * rowIndex) / rowCount;
         canvas.drawLine(rect.x, y, rect.x + rect.width, y, paint);
     }
-    drawRule(canvas, rect, { color: colors.ink });
+    drawHairline(canvas, rect, { color: colors.ink });
 }
 
 // Each day has its number in the corner of a ruled cell, which leaves room to write.
@@ -71,9 +68,10 @@ function drawPlanner(canvas, page, rect, colors) {
     const rowCount = columns[0].days.length;
     const rowHeight = Math.floor((rect.height - TITLE_ROW.height) / rowCount);
     const cellsRect = { ...rect, y: rect.y + TITLE_ROW.height, height: rowHeight * rowCount };
+    const columnRects = splitIntoColumns(cellsRect, columns.length);
 
     for (const [columnIndex, { title, isWeekend, days }] of columns.entries()) {
-        const columnRect = getColumnRect(cellsRect, columns, columnIndex);
+        const columnRect = columnRects[columnIndex];
         const textRect = insetRect(columnRect, DAY.paddingX, 0);
         const titleRect = { ...textRect, y: rect.y, height: TITLE_ROW.height };
         const daysBox = { ...textRect, y: cellsRect.y + DAY.centerY - rowHeight / 2, rowHeight };
@@ -97,7 +95,7 @@ function getPhotoFrameRect(pageSize, photo) {
 }
 
 function drawNumeralBlock(canvas, page, photoRect, colors) {
-    const rect = { ...photoRect, x: photoRect.x + photoRect.width, width: NUMERAL_BLOCK.width };
+    const rect = createColumnAfter(photoRect, NUMERAL_BLOCK.width);
     const style = { fontSize: NUMERAL_BLOCK.fontSize, color: colors.weekend, align: 'center', verticalAlign: 'bottom' };
 
     canvas.drawRect(rect, createPaint({ color: colors.block }));
@@ -106,7 +104,7 @@ function drawNumeralBlock(canvas, page, photoRect, colors) {
 
 // The page stays white, so that a printer spends no ink on it.
 function drawMonthPage(canvas, page, pageSize) {
-    const colors = getColors(page);
+    const colors = createTonalColors(getMonthTint(page), TONES);
     const bounds = getPrintableRect(pageSize);
     const photoRect = getPhotoFrameRect(pageSize, page.photo);
     const headingRect = { ...bounds, y: photoRect.y + photoRect.height, height: HEADING.height };

@@ -19,7 +19,6 @@ uniform float relief;
 const int GRID_COUNT = 12;
 const float CELL_SIZE_RATIO = 1.15;
 const float BRISTLE_WIDTH = 1.3;
-const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
 // A rotation by the golden angle, so that no two grids line up.
 const float2x2 GRID_ROTATION = float2x2(-0.737369, 0.675490, -0.675490, -0.737369);
 

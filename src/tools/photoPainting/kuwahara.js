@@ -10,7 +10,7 @@ uniform float radius;
 
 const int SPOKE_COUNT = 8;
 const int SAMPLES_PER_SPOKE = 4;
-const float SPOKE_ANGLE = 6.2831853 / float(SPOKE_COUNT);
+const float SPOKE_ANGLE = TAU / float(SPOKE_COUNT);
 const float ELONGATION = 1.4;
 
 // Returns the colour and its squared length, from whose means a variance follows.

@@ -49,7 +49,7 @@ half4 main(float2 position) {
     paint += clamp(0.5 * getLuma(paintLayer.eval(point + 0.4).rgb - paintLayer.eval(point - 0.4).rgb), -0.04, 0.04);
     paint = mix(DARKEST_PIGMENT, LIGHTEST_PIGMENT, addVibrance(paint, VIBRANCE));
 
-    float2 threads = sin((position + 1.5 * sampleNoise(position / 7.0)) * 6.2831853 / THREAD_SPACING);
+    float2 threads = sin((position + 1.5 * sampleNoise(position / 7.0)) * TAU / THREAD_SPACING);
     float thinness = smoothstep(0.35, 0.8, sampleFractalNoise(position / 38.0));
     float weaveVisibility = 1.0 - smoothstep(0.2, 0.5, pixelSize / THREAD_SPACING);
     float weave = (threads.x + threads.y) * (0.003 + 0.012 * thinness) * weaveVisibility;

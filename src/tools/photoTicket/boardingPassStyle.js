@@ -1,10 +1,11 @@
-import { findMostVividColor, setLightness } from '~/color/tones';
+import { setLightness } from '~/color/tones';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect, insetRect } from '~/graphics/geometry';
 import { drawGuillocheRosette, drawGuillocheWaves } from '~/graphics/materials/guilloche';
-import { createLinearGradient, createPaint } from '~/graphics/paint';
-import { createPath, createRectPath } from '~/graphics/paths';
+import { createPaint, createVerticalGradient } from '~/graphics/paint';
+import { createPolygonPath, createRectPath } from '~/graphics/paths';
+import { getPhotoAccent } from '~/graphics/photoColors';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
@@ -23,6 +24,9 @@ const FOOTER_RECT = { x: 0, y: 964, width: SIZE.width, height: 36 };
 const PHOTO_RECT = { x: 92, y: 226, width: 540, height: 664 };
 const WINDOW_CORNER_RADIUS = 200;
 const BEZEL_WIDTH = 34;
+const ACCENT_LIGHTNESS = 0.72;
+const MAX_ACCENT_CHROMA = 0.17;
+const FLIGHT_PATH = { startX: 980, endX: 1640, y: 232 };
 // The starboard half of an airliner that points along x, in fractions of half its length.
 const AIRLINER_HALF_OUTLINE = [
     { x: 1, y: 0 },
@@ -57,13 +61,18 @@ function drawAirliner(canvas, { x, y, halfLength, color }) {
         x: x + point.x * halfLength,
         y: y + point.y * halfLength,
     }));
-    const path = createPath(builder => builder.addPoly(points, true));
+    const path = createPolygonPath(points);
     canvas.drawPath(path, createPaint({ color }));
 }
 
+function drawFlightPath(canvas) {
+    const { startX, endX, y } = FLIGHT_PATH;
+    canvas.drawLine(startX, y, endX, y, createPaint({ color: COLORS.navy, strokeWidth: 6, dashIntervals: [1, 19] }));
+    drawAirliner(canvas, { x: 1698, y, halfLength: 38, color: COLORS.navy });
+}
+
 function drawLivery(canvas, photo) {
-    const vividColor = findMostVividColor(photo.palette.map(entry => entry.hex));
-    const accentColor = setLightness(vividColor, 0.72, 0.17);
+    const accentColor = setLightness(getPhotoAccent(photo), ACCENT_LIGHTNESS, MAX_ACCENT_CHROMA);
 
     canvas.drawRect(HEADER_RECT, createPaint({ color: COLORS.navy }));
     drawGuillocheWaves(canvas, createRect(SIZE), { color: accentColor, opacity: 0.2, lineWidth: 1.4, spacing: 17 });
@@ -75,14 +84,13 @@ function drawLivery(canvas, photo) {
         lineWidth: 1.6,
     });
     canvas.drawRect(FOOTER_RECT, createPaint({ color: accentColor }));
-    canvas.drawLine(980, 232, 1640, 232, createPaint({ color: COLORS.navy, strokeWidth: 6, dashIntervals: [1, 19] }));
-    drawAirliner(canvas, { x: 1698, y: 232, halfLength: 38, color: COLORS.navy });
+    drawFlightPath(canvas);
     drawAirliner(canvas, { x: 112, y: 77, halfLength: 44, color: COLORS.paper });
 }
 
 function drawBezel(canvas, bezelWidth, colors) {
     const rect = insetRect(PHOTO_RECT, -bezelWidth);
-    const shader = createLinearGradient({ start: { x: 0, y: rect.y }, end: { x: 0, y: rect.y + rect.height }, colors });
+    const shader = createVerticalGradient(rect.y, rect.y + rect.height, colors);
     const path = createRectPath(rect, WINDOW_CORNER_RADIUS + bezelWidth);
     canvas.drawPath(path, createPaint({ shader }));
     canvas.drawPath(path, createPaint({ color: COLORS.bezelShade, strokeWidth: 2 }));

@@ -5,7 +5,7 @@ import { drawLayer } from '~/graphics/canvasState';
 import { createRect } from '~/graphics/geometry';
 import { createFoilShader, FOIL_COLORS } from '~/graphics/materials/foil';
 import { drawGuillocheRosette, drawGuillocheWaves } from '~/graphics/materials/guilloche';
-import { createLinearGradient, createPaint } from '~/graphics/paint';
+import { createHorizontalGradient, createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawShader } from '~/graphics/shaders';
@@ -16,9 +16,12 @@ const SIZE = { width: 2400, height: 960 };
 const TEAR_X = 1810;
 const PHOTO_RECT = { x: 0, y: 0, width: 960, height: SIZE.height };
 const PHOTO_FADE_START_X = 560;
+const PHOTO_FADE_COLORS = ['#00000000', '#00000030', '#000000A0', '#000000EA', '#000000FF'];
 const BORDER_RECT = { x: 36, y: 36, width: 1604, height: 888 };
 const HOLOGRAM_RECT = { x: 1676, y: 0, width: 76, height: SIZE.height };
 const STUB_RECT = { x: TEAR_X, y: 0, width: SIZE.width - TEAR_X, height: SIZE.height };
+const DETAILS_RULE = { startX: 900, endX: 1570, y: 722 };
+const SEAT_DIVIDER = { x: 1340, startY: 752, endY: 872 };
 const TITLE_RECT = { x: 880, y: 186, width: 710, height: 390 };
 
 const TITLE = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 210, lineHeight: 1.06, maxLineCount: 3, align: 'center' };
@@ -29,11 +32,7 @@ const CODE = { fontFamily: FONT_FAMILIES.printedBold, fontSize: 48, color: COLOR
 const HOLOGRAM_TEXT = { ...LABEL, fontSize: 30, color: '#15121AB0', degrees: -90 };
 
 function drawFadingPhoto(canvas, photo) {
-    const fade = createLinearGradient({
-        start: { x: PHOTO_FADE_START_X, y: 0 },
-        end: { x: PHOTO_RECT.width, y: 0 },
-        colors: ['#00000000', '#00000030', '#000000A0', '#000000EA', '#000000FF'],
-    });
+    const fade = createHorizontalGradient(PHOTO_FADE_START_X, PHOTO_RECT.width, PHOTO_FADE_COLORS);
     drawLayer(canvas, PHOTO_RECT, {}, () => {
         drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop });
         canvas.drawPaint(createPaint({ shader: fade, blendMode: BlendMode.DstOut }));
@@ -48,8 +47,8 @@ function drawHologram(canvas) {
 function drawFoilRules(canvas) {
     const paint = createPaint({ shader: createFoilShader(FOIL_COLORS.gold, BORDER_RECT), strokeWidth: 3 });
     canvas.drawPath(createRectPath(BORDER_RECT, 8), paint);
-    canvas.drawLine(900, 722, 1570, 722, paint);
-    canvas.drawLine(1340, 752, 1340, 872, paint);
+    canvas.drawLine(DETAILS_RULE.startX, DETAILS_RULE.y, DETAILS_RULE.endX, DETAILS_RULE.y, paint);
+    canvas.drawLine(SEAT_DIVIDER.x, SEAT_DIVIDER.startY, SEAT_DIVIDER.x, SEAT_DIVIDER.endY, paint);
 }
 
 function listTextBoxes({ title, date, seat, venue, code }) {

@@ -1,7 +1,7 @@
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
-import { getRectCenter, insetRect } from '~/graphics/geometry';
+import { getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
 import { drawGuillocheRosette } from '~/graphics/materials/guilloche';
 import { drawPaper } from '~/graphics/materials/paper';
 import { listCirclesAlongLine, perforatePath } from '~/graphics/materials/perforation';
@@ -38,7 +38,7 @@ export function getTicketOutputSize({ params }) {
 /** Returns the photo's frame in output pixels. */
 export function getTicketPhotoFrame({ params }) {
     const { photoRect } = getOption(TICKET_STYLES, params.styleId);
-    return { photoIndex: 0, rect: { ...photoRect, x: photoRect.x + SHADOW_MARGIN_PX, y: photoRect.y + SHADOW_MARGIN_PX } };
+    return { photoIndex: 0, rect: offsetRect(photoRect, SHADOW_MARGIN_PX) };
 }
 
 function getPrintedTexts({ title, date, seat, venue, identity }) {

@@ -1,5 +1,5 @@
 import { drawClipped } from '~/graphics/canvasState';
-import { createRect } from '~/graphics/geometry';
+import { createRect, offsetRect } from '~/graphics/geometry';
 import { drawPaper } from '~/graphics/materials/paper';
 import { drawShadow } from '~/graphics/materials/shadows';
 import { PAGE_SIZES } from '~/graphics/outputFormats';
@@ -42,7 +42,7 @@ export function getPostcardPhotoFrame({ params, outputFormat, pageIndex }) {
     if (outputFormat === 'pdf') {
         return pageIndex === 0 ? { photoIndex: 0, rect } : null;
     }
-    return { photoIndex: 0, rect: { ...rect, x: rect.x + BACKDROP_MARGIN_PX, y: rect.y + BACKDROP_MARGIN_PX } };
+    return { photoIndex: 0, rect: offsetRect(rect, BACKDROP_MARGIN_PX) };
 }
 
 function listSides(canvas, style, { photos: [photo, stamp], params }) {

@@ -4,7 +4,7 @@ import { FONT_FAMILIES } from '~/global/fonts';
 import { drawLayer } from '~/graphics/canvasState';
 import { insetRect } from '~/graphics/geometry';
 import { NOISE_SKSL } from '~/graphics/noise';
-import { createLinearGradient, createPaint } from '~/graphics/paint';
+import { createPaint, createVerticalGradient } from '~/graphics/paint';
 import { createShader, drawShader } from '~/graphics/shaders';
 import { createNormalizedPhotoShader } from '~/graphics/stylization/normalizedPhoto';
 import { layoutText } from '~/graphics/typography/text';
@@ -45,7 +45,7 @@ half4 main(float2 position) {
 `;
 
 function drawBackdrop(canvas) {
-    const sky = createLinearGradient({ start: { x: 0, y: 0 }, end: { x: 0, y: CARD_RECT.height }, colors: SKY_COLORS });
+    const sky = createVerticalGradient(0, CARD_RECT.height, SKY_COLORS);
     drawShader(canvas, sky, SKY_RECT);
     drawShader(canvas, createShader(SUNBURST_SKSL), SKY_RECT);
 }

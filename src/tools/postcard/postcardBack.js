@@ -1,11 +1,8 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawRotated } from '~/graphics/canvasState';
 import { fitRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
-import { createPaint } from '~/graphics/paint';
-import { trackResource } from '~/graphics/resourceScope';
+import { createDropShadowFilter, createPaint } from '~/graphics/paint';
 import { drawImage } from '~/graphics/shaders';
 import { drawText, layoutText } from '~/graphics/typography/text';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
@@ -15,7 +12,7 @@ import { CARD_RECT } from './postcardLayout';
 const STAMP_RECT = { x: 1310, y: 84, width: 410, height: 400 };
 const STAMP_BOX_RECT = { x: 1450, y: 100, width: 250, height: 300 };
 const STAMP_TILT_DEGREES = 2.5;
-const STAMP_SHADOW = { offset: 2, sigma: 2.5, color: '#1C140C70' };
+const STAMP_SHADOW = { offsetY: 2, sigma: 2.5, color: '#1C140C70' };
 const MESSAGE_RECT = { x: 100, y: 330, width: 830, height: 750 };
 const DIVIDER_X = 990;
 const ADDRESS = { x: 1050, y: 540, width: 650, height: 500, minLineCount: 4 };
@@ -77,8 +74,7 @@ function drawStampBox(canvas, color) {
 
 function drawAffixedStamp(canvas, stamp) {
     const rect = fitRect(stamp, STAMP_RECT);
-    const { offset, sigma, color } = STAMP_SHADOW;
-    const imageFilter = trackResource(Skia.ImageFilter.MakeDropShadow(0, offset, sigma, sigma, Skia.Color(color), null));
+    const imageFilter = createDropShadowFilter(STAMP_SHADOW);
     drawRotated(canvas, STAMP_TILT_DEGREES, getRectCenter(rect), () =>
         drawImage(canvas, stamp.image, rect, { imageFilter }),
     );

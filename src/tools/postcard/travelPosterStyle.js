@@ -2,7 +2,7 @@ import { FONT_FAMILIES } from '~/global/fonts';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { insetRect } from '~/graphics/geometry';
 import { NOISE_SKSL } from '~/graphics/noise';
-import { createLinearGradient, createPaint } from '~/graphics/paint';
+import { createHorizontalGradient, createPaint } from '~/graphics/paint';
 import { createShader, drawShader } from '~/graphics/shaders';
 import { createNormalizedPhotoShader } from '~/graphics/stylization/normalizedPhoto';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
@@ -38,7 +38,7 @@ half4 main(float2 position) {
 `;
 
 function drawFront(canvas, photo, caption) {
-    const inks = createLinearGradient({ start: { x: 0, y: 0 }, end: { x: 1, y: 0 }, colors: INK_COLORS });
+    const inks = createHorizontalGradient(0, 1, INK_COLORS);
     const layers = [createNormalizedPhotoShader(photo, PHOTO_RECT, SHAPE_BLUR_SIGMA), inks];
     const title = caption.toUpperCase() || 'SEE THE WORLD';
 

@@ -6,13 +6,13 @@ import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from '~/components/editor/guideStyles';
 import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
 import { RADII } from '~/global/theme';
-import { insetRect, listCorners } from '~/graphics/geometry';
+import { createSquare, listCorners } from '~/graphics/geometry';
 
 import { selectSelectedRegion } from './regionActions';
 import { handleRegionTap, startRegionDrag } from './regionGestures';
 import { getRegionBounds } from './regions';
 
-const HANDLE_RADIUS = 6;
+const HANDLE_RADIUS_PT = 6;
 
 /** Draws, selects, moves and resizes regions, and outlines the selected one. */
 export default function PrivacyMosaicOverlay({ artworkRect }) {
@@ -40,11 +40,7 @@ export default function PrivacyMosaicOverlay({ artworkRect }) {
             {handleCenters.map((center, index) => (
                 <View
                     key={index}
-                    style={[
-                        GUIDE_OUTLINE_STYLE,
-                        styles.handle,
-                        getRectStyle(insetRect({ ...center, width: 0, height: 0 }, -HANDLE_RADIUS)),
-                    ]}
+                    style={[GUIDE_OUTLINE_STYLE, styles.handle, getRectStyle(createSquare(center, HANDLE_RADIUS_PT))]}
                 />
             ))}
         </>

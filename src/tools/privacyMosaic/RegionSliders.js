@@ -2,12 +2,10 @@ import ControlHint from '~/components/editor/ControlHint';
 import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import SliderControl from '~/components/editor/SliderControl';
 import StepperControl from '~/components/editor/StepperControl';
-import { formatPercent } from '~/components/editor/valueFormats';
+import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 
 import { createRegionActions, selectSelectedRegion } from './regionActions';
 import { getPointBounds, moveRegion, resizeRectangle } from './regions';
-
-const SLIDER_STEP = 0.01;
 
 function placeRegion(region, position) {
     const bounds = getPointBounds(region);
@@ -21,10 +19,7 @@ function BoundsSlider({ label, fieldName, changeRegion }) {
     return (
         <SliderControl
             label={label}
-            min={0}
-            max={1}
-            step={SLIDER_STEP}
-            formatValue={formatPercent}
+            {...PERCENT_SLIDER_PROPS}
             selectValue={state => getPointBounds(selectSelectedRegion(state))[fieldName]}
             onChange={value => updateSelectedRegion(region => changeRegion(region, { [fieldName]: value }))}
         />

@@ -1,5 +1,6 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
+import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createPaint } from '~/graphics/paint';
 import { getCachedImage, renderImage, renderShaderImage } from '~/graphics/passes';
@@ -35,13 +36,12 @@ half4 main(float2 position) {
 `;
 
 // Gives each transparent block a random blend of the first opaque blocks that rays from it meet.
-const SURROUNDINGS_SKSL = `${NOISE_SKSL}
+const SURROUNDINGS_SKSL = `${CONSTANTS_SKSL}${NOISE_SKSL}
 uniform shader blocks;
 
 const int RAY_COUNT = 8;
 const int STEP_COUNT = 24;
 const float STEP_GROWTH = 1.25;
-const float FULL_TURN = 6.2831853;
 const float BRIGHTNESS_JITTER = 0.13;
 // Grey has almost no weight, so it shows only when the whole photo is covered.
 const float4 WEIGHTED_GREY = float4(0.5, 0.5, 0.5, 1.0) * 1e-9;
@@ -68,7 +68,7 @@ half4 main(float2 position) {
     float4 sum = WEIGHTED_GREY;
     for (int index = 0; index < RAY_COUNT; index++) {
         float weight = 0.05 + pow(hashPoint(position + 71.0 * float(index)), 3.0);
-        sum += weight * castRay(position, FULL_TURN * (float(index) + random.x) / float(RAY_COUNT));
+        sum += weight * castRay(position, TAU * (float(index) + random.x) / float(RAY_COUNT));
     }
     return half4(saturate(sum.rgb / sum.a + (random.y - 0.5) * BRIGHTNESS_JITTER), 1.0);
 }

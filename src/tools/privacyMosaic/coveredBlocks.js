@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { getLongEdge } from '~/graphics/geometry';
+import { getDistance, getLongEdge } from '~/graphics/geometry';
 
 import { getPointBounds } from './regions';
 
@@ -25,7 +25,7 @@ function listRectangleBoxes(region, size) {
 function listDabCenters(points, spacing) {
     return points.flatMap((end, index) => {
         const start = points[index - 1] ?? end;
-        const count = Math.max(1, Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / spacing));
+        const count = Math.max(1, Math.ceil(getDistance(start, end) / spacing));
         return Array.from({ length: count }, (_, dabIndex) => ({
             x: end.x + ((start.x - end.x) * dabIndex) / count,
             y: end.y + ((start.y - end.y) * dabIndex) / count,

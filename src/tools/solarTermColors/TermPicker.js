@@ -1,13 +1,14 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { getSolarTermIndex, SOLAR_TERMS } from '~/color/solarTerms';
 import { useEditor, useParam } from '~/components/editor/editorContext';
+import OptionScroller from '~/components/editor/OptionScroller';
 import SelectionRing from '~/components/editor/SelectionRing';
 import Touchable from '~/components/Touchable';
 import { formatIsoDate } from '~/global/dates';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
+import { useCenteredSelection } from '~/tools/shared/useCenteredSelection';
 
 function TermOption({ term, isCurrent, isSelected, ...touchableProps }) {
     const { colors } = useTheme();
@@ -51,39 +52,25 @@ export default function TermPicker() {
     const { session } = useEditor();
     const selectedIndex = useParam('termIndex');
     const currentIndex = getSolarTermIndex(formatIsoDate(new Date()));
-    const windowWidth = useWindowDimensions().width;
-    const scrollViewRef = useRef(null);
-
-    function centerOption({ nativeEvent: { layout } }) {
-        scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - (windowWidth - layout.width) / 2), animated: false });
-    }
+    const { scrollViewRef, handleOptionLayout } = useCenteredSelection(selectedIndex);
 
     return (
-        <View role="radiogroup" aria-label="Solar term" style={styles.group}>
-            <ScrollView
-                ref={scrollViewRef}
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                contentContainerStyle={styles.options}
-            >
-                {SOLAR_TERMS.map((term, termIndex) => (
-                    <TermOption
-                        key={term.englishName}
-                        term={term}
-                        isCurrent={termIndex === currentIndex}
-                        isSelected={termIndex === selectedIndex}
-                        onLayout={event => termIndex === selectedIndex && centerOption(event)}
-                        onPress={() => session.updateParams({ termIndex })}
-                    />
-                ))}
-            </ScrollView>
-        </View>
+        <OptionScroller label="Solar term" scrollViewRef={scrollViewRef}>
+            {SOLAR_TERMS.map((term, termIndex) => (
+                <TermOption
+                    key={term.englishName}
+                    term={term}
+                    isCurrent={termIndex === currentIndex}
+                    isSelected={termIndex === selectedIndex}
+                    onLayout={event => handleOptionLayout(termIndex, event)}
+                    onPress={() => session.updateParams({ termIndex })}
+                />
+            ))}
+        </OptionScroller>
     );
 }
 
 const styles = StyleSheet.create({
-    group: { marginHorizontal: -SPACING.lg },
-    options: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
     swatches: { flexDirection: 'row' },
     swatch: { flexGrow: 1, minWidth: SPACING.xl, height: MIN_TARGET_SIZE },
     names: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },

@@ -1,11 +1,6 @@
 import { createRowBelow } from '~/graphics/rectLayout';
-import {
-    CONTENT_WIDTH_PX,
-    createTopRow,
-    getCardSize,
-    getFrameAspectRatio,
-    GUTTER_PX,
-} from '~/tools/shared/colorCards/cardLayout';
+import { clampAspectRatio } from '~/tools/shared/aspectRatio';
+import { CONTENT_WIDTH_PX, createTopRow, getCardSize, GUTTER_PX } from '~/tools/shared/colorCards/cardLayout';
 import { COLOR_LABEL_HEIGHT_PX } from '~/tools/shared/colorCards/cardText';
 
 const PHOTO_ASPECT_RATIO_RANGE = { min: 0.85, max: 1.7 };
@@ -18,7 +13,7 @@ export const MEDALLION = { diameter: 620, rightMargin: 70, overlap: 240, borderW
 
 /** Returns the card's `size` and the rectangles of its parts. The picture is the photo, or without one the scene. */
 export function getSolarTermLayout({ photos: [photo] }) {
-    const pictureRect = createTopRow(CONTENT_WIDTH_PX / (photo ? getFrameAspectRatio(photo, PHOTO_ASPECT_RATIO_RANGE) : 1));
+    const pictureRect = createTopRow(CONTENT_WIDTH_PX / (photo ? clampAspectRatio(photo, PHOTO_ASPECT_RATIO_RANGE) : 1));
     const textWidth = CONTENT_WIDTH_PX - (photo ? MEDALLION.diameter + 2 * MEDALLION.rightMargin : 0);
     const datesRect = { ...createRowBelow(pictureRect, CAPTION_HEIGHT_PX, SECTION_GAP_PX), width: textWidth };
     const titleRect = createRowBelow(datesRect, TITLE_HEIGHT_PX);

@@ -1,7 +1,7 @@
 import { getSolarTermDates } from '~/color/solarTerms';
 import { formatDisplayDate } from '~/global/dates';
 
-/** Formats the term's dates in the year of `referenceDate` without repeating a month or a year, as in "5 – 19 January 2027". */
+/** Formats the term's dates in the year of `referenceDate` , as in "5 – 19 January 2027". */
 export function formatTermDates(termIndex, referenceDate) {
     const { firstDate, lastDate } = getSolarTermDates(termIndex, referenceDate);
     const differingFields = ['MMMM', 'yyyy'].filter(

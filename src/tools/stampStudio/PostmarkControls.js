@@ -6,11 +6,9 @@ import SliderControl from '~/components/editor/SliderControl';
 import SwitchControl from '~/components/editor/SwitchControl';
 import TextControl from '~/components/editor/TextControl';
 import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
-import { formatPercent } from '~/components/editor/valueFormats';
+import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 
 import { CLASSIC_STYLE } from './classicStyle';
-
-const POSITION_SLIDER_PROPS = { min: 0, max: 1, step: 0.01, formatValue: formatPercent };
 
 /** The postmark's place, date and position. While these are shown, a tap or a drag on the stamp moves it. */
 export default function PostmarkControls() {
@@ -32,8 +30,8 @@ export default function PostmarkControls() {
             <SwitchControl name="hasPostmark" label="Show the postmark" />
             {isClassic && <SwitchControl name="isPostmarkWhite" label="White ink on the photo" />}
             <ControlHint text="Tap or drag on the stamp to move the postmark." />
-            <SliderControl name="postmarkX" label="Horizontal" {...POSITION_SLIDER_PROPS} />
-            <SliderControl name="postmarkY" label="Vertical" {...POSITION_SLIDER_PROPS} />
+            <SliderControl name="postmarkX" label="Horizontal" {...PERCENT_SLIDER_PROPS} />
+            <SliderControl name="postmarkY" label="Vertical" {...PERCENT_SLIDER_PROPS} />
         </>
     );
 }

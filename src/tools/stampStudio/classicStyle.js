@@ -1,7 +1,8 @@
-import { findMostVividColor, setLightness } from '~/color/tones';
+import { setLightness } from '~/color/tones';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
+import { getPhotoAccent } from '~/graphics/photoColors';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawArcText } from '~/graphics/typography/arcText';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
@@ -12,6 +13,8 @@ import { createShapePath, getDesignRect } from './stampShapes';
 const CAPTION_HEIGHT_PX = 250;
 const RING_WIDTH_PX = 190;
 const DENOMINATION_WIDTH_PX = 500;
+const LETTERING_LIGHTNESS = 0.5;
+const MAX_LETTERING_CHROMA = 0.17;
 
 const DENOMINATION = { fontFamily: FONT_FAMILIES.heading, fontSize: 230, lineHeight: 1 };
 const INSCRIPTION = { fontFamily: FONT_FAMILIES.condensed, fontSize: 112, letterSpacing: 14, lineHeight: 1.15 };
@@ -54,7 +57,7 @@ function drawRing(canvas, photoRect, { inscription, denomination }, color) {
 
 function drawDesign(canvas, { photo, shape, texts }) {
     const photoRect = getPhotoRect(shape);
-    const color = setLightness(findMostVividColor(photo.palette.map(entry => entry.hex)), 0.5, 0.17);
+    const color = setLightness(getPhotoAccent(photo), LETTERING_LIGHTNESS, MAX_LETTERING_CHROMA);
     const drawLettering = shape.isRound ? drawRing : drawCaption;
 
     drawPhoto(canvas, photo, photoRect, { crop: photo.crop, cornerRadius: shape.isRound ? photoRect.width / 2 : 0 });

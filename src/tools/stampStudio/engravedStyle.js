@@ -1,6 +1,6 @@
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
-import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
+import { createRect, createSquare, getRectCenter, insetRect } from '~/graphics/geometry';
 import { drawGuillocheRosette, drawGuillocheWaves } from '~/graphics/materials/guilloche';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
@@ -75,10 +75,6 @@ function drawVignette(canvas, photo, shape, inkColor) {
     drawPanel(canvas, path, { inkColor, fillColor: PAPER_COLOR });
     canvas.drawPath(beadPath, createPaint({ color: PAPER_COLOR, strokeWidth: 18, dashIntervals: [0.1, 29] }));
     canvas.drawPath(path, createPaint({ shader: createEngravingShader(photo, rect, inkColor) }));
-}
-
-function createSquare(center, halfWidth) {
-    return insetRect({ ...center, width: 0, height: 0 }, -halfWidth);
 }
 
 function drawRosette(canvas, center, radius, inkColor) {

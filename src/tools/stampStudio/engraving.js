@@ -1,12 +1,13 @@
 import { COLOR_SKSL } from '~/graphics/colorSksl';
-import { getPixelScale } from '~/graphics/passes';
+import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
+import { getPixelSize } from '~/graphics/fineDetail';
 import { createShader, getColorUniform } from '~/graphics/shaders';
 import { createNormalizedPhotoShader } from '~/graphics/stylization/normalizedPhoto';
 
 const DETAIL_BLUR_SIGMA = 0.7;
 const FORM_BLUR_SIGMA = 13;
 
-const ENGRAVING_SKSL = `${COLOR_SKSL}
+const ENGRAVING_SKSL = `${CONSTANTS_SKSL}${COLOR_SKSL}
 uniform shader detailLayer;
 uniform shader formLayer;
 uniform float3 inkColor;
@@ -42,7 +43,7 @@ half4 main(float2 position) {
     float crossPhase = dot(point, float2(0.8, -0.6)) - 2.5 * height;
 
     // In the highlights the main lines taper into dashes, and in the shadows a second set crosses them.
-    float dashes = cos(3.14159 * (point.x + floor(mainPhase))) * (1.0 - smoothstep(0.1, 0.3, darkness));
+    float dashes = cos(0.5 * TAU * (point.x + floor(mainPhase))) * (1.0 - smoothstep(0.1, 0.3, darkness));
     float mainLines = cutLines(mainPhase, 0.76 * darkness * (1.0 + dashes));
     float crossLines = cutLines(crossPhase, 0.6 * smoothstep(0.48, 1.0, darkness));
     float contour = smoothstep(0.055, 0.1, surround - luma);
@@ -53,5 +54,5 @@ half4 main(float2 position) {
 /** Creates a shader of the photo in `frameRect` as a line engraving: ink where the plate is cut, transparent elsewhere. */
 export function createEngravingShader(photo, frameRect, inkColor) {
     const layers = [DETAIL_BLUR_SIGMA, FORM_BLUR_SIGMA].map(sigma => createNormalizedPhotoShader(photo, frameRect, sigma));
-    return createShader(ENGRAVING_SKSL, { inkColor: getColorUniform(inkColor), pixelSize: 1 / getPixelScale() }, layers);
+    return createShader(ENGRAVING_SKSL, { inkColor: getColorUniform(inkColor), pixelSize: getPixelSize() }, layers);
 }

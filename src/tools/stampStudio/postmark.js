@@ -2,6 +2,7 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
+import { ORIGIN } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
@@ -11,7 +12,6 @@ import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 const INK_COLOR = '#17151C';
 const WHITE_INK_COLOR = '#FBF6EA';
 const DIE_SCALE = 0.9;
-const ORIGIN = { x: 0, y: 0 };
 const TILT_DEGREES = -20;
 const OUTER_RADIUS_PX = 340;
 const INNER_RADIUS_PX = 216;

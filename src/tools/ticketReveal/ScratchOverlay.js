@@ -5,6 +5,7 @@ import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
 import { useViewOverride } from '~/components/editor/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
+import { getDistance } from '~/graphics/geometry';
 
 import { selectFoilState } from './foilState';
 import { CLEARED_PROGRESS, SCRATCHED_PROGRESS } from './revealTimeline';
@@ -33,7 +34,7 @@ function ScratchableFoil({ hasStrokes }) {
     function extendStroke(point) {
         const state = session.getState();
         const stroke = state.params.strokes.at(-1) ?? [point];
-        const spacing = Math.hypot(point.x - stroke.at(-1).x, point.y - stroke.at(-1).y);
+        const spacing = getDistance(stroke.at(-1), point);
         if (spacing >= MIN_POINT_SPACING && selectFoilState(state) !== 'cleared') {
             updateStrokes([...state.params.strokes.slice(0, -1), [...stroke, point]]);
         }

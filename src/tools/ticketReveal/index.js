@@ -2,7 +2,7 @@ import { getLongEdge } from '~/graphics/geometry';
 
 import { drawTicketReveal, REVEAL_STYLES } from './drawTicketReveal';
 import { getRevealLayout } from './revealLayout';
-import { getRevealFrameDelaysMs, SCRATCHED_PROGRESS } from './revealTimeline';
+import { getRevealFrameDelaysMs, POSTER_PROGRESS } from './revealTimeline';
 import ScratchOverlay from './ScratchOverlay';
 import TicketRevealControls from './TicketRevealControls';
 
@@ -15,7 +15,7 @@ export const ticketRevealTool = {
     photoCount: { min: 0, max: 1 },
     outputFormats: ['gif'],
     textFields: { coverText: { label: 'Cover text', maxLength: 40 } },
-    posterProgress: 0.4 * SCRATCHED_PROGRESS,
+    posterProgress: POSTER_PROGRESS,
     createDefaultParams: () => ({ styleId: 'silver', coverText: 'A surprise for you', strokes: [] }),
     findExportError: ({ photos }) => (photos.length > 0 ? null : 'Choose a ticket or a photo to hide first.'),
     getOutputSize: ({ photos }) => getRevealLayout(photos[0]).size,

@@ -1,17 +1,17 @@
+import { clampAspectRatio } from '~/tools/shared/aspectRatio';
+
 // Every card has about the same area, because the time to encode a GIF grows with it.
 const PANEL_AREA_PX = 640 * 640;
 const DEFAULT_ASPECT_RATIO = 1.5;
 // Every ticket style fits between these without being cropped.
-const MIN_ASPECT_RATIO = 0.45;
-const MAX_ASPECT_RATIO = 2.5;
+const ASPECT_RATIO_RANGE = { min: 0.45, max: 2.5 };
 const MARGIN_PX = 34;
 const HEADER_HEIGHT_PX = 104;
 export const PANEL_CORNER_RADIUS_PX = 16;
 
 /** Returns the `size` of the card and the `panelRect` under its foil, which has the proportions of `photo`, if any. */
 export function getRevealLayout(photo) {
-    const photoAspectRatio = photo ? photo.width / photo.height : DEFAULT_ASPECT_RATIO;
-    const aspectRatio = Math.min(Math.max(photoAspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const aspectRatio = photo ? clampAspectRatio(photo, ASPECT_RATIO_RANGE) : DEFAULT_ASPECT_RATIO;
     const width = Math.round(Math.sqrt(PANEL_AREA_PX * aspectRatio));
     const height = Math.round(width / aspectRatio);
     return {

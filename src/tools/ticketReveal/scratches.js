@@ -1,8 +1,12 @@
+import { clamp } from 'react-native-reanimated';
+
 // A stroke is a list of points in fractions of the card.
 
 export const SCRATCH_RADIUS_PX = 40;
 const CLEARING_THRESHOLD = 0.6;
 const CELL_SIZE_PX = 20;
+// Less than the width of a scratch, so that neighbouring passes overlap.
+const ZIGZAG_PITCH_PX = 1.8 * SCRATCH_RADIUS_PX;
 const ZIGZAG = { startRatio: 0.1, endRatio: 0.9, slantRatio: 0.05, amplitudeRatio: 0.46, pointCount: 109 };
 
 /** Converts `strokes` to output pixels. */
@@ -25,7 +29,7 @@ export function trimStrokes(strokes, progress) {
 export function createZigzagStroke({ size, panelRect }) {
     const isWide = panelRect.width > panelRect.height;
     const sweepRatio = ZIGZAG.endRatio - ZIGZAG.startRatio;
-    const turnCount = Math.round((sweepRatio * Math.max(panelRect.width, panelRect.height)) / (1.8 * SCRATCH_RADIUS_PX));
+    const turnCount = Math.round((sweepRatio * Math.max(panelRect.width, panelRect.height)) / ZIGZAG_PITCH_PX);
 
     return Array.from({ length: ZIGZAG.pointCount }, (_, index) => {
         const progress = index / (ZIGZAG.pointCount - 1);
@@ -44,7 +48,7 @@ function getSegmentDistance(x, y, start, end) {
     const deltaX = end.x - start.x;
     const deltaY = end.y - start.y;
     const projection = ((x - start.x) * deltaX + (y - start.y) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-    const position = Math.min(Math.max(projection, 0), 1);
+    const position = clamp(projection, 0, 1);
     return Math.hypot(x - start.x - position * deltaX, y - start.y - position * deltaY);
 }
 

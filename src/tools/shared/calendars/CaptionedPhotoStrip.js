@@ -1,13 +1,15 @@
-import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 
 import { useEditor } from '~/components/editor/editorContext';
+import OptionScroller from '~/components/editor/OptionScroller';
 import SelectionRing from '~/components/editor/SelectionRing';
 import { usePanelSizes } from '~/components/editor/usePanelSizes';
 import Touchable from '~/components/Touchable';
 import { RADII, SPACING } from '~/global/theme';
+
+import { useCenteredSelection } from '../useCenteredSelection';
 
 function CaptionedPhoto({ item, isSelected, ...touchableProps }) {
     const { getPhotoUri } = useEditor();
@@ -30,51 +32,23 @@ function CaptionedPhoto({ item, isSelected, ...touchableProps }) {
 
 /** A row of photos that keeps the selected one in view. Each of `items` is `{ photo, caption, label, hasWarning }`. */
 export default function CaptionedPhotoStrip({ label, items, selectedIndex, onSelect }) {
-    const windowWidth = useWindowDimensions().width;
-    const scrollViewRef = useRef(null);
-    const itemCentersRef = useRef([]);
-
-    const centerSelection = useCallback(
-        ({ animated }) => {
-            const itemCenter = itemCentersRef.current[selectedIndex] ?? 0;
-            scrollViewRef.current?.scrollTo({ x: Math.max(0, itemCenter - windowWidth / 2), animated });
-        },
-        [selectedIndex, windowWidth],
-    );
-
-    function handleItemLayout(index, { x, width }) {
-        itemCentersRef.current[index] = x + width / 2;
-        if (index === selectedIndex) {
-            centerSelection({ animated: false });
-        }
-    }
-
-    useEffect(() => centerSelection({ animated: true }), [centerSelection]);
+    const { scrollViewRef, handleOptionLayout } = useCenteredSelection(selectedIndex);
 
     return (
-        <View role="radiogroup" aria-label={label} style={styles.group}>
-            <ScrollView
-                ref={scrollViewRef}
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                contentContainerStyle={styles.items}
-            >
-                {items.map((item, index) => (
-                    <CaptionedPhoto
-                        key={item.label}
-                        item={item}
-                        isSelected={index === selectedIndex}
-                        onLayout={event => handleItemLayout(index, event.nativeEvent.layout)}
-                        onPress={() => onSelect(index)}
-                    />
-                ))}
-            </ScrollView>
-        </View>
+        <OptionScroller label={label} scrollViewRef={scrollViewRef}>
+            {items.map((item, index) => (
+                <CaptionedPhoto
+                    key={item.label}
+                    item={item}
+                    isSelected={index === selectedIndex}
+                    onLayout={event => handleOptionLayout(index, event)}
+                    onPress={() => onSelect(index)}
+                />
+            ))}
+        </OptionScroller>
     );
 }
 
 const styles = StyleSheet.create({
-    group: { marginHorizontal: -SPACING.lg },
-    items: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.md },
     item: { alignItems: 'center' },
 });

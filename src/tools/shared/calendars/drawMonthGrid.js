@@ -1,16 +1,11 @@
 import { FONT_FAMILIES } from '~/global/fonts';
+import { splitIntoColumns } from '~/graphics/rectLayout';
 import { drawText } from '~/graphics/typography/text';
 
 import { listWeekdayColumns } from './monthGrid';
 
 const EMPTY_CELL_TEXT = '\u00a0';
 const TITLE_SPACING_RATIO = 0.12;
-
-/** Returns the part of `rect` that the column at `columnIndex` of `columns` takes. */
-export function getColumnRect(rect, columns, columnIndex) {
-    const width = rect.width / columns.length;
-    return { ...rect, x: rect.x + columnIndex * width, width };
-}
 
 /** Draws `text` on one line in spaced capitals, centred in `rect` unless `style` aligns it. */
 export function drawCapitals(canvas, text, rect, style) {
@@ -36,10 +31,11 @@ export function drawDayColumn(canvas, days, { x, y, width, rowHeight }, style) {
 export function drawMonthGrid(canvas, { monthStart, firstWeekday }, rect, style) {
     const { fontSize, titleFontSize, titleLength, color, accentColor = color } = style;
     const columns = listWeekdayColumns(monthStart, firstWeekday);
+    const columnRects = splitIntoColumns(rect, columns.length);
     const rowHeight = rect.height / (1 + columns[0].days.length);
 
     for (const [columnIndex, { title, isWeekend, days }] of columns.entries()) {
-        const columnRect = getColumnRect(rect, columns, columnIndex);
+        const columnRect = columnRects[columnIndex];
         const dayStyle = isWeekend
             ? { fontFamily: FONT_FAMILIES.heading, color: accentColor }
             : { fontFamily: FONT_FAMILIES.headingLight, color };

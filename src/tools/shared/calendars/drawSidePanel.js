@@ -1,7 +1,8 @@
 import { insetRect } from '~/graphics/geometry';
+import { drawHairline } from '~/graphics/typography/hairline';
 
 import { drawMonthGrid } from './drawMonthGrid';
-import { drawMonthHeading, drawMonthNumeral, drawRule } from './monthHeading';
+import { drawMonthHeading, drawMonthNumeral } from './monthHeading';
 
 const NUMERAL_SIZE_PX = 520;
 const HEADING = { height: 230, fontSize: 116 };
@@ -19,6 +20,6 @@ export function drawSidePanel(canvas, page, rect, { color, accentColor = color }
 
     drawMonthNumeral(canvas, page.monthStart, { ...rect, height: NUMERAL_SIZE_PX }, numeralStyle);
     drawMonthHeading(canvas, page.monthStart, headingRect, { fontSize: HEADING.fontSize, color });
-    drawRule(canvas, { ...rect, y: ruleY }, { color, opacity: RULE_OPACITY });
+    drawHairline(canvas, { ...rect, y: ruleY }, { color, opacity: RULE_OPACITY });
     drawMonthGrid(canvas, page, gridRect, { ...GRID, color, accentColor });
 }

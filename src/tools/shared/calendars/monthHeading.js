@@ -1,18 +1,10 @@
 import { format } from 'date-fns/format';
 
 import { FONT_FAMILIES } from '~/global/fonts';
-import { createPaint } from '~/graphics/paint';
-import { getPixelScale } from '~/graphics/passes';
 import { drawText } from '~/graphics/typography/text';
 
 const LINE_STYLE = { lineHeight: 1, verticalAlign: 'center', maxLineCount: 1 };
 const WORD_SPACING_RATIO = 0.22;
-const RULE_WIDTH_PX = 3;
-
-/** Draws a horizontal hairline from `x`, `y`. `paintOptions` are those of createPaint. */
-export function drawRule(canvas, { x, y, width }, paintOptions) {
-    canvas.drawRect({ x, y, width, height: Math.max(RULE_WIDTH_PX, 1 / getPixelScale()) }, createPaint(paintOptions));
-}
 
 /** Draws one line of display type and returns its metrics. It is bold unless `style` names another font. */
 export function drawHeading(canvas, text, rect, style) {

@@ -2,13 +2,6 @@ import { monthsInYear } from 'date-fns/constants';
 
 export const MONTH_INDICES = Array.from({ length: monthsInYear }, (_, monthIndex) => monthIndex);
 
-const MIN_LANDSCAPE_ASPECT_RATIO = 1.2;
-
-/** Returns whether a photo is clearly wider than it is tall. */
-export function isLandscapePhoto({ width, height }) {
-    return width / height >= MIN_LANDSCAPE_ASPECT_RATIO;
-}
-
 /** Returns the index of a month's photo. Until the user assigns `monthIndices`, the photos repeat in their order. */
 export function getMonthPhotoIndex(photos, monthIndex) {
     const assignedIndex = photos.findIndex(photo => photo.monthIndices?.includes(monthIndex));

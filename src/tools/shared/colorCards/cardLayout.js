@@ -3,12 +3,8 @@ const CARD_MARGIN_PX = 150;
 export const CONTENT_WIDTH_PX = CARD_WIDTH_PX - 2 * CARD_MARGIN_PX;
 
 export const GUTTER_PX = 20;
-const DEFAULT_ASPECT_RATIO_RANGE = { min: 0.45, max: 5 };
-
-/** Returns the aspect ratio of the photo's frame. Cards grow to fit a photo, so only extreme shapes are cropped. */
-export function getFrameAspectRatio(photo, { min, max } = DEFAULT_ASPECT_RATIO_RANGE) {
-    return Math.min(Math.max(photo.width / photo.height, min), max);
-}
+/** Cards grow to fit a photo, so only extreme shapes are cropped. */
+export const FRAME_ASPECT_RATIO_RANGE = { min: 0.45, max: 5 };
 
 /** Returns the rectangle of `height` that spans the card just inside its top margin. */
 export function createTopRow(height) {

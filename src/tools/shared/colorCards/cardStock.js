@@ -5,7 +5,7 @@ import { createRectPath } from '~/graphics/paths';
 
 export const CARD_COLORS = { paper: '#FAF7F0', ink: '#26211D', mutedInk: '#544B43', rule: '#CFC7B9' };
 
-const RULE_WIDTH_PX = 3;
+const KEYLINE_WIDTH_PX = 3;
 const SWATCH_ROUGHNESS = 0.5;
 const MIN_SWATCH_CONTRAST_RATIO = 1.12;
 const TEXT_LIGHTNESSES = [0.12, 1];
@@ -20,13 +20,8 @@ export function drawCardStock(canvas, rect, color = CARD_COLORS.paper) {
 export function drawSwatch(canvas, rect, hex) {
     drawPaper(canvas, createRectPath(rect), { color: hex, roughness: SWATCH_ROUGHNESS });
     if (getContrastRatio(hex, CARD_COLORS.paper) < MIN_SWATCH_CONTRAST_RATIO) {
-        canvas.drawRect(rect, createPaint({ color: CARD_COLORS.rule, strokeWidth: RULE_WIDTH_PX }));
+        canvas.drawRect(rect, createPaint({ color: CARD_COLORS.rule, strokeWidth: KEYLINE_WIDTH_PX }));
     }
-}
-
-/** Draws a hairline along the top edge of `rect`. */
-export function drawRule(canvas, rect) {
-    canvas.drawRect({ ...rect, height: RULE_WIDTH_PX }, createPaint({ color: CARD_COLORS.rule }));
 }
 
 /** Returns white or a near-black of the background's hue, whichever is more legible on it. */

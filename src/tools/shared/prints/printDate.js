@@ -12,3 +12,8 @@ export function selectPrintDate({ photos, params }) {
 export function deriveDateParams(document) {
     return { date: selectPrintDate(document) };
 }
+
+/** Returns the date to print, or null when the user has hidden it. */
+export function getShownDate({ date, isDateShown }) {
+    return isDateShown ? date : null;
+}

@@ -3,22 +3,21 @@ import SliderControl from '~/components/editor/SliderControl';
 import { PHOTOS_TAB } from '~/components/editor/standardTabs';
 import SwatchControl from '~/components/editor/SwatchControl';
 import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
-import { formatPercent } from '~/components/editor/valueFormats';
 import { getSourceSize } from '~/graphics/outputFormats';
 
+import { PERCENT_SLIDER_PROPS } from '../percentSlider';
 import { createSignatureRecords, loadLastSignature } from './lastSignature';
 import SignatureInput from './SignatureInput';
 import { INKS, selectDefaultInkId, SIZE_RANGE } from './signatureOptions';
 import { hasSignature } from './signatureShape';
 import { usePlacementGestures } from './usePlacementGestures';
 
-const PERCENT_SLIDER = { min: 0, max: 1, step: 0.01, formatValue: formatPercent };
 const EMPTY_SIGNATURE = { signatureMode: 'drawn', strokes: [], signatureText: '', fontId: 'script' };
 
 const INK_CONTROLS = (
     <>
         <SwatchControl name="inkId" label="Colour" options={INKS} />
-        <SliderControl name="opacity" label="Opacity" {...PERCENT_SLIDER} min={0.1} />
+        <SliderControl name="opacity" label="Opacity" {...PERCENT_SLIDER_PROPS} min={0.1} />
     </>
 );
 
@@ -27,9 +26,9 @@ function PlacementControls({ getMarkSize }) {
 
     return (
         <>
-            <SliderControl name="size" label="Size" {...PERCENT_SLIDER} {...SIZE_RANGE} />
-            <SliderControl name="positionX" label="Horizontal" {...PERCENT_SLIDER} />
-            <SliderControl name="positionY" label="Vertical" {...PERCENT_SLIDER} />
+            <SliderControl name="size" label="Size" {...PERCENT_SLIDER_PROPS} {...SIZE_RANGE} />
+            <SliderControl name="positionX" label="Horizontal" {...PERCENT_SLIDER_PROPS} />
+            <SliderControl name="positionY" label="Vertical" {...PERCENT_SLIDER_PROPS} />
         </>
     );
 }

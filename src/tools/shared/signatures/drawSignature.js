@@ -1,10 +1,7 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { drawLayer } from '~/graphics/canvasState';
 import { getRectCenter, insetRect } from '~/graphics/geometry';
 import { createFoilShader } from '~/graphics/materials/foil';
-import { createPaint } from '~/graphics/paint';
-import { trackResource } from '~/graphics/resourceScope';
+import { createDropShadowFilter, createPaint } from '~/graphics/paint';
 
 // A soft halo in the opposite tone separates the ink from a photo of its own tone. The sigma is a share of the diagonal.
 const HALO_SIGMA_RATIO = 0.011;
@@ -13,8 +10,7 @@ const HALO_COLORS = { dark: 'rgba(12, 10, 16, 0.7)', light: 'rgba(255, 255, 255,
 const LAYER_MARGIN_RATIO = 0.35;
 
 function createHaloFilter(ink, sigma) {
-    const color = Skia.Color(ink.isLight ? HALO_COLORS.dark : HALO_COLORS.light);
-    return trackResource(Skia.ImageFilter.MakeDropShadow(0, 0, sigma, sigma, color, null));
+    return createDropShadowFilter({ color: ink.isLight ? HALO_COLORS.dark : HALO_COLORS.light, sigma });
 }
 
 /** Draws a shape from createSignatureShape in `ink`, around `center` and with a `diagonal` in output pixels. */

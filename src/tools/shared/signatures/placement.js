@@ -1,12 +1,12 @@
 import { clamp } from 'react-native-reanimated';
 
-import { createRect, insetRect } from '~/graphics/geometry';
+import { createRect, getShortEdge, insetRect } from '~/graphics/geometry';
 
 const MARGIN_RATIO = 0.03;
 
 /** Converts a share of the photo's short edge, such as the `size` parameter, to a length in the units of `photoSize`. */
-export function scaleByShortEdge({ width, height }, ratio) {
-    return Math.min(width, height) * ratio;
+export function scaleByShortEdge(photoSize, ratio) {
+    return getShortEdge(photoSize) * ratio;
 }
 
 // Returns the rectangle through which the mark's top left corner can move.

@@ -1,7 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { insetRect } from '~/graphics/geometry';
-import { runInResourceScope, trackResource } from '~/graphics/resourceScope';
+import { parseSvgPath } from '~/graphics/paths';
+import { runInResourceScope } from '~/graphics/resourceScope';
 import { balanceTextRect } from '~/graphics/typography/balancedText';
 import { drawText, layoutText } from '~/graphics/typography/text';
 
@@ -15,10 +14,6 @@ const TEXT_STYLE = { fontSize: 110, lineHeight: 1.15, align: 'center' };
 const TEXT_OVERHANG = 20;
 // A dot or a tick is enlarged no more than a signature of this diagonal, or it would become a blot.
 const MIN_DIAGONAL = PAD_SIZE.width / 4;
-
-function parseSvgPath(svgPath) {
-    return trackResource(Skia.Path.MakeFromSVGString(svgPath));
-}
 
 function createDrawnShape({ strokes }) {
     const svgPaths = strokes.map(getStrokeSvgPath);

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { clamp } from 'react-native-reanimated';
 
 import { useEditor } from '~/components/editor/editorContext';
+import { offsetRect } from '~/graphics/geometry';
 
 import { getMarkPosition, placeMark } from './placement';
 import { SIZE_RANGE } from './signatureOptions';
@@ -15,26 +16,26 @@ export function usePlacementGestures(getMarkSize) {
         return session.getState().photos[0];
     }
 
-    function getMarkRect() {
+    function getCurrentRect() {
         const { params } = session.getState();
         return placeMark(getPhotoSize(), getMarkSize(getPhotoSize(), params), params);
     }
 
     function moveMark(rect, offset) {
         const photoSize = getPhotoSize();
-        const movedRect = { ...rect, x: rect.x + offset.x * photoSize.width, y: rect.y + offset.y * photoSize.height };
+        const movedRect = offsetRect(rect, offset.x * photoSize.width, offset.y * photoSize.height);
         session.updateParams(getMarkPosition(photoSize, movedRect));
     }
 
     return {
         onDragStart() {
-            startRectRef.current = getMarkRect();
+            startRectRef.current = getCurrentRect();
         },
         onDrag(point, startPoint) {
             moveMark(startRectRef.current, { x: point.x - startPoint.x, y: point.y - startPoint.y });
         },
         onTap(point) {
-            const { width, height } = getMarkRect();
+            const { width, height } = getCurrentRect();
             moveMark({ x: -width / 2, y: -height / 2, width, height }, point);
         },
         onPinch(scaleChange) {

@@ -1,8 +1,5 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { createPaint } from '~/graphics/paint';
-import { createPath } from '~/graphics/paths';
-import { trackResource } from '~/graphics/resourceScope';
+import { createPolygonPath, parseSvgPath } from '~/graphics/paths';
 
 import { advanceNode, rotateNode, traceStem } from './nodes';
 
@@ -34,7 +31,7 @@ export function createSceneBrush(canvas) {
     }
 
     function drawShape(shape, node, length, color) {
-        pathsByShape[shape] ??= trackResource(Skia.Path.MakeFromSVGString(shape));
+        pathsByShape[shape] ??= parseSvgPath(shape);
         canvas.save();
         canvas.translate(node.x, node.y);
         canvas.rotate(node.degrees, 0, 0);
@@ -48,7 +45,7 @@ export function createSceneBrush(canvas) {
             nodes.map(node =>
                 advanceNode(rotateNode(node, degrees), (startWidth + (endWidth - startWidth) * node.progress) / 2),
             );
-        const outline = createPath(builder => builder.addPoly([...traceSide(-90), ...traceSide(90).reverse()], true));
+        const outline = createPolygonPath([...traceSide(-90), ...traceSide(90).reverse()]);
         canvas.drawPath(outline, getPaint(color));
     }
 

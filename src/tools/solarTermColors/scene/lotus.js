@@ -1,5 +1,5 @@
 import { createPaint } from '~/graphics/paint';
-import { createPath } from '~/graphics/paths';
+import { createPolygonPath } from '~/graphics/paths';
 
 import { SHAPES } from './brush';
 import { advanceNode, rotateNode, SCENE_SIZE, traceStem } from './nodes';
@@ -33,7 +33,7 @@ function drawLotusLeaf({ canvas, brush, colors }, { x, y, radius, tiltDegrees },
         const angle = (2 * Math.PI * index) / LEAF_VERTEX_COUNT;
         return advanceNode(spoke, radius * (1 + 0.035 * Math.sin(9 * angle + x) + 0.05 * Math.sin(4 * angle + y)));
     });
-    const outline = createPath(builder => builder.addPoly(rim, true));
+    const outline = createPolygonPath(rim);
 
     brush.drawLine({ x, y, degrees: 90 + tiltDegrees / 2 }, SCENE_SIZE, radius / 22, colors.ink);
     canvas.save();

@@ -1,3 +1,5 @@
+import { convertToRadians } from '~/graphics/geometry';
+
 // A scene is drawn in a square of SCENE_SIZE units. A node is `{ x, y, degrees }`, where 0 degrees points right and 90 down.
 export const SCENE_SIZE = 1000;
 
@@ -8,7 +10,7 @@ export function rotateNode(node, degrees) {
 
 /** Returns `node` moved by `distance` in the direction that it points. */
 export function advanceNode(node, distance) {
-    const radians = (node.degrees * Math.PI) / 180;
+    const radians = convertToRadians(node.degrees);
     return { ...node, x: node.x + distance * Math.cos(radians), y: node.y + distance * Math.sin(radians) };
 }
 

@@ -1,6 +1,7 @@
 import { getSolarTermLongitude, SOLAR_TERMS } from '~/color/solarTerms';
 import { getLightness, mixColors, setLightness } from '~/color/tones';
 import { createRandom } from '~/graphics/createRandom';
+import { convertToRadians } from '~/graphics/geometry';
 
 import {
     drawBlossomBranch,
@@ -89,6 +90,6 @@ export function drawTermScene(canvas, termIndex) {
         getRandomBetween: (min, max) => min + (max - min) * getRandom(),
         selectRandom: items => items[Math.floor(getRandom() * items.length)],
     };
-    drawSky(scene, Math.sin((getSolarTermLongitude(termIndex) * Math.PI) / 180));
+    drawSky(scene, Math.sin(convertToRadians(getSolarTermLongitude(termIndex))));
     LAYERS_BY_TERM_NAME[term.englishName].forEach(drawLayer => drawLayer(scene));
 }

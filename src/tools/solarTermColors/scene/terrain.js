@@ -1,6 +1,6 @@
 import { mixColors } from '~/color/tones';
-import { createLinearGradient, createPaint, createRadialGradient } from '~/graphics/paint';
-import { createPath } from '~/graphics/paths';
+import { createPaint, createRadialGradient, createVerticalGradient } from '~/graphics/paint';
+import { createPolygonPath } from '~/graphics/paths';
 
 import { SCENE_SIZE } from './nodes';
 
@@ -10,7 +10,7 @@ const WATERLINE_Y = 730;
 const RIPPLE_COUNT = 16;
 
 function createVerticalPaint(topY, bottomY, colors) {
-    return createPaint({ shader: createLinearGradient({ start: { x: 0, y: topY }, end: { x: 0, y: bottomY }, colors }) });
+    return createPaint({ shader: createVerticalGradient(topY, bottomY, colors) });
 }
 
 /** Draws the sky and its sun or moon. `sunHeight` runs from -1 at the winter solstice to 1 at the summer solstice. */
@@ -46,7 +46,7 @@ function drawRidge(scene, ridge, crestColor, footColor) {
         { x: SCENE_SIZE, y: SCENE_SIZE },
         { x: 0, y: SCENE_SIZE },
     ];
-    const outline = createPath(builder => builder.addPoly([...traceRidge(scene, ridge), ...corners], true));
+    const outline = createPolygonPath([...traceRidge(scene, ridge), ...corners]);
     const paint = createVerticalPaint(ridge.y - ridge.height, ridge.y + ridge.height + 90, [crestColor, footColor]);
     scene.canvas.drawPath(outline, paint);
 }

@@ -1,3 +1,4 @@
+import { convertToRadians } from '~/graphics/geometry';
 import { runWithRenderTarget } from '~/graphics/passes';
 import { createShader, drawShader } from '~/graphics/shaders';
 import { FLOW_SKSL, renderFlow } from '~/graphics/stylization/flow';
@@ -94,7 +95,7 @@ test.each([30, 90, 135])('strokes follow stripes that run at %i degrees', expect
             float2 tangent = decodeTangent(flowLayer.eval(position));
             return half4(degrees(atan(tangent.y, tangent.x)) / 255.0, 0.0, 0.0, 1.0);
         }`;
-    const angle = (expectedDegrees * Math.PI) / 180;
+    const angle = convertToRadians(expectedDegrees);
     const photo = createGreyPhoto((x, y) => 128 + 100 * Math.sin((y * Math.cos(angle) - x * Math.sin(angle)) / 2));
     const sheet = { ...SIZE, pixelsPerUnit: 1 };
 
