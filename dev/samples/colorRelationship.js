@@ -1,5 +1,4 @@
 export default {
-    params: {},
     photoCount: 1,
     variants: [{ name: 'without-photo', photoCount: 0 }],
     changes: [{ params: { pickedHex: '#1E5AC8' } }],

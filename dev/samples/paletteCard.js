@@ -1,1 +1,1 @@
-export default { params: {}, changes: [{ params: { title: 'The long way home, by the lake' } }] };
+export default { changes: [{ params: { title: 'The long way home, by the lake' } }] };

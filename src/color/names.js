@@ -9,7 +9,7 @@ const CANDIDATE_COUNT = 12;
 const getColorDifference = createCiede2000Metric();
 let namedColors;
 
-// Converted on first use, so that the app's launch does not pay for it.
+// Converted on first use, which keeps the work out of app launch.
 function getNamedColors() {
     namedColors ??= Object.entries(HEX_BY_NAME).map(([name, hex]) => ({ name, hex, ...convertToDin99(hex) }));
     return namedColors;

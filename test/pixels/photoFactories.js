@@ -37,6 +37,11 @@ export function createSolidPhoto({ color, ...options }) {
     return createTestPhoto({ ...options, getColor: () => channels });
 }
 
+/** Creates a grey photo. `getLevel(x, y)` returns a pixel's level, from 0 to 255. */
+export function createGrayPhoto(size, getLevel) {
+    return createTestPhoto({ ...size, getColor: (x, y) => Array(3).fill(getLevel(x, y)) });
+}
+
 /** Creates a photo whose red rises from left to right and whose green rises from top to bottom. */
 export function createGradientPhoto(options) {
     const { width, height } = { ...DEFAULT_SIZE, ...options };

@@ -1,4 +1,5 @@
 import { createImageCache } from '~/graphics/createImageCache';
+import { exportArtwork } from '~/graphics/exportArtwork';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import { decodeImage, readImagePixels, resizeImage } from '~/graphics/images';
 import { renderImage, runWithRenderTarget } from '~/graphics/passes';
@@ -6,6 +7,7 @@ import { renderPageImage } from '~/graphics/renderPageImage';
 import { runInResourceScope } from '~/graphics/resourceScope';
 
 import { createTestGraphics } from '../services/createTestGraphics';
+import { readPhotoFile } from './photoFactories';
 
 const DEFAULT_MAX_EDGE_PX = 256;
 const TEST_SCREEN_SIZE = { width: 1170, height: 2532 };
@@ -35,6 +37,12 @@ export function createTestArtwork(tool, { photos = [], params, outputFormat, scr
 export function renderPixels(tool, { pageIndex, animationProgress, maxEdgePx = DEFAULT_MAX_EDGE_PX, ...artworkOptions }) {
     const artwork = createTestArtwork(tool, artworkOptions);
     return readRenderedPixels(() => renderPageImage(artwork, { pageIndex, animationProgress, maxEdgePx }));
+}
+
+/** Exports a tool's artwork and resolves with the file's bytes. The options are those of createTestArtwork. */
+export async function exportTestFile(tool, artworkOptions) {
+    const { bytes } = await exportArtwork(createTestArtwork(tool, artworkOptions), { readFile: readPhotoFile });
+    return bytes;
 }
 
 /** Returns the pixels of a photo from photoFactories. */

@@ -12,7 +12,7 @@ import {
     getPixel,
     listPixels,
 } from '../../../test/pixels/measurePixels';
-import { createGradientPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
+import { createGradientPhoto, createGrayPhoto } from '../../../test/pixels/photoFactories';
 import { drawPixels, readPixels } from '../../../test/pixels/renderPixels';
 import { createRandom } from '../createRandom';
 import { createRect, fitRect, limitSize } from '../geometry';
@@ -31,7 +31,7 @@ const SIZE = { width: 64, height: 64 };
 const isVisible = ([, , , alpha]) => alpha > 32;
 
 function createCheckerboardPhoto() {
-    return createTestPhoto({ width: 255, height: 255, getColor: (x, y) => Array(3).fill(255 * ((x + y) % 2)) });
+    return createGrayPhoto({ width: 255, height: 255 }, (x, y) => 255 * ((x + y) % 2));
 }
 
 describe('resource scope', () => {

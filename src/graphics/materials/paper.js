@@ -10,7 +10,7 @@ uniform float roughness;
 uniform float grainContrast;
 
 // Each cell holds one short, curved fibre at a random angle.
-float sampleFibre(float2 point) {
+float sampleFiber(float2 point) {
     float2 cell = floor(point);
     float2 random = hashPoint2(cell);
     float2 direction = normalize(hashPoint2(cell + 71.0) - 0.499);
@@ -24,9 +24,9 @@ half4 main(float2 position) {
     float2 point = position / grainSize;
     // The difference of two nearby heights is the surface lit from the top left.
     float relief = sampleFractalNoise(point * 0.3) - sampleFractalNoise(point * 0.3 + 0.3);
-    float fibres = sampleFibre(point / 34.0) + sampleFibre(point / 53.0 + 9.4);
+    float fibers = sampleFiber(point / 34.0) + sampleFiber(point / 53.0 + 9.4);
     float mottling = sampleNoise(point / 19.0) + sampleNoise(point / 83.0) - 1.0;
-    float shade = roughness * ((0.05 * relief + 0.09 * fibres) * grainContrast + 0.008 * mottling);
+    float shade = roughness * ((0.05 * relief + 0.09 * fibers) * grainContrast + 0.008 * mottling);
     return half4(saturate(paperColor + shade * (0.35 + 0.65 * paperColor)), 1.0);
 }
 `;

@@ -31,8 +31,8 @@ export function drawShadow(canvas, path, { elevation, opacity = 0.28 }) {
     }
 }
 
-/** Lays a card on the table: its shadow, what `drawFace` draws inside `outline`, and its lit and shaded edges. */
-export function drawCard(canvas, outline, drawFace) {
+/** Draws a card on a surface: its shadow, what `drawFace` draws inside `outline`, and its lit and shaded edges. */
+export function drawRaisedCard(canvas, outline, drawFace) {
     drawShadow(canvas, outline, { elevation: CARD_ELEVATION_PX, opacity: 0.42 });
     drawClipped(canvas, outline, () => {
         drawFace();

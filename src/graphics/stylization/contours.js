@@ -55,7 +55,7 @@ const float3 SIGMAS_IN_STEPS = float3(3.0, 3.6, 6.0);
 half4 main(float2 position) {
     half4 flow = flowLayer.eval(position);
     float2 startTangent = decodeTangent(flow);
-    // Long smoothing would turn foliage into worms and smear a pupil.
+    // Long smoothing would join foliage into false curves and smear a pupil.
     float3 sigmas = SIGMAS_IN_STEPS * mix(float3(0.3, 0.3, 1.0), float3(1.0), smoothstep(0.35, 0.9, decodeCoherence(flow)));
     float3 sums = edgeLayer.eval(position).rgb;
     float3 weightSums = float3(1.0);

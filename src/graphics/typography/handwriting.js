@@ -8,7 +8,7 @@ import { createImageShader, createShader, drawShader } from '../shaders';
 import { balanceTextRect } from './balancedText';
 import { drawText, layoutText } from './text';
 
-/** `spreadEm` is how far the ink runs past a glyph's outline, and `fading` how much it thins under a light hand. */
+/** `spreadEm` is how far the ink runs past a glyph's outline, and `fading` how much it thins at low pressure. */
 export const PENS = {
     feltTip: { spreadEm: 0.009, fading: 0.24 },
     ballpoint: { spreadEm: 0, fading: 0.42 },
@@ -53,7 +53,7 @@ export function layoutHandwriting(text, boxSize, style) {
     return layoutText(text, boxSize, { ...style, fontFamily: FONT_FAMILIES.handwriting });
 }
 
-/** Writes `text` inside `rect` with one of PENS. The remaining options are those of drawText. */
+/** Draws `text` inside `rect` with one of PENS. The remaining options are those of drawText. */
 export function drawHandwriting(canvas, text, rect, { pen, ...style }) {
     const { fontSize } = layoutHandwriting(text, rect, style);
     const overhang = OVERHANG_EM * fontSize;

@@ -56,7 +56,11 @@ function findLargestScale(maxScale, isFitting) {
     let upperScale = lowerScale * 2;
     for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
         const middleScale = (lowerScale + upperScale) / 2;
-        [lowerScale, upperScale] = isFitting(middleScale) ? [middleScale, upperScale] : [lowerScale, middleScale];
+        if (isFitting(middleScale)) {
+            lowerScale = middleScale;
+        } else {
+            upperScale = middleScale;
+        }
     }
     return lowerScale;
 }

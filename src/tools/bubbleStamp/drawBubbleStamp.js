@@ -6,7 +6,7 @@ import { renderBlurredPhoto } from '~/graphics/photoBlur';
 import { createPhotoShader, drawPhoto } from '~/graphics/photoPlacement';
 import { createImageShader, createShader, drawShader, getColorUniform } from '~/graphics/shaders';
 import { drawSignature } from '~/tools/shared/signatures/drawSignature';
-import { placeMark, scaleByShortEdge } from '~/tools/shared/signatures/placement';
+import { getMarkRect, scaleByShortEdge } from '~/tools/shared/signatures/placement';
 import { getInk } from '~/tools/shared/signatures/signatureOptions';
 import { createSignatureShape, hasSignature } from '~/tools/shared/signatures/signatureShape';
 
@@ -14,7 +14,7 @@ import { BUBBLE_SKSL } from './bubbleSksl';
 
 // Both are in radii of the bubble.
 const SIGNATURE_DIAGONAL = 1.62;
-const SHADOW_REACH = 0.5;
+const SHADOW_EXTENT = 0.5;
 
 const BLUR_SIGMA_RATIO = 0.02;
 
@@ -37,10 +37,10 @@ function getSignatureHalfSize({ bounds, diagonal }) {
 /** Draws the photo with a glass bubble on it, and the signature inside the bubble. */
 export function drawBubbleStamp(canvas, { photos: [photo], params, outputSize }) {
     const photoRect = createRect(outputSize);
-    const bubbleRect = placeMark(outputSize, getBubbleSize(outputSize, params), params);
+    const bubbleRect = getMarkRect(outputSize, getBubbleSize(outputSize, params), params);
     const center = getRectCenter(bubbleRect);
     const radius = bubbleRect.width / 2;
-    const shadowRect = insetRect(bubbleRect, -SHADOW_REACH * radius);
+    const shadowRect = insetRect(bubbleRect, -SHADOW_EXTENT * radius);
     const shape = hasSignature(params) ? createSignatureShape(params) : null;
     const ink = getInk(params);
     const uniforms = {

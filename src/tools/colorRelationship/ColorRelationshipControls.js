@@ -33,7 +33,7 @@ function SuggestedColors() {
                 name="pickedHex"
                 label="Colour"
                 options={nameColors(hexes).map(({ hex, name }) => ({ id: hex, title: name, color: hex }))}
-                selectValue={state => hexes[hexes.indexOf(getBaseHex(state))]}
+                selectValue={state => hexes.find(hex => hex === getBaseHex(state))}
             />
             {photo ? <ControlHint text="Tap or drag on the photo to pick any colour." /> : <AddPhotoButton />}
         </>

@@ -3,16 +3,16 @@ import { nameColors } from '~/color/names';
 import { sortPaletteByLightness } from '~/color/palette';
 import { findMostVividColor } from '~/color/tones';
 
-const STARTER_HEXES = ['#C0432F', '#E0A93B', '#5B8C5A', '#2F7F9E', '#7B5AA6'];
+const DEFAULT_HEXES = ['#C0432F', '#E0A93B', '#5B8C5A', '#2F7F9E', '#7B5AA6'];
 const HARMONIES = [
     { id: 'complementary', title: 'Complementary', description: 'Opposite on the wheel' },
     { id: 'analogous', title: 'Analogous', description: 'Its nearest neighbours' },
     { id: 'triadic', title: 'Triadic', description: 'Three, evenly spaced' },
 ];
 
-/** Returns the colours that are offered as a base: the photo's palette, or a starter set without a photo. */
+/** Returns the colours that are offered as a base: the photo's palette, or a default set without a photo. */
 export function listSuggestedHexes(photo) {
-    return photo ? sortPaletteByLightness(photo.palette) : STARTER_HEXES;
+    return photo ? sortPaletteByLightness(photo.palette) : DEFAULT_HEXES;
 }
 
 /** Returns the colour that the user picked, or until then the most vivid suggestion. */

@@ -1,7 +1,7 @@
 import { getRectCenter } from '~/graphics/geometry';
 import { drawSourcePhoto } from '~/graphics/photoPlacement';
 import { drawSignature } from '~/tools/shared/signatures/drawSignature';
-import { placeMark, scaleByShortEdge } from '~/tools/shared/signatures/placement';
+import { getMarkRect, scaleByShortEdge } from '~/tools/shared/signatures/placement';
 import { getInk } from '~/tools/shared/signatures/signatureOptions';
 import { createSignatureShape, hasSignature } from '~/tools/shared/signatures/signatureShape';
 
@@ -20,7 +20,7 @@ export function drawCustomSignature(canvas, { photos, params, outputSize }) {
     drawSourcePhoto(canvas, photos[0], outputSize);
     if (hasSignature(params)) {
         drawSignature(canvas, createSignatureShape(params), {
-            center: getRectCenter(placeMark(outputSize, getSignatureSize(outputSize, params), params)),
+            center: getRectCenter(getMarkRect(outputSize, getSignatureSize(outputSize, params), params)),
             diagonal: scaleByShortEdge(outputSize, params.size),
             ink: getInk(params),
             opacity: params.opacity,

@@ -66,8 +66,8 @@ export function getFanLayout(context) {
     const bounds = getSweptBounds(cardRect, angles);
 
     const outputSize = getFanOutputSize(context);
-    const stageRect = insetRect(createRect(outputSize), outputSize.width * MARGIN_FRACTION);
-    const fanRect = fitRect({ width: bounds.width, height: TASSEL_LENGTH - bounds.y }, stageRect);
+    const contentRect = insetRect(createRect(outputSize), outputSize.width * MARGIN_FRACTION);
+    const fanRect = fitRect({ width: bounds.width, height: TASSEL_LENGTH - bounds.y }, contentRect);
     const scale = fanRect.width / bounds.width;
     const pivot = { x: outputSize.width / 2, y: fanRect.y - bounds.y * scale };
     const convertToOutput = ({ x, y, width, height }) => ({

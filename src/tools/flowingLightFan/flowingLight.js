@@ -39,7 +39,7 @@ half4 main(float2 position) {
     // Each card catches the beam at its own angle, so the reflection breaks at every edge.
     float beamOffset = dot(scenePoint - fanCenter, SWEEP_DIRECTION) / fanWidth - 0.06 * angle - (lightPosition - 0.5) * SWEEP_LENGTH;
 
-    // The fringes run from blue through gold to rose. They leave out green, which looks sickly on a face.
+    // The fringes run from blue through gold to rose. They leave out green, which distorts skin tones.
     float3 spectrum = mix(GOLD, beamOffset > 0.0 ? ROSE : BLUE, smoothstep(0.0, 0.08, abs(beamOffset)));
     float gloss = 0.42 * sampleBand(beamOffset, 0.04) + 0.24 * sampleBand(beamOffset + 0.055, 0.01);
     float glitter = sampleGlitter(cardPoint / cardHeight * GLITTER_CELLS_PER_CARD, beamOffset);

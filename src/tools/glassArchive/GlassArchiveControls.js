@@ -24,7 +24,7 @@ function selectSelectionPageIndex(state) {
     return findPageIndex(state.photos, selectSelectedPhotoIndex(state));
 }
 
-// Leads the user through the photos that need a date, one after the other.
+// Selects the first photo without a date, and the next one when that has been dated.
 function useUndatedPhotoSelection() {
     const { session } = useEditor();
     const undatedIndex = useEditorState(state => state.photos.findIndex(photo => !photo.capturedOn));

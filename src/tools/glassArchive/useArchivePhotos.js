@@ -11,7 +11,7 @@ export function useArchivePhotos() {
     const sortedIndices = sortPhotoIndices(photos);
     const selectedPhoto = photos[selectedIndex];
     const otherPhotos = photos.filter(photo => photo !== selectedPhoto);
-    const freeCount = tool.photoCount.max - photos.length;
+    const remainingCount = tool.photoCount.max - photos.length;
 
     function selectPhoto(selectedPhotoIndex) {
         session.updateView({ selectedPhotoIndex });
@@ -23,7 +23,7 @@ export function useArchivePhotos() {
     }
 
     async function addPhotos() {
-        const pickedPhotos = await pickPhotos({ maxCount: freeCount });
+        const pickedPhotos = await pickPhotos({ maxCount: remainingCount });
         if (pickedPhotos.length > 0) {
             updatePhotos([...photos, ...pickedPhotos], photos.length);
         }
@@ -45,7 +45,7 @@ export function useArchivePhotos() {
         photos,
         sortedIndices,
         selectedIndex,
-        isFull: freeCount === 0,
+        isFull: remainingCount === 0,
         selectPhoto,
         addPhotos,
         removePhoto,

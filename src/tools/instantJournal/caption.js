@@ -9,7 +9,7 @@ const DATE_HEIGHT_PX = 96;
 const CAPTION_STYLE = { pen: PENS.feltTip, fontSize: 184, lineHeight: 1, align: 'center', verticalAlign: 'center' };
 const DATE_STYLE = { pen: PENS.feltTip, fontSize: 88, lineHeight: 1, align: 'right' };
 
-/** Writes the caption in `rect` with a felt pen, and the date, unless it is null, in its bottom right corner. */
+/** Draws the caption in `rect` with a felt pen, and the date, unless it is null, in its bottom right corner. */
 export function drawCaption(canvas, rect, { caption, date }, color) {
     const textRect = insetRect(rect, CAPTION_PADDING_PX, 0);
     const captionHeight = rect.height - (date ? DATE_HEIGHT_PX : 0);

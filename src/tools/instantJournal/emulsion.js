@@ -31,7 +31,7 @@ half4 main(float2 position) {
     float3 color = photo.eval(position).rgb;
     color = pow(saturate(scaleSaturation(color, saturation)), float3(0.9));
     color = mix(color, smoothstep(0.0, 1.0, color), 0.35);
-    // The vignette spares highlights, which it would turn grey.
+    // The vignette is weaker on highlights, which it would turn grey.
     color *= 1.0 - (0.3 - 0.22 * color) * edgeFlaws * smoothstep(0.3, 0.75, length(offset / bounds.zw));
     color = mix(blackColor, whiteColor, color);
 

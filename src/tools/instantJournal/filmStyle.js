@@ -5,7 +5,7 @@ import { formatDisplayDate } from '~/global/dates';
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
 import { drawPaper } from '~/graphics/materials/paper';
-import { drawCard } from '~/graphics/materials/shadows';
+import { drawRaisedCard } from '~/graphics/materials/shadows';
 import { createHorizontalGradient, createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { drawShader } from '~/graphics/shaders';
@@ -69,7 +69,7 @@ function drawStrip(canvas, photoRect, { photo, date }) {
     const stripRect = insetRect(photoRect, -2 * MARGINS_PX.side, -REBATE_HEIGHT_PX);
     const framePitch = photoRect.width + FRAME_GAP_PX;
 
-    drawCard(canvas, createStripPath(stripRect), () => {
+    drawRaisedCard(canvas, createStripPath(stripRect), () => {
         drawPaper(canvas, createRectPath(stripRect), { color: FILM_BASE_COLOR });
         drawEdgePrint(canvas, stripRect);
         drawFrame(canvas, photoRect, photo, 1);

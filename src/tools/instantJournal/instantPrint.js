@@ -3,7 +3,7 @@ import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
 import { isPatternResolved } from '~/graphics/fineDetail';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { createPaperShader } from '~/graphics/materials/paper';
-import { drawCard } from '~/graphics/materials/shadows';
+import { drawRaisedCard } from '~/graphics/materials/shadows';
 import { createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { createRowBelow } from '~/graphics/rectLayout';
@@ -77,7 +77,7 @@ export function drawInstantPrint(canvas, layout, stock, content) {
     const { cardRect, photoRect, captionRect, tiltDegrees } = layout;
 
     drawRotated(canvas, tiltDegrees, getRectCenter(photoRect), () =>
-        drawCard(canvas, stock.createOutline(cardRect), () => {
+        drawRaisedCard(canvas, stock.createOutline(cardRect), () => {
             drawShader(canvas, createFrameShader(layout, stock), cardRect);
             drawPicture(canvas, photoRect, content.photo, stock);
             drawCaption(canvas, captionRect, content, stock.inkColor);

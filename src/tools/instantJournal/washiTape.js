@@ -33,20 +33,20 @@ half4 main(float2 position) {
     float2 point = position + seed;
     float checks = (getStripe(position.x) + getStripe(position.y)) / 2.0;
     float dye = mix(getStripe(0.8 * (position.x + position.y)), checks, isChecked);
-    float fibres = sampleFractalNoise(point / float2(26.0, 3.0)) + sampleFractalNoise(point / float2(4.0, 15.0)) - 1.0;
+    float fibers = sampleFractalNoise(point / float2(26.0, 3.0)) + sampleFractalNoise(point / float2(4.0, 15.0)) - 1.0;
     float wrinkles = sampleFractalNoise(point / float2(46.0, 190.0)) - sampleFractalNoise((point + 7.0) / float2(46.0, 190.0));
     // A tear exposes thin, undyed fibres.
     float thickness = smoothstep(0.0, 14.0, getTearDistance(position));
 
     float3 color = mix(float3(0.99, 0.97, 0.93), tapeColor, (0.3 + 0.7 * dye) * thickness) * (1.0 + 0.16 * wrinkles);
     float coverage = getCoverage(position, 1.0);
-    float alpha = coverage * (0.5 + 0.16 * thickness + 0.12 * dye + 0.16 * fibres);
+    float alpha = coverage * (0.5 + 0.16 * thickness + 0.12 * dye + 0.16 * fibers);
     float shadow = getCoverage(position - float2(1.0, 3.0), 5.0) * mix(0.3, 0.06, coverage);
     return half4(saturate(color) * alpha, alpha + shadow * (1.0 - alpha));
 }
 `;
 
-/** Sticks a torn, translucent strip of striped or checked paper tape over `center`. */
+/** Draws a torn, translucent strip of striped or checked paper tape over `center`. */
 export function drawWashiTape(canvas, { center, degrees, color, isChecked }) {
     const [halfWidth, halfHeight] = [TAPE_SIZE.width / 2, TAPE_SIZE.height / 2];
     const shader = createShader(TAPE_SKSL, {

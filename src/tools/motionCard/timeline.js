@@ -38,8 +38,8 @@ function listSteps(photoCount, styleId) {
 }
 
 function countTransitionFrames({ frameDelayMs }, stepCount, stepMs) {
-    const affordableCount = Math.floor(MAX_FRAME_COUNT / stepCount) - 1;
-    return Math.min(MAX_TRANSITION_FRAME_COUNT, affordableCount, Math.floor(stepMs / 2 / frameDelayMs));
+    const maxCountPerStep = Math.floor(MAX_FRAME_COUNT / stepCount) - 1;
+    return Math.min(MAX_TRANSITION_FRAME_COUNT, maxCountPerStep, Math.floor(stepMs / 2 / frameDelayMs));
 }
 
 /**

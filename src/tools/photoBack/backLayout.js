@@ -16,9 +16,9 @@ function scaleToShortEdge(size, shortEdge) {
     return scaleSize(size, shortEdge / getShortEdge(size));
 }
 
-/** Returns the rotation that lowers one end of `length` by `drop`. A fixed angle would swing a panorama out of its margins. */
-export function getTiltDegrees(drop, length) {
-    return (Math.atan2(drop, length) * 180) / Math.PI;
+/** Returns the rotation that lowers one end of `length` by `offsetY`. At a fixed angle, a panorama would overflow. */
+export function getTiltDegrees(offsetY, length) {
+    return (Math.atan2(offsetY, length) * 180) / Math.PI;
 }
 
 /** Returns the rectangle of a back with the proportions of `size`, in the units of BACK_SHORT_EDGE. */

@@ -1,7 +1,7 @@
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, getLongEdge, getRectCenter } from '~/graphics/geometry';
 import { drawLinen } from '~/graphics/materials/linen';
-import { drawCard } from '~/graphics/materials/shadows';
+import { drawRaisedCard } from '~/graphics/materials/shadows';
 import { getPixelScale, runWithRenderTarget } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
@@ -21,7 +21,7 @@ export const SIDES = [
     { title: 'Back', drawSide: drawBack },
 ];
 
-const PAIR_DROPS_PX = [-44, 36];
+const TILT_OFFSETS_PX = [-44, 36];
 
 function drawFront(canvas, rect, { photos }) {
     drawPhoto(canvas, photos[0], rect);
@@ -47,8 +47,10 @@ function drawPair(canvas, context) {
 
     drawLinen(canvas, context.outputSize, { photo, lightness: linenLightness });
     getPairLayout(photo).rects.forEach((rect, sideIndex) =>
-        drawRotated(canvas, getTiltDegrees(PAIR_DROPS_PX[sideIndex], getLongEdge(rect)), getRectCenter(rect), () =>
-            drawCard(canvas, createRectPath(rect, cornerRadius), () => SIDES[sideIndex].drawSide(canvas, rect, context)),
+        drawRotated(canvas, getTiltDegrees(TILT_OFFSETS_PX[sideIndex], getLongEdge(rect)), getRectCenter(rect), () =>
+            drawRaisedCard(canvas, createRectPath(rect, cornerRadius), () =>
+                SIDES[sideIndex].drawSide(canvas, rect, context),
+            ),
         ),
     );
 }

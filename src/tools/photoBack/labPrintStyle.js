@@ -18,7 +18,7 @@ import { getTiltDegrees } from './backLayout';
 
 const MARGIN = 170;
 const NOTES_INSET = { x: 200, y: 480 };
-const NOTES_DROP = -70;
+const NOTES_TILT_OFFSET = -70;
 const STAMP_SIZE = { width: 720, height: 280 };
 const DOT_PITCH = 8.5;
 const WATERMARK_TILE = { x: 0, y: 0, width: 1000, height: 520 };
@@ -95,7 +95,7 @@ function drawDateStamp(canvas, rect, date) {
 
 function drawBack(canvas, rect, { notes, date }) {
     const notesRect = insetRect(rect, NOTES_INSET.x, NOTES_INSET.y);
-    const tiltDegrees = getTiltDegrees(NOTES_DROP, getLongEdge(notesRect));
+    const tiltDegrees = getTiltDegrees(NOTES_TILT_OFFSET, getLongEdge(notesRect));
 
     drawAgedPaper(canvas, rect, { color: COLORS.paper, roughness: 0.6, age: 0.3 });
     drawWatermark(canvas, rect);

@@ -3,7 +3,7 @@ import { getPhotoTint } from '~/graphics/photoColors';
 
 const MIN_TINT_CHROMA = 0.04;
 
-/** Returns the colour of a page. A photo that serves several months lends another of its colours to each in turn. */
+/** Returns the colour of a page. A photo that repeats uses its next vivid palette colour each time. */
 export function getMonthTint({ photo, repeatIndex }) {
     const vividColors = photo.palette.map(({ hex }) => hex).filter(hex => getChroma(hex) >= MIN_TINT_CHROMA);
     const tints = [...new Set([getPhotoTint([photo]), ...vividColors])];

@@ -86,7 +86,7 @@ function drawPlanner(canvas, page, rect, colors) {
     drawCellRules(canvas, cellsRect, columns, colors);
 }
 
-// A wide frame would cut the heads off an upright photo, so that gets a narrow one.
+// A wide frame would crop most of a portrait photo, so that gets a narrow one.
 function getPhotoFrameRect(pageSize, photo) {
     const bounds = getPrintableRect(pageSize);
     const height = Math.round(pageSize.height * PHOTO_HEIGHT_FRACTION);

@@ -71,7 +71,7 @@ function drawFlightPath(canvas) {
     drawAirliner(canvas, { x: 1698, y, halfLength: 38, color: COLORS.navy });
 }
 
-function drawLivery(canvas, photo) {
+function drawDecoration(canvas, photo) {
     const accentColor = setLightness(getPhotoAccent(photo), ACCENT_LIGHTNESS, MAX_ACCENT_CHROMA);
 
     canvas.drawRect(HEADER_RECT, createPaint({ color: COLORS.navy }));
@@ -127,7 +127,7 @@ function listTextBoxes({ title, date, seat, venue, code }) {
 }
 
 function drawFace(canvas, photo, texts) {
-    drawLivery(canvas, photo);
+    drawDecoration(canvas, photo);
     drawCabinWindow(canvas, photo);
     drawTextBoxes(canvas, listTextBoxes(texts));
 }

@@ -6,7 +6,10 @@ import { createTicketIdentity } from '~/tickets/signature';
 /** Signs the ticket as it now reads. Without a title or a usable secure store, `identity` is null. */
 export async function deriveTicketParams({ params, creationId, services }) {
     const fields = { id: creationId, title: params.title.trim(), date: params.date };
-    const deviceKey = fields.title && (await loadDeviceKey(services).catch(error => logError('loadDeviceKey', error)));
+    if (fields.title === '') {
+        return { identity: null };
+    }
+    const deviceKey = await loadDeviceKey(services).catch(error => logError('loadDeviceKey', error));
     return { identity: deviceKey ? await createTicketIdentity(services.crypto, deviceKey.secret, fields) : null };
 }
 

@@ -4,7 +4,7 @@ import TextControl from '~/components/editor/TextControl';
 
 import StampControls from './StampControls';
 
-const WORDS_CONTROLS = (
+const TEXT_CONTROLS = (
     <>
         <TextControl name="caption" placeholder="A place or a title for the front" autoCapitalize="words" />
         <TextControl name="message" placeholder="Wish you were here" multiline />
@@ -14,7 +14,7 @@ const ADDRESS_CONTROL = <TextControl name="address" placeholder="Name, street an
 
 const TABS = [
     STYLE_TAB,
-    { id: 'words', title: 'Words', icon: 'format-text', content: WORDS_CONTROLS, isTall: true },
+    { id: 'words', title: 'Words', icon: 'format-text', content: TEXT_CONTROLS, isTall: true },
     { id: 'address', title: 'Address', icon: 'map-marker-outline', content: ADDRESS_CONTROL },
     { id: 'stamp', title: 'Stamp', icon: 'postage-stamp', content: <StampControls /> },
     CROP_TAB,

@@ -3,7 +3,7 @@ import ControlHint from '~/components/editor/ControlHint';
 import ControlRow from '~/components/editor/ControlRow';
 import { useEditor, useEditorState } from '~/components/editor/editorContext';
 
-/** Sticks a stamp from the user's collection on the back of the card, or takes it off. */
+/** Adds a stamp from the user's collection to the back of the card, or removes it. */
 export default function StampControls() {
     const { session, pickPhotos } = useEditor();
     const [frontPhoto, stamp] = useEditorState(state => state.photos);

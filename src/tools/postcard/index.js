@@ -1,7 +1,7 @@
 import { drawPostcard, getPostcardOutputSize, getPostcardPhotoFrame, POSTCARD_STYLES } from './drawPostcard';
 import PostcardControls from './PostcardControls';
 
-const SIDE_COUNT = 2;
+const SIDE_TITLES = ['Front', 'Back'];
 
 export const postcardTool = {
     id: 'postcard',
@@ -19,7 +19,8 @@ export const postcardTool = {
     },
     createDefaultParams: () => ({ styleId: 'classic', caption: '', message: '', address: '' }),
     getOutputSize: getPostcardOutputSize,
-    getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? SIDE_COUNT : 1),
+    getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? SIDE_TITLES.length : 1),
+    getPageTitle: ({ pageIndex }) => SIDE_TITLES[pageIndex],
     getPhotoFrame: getPostcardPhotoFrame,
     drawArtwork: drawPostcard,
     Controls: PostcardControls,

@@ -18,14 +18,14 @@ const HANDLE_RADIUS_PT = 6;
 export default function PrivacyMosaicOverlay({ artworkRect }) {
     const { session } = useEditor();
     const region = useEditorState(selectSelectedRegion);
-    const followDragRef = useRef(null);
+    const dragHandlerRef = useRef(null);
 
     useCanvasGestures({
         onTap: point => handleRegionTap(session, point, artworkRect),
         onDragStart(point) {
-            followDragRef.current = startRegionDrag(session, point, artworkRect);
+            dragHandlerRef.current = startRegionDrag(session, point, artworkRect);
         },
-        onDrag: point => followDragRef.current(point),
+        onDrag: point => dragHandlerRef.current(point),
     });
 
     if (!region) {

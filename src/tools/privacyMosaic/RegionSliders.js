@@ -7,7 +7,7 @@ import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 import { createRegionActions, selectSelectedRegion } from './regionActions';
 import { getPointBounds, moveRegion, resizeRectangle } from './regions';
 
-function placeRegion(region, position) {
+function setRegionPosition(region, position) {
     const bounds = getPointBounds(region);
     const { x, y } = { ...bounds, ...position };
     return moveRegion(region, { x: x - bounds.x, y: y - bounds.y });
@@ -47,8 +47,8 @@ export default function RegionSliders() {
             />
             {selectedShape && (
                 <>
-                    <BoundsSlider label="Horizontal" fieldName="x" changeRegion={placeRegion} />
-                    <BoundsSlider label="Vertical" fieldName="y" changeRegion={placeRegion} />
+                    <BoundsSlider label="Horizontal" fieldName="x" changeRegion={setRegionPosition} />
+                    <BoundsSlider label="Vertical" fieldName="y" changeRegion={setRegionPosition} />
                 </>
             )}
             {selectedShape === 'rectangle' && (

@@ -44,7 +44,7 @@ const int STEP_COUNT = 24;
 const float STEP_GROWTH = 1.25;
 const float BRIGHTNESS_JITTER = 0.13;
 // Grey has almost no weight, so it shows only when the whole photo is covered.
-const float4 WEIGHTED_GREY = float4(0.5, 0.5, 0.5, 1.0) * 1e-9;
+const float4 WEIGHTED_GRAY = float4(0.5, 0.5, 0.5, 1.0) * 1e-9;
 
 float4 castRay(float2 origin, float angle) {
     float2 direction = float2(cos(angle), sin(angle));
@@ -65,7 +65,7 @@ half4 main(float2 position) {
         return ownColor;
     }
     float2 random = hashPoint2(position);
-    float4 sum = WEIGHTED_GREY;
+    float4 sum = WEIGHTED_GRAY;
     for (int index = 0; index < RAY_COUNT; index++) {
         float weight = 0.05 + pow(hashPoint(position + 71.0 * float(index)), 3.0);
         sum += weight * castRay(position, TAU * (float(index) + random.x) / float(RAY_COUNT));

@@ -47,7 +47,7 @@ function getPhotoRect(shape) {
     return { ...rect, y: rect.y + BANNER_HEIGHT_PX, height: rect.height - BANNER_HEIGHT_PX };
 }
 
-// A band of ink and a line of bare paper set a panel off from the lathe work around it.
+// A band of ink and a line of bare paper set a panel off from the guilloche around it.
 function drawPanel(canvas, path, { inkColor, fillColor }) {
     canvas.drawPath(path, createPaint({ color: inkColor, strokeWidth: 48 }));
     canvas.drawPath(path, createPaint({ color: PAPER_COLOR, strokeWidth: 24 }));
@@ -55,7 +55,7 @@ function drawPanel(canvas, path, { inkColor, fillColor }) {
     canvas.drawPath(path, createPaint({ color: fillColor }));
 }
 
-function drawLatheWork(canvas, shape, inkColor) {
+function drawGuillocheFrame(canvas, shape, inkColor) {
     const rect = insetRect(getDesignRect(shape), 12);
     const path = createShapePath(shape, rect);
     const opacity = shape.isRound ? 0.25 : 0.85;
@@ -127,7 +127,7 @@ function drawDesign(canvas, { photo, shape, texts, inkId }) {
     const drawLettering = shape.isRound ? drawRingLettering : drawBannerLettering;
 
     drawWithUnevenInk(canvas, { bounds: createRect(shape), unevenness: 0.1, grainSize: 2 }, () => {
-        drawLatheWork(canvas, shape, inkColor);
+        drawGuillocheFrame(canvas, shape, inkColor);
         drawVignette(canvas, photo, shape, inkColor);
         drawLettering(canvas, getDesignRect(shape), texts, inkColor);
     });

@@ -17,7 +17,7 @@ const float LINE_SPACING = 11.0;
 const float CONTOUR_RADIUS = 5.0;
 
 // Returns the coverage of lines that lie at each whole phase and fill widthRatio of their spacing.
-float cutLines(float phase, float widthRatio) {
+float getLineCoverage(float phase, float widthRatio) {
     float distanceRatio = 2.0 * abs(fract(phase) - 0.5);
     float softness = 2.6 * pixelSize / LINE_SPACING;
     float coverage = saturate((widthRatio * (1.0 + softness) - distanceRatio) / softness);
@@ -44,8 +44,8 @@ half4 main(float2 position) {
 
     // In the highlights the main lines taper into dashes, and in the shadows a second set crosses them.
     float dashes = cos(0.5 * TAU * (point.x + floor(mainPhase))) * (1.0 - smoothstep(0.1, 0.3, darkness));
-    float mainLines = cutLines(mainPhase, 0.76 * darkness * (1.0 + dashes));
-    float crossLines = cutLines(crossPhase, 0.6 * smoothstep(0.48, 1.0, darkness));
+    float mainLines = getLineCoverage(mainPhase, 0.76 * darkness * (1.0 + dashes));
+    float crossLines = getLineCoverage(crossPhase, 0.6 * smoothstep(0.48, 1.0, darkness));
     float contour = smoothstep(0.055, 0.1, surround - luma);
     return half4(inkColor, 1.0) * (1.0 - (1.0 - mainLines) * (1.0 - crossLines) * (1.0 - contour));
 }

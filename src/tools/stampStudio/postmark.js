@@ -11,7 +11,7 @@ import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
 const INK_COLOR = '#17151C';
 const WHITE_INK_COLOR = '#FBF6EA';
-const DIE_SCALE = 0.9;
+const POSTMARK_SCALE = 0.9;
 const TILT_DEGREES = -20;
 const OUTER_RADIUS_PX = 340;
 const INNER_RADIUS_PX = 216;
@@ -40,7 +40,7 @@ function createCancellationWaves() {
     });
 }
 
-function drawDie(canvas, { postmarkPlace, postmarkDate }) {
+function drawPostmarkDesign(canvas, { postmarkPlace, postmarkDate }) {
     const linePaint = createPaint({ color: INK_COLOR, strokeWidth: 14 });
     const ring = { center: ORIGIN, radius: (OUTER_RADIUS_PX + INNER_RADIUS_PX) / 2 };
     const dateText = ['d MMM', 'yyyy']
@@ -61,7 +61,7 @@ export function getPostmarkCenter({ postmarkX, postmarkY }, size) {
     return { x: postmarkX * size.width, y: postmarkY * size.height };
 }
 
-/** Strikes a date stamp with cancellation waves on the stamp that fills `bounds`. Inside `whiteInkPath`, if any, it is white. */
+/** Draws a postmark with cancellation waves on the stamp that fills `bounds`. Inside `whiteInkPath`, if any, it is white. */
 export function drawPostmark(canvas, params, { bounds, whiteInkPath }) {
     const center = getPostmarkCenter(params, bounds);
 
@@ -69,8 +69,8 @@ export function drawPostmark(canvas, params, { bounds, whiteInkPath }) {
         canvas.save();
         canvas.translate(center.x, center.y);
         canvas.rotate(TILT_DEGREES, 0, 0);
-        canvas.scale(DIE_SCALE, DIE_SCALE);
-        drawDie(canvas, params);
+        canvas.scale(POSTMARK_SCALE, POSTMARK_SCALE);
+        drawPostmarkDesign(canvas, params);
         canvas.restore();
         if (whiteInkPath) {
             canvas.drawPath(whiteInkPath, createPaint({ color: WHITE_INK_COLOR, blendMode: BlendMode.SrcATop }));

@@ -10,7 +10,7 @@ import { selectFoilState } from './foilState';
 import { getRevealLayout } from './revealLayout';
 import { createZigzagStroke } from './scratches';
 
-function SurpriseControls() {
+function PictureControls() {
     const { session, pickPhotos } = useEditor();
     const hasPhoto = useEditorState(state => state.photos.length > 0);
 
@@ -64,7 +64,7 @@ function ScratchControls() {
 }
 
 const TABS = [
-    { id: 'surprise', title: 'Surprise', icon: 'gift-outline', content: <SurpriseControls /> },
+    { id: 'surprise', title: 'Surprise', icon: 'gift-outline', content: <PictureControls /> },
     { id: 'scratch', title: 'Scratch', icon: 'gesture', content: <ScratchControls /> },
     { ...STYLE_TAB, title: 'Foil' },
     { id: 'text', title: 'Text', icon: 'format-text', content: <TextControl name="coverText" /> },

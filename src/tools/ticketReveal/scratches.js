@@ -57,9 +57,9 @@ function listCellCenters(origin, length) {
     return Array.from({ length: cellCount }, (_, index) => origin + ((index + 0.5) * length) / cellCount);
 }
 
-function filterWithinReach(centers, first, second) {
-    const reach = Math.abs(first - second) / 2 + SCRATCH_RADIUS_PX;
-    return centers.filter(center => Math.abs(center - (first + second) / 2) <= reach);
+function filterWithinRadius(centers, first, second) {
+    const maxDistance = Math.abs(first - second) / 2 + SCRATCH_RADIUS_PX;
+    return centers.filter(center => Math.abs(center - (first + second) / 2) <= maxDistance);
 }
 
 /** Returns whether `strokes` have removed more than 60 % of the foil, at which point the rest clears itself. */
@@ -69,8 +69,8 @@ export function isFoilCleared(strokes, { size, panelRect }) {
     const scratchedCells = new Set();
 
     function scratchSegment(start, end) {
-        const nearRows = filterWithinReach(rows, start.y, end.y);
-        for (const x of filterWithinReach(columns, start.x, end.x)) {
+        const nearRows = filterWithinRadius(rows, start.y, end.y);
+        for (const x of filterWithinRadius(columns, start.x, end.x)) {
             nearRows
                 .filter(y => getSegmentDistance(x, y, start, end) <= SCRATCH_RADIUS_PX)
                 .forEach(y => scratchedCells.add(x * size.height + y));

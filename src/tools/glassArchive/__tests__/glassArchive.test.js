@@ -9,7 +9,7 @@ import { getPixel } from '../../../../test/pixels/measurePixels';
 import { listExtremePhotos, measureTextContrast } from '../../../../test/pixels/measureTextContrast';
 import { createSolidPhoto, readPhotoFile } from '../../../../test/pixels/photoFactories';
 import { readPdf } from '../../../../test/pixels/readPdf';
-import { createTestArtwork, renderPixels } from '../../../../test/pixels/renderPixels';
+import { createTestArtwork, exportTestFile, renderPixels } from '../../../../test/pixels/renderPixels';
 import { ARCHIVE_PAGE_SIZE, getArchiveLayout } from '../archiveLayout';
 import { listArchiveMonths } from '../archiveMonths';
 
@@ -119,9 +119,7 @@ test('the PDF has a page for each month and one for the undated photos', async (
     const photos = ['2026-06-14', '2026-06-20', '2026-07-02', null].map(capturedOn => createDatedPhoto(capturedOn));
     limitRenderSize(50);
 
-    const { bytes } = await exportArtwork(createTestArtwork(glassArchiveTool, { photos, outputFormat: 'pdf' }), {
-        readFile: readPhotoFile,
-    });
+    const bytes = await exportTestFile(glassArchiveTool, { photos, outputFormat: 'pdf' });
 
     expect(readPdf(bytes).pages.map(page => page.images)).toEqual(Array(3).fill([{ width: 40, height: 50 }]));
 });

@@ -15,7 +15,7 @@ function adjustColor(color, params) {
 }
 
 // The index of each result is the grey level that it came from.
-function adjustGreyRamp(params) {
+function adjustGrayRamp(params) {
     const photo = createTestPhoto({ width: 256, height: 1, getColor: x => [x, x, x] });
     return listPixels(renderPixels(lightAndColorTool, { photos: [photo], params }));
 }
@@ -36,7 +36,7 @@ test('neutral settings change no pixel', () => {
 });
 
 test('exposure +1 doubles linear light', () => {
-    const colors = adjustGreyRamp({ exposure: 1 });
+    const colors = adjustGrayRamp({ exposure: 1 });
 
     for (const level of [5, 60, 118, 180]) {
         expect(getLuminance(colors[level]) / getLuminance([level, level, level])).toBeCloseTo(2, 1);
@@ -75,13 +75,13 @@ describe('curves', () => {
     const liftedShadows = moveCurvePoint(createNeutralCurve(), 1, { tone: 0.2, value: 0.5 });
 
     test("a point's amount applies in full at its tone", () => {
-        expect(adjustGreyRamp({ exposureCurve: liftedShadows })[51]).toEqual(adjustGreyRamp({ exposure: 1 })[51]);
+        expect(adjustGrayRamp({ exposureCurve: liftedShadows })[51]).toEqual(adjustGrayRamp({ exposure: 1 })[51]);
     });
 
     test.each(['exposureCurve', 'temperatureCurve', 'tintCurve'])(
         'a shadow point of %s leaves the highlights alone',
         name => {
-            const [colors, neutralColors] = [adjustGreyRamp({ [name]: liftedShadows }), adjustGreyRamp({})];
+            const [colors, neutralColors] = [adjustGrayRamp({ [name]: liftedShadows }), adjustGrayRamp({})];
 
             expect(colors[51]).not.toEqual(neutralColors[51]);
             expect(colors.slice(128)).toEqual(neutralColors.slice(128));

@@ -1,18 +1,12 @@
 import { getContrastRatio } from '~/color/tones';
 import { getFrameDelaysMs, getOutputSize } from '~/graphics/artwork';
-import { exportArtwork } from '~/graphics/exportArtwork';
 
 import { motionCardTool } from '..';
 import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
 import { cropPixels, getMeanLuma, getPixel } from '../../../../test/pixels/measurePixels';
-import {
-    createGradientPhoto,
-    createScenePhoto,
-    createSolidPhoto,
-    readPhotoFile,
-} from '../../../../test/pixels/photoFactories';
+import { createGradientPhoto, createScenePhoto, createSolidPhoto } from '../../../../test/pixels/photoFactories';
 import { readGif } from '../../../../test/pixels/readGif';
-import { createTestArtwork, renderPixels } from '../../../../test/pixels/renderPixels';
+import { createTestArtwork, exportTestFile, renderPixels } from '../../../../test/pixels/renderPixels';
 import { getCardColors } from '../cardColors';
 import { listFrames, LOOP_STYLES, STEP_DURATIONS_MS } from '../timeline';
 
@@ -22,9 +16,7 @@ const FASTEST_SPEED = STEP_DURATIONS_MS.length - 1;
 
 async function exportGif(params, { photos = RGB_PHOTOS, maxEdgePx = 64 } = {}) {
     limitRenderSize(maxEdgePx);
-    const { bytes } = await exportArtwork(createTestArtwork(motionCardTool, { photos, params }), {
-        readFile: readPhotoFile,
-    });
+    const bytes = await exportTestFile(motionCardTool, { photos, params });
     return readGif(bytes);
 }
 

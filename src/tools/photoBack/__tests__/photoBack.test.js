@@ -1,13 +1,12 @@
 import { getOutputSize, getPhotoRequests } from '~/graphics/artwork';
-import { exportArtwork } from '~/graphics/exportArtwork';
 
 import { photoBackTool } from '..';
 import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
 import { findChangedBounds } from '../../../../test/pixels/findChangedBounds';
 import { getMeanLuma } from '../../../../test/pixels/measurePixels';
-import { createGradientPhoto, readPhotoFile } from '../../../../test/pixels/photoFactories';
+import { createGradientPhoto } from '../../../../test/pixels/photoFactories';
 import { readPdf } from '../../../../test/pixels/readPdf';
-import { createTestArtwork, readPixels, renderPixels } from '../../../../test/pixels/renderPixels';
+import { createTestArtwork, exportTestFile, readPixels, renderPixels } from '../../../../test/pixels/renderPixels';
 import { getPairLayout } from '../backLayout';
 import { BACK_STYLES } from '../drawPhotoBack';
 import { listRulePositions } from '../rulePositions';
@@ -90,10 +89,9 @@ describe('two-sided PDF', () => {
 
     test('opens with two pages of one size, each with one image at 300 dpi', async () => {
         limitRenderSize(150);
-        const artwork = createTestArtwork(photoBackTool, { photos: [PHOTO], outputFormat: 'pdf' });
         const expectedPage = { widthPt: 36, heightPt: 24, images: [{ width: 150, height: 100 }] };
 
-        const { bytes } = await exportArtwork(artwork, { readFile: readPhotoFile });
+        const bytes = await exportTestFile(photoBackTool, { photos: [PHOTO], outputFormat: 'pdf' });
 
         expect(readPdf(bytes).pages).toEqual([expectedPage, expectedPage]);
     });

@@ -37,7 +37,7 @@ function renderMosaic(photo, params) {
     return renderPixels(privacyMosaicTool, { photos: [photo], params });
 }
 
-function checkSecretHidden(isSecret, params) {
+function isSecretHidden(isSecret, params) {
     const [first, second] = ['1234', '9876'].map(seed => renderMosaic(createSecretPhoto(seed, isSecret), params));
     return Buffer.from(first.data).equals(Buffer.from(second.data));
 }
@@ -78,7 +78,7 @@ describe('the output does not depend on the covered pixels', () => {
         fc.assert(
             fc.property(fc.array(rectArbitrary, { minLength: 1, maxLength: 3 }), paramsArbitrary, (rects, params) => {
                 const isSecret = (x, y) => rects.some(rect => isInRect(rect, x, y));
-                expect(checkSecretHidden(isSecret, { ...params, regions: rects.map(createRegion) })).toBe(true);
+                expect(isSecretHidden(isSecret, { ...params, regions: rects.map(createRegion) })).toBe(true);
             }),
             { numRuns: 25 },
         );
@@ -88,11 +88,11 @@ describe('the output does not depend on the covered pixels', () => {
         const points = [0.2, 0.8].map(x => ({ x, y: 0.5 }));
         const isSecret = (x, y) => Math.hypot(Math.max(26 - x, x - 104, 0), y - 49) < 12;
 
-        expect(checkSecretHidden(isSecret, { regions: [{ shape: 'brush', radius: 0.1, points }] })).toBe(true);
+        expect(isSecretHidden(isSecret, { regions: [{ shape: 'brush', radius: 0.1, points }] })).toBe(true);
     });
 
     test('when the whole photo is covered', () => {
-        expect(checkSecretHidden(() => true, { regions: [createRegion({ x: 0, y: 0, ...SIZE })] })).toBe(true);
+        expect(isSecretHidden(() => true, { regions: [createRegion({ x: 0, y: 0, ...SIZE })] })).toBe(true);
     });
 });
 

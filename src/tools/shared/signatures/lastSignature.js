@@ -6,7 +6,7 @@ function getSignatureFields({ signatureMode, strokes, signatureText, fontId }) {
     return { signatureMode, strokes, signatureText, fontId };
 }
 
-/** Resolves with the parameters of the last exported signature. A damaged record must not keep the editor shut. */
+/** Resolves with the parameters of the last exported signature. A damaged record must not stop the editor from opening. */
 export async function loadLastSignature({ services }) {
     const record = await readOrQuarantineRecord(services.keyValueStore, SIGNATURE_RECORD, LAST_SIGNATURE_ID).catch(error =>
         logError('loadLastSignature', error),

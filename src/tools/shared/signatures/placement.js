@@ -16,7 +16,7 @@ function getTravelRect(photoSize, markSize) {
 }
 
 /** Returns the rectangle of a signature or a bubble. Positions 0 and 1 touch the margins, so no size can cut it off. */
-export function placeMark(photoSize, markSize, { positionX, positionY }) {
+export function getMarkRect(photoSize, markSize, { positionX, positionY }) {
     const { x, y, width, height } = getTravelRect(photoSize, markSize);
     return { x: x + positionX * width, y: y + positionY * height, width: markSize.width, height: markSize.height };
 }

@@ -28,7 +28,8 @@ export function createStrokeRecorder() {
 
     function finishStroke() {
         const finishedStroke = stroke;
-        [stroke, previous] = [[], null];
+        stroke = [];
+        previous = null;
         return finishedStroke;
     }
 

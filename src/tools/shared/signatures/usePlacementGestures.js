@@ -4,7 +4,7 @@ import { clamp } from 'react-native-reanimated';
 import { useEditor } from '~/components/editor/editorContext';
 import { offsetRect } from '~/graphics/geometry';
 
-import { getMarkPosition, placeMark } from './placement';
+import { getMarkPosition, getMarkRect } from './placement';
 import { SIZE_RANGE } from './signatureOptions';
 
 /** Returns the handlers for useCanvasGestures that move and resize the mark whose size `getMarkSize` returns. */
@@ -18,7 +18,7 @@ export function usePlacementGestures(getMarkSize) {
 
     function getCurrentRect() {
         const { params } = session.getState();
-        return placeMark(getPhotoSize(), getMarkSize(getPhotoSize(), params), params);
+        return getMarkRect(getPhotoSize(), getMarkSize(getPhotoSize(), params), params);
     }
 
     function moveMark(rect, offset) {

@@ -91,5 +91,5 @@ export function drawTermScene(canvas, termIndex) {
         selectRandom: items => items[Math.floor(getRandom() * items.length)],
     };
     drawSky(scene, Math.sin(convertToRadians(getSolarTermLongitude(termIndex))));
-    LAYERS_BY_TERM_NAME[term.englishName].forEach(drawLayer => drawLayer(scene));
+    LAYERS_BY_TERM_NAME[term.englishName].forEach(drawSceneLayer => drawSceneLayer(scene));
 }

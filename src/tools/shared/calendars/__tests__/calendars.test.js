@@ -12,7 +12,7 @@ import { cropPixels, findPixelBounds, getMeanLuma, getPixel } from '../../../../
 import { listExtremePhotos, measureTextContrast } from '../../../../../test/pixels/measureTextContrast';
 import { createScenePhoto, createSolidPhoto, readPhotoFile } from '../../../../../test/pixels/photoFactories';
 import { readPdf } from '../../../../../test/pixels/readPdf';
-import { createTestArtwork, drawPixels, renderPixels } from '../../../../../test/pixels/renderPixels';
+import { createTestArtwork, drawPixels, exportTestFile, renderPixels } from '../../../../../test/pixels/renderPixels';
 import { getCalendarPage } from '../calendarPage';
 import { drawMonthGrid } from '../drawMonthGrid';
 import { listWeekdayColumns } from '../monthGrid';
@@ -151,7 +151,10 @@ describe.each([glassCalendarTool, photoCalendarTool])('$title', tool => {
     test('the year is a 12-page PDF that reads one photo before each page', async () => {
         const photos = MONTH_INDICES.map(() => createSolidPhoto({ color: 'teal' }));
         const events = [];
-        const readFile = fileName => events.push(fileName) && readPhotoFile(fileName);
+        function readFile(fileName) {
+            events.push(fileName);
+            return readPhotoFile(fileName);
+        }
         limitRenderSize(48);
 
         const { bytes } = await exportArtwork(createTestArtwork(tool, { photos, outputFormat: 'pdf' }), {
@@ -171,13 +174,12 @@ describe('Photo Calendar', () => {
     ])('a PDF page on %s paper has that size at 300 dpi', async (paperSize, expectedPage) => {
         // One blank page is enough to measure, and twelve drawn on the CPU at full size would take a minute.
         const tool = { ...photoCalendarTool, getPageCount: () => 1, drawArtwork: jest.fn() };
-        const artwork = createTestArtwork(tool, {
+
+        const bytes = await exportTestFile(tool, {
             photos: [createScenePhoto()],
             params: { paperSize },
             outputFormat: 'pdf',
         });
-
-        const { bytes } = await exportArtwork(artwork, { readFile: readPhotoFile });
 
         expect(readPdf(bytes).pages).toEqual([expectedPage]);
     });

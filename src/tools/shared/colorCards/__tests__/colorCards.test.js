@@ -128,7 +128,7 @@ describe('Solar-Term Colours', () => {
         expect(Math.min(...differences)).toBeGreaterThan(5);
     });
 
-    test('a photo takes the place of the scene', () => {
+    test('a photo replaces the scene', () => {
         const pixels = renderCard(solarTermColorsTool, { photos: [createPalettePhoto()] });
 
         expect(listMissingSwatches(pixels, ['#00FFFF'])).toEqual([]);

@@ -7,9 +7,9 @@ import { customSignatureTool } from '~/tools/customSignature';
 
 import { findChangedBounds } from '../../../../../test/pixels/findChangedBounds';
 import { cropPixels, findPixelBounds, getPixel, listPixels } from '../../../../../test/pixels/measurePixels';
-import { createSolidPhoto, createTestPhoto } from '../../../../../test/pixels/photoFactories';
+import { createGrayPhoto, createSolidPhoto, createTestPhoto } from '../../../../../test/pixels/photoFactories';
 import { readPixels, renderPixels } from '../../../../../test/pixels/renderPixels';
-import { getMarkPosition, placeMark } from '../placement';
+import { getMarkPosition, getMarkRect } from '../placement';
 import { INKS, SIGNATURE_FONTS, SIZE_RANGE } from '../signatureOptions';
 import { createStrokeRecorder, getStrokeSvgPath } from '../strokes';
 
@@ -117,8 +117,8 @@ describe('Custom Signature', () => {
         expect(inkIds).toEqual(['white', 'black']);
     });
 
-    test('getMarkPosition is the inverse of placeMark', () => {
-        const markRect = placeMark(PHOTO_SIZE, { width: 50, height: 20 }, { positionX: 0.25, positionY: 0.75 });
+    test('getMarkPosition is the inverse of getMarkRect', () => {
+        const markRect = getMarkRect(PHOTO_SIZE, { width: 50, height: 20 }, { positionX: 0.25, positionY: 0.75 });
 
         expect(getMarkPosition(PHOTO_SIZE, markRect)).toEqual({
             positionX: expect.closeTo(0.25),
@@ -133,12 +133,8 @@ describe('Bubble Stamp', () => {
         return renderPixels(bubbleStampTool, { photos: [photo], params: { ...CENTERED, size: 0.6, ...params } });
     }
 
-    function createGreyPhoto(getLevel) {
-        return createTestPhoto({ ...PHOTO_SIZE, getColor: (x, y) => Array(3).fill(getLevel(x, y)) });
-    }
-
     test('magnifies the photo by about half at its centre', () => {
-        const pixels = renderBubble(createGreyPhoto(x => (x >= 72 && x < 88 ? 110 : 0)));
+        const pixels = renderBubble(createGrayPhoto(PHOTO_SIZE, x => (x >= 72 && x < 88 ? 110 : 0)));
 
         const barBounds = findPixelBounds(cropPixels(pixels, { x: 58, y: 60, width: 44, height: 1 }), ([red]) => red > 70);
 
@@ -157,7 +153,7 @@ describe('Bubble Stamp', () => {
     });
 
     test('casts a shadow with a bright caustic in it, away from the light', () => {
-        const pixels = renderBubble(createGreyPhoto(() => 100));
+        const pixels = renderBubble(createGrayPhoto(PHOTO_SIZE, () => 100));
 
         expect(getPixel(pixels, 72, 97)[0]).toBeLessThan(90);
         expect(getPixel(pixels, 103, 91)[0]).toBeGreaterThan(130);

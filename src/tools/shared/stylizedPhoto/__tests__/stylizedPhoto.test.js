@@ -14,7 +14,7 @@ import {
     getMeanLuma,
     listLumas,
 } from '../../../../../test/pixels/measurePixels';
-import { createScenePhoto, createSolidPhoto, createTestPhoto } from '../../../../../test/pixels/photoFactories';
+import { createGrayPhoto, createScenePhoto, createSolidPhoto } from '../../../../../test/pixels/photoFactories';
 import { drawPixels, readPixels, renderPixels } from '../../../../../test/pixels/renderPixels';
 
 const SIZE = { width: 48, height: 48 };
@@ -31,12 +31,8 @@ function renderFlatColor(styleId, color) {
     return cropPixels(renderStyle(styleId, createSolidPhoto({ ...SIZE, color })), CENTER_RECT);
 }
 
-function createGreyPhoto(getLevel) {
-    return createTestPhoto({ ...SIZE, getColor: (x, y) => Array(3).fill(getLevel(x, y)) });
-}
-
-function renderGreyLevels(styleId, getLevel) {
-    return renderStyle(styleId, createGreyPhoto(getLevel));
+function renderGrayLevels(styleId, getLevel) {
+    return renderStyle(styleId, createGrayPhoto(SIZE, getLevel));
 }
 
 function getColumnLuma(pixels, x, width) {
@@ -67,8 +63,8 @@ describe.each(['pencil', 'oil'])('%s strength', styleId => {
 });
 
 describe.each(STYLE_IDS)('%s', styleId => {
-    test('keeps an edge in its place', () => {
-        const pixels = renderGreyLevels(styleId, x => (x < 24 ? 30 : 230));
+    test('keeps an edge at its position', () => {
+        const pixels = renderGrayLevels(styleId, x => (x < 24 ? 30 : 230));
 
         expect(getColumnLuma(pixels, 26, 2) - getColumnLuma(pixels, 21, 2)).toBeGreaterThan(100);
     });
@@ -96,7 +92,7 @@ test.each([30, 90, 135])('strokes follow stripes that run at %i degrees', expect
             return half4(degrees(atan(tangent.y, tangent.x)) / 255.0, 0.0, 0.0, 1.0);
         }`;
     const angle = convertToRadians(expectedDegrees);
-    const photo = createGreyPhoto((x, y) => 128 + 100 * Math.sin((y * Math.cos(angle) - x * Math.sin(angle)) / 2));
+    const photo = createGrayPhoto(SIZE, (x, y) => 128 + 100 * Math.sin((y * Math.cos(angle) - x * Math.sin(angle)) / 2));
     const sheet = { ...SIZE, pixelsPerUnit: 1 };
 
     const pixels = drawPixels(SIZE, canvas => {
@@ -117,26 +113,26 @@ describe('Photo Sketch', () => {
     });
 
     test('Pencil hatches a flat tone along the rising diagonal', () => {
-        const pixels = renderGreyLevels('pencil', () => 110);
+        const pixels = renderGrayLevels('pencil', () => 110);
 
         expect(getShiftDifference(pixels, 1, 1)).toBeGreaterThan(1.5 * getShiftDifference(pixels, 1, -1));
     });
 
     test('Pencil widens the tonal range of a dark, flat photo', () => {
-        const pixels = renderGreyLevels('pencil', x => (x < 24 ? 40 : 70));
+        const pixels = renderGrayLevels('pencil', x => (x < 24 ? 40 : 70));
 
         expect(getColumnLuma(pixels, 30, 10) - getColumnLuma(pixels, 8, 10)).toBeGreaterThan(60);
     });
 
     test('Ink outlines the boundary of two light areas and leaves both bare', () => {
-        const pixels = renderGreyLevels('ink', x => (x < 24 ? 215 : 255));
+        const pixels = renderGrayLevels('ink', x => (x < 24 ? 215 : 255));
 
         expect(getColumnLuma(pixels, 23, 1)).toBeLessThan(100);
         expect(Math.min(getColumnLuma(pixels, 8, 8), getColumnLuma(pixels, 30, 8))).toBeGreaterThan(235);
     });
 
     test('Charcoal puts white chalk on toned paper', () => {
-        const pixels = renderGreyLevels('charcoal', () => 255);
+        const pixels = renderGrayLevels('charcoal', () => 255);
 
         expect(getColumnLuma(pixels, 0, 1)).toBeLessThan(215);
         expect(Math.max(...listLumas(pixels))).toBeGreaterThan(230);
