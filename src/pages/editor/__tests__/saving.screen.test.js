@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
@@ -14,6 +13,7 @@ import {
     saveCreation,
     waitForEditor,
 } from '../../../../test/editor/editorActions';
+import { emitAppState } from '../../../../test/emitAppState';
 import { getPixel } from '../../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto } from '../../../../test/pixels/photoFactories';
 import { decodePixels } from '../../../../test/pixels/renderPixels';
@@ -175,10 +175,9 @@ describe('unfinished work', () => {
 
     test('is written at once when the app goes to the background', async () => {
         const { services } = await openTool(tool);
-        const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
         await dragSlider('Tint', 40);
 
-        handleAppStateChange('background');
+        emitAppState('background');
 
         expect(services.keyValueStore.items.get('unfinishedWork:tint')).toContain('"tint":40');
     });

@@ -1,10 +1,10 @@
-import { AppState } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import jsQR from 'jsqr';
 import QRCode from 'react-native-qrcode-svg';
 
 import { parseLetterLink } from '~/letters/link';
 
+import { emitAppState } from '../../../../test/emitAppState';
 import { createPage } from '../../../../test/letters/contentFactories';
 import { openOnSecondDevice, sendThroughEmulators } from '../../../../test/letters/emulatorDelivery';
 import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
@@ -107,11 +107,10 @@ describe('autosave', () => {
     });
 
     test('saves a word that is typed just before the app goes to the background, where no timer runs', async () => {
-        AppState.addEventListener.mockClear();
         const { services } = await openLetter();
 
         fireEvent.changeText(await screen.findByLabelText('Letter text'), 'Lilac');
-        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+        emitAppState('background');
         await new Promise(setImmediate);
 
         expect(readStoredLetters(services)).toMatchObject([{ plainText: 'Lilac' }]);
