@@ -1,5 +1,6 @@
 import { assertNotAborted } from '~/errors/assertNotAborted';
 import { encodeThumbnail } from '~/graphics/exportArtwork';
+import { getGraphicsService } from '~/graphics/graphicsService';
 import { convertToSrgb, decodeImage, encodeImage, getImageSize } from '~/graphics/images';
 import { runInResourceScope } from '~/graphics/resourceScope';
 
@@ -15,7 +16,9 @@ function encodeStill(frameBytes) {
 
 /** Returns `{ output, movie }` for `segment` of an open video. `output` is the frame at `stillTime`, as a creation's output. */
 export async function exportLivePhoto(services, { video: { asset }, segment, stillTime, onProgress, signal }) {
-    const { jpegBytes, ...stillFields } = encodeStill(await services.video.extractFrame(asset.uri, stillTime));
+    const frameBytes = await services.video.extractFrame(asset.uri, stillTime);
+    await getGraphicsService().waitUntilGpuAvailable();
+    const { jpegBytes, ...stillFields } = encodeStill(frameBytes);
     const request = { asset, segment, jpegBytes, stillTime: stillTime - segment.startTime, onProgress, signal };
     const { photo, movie } = await createLivePhotoFiles(services, request);
     assertNotAborted(signal);

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppIconButton from '~/components/AppIconButton';
+import { useAnnouncement } from '~/components/useAnnouncement';
 import { RADII, SPACING } from '~/global/theme';
 import { listSegmentEndTimes, moveSegment } from '~/media/video/timeline';
 
@@ -13,6 +14,7 @@ function TimeStepper({ label, seconds, time, times, previousButton, nextButton, 
     const valueText = `${seconds.toFixed(1)} s`;
     const previousTime = times.findLast(candidate => candidate <= time - MIN_STEP_SECONDS) ?? times[0];
     const nextTime = times.find(candidate => candidate >= time + MIN_STEP_SECONDS) ?? times.at(-1);
+    useAnnouncement(`${label} ${valueText}`);
 
     return (
         <View style={[styles.stepper, { backgroundColor: colors.surfaceVariant }]}>

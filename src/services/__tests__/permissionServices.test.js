@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import { Camera } from 'expo-camera';
 import { Asset, getPermissionsAsync, presentPermissionsPicker, Query, requestPermissionsAsync } from 'expo-media-library';
 
@@ -7,6 +8,7 @@ import { createCamera } from '../createCamera';
 import { createPhotoLibrary } from '../createPhotoLibrary';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystemMock'));
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-camera', () => ({
     CameraView: 'CameraView',
     Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
@@ -102,6 +104,16 @@ describe('photo library', () => {
         requestPermissionsAsync.mockResolvedValue(RESPONSES.denied);
 
         await expect(createPhotoLibrary().saveImage(FILE_URI)).rejects.toMatchObject({ code: 'permission-denied' });
+    });
+
+    test('a Live Photo is saved as a pair through the local module', async () => {
+        const saveLivePhoto = jest.fn();
+        requireNativeModule.mockReturnValue({ saveLivePhoto });
+        getPermissionsAsync.mockResolvedValue(RESPONSES.granted);
+
+        await createPhotoLibrary().saveLivePhoto(FILE_URI, 'file:///movie.mov');
+
+        expect(saveLivePhoto).toHaveBeenCalledWith(FILE_URI, 'file:///movie.mov');
     });
 
     test('saving on Android 11 shows no prompt', async () => {
