@@ -1,11 +1,12 @@
 import { Keyboard } from 'react-native';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import * as v from 'valibot';
 
 import AppButton from '~/components/AppButton';
 import Notice from '~/components/Notice';
+import { useAbortableTask } from '~/components/useAbortableTask';
 import { useAsyncAction } from '~/components/useAsyncAction';
 import PasswordField from '~/pages/account/PasswordField';
 import { shareLetterBackup } from '~/store/actions/letterBackup';
@@ -22,7 +23,7 @@ const BACKUP_SCHEMA = v.pipe(
         confirmation: v.string(),
     }),
     v.forward(
-        v.check(({ passphrase, confirmation }) => passphrase === confirmation, "The two passphrases don't match"),
+        v.check(({ passphrase, confirmation }) => passphrase === confirmation, 'The two passphrases don’t match.'),
         ['confirmation'],
     ),
 );
@@ -30,14 +31,18 @@ const BACKUP_SCHEMA = v.pipe(
 /** Asks for a passphrase twice, then shares the backup file. */
 export default function BackupForm() {
     const dispatch = useDispatch();
+    const { createSignal, abortTask } = useAbortableTask();
     const { control, handleSubmit, setFocus } = useForm({
         defaultValues: { passphrase: '', confirmation: '' },
-        resolver: valibotResolver(BACKUP_SCHEMA),
+        resolver: standardSchemaResolver(BACKUP_SCHEMA),
     });
 
     async function createBackup({ passphrase }) {
         Keyboard.dismiss();
-        await dispatch(shareLetterBackup(passphrase));
+        const { error, meta } = await dispatch(shareLetterBackup(passphrase, { signal: createSignal() }));
+        if (error && !meta.aborted) {
+            throw error;
+        }
     }
 
     const [submitForm, isRunning] = useAsyncAction(
@@ -66,9 +71,10 @@ export default function BackupForm() {
             />
             <Notice
                 icon="key-outline"
-                message="Keep the passphrase somewhere safe. Without it nobody can open the backup, and it can't be reset."
+                message="Keep the passphrase somewhere safe. Without it nobody can open the backup, and it can’t be reset."
             />
             <AppButton icon="tray-arrow-up" label="Create backup" isBusy={isRunning} onPress={submitForm} />
+            {isRunning && <AppButton mode="text" label="Cancel" onPress={abortTask} />}
         </>
     );
 }

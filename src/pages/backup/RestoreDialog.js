@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
 import AppDialog from '~/components/AppDialog';
+import { useAbortableTask } from '~/components/useAbortableTask';
 import { useAsyncAction } from '~/components/useAsyncAction';
 import { showToast } from '~/global/toast';
 import PasswordField from '~/pages/account/PasswordField';
@@ -19,20 +20,23 @@ function formatRestoreResult({ restoredCount, unchangedCount }) {
     return `${formatLetterCount(restoredCount)} restored${unchangedCount > 0 ? `, ${unchangedCount} already here` : ''}`;
 }
 
-/** Asks for the passphrase of the verified backup `file`, and restores its letters. */
+/** Asks for the passphrase of the verified backup `file`, and restores its letters. Closing it cancels a restore. */
 export default function RestoreDialog({ file, onDismiss }) {
     const dispatch = useDispatch();
+    const { createSignal } = useAbortableTask();
     const { control, handleSubmit, setError } = useForm({ defaultValues: { passphrase: '' } });
 
     async function restoreLetters({ passphrase }) {
         try {
-            showToast(formatRestoreResult(await dispatch(restoreLetterBackup({ bytes: file.bytes, passphrase }))));
+            const result = await dispatch(restoreLetterBackup({ bytes: file.bytes, passphrase, signal: createSignal() }));
+            showToast(formatRestoreResult(result));
             onDismiss();
         } catch (error) {
-            if (error.code !== 'wrong-passphrase') {
+            if (error.code === 'wrong-passphrase') {
+                setError('passphrase', { message: 'That passphrase doesn’t open this backup.' }, { shouldFocus: true });
+            } else if (error.code !== 'cancelled') {
                 throw error;
             }
-            setError('passphrase', { message: "That passphrase doesn't open this backup" }, { shouldFocus: true });
         }
     }
 
@@ -44,7 +48,7 @@ export default function RestoreDialog({ file, onDismiss }) {
 
     const actions = (
         <>
-            <AppButton mode="tonal" label="Cancel" isDisabled={isRunning} onPress={onDismiss} />
+            <AppButton mode="tonal" label="Cancel" onPress={onDismiss} />
             <AppButton label="Restore" isBusy={isRunning} onPress={submitForm} />
         </>
     );

@@ -123,6 +123,15 @@ describe('a send whose reply was lost', () => {
         expect(listLetters()[0].pendingSend).toEqual(firstUpload);
     });
 
+    test('is removed from the server when the letter is kept private', async () => {
+        const { dispatch, server } = await startWithUnknownOutcome();
+
+        await dispatch(saveLetter({ letterId, values: createLetterContent(), shouldKeepPrivate: true }));
+        await dispatch(flushRequestQueue());
+
+        expect(server.letters.size).toBe(0);
+    });
+
     test('is replaced under a new key and nonce after an edit', async () => {
         const device = await startWithUnknownOutcome();
 

@@ -1,6 +1,5 @@
-import { logError } from '~/global/logger';
 import { LETTER_RECORD } from '~/storage/letterRecord';
-import { readRecord } from '~/storage/records';
+import { readOrQuarantineRecord } from '~/storage/quarantine';
 import { EMPTY_REQUEST_QUEUE, REQUEST_QUEUE_RECORD } from '~/storage/requestQueueRecord';
 import { selectLetterById, selectQueuedRequests, selectRequestQueue } from '~/store/reducers/letters';
 import { recordsSaved } from '~/store/reducers/records';
@@ -8,25 +7,11 @@ import { recordsSaved } from '~/store/reducers/records';
 import { saveRecords } from './collections';
 import { runExclusively } from './runExclusively';
 
-/** Reads one record, or returns null when it is missing or damaged. A storage failure still rejects. */
-export async function readUndamagedRecord(keyValueStore, recordType, id) {
-    try {
-        return await readRecord(keyValueStore, recordType, id);
-    } catch (error) {
-        if (error.code !== 'record-unreadable') {
-            throw error;
-        }
-        logError('readRecord', error);
-        return null;
-    }
-}
-
 /** Runs `thunk` with the request queue loaded, while nothing else changes a letter or the queue. */
 export function runWithLetterLock(thunk) {
     return runExclusively('letters', async (dispatch, getState, { keyValueStore }) => {
         if (!selectRequestQueue(getState())) {
-            // A damaged queue must not block saving. Its letters show a working link, and can be revoked again.
-            const storedQueue = await readUndamagedRecord(keyValueStore, REQUEST_QUEUE_RECORD, EMPTY_REQUEST_QUEUE.id);
+            const storedQueue = await readOrQuarantineRecord(keyValueStore, REQUEST_QUEUE_RECORD, EMPTY_REQUEST_QUEUE.id);
             dispatch(recordsSaved([{ kind: REQUEST_QUEUE_RECORD.kind, record: storedQueue ?? EMPTY_REQUEST_QUEUE }]));
         }
         return dispatch(thunk);

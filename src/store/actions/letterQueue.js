@@ -2,15 +2,28 @@ import { createAsyncThunk } from '@reduxjs/toolkit';
 
 import { logError } from '~/global/logger';
 import { LETTER_RECORD } from '~/storage/letterRecord';
+import { readRecord } from '~/storage/records';
 import { selectUser } from '~/store/reducers/account';
 import { selectQueuedRequests } from '~/store/reducers/letters';
 
 import { deleteRecords } from './collections';
-import { commitLetterChanges, readUndamagedRecord, runWithLetterLock } from './letterChanges';
+import { commitLetterChanges, runWithLetterLock } from './letterChanges';
 import { runExclusively } from './runExclusively';
 
 const RETRY_INTERVAL_MS = 60_000;
 const CONNECTION_ERROR_CODES = ['offline', 'timeout'];
+
+// The collection is not loaded at launch. An unreadable letter reads as null, so its request completes without a write.
+async function readLetter(keyValueStore, letterId) {
+    try {
+        return await readRecord(keyValueStore, LETTER_RECORD, letterId);
+    } catch (error) {
+        if (error.code !== 'record-unreadable') {
+            throw error;
+        }
+        return null;
+    }
+}
 
 function completeRequest(request) {
     return runWithLetterLock(async (dispatch, getState, { keyValueStore }) => {
@@ -23,8 +36,7 @@ function completeRequest(request) {
             // The record is still there if the app was killed right after the request was queued.
             await dispatch(deleteRecords([{ recordType: LETTER_RECORD, id: letterId }]));
         }
-        // The letter is read from disk, because the collection is not loaded at launch.
-        const letter = type === 'revoke' ? await readUndamagedRecord(keyValueStore, LETTER_RECORD, letterId) : null;
+        const letter = type === 'revoke' ? await readLetter(keyValueStore, letterId) : null;
         await dispatch(
             commitLetterChanges({
                 letters: letter ? [{ ...letter, revoked: true }] : [],

@@ -30,7 +30,8 @@ export function saveLetter({ letterId, values, shouldKeepPrivate = false }) {
         }
         const content = parseLetterContent({ ...values, title: values.title.trim() });
         const editedLetter = storedLetter ? applyContent(storedLetter, content) : createDraft(letterId, content);
-        const letter = shouldKeepPrivate ? { ...editedLetter, status: 'private' } : editedLetter;
+        // Dropping pendingSend deletes the upload of a cancelled or unconfirmed send.
+        const letter = shouldKeepPrivate ? { ...editedLetter, status: 'private', pendingSend: null } : editedLetter;
 
         const isNewAndEmpty = !storedLetter && letter.title === '' && letter.plainText.trim() === '';
         if (letter !== storedLetter && !isNewAndEmpty) {

@@ -6,7 +6,7 @@ import { resolveLetterTheme } from '~/letters/themes';
 import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
 import { openedLetterCollection } from '~/store/reducers/openedLetters';
 
-import { deleteRecords, listRecords, saveRecords } from './collections';
+import { deleteAllRecords, deleteRecords, saveRecords } from './collections';
 
 /** Resolves with the decrypted letter at `link`. The content is returned to the caller and never enters the store. */
 export function fetchReceivedLetter(link) {
@@ -55,10 +55,7 @@ export function removeOpenedLetters(ids) {
     return deleteRecords(ids.map(id => ({ recordType: OPENED_LETTER_RECORD, id })));
 }
 
-/** Removes every recently opened letter. */
+/** Removes every recently opened letter, unreadable ones too. */
 export function clearOpenedLetters() {
-    return async dispatch => {
-        const openedLetters = await dispatch(listRecords(openedLetterCollection));
-        await dispatch(removeOpenedLetters(openedLetters.map(({ id }) => id)));
-    };
+    return deleteAllRecords(openedLetterCollection);
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { encryptBackup } from '~/storage/letterBackup';
 
@@ -32,6 +32,25 @@ async function submitPassphrase(user, passphrase) {
     await pressControl(user, 'Restore');
 }
 
+// Holds the next key derivation. The returned function releases it and waits for the work that follows it.
+function pauseKeyDerivation({ crypto: { subtle } }) {
+    const deriveBits = subtle.deriveBits.bind(subtle);
+    const spies = ['deriveBits', 'importKey', 'encrypt', 'decrypt', 'digest'].map(name => jest.spyOn(subtle, name));
+    let release;
+    const pause = new Promise(resolve => (release = resolve));
+    spies[0].mockImplementationOnce((...args) => pause.then(() => deriveBits(...args)));
+
+    return async () => {
+        await waitFor(() => expect(spies[0]).toHaveBeenCalled());
+        release();
+        for (const spy of spies) {
+            await act(() => Promise.all(spy.mock.results.map(result => result.value)));
+        }
+    };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 test('after a restore on a second device, a sent letter opens and its link can be revoked', async () => {
     const letter = createSentLetter();
     const firstDevice = await openBackupScreen({ letters: [letter] });
@@ -57,7 +76,7 @@ test('after a restore on a second device, a sent letter opens and its link can b
 
 test.each([
     ['short', 'short', /^Use at least 10 characters/],
-    [PASSPHRASE, 'four quiet paper goats', "The two passphrases don't match"],
+    [PASSPHRASE, 'four quiet paper goats', 'The two passphrases don’t match.'],
 ])('no backup is made for the passphrase %j repeated as %j', async (passphrase, confirmation, expectedMessage) => {
     const { user, services } = await openBackupScreen({ letters: [createTestLetter()] });
 
@@ -73,7 +92,7 @@ test('a wrong passphrase changes nothing, and can be corrected', async () => {
     const expectedItems = new Map(services.keyValueStore.items);
 
     await submitPassphrase(user, 'four quiet paper goats');
-    await screen.findByText("That passphrase doesn't open this backup");
+    await screen.findByText('That passphrase doesn’t open this backup.');
     expect(services.keyValueStore.items).toEqual(expectedItems);
     await submitPassphrase(user, PASSPHRASE);
 
@@ -88,4 +107,29 @@ test('a truncated file is refused before the passphrase is asked for', async () 
 
     expect(await screen.findByText('That backup is damaged or incomplete. Nothing was changed.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Passphrase')).not.toBeOnTheScreen();
+});
+
+test('Cancel during a backup frees the form at once and opens no share sheet', async () => {
+    const { user, services } = await openBackupScreen({ letters: [createTestLetter()] });
+    const finishKeyDerivation = pauseKeyDerivation(services);
+    await createBackup(user, PASSPHRASE);
+
+    await pressControl(user, 'Cancel');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen());
+    await finishKeyDerivation();
+
+    expect([services.sharing.sharedFiles, [...services.cacheStore.files]]).toEqual([[], []]);
+});
+
+test('Cancel during a restore changes nothing', async () => {
+    const { user, services } = await openBackupScreen();
+    await chooseFile({ user, services }, await encryptBackup(services.crypto, [createTestLetter()], PASSPHRASE));
+    const expectedItems = new Map(services.keyValueStore.items);
+    const finishKeyDerivation = pauseKeyDerivation(services);
+    await submitPassphrase(user, PASSPHRASE);
+
+    await pressControl(user, 'Cancel');
+    await finishKeyDerivation();
+
+    expect(services.keyValueStore.items).toEqual(expectedItems);
 });
