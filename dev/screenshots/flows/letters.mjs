@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { pressControl } from '../previewActions.mjs';
+import { chooseFiles, pressControl, signUpAccount } from '../previewActions.mjs';
 
 const SAMPLE_LETTER = JSON.parse(await readFile(new URL('../../samples/letter.json', import.meta.url)));
 const OTHER_DRAFTS = [
@@ -44,11 +44,10 @@ async function captureEmptyStates({ page, captureScreen }) {
 
 async function captureCollection({ page, captureScreen }) {
     const entries = [SAMPLE_LETTER, ...OTHER_DRAFTS].map(createDraftEntry);
-    const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
     await page.evaluate(storedEntries => window.services.keyValueStore.setItems(storedEntries), entries);
     await page.reload();
     await page.getByRole('button', { name: 'New letter' }).waitFor();
-    await page.evaluate(newLogin => window.services.auth.signUp(newLogin), login);
+    await signUpAccount(page);
     await captureScreen('drafts');
 
     await page.getByLabel('Search letters').fill('garden');
@@ -122,9 +121,12 @@ async function captureBackup({ page, captureScreen }) {
     await page.getByLabel('New passphrase').fill(passphrase);
     await page.getByLabel('Repeat passphrase').fill(passphrase);
     const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, 'Create backup')]);
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Choose a backup file')]);
     const buffer = await readFile(await download.path());
-    await fileChooser.setFiles({ name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer });
+    await chooseFiles(page, 'Choose a backup file', {
+        name: download.suggestedFilename(),
+        mimeType: 'application/octet-stream',
+        buffer,
+    });
     await pressControl(page, 'Restore');
     await page.getByText('open this backup').waitFor();
     await captureScreen('restore');

@@ -4,10 +4,10 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Touchable from '~/components/Touchable';
+import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
 import { useEditor, useEditorState } from './editorContext';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { usePanelSizes } from './usePanelSizes';
 
 const FIELD_LABEL_HEIGHT = SPACING.xl;

@@ -1,4 +1,5 @@
 import { formatDisplayDate } from '~/global/dates';
+import { formatCount } from '~/global/formatCount';
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
 import { findTool } from '~/tools/registry';
 
@@ -30,6 +31,6 @@ export function describeOutput({ format, width, height, pageCount }) {
     if (format === 'pdf' && !pageCount) {
         return 'PDF';
     }
-    const pageText = pageCount === 1 ? '1 page' : `${pageCount} pages`;
+    const pageText = formatCount(pageCount, 'page');
     return `${format.toUpperCase()} · ${format === 'pdf' ? pageText : `${width} × ${height} px`}`;
 }

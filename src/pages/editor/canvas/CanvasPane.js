@@ -3,7 +3,7 @@ import { Text, useTheme } from 'react-native-paper';
 
 import { useEditor, useEditorState } from '~/components/editor/editorContext';
 import StepperControl from '~/components/editor/StepperControl';
-import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
 import { RADII, SPACING } from '~/global/theme';
 import { getPageCount } from '~/graphics/artwork';
 

@@ -3,9 +3,9 @@ import { Keyboard } from 'react-native';
 
 import AppButton from '~/components/AppButton';
 import { useEditor } from '~/components/editor/editorContext';
-import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
 import ScreenHeader from '~/components/ScreenHeader';
 import { useAsyncAction } from '~/components/useAsyncAction';
+import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
 
 import ExportSheet from './ExportSheet';
 import { resolveExportableArtwork } from './useExport';

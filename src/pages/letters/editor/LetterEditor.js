@@ -4,10 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
 import KeyboardScreen from '~/components/KeyboardScreen';
 import ScreenHeader from '~/components/ScreenHeader';
 import { useAsyncAction } from '~/components/useAsyncAction';
+import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast, showToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';

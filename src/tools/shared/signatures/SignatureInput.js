@@ -4,8 +4,8 @@ import AppIconButton from '~/components/AppIconButton';
 import ChoiceControl from '~/components/editor/ChoiceControl';
 import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
 import TextControl from '~/components/editor/TextControl';
-import { useIsKeyboardVisible } from '~/components/editor/useIsKeyboardVisible';
 import SegmentedControl from '~/components/SegmentedControl';
+import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
 import { SPACING } from '~/global/theme';
 
 import { SIGNATURE_FONTS } from './signatureOptions';
