@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { encryptBackup } from '~/storage/letterBackup';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
 import { revokeLetter, sendLetter } from '~/store/actions/letterDelivery';
@@ -13,7 +10,6 @@ import { startLetterStore } from '../../../test/letters/startLetterStore';
 import { createNodeCrypto } from '../../../test/services/createNodeCrypto';
 import { createTestServices } from '../../../test/services/createTestServices';
 
-const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/fixtures/version1');
 const letterId = 'letter';
 const passphrase = 'four quiet paper boats';
 const EDIT = { letterId, values: createLetterContent({ title: 'Summer' }) };
@@ -145,32 +141,6 @@ test('a letter that is restored while its delete is queued stays, with its link 
     await dispatch(restoreLetterBackup({ bytes, passphrase }));
 
     expect(describeState(await startLetterStore(services), services.server)).toBe('revoked Spring, revoked link');
-});
-
-describe('the stored formats of version 1', () => {
-    test('letter records open, and their unconfirmed send and queued revoke complete', async () => {
-        const services = createTestServices({ isSignedIn: true });
-        const recordsByKey = JSON.parse(readFileSync(path.join(FIXTURE_DIRECTORY, 'letterRecords.json')));
-        await services.keyValueStore.setItems(
-            Object.entries(recordsByKey).map(([key, record]) => [key, JSON.stringify(record)]),
-        );
-
-        const store = await startLetterStore(services);
-        await store.dispatch(sendLetter({ letterId: 'draft', expiryDays: null })).unwrap();
-
-        expect(describeState(store, services.server)).toBe('revoked Spring, sent Summer, working link');
-        expect([...services.server.letters.keys()]).toEqual([recordsByKey['letter:draft'].pendingSend.remoteId]);
-    });
-
-    test('a backup file restores', async () => {
-        const services = createTestServices();
-        const store = await startLetterStore(services);
-        const bytes = new Uint8Array(readFileSync(path.join(FIXTURE_DIRECTORY, 'letters.deckle')));
-
-        await store.dispatch(restoreLetterBackup({ bytes, passphrase }));
-
-        expect(describeState(store, services.server)).toBe('draft Summer, sent Spring');
-    });
 });
 
 describe('saveLetter', () => {

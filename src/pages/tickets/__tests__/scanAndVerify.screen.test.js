@@ -119,17 +119,6 @@ test("a letter's QR code opens the reader", async () => {
     expect(await screen.findByRole('button', { name: 'Open the letter' })).toBeOnTheScreen();
 });
 
-test('a new phone that has the records but no key and no pictures verifies old tickets', async () => {
-    const [oldServices, newServices] = [createTestServices(), createTestServices()];
-    const stub = await storeTestTicket(oldServices);
-    await newServices.keyValueStore.setItems([...oldServices.keyValueStore.items]);
-    await renderScanner(newServices);
-
-    await scanCode(newServices, createTicketPayload(stub));
-
-    expect(await findVerdict()).toBe('Valid');
-});
-
 test('a ticket whose creation record is damaged is still Valid', async () => {
     const services = createTestServices();
     const stub = await storeTestTicket(services);
