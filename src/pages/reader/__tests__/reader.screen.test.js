@@ -1,6 +1,7 @@
-import { AppState, FlatList } from 'react-native';
+import { FlatList } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { emitAppState } from '../../../../test/emitAppState';
 import { createLetterContent, createPage, MARKUP_TEXTS } from '../../../../test/letters/contentFactories';
 import { renderLetters } from '../../../../test/letters/letterScreens';
 import { publishLetter } from '../../../../test/letters/publishLetter';
@@ -301,13 +302,12 @@ describe('the scanner', () => {
     test('links to the settings when the camera is denied, and starts after access is granted there', async () => {
         const services = createTestServices();
         services.camera.setPermission('denied');
-        AppState.addEventListener.mockClear();
         const { user } = await showScanner(services);
 
         await pressControl(user, 'Open Settings');
         await waitFor(() => expect(services.links.openedUrls).toEqual(['app-settings:']));
         services.camera.setPermission('granted');
-        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+        emitAppState('active');
 
         expect(await screen.findByRole('switch', { name: 'Torch' })).toBeOnTheScreen();
     });
