@@ -23,7 +23,10 @@ export default function BottomSheet({ title, onDismiss, children }) {
                 visible
                 onDismiss={onDismiss}
                 style={styles.modal}
-                contentContainerStyle={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+                contentContainerStyle={[
+                    styles.sheet,
+                    { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
+                ]}
             >
                 <View style={styles.header}>
                     <Text
@@ -45,7 +48,7 @@ export default function BottomSheet({ title, onDismiss, children }) {
 const styles = StyleSheet.create({
     modal: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
     // On iOS, Paper wraps the sheet in a view of the sheet's own height, so a smaller percentage would cut its content.
-    sheet: { maxHeight: '100%', borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
+    sheet: { maxHeight: '100%', borderTopWidth: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
     header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
     title: { flex: 1 },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

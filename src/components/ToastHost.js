@@ -17,7 +17,7 @@ function ToastCard({ icon, message, action }) {
     }
 
     return (
-        <View style={[styles.card, { backgroundColor: colors.inverseSurface }]}>
+        <View style={[styles.card, { backgroundColor: colors.inverseSurface, borderColor: colors.outline }]}>
             <Icon source={icon} size={ICON_SIZES.md} color={colors.inverseOnSurface} />
             <Text variant="bodyMedium" style={[styles.message, textStyle]}>
                 {message}
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
         gap: SPACING.md,
         marginHorizontal: SPACING.lg,
         paddingHorizontal: SPACING.lg,
+        borderWidth: 1,
         borderRadius: RADII.md,
     },
     message: { flexShrink: 1, paddingVertical: SPACING.md },

@@ -1,15 +1,12 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '~/global/theme';
+import { LARGE_FONT_SCALE, SPACING } from '~/global/theme';
 
-// The width of the longest word in a column's label at the default text size.
-const MIN_COLUMN_WIDTH = 52;
-
-/** Places controls side by side in columns of equal width, which wrap at large text sizes. */
+/** Places controls side by side in columns of equal width. At large text sizes, a row holds two. */
 export default function ControlRow({ children }) {
     const { fontScale } = useWindowDimensions();
-    const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
+    const columnStyle = fontScale > LARGE_FONT_SCALE ? styles.halfColumn : styles.column;
 
     return (
         <View style={styles.row}>{Children.map(children, child => child && <View style={columnStyle}>{child}</View>)}</View>
@@ -18,5 +15,6 @@ export default function ControlRow({ children }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    column: { flexGrow: 1 },
+    column: { flex: 1 },
+    halfColumn: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     fade: { position: 'absolute', height: FADE_HEIGHT, pointerEvents: 'none' },
     topFade: { top: 0 },
     bottomFade: { bottom: 0 },
-    moreTextMark: { position: 'absolute', bottom: -SPACING.sm, alignSelf: 'center', pointerEvents: 'none' },
+    moreTextMark: { position: 'absolute', bottom: -SPACING.md, alignSelf: 'center', pointerEvents: 'none' },
 });

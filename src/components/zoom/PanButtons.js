@@ -35,13 +35,13 @@ export default function PanButtons({ bounds, contentRect, onPan }) {
             label={`Look ${name}`}
             isDisabled={hiddenLength < MIN_HIDDEN_LENGTH_PT}
             onPress={() => onPan(offset)}
-            style={[styles.button, styles[name], { backgroundColor: colors.surface }]}
+            style={[styles.button, styles[name], { backgroundColor: colors.surface, borderColor: colors.outline }]}
         />
     ));
 }
 
 const styles = StyleSheet.create({
-    button: { position: 'absolute' },
+    button: { position: 'absolute', borderWidth: 1 },
     left: { left: SPACING.xs, top: '50%', marginTop: -MIN_TARGET_SIZE / 2 },
     right: { right: SPACING.xs, top: '50%', marginTop: -MIN_TARGET_SIZE / 2 },
     up: { top: SPACING.xs, left: '50%', marginLeft: -MIN_TARGET_SIZE / 2 },

@@ -9,13 +9,15 @@ import { useProGate } from '~/navigation/useProGate';
 import { TILE_GROUPS } from './tileGroups';
 import ToolTile from './ToolTile';
 
-// The width at which the longest word of a title fits at the default text size.
 const MIN_TILE_WIDTH = 100;
+// The width of the longest word in a title at the default text size.
+const LONGEST_WORD_WIDTH = 82;
 const TILE_GAP = SPACING.md;
 
 function getTileWidth({ width, fontScale }) {
     const rowWidth = width - 2 * SPACING.lg + TILE_GAP;
-    const columnCount = Math.max(1, Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP)));
+    const minTileWidth = Math.max(MIN_TILE_WIDTH, LONGEST_WORD_WIDTH * fontScale);
+    const columnCount = Math.max(1, Math.floor(rowWidth / (minTileWidth + TILE_GAP)));
     return Math.floor(rowWidth / columnCount) - TILE_GAP;
 }
 

@@ -54,7 +54,7 @@ describe('export', () => {
         await pressControl(user, 'Export');
 
         await pressControl(user, 'PDF', 'radio');
-        await pressControl(user, 'Share');
+        await pressControl(user, 'Share or print');
 
         await waitFor(() => expect(services.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]));
         expect(countCreations(services)).toBe(1);

@@ -82,7 +82,12 @@ export default function ExportSheet({ autosave, onDismiss }) {
                     onPress={() => requestExport(saveToPhotos)}
                 />
             )}
-            <AppButton mode="tonal" icon="export-variant" label="Share" onPress={() => requestExport(shareCreation)} />
+            <AppButton
+                mode="tonal"
+                icon="export-variant"
+                label={artwork.outputFormat === 'pdf' ? 'Share or print' : 'Share'}
+                onPress={() => requestExport(shareCreation)}
+            />
         </BottomSheet>
     );
 }

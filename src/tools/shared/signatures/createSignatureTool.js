@@ -44,7 +44,13 @@ function DragOverlay({ getMarkSize }) {
 export function createSignatureTool({ id, title, defaultPlacement, getMarkSize, drawArtwork }) {
     const tabs = [
         { id: 'sign', title: 'Sign', icon: 'signature-freehand', content: <SignatureInput />, isTall: true },
-        { id: 'position', title: 'Position', icon: 'arrow-all', content: <PlacementControls getMarkSize={getMarkSize} /> },
+        {
+            id: 'position',
+            title: 'Position',
+            icon: 'arrow-all',
+            content: <PlacementControls getMarkSize={getMarkSize} />,
+            shouldFitContent: true,
+        },
         { id: 'ink', title: 'Ink', icon: 'water-outline', content: INK_CONTROLS },
         PHOTOS_TAB,
     ];
