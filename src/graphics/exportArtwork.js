@@ -8,9 +8,9 @@ import {
     getPhotoRequests,
     getPosterProgress,
 } from './artwork';
-import { createGifEncoder } from './createGifEncoder';
 import { createImageCache } from './createImageCache';
-import { encodePdf } from './encodePdf';
+import { createGifEncoder } from './formats/createGifEncoder';
+import { encodePdf } from './formats/encodePdf';
 import { encodeImage, resizeImage } from './images';
 import { runWithRenderTarget } from './passes';
 import { loadPage } from './photoLoading';

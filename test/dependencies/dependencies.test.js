@@ -22,7 +22,7 @@ test('a library that needs a browser fails to load', () => {
 });
 
 test('pdf-lib writes a page for a JPEG', async () => {
-    const { encodePdf, PDFDocument } = loadWithPhoneGlobals(['~/graphics/encodePdf', '@cantoo/pdf-lib']);
+    const { encodePdf, PDFDocument } = loadWithPhoneGlobals(['~/graphics/formats/encodePdf', '@cantoo/pdf-lib']);
 
     const document = await PDFDocument.load(await encodePdf([JPEG_BYTES]));
 

@@ -5,7 +5,7 @@ import Stepper from '~/components/Stepper';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
-import { decodePdf } from '~/graphics/decodePdf';
+import { decodePdf } from '~/graphics/formats/decodePdf';
 
 import { getToolTitle } from './creationDetails';
 import ZoomableImage from './ZoomableImage';

@@ -2,7 +2,7 @@ import { ImageFormat } from '@shopify/react-native-skia';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { encodePdf } from '~/graphics/encodePdf';
+import { encodePdf } from '~/graphics/formats/encodePdf';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';

@@ -1,4 +1,4 @@
-import { PAGE_SIZES, PRINT_DPI } from './outputFormats';
+import { PAGE_SIZES, PRINT_DPI } from '../outputFormats';
 
 const POINTS_PER_INCH = 72;
 // The edges of A4 are not whole pixels at PRINT_DPI, and a printer may rescale a page that is slightly off.

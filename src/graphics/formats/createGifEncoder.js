@@ -1,7 +1,7 @@
+import { getImageSize, readImagePixels } from '../images';
+import { renderShaderImage } from '../passes';
+import { createPixelShader, createShader } from '../shaders';
 import { createGifWriter } from './createGifWriter';
-import { getImageSize, readImagePixels } from './images';
-import { renderShaderImage } from './passes';
-import { createPixelShader, createShader } from './shaders';
 
 // Unlike error diffusion, an ordered dither runs on the GPU and leaves still areas identical from frame to frame.
 const DITHER_SKSL = `
