@@ -9,11 +9,12 @@ import { createSentLetter, createTestLetter, storeLetters } from '../../../test/
 import { startLetterStore } from '../../../test/letters/startLetterStore';
 import { createNodeCrypto } from '../../../test/services/createNodeCrypto';
 import { createTestServices } from '../../../test/services/createTestServices';
+import { killAtCall } from '../../../test/services/interceptCalls';
 
 const letterId = 'letter';
 const passphrase = 'four quiet paper boats';
 const EDIT = { letterId, values: createLetterContent({ title: 'Summer' }) };
-const WRITE_METHODS_BY_SERVICE = {
+const WRITE_METHODS = {
     keyValueStore: ['setItems', 'removeItems'],
     sharedLetters: ['createSharedLetter', 'revokeSharedLetter', 'deleteSharedLetter'],
 };
@@ -22,26 +23,6 @@ async function createServicesWithLetters(letters) {
     const services = createTestServices({ isSignedIn: true });
     await storeLetters(services, letters);
     return services;
-}
-
-// Each write has a step before it and a step after it. The step `stopIndex` never returns, as when the app is killed.
-function createInterruptedServices(services, stopIndex, onInterrupted) {
-    let stepIndex = 0;
-    const runStep = () => stepIndex++ >= stopIndex && new Promise(() => onInterrupted());
-    const interruptedServices = { ...services };
-
-    for (const [serviceName, methodNames] of Object.entries(WRITE_METHODS_BY_SERVICE)) {
-        interruptedServices[serviceName] = { ...services[serviceName] };
-        for (const methodName of methodNames) {
-            interruptedServices[serviceName][methodName] = async (...args) => {
-                await runStep();
-                const result = await services[serviceName][methodName](...args);
-                await runStep();
-                return result;
-            };
-        }
-    }
-    return interruptedServices;
 }
 
 function describeState(store, server) {
@@ -53,13 +34,11 @@ function describeState(store, server) {
 /** Interrupts `runOperation` at every step, and returns the distinct states after a restart and `runAfterRestart`. */
 async function listStatesAfterInterruption(letters, runOperation, runAfterRestart = () => {}) {
     const states = new Set();
-    for (let stopIndex = 0, isInterrupted = true; isInterrupted; stopIndex++) {
+    for (let killIndex = 0, isInterrupted = true; isInterrupted; killIndex++) {
         const services = await createServicesWithLetters(letters);
-        isInterrupted = await new Promise((resolve, reject) => {
-            startLetterStore(createInterruptedServices(services, stopIndex, () => resolve(true)))
-                .then(runOperation)
-                .then(() => resolve(false), reject);
-        });
+        isInterrupted = await killAtCall(services, WRITE_METHODS, killIndex, killedServices =>
+            startLetterStore(killedServices).then(runOperation),
+        );
         const restartedStore = await startLetterStore(services);
         await runAfterRestart(restartedStore);
         states.add(describeState(restartedStore, services.server));

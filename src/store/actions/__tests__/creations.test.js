@@ -6,6 +6,7 @@ import { createStore } from '~/store/createStore';
 
 import { createScenePhoto } from '../../../../test/pixels/photoFactories';
 import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
+import { interceptCalls, killAtCall } from '../../../../test/services/interceptCalls';
 import { deleteCreations, saveCreation } from '../creations';
 import { deleteUnreferencedFiles } from '../fileCleanup';
 import { discardUnfinishedWork, loadUnfinishedWork, saveUnfinishedWork } from '../unfinishedWork';
@@ -13,13 +14,11 @@ import { discardUnfinishedWork, loadUnfinishedWork, saveUnfinishedWork } from '.
 const BYTES = createScenePhoto({ width: 4, height: 3 }).image.encodeToBytes();
 const PHOTO = { fileName: 'photo.jpg', previewFileName: 'photo-preview.jpg' };
 const WORK_ID = 'stampStudio';
-const WRITE_METHODS = [
-    ['keyValueStore', 'setItems'],
-    ['keyValueStore', 'removeItems'],
-    ['mediaStore', 'saveFile'],
-    ['mediaStore', 'deleteFile'],
-    ['cacheStore', 'deleteFile'],
-];
+const WRITE_METHODS = {
+    keyValueStore: ['setItems', 'removeItems'],
+    mediaStore: ['saveFile', 'deleteFile'],
+    cacheStore: ['deleteFile'],
+};
 
 function runThunk(services, thunk) {
     return createStore(services).dispatch(thunk);
@@ -66,32 +65,12 @@ function listStoredNames({ keyValueStore, mediaStore, cacheStore }) {
     return { keys, mediaFileNames, cacheFileNames };
 }
 
-// Returns services on the same storage that call `interceptWrite(writeIndex, runWrite)` for each write.
-function interceptWrites(services, interceptWrite) {
-    const interceptedServices = { ...services };
-    let writeCount = 0;
-    for (const [serviceName, methodName] of WRITE_METHODS) {
-        const write = (...args) => interceptWrite(writeCount++, () => services[serviceName][methodName](...args));
-        interceptedServices[serviceName] = { ...interceptedServices[serviceName], [methodName]: write };
-    }
-    return interceptedServices;
-}
-
-// Resolves with true when `task` reaches write number `killIndex`, which never happens, and with false when it ends first.
-function killAtWrite(services, killIndex, task) {
-    return new Promise((resolve, reject) => {
-        const interceptWrite = (writeIndex, runWrite) =>
-            writeIndex < killIndex ? runWrite() : new Promise(() => resolve(true));
-        task(interceptWrites(services, interceptWrite)).then(() => resolve(false), reject);
-    });
-}
-
 // Returns the distinct states that the next launch leaves, over a kill at each write of `task`.
 async function listStatesAfterKills(createServices, task) {
     const states = new Set();
     for (let killIndex = 0, isKilled = true; isKilled; killIndex++) {
         const services = await createServices();
-        isKilled = await killAtWrite(services, killIndex, task);
+        isKilled = await killAtCall(services, WRITE_METHODS, killIndex, task);
         await runThunk(services, deleteUnreferencedFiles()).unwrap();
         states.add(JSON.stringify(listStoredNames(services)));
     }
@@ -119,7 +98,7 @@ describe('export', () => {
 
     test.each([0, 1, 2, 3, 4, 5, 6])('a disk that fills at write %i leaves no record and no file', async fullIndex => {
         const services = await createServicesWithWork();
-        const fillingServices = interceptWrites(services, (writeIndex, runWrite) => {
+        const fillingServices = interceptCalls(services, WRITE_METHODS, (writeIndex, runWrite) => {
             [services.mediaStore, services.keyValueStore].forEach(store => store.setDiskFull(writeIndex >= fullIndex));
             return runWrite();
         });
@@ -204,7 +183,7 @@ describe('launch cleanup', () => {
         [`unfinishedWork:${WORK_ID}`, createServicesWithWork],
     ])('deletes no file when %s cannot be read', async (key, createServices) => {
         const services = await createServices();
-        await killAtWrite(services, 1, killedServices => saveStamp(killedServices, 'second'));
+        await killAtCall(services, WRITE_METHODS, 1, killedServices => saveStamp(killedServices, 'second'));
         services.keyValueStore.items.set(key, '{');
         const { mediaFileNames, cacheFileNames } = listStoredNames(services);
 
@@ -227,7 +206,7 @@ describe('launch cleanup', () => {
         const services = await createServicesWithWork();
         let cleanup;
         const store = createStore(
-            interceptWrites(services, async (writeIndex, runWrite) => {
+            interceptCalls(services, WRITE_METHODS, async (writeIndex, runWrite) => {
                 await runWrite();
                 cleanup ??= services.mediaStore.files.size > 0 ? store.dispatch(deleteUnreferencedFiles()) : undefined;
                 await new Promise(setImmediate);
@@ -245,7 +224,7 @@ describe('launch cleanup', () => {
         const services = await createServicesWithCreation();
         const lostCreation = await readRecord(services.keyValueStore, CREATION_RECORD, 'first');
         services.keyValueStore.items.clear();
-        await killAtWrite(services, 3, killedServices => saveStamp(killedServices, 'second'));
+        await killAtCall(services, WRITE_METHODS, 3, killedServices => saveStamp(killedServices, 'second'));
 
         await runThunk(services, deleteUnreferencedFiles()).unwrap();
 

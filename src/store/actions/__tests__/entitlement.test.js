@@ -9,9 +9,14 @@ import { createFakeConnectivity } from '../../../../test/services/createFakeConn
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
 import { createMemoryKeyValueStore } from '../../../../test/services/createMemoryKeyValueStore';
 import { createTestServices } from '../../../../test/services/createTestServices';
+import { killAtCall } from '../../../../test/services/interceptCalls';
 import { buyPro, loadEntitlement, restorePro, syncEntitlement } from '../entitlement';
 
-const INTERRUPTIBLE_SERVICE_NAMES = ['accountFunctions', 'billing', 'keyValueStore'];
+const STEP_METHODS = {
+    accountFunctions: ['verifyPurchase'],
+    billing: ['buyProduct', 'restorePurchase', 'finishTransaction'],
+    keyValueStore: ['setItems', 'removeItems'],
+};
 // verifyPurchase, its record write, the store request, verifyPurchase, its record write, finishTransaction.
 const STEP_NUMBERS = [1, 2, 3, 4, 5, 6];
 const PAYMENT_STEP_NUMBER = 3;
@@ -47,29 +52,18 @@ async function createProDevice() {
     return device;
 }
 
-// Service call number `stepNumber` takes effect and never returns, as if the process were killed before its reply.
-function runUntilStep({ user, services }, thunk, stepNumber) {
-    return new Promise(resolve => {
-        let callCount = 0;
-        const wrapMethod =
-            method =>
-            async (...args) => {
-                const result = await method(...args);
-                return ++callCount === stepNumber ? new Promise(() => resolve()) : result;
-            };
-        const wrapService = service => new Proxy(service, { get: (target, name) => wrapMethod(target[name]) });
-        const wrappedServices = INTERRUPTIBLE_SERVICE_NAMES.map(name => [name, wrapService(services[name])]);
-        const store = createStore({ ...services, ...Object.fromEntries(wrappedServices) });
-
+function killAfterStep({ user, services }, thunk, stepNumber) {
+    return killAtCall(services, STEP_METHODS, stepNumber, killedServices => {
+        const store = createStore(killedServices);
         store.dispatch(userChanged(user));
-        store.dispatch(thunk);
+        return store.dispatch(thunk);
     });
 }
 
 describe('a purchase', () => {
     test.each(STEP_NUMBERS)('interrupted at step %i unlocks PRO at the next launch if it was paid', async stepNumber => {
         const device = await createDevice();
-        await runUntilStep(device, buyPro(), stepNumber);
+        await killAfterStep(device, buyPro(), stepNumber);
 
         const app = await launchApp(device);
 
@@ -135,7 +129,7 @@ test.each(STEP_NUMBERS)(
         const { accountFunctions, billing } = (await createProDevice()).services;
         await accountFunctions.deleteAccount();
         const device = await createDevice({ billing });
-        await runUntilStep(device, restorePro(), stepNumber);
+        await killAfterStep(device, restorePro(), stepNumber);
 
         const app = await launchApp(device);
 
