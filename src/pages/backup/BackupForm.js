@@ -46,7 +46,7 @@ export default function BackupForm() {
     }
 
     const [submitForm, isRunning] = useAsyncAction(
-        'create backup',
+        'createBackup',
         () => handleSubmit(createBackup)(),
         BACKUP_ERROR_MESSAGES,
     );

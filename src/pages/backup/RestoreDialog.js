@@ -6,9 +6,9 @@ import AppButton from '~/components/AppButton';
 import AppDialog from '~/components/AppDialog';
 import { useAbortableTask } from '~/components/useAbortableTask';
 import { useAsyncAction } from '~/components/useAsyncAction';
+import { formatCount } from '~/global/formatCount';
 import { showToast } from '~/global/toast';
 import PasswordField from '~/pages/account/PasswordField';
-import { formatLetterCount } from '~/pages/letters/letterLabels';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
 
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';
@@ -17,7 +17,7 @@ function formatRestoreResult({ restoredCount, unchangedCount }) {
     if (restoredCount === 0) {
         return 'Everything in this backup is already on this phone';
     }
-    return `${formatLetterCount(restoredCount)} restored${unchangedCount > 0 ? `, ${unchangedCount} already here` : ''}`;
+    return `${formatCount(restoredCount, 'letter')} restored${unchangedCount > 0 ? `, ${unchangedCount} already here` : ''}`;
 }
 
 /** Asks for the passphrase of the verified backup `file`, and restores its letters. Closing it cancels a restore. */
@@ -41,7 +41,7 @@ export default function RestoreDialog({ file, onDismiss }) {
     }
 
     const [submitForm, isRunning] = useAsyncAction(
-        'restore backup',
+        'restoreBackup',
         () => handleSubmit(restoreLetters)(),
         BACKUP_ERROR_MESSAGES,
     );

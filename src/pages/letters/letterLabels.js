@@ -5,11 +5,6 @@ export function getDisplayTitle(letter) {
     return letter.title || 'Untitled';
 }
 
-/** Returns "1 letter" or "3 letters". */
-export function formatLetterCount(letterCount) {
-    return `${letterCount} ${letterCount === 1 ? 'letter' : 'letters'}`;
-}
-
 /** Returns how often a sent letter was opened, in words. */
 export function formatOpenCount(openCount) {
     return ['Not opened yet', 'Opened once', 'Opened twice'][openCount ?? 0] ?? `Opened ${openCount} times`;
