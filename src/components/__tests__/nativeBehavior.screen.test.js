@@ -74,13 +74,13 @@ test("a field's error is announced", async () => {
 test.each([
     ['leaves drags to the swipe back', 1, false],
     ['pans once it is zoomed', 2, true],
-])('a picture %s', (_, scale, isPanEnabled) => {
+])('a picture %s', async (_, scale, isPanEnabled) => {
     const size = { width: 300, height: 300 };
-    render(
+    renderThemed(
         <ZoomableArea testID="picture" contentSize={size} zoom={{ ...INITIAL_ZOOM, scale }} renderContent={() => null} />,
     );
 
-    fireEvent(screen.getByTestId('picture'), 'layout', { nativeEvent: { layout: size } });
+    fireEvent(await screen.findByTestId('picture'), 'layout', { nativeEvent: { layout: size } });
 
     expect(getByGestureTestId('zoom-pan').config.enabled).toBe(isPanEnabled);
 });
