@@ -6,18 +6,26 @@ import ConfirmDialog from '~/components/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
 import { ROUTES } from '~/navigation/routes';
 import { selectHasPro, selectUser } from '~/store/reducers/account';
+import { selectQueuedRequests } from '~/store/reducers/letters';
 
 import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 
 const PRO_ROW = { icon: 'heart', title: 'PRO is unlocked', description: 'Thank you for supporting Deckle' };
 const FREE_ROW = { icon: 'heart-outline', title: 'Support us and unlock PRO', description: 'You have the free version' };
+const SIGN_OUT_MESSAGE =
+    'Your letters and creations stay on this phone. You’ll need to sign in again to send or revoke letters, or to use PRO.';
+const QUEUED_REQUESTS_WARNING =
+    'A letter you revoked or deleted is waiting for a connection. Its link may keep working until you sign in again.';
 
 export default function AccountSettings() {
     const navigation = useNavigation();
     const { auth } = useServices();
     const user = useSelector(selectUser);
     const hasPro = useSelector(selectHasPro);
+    const hasQueuedRequests = useSelector(selectQueuedRequests).some(
+        ({ ownerId, letterId }) => letterId && ownerId === user?.uid,
+    );
     const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
     async function signOut() {
@@ -52,7 +60,7 @@ export default function AccountSettings() {
             {isConfirmingSignOut && (
                 <ConfirmDialog
                     title="Sign out?"
-                    message="Your letters and creations stay on this phone. You’ll need to sign in again to send or revoke letters, or to use PRO."
+                    message={hasQueuedRequests ? `${QUEUED_REQUESTS_WARNING}\n\n${SIGN_OUT_MESSAGE}` : SIGN_OUT_MESSAGE}
                     confirmLabel="Yes, sign out"
                     onConfirm={signOut}
                     onDismiss={() => setIsConfirmingSignOut(false)}

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
+import { useQuarantinedKinds } from '~/components/useQuarantinedKinds';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 
@@ -40,6 +41,7 @@ async function describeStorageUsage({ mediaStore, cacheStore, keyValueStore }) {
 
 export default function StorageUsageRow() {
     const services = useServices();
+    const quarantinedCount = useQuarantinedKinds().length;
     const [description, setDescription] = useState('Measuring…');
 
     useFocusEffect(
@@ -51,5 +53,6 @@ export default function StorageUsageRow() {
         }, [services]),
     );
 
-    return <SettingsRow icon="chart-donut" title="Storage used" description={description} />;
+    const quarantineLine = quarantinedCount > 0 ? `\nUnreadable items kept: ${quarantinedCount}` : '';
+    return <SettingsRow icon="chart-donut" title="Storage used" description={description + quarantineLine} />;
 }

@@ -13,6 +13,7 @@ import { selectLettersByStatus } from '~/store/reducers/letters';
 import StationerySet from '../StationerySet';
 import LetterList from './LetterList';
 import { LETTER_TABS } from './letterTabs';
+import LostRequestsNotice from './LostRequestsNotice';
 
 const ILLUSTRATION_WIDTHS = { compact: 96, regular: 220 };
 const COMPACT_SCREEN_HEIGHT = 700;
@@ -38,20 +39,26 @@ export default function LetterTab({ navigation, route: { name: status } }) {
         navigation.navigate(ROUTES.letterEditor);
     }
 
+    const notice = status === 'sent' && <LostRequestsNotice />;
+
     if (letters.length === 0) {
         const width = ILLUSTRATION_WIDTHS[height < COMPACT_SCREEN_HEIGHT ? 'compact' : 'regular'];
         return (
-            <StatusMessage
-                illustration={<StationerySet themeIds={illustration} width={width} />}
-                title={emptyTitle}
-                body={emptyBody}
-            >
-                <AppButton icon="feather" label="New letter" onPress={openNewLetter} />
-            </StatusMessage>
+            <>
+                {notice}
+                <StatusMessage
+                    illustration={<StationerySet themeIds={illustration} width={width} />}
+                    title={emptyTitle}
+                    body={emptyBody}
+                >
+                    <AppButton icon="feather" label="New letter" onPress={openNewLetter} />
+                </StatusMessage>
+            </>
         );
     }
     return (
         <>
+            {notice}
             <LetterList letters={letters} bottomInset={FLOATING_BUTTON_HEIGHT * fontScale + SPACING.lg} />
             <AppButton icon="feather" label="New letter" onPress={openNewLetter} style={styles.floatingButton} />
         </>

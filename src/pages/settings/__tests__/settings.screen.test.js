@@ -4,6 +4,7 @@ import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { readAllRecords } from '~/storage/records';
+import { EMPTY_REQUEST_QUEUE, REQUEST_QUEUE_RECORD } from '~/storage/requestQueueRecord';
 
 import { createSentLetter } from '../../../../test/letters/letterFactories';
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
@@ -46,6 +47,18 @@ test('signing out locks PRO', async () => {
     await pressControl(user, 'Yes, sign out');
 
     expect(await screen.findByText('You have the free version')).toBeOnTheScreen();
+});
+
+test('signing out with a queued delete warns that its link may keep working', async () => {
+    const services = createTestServices({ isSignedIn: true });
+    services.connectivity.setOnline(false);
+    const requests = [{ type: 'delete', remoteId: 'remote', ownerId: TEST_ACCOUNT.uid, letterId: 'letter' }];
+    const records = [{ recordType: REQUEST_QUEUE_RECORD, record: { ...EMPTY_REQUEST_QUEUE, requests } }];
+    const { user } = await openSettings({ services, records });
+
+    await pressControl(user, 'Sign out');
+
+    expect(await screen.findByText(/Its link may keep working until you sign in again/)).toBeOnTheScreen();
 });
 
 test('the privacy policy opens', async () => {
