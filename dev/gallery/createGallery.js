@@ -32,14 +32,10 @@ export function createGallery() {
     };
 
     /** Resolves with `{ photo }`, or with the `{ errorMessage }` that the app would show. */
-    async function importPhotoFile(bytes) {
+    async function importPhotoFile(bytes, serviceOverrides) {
+        const asset = { uri: browserFileSystem.addFile(bytes), capturedOn: SAMPLE_CAPTURE_DATE };
         try {
-            return {
-                photo: await importPhoto(services, {
-                    uri: browserFileSystem.addFile(bytes),
-                    capturedOn: SAMPLE_CAPTURE_DATE,
-                }),
-            };
+            return { photo: await importPhoto({ ...services, ...serviceOverrides }, asset) };
         } catch (error) {
             return { errorMessage: getPhotoErrorMessage(error) };
         }
