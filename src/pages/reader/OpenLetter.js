@@ -12,7 +12,7 @@ import RecordLoader from '~/components/RecordLoader';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { removeOpenedLetters } from '~/store/actions/reader';
-import { openedLetterCollection } from '~/store/reducers/openedLetters';
+import { openedLetterCollection } from '~/store/reducers/collections';
 
 import LinkForm from './LinkForm';
 import OpenedLetterRow from './OpenedLetterRow';

@@ -4,7 +4,7 @@ import { decryptLetter } from '~/letters/cipher';
 import { createLetterLink, parseLetterLink } from '~/letters/link';
 import { resolveLetterTheme } from '~/letters/themes';
 import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
-import { openedLetterCollection } from '~/store/reducers/openedLetters';
+import { openedLetterCollection } from '~/store/reducers/collections';
 
 import { deleteAllRecords, deleteRecords, saveRecords } from './collections';
 

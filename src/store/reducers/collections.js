@@ -1,5 +1,6 @@
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
+import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
 
@@ -7,5 +8,6 @@ import { createCollection } from './records';
 
 export const creationCollection = createCollection(CREATION_RECORD, 'createdAt');
 export const letterCollection = createCollection(LETTER_RECORD, 'updatedAt');
+export const openedLetterCollection = createCollection(OPENED_LETTER_RECORD, 'openedAt');
 export const stampCollection = createCollection(STAMP_RECORD, 'createdAt');
 export const ticketStubCollection = createCollection(TICKET_STUB_RECORD, 'createdAt');
