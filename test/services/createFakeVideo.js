@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { AppError } from '~/errors/AppError';
 
-// A grey PNG of 1 × 1 px.
-const FRAME_BASE64 = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVQI12OoAwAAgAB/zkuMpAAAAABJRU5ErkJggg==';
+// A red PNG of 1 × 1 px.
+const FRAME_BASE64 = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVQI12P4z8DwHwAFAAH/cpxSZwAAAABJRU5ErkJggg==';
 
 /**
  * Creates a video service without a codec. It records `readRanges` and `extractedTimes`, and re-encoding returns the bytes
