@@ -91,6 +91,14 @@ describe('the output does not depend on the covered pixels', () => {
         expect(isSecretHidden(isSecret, { regions: [{ shape: 'brush', radius: 0.1, points }] })).toBe(true);
     });
 
+    test('when the photo has one pixel', () => {
+        const [first, second] = ['red', 'blue'].map(color =>
+            renderMosaic(createSolidPhoto({ width: 1, height: 1, color }), { regions: [createRegion(SECRET_RECT)] }),
+        );
+
+        expect(first).toEqual(second);
+    });
+
     test('when the whole photo is covered', () => {
         expect(isSecretHidden(() => true, { regions: [createRegion({ x: 0, y: 0, ...SIZE })] })).toBe(true);
     });
