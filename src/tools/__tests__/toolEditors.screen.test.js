@@ -4,6 +4,7 @@ import { getLogEntries } from '~/global/logger';
 
 import { choosePhotos, getEditor, openTool, runWithPreviewFrame, saveCreation } from '../../../test/editor/editorActions';
 import { loadToolSample } from '../../../test/editor/toolSamples';
+import { expectAccessibleControls } from '../../../test/expectAccessibleControls';
 import { pressControl } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/services/createTestServices';
 import { TOOLS } from '../registry';
@@ -23,7 +24,7 @@ async function ensurePhoto(user) {
 }
 
 test.each(TOOLS.map(tool => [tool.title, tool]))(
-    '%s opens from Home, shows each tab and exports to the Album',
+    '%s opens from Home, labels the controls of each tab and exports to the Album',
     async (title, tool) => {
         const { photos, params } = loadToolSample(tool);
         const services = createTestServices({ isSignedIn: true, isPro: true });
@@ -34,6 +35,7 @@ test.each(TOOLS.map(tool => [tool.title, tool]))(
 
         for (const tab of screen.getAllByRole('tab')) {
             await user.press(tab);
+            expectAccessibleControls();
         }
         const creation = await saveCreation(user, services);
         await pressControl(user, 'Back');
