@@ -78,10 +78,7 @@ async function runFlow(flowName, { browser, photos, outputDirectory, contextOpti
     const { captureFlow } = await import(new URL(`${flowName}.mjs`, FLOWS_URL));
     const page = await openPreview(browser, contextOptions);
     page.on('pageerror', error => console.error(`${flowName}: ${error.message}`));
-    page.on(
-        'console',
-        message => ['error', 'warning'].includes(message.type()) && console.error(`${flowName}: ${message.text()}`),
-    );
+    page.on('console', message => message.type() === 'error' && console.error(`${flowName}: ${message.text()}`));
 
     function captureScreen(stateName, targetPage = page) {
         return captureBothSchemes(targetPage, path.join(outputDirectory, `${flowName}-${stateName}`));

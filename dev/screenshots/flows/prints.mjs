@@ -63,6 +63,9 @@ async function capturePhotoBack({ page, captureScreen }) {
     await pressControl(page, 'Layout', 'tab');
     await page.getByRole('radio', { name: 'PDF' }).click();
     await captureScreen('back-duplex');
+    await saveCreation(page);
+    await pressControl(page, 'Next page');
+    await captureScreen('back-pdf-viewer');
 }
 
 /** Captures signing by hand and by keyboard, a caption over its limit, and a photo back with notes and as a PDF. */

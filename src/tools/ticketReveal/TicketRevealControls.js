@@ -44,7 +44,7 @@ function ScratchControls() {
 
     return (
         <>
-            <ControlHint text="Scratch the foil with your finger. The GIF replays it." />
+            <ControlHint text="Scratch with your finger. The GIF replays it." />
             <ControlRow>
                 <AppButton
                     mode="tonal"
