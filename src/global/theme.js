@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper';
 
 import { FONT_FAMILIES } from './fonts';
 
@@ -87,17 +87,18 @@ const FONTS = configureFonts({
 
 /** Returns the Paper theme. It adds the colours `canvas` (behind artwork), `success` and `warning` to Material's. */
 export function createTheme({ isDark, accentId }) {
-    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
     const neutrals = isDark ? DARK_NEUTRALS : LIGHT_NEUTRALS;
     const accent = ACCENTS.find(({ id }) => id === accentId) ?? ACCENTS[0];
     const { primary, container } = isDark ? accent.dark : accent.light;
     const { surface, onSurface, background } = neutrals;
 
     return {
-        ...baseTheme,
+        // Paper's Babel plugin does not know MD3DarkTheme or MD3LightTheme, so importing one bundles every component.
+        ...PaperTheme,
+        dark: isDark,
         fonts: FONTS,
         colors: {
-            ...baseTheme.colors,
+            ...PaperTheme.colors,
             ...neutrals,
             primary,
             onPrimary: background,
