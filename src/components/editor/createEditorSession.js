@@ -71,7 +71,7 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         }
     }
 
-    function reset() {
+    function resetDocument() {
         const uncroppedPhotos = store.getState().photos.map(({ crop, ...photo }) => photo);
         replaceDocument({ photos: uncroppedPhotos, params: createInitialParams(uncroppedPhotos), isEdited: false });
     }
@@ -125,6 +125,6 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         endDrag: () => updateView({ dragStepId: undefined }),
         undo: () => store.dispatch(actions.stepUndone()),
         redo: () => store.dispatch(actions.stepRedone()),
-        reset,
+        resetDocument,
     };
 }

@@ -53,7 +53,7 @@ export default function Workspace({ tool, work }) {
     const [autosave] = useState(() => createAutosave({ editor, workId: work.id, dispatch }));
 
     useEffect(() => {
-        const stopAutosave = autosave.start();
+        const stopAutosave = autosave.startSaving();
         return () => {
             stopAutosave();
             editor.renderer.dispose();

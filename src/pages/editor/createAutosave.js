@@ -52,7 +52,7 @@ export function createAutosave({ editor: { session, creationId }, workId, dispat
     }
 
     /** Saves now, after each pause in editing and when the app leaves the foreground. Returns the function that stops it. */
-    function start() {
+    function startSaving() {
         const unsubscribe = session.subscribe(scheduleSave);
         const appStateSubscription = AppState.addEventListener('change', flushSave);
         scheduleSave();
@@ -81,5 +81,5 @@ export function createAutosave({ editor: { session, creationId }, workId, dispat
         );
     }
 
-    return { start, keepWork, discardWork };
+    return { startSaving, keepWork, discardWork };
 }

@@ -93,7 +93,7 @@ describe.each(TOOLS.map(tool => [tool.id, tool]))('%s', (toolId, tool) => {
         expect(await hashExportedFile(createArtwork())).toBe(sampleHash);
     });
 
-    test.each(['undo', 'reset'])('%s restores every parameter', methodName => {
+    test.each(['undo', 'resetDocument'])('%s restores every parameter', methodName => {
         const { params } = createArtwork();
         const session = createEditorSession({ photos: [], params, createInitialParams: () => createArtwork().params });
         session.updateParams(Object.assign({ styleId: null }, ...changes.map(change => change.params)));

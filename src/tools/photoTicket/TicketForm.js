@@ -13,11 +13,11 @@ function TicketField({ name, ...inputProps }) {
     const limits = useEditor().tool.textFields[name];
     const { inputKey, value, changeText, endTyping } = useTextParam(name);
     const { setValue, getFieldState } = useFormContext();
-    const validate = text => findTextError({ [name]: limits }, { [name]: text }) ?? true;
+    const validateText = text => findTextError({ [name]: limits }, { [name]: text }) ?? true;
     const {
         field: { ref, onBlur },
         fieldState,
-    } = useController({ name, defaultValue: value, rules: { validate } });
+    } = useController({ name, defaultValue: value, rules: { validate: validateText } });
 
     // The session owns the text, because undo also changes it. An empty field is no error until it has been visited.
     useEffect(() => {

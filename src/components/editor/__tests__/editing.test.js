@@ -80,7 +80,7 @@ describe('history', () => {
     test('reset keeps the photos and removes their crops', () => {
         const session = createTestSession([{ fileName: 'a.jpg', crop: { zoom: 2 } }]);
 
-        session.reset();
+        session.resetDocument();
 
         expect(session.getState().photos).toEqual([{ fileName: 'a.jpg' }]);
     });
@@ -88,7 +88,7 @@ describe('history', () => {
     test('a reset can be undone', () => {
         const session = createTestSession();
         session.updateParams({ size: 2 });
-        session.reset();
+        session.resetDocument();
 
         session.undo();
 

@@ -16,7 +16,7 @@ function usePreviewFrame(editor) {
     const [previewLoop] = useState(() => createPreviewLoop(editor));
     const [frame, setFrame] = useState({});
 
-    useEffect(() => previewLoop.start(setFrame), [previewLoop]);
+    useEffect(() => previewLoop.startRendering(setFrame), [previewLoop]);
 
     useEffect(() => {
         if (frame.picture) {

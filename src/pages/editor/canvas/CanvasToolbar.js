@@ -71,7 +71,7 @@ export default function CanvasToolbar() {
         <View style={styles.toolbar}>
             <AppIconButton icon="undo" label="Undo" isDisabled={!hasUndoStep} onPress={session.undo} />
             <AppIconButton icon="redo" label="Redo" isDisabled={!hasRedoStep} onPress={session.redo} />
-            <AppIconButton icon="restore" label="Reset" isDisabled={!isEdited} onPress={session.reset} />
+            <AppIconButton icon="restore" label="Reset" isDisabled={!isEdited} onPress={session.resetDocument} />
             <View style={styles.spacer} />
             {isAnimated && <PreviewPlayback />}
             <ZoomButton />

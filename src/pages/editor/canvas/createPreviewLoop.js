@@ -100,7 +100,7 @@ export function createPreviewLoop(editor) {
     }
 
     /** Calls `onFrame` with each `{ picture, outputSize }` or `{ error }`. Returns the function that stops the loop. */
-    function start(onFrame) {
+    function startRendering(onFrame) {
         const unsubscribe = editor.session.subscribe(scheduleFrame);
         listener = onFrame;
         scheduleFrame();
@@ -113,5 +113,5 @@ export function createPreviewLoop(editor) {
         };
     }
 
-    return { start, disposePictures };
+    return { startRendering, disposePictures };
 }

@@ -212,9 +212,10 @@ describe('Photo Calendar', () => {
 describe('Glass Calendar', () => {
     describe.each(['bottom', 'left'])('%s pane', styleId => {
         test.each(listExtremePhotos())('text is legible on a %s photo', (_, photo) => {
-            const render = () => renderPixels(glassCalendarTool, { photos: [photo], params: { styleId }, maxEdgePx: 160 });
+            const renderCalendar = () =>
+                renderPixels(glassCalendarTool, { photos: [photo], params: { styleId }, maxEdgePx: 160 });
 
-            expect(measureTextContrast(render)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+            expect(measureTextContrast(renderCalendar)).toBeGreaterThanOrEqual(MIN_CONTRAST);
         });
     });
 
