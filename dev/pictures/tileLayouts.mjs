@@ -1,8 +1,8 @@
 /*
  * A tile is a stack of layers, each a tool's output: `{ toolId, photos, params, outputFormat, placement }`. `toolId`
- * defaults to the tile's id. A layer without a placement covers the tile from its `coverPosition`.
- * A placement gives its size and offset in percent of the tile, and its rotation.
- * `proStyleId` adds the picture `<id>Pro`, which the Support screen shows.
+ * defaults to the tile's id. A placement gives the layer's size and offset in percent of the tile, and its rotation.
+ * Without one, the layer covers the tile from its `coverPosition`. `proStyleId` adds the picture `<id>Pro`, which the
+ * Support screen shows.
  */
 
 const BACKGROUNDS = { sand: '#DCC9A8', sage: '#A9BBA0', clay: '#D6A08A', slate: '#8FA3B8', ink: '#2A2F3D', pine: '#27403A' };
