@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useTheme } from 'react-native-paper';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
@@ -19,12 +20,14 @@ import { arrangeColors, createReorderGesture, moveColor } from './reorderColors'
 /** Reorders the wallpaper's colours by a drag, or by selecting one and pressing a button. */
 export default function ColorOrderControl() {
     const { session } = useEditor();
+    const { colors } = useTheme();
     const { photoThumbnailSize } = usePanelSizes();
     const hexes = useEditorState(listWallpaperColors, shallowEqual);
     const selectedIndex = useEditorState(state => Math.max(0, hexes.indexOf(state.view.selectedHex)));
     const [rowWidth, setRowWidth] = useState(0);
     const gesture = useMemo(() => createReorderGesture(session, rowWidth), [session, rowWidth]);
     const moveSelectedColor = offset => moveColor(session, hexes[selectedIndex], selectedIndex + offset);
+    const swatchStyle = { height: photoThumbnailSize, borderColor: colors.outline };
 
     return (
         <>
@@ -44,7 +47,7 @@ export default function ColorOrderControl() {
                                 onPress={() => session.updateView({ selectedHex: hex })}
                             >
                                 <SelectionRing isSelected={index === selectedIndex} borderRadius={RADII.md}>
-                                    <View style={{ height: photoThumbnailSize, backgroundColor: hex }} />
+                                    <View style={[styles.swatch, swatchStyle, { backgroundColor: hex }]} />
                                 </SelectionRing>
                             </Touchable>
                         </Animated.View>
@@ -77,4 +80,5 @@ export default function ColorOrderControl() {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     column: { flex: 1 },
+    swatch: { borderWidth: StyleSheet.hairlineWidth, borderRadius: RADII.md },
 });
