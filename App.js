@@ -5,8 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useDispatch, useSelector } from 'react-redux';
 
-import RenderErrorBoundary from '~/components/RenderErrorBoundary';
-import ThemedRoot from '~/components/ThemedRoot';
 import { FONT_ASSETS } from '~/global/fonts';
 import { ServicesContext } from '~/global/ServicesContext';
 import { initializeGraphics } from '~/graphics/graphicsService';
@@ -17,6 +15,9 @@ import { startRequestQueue } from '~/store/actions/letterQueue';
 import { loadSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
 import { selectAreSettingsLoaded } from '~/store/reducers/settings';
+
+import ThemedRoot from './src/components/layout/ThemedRoot';
+import RenderErrorBoundary from './src/components/status/RenderErrorBoundary';
 
 SplashScreen.preventAutoHideAsync();
 

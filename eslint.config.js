@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const { defineConfig, globalIgnores } = require('eslint/config');
@@ -41,9 +43,11 @@ const DEVICE_IMPORTS = {
     message: 'Only src/services imports device modules and Firebase.',
 };
 const PAGE_IMPORTS = { group: ['~/pages/*'], message: 'Only pages and navigation import pages.' };
+const TOOL_IMPORTS = { group: ['~/tools/*'], message: 'This layer is below tools, and knows no tool by name.' };
+const EDITOR_IMPORTS = { group: ['~/editor/*'], message: 'This layer is below the editor.' };
 const INTERFACE_IMPORTS = {
-    group: ['~/components/*', '~/navigation/*', '~/store/*', '~/tools/*'],
-    message: 'This layer is below components, navigation, store and tools.',
+    group: ['~/components/*', '~/editor/*', '~/navigation/*', '~/store/*', '~/tools/*'],
+    message: 'This layer is below components, editor, navigation, store and tools.',
 };
 const IMPURE_IMPORTS = {
     group: ['react', 'react-*', 'expo', 'expo-*', '@shopify/*', '~/global/*', '~/graphics/*', '~/media/*', '~/storage/*'],
@@ -66,6 +70,14 @@ function restrictImports(files, patterns) {
 }
 
 const APP_RESTRICTIONS = [DEVELOPMENT_IMPORTS, SERVICE_IMPORTS, DEVICE_IMPORTS];
+
+const PAGES_DIRECTORY = path.join(__dirname, 'src', 'pages');
+const PAGE_AREA_ZONES = readdirSync(PAGES_DIRECTORY).map(areaName => ({
+    target: path.join(PAGES_DIRECTORY, areaName),
+    from: PAGES_DIRECTORY,
+    except: [...new Set([areaName, 'shared'])],
+    message: 'A page area imports no other. Move the module to src/components, or to src/pages/shared if it needs a tool.',
+}));
 
 module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'coverage/', 'functions/generated/']),
@@ -91,9 +103,13 @@ module.exports = defineConfig([
             'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS.syntax],
         },
     },
-    restrictImports(['index.js', 'src/services/**', 'functions/**', 'reader/**'], [DEVELOPMENT_IMPORTS]),
+    restrictImports(['index.js', 'src/services/**', 'functions/**'], [DEVELOPMENT_IMPORTS]),
+    restrictImports(['reader/**'], [DEVELOPMENT_IMPORTS, PAGE_IMPORTS, INTERFACE_IMPORTS]),
+    { files: ['src/pages/**'], rules: { 'import/no-restricted-paths': ['error', { zones: PAGE_AREA_ZONES }] } },
     restrictImports(['App.js', 'src/{pages,navigation}/**'], APP_RESTRICTIONS),
-    restrictImports(['src/{components,tools,store}/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS]),
+    restrictImports(['src/tools/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS]),
+    restrictImports(['src/editor/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS, TOOL_IMPORTS]),
+    restrictImports(['src/{components,store}/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS, TOOL_IMPORTS, EDITOR_IMPORTS]),
     restrictImports(['src/{global,graphics,storage,media}/**'], [...APP_RESTRICTIONS, PAGE_IMPORTS, INTERFACE_IMPORTS]),
     restrictImports(
         ['src/{color,letters,tickets}/**'],

@@ -1,6 +1,6 @@
-import { createSvgElement } from '~/components/letters/dom/createSvgElement';
 import { createEnvelopeLayers, ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
 import { createPaperDrawing } from '~/letters/artwork/paper';
+import { createSvgElement } from '~/letters/dom/createSvgElement';
 import { OPENING_GEOMETRY, OPENING_STEPS } from '~/letters/openingAnimation';
 
 import { createElement } from './createElement';

@@ -1,4 +1,4 @@
-import { createSvgElement } from '~/components/letters/dom/createSvgElement';
+import { createSvgElement } from '~/letters/dom/createSvgElement';
 
 import { createElement } from './createElement';
 

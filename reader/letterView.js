@@ -1,4 +1,4 @@
-import { attachPaper } from '~/components/letters/dom/attachPaper';
+import { attachPaper } from '~/letters/dom/attachPaper';
 
 import { createElement } from './createElement';
 

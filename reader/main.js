@@ -1,7 +1,7 @@
 import './styles/index.css';
 
-import { setPaletteProperties } from '~/components/letters/dom/attachPaper';
 import { decryptLetter } from '~/letters/cipher';
+import { setPaletteProperties } from '~/letters/dom/attachPaper';
 import { parseLetterLink } from '~/letters/link';
 import { READER_ERRORS } from '~/letters/readerErrors';
 

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
 import { ICON_SIZES, SPACING } from '~/global/theme';
 
 const THUMBNAIL_SIZE = 56;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import ScrollScreen from '~/components/ScrollScreen';
+import AppButton from '~/components/controls/AppButton';
+import ScrollScreen from '~/components/layout/ScrollScreen';
 import { MIN_TARGET_SIZE, SPACING } from '~/global/theme';
 
 import { CHECK_GROUPS } from './checkGroups';

@@ -1,7 +1,7 @@
 import { Text } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import AppDialog from '~/components/AppDialog';
+import AppButton from '~/components/controls/AppButton';
+import AppDialog from '~/components/overlays/AppDialog';
 
 /** Asks the tester about a result that code cannot observe. `onResult` gets true, false, or null on dismissal. */
 export default function QuestionDialog({ question, onResult }) {

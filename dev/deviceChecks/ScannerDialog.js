@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import AppDialog from '~/components/AppDialog';
+import AppButton from '~/components/controls/AppButton';
+import AppDialog from '~/components/overlays/AppDialog';
 import { useServices } from '~/global/ServicesContext';
 
 /** Shows the camera until it reads a QR code. `onResult` gets the code's text, or null on cancel. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 
 async function getCheckResult(check, services, showDialog) {

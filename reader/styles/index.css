@@ -2,7 +2,7 @@
 @import '@fontsource/eb-garamond/400-italic.css';
 @import '@fontsource/eb-garamond/700.css';
 @import '@fontsource/eb-garamond/700-italic.css';
-@import '../../src/components/letters/dom/sheet.css';
+@import '../../src/letters/dom/sheet.css';
 @import './page.css';
 @import './envelope.css';
 @import './letter.css';

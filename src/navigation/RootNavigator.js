@@ -4,7 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import AppIconButton from '~/components/AppIconButton';
+import AppIconButton from '~/components/controls/AppIconButton';
 import { useServices } from '~/global/ServicesContext';
 import { createNavigationTheme, SPACING } from '~/global/theme';
 import { ACCOUNT_SCREENS } from '~/pages/account/screens';
@@ -12,6 +12,7 @@ import { ALBUM_SCREENS } from '~/pages/album/screens';
 import { BACKUP_SCREENS } from '~/pages/backup/screens';
 import { EDITOR_SCREENS } from '~/pages/editor/screens';
 import Home from '~/pages/home/Home';
+import LetterCollection from '~/pages/letters/LetterCollection';
 import { LETTER_SCREENS } from '~/pages/letters/screens';
 import { LIVE_PHOTO_SCREENS } from '~/pages/livePhoto/screens';
 import { READER_SCREENS } from '~/pages/reader/screens';
@@ -23,9 +24,13 @@ import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createStackNavigator();
 
+function HomeScreen({ navigation }) {
+    return <Home navigation={navigation} LettersMode={LetterCollection} />;
+}
+
 // Each screen is `{ name, getComponent, options }`, so its modules are evaluated when it first opens and not at launch.
 const APP_SCREENS = [
-    { name: ROUTES.home, component: Home, options: { title: 'Deckle', headerShown: false } },
+    { name: ROUTES.home, component: HomeScreen, options: { title: 'Deckle', headerShown: false } },
     ...EDITOR_SCREENS,
     ...ALBUM_SCREENS,
     ...TICKET_SCREENS,

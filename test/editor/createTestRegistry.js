@@ -1,9 +1,9 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor } from '~/components/editor/editorContext';
-import SliderControl from '~/components/editor/SliderControl';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import SwitchControl from '~/components/editor/SwitchControl';
-import TextControl from '~/components/editor/TextControl';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import SwitchControl from '~/editor/controls/SwitchControl';
+import TextControl from '~/editor/controls/TextControl';
+import { useEditor } from '~/editor/session/editorContext';
 import { createRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { drawPhoto } from '~/graphics/photoPlacement';

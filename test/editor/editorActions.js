@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { EditorProvider } from '~/components/editor/editorContext';
+import PictureView from '~/editor/canvas/PictureView';
+import { EditorProvider } from '~/editor/session/editorContext';
 import { limitSize } from '~/graphics/geometry';
-import PictureView from '~/pages/editor/canvas/PictureView';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { readRecord } from '~/storage/records';
 

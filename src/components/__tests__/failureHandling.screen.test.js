@@ -1,13 +1,13 @@
 import { Text } from 'react-native';
 import { act, render, renderHook, screen, userEvent } from '@testing-library/react-native';
 
+import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
+import ToastHost from '~/components/overlays/ToastHost';
+import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { AppError } from '~/errors/AppError';
 import { ServicesContext } from '~/global/ServicesContext';
 
 import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
-import RenderErrorBoundary from '../RenderErrorBoundary';
-import ToastHost from '../ToastHost';
-import { reportFailure, useAsyncAction } from '../useAsyncAction';
 
 function renderWithServices(element) {
     render(<ServicesContext value={{ haptics: createFakeHaptics() }}>{element}</ServicesContext>);

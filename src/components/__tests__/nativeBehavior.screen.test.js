@@ -3,15 +3,15 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Provider as StoreProvider } from 'react-redux';
 
+import TextField from '~/components/forms/TextField';
+import ThemedRoot from '~/components/layout/ThemedRoot';
+import AppDialog from '~/components/overlays/AppDialog';
+import BottomSheet from '~/components/overlays/BottomSheet';
 import { ServicesContext } from '~/global/ServicesContext';
 import { updateSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
 
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
-import AppDialog from '../AppDialog';
-import BottomSheet from '../BottomSheet';
-import TextField from '../TextField';
-import ThemedRoot from '../ThemedRoot';
 import ZoomableArea from '../zoom/ZoomableArea';
 import { INITIAL_ZOOM } from '../zoom/zoomGeometry';
 

@@ -2,7 +2,7 @@ import { FlatList, PixelRatio, StyleSheet, useWindowDimensions, View } from 'rea
 import { LinearGradient } from 'expo-linear-gradient';
 import { Icon } from 'react-native-paper';
 
-import { useScrollOverflow } from '~/components/useScrollOverflow';
+import { useScrollOverflow } from '~/components/layout/useScrollOverflow';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { ICON_SIZES, SPACING } from '~/global/theme';
 import { getPaperLayout } from '~/letters/artwork/paper';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import AppIconButton from '~/components/AppIconButton';
+import AppIconButton from '~/components/controls/AppIconButton';
 import { MIN_TARGET_SIZE, SPACING } from '~/global/theme';
 
 const STEP_FRACTION = 1 / 3;

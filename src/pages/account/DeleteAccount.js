@@ -6,10 +6,11 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import * as v from 'valibot';
 
-import AppButton from '~/components/AppButton';
-import ScrollScreen from '~/components/ScrollScreen';
-import Touchable from '~/components/Touchable';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import Touchable from '~/components/controls/Touchable';
+import PasswordField from '~/components/forms/PasswordField';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import ScrollScreen from '~/components/layout/ScrollScreen';
 import { useServices } from '~/global/ServicesContext';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
@@ -20,7 +21,6 @@ import { selectUser } from '~/store/reducers/account';
 import { ACCOUNT_ERROR_MESSAGES } from './accountErrors';
 import DeletionSummary from './DeletionSummary';
 import { IDENTITY_PROVIDERS } from './identityProviders';
-import PasswordField from './PasswordField';
 import { currentPasswordSchema } from './signInModes';
 
 const passwordResolver = standardSchemaResolver(v.object({ password: currentPasswordSchema }));

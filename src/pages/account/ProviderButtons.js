@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
+import AppButton from '~/components/controls/AppButton';
 import { SPACING } from '~/global/theme';
 
 import { IDENTITY_PROVIDERS } from './identityProviders';

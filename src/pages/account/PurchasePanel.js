@@ -2,8 +2,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppButton from '~/components/AppButton';
-import Notice from '~/components/Notice';
+import AppButton from '~/components/controls/AppButton';
+import Notice from '~/components/status/Notice';
 import { SPACING } from '~/global/theme';
 
 import { useBillingStatus } from './useBillingStatus';

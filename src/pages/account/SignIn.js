@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import FormTextField from '~/components/FormTextField';
-import Notice from '~/components/Notice';
-import ScrollScreen from '~/components/ScrollScreen';
+import AppButton from '~/components/controls/AppButton';
+import FormTextField from '~/components/forms/FormTextField';
+import PasswordField from '~/components/forms/PasswordField';
+import ScrollScreen from '~/components/layout/ScrollScreen';
+import Notice from '~/components/status/Notice';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 
-import PasswordField from './PasswordField';
 import ProviderButtons from './ProviderButtons';
 import { MIN_PASSWORD_LENGTH, SIGN_IN_MODES } from './signInModes';
 import { useSignInForm } from './useSignInForm';

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { showToast } from '~/global/toast';
 import { closeScreen } from '~/navigation/closeScreen';

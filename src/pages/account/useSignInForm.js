@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
-import { reportFailure, useAsyncAction } from '~/components/useAsyncAction';
+import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { closeScreen } from '~/navigation/closeScreen';
 import { sendPasswordReset, signIn, signUp } from '~/store/actions/account';

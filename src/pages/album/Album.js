@@ -2,21 +2,21 @@ import { useEffect, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import BottomBar from '~/components/BottomBar';
-import ControlRow from '~/components/editor/ControlRow';
-import RecordLoader from '~/components/RecordLoader';
-import ScreenHeader from '~/components/ScreenHeader';
-import StatusMessage from '~/components/StatusMessage';
-import { useSelection } from '~/components/useSelection';
+import AppButton from '~/components/controls/AppButton';
+import { useSelection } from '~/components/hooks/useSelection';
+import BottomBar from '~/components/layout/BottomBar';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import RecordLoader from '~/components/status/RecordLoader';
+import StatusMessage from '~/components/status/StatusMessage';
+import ControlRow from '~/editor/controls/ControlRow';
 import { ROUTES } from '~/navigation/routes';
 import { useBackListener } from '~/navigation/useBackListener';
+import CreationGrid from '~/pages/shared/CreationGrid';
+import DeleteCreationsDialog from '~/pages/shared/DeleteCreationsDialog';
 import { recoverLostCreations } from '~/store/actions/fileCleanup';
 import { updateSettings } from '~/store/actions/settings';
 import { creationCollection } from '~/store/reducers/collections';
 
-import CreationGrid from './CreationGrid';
-import DeleteCreationsDialog from './DeleteCreationsDialog';
 import ToolFilter from './ToolFilter';
 
 function SelectionActions({ selectedIds, onSelectAll, onEnd }) {

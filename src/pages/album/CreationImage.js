@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import PlaybackButton from '~/components/PlaybackButton';
+import PlaybackButton from '~/components/controls/PlaybackButton';
 import { useServices } from '~/global/ServicesContext';
+import { getCreationFormat, getToolTitle } from '~/pages/shared/creationDetails';
 
-import { getCreationFormat, getToolTitle } from './creationDetails';
 import PdfPages from './PdfPages';
 import ZoomableImage from './ZoomableImage';
 

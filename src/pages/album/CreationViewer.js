@@ -4,27 +4,27 @@ import { useNavigation } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import BottomBar from '~/components/BottomBar';
-import ControlButton from '~/components/editor/ControlButton';
-import ControlHint from '~/components/editor/ControlHint';
-import ControlRow from '~/components/editor/ControlRow';
-import RecordLoader from '~/components/RecordLoader';
-import ScreenHeader from '~/components/ScreenHeader';
-import StatusMessage from '~/components/StatusMessage';
+import BottomBar from '~/components/layout/BottomBar';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import RecordLoader from '~/components/status/RecordLoader';
+import StatusMessage from '~/components/status/StatusMessage';
+import ControlButton from '~/editor/controls/ControlButton';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlRow from '~/editor/controls/ControlRow';
 import { formatDisplayDate } from '~/global/dates';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
+import { describeOutput, getCreationFormat, getToolTitle, getVideoFileName } from '~/pages/shared/creationDetails';
+import DeleteCreationsDialog from '~/pages/shared/DeleteCreationsDialog';
+import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { creationCollection } from '~/store/reducers/collections';
 import { findTool } from '~/tools/registry';
 
-import { describeOutput, getCreationFormat, getToolTitle, getVideoFileName } from './creationDetails';
 import CreationImage from './CreationImage';
-import DeleteCreationsDialog from './DeleteCreationsDialog';
 import LivePhotoShareSheet from './LivePhotoShareSheet';
 import LivePhotoView from './LivePhotoView';
-import { useCreationActions } from './useCreationActions';
 
 function useIsFileMissing(fileName) {
     const { mediaStore } = useServices();

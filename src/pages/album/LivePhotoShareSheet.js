@@ -1,7 +1,7 @@
 import { Text } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import BottomSheet from '~/components/BottomSheet';
+import AppButton from '~/components/controls/AppButton';
+import BottomSheet from '~/components/overlays/BottomSheet';
 import { useServices } from '~/global/ServicesContext';
 
 const TEXTS_BY_FORMAT = {

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import LivePhotoPlayer from '~/components/LivePhotoPlayer';
+import LivePhotoPlayer from '~/components/media/LivePhotoPlayer';
 import { useServices } from '~/global/ServicesContext';
-
-import { getVideoFileName } from './creationDetails';
+import { getVideoFileName } from '~/pages/shared/creationDetails';
 
 /** Loops a saved live photo, and shows its key frame while it is paused. */
 export default function LivePhotoView({ creation }) {

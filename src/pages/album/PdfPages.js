@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import Stepper from '~/components/Stepper';
+import Stepper from '~/components/controls/Stepper';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 import { decodePdf } from '~/graphics/formats/decodePdf';
+import { getToolTitle } from '~/pages/shared/creationDetails';
 
-import { getToolTitle } from './creationDetails';
 import ZoomableImage from './ZoomableImage';
 
 function usePdfPages(fileName) {

@@ -1,9 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import ChoiceChip from '~/components/editor/ChoiceChip';
+import ChoiceChip from '~/editor/controls/ChoiceChip';
 import { SPACING } from '~/global/theme';
-
-import { getToolTitle } from './creationDetails';
+import { getToolTitle } from '~/pages/shared/creationDetails';
 
 /** Chooses one of `toolIds`, or null for all of them. */
 export default function ToolFilter({ toolIds, selectedToolId, onSelect }) {

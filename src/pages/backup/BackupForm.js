@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import * as v from 'valibot';
 
-import AppButton from '~/components/AppButton';
-import Notice from '~/components/Notice';
-import { useAbortableTask } from '~/components/useAbortableTask';
-import { useAsyncAction } from '~/components/useAsyncAction';
-import PasswordField from '~/pages/account/PasswordField';
+import AppButton from '~/components/controls/AppButton';
+import PasswordField from '~/components/forms/PasswordField';
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import Notice from '~/components/status/Notice';
 import { shareLetterBackup } from '~/store/actions/letterBackup';
 
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';

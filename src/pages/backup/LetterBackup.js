@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import RecordLoader from '~/components/RecordLoader';
-import ScrollScreen from '~/components/ScrollScreen';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import ScrollScreen from '~/components/layout/ScrollScreen';
+import RecordLoader from '~/components/status/RecordLoader';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { pickLetterBackup } from '~/store/actions/letterBackup';

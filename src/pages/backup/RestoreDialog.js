@@ -2,13 +2,13 @@ import { useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import AppDialog from '~/components/AppDialog';
-import { useAbortableTask } from '~/components/useAbortableTask';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import PasswordField from '~/components/forms/PasswordField';
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import AppDialog from '~/components/overlays/AppDialog';
 import { formatCount } from '~/global/formatCount';
 import { showToast } from '~/global/toast';
-import PasswordField from '~/pages/account/PasswordField';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
 
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';

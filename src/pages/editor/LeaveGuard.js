@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import AppDialog from '~/components/AppDialog';
-import { useEditor } from '~/components/editor/editorContext';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import AppDialog from '~/components/overlays/AppDialog';
+import { useEditor } from '~/editor/session/editorContext';
 import { useBackListener } from '~/navigation/useBackListener';
 
 /** Asks whether to keep edited work when the user goes back. Untouched new work is discarded without a question. */

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 
-import AppButton from '~/components/AppButton';
-import StatusMessage from '~/components/StatusMessage';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import StatusMessage from '~/components/status/StatusMessage';
 import { formatDisplayTime } from '~/global/dates';
 import { useServices } from '~/global/ServicesContext';
 import { RADII } from '~/global/theme';

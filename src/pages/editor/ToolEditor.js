@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import { selectStripPhotoCount } from '~/components/editor/photoSelectors';
-import LoadingIndicator from '~/components/LoadingIndicator';
-import ScreenHeader from '~/components/ScreenHeader';
-import StatusMessage from '~/components/StatusMessage';
+import AppButton from '~/components/controls/AppButton';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import LoadingIndicator from '~/components/status/LoadingIndicator';
+import StatusMessage from '~/components/status/StatusMessage';
+import { selectStripPhotoCount } from '~/editor/session/photoSelectors';
 import { creationCollection } from '~/store/reducers/collections';
 import { findTool } from '~/tools/registry';
 

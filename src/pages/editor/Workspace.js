@@ -2,16 +2,16 @@ import { useEffect, useState } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { EditorProvider } from '~/components/editor/editorContext';
-import { useViewOverride } from '~/components/editor/useViewOverride';
-import KeyboardScreen from '~/components/KeyboardScreen';
+import KeyboardScreen from '~/components/layout/KeyboardScreen';
+import CanvasPane from '~/editor/canvas/CanvasPane';
+import { createAutosave } from '~/editor/session/createAutosave';
+import { createEditor } from '~/editor/session/createEditor';
+import { EditorProvider } from '~/editor/session/editorContext';
+import { useViewOverride } from '~/editor/session/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
 import { scaleSize } from '~/graphics/geometry';
 import { useBackListener } from '~/navigation/useBackListener';
 
-import CanvasPane from './canvas/CanvasPane';
-import { createAutosave } from './createAutosave';
-import { createEditor } from './createEditor';
 import ExportHeader from './export/ExportHeader';
 import LeaveGuard from './LeaveGuard';
 import PhotoPicker from './picker/PhotoPicker';

@@ -3,11 +3,10 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppIconButton from '~/components/AppIconButton';
-import SegmentedControl from '~/components/SegmentedControl';
+import AppIconButton from '~/components/controls/AppIconButton';
+import SegmentedControl from '~/components/controls/SegmentedControl';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
-import LetterCollection from '~/pages/letters/LetterCollection';
 import { updateSettings } from '~/store/actions/settings';
 import { selectSettings } from '~/store/reducers/settings';
 
@@ -18,7 +17,8 @@ const HOME_MODES = [
     { id: 'letters', title: 'Letters', icon: 'email-outline' },
 ];
 
-export default function Home({ navigation }) {
+/** The mode switch over the tool grid or over `LettersMode`, the component that the letters area supplies. */
+export default function Home({ navigation, LettersMode }) {
     const dispatch = useDispatch();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
@@ -51,7 +51,7 @@ export default function Home({ navigation }) {
                     style={styles.modeSwitch}
                 />
             </View>
-            {homeMode === 'letters' ? <LetterCollection /> : <ToolGrid />}
+            {homeMode === 'letters' ? <LettersMode /> : <ToolGrid />}
         </View>
     );
 }

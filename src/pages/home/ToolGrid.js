@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 
-import ScrollScreen from '~/components/ScrollScreen';
+import ScrollScreen from '~/components/layout/ScrollScreen';
 import { SPACING } from '~/global/theme';
 import { useProGate } from '~/navigation/useProGate';
 

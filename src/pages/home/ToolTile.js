@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import LockBadge, { getLockableLabel } from '~/components/LockBadge';
-import Touchable from '~/components/Touchable';
+import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
+import Touchable from '~/components/controls/Touchable';
 import { RADII, SPACING } from '~/global/theme';
 import { selectIsItemLocked } from '~/store/reducers/account';
 import { TILE_PICTURES } from '~/tools/tilePictures';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppButton from '~/components/AppButton';
-import BottomBar from '~/components/BottomBar';
+import AppButton from '~/components/controls/AppButton';
+import BottomBar from '~/components/layout/BottomBar';
 import { SPACING } from '~/global/theme';
 
 /** The two buttons under a letter. Each action is the props of an AppButton. */

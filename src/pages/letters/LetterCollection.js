@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import AppButton from '~/components/AppButton';
-import RecordLoader from '~/components/RecordLoader';
+import AppButton from '~/components/controls/AppButton';
+import RecordLoader from '~/components/status/RecordLoader';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { letterCollection } from '~/store/reducers/collections';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import LetterPages from '~/components/letters/LetterPages';
-import { useAsyncAction } from '~/components/useAsyncAction';
 import { showToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
 import { copyLetterToDraft } from '~/store/actions/letters';

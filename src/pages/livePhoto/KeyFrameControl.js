@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Slider from '@react-native-community/slider';
 import { Text, useTheme } from 'react-native-paper';
 
-import AppIconButton from '~/components/AppIconButton';
+import AppIconButton from '~/components/controls/AppIconButton';
 import { MIN_TARGET_SIZE } from '~/global/theme';
 
 /** Chooses `stillTime` among a segment's `frameTimes`, by slider or frame by frame. */

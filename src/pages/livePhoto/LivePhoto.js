@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import AppButton from '~/components/AppButton';
-import AppIconButton from '~/components/AppIconButton';
-import ProgressSheet from '~/components/ProgressSheet';
-import ScreenHeader from '~/components/ScreenHeader';
-import StatusMessage from '~/components/StatusMessage';
+import AppButton from '~/components/controls/AppButton';
+import AppIconButton from '~/components/controls/AppIconButton';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import ProgressSheet from '~/components/overlays/ProgressSheet';
+import StatusMessage from '~/components/status/StatusMessage';
 import { showErrorToast } from '~/global/toast';
 import { MAX_VIDEO_SECONDS } from '~/media/video/inspectVideo';
 

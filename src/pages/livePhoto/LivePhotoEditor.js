@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
-import AppButton from '~/components/AppButton';
-import BottomBar from '~/components/BottomBar';
-import LivePhotoPlayer from '~/components/LivePhotoPlayer';
-import ProgressSheet from '~/components/ProgressSheet';
+import AppButton from '~/components/controls/AppButton';
+import BottomBar from '~/components/layout/BottomBar';
+import LivePhotoPlayer from '~/components/media/LivePhotoPlayer';
+import ProgressSheet from '~/components/overlays/ProgressSheet';
 import { useServices } from '~/global/ServicesContext';
 import { listSegmentFrameTimes, MAX_SEGMENT_SECONDS, resolveStillTime, snapSegment } from '~/media/video/timeline';
 

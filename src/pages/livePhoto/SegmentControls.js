@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import AppIconButton from '~/components/AppIconButton';
-import { useAnnouncement } from '~/components/useAnnouncement';
+import AppIconButton from '~/components/controls/AppIconButton';
+import { useAnnouncement } from '~/components/hooks/useAnnouncement';
 import { RADII, SPACING } from '~/global/theme';
 import { listSegmentEndTimes, moveSegment } from '~/media/video/timeline';
 

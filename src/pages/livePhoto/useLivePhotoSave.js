@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { useAbortableTask } from '~/components/useAbortableTask';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { ROUTES } from '~/navigation/routes';
-import { useCreationActions } from '~/pages/album/useCreationActions';
+import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { saveLivePhoto } from '~/store/actions/livePhotos';
 
 const MESSAGES_BY_CODE = {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useAbortableTask } from '~/components/useAbortableTask';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { closeVideo, openVideo } from '~/media/video/openVideo';

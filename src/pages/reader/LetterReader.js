@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import LetterPages from '~/components/letters/LetterPages';
-import LoadingIndicator from '~/components/LoadingIndicator';
+import LoadingIndicator from '~/components/status/LoadingIndicator';
 import { logError } from '~/global/logger';
 import { fetchReceivedLetter, recordReceivedLetterOpen } from '~/store/actions/reader';
 

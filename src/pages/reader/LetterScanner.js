@@ -1,5 +1,5 @@
-import AppButton from '~/components/AppButton';
-import CodeScanner from '~/components/CodeScanner';
+import AppButton from '~/components/controls/AppButton';
+import CodeScanner from '~/components/media/CodeScanner';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast } from '~/global/toast';
 import { parseLetterLink } from '~/letters/link';

@@ -4,9 +4,9 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
-import AppButton from '~/components/AppButton';
-import FormTextField from '~/components/FormTextField';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import FormTextField from '~/components/forms/FormTextField';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 import { parseLetterLink } from '~/letters/link';

@@ -4,11 +4,11 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import AppList from '~/components/AppList';
-import ConfirmDialog from '~/components/ConfirmDialog';
-import KeyboardScreen from '~/components/KeyboardScreen';
-import RecordLoader from '~/components/RecordLoader';
+import AppButton from '~/components/controls/AppButton';
+import AppList from '~/components/layout/AppList';
+import KeyboardScreen from '~/components/layout/KeyboardScreen';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
+import RecordLoader from '~/components/status/RecordLoader';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { removeOpenedLetters } from '~/store/actions/reader';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import AppIconButton from '~/components/AppIconButton';
+import AppIconButton from '~/components/controls/AppIconButton';
+import Touchable from '~/components/controls/Touchable';
 import Envelope from '~/components/letters/Envelope';
-import Touchable from '~/components/Touchable';
 import { formatDisplayTime } from '~/global/dates';
 import { SPACING } from '~/global/theme';
 import { resolveLetterTheme } from '~/letters/themes';

@@ -1,5 +1,5 @@
-import AppButton from '~/components/AppButton';
-import StatusMessage from '~/components/StatusMessage';
+import AppButton from '~/components/controls/AppButton';
+import StatusMessage from '~/components/status/StatusMessage';
 import { READER_ERRORS } from '~/letters/readerErrors';
 
 const OFFLINE_ERROR = { ...READER_ERRORS.offline, icon: 'wifi-off' };

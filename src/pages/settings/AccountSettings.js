@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import ConfirmDialog from '~/components/ConfirmDialog';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
 import { ROUTES } from '~/navigation/routes';
 import { selectHasPro, selectUser } from '~/store/reducers/account';

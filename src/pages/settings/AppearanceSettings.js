@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
-import SegmentedControl from '~/components/SegmentedControl';
-import Touchable from '~/components/Touchable';
-import { reportFailure } from '~/components/useAsyncAction';
+import SegmentedControl from '~/components/controls/SegmentedControl';
+import Touchable from '~/components/controls/Touchable';
+import { reportFailure } from '~/components/hooks/useAsyncAction';
 import { ACCENTS, ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { updateSettings } from '~/store/actions/settings';
 import { selectSettings } from '~/store/reducers/settings';

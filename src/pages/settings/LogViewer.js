@@ -4,9 +4,9 @@ import { FlashList } from '@shopify/flash-list';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppButton from '~/components/AppButton';
-import StatusMessage from '~/components/StatusMessage';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import StatusMessage from '~/components/status/StatusMessage';
 import { formatDisplayDate } from '~/global/dates';
 import { getLogEntries, subscribeToLog } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';

@@ -4,9 +4,9 @@ import { FlashList } from '@shopify/flash-list';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppButton from '~/components/AppButton';
-import AppDialog from '~/components/AppDialog';
-import Touchable from '~/components/Touchable';
+import AppButton from '~/components/controls/AppButton';
+import Touchable from '~/components/controls/Touchable';
+import AppDialog from '~/components/overlays/AppDialog';
 import { SPACING } from '~/global/theme';
 
 // Generated from package-lock.json by `npm run build:notices`.

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import ScrollScreen from '~/components/ScrollScreen';
+import ScrollScreen from '~/components/layout/ScrollScreen';
 import { SPACING } from '~/global/theme';
 
 // Generated from PRIVACY_POLICY.md by `npm run build:notices`.

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Constants from 'expo-constants';
 import { Text, useTheme } from 'react-native-paper';
 
-import ScrollScreen from '~/components/ScrollScreen';
+import ScrollScreen from '~/components/layout/ScrollScreen';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
 import { ICON_SIZES, SPACING } from '~/global/theme';
 
 /** A row of a SettingsSection. It is a button when it has `onPress`. */

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
-import { useQuarantinedKinds } from '~/components/useQuarantinedKinds';
+import { useQuarantinedKinds } from '~/components/hooks/useQuarantinedKinds';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 

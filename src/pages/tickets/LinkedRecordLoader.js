@@ -1,4 +1,4 @@
-import RecordLoader from '~/components/RecordLoader';
+import RecordLoader from '~/components/status/RecordLoader';
 import { creationCollection } from '~/store/reducers/collections';
 
 /** A RecordLoader for ticket stubs or stamps, which also loads the creations that hold their pictures. */

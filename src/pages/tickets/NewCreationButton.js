@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import AppButton from '~/components/AppButton';
+import AppButton from '~/components/controls/AppButton';
 import { ROUTES } from '~/navigation/routes';
 
 /** A button that opens the tool with `toolId`. */

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADII, SPACING } from '~/global/theme';
-import CreationThumbnail from '~/pages/album/CreationThumbnail';
+import CreationThumbnail from '~/pages/shared/CreationThumbnail';
 
 import { useLinkedCreation } from './useLinkedCreation';
 

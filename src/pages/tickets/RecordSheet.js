@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import BottomSheet from '~/components/BottomSheet';
-import ControlButton from '~/components/editor/ControlButton';
-import ControlRow from '~/components/editor/ControlRow';
-import DeleteCreationsDialog from '~/pages/album/DeleteCreationsDialog';
-import { useCreationActions } from '~/pages/album/useCreationActions';
+import BottomSheet from '~/components/overlays/BottomSheet';
+import ControlButton from '~/editor/controls/ControlButton';
+import ControlRow from '~/editor/controls/ControlRow';
+import DeleteCreationsDialog from '~/pages/shared/DeleteCreationsDialog';
+import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { renameRecord } from '~/store/actions/stubsAndStamps';
 
 import RecordPreview from './RecordPreview';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import CodeScanner from '~/components/CodeScanner';
+import AppButton from '~/components/controls/AppButton';
+import CodeScanner from '~/components/media/CodeScanner';
 import { useServices } from '~/global/ServicesContext';
 import { parseLetterLink } from '~/letters/link';
 import { ROUTES } from '~/navigation/routes';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import BottomSheet from '~/components/BottomSheet';
-import Notice from '~/components/Notice';
-import { useAnnouncement } from '~/components/useAnnouncement';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAnnouncement } from '~/components/hooks/useAnnouncement';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import BottomSheet from '~/components/overlays/BottomSheet';
+import Notice from '~/components/status/Notice';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { setTicketCheckedIn } from '~/store/actions/stubsAndStamps';
 import { ticketStubCollection } from '~/store/reducers/collections';

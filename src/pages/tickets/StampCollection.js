@@ -4,8 +4,8 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import AppList from '~/components/AppList';
-import StatusMessage from '~/components/StatusMessage';
+import AppList from '~/components/layout/AppList';
+import StatusMessage from '~/components/status/StatusMessage';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { stampCollection } from '~/store/reducers/collections';

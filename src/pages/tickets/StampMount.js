@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { SPACING } from '~/global/theme';
-import CreationThumbnail from '~/pages/album/CreationThumbnail';
+import CreationThumbnail from '~/pages/shared/CreationThumbnail';
 
 import { describeStamp, getStampName } from './recordDescriptions';
 import { useLinkedCreation } from './useLinkedCreation';

@@ -2,10 +2,10 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { check, object, pipe, string } from 'valibot';
 
-import AppButton from '~/components/AppButton';
-import AppDialog from '~/components/AppDialog';
-import FormTextField from '~/components/FormTextField';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import FormTextField from '~/components/forms/FormTextField';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import AppDialog from '~/components/overlays/AppDialog';
 
 /** Asks for one line of text. `onSubmit(text)` may be async, and runs only for a text that `rule.isValid` accepts. */
 export default function TextPromptDialog({

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import AppList from '~/components/AppList';
-import Notice from '~/components/Notice';
-import StatusMessage from '~/components/StatusMessage';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import AppList from '~/components/layout/AppList';
+import Notice from '~/components/status/Notice';
+import StatusMessage from '~/components/status/StatusMessage';
 import { SPACING } from '~/global/theme';
 import { setTicketCheckedIn } from '~/store/actions/stubsAndStamps';
 import { ticketStubCollection } from '~/store/reducers/collections';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
-import CreationThumbnail from '~/pages/album/CreationThumbnail';
+import CreationThumbnail from '~/pages/shared/CreationThumbnail';
 
 import { describeStub, getStubName } from './recordDescriptions';
 import { useLinkedCreation } from './useLinkedCreation';

@@ -4,8 +4,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { useTheme } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import AppDialog from '~/components/AppDialog';
+import AppButton from '~/components/controls/AppButton';
+import AppDialog from '~/components/overlays/AppDialog';
 import { formatIsoDate } from '~/global/dates';
 
 /** Shows iOS's date wheels in a dialog while it is mounted. The inline calendar is wider than a small phone's dialog. */

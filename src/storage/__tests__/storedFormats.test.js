@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { findExportError } from '~/editor/export/exportChecks';
+import { createEditor } from '~/editor/session/createEditor';
 import { exportArtwork } from '~/graphics/exportArtwork';
-import { getCreationFormat, getVideoFileName } from '~/pages/album/creationDetails';
-import { createEditor } from '~/pages/editor/createEditor';
-import { findExportError } from '~/pages/editor/export/exportChecks';
+import { getCreationFormat, getVideoFileName } from '~/pages/shared/creationDetails';
 import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
 import { loadDeviceKey } from '~/storage/deviceKey';
 import { readAllRecords, readRecord } from '~/storage/records';

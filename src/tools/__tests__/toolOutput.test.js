@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { createEditorSession } from '~/components/editor/createEditorSession';
+import { createEditorSession } from '~/editor/session/createEditorSession';
 import { getFrameDelaysMs, getOutputSize } from '~/graphics/artwork';
 import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
 import { exportArtwork } from '~/graphics/exportArtwork';

@@ -1,10 +1,10 @@
 import { nameColors } from '~/color/names';
-import AppButton from '~/components/AppButton';
-import ControlHint from '~/components/editor/ControlHint';
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import { PHOTOS_TAB } from '~/components/editor/standardTabs';
-import SwatchControl from '~/components/editor/SwatchControl';
+import AppButton from '~/components/controls/AppButton';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import SwatchControl from '~/editor/controls/SwatchControl';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
 import { getBaseHex, listRelatedColors, listSuggestedHexes } from './harmonySets';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { convertToCanvasPoint } from '~/components/editor/canvasGeometry';
-import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
-import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
-import { usePhotoSample } from '~/components/editor/usePhotoSample';
+import { convertToCanvasPoint } from '~/editor/canvas/canvasGeometry';
+import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
+import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
+import { usePhotoSample } from '~/editor/session/usePhotoSample';
 
 import { locateOnPhoto, readColorAt } from './eyedropper';
 import Loupe from './Loupe';

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { parseTypedHex } from '~/color/hex';
-import { useEditor } from '~/components/editor/editorContext';
-import TextField from '~/components/TextField';
+import TextField from '~/components/forms/TextField';
+import { useEditor } from '~/editor/session/editorContext';
 
 import { getBaseHex } from './harmonySets';
 

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
 
-import { useEditor } from '~/components/editor/editorContext';
+import { useEditor } from '~/editor/session/editorContext';
 import { RADII, SPACING } from '~/global/theme';
 import { getLongEdge, scaleSize } from '~/graphics/geometry';
 import { getTextColor } from '~/tools/shared/colorCards/cardStock';

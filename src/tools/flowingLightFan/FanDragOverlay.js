@@ -1,7 +1,7 @@
 import { clamp } from 'react-native-reanimated';
 
-import { useEditor } from '~/components/editor/editorContext';
-import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
+import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
+import { useEditor } from '~/editor/session/editorContext';
 
 import { SPREAD_RANGE } from './fanLayout';
 

@@ -1,8 +1,8 @@
-import ControlHint from '~/components/editor/ControlHint';
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor } from '~/components/editor/editorContext';
-import SliderControl from '~/components/editor/SliderControl';
-import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import { useEditor } from '~/editor/session/editorContext';
 import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 
 import { SPREAD_RANGE } from './fanLayout';

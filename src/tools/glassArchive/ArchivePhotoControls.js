@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import ControlButton from '~/components/editor/ControlButton';
-import ControlRow from '~/components/editor/ControlRow';
+import ControlButton from '~/editor/controls/ControlButton';
+import ControlRow from '~/editor/controls/ControlRow';
 import { formatDisplayDate, formatIsoDate } from '~/global/dates';
 import { useServices } from '~/global/ServicesContext';
 import CaptionedPhotoStrip from '~/tools/shared/calendars/CaptionedPhotoStrip';

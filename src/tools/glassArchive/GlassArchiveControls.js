@@ -1,10 +1,10 @@
 import { useLayoutEffect } from 'react';
 
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import { selectSelectedPhotoIndex } from '~/components/editor/photoSelectors';
-import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import TextControl from '~/editor/controls/TextControl';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { selectSelectedPhotoIndex } from '~/editor/session/photoSelectors';
 
 import { findPageIndex, listArchiveMonths } from './archiveMonths';
 import ArchivePhotoControls from './ArchivePhotoControls';

@@ -1,5 +1,5 @@
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import { selectSelectedPhotoIndex } from '~/components/editor/photoSelectors';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { selectSelectedPhotoIndex } from '~/editor/session/photoSelectors';
 
 import { sortPhotoIndices } from './archiveMonths';
 

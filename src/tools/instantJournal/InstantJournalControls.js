@@ -1,6 +1,6 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import TextControl from '~/editor/controls/TextControl';
 import { DATE_TAB } from '~/tools/shared/prints/dateTab';
 
 const CAPTION_CONTROL = <TextControl name="caption" placeholder="A few words to remember it by" />;

@@ -5,8 +5,8 @@ import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
 
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { ICON_SIZES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
 import { createCurveGesture, selectPointIndex } from './curveGesture';

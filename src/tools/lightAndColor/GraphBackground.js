@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Text, useTheme } from 'react-native-paper';
 import { Line, Path, Svg } from 'react-native-svg';
 
-import { usePhotoSample } from '~/components/editor/usePhotoSample';
+import { usePhotoSample } from '~/editor/session/usePhotoSample';
 import { RADII, SPACING } from '~/global/theme';
 
 import { createHistogramPath } from './graphGeometry';

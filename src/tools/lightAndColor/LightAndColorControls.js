@@ -1,7 +1,7 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import SliderControl from '~/components/editor/SliderControl';
-import { PHOTOS_TAB } from '~/components/editor/standardTabs';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
 import { ADJUSTMENTS } from './adjustments';
 import { selectPointIndex } from './curveGesture';

@@ -1,8 +1,8 @@
-import ChoiceControl from '~/components/editor/ChoiceControl';
-import ControlTabs from '~/components/editor/ControlTabs';
-import SliderControl from '~/components/editor/SliderControl';
-import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
+import ChoiceControl from '~/editor/controls/ChoiceControl';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import TextControl from '~/editor/controls/TextControl';
 
 import { DEFAULT_SPEED, LOOP_STYLES, STEP_DURATIONS_MS } from './timeline';
 

@@ -1,7 +1,7 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditorState } from '~/components/editor/editorContext';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import TextControl from '~/editor/controls/TextControl';
+import { useEditorState } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
 import { listCardColors, suggestTitle } from './cardContent';

@@ -1,6 +1,6 @@
-import ChoiceControl from '~/components/editor/ChoiceControl';
-import ControlHint from '~/components/editor/ControlHint';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import ChoiceControl from '~/editor/controls/ChoiceControl';
+import ControlHint from '~/editor/controls/ControlHint';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { getOption } from '~/tools/shared/getOption';
 
 const BACK_PAGE_INDEX = 1;

@@ -1,6 +1,6 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import TextControl from '~/editor/controls/TextControl';
 import { DATE_TAB } from '~/tools/shared/prints/dateTab';
 
 import LayoutControls from './LayoutControls';

@@ -1,5 +1,5 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 
 import TicketForm from './TicketForm';
 

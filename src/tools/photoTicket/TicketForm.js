@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { FormProvider, useController, useForm, useFormContext } from 'react-hook-form';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import ControlRow from '~/components/editor/ControlRow';
-import DateControl from '~/components/editor/DateControl';
-import { useEditor } from '~/components/editor/editorContext';
-import { findTextError } from '~/components/editor/textLimits';
-import { useTextParam } from '~/components/editor/useTextParam';
-import TextField from '~/components/TextField';
+import TextField from '~/components/forms/TextField';
+import ControlRow from '~/editor/controls/ControlRow';
+import DateControl from '~/editor/controls/DateControl';
+import { findTextError } from '~/editor/controls/textLimits';
+import { useTextParam } from '~/editor/controls/useTextParam';
+import { useEditor } from '~/editor/session/editorContext';
 
 function TicketField({ name, ...inputProps }) {
     const limits = useEditor().tool.textFields[name];

@@ -1,7 +1,7 @@
-import AppButton from '~/components/AppButton';
-import ControlHint from '~/components/editor/ControlHint';
-import ControlRow from '~/components/editor/ControlRow';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
+import AppButton from '~/components/controls/AppButton';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlRow from '~/editor/controls/ControlRow';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
 /** Adds a stamp from the user's collection to the back of the card, or removes it. */
 export default function StampControls() {

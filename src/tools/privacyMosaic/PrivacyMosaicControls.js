@@ -1,12 +1,12 @@
-import ChoiceControl from '~/components/editor/ChoiceControl';
-import ControlButton from '~/components/editor/ControlButton';
-import ControlHint from '~/components/editor/ControlHint';
-import ControlRow from '~/components/editor/ControlRow';
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
-import SliderControl from '~/components/editor/SliderControl';
-import { PHOTOS_TAB } from '~/components/editor/standardTabs';
-import { formatPercent } from '~/components/editor/valueFormats';
+import ChoiceControl from '~/editor/controls/ChoiceControl';
+import ControlButton from '~/editor/controls/ControlButton';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlRow from '~/editor/controls/ControlRow';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import { formatPercent } from '~/editor/controls/valueFormats';
+import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
 import { getOption } from '~/tools/shared/getOption';
 
 import { selectBrushRadius, selectShape, SHAPES } from './drawingTools';

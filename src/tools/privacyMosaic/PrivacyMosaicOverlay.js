@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { convertToCanvasRect, getRectStyle } from '~/components/editor/canvasGeometry';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from '~/components/editor/guideStyles';
-import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
+import { convertToCanvasRect, getRectStyle } from '~/editor/canvas/canvasGeometry';
+import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from '~/editor/canvas/guideStyles';
+import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { RADII } from '~/global/theme';
 import { createSquare, listCorners } from '~/graphics/geometry';
 

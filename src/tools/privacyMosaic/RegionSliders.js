@@ -1,7 +1,7 @@
-import ControlHint from '~/components/editor/ControlHint';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import SliderControl from '~/components/editor/SliderControl';
-import StepperControl from '~/components/editor/StepperControl';
+import ControlHint from '~/editor/controls/ControlHint';
+import SliderControl from '~/editor/controls/SliderControl';
+import StepperControl from '~/editor/controls/StepperControl';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 
 import { createRegionActions, selectSelectedRegion } from './regionActions';

@@ -1,7 +1,7 @@
 import { SOLAR_TERMS } from '~/color/solarTerms';
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditorState, useParam } from '~/components/editor/editorContext';
-import { CROP_TAB, PHOTOS_TAB } from '~/components/editor/standardTabs';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import { useEditorState, useParam } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
 import TermPicker from './TermPicker';

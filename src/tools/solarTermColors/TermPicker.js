@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { getSolarTermIndex, SOLAR_TERMS } from '~/color/solarTerms';
-import { useEditor, useParam } from '~/components/editor/editorContext';
-import OptionScroller from '~/components/editor/OptionScroller';
-import SelectionRing from '~/components/editor/SelectionRing';
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
+import OptionScroller from '~/editor/controls/OptionScroller';
+import SelectionRing from '~/editor/controls/SelectionRing';
+import { useEditor, useParam } from '~/editor/session/editorContext';
 import { formatIsoDate } from '~/global/dates';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { useCenteredSelection } from '~/tools/shared/useCenteredSelection';

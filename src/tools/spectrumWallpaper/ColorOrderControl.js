@@ -6,12 +6,12 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
 import { nameColors } from '~/color/names';
-import ControlButton from '~/components/editor/ControlButton';
-import ControlRow from '~/components/editor/ControlRow';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import SelectionRing from '~/components/editor/SelectionRing';
-import { usePanelSizes } from '~/components/editor/usePanelSizes';
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
+import ControlButton from '~/editor/controls/ControlButton';
+import ControlRow from '~/editor/controls/ControlRow';
+import SelectionRing from '~/editor/controls/SelectionRing';
+import { usePanelSizes } from '~/editor/controls/usePanelSizes';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { RADII } from '~/global/theme';
 
 import { listWallpaperColors } from './colorOrder';

@@ -1,6 +1,6 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import SliderControl from '~/components/editor/SliderControl';
-import { PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 
 import ColorOrderControl from './ColorOrderControl';
 

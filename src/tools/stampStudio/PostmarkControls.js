@@ -1,11 +1,11 @@
-import ControlHint from '~/components/editor/ControlHint';
-import ControlRow from '~/components/editor/ControlRow';
-import DateControl from '~/components/editor/DateControl';
-import { useEditor, useParam } from '~/components/editor/editorContext';
-import SliderControl from '~/components/editor/SliderControl';
-import SwitchControl from '~/components/editor/SwitchControl';
-import TextControl from '~/components/editor/TextControl';
-import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
+import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlRow from '~/editor/controls/ControlRow';
+import DateControl from '~/editor/controls/DateControl';
+import SliderControl from '~/editor/controls/SliderControl';
+import SwitchControl from '~/editor/controls/SwitchControl';
+import TextControl from '~/editor/controls/TextControl';
+import { useEditor, useParam } from '~/editor/session/editorContext';
 import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 
 import { CLASSIC_STYLE } from './classicStyle';

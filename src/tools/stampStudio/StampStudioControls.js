@@ -1,11 +1,11 @@
-import ChoiceControl from '~/components/editor/ChoiceControl';
-import ControlRow from '~/components/editor/ControlRow';
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useParam } from '~/components/editor/editorContext';
-import SliderControl from '~/components/editor/SliderControl';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import SwatchControl from '~/components/editor/SwatchControl';
-import TextControl from '~/components/editor/TextControl';
+import ChoiceControl from '~/editor/controls/ChoiceControl';
+import ControlRow from '~/editor/controls/ControlRow';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import SwatchControl from '~/editor/controls/SwatchControl';
+import TextControl from '~/editor/controls/TextControl';
+import { useParam } from '~/editor/session/editorContext';
 
 import { ENGRAVED_STYLE, ENGRAVING_INKS } from './engravedStyle';
 import PostmarkControls from './PostmarkControls';

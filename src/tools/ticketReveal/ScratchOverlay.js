@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
-import { useViewOverride } from '~/components/editor/useViewOverride';
+import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { useViewOverride } from '~/editor/session/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
 import { getDistance } from '~/graphics/geometry';
 

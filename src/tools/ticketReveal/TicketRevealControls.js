@@ -1,10 +1,10 @@
-import AppButton from '~/components/AppButton';
-import ControlHint from '~/components/editor/ControlHint';
-import ControlRow from '~/components/editor/ControlRow';
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import { STYLE_TAB } from '~/components/editor/standardTabs';
-import TextControl from '~/components/editor/TextControl';
+import AppButton from '~/components/controls/AppButton';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlRow from '~/editor/controls/ControlRow';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { STYLE_TAB } from '~/editor/controls/standardTabs';
+import TextControl from '~/editor/controls/TextControl';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
 import { selectFoilState } from './foilState';
 import { getRevealLayout } from './revealLayout';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import AppButton from '~/components/AppButton';
-import { useEditor } from '~/components/editor/editorContext';
-import ScreenHeader from '~/components/ScreenHeader';
-import { useAsyncAction } from '~/components/useAsyncAction';
-import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import { useEditor } from '~/editor/session/editorContext';
 
 import ExportSheet from './ExportSheet';
 import { resolveExportableArtwork } from './useExport';

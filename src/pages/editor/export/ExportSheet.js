@@ -2,21 +2,21 @@ import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import BottomSheet from '~/components/BottomSheet';
-import { useEditor, useEditorState } from '~/components/editor/editorContext';
-import { useViewOverride } from '~/components/editor/useViewOverride';
-import Notice from '~/components/Notice';
-import SegmentedControl from '~/components/SegmentedControl';
-import TaskProgress from '~/components/TaskProgress';
+import AppButton from '~/components/controls/AppButton';
+import SegmentedControl from '~/components/controls/SegmentedControl';
+import BottomSheet from '~/components/overlays/BottomSheet';
+import Notice from '~/components/status/Notice';
+import TaskProgress from '~/components/status/TaskProgress';
+import { isProArtwork } from '~/editor/export/exportChecks';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { useViewOverride } from '~/editor/session/useViewOverride';
 import { showToast } from '~/global/toast';
 import { getOutputSize, getPageCount } from '~/graphics/artwork';
 import { useProGate } from '~/navigation/useProGate';
-import { describeOutput } from '~/pages/album/creationDetails';
-import { useCreationActions } from '~/pages/album/useCreationActions';
+import { describeOutput } from '~/pages/shared/creationDetails';
+import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { selectIsItemLocked } from '~/store/reducers/account';
 
-import { isProArtwork } from './exportChecks';
 import { useExport } from './useExport';
 
 function FormatPicker({ artwork, pageIndex, onSelect }) {

@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { useEditor } from '~/components/editor/editorContext';
-import { useAbortableTask } from '~/components/useAbortableTask';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import { findExportError } from '~/editor/export/exportChecks';
+import { useEditor } from '~/editor/session/editorContext';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast } from '~/global/toast';
 import { getPageCount } from '~/graphics/artwork';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { ROUTES } from '~/navigation/routes';
 import { saveCreation } from '~/store/actions/creations';
-
-import { findExportError } from './exportChecks';
 
 const MESSAGES_BY_CODE = {
     'file-missing': 'A photo in this edit is no longer on this phone. Replace it and try again.',

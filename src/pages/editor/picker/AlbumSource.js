@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import RecordLoader from '~/components/RecordLoader';
-import StatusMessage from '~/components/StatusMessage';
+import RecordLoader from '~/components/status/RecordLoader';
+import StatusMessage from '~/components/status/StatusMessage';
 import { useServices } from '~/global/ServicesContext';
-import { getCreationFormat, getToolTitle } from '~/pages/album/creationDetails';
-import CreationGrid from '~/pages/album/CreationGrid';
+import { getCreationFormat, getToolTitle } from '~/pages/shared/creationDetails';
+import CreationGrid from '~/pages/shared/CreationGrid';
 import { creationCollection } from '~/store/reducers/collections';
 
 /** Offers the Album's images as assets: all of them, or those made with `toolId`. */

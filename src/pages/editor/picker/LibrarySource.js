@@ -1,6 +1,6 @@
-import AppButton from '~/components/AppButton';
-import StatusMessage from '~/components/StatusMessage';
-import { usePermission } from '~/components/usePermission';
+import AppButton from '~/components/controls/AppButton';
+import { usePermission } from '~/components/hooks/usePermission';
+import StatusMessage from '~/components/status/StatusMessage';
 import { useServices } from '~/global/ServicesContext';
 
 import LibraryGrid from './LibraryGrid';

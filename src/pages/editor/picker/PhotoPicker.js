@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import BottomBar from '~/components/BottomBar';
-import ControlHint from '~/components/editor/ControlHint';
-import ProgressSheet from '~/components/ProgressSheet';
-import ScreenHeader from '~/components/ScreenHeader';
-import SegmentedControl from '~/components/SegmentedControl';
-import { useSelection } from '~/components/useSelection';
+import AppButton from '~/components/controls/AppButton';
+import SegmentedControl from '~/components/controls/SegmentedControl';
+import { useSelection } from '~/components/hooks/useSelection';
+import BottomBar from '~/components/layout/BottomBar';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import ProgressSheet from '~/components/overlays/ProgressSheet';
+import ControlHint from '~/editor/controls/ControlHint';
 import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useAbortableTask } from '~/components/useAbortableTask';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast } from '~/global/toast';

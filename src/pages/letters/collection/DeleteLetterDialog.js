@@ -1,6 +1,6 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import ConfirmDialog from '~/components/ConfirmDialog';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { showErrorToast, showToast } from '~/global/toast';
 import { flushRequestQueue } from '~/store/actions/letterQueue';
 import { deleteLetter } from '~/store/actions/letters';

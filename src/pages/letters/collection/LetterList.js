@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Divider } from 'react-native-paper';
 
-import AppList from '~/components/AppList';
+import AppList from '~/components/layout/AppList';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 

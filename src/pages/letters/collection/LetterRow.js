@@ -2,9 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import AppIconButton from '~/components/AppIconButton';
+import AppIconButton from '~/components/controls/AppIconButton';
+import Touchable from '~/components/controls/Touchable';
 import Envelope from '~/components/letters/Envelope';
-import Touchable from '~/components/Touchable';
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { LARGE_FONT_SCALE, SPACING } from '~/global/theme';

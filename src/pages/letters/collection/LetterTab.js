@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import StatusMessage from '~/components/StatusMessage';
+import AppButton from '~/components/controls/AppButton';
+import StatusMessage from '~/components/status/StatusMessage';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { refreshRecentLetters } from '~/store/actions/letterDelivery';

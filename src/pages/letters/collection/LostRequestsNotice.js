@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import Notice from '~/components/Notice';
-import { useQuarantinedKinds } from '~/components/useQuarantinedKinds';
+import { useQuarantinedKinds } from '~/components/hooks/useQuarantinedKinds';
+import Notice from '~/components/status/Notice';
 import { SPACING } from '~/global/theme';
 import { REQUEST_QUEUE_RECORD } from '~/storage/requestQueueRecord';
 

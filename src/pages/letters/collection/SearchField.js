@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import AppIconButton from '~/components/AppIconButton';
+import AppIconButton from '~/components/controls/AppIconButton';
 import { ICON_SIZES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
 /** The search box. It is uncontrolled, because a controlled value breaks composing keyboards such as pinyin. */

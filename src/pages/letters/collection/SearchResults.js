@@ -4,7 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import { useAnnouncement } from '~/components/useAnnouncement';
+import { useAnnouncement } from '~/components/hooks/useAnnouncement';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { createLetterSearch } from '~/letters/search';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import AppIconButton from '~/components/AppIconButton';
-import { useAnnouncement } from '~/components/useAnnouncement';
+import AppButton from '~/components/controls/AppButton';
+import AppIconButton from '~/components/controls/AppIconButton';
+import { useAnnouncement } from '~/components/hooks/useAnnouncement';
 import { SPACING } from '~/global/theme';
 
 function Banner({ message, isError, children }) {

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import ConfirmDialog from '~/components/ConfirmDialog';
-import KeyboardScreen from '~/components/KeyboardScreen';
-import ScreenHeader from '~/components/ScreenHeader';
-import { useAsyncAction } from '~/components/useAsyncAction';
-import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import KeyboardScreen from '~/components/layout/KeyboardScreen';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast, showToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';

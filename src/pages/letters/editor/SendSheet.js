@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import BottomSheet from '~/components/BottomSheet';
+import AppButton from '~/components/controls/AppButton';
+import SegmentedControl from '~/components/controls/SegmentedControl';
 import Envelope from '~/components/letters/Envelope';
-import Notice from '~/components/Notice';
-import SegmentedControl from '~/components/SegmentedControl';
+import BottomSheet from '~/components/overlays/BottomSheet';
+import Notice from '~/components/status/Notice';
 import { SPACING } from '~/global/theme';
 import { selectLetterById } from '~/store/reducers/letters';
 

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
+import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
+import Touchable from '~/components/controls/Touchable';
 import Envelope from '~/components/letters/Envelope';
 import PaperPreview from '~/components/letters/PaperPreview';
-import LockBadge, { getLockableLabel } from '~/components/LockBadge';
-import Touchable from '~/components/Touchable';
 import { RADII, SPACING } from '~/global/theme';
 import { selectIsItemLocked } from '~/store/reducers/account';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 
-import BottomSheet from '~/components/BottomSheet';
-import SegmentedControl from '~/components/SegmentedControl';
+import SegmentedControl from '~/components/controls/SegmentedControl';
+import BottomSheet from '~/components/overlays/BottomSheet';
 import { LARGE_FONT_SCALE, SPACING } from '~/global/theme';
 import { ENVELOPES, PALETTES, STATIONERY } from '~/letters/themes';
 

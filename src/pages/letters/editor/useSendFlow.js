@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { resolveLetterTheme } from '~/letters/themes';
 import { useProGate } from '~/navigation/useProGate';

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import AppButton from '~/components/AppButton';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import ConfirmDialog from '~/components/ConfirmDialog';
-import ScrollScreen from '~/components/ScrollScreen';
+import AppButton from '~/components/controls/AppButton';
+import ScrollScreen from '~/components/layout/ScrollScreen';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
 import { subscribeToForeground } from '~/global/subscribeToForeground';
 import { refreshSentLetter, revokeLetter } from '~/store/actions/letterDelivery';

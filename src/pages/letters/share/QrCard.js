@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { getRectStyle } from '~/components/editor/canvasGeometry';
 import Paper from '~/components/letters/Paper';
 import { getPaperShadow } from '~/components/letters/shadows';
 import VectorDrawing from '~/components/letters/VectorDrawing';
+import { getRectStyle } from '~/editor/canvas/canvasGeometry';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { createEnvelopeLayers } from '~/letters/artwork/envelope';
 import { resolveLetterTheme } from '~/letters/themes';

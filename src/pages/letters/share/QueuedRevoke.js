@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import AppButton from '~/components/AppButton';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import AppButton from '~/components/controls/AppButton';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { showErrorToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
 import { revokeLetter } from '~/store/actions/letterDelivery';

@@ -1,14 +1,14 @@
 import { useLayoutEffect } from 'react';
 import { monthsInYear } from 'date-fns/constants';
 
-import ChoiceControl from '~/components/editor/ChoiceControl';
-import ControlHint from '~/components/editor/ControlHint';
-import ControlRow from '~/components/editor/ControlRow';
-import ControlTabs from '~/components/editor/ControlTabs';
-import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
-import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/components/editor/standardTabs';
-import StepperControl from '~/components/editor/StepperControl';
-import { useViewOverride } from '~/components/editor/useViewOverride';
+import ChoiceControl from '~/editor/controls/ChoiceControl';
+import ControlHint from '~/editor/controls/ControlHint';
+import ControlRow from '~/editor/controls/ControlRow';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import StepperControl from '~/editor/controls/StepperControl';
+import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
+import { useViewOverride } from '~/editor/session/useViewOverride';
 
 import { formatMonthName } from './calendarPage';
 import MonthPhotoControls from './MonthPhotoControls';

@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 
-import { useEditor } from '~/components/editor/editorContext';
-import OptionScroller from '~/components/editor/OptionScroller';
-import SelectionRing from '~/components/editor/SelectionRing';
-import { usePanelSizes } from '~/components/editor/usePanelSizes';
-import Touchable from '~/components/Touchable';
+import Touchable from '~/components/controls/Touchable';
+import OptionScroller from '~/editor/controls/OptionScroller';
+import SelectionRing from '~/editor/controls/SelectionRing';
+import { usePanelSizes } from '~/editor/controls/usePanelSizes';
+import { useEditor } from '~/editor/session/editorContext';
 import { RADII, SPACING } from '~/global/theme';
 
 import { useCenteredSelection } from '../useCenteredSelection';

@@ -1,6 +1,6 @@
-import ControlButton from '~/components/editor/ControlButton';
-import ControlRow from '~/components/editor/ControlRow';
-import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
+import ControlButton from '~/editor/controls/ControlButton';
+import ControlRow from '~/editor/controls/ControlRow';
+import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
 
 import { formatMonthName } from './calendarPage';
 import CaptionedPhotoStrip from './CaptionedPhotoStrip';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { convertHexToBytes } from '~/color/hex';
-import SwatchControl from '~/components/editor/SwatchControl';
-import Touchable from '~/components/Touchable';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import Touchable from '~/components/controls/Touchable';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import SwatchControl from '~/editor/controls/SwatchControl';
 import { useServices } from '~/global/ServicesContext';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import DateControl from '~/components/editor/DateControl';
-import { useEditor } from '~/components/editor/editorContext';
-import SwitchControl from '~/components/editor/SwitchControl';
+import DateControl from '~/editor/controls/DateControl';
+import SwitchControl from '~/editor/controls/SwitchControl';
+import { useEditor } from '~/editor/session/editorContext';
 import { SPACING } from '~/global/theme';
 
 import { selectPrintDate } from './printDate';

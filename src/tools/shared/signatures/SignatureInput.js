@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppIconButton from '~/components/AppIconButton';
-import ChoiceControl from '~/components/editor/ChoiceControl';
-import { useEditor, useEditorState, useParam } from '~/components/editor/editorContext';
-import TextControl from '~/components/editor/TextControl';
-import SegmentedControl from '~/components/SegmentedControl';
-import { useIsKeyboardVisible } from '~/components/useIsKeyboardVisible';
+import AppIconButton from '~/components/controls/AppIconButton';
+import SegmentedControl from '~/components/controls/SegmentedControl';
+import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import ChoiceControl from '~/editor/controls/ChoiceControl';
+import TextControl from '~/editor/controls/TextControl';
+import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
 import { SPACING } from '~/global/theme';
 
 import { SIGNATURE_FONTS } from './signatureOptions';

@@ -5,7 +5,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
 
-import { useEditor, useParam } from '~/components/editor/editorContext';
+import { useEditor, useParam } from '~/editor/session/editorContext';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { createRect, fitRect } from '~/graphics/geometry';
 

@@ -1,8 +1,8 @@
-import ControlTabs from '~/components/editor/ControlTabs';
-import SliderControl from '~/components/editor/SliderControl';
-import { PHOTOS_TAB } from '~/components/editor/standardTabs';
-import SwatchControl from '~/components/editor/SwatchControl';
-import { useCanvasGestures } from '~/components/editor/useCanvasGestures';
+import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
+import ControlTabs from '~/editor/controls/ControlTabs';
+import SliderControl from '~/editor/controls/SliderControl';
+import { PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import SwatchControl from '~/editor/controls/SwatchControl';
 import { getSourceSize } from '~/graphics/outputFormats';
 
 import { PERCENT_SLIDER_PROPS } from '../percentSlider';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { clamp } from 'react-native-reanimated';
 
-import { useEditor } from '~/components/editor/editorContext';
+import { useEditor } from '~/editor/session/editorContext';
 import { offsetRect } from '~/graphics/geometry';
 
 import { getMarkPosition, getMarkRect } from './placement';

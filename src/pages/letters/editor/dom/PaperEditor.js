@@ -1,12 +1,12 @@
 'use dom';
 
-import '~/components/letters/dom/sheet.css';
+import '~/letters/dom/sheet.css';
 import './paperEditor.css';
 
 import { useEffect, useRef } from 'react';
 import { EditorContent } from '@tiptap/react';
 
-import { attachPaper } from '~/components/letters/dom/attachPaper';
+import { attachPaper } from '~/letters/dom/attachPaper';
 
 import { FONT_FACE_RULES } from './fontFaces';
 import FormatToolbar from './FormatToolbar';

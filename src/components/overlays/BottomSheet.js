@@ -1,0 +1,54 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Modal, Portal, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppIconButton from '~/components/controls/AppIconButton';
+import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
+
+/** A panel over the bottom of the screen. Render it while it is open; it hides while another screen is in front. */
+export default function BottomSheet({ title, onDismiss, children }) {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const isScreenFocused = useIsFocused();
+
+    if (!isScreenFocused) {
+        return null;
+    }
+
+    return (
+        <Portal>
+            <Modal
+                visible
+                onDismiss={onDismiss}
+                style={styles.modal}
+                contentContainerStyle={[
+                    styles.sheet,
+                    { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
+                ]}
+            >
+                <View style={styles.header}>
+                    <Text
+                        variant="titleLarge"
+                        maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+                        role="heading"
+                        style={styles.title}
+                    >
+                        {title}
+                    </Text>
+                    <AppIconButton icon="close" label="Close" onPress={onDismiss} />
+                </View>
+                <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+            </Modal>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    modal: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
+    // On iOS, Paper wraps the sheet in a view of the sheet's own height, so a smaller percentage would cut its content.
+    sheet: { maxHeight: '100%', borderTopWidth: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
+    header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
+    title: { flex: 1 },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

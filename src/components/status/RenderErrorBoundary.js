@@ -1,0 +1,34 @@
+import { Component } from 'react';
+
+import AppButton from '~/components/controls/AppButton';
+import { logError } from '~/global/logger';
+
+import StatusMessage from './StatusMessage';
+
+/** Replaces children that failed to render with a message and a way back to Home. */
+export default class RenderErrorBoundary extends Component {
+    state = { renderError: null };
+
+    static getDerivedStateFromError(renderError) {
+        return { renderError };
+    }
+
+    componentDidCatch(renderError) {
+        logError('render', renderError);
+    }
+
+    render() {
+        if (!this.state.renderError) {
+            return this.props.children;
+        }
+        return (
+            <StatusMessage
+                icon="alert-circle-outline"
+                title="Something went wrong"
+                body="Your saved letters and creations are safe. The log in Settings has the details."
+            >
+                <AppButton label="Back to Home" onPress={() => this.setState({ renderError: null })} />
+            </StatusMessage>
+        );
+    }
+}

@@ -1,0 +1,150 @@
+import { adjustCrop, getCropPosition, MAX_CROP_ZOOM, moveCrop, setCropPosition } from '~/editor/canvas/cropGeometry';
+import { findTextError } from '~/editor/controls/textLimits';
+import { createEditorSession, MAX_UNDO_STEP_COUNT } from '~/editor/session/createEditorSession';
+
+function createTestSession(photos = []) {
+    const createInitialParams = () => ({ size: 1 });
+    return createEditorSession({ photos, params: createInitialParams(), isEdited: false, createInitialParams });
+}
+
+describe('history', () => {
+    test('redo repeats an undone change', () => {
+        const session = createTestSession();
+        session.updateParams({ size: 2 });
+        session.undo();
+
+        session.redo();
+
+        expect(session.getState().params).toEqual({ size: 2 });
+    });
+
+    test('a new change clears the redo steps', () => {
+        const session = createTestSession();
+        session.updateParams({ size: 2 });
+        session.undo();
+
+        session.updateParams({ size: 3 });
+
+        expect(session.getState().redoStack).toEqual([]);
+    });
+
+    test('setting the current value adds no step', () => {
+        const session = createTestSession();
+
+        session.updateParams({ size: 1 });
+
+        expect(session.getState().undoStack).toEqual([]);
+    });
+
+    test('the runs of one step are undone together', () => {
+        const session = createTestSession();
+        const step = session.createStep();
+        [2, 3, 4].forEach(size => step.run(() => session.updateParams({ size })));
+
+        session.undo();
+
+        expect(session.getState().params).toEqual({ size: 1 });
+    });
+
+    test('a change between two runs of a step stays a step of its own', () => {
+        const session = createTestSession();
+        const step = session.createStep();
+        step.run(() => session.updateParams({ size: 2 }));
+        session.updateParams({ size: 3 });
+        step.run(() => session.updateParams({ size: 4 }));
+
+        session.undo();
+
+        expect(session.getState().params).toEqual({ size: 3 });
+    });
+
+    test('cancelling a step that changed nothing keeps the previous change', () => {
+        const session = createTestSession();
+        session.updateParams({ size: 2 });
+
+        session.createStep().cancel();
+
+        expect(session.getState().params).toEqual({ size: 2 });
+    });
+
+    test('the history keeps only its newest steps', () => {
+        const session = createTestSession();
+
+        for (let size = 2; size <= MAX_UNDO_STEP_COUNT + 10; size++) {
+            session.updateParams({ size });
+        }
+
+        expect(session.getState().undoStack[0].params).toEqual({ size: 10 });
+    });
+
+    test('reset keeps the photos and removes their crops', () => {
+        const session = createTestSession([{ fileName: 'a.jpg', crop: { zoom: 2 } }]);
+
+        session.resetDocument();
+
+        expect(session.getState().photos).toEqual([{ fileName: 'a.jpg' }]);
+    });
+
+    test('a reset can be undone', () => {
+        const session = createTestSession();
+        session.updateParams({ size: 2 });
+        session.resetDocument();
+
+        session.undo();
+
+        expect(session.getState().params).toEqual({ size: 2 });
+    });
+
+    test('removing a view override leaves the other one in force', () => {
+        const session = createTestSession();
+        const removeFirstOverride = session.overrideView('animationProgress', 0);
+        session.overrideView('animationProgress', 0.5);
+
+        removeFirstOverride();
+
+        expect(session.getState().view.animationProgress).toBe(0.5);
+    });
+});
+
+describe('crop', () => {
+    const photo = { width: 200, height: 100 };
+    const frame = { rect: { x: 0, y: 0, width: 100, height: 100 } };
+
+    test('the photo follows a drag', () => {
+        expect(moveCrop(photo, frame, { x: 20, y: 0 }).centerX).toBeCloseTo(0.4);
+    });
+
+    test('a drag stops where the photo would leave a gap', () => {
+        expect(moveCrop(photo, frame, { x: 500, y: 500 })).toEqual({ centerX: 0.25, centerY: 0.5, zoom: 1 });
+    });
+
+    test('the photo follows a drag in a rotated frame', () => {
+        expect(moveCrop(photo, { ...frame, rotationDegrees: 90 }, { x: 0, y: 20 }).centerX).toBeCloseTo(0.4);
+    });
+
+    test('zoom is limited', () => {
+        expect(adjustCrop(photo, frame, { zoom: 99 }).zoom).toBe(MAX_CROP_ZOOM);
+    });
+
+    test('a position reads back as it was set', () => {
+        const crop = setCropPosition(photo, frame, 'centerX', 0.8);
+
+        expect(getCropPosition({ ...photo, crop }, frame, 'centerX')).toBeCloseTo(0.8);
+    });
+
+    test('an axis on which the photo just fits has no position', () => {
+        expect(getCropPosition(photo, frame, 'centerY')).toBeNull();
+    });
+});
+
+describe('text limits', () => {
+    const textFields = { caption: { label: 'Caption', maxLength: 60, isRequired: true } };
+
+    test.each([
+        ['59 letters and a family emoji', `${'a'.repeat(59)}👨‍👩‍👧‍👦`, null],
+        ['62 letters', 'a'.repeat(62), 'Caption: 2 characters too many.'],
+        ['only spaces', '  ', 'Caption can’t be empty.'],
+    ])('%s', (description, caption, expectedError) => {
+        expect(findTextError(textFields, { caption })).toBe(expectedError);
+    });
+});

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import StepperControl from '~/editor/controls/StepperControl';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { RADII, SPACING } from '~/global/theme';
+import { getPageCount } from '~/graphics/artwork';
+
+import ArtworkCanvas from './ArtworkCanvas';
+import CanvasToolbar from './CanvasToolbar';
+
+function PageStepper({ pageCount }) {
+    const { tool, session, selectArtwork, selectPageIndex } = useEditor();
+    const pageTitle = useEditorState(state =>
+        tool.getPageTitle?.({ ...selectArtwork(state), pageIndex: selectPageIndex(state) }),
+    );
+
+    return (
+        <View style={styles.pageStepper}>
+            <StepperControl
+                label="Page"
+                min={0}
+                max={pageCount - 1}
+                formatValue={pageIndex => pageTitle ?? `Page ${pageIndex + 1} of ${pageCount}`}
+                selectValue={selectPageIndex}
+                onChange={pageIndex => session.updateView({ pageIndex })}
+            />
+        </View>
+    );
+}
+
+function OriginalBadge() {
+    const { colors } = useTheme();
+    const isComparing = useEditorState(state => state.view.isComparing);
+
+    if (!isComparing) {
+        return null;
+    }
+    return (
+        <Text
+            variant="labelMedium"
+            style={[styles.badge, { backgroundColor: colors.inverseSurface, color: colors.inverseOnSurface }]}
+        >
+            Original
+        </Text>
+    );
+}
+
+/** The canvas with its page stepper and toolbar. While the keyboard is open, the canvas has their space. */
+export default function CanvasPane() {
+    const { selectArtwork } = useEditor();
+    const { colors } = useTheme();
+    const isKeyboardVisible = useIsKeyboardVisible();
+    const pageCount = useEditorState(state => getPageCount(selectArtwork(state)));
+
+    return (
+        <View style={[styles.pane, { backgroundColor: colors.canvas }]}>
+            {pageCount > 1 && !isKeyboardVisible && <PageStepper pageCount={pageCount} />}
+            <ArtworkCanvas />
+            <View style={isKeyboardVisible && styles.hidden}>
+                <CanvasToolbar />
+            </View>
+            <OriginalBadge />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    pane: { flex: 1 },
+    hidden: { display: 'none' },
+    pageStepper: { zIndex: 1, marginBottom: -SPACING.md, paddingHorizontal: SPACING.sm },
+    badge: {
+        position: 'absolute',
+        top: SPACING.md,
+        alignSelf: 'center',
+        overflow: 'hidden',
+        paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.xs,
+        borderRadius: RADII.md,
+    },
+});

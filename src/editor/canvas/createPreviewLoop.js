@@ -1,0 +1,117 @@
+import { shallowEqual } from 'react-redux';
+
+import { selectSelectedPhotoIndex } from '~/editor/session/photoSelectors';
+import { logError } from '~/global/logger';
+import { getFrameDelaysMs } from '~/graphics/artwork';
+import { createRect } from '~/graphics/geometry';
+import { getSourceSize } from '~/graphics/outputFormats';
+import { drawPhoto } from '~/graphics/photoPlacement';
+
+// Constant, so that the keyboard or a taller panel does not invalidate the cached passes.
+export const PREVIEW_EDGE_PX = 1280;
+
+const ORIGINAL_PHOTO_TOOL = {
+    outputFormats: ['png'],
+    getOutputSize: getSourceSize,
+    drawArtwork: (canvas, { photos, outputSize }) => drawPhoto(canvas, photos[0], createRect(outputSize)),
+};
+
+/** Returns whether the preview has an animation to play, which is so unless the view holds it at one frame. */
+export function selectIsAnimated(editor, state) {
+    return editor.selectArtwork(state).outputFormat === 'gif' && typeof state.view.animationProgress !== 'number';
+}
+
+// The preview shows the exported frames with their exported timing, and skips frames when drawing is slower than that.
+function getPlaybackProgress(delaysMs, elapsedMs) {
+    let remainingMs = elapsedMs % delaysMs.reduce((sum, delayMs) => sum + delayMs);
+    const frameIndex = delaysMs.findIndex(delayMs => (remainingMs -= delayMs) < 0);
+    return frameIndex / delaysMs.length;
+}
+
+async function recordFrame(editor, { originalPhoto, previewParams, animationProgress }) {
+    const { artwork, pageIndex } = originalPhoto
+        ? { artwork: { tool: ORIGINAL_PHOTO_TOOL, photos: [originalPhoto] } }
+        : await editor.resolveArtwork(previewParams);
+    return editor.renderer.recordPreview(artwork, { maxEdgePx: PREVIEW_EDGE_PX, pageIndex, animationProgress });
+}
+
+/** Records the preview at most once per display frame, and only when something that it shows has changed. */
+export function createPreviewLoop(editor) {
+    const startTimeMs = Date.now();
+    const undisposedPictures = [];
+    let recordedInputs = null;
+    let isScheduled = false;
+    let frameRequestId;
+    let listener = null;
+
+    function selectIsPlaying(state) {
+        return state.view.isPlaying && !state.view.isCovered && selectIsAnimated(editor, state);
+    }
+
+    function selectInputs(state) {
+        const { photos, params, view } = state;
+        if (view.isComparing) {
+            return { originalPhoto: photos[selectSelectedPhotoIndex(state)] };
+        }
+        const animationProgress = selectIsPlaying(state)
+            ? getPlaybackProgress(getFrameDelaysMs(editor.selectArtwork(state)), Date.now() - startTimeMs)
+            : (view.animationProgress ?? undefined);
+        const { pageIndex, outputFormat, previewParams } = view;
+        return { photos, params, pageIndex, outputFormat, previewParams, animationProgress };
+    }
+
+    /** Disposes the pictures that were recorded before `shownPicture`, or all of them. */
+    function disposePictures(shownPicture) {
+        const count = shownPicture ? undisposedPictures.indexOf(shownPicture) : undisposedPictures.length;
+        undisposedPictures.splice(0, count).forEach(picture => picture.dispose());
+    }
+
+    async function publishFrame(inputs) {
+        try {
+            const frame = await recordFrame(editor, inputs);
+            undisposedPictures.push(frame.picture);
+            listener?.(frame);
+        } catch (error) {
+            logError('recordPreview', error);
+            listener?.({ error });
+        }
+    }
+
+    async function runFrame() {
+        const inputs = selectInputs(editor.session.getState());
+        if (!shallowEqual(inputs, recordedInputs)) {
+            recordedInputs = inputs;
+            await publishFrame(inputs);
+        }
+        isScheduled = false;
+        if (listener) {
+            scheduleFrame();
+        } else {
+            disposePictures();
+        }
+    }
+
+    function scheduleFrame() {
+        const state = editor.session.getState();
+        if (!isScheduled && (selectIsPlaying(state) || !shallowEqual(selectInputs(state), recordedInputs))) {
+            isScheduled = true;
+            frameRequestId = requestAnimationFrame(runFrame);
+        }
+    }
+
+    /** Calls `onFrame` with each `{ picture, outputSize }` or `{ error }`. Returns the function that stops the loop. */
+    function startRendering(onFrame) {
+        const unsubscribe = editor.session.subscribe(scheduleFrame);
+        listener = onFrame;
+        scheduleFrame();
+
+        return () => {
+            unsubscribe();
+            cancelAnimationFrame(frameRequestId);
+            listener = null;
+            disposePictures();
+        };
+    }
+
+    return { startRendering, disposePictures };
+}

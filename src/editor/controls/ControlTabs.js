@@ -1,0 +1,113 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Touchable from '~/components/controls/Touchable';
+import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+
+import { usePanelSizes } from './usePanelSizes';
+
+const FIELD_LABEL_HEIGHT = SPACING.xl;
+
+function TabButton({ tab, isSelected, onPress }) {
+    const { colors } = useTheme();
+    const color = isSelected ? colors.primary : colors.onSurfaceVariant;
+
+    return (
+        <Touchable role="tab" aria-label={tab.title} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+            <View style={[styles.tabIcon, isSelected && { backgroundColor: colors.primaryContainer }]}>
+                <Icon source={tab.icon} size={ICON_SIZES.md} color={color} />
+            </View>
+            <Text variant="labelSmall" style={{ color }}>
+                {tab.title}
+            </Text>
+        </Touchable>
+    );
+}
+
+function TabContent({ isKeyboardVisible, children }) {
+    const scrollViewRef = useRef(null);
+
+    // A tall panel shrinks for the keyboard, and iOS then leaves the focused field wherever it was.
+    function scrollToFocusedField() {
+        const scrollView = scrollViewRef.current;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
+            scrollView.scrollTo({ y: Math.max(0, y - FIELD_LABEL_HEIGHT) }),
+        );
+    }
+
+    return (
+        <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            onLayout={() => isKeyboardVisible && scrollToFocusedField()}
+            contentContainerStyle={styles.content}
+        >
+            {children}
+        </ScrollView>
+    );
+}
+
+/**
+ * The panel under the canvas. Each of `tabs` is `{ id, title, icon, content }`, and only one content is mounted. A tab that
+ * `isTall` gets the tall panel, and one that `shouldFitContent` gets as much of it as it needs.
+ */
+export default function ControlTabs({ tabs }) {
+    const { session } = useEditor();
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const isKeyboardVisible = useIsKeyboardVisible();
+    const { panelHeight, tallPanelHeight } = usePanelSizes();
+    const tabId = useEditorState(state => state.view.tabId);
+    const selectedTab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
+    const height = selectedTab.isTall && !isKeyboardVisible ? tallPanelHeight : panelHeight;
+    const heightStyle = selectedTab.shouldFitContent ? { minHeight: panelHeight, maxHeight: tallPanelHeight } : { height };
+
+    return (
+        <View style={[styles.section, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+            <View style={heightStyle}>
+                <TabContent key={selectedTab.id} isKeyboardVisible={isKeyboardVisible}>
+                    {selectedTab.content}
+                </TabContent>
+            </View>
+            {!isKeyboardVisible && (
+                <View style={[styles.section, { paddingBottom: insets.bottom, borderColor: colors.surfaceVariant }]}>
+                    <ScrollView
+                        horizontal
+                        role="tablist"
+                        showsHorizontalScrollIndicator={false}
+                        contentContainerStyle={styles.tabs}
+                    >
+                        {tabs.map(tab => (
+                            <TabButton
+                                key={tab.id}
+                                tab={tab}
+                                isSelected={tab === selectedTab}
+                                onPress={() => session.updateView({ tabId: tab.id })}
+                            />
+                        ))}
+                    </ScrollView>
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    section: { borderTopWidth: StyleSheet.hairlineWidth },
+    content: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        gap: SPACING.xs,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.xs,
+    },
+    tabs: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+    tab: { flexGrow: 1, alignItems: 'center', padding: SPACING.xs },
+    tabIcon: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADII.full, overflow: 'hidden' },
+});

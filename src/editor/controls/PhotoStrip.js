@@ -1,0 +1,146 @@
+import { StyleSheet, View } from 'react-native';
+import { Image } from 'expo-image';
+import { useTheme } from 'react-native-paper';
+
+import AppButton from '~/components/controls/AppButton';
+import AppIconButton from '~/components/controls/AppIconButton';
+import Touchable from '~/components/controls/Touchable';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { selectSelectedPhotoIndex, selectStripPhotoCount } from '~/editor/session/photoSelectors';
+import { RADII, SPACING } from '~/global/theme';
+
+import ControlButton from './ControlButton';
+import ControlRow from './ControlRow';
+import OptionScroller from './OptionScroller';
+import SelectionRing from './SelectionRing';
+import { usePanelSizes } from './usePanelSizes';
+
+function splicePhotos(photos, index, removedCount, addedPhotos = []) {
+    return [...photos.slice(0, index), ...addedPhotos, ...photos.slice(index + removedCount)];
+}
+
+function usePhotoStrip() {
+    const { tool, session, pickPhotos } = useEditor();
+    const photos = useEditorState(state => state.photos);
+    const photoCount = useEditorState(selectStripPhotoCount);
+    const selectedIndex = useEditorState(selectSelectedPhotoIndex);
+
+    function selectPhoto(selectedPhotoIndex) {
+        session.updateView({ selectedPhotoIndex });
+    }
+
+    async function insertPickedPhotos({ index, removedCount, maxCount }) {
+        const pickedPhotos = await pickPhotos({ maxCount });
+        if (pickedPhotos.length > 0) {
+            session.updateDocument({ photos: splicePhotos(photos, index, removedCount, pickedPhotos) });
+            selectPhoto(index);
+        }
+    }
+
+    function movePhoto(offset) {
+        const otherPhotos = splicePhotos(photos, selectedIndex, 1);
+        session.updateDocument({ photos: splicePhotos(otherPhotos, selectedIndex + offset, 0, [photos[selectedIndex]]) });
+        selectPhoto(selectedIndex + offset);
+    }
+
+    return {
+        photos: photos.slice(0, photoCount),
+        selectedIndex,
+        selectPhoto,
+        movePhoto,
+        addPhotos: () =>
+            insertPickedPhotos({ index: photoCount, removedCount: 0, maxCount: tool.photoCount.max - photoCount }),
+        replacePhoto: () => insertPickedPhotos({ index: selectedIndex, removedCount: 1, maxCount: 1 }),
+        removePhoto: () => session.updateDocument({ photos: splicePhotos(photos, selectedIndex, 1) }),
+    };
+}
+
+function PhotoThumbnail({ photo, isSelected }) {
+    const { getPhotoUri } = useEditor();
+    const size = usePanelSizes().photoThumbnailSize;
+
+    return (
+        <SelectionRing isSelected={isSelected} borderRadius={RADII.sm}>
+            <Image source={getPhotoUri(photo)} alt="" cachePolicy="memory" style={{ width: size, height: size }} />
+        </SelectionRing>
+    );
+}
+
+function SinglePhoto({ strip: { photos, replacePhoto, removePhoto }, isOptional }) {
+    return (
+        <View style={styles.singlePhoto}>
+            <PhotoThumbnail photo={photos[0]} />
+            <AppButton mode="tonal" icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
+            {isOptional && <AppButton mode="tonal" label="Remove" onPress={removePhoto} />}
+        </View>
+    );
+}
+
+function PhotoSequence({ strip, min, max }) {
+    const { photos, selectedIndex, selectPhoto, movePhoto, addPhotos, replacePhoto, removePhoto } = strip;
+    const { colors } = useTheme();
+    const size = usePanelSizes().photoThumbnailSize;
+    const addButtonStyle = [styles.addButton, { width: size, height: size, borderColor: colors.outline }];
+
+    return (
+        <>
+            <OptionScroller label="Photos">
+                {photos.map((photo, index) => (
+                    <Touchable
+                        key={photo.fileName}
+                        role="radio"
+                        aria-label={`Photo ${index + 1}`}
+                        aria-checked={index === selectedIndex}
+                        onPress={() => selectPhoto(index)}
+                    >
+                        <PhotoThumbnail photo={photo} isSelected={index === selectedIndex} />
+                    </Touchable>
+                ))}
+                {photos.length < max && (
+                    <AppIconButton icon="plus" label="Add photos" onPress={addPhotos} style={addButtonStyle} />
+                )}
+            </OptionScroller>
+            <ControlRow>
+                <ControlButton
+                    icon="arrow-left"
+                    label="Earlier"
+                    isDisabled={selectedIndex === 0}
+                    onPress={() => movePhoto(-1)}
+                />
+                <ControlButton
+                    icon="arrow-right"
+                    label="Later"
+                    isDisabled={selectedIndex === photos.length - 1}
+                    onPress={() => movePhoto(1)}
+                />
+                <ControlButton icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
+                <ControlButton
+                    icon="trash-can-outline"
+                    label="Remove"
+                    isDisabled={photos.length <= min}
+                    onPress={removePhoto}
+                />
+            </ControlRow>
+        </>
+    );
+}
+
+/** The work's photos, with the actions that the tool's `photoCount` allows: add, replace, remove and reorder. */
+export default function PhotoStrip() {
+    const { min, max } = useEditor().tool.photoCount;
+    const strip = usePhotoStrip();
+
+    if (strip.photos.length === 0) {
+        return <AppButton mode="tonal" icon="image-plus-outline" label="Add a photo" onPress={strip.addPhotos} />;
+    }
+    return max === 1 ? (
+        <SinglePhoto strip={strip} isOptional={min === 0} />
+    ) : (
+        <PhotoSequence strip={strip} min={min} max={max} />
+    );
+}
+
+const styles = StyleSheet.create({
+    singlePhoto: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+    addButton: { borderWidth: 1, borderStyle: 'dashed', borderRadius: RADII.sm },
+});
