@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { GUIDE_COLORS } from '~/editor/canvas/guideStyles';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+
+import { GUIDE_COLORS } from './guideStyles';
 
 /** The circle in the corner of a selectable picture. When selected it shows `number`, or a tick without one. */
 export default function SelectionMark({ isSelected, number }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from '~/components/controls/guideStyles';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
 import { convertToCanvasRect, getRectStyle } from './canvasGeometry';
-import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from './guideStyles';
 
 function convertToFractionRect({ x, y, width, height }, size) {
     return { x: x / size.width, y: y / size.height, width: width / size.width, height: height / size.height };

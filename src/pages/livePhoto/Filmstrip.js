@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Icon, useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { GUIDE_OUTLINE_STYLE } from '~/editor/canvas/guideStyles';
+import { GUIDE_OUTLINE_STYLE } from '~/components/controls/guideStyles';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
 import { createTrimGesture } from './createTrimGesture';

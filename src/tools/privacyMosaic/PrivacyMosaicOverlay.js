@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from '~/components/controls/guideStyles';
 import { convertToCanvasRect, getRectStyle } from '~/editor/canvas/canvasGeometry';
-import { GUIDE_COLORS, GUIDE_OUTLINE_STYLE } from '~/editor/canvas/guideStyles';
 import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { RADII } from '~/global/theme';
