@@ -61,6 +61,8 @@ module.exports = {
             : undefined,
     },
     plugins: [
+        // An app that is built with the iOS 27 SDK traps at launch without a scene manifest.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         [
             'expo-splash-screen',
             {

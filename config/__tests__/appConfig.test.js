@@ -86,6 +86,12 @@ describe('native projects', () => {
         ]);
     });
 
+    test("the iOS scene manifest names Expo's scene delegate", () => {
+        expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+            UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+        });
+    });
+
     test('iOS opens links on the reader host', () => {
         expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual(['applinks:letters.example.com']);
     });
