@@ -1,6 +1,7 @@
 import { imageSize } from 'image-size';
 
 import { AppError } from '~/errors/AppError';
+import { readDecodedSize } from '~/graphics/images';
 
 export const MAX_PHOTO_MEGAPIXELS = 250;
 
@@ -24,18 +25,17 @@ export function parsePhotoHeader(bytes) {
 }
 
 /**
- * Returns the `{ type, width, height }` that the first bytes of a file declare, or null when they declare none.
+ * Returns the `{ type, width, height }` that a file would decode to, or null when it has no image header.
  * Throws for an empty file and for a photo that is too large to decode.
  */
 export function readPhotoHeader(bytes) {
     if (bytes.length === 0) {
         throw new AppError('photo-empty', 'bytes.length is 0');
     }
-    const header = parsePhotoHeader(bytes);
-    if (header) {
-        assertPhotoSize(header);
-    }
-    return header;
+    // The decoder's size takes precedence over the declared one: a GIF's frame, for example, can exceed its canvas.
+    const header = { ...parsePhotoHeader(bytes), ...readDecodedSize(bytes) };
+    assertPhotoSize(header);
+    return 'width' in header ? header : null;
 }
 
 /** Creates the error for a file that a decoder refused. Its `header` tells a damaged photo from another kind of file. */

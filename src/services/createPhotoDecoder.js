@@ -4,11 +4,13 @@ import { AppError } from '~/errors/AppError';
 import { getLongEdge } from '~/graphics/geometry';
 import { createDecodeError, readPhotoHeader } from '~/media/photoHeader';
 
-import { convertUriToPath, readBytes } from './files/fileSystem';
+import { convertUriToPath, getFileSize, readBytes } from './files/fileSystem';
 import { encodeImage, renderUprightImage } from './nativeImages';
 
 // A JPEG declares its size after its EXIF, XMP and ICC segments.
 const HEADER_SIZE_BYTES = 512 * 1024;
+// A larger file, such as a long animation, is never read into JavaScript memory as a whole.
+const MAX_READ_SIZE_BYTES = 64 * 1024 * 1024;
 const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
 
 // For a ph: URI expo-image ignores its size limit, and it stores the full photo in its disk cache.
@@ -33,16 +35,31 @@ async function loadFileImage(uri, header, maxEdgePx) {
     }
 }
 
+function isSkiaPhoto(header, maxEdgePx) {
+    return SKIA_IMAGE_TYPES.includes(header?.type) && getLongEdge(header) <= maxEdgePx;
+}
+
+// Returns `{ header }`, with the file's `bytes` when Skia can decode them as they are.
+async function readPhotoFile(path, maxEdgePx) {
+    const initialHeader = readPhotoHeader(await readBytes(path, HEADER_SIZE_BYTES));
+    if (!isSkiaPhoto(initialHeader, maxEdgePx) || (await getFileSize(path)) > MAX_READ_SIZE_BYTES) {
+        return { header: initialHeader };
+    }
+    // The size of a GIF's first frame can lie beyond HEADER_SIZE_BYTES.
+    const bytes = await readBytes(path);
+    const header = readPhotoHeader(bytes);
+    return isSkiaPhoto(header, maxEdgePx) ? { header, bytes } : { header };
+}
+
 async function decodePhoto(asset, { maxEdgePx }) {
     if (asset.uri.startsWith('ph://')) {
         const image = await loadPhotoKitImage(asset.uri, maxEdgePx);
         return { bytes: await encodeImage(image, asset.fileName?.split('.').at(-1).toLowerCase()) };
     }
 
-    const path = convertUriToPath(asset.uri);
-    const header = readPhotoHeader(await readBytes(path, HEADER_SIZE_BYTES));
-    if (SKIA_IMAGE_TYPES.includes(header?.type) && getLongEdge(header) <= maxEdgePx) {
-        return { bytes: await readBytes(path) };
+    const { header, bytes } = await readPhotoFile(convertUriToPath(asset.uri), maxEdgePx);
+    if (bytes) {
+        return { bytes };
     }
 
     const image = await loadFileImage(asset.uri, header, maxEdgePx);

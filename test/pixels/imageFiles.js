@@ -27,3 +27,13 @@ export function addExifOrientation(jpegBytes, orientation) {
     const segment = Buffer.from((segmentHeader + tiffHeader + directory).replaceAll(' ', ''), 'hex');
     return new Uint8Array(Buffer.concat([jpegBytes.subarray(0, 2), segment, jpegBytes.subarray(2)]));
 }
+
+/** Creates a GIF file whose header declares 1 × 1 px and whose frame, after a comment, has the given size. */
+export function createOversizedFrameGif({ width, height, commentBlockCount = 0 }) {
+    const header = Buffer.from('474946383961 0100 0100 800000 000000ffffff 21fe'.replaceAll(' ', ''), 'hex');
+    const commentBlocks = Buffer.alloc(commentBlockCount * 256, 0xff);
+    const frame = Buffer.from('00 2c 0000 0000 0000 0000 00 02 024401 00 3b'.replaceAll(' ', ''), 'hex');
+    frame.writeUInt16LE(width, 6);
+    frame.writeUInt16LE(height, 8);
+    return new Uint8Array(Buffer.concat([header, commentBlocks, frame]));
+}

@@ -1,7 +1,7 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 import { imageSize } from 'image-size';
 
-import { addExifOrientation, createPngHeader } from '../../../test/pixels/imageFiles';
+import { addExifOrientation, createOversizedFrameGif, createPngHeader } from '../../../test/pixels/imageFiles';
 import { findPixelBounds, getPixel } from '../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
 import { decodePixels, readPixels } from '../../../test/pixels/renderPixels';
@@ -133,6 +133,11 @@ describe.each([
     ['a text file', new TextEncoder().encode('Shopping list'), 'isn’t a photo'],
     ['a PNG without pixels', createPngHeader({ width: 40, height: 30 }), 'is damaged'],
     ['a header that declares more than 250 MP', createPngHeader({ width: 20_000, height: 12_501 }), 'up to 250 megapixels'],
+    [
+        'a 1 × 1 GIF with a frame of 256 MP',
+        createOversizedFrameGif({ width: 16_000, height: 16_000 }),
+        'up to 250 megapixels',
+    ],
 ])('%s', (description, bytes, expectedCause) => {
     test('is refused with its cause', async () => {
         expect(await importFile(bytes).catch(getPhotoErrorMessage)).toContain(expectedCause);

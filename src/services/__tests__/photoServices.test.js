@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibrary } from 'react-native-image-picker';
 
-import { createPngHeader } from '../../../test/pixels/imageFiles';
+import { createOversizedFrameGif, createPngHeader } from '../../../test/pixels/imageFiles';
 import { createMediaPicker } from '../createMediaPicker';
 import { createPhotoDecoder } from '../createPhotoDecoder';
 import { convertUriToPath } from '../files/fileSystem';
@@ -176,6 +176,16 @@ describe('photo decoder', () => {
         expect(Image.loadAsync).toHaveBeenCalledWith('file:///photos/photo.jpg', { maxWidth: 4096, maxHeight: 4096 });
     });
 
+    test('a GIF whose frame exceeds its header and maxEdgePx is downsampled by the system decoder', async () => {
+        expect(String(await decodeFile(createOversizedFrameGif({ width: 15_000, height: 15_000 })))).toBe('png');
+    });
+
+    test('a file over 64 MiB goes to the system decoder, whatever its size in pixels', async () => {
+        const contents = Buffer.concat([createPngHeader({ width: 40, height: 30 })], 64 * 1024 * 1024 + 1);
+
+        expect((await decodeFile(contents)).length).toBe('png'.length);
+    });
+
     test('a conversion leaves no copy on disk', async () => {
         await decodeFile(OVERSIZED_PNG);
 
@@ -192,6 +202,8 @@ describe('photo decoder', () => {
     test.each([
         ['photo-empty', ''],
         ['photo-too-large', createPngHeader({ width: 20_000, height: 12_501 })],
+        ['photo-too-large', createOversizedFrameGif({ width: 16_000, height: 16_000 })],
+        ['photo-too-large', createOversizedFrameGif({ width: 16_000, height: 16_000, commentBlockCount: 3000 })],
     ])('%s is reported without decoding', async (code, contents) => {
         await expect(decodeFile(contents)).rejects.toMatchObject({ code });
 
