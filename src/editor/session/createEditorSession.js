@@ -37,6 +37,9 @@ const { actions, reducer } = createSlice({
         viewChanged(state, { payload: changes }) {
             Object.assign(state.view, changes);
         },
+        toolViewChanged(state, { payload: changes }) {
+            Object.assign(state.toolView, changes);
+        },
     },
 });
 
@@ -52,7 +55,16 @@ export function selectIsDragging({ stepId, view }) {
 export function createEditorSession({ photos, params, isEdited, createInitialParams }) {
     const store = configureStore({
         reducer,
-        preloadedState: { photos, params, isEdited, undoStack: [], redoStack: [], stepId: null, view: INITIAL_VIEW },
+        preloadedState: {
+            photos,
+            params,
+            isEdited,
+            undoStack: [],
+            redoStack: [],
+            stepId: null,
+            view: INITIAL_VIEW,
+            toolView: {},
+        },
         // The default checks would traverse the whole history on every frame of a drag.
         middleware: () => [],
     });
@@ -119,6 +131,7 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         updateDocument,
         updateParams: changes => updateDocument({ params: changes }),
         updateView,
+        updateToolView: changes => store.dispatch(actions.toolViewChanged(changes)),
         overrideView,
         createStep,
         startDrag,

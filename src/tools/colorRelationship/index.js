@@ -1,9 +1,11 @@
+import { defineTool } from '~/editor/defineTool';
+
 import ColorRelationshipControls from './ColorRelationshipControls';
 import { drawColorRelationship } from './drawColorRelationship';
 import EyedropperOverlay from './EyedropperOverlay';
 import { getRelationshipLayout } from './relationshipLayout';
 
-export const colorRelationshipTool = {
+export const colorRelationshipTool = defineTool({
     id: 'colorRelationship',
     title: 'Colour Relationship',
     groupId: 'colorAndTime',
@@ -15,4 +17,4 @@ export const colorRelationshipTool = {
     drawArtwork: drawColorRelationship,
     Controls: ColorRelationshipControls,
     Overlay: EyedropperOverlay,
-};
+});

@@ -1,3 +1,4 @@
+import { defineTool } from '~/editor/defineTool';
 import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
 import { drawFlowingLightFan } from './drawFlowingLightFan';
@@ -14,7 +15,7 @@ function getPhotoRequests({ photos, outputFormat }) {
     );
 }
 
-export const flowingLightFanTool = {
+export const flowingLightFanTool = defineTool({
     id: 'flowingLightFan',
     title: 'Flowing-Light Fan',
     groupId: 'colorAndTime',
@@ -31,4 +32,4 @@ export const flowingLightFanTool = {
     drawArtwork: drawFlowingLightFan,
     Controls: FlowingLightFanControls,
     Overlay: FanDragOverlay,
-};
+});

@@ -1,3 +1,4 @@
+import { defineTool } from '~/editor/defineTool';
 import { formatDisplayDate } from '~/global/dates';
 import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
@@ -17,7 +18,7 @@ function getPhotoFrame({ photos, selectedPhotoIndex }) {
     return tiles.find(tile => tile.photoIndex === selectedPhotoIndex);
 }
 
-export const glassArchiveTool = {
+export const glassArchiveTool = defineTool({
     id: 'glassArchive',
     title: 'Glass Archive',
     groupId: 'colorAndTime',
@@ -34,4 +35,4 @@ export const glassArchiveTool = {
     getPhotoFrame,
     drawArtwork: drawGlassArchive,
     Controls: GlassArchiveControls,
-};
+});

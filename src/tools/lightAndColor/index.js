@@ -1,10 +1,11 @@
+import { defineTool } from '~/editor/defineTool';
 import { getSourceSize } from '~/graphics/outputFormats';
 
 import { drawLightAndColor } from './drawLightAndColor';
 import LightAndColorControls from './LightAndColorControls';
 import { createNeutralCurve } from './toneCurve';
 
-export const lightAndColorTool = {
+export const lightAndColorTool = defineTool({
     id: 'lightAndColor',
     title: 'Light & Colour',
     groupId: 'colorAndTime',
@@ -22,4 +23,4 @@ export const lightAndColorTool = {
     getOutputSize: getSourceSize,
     drawArtwork: drawLightAndColor,
     Controls: LightAndColorControls,
-};
+});

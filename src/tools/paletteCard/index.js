@@ -1,7 +1,9 @@
+import { defineTool } from '~/editor/defineTool';
+
 import { drawPaletteCard, getPaletteCardLayout, PALETTE_CARD_STYLES } from './drawPaletteCard';
 import PaletteCardControls from './PaletteCardControls';
 
-export const paletteCardTool = {
+export const paletteCardTool = defineTool({
     id: 'paletteCard',
     title: 'Palette Card',
     groupId: 'colorAndTime',
@@ -15,4 +17,4 @@ export const paletteCardTool = {
     getPhotoFrame: context => ({ photoIndex: 0, rect: getPaletteCardLayout(context).photoRect }),
     drawArtwork: drawPaletteCard,
     Controls: PaletteCardControls,
-};
+});

@@ -1,10 +1,11 @@
+import { defineTool } from '~/editor/defineTool';
 import { formatIsoDate } from '~/global/dates';
 
 import { drawPhotoTicket, getTicketOutputSize, getTicketPhotoFrame, TICKET_STYLES } from './drawPhotoTicket';
 import PhotoTicketControls from './PhotoTicketControls';
 import { createTicketRecords, deriveTicketParams, findSigningError } from './ticketIssuing';
 
-export const photoTicketTool = {
+export const photoTicketTool = defineTool({
     id: 'photoTicket',
     title: 'Photo Ticket',
     groupId: 'ticketsAndPost',
@@ -25,4 +26,4 @@ export const photoTicketTool = {
     getPhotoFrame: getTicketPhotoFrame,
     drawArtwork: drawPhotoTicket,
     Controls: PhotoTicketControls,
-};
+});

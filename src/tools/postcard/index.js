@@ -1,9 +1,11 @@
+import { defineTool } from '~/editor/defineTool';
+
 import { drawPostcard, getPostcardOutputSize, getPostcardPhotoFrame, POSTCARD_STYLES } from './drawPostcard';
 import PostcardControls from './PostcardControls';
 
 const SIDE_TITLES = ['Front', 'Back'];
 
-export const postcardTool = {
+export const postcardTool = defineTool({
     id: 'postcard',
     title: 'Postcard',
     groupId: 'ticketsAndPost',
@@ -24,4 +26,4 @@ export const postcardTool = {
     getPhotoFrame: getPostcardPhotoFrame,
     drawArtwork: drawPostcard,
     Controls: PostcardControls,
-};
+});

@@ -1,4 +1,5 @@
 import { getSolarTermIndex } from '~/color/solarTerms';
+import { defineTool } from '~/editor/defineTool';
 import { formatIsoDate } from '~/global/dates';
 
 import { drawSolarTermColors } from './drawSolarTermColors';
@@ -14,7 +15,7 @@ function getPhotoFrame({ photos }) {
     return photos.length > 0 ? { photoIndex: 0, rect: getSolarTermLayout({ photos }).pictureRect } : null;
 }
 
-export const solarTermColorsTool = {
+export const solarTermColorsTool = defineTool({
     id: 'solarTermColors',
     title: 'Solar-Term Colours',
     groupId: 'colorAndTime',
@@ -26,4 +27,4 @@ export const solarTermColorsTool = {
     getPhotoFrame,
     drawArtwork: drawSolarTermColors,
     Controls: SolarTermControls,
-};
+});

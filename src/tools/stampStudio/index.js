@@ -1,3 +1,4 @@
+import { defineTool } from '~/editor/defineTool';
 import { formatIsoDate } from '~/global/dates';
 import { getPhotoLightness } from '~/graphics/photoColors';
 import { STAMP_RECORD } from '~/storage/stampRecord';
@@ -21,7 +22,7 @@ function createStampRecords({ creation, params }) {
     return [{ recordType: STAMP_RECORD, record }];
 }
 
-export const stampStudioTool = {
+export const stampStudioTool = defineTool({
     id: 'stampStudio',
     title: 'Stamp Studio',
     groupId: 'ticketsAndPost',
@@ -53,4 +54,4 @@ export const stampStudioTool = {
     getPhotoFrame: getStampPhotoFrame,
     drawArtwork: drawStampStudio,
     Controls: StampStudioControls,
-};
+});

@@ -1,3 +1,4 @@
+import { defineTool } from '~/editor/defineTool';
 import { getLongEdge } from '~/graphics/geometry';
 
 import { drawTicketReveal, REVEAL_STYLES } from './drawTicketReveal';
@@ -6,7 +7,7 @@ import { getRevealFrameDelaysMs, POSTER_PROGRESS } from './revealTimeline';
 import ScratchOverlay from './ScratchOverlay';
 import TicketRevealControls from './TicketRevealControls';
 
-export const ticketRevealTool = {
+export const ticketRevealTool = defineTool({
     id: 'ticketReveal',
     title: 'Ticket Reveal',
     groupId: 'ticketsAndPost',
@@ -25,4 +26,4 @@ export const ticketRevealTool = {
     drawArtwork: drawTicketReveal,
     Controls: TicketRevealControls,
     Overlay: ScratchOverlay,
-};
+});

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { defineTool } from '~/editor/defineTool';
 import { PAGE_SIZES } from '~/graphics/outputFormats';
 
 import { getOption } from '../getOption';
@@ -38,7 +39,7 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         return { photoIndex, rect: getStyle(context).getPhotoFrameRect(getOutputSize(context), photo) };
     }
 
-    return {
+    return defineTool({
         ...toolFields,
         groupId: 'colorAndTime',
         photoCount: { min: 1, max: MONTH_INDICES.length },
@@ -53,5 +54,5 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         drawArtwork: (canvas, context) =>
             getStyle(context).drawMonthPage(canvas, getCalendarPage(context), context.outputSize),
         Controls: CalendarControls,
-    };
+    });
 }
