@@ -9,7 +9,7 @@ import { formatPercent } from '~/editor/controls/valueFormats';
 import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
 import { getOption } from '~/tools/shared/getOption';
 
-import { selectBrushRadius, selectShape, SHAPES } from './drawingTools';
+import { DRAG_MODES, selectBrushRadius, selectDragMode } from './drawingTools';
 import { MAX_BLOCK_SIZE_PX, MIN_BLOCK_SIZE_PX, MOSAIC_STYLES } from './mosaicOptions';
 import { createRegionActions, selectSelectedRegion } from './regionActions';
 import { createRectangle } from './regions';
@@ -20,18 +20,18 @@ const CENTER_RECTANGLE = createRectangle({ x: 0.35, y: 0.35 }, { x: 0.65, y: 0.6
 function CoverControls() {
     const { session } = useEditor();
     const { addRegion, deleteSelectedRegion } = createRegionActions(session);
-    const shape = useEditorState(selectShape);
+    const dragMode = useEditorState(selectDragMode);
     const hasSelection = useEditorState(state => Boolean(selectSelectedRegion(state)));
 
     return (
         <>
             <ChoiceControl
-                label="Shape"
-                options={SHAPES}
-                selectValue={selectShape}
-                onChange={id => session.updateView({ shape: id, selectedRegionIndex: null })}
+                label="Tool"
+                options={DRAG_MODES}
+                selectValue={selectDragMode}
+                onChange={id => session.updateView({ dragMode: id })}
             />
-            {shape === 'brush' && !hasSelection ? (
+            {dragMode === 'brush' ? (
                 <SliderControl
                     label="Brush size"
                     min={0.005}
@@ -52,7 +52,13 @@ function CoverControls() {
                     />
                 </ControlRow>
             )}
-            <ControlHint text={hasSelection ? 'Drag the area to move it.' : 'Drag to cover. Tap an area to select it.'} />
+            <ControlHint
+                text={
+                    dragMode === 'move'
+                        ? 'Drag an area to move it, or a corner to resize it.'
+                        : 'Drag to cover. Tap an area to select it.'
+                }
+            />
         </>
     );
 }

@@ -8,6 +8,7 @@ import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { RADII } from '~/global/theme';
 import { createSquare, listCorners } from '~/graphics/geometry';
 
+import { selectDragMode } from './drawingTools';
 import { selectSelectedRegion } from './regionActions';
 import { handleRegionTap, startRegionDrag } from './regionGestures';
 import { getRegionBounds } from './regions';
@@ -18,6 +19,7 @@ const HANDLE_RADIUS_PT = 6;
 export default function PrivacyMosaicOverlay({ artworkRect }) {
     const { session } = useEditor();
     const region = useEditorState(selectSelectedRegion);
+    const dragMode = useEditorState(selectDragMode);
     const dragHandlerRef = useRef(null);
 
     useCanvasGestures({
@@ -32,7 +34,7 @@ export default function PrivacyMosaicOverlay({ artworkRect }) {
         return null;
     }
     const rect = convertToCanvasRect(artworkRect, getRegionBounds(region, artworkRect));
-    const handleCenters = region.shape === 'rectangle' ? listCorners(rect) : [];
+    const handleCenters = dragMode === 'move' && region.shape === 'rectangle' ? listCorners(rect) : [];
 
     return (
         <>

@@ -1,10 +1,10 @@
-import { BlendMode } from '@shopify/react-native-skia';
-
 import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createPaint } from '~/graphics/paint';
 import { getCachedImage, renderImage, renderShaderImage } from '~/graphics/passes';
 import { createPixelShader, createShader } from '~/graphics/shaders';
+
+import { subtractRects } from './subtractRects';
 
 // Samples this far apart skip a block's outermost pixels, into which JPEG blends the neighbouring block's colour.
 const SECURE_SAMPLE_SPACING_PX = 4;
@@ -99,9 +99,8 @@ export function renderClassicBlocks(mosaic) {
 export function renderSecureBlocks(mosaic) {
     const averages = renderBlockAverages(mosaic, SECURE_SAMPLE_SPACING_PX);
     const uncoveredBlocks = renderImage(mosaic.gridSize, canvas => {
-        const erasePaint = createPaint({ blendMode: BlendMode.Clear });
-        canvas.drawImage(averages, 0, 0);
-        mosaic.coveredRuns.forEach(run => canvas.drawRect(run, erasePaint));
+        const paint = createPaint({ shader: createPixelShader(averages) });
+        subtractRects(mosaic.gridSize, mosaic.coveredRuns).forEach(rect => canvas.drawRect(rect, paint));
     });
     return renderShaderImage(mosaic.gridSize, createShader(SURROUNDINGS_SKSL, {}, [createPixelShader(uncoveredBlocks)]));
 }

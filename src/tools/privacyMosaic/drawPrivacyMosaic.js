@@ -1,10 +1,11 @@
 import { insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
-import { drawSourcePhoto } from '~/graphics/photoPlacement';
+import { createSourceShader } from '~/graphics/photoPlacement';
 import { createPixelShader } from '~/graphics/shaders';
 
 import { renderClassicBlocks, renderSecureBlocks } from './blockColors';
 import { getGridSize, listCoveredRuns } from './coveredBlocks';
+import { subtractRects } from './subtractRects';
 
 const SOLID_COLOR = '#161413';
 // A JPEG decoder blends each tile's colour into the next tile's first pixel.
@@ -18,17 +19,37 @@ function createFillPaint(styleId, mosaic) {
     return createPaint({ shader: createPixelShader(blocks) });
 }
 
-/** Draws the photo with its regions hidden. All regions form one cover, so none takes colours from under another. */
+function fillRects(canvas, rects, paint) {
+    // Anti-aliased edges would leave a seam between adjacent rectangles.
+    paint.setAntiAlias(false);
+    rects.forEach(rect => canvas.drawRect(rect, paint));
+}
+
+function convertToPixelRect({ x, y, width, height }, blockSizePx) {
+    const rect = { x: x * blockSizePx, y: y * blockSizePx, width: width * blockSizePx, height: height * blockSizePx };
+    return insetRect(rect, -COLOR_BLEED_PX);
+}
+
+/**
+ * Draws the photo with its regions hidden. All regions form one cover, so none takes colours from under another. Skia
+ * skips a failed GPU operation without an error, so the photo is drawn around the cover and never under it.
+ */
 export function drawPrivacyMosaic(canvas, { photos: [photo], params: { styleId, blockSizePx, regions }, outputSize }) {
     const grid = { photo, outputSize, blockSizePx, gridSize: getGridSize(outputSize, blockSizePx) };
     const coveredRuns = listCoveredRuns(regions, grid);
-    const paint = createFillPaint(styleId, { ...grid, coveredRuns });
-    // An anti-aliased seam between two rows of blocks would let the photo through.
-    paint.setAntiAlias(false);
+    const coveredRects = coveredRuns.map(run => convertToPixelRect(run, blockSizePx));
 
-    drawSourcePhoto(canvas, photo, outputSize);
+    fillRects(
+        canvas,
+        subtractRects(outputSize, coveredRects),
+        createPaint({ shader: createSourceShader(photo, outputSize) }),
+    );
     canvas.save();
     canvas.scale(blockSizePx, blockSizePx);
-    coveredRuns.forEach(run => canvas.drawRect(insetRect(run, -COLOR_BLEED_PX / blockSizePx), paint));
+    fillRects(
+        canvas,
+        coveredRuns.map(run => insetRect(run, -COLOR_BLEED_PX / blockSizePx)),
+        createFillPaint(styleId, { ...grid, coveredRuns }),
+    );
     canvas.restore();
 }

@@ -1,6 +1,6 @@
 import { getLongEdge, insetRect, listCorners } from '~/graphics/geometry';
 
-import { selectBrushRadius, selectShape } from './drawingTools';
+import { selectBrushRadius, selectDragMode } from './drawingTools';
 import { createRegionActions, selectSelectedRegion } from './regionActions';
 import { createRectangle, getPointBounds, getRegionBounds, moveRegion } from './regions';
 
@@ -38,47 +38,58 @@ function findAnchorCorner(rectangle, point, displaySize) {
 
 function extendStroke(stroke, point, displaySize) {
     const minDistance = (stroke.radius * getLongEdge(displaySize)) / STROKE_POINTS_PER_RADIUS;
-    const isFarEnough = getScreenDistance(stroke.points.at(-1), point, displaySize) >= minDistance;
-    return isFarEnough ? { ...stroke, points: [...stroke.points, point] } : stroke;
+    const hasMinDistance = getScreenDistance(stroke.points.at(-1), point, displaySize) >= minDistance;
+    return hasMinDistance ? { ...stroke, points: [...stroke.points, point] } : stroke;
 }
 
 function createStroke(state, point) {
     return { shape: 'brush', radius: selectBrushRadius(state), points: [point] };
 }
 
-/** Starts to resize or move the selected region, or to draw a new one. Returns the handler of later points. */
-export function startRegionDrag(session, startPoint, displaySize) {
-    const { addRegion, updateRegion, updateSelectedRegion } = createRegionActions(session);
-    const state = session.getState();
-    const region = selectSelectedRegion(state);
-    const anchorCorner = region?.shape === 'rectangle' && findAnchorCorner(region, startPoint, displaySize);
+function findRegionIndex(regions, point, displaySize) {
+    return regions.findLastIndex(region => isOnRegion(region, point, displaySize));
+}
+
+function startMove(session, startPoint, displaySize) {
+    const { selectRegion, updateSelectedRegion } = createRegionActions(session);
+    const selectedRegion = selectSelectedRegion(session.getState());
+    const anchorCorner = selectedRegion?.shape === 'rectangle' && findAnchorCorner(selectedRegion, startPoint, displaySize);
 
     if (anchorCorner) {
         return point => updateSelectedRegion(() => createRectangle(anchorCorner, point));
     }
-    if (region && isOnRegion(region, startPoint, displaySize)) {
-        return point =>
-            updateSelectedRegion(() => moveRegion(region, { x: point.x - startPoint.x, y: point.y - startPoint.y }));
+    if (!selectedRegion || !isOnRegion(selectedRegion, startPoint, displaySize)) {
+        selectRegion(findRegionIndex(session.getState().params.regions, startPoint, displaySize));
     }
-    if (selectShape(state) === 'brush') {
+    const region = selectSelectedRegion(session.getState());
+    return point =>
+        region && updateSelectedRegion(() => moveRegion(region, { x: point.x - startPoint.x, y: point.y - startPoint.y }));
+}
+
+/** Starts to draw a region or, in the 'move' mode, to move or resize one. Returns the handler of later points. */
+export function startRegionDrag(session, startPoint, displaySize) {
+    const { addRegion, updateRegion } = createRegionActions(session);
+    const state = session.getState();
+
+    if (selectDragMode(state) === 'move') {
+        return startMove(session, startPoint, displaySize);
+    }
+    if (selectDragMode(state) === 'brush') {
         const strokeIndex = addRegion(createStroke(state, startPoint));
         return point => updateRegion(strokeIndex, stroke => extendStroke(stroke, point, displaySize));
     }
-    addRegion(createRectangle(startPoint, startPoint));
-    return point => updateSelectedRegion(() => createRectangle(startPoint, point));
+    const regionIndex = addRegion(createRectangle(startPoint, startPoint));
+    return point => updateRegion(regionIndex, () => createRectangle(startPoint, point));
 }
 
-/** Selects the topmost region at `point`. Elsewhere it clears the selection, or paints a dot when there is none. */
+/** Paints a dot with the brush. In the other modes it selects the topmost region at `point`, or none. */
 export function handleRegionTap(session, point, displaySize) {
     const { addRegion, selectRegion } = createRegionActions(session);
     const state = session.getState();
-    const regionIndex = state.params.regions.findLastIndex(region => isOnRegion(region, point, displaySize));
 
-    if (regionIndex !== -1) {
-        selectRegion(regionIndex);
-    } else if (selectShape(state) === 'brush' && !selectSelectedRegion(state)) {
+    if (selectDragMode(state) === 'brush') {
         addRegion(createStroke(state, point));
     } else {
-        selectRegion(null);
+        selectRegion(findRegionIndex(state.params.regions, point, displaySize));
     }
 }

@@ -46,16 +46,40 @@ describe('regions', () => {
         expect(listRegionBounds()).toEqual([[0.2, 0.2, 0.3, 0.3]]);
     });
 
-    test('a drag on the selected region moves it, no further than the edge', async () => {
+    test.each([
+        ['a corner of', CENTER],
+        ['the middle of', { x: 0.35, y: 0.35 }],
+    ])('a drag from %s the last rectangle draws another and leaves it unchanged', async (_, startPoint) => {
         await openWithRectangle();
+
+        await dragOnCanvas(startPoint, { x: 0.3, y: 0.6 });
+
+        expect(listRegionBounds()).toEqual([[0.2, 0.2, 0.3, 0.3], expect.anything()]);
+    });
+
+    test('a tap and a drag inside a stroke paint and leave the stroke unchanged', async () => {
+        const { user } = await openTool(privacyMosaicTool);
+        await pressControl(user, 'Brush', 'radio');
+        await dragOnCanvas(TOP_LEFT, CENTER);
+
+        await tapCanvas({ x: 0.35, y: 0.35 });
+        await dragOnCanvas({ x: 0.35, y: 0.35 }, { x: 0.8, y: 0.8 });
+
+        expect(listRegionBounds()).toEqual([[0.2, 0.2, 0.3, 0.3], expect.anything(), expect.anything()]);
+    });
+
+    test('Move drags a region, no further than the edge', async () => {
+        const { user } = await openWithRectangle();
+        await pressControl(user, 'Move', 'radio');
 
         await dragOnCanvas({ x: 0.35, y: 0.35 }, { x: 0.45, y: 1 });
 
         expect(listRegionBounds()).toEqual([[0.3, 0.7, 0.3, 0.3]]);
     });
 
-    test('a drag on a handle resizes the rectangle', async () => {
-        await openWithRectangle();
+    test('Move resizes a rectangle by a handle', async () => {
+        const { user } = await openWithRectangle();
+        await pressControl(user, 'Move', 'radio');
 
         await dragOnCanvas(CENTER, { x: 0.8, y: 0.6 });
 
@@ -67,6 +91,7 @@ describe('regions', () => {
         await pressControl(user, 'Brush', 'radio');
         await dragOnCanvas({ x: 0.7, y: 0.8 }, { x: 0.9, y: 0.8 });
 
+        await pressControl(user, 'Move', 'radio');
         await tapCanvas({ x: 0.3, y: 0.3 });
         await pressControl(user, 'Delete area');
 

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { createRandom } from '~/graphics/createRandom';
 import { exportArtwork } from '~/graphics/exportArtwork';
+import { getGraphicsService } from '~/graphics/graphicsService';
 import { importPhoto } from '~/media/importPhoto';
 
 import { privacyMosaicTool } from '..';
@@ -40,6 +41,25 @@ function renderMosaic(photo, params) {
 function isSecretHidden(isSecret, params) {
     const [first, second] = ['1234', '9876'].map(seed => renderMosaic(createSecretPhoto(seed, isSecret), params));
     return Buffer.from(first.data).equals(Buffer.from(second.data));
+}
+
+// Renders as Skia does after a GPU failure: the draw call at `skippedIndex` has no effect and reports no error.
+function renderWithSkippedDraw(photo, params, skippedIndex) {
+    const graphics = getGraphicsService();
+    const { createSurface } = graphics;
+    let drawCount = 0;
+    const canvasHandler = {
+        get: (canvas, name) =>
+            name.startsWith('draw') && drawCount++ === skippedIndex ? () => {} : canvas[name].bind(canvas),
+    };
+    const surfaceSpy = jest.spyOn(graphics, 'createSurface').mockImplementation((width, height) => {
+        const surface = createSurface(width, height);
+        const canvas = new Proxy(surface.getCanvas(), canvasHandler);
+        return Object.assign(surface, { getCanvas: () => canvas });
+    });
+    const pixels = renderMosaic(photo, params);
+    surfaceSpy.mockRestore();
+    return { bytes: Buffer.from(pixels.data), drawCount };
 }
 
 async function exportPhotoFile(bytes) {
@@ -89,6 +109,20 @@ describe('the output does not depend on the covered pixels', () => {
         const isSecret = (x, y) => Math.hypot(Math.max(26 - x, x - 104, 0), y - 49) < 12;
 
         expect(isSecretHidden(isSecret, { regions: [{ shape: 'brush', radius: 0.1, points }] })).toBe(true);
+    });
+
+    test.each(['secure', 'solid'])('when Skia skips any one draw call of the %s fill', styleId => {
+        const photos = ['1234', '9876'].map(seed => createSecretPhoto(seed, (x, y) => isInRect(SECRET_RECT, x, y)));
+        const params = { styleId, regions: [createRegion(SECRET_RECT)] };
+        const { drawCount } = renderWithSkippedDraw(photos[0], params, -1);
+
+        const leakingIndexes = [...Array(drawCount).keys()].filter(skippedIndex => {
+            const [first, second] = photos.map(photo => renderWithSkippedDraw(photo, params, skippedIndex).bytes);
+            return !first.equals(second);
+        });
+
+        expect(drawCount).toBeGreaterThan(1);
+        expect(leakingIndexes).toEqual([]);
     });
 
     test('when the photo has one pixel', () => {
