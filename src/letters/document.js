@@ -47,16 +47,40 @@ function parsePage(node) {
     return { type: 'doc', content: parseArray(node.content, 'content', parseParagraph) };
 }
 
+function parseOptionalString(value, fieldName) {
+    return value[fieldName] && { [fieldName]: parseString(value[fieldName], fieldName) };
+}
+
+// These fields need the link's key but no password.
+function parseEnvelopeFields(value) {
+    return {
+        envelopeId: parseString(value.envelopeId, 'envelopeId'),
+        paletteId: parseString(value.paletteId, 'paletteId'),
+        ...parseOptionalString(value, 'stationeryId'),
+        ...parseOptionalString(value, 'to'),
+        ...parseOptionalString(value, 'from'),
+        ...(value.canKeep === true && { canKeep: true }),
+    };
+}
+
 /** Returns the wire-format fields of `value` and nothing else, or throws the code 'invalid-document'. */
 export function parseLetterContent(value) {
     const pages = parseArray(value?.pages, 'pages', parsePage);
     assertValid(pages.length >= 1 && pages.length <= MAX_PAGE_COUNT, `1 to ${MAX_PAGE_COUNT} pages, not ${pages.length}`);
+    return { title: parseString(value.title, 'title'), pages, ...parseEnvelopeFields(value) };
+}
+
+/** Returns the wire-format fields of a letter with a password, or throws the code 'invalid-document'. */
+export function parseProtectedLetter(value) {
+    const { salt, nonce, ciphertext } = value.encryptedContent ?? {};
     return {
-        title: parseString(value.title, 'title'),
-        pages,
-        envelopeId: parseString(value.envelopeId, 'envelopeId'),
-        paletteId: parseString(value.paletteId, 'paletteId'),
-        ...(value.stationeryId && { stationeryId: parseString(value.stationeryId, 'stationeryId') }),
+        ...parseEnvelopeFields(value),
+        ...parseOptionalString(value, 'passwordHint'),
+        encryptedContent: {
+            salt: parseString(salt, 'salt'),
+            nonce: parseString(nonce, 'nonce'),
+            ciphertext: parseString(ciphertext, 'ciphertext'),
+        },
     };
 }
 

@@ -4,6 +4,8 @@ import { encodePlaintext, MAX_PLAINTEXT_SIZE_BYTES } from './cipher';
 import { isPageEmpty, MAX_PAGE_COUNT } from './document';
 
 export const MAX_TITLE_LENGTH = 80;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_PASSWORD_HINT_LENGTH = 80;
 
 /** Returns what the user must fix in `title`, or null. */
 export function findTitleError(title) {

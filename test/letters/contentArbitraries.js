@@ -23,6 +23,9 @@ export const letterContentArbitrary = fc.record(
         envelopeId: textArbitrary,
         paletteId: textArbitrary,
         stationeryId: textArbitrary,
+        to: textArbitrary,
+        from: textArbitrary,
+        canKeep: fc.constant(true),
     },
     { requiredKeys: ['title', 'pages', 'envelopeId', 'paletteId'] },
 );

@@ -6,9 +6,14 @@ import { createNodeCrypto } from '../services/createNodeCrypto';
 import { createLetterContent } from './contentFactories';
 
 /** Encrypts `content` as the account `ownerId` would, and returns `{ id, link, sharedLetter }`. Nothing is stored. */
-export async function prepareSharedLetter({ readerUrl, ownerId = 'sender', content = createLetterContent() }) {
+export async function prepareSharedLetter({
+    readerUrl,
+    ownerId = 'sender',
+    content = createLetterContent(),
+    encryptionOptions,
+}) {
     const crypto = createNodeCrypto();
-    const { shareKey, nonce, ciphertext } = await encryptLetter(crypto, content);
+    const { shareKey, nonce, ciphertext } = await encryptLetter(crypto, content, encryptionOptions);
     const id = await createSharedLetterId(crypto, { ownerId, nonce });
     const { envelopeId, paletteId } = content;
     return {
@@ -19,8 +24,12 @@ export async function prepareSharedLetter({ readerUrl, ownerId = 'sender', conte
 }
 
 /** Stores an encrypted letter on the in-memory server of `services`, and returns `{ id, link }`. */
-export async function publishLetter(services, { content, ...fieldOverrides } = {}) {
-    const { id, link, sharedLetter } = await prepareSharedLetter({ readerUrl: services.sharedLetters.readerUrl, content });
+export async function publishLetter(services, { content, encryptionOptions, ...fieldOverrides } = {}) {
+    const { id, link, sharedLetter } = await prepareSharedLetter({
+        readerUrl: services.sharedLetters.readerUrl,
+        content,
+        encryptionOptions,
+    });
     services.server.letters.set(id, { ...sharedLetter, ...fieldOverrides });
     return { id, link };
 }

@@ -18,8 +18,8 @@ export async function startReaderServer({ firestore, getAppLinkSettings }) {
     return {
         readerUrl,
         /** Stores an encrypted letter, and returns `{ id, link, sharedLetter, getOpenCount }`. */
-        async publishLetter({ content, ...fieldOverrides } = {}) {
-            const letter = await prepareSharedLetter({ readerUrl, content });
+        async publishLetter({ content, encryptionOptions, ...fieldOverrides } = {}) {
+            const letter = await prepareSharedLetter({ readerUrl, content, encryptionOptions });
             const reference = firestore.doc(`sharedLetters/${letter.id}`);
             await reference.set({ ...letter.sharedLetter, ...fieldOverrides });
             return { ...letter, getOpenCount: async () => (await reference.get()).get('openCount') };

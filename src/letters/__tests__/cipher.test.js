@@ -130,7 +130,16 @@ describe('decryptLetter', () => {
         }
     });
 
+    test('rejects a newer version with its own code', async () => {
+        const sharedLetter = encryptRawPlaintext(JSON.stringify({ ...VECTOR_CONTENT, version: 3 }));
+
+        await expect(decryptLetter(crypto, sharedLetter, VECTOR_LINK_KEY)).rejects.toMatchObject({
+            code: 'unsupported-version',
+        });
+    });
+
     test.each([
+        ['version 2 without encryptedContent', JSON.stringify({ ...VECTOR_CONTENT, version: 2, title: 'secret words' })],
         ['text that is not JSON', 'secret words'],
         ['JSON that is not a letter', JSON.stringify({ ...VECTOR_CONTENT, pages: ['secret words'] })],
         ['invalid UTF-8', Buffer.from(JSON.stringify(VECTOR_CONTENT), 'latin1')],

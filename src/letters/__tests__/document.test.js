@@ -62,7 +62,12 @@ describe('parseLetterContent', () => {
         expect(parseLetterContent(content).pages).toEqual([createPage(createParagraph(createText('Hello', 'highlight')))]);
     });
 
+    test.each([{ to: '' }, { from: null }, { canKeep: false }, { canKeep: 'true' }])('omits %j', fields => {
+        expect(parseLetterContent(createLetterContent(fields))).toStrictEqual(createLetterContent());
+    });
+
     test.each([
+        ['a name that is not a string', createLetterContent({ to: ['Anna'] })],
         ['no pages', createContentWithPageCount(0)],
         ['21 pages', createContentWithPageCount(21)],
         ['no title', createLetterContent({ title: undefined })],

@@ -54,7 +54,7 @@ export function createAirmailDesign(colors) {
         paperColor: AIRMAIL_COLORS.paper,
         getFlapDepth: createPointedFlap({ tipDepth: 122, shoulderDepth: 24, tipRadius: 30 }),
         createLinerPattern: LINER_PATTERNS.waves,
-        pocketShapes: [...border, { offset: [28, 187], shapes: label }, { offset: [308, 190], shapes: postmark }],
+        pocketShapes: [...border, { offset: [24, 134], shapes: label }, { offset: [314, 142], shapes: postmark }],
         flapShapes: border,
         seal: createWaxSeal({ center: [CENTER_X, 116], color: colors.seal, emblemPath: EMBLEMS.plane() }),
     };
@@ -78,7 +78,7 @@ export function createKraftDesign(colors) {
     const flapButton = createButton(68, colors.seal);
     const pocketButton = createButton(146, colors.seal);
     const stringPath =
-        'M169 70L191 144M191 70L169 144M167 70L168 144M193 72Q196 110 191 146C186 190 222 204 240 186S270 178 282 200';
+        'M169 70L191 144M191 70L169 144M167 70L168 144M193 72Q196 110 191 146C190 172 226 172 244 154S274 142 288 160';
     const string = [
         { offset: [0.6, 1.4], shapes: [{ d: stringPath, stroke: SHADE, strokeWidth: 2.8, opacity: 0.28 }] },
         { d: stringPath, stroke: KRAFT_COLORS.string, strokeWidth: 2 },
