@@ -2,7 +2,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { createAuthPersistence, createFirebaseClients } from '~/services/firebase/createFirebaseClients';
+import { createFirebaseClients } from '~/services/firebase/createFirebaseClients';
 import { createFirebaseServices } from '~/services/firebase/createFirebaseServices';
 
 import { createFakeBilling } from './billing/createFakeBilling';
@@ -13,32 +13,17 @@ const FIREBASE_OPTIONS = { apiKey: 'demo', projectId: PROJECT_ID, appId: 'demo' 
 
 let instanceCount = 0;
 
-// Auth puts the app's name in its storage key. Without the name, a later instance on the same store finds the session.
-function createSharedSessionStore(keyValueStore, appName) {
-    const removeAppName = key => key.replace(appName, '');
-
-    return {
-        getItem: key => keyValueStore.getItem(removeAppName(key)),
-        setItems: entries => keyValueStore.setItems(entries.map(([key, value]) => [removeAppName(key), value])),
-        removeItems: keys => keyValueStore.removeItems(keys.map(removeAppName)),
-    };
-}
-
 /**
  * Returns the backend services on the Firebase emulators, with fake billing and fake identity providers. Each call is
- * an independent device. The session is stored in `keyValueStore` unless `authPersistence` is given, as a browser must.
+ * an independent device. A browser passes `createPersistence`, because its build of Auth lacks React Native's.
  * `ports` overrides single emulator ports, for a proxy.
  */
-export function createEmulatorServices({ keyValueStore, authPersistence, host = LOOPBACK_HOST, ports }) {
+export function createEmulatorServices({ keyValueStore, secureStore, createPersistence, host = LOOPBACK_HOST, ports }) {
     const appName = `device-${++instanceCount}`;
     const emulatorPorts = { ...PORTS, ...ports };
 
-    function createClients() {
-        const clients = createFirebaseClients({
-            firebaseOptions: FIREBASE_OPTIONS,
-            appName,
-            authPersistence: authPersistence ?? createAuthPersistence(createSharedSessionStore(keyValueStore, appName)),
-        });
+    function createClients({ firebaseOptions, authStorage }) {
+        const clients = createFirebaseClients({ firebaseOptions, appName, authStorage, createPersistence });
         for (const auth of [clients.auth, clients.stagingAuth]) {
             connectAuthEmulator(auth, `http://${host}:${emulatorPorts.auth}`, { disableWarnings: true });
         }
@@ -49,7 +34,7 @@ export function createEmulatorServices({ keyValueStore, authPersistence, host = 
 
     const settings = { firebaseOptions: FIREBASE_OPTIONS, readerUrl: getReaderUrl(host) };
     return {
-        ...createFirebaseServices({ settings, keyValueStore, createClients }),
+        ...createFirebaseServices({ settings, keyValueStore, secureStore, createClients }),
         billing: createFakeBilling(),
         federatedSignIn: createFakeFederatedSignIn(),
     };

@@ -11,7 +11,7 @@ import { printLogToConsole } from './printLogToConsole';
 const deviceServices = createDeviceServices();
 const services = {
     ...deviceServices,
-    ...createEmulatorServices({ keyValueStore: deviceServices.keyValueStore, host: process.env.EXPO_PUBLIC_EMULATOR_HOST }),
+    ...createEmulatorServices({ ...deviceServices, host: process.env.EXPO_PUBLIC_EMULATOR_HOST }),
     graphics: createGraphics(),
     developerScreens: DEVELOPER_SCREENS,
 };

@@ -1,9 +1,8 @@
-import { browserLocalPersistence } from 'firebase/auth';
-
 import App from '../../App';
 import { createEmulatorServices } from '../createEmulatorServices';
 import { DEVELOPER_SCREENS } from '../deviceChecks/developerScreens';
 import { printLogToConsole } from '../printLogToConsole';
+import { createBrowserAuthPersistence } from './services/createBrowserAuthPersistence';
 import { createBrowserDeviceServices } from './services/createBrowserDeviceServices';
 import { createBrowserGraphics } from './services/createBrowserGraphics';
 
@@ -12,7 +11,7 @@ export async function createPreviewApp() {
     const deviceServices = await createBrowserDeviceServices();
     const services = {
         ...deviceServices,
-        ...createEmulatorServices({ keyValueStore: deviceServices.keyValueStore, authPersistence: browserLocalPersistence }),
+        ...createEmulatorServices({ ...deviceServices, createPersistence: createBrowserAuthPersistence }),
         graphics: createBrowserGraphics(),
         developerScreens: DEVELOPER_SCREENS,
     };

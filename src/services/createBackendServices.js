@@ -4,9 +4,9 @@ import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { readFirebaseSettings } from './firebase/readFirebaseSettings';
 
 /** Returns the services that reach Firebase, the app store and the identity providers of this build. */
-export function createBackendServices({ keyValueStore, crypto }) {
+export function createBackendServices({ keyValueStore, secureStore, crypto }) {
     return {
-        ...createFirebaseServices({ settings: readFirebaseSettings(), keyValueStore }),
+        ...createFirebaseServices({ settings: readFirebaseSettings(), keyValueStore, secureStore }),
         billing: createBilling(),
         federatedSignIn: createFederatedSignIn({ clientIds: readOAuthClientIds(), crypto }),
     };

@@ -1,4 +1,4 @@
-import { getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 
 import { AppError } from '~/errors/AppError';
 
@@ -14,5 +14,6 @@ export function createSecureStore() {
     return {
         getSecret: name => getItemAsync(name, OPTIONS).catch(throwUnavailable),
         setSecret: (name, value) => setItemAsync(name, value, OPTIONS).catch(throwUnavailable),
+        deleteSecret: name => deleteItemAsync(name, OPTIONS).catch(throwUnavailable),
     };
 }

@@ -15,6 +15,6 @@ export async function createEmulatorAccount() {
     if (!response.ok) {
         throw new Error(`accounts:signUp returned status ${response.status}`);
     }
-    const { localId } = await response.json();
-    return { uid: localId, providerId: 'password', ...login };
+    const { localId, refreshToken } = await response.json();
+    return { uid: localId, refreshToken, providerId: 'password', ...login };
 }

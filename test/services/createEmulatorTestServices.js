@@ -4,5 +4,5 @@ import { createTestServices } from './createTestServices';
 /** Creates the services of one test device whose backend is the Firebase emulators. `ports` redirects single emulators. */
 export function createEmulatorTestServices({ ports } = {}) {
     const services = createTestServices();
-    return { ...services, ...createEmulatorServices({ keyValueStore: services.keyValueStore, ports }) };
+    return { ...services, ...createEmulatorServices({ ...services, ports }) };
 }

@@ -2,6 +2,7 @@ import { assertEqual, assertRejects } from '../assertions';
 
 const CHECK_NAME = 'deviceCheck';
 const LARGE_FILE_SIZE_BYTES = 8_000_000;
+const MAX_SECRET_SIZE_BYTES = 2048;
 
 // Together these exceed Android's default database size of 6 MB.
 const LARGE_RECORD_COUNT = 8;
@@ -20,9 +21,11 @@ async function checkLargeRecords({ keyValueStore }) {
 }
 
 async function checkSecret({ secureStore, crypto }) {
-    const secret = crypto.createUuid();
+    const secret = crypto.createUuid().padEnd(MAX_SECRET_SIZE_BYTES, '0');
     await secureStore.setSecret(CHECK_NAME, secret);
     assertEqual('secret', await secureStore.getSecret(CHECK_NAME), secret);
+    await secureStore.deleteSecret(CHECK_NAME);
+    assertEqual('deleted secret', await secureStore.getSecret(CHECK_NAME), null);
 }
 
 async function checkFileStore(store, crypto) {

@@ -15,7 +15,11 @@ import { createBrowserVideo } from './createBrowserVideo';
 
 function createBrowserSecureStore() {
     const store = createBrowserKeyValueStore('deckle-secret/');
-    return { getSecret: store.getItem, setSecret: (name, value) => store.setItems([[name, value]]) };
+    return {
+        getSecret: store.getItem,
+        setSecret: (name, value) => store.setItems([[name, value]]),
+        deleteSecret: name => store.removeItems([name]),
+    };
 }
 
 function createBrowserPhotoLibrary() {

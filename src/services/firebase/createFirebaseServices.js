@@ -1,8 +1,8 @@
 import { AppError } from '~/errors/AppError';
 
-import { createUserCache } from './createUserCache';
+import { createSessionStore } from './createSessionStore';
 
-const AUTH_METHODS = ['signIn', 'signUp', 'signOut', 'sendPasswordReset', 'reauthenticate', 'revokeAppleAuthorization'];
+const AUTH_METHODS = ['signIn', 'signUp', 'sendPasswordReset', 'reauthenticate', 'revokeAppleAuthorization'];
 const ACCOUNT_FUNCTION_METHODS = ['getEntitlement', 'verifyPurchase', 'deleteAccount'];
 const SHARED_LETTER_METHODS = [
     'createSharedLetter',
@@ -12,15 +12,10 @@ const SHARED_LETTER_METHODS = [
     'recordLetterOpen',
 ];
 
-function createProjectClients({ settings, keyValueStore }) {
-    const { createAuthPersistence, createFirebaseClients } = require('./createFirebaseClients');
+function createProjectClients({ firebaseOptions, authStorage }) {
+    const { createFirebaseClients } = require('./createFirebaseClients');
 
-    const { firebaseOptions } = settings;
-    return createFirebaseClients({
-        firebaseOptions,
-        appName: 'deckle',
-        authPersistence: createAuthPersistence(keyValueStore),
-    });
+    return createFirebaseClients({ firebaseOptions, appName: 'deckle', authStorage });
 }
 
 function createSdkServices({ auth, stagingAuth, firestore, functions }, { readerUrl, onUserChanged }) {
@@ -39,29 +34,37 @@ function createSdkServices({ auth, stagingAuth, firestore, functions }, { reader
  * Returns `{ auth, accountFunctions, sharedLetters }`. The SDK is required by the first call that needs the server,
  * so launch evaluates none of it. With null `settings` those calls reject with the code 'not-configured'.
  */
-export function createFirebaseServices({ settings, keyValueStore, createClients = createProjectClients }) {
-    const userCache = createUserCache(keyValueStore);
+export function createFirebaseServices({ settings, keyValueStore, secureStore, createClients = createProjectClients }) {
+    const sessionStore = createSessionStore({ keyValueStore, secureStore, apiKey: settings?.firebaseOptions.apiKey });
     let sdkServices;
 
-    function getSdkServices() {
+    async function getSdkServices() {
         if (!settings) {
             throw new AppError('not-configured', 'an EXPO_PUBLIC_FIREBASE_* variable or EXPO_PUBLIC_READER_URL is not set');
         }
-        sdkServices ??= createSdkServices(createClients({ settings, keyValueStore }), {
-            readerUrl: settings.readerUrl,
-            onUserChanged: userCache.setUser,
+        // Auth discards a session that it cannot read, so it does not start while the phone is locked.
+        await sessionStore.loadSession();
+
+        const { firebaseOptions, readerUrl } = settings;
+        sdkServices ??= createSdkServices(createClients({ firebaseOptions, authStorage: sessionStore.authStorage }), {
+            readerUrl,
+            onUserChanged: sessionStore.setUser,
         });
         return sdkServices;
     }
 
     function createLazyMethods(serviceName, methodNames) {
         return Object.fromEntries(
-            methodNames.map(name => [name, async (...args) => getSdkServices()[serviceName][name](...args)]),
+            methodNames.map(name => [name, async (...args) => (await getSdkServices())[serviceName][name](...args)]),
         );
     }
 
     return {
-        auth: { ...createLazyMethods('auth', AUTH_METHODS), subscribeToUser: userCache.addListener },
+        auth: {
+            ...createLazyMethods('auth', AUTH_METHODS),
+            signOut: () => (sdkServices ? sdkServices.auth.signOut() : sessionStore.setUser(null)),
+            subscribeToUser: sessionStore.subscribeToUser,
+        },
         accountFunctions: createLazyMethods('accountFunctions', ACCOUNT_FUNCTION_METHODS),
         sharedLetters: {
             ...createLazyMethods('sharedLetters', SHARED_LETTER_METHODS),

@@ -84,7 +84,7 @@ test('PRO works offline after a restart, without a request', async () => {
     services.connectivity.setOnline(false);
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
-    const { user } = await restartApp({ ...services, ...createEmulatorServices({ keyValueStore: services.keyValueStore }) });
+    const { user } = await restartApp({ ...services, ...createEmulatorServices(services) });
     await pressControl(user, 'Settings');
 
     expect(await screen.findByRole('button', { name: 'PRO is unlocked' })).toBeOnTheScreen();

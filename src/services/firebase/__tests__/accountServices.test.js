@@ -4,8 +4,10 @@ import { getApps } from 'firebase/app';
 import { createEmulatorServices } from '../../../../dev/createEmulatorServices';
 import { createFakeFederatedSignIn } from '../../../../dev/createFakeFederatedSignIn';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../../dev/localConfig';
+import version1Entries from '../../../../test/fixtures/version1/session.json';
 import { createEmulatorAccount } from '../../../../test/services/createEmulatorAccount';
 import { createMemoryKeyValueStore } from '../../../../test/services/createMemoryKeyValueStore';
+import { createMemorySecureStore } from '../../../../test/services/createMemorySecureStore';
 import { createFirebaseServices } from '../createFirebaseServices';
 import { revokeAppleAuthorization } from '../revokeAppleAuthorization';
 
@@ -14,8 +16,12 @@ afterEach(() => {
     jest.useRealTimers();
 });
 
-function createDevice(keyValueStore = createMemoryKeyValueStore()) {
-    return { keyValueStore, ...createEmulatorServices({ keyValueStore }) };
+function createStores() {
+    return { keyValueStore: createMemoryKeyValueStore(), secureStore: createMemorySecureStore() };
+}
+
+function createDevice(stores = createStores()) {
+    return { stores, ...createEmulatorServices(stores) };
 }
 
 async function createSignedInDevice() {
@@ -44,36 +50,69 @@ describe('launch', () => {
     });
 
     test('reports the signed-in user without a connection', async () => {
-        const { account, keyValueStore } = await createSignedInDevice();
+        const { account, stores } = await createSignedInDevice();
         disconnectNetwork();
 
-        const user = await getCurrentUser(createDevice(keyValueStore).auth);
+        const user = await getCurrentUser(createDevice(stores).auth);
 
         expect(user).toEqual({ uid: account.uid, email: account.email, providerIds: ['password'] });
     });
 
     test('restores a session that the rules and the functions accept', async () => {
-        const { account, keyValueStore } = await createSignedInDevice();
+        const { account, stores } = await createSignedInDevice();
 
-        expect(await createDevice(keyValueStore).accountFunctions.getEntitlement(account.uid)).toBeNull();
-        expect(await createDevice(keyValueStore).accountFunctions.verifyPurchase(null)).toMatchObject({ entitlement: null });
+        expect(await createDevice(stores).accountFunctions.getEntitlement(account.uid)).toBeNull();
+        expect(await createDevice(stores).accountFunctions.verifyPurchase(null)).toMatchObject({ entitlement: null });
     });
 
     test('restores no session after a sign-out', async () => {
-        const { account, auth, keyValueStore } = await createSignedInDevice();
+        const { account, auth, stores } = await createSignedInDevice();
         await auth.signOut();
 
-        const restartedDevice = createDevice(keyValueStore);
+        const restartedDevice = createDevice(stores);
 
         expect(await getCurrentUser(restartedDevice.auth)).toBeNull();
         await expect(restartedDevice.accountFunctions.getEntitlement(account.uid)).rejects.toThrow('permission-denied');
     });
 
-    test("without settings rejects server calls as 'not-configured'", async () => {
-        const { auth, sharedLetters } = createFirebaseServices({
-            settings: null,
-            keyValueStore: createMemoryKeyValueStore(),
+    test('restores a version 1 session that the rules accept', async () => {
+        const { uid, refreshToken } = await createEmulatorAccount();
+        const stores = createStores();
+        const encodeForAccount = value =>
+            JSON.stringify(value)
+                .replace(version1Entries.signedInUser.uid, uid)
+                .replace('fixture-refresh-token', refreshToken);
+        await stores.keyValueStore.setItems(
+            Object.entries(version1Entries).map(([key, value]) => [key, encodeForAccount(value)]),
+        );
+
+        expect(await createDevice(stores).accountFunctions.getEntitlement(uid)).toBeNull();
+        expect(await stores.keyValueStore.listKeys()).toEqual(['signedInUser']);
+    });
+
+    test('on a locked phone refuses a server call and keeps the session', async () => {
+        const { account, stores } = await createSignedInDevice();
+        const { accountFunctions } = createDevice(stores);
+        stores.secureStore.setLocked(true);
+        await expect(accountFunctions.getEntitlement(account.uid)).rejects.toMatchObject({
+            code: 'secure-store-unavailable',
         });
+
+        stores.secureStore.setLocked(false);
+
+        expect(await accountFunctions.getEntitlement(account.uid)).toBeNull();
+    });
+
+    test('from a copy of the key-value store cannot act as the account', async () => {
+        const { account, stores } = await createSignedInDevice();
+
+        const { accountFunctions } = createDevice({ ...createStores(), keyValueStore: stores.keyValueStore });
+
+        await expect(accountFunctions.getEntitlement(account.uid)).rejects.toThrow('permission-denied');
+    });
+
+    test("without settings rejects server calls as 'not-configured'", async () => {
+        const { auth, sharedLetters } = createFirebaseServices({ settings: null, ...createStores() });
 
         await expect(auth.signUp({})).rejects.toMatchObject({ code: 'not-configured' });
         await expect(sharedLetters.getSharedLetter('id')).rejects.toMatchObject({ code: 'not-configured' });
@@ -111,14 +150,14 @@ describe('sign-in', () => {
     });
 
     test('that is aborted before its reply starts no session', async () => {
-        const { auth, keyValueStore } = createDevice();
+        const { auth, stores } = createDevice();
         const abortController = new AbortController();
         const request = auth.signIn(await createEmulatorAccount(), abortController.signal);
 
         abortController.abort();
 
         await expect(request).rejects.toMatchObject({ code: 'cancelled' });
-        expect(await keyValueStore.listKeys()).toEqual([]);
+        expect([await stores.keyValueStore.listKeys(), stores.secureStore.secrets.size]).toEqual([[], 0]);
     });
 
     test('that is aborted while its session is stored is undone', async () => {
@@ -134,9 +173,9 @@ describe('sign-in', () => {
 });
 
 test('a launch on a full disk keeps the session', async () => {
-    const { account, keyValueStore } = await createSignedInDevice();
-    keyValueStore.setDiskFull(true);
-    const { auth, accountFunctions } = createDevice(keyValueStore);
+    const { account, stores } = await createSignedInDevice();
+    stores.keyValueStore.setDiskFull(true);
+    const { auth, accountFunctions } = createDevice(stores);
 
     await accountFunctions.getEntitlement(account.uid);
 

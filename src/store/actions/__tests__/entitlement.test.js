@@ -8,6 +8,7 @@ import { createEmulatorAccount } from '../../../../test/services/createEmulatorA
 import { createFakeConnectivity } from '../../../../test/services/createFakeConnectivity';
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
 import { createMemoryKeyValueStore } from '../../../../test/services/createMemoryKeyValueStore';
+import { createMemorySecureStore } from '../../../../test/services/createMemorySecureStore';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { killAtCall } from '../../../../test/services/interceptCalls';
 import { buyPro, loadEntitlement, restorePro, syncEntitlement } from '../entitlement';
@@ -25,7 +26,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function createDevice({ account, billing } = {}) {
     const keyValueStore = createMemoryKeyValueStore();
-    const backend = createEmulatorServices({ keyValueStore });
+    const backend = createEmulatorServices({ keyValueStore, secureStore: createMemorySecureStore() });
     const deviceAccount = account ?? (await createEmulatorAccount());
     const user = await backend.auth.signIn(deviceAccount);
     const services = {
