@@ -1,4 +1,5 @@
 export const ORIGIN = { x: 0, y: 0 };
+export const UNIT_RECT = { ...ORIGIN, width: 1, height: 1 };
 
 /** Converts an angle from degrees to radians. */
 export function convertToRadians(degrees) {
@@ -59,6 +60,13 @@ export function limitSize(size, maxEdgePx) {
 export function fitRect(size, bounds) {
     const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
     return insetRect(bounds, (bounds.width - size.width * scale) / 2, (bounds.height - size.height * scale) / 2);
+}
+
+/** Returns the share of the area of `rect` that lies inside `otherRect`. */
+export function getOverlapShare(rect, otherRect) {
+    const width = Math.min(rect.x + rect.width, otherRect.x + otherRect.width) - Math.max(rect.x, otherRect.x);
+    const height = Math.min(rect.y + rect.height, otherRect.y + otherRect.height) - Math.max(rect.y, otherRect.y);
+    return (Math.max(0, width) * Math.max(0, height)) / (rect.width * rect.height);
 }
 
 /** Returns the corners of a rectangle, clockwise from the top left. */

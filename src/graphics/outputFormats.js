@@ -1,4 +1,5 @@
 import { limitSize } from './geometry';
+import { getCroppedSize } from './photoTransform';
 
 export const MAX_PHOTO_EDGE_PX = 4096;
 export const PREVIEW_PHOTO_EDGE_PX = 1600;
@@ -18,7 +19,7 @@ export const PAGE_SIZES = {
     postcard: { width: 1800, height: 1200 },
 };
 
-/** The `getOutputSize` of a tool that exports at the resolution of its photo. */
+/** The `getOutputSize` of a tool that exports at the resolution of its cropped photo. */
 export function getSourceSize({ photos }) {
-    return limitSize(photos[0], MAX_PHOTO_EDGE_PX);
+    return limitSize(getCroppedSize(photos[0]), MAX_PHOTO_EDGE_PX);
 }

@@ -67,12 +67,12 @@ export function renderPass(size, draw, { maxEdgePx = Infinity } = {}) {
 }
 
 function serializeKeyPart(part) {
-    return part?.image ? [part.fileName, part.image.width()] : part;
+    return part?.image ? [part.fileName, part.image.width(), part.crop] : part;
 }
 
 /**
- * Returns the image that `render` makes, and reuses it while `keyParts` (photos and JSON values) and the resolution
- * stay the same. The intermediate passes of `render` stay on the GPU and are freed when it returns.
+ * Returns the image that `render` makes, and reuses it while `keyParts` (photos with their crops, and JSON values) and
+ * the resolution stay the same. The intermediate passes of `render` stay on the GPU and are freed when it returns.
  */
 export function getCachedImage(keyParts, render) {
     const { imageCache, pixelScale, isOnScreen } = renderTarget;

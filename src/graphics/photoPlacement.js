@@ -1,58 +1,64 @@
-import { createRect, getLongEdge, getRectCenter } from './geometry';
+import { BlendMode, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+
+import { createRect, getLongEdge, insetRect, limitSize } from './geometry';
 import { PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
-import { createPaint } from './paint';
-import { createImageShader, createPixelShader, drawShader } from './shaders';
+import { createBlurFilter, createPaint } from './paint';
+import { getCachedImage, renderImage } from './passes';
+import { getCrop, getPhotoTransform, isPixelAligned, removeCrop } from './photoTransform';
+import { trackResource } from './resourceScope';
+import { createImageShader, createTransformedShader, drawShader } from './shaders';
 
-/** A crop names the point of the photo, in fractions, that lies at the frame's centre. Zoom 1 just covers the frame. */
-export const DEFAULT_CROP = { centerX: 0.5, centerY: 0.5, zoom: 1 };
+const BACKDROP_EDGE_PX = 192;
+const BACKDROP_BLUR_SIGMA_RATIO = 0.05;
+const BLUR_RADIUS_IN_SIGMAS = 3;
 
-function getCoverSize(photo, frameSize, zoom) {
-    const scale = Math.max(frameSize.width / photo.width, frameSize.height / photo.height) * zoom;
-    return { width: photo.width * scale, height: photo.height * scale };
+/** Draws `shader` over `rect` and beyond it, blurred by `blurSigma`. */
+export function drawBlurredShader(canvas, shader, rect, blurSigma) {
+    // The overscan keeps transparent pixels from outside the rectangle out of the blur.
+    const overscanRect = insetRect(rect, -BLUR_RADIUS_IN_SIGMAS * blurSigma);
+    drawShader(canvas, shader, overscanRect, { imageFilter: createBlurFilter(blurSigma) });
 }
 
-function clampCenter(center, visibleFraction) {
-    return Math.min(Math.max(center, visibleFraction / 2), 1 - visibleFraction / 2);
+function createBackdropShader(photo, frame) {
+    const image = getCachedImage(['photoBackdrop', removeCrop(photo)], () => {
+        const rect = createRect(limitSize(photo, BACKDROP_EDGE_PX));
+        const blurSigma = BACKDROP_BLUR_SIGMA_RATIO * getLongEdge(rect);
+        return renderImage(rect, canvas => drawBlurredShader(canvas, createImageShader(photo.image, rect), rect, blurSigma));
+    });
+    const crop = { ...photo.crop, fit: 'fill', zoom: 1 };
+    return createTransformedShader(image, getPhotoTransform({ ...photo, crop }, frame));
 }
 
-/** Returns the crop nearest to `crop` with which the photo still covers the frame. */
-export function clampCrop(photo, frameSize, crop) {
-    const zoom = Math.max(1, crop.zoom);
-    const { width, height } = getCoverSize(photo, frameSize, zoom);
-    return {
-        centerX: clampCenter(crop.centerX, frameSize.width / width),
-        centerY: clampCenter(crop.centerY, frameSize.height / height),
-        zoom,
-    };
+/**
+ * Creates a shader of the photo, cropped in `frame`. A blurred copy fills any part of the frame that the photo leaves.
+ * `image` can be a processed copy of the whole photo.
+ */
+export function createPhotoShader(photo, frame, image = photo.image) {
+    const transform = getPhotoTransform(photo, frame);
+    if (getCrop(photo, frame).fit === 'fill') {
+        return createTransformedShader(image, transform);
+    }
+    const photoShader = createTransformedShader(image, transform, { tileMode: TileMode.Decal });
+    return trackResource(Skia.Shader.MakeBlend(BlendMode.SrcOver, createBackdropShader(photo, frame), photoShader));
 }
 
-/** Returns the rectangle of the whole photo, including the parts that `frameRect` cuts off. */
-export function getPhotoRect(photo, frameRect, crop = DEFAULT_CROP) {
-    const { centerX, centerY, zoom } = clampCrop(photo, frameRect, crop);
-    const { width, height } = getCoverSize(photo, frameRect, zoom);
-    const frameCenter = getRectCenter(frameRect);
-    return { x: frameCenter.x - centerX * width, y: frameCenter.y - centerY * height, width, height };
+/** Fills `frame` with the cropped photo. The remaining options are those of createPaint. */
+export function drawPhoto(canvas, photo, frame, { cornerRadius = 0, ...paintOptions } = {}) {
+    const paint = createPaint({ ...paintOptions, shader: createPhotoShader(photo, frame) });
+    canvas.drawRRect({ rect: frame, rx: cornerRadius, ry: cornerRadius }, paint);
 }
 
-/** Creates a shader of the photo as it is placed in `frameRect`. */
-export function createPhotoShader(photo, frameRect, crop) {
-    return createImageShader(photo.image, getPhotoRect(photo, frameRect, crop));
+/** Creates a shader of the cropped photo for a tool whose output size is getSourceSize. */
+export function createSourceShader(photo, outputSize) {
+    const frame = createRect(outputSize);
+    // Only an export has an image larger than the preview's copy. Drawn pixel for pixel, it needs no mipmaps.
+    const isExported = getLongEdge(photo) > PREVIEW_PHOTO_EDGE_PX && photo.image.width() === photo.width;
+    const sampling =
+        isExported && isPixelAligned(photo, frame) ? { filterMode: FilterMode.Nearest, mipmapMode: MipmapMode.None } : {};
+    return createTransformedShader(photo.image, getPhotoTransform(photo, frame), sampling);
 }
 
-/** Fills `frameRect` with the photo. The remaining options are those of createPaint. */
-export function drawPhoto(canvas, photo, frameRect, { crop, cornerRadius = 0, ...paintOptions } = {}) {
-    const paint = createPaint({ ...paintOptions, shader: createPhotoShader(photo, frameRect, crop) });
-    canvas.drawRRect({ rect: frameRect, rx: cornerRadius, ry: cornerRadius }, paint);
-}
-
-/** Creates a shader of the photo for a tool whose output has the photo's own size. */
-export function createSourceShader({ image }, outputSize) {
-    // Only an export has an image larger than the preview's copy. It is drawn pixel for pixel, so it needs no mipmaps.
-    const isUnscaled = getLongEdge(outputSize) > PREVIEW_PHOTO_EDGE_PX && image.width() === outputSize.width;
-    return isUnscaled ? createPixelShader(image) : createImageShader(image, createRect(outputSize));
-}
-
-/** Fills an output of the photo's own size with the photo. */
+/** Fills an output whose size is getSourceSize with the cropped photo. */
 export function drawSourcePhoto(canvas, photo, outputSize) {
     drawShader(canvas, createSourceShader(photo, outputSize), createRect(outputSize));
 }

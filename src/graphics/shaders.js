@@ -1,5 +1,6 @@
 import { FilterMode, MipmapMode, processUniforms, Skia, TileMode } from '@shopify/react-native-skia';
 
+import { createRectTransform } from './affineTransform';
 import { createPaint } from './paint';
 import { trackResource } from './resourceScope';
 
@@ -29,16 +30,20 @@ export function getColorUniform(color) {
     return [red, green, blue];
 }
 
+/** Creates a shader of `image`, whose fractions `transform` maps to the canvas. By default it repeats its edges outside. */
+export function createTransformedShader(image, transform, sampling = {}) {
+    const { tileMode = TileMode.Clamp, filterMode = FilterMode.Linear, mipmapMode = MipmapMode.Linear } = sampling;
+    const { scaleX, skewX, translateX, skewY, scaleY, translateY } = transform;
+    const [width, height] = [image.width(), image.height()];
+    const matrix = trackResource(
+        Skia.Matrix([scaleX / width, skewX / height, translateX, skewY / width, scaleY / height, translateY, 0, 0, 1]),
+    );
+    return trackResource(image.makeShaderOptions(tileMode, tileMode, filterMode, mipmapMode, matrix));
+}
+
 /** Creates a shader that stretches `image` over `rect`, by default its own pixels, and repeats its edges outside. */
-export function createImageShader(
-    image,
-    rect = { x: 0, y: 0, width: image.width(), height: image.height() },
-    mipmapMode = MipmapMode.Linear,
-) {
-    const scaleX = rect.width / image.width();
-    const scaleY = rect.height / image.height();
-    const matrix = trackResource(Skia.Matrix([scaleX, 0, rect.x, 0, scaleY, rect.y, 0, 0, 1]));
-    return trackResource(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmapMode, matrix));
+export function createImageShader(image, rect = { x: 0, y: 0, width: image.width(), height: image.height() }, mipmapMode) {
+    return createTransformedShader(image, createRectTransform(rect), { mipmapMode });
 }
 
 /** Creates a shader of the image's own pixels. It blends none of them, and Skia builds no mipmaps for it. */

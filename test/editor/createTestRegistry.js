@@ -43,7 +43,7 @@ const TABS = [
 function drawTintedPhoto(canvas, { photos, params, outputSize, pageIndex, animationProgress }) {
     const photo = photos[pageIndex];
     const opacity = Math.max(params.tint / 100, Math.ceil(animationProgress));
-    drawPhoto(canvas, photo, createRect(outputSize), { crop: photo.crop });
+    drawPhoto(canvas, photo, createRect(outputSize));
     canvas.drawPaint(createPaint({ color: params.styleId, opacity }));
 }
 

@@ -1,4 +1,6 @@
-import { clampCrop, DEFAULT_CROP, getPhotoRect } from '~/graphics/photoPlacement';
+import { clamp } from 'react-native-reanimated';
+
+import { getClampedCrop, getDrawnPhotoSize } from '~/graphics/photoTransform';
 
 export const MAX_CROP_ZOOM = 5;
 
@@ -7,14 +9,14 @@ const MIN_RANGE_FRACTION = 0.001;
 
 /** Returns the photo's crop with `changes` applied, limited so that the photo still covers `frame.rect`. */
 export function adjustCrop(photo, frame, changes) {
-    const crop = { ...clampCrop(photo, frame.rect, photo.crop ?? DEFAULT_CROP), ...changes };
-    return clampCrop(photo, frame.rect, { ...crop, zoom: Math.min(crop.zoom, MAX_CROP_ZOOM) });
+    const crop = { ...getClampedCrop(photo, frame.rect), ...changes };
+    return getClampedCrop({ ...photo, crop: { ...crop, zoom: clamp(crop.zoom, 1, MAX_CROP_ZOOM) } }, frame.rect);
 }
 
 /** Returns the crop after the photo is dragged by `offset` output pixels. */
 export function moveCrop(photo, frame, offset) {
     const { centerX, centerY } = adjustCrop(photo, frame);
-    const { width, height } = getPhotoRect(photo, frame.rect, photo.crop);
+    const { width, height } = getDrawnPhotoSize(photo, frame.rect);
     const radians = ((frame.rotationDegrees ?? 0) * Math.PI) / 180;
     return adjustCrop(photo, frame, {
         centerX: centerX - (offset.x * Math.cos(radians) + offset.y * Math.sin(radians)) / width,

@@ -6,7 +6,7 @@ import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { selectSelectedPhotoIndex, selectStripPhotoCount } from '~/editor/session/photoSelectors';
 import { useViewOverride } from '~/editor/session/useViewOverride';
 import { getPosterProgress } from '~/graphics/artwork';
-import { DEFAULT_CROP } from '~/graphics/photoPlacement';
+import { DEFAULT_CROP } from '~/graphics/photoTransform';
 
 import ControlHint from './ControlHint';
 import SliderControl from './SliderControl';

@@ -22,7 +22,7 @@ import { drawPaper } from '../materials/paper';
 import { drawShadow } from '../materials/shadows';
 import { createLinearGradient, createPaint } from '../paint';
 import { combinePaths, createRectPath } from '../paths';
-import { clampCrop, drawPhoto } from '../photoPlacement';
+import { drawPhoto } from '../photoPlacement';
 import { runInResourceScope } from '../resourceScope';
 import { createShader, drawImage, drawShader, getColorUniform } from '../shaders';
 import { drawText, layoutText } from '../typography/text';
@@ -138,23 +138,6 @@ describe('photo placement', () => {
 
     test('a frame of the same size shows the source pixels', () => {
         expect(drawPixels(photo, canvas => drawPhoto(canvas, photo, createRect(photo)))).toEqual(readPixels(photo));
-    });
-
-    test('the centre of the crop lies at the centre of the frame', () => {
-        const crop = { centerX: 0.75, centerY: 0.25, zoom: 4 };
-
-        const pixels = drawPixels(SIZE, canvas => drawPhoto(canvas, photo, createRect(SIZE), { crop }));
-
-        const [red, green] = getPixel(pixels, 32, 32);
-        expect([red / 255, green / 255]).toEqual([expect.closeTo(0.75, 1), expect.closeTo(0.25, 1)]);
-    });
-
-    test('a crop that would uncover the frame is clamped', () => {
-        expect(clampCrop(photo, SIZE, { centerX: 1.4, centerY: 0, zoom: 0.5 })).toEqual({
-            centerX: 0.75,
-            centerY: 0.5,
-            zoom: 1,
-        });
     });
 });
 

@@ -1,6 +1,6 @@
 import { getCachedImage } from '../passes';
-import { getPhotoRect } from '../photoPlacement';
-import { createImageShader } from '../shaders';
+import { createPhotoShader } from '../photoPlacement';
+import { getDrawnPhotoSize, removeCrop } from '../photoTransform';
 import { normalizeExposure } from './exposure';
 import { createSheet, renderPhotoLayer, renderSheetImage } from './sheet';
 
@@ -11,10 +11,11 @@ const LOCAL_CONTRAST = 0.8;
  * `blurSigma` is in thousandths of the photo's mean edge. The whole photo is cached, so a change of crop costs no pass.
  */
 export function createNormalizedPhotoShader(photo, frameRect, blurSigma) {
-    const sheet = createSheet(getPhotoRect(photo, frameRect));
-    const image = getCachedImage(['normalizedPhoto', photo, sheet, blurSigma], () => {
-        const layer = normalizeExposure(sheet, renderPhotoLayer(sheet, photo), { localContrast: LOCAL_CONTRAST });
+    const wholePhoto = removeCrop(photo);
+    const sheet = createSheet(getDrawnPhotoSize(wholePhoto, frameRect));
+    const image = getCachedImage(['normalizedPhoto', wholePhoto, sheet, blurSigma], () => {
+        const layer = normalizeExposure(sheet, renderPhotoLayer(sheet, wholePhoto), { localContrast: LOCAL_CONTRAST });
         return renderSheetImage(sheet, layer, { maxPixelsPerUnit: 1, blurSigma });
     });
-    return createImageShader(image, getPhotoRect(photo, frameRect, photo.crop));
+    return createPhotoShader(photo, frameRect, image);
 }

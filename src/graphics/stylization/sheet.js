@@ -6,6 +6,7 @@ import { createRect, getLongEdge } from '../geometry';
 import { NOISE_SKSL } from '../noise';
 import { createBlurFilter, createPaint } from '../paint';
 import { getPixelScale, renderPass, runWithRenderTarget } from '../passes';
+import { createPhotoShader } from '../photoPlacement';
 import { createImageShader, createShader } from '../shaders';
 
 // Every sheet has the area of a square with this edge, so strokes scale with the photo whatever its size and shape.
@@ -74,9 +75,9 @@ export function renderLayer(sheet, shader, options) {
     return createLayer(sheet, renderSheetImage(sheet, shader, { maxPixelsPerUnit: 1, ...options }));
 }
 
-/** Renders the photo as a layer. */
+/** Renders the cropped photo as a layer. */
 export function renderPhotoLayer(sheet, photo) {
-    return renderLayer(sheet, createImageShader(photo.image, createRect(sheet)));
+    return renderLayer(sheet, createPhotoShader(photo, createRect(sheet)));
 }
 
 /** Blurs a layer, at the lowest resolution that still represents the result. */

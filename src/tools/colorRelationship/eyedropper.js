@@ -2,7 +2,8 @@ import { clamp } from 'react-native-reanimated';
 
 import { convertBytesToRgb, formatHex } from '~/color/hex';
 import { mixColors } from '~/color/tones';
-import { getPhotoRect } from '~/graphics/photoPlacement';
+import { invertTransform, mapPoint } from '~/graphics/affineTransform';
+import { getPhotoTransform } from '~/graphics/photoTransform';
 import { CARD_COLORS } from '~/tools/shared/colorCards/cardStock';
 
 import { getRelationshipLayout } from './relationshipLayout';
@@ -16,14 +17,13 @@ const OPAQUE_ALPHA = 255;
  */
 export function locateOnPhoto(photo, touchPoint) {
     const { size, photoRect } = getRelationshipLayout({ photos: [photo] });
-    const imageRect = getPhotoRect(photo, photoRect);
     const [touchX, touchY] = [touchPoint.x * size.width, touchPoint.y * size.height];
     const x = clamp(touchX, photoRect.x, photoRect.x + photoRect.width);
     const y = clamp(touchY, photoRect.y, photoRect.y + photoRect.height);
     return {
         isOnPhoto: x === touchX && y === touchY,
         cardPoint: { x: x / size.width, y: y / size.height },
-        photoPoint: { x: (x - imageRect.x) / imageRect.width, y: (y - imageRect.y) / imageRect.height },
+        photoPoint: mapPoint(invertTransform(getPhotoTransform(photo, photoRect)), { x, y }),
     };
 }
 

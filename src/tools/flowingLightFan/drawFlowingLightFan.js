@@ -33,9 +33,9 @@ function drawCardFrame(canvas, layout) {
 function drawCardPhoto(canvas, photos, { pivot, angles, photoRects, bounds }, cardIndex) {
     if (photos.length === 1) {
         // Undoing the card's open angle makes the slices join into one upright picture when the fan is open.
-        drawRotated(canvas, -angles[cardIndex], pivot, () => drawPhoto(canvas, photos[0], bounds, { crop: photos[0].crop }));
+        drawRotated(canvas, -angles[cardIndex], pivot, () => drawPhoto(canvas, photos[0], bounds));
     } else {
-        drawPhoto(canvas, photos[cardIndex], photoRects[cardIndex], { crop: photos[cardIndex].crop });
+        drawPhoto(canvas, photos[cardIndex], photoRects[cardIndex]);
     }
 }
 

@@ -90,7 +90,7 @@ export function drawGlassArchive(canvas, context) {
     drawGlass(canvas, layout.cardRect, { blurredPhotoShader, material, cornerRadius: CARD_CORNER_RADIUS_PX });
     for (const { photoIndex, rect } of layout.tiles) {
         const photo = photos[photoIndex];
-        drawPhoto(canvas, photo, rect, { crop: photo.crop, cornerRadius: layout.tileCornerRadius });
+        drawPhoto(canvas, photo, rect, { cornerRadius: layout.tileCornerRadius });
     }
     drawLettering(canvas, layout, context, material.inkColor);
 }

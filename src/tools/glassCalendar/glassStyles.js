@@ -46,7 +46,7 @@ function createGlassStyle({ id, title, isLandscape, alignment }) {
         const material = getGlassMaterial(photo);
         const blurredPhotoShader = createBlurredPhotoShader(photo, pageSize, BLUR_SIGMA_PX);
 
-        drawPhoto(canvas, photo, createRect(pageSize), { crop: photo.crop });
+        drawPhoto(canvas, photo, createRect(pageSize));
         drawGlass(canvas, paneRect, { blurredPhotoShader, material, cornerRadius: CORNER_RADIUS_PX });
         drawPanel(canvas, page, insetRect(paneRect, pane.paddingX, pane.paddingY), { color: material.inkColor });
     }

@@ -72,7 +72,7 @@ export function createEmulsionShader(photo, rect, emulsion) {
         grainSize: GRAIN_SIZE_PX,
         grainContrast: getGrainContrast(GRAIN_SIZE_PX),
     };
-    return createShader(EMULSION_SKSL, uniforms, [createPhotoShader(photo, rect, photo.crop)]);
+    return createShader(EMULSION_SKSL, uniforms, [createPhotoShader(photo, rect)]);
 }
 
 /** Adds the reflection of a window to the glossy surface in `rect`. */

@@ -8,6 +8,7 @@ import { drawPaper } from '~/graphics/materials/paper';
 import { drawRaisedCard } from '~/graphics/materials/shadows';
 import { createHorizontalGradient, createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
+import { getCroppedAspectRatio } from '~/graphics/photoTransform';
 import { drawShader } from '~/graphics/shaders';
 import { createDotMatrixPath, getDotMatrixWidth } from '~/graphics/typography/dotMatrix';
 
@@ -34,7 +35,7 @@ const INK_COLOR = '#1D1B22';
 function getLayout(photo) {
     const { min, max } = FRAME_WIDTH_RANGE_PX;
     const { top, side, bottom } = MARGINS_PX;
-    const frameWidth = Math.round(clamp((FRAME_HEIGHT_PX * photo.width) / photo.height, min, max));
+    const frameWidth = Math.round(clamp(FRAME_HEIGHT_PX * getCroppedAspectRatio(photo), min, max));
     const width = frameWidth + 2 * side;
     const stripBottom = top + FRAME_HEIGHT_PX + 2 * REBATE_HEIGHT_PX;
     return {

@@ -1,6 +1,7 @@
 import { clamp } from 'react-native-reanimated';
 
 import { scaleSize } from '~/graphics/geometry';
+import { getCroppedAspectRatio } from '~/graphics/photoTransform';
 
 // A frame's encoding time grows with its area, so a photo of any shape gets the area of a square with this edge.
 const PHOTO_EDGE_PX = 660;
@@ -13,7 +14,7 @@ const PAGER_BOTTOM_OFFSET_PX = 42;
 
 // The median suits most of the photos and does not change when they are reordered.
 function getMedianAspectRatio(photos) {
-    const aspectRatios = photos.map(photo => photo.width / photo.height).sort((first, second) => first - second);
+    const aspectRatios = photos.map(getCroppedAspectRatio).sort((first, second) => first - second);
     const middleIndex = (photos.length - 1) / 2;
     return Math.sqrt(aspectRatios[Math.floor(middleIndex)] * aspectRatios[Math.ceil(middleIndex)]);
 }

@@ -49,7 +49,7 @@ function drawPager(canvas, { center, dotCount, color }, { photoIndex, nextPhotoI
 function drawFramePhotos(canvas, rect, photos, frame) {
     const photo = photos[frame.photoIndex];
     if (frame.progress === 0) {
-        drawPhoto(canvas, photo, rect, { crop: photo.crop });
+        drawPhoto(canvas, photo, rect);
     } else {
         frame.transition.drawPhotos(canvas, rect, [photo, photos[frame.nextPhotoIndex]], frame);
     }

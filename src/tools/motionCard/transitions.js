@@ -13,14 +13,14 @@ function drawSlide(canvas, rect, photos, { direction, progress, progressStep }) 
     canvas.saveLayer(createPaint({ imageFilter }));
     photos.forEach((photo, index) => {
         const x = rect.x + Math.round(direction * rect.width * (index - easeInOut(progress)));
-        drawPhoto(canvas, photo, { ...rect, x }, { crop: photo.crop });
+        drawPhoto(canvas, photo, { ...rect, x });
     });
     canvas.restore();
 }
 
 function drawDissolve(canvas, rect, [photo, nextPhoto], { progress }) {
-    drawPhoto(canvas, photo, rect, { crop: photo.crop });
-    drawPhoto(canvas, nextPhoto, rect, { crop: nextPhoto.crop, opacity: progress });
+    drawPhoto(canvas, photo, rect);
+    drawPhoto(canvas, nextPhoto, rect, { opacity: progress });
 }
 
 export const SLIDE = { frameDelayMs: 40, isCutInFlipBook: true, drawPhotos: drawSlide };

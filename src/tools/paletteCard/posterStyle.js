@@ -63,7 +63,7 @@ function drawCard(canvas, { size, photoRect, bandRects }, { photo, colors, title
 
     drawCardStock(canvas, createRect(size), backgroundColor);
     drawClipped(canvas, createArchPath(ARCH_RECT), () => {
-        drawPhoto(canvas, photo, photoRect, { crop: photo.crop });
+        drawPhoto(canvas, photo, photoRect);
         colors.forEach((color, index) => drawBand(canvas, bandRects[index], color));
     });
     canvas.drawPath(

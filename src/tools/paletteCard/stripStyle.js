@@ -66,7 +66,7 @@ function drawFooter(canvas, footerRect, { title, caption }) {
 
 function drawCard(canvas, { size, photoRect, swatchRects, labelRects, footerRect }, content) {
     drawCardStock(canvas, createRect(size));
-    drawPhoto(canvas, content.photo, photoRect, { crop: content.photo.crop });
+    drawPhoto(canvas, content.photo, photoRect);
     content.colors.forEach((color, index) => {
         drawSwatch(canvas, swatchRects[index], color.hex);
         drawColorLabel(canvas, color, labelRects[index]);

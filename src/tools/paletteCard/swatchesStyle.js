@@ -51,7 +51,7 @@ function drawPrint(canvas, photoRect, photo) {
     const outline = createDeckledPath(insetRect(photoRect, -PRINT_BORDER_PX), { depth: DECKLE_DEPTH_PX });
     drawShadow(canvas, outline, { elevation: PRINT_ELEVATION_PX });
     drawPaper(canvas, outline, { color: CARD_COLORS.paper });
-    drawPhoto(canvas, photo, photoRect, { crop: photo.crop });
+    drawPhoto(canvas, photo, photoRect);
 }
 
 function drawChip(canvas, chipRect, color) {

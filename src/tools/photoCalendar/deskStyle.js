@@ -43,7 +43,7 @@ function drawMonthPage(canvas, page, pageSize) {
     const panelRect = createColumnAfter(photoRect, PANEL.width);
 
     drawClipped(canvas, createRectPath(getPrintableRect(pageSize), CORNER_RADIUS_PX), () => {
-        drawPhoto(canvas, page.photo, photoRect, { crop: page.photo.crop });
+        drawPhoto(canvas, page.photo, photoRect);
         drawTornSheet(canvas, panelRect, { colors, seed: page.monthIndex });
     });
     drawSidePanel(canvas, page, insetRect(panelRect, PANEL.paddingX, PANEL.paddingY), {

@@ -110,7 +110,7 @@ function drawMonthPage(canvas, page, pageSize) {
     const headingRect = { ...bounds, y: photoRect.y + photoRect.height, height: HEADING.height };
     const plannerTop = headingRect.y + headingRect.height;
 
-    drawPhoto(canvas, page.photo, photoRect, { crop: page.photo.crop });
+    drawPhoto(canvas, page.photo, photoRect);
     if (!isLandscapePhoto(page.photo)) {
         drawNumeralBlock(canvas, page, photoRect, colors);
     }

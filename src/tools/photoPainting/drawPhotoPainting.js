@@ -1,5 +1,6 @@
 import { createRect } from '~/graphics/geometry';
 import { getCachedImage } from '~/graphics/passes';
+import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawImage } from '~/graphics/shaders';
 import { renderFlow } from '~/graphics/stylization/flow';
 import { createLayer, createSheet, renderPhotoLayer, renderSheetImage } from '~/graphics/stylization/sheet';
@@ -35,7 +36,7 @@ function renderPainting(sheet, underpainting, styleId) {
 /** Draws the photo as a painting. Its passes are cached per photo and style, so a change of strength only blends them. */
 export function drawPhotoPainting(canvas, { photos: [photo], params: { styleId, strength }, outputSize }) {
     const rect = createRect(outputSize);
-    drawImage(canvas, photo.image, rect);
+    drawPhoto(canvas, photo, rect);
     if (strength === 0) {
         return;
     }

@@ -1,7 +1,8 @@
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { createRect } from '~/graphics/geometry';
 import { getCachedImage } from '~/graphics/passes';
-import { createImageShader, createShader, drawImage, drawShader } from '~/graphics/shaders';
+import { createPhotoShader, drawPhoto } from '~/graphics/photoPlacement';
+import { createImageShader, createShader, drawShader } from '~/graphics/shaders';
 import { renderContours } from '~/graphics/stylization/contours';
 import { normalizeExposure } from '~/graphics/stylization/exposure';
 import { renderFlow } from '~/graphics/stylization/flow';
@@ -79,10 +80,10 @@ function renderSketch(sheet, photo, styleId) {
 export function drawPhotoSketch(canvas, { photos: [photo], params: { styleId, strength }, outputSize }) {
     const rect = createRect(outputSize);
     if (strength === 0) {
-        drawImage(canvas, photo.image, rect);
+        drawPhoto(canvas, photo, rect);
         return;
     }
     const sketch = getCachedImage(['sketch', photo, styleId], () => renderSketch(createSheet(outputSize), photo, styleId));
-    const children = [createImageShader(photo.image, rect), createImageShader(sketch, rect)];
+    const children = [createPhotoShader(photo, rect), createImageShader(sketch, rect)];
     drawShader(canvas, createShader(STRENGTH_SKSL, { amount: strength / MAX_STRENGTH }, children), rect);
 }

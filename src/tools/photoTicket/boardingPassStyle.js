@@ -101,7 +101,7 @@ function drawCabinWindow(canvas, photo) {
     drawBezel(canvas, BEZEL_WIDTH, [COLORS.bezelLight, COLORS.bezelShade]);
     drawBezel(canvas, BEZEL_WIDTH / 2, [COLORS.bezelShade, COLORS.bezelLight]);
     drawClipped(canvas, pane, () => {
-        drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop });
+        drawPhoto(canvas, photo, PHOTO_RECT);
         canvas.drawPath(pane, createPaint({ opacity: 0.45, strokeWidth: 14, blurSigma: 10 }));
     });
 }

@@ -90,7 +90,7 @@ function drawFace(canvas, photo, texts) {
         drawStub(canvas);
         drawTextBoxes(canvas, listTextBoxes(texts));
     });
-    drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop, cornerRadius: 16 });
+    drawPhoto(canvas, photo, PHOTO_RECT, { cornerRadius: 16 });
 }
 
 export const CINEMA_STYLE = {

@@ -34,7 +34,7 @@ const HOLOGRAM_TEXT = { ...LABEL, fontSize: 30, color: '#15121AB0', degrees: -90
 function drawFadingPhoto(canvas, photo) {
     const fade = createHorizontalGradient(PHOTO_FADE_START_X, PHOTO_RECT.width, PHOTO_FADE_COLORS);
     drawLayer(canvas, PHOTO_RECT, {}, () => {
-        drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop });
+        drawPhoto(canvas, photo, PHOTO_RECT);
         canvas.drawPaint(createPaint({ shader: fade, blendMode: BlendMode.DstOut }));
     });
 }

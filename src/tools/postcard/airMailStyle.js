@@ -67,7 +67,7 @@ function drawCaption(canvas, caption) {
 
 function drawFront(canvas, photo, caption) {
     drawStripes(canvas);
-    drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop });
+    drawPhoto(canvas, photo, PHOTO_RECT);
     drawSticker(canvas, { rect: LABEL_RECT, color: COLORS.blue, degrees: -4 }, [
         { text: 'BY AIR MAIL', ...LABEL_RECT, y: 136, height: 84, ...LABEL },
         { text: 'par avion', ...LABEL_RECT, y: 202, height: 56, ...LABEL_TRANSLATION },

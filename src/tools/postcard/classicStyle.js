@@ -15,7 +15,7 @@ function getPhotoRect(caption) {
 }
 
 function drawFront(canvas, photo, caption) {
-    drawPhoto(canvas, photo, getPhotoRect(caption), { crop: photo.crop });
+    drawPhoto(canvas, photo, getPhotoRect(caption));
     drawTextBoxes(canvas, [{ text: caption.toUpperCase(), ...BORDER_RECT, y: 1084, height: CAPTION_HEIGHT_PX, ...CAPTION }]);
 }
 

@@ -79,7 +79,7 @@ function drawFront(canvas, photo, caption) {
     drawShader(canvas, pattern, PATTERN_RECT, { opacity: 0.8 });
     drawBorder(canvas);
     drawMount(canvas, insetRect(PHOTO_RECT, -24));
-    drawClipped(canvas, photoPath, () => drawPhoto(canvas, photo, PHOTO_RECT, { crop: photo.crop }));
+    drawClipped(canvas, photoPath, () => drawPhoto(canvas, photo, PHOTO_RECT));
     canvas.drawPath(photoPath, createFoilLinePaint(3));
     if (caption) {
         drawCaption(canvas, caption);

@@ -48,7 +48,7 @@ function drawTarnish(canvas) {
 
 function drawFront(canvas, photo, caption) {
     const uniforms = { center: getRectCenter(PHOTO_RECT), halfSize: [PHOTO_RECT.width / 2, PHOTO_RECT.height / 2] };
-    drawShader(canvas, createShader(SEPIA_SKSL, uniforms, [createPhotoShader(photo, PHOTO_RECT, photo.crop)]), PHOTO_RECT);
+    drawShader(canvas, createShader(SEPIA_SKSL, uniforms, [createPhotoShader(photo, PHOTO_RECT)]), PHOTO_RECT);
     drawTextBoxes(canvas, [{ text: caption, x: 140, y: 1048, width: 1520, height: 96, ...CAPTION }]);
     drawTarnish(canvas);
 }

@@ -1,13 +1,15 @@
 import { clamp } from 'react-native-reanimated';
 
+import { getCroppedAspectRatio } from '~/graphics/photoTransform';
+
 const MIN_LANDSCAPE_ASPECT_RATIO = 1.2;
 
-/** Returns whether a photo is clearly wider than it is tall. */
-export function isLandscapePhoto({ width, height }) {
-    return width / height >= MIN_LANDSCAPE_ASPECT_RATIO;
+/** Returns whether a cropped photo is clearly wider than it is tall. */
+export function isLandscapePhoto(photo) {
+    return getCroppedAspectRatio(photo) >= MIN_LANDSCAPE_ASPECT_RATIO;
 }
 
-/** Returns a photo's width divided by its height, limited to the range from `min` to `max`. */
-export function clampAspectRatio({ width, height }, { min, max }) {
-    return clamp(width / height, min, max);
+/** Returns a cropped photo's width divided by its height, limited to the range from `min` to `max`. */
+export function clampAspectRatio(photo, { min, max }) {
+    return clamp(getCroppedAspectRatio(photo), min, max);
 }

@@ -1,8 +1,7 @@
 import { getLongEdge } from '~/graphics/geometry';
-import { getPhotoRect } from '~/graphics/photoPlacement';
+import { getDrawnPhotoSize } from '~/graphics/photoTransform';
 
 /** Returns the entry of `getPhotoRequests` that decodes a photo just large enough to fill `rect` with its crop. */
 export function createPhotoRequest(photos, { photoIndex, rect }) {
-    const photo = photos[photoIndex];
-    return { photoIndex, maxEdgePx: getLongEdge(getPhotoRect(photo, rect, photo.crop)) };
+    return { photoIndex, maxEdgePx: getLongEdge(getDrawnPhotoSize(photos[photoIndex], rect)) };
 }

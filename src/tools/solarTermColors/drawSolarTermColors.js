@@ -90,7 +90,7 @@ export function drawSolarTermColors(canvas, { photos, params }) {
 
     drawCardStock(canvas, createRect(layout.size));
     if (photo) {
-        drawPhoto(canvas, photo, pictureRect, { crop: photo.crop });
+        drawPhoto(canvas, photo, pictureRect);
         drawMedallion(canvas, params.termIndex, pictureRect);
     } else {
         drawScene(canvas, params.termIndex, pictureRect, createDeckledPath(pictureRect, { depth: INK_EDGE_DEPTH_PX }));

@@ -60,7 +60,7 @@ function drawDesign(canvas, { photo, shape, texts }) {
     const color = setLightness(getPhotoAccent(photo), LETTERING_LIGHTNESS, MAX_LETTERING_CHROMA);
     const drawLettering = shape.isRound ? drawRing : drawCaption;
 
-    drawPhoto(canvas, photo, photoRect, { crop: photo.crop, cornerRadius: shape.isRound ? photoRect.width / 2 : 0 });
+    drawPhoto(canvas, photo, photoRect, { cornerRadius: shape.isRound ? photoRect.width / 2 : 0 });
     drawLettering(canvas, photoRect, texts, color);
 }
 
