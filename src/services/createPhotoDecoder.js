@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { Asset } from 'expo-media-library';
 
 import { AppError } from '~/errors/AppError';
 import { getLongEdge } from '~/graphics/geometry';
@@ -13,10 +14,10 @@ const HEADER_SIZE_BYTES = 512 * 1024;
 const MAX_READ_SIZE_BYTES = 64 * 1024 * 1024;
 const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
 
-// For a ph: URI expo-image ignores its size limit, and it stores the full photo in its disk cache.
-async function loadPhotoKitImage(uri, maxEdgePx) {
+// Both image libraries decode a ph: URI at full size, so the photo is read from PhotoKit's file of its current version.
+async function getPhotoKitFileUri(assetUri) {
     try {
-        return await renderUprightImage(uri, maxEdgePx);
+        return await new Asset(assetUri).getUri();
     } catch (error) {
         throw new AppError('photo-unavailable', `PhotoKit request failed with code ${error.code}`, { cause: error });
     }
@@ -52,17 +53,13 @@ async function readPhotoFile(path, maxEdgePx) {
 }
 
 async function decodePhoto(asset, { maxEdgePx }) {
-    if (asset.uri.startsWith('ph://')) {
-        const image = await loadPhotoKitImage(asset.uri, maxEdgePx);
-        return { bytes: await encodeImage(image, asset.fileName?.split('.').at(-1).toLowerCase()) };
-    }
-
-    const { header, bytes } = await readPhotoFile(convertUriToPath(asset.uri), maxEdgePx);
+    const uri = asset.uri.startsWith('ph://') ? await getPhotoKitFileUri(asset.uri) : asset.uri;
+    const { header, bytes } = await readPhotoFile(convertUriToPath(uri), maxEdgePx);
     if (bytes) {
         return { bytes };
     }
 
-    const image = await loadFileImage(asset.uri, header, maxEdgePx);
+    const image = await loadFileImage(uri, header, maxEdgePx);
     return { bytes: await encodeImage(image, header?.type) };
 }
 

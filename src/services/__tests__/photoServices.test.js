@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Asset } from 'expo-media-library';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { createOversizedFrameGif, createPngHeader } from '../../../test/pixels/imageFiles';
@@ -16,6 +17,7 @@ jest.mock('expo-image-manipulator', () => ({
     ImageManipulator: { manipulate: jest.fn() },
     SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
+jest.mock('expo-media-library', () => ({ Asset: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-quick-base64', () => require('./mocks/base64Mock'));
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
@@ -219,24 +221,39 @@ describe('photo decoder', () => {
         await expect(decodeFile(contents)).rejects.toMatchObject({ code });
     });
 
-    test('a PhotoKit asset of 8160 × 6144 is resized to 4096 × 3084', async () => {
+    test('an image that the system decoder returns at 8160 × 6144 is resized to 4096 × 3084', async () => {
         Object.assign(renderedImage, { width: 8160, height: 6144 });
 
-        await decodePhoto({ uri: 'ph://A1/L0/001', fileName: 'IMG_1.HEIC' });
+        await decodeFile(OVERSIZED_PNG);
 
         expect(context.resize).toHaveBeenCalledWith({ width: 4096, height: 3084 });
     });
 
-    test('a PhotoKit screenshot keeps its size and stays a PNG', async () => {
-        const bytes = await decodePhoto({ uri: 'ph://A1/L0/001', fileName: 'IMG_2.PNG' });
+    describe('a PhotoKit asset', () => {
+        function decodePhotoKitAsset(getUri) {
+            Asset.mockImplementation(() => ({ getUri }));
+            return decodePhoto({ uri: 'ph://A1/L0/001' });
+        }
 
-        expect(String(bytes)).toBe('png');
-        expect(context.resize).not.toHaveBeenCalled();
-    });
+        test('of 48 MP is downsampled while its file is decoded', async () => {
+            const uri = addFile('/DCIM/IMG_1.PNG', createPngHeader({ width: 8064, height: 6048 }));
 
-    test('a PhotoKit asset that cannot be downloaded is reported as unavailable', async () => {
-        context.renderAsync = () => Promise.reject(new Error('Image cannot be found'));
+            await decodePhotoKitAsset(async () => uri);
 
-        await expect(decodePhoto({ uri: 'ph://A1/L0/001' })).rejects.toMatchObject({ code: 'photo-unavailable' });
+            expect(Image.loadAsync).toHaveBeenCalledWith(uri, { maxWidth: 4096, maxHeight: 4096 });
+            expect(ImageManipulator.manipulate.mock.calls).toEqual([[loadedImage]]);
+        });
+
+        test('that is a screenshot is read unchanged', async () => {
+            const png = Buffer.from(createPngHeader({ width: 1170, height: 2532 }));
+
+            expect(await decodePhotoKitAsset(async () => addFile('/DCIM/IMG_2.PNG', png))).toEqual(png);
+        });
+
+        test('that cannot be downloaded is reported as unavailable', async () => {
+            const getUri = () => Promise.reject(new Error('Missing content editing input for image'));
+
+            await expect(decodePhotoKitAsset(getUri)).rejects.toMatchObject({ code: 'photo-unavailable' });
+        });
     });
 });
