@@ -35,7 +35,6 @@ const DEVICE_IMPORTS = {
         'expo-secure-store',
         'expo-sharing',
         'expo-video',
-        'react-native-compressor',
         'react-native-create-thumbnail',
         'react-native-image-picker',
         'react-native-quick-*',

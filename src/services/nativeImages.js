@@ -5,18 +5,24 @@ import { ALPHA_IMAGE_TYPES } from '~/media/photoHeader';
 
 import { classifyWriteError, convertUriToPath, deletePath, readBytes } from './files/fileSystem';
 
-/** Encodes and releases a rendered image: as PNG when `sourceType` can be transparent, and as JPEG otherwise. */
-export async function encodeImage(image, sourceType) {
+/**
+ * Writes a rendered image to a temporary file, releases it and returns the file's URI. The format is PNG when `sourceType`
+ * can be transparent, and JPEG otherwise.
+ */
+export async function saveImage(image, sourceType) {
     const format = ALPHA_IMAGE_TYPES.includes(sourceType) ? SaveFormat.PNG : SaveFormat.JPEG;
-    let path;
     try {
-        const { uri } = await image.saveAsync({ format, compress: 1 });
-        path = convertUriToPath(uri);
+        return (await image.saveAsync({ format, compress: 1 })).uri;
     } catch (error) {
         throw await classifyWriteError(error);
     } finally {
         image.release();
     }
+}
+
+/** Returns the bytes that `saveImage` writes, and leaves no file. */
+export async function encodeImage(image, sourceType) {
+    const path = convertUriToPath(await saveImage(image, sourceType));
     return readBytes(path).finally(() => deletePath(path));
 }
 

@@ -1,13 +1,12 @@
 import { decodeImage, readImagePixels } from '~/graphics/images';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { exportLivePhoto } from '~/media/livePhoto/exportLivePhoto';
-import { hasSparseStartTimes } from '~/media/video/timeline';
 
 import { assertClose, assertEqual } from '../assertions';
 import VIDEO_FILES from '../fixtures/videos.json';
 import { runWithFile, runWithVideo } from '../temporaryFiles';
 
-// Both clips are 6 s of H.264 at 10 fps with a 90° rotation. Upright, the bottom half is white, and the grey level of the
+// The clip is 6 s of H.264 at 10 fps with a 90° rotation. Upright, the bottom half is white, and the grey level of the
 // top half rises by GREY_STEP with each frame, from 0 at every whole second.
 const GREY_STEP = 25;
 const UPRIGHT_SIZE = [240, 320];
@@ -38,19 +37,10 @@ async function checkTrimmedMovie(services, video) {
     assertFrame(await runWithFile(services, movie.bytes, uri => services.video.extractFrame(uri, 1.7), movie.extension), 7);
 }
 
-function checkSyncFrames(services, { timeline }) {
-    const detail = `startTimes ${timeline.startTimes.map(time => time.toFixed(1)).join(', ')}`;
-    if (hasSparseStartTimes(timeline)) {
-        throw new Error(`${detail} are still sparse`);
-    }
-    return { detail };
-}
-
 export const VIDEO_CHECKS = [
     { title: 'The key frame is exact and upright', run: createClipCheck(VIDEO_FILES.regularSyncFrames, checkKeyFrame) },
     {
         title: 'The system decodes the trimmed movie',
         run: createClipCheck(VIDEO_FILES.regularSyncFrames, checkTrimmedMovie),
     },
-    { title: 'Re-encoding adds sync frames', run: createClipCheck(VIDEO_FILES.singleSyncFrame, checkSyncFrames) },
 ];

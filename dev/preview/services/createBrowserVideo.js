@@ -1,4 +1,4 @@
-import { BufferTarget, CanvasSink, Conversion, Mp4OutputFormat, Output } from 'mediabunny';
+import { CanvasSink } from 'mediabunny';
 
 import { runWithInput } from '~/media/video/runWithInput';
 import { getSeekTime } from '~/services/video/getSeekTime';
@@ -30,18 +30,6 @@ async function createThumbnails(uri, times) {
     return frames.map(browserFileSystem.addFile);
 }
 
-function reencodeVideo(uri, { onProgress, signal }) {
-    return runWithVideo(uri, async input => {
-        const target = new BufferTarget();
-        const output = new Output({ format: new Mp4OutputFormat(), target });
-        const conversion = await Conversion.init({ input, output, video: { codec: 'avc', keyFrameInterval: 1 } });
-        conversion.onProgress = fraction => onProgress?.(fraction);
-        signal?.addEventListener('abort', () => conversion.cancel());
-        await conversion.execute();
-        return { uri: browserFileSystem.addFile(target.buffer), sizeBytes: target.buffer.byteLength, isTemporary: true };
-    });
-}
-
 /** Creates a video service on WebCodecs. The player is the app's own, on expo-video's web implementation. */
 export function createBrowserVideo() {
     return {
@@ -49,7 +37,6 @@ export function createBrowserVideo() {
         extractFrame,
         createThumbnails,
         deleteThumbnails: async thumbnailUris => thumbnailUris.forEach(browserFileSystem.deleteFile),
-        reencodeVideo,
         VideoPlayer,
     };
 }

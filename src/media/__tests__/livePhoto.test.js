@@ -10,7 +10,7 @@ import {
     listStoredFrameIndexes,
 } from '../../../test/video/createTestClip';
 import { createLivePhotoFiles } from '../livePhoto/livePhotoFiles';
-import { closeVideo, openVideo } from '../video/openVideo';
+import { openVideo } from '../video/openVideo';
 import { createTimeline, moveSegment, resolveStillTime, snapSegment } from '../video/timeline';
 
 const SEGMENT = { startTime: 2, endTime: 4.5 };
@@ -208,72 +208,10 @@ describe('timeline', () => {
 
         expect(createTimeline(packets, 2.5).startTimes).toEqual([0.5, 1.5]);
     });
-});
 
-describe('openVideo', () => {
-    const SPARSE_CLIP_OPTIONS = { seconds: 10, syncIntervalSeconds: 8 };
-    let services;
+    test('a frame that an edit list hides for years adds no end time', () => {
+        const packets = [-1e9, 0].map(timestamp => ({ type: 'key', timestamp }));
 
-    async function openClip(clipOptions, taskOptions) {
-        return openVideo(services, await pickVideo(services, await createTestClip(clipOptions)), taskOptions);
-    }
-
-    beforeEach(() => {
-        services = createServices();
-    });
-
-    test.each([1, 30, 30.2])('accepts a video of %f s', async seconds => {
-        expect((await openClip({ seconds })).timeline.duration).toBeCloseTo(seconds);
-    });
-
-    test.each([
-        ['a video of 0.9 s', 'video-too-short', () => createTestClip({ seconds: 0.9 })],
-        ['a video of 31 s', 'video-too-long', () => createTestClip({ seconds: 31 })],
-        ['an empty file', 'video-unreadable', () => new Uint8Array(0)],
-        ['a photo', 'video-unreadable', () => JPEG_BYTES],
-        ['a video that ends within its index', 'video-unreadable', async () => (await createTestClip()).slice(0, 300)],
-    ])('refuses %s with %s and deletes its copy', async (_, code, createBytes) => {
-        const asset = await pickVideo(services, await createBytes());
-
-        await expect(openVideo(services, asset)).rejects.toMatchObject({ code });
-        expect(services.fileSystem.externalFiles.size).toBe(0);
-    });
-
-    test('refuses a video over 1 GB without reading it', async () => {
-        const asset = await pickVideo(services, await createTestClip(), { sizeBytes: 1e9 + 1 });
-
-        await expect(openVideo(services, asset)).rejects.toMatchObject({ code: 'video-too-large' });
-        expect(services.video.readRanges).toEqual([]);
-    });
-
-    test('re-encodes a video with sparse sync frames', async () => {
-        services.video.queueReencodedVideo(createTestClip({ seconds: 10 }));
-
-        expect((await openClip(SPARSE_CLIP_OPTIONS)).timeline.startTimes).toContain(4);
-    });
-
-    test('offers the original sync frames when re-encoding fails', async () => {
-        expect((await openClip(SPARSE_CLIP_OPTIONS)).timeline.startTimes).toEqual([0, 8]);
-    });
-
-    test('refuses a video whose segments would not fit in memory when re-encoding fails', async () => {
-        await expect(openClip({ seconds: 1, frameSizeBytes: 510_000 })).rejects.toMatchObject({ code: 'video-unreadable' });
-    });
-
-    test('leaves no file when it is cancelled', async () => {
-        services.video.queueReencodedVideo(createTestClip());
-
-        await expect(openClip(SPARSE_CLIP_OPTIONS, { signal: AbortSignal.abort() })).rejects.toMatchObject({
-            code: 'cancelled',
-        });
-        expect(services.fileSystem.externalFiles.size).toBe(0);
-    });
-
-    test('closeVideo leaves no file of a re-encoded video', async () => {
-        services.video.queueReencodedVideo(createTestClip());
-
-        await closeVideo(services, await openClip(SPARSE_CLIP_OPTIONS));
-
-        expect(services.fileSystem.externalFiles.size).toBe(0);
+        expect(createTimeline(packets, 1).endTimes).toEqual([0.25, 0.5, 0.75, 1]);
     });
 });

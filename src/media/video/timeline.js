@@ -21,7 +21,8 @@ function listEndTimes(packets, sortedTimes, duration) {
         }
         // A screen recording shows one frame for as long as nothing moves, so a segment can also end within a frame.
         const endTime = sortedTimes[index + 1] ?? duration;
-        const stepCount = Math.ceil((endTime - latestTime - TIME_TOLERANCE_SECONDS) / LONG_FRAME_STEP_SECONDS);
+        const visibleSeconds = endTime - Math.max(latestTime, 0);
+        const stepCount = Math.ceil((visibleSeconds - TIME_TOLERANCE_SECONDS) / LONG_FRAME_STEP_SECONDS);
         return Array.from({ length: stepCount }, (_, step) => endTime - step * LONG_FRAME_STEP_SECONDS).reverse();
     });
 }
@@ -30,15 +31,29 @@ function isValidLength(seconds) {
     return seconds > MIN_SEGMENT_SECONDS - TIME_TOLERANCE_SECONDS && seconds < MAX_SEGMENT_SECONDS + TIME_TOLERANCE_SECONDS;
 }
 
+function listSortedTimes(packets) {
+    return packets.map(packet => packet.timestamp).sort((first, second) => first - second);
+}
+
+// Both lists ascend, so one pass finds the earliest end of each segment.
+function listStartTimes(syncTimes, endTimes) {
+    let endIndex = 0;
+
+    return syncTimes.filter(startTime => {
+        while (endTimes[endIndex] - startTime <= MIN_SEGMENT_SECONDS - TIME_TOLERANCE_SECONDS) {
+            endIndex += 1;
+        }
+        return isValidLength(endTimes[endIndex] - startTime);
+    });
+}
+
 /** Returns `{ duration, frameTimes, startTimes, endTimes }`: where `packets`, in decode order, can be cut by copying. */
 export function createTimeline(packets, duration) {
-    const sortedTimes = packets.map(packet => packet.timestamp).sort((first, second) => first - second);
+    const sortedTimes = listSortedTimes(packets);
     const endTimes = listEndTimes(packets, sortedTimes, duration);
     // A negative timestamp belongs to a frame that an earlier trim hid behind an edit list.
-    const startTimes = packets
-        .filter(({ type, timestamp }) => type === 'key' && timestamp >= 0)
-        .map(packet => packet.timestamp)
-        .filter(startTime => endTimes.some(endTime => isValidLength(endTime - startTime)));
+    const syncTimes = listSortedTimes(packets.filter(({ type, timestamp }) => type === 'key' && timestamp >= 0));
+    const startTimes = listStartTimes(syncTimes, endTimes);
 
     return { duration, frameTimes: sortedTimes.filter(time => time >= 0), startTimes, endTimes };
 }

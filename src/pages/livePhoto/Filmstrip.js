@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { GUIDE_OUTLINE_STYLE } from '~/components/controls/guideStyles';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+import { hasSparseStartTimes } from '~/media/video/timeline';
 
 import { createTrimGesture } from './createTrimGesture';
 
@@ -22,6 +23,20 @@ function Handle({ icon }) {
     return (
         <View style={[styles.handle, { backgroundColor: colors.primary }]}>
             <Icon source={icon} size={ICON_SIZES.sm} color={colors.onPrimary} />
+        </View>
+    );
+}
+
+function StartMarks({ startTimes, pointsPerSecond }) {
+    const { colors } = useTheme();
+
+    return (
+        <View style={styles.startMarks}>
+            {startTimes.map(time => (
+                <View key={time} style={[styles.startMark, { left: time * pointsPerSecond }]}>
+                    <Icon source="menu-up" size={ICON_SIZES.md} color={colors.onSurfaceVariant} />
+                </View>
+            ))}
         </View>
     );
 }
@@ -66,6 +81,9 @@ export default function Filmstrip({ video: { timeline, thumbnailUris }, segment,
                         style={[styles.stillMark, { left: stillTime * pointsPerSecond, backgroundColor: colors.onSurface }]}
                     />
                 </View>
+                {hasSparseStartTimes(timeline) && (
+                    <StartMarks startTimes={timeline.startTimes} pointsPerSecond={pointsPerSecond} />
+                )}
             </View>
         </GestureDetector>
     );
@@ -81,6 +99,8 @@ const styles = StyleSheet.create({
     selection: { flexDirection: 'row', overflow: 'hidden', borderRadius: RADII.sm },
     selectionBorder: { flex: 1, borderTopWidth: SELECTION_BORDER_WIDTH, borderBottomWidth: SELECTION_BORDER_WIDTH },
     handle: { width: HANDLE_WIDTH, justifyContent: 'center' },
+    startMarks: { height: SPACING.sm, pointerEvents: 'none' },
+    startMark: { position: 'absolute', top: -SPACING.xs, marginLeft: -ICON_SIZES.md / 2 },
     stillMark: {
         position: 'absolute',
         top: -SPACING.md,

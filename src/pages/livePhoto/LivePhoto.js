@@ -3,7 +3,6 @@ import { useState } from 'react';
 import AppButton from '~/components/controls/AppButton';
 import AppIconButton from '~/components/controls/AppIconButton';
 import ScreenHeader from '~/components/layout/ScreenHeader';
-import ProgressSheet from '~/components/overlays/ProgressSheet';
 import StatusMessage from '~/components/status/StatusMessage';
 import { showErrorToast } from '~/global/toast';
 import { MAX_VIDEO_SECONDS } from '~/media/video/inspectVideo';
@@ -19,14 +18,14 @@ const INTRODUCTION = {
 };
 
 export default function LivePhoto() {
-    const [refusal, setRefusal] = useState(null);
-    const { video, progress, isPicking, pickVideo, cancelOpening } = usePickedVideo(showRefusal);
+    const [errorMessage, setErrorMessage] = useState(null);
+    const { video, isPicking, pickVideo } = usePickedVideo(showError);
 
-    function showRefusal({ title, body }) {
+    function showError({ title, body }) {
         if (video) {
             showErrorToast(`${title}. ${body}`);
         } else {
-            setRefusal({ icon: 'video-off-outline', title, body });
+            setErrorMessage({ icon: 'video-off-outline', title, body });
         }
     }
 
@@ -45,22 +44,14 @@ export default function LivePhoto() {
             {video ? (
                 <LivePhotoEditor key={video.asset.uri} video={video} />
             ) : (
-                <StatusMessage {...(refusal ?? INTRODUCTION)}>
+                <StatusMessage {...(errorMessage ?? INTRODUCTION)}>
                     <AppButton
                         icon="movie-open-outline"
-                        label={refusal ? 'Choose another video' : 'Choose a video'}
+                        label={errorMessage ? 'Choose another video' : 'Choose a video'}
                         isBusy={isPicking}
                         onPress={pickVideo}
                     />
                 </StatusMessage>
-            )}
-            {progress !== null && (
-                <ProgressSheet
-                    title="Opening"
-                    label="Getting your video ready…"
-                    fraction={progress}
-                    onCancel={cancelOpening}
-                />
             )}
         </>
     );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
 import AppButton from '~/components/controls/AppButton';
@@ -8,7 +8,13 @@ import BottomBar from '~/components/layout/BottomBar';
 import LivePhotoPlayer from '~/components/media/LivePhotoPlayer';
 import ProgressSheet from '~/components/overlays/ProgressSheet';
 import { useServices } from '~/global/ServicesContext';
-import { listSegmentFrameTimes, MAX_SEGMENT_SECONDS, resolveStillTime, snapSegment } from '~/media/video/timeline';
+import {
+    hasSparseStartTimes,
+    listSegmentFrameTimes,
+    MAX_SEGMENT_SECONDS,
+    resolveStillTime,
+    snapSegment,
+} from '~/media/video/timeline';
 
 import Filmstrip from './Filmstrip';
 import KeyFrameControl from './KeyFrameControl';
@@ -96,6 +102,11 @@ export default function LivePhotoEditor({ video }) {
                     onSegmentChange={handleSegmentDrag}
                     onHandleChange={setDraggedHandle}
                 />
+                {hasSparseStartTimes(timeline) && (
+                    <Text variant="bodySmall" style={[styles.note, { color: colors.onSurfaceVariant }]}>
+                        Because of how this video is compressed, a live photo can only start at a mark.
+                    </Text>
+                )}
                 <SegmentControls timeline={timeline} segment={segment} onChange={setSegment} />
                 <KeyFrameControl frameTimes={frameTimes} stillTime={stillTime} onChange={selectKeyFrame} />
                 <SaveButton selection={{ video, segment, stillTime }} />
@@ -106,4 +117,5 @@ export default function LivePhotoEditor({ video }) {
 
 const styles = StyleSheet.create({
     editor: { flex: 1 },
+    note: { textAlign: 'center' },
 });

@@ -10,35 +10,29 @@ import { getVideoErrorMessage } from './videoErrors';
 
 /**
  * Holds the open video and deletes its files when it is replaced or the screen closes. A refused video keeps the previous
- * one and calls `onRefusal({ title, body })`. `progress` is null unless a video is being opened.
+ * one and calls `onError({ title, body })`.
  */
-export function usePickedVideo(onRefusal) {
+export function usePickedVideo(onError) {
     const services = useServices();
     const [video, setVideo] = useState(null);
-    const [progress, setProgress] = useState(null);
-    const { createSignal, abortTask } = useAbortableTask();
+    const { createSignal } = useAbortableTask();
 
     useEffect(() => (video ? () => closeVideo(services, video) : undefined), [services, video]);
 
     const [pickVideo, isPicking] = useAsyncAction('pickVideo', async () => {
         const signal = createSignal();
-        // The encoder can report progress after it has finished or was cancelled.
-        const onProgress = fraction => setProgress(previous => (previous === null ? null : fraction));
         try {
             const asset = await services.mediaPicker.pickVideo();
             if (asset) {
-                setProgress(0);
-                setVideo(await openVideo(services, asset, { onProgress, signal }));
+                setVideo(await openVideo(services, asset, { signal }));
             }
         } catch (error) {
             if (!signal.aborted) {
                 logError('openVideo', error);
-                onRefusal(getVideoErrorMessage(error));
+                onError(getVideoErrorMessage(error));
             }
-        } finally {
-            setProgress(null);
         }
     });
 
-    return { video, progress, isPicking, pickVideo, cancelOpening: abortTask };
+    return { video, isPicking, pickVideo };
 }

@@ -15,6 +15,14 @@ const MESSAGES_BY_CODE = {
         title: 'That video can’t be read',
         body: 'It’s damaged, or it isn’t an MP4 or MOV video that this phone can play.',
     },
+    'video-unsupported': {
+        title: 'That video’s format isn’t supported',
+        body: 'A live photo needs an ordinary H.264 or HEVC video, as your camera records by default.',
+    },
+    'video-untrimmable': {
+        title: 'That video can’t be cut',
+        body: 'It has no point where a live photo can start. If you trimmed it, try a longer version.',
+    },
     // The picker uses this code for videos too.
     'photo-unavailable': {
         title: 'That video couldn’t be loaded',

@@ -2,17 +2,15 @@ import { Platform } from 'react-native';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer, useVideoPlayer } from 'expo-video';
-import { Video } from 'react-native-compressor';
 import { createThumbnail } from 'react-native-create-thumbnail';
 
 import { createVideo } from '../createVideo';
-import { deletePickerCopy, deleteTemporaryCopies } from '../files/temporaryCopies';
-import { addFile, CachesDirectoryPath, disk, resetDisk, TemporaryDirectoryPath } from './mocks/fileSystemMock';
+import { deleteTemporaryCopies } from '../files/temporaryCopies';
+import { addFile, CachesDirectoryPath, disk, resetDisk } from './mocks/fileSystemMock';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystemMock'));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn(), useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
-jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn() } }));
 jest.mock('react-native-create-thumbnail', () => ({ createThumbnail: jest.fn() }));
 jest.mock('react-native-quick-base64', () => require('./mocks/base64Mock'));
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
@@ -44,22 +42,30 @@ function createPlayerMock({ loadError } = {}) {
     };
 }
 
-// The encoded "image" is the index of the frame at 30 fps.
-function createManipulatorContext({ time }) {
-    const saveAsync = async () => ({
-        uri: addFile(`${CachesDirectoryPath}/ImageManipulator/a.jpg`, [Math.floor(time * 30)]),
-    });
-    return { renderAsync: async () => ({ width: 64, height: 48, saveAsync, release() {} }), release() {} };
+// A frame is encoded as its index at 30 fps. A file, which iOS writes in 4K, is encoded as its size after any resize.
+function createManipulatorContext(source) {
+    const isFile = typeof source === 'string';
+    let size = isFile ? { width: 3840, height: 2160 } : { width: 64, height: 48 };
+
+    async function saveAsync() {
+        const contents = isFile ? `${size.width}x${size.height}` : [Math.floor(source.time * 30)];
+        return { uri: addFile(`${CachesDirectoryPath}/ImageManipulator/${disk.files.size}.jpg`, contents) };
+    }
+
+    return {
+        resize(targetSize) {
+            size = targetSize;
+            return this;
+        },
+        renderAsync: async () => ({ ...size, saveAsync, release() {} }),
+        release() {},
+    };
 }
 
 async function writeThumbnail({ timeStamp }) {
     const path = `${CachesDirectoryPath}/thumbnails/${timeStamp}.jpeg`;
     addFile(path, 'thumbnail');
     return { path: Platform.OS === 'ios' ? path : `file://${path}` };
-}
-
-function addEncoderOutput() {
-    return addFile(`${TemporaryDirectoryPath}output.mp4`, 'encoded');
 }
 
 beforeEach(() => {
@@ -77,9 +83,8 @@ test('readRange returns the requested bytes when the system reads fewer at a tim
     expect([...(await video.readRange(uri, 2, 7))]).toEqual([2, 3, 4, 5, 6]);
 });
 
-test('the next launch deletes the thumbnails and the encoder output of a killed process', async () => {
+test('the next launch deletes the thumbnails of a killed process', async () => {
     await video.createThumbnails(VIDEO_URI, [0]);
-    addEncoderOutput();
 
     await deleteTemporaryCopies();
 
@@ -116,6 +121,12 @@ describe.each([
         expect(createThumbnail).toHaveBeenCalledWith(expect.objectContaining({ url: expectedUrl, timeStamp: 1500 }));
     });
 
+    test('are kept only at 320 px', async () => {
+        await video.createThumbnails(VIDEO_URI, [0, 1]);
+
+        expect([...disk.files.values()].map(String)).toEqual(['320x180', '320x180']);
+    });
+
     test('can be deleted', async () => {
         await video.deleteThumbnails(await video.createThumbnails(VIDEO_URI, [0, 1]));
 
@@ -134,45 +145,6 @@ describe.each([
 
         await expect(video.createThumbnails(VIDEO_URI, [0])).rejects.toMatchObject({ code: 'video-unreadable' });
         expect(createThumbnail).not.toHaveBeenCalled();
-    });
-});
-
-describe('reencodeVideo', () => {
-    test('returns an asset that is released like a picked one', async () => {
-        Video.compress.mockImplementation(async () => addEncoderOutput());
-
-        const asset = await video.reencodeVideo(VIDEO_URI, {});
-        expect(await video.readRange(asset.uri, 0, asset.sizeBytes)).toHaveLength('encoded'.length);
-        await deletePickerCopy(asset.uri);
-
-        expect(disk.files.size).toBe(0);
-    });
-
-    test('reports a full disk and deletes the partial output', async () => {
-        Video.compress.mockImplementation(async () => {
-            addEncoderOutput();
-            disk.freeBytes = 0;
-            throw new Error('Compression Failed');
-        });
-
-        await expect(video.reencodeVideo(VIDEO_URI, {})).rejects.toMatchObject({ code: 'disk-full' });
-        expect(disk.files.size).toBe(0);
-    });
-
-    test('rejects at once when it is cancelled, and deletes the output when the encoder finishes', async () => {
-        const controller = new AbortController();
-        let finishEncoding;
-        Video.compress.mockImplementation(() => {
-            controller.abort();
-            return new Promise(resolve => (finishEncoding = resolve));
-        });
-
-        await expect(video.reencodeVideo(VIDEO_URI, { signal: controller.signal })).rejects.toMatchObject({
-            code: 'cancelled',
-        });
-        finishEncoding(addEncoderOutput());
-
-        await waitFor(() => expect(disk.files.size).toBe(0));
     });
 });
 

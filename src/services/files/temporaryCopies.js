@@ -31,26 +31,14 @@ export async function deletePickerCopy(uri) {
     }
 }
 
-async function deleteTemporaryFiles(isMatchingName) {
-    const entries = await readDir(TemporaryDirectoryPath);
-    await Promise.all(entries.filter(({ name }) => isMatchingName(name)).map(({ path }) => deletePath(path)));
-}
-
 /** Deletes the one or two further copies that the Android picker makes of each file and never reports. */
-export function deleteUnreportedPickerCopies() {
-    return deleteTemporaryFiles(name => name.startsWith(ANDROID_PICKER_FILE_PREFIX));
-}
-
-/** Deletes the partial file that react-native-compressor leaves, and never reports, when it fails or is cancelled. */
-export function deleteEncoderOutputs() {
-    return deleteTemporaryFiles(name => name.endsWith('.mp4'));
+export async function deleteUnreportedPickerCopies() {
+    const entries = await readDir(TemporaryDirectoryPath);
+    const copies = entries.filter(({ name }) => name.startsWith(ANDROID_PICKER_FILE_PREFIX));
+    await Promise.all(copies.map(({ path }) => deletePath(path)));
 }
 
 /** Deletes the copies that a killed process left behind. Call it only at launch, when none is in use. */
 export async function deleteTemporaryCopies() {
-    await Promise.all([
-        ...TEMPORARY_COPY_DIRECTORIES.map(deletePath),
-        deleteUnreportedPickerCopies(),
-        deleteEncoderOutputs(),
-    ]);
+    await Promise.all([...TEMPORARY_COPY_DIRECTORIES.map(deletePath), deleteUnreportedPickerCopies()]);
 }

@@ -7,7 +7,7 @@ import { runWithTimeout } from '~/errors/runWithTimeout';
 import { MAX_PHOTO_EDGE_PX } from '~/graphics/outputFormats';
 
 import { classifyWriteError, convertPathToUri, convertUriToPath, deletePath } from '../files/fileSystem';
-import { encodeImage, renderUprightImage } from '../nativeImages';
+import { encodeImage, renderUprightImage, saveImage } from '../nativeImages';
 import { getSeekTime } from './getSeekTime';
 
 const LOAD_TIMEOUT_MS = 15_000;
@@ -46,13 +46,19 @@ export async function extractFrame(uri, time) {
 
 async function createThumbnailFile(uri, time) {
     // iOS takes and returns a path. Android takes and returns a file: URI.
-    const { path } = await createThumbnail({
+    const thumbnail = await createThumbnail({
         url: Platform.OS === 'ios' ? convertUriToPath(uri) : uri,
         timeStamp: Math.round(time * 1000),
         maxWidth: THUMBNAIL_EDGE_PX,
         maxHeight: THUMBNAIL_EDGE_PX,
     });
-    return convertPathToUri(convertUriToPath(path));
+    const path = convertUriToPath(thumbnail.path);
+    // iOS ignores the size limit for a local video and writes the whole frame.
+    try {
+        return await saveImage(await renderUprightImage(convertPathToUri(path), THUMBNAIL_EDGE_PX));
+    } finally {
+        await deletePath(path);
+    }
 }
 
 /** Deletes the files of `createThumbnails`. */

@@ -66,6 +66,15 @@ test.each([
     expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
+test('a video with sparse sync frames explains why its start jumps', async () => {
+    const { user } = await chooseVideo({ bytes: await createTestClip({ seconds: CLIP_SECONDS, syncIntervalSeconds: 8 }) });
+
+    await pressControl(user, 'Start later');
+
+    expect(await screen.findByLabelText('Start 8.0 s')).toBeOnTheScreen();
+    expect(screen.getByText(/can only start at a mark/)).toBeOnTheScreen();
+});
+
 test('a refused second video keeps the first one open', async () => {
     const app = await openEditor();
     app.services.mediaPicker.queueVideo({ bytes: new Uint8Array(100) });
