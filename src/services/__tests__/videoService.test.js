@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer, useVideoPlayer } from 'expo-video';
 import { createThumbnail } from 'react-native-create-thumbnail';
