@@ -1,10 +1,19 @@
 import { extractPalette } from '~/color/palette';
 import { logError } from '~/global/logger';
 import { getGraphicsService } from '~/graphics/graphicsService';
-import { convertToSrgb, decodeImage, encodeImage, getImageSize, resizeImage, samplePixels } from '~/graphics/images';
+import {
+    convertToSrgb,
+    decodeImage,
+    encodeImage,
+    getImageSize,
+    readImagePixels,
+    resizeImage,
+    samplePixels,
+} from '~/graphics/images';
 import { MAX_PHOTO_EDGE_PX, OUTPUT_FORMATS, PREVIEW_PHOTO_EDGE_PX } from '~/graphics/outputFormats';
 import { runInResourceScope } from '~/graphics/resourceScope';
 
+import { findSubject, SUBJECT_SAMPLE_EDGE_PX } from './findSubject';
 import { ALPHA_IMAGE_TYPES, assertPhotoSize, createDecodeError, readPhotoHeader } from './photoHeader';
 
 const PALETTE_COLOR_COUNT = 5;
@@ -28,7 +37,8 @@ function normalizePhoto(sourceBytes, backgroundColor) {
         const bytes = encodeImage(image, format);
         const previewBytes = previewImage === image ? bytes : encodeImage(previewImage, format);
         const palette = extractPalette(samplePixels(previewImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT);
-        return { size: getImageSize(image), format, bytes, previewBytes, palette };
+        const subjectSample = readImagePixels(resizeImage(previewImage, SUBJECT_SAMPLE_EDGE_PX));
+        return { size: getImageSize(image), format, bytes, previewBytes, palette, subjectSample };
     });
 }
 
@@ -58,8 +68,9 @@ export async function importPhoto(services, asset, { shouldKeepTransparency = fa
         const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
         await getGraphicsService().waitUntilGpuAvailable();
         const photo = normalizePhoto(bytes, shouldKeepTransparency ? 'transparent' : 'white');
+        const subject = await findSubject(photo.subjectSample);
         const fileNames = await savePhotoFiles(services, photo);
-        return { ...fileNames, ...photo.size, capturedOn: asset.capturedOn ?? null, palette: photo.palette };
+        return { ...fileNames, ...photo.size, capturedOn: asset.capturedOn ?? null, palette: photo.palette, subject };
     } finally {
         await services.mediaPicker.releaseAsset(asset).catch(error => logError('releaseAsset', error));
     }

@@ -43,6 +43,12 @@ test('gifenc encodes a frame', () => {
     expect(decodedPixels).toEqual(pixels);
 });
 
+test('smartcrop finds a subject without a canvas', async () => {
+    const { findSubject } = loadWithPhoneGlobals(['~/media/findSubject']);
+
+    expect(await findSubject({ data: new Uint8Array(400), width: 10, height: 10 })).toMatchObject({ width: 0.6 });
+});
+
 test("image-size reads a JPEG's size", () => {
     const { imageSize } = loadWithPhoneGlobals(['image-size']);
 
