@@ -2,12 +2,18 @@ const { initializeApp } = require('firebase-admin/app');
 const { getAuth } = require('firebase-admin/auth');
 const { getFirestore } = require('firebase-admin/firestore');
 const { onCall, onRequest } = require('firebase-functions/https');
+const { runWith } = require('firebase-functions/v1');
 
 const { createDeleteAccountHandler } = require('./account/createDeleteAccountHandler');
+const { createCountLetterUsageHandler } = require('./letters/createCountLetterUsageHandler');
+const { createListSharedLettersHandler } = require('./letters/createListSharedLettersHandler');
 const { createVerifyPurchaseHandler } = require('./purchases/createVerifyPurchaseHandler');
 const { createReaderHandler } = require('./reader/createReaderHandler');
 
-const READER_OPTIONS = { maxInstances: 10, timeoutSeconds: 30, invoker: 'public' };
+// The readerMemory benchmark checks that `concurrency` requests for the largest letter fit in `memory`.
+const READER_OPTIONS = { maxInstances: 10, concurrency: 80, memory: '512MiB', timeoutSeconds: 30, invoker: 'public' };
+const LIST_LETTERS_OPTIONS = { maxInstances: 3, timeoutSeconds: 30 };
+const COUNT_USAGE_OPTIONS = { maxInstances: 10, timeoutSeconds: 60, failurePolicy: true };
 const VERIFY_PURCHASE_OPTIONS = { maxInstances: 3, timeoutSeconds: 30 };
 const DELETE_ACCOUNT_OPTIONS = { maxInstances: 3, timeoutSeconds: 300 };
 
@@ -19,6 +25,11 @@ function createFunctions({ purchaseVerifier, purchaseSecrets, getAppLinkSettings
 
     return {
         serveReader: onRequest(READER_OPTIONS, createReaderHandler({ firestore, getAppLinkSettings })),
+        listSharedLetters: onCall(LIST_LETTERS_OPTIONS, createListSharedLettersHandler({ firestore })),
+        // A 1st gen trigger, because a 2nd gen event is limited to 512 KB, which the largest letters exceed.
+        countLetterUsage: runWith(COUNT_USAGE_OPTIONS)
+            .firestore.document('sharedLetters/{letterId}')
+            .onCreate(createCountLetterUsageHandler({ firestore })),
         verifyPurchase: onCall(
             { ...VERIFY_PURCHASE_OPTIONS, secrets: purchaseSecrets },
             createVerifyPurchaseHandler({ firestore, purchaseVerifier }),
@@ -27,4 +38,4 @@ function createFunctions({ purchaseVerifier, purchaseSecrets, getAppLinkSettings
     };
 }
 
-module.exports = { createFunctions };
+module.exports = { createFunctions, READER_OPTIONS };

@@ -1,17 +1,32 @@
 // Set before the Admin SDK loads, which otherwise probes the cloud metadata server.
 process.env.METADATA_SERVER_DETECTION = 'none';
+// The Firebase CLI sets this when it loads the functions.
+process.env.GCLOUD_PROJECT = 'demo-deckle';
 
 const deployedFunctions = require('..');
 
 // __endpoint is the manifest entry that the Firebase CLI deploys.
 const ENDPOINTS = Object.entries(deployedFunctions).map(([name, { __endpoint }]) => ({ name, ...__endpoint }));
 
-test('the production entry loads without parameter values and exports three functions', () => {
-    expect(Object.keys(deployedFunctions)).toEqual(['serveReader', 'verifyPurchase', 'deleteAccount']);
+test('the production entry loads without parameter values and exports every function', () => {
+    expect(Object.keys(deployedFunctions)).toEqual([
+        'serveReader',
+        'listSharedLetters',
+        'countLetterUsage',
+        'verifyPurchase',
+        'deleteAccount',
+    ]);
 });
 
 test.each(ENDPOINTS)('$name has an instance limit', ({ maxInstances }) => {
     expect(maxInstances).toBeGreaterThan(0);
+});
+
+test('countLetterUsage receives events of over 512 KB, and is retried', () => {
+    expect(deployedFunctions.countLetterUsage.__endpoint).toMatchObject({
+        platform: 'gcfv1',
+        eventTrigger: { retry: true },
+    });
 });
 
 test('only verifyPurchase can read a secret', () => {

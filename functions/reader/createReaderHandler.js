@@ -1,23 +1,27 @@
 const logger = require('firebase-functions/logger');
 
+const { recordOpen } = require('../letters/openCount');
 const { createAndroidAssetLinks, createAppleAppSiteAssociation } = require('./appLinks');
 const { sendFont, sendPage } = require('./readerAssets');
-const { incrementOpenCount, readLetter } = require('./sharedLetters');
+const { readLetter } = require('./sharedLetters');
 
 // Text may follow the id: a slash, or a fragment that a chat app has percent-encoded.
 const LETTER_PATH_PATTERN = /^\/l\/([\w-]{22})(?![\w-])/;
+const DATA_PATH_PATTERN = /^\/l\/[\w-]{22}\/data$/;
 const OPEN_PATH_PATTERN = /^\/l\/([\w-]{22})\/open$/;
 // The page's font URLs are relative, so their directory depends on whether the link ends in a slash.
 const FONT_PATH_PATTERN = /\/fonts\/([\w-]+\.woff2)$/;
 
 const COMMON_HEADERS = {
+    // No response depends on a cookie or another ambient credential, so any origin may read it.
+    'Access-Control-Allow-Origin': '*',
     'Cache-Control': 'no-store',
     'Referrer-Policy': 'no-referrer',
     'Strict-Transport-Security': 'max-age=31536000',
     'X-Content-Type-Options': 'nosniff',
     'X-Robots-Tag': 'noindex, nofollow',
 };
-const STATUS_BY_ERROR_CODE = { 'incomplete-link': 404, 'not-found': 404, revoked: 410, expired: 410, offline: 503 };
+const STATUS_BY_ERROR_CODE = { 'incomplete-link': 404, 'not-found': 404, revoked: 410, expired: 410, 'server-error': 503 };
 
 /** Returns the HTTP handler that serves the web reader, its fonts and the app link files, and counts opens. */
 function createReaderHandler({ firestore, getAppLinkSettings }) {
@@ -30,7 +34,17 @@ function createReaderHandler({ firestore, getAppLinkSettings }) {
             return await readLetter(firestore, letterId);
         } catch (error) {
             logger.error(`readLetter failed with code ${error.code}`);
-            return { errorCode: 'offline' };
+            return { errorCode: 'server-error' };
+        }
+    }
+
+    async function sendLetter(request, response) {
+        const pageData = await loadPageData(request.path);
+        response.status(STATUS_BY_ERROR_CODE[pageData.errorCode] ?? 200);
+        if (DATA_PATH_PATTERN.test(request.path)) {
+            response.json(pageData);
+        } else {
+            await sendPage(request, response, pageData);
         }
     }
 
@@ -43,15 +57,14 @@ function createReaderHandler({ firestore, getAppLinkSettings }) {
         } else if (request.path === '/.well-known/assetlinks.json') {
             response.json(createAndroidAssetLinks(getAppLinkSettings()));
         } else {
-            const pageData = await loadPageData(request.path);
-            await sendPage(request, response.status(STATUS_BY_ERROR_CODE[pageData.errorCode] ?? 200), pageData);
+            await sendLetter(request, response);
         }
     }
 
     async function handlePost(request, response) {
         const letterId = OPEN_PATH_PATTERN.exec(request.path)?.[1];
-        const isCounted = letterId !== undefined && (await incrementOpenCount(firestore, letterId));
-        response.sendStatus(isCounted ? 204 : 404);
+        const isActive = letterId !== undefined && (await recordOpen(firestore, letterId));
+        response.sendStatus(isActive ? 204 : 404);
     }
 
     return async function handleReaderRequest(request, response) {
@@ -59,8 +72,7 @@ function createReaderHandler({ firestore, getAppLinkSettings }) {
         if (request.method === 'GET' || request.method === 'HEAD') {
             await handleGet(request, response);
         } else if (request.method === 'POST') {
-            // The endpoint takes no credentials and returns no data, so any origin may read its status.
-            await handlePost(request, response.set('Access-Control-Allow-Origin', '*'));
+            await handlePost(request, response);
         } else {
             response.set('Allow', 'GET, HEAD, POST').sendStatus(405);
         }

@@ -1,18 +1,24 @@
 const { readFile } = require('node:fs/promises');
 const path = require('node:path');
-const { promisify } = require('node:util');
 const zlib = require('node:zlib');
 
 // `npm run build:reader` writes this directory.
 const GENERATED_DIRECTORY = path.join(__dirname, '..', 'generated');
 
-// Quality 10 saves 1 kB, but takes longer than a slow connection needs to transfer it.
-const BROTLI_QUALITY = 9;
+const BROTLI_OPTIONS = {
+    params: {
+        // Quality 10 saves 1 kB, but takes longer than a slow connection needs to transfer it.
+        [zlib.constants.BROTLI_PARAM_QUALITY]: 9,
+        // A 64 KiB window holds the whole script. With a larger one, quality 9 allocates a 32 MiB hash table per request.
+        [zlib.constants.BROTLI_PARAM_LGWIN]: 16,
+    },
+};
 // A lower memLevel makes shorter blocks, so the ciphertext and the script get separate Huffman tables.
 const GZIP_OPTIONS = { level: 9, memLevel: 5 };
+// Synchronous, so that one encoder is in memory at a time. An instance has one CPU, so threads would gain nothing.
 const COMPRESSORS = {
-    br: body => promisify(zlib.brotliCompress)(body, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
-    gzip: body => promisify(zlib.gzip)(body, GZIP_OPTIONS),
+    br: body => zlib.brotliCompressSync(body, BROTLI_OPTIONS),
+    gzip: body => zlib.gzipSync(body, GZIP_OPTIONS),
 };
 
 async function readPageTemplate() {
@@ -23,12 +29,13 @@ async function readPageTemplate() {
 async function sendPage(request, response, pageData) {
     const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = await readPageTemplate();
     // An escaped "<" cannot close the script element that holds the JSON.
-    const html = htmlBeforeData + JSON.stringify(pageData).replaceAll('<', '\\u003c') + htmlAfterData;
+    const json = JSON.stringify(pageData).replaceAll('<', '\\u003c');
+    const html = Buffer.concat([htmlBeforeData, json, htmlAfterData].map(text => Buffer.from(text)));
     response.type('html').vary('Accept-Encoding').set('Content-Security-Policy', contentSecurityPolicy);
 
     const encoding = Object.keys(COMPRESSORS).find(name => request.acceptsEncodings(name));
     if (encoding) {
-        response.set('Content-Encoding', encoding).send(await COMPRESSORS[encoding](html));
+        response.set('Content-Encoding', encoding).send(COMPRESSORS[encoding](html));
     } else {
         response.send(html);
     }

@@ -1,19 +1,8 @@
-const { FieldValue, GrpcStatus } = require('firebase-admin/firestore');
+const { GrpcStatus } = require('firebase-admin/firestore');
 
-const COLLECTION_NAME = 'sharedLetters';
+const { getIsoTime, getLetterState } = require('../letters/letterState');
+
 const READ_TIMEOUT_MS = 10_000;
-
-// The Admin SDK bypasses firestore.rules, and the TTL policy deletes up to a day late, so expiry is checked here too.
-function findErrorCode(snapshot) {
-    if (!snapshot.exists) {
-        return 'not-found';
-    }
-    if (snapshot.get('revoked')) {
-        return 'revoked';
-    }
-    const expiresAt = snapshot.get('expiresAt');
-    return expiresAt && expiresAt.toMillis() <= Date.now() ? 'expired' : null;
-}
 
 // The Admin SDK has no per-call deadline and retries for minutes.
 function getSnapshotWithTimeout(reference) {
@@ -29,31 +18,28 @@ function getSnapshotWithTimeout(reference) {
     });
 }
 
-/** Resolves to `{ ciphertext, nonce }` of a readable letter, and otherwise to `{ errorCode }`. */
+/**
+ * Resolves to what a recipient may know of a letter: `{ ciphertext, nonce }` while it is active,
+ * `{ opensAt, serverTime, envelopeId, paletteId }` before its opening time, and otherwise `{ errorCode }`.
+ */
 async function readLetter(firestore, letterId) {
-    const snapshot = await getSnapshotWithTimeout(firestore.collection(COLLECTION_NAME).doc(letterId));
-    const errorCode = findErrorCode(snapshot);
-    return errorCode ? { errorCode } : { ciphertext: snapshot.get('ciphertext'), nonce: snapshot.get('nonce') };
-}
+    const snapshot = await getSnapshotWithTimeout(firestore.collection('sharedLetters').doc(letterId));
+    const nowMs = Date.now();
+    const state = getLetterState(snapshot, nowMs);
 
-/** Increments `openCount` of a readable letter, and resolves to whether it did. */
-async function incrementOpenCount(firestore, letterId) {
-    const reference = firestore.collection(COLLECTION_NAME).doc(letterId);
-    const [snapshot] = await firestore.getAll(reference, { fieldMask: ['revoked', 'expiresAt'] });
-    if (findErrorCode(snapshot)) {
-        return false;
-    }
-
-    // A transaction would make concurrent opens contend for the document; a blind increment does not.
-    try {
-        await reference.update({ openCount: FieldValue.increment(1) });
-        return true;
-    } catch (error) {
-        if (error.code === GrpcStatus.NOT_FOUND) {
-            return false;
-        }
-        throw error;
+    switch (state) {
+        case 'active':
+            return { ciphertext: snapshot.get('ciphertext'), nonce: snapshot.get('nonce') };
+        case 'scheduled':
+            return {
+                opensAt: getIsoTime(snapshot, 'opensAt'),
+                serverTime: new Date(nowMs).toISOString(),
+                envelopeId: snapshot.get('envelopeId'),
+                paletteId: snapshot.get('paletteId'),
+            };
+        default:
+            return { errorCode: state };
     }
 }
 
-module.exports = { incrementOpenCount, readLetter };
+module.exports = { readLetter };

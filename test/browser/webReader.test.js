@@ -233,7 +233,7 @@ describe('errors', () => {
         const unreachableCollection = { doc: () => ({ get: () => Promise.reject(new Error('unavailable')) }) };
         jest.spyOn(clients.firestore, 'collection').mockReturnValueOnce(unreachableCollection);
         await page.goto(link);
-        expect(await getHeading()).toBe('No connection');
+        expect(await getHeading()).toBe('Deckle isn’t answering');
 
         await pressControl(page, 'Retry');
         await openEnvelope();

@@ -4,7 +4,7 @@ import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from '
 import { createRulesEnvironment, OTHER_USER_ID, OWNER_ID } from './createRulesEnvironment';
 
 const CALLERS = ['owner', 'otherUser', 'signedOut'];
-const UNREADABLE_COLLECTIONS = ['purchases', 'deletedAccounts', 'undeclaredCollection'];
+const UNREADABLE_COLLECTIONS = ['purchases', 'deletedAccounts', 'usage', 'undeclaredCollection'];
 const COLLECTIONS = ['entitlements', ...UNREADABLE_COLLECTIONS];
 
 let environment;

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
     Bytes,
@@ -18,11 +18,13 @@ import {
     where,
 } from 'firebase/firestore';
 
+import { MAX_DAILY_LETTER_COUNT, MAX_DAILY_SIZE_BYTES } from '../../functions/letters/quota';
 import { createRulesEnvironment, OTHER_USER_ID, OWNER_ID } from './createRulesEnvironment';
 
 const MAX_CIPHERTEXT_LENGTH = 524_288;
 const DAY_MS = 86_400_000;
 const TOMORROW = Timestamp.fromMillis(Date.now() + DAY_MS);
+const NEXT_WEEK = Timestamp.fromMillis(Date.now() + 7 * DAY_MS);
 const YESTERDAY = Timestamp.fromMillis(Date.now() - DAY_MS);
 const REVOCATION = { revoked: true, ciphertext: '' };
 const NON_OWNERS = ['otherUser', 'signedOut'];
@@ -71,6 +73,9 @@ describe('create', () => {
     test.each([
         ['the required fields', {}],
         ['a future expiresAt', { expiresAt: TOMORROW }],
+        ['a future opensAt', { opensAt: TOMORROW }],
+        ['a past opensAt', { opensAt: YESTERDAY }],
+        ['an opensAt before expiresAt', { opensAt: TOMORROW, expiresAt: NEXT_WEEK }],
         ['a ciphertext of the maximum length', { ciphertext: 'A'.repeat(MAX_CIPHERTEXT_LENGTH) }],
         ['a nonce with + and /', { nonce: '++++////++++////' }],
     ])('is allowed for the owner with %s', async (description, overrides) => {
@@ -124,6 +129,10 @@ describe('create', () => {
         ['a past expiresAt', { expiresAt: YESTERDAY }],
         ['a null expiresAt', { expiresAt: null }],
         ['a string expiresAt', { expiresAt: '2999-01-01' }],
+        ['a null opensAt', { opensAt: null }],
+        ['a string opensAt', { opensAt: '2999-01-01' }],
+        ['an opensAt equal to expiresAt', { opensAt: TOMORROW, expiresAt: TOMORROW }],
+        ['an opensAt after expiresAt', { opensAt: NEXT_WEEK, expiresAt: TOMORROW }],
     ])('is denied with %s', async (description, overrides) => {
         await assertFails(createLetter('owner', createLetterData(overrides)));
     });
@@ -150,6 +159,33 @@ describe('create', () => {
     });
 });
 
+describe('the daily quota', () => {
+    async function createLetterWithUsage(usage) {
+        const data = createLetterData({ ownerId: randomUUID() });
+        await environment.seedDocument(`usage/${data.ownerId}`, {
+            resetsAt: TOMORROW,
+            letterCount: 0,
+            sizeBytes: 0,
+            ...usage,
+        });
+        return setDoc(doc(environment.createClient(data.ownerId), getLetterPath(data)), data);
+    }
+
+    test.each([
+        ['below both limits', { letterCount: MAX_DAILY_LETTER_COUNT - 1, sizeBytes: MAX_DAILY_SIZE_BYTES - 1 }],
+        ['after resetsAt', { letterCount: MAX_DAILY_LETTER_COUNT, sizeBytes: MAX_DAILY_SIZE_BYTES, resetsAt: YESTERDAY }],
+    ])('allows a create %s', async (description, usage) => {
+        await assertSucceeds(createLetterWithUsage(usage));
+    });
+
+    test.each([{ letterCount: MAX_DAILY_LETTER_COUNT }, { sizeBytes: MAX_DAILY_SIZE_BYTES }])(
+        'denies a create at %j',
+        async usage => {
+            await assertFails(createLetterWithUsage(usage));
+        },
+    );
+});
+
 describe('read', () => {
     test.each(CALLERS)('by id is allowed for %s', async caller => {
         await assertSucceeds(getDoc(getReference(caller, await seedLetter())));
@@ -161,6 +197,18 @@ describe('read', () => {
 
     test.each(CALLERS)('after expiresAt is denied to %s', async caller => {
         await assertFails(getDoc(getReference(caller, await seedLetter({ expiresAt: YESTERDAY }))));
+    });
+
+    test.each(NON_OWNERS)('before opensAt is denied to %s', async caller => {
+        await assertFails(getDoc(getReference(caller, await seedLetter({ opensAt: TOMORROW }))));
+    });
+
+    test('before opensAt is allowed for the owner', async () => {
+        await assertSucceeds(getDoc(getReference('owner', await seedLetter({ opensAt: TOMORROW }))));
+    });
+
+    test.each(CALLERS)('between opensAt and expiresAt is allowed for %s', async caller => {
+        await assertSucceeds(getDoc(getReference(caller, await seedLetter({ opensAt: YESTERDAY, expiresAt: TOMORROW }))));
     });
 
     test('of a missing letter reports it as missing', async () => {
@@ -181,6 +229,7 @@ describe('read', () => {
 describe('update', () => {
     test.each([
         ['an active', {}],
+        ['a scheduled', { opensAt: TOMORROW }],
         ['a revoked', REVOCATION],
         ['an expired', { expiresAt: YESTERDAY }],
     ])('lets the owner revoke %s letter', async (description, overrides) => {
@@ -202,6 +251,7 @@ describe('update', () => {
         ['change createdAt', { ...REVOCATION, createdAt: YESTERDAY }],
         ['change openCount', { ...REVOCATION, openCount: 5 }],
         ['remove expiresAt', { ...REVOCATION, expiresAt: deleteField() }],
+        ['set opensAt', { ...REVOCATION, opensAt: YESTERDAY }],
         ['add a field', { ...REVOCATION, title: 'Spring' }],
     ])('does not let the owner %s', async (description, changes) => {
         await assertFails(updateDoc(getReference('owner', await seedLetter({ expiresAt: TOMORROW })), changes));
@@ -222,6 +272,7 @@ describe('update', () => {
 describe('delete', () => {
     test.each([
         ['an active', {}],
+        ['a scheduled', { opensAt: TOMORROW }],
         ['a revoked', REVOCATION],
         ['an expired', { expiresAt: YESTERDAY }],
     ])('of %s letter is allowed for the owner', async (description, overrides) => {

@@ -47,7 +47,12 @@ export async function startEmulators({ shouldPrintLog = false } = {}) {
     await Promise.all([writeCliConfig(), buildReader()]);
 
     const args = ['emulators:start', '--only', 'auth,firestore,functions', '--config', 'firebase.dev.json'];
-    const env = { XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY, FUNCTIONS_DISCOVERY_TIMEOUT: '120' };
+    // The Functions emulator starts a process per concurrent call, by default up to 50 for a burst of Firestore events.
+    const env = {
+        XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY,
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        FUNCTIONS_EMULATOR_PARALLEL: '6',
+    };
     const child = startProcess(firebasePath, [...args, '--project', PROJECT_ID], { env, output: 'pipe' });
 
     let startupLog = '';

@@ -125,6 +125,40 @@ describe('the page', () => {
     });
 });
 
+describe.each([
+    ['the page', '', readPageData],
+    ['/l/<id>/data', '/data', response => response.json()],
+])('%s of a letter with opensAt', (description, suffix, readData) => {
+    async function fetchData(fields) {
+        const { id, sharedLetter } = await server.publishLetter(fields);
+        return { sharedLetter, data: await readData(await fetchPath(`/l/${id}${suffix}`)) };
+    }
+
+    test('has the time and the theme but no ciphertext before it', async () => {
+        const { data } = await fetchData({ opensAt: FUTURE_DATE });
+
+        expect(data).toEqual({
+            opensAt: FUTURE_DATE.toISOString(),
+            serverTime: expect.any(String),
+            envelopeId: 'classic',
+            paletteId: 'ivory',
+        });
+    });
+
+    test('has the ciphertext after it', async () => {
+        const { sharedLetter, data } = await fetchData({ opensAt: PAST_DATE });
+
+        expect(data).toEqual({ ciphertext: sharedLetter.ciphertext, nonce: sharedLetter.nonce });
+    });
+
+    test.each([
+        ['revoked', { opensAt: FUTURE_DATE, revoked: true }],
+        ['expired', { opensAt: PAST_DATE, expiresAt: PAST_DATE }],
+    ])('reports that it is %s', async (errorCode, fields) => {
+        expect((await fetchData(fields)).data).toEqual({ errorCode });
+    });
+});
+
 test('readLetter rejects within 15 s when Firestore never answers', async () => {
     jest.useFakeTimers();
     const unresponsiveFirestore = { collection: () => ({ doc: () => ({ get: () => new Promise(() => {}) }) }) };
@@ -144,7 +178,15 @@ describe('the open count', () => {
         expect(await getOpenCount()).toBe(200);
     });
 
-    test('a GET counts nothing', async () => {
+    test('stops at 1,000', async () => {
+        const { id, getOpenCount } = await server.publishLetter({ openCount: 999 });
+        await postOpen(id);
+
+        expect((await postOpen(id)).status).toBe(204);
+        expect(await getOpenCount()).toBe(1000);
+    });
+
+    test('GET does not increment openCount', async () => {
         const { id, link, getOpenCount } = await server.publishLetter();
 
         await Promise.all([fetch(link), fetchPath(`/l/${id}/open`)]);
@@ -152,12 +194,15 @@ describe('the open count', () => {
         expect(await getOpenCount()).toBe(0);
     });
 
-    test.each([{ revoked: true }, { expiresAt: PAST_DATE }])('a letter with %j is not counted', async fields => {
-        const { id, getOpenCount } = await server.publishLetter(fields);
+    test.each([{ revoked: true }, { expiresAt: PAST_DATE }, { opensAt: FUTURE_DATE }])(
+        'a letter with %j is not counted',
+        async fields => {
+            const { id, getOpenCount } = await server.publishLetter(fields);
 
-        expect((await postOpen(id)).status).toBe(404);
-        expect(await getOpenCount()).toBe(0);
-    });
+            expect((await postOpen(id)).status).toBe(404);
+            expect(await getOpenCount()).toBe(0);
+        },
+    );
 
     test('an open of a missing letter creates no document', async () => {
         expect((await postOpen(MISSING_ID)).status).toBe(404);
