@@ -38,6 +38,7 @@ const DEVICE_IMPORTS = {
         'react-native-create-thumbnail',
         'react-native-image-picker',
         'react-native-quick-*',
+        'react-native-share',
     ],
     message: 'Only src/services imports device modules and Firebase.',
 };

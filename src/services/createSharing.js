@@ -1,5 +1,6 @@
 import { Share } from 'react-native';
 import { shareAsync } from 'expo-sharing';
+import RNShare from 'react-native-share';
 
 async function shareFile(fileUri, mimeType) {
     try {
@@ -12,12 +13,17 @@ async function shareFile(fileUri, mimeType) {
     }
 }
 
+// expo-sharing takes one file.
+async function shareFiles(fileUris) {
+    await RNShare.open({ urls: fileUris, failOnCancel: false });
+}
+
 async function shareText(text) {
     // Android ignores `url`, and an app that receives a URL object can drop its fragment, which holds a letter's key.
     await Share.share({ message: text });
 }
 
-/** Creates the share sheet. Both functions also resolve when the user dismisses it. */
+/** Creates the share sheet. Each function also resolves when the user dismisses it. */
 export function createSharing() {
-    return { shareFile, shareText };
+    return { shareFile, shareFiles, shareText };
 }

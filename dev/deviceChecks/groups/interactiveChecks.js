@@ -81,6 +81,14 @@ function checkFileSharing(services, showDialog) {
     });
 }
 
+// The file is in the media store, which Android's file provider serves only through the app's own paths resource.
+function checkMultipleFileSharing(services, showDialog) {
+    return runWithSampleFile({ ...services, cacheStore: services.mediaStore }, async fileUri => {
+        await services.sharing.shareFiles([fileUri, fileUri]);
+        return confirmWithTester(showDialog, 'Did two small red squares arrive?');
+    });
+}
+
 async function checkTextSharing({ sharing }, showDialog) {
     await sharing.shareText(CHECK_LINK);
     return confirmWithTester(showDialog, `Did ${CHECK_LINK} arrive whole?`);
@@ -140,6 +148,7 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Save a picked video as a live photo', run: checkLivePhotoSave },
     { title: 'Pick a document', run: checkDocumentPicker },
     { title: 'Share a file', run: checkFileSharing },
+    { title: 'Share two files', run: checkMultipleFileSharing },
     { title: 'Share a link', run: checkTextSharing },
     { title: 'Scan a QR code', run: checkScanner },
     { title: 'Pick a date', run: checkDatePicker },

@@ -69,7 +69,11 @@ export async function createBrowserDeviceServices() {
         photoLibrary: createBrowserPhotoLibrary(),
         video: createBrowserVideo(),
         camera: createBrowserCamera(),
-        sharing: { shareFile: async fileUri => downloadFile(fileUri), shareText: clipboard.copyText },
+        sharing: {
+            shareFile: async fileUri => downloadFile(fileUri),
+            shareFiles: async fileUris => fileUris.forEach(fileUri => downloadFile(fileUri)),
+            shareText: clipboard.copyText,
+        },
         clipboard,
         documentPicker: createBrowserDocumentPicker(),
         connectivity: createBrowserConnectivity(),

@@ -44,6 +44,10 @@ jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impact
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-quick-base64', () => require('./mocks/base64Mock'));
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
+jest.mock('react-native-share', () => {
+    require('react-native').NativeModules.RNShare = { getConstants: () => ({}), open: jest.fn() };
+    return jest.requireActual('react-native-share');
+});
 
 const LINK = 'https://example.com/l/id#k=key';
 
@@ -143,6 +147,15 @@ describe('sharing', () => {
         shareAsync.mockRejectedValue({ code: 'ERR_SHARING_IN_PROGRESS' });
 
         await expect(createSharing().shareFile('file:///a.pdf', 'application/pdf')).resolves.toBeUndefined();
+    });
+
+    test('several files go to one sheet, whose dismissal is not an error', async () => {
+        const fileUris = ['file:///a.jpg', 'file:///b.pdf'];
+        NativeModules.RNShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
+
+        await createSharing().shareFiles(fileUris);
+
+        expect(NativeModules.RNShare.open.mock.calls).toMatchObject([[{ urls: fileUris }]]);
     });
 
     test('an unreadable file is an error', async () => {
