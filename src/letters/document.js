@@ -63,10 +63,16 @@ function parseEnvelopeFields(value) {
     };
 }
 
+/** Returns a letter's pages in the wire format, or throws the code 'invalid-document'. */
+export function parsePages(value) {
+    const pages = parseArray(value, 'pages', parsePage);
+    assertValid(pages.length >= 1 && pages.length <= MAX_PAGE_COUNT, `1 to ${MAX_PAGE_COUNT} pages, not ${pages.length}`);
+    return pages;
+}
+
 /** Returns the wire-format fields of `value` and nothing else, or throws the code 'invalid-document'. */
 export function parseLetterContent(value) {
-    const pages = parseArray(value?.pages, 'pages', parsePage);
-    assertValid(pages.length >= 1 && pages.length <= MAX_PAGE_COUNT, `1 to ${MAX_PAGE_COUNT} pages, not ${pages.length}`);
+    const pages = parsePages(value?.pages);
     return { title: parseString(value.title, 'title'), pages, ...parseEnvelopeFields(value) };
 }
 

@@ -1,21 +1,27 @@
+import * as v from 'valibot';
+
+import { createRecordSchema, DIMENSION_SCHEMA, FILE_NAME_SCHEMA, PHOTO_SCHEMA, TIMESTAMP_SCHEMA } from './schemas';
+
 /**
  * A saved piece of work. Each `…Uri` is a file name in the media store. Optional fields: `photos` (what Edit again
  * opens), `pageCount`, and `extraUris` (further output files by name, such as a live photo's video).
  */
 export const CREATION_RECORD = {
     kind: 'creation',
-    fieldTypes: {
-        id: 'string',
-        tool: 'string',
-        sourceUris: 'array',
-        params: 'object',
-        outputUri: 'string',
-        thumbnailUri: 'string',
-        width: 'number',
-        height: 'number',
-        createdAt: 'string',
-        updatedAt: 'string',
-    },
+    schema: createRecordSchema({
+        tool: v.string(),
+        sourceUris: v.array(FILE_NAME_SCHEMA),
+        photos: v.nullish(v.array(PHOTO_SCHEMA)),
+        params: v.object({}),
+        outputUri: FILE_NAME_SCHEMA,
+        thumbnailUri: FILE_NAME_SCHEMA,
+        extraUris: v.optional(v.record(v.string(), FILE_NAME_SCHEMA)),
+        width: DIMENSION_SCHEMA,
+        height: DIMENSION_SCHEMA,
+        pageCount: v.nullish(v.number()),
+        createdAt: TIMESTAMP_SCHEMA,
+        updatedAt: TIMESTAMP_SCHEMA,
+    }),
     migrations: [],
 };
 

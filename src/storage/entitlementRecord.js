@@ -1,6 +1,15 @@
+import * as v from 'valibot';
+
+import { createRecordSchema, TIMESTAMP_SCHEMA } from './schemas';
+
 /** The last entitlement that the server confirmed for an account. Its `id` is the account's uid. */
 export const ENTITLEMENT_RECORD = {
     kind: 'entitlement',
-    fieldTypes: { id: 'string', userId: 'string', pro: 'boolean', verifiedAt: 'string' },
+    schema: createRecordSchema({
+        userId: v.string(),
+        pro: v.boolean(),
+        purchaseId: v.nullish(v.string()),
+        verifiedAt: TIMESTAMP_SCHEMA,
+    }),
     migrations: [],
 };

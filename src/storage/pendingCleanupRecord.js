@@ -1,10 +1,14 @@
+import * as v from 'valibot';
+
+import { createRecordSchema } from './schemas';
+
 /**
  * Exists while media files and their records may disagree. `creationIds` are the creations whose export or delete has
  * started and not finished, which tells their leftover files from those of a creation whose record was lost.
  */
 export const PENDING_CLEANUP_RECORD = {
     kind: 'pendingCleanup',
-    fieldTypes: { id: 'string', creationIds: 'array' },
+    schema: createRecordSchema({ creationIds: v.array(v.string()) }),
     migrations: [],
 };
 

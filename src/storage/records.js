@@ -1,9 +1,11 @@
+import * as v from 'valibot';
+
 import { AppError } from '~/errors/AppError';
 
 /*
  * A record is a JSON object under the key `<kind>:<id>`. A record type describes one kind:
  *   kind        the key's prefix
- *   fieldTypes  the type of each required field: 'string', 'number', 'boolean', 'object' or 'array'
+ *   schema      the valibot schema that each read and write checks; fields that it does not name are kept
  *   migrations  migrations[i] converts a record of schemaVersion i + 1 to the next version
  */
 
@@ -19,19 +21,6 @@ async function listRecordKeys(keyValueStore, recordType) {
 
 function getSchemaVersion(recordType) {
     return recordType.migrations.length + 1;
-}
-
-// A plain loop without calls, because it runs for every record of a collection and the phone has no JIT.
-function hasRequiredFields(record, { fieldTypes }) {
-    for (const fieldName in fieldTypes) {
-        const value = record[fieldName];
-        const expectedType = fieldTypes[fieldName];
-        const isValid = expectedType === 'array' ? Array.isArray(value) : value !== null && typeof value === expectedType;
-        if (!isValid) {
-            return false;
-        }
-    }
-    return true;
 }
 
 /** Returns `record` as it is stored, with the current schemaVersion. */
@@ -51,7 +40,7 @@ export function migrateRecord(recordType, storedRecord) {
     for (let version = storedVersion; version < currentVersion; version++) {
         record = { ...recordType.migrations[version - 1](record), schemaVersion: version + 1 };
     }
-    return hasRequiredFields(record, recordType) ? record : null;
+    return v.is(recordType.schema, record) ? record : null;
 }
 
 function parseRecord(recordType, json) {
@@ -75,28 +64,62 @@ export async function readRecord(keyValueStore, recordType, id) {
     return record;
 }
 
-/** Reads every record of a type as `{ records, unreadableCount }`. An unreadable record stays in storage. */
+/**
+ * Reads every record of a type as `{ records, unreadableCount, unreadableEntries }`. An unreadable record stays in storage,
+ * and is listed as `[key, text]`.
+ */
 export async function readAllRecords(keyValueStore, recordType) {
-    const entries = await keyValueStore.getItems(await listRecordKeys(keyValueStore, recordType));
-    const records = entries.map(entry => parseRecord(recordType, entry[1])).filter(Boolean);
-    return { records, unreadableCount: entries.length - records.length };
-}
-
-/** Stores `writes`, a list of `{ recordType, record }`, in one call to the key-value store. */
-export async function writeRecords(keyValueStore, writes) {
-    const entries = writes.map(({ recordType, record }) => {
-        const storedRecord = addSchemaVersion(recordType, record);
-        if (!migrateRecord(recordType, storedRecord)) {
-            throw new TypeError(`record of kind ${recordType.kind} does not match its fieldTypes`);
+    const records = [];
+    const unreadableEntries = [];
+    for (const entry of await keyValueStore.getItems(await listRecordKeys(keyValueStore, recordType))) {
+        const record = parseRecord(recordType, entry[1]);
+        if (record) {
+            records.push(record);
+        } else if (entry[1] !== null) {
+            unreadableEntries.push(entry);
         }
-        return [getRecordKey(recordType, record.id), JSON.stringify(storedRecord)];
-    });
-    await keyValueStore.setItems(entries);
+    }
+    return { records, unreadableCount: unreadableEntries.length, unreadableEntries };
 }
 
-/** Removes `removals`, a list of `{ recordType, id }`, in one call to the key-value store. */
+/** Splits `changes`, each with a `recordType`, into runs of consecutive changes of one type. */
+export function groupByRecordType(changes) {
+    const groups = [];
+    for (const change of changes) {
+        if (groups.at(-1)?.[0].recordType !== change.recordType) {
+            groups.push([]);
+        }
+        groups.at(-1).push(change);
+    }
+    return groups;
+}
+
+function createEntry({ recordType, record }) {
+    const { issues } = v.safeParse(recordType.schema, record, { abortEarly: true });
+    if (issues) {
+        // The issue's own message can quote a letter's text.
+        throw new TypeError(
+            `record of kind ${recordType.kind} fails its schema at ${v.getDotPath(issues[0]) ?? 'its root'}`,
+        );
+    }
+    return [getRecordKey(recordType, record.id), JSON.stringify(addSchemaVersion(recordType, record))];
+}
+
+/**
+ * Stores `writes`, a list of `{ recordType, record }`, in order, so a kill or a failure leaves a prefix of them.
+ * Consecutive records of one type are one batch, of which a kill can leave any subset.
+ */
+export async function writeRecords(keyValueStore, writes) {
+    for (const group of groupByRecordType(writes)) {
+        await keyValueStore.setItems(group.map(createEntry));
+    }
+}
+
+/** Removes `removals`, a list of `{ recordType, id }`, in the order and batches of writeRecords. It needs no free space. */
 export async function removeRecords(keyValueStore, removals) {
-    await keyValueStore.removeItems(removals.map(({ recordType, id }) => getRecordKey(recordType, id)));
+    for (const group of groupByRecordType(removals)) {
+        await keyValueStore.removeItems(group.map(({ recordType, id }) => getRecordKey(recordType, id)));
+    }
 }
 
 /** Removes every record of a type, the unreadable ones included. */

@@ -1,8 +1,15 @@
+import * as v from 'valibot';
+
+import { createRecordSchema } from './schemas';
+
 export const SETTINGS_RECORD = {
     kind: 'settings',
-    fieldTypes: { id: 'string', homeMode: 'string', colorScheme: 'string', accentId: 'string' },
+    schema: createRecordSchema({
+        homeMode: v.picklist(['creative', 'letters']),
+        colorScheme: v.picklist(['system', 'light', 'dark']),
+        accentId: v.string(),
+    }),
     migrations: [],
 };
 
-/** `homeMode` is 'creative' or 'letters'; `colorScheme` is 'system', 'light' or 'dark'. */
 export const DEFAULT_SETTINGS = { id: 'app', homeMode: 'creative', colorScheme: 'system', accentId: 'wax' };

@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import { CREATION_RECORD } from './creationRecord';
 import { getRecordKey } from './records';
+import { createRecordSchema, PHOTO_SCHEMA, TIMESTAMP_SCHEMA } from './schemas';
 
 /**
  * An edit that has not been exported. Its `id` is the tool's id for new work, or the id of the creation that is being
@@ -7,7 +10,12 @@ import { getRecordKey } from './records';
  */
 export const UNFINISHED_WORK_RECORD = {
     kind: 'unfinishedWork',
-    fieldTypes: { id: 'string', creationId: 'string', photos: 'array', params: 'object', updatedAt: 'string' },
+    schema: createRecordSchema({
+        creationId: v.string(),
+        photos: v.array(PHOTO_SCHEMA),
+        params: v.object({}),
+        updatedAt: TIMESTAMP_SCHEMA,
+    }),
     migrations: [],
 };
 

@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import KeyboardScreen from '~/components/layout/KeyboardScreen';
 import CanvasPane from '~/editor/canvas/CanvasPane';
-import { createAutosave } from '~/editor/session/createAutosave';
 import { createEditor } from '~/editor/session/createEditor';
+import { createWorkAutosave } from '~/editor/session/createWorkAutosave';
 import { EditorProvider } from '~/editor/session/editorContext';
 import { useViewOverride } from '~/editor/session/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
@@ -50,7 +50,7 @@ export default function Workspace({ tool, work }) {
         const pickPhotos = options => new Promise(resolve => setPickRequest({ options, resolve }));
         return createEditor({ tool, work, services, screenSize: getScreenSizePx(), pickPhotos });
     });
-    const [autosave] = useState(() => createAutosave({ editor, workId: work.id, dispatch }));
+    const [autosave] = useState(() => createWorkAutosave({ editor, workId: work.id, dispatch }));
 
     useEffect(() => {
         const stopAutosave = autosave.startSaving();

@@ -1,7 +1,10 @@
+import * as v from 'valibot';
+
 import { createMemoryKeyValueStore } from '../../../test/services/createMemoryKeyValueStore';
 import { readAllRecords, readRecord, removeRecords, writeRecords } from '../records';
+import { createRecordSchema } from '../schemas';
 
-const NOTE_RECORD = { kind: 'note', fieldTypes: { id: 'string', lines: 'array' }, migrations: [] };
+const NOTE_RECORD = { kind: 'note', schema: createRecordSchema({ lines: v.array(v.string()) }), migrations: [] };
 const VALID_NOTE = { id: 'valid', lines: ['first'] };
 const UNREADABLE_VALUES = [
     ['truncated JSON', '{"id":"bad","lin'],
@@ -62,5 +65,5 @@ test('reading leaves an unreadable record in storage', async () => {
 test('a record that could not be read back is refused', async () => {
     const write = { recordType: NOTE_RECORD, record: { id: 'incomplete' } };
 
-    await expect(writeRecords(createMemoryKeyValueStore(), [write])).rejects.toThrow('does not match its fieldTypes');
+    await expect(writeRecords(createMemoryKeyValueStore(), [write])).rejects.toThrow('fails its schema at lines');
 });

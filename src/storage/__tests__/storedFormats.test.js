@@ -48,7 +48,7 @@ const CREATIONS = Object.values(creationRecords);
 const RECORD_TYPES = readdirSync(STORAGE_DIRECTORY)
     .filter(fileName => fileName.endsWith('.js'))
     .flatMap(fileName => Object.values(jest.requireActual(path.join(STORAGE_DIRECTORY, fileName))))
-    .filter(exportedValue => exportedValue.fieldTypes);
+    .filter(exportedValue => exportedValue.migrations);
 
 async function createVersion1Services() {
     const services = createTestServices({ isSignedIn: true });

@@ -1,6 +1,6 @@
 import { AppError } from '~/errors/AppError';
 import { logError, logWarning } from '~/global/logger';
-import { readAllRecords, removeAllRecords, removeRecords, writeRecords } from '~/storage/records';
+import { groupByRecordType, readAllRecords, removeAllRecords, removeRecords, writeRecords } from '~/storage/records';
 import {
     collectionCleared,
     collectionLoaded,
@@ -29,7 +29,7 @@ export function loadCollection(collection) {
     };
 }
 
-/** Resolves with every readable record of a collection, loading it first. Rejects when the load fails. */
+/** Resolves with the result of a collection's `selectAll`, loading it first. Rejects when the load fails. */
 export function listRecords(collection) {
     return async (dispatch, getState) => {
         await dispatch(loadCollection(collection));
@@ -40,19 +40,31 @@ export function listRecords(collection) {
     };
 }
 
-/** Stores `writes`, a list of `{ recordType, record }`, and updates the store once they are on disk. */
+/** Stores `writes` as writeRecords does, and adds each batch to the store once it is on disk. */
 export function saveRecords(writes) {
     return async (dispatch, getState, { keyValueStore }) => {
-        await writeRecords(keyValueStore, writes);
-        dispatch(recordsSaved(writes.map(({ recordType, record }) => ({ kind: recordType.kind, record }))));
+        for (const group of groupByRecordType(writes)) {
+            await writeRecords(keyValueStore, group);
+            dispatch(recordsSaved({ kind: group[0].recordType.kind, records: group.map(({ record }) => record) }));
+        }
     };
 }
 
-/** Removes `removals`, a list of `{ recordType, id }`, from disk and then from the store. */
+/** Sets `changes` on the loaded records with `ids`, in Recently Deleted too. An id without a record is skipped. */
+export function updateRecords({ recordType, selectStoredById }, ids, changes) {
+    return (dispatch, getState) => {
+        const records = ids.map(id => selectStoredById(getState(), id)).filter(Boolean);
+        return dispatch(saveRecords(records.map(record => ({ recordType, record: { ...record, ...changes } }))));
+    };
+}
+
+/** Removes `removals`, a list of `{ recordType, id }`, permanently: from disk and then from the store. */
 export function deleteRecords(removals) {
     return async (dispatch, getState, { keyValueStore }) => {
-        await removeRecords(keyValueStore, removals);
-        dispatch(recordsDeleted(removals.map(({ recordType, id }) => ({ kind: recordType.kind, id }))));
+        for (const group of groupByRecordType(removals)) {
+            await removeRecords(keyValueStore, group);
+            dispatch(recordsDeleted({ kind: group[0].recordType.kind, ids: group.map(({ id }) => id) }));
+        }
     };
 }
 

@@ -12,7 +12,7 @@ export function runWithLetterLock(thunk) {
     return runExclusively('letters', async (dispatch, getState, { keyValueStore }) => {
         if (!selectRequestQueue(getState())) {
             const storedQueue = await readOrQuarantineRecord(keyValueStore, REQUEST_QUEUE_RECORD, EMPTY_REQUEST_QUEUE.id);
-            dispatch(recordsSaved([{ kind: REQUEST_QUEUE_RECORD.kind, record: storedQueue ?? EMPTY_REQUEST_QUEUE }]));
+            dispatch(recordsSaved({ kind: REQUEST_QUEUE_RECORD.kind, records: [storedQueue ?? EMPTY_REQUEST_QUEUE] }));
         }
         return dispatch(thunk);
     });
@@ -31,7 +31,7 @@ function listAbandonedUploads(state, letters) {
 }
 
 /**
- * Stores `letters` and the changes to the request queue in one write. A letter that loses its pendingSend gets a delete
+ * Stores `letters` and the changes to the request queue. A letter that loses its pendingSend gets a delete
  * for that upload, and a new request replaces an older one for its remoteId. The caller holds the letter lock.
  */
 export function commitLetterChanges({ letters = [], addedRequests = [], shouldDropRequest = () => false }) {
@@ -44,7 +44,9 @@ export function commitLetterChanges({ letters = [], addedRequests = [], shouldDr
 
         const writes = letters.map(record => ({ recordType: LETTER_RECORD, record }));
         if (allRequests.length > previousRequests.length || requests.length < previousRequests.length) {
-            writes.push({ recordType: REQUEST_QUEUE_RECORD, record: { ...EMPTY_REQUEST_QUEUE, requests } });
+            // A request is stored before its letter changes, and dropped after.
+            const queueIndex = allRequests.length > previousRequests.length ? 0 : writes.length;
+            writes.splice(queueIndex, 0, { recordType: REQUEST_QUEUE_RECORD, record: { ...EMPTY_REQUEST_QUEUE, requests } });
         }
         if (writes.length > 0) {
             await dispatch(saveRecords(writes));

@@ -1,10 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { logError } from '~/global/logger';
-
-import { createAutosave } from './createAutosave';
+import { createAutosave } from '~/global/createAutosave';
 
 /**
  * Runs `save`, which is read once, after each change, before the screen closes and when the app leaves the foreground.
@@ -15,16 +12,10 @@ export function useAutosave(save) {
     const [failureCode, setFailureCode] = useState(null);
     const [blockedExitAction, setBlockedExitAction] = useState(null);
     const [autosave] = useState(() =>
-        createAutosave({
-            save,
-            onResult(error) {
-                setFailureCode(error && (error.code ?? 'unknown'));
-                if (error) {
-                    logError('autosave', error);
-                }
-            },
-        }),
+        createAutosave({ save, onResult: error => setFailureCode(error && (error.code ?? 'unknown')) }),
     );
+
+    useEffect(() => autosave.startSaving(), [autosave]);
 
     useEffect(() => {
         async function saveBeforeExit(event) {
@@ -38,22 +29,8 @@ export function useAutosave(save) {
             }
         }
 
-        const appStateSubscription = AppState.addEventListener('change', autosave.flushChanges);
-        const removeExitListener = navigation.addListener('beforeRemove', saveBeforeExit);
-        return () => {
-            appStateSubscription.remove();
-            removeExitListener();
-            autosave.flushChanges();
-        };
+        return navigation.addListener('beforeRemove', saveBeforeExit);
     }, [autosave, navigation]);
-
-    function scheduleSave() {
-        autosave.scheduleSave();
-        // The web view's last edit can arrive after the app has left the foreground, where timers stop.
-        if (AppState.currentState === 'background' || AppState.currentState === 'inactive') {
-            autosave.flushChanges();
-        }
-    }
 
     function exitWithoutSaving() {
         autosave.discardChanges();
@@ -63,7 +40,6 @@ export function useAutosave(save) {
 
     return {
         ...autosave,
-        scheduleSave,
         failureCode,
         isExitBlocked: blockedExitAction !== null,
         exitWithoutSaving,

@@ -6,7 +6,7 @@ export const DocumentDirectoryPath = '/var/app data/Documents';
 export const CachesDirectoryPath = '/var/app data/Caches';
 export const TemporaryDirectoryPath = '/private/var/app data/tmp/';
 
-/** The mock's state. `files` maps a path to a Buffer. */
+/** The mock's state. `files` maps a path to a Buffer. `onChange` runs before each change, and can throw. */
 export const disk = {};
 
 /** Empties the disk. */
@@ -16,6 +16,7 @@ export function resetDisk() {
         directories: new Set([resolvePath(TemporaryDirectoryPath)]),
         freeBytes: 10e9,
         maxReadBytes: Infinity,
+        onChange() {},
     });
 }
 
@@ -38,14 +39,22 @@ function getFile(path) {
     return disk.files.get(path);
 }
 
+function assertDirectoryExists(path) {
+    if (!disk.directories.has(path.slice(0, path.lastIndexOf('/')))) {
+        throw createError('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
+    }
+}
+
 function storeFile(path, contents) {
+    disk.onChange();
     const addedBytes = contents.length - (disk.files.get(path)?.length ?? 0);
     if (addedBytes > disk.freeBytes && Platform.OS === 'android') {
         throw createError('RNFS', 'write failed: ENOSPC (No space left on device)');
     }
-    if (addedBytes > disk.freeBytes || !disk.directories.has(path.slice(0, path.lastIndexOf('/')))) {
+    if (addedBytes > disk.freeBytes) {
         throw createError('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
     }
+    assertDirectoryExists(path);
     disk.freeBytes -= addedBytes;
     disk.files.set(path, contents);
 }
@@ -82,15 +91,18 @@ export async function moveFile(sourcePath, targetPath) {
         throw createError('NSCocoaErrorDomain:516', 'An item with the same name already exists.');
     }
     const contents = getFile(sourcePath);
-    await unlink(sourcePath);
-    storeFile(targetPath, contents);
+    disk.onChange();
+    assertDirectoryExists(targetPath);
+    disk.files.delete(sourcePath);
+    disk.files.set(targetPath, contents);
 }
 
 export async function unlink(path) {
     if (!(await exists(path))) {
         throw createError(Platform.OS === 'ios' ? 'ENOENT' : 'RNFS', 'File does not exist');
     }
-    for (const filePath of [path, ...listChildPaths(path)]) {
+    disk.onChange();
+    for (const filePath of disk.files.has(path) ? [path] : listChildPaths(path)) {
         disk.freeBytes += disk.files.get(filePath)?.length ?? 0;
         disk.files.delete(filePath);
     }

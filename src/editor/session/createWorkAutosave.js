@@ -1,18 +1,14 @@
-import { AppState } from 'react-native';
-
+import { createAutosave } from '~/global/createAutosave';
 import { logError } from '~/global/logger';
 import { showErrorToast } from '~/global/toast';
 import { deleteWorkingPhotos, discardUnfinishedWork, saveUnfinishedWork } from '~/store/actions/unfinishedWork';
 
-const SAVE_DELAY_MS = 400;
-
 /** Keeps the editor's document on disk as the unfinished work `workId`, and owns the working copies of its photos. */
-export function createAutosave({ editor: { session, creationId }, workId, dispatch }) {
+export function createWorkAutosave({ editor: { session, creationId }, workId, dispatch }) {
     // Undo can bring a removed photo back, so its files stay until the editor closes.
     const usedPhotosByFileName = new Map();
+    const autosave = createAutosave({ save: saveDocument, onResult: reportFirstFailure });
     let document = {};
-    let saveTimer = null;
-    let lastSave;
     let hasLastSaveFailed = false;
     let isDiscarded = false;
 
@@ -20,48 +16,32 @@ export function createAutosave({ editor: { session, creationId }, workId, dispat
         return dispatch(saveUnfinishedWork({ id: workId, creationId, ...document }));
     }
 
-    async function saveInBackground() {
-        try {
-            await saveDocument();
-            hasLastSaveFailed = false;
-        } catch (error) {
-            logError('saveUnfinishedWork', error);
-            if (!hasLastSaveFailed) {
-                showErrorToast('Your changes can’t be kept for later. Check your phone’s storage.');
-            }
-            hasLastSaveFailed = true;
+    function reportFirstFailure(error) {
+        if (error && !hasLastSaveFailed) {
+            showErrorToast('Your changes can’t be kept for later. Check your phone’s storage.');
         }
-    }
-
-    function flushSave() {
-        if (!isDiscarded && (saveTimer !== null || hasLastSaveFailed)) {
-            lastSave = saveInBackground();
-        }
-        clearTimeout(saveTimer);
-        saveTimer = null;
+        hasLastSaveFailed = error !== null;
     }
 
     function scheduleSave() {
         const { photos, params } = session.getState();
-        if (photos !== document.photos || params !== document.params) {
+        if (!isDiscarded && (photos !== document.photos || params !== document.params)) {
             document = { photos, params };
             photos.forEach(photo => usedPhotosByFileName.set(photo.fileName, photo));
-            clearTimeout(saveTimer);
-            saveTimer = setTimeout(flushSave, SAVE_DELAY_MS);
+            autosave.scheduleSave();
         }
     }
 
-    /** Saves now, after each pause in editing and when the app leaves the foreground. Returns the function that stops it. */
+    /** Saves now, after each change and when the app leaves the foreground. Returns the function that stops it. */
     function startSaving() {
         const unsubscribe = session.subscribe(scheduleSave);
-        const appStateSubscription = AppState.addEventListener('change', flushSave);
+        const stopSaving = autosave.startSaving();
         scheduleSave();
-        flushSave();
+        autosave.flushChanges();
 
         return () => {
             unsubscribe();
-            appStateSubscription.remove();
-            flushSave();
+            stopSaving();
         };
     }
 
@@ -75,7 +55,7 @@ export function createAutosave({ editor: { session, creationId }, workId, dispat
     /** Removes the work and every working copy. A failure is only logged, because the next launch cleans up too. */
     async function discardWork() {
         isDiscarded = true;
-        await lastSave;
+        await autosave.discardChanges();
         await dispatch(discardUnfinishedWork(workId, [...usedPhotosByFileName.values()])).catch(error =>
             logError('discardUnfinishedWork', error),
         );
