@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useDispatch, useSelector } from 'react-redux';
 
 import { FONT_ASSETS } from '~/global/fonts';
+import { logError } from '~/global/logger';
 import { ServicesContext } from '~/global/ServicesContext';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import RootNavigator from '~/navigation/RootNavigator';
@@ -29,7 +30,7 @@ function AppContent() {
 
     useEffect(() => {
         dispatch(loadSettings());
-        dispatch(deleteUnreferencedFiles());
+        dispatch(deleteUnreferencedFiles()).catch(error => logError('deleteUnreferencedFiles', error));
     }, [dispatch]);
     useEffect(() => dispatch(startAccountSync()), [dispatch]);
     useEffect(() => dispatch(startRequestQueue()), [dispatch]);

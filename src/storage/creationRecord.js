@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 
-import { createRecordSchema, DIMENSION_SCHEMA, FILE_NAME_SCHEMA, PHOTO_SCHEMA, TIMESTAMP_SCHEMA } from './schemas';
+import {
+    createRecordSchema,
+    DATE_SCHEMA,
+    DIMENSION_SCHEMA,
+    FILE_NAME_SCHEMA,
+    PHOTO_SCHEMA,
+    TIMESTAMP_SCHEMA,
+} from './schemas';
 
 /**
  * A saved piece of work. Each `…Uri` is a file name in the media store. Optional fields: `photos` (what Edit again
@@ -13,6 +20,8 @@ export const CREATION_RECORD = {
         sourceUris: v.array(FILE_NAME_SCHEMA),
         photos: v.nullish(v.array(PHOTO_SCHEMA)),
         params: v.object({}),
+        explicitParamNames: v.nullish(v.array(v.string())),
+        capturedOn: v.nullish(DATE_SCHEMA),
         outputUri: FILE_NAME_SCHEMA,
         thumbnailUri: FILE_NAME_SCHEMA,
         extraUris: v.optional(v.record(v.string(), FILE_NAME_SCHEMA)),
@@ -28,4 +37,9 @@ export const CREATION_RECORD = {
 /** Returns the files that belong to this creation alone. Its `sourceUris` are shared with the creations edited from it. */
 export function listOutputFileNames({ outputUri, thumbnailUri, extraUris = {} }) {
     return [outputUri, thumbnailUri, ...Object.values(extraUris)];
+}
+
+/** Returns every file that a creation refers to. */
+export function listFileNames(creation) {
+    return [...listOutputFileNames(creation), ...creation.sourceUris];
 }

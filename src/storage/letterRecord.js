@@ -22,8 +22,8 @@ function arePagesValid(pages) {
     }
 }
 
-function hasLinkIfSent({ status, remoteId, shareKey, ownerId }) {
-    return status !== 'sent' || Boolean(remoteId && shareKey && ownerId);
+function hasLinkIfSent({ status, remoteId, shareKey }) {
+    return status !== 'sent' || Boolean(remoteId && shareKey);
 }
 
 /**

@@ -66,7 +66,7 @@ export async function readRecord(keyValueStore, recordType, id) {
 
 /**
  * Reads every record of a type as `{ records, unreadableCount, unreadableEntries }`. An unreadable record stays in storage,
- * and is listed as `[key, text]`.
+ * and is listed as `[id, text]`.
  */
 export async function readAllRecords(keyValueStore, recordType) {
     const records = [];
@@ -76,7 +76,7 @@ export async function readAllRecords(keyValueStore, recordType) {
         if (record) {
             records.push(record);
         } else if (entry[1] !== null) {
-            unreadableEntries.push(entry);
+            unreadableEntries.push([entry[0].slice(getRecordKey(recordType, '').length), entry[1]]);
         }
     }
     return { records, unreadableCount: unreadableEntries.length, unreadableEntries };

@@ -9,6 +9,7 @@ import ScreenHeader from '~/components/layout/ScreenHeader';
 import RecordLoader from '~/components/status/RecordLoader';
 import StatusMessage from '~/components/status/StatusMessage';
 import ControlRow from '~/editor/controls/ControlRow';
+import { logError } from '~/global/logger';
 import { ROUTES } from '~/navigation/routes';
 import { useBackListener } from '~/navigation/useBackListener';
 import CreationGrid from '~/pages/shared/CreationGrid';
@@ -109,7 +110,7 @@ function EmptyAlbum() {
     const navigation = useNavigation();
 
     function openTools() {
-        dispatch(updateSettings({ homeMode: 'creative' }));
+        dispatch(updateSettings({ homeMode: 'creative' })).catch(error => logError('updateSettings', error));
         navigation.popTo(ROUTES.home);
     }
 
@@ -130,7 +131,7 @@ export default function Album() {
     const creations = useSelector(creationCollection.selectAll);
 
     useEffect(() => {
-        dispatch(recoverLostCreations());
+        dispatch(recoverLostCreations()).catch(error => logError('recoverLostCreations', error));
     }, [dispatch]);
 
     return (

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
+import { logError } from '~/global/logger';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { updateSettings } from '~/store/actions/settings';
@@ -47,7 +48,9 @@ export default function Home({ navigation, LettersMode }) {
                     label="Mode"
                     options={HOME_MODES}
                     selectedId={homeMode}
-                    onSelect={modeId => dispatch(updateSettings({ homeMode: modeId }))}
+                    onSelect={modeId =>
+                        dispatch(updateSettings({ homeMode: modeId })).catch(error => logError('updateSettings', error))
+                    }
                     style={styles.modeSwitch}
                 />
             </View>

@@ -39,9 +39,7 @@ export default function AppearanceSettings() {
     const { colorScheme, accentId } = useSelector(selectSettings);
 
     function saveChanges(changes) {
-        dispatch(updateSettings(changes))
-            .unwrap()
-            .catch(error => reportFailure('saveAppearance', error));
+        dispatch(updateSettings(changes)).catch(error => reportFailure('saveAppearance', error));
     }
 
     return (

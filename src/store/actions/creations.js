@@ -1,13 +1,13 @@
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
-import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
-import { readRecord } from '~/storage/records';
-import { listPhotoFileNames, UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
-import { creationCollection, stampCollection, ticketStubCollection } from '~/store/reducers/collections';
+import { CREATION_RECORD, listFileNames, listOutputFileNames } from '~/storage/creationRecord';
+import { readAllRecords, readRecord } from '~/storage/records';
+import { listPhotoFileNames } from '~/storage/unfinishedWorkRecord';
+import { creationCollection } from '~/store/reducers/collections';
 
 import { deleteRecords, listRecords, saveRecords } from './collections';
-import { deleteFiles, runWithPendingCleanup } from './fileCleanup';
+import { deleteFiles, deleteLinkedRecords, filterUnusedFileNames, runWithPendingCleanup } from './fileCleanup';
 
-function createCreation({ id, toolId, params, photos, output, extraFiles = {} }) {
+function createCreation({ id, toolId, params, explicitParamNames, capturedOn, photos, output, extraFiles = {} }) {
     const { format, thumbnail, width, height, pageCount, fileNameSuffix = '' } = output;
     const createdAt = new Date().toISOString();
     const extraEntries = Object.entries(extraFiles).map(([name, { extension }]) => [name, `${id}-${name}.${extension}`]);
@@ -18,6 +18,8 @@ function createCreation({ id, toolId, params, photos, output, extraFiles = {} })
         sourceUris: listPhotoFileNames(photos ?? []),
         photos,
         params,
+        explicitParamNames,
+        capturedOn,
         // The share sheet and the photo library show this name.
         outputUri: `deckle-${id}${fileNameSuffix}.${OUTPUT_FORMATS[format].extension}`,
         thumbnailUri: `${id}-thumbnail.${OUTPUT_FORMATS[thumbnail.format].extension}`,
@@ -44,14 +46,14 @@ async function saveOutputFiles(mediaStore, creation, { output, extraFiles }) {
 }
 
 /**
- * Stores a creation and resolves with its record: the files first, then all records in one write. `request` is
- * `{ id, toolId, params, output }`, with optional `photos` to keep for Edit again, `extraFiles` (`{ bytes, extension }`
- * by name) and `createRecords(creation)`. A failure leaves no record and no file.
+ * Stores a creation and resolves with its record: the files, then the tool's records, and last its own. `request` is
+ * `{ id, toolId, params, output }`, with optional `photos` to keep for Edit again, `explicitParamNames`, `capturedOn`,
+ * `extraFiles` (`{ bytes, extension }` by name) and `createRecords(creation)`. A failure leaves no record and no file.
  */
 export function saveCreation(request) {
     return async (dispatch, getState, { cacheStore, keyValueStore, mediaStore }) => {
         const creation = createCreation(request);
-        const writes = [{ recordType: CREATION_RECORD, record: creation }, ...(request.createRecords?.(creation) ?? [])];
+        const writes = [...(request.createRecords?.(creation) ?? []), { recordType: CREATION_RECORD, record: creation }];
 
         async function writeCreation() {
             const newSourceFileNames = await listMissingFileNames(mediaStore, creation.sourceUris);
@@ -65,12 +67,14 @@ export function saveCreation(request) {
                 // A write can report a failure after it has reached the disk.
                 if ((await readRecord(keyValueStore, CREATION_RECORD, creation.id)) === null) {
                     await deleteFiles(mediaStore, [...listOutputFileNames(creation), ...newSourceFileNames]);
+                    await dispatch(deleteLinkedRecords([creation.id]));
                 }
                 throw error;
             }
         }
 
-        await dispatch(runWithPendingCleanup([creation.id], writeCreation));
+        const fileNames = await listMissingFileNames(mediaStore, listFileNames(creation));
+        await dispatch(runWithPendingCleanup({ creationIds: [creation.id], fileNames }, writeCreation));
         return creation;
     };
 }
@@ -81,38 +85,45 @@ export function filterLinkedRecords(records, creationIds) {
     return records.filter(record => idSet.has(record.creationId));
 }
 
-function createRemovals(recordType, records) {
-    return records.map(({ id }) => ({ recordType, id }));
+function listUnsharedFileNames(creations) {
+    return async (dispatch, getState, { keyValueStore }) => {
+        const idSet = new Set(creations.map(({ id }) => id));
+        const hasUnreadableRecords = creationCollection.selectUnreadableCount(getState()) > 0;
+        return filterUnusedFileNames(creations.flatMap(listFileNames), {
+            records: creationCollection.selectAllStored(getState()).filter(({ id }) => !idSet.has(id)),
+            unreadableEntries: hasUnreadableRecords
+                ? (await readAllRecords(keyValueStore, CREATION_RECORD)).unreadableEntries
+                : [],
+        });
+    };
 }
 
-function selectUnusedSourceFileNames(state, deletedCreations) {
-    if (creationCollection.selectUnreadableCount(state) > 0) {
-        return [];
-    }
-    const usedFileNames = new Set(creationCollection.selectAll(state).flatMap(creation => creation.sourceUris));
-    return deletedCreations.flatMap(creation => creation.sourceUris).filter(fileName => !usedFileNames.has(fileName));
-}
-
-/** Deletes creations with their ticket stubs, stamps and unfinished edits in one write, and then their files. */
+/** Permanently deletes creations with their ticket stubs, stamps, unfinished edits and files. It needs no free space. */
 export function deleteCreations(creationIds) {
     return async (dispatch, getState, { mediaStore }) => {
-        const idSet = new Set(creationIds);
-        const creations = (await dispatch(listRecords(creationCollection))).filter(creation => idSet.has(creation.id));
-        const ticketStubs = filterLinkedRecords(await dispatch(listRecords(ticketStubCollection)), creationIds);
-        const stamps = filterLinkedRecords(await dispatch(listRecords(stampCollection)), creationIds);
-        const removals = [
-            ...createRemovals(CREATION_RECORD, creations),
-            ...createRemovals(UNFINISHED_WORK_RECORD, creations),
-            ...createRemovals(ticketStubCollection.recordType, ticketStubs),
-            ...createRemovals(stampCollection.recordType, stamps),
-        ];
+        await dispatch(listRecords(creationCollection));
+        const creations = creationIds.flatMap(id => creationCollection.selectStoredById(getState(), id) ?? []);
+        const removeCreationRecords = () =>
+            dispatch(deleteRecords(creationIds.map(id => ({ recordType: CREATION_RECORD, id }))));
+
+        async function deleteRecordsAndFiles() {
+            const fileNames = await dispatch(listUnsharedFileNames(creations));
+            try {
+                await removeCreationRecords();
+            } catch (error) {
+                if (error.code !== 'disk-full') {
+                    throw error;
+                }
+                // The disk filled before the key-value store could reserve its space, so the files have to go first.
+                await deleteFiles(mediaStore, fileNames);
+                await removeCreationRecords();
+            }
+            await deleteFiles(mediaStore, fileNames);
+            await dispatch(deleteLinkedRecords(creationIds));
+        }
 
         await dispatch(
-            runWithPendingCleanup(creationIds, async () => {
-                await dispatch(deleteRecords(removals));
-                await deleteFiles(mediaStore, creations.flatMap(listOutputFileNames));
-                await deleteFiles(mediaStore, selectUnusedSourceFileNames(getState(), creations));
-            }),
+            runWithPendingCleanup({ creationIds, fileNames: creations.flatMap(listFileNames) }, deleteRecordsAndFiles),
         );
     };
 }

@@ -1,18 +1,19 @@
-import { createAsyncThunk } from '@reduxjs/toolkit';
-
 import { logError } from '~/global/logger';
-import { parseOutputCreationId, rebuildCreation } from '~/media/rebuildCreation';
-import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
+import { parseOutputCreationId, rebuildCreations } from '~/media/rebuildCreation';
+import { CREATION_RECORD, listFileNames } from '~/storage/creationRecord';
 import { PENDING_CLEANUP_ID, PENDING_CLEANUP_RECORD } from '~/storage/pendingCleanupRecord';
 import { readOrQuarantineRecord } from '~/storage/quarantine';
 import { readAllRecords, removeRecords, writeRecords } from '~/storage/records';
+import { STAMP_RECORD } from '~/storage/stampRecord';
+import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
 import { checkWorkExported, listPhotoFileNames, UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
 import { creationCollection } from '~/store/reducers/collections';
 
-import { listRecords, saveRecords } from './collections';
+import { deleteRecords, listRecords, saveRecords } from './collections';
 import { runExclusively } from './runExclusively';
 
 const MEDIA_LOCK_NAME = 'mediaFiles';
+const LINKED_RECORD_TYPES = [TICKET_STUB_RECORD, STAMP_RECORD, UNFINISHED_WORK_RECORD];
 
 /** Deletes `fileNames` from the media store or the cache store. */
 export async function deleteFiles(fileStore, fileNames) {
@@ -29,20 +30,38 @@ function clearPendingCleanup(keyValueStore) {
     return removeRecords(keyValueStore, [{ recordType: PENDING_CLEANUP_RECORD, id: PENDING_CLEANUP_ID }]);
 }
 
+/** Removes the ticket stubs, stamps and unfinished edits of creations. Each has its creation's id. */
+export function deleteLinkedRecords(creationIds) {
+    return deleteRecords(LINKED_RECORD_TYPES.flatMap(recordType => creationIds.map(id => ({ recordType, id }))));
+}
+
+/** Returns those of `fileNames` that no creation names: neither one of `records` nor the text of an unreadable one. */
+export function filterUnusedFileNames(fileNames, { records, unreadableEntries }) {
+    const usedFileNames = new Set([
+        ...records.flatMap(listFileNames),
+        ...unreadableEntries.flatMap(([, text]) => text.split('"')),
+    ]);
+    return fileNames.filter(fileName => !usedFileNames.has(fileName));
+}
+
 /**
- * Runs `task`, which changes the files and records of `creationIds`, while nothing else changes the media store. Unless it
- * succeeds, the next launch deletes what it left.
+ * Runs `task`, which changes `fileNames` and the records of `creationIds`, while nothing else changes the media store.
+ * Unless it succeeds, the next launch deletes what it left.
  */
-export function runWithPendingCleanup(creationIds, task) {
+export function runWithPendingCleanup({ creationIds, fileNames }, task) {
     return runExclusively(MEDIA_LOCK_NAME, async (dispatch, getState, { keyValueStore }) => {
-        const earlierIds = (await readPendingCleanup(keyValueStore))?.creationIds ?? [];
-        const record = { id: PENDING_CLEANUP_ID, creationIds: [...earlierIds, ...creationIds] };
+        const earlierCleanup = await readPendingCleanup(keyValueStore);
+        const record = {
+            id: PENDING_CLEANUP_ID,
+            creationIds: [...(earlierCleanup?.creationIds ?? []), ...creationIds],
+            fileNames: [...(earlierCleanup?.fileNames ?? []), ...fileNames],
+        };
         // A delete must work on a full disk, where this write fails.
         await writeRecords(keyValueStore, [{ recordType: PENDING_CLEANUP_RECORD, record }]).catch(error =>
             logError('writePendingCleanup', error),
         );
         await task();
-        if (earlierIds.length === 0) {
+        if (!earlierCleanup) {
             await clearPendingCleanup(keyValueStore).catch(error => logError('clearPendingCleanup', error));
         }
     });
@@ -72,50 +91,52 @@ async function sweepCacheStore({ cacheStore, keyValueStore }) {
     }
 }
 
-function filterOrphanedOutputs(files, knownCreationIds) {
-    const knownIdSet = new Set(knownCreationIds);
+function filterOrphanedOutputs(files, isKnownCreationId) {
     return files.filter(({ fileName }) => {
         const creationId = parseOutputCreationId(fileName);
-        return creationId !== null && !knownIdSet.has(creationId);
+        return creationId !== null && !isKnownCreationId(creationId);
     });
 }
 
 // The records are read from disk, because a write that reported a failure can be there without being in the store.
 function reconcileMediaStore() {
     return runExclusively(MEDIA_LOCK_NAME, async (dispatch, getState, { keyValueStore, mediaStore }) => {
-        const { records: creations, unreadableCount } = await readAllRecords(keyValueStore, CREATION_RECORD);
-        if (unreadableCount > 0) {
-            return;
-        }
+        const { records, unreadableEntries } = await readAllRecords(keyValueStore, CREATION_RECORD);
         const files = await mediaStore.listFiles();
-        const pendingIds = (await readPendingCleanup(keyValueStore))?.creationIds ?? [];
+        const { creationIds: pendingIds = [], fileNames: pendingFileNames = [] } =
+            (await readPendingCleanup(keyValueStore)) ?? {};
+        const storedIds = new Set([...records.map(({ id }) => id), ...unreadableEntries.map(([id]) => id)]);
+        const knownIds = new Set([...storedIds, ...pendingIds]);
+        const orphanedOutputs = filterOrphanedOutputs(files, id => knownIds.has(id));
+        const rebuiltCreations = await rebuildCreations(mediaStore, orphanedOutputs, files);
 
-        for (const outputFile of filterOrphanedOutputs(files, [...creations.map(({ id }) => id), ...pendingIds])) {
-            const record = await rebuildCreation(mediaStore, outputFile, files);
-            await dispatch(saveRecords([{ recordType: CREATION_RECORD, record }]));
-            creations.push(record);
-        }
-        const referencedFileNames = creations.flatMap(creation => [
-            ...listOutputFileNames(creation),
-            ...creation.sourceUris,
-        ]);
-        await deleteOtherFiles(mediaStore, files, referencedFileNames);
+        // Damage can have removed a file's name from an unreadable record, so only the pending files are safe to delete then.
+        const candidateFileNames = unreadableEntries.length > 0 ? pendingFileNames : files.map(file => file.fileName);
+        const creations = { records: [...records, ...rebuiltCreations], unreadableEntries };
+        await deleteFiles(mediaStore, filterUnusedFileNames(candidateFileNames, creations));
+        await dispatch(deleteLinkedRecords(pendingIds.filter(id => !storedIds.has(id))));
+        await dispatch(saveRecords(rebuiltCreations.map(record => ({ recordType: CREATION_RECORD, record }))));
         await clearPendingCleanup(keyValueStore);
     });
 }
 
-/** Deletes the files that a killed process left behind. It keeps every file that an unreadable record could refer to. */
-export const deleteUnreferencedFiles = createAsyncThunk('files/deleteUnreferenced', async (_, { dispatch, extra }) => {
-    await sweepCacheStore(extra);
-    if (await readPendingCleanup(extra.keyValueStore)) {
-        await dispatch(reconcileMediaStore());
-    }
-});
+/** Deletes the files and records that a killed process left behind. */
+export function deleteUnreferencedFiles() {
+    return async (dispatch, getState, services) => {
+        await sweepCacheStore(services);
+        if (await readPendingCleanup(services.keyValueStore)) {
+            await dispatch(reconcileMediaStore());
+        }
+    };
+}
 
 /** Gives each output file without a record a new one. AsyncStorage starts empty when its own file is damaged. */
-export const recoverLostCreations = createAsyncThunk('files/recoverCreations', async (_, { dispatch, extra }) => {
-    const creationIds = (await dispatch(listRecords(creationCollection))).map(({ id }) => id);
-    if (filterOrphanedOutputs(await extra.mediaStore.listFiles(), creationIds).length > 0) {
-        await dispatch(reconcileMediaStore());
-    }
-});
+export function recoverLostCreations() {
+    return async (dispatch, getState, { mediaStore }) => {
+        await dispatch(listRecords(creationCollection));
+        const hasRecord = id => creationCollection.selectStoredById(getState(), id) !== undefined;
+        if (filterOrphanedOutputs(await mediaStore.listFiles(), hasRecord).length > 0) {
+            await dispatch(reconcileMediaStore());
+        }
+    };
+}
