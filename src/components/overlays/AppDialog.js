@@ -1,8 +1,10 @@
 import { useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
+
+import Overlay from './Overlay';
 
 /** A dialog that scrolls and stays above the keyboard. Render it while it is open. */
 export default function AppDialog({ title, actions, onDismiss, children }) {
@@ -10,7 +12,7 @@ export default function AppDialog({ title, actions, onDismiss, children }) {
     useLayoutEffect(() => Keyboard.dismiss(), []);
 
     return (
-        <Portal>
+        <Overlay>
             <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
                 <View style={styles.container}>
                     <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
@@ -22,7 +24,7 @@ export default function AppDialog({ title, actions, onDismiss, children }) {
                     </Dialog>
                 </View>
             </KeyboardAvoidingView>
-        </Portal>
+        </Overlay>
     );
 }
 

@@ -1,23 +1,19 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
-import { Modal, Portal, Text, useTheme } from 'react-native-paper';
+import { Modal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
-/** A panel over the bottom of the screen. Render it while it is open; it hides while another screen is in front. */
+import Overlay from './Overlay';
+
+/** A panel over the bottom of the screen. Render it while it is open. */
 export default function BottomSheet({ title, onDismiss, children }) {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
-    const isScreenFocused = useIsFocused();
-
-    if (!isScreenFocused) {
-        return null;
-    }
 
     return (
-        <Portal>
+        <Overlay>
             <Modal
                 visible
                 onDismiss={onDismiss}
@@ -40,7 +36,7 @@ export default function BottomSheet({ title, onDismiss, children }) {
                 </View>
                 <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
             </Modal>
-        </Portal>
+        </Overlay>
     );
 }
 

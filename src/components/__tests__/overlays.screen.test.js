@@ -1,0 +1,85 @@
+import { Text } from 'react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { act, render, screen } from '@testing-library/react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { ServicesContext } from '~/global/ServicesContext';
+
+import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
+import AppDialog from '../overlays/AppDialog';
+import BottomSheet from '../overlays/BottomSheet';
+import OverlayHost from '../overlays/OverlayHost';
+
+const Stack = createStackNavigator();
+
+function renderOnScreen(overlay) {
+    const navigation = createNavigationContainerRef();
+    const renderFirstScreen = () => (
+        <>
+            <Text>First screen</Text>
+            {overlay}
+        </>
+    );
+    render(
+        <ServicesContext value={createMemoryDeviceServices()}>
+            <PaperProvider>
+                <OverlayHost>
+                    <NavigationContainer ref={navigation}>
+                        <Stack.Navigator screenOptions={{ animation: 'none' }}>
+                            <Stack.Screen name="first">{renderFirstScreen}</Stack.Screen>
+                            <Stack.Screen name="second">{() => <Text>Second screen</Text>}</Stack.Screen>
+                        </Stack.Navigator>
+                    </NavigationContainer>
+                </OverlayHost>
+            </PaperProvider>
+        </ServicesContext>,
+    );
+    return navigation;
+}
+
+describe.each([
+    ['AppDialog', AppDialog],
+    ['BottomSheet', BottomSheet],
+])('%s', (_, Modal) => {
+    test('hides its screen from screen readers', async () => {
+        renderOnScreen(<Modal title="Revoke?" />);
+
+        await screen.findByText('Revoke?');
+
+        expect(screen.queryByText('First screen')).toBeNull();
+        expect(screen.getByText('First screen', { includeHiddenElements: true })).toBeOnTheScreen();
+    });
+
+    test('does not cover a screen that opens after it', async () => {
+        const navigation = renderOnScreen(<Modal title="Revoke?" />);
+        await screen.findByText('Revoke?');
+
+        act(() => navigation.navigate('second'));
+
+        expect(await screen.findByText('Second screen')).toBeOnTheScreen();
+        expect(screen.queryByText('Revoke?', { includeHiddenElements: true })).toBeNull();
+    });
+
+    test('returns with its screen', async () => {
+        const navigation = renderOnScreen(<Modal title="Revoke?" />);
+        act(() => navigation.navigate('second'));
+        await screen.findByText('Second screen');
+
+        act(() => navigation.goBack());
+
+        expect(await screen.findByText('Revoke?')).toBeOnTheScreen();
+    });
+});
+
+test('a dialog inside a sheet hides the sheet from screen readers', async () => {
+    renderOnScreen(
+        <BottomSheet title="Send">
+            <AppDialog title="Choose a date" />
+        </BottomSheet>,
+    );
+
+    await screen.findByText('Choose a date');
+
+    expect(screen.queryByText('Send')).toBeNull();
+});

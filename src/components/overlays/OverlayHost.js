@@ -1,0 +1,26 @@
+import { createContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+/** The state `[overlayIds, setOverlayIds]`: the open overlays, from back to front. */
+export const OverlayStackContext = createContext(null);
+
+/** Draws each Overlay above `children`, and hides `children` from screen readers while one is open. */
+export default function OverlayHost({ children }) {
+    const overlayStack = useState([]);
+    const [overlayIds] = overlayStack;
+
+    return (
+        <OverlayStackContext value={overlayStack}>
+            <Portal.Host>
+                <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
+                    {children}
+                </View>
+            </Portal.Host>
+        </OverlayStackContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+});
