@@ -1,28 +1,29 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '~/components/hooks/useAnnouncement';
+import { useLetterSearch } from '~/components/hooks/useLetterSearch';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
-import { createLetterSearch } from '~/letters/search';
 import { selectLetters } from '~/store/reducers/letters';
 
 import LetterList from './LetterList';
+
+function formatSummary(matchCount) {
+    return matchCount > 0
+        ? `${formatCount(matchCount, 'letter')} found`
+        : 'No letters found. Try another word from a title or a page.';
+}
 
 /** The letters of all three tabs that match `query`. The summary is at the top, where the keyboard does not cover it. */
 export default function SearchResults({ query }) {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const letters = useSelector(selectLetters);
-    const findLetters = useMemo(() => createLetterSearch(letters), [letters]);
-    const matches = findLetters(query);
-    const summary =
-        matches.length > 0
-            ? `${formatCount(matches.length, 'letter')} found`
-            : 'No letters found. Try another word from a title or a page.';
+    const matches = useLetterSearch(letters)?.(query);
+    const summary = matches ? formatSummary(matches.length) : 'Searching…';
 
     useAnnouncement(summary);
 
@@ -31,7 +32,7 @@ export default function SearchResults({ query }) {
             {summary}
         </Text>
     );
-    return <LetterList letters={matches} query={query} header={header} bottomInset={insets.bottom} />;
+    return <LetterList letters={matches ?? []} query={query} header={header} bottomInset={insets.bottom} />;
 }
 
 const styles = StyleSheet.create({
