@@ -1,34 +1,86 @@
-function mergeLetter(backupLetter, lettersById) {
-    const localLetter = lettersById.get(backupLetter.id);
-    if (!localLetter) {
-        return backupLetter;
-    }
-    if (backupLetter.status === 'sent' && backupLetter.remoteId === localLetter.remoteId) {
-        return backupLetter.revoked && !localLetter.revoked ? { ...localLetter, revoked: true } : null;
-    }
+// Version 1 of the app named its copies '-unsent' and '-restored'.
+const COPY_SUFFIX_PATTERN = /-(copy\d+|unsent|restored)$/;
 
-    const isBackupNewer = backupLetter.updatedAt > localLetter.updatedAt;
-    if (isBackupNewer && localLetter.status !== 'sent') {
-        return backupLetter;
-    }
-    if (isBackupNewer || backupLetter.status === 'sent') {
-        // The two have diverged and one holds the key of a link, so both are kept. The copy's id is derived, so that a
-        // second restore finds it.
-        return mergeLetter({ ...backupLetter, id: `${backupLetter.id}-${backupLetter.remoteId ?? 'unsent'}` }, lettersById);
-    }
-    return null;
+function getOriginalId(letter) {
+    return letter.id.replace(COPY_SUFFIX_PATTERN, '');
 }
 
-/** Returns the records that a restore must write. It replaces no newer or sent letter, and undoes no revoke. */
-export function mergeLetters(localLetters, backupLetters) {
-    const lettersById = new Map(localLetters.map(letter => [letter.id, letter]));
-    const changedIds = new Set();
+function createVersionKey(scopeId, { title, to, from, pages }) {
+    return JSON.stringify([scopeId, title, to || null, from || null, pages]);
+}
+
+// Finds the letter that holds the same version as another: the same text under the same link, or of the same original.
+function createVersionIndex() {
+    const lettersByKey = new Map();
+
+    return {
+        addLetter(letter) {
+            lettersByKey.set(createVersionKey(getOriginalId(letter), letter), letter);
+            if (letter.status === 'sent') {
+                lettersByKey.set(createVersionKey(letter.remoteId, letter), letter);
+            }
+        },
+        findLetter(letter) {
+            const textMatch = lettersByKey.get(createVersionKey(getOriginalId(letter), letter));
+            if (letter.status !== 'sent') {
+                return textMatch;
+            }
+            // One text that was sent twice has two links, and each needs its own record.
+            const linkMatch = lettersByKey.get(createVersionKey(letter.remoteId, letter));
+            return linkMatch ?? (textMatch?.status === 'sent' ? undefined : textMatch);
+        },
+    };
+}
+
+// A letter only moves from draft to private, sent and revoked, so the copy that is further along decides its state.
+function mergeStates(localLetter, backupLetter) {
+    if (backupLetter.status === 'sent' && localLetter.status !== 'sent') {
+        return { ...backupLetter, id: localLetter.id };
+    }
+    const changes = {
+        ...(backupLetter.status === 'private' && localLetter.status === 'draft' && { status: 'private' }),
+        ...(backupLetter.revoked && !localLetter.revoked && { revoked: true }),
+        ...(localLetter.deletedAt && { deletedAt: null }),
+    };
+    return Object.keys(changes).length > 0 ? { ...localLetter, ...changes } : localLetter;
+}
+
+/**
+ * Returns the letter records that a restore must write. It replaces no text: a version that the device lacks is added, as
+ * a copy when its id is taken or in `reservedIds`. A version that is in Recently Deleted leaves it.
+ */
+export function mergeLetters(localLetters, backupLetters, reservedIds = []) {
+    const usedIds = new Set([...reservedIds, ...localLetters.map(letter => letter.id)]);
+    const privateIds = new Set(localLetters.filter(letter => letter.status === 'private').map(getOriginalId));
+    const revokedRemoteIds = new Set(localLetters.filter(letter => letter.revoked).map(letter => letter.remoteId));
+    const versionIndex = createVersionIndex();
+    const writesById = new Map();
+    let copyNumber = 0;
+
+    // A copy shows no more than its original: it stays out of Drafts when that is private, and has no link when revoked.
+    function createRecord(backupLetter) {
+        const originalId = getOriginalId(backupLetter);
+        let { id } = backupLetter;
+        while (usedIds.has(id)) {
+            id = `${originalId}-copy${++copyNumber}`;
+        }
+        usedIds.add(id);
+        return backupLetter.status === 'sent'
+            ? { ...backupLetter, id, revoked: backupLetter.revoked || revokedRemoteIds.has(backupLetter.remoteId) }
+            : { ...backupLetter, id, status: privateIds.has(originalId) ? 'private' : backupLetter.status };
+    }
+
+    // A deleted letter is found only when no other has its text.
+    localLetters.filter(letter => letter.deletedAt).forEach(versionIndex.addLetter);
+    localLetters.filter(letter => !letter.deletedAt).forEach(versionIndex.addLetter);
+
     for (const backupLetter of backupLetters) {
-        const letter = mergeLetter(backupLetter, lettersById);
-        if (letter) {
-            lettersById.set(letter.id, letter);
-            changedIds.add(letter.id);
+        const localLetter = versionIndex.findLetter(backupLetter);
+        const letter = localLetter ? mergeStates(localLetter, backupLetter) : createRecord(backupLetter);
+        if (letter !== localLetter) {
+            versionIndex.addLetter(letter);
+            writesById.set(letter.id, letter);
         }
     }
-    return [...changedIds].map(id => lettersById.get(id));
+    return [...writesById.values()];
 }

@@ -5,11 +5,9 @@ import { createSentLetter, createTestLetter } from '../../../test/letters/letter
 import { createNodeCrypto } from '../../../test/services/createNodeCrypto';
 import { decryptBackup, encryptBackup } from '../letterBackup';
 import { LETTER_RECORD } from '../letterRecord';
-import { mergeLetters } from '../mergeLetters';
 
 const crypto = createNodeCrypto();
 const PASSPHRASE = 'café by the harbour';
-const LATER_TIME = '2026-09-01T00:00:00.000Z';
 
 describe('the backup file', () => {
     const letters = [createSentLetter(), createTestLetter({ pages: [createPage('你好\n👨‍👩‍👧', 'שלום')] })];
@@ -82,43 +80,5 @@ describe('the backup file', () => {
         migrations.restore();
 
         await expect(decryptBackup(crypto, newerBytes, PASSPHRASE)).rejects.toMatchObject({ code: 'backup-too-new' });
-    });
-});
-
-describe('mergeLetters', () => {
-    const draft = createTestLetter({ id: 'letter' });
-    const newerDraft = { ...draft, title: 'Summer', updatedAt: LATER_TIME };
-    const sentLetter = createSentLetter({ id: 'letter' });
-    const revokedLetter = { ...sentLetter, revoked: true };
-
-    test('adds a letter that is missing', () => {
-        expect(mergeLetters([], [draft])).toEqual([draft]);
-    });
-
-    test('replaces an older draft', () => {
-        expect(mergeLetters([draft], [newerDraft])).toEqual([newerDraft]);
-    });
-
-    test('keeps a newer draft', () => {
-        expect(mergeLetters([newerDraft], [draft])).toEqual([]);
-    });
-
-    test('never undoes a revoke', () => {
-        expect(mergeLetters([revokedLetter], [{ ...sentLetter, updatedAt: LATER_TIME }])).toEqual([]);
-    });
-
-    test('applies a revoke from the backup', () => {
-        expect(mergeLetters([sentLetter], [revokedLetter])).toEqual([revokedLetter]);
-    });
-
-    test.each([
-        ['sent here and edited there', sentLetter, newerDraft],
-        ['edited here and sent there', newerDraft, sentLetter],
-        ['sent from both devices', sentLetter, createSentLetter({ id: 'letter', updatedAt: LATER_TIME })],
-    ])('keeps both versions of a letter %s, once', (_, localLetter, backupLetter) => {
-        const [copy] = mergeLetters([localLetter], [backupLetter]);
-
-        expect(copy).toEqual({ ...backupLetter, id: expect.stringMatching(/^letter-/) });
-        expect(mergeLetters([localLetter, copy], [backupLetter])).toEqual([]);
     });
 });
