@@ -1,10 +1,12 @@
 const { initializeApp } = require('firebase-admin/app');
 const { getAuth } = require('firebase-admin/auth');
 const { getFirestore } = require('firebase-admin/firestore');
+const { onDocumentCreated } = require('firebase-functions/firestore');
 const { onCall, onRequest } = require('firebase-functions/https');
 const { runWith } = require('firebase-functions/v1');
 
 const { createDeleteAccountHandler } = require('./account/createDeleteAccountHandler');
+const { deleteAccountData } = require('./account/deleteAccountData');
 const { createCountLetterUsageHandler } = require('./letters/createCountLetterUsageHandler');
 const { createListSharedLettersHandler } = require('./letters/createListSharedLettersHandler');
 const { createVerifyPurchaseHandler } = require('./purchases/createVerifyPurchaseHandler');
@@ -35,6 +37,11 @@ function createFunctions({ purchaseVerifier, purchaseSecrets, getAppLinkSettings
             createVerifyPurchaseHandler({ firestore, purchaseVerifier }),
         ),
         deleteAccount: onCall(DELETE_ACCOUNT_OPTIONS, createDeleteAccountHandler({ auth, firestore })),
+        // The phone may never call again after a deleteAccount call has stopped halfway.
+        finishAccountDeletion: onDocumentCreated(
+            { ...DELETE_ACCOUNT_OPTIONS, document: 'deletedAccounts/{uid}', retry: true },
+            event => deleteAccountData({ auth, firestore }, event.params.uid),
+        ),
     };
 }
 

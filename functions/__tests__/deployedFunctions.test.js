@@ -15,6 +15,7 @@ test('the production entry loads without parameter values and exports every func
         'countLetterUsage',
         'verifyPurchase',
         'deleteAccount',
+        'finishAccountDeletion',
     ]);
 });
 
@@ -27,6 +28,10 @@ test('countLetterUsage receives events of over 512 KB, and is retried', () => {
         platform: 'gcfv1',
         eventTrigger: { retry: true },
     });
+});
+
+test('finishAccountDeletion is retried', () => {
+    expect(deployedFunctions.finishAccountDeletion.__endpoint.eventTrigger.retry).toBe(true);
 });
 
 test('only verifyPurchase can read a secret', () => {

@@ -1,11 +1,31 @@
 const { FieldValue } = require('firebase-admin/firestore');
 const { HttpsError } = require('firebase-functions/https');
+const v = require('valibot');
 
 const { deriveAppAccountToken } = require('../purchases/deriveAppAccountToken');
+const { deleteAccountData } = require('./deleteAccountData');
 const { getCallerUid } = require('./getCallerUid');
 
 const MAX_SIGN_IN_AGE_SECONDS = 300;
-const DELETE_BATCH_SIZE = 250;
+const REQUEST_SCHEMA = v.nullish(
+    v.strictObject({
+        userId: v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,128}$/)),
+        requestId: v.pipe(v.string(), v.uuid()),
+    }),
+);
+
+function parseRequest(request) {
+    if (!v.is(REQUEST_SCHEMA, request.data)) {
+        throw new HttpsError('invalid-argument', 'data must be null, or hold a userId and a UUID as requestId');
+    }
+    return request.data ?? { userId: getCallerUid(request) };
+}
+
+function assertCallerIsUser(request, userId) {
+    if (getCallerUid(request) !== userId) {
+        throw new HttpsError('permission-denied', 'userId is not the uid of request.auth', { reason: 'wrong-account' });
+    }
+}
 
 function assertRecentSignIn(token) {
     const signInAgeSeconds = Math.round(Date.now() / 1000 - token.auth_time);
@@ -15,45 +35,33 @@ function assertRecentSignIn(token) {
     }
 }
 
-/** Returns the handler of deleteAccount. Every step is idempotent, so a second call completes an interrupted one. */
+/**
+ * Returns the handler of deleteAccount. Its optional data is `{ userId, requestId }`. A call that repeats an accepted
+ * requestId needs no session, because a phone that missed the reply has none left.
+ */
 function createDeleteAccountHandler({ auth, firestore }) {
-    async function deleteOwnedDocuments(collectionName, uid) {
-        // select() without fields keeps the ciphertext out of memory.
-        const query = firestore.collection(collectionName).where('ownerId', '==', uid).select().limit(DELETE_BATCH_SIZE);
-
-        for (let page = await query.get(); !page.empty; page = await query.get()) {
-            const batch = firestore.batch();
-            page.docs.forEach(document => batch.delete(document.ref));
-            await batch.commit();
+    // From this write on, the rules and verifyPurchase refuse the account, and a trigger retries its deletion.
+    async function markAccountDeleted(request, { marker, requestId }) {
+        assertCallerIsUser(request, marker.id);
+        if (!marker.exists) {
+            assertRecentSignIn(request.auth.token);
         }
-    }
-
-    async function deleteAuthUser(uid) {
-        try {
-            await auth.deleteUser(uid);
-        } catch (error) {
-            if (error.code !== 'auth/user-not-found') {
-                throw error;
-            }
-        }
+        const fields = {
+            appAccountToken: deriveAppAccountToken(marker.id),
+            deletedAt: FieldValue.serverTimestamp(),
+            ...(requestId && { requestIds: FieldValue.arrayUnion(requestId) }),
+        };
+        await marker.ref.set(fields, { merge: true });
     }
 
     return async function deleteAccount(request) {
-        const uid = getCallerUid(request);
-        const markerReference = firestore.collection('deletedAccounts').doc(uid);
+        const { userId, requestId } = parseRequest(request);
+        const marker = await firestore.collection('deletedAccounts').doc(userId).get();
 
-        // The marker is written first: from then on the rules and verifyPurchase refuse this account's writes.
-        if (!(await markerReference.get()).exists) {
-            assertRecentSignIn(request.auth.token);
-            await markerReference.set({
-                appAccountToken: deriveAppAccountToken(uid),
-                deletedAt: FieldValue.serverTimestamp(),
-            });
+        if (!marker.get('requestIds')?.includes(requestId)) {
+            await markAccountDeleted(request, { marker, requestId });
         }
-        await deleteOwnedDocuments('sharedLetters', uid);
-        await firestore.collection('entitlements').doc(uid).delete();
-        await deleteOwnedDocuments('purchases', uid);
-        await deleteAuthUser(uid);
+        await deleteAccountData({ auth, firestore }, userId);
     };
 }
 

@@ -10,15 +10,23 @@ function derivePurchaseId({ originalTransactionId, appAccountToken }) {
     return createHash('sha256').update(`${originalTransactionId}:${appAccountToken}`).digest('hex');
 }
 
+// An ID token stays valid for up to an hour after its account is deleted.
+function assertAccountExists(deletionMarker) {
+    if (deletionMarker.exists) {
+        throw new HttpsError('unauthenticated', 'the account of request.auth is deleted', { reason: 'account-deleted' });
+    }
+}
+
 /** Returns the reads and writes of the entitlements and purchases collections. */
 function createEntitlementStore(firestore) {
     const entitlements = firestore.collection('entitlements');
     const purchases = firestore.collection('purchases');
     const deletedAccounts = firestore.collection('deletedAccounts');
 
-    /** Resolves to the transactionId behind the account's entitlement, or null. */
+    /** Resolves to the transactionId behind the account's entitlement, or null. Rejects for a deleted account. */
     async function findTransactionId(uid) {
-        const entitlement = await entitlements.doc(uid).get();
+        const [deletionMarker, entitlement] = await firestore.getAll(deletedAccounts.doc(uid), entitlements.doc(uid));
+        assertAccountExists(deletionMarker);
         if (!entitlement.exists) {
             return null;
         }
@@ -45,9 +53,7 @@ function createEntitlementStore(firestore) {
         return firestore.runTransaction(async transaction => {
             const references = [deletedAccounts.doc(uid), purchases.doc(purchaseId), entitlements.doc(uid)];
             const [deletionMarker, purchase, storedEntitlement] = await transaction.getAll(...references);
-            if (deletionMarker.exists) {
-                throw new HttpsError('unauthenticated', 'the account of request.auth is deleted');
-            }
+            assertAccountExists(deletionMarker);
 
             // The refund of an earlier purchase, or of another account's, must not revoke this account's entitlement.
             const isLinked =

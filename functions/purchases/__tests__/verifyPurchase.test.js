@@ -213,6 +213,13 @@ test("a deleted account's token creates no entitlement", async () => {
     expect(await account.readIsPro()).toBe(false);
 });
 
+test("a deleted account's token gets no appAccountToken to pay with", async () => {
+    const account = await createAccount();
+    await account.deleteAccount();
+
+    await expect(account.verifyPurchase()).rejects.toMatchObject({ details: { reason: 'account-deleted' } });
+});
+
 test('a signed-out call is refused', async () => {
     await expect(handleVerifyPurchase({ data: {} })).rejects.toMatchObject({ code: 'unauthenticated' });
 });
