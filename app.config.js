@@ -8,12 +8,7 @@ const APPLICATION_ID = 'app.deckle';
 const COLORS = { accent: '#A8322A', darkAccent: '#F2867A', background: '#FAF6EE', darkBackground: '#161413' };
 
 // The template and the libraries declare these for features that the app does not use.
-const UNUSED_ANDROID_PERMISSIONS = [
-    'android.permission.ACCESS_WIFI_STATE',
-    'android.permission.SYSTEM_ALERT_WINDOW',
-    'android.permission.USE_BIOMETRIC',
-    'android.permission.USE_FINGERPRINT',
-];
+const UNUSED_ANDROID_PERMISSIONS = ['android.permission.ACCESS_WIFI_STATE', 'android.permission.SYSTEM_ALERT_WINDOW'];
 
 assertReleaseSettings(process.env);
 const letterLinkLocation = getLetterLinkLocation(process.env.EXPO_PUBLIC_READER_URL);
@@ -90,7 +85,8 @@ module.exports = {
                 granularPermissions: ['photo'],
             },
         ],
-        ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+        ['expo-local-authentication', { faceIDPermission: 'Deckle uses Face ID to unlock your private letters.' }],
+        ['expo-secure-store', { configureAndroidBackup: false }],
         'expo-apple-authentication',
         googleIosClientId && [
             '@react-native-google-signin/google-signin',
@@ -98,6 +94,7 @@ module.exports = {
         ],
         'react-native-quick-crypto',
         [require.resolve('./config/withAndroidAccentColor'), { light: COLORS.accent, dark: COLORS.darkAccent }],
+        require.resolve('./config/withAndroidPhotoPermission'),
         require.resolve('./config/withAndroidStorage'),
     ].filter(Boolean),
 };

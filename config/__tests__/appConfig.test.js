@@ -69,6 +69,8 @@ describe('native projects', () => {
             'READ_EXTERNAL_STORAGE',
             'READ_MEDIA_IMAGES',
             'READ_MEDIA_VISUAL_USER_SELECTED',
+            'USE_BIOMETRIC',
+            'USE_FINGERPRINT',
             'VIBRATE',
             'WRITE_EXTERNAL_STORAGE',
         ]);
@@ -79,6 +81,7 @@ describe('native projects', () => {
 
         expect(usageKeys.sort()).toEqual([
             'NSCameraUsageDescription',
+            'NSFaceIDUsageDescription',
             // The development client adds this one, and removes it from a release build.
             'NSLocalNetworkUsageDescription',
             'NSPhotoLibraryAddUsageDescription',
@@ -89,6 +92,19 @@ describe('native projects', () => {
     test("the iOS scene manifest names Expo's scene delegate", () => {
         expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
             UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+        });
+    });
+
+    test('iOS names the purpose of Face ID', () => {
+        expect(ios.infoPlist.NSFaceIDUsageDescription).toContain('private letters');
+    });
+
+    test("Android's photo permission drops the maxSdkVersion of a library's manifest", () => {
+        const permissions = android.manifest.manifest['uses-permission'].map(({ $: attributes }) => attributes);
+
+        expect(permissions).toContainEqual({
+            'android:name': 'android.permission.READ_MEDIA_IMAGES',
+            'tools:remove': 'android:maxSdkVersion',
         });
     });
 

@@ -1,5 +1,6 @@
 import { logError } from '~/global/logger';
 
+import { createAppSwitcher } from './createAppSwitcher';
 import { createCamera } from './createCamera';
 import { createClipboard } from './createClipboard';
 import { createConnectivity } from './createConnectivity';
@@ -9,6 +10,7 @@ import { createDocumentPicker } from './createDocumentPicker';
 import { createHaptics } from './createHaptics';
 import { createKeyValueStore } from './createKeyValueStore';
 import { createLinks } from './createLinks';
+import { createLocalAuthentication } from './createLocalAuthentication';
 import { createMediaPicker } from './createMediaPicker';
 import { createMediaStore } from './createMediaStore';
 import { createPhotoDecoder } from './createPhotoDecoder';
@@ -41,6 +43,8 @@ export function createDeviceServices() {
         connectivity: createConnectivity(),
         haptics: createHaptics(),
         links: createLinks(),
+        localAuthentication: createLocalAuthentication(),
+        appSwitcher: createAppSwitcher(),
         datePicker: createDatePicker(),
     };
 }

@@ -1,3 +1,4 @@
+import { createFakeAppSwitcher } from './createFakeAppSwitcher';
 import { createFakeCamera } from './createFakeCamera';
 import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeConnectivity } from './createFakeConnectivity';
@@ -5,6 +6,7 @@ import { createFakeDatePicker } from './createFakeDatePicker';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeLinks } from './createFakeLinks';
+import { createFakeLocalAuthentication } from './createFakeLocalAuthentication';
 import { createFakeMediaPicker } from './createFakeMediaPicker';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeSharing } from './createFakeSharing';
@@ -39,6 +41,8 @@ export function createMemoryDeviceServices() {
         connectivity: createFakeConnectivity(),
         haptics: createFakeHaptics(),
         links: createFakeLinks(),
+        localAuthentication: createFakeLocalAuthentication(),
+        appSwitcher: createFakeAppSwitcher(),
         datePicker: createFakeDatePicker(),
         fileSystem,
     };

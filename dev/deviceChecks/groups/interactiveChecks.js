@@ -141,6 +141,18 @@ async function checkSignInPrompts({ federatedSignIn: { providerIds, requestCrede
     return { detail: providerIds.join(', ') || 'No provider is configured' };
 }
 
+async function checkLocalAuthentication({ localAuthentication }) {
+    assertEqual('hasPasscode', await localAuthentication.getHasPasscode(), true);
+    await localAuthentication.authenticateUser('Device check');
+}
+
+async function checkAppSwitcher({ appSwitcher }, showDialog) {
+    await appSwitcher.hidePreview();
+    return confirmWithTester(showDialog, 'Open the app switcher. Is this text unreadable there?').finally(
+        appSwitcher.showPreview,
+    );
+}
+
 export const INTERACTIVE_CHECKS = [
     { title: 'Open the newest library photo', run: checkLibraryPhoto },
     { title: 'Save to the photo library', run: checkLibrarySave },
@@ -156,4 +168,6 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Haptics', run: checkHaptics },
     { title: 'Receive a link', run: checkIncomingLink },
     { title: 'Apple and Google prompts', run: checkSignInPrompts },
+    { title: 'Face ID, fingerprint or passcode', run: checkLocalAuthentication },
+    { title: 'Hide the app switcher preview', run: checkAppSwitcher },
 ];

@@ -1,7 +1,9 @@
+import { createFakeAppSwitcher } from '../../../test/services/createFakeAppSwitcher';
 import { createFakeClipboard } from '../../../test/services/createFakeClipboard';
 import { createFakeConnectivity } from '../../../test/services/createFakeConnectivity';
 import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
 import { createFakeLinks } from '../../../test/services/createFakeLinks';
+import { createFakeLocalAuthentication } from '../../../test/services/createFakeLocalAuthentication';
 import { createFakePhotoLibrary } from '../../../test/services/createFakePhotoLibrary';
 import BrowserDatePickerDialog from './BrowserDatePickerDialog';
 import { browserFileSystem, downloadFile } from './browserFiles';
@@ -79,6 +81,8 @@ export async function createBrowserDeviceServices() {
         connectivity: createBrowserConnectivity(),
         haptics: createFakeHaptics(),
         links: createFakeLinks(),
+        localAuthentication: createFakeLocalAuthentication(),
+        appSwitcher: createFakeAppSwitcher(),
         datePicker: { DatePickerDialog: BrowserDatePickerDialog },
     };
 }
