@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, Linking, NativeModules, Share } from 'react-native';
+import { DeviceEventEmitter, Linking, NativeModules, Platform, Share } from 'react-native';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
@@ -119,6 +119,30 @@ describe('document picker', () => {
         await expect(pickDocument([1, 2, 3, 4])).rejects.toMatchObject({ code: 'file-too-large' });
 
         expect(disk.files.size).toBe(0);
+    });
+
+    describe('on Android', () => {
+        const uri = 'content://documents/1';
+
+        afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+        function pickContentUri(size) {
+            jest.replaceProperty(Platform, 'OS', 'android');
+            disk.files.set(uri, Buffer.alloc(size));
+            getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'Letters.json', size }] });
+            return createDocumentPicker().pickDocument({ maxSizeBytes: 3 });
+        }
+
+        test("the user's file is read through a copy, and only the copy is deleted", async () => {
+            expect((await pickContentUri(3)).bytes).toHaveLength(3);
+            expect([...disk.files.keys()]).toEqual([uri]);
+        });
+
+        test('a larger document is refused before it is copied', async () => {
+            disk.freeBytes = 0;
+
+            await expect(pickContentUri(4)).rejects.toMatchObject({ code: 'file-too-large' });
+        });
     });
 
     test('cancelling returns null', async () => {

@@ -64,6 +64,7 @@ export const mkdir = async path => disk.directories.add(path);
 export const stat = async path => ({ size: getFile(path).length });
 export const getFSInfo = async () => ({ freeSpace: disk.freeBytes });
 export const writeFile = async (path, text, encoding) => storeFile(path, Buffer.from(text, encoding));
+export const copyFile = async (sourcePath, targetPath) => storeFile(targetPath, getFile(sourcePath));
 
 export async function appendFile(path, text, encoding) {
     storeFile(path, Buffer.concat([getFile(path), Buffer.from(text, encoding)]));
