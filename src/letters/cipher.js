@@ -3,6 +3,7 @@ import { AppError } from '~/errors/AppError';
 import { decodeJson, decryptBytes, encodeJson, encryptBytes, KEY_SIZE_BYTES, TAG_SIZE_BYTES } from './aesGcm';
 import { parseLetterContent, parseProtectedLetter } from './document';
 import { deriveKeyBytes } from './keyDerivation';
+import { isLetterTooComplex } from './textLimits';
 
 const SALT_SIZE_BYTES = 16;
 const MAX_CIPHERTEXT_LENGTH = 524_288;
@@ -20,6 +21,12 @@ export function encodePlaintext(letter) {
 /** Returns the text from which a password's key is derived. Keyboards differ in composition and add trailing spaces. */
 export function normalizePassword(password) {
     return password.normalize('NFKC').trim();
+}
+
+function assertWithinTextLimits(letter) {
+    if (isLetterTooComplex(letter)) {
+        throw new AppError('text-too-complex', 'letter exceeds a limit of isTextTooComplex');
+    }
 }
 
 async function encodeProtectedPlaintext(crypto, letter, { password, passwordHint }) {
@@ -44,6 +51,7 @@ async function encodeProtectedPlaintext(crypto, letter, { password, passwordHint
  * `options.password`, the title and pages are first encrypted under it, which makes them a third larger.
  */
 export async function encryptLetter(crypto, letter, options = {}) {
+    assertWithinTextLimits({ ...letter, passwordHint: options.passwordHint });
     const plaintext = options.password ? await encodeProtectedPlaintext(crypto, letter, options) : encodePlaintext(letter);
     if (plaintext.length > MAX_PLAINTEXT_SIZE_BYTES) {
         throw new AppError(
@@ -72,9 +80,12 @@ function parsePlaintext(value) {
     return value.version === PASSWORD_FORMAT_VERSION ? parseProtectedLetter(value) : parseLetterContent(value);
 }
 
+// Applies the checks and the error handling that both layers of encryption need.
 async function runDecryption(decrypt) {
     try {
-        return await decrypt();
+        const letter = await decrypt();
+        assertWithinTextLimits(letter);
+        return letter;
     } catch (error) {
         if (error instanceof AppError && error.code !== 'invalid-document') {
             throw error;
@@ -86,7 +97,7 @@ async function runDecryption(decrypt) {
 
 /**
  * Returns the whole validated content of a shared letter, or the envelope of one that isPasswordProtected. Rejects with
- * the code 'decryption-failed' or 'unsupported-version'.
+ * the code 'decryption-failed', 'unsupported-version' or 'text-too-complex'.
  */
 export function decryptLetter(crypto, sharedLetter, linkKey) {
     return runDecryption(async () =>

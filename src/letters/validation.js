@@ -2,6 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { encodePlaintext, MAX_PLAINTEXT_SIZE_BYTES } from './cipher';
 import { isPageEmpty, MAX_PAGE_COUNT } from './document';
+import { isLetterTooComplex, isTextTooComplex } from './textLimits';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_NAME_LENGTH = 40;
@@ -16,7 +17,7 @@ export function findTitleError(title) {
     if (titleLength > MAX_TITLE_LENGTH) {
         return `Shorten the title to ${MAX_TITLE_LENGTH} characters (it has ${titleLength}).`;
     }
-    return null;
+    return isTextTooComplex(title) ? 'The title has too many stacked accents.' : null;
 }
 
 /** Returns what the user must fix in the pages of `letter`, or null. */
@@ -29,6 +30,9 @@ export function findPagesError(letter) {
     }
     if (encodePlaintext(letter).length > MAX_PLAINTEXT_SIZE_BYTES) {
         return 'This letter is too long. Shorten it, or split it into two.';
+    }
+    if (isLetterTooComplex({ pages: letter.pages })) {
+        return 'A page has too many stacked accents or changes of writing direction.';
     }
     return null;
 }

@@ -31,6 +31,7 @@ const VECTOR_CONTENT = {
     envelopeId: 'classic',
     paletteId: 'ivory',
 };
+const STACKED_MARKS = `a${'\u0301'.repeat(1000)}`;
 const BASE64URL_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 
 function encryptRawPlaintext(plaintext) {
@@ -101,6 +102,12 @@ describe('encryptLetter', () => {
         expect(ciphertext).toHaveLength(524_288);
     });
 
+    test('text that no reader would show is rejected', async () => {
+        await expect(encryptLetter(crypto, createLetterContent({ to: STACKED_MARKS }))).rejects.toMatchObject({
+            code: 'text-too-complex',
+        });
+    });
+
     test('one more byte is rejected', async () => {
         const content = createContentOfSize(MAX_PLAINTEXT_SIZE_BYTES + 1);
 
@@ -128,6 +135,19 @@ describe('decryptLetter', () => {
                 code: 'decryption-failed',
             });
         }
+    });
+
+    test.each([
+        ['title', STACKED_MARKS],
+        ['to', STACKED_MARKS],
+        ['from', STACKED_MARKS],
+        ['pages', [createPage(STACKED_MARKS)]],
+    ])('rejects text past the limits in %s', async (fieldName, value) => {
+        const sharedLetter = encryptRawPlaintext(JSON.stringify({ ...VECTOR_CONTENT, [fieldName]: value }));
+
+        await expect(decryptLetter(crypto, sharedLetter, VECTOR_LINK_KEY)).rejects.toMatchObject({
+            code: 'text-too-complex',
+        });
     });
 
     test('rejects a newer version with its own code', async () => {

@@ -118,6 +118,7 @@ describe('validation', () => {
         ['only white space', createLetterContent({ pages: [createEmptyPage(), createPage(' ')] }), /Write something/],
         ['21 pages', createContentWithPageCount(21), /up to 20 pages/],
         ['too many UTF-8 bytes', createLetterContent({ pages: [createPage('好'.repeat(140_000))] }), /too long/],
+        ['alternating directions', createLetterContent({ pages: [createPage('aא'.repeat(20_000))] }), /writing direction/],
     ])('says what to fix for %s', (description, letter, expectedMessage) => {
         expect(findPagesError(letter)).toMatch(expectedMessage);
     });
