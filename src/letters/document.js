@@ -59,7 +59,7 @@ function parseEnvelopeFields(value) {
         ...parseOptionalString(value, 'stationeryId'),
         ...parseOptionalString(value, 'to'),
         ...parseOptionalString(value, 'from'),
-        ...(value.canKeep === true && { canKeep: true }),
+        ...(typeof value.canKeep === 'boolean' && { canKeep: value.canKeep }),
     };
 }
 

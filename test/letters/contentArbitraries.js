@@ -25,7 +25,7 @@ export const letterContentArbitrary = fc.record(
         stationeryId: textArbitrary,
         to: textArbitrary,
         from: textArbitrary,
-        canKeep: fc.constant(true),
+        canKeep: fc.boolean(),
     },
     { requiredKeys: ['title', 'pages', 'envelopeId', 'paletteId'] },
 );

@@ -62,7 +62,7 @@ describe('parseLetterContent', () => {
         expect(parseLetterContent(content).pages).toEqual([createPage(createParagraph(createText('Hello', 'highlight')))]);
     });
 
-    test.each([{ to: '' }, { from: null }, { canKeep: false }, { canKeep: 'true' }])('omits %j', fields => {
+    test.each([{ to: '' }, { from: null }, { canKeep: null }, { canKeep: 'true' }])('omits %j', fields => {
         expect(parseLetterContent(createLetterContent(fields))).toStrictEqual(createLetterContent());
     });
 
