@@ -9,3 +9,13 @@ export function subscribeToForeground(listener) {
     });
     return () => subscription.remove();
 }
+
+/** Resolves when the app next returns to the foreground. */
+export function waitForForeground() {
+    return new Promise(resolve => {
+        const unsubscribe = subscribeToForeground(() => {
+            unsubscribe();
+            resolve();
+        });
+    });
+}

@@ -4,7 +4,7 @@ import { Asset } from 'expo-asset';
 
 import { runWithTimeout } from '~/errors/runWithTimeout';
 import { FONT_ASSETS } from '~/global/fonts';
-import { subscribeToForeground } from '~/global/subscribeToForeground';
+import { waitForForeground } from '~/global/subscribeToForeground';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { createPaint } from '~/graphics/paint';
 import { trackResource } from '~/graphics/resourceScope';
@@ -46,12 +46,7 @@ async function loadTypeface(assetModule) {
 // iOS aborts GPU commands in the background, where JavaScript runs on for a while, and Skia reports no error.
 async function waitUntilGpuAvailable() {
     if (STATES_WITHOUT_GPU.includes(AppState.currentState)) {
-        await new Promise(resolve => {
-            const unsubscribe = subscribeToForeground(() => {
-                unsubscribe();
-                resolve();
-            });
-        });
+        await waitForForeground();
     }
 }
 

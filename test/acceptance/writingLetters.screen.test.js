@@ -7,7 +7,6 @@ import { createPage } from '../letters/contentFactories';
 import { openOnSecondDevice, sendThroughEmulators } from '../letters/emulatorDelivery';
 import { createTestLetter } from '../letters/letterFactories';
 import {
-    fillField,
     findShownLink,
     listLetterTitles,
     listRowTitles,
@@ -41,28 +40,7 @@ test('acceptance check 2: on a fresh install, all three tabs show their empty st
     }
 });
 
-test('acceptance check 3: a letter of three pages is in Drafts after leaving, and reopens with its formatting', async () => {
-    const { user } = await renderLetters();
-    await pressControl(user, 'New letter');
-    await fillField(user, 'Title', 'Spring');
-    await fillField(user, 'Letter text', 'First');
-    for (const markLabel of ['Bold', 'Highlight']) {
-        await pressControl(user, 'Add page');
-        await fillField(user, 'Letter text', `${markLabel} page`);
-        await pressControl(user, markLabel);
-    }
-
-    await pressControl(user, 'Back');
-    expect(await listLetterTitles(user, 'Drafts')).toEqual(['Spring']);
-    await pressControl(user, 'Spring');
-
-    expect(await screen.findByText('Page 1 of 3')).toBeOnTheScreen();
-    for (const markLabel of ['Bold', 'Highlight']) {
-        await pressControl(user, 'Next page');
-        expect(await screen.findByDisplayValue(`${markLabel} page`)).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: markLabel })).toBeSelected();
-    }
-});
+// Acceptance check 3 needs the real editor, and is in test/browser/letterEditor.test.js.
 
 test('acceptance check 4: Keep private moves a draft to the Private tab', async () => {
     const { user } = await renderLetters({ letters: [createTestLetter()] });

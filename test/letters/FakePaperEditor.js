@@ -3,38 +3,11 @@ import { Pressable, Text, TextInput, View } from 'react-native';
 
 import { getPlainText } from '~/letters/document';
 
-import { createPage, createParagraph, createText } from './contentFactories';
+import { createPage } from './contentFactories';
 
-const MARK_LABELS = { bold: 'Bold', italic: 'Italic', highlight: 'Highlight' };
-
-function PageInput({ document, onChange }) {
-    const [text, setText] = useState(getPlainText([document]));
-    const [markTypes, setMarkTypes] = useState(document.content[0].content?.[0].marks?.map(mark => mark.type) ?? []);
-
-    function updatePage(nextText, nextMarkTypes) {
-        setText(nextText);
-        setMarkTypes(nextMarkTypes);
-        onChange(createPage(createParagraph(nextText && createText(nextText, ...nextMarkTypes))));
-    }
-
-    return (
-        <>
-            <TextInput aria-label="Letter text" value={text} onChangeText={nextText => updatePage(nextText, markTypes)} />
-            {Object.entries(MARK_LABELS).map(([type, label]) => (
-                <Pressable
-                    key={type}
-                    role="button"
-                    aria-label={label}
-                    aria-selected={markTypes.includes(type)}
-                    onPress={() => updatePage(text, [...markTypes, type])}
-                />
-            ))}
-        </>
-    );
-}
-
-/** Stands in for the editor's web view, which Jest cannot render. A mark applies to the whole page. */
+/** Stands in for the editor's web view, which Jest cannot render. It has no formatting. */
 export default function FakePaperEditor({
+    dom,
     page,
     titleError,
     loadPage,
@@ -55,12 +28,16 @@ export default function FakePaperEditor({
         return null;
     }
     return (
-        <View>
+        <View testID="web-view" {...dom}>
             {loadedPage.isFirst && (
                 <TextInput aria-label="Title" defaultValue={loadedPage.title} onChangeText={onTitleChange} />
             )}
             <Text>{titleError}</Text>
-            <PageInput document={loadedPage.document} onChange={document => onPageChange(page.key, document)} />
+            <TextInput
+                aria-label="Letter text"
+                defaultValue={getPlainText([loadedPage.document])}
+                onChangeText={text => onPageChange(page.key, createPage(text))}
+            />
             <Text>{`Page ${page.index + 1} of ${page.count}`}</Text>
             <Pressable role="button" aria-label="Next page" onPress={() => onSelectPage(page.index + 1)} />
             <Pressable role="button" aria-label="Add page" onPress={onAddPage} />

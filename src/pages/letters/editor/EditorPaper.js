@@ -1,7 +1,9 @@
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { AppState, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 
+import { waitForForeground } from '~/global/subscribeToForeground';
 import { showErrorToast } from '~/global/toast';
 
 import PaperEditor from './dom/PaperEditor';
@@ -20,11 +22,22 @@ export default function EditorPaper({ letterForm, pages, isCovered }) {
     const { canvas, surface, onSurface, outlineVariant, primary, onPrimary, error, onError } = useTheme().colors;
     const { fontScale } = useWindowDimensions();
     const isScreenFocused = useIsFocused();
+    const [webViewKey, setWebViewKey] = useState(0);
+
+    // An Android web view cannot be reloaded once its renderer is gone. The new one loads its text from the form.
+    async function replaceWebView() {
+        // In the background, the system would kill the new renderer too.
+        if (AppState.currentState === 'background') {
+            await waitForForeground();
+        }
+        setWebViewKey(key => key + 1);
+    }
 
     return (
         <View style={[styles.paper, { backgroundColor: canvas }]}>
             <PaperEditor
-                dom={WEB_VIEW_OPTIONS}
+                key={webViewKey}
+                dom={{ ...WEB_VIEW_OPTIONS, onRenderProcessGone: replaceWebView }}
                 themeIds={letterForm.themeIds}
                 page={pages.currentPage}
                 titleError={letterForm.titleError}
