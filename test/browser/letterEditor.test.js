@@ -1,6 +1,7 @@
 import { getReaderUrl } from '../../dev/localConfig';
 import { pressControl } from '../../dev/screenshots/previewActions.mjs';
 import { createPhonePage, launchBrowser, openPreview } from '../../dev/scripts/lib/browser.mjs';
+import { BLANK_LINE_SAMPLES, CLIPBOARD_SAMPLES } from '../letters/clipboardSamples';
 import { createEmulatorAccount } from '../services/createEmulatorAccount';
 
 let browser;
@@ -47,7 +48,7 @@ async function startLetter(title) {
 
 afterEach(() => pressControl(page, 'Back'));
 
-test('three pages with bold and highlight reopen from Drafts in the real editor', async () => {
+test('acceptance check 3: a letter of three pages is in Drafts after leaving, and reopens with its formatting', async () => {
     await startLetter('Spring');
     await page.keyboard.insertText('Dear ');
     await typeWithMark('Bold', 'friend');
@@ -92,6 +93,57 @@ test('pasted HTML keeps its text and only the three marks', async () => {
     });
 
     expect(await body.innerHTML()).toBe('<p dir="auto"><strong>a</strong><em>b</em><mark>c</mark>de</p>');
+});
+
+test.each(CLIPBOARD_SAMPLES)('a paste from $source keeps its structure as text', async ({ html, expectedLines }) => {
+    await startLetter('Paste');
+
+    await pasteData({ 'text/html': html });
+
+    const readLines = paragraphs => paragraphs.map(paragraph => paragraph.textContent && paragraph.innerHTML);
+    expect(await body.locator('p').evaluateAll(readLines)).toEqual(expectedLines);
+});
+
+test('each way to write a blank line pastes as exactly one', async () => {
+    await startLetter('Blank lines');
+
+    for (const html of BLANK_LINE_SAMPLES) {
+        await page.keyboard.press('ControlOrMeta+A');
+        await pasteData({ 'text/html': html });
+
+        expect({ html, lines: await listParagraphs(body) }).toEqual({ html, lines: ['One', '', 'Two'] });
+    }
+});
+
+test('a pasted word joins the line at the caret', async () => {
+    await startLetter('Inline paste');
+    await page.keyboard.insertText('Dear ');
+
+    await pasteData({ 'text/html': '<meta charset="utf-8"><span>Anna</span>' });
+
+    expect(await listParagraphs(body)).toEqual(['Dear Anna']);
+});
+
+test("the editor's own copy pastes with its spaces and blank lines", async () => {
+    const lines = ['  One  two', '', '', 'Three'];
+    await startLetter('Own copy');
+    await pasteData({ 'text/plain': lines.join('\n') });
+
+    for (const key of ['A', 'X', 'V']) {
+        await page.keyboard.press(`ControlOrMeta+${key}`);
+    }
+
+    expect(await listParagraphs(body)).toEqual(lines);
+});
+
+test('the letter font leaves emoji to the system, although its file has glyphs for them', async () => {
+    await startLetter('Emoji');
+
+    const faceCounts = await page.evaluate(() =>
+        Promise.all(['a', '👍✋❓🇬🇧'].map(async text => (await document.fonts.load("1em 'EB Garamond'", text)).length)),
+    );
+
+    expect(faceCounts).toEqual([1, 0]);
 });
 
 test('pasted plain text keeps its blank lines, asterisks and tags', async () => {

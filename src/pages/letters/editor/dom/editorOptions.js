@@ -10,6 +10,8 @@ import { Placeholder, UndoRedo } from '@tiptap/extensions';
 import { Fragment, Slice } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
 
+import { convertPastedHtml } from './paste/convertPastedHtml';
+
 // The caret stays this far from the page bar and the toolbar.
 const CARET_MARGINS_PX = { top: 60, bottom: 36, left: 0, right: 0 };
 
@@ -75,6 +77,7 @@ export const EDITOR_OPTIONS = {
     editorProps: {
         attributes: { class: 'letter-body', role: 'textbox', 'aria-label': 'Letter text', 'aria-multiline': 'true' },
         clipboardTextParser: parsePastedText,
+        transformPastedHTML: convertPastedHtml,
         scrollMargin: CARET_MARGINS_PX,
         scrollThreshold: CARET_MARGINS_PX,
     },

@@ -1,0 +1,43 @@
+import { isBlankLine, readLines } from './readLines';
+
+const TAGS_BY_FORMAT = { isBold: 'strong', isItalic: 'em', isHighlighted: 'mark' };
+
+// Word, Excel and Apple's apps format text through classes. Each rule goes before the later ones and the element's own.
+function inlineStyleSheets(fragment) {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync([...fragment.querySelectorAll('style')].map(style => style.textContent).join('\n'));
+    const styleRules = [...styleSheet.cssRules].filter(rule => rule instanceof CSSStyleRule);
+
+    for (const { selectorText, style } of styleRules.reverse()) {
+        for (const element of fragment.querySelectorAll(selectorText)) {
+            element.setAttribute('style', `${style.cssText} ${element.getAttribute('style') ?? ''}`);
+        }
+    }
+}
+
+function createElement(tag, children) {
+    const element = document.createElement(tag);
+    children.forEach(child => element.append(child));
+    return element;
+}
+
+function createParagraph(line) {
+    const createInlineNode = ({ text, format = {} }) =>
+        Object.entries(TAGS_BY_FORMAT).reduce(
+            (node, [name, tag]) => (format[name] ? createElement(tag, [node]) : node),
+            text,
+        );
+    const paragraph = createElement('p', isBlankLine(line) ? [] : line.map(createInlineNode));
+    paragraph.style.whiteSpace = 'pre-wrap';
+    return paragraph;
+}
+
+/** Rewrites another app's clipboard HTML as one paragraph per line, with only the three marks. */
+export function convertPastedHtml(html) {
+    // A template's content is inert: it runs no script and loads no image.
+    const template = document.createElement('template');
+    template.innerHTML = html;
+    inlineStyleSheets(template.content);
+
+    return createElement('div', readLines(template.content).map(createParagraph)).innerHTML;
+}
