@@ -29,3 +29,11 @@ export const FONT_ASSETS = {
     [FONT_FAMILIES.condensedBold]: require('@expo-google-fonts/oswald/700Bold/Oswald_700Bold.ttf'),
     [FONT_FAMILIES.script]: require('@expo-google-fonts/yellowtail/400Regular/Yellowtail_400Regular.ttf'),
 };
+
+/** Returns the family of the letter font's face. */
+export function getLetterFontFamily({ isBold, isItalic }) {
+    if (isBold) {
+        return isItalic ? FONT_FAMILIES.letterBoldItalic : FONT_FAMILIES.letterBold;
+    }
+    return isItalic ? FONT_FAMILIES.letterItalic : FONT_FAMILIES.letter;
+}

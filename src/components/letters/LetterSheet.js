@@ -9,6 +9,7 @@ import { getPaperLayout } from '~/letters/artwork/paper';
 import { resolveLetterTheme } from '~/letters/themes';
 
 import LetterParagraph from './LetterParagraph';
+import LetterSpans from './LetterSpans';
 import LetterText from './LetterText';
 import Paper from './Paper';
 import RuledLines from './RuledLines';
@@ -41,7 +42,7 @@ export default function LetterSheet({ letter, pageIndex, width }) {
 
     const title = (
         <LetterText role="heading" plainText={letter.title} style={[styles.title, titleFont, { color: colors.accent }]}>
-            {letter.title}
+            <LetterSpans nodes={[{ text: letter.title }]} />
         </LetterText>
     );
 

@@ -50,6 +50,8 @@
     font-family: inherit;
     font-size: 1.58em;
     font-style: italic;
+    /* Scripts without an italic face, such as Chinese, and emoji stay upright. */
+    font-synthesis: none;
     font-weight: 400;
     line-height: 1.27;
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { Easing } from 'react-native-reanimated';
 
+import LetterSpans from '~/components/letters/LetterSpans';
 import Paper from '~/components/letters/Paper';
 import { getPaperShadow } from '~/components/letters/shadows';
 import VectorDrawing from '~/components/letters/VectorDrawing';
@@ -66,7 +67,7 @@ export default function OpeningEnvelope({ letter, cardTitle, width, elapsedMs })
             <Animated.View style={[styles.layer, cardStyle]}>
                 <Paper themeIds={letter} width={width} style={styles.card}>
                     <Text allowFontScaling={false} numberOfLines={MAX_TITLE_LINE_COUNT} style={[styles.title, titleStyle]}>
-                        {cardTitle}
+                        {cardTitle && <LetterSpans nodes={[{ text: cardTitle }]} />}
                     </Text>
                 </Paper>
             </Animated.View>

@@ -1,0 +1,45 @@
+import { Platform, Text } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+
+import { FONT_FAMILIES } from '~/global/fonts';
+
+import { createText } from '../../../../test/letters/contentFactories';
+import LetterSpans from '../LetterSpans';
+
+const SYSTEM_FAMILY = Platform.OS === 'ios' ? 'System' : 'serif';
+
+function renderText(text, ...markTypes) {
+    render(
+        <Text>
+            <LetterSpans nodes={[createText(text, ...markTypes)]} />
+        </Text>,
+    );
+}
+
+test('emoji are drawn in a system font', () => {
+    renderText('Yes 👍 🇬🇧');
+
+    expect(screen.getByText('👍 🇬🇧')).toHaveStyle({ fontFamily: SYSTEM_FAMILY });
+});
+
+test("bold is the letter font's own face for Latin, and the system font's weight for Chinese", () => {
+    renderText('Hello你好', 'bold');
+
+    expect(screen.getByText('Hello')).toHaveStyle({ fontFamily: FONT_FAMILIES.letterBold });
+    expect(screen.getByText('你好')).toHaveStyle({ fontFamily: SYSTEM_FAMILY, fontWeight: 'bold' });
+});
+
+test('italic Chinese is slanted, and underlined on iOS, which cannot slant it', () => {
+    renderText('Hello你好', 'italic');
+
+    expect(screen.getByText('你好')).toHaveStyle({
+        fontStyle: 'italic',
+        textDecorationLine: Platform.OS === 'ios' ? 'underline' : undefined,
+    });
+});
+
+test('text that changes script thousands of times is one span', () => {
+    renderText('a好'.repeat(5000));
+
+    expect(screen.toJSON().children).toHaveLength(1);
+});
