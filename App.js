@@ -13,12 +13,12 @@ import RootNavigator from '~/navigation/RootNavigator';
 import { startAccountSync } from '~/store/actions/account';
 import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
 import { startRequestQueue } from '~/store/actions/letterQueue';
+import { startPurging } from '~/store/actions/recentlyDeleted';
 import { loadSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
 import { selectAreSettingsLoaded } from '~/store/reducers/settings';
 
 import ThemedRoot from './src/components/layout/ThemedRoot';
-import RenderErrorBoundary from './src/components/status/RenderErrorBoundary';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -32,6 +32,7 @@ function AppContent() {
         dispatch(loadSettings());
         dispatch(deleteUnreferencedFiles()).catch(error => logError('deleteUnreferencedFiles', error));
     }, [dispatch]);
+    useEffect(() => dispatch(startPurging()), [dispatch]);
     useEffect(() => dispatch(startAccountSync()), [dispatch]);
     useEffect(() => dispatch(startRequestQueue()), [dispatch]);
 
@@ -46,9 +47,7 @@ function AppContent() {
     }
     return (
         <ThemedRoot>
-            <RenderErrorBoundary>
-                <RootNavigator />
-            </RenderErrorBoundary>
+            <RootNavigator />
         </ThemedRoot>
     );
 }

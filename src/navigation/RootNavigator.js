@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
@@ -5,6 +6,8 @@ import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import AppIconButton from '~/components/controls/AppIconButton';
+import OverlayHost from '~/components/overlays/OverlayHost';
+import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { useServices } from '~/global/ServicesContext';
 import { createNavigationTheme, SPACING } from '~/global/theme';
 import { ACCOUNT_SCREENS } from '~/pages/account/screens';
@@ -16,6 +19,7 @@ import LetterCollection from '~/pages/letters/LetterCollection';
 import { LETTER_SCREENS } from '~/pages/letters/screens';
 import { LIVE_PHOTO_SCREENS } from '~/pages/livePhoto/screens';
 import { READER_SCREENS } from '~/pages/reader/screens';
+import { RECENTLY_DELETED_SCREENS } from '~/pages/recentlyDeleted/screens';
 import { SETTINGS_SCREENS } from '~/pages/settings/screens';
 import { TICKET_SCREENS } from '~/pages/tickets/screens';
 
@@ -23,6 +27,7 @@ import { ROUTES } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createStackNavigator();
+const SETTINGS_STATE = { routes: [{ name: ROUTES.home }, { name: ROUTES.settings }] };
 
 function HomeScreen({ navigation }) {
     return <Home navigation={navigation} LettersMode={LetterCollection} />;
@@ -40,13 +45,18 @@ const APP_SCREENS = [
     ...ACCOUNT_SCREENS,
     ...SETTINGS_SCREENS,
     ...BACKUP_SCREENS,
+    ...RECENTLY_DELETED_SCREENS,
 ];
 
 function renderBackButton({ onPress }) {
     return <AppIconButton icon="arrow-left" label="Back" onPress={onPress} style={styles.backButton} />;
 }
 
-export default function RootNavigator() {
+function renderScreenLayout({ navigation, children }) {
+    return <RenderErrorBoundary onOpenSettings={() => navigation.navigate(ROUTES.settings)}>{children}</RenderErrorBoundary>;
+}
+
+function AppStack({ initialState }) {
     const theme = useTheme();
     const shouldReduceMotion = useReducedMotion();
     const { developerScreens } = useServices();
@@ -67,13 +77,29 @@ export default function RootNavigator() {
     };
 
     return (
-        <NavigationContainer ref={navigationRef} theme={createNavigationTheme(theme)}>
-            <Stack.Navigator screenOptions={screenOptions}>
+        <NavigationContainer ref={navigationRef} initialState={initialState} theme={createNavigationTheme(theme)}>
+            <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
                 {[...APP_SCREENS, ...developerScreens].map(screen => (
                     <Stack.Screen key={screen.name} {...screen} />
                 ))}
             </Stack.Navigator>
         </NavigationContainer>
+    );
+}
+
+/** Each screen has its own error boundary. The outer one catches the errors of headers, dialogs and sheets. */
+export default function RootNavigator() {
+    const [initialState, setInitialState] = useState();
+
+    return (
+        <RenderErrorBoundary
+            onRetry={() => setInitialState(undefined)}
+            onOpenSettings={() => setInitialState(SETTINGS_STATE)}
+        >
+            <OverlayHost>
+                <AppStack initialState={initialState} />
+            </OverlayHost>
+        </RenderErrorBoundary>
     );
 }
 

@@ -18,6 +18,7 @@ export const ROUTES = {
     settings: 'Settings',
     deleteAccount: 'DeleteAccount',
     letterBackup: 'LetterBackup',
+    recentlyDeleted: 'RecentlyDeleted',
     privacyPolicy: 'PrivacyPolicy',
     logViewer: 'LogViewer',
     notices: 'Notices',

@@ -72,6 +72,9 @@ export async function createSimulatedPhone(platform, baseServices = createTestSe
         setDiskFull(isDiskFull) {
             disk.freeBytes = isDiskFull ? 0 : FREE_DISK_BYTES;
         },
+        loseReservedSpace() {
+            disk.files.delete(`${DocumentDirectoryPath}/reserved-space`);
+        },
         killApp() {
             appProcess.isKilled = true;
         },

@@ -33,8 +33,7 @@ export async function captureFlow({ page, photos, captureScreen }) {
     await captureScreen('selection');
     await pressControl(page, 'Delete selected');
     await captureScreen('delete');
-    await pressControl(page, 'Cancel');
-    await pressControl(page, 'Done');
+    await pressControl(page, 'Undo');
 
     await pressControl(page, /^Instant Journal, /);
     await captureScreen('viewer');

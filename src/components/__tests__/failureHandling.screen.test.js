@@ -46,7 +46,7 @@ test('the app renders again after a render error', async () => {
     );
     Content.mockReturnValue(<Text>Recovered</Text>);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Back to Home' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

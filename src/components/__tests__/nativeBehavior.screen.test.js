@@ -7,6 +7,7 @@ import TextField from '~/components/forms/TextField';
 import ThemedRoot from '~/components/layout/ThemedRoot';
 import AppDialog from '~/components/overlays/AppDialog';
 import BottomSheet from '~/components/overlays/BottomSheet';
+import OverlayHost from '~/components/overlays/OverlayHost';
 import { ServicesContext } from '~/global/ServicesContext';
 import { updateSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
@@ -26,7 +27,9 @@ function renderThemed(element) {
     render(
         <ServicesContext value={services}>
             <StoreProvider store={store}>
-                <ThemedRoot>{element}</ThemedRoot>
+                <ThemedRoot>
+                    <OverlayHost>{element}</OverlayHost>
+                </ThemedRoot>
             </StoreProvider>
         </ServicesContext>,
     );

@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import OverlayHost from '~/components/overlays/OverlayHost';
 import ToastHost from '~/components/overlays/ToastHost';
 import { createTheme } from '~/global/theme';
 import { selectSettings } from '~/store/reducers/settings';
@@ -23,9 +22,7 @@ export default function ThemedRoot({ children }) {
     return (
         <View style={[styles.root, { backgroundColor: theme.colors.background }]}>
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            <PaperProvider theme={theme}>
-                <OverlayHost>{children}</OverlayHost>
-            </PaperProvider>
+            <PaperProvider theme={theme}>{children}</PaperProvider>
             {/* Outside PaperProvider, so that a toast is drawn above dialogs. */}
             <ThemeProvider theme={theme}>
                 <ToastHost />

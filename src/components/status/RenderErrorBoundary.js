@@ -5,7 +5,7 @@ import { logError } from '~/global/logger';
 
 import StatusMessage from './StatusMessage';
 
-/** Replaces children that failed to render with a message and a way back to Home. */
+/** Replaces children that failed to render with a message, Try again and a way to Settings. */
 export default class RenderErrorBoundary extends Component {
     state = { renderError: null };
 
@@ -15,6 +15,11 @@ export default class RenderErrorBoundary extends Component {
 
     componentDidCatch(renderError) {
         logError('render', renderError);
+    }
+
+    clearError(onClear) {
+        onClear?.();
+        this.setState({ renderError: null });
     }
 
     render() {
@@ -27,7 +32,8 @@ export default class RenderErrorBoundary extends Component {
                 title="Something went wrong"
                 body="Your saved letters and creations are safe. The log in Settings has the details."
             >
-                <AppButton label="Back to Home" onPress={() => this.setState({ renderError: null })} />
+                <AppButton label="Try again" onPress={() => this.clearError(this.props.onRetry)} />
+                <AppButton mode="tonal" label="Open Settings" onPress={() => this.clearError(this.props.onOpenSettings)} />
             </StatusMessage>
         );
     }

@@ -23,7 +23,8 @@ const RENDER_EDGE_PX = 32;
 const PATHS_BY_ROUTE = {
     home: ['Letters', 'New letter'],
     toolEditor: ['Palette Card', /^Library photo/, 'Export', 'Save to Photos and Album'],
-    album: ['Album', 'Select', /^Stamp Studio, /, 'Delete selected', 'Cancel'],
+    album: ['Album', 'Select', /^Stamp Studio, /, 'Delete selected'],
+    recentlyDeleted: ['Album', /^Stamp Studio, /, 'Delete creation', 'Recently Deleted', 'Tulips', 'Delete now', 'Cancel'],
     creationViewer: ['Album', /^Stamp Studio, /, 'Edit again'],
     livePhoto: ['Video to Live Photo', 'Choose a video', 'Save live photo'],
     scanAndVerify: ['Scan & Verify', 'Type the code', 'Check code'],

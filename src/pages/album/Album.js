@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -13,7 +14,8 @@ import { logError } from '~/global/logger';
 import { ROUTES } from '~/navigation/routes';
 import { useBackListener } from '~/navigation/useBackListener';
 import CreationGrid from '~/pages/shared/CreationGrid';
-import DeleteCreationsDialog from '~/pages/shared/DeleteCreationsDialog';
+import RecentlyDeletedButton from '~/pages/shared/RecentlyDeletedButton';
+import { useCreationDeletion } from '~/pages/shared/useCreationDeletion';
 import { recoverLostCreations } from '~/store/actions/fileCleanup';
 import { updateSettings } from '~/store/actions/settings';
 import { creationCollection } from '~/store/reducers/collections';
@@ -21,7 +23,7 @@ import { creationCollection } from '~/store/reducers/collections';
 import ToolFilter from './ToolFilter';
 
 function SelectionActions({ selectedIds, onSelectAll, onEnd }) {
-    const [isConfirming, setIsConfirming] = useState(false);
+    const { startDelete, deleteDialog } = useCreationDeletion(selectedIds, onEnd);
 
     useBackListener(event => {
         event.preventDefault();
@@ -41,16 +43,10 @@ function SelectionActions({ selectedIds, onSelectAll, onEnd }) {
                     label="Delete"
                     aria-label="Delete selected"
                     isDisabled={selectedIds.length === 0}
-                    onPress={() => setIsConfirming(true)}
+                    onPress={startDelete}
                 />
             </ControlRow>
-            {isConfirming && (
-                <DeleteCreationsDialog
-                    creationIds={selectedIds}
-                    onDeleted={onEnd}
-                    onDismiss={() => setIsConfirming(false)}
-                />
-            )}
+            {deleteDialog}
         </BottomBar>
     );
 }
@@ -98,7 +94,10 @@ function CreationBrowser({ creations }) {
                 />
             ) : (
                 <ScreenHeader title="Album">
-                    <AppButton isInHeader mode="text" label="Select" onPress={() => setSelectedItems([])} />
+                    <View style={styles.headerActions}>
+                        <RecentlyDeletedButton />
+                        <AppButton isInHeader mode="text" label="Select" onPress={() => setSelectedItems([])} />
+                    </View>
                 </ScreenHeader>
             )}
         </>
@@ -120,7 +119,9 @@ function EmptyAlbum() {
             title="Nothing here yet"
             body="Everything you make is kept here, on this phone."
         >
-            <ScreenHeader title="Album" />
+            <ScreenHeader title="Album">
+                <RecentlyDeletedButton />
+            </ScreenHeader>
             <AppButton label="Make something" onPress={openTools} />
         </StatusMessage>
     );
@@ -140,3 +141,7 @@ export default function Album() {
         </RecordLoader>
     );
 }
+
+const styles = StyleSheet.create({
+    headerActions: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -17,8 +17,8 @@ import { useServices } from '~/global/ServicesContext';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
 import { describeOutput, getCreationFormat, getToolTitle, getVideoFileName } from '~/pages/shared/creationDetails';
-import DeleteCreationsDialog from '~/pages/shared/DeleteCreationsDialog';
 import { useCreationActions } from '~/pages/shared/useCreationActions';
+import { useCreationDeletion } from '~/pages/shared/useCreationDeletion';
 import { creationCollection } from '~/store/reducers/collections';
 import { findTool } from '~/tools/registry';
 
@@ -67,7 +67,7 @@ function CreationActions({ creation, isFileMissing }) {
     const navigation = useNavigation();
     const runIfUnlocked = useProGate();
     const { saveToPhotos } = useCreationActions();
-    const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+    const { startDelete, deleteDialog } = useCreationDeletion([creation.id], navigation.goBack);
     const tool = findTool(creation.tool);
 
     function editAgain() {
@@ -88,20 +88,9 @@ function CreationActions({ creation, isFileMissing }) {
                     />
                 )}
                 {tool && <ControlButton icon="pencil-outline" label="Edit again" onPress={editAgain} />}
-                <ControlButton
-                    icon="trash-can-outline"
-                    label="Delete"
-                    aria-label="Delete creation"
-                    onPress={() => setIsConfirmingDelete(true)}
-                />
+                <ControlButton icon="trash-can-outline" label="Delete" aria-label="Delete creation" onPress={startDelete} />
             </ControlRow>
-            {isConfirmingDelete && (
-                <DeleteCreationsDialog
-                    creationIds={[creation.id]}
-                    onDeleted={navigation.goBack}
-                    onDismiss={() => setIsConfirmingDelete(false)}
-                />
-            )}
+            {deleteDialog}
         </>
     );
 }

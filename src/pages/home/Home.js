@@ -5,9 +5,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
+import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { logError } from '~/global/logger';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
+import RecentlyDeletedButton from '~/pages/shared/RecentlyDeletedButton';
 import { updateSettings } from '~/store/actions/settings';
 import { selectSettings } from '~/store/reducers/settings';
 
@@ -25,6 +27,7 @@ export default function Home({ navigation, LettersMode }) {
     const insets = useSafeAreaInsets();
     const { homeMode } = useSelector(selectSettings);
     const headerStyle = { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+    const openSettings = () => navigation.navigate(ROUTES.settings);
 
     return (
         <View style={styles.screen}>
@@ -33,16 +36,13 @@ export default function Home({ navigation, LettersMode }) {
                     <Text variant="headlineMedium" role="heading" allowFontScaling={false} style={styles.title}>
                         Deckle
                     </Text>
+                    {homeMode === 'letters' && <RecentlyDeletedButton />}
                     <AppIconButton
                         icon="image-multiple-outline"
                         label="Your creations"
                         onPress={() => navigation.navigate(ROUTES.album)}
                     />
-                    <AppIconButton
-                        icon="cog-outline"
-                        label="Settings"
-                        onPress={() => navigation.navigate(ROUTES.settings)}
-                    />
+                    <AppIconButton icon="cog-outline" label="Settings" onPress={openSettings} />
                 </View>
                 <SegmentedControl
                     label="Mode"
@@ -54,7 +54,10 @@ export default function Home({ navigation, LettersMode }) {
                     style={styles.modeSwitch}
                 />
             </View>
-            {homeMode === 'letters' ? <LettersMode /> : <ToolGrid />}
+            {/* The mode is stored, so the switch has to outlive a mode that fails to render. */}
+            <RenderErrorBoundary key={homeMode} onOpenSettings={openSettings}>
+                {homeMode === 'letters' ? <LettersMode /> : <ToolGrid />}
+            </RenderErrorBoundary>
         </View>
     );
 }

@@ -34,6 +34,12 @@ export default function Settings({ navigation }) {
                     description="Save or restore your letters"
                     onPress={() => navigation.navigate(ROUTES.letterBackup)}
                 />
+                <SettingsRow
+                    icon="delete-clock-outline"
+                    title="Recently Deleted"
+                    description="Restore items, or free their space"
+                    onPress={() => navigation.navigate(ROUTES.recentlyDeleted)}
+                />
                 <StorageUsageRow />
             </SettingsSection>
             <SettingsSection title="About">

@@ -5,8 +5,8 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import ControlButton from '~/editor/controls/ControlButton';
 import ControlRow from '~/editor/controls/ControlRow';
-import DeleteCreationsDialog from '~/pages/shared/DeleteCreationsDialog';
 import { useCreationActions } from '~/pages/shared/useCreationActions';
+import { useCreationDeletion } from '~/pages/shared/useCreationDeletion';
 import { renameRecord } from '~/store/actions/stubsAndStamps';
 
 import RecordPreview from './RecordPreview';
@@ -24,15 +24,16 @@ export default function RecordSheet({ collection, record, name, onDismiss, child
     const dispatch = useDispatch();
     const creation = useLinkedCreation(record);
     const { saveToPhotos, shareCreation } = useCreationActions();
-    const [dialogName, setDialogName] = useState(null);
-    const closeDialog = () => setDialogName(null);
+    const { startDelete, deleteDialog } = useCreationDeletion([record.creationId], onDismiss);
+    const [isRenaming, setIsRenaming] = useState(false);
+    const closeDialog = () => setIsRenaming(false);
 
     async function saveName(newName) {
         await dispatch(renameRecord(collection, record.id, newName));
         closeDialog();
     }
 
-    if (dialogName === 'rename') {
+    if (isRenaming) {
         return (
             <TextPromptDialog
                 title="Rename"
@@ -46,15 +47,15 @@ export default function RecordSheet({ collection, record, name, onDismiss, child
             />
         );
     }
-    if (dialogName === 'delete') {
-        return <DeleteCreationsDialog creationIds={[record.creationId]} onDeleted={onDismiss} onDismiss={closeDialog} />;
+    if (deleteDialog) {
+        return deleteDialog;
     }
     return (
         <BottomSheet title={name} onDismiss={onDismiss}>
             <RecordPreview record={record} name={name} />
             {children}
             <ControlRow>
-                <ControlButton icon="pencil-outline" label="Rename" onPress={() => setDialogName('rename')} />
+                <ControlButton icon="pencil-outline" label="Rename" onPress={() => setIsRenaming(true)} />
                 <ControlButton
                     icon="export-variant"
                     label="Share"
@@ -68,12 +69,7 @@ export default function RecordSheet({ collection, record, name, onDismiss, child
                     isDisabled={!creation}
                     onPress={() => saveToPhotos(creation)}
                 />
-                <ControlButton
-                    icon="trash-can-outline"
-                    label="Delete"
-                    aria-label={`Delete ${name}`}
-                    onPress={() => setDialogName('delete')}
-                />
+                <ControlButton icon="trash-can-outline" label="Delete" aria-label={`Delete ${name}`} onPress={startDelete} />
             </ControlRow>
         </BottomSheet>
     );

@@ -9,10 +9,10 @@ import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import Notice from '~/components/status/Notice';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+import { describeCheckIn, getStubName } from '~/pages/shared/recordDescriptions';
 import { setTicketCheckedIn } from '~/store/actions/stubsAndStamps';
 import { ticketStubCollection } from '~/store/reducers/collections';
 
-import { describeCheckIn, getStubName } from './recordDescriptions';
 import RecordPreview from './RecordPreview';
 import StubDetails from './StubDetails';
 

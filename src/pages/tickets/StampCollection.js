@@ -8,11 +8,11 @@ import AppList from '~/components/layout/AppList';
 import StatusMessage from '~/components/status/StatusMessage';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
+import { describeStamp, getStampName } from '~/pages/shared/recordDescriptions';
 import { stampCollection } from '~/store/reducers/collections';
 
 import LinkedRecordLoader from './LinkedRecordLoader';
 import NewCreationButton from './NewCreationButton';
-import { describeStamp, getStampName } from './recordDescriptions';
 import RecordSheet from './RecordSheet';
 import StampMount from './StampMount';
 

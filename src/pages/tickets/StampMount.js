@@ -5,8 +5,8 @@ import Touchable from '~/components/controls/Touchable';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { SPACING } from '~/global/theme';
 import CreationThumbnail from '~/pages/shared/CreationThumbnail';
+import { describeStamp, getStampName } from '~/pages/shared/recordDescriptions';
 
-import { describeStamp, getStampName } from './recordDescriptions';
 import { useLinkedCreation } from './useLinkedCreation';
 
 /** A stamp on the album page. Its mount is dark in both colour schemes, so that the perforations show. */

@@ -3,9 +3,8 @@ import { Text } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '~/global/fonts';
 import { SPACING } from '~/global/theme';
+import { describeStub } from '~/pages/shared/recordDescriptions';
 import { formatTicketCode } from '~/tickets/code';
-
-import { describeStub } from './recordDescriptions';
 
 /** The date, venue, seat and code that are printed on a ticket. */
 export default function StubDetails({ stub }) {

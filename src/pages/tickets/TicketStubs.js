@@ -8,12 +8,12 @@ import AppList from '~/components/layout/AppList';
 import Notice from '~/components/status/Notice';
 import StatusMessage from '~/components/status/StatusMessage';
 import { SPACING } from '~/global/theme';
+import { describeCheckIn, getStubName } from '~/pages/shared/recordDescriptions';
 import { setTicketCheckedIn } from '~/store/actions/stubsAndStamps';
 import { ticketStubCollection } from '~/store/reducers/collections';
 
 import LinkedRecordLoader from './LinkedRecordLoader';
 import NewCreationButton from './NewCreationButton';
-import { describeCheckIn, getStubName } from './recordDescriptions';
 import RecordSheet from './RecordSheet';
 import StubDetails from './StubDetails';
 import WalletPocket from './WalletPocket';

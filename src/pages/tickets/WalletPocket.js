@@ -4,8 +4,8 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Touchable from '~/components/controls/Touchable';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import CreationThumbnail from '~/pages/shared/CreationThumbnail';
+import { describeStub, getStubName } from '~/pages/shared/recordDescriptions';
 
-import { describeStub, getStubName } from './recordDescriptions';
 import { useLinkedCreation } from './useLinkedCreation';
 
 // The pocket is the deep shade of the accent in both colour schemes, like dyed leather.

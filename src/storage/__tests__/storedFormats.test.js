@@ -27,6 +27,7 @@ import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import creationRecords from '../../../test/fixtures/version1/creationRecords.json';
 import letterRecords from '../../../test/fixtures/version1/letterRecords.json';
 import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
+import purgeSchedule from '../../../test/fixtures/version1/purgeSchedule.json';
 import sentLetter from '../../../test/fixtures/version1/sentLetter.json';
 import ticket from '../../../test/fixtures/version1/ticket.json';
 import { startLetterStore } from '../../../test/letters/startLetterStore';
@@ -52,7 +53,7 @@ const RECORD_TYPES = readdirSync(STORAGE_DIRECTORY)
 
 async function createVersion1Services() {
     const services = createTestServices({ isSignedIn: true });
-    const entries = Object.entries({ ...creationRecords, ...letterRecords, ...otherRecords });
+    const entries = Object.entries({ ...creationRecords, ...letterRecords, ...otherRecords, ...purgeSchedule });
     await services.keyValueStore.setItems(entries.map(([key, record]) => [key, JSON.stringify(record)]));
     await services.secureStore.setSecret('deviceKey', ticket.deviceKey);
     for (const fileName of CREATIONS.flatMap(creation => [...listOutputFileNames(creation), ...creation.sourceUris])) {

@@ -1,5 +1,6 @@
 import { AppError } from '~/errors/AppError';
 import { logError, logWarning } from '~/global/logger';
+import { addScheduleWrite } from '~/storage/purgeScheduleRecord';
 import { groupByRecordType, readAllRecords, removeAllRecords, removeRecords, writeRecords } from '~/storage/records';
 import {
     collectionCleared,
@@ -40,10 +41,13 @@ export function listRecords(collection) {
     };
 }
 
-/** Stores `writes` as writeRecords does, and adds each batch to the store once it is on disk. */
+/**
+ * Stores `writes` as writeRecords does, and adds each batch to the store once it is on disk. Saving a record with
+ * `deletedAt` moves it to Recently Deleted and schedules its purge.
+ */
 export function saveRecords(writes) {
     return async (dispatch, getState, { keyValueStore }) => {
-        for (const group of groupByRecordType(writes)) {
+        for (const group of groupByRecordType(await addScheduleWrite(keyValueStore, writes))) {
             await writeRecords(keyValueStore, group);
             dispatch(recordsSaved({ kind: group[0].recordType.kind, records: group.map(({ record }) => record) }));
         }

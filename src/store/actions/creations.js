@@ -79,12 +79,6 @@ export function saveCreation(request) {
     };
 }
 
-/** Returns those of `records`, ticket stubs or stamps, that belong to the creations with `creationIds`. */
-export function filterLinkedRecords(records, creationIds) {
-    const idSet = new Set(creationIds);
-    return records.filter(record => idSet.has(record.creationId));
-}
-
 function listUnsharedFileNames(creations) {
     return async (dispatch, getState, { keyValueStore }) => {
         const idSet = new Set(creations.map(({ id }) => id));

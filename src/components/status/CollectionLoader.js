@@ -1,0 +1,35 @@
+import { useCallback, useEffect } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/controls/AppButton';
+import { loadCollection } from '~/store/actions/collections';
+
+import LoadingIndicator from './LoadingIndicator';
+import StatusMessage from './StatusMessage';
+
+/** Loads `collections`, a stable array, and renders `children` once all are in the store. A failed load offers Retry. */
+export default function CollectionLoader({ collections, failureTitle, children }) {
+    const dispatch = useDispatch();
+    const loadStatuses = useSelector(
+        state => collections.map(collection => collection.selectLoadStatus(state)),
+        shallowEqual,
+    );
+    const loadCollections = useCallback(
+        () => collections.forEach(collection => dispatch(loadCollection(collection))),
+        [dispatch, collections],
+    );
+
+    useEffect(loadCollections, [loadCollections]);
+
+    if (loadStatuses.includes('pending')) {
+        return <LoadingIndicator />;
+    }
+    if (loadStatuses.includes('failed')) {
+        return (
+            <StatusMessage icon="alert-circle-outline" title={failureTitle} body="Nothing has been deleted.">
+                <AppButton label="Retry" onPress={loadCollections} />
+            </StatusMessage>
+        );
+    }
+    return children;
+}

@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/controls/AppButton';
+import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
+import AppList from '~/components/layout/AppList';
+import BottomBar from '~/components/layout/BottomBar';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
+import CollectionLoader from '~/components/status/CollectionLoader';
+import StatusMessage from '~/components/status/StatusMessage';
+import ControlRow from '~/editor/controls/ControlRow';
+import { SPACING } from '~/global/theme';
+import { showToast } from '~/global/toast';
+import { getRemainingDayCount, RETENTION_DAYS } from '~/storage/purgeScheduleRecord';
+import { purgeItems, restoreItems } from '~/store/actions/recentlyDeleted';
+import {
+    purgeScheduleCollection,
+    RECOVERABLE_COLLECTIONS,
+    selectDeletedItems,
+    selectPurgeSchedule,
+} from '~/store/reducers/recentlyDeleted';
+
+import DeletedItemRow from './DeletedItemRow';
+import DeletedItemSheet from './DeletedItemSheet';
+import { describeItem } from './describeItem';
+
+const COLLECTIONS = [...RECOVERABLE_COLLECTIONS, purgeScheduleCollection];
+
+function PurgeDialog({ items, onDismiss }) {
+    const dispatch = useDispatch();
+
+    async function handleConfirm() {
+        await dispatch(purgeItems(items));
+        showToast('Deleted for good');
+        onDismiss();
+    }
+
+    return (
+        <ConfirmDialog
+            title={items.length === 1 ? 'Delete it for good?' : `Delete ${items.length} items for good?`}
+            message="This can’t be undone. Copies that you saved or shared stay where they are."
+            confirmLabel="Delete for good"
+            onConfirm={handleConfirm}
+            onDismiss={onDismiss}
+        />
+    );
+}
+
+function DeletedItemList({ items }) {
+    const dispatch = useDispatch();
+    const { colors } = useTheme();
+    const schedule = useSelector(selectPurgeSchedule);
+    const [openItemId, setOpenItemId] = useState(null);
+    const [itemsToPurge, setItemsToPurge] = useState(null);
+    const [restoreAll, isRestoringAll] = useAsyncAction('restoreItems', () => handleRestore(items));
+    const openItem = items.find(item => item.id === openItemId);
+
+    async function handleRestore(restoredItems) {
+        setOpenItemId(null);
+        try {
+            await dispatch(restoreItems(restoredItems));
+            const itemCount = restoredItems.length;
+            showToast(itemCount === 1 ? describeItem(restoredItems[0]).restoredMessage : `${itemCount} items restored`);
+        } catch (error) {
+            reportFailure('restoreItems', error);
+        }
+    }
+
+    function requestPurge(purgedItems) {
+        setOpenItemId(null);
+        setItemsToPurge(purgedItems);
+    }
+
+    return (
+        <>
+            <AppList
+                data={items}
+                renderItem={({ item }) => (
+                    <DeletedItemRow
+                        item={item}
+                        remainingDayCount={getRemainingDayCount(item, schedule)}
+                        onOpen={() => setOpenItemId(item.id)}
+                        onRestore={() => handleRestore([item])}
+                    />
+                )}
+                ListHeaderComponent={
+                    <Text variant="bodyMedium" style={[styles.introduction, { color: colors.onSurfaceVariant }]}>
+                        {`Items stay here for ${RETENTION_DAYS} days, then they’re deleted for good.`}
+                    </Text>
+                }
+                contentContainerStyle={styles.list}
+            />
+            <BottomBar>
+                <ControlRow>
+                    <AppButton mode="text" isDestructive label="Delete all" onPress={() => requestPurge(items)} />
+                    <AppButton mode="tonal" label="Restore all" isBusy={isRestoringAll} onPress={restoreAll} />
+                </ControlRow>
+            </BottomBar>
+            {openItem && (
+                <DeletedItemSheet
+                    item={openItem}
+                    remainingDayCount={getRemainingDayCount(openItem, schedule)}
+                    onRestore={() => handleRestore([openItem])}
+                    onDelete={() => requestPurge([openItem])}
+                    onDismiss={() => setOpenItemId(null)}
+                />
+            )}
+            {itemsToPurge && <PurgeDialog items={itemsToPurge} onDismiss={() => setItemsToPurge(null)} />}
+        </>
+    );
+}
+
+export default function RecentlyDeleted() {
+    const items = useSelector(selectDeletedItems);
+
+    return (
+        <CollectionLoader collections={COLLECTIONS} failureTitle="Recently Deleted didn’t load">
+            {items.length > 0 ? (
+                <DeletedItemList items={items} />
+            ) : (
+                <StatusMessage
+                    icon="delete-clock-outline"
+                    title="Nothing deleted"
+                    body={`Letters, creations, tickets and stamps that you delete wait here for ${RETENTION_DAYS} days, in case you change your mind.`}
+                />
+            )}
+        </CollectionLoader>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { paddingVertical: SPACING.sm },
+    introduction: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+import { subHours } from 'date-fns/subHours';
+
+import { createTicketPayload } from '~/tickets/payload';
+
+import { createTestLetter } from '../../../../test/letters/letterFactories';
+import { listLetterTitles, renderLetters } from '../../../../test/letters/letterScreens';
+import { pressControl, renderApp } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+import { findVerdict, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
+import { storeTestTicket } from '../../../../test/tickets/ticketFactories';
+
+async function pressControls(user, names) {
+    for (const name of names) {
+        await pressControl(user, name);
+    }
+}
+
+async function deleteTicket({ isDiskFull = false } = {}) {
+    const services = createTestServices();
+    const stub = await storeTestTicket(services);
+    const { user } = await renderApp({ services });
+    services.keyValueStore.setDiskFull(isDiskFull);
+    await pressControls(user, ['Album', /^Photo Ticket, /, 'Delete creation']);
+    return { user, services, stub };
+}
+
+async function scanFromAlbum({ user, services, stub }) {
+    await pressControl(user, 'Back');
+    await openScanner(user);
+    await scanCode(services, createTicketPayload(stub));
+    return findVerdict();
+}
+
+async function openWithDeletedLetters(ageDaysByTitle) {
+    const letters = Object.entries(ageDaysByTitle).map(([title, ageDays]) =>
+        createTestLetter({ title, deletedAt: subHours(new Date(), 24 * ageDays).toISOString() }),
+    );
+    const app = await renderLetters({ letters });
+    await pressControl(app.user, 'Recently Deleted');
+    return app;
+}
+
+test('a deleted ticket scans as Unknown', async () => {
+    const app = await deleteTicket();
+    await screen.findByText('Nothing here yet');
+
+    expect(await scanFromAlbum(app)).toBe('Unknown');
+});
+
+test('a restored ticket scans as Valid again', async () => {
+    const app = await deleteTicket();
+
+    await pressControls(app.user, ['Recently Deleted', 'Midsummer', 'Restore']);
+    await screen.findByText('Nothing deleted');
+    await pressControl(app.user, 'Back');
+
+    expect(await scanFromAlbum(app)).toBe('Valid');
+});
+
+test('Delete now removes a ticket with its stub and files, on a full disk too', async () => {
+    const { user, services } = await deleteTicket();
+    await pressControl(user, 'Recently Deleted');
+    services.keyValueStore.setDiskFull(true);
+
+    await pressControls(user, ['Midsummer', 'Delete now', 'Delete for good']);
+
+    await screen.findByText('Deleted for good');
+    expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual(['purgeSchedule:app']);
+});
+
+describe('Delete on a full disk', () => {
+    test('frees the space after a question', async () => {
+        const { user, services } = await deleteTicket({ isDiskFull: true });
+
+        await pressControl(user, 'Delete for good');
+
+        await screen.findByText('Deleted for good');
+        expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual([]);
+    });
+
+    test('changes nothing after Cancel', async () => {
+        const app = await deleteTicket({ isDiskFull: true });
+
+        await pressControls(app.user, ['Cancel', 'Back']);
+
+        expect(await scanFromAlbum(app)).toBe('Valid');
+    });
+});
+
+test('items are listed newest first, with their days left', async () => {
+    await openWithDeletedLetters({ Winter: 29, Spring: 0 });
+
+    const statuses = await screen.findAllByText(/ left$/);
+
+    expect(statuses.map(status => status.props.children)).toEqual(['Draft · 30 days left', 'Draft · 1 day left']);
+});
+
+test('Restore returns one letter to its tab', async () => {
+    const { user } = await openWithDeletedLetters({ Winter: 1, Spring: 0 });
+
+    await pressControl(user, 'Restore Winter');
+    await screen.findByText('Restored to Drafts');
+    await pressControl(user, 'Back');
+
+    expect(await listLetterTitles(user, 'Drafts')).toEqual(['Winter']);
+});
+
+test('Delete all empties the list after a question', async () => {
+    const { user } = await openWithDeletedLetters({ Winter: 1, Spring: 0 });
+
+    await pressControl(user, 'Delete all');
+    await screen.findByText('Delete 2 items for good?');
+    await pressControl(user, 'Delete for good');
+
+    expect(await screen.findByText('Nothing deleted')).toBeOnTheScreen();
+});

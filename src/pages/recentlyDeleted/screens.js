@@ -1,0 +1,9 @@
+import { ROUTES } from '~/navigation/routes';
+
+export const RECENTLY_DELETED_SCREENS = [
+    {
+        name: ROUTES.recentlyDeleted,
+        getComponent: () => require('./RecentlyDeleted').default,
+        options: { title: 'Recently Deleted' },
+    },
+];

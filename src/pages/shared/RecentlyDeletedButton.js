@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+
+import AppIconButton from '~/components/controls/AppIconButton';
+import { ROUTES } from '~/navigation/routes';
+
+export default function RecentlyDeletedButton() {
+    const navigation = useNavigation();
+
+    return (
+        <AppIconButton
+            icon="delete-clock-outline"
+            label="Recently Deleted"
+            onPress={() => navigation.navigate(ROUTES.recentlyDeleted)}
+        />
+    );
+}

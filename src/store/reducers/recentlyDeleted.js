@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { PURGE_SCHEDULE_ID, PURGE_SCHEDULE_RECORD } from '~/storage/purgeScheduleRecord';
+
+import { creationCollection, letterCollection, stampCollection, ticketStubCollection } from './collections';
+import { createCollection } from './records';
+
+/** The collections that Recently Deleted covers. Each comes after the ones that its records refer to. */
+export const RECOVERABLE_COLLECTIONS = [letterCollection, creationCollection, ticketStubCollection, stampCollection];
+
+export const purgeScheduleCollection = createCollection(PURGE_SCHEDULE_RECORD);
+
+export const selectPurgeSchedule = state => purgeScheduleCollection.selectById(state, PURGE_SCHEDULE_ID);
+
+function groupDeletedRecords(...recordLists) {
+    const itemsById = new Map();
+    RECOVERABLE_COLLECTIONS.forEach(({ recordType: { kind } }, collectionIndex) => {
+        for (const record of recordLists[collectionIndex]) {
+            const id = record.creationId ? `creation:${record.creationId}` : `${kind}:${record.id}`;
+            const recordsByKind = { ...itemsById.get(id)?.recordsByKind, [kind]: record };
+            itemsById.set(id, { id, kind, deletedAt: record.deletedAt, recordsByKind });
+        }
+    });
+    return [...itemsById.values()].sort((first, second) => (first.deletedAt < second.deletedAt ? 1 : -1));
+}
+
+/**
+ * Returns the items of Recently Deleted, newest first, as `{ id, kind, deletedAt, recordsByKind }`. A creation and its stub
+ * or stamp are one item, whose `kind` is that of the stub or stamp.
+ */
+export const selectDeletedItems = createSelector(
+    RECOVERABLE_COLLECTIONS.map(collection => collection.selectDeleted),
+    groupDeletedRecords,
+);
