@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     '@react-navigation',
     'standard-navigation',
     '@shopify',
+    '@likashefqet',
     '@reduxjs',
     'react-redux',
     'immer',

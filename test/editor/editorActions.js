@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import PictureView from '~/editor/canvas/PictureView';
 import { EditorProvider } from '~/editor/session/editorContext';
 import { limitSize } from '~/graphics/geometry';
 import { CREATION_RECORD } from '~/storage/creationRecord';
@@ -27,12 +26,16 @@ export function getEditorState() {
     return getEditor().session.getState();
 }
 
+function waitForPreviewFrame() {
+    return act(() => new Promise(requestAnimationFrame));
+}
+
 /** Runs `action`, then the display frame in which the preview follows it. */
 export async function runWithPreviewFrame(action) {
     act(() => {
         action();
     });
-    await act(() => new Promise(requestAnimationFrame));
+    await waitForPreviewFrame();
 }
 
 /** Adds `photos` from photoFactories to the library, so that the picker lists them in that order. */
@@ -88,19 +91,22 @@ export async function dragSlider(label, ...values) {
     fireEvent(screen.getByLabelText(label), 'slidingComplete', values.at(-1));
 }
 
+function findCanvasProps(propName) {
+    return screen.getByTestId('artwork-canvas').find(node => propName in node.props).props;
+}
+
 /** Returns where the artwork is drawn on the canvas, in points. */
 export function getDrawnArtworkRect() {
-    return screen.UNSAFE_getByType(PictureView).props.rect;
+    return findCanvasProps('artworkRect').artworkRect;
 }
 
 /** Returns the pixels of the artwork as the canvas shows it, scaled down to `maxEdgePx`. */
 export function readPreviewPixels(maxEdgePx = DEFAULT_RENDER_EDGE_PX) {
-    const rect = getDrawnArtworkRect();
-    const size = limitSize(rect, maxEdgePx);
+    const { sharedPicture, sharedSize } = findCanvasProps('sharedPicture');
+    const size = limitSize(getDrawnArtworkRect(), maxEdgePx);
     return drawPixels(size, canvas => {
-        canvas.scale(size.width / rect.width, size.height / rect.height);
-        canvas.translate(-rect.x, -rect.y);
-        canvas.drawPicture(screen.UNSAFE_getByProps({ colorSpace: 'srgb' }).props.picture);
+        canvas.scale(size.width / sharedSize.get().width, size.height / sharedSize.get().height);
+        canvas.drawPicture(sharedPicture.get());
     });
 }
 
@@ -110,12 +116,14 @@ function getTouchPosition(point) {
 }
 
 /** Sends the gesture `testId` its start and one update per further event, and ends it. */
-export function fireGesture(testId, [firstEvent, ...laterEvents]) {
+export async function fireGesture(testId, [firstEvent, ...laterEvents]) {
     const events = [
         { ...firstEvent, state: State.BEGAN },
         ...[firstEvent, ...laterEvents].map(event => ({ ...event, state: State.ACTIVE })),
     ];
-    return runWithPreviewFrame(() => fireGestureHandler(getByGestureTestId(testId), events));
+    // Calls from a worklet to the JavaScript thread are asynchronous.
+    await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+    await waitForPreviewFrame();
 }
 
 /** Drags through `points`, which are fractions of the artwork. A point with `numberOfPointers: 2` adds a finger. */

@@ -1,42 +1,54 @@
-import { useLayoutEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { SPACING } from '~/global/theme';
 import { createRect, insetRect } from '~/graphics/geometry';
 
 import { createZoomGestures } from './createZoomGestures';
 import PanButtons from './PanButtons';
+import { readZoom, useSharedZoom } from './sharedZoom';
 import { getContentRect, panZoom } from './zoomGeometry';
 
-function GestureSurface({ layout, zoom, onZoomChange, interaction, renderContent }) {
-    const [{ gesture, setArea }] = useState(createZoomGestures);
+function GestureSurface({ contentSize, bounds, zoom, onZoomChange, interaction, renderContent, renderOverlay }) {
+    const { isFullWidth } = zoom;
+    const layout = useMemo(() => ({ contentSize, bounds, isFullWidth }), [contentSize, bounds, isFullWidth]);
+    const { sharedZoom, reportZoom } = useSharedZoom(zoom, onZoomChange);
+    const sharedDrag = useSharedValue({ isActive: false });
+    const gesture = useMemo(
+        () => createZoomGestures({ layout, sharedZoom, sharedDrag, interaction, reportZoom }),
+        [layout, sharedZoom, sharedDrag, interaction, reportZoom],
+    );
     const contentRect = getContentRect(layout, zoom);
-
-    useLayoutEffect(() => {
-        setArea({ layout, zoom, contentRect, onZoomChange, interaction });
+    const overlayStyle = useAnimatedStyle(() => {
+        const { x, y, width } = getContentRect(layout, readZoom(sharedZoom));
+        return { opacity: Math.hypot(x - contentRect.x, y - contentRect.y, width - contentRect.width) < 1 ? 1 : 0 };
     });
 
     return (
         <>
             <GestureDetector gesture={gesture}>
                 <View collapsable={false} style={StyleSheet.absoluteFill}>
-                    {renderContent(contentRect)}
+                    {renderContent({ layout, sharedZoom })}
+                    <Animated.View style={[StyleSheet.absoluteFill, overlayStyle]}>
+                        {renderOverlay(contentRect)}
+                    </Animated.View>
                 </View>
             </GestureDetector>
             <PanButtons
-                bounds={layout.bounds}
+                bounds={bounds}
                 contentRect={contentRect}
-                onPan={offset => onZoomChange(currentZoom => panZoom(layout, currentZoom, offset))}
+                onPan={offset => onZoomChange({ ...zoom, ...panZoom(layout, zoom, offset) })}
             />
         </>
     );
 }
 
 /**
- * Fits content of `contentSize` and zooms it by pinch, drag and double tap. `onZoomChange` receives an updater of `zoom`.
- * The optional `interaction` is offered each gesture first, with points in fractions of the content: `handleTap(point)`
- * returns a boolean, `startDrag(point)` returns `{ move, end }` or null, and `startPinch()` returns `{ change }` or null.
+ * Fits content of `contentSize` and zooms it by pinch, drag and double tap. `renderContent({ layout, sharedZoom })` must
+ * follow the shared values. `renderOverlay(contentRect)` follows `zoom`, which changes when a gesture ends, and is hidden
+ * until then. `interaction` takes over the gestures that it handles, with points in fractions of the content.
  */
 export default function ZoomableArea({ contentSize, testID, ...surfaceProps }) {
     const [bounds, setBounds] = useState(null);
@@ -48,7 +60,7 @@ export default function ZoomableArea({ contentSize, testID, ...surfaceProps }) {
 
     return (
         <View testID={testID} onLayout={handleLayout} style={styles.area}>
-            {hasArea && contentSize && <GestureSurface layout={{ contentSize, bounds }} {...surfaceProps} />}
+            {hasArea && contentSize && <GestureSurface contentSize={contentSize} bounds={bounds} {...surfaceProps} />}
         </View>
     );
 }

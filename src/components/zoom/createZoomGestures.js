@@ -1,114 +1,134 @@
 import { Gesture } from 'react-native-gesture-handler';
+import { withDecay } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { convertToFractions, panZoom, scaleZoom } from './zoomGeometry';
+import { readZoom, writeZoom } from './sharedZoom';
+import { convertToFractions, getCenterRange, getContentRect, panZoom, scaleZoom } from './zoomGeometry';
 
 const DRAG_THRESHOLD = 4;
 // Two fingers never land together. A drag that is shorter than this when the second one lands was the start of a pinch.
 const ACCIDENTAL_DRAG_DISTANCE = 32;
 const DOUBLE_TAP_SCALE = 2.5;
+const MIN_MOMENTUM_PT_PER_SECOND = 200;
 
-function configurePan(panGesture, getArea) {
-    const getPoint = event => convertToFractions(getArea().contentRect, event);
-    let touchDownEvent;
-    let dragDistance;
-    let drag = null;
+function getContentPoint({ layout, sharedZoom }, viewPoint) {
+    'worklet';
+    return convertToFractions(getContentRect(layout, readZoom(sharedZoom)), viewPoint);
+}
 
-    function endDrag(isCancelled) {
-        drag?.end({ isCancelled });
-        drag = null;
-    }
-
-    function handleChange(event) {
-        const { layout, onZoomChange } = getArea();
-        if (event.numberOfPointers > 1) {
-            endDrag(dragDistance < ACCIDENTAL_DRAG_DISTANCE);
-        }
-        if (drag) {
-            dragDistance += Math.hypot(event.changeX, event.changeY);
-            drag.move(getPoint(event));
-        } else {
-            onZoomChange(zoom => panZoom(layout, zoom, { x: event.changeX, y: event.changeY }));
+function startMomentum({ layout, sharedZoom }, { velocityX, velocityY }, onRest) {
+    'worklet';
+    const { width, height } = getContentRect(layout, readZoom(sharedZoom));
+    const axes = [
+        { center: sharedZoom.centerX, velocity: velocityX, length: width, boundsLength: layout.bounds.width },
+        { center: sharedZoom.centerY, velocity: velocityY, length: height, boundsLength: layout.bounds.height },
+    ];
+    for (const { center, velocity, length, boundsLength } of axes) {
+        if (length > boundsLength && Math.abs(velocity) >= MIN_MOMENTUM_PT_PER_SECOND) {
+            // withDecay stops below a velocity of 1, so that stays in points and the factor converts it to fractions.
+            const config = { velocity: -velocity, velocityFactor: 1 / length, clamp: getCenterRange(length, boundsLength) };
+            center.set(withDecay(config, onRest));
         }
     }
+}
 
-    return panGesture
+function createPanGesture(area, { sharedDrag, interaction, reportZoom }) {
+    const { layout, sharedZoom } = area;
+    const { isDragHandled, startDrag, updateDrag, endDrag } = interaction;
+
+    function reportCurrentZoom() {
+        'worklet';
+        scheduleOnRN(reportZoom, readZoom(sharedZoom));
+    }
+
+    function finishDrag(isCancelled) {
+        'worklet';
+        if (sharedDrag.get().isActive) {
+            sharedDrag.set({ isActive: false });
+            scheduleOnRN(endDrag, { isCancelled });
+        }
+    }
+
+    return Gesture.Pan()
         .withTestId('zoom-pan')
         .minDistance(DRAG_THRESHOLD)
         .averageTouches(true)
         .onBegin(event => {
-            touchDownEvent = event;
+            writeZoom(sharedZoom, readZoom(sharedZoom));
+            sharedDrag.set({ isActive: false, startPoint: getContentPoint(area, event) });
         })
         .onStart(event => {
-            dragDistance = 0;
-            drag = event.numberOfPointers === 1 ? getArea().interaction?.startDrag(getPoint(touchDownEvent)) : null;
+            if (isDragHandled && event.numberOfPointers === 1) {
+                scheduleOnRN(startDrag, sharedDrag.get().startPoint);
+                sharedDrag.set({ isActive: true, distance: 0 });
+            }
         })
-        .onChange(handleChange)
-        .onEnd((event, isSuccess) => endDrag(!isSuccess));
+        .onChange(event => {
+            if (event.numberOfPointers > 1) {
+                finishDrag(sharedDrag.get().distance < ACCIDENTAL_DRAG_DISTANCE);
+            }
+            const { isActive, distance } = sharedDrag.get();
+            if (isActive) {
+                sharedDrag.set({ isActive, distance: distance + Math.hypot(event.changeX, event.changeY) });
+                scheduleOnRN(updateDrag, getContentPoint(area, event));
+            } else {
+                writeZoom(sharedZoom, panZoom(layout, readZoom(sharedZoom), { x: event.changeX, y: event.changeY }));
+            }
+        })
+        .onEnd((event, isSuccess) => {
+            if (sharedDrag.get().isActive) {
+                finishDrag(!isSuccess);
+            } else {
+                reportCurrentZoom();
+                startMomentum(area, event, reportCurrentZoom);
+            }
+        });
 }
 
-function configurePinch(pinchGesture, getArea) {
-    let pinch = null;
+function createPinchGesture({ layout, sharedZoom }, { interaction, reportZoom }) {
+    const { isPinchHandled, startPinch, updatePinch } = interaction;
 
-    function handleChange({ scaleChange, focalX, focalY }) {
-        const { layout, onZoomChange } = getArea();
-        if (pinch) {
-            pinch.change(scaleChange);
-        } else {
-            onZoomChange(zoom => scaleZoom(layout, zoom, zoom.scale * scaleChange, { x: focalX, y: focalY }));
-        }
+    if (isPinchHandled) {
+        return Gesture.Pinch()
+            .onStart(() => scheduleOnRN(startPinch))
+            .onChange(({ scaleChange }) => scheduleOnRN(updatePinch, scaleChange));
     }
-
-    return pinchGesture
-        .withTestId('zoom-pinch')
-        .onStart(() => {
-            pinch = getArea().interaction?.startPinch();
+    return Gesture.Pinch()
+        .onChange(({ scaleChange, focalX, focalY }) => {
+            const zoom = readZoom(sharedZoom);
+            writeZoom(sharedZoom, scaleZoom(layout, zoom, zoom.scale * scaleChange, { x: focalX, y: focalY }));
         })
-        .onChange(handleChange);
+        .onEnd(() => scheduleOnRN(reportZoom, readZoom(sharedZoom)));
 }
 
-function configureTaps(tapGesture, doubleTapGesture, getArea) {
-    let isTapHandled = false;
-
-    function handleTap(event) {
-        const { contentRect, interaction } = getArea();
-        isTapHandled = interaction?.handleTap(convertToFractions(contentRect, event));
-    }
-
-    function handleDoubleTap(event) {
-        const { layout, onZoomChange } = getArea();
-        if (!isTapHandled) {
-            onZoomChange(zoom => scaleZoom(layout, zoom, zoom.scale > 1 ? 1 : DOUBLE_TAP_SCALE, event));
-        }
-    }
+function createTapGestures(area, { interaction, reportZoom }) {
+    const { layout, sharedZoom } = area;
+    const { isTapHandled, handleTap } = interaction;
 
     return [
-        tapGesture.withTestId('zoom-tap').maxDistance(DRAG_THRESHOLD).onStart(handleTap),
-        doubleTapGesture
+        Gesture.Tap()
+            .withTestId('zoom-tap')
+            .maxDistance(DRAG_THRESHOLD)
+            .onStart(event => scheduleOnRN(handleTap, getContentPoint(area, event))),
+        Gesture.Tap()
             .withTestId('zoom-double-tap')
+            .enabled(!isTapHandled)
             .numberOfTaps(2)
             .maxDistance(ACCIDENTAL_DRAG_DISTANCE)
-            .onStart(handleDoubleTap),
+            .onStart(event => {
+                const zoom = readZoom(sharedZoom);
+                writeZoom(sharedZoom, scaleZoom(layout, zoom, zoom.scale === 1 ? DOUBLE_TAP_SCALE : 1, event));
+                scheduleOnRN(reportZoom, readZoom(sharedZoom));
+            }),
     ];
 }
 
-/** Creates the gestures of a ZoomableArea once. `setArea` gives them its current layout and callbacks. */
-export function createZoomGestures() {
-    let area;
-    const getArea = () => area;
-    // Babel turns a callback that is chained directly on Gesture.Pan() into a worklet, which copies its closure's variables.
-    const panGesture = configurePan(Gesture.Pan(), getArea);
-    const gestures = [
-        panGesture,
-        configurePinch(Gesture.Pinch(), getArea),
-        ...configureTaps(Gesture.Tap(), Gesture.Tap(), getArea),
-    ];
-
-    return {
-        gesture: Gesture.Simultaneous(...gestures.map(gesture => gesture.runOnJS(true))),
-        setArea(nextArea) {
-            area = nextArea;
-            // A pan with nothing to move would only take the touch from iOS's swipe back.
-            panGesture.enabled(Boolean(area.interaction) || area.zoom.scale > 1);
-        },
-    };
+/** Creates the gestures of a ZoomableArea. They move `sharedZoom` on the UI thread, and call `reportZoom` when they end. */
+export function createZoomGestures({ layout, sharedZoom, ...options }) {
+    const area = { layout, sharedZoom };
+    return Gesture.Simultaneous(
+        createPanGesture(area, options),
+        createPinchGesture(area, options).withTestId('zoom-pinch'),
+        ...createTapGestures(area, options),
+    );
 }

@@ -1,26 +1,46 @@
 import { clamp } from 'react-native-reanimated';
 
-import { fitRect, getRectCenter } from '~/graphics/geometry';
-
-// A layout is `{ contentSize, bounds }`. A zoom names the point of the content, in fractions, at the centre of `bounds`.
+// A layout is `{ contentSize, bounds, isFullWidth }`. At scale 1 the content fits `bounds`, or fills their width if
+// `isFullWidth`. A zoom names the point of the content, in fractions, at the centre of `bounds`.
 export const INITIAL_ZOOM = { scale: 1, centerX: 0.5, centerY: 0.5 };
+export const FULL_WIDTH_ZOOM = { ...INITIAL_ZOOM, centerY: 0, isFullWidth: true };
 
 const MAX_SCALE = 8;
 
-function clampCenter(center, contentLength, boundsLength) {
-    const margin = Math.min(0.5, boundsLength / contentLength / 2);
-    return clamp(center, margin, 1 - margin);
+// The UI thread calls these functions during a gesture, so each is a worklet.
+
+function getFittedWidth({ contentSize, bounds }) {
+    'worklet';
+    return Math.min(bounds.width, (bounds.height * contentSize.width) / contentSize.height);
 }
 
-/** Returns where the content lies. At scale 1 it fits `bounds`, and it never leaves a gap that it could fill. */
-export function getContentRect({ contentSize, bounds }, { scale, centerX, centerY }) {
-    const fittedRect = fitRect(contentSize, bounds);
-    const boundsCenter = getRectCenter(bounds);
-    const width = fittedRect.width * scale;
-    const height = fittedRect.height * scale;
+function getUnzoomedWidth(layout) {
+    'worklet';
+    return layout.isFullWidth ? layout.bounds.width : getFittedWidth(layout);
+}
+
+/** Returns the `[min, max]` of a zoom's centre along one axis. */
+export function getCenterRange(contentLength, boundsLength) {
+    'worklet';
+    const margin = Math.min(0.5, boundsLength / contentLength / 2);
+    return [margin, 1 - margin];
+}
+
+function getContentOffset(center, contentLength, boundsLength) {
+    'worklet';
+    const [min, max] = getCenterRange(contentLength, boundsLength);
+    return boundsLength / 2 - clamp(center, min, max) * contentLength;
+}
+
+/** Returns where the content lies. It never leaves a gap that it could fill. */
+export function getContentRect(layout, { scale, centerX, centerY }) {
+    'worklet';
+    const { contentSize, bounds } = layout;
+    const width = getUnzoomedWidth(layout) * scale;
+    const height = (width * contentSize.height) / contentSize.width;
     return {
-        x: boundsCenter.x - clampCenter(centerX, width, bounds.width) * width,
-        y: boundsCenter.y - clampCenter(centerY, height, bounds.height) * height,
+        x: bounds.x + getContentOffset(centerX, width, bounds.width),
+        y: bounds.y + getContentOffset(centerY, height, bounds.height),
         width,
         height,
     };
@@ -28,25 +48,30 @@ export function getContentRect({ contentSize, bounds }, { scale, centerX, center
 
 /** Converts a point of the view to fractions of the content. */
 export function convertToFractions(contentRect, { x, y }) {
+    'worklet';
     return { x: (x - contentRect.x) / contentRect.width, y: (y - contentRect.y) / contentRect.height };
 }
 
-function centerZoomOn(layout, zoom, point) {
-    const { x, y } = convertToFractions(getContentRect(layout, zoom), point);
-    return { ...zoom, centerX: x, centerY: y };
+function getBoundsCenter({ bounds }) {
+    'worklet';
+    return { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
 }
 
 /** Returns the zoom after the content is moved by `offset` points. */
 export function panZoom(layout, zoom, offset) {
-    const { x, y } = getRectCenter(layout.bounds);
-    return centerZoomOn(layout, zoom, { x: x - offset.x, y: y - offset.y });
+    'worklet';
+    const { x, y } = getBoundsCenter(layout);
+    const center = convertToFractions(getContentRect(layout, zoom), { x: x - offset.x, y: y - offset.y });
+    return { scale: zoom.scale, centerX: center.x, centerY: center.y };
 }
 
 /** Returns the zoom at `targetScale` that keeps the content under `focalPoint` where it is. */
 export function scaleZoom(layout, zoom, targetScale, focalPoint) {
-    const scale = clamp(targetScale, 1, MAX_SCALE);
-    const ratio = zoom.scale / scale;
-    const { x, y } = getRectCenter(layout.bounds);
-    const nextCenter = { x: focalPoint.x + (x - focalPoint.x) * ratio, y: focalPoint.y + (y - focalPoint.y) * ratio };
-    return { ...centerZoomOn(layout, zoom, nextCenter), scale };
+    'worklet';
+    const unzoomedWidth = getUnzoomedWidth(layout);
+    const scale =
+        clamp(targetScale * unzoomedWidth, getFittedWidth(layout), MAX_SCALE * layout.bounds.width) / unzoomedWidth;
+    const share = 1 - zoom.scale / scale;
+    const { x, y } = getBoundsCenter(layout);
+    return { ...panZoom(layout, zoom, { x: (x - focalPoint.x) * share, y: (y - focalPoint.y) * share }), scale };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import LoadingIndicator from '~/components/status/LoadingIndicator';
@@ -8,23 +8,15 @@ import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { SPACING } from '~/global/theme';
 
 import { createCanvasInteraction } from './createCanvasInteraction';
-import { createPreviewLoop } from './createPreviewLoop';
 import CropGrid from './CropGrid';
 import PictureView from './PictureView';
+import { usePreview } from './usePreview';
 
-function usePreviewFrame(editor) {
-    const [previewLoop] = useState(() => createPreviewLoop(editor));
-    const [frame, setFrame] = useState({});
+function useCanvasInteraction(session) {
+    const [interaction] = useState(() => createCanvasInteraction(session));
+    const gestureTarget = useEditorState(state => state.view.gestureTarget);
 
-    useEffect(() => previewLoop.startRendering(setFrame), [previewLoop]);
-
-    useEffect(() => {
-        if (frame.picture) {
-            previewLoop.disposePictures(frame.picture);
-        }
-    }, [previewLoop, frame]);
-
-    return frame;
+    return useMemo(() => ({ ...interaction, ...gestureTarget }), [interaction, gestureTarget]);
 }
 
 function Overlays({ artworkRect }) {
@@ -44,18 +36,16 @@ function Overlays({ artworkRect }) {
 export default function ArtworkCanvas() {
     const editor = useEditor();
     const { session, tool } = editor;
-    const [interaction] = useState(() => createCanvasInteraction(editor));
-    const { picture, outputSize, error } = usePreviewFrame(editor);
+    const interaction = useCanvasInteraction(session);
+    const { outputSize, error, ...sharedFrame } = usePreview(editor);
     const zoom = useEditorState(state => state.view.zoom);
+    const changeZoom = useCallback(nextZoom => session.updateView({ zoom: nextZoom }), [session]);
 
-    function renderArtwork(artworkRect) {
+    function renderArtwork(area) {
         return (
-            <>
-                <View accessible role="img" aria-label={`${tool.title} preview`} style={styles.fill}>
-                    <PictureView picture={picture} pictureSize={outputSize} rect={artworkRect} />
-                </View>
-                <Overlays artworkRect={artworkRect} />
-            </>
+            <View accessible role="img" aria-label={`${tool.title} preview`} style={styles.fill}>
+                <PictureView {...sharedFrame} {...area} />
+            </View>
         );
     }
 
@@ -65,11 +55,12 @@ export default function ArtworkCanvas() {
                 testID="artwork-canvas"
                 contentSize={outputSize}
                 zoom={zoom}
-                onZoomChange={getNextZoom => session.updateView({ zoom: getNextZoom(session.getState().view.zoom) })}
+                onZoomChange={changeZoom}
                 interaction={interaction}
                 renderContent={renderArtwork}
+                renderOverlay={artworkRect => <Overlays artworkRect={artworkRect} />}
             />
-            {!picture && (
+            {!outputSize && (
                 <View style={[StyleSheet.absoluteFill, styles.status]}>
                     {error ? (
                         <Notice

@@ -1,28 +1,28 @@
-import { useEffect, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { useDerivedValue } from 'react-native-reanimated';
 
-function recordPlacedPicture(picture, { x, y, scale }) {
-    const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording();
-    canvas.translate(x, y);
-    canvas.scale(scale, scale);
-    canvas.drawPicture(picture);
-    const placedPicture = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return placedPicture;
-}
+import { readZoom } from '~/components/zoom/sharedZoom';
+import { getContentRect } from '~/components/zoom/zoomGeometry';
 
-/** Shows `picture`, of `pictureSize`, at `rect`. Unlike a Canvas it reads the picture at once, so it can be disposed next. */
-export default function PictureView({ picture, pictureSize, rect: { x, y, width } }) {
-    const scale = width / pictureSize.width;
-    const placedPicture = useMemo(() => recordPlacedPicture(picture, { x, y, scale }), [picture, x, y, scale]);
-
-    useEffect(() => () => placedPicture.dispose(), [placedPicture]);
+/** Shows a picture in a ZoomableArea. The UI thread redraws it when a shared value changes, without a React render. */
+export default memo(function PictureView({ sharedPicture, sharedSize, layout, sharedZoom }) {
+    const transform = useDerivedValue(() => {
+        const contentSize = sharedSize.get();
+        const { x, y, width } = getContentRect({ ...layout, contentSize }, readZoom(sharedZoom));
+        return [{ translateX: x }, { translateY: y }, { scale: width / contentSize.width }];
+    });
 
     // In Display P3, which iOS can use, a shader's colours would differ from the export's.
-    return <SkiaPictureView picture={placedPicture} colorSpace="srgb" style={styles.view} />;
-}
+    return (
+        <Canvas colorSpace="srgb" style={styles.view}>
+            <Group transform={transform}>
+                <Picture picture={sharedPicture} />
+            </Group>
+        </Canvas>
+    );
+});
 
 const styles = StyleSheet.create({
     view: { flex: 1 },

@@ -10,47 +10,33 @@ function isOnArtwork({ x, y }) {
 }
 
 /** Creates the ZoomableArea interaction that passes gestures to the most recent useCanvasGestures, one undo step each. */
-export function createCanvasInteraction({ session, gestureTargets }) {
-    const getHandlersRef = () => [...gestureTargets].at(-1) ?? { current: {} };
+export function createCanvasInteraction(session) {
+    const getTarget = () => session.getState().view.gestureTarget ?? { getHandlers: () => ({}) };
+    let drag;
+    let pinch;
 
-    function handleTap(point) {
-        const { onTap } = getHandlersRef().current;
-        Keyboard.dismiss();
-        if (isOnArtwork(point)) {
-            onTap?.(point);
-        }
-        return Boolean(onTap);
-    }
-
-    function startDrag(point) {
-        const handlersRef = getHandlersRef();
-        if (!handlersRef.current.onDrag) {
-            return null;
-        }
-        const startPoint = clampPoint(point);
-        const step = session.startDrag();
-        step.run(() => handlersRef.current.onDragStart?.(startPoint));
-
-        return {
-            move: nextPoint => step.run(() => handlersRef.current.onDrag(clampPoint(nextPoint), startPoint)),
-            end({ isCancelled }) {
-                step.run(() => handlersRef.current.onDragEnd?.());
-                if (isCancelled) {
-                    step.cancel();
-                }
-                session.endDrag();
-            },
-        };
-    }
-
-    function startPinch() {
-        const handlersRef = getHandlersRef();
-        if (!handlersRef.current.onPinch) {
-            return null;
-        }
-        const step = session.createStep();
-        return { change: scaleChange => step.run(() => handlersRef.current.onPinch(scaleChange)) };
-    }
-
-    return { handleTap, startDrag, startPinch };
+    return {
+        handleTap: point => {
+            Keyboard.dismiss();
+            if (isOnArtwork(point)) {
+                getTarget().getHandlers().onTap?.(point);
+            }
+        },
+        startDrag: point => {
+            drag = { ...getTarget(), startPoint: clampPoint(point), step: session.startDrag() };
+            drag.step.run(() => drag.getHandlers().onDragStart?.(drag.startPoint));
+        },
+        updateDrag: point => drag.step.run(() => drag.getHandlers().onDrag?.(clampPoint(point), drag.startPoint)),
+        endDrag: ({ isCancelled }) => {
+            drag.step.run(() => drag.getHandlers().onDragEnd?.());
+            if (isCancelled) {
+                drag.step.cancel();
+            }
+            session.endDrag();
+        },
+        startPinch: () => {
+            pinch = { ...getTarget(), step: session.createStep() };
+        },
+        updatePinch: scaleChange => pinch.step.run(() => pinch.getHandlers().onPinch?.(scaleChange)),
+    };
 }

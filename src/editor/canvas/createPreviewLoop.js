@@ -38,7 +38,6 @@ async function recordFrame(editor, { originalPhoto, previewParams, animationProg
 /** Records the preview at most once per display frame, and only when something that it shows has changed. */
 export function createPreviewLoop(editor) {
     const startTimeMs = Date.now();
-    const undisposedPictures = [];
     let recordedInputs = null;
     let isScheduled = false;
     let frameRequestId;
@@ -60,17 +59,14 @@ export function createPreviewLoop(editor) {
         return { photos, params, pageIndex, outputFormat, previewParams, animationProgress };
     }
 
-    /** Disposes the pictures that were recorded before `shownPicture`, or all of them. */
-    function disposePictures(shownPicture) {
-        const count = shownPicture ? undisposedPictures.indexOf(shownPicture) : undisposedPictures.length;
-        undisposedPictures.splice(0, count).forEach(picture => picture.dispose());
-    }
-
     async function publishFrame(inputs) {
         try {
             const frame = await recordFrame(editor, inputs);
-            undisposedPictures.push(frame.picture);
-            listener?.(frame);
+            if (listener) {
+                listener(frame);
+            } else {
+                frame.picture.dispose();
+            }
         } catch (error) {
             logError('recordPreview', error);
             listener?.({ error });
@@ -86,8 +82,6 @@ export function createPreviewLoop(editor) {
         isScheduled = false;
         if (listener) {
             scheduleFrame();
-        } else {
-            disposePictures();
         }
     }
 
@@ -99,7 +93,7 @@ export function createPreviewLoop(editor) {
         }
     }
 
-    /** Calls `onFrame` with each `{ picture, outputSize }` or `{ error }`. Returns the function that stops the loop. */
+    /** Gives `onFrame` each `{ picture, outputSize }` to dispose, or `{ error }`. Returns a function that stops the loop. */
     function startRendering(onFrame) {
         const unsubscribe = editor.session.subscribe(scheduleFrame);
         listener = onFrame;
@@ -109,9 +103,8 @@ export function createPreviewLoop(editor) {
             unsubscribe();
             cancelAnimationFrame(frameRequestId);
             listener = null;
-            disposePictures();
         };
     }
 
-    return { startRendering, disposePictures };
+    return { startRendering };
 }

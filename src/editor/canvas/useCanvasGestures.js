@@ -1,23 +1,21 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
-import { useEditor } from '~/editor/session/editorContext';
+import { useViewOverride } from '~/editor/session/useViewOverride';
 
 /**
  * Receives the canvas's gestures while the component is mounted: `{ onTap, onDragStart, onDrag, onDragEnd, onPinch }`.
  * Points are fractions of the artwork, and the updates of one gesture are one undo step.
  */
 export function useCanvasGestures(handlers) {
-    const { gestureTargets } = useEditor();
     const handlersRef = useRef(handlers);
+    const [isTapHandled, isDragHandled, isPinchHandled] = [handlers.onTap, handlers.onDrag, handlers.onPinch].map(Boolean);
+    const gestureTarget = useMemo(
+        () => ({ isTapHandled, isDragHandled, isPinchHandled, getHandlers: () => handlersRef.current }),
+        [isTapHandled, isDragHandled, isPinchHandled],
+    );
 
     useEffect(() => {
         handlersRef.current = handlers;
     });
-
-    useEffect(() => {
-        gestureTargets.add(handlersRef);
-        return () => {
-            gestureTargets.delete(handlersRef);
-        };
-    }, [gestureTargets]);
+    useViewOverride('gestureTarget', gestureTarget);
 }

@@ -1,43 +1,41 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { Image } from 'expo-image';
 
-import ZoomableArea from '~/components/zoom/ZoomableArea';
-import { INITIAL_ZOOM } from '~/components/zoom/zoomGeometry';
+import { SPACING } from '~/global/theme';
+import { getLongEdge, getShortEdge } from '~/graphics/geometry';
+
+const MIN_DOUBLE_TAP_SCALE = 2.5;
+const MAX_SCALE_RATIO = 3;
 
 /** Fits the image at `uri`, which has the proportions of `size`, and lets the user zoom into it. */
 export default function ZoomableImage({ uri, size, label }) {
-    const [zoom, setZoom] = useState(INITIAL_ZOOM);
-
-    // The view keeps its unzoomed size, because expo-image decodes the file again whenever that size changes.
-    function renderImage({ x, y, width, height }) {
-        const transform = [{ translateX: x }, { translateY: y }, { scale: zoom.scale }];
-        return (
-            <Image
-                accessible
-                alt={label}
-                source={uri}
-                cachePolicy="none"
-                allowDownscaling={false}
-                style={[
-                    styles.image,
-                    { width: Math.round(width / zoom.scale), height: Math.round(height / zoom.scale), transform },
-                ]}
-            />
-        );
-    }
+    // A panorama or a long screenshot needs more magnification before its short edge fills the screen.
+    const doubleTapScale = Math.max(MIN_DOUBLE_TAP_SCALE, getLongEdge(size) / getShortEdge(size) / 2);
 
     return (
-        <ZoomableArea
-            testID="creation-image"
-            contentSize={size}
-            zoom={zoom}
-            onZoomChange={setZoom}
-            renderContent={renderImage}
-        />
+        <View testID="creation-image" style={styles.area}>
+            <Zoomable
+                testID="zoomable"
+                isDoubleTapEnabled
+                doubleTapScale={doubleTapScale}
+                maxScale={MAX_SCALE_RATIO * doubleTapScale}
+            >
+                <Image
+                    accessible
+                    alt={label}
+                    source={uri}
+                    cachePolicy="none"
+                    contentFit="contain"
+                    allowDownscaling={false}
+                    style={styles.image}
+                />
+            </Zoomable>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    image: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none', transformOrigin: 'top left' },
+    area: { flex: 1, overflow: 'hidden' },
+    image: { flex: 1, margin: SPACING.md, pointerEvents: 'none' },
 });

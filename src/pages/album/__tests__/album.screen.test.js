@@ -1,6 +1,9 @@
 import { ImageFormat } from '@shopify/react-native-skia';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { encodePdf } from '~/graphics/formats/encodePdf';
 import { CREATION_RECORD } from '~/storage/creationRecord';
@@ -8,7 +11,6 @@ import { STAMP_RECORD } from '~/storage/stampRecord';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
 
 import { createTestCreation, storeTestCreation } from '../../../../test/editor/createTestCreation';
-import { fireGesture } from '../../../../test/editor/editorActions';
 import { createSolidPhoto } from '../../../../test/pixels/photoFactories';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
@@ -33,9 +35,7 @@ async function listTileTitles() {
 async function openViewer(fields) {
     const app = await openAlbum([fields]);
     await pressControl(app.user, TILE_LABEL_PATTERN);
-    fireEvent(await screen.findByTestId('creation-image'), 'layout', {
-        nativeEvent: { layout: { width: 390, height: 600 } },
-    });
+    await screen.findByTestId('creation-image');
     return app;
 }
 
@@ -170,10 +170,14 @@ describe('viewer', () => {
 
     test('a double tap zooms in', async () => {
         await openViewer({});
+        const viewer = within(screen.getByTestId('creation-image'));
+        const gestures = viewer.UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
 
-        await fireGesture('zoom-double-tap', [{ x: 195, y: 300 }]);
+        fireGestureHandler(gestures.find(({ config }) => config.numberOfTaps === 2));
 
-        expect(getViewerImageProps().style.at(-1).transform).toContainEqual({ scale: 2.5 });
+        await waitFor(() =>
+            expect(getAnimatedStyle(viewer.getByTestId('zoomable')).transform).toContainEqual({ scale: 2.5 }),
+        );
     });
 
     test('a PDF can be shared but not saved to Photos', async () => {

@@ -8,6 +8,7 @@ import {
     dragOnCanvas,
     dragSlider,
     getDrawnArtworkRect,
+    getEditor,
     getEditorState,
     openTab,
     openTool,
@@ -80,7 +81,7 @@ describe('a frame of a slider drag', () => {
         expect(screen.getByLabelText('Tint')).toHaveAccessibilityValue({ text: '20' });
     });
 
-    test('renders only the canvas, the native slider and its value', async () => {
+    test('renders only the native slider and its value', async () => {
         await openTool(tool);
         fireEvent(screen.getByLabelText('Tint'), 'slidingStart', 0);
         await moveSlider(10);
@@ -91,7 +92,7 @@ describe('a frame of a slider drag', () => {
         await moveSlider(20);
 
         const isExpected = node =>
-            node && (['ArtworkCanvas', 'SliderComponent', 'ValueLabel'].includes(node.type.name) || isExpected(node.parent));
+            node && (['SliderComponent', 'ValueLabel'].includes(node.type.name) || isExpected(node.parent));
         const renderedNodes = [...propsByNode.keys()].filter(node => node.props !== propsByNode.get(node));
         expect(renderedNodes).toContain(screen.getByText('20'));
         expect(renderedNodes.filter(node => !isExpected(node)).map(node => node.type)).toEqual([]);
@@ -128,6 +129,18 @@ describe('canvas', () => {
         const zoomedRect = getDrawnArtworkRect();
         expect(zoomedRect.width).toBeCloseTo(3 * width);
         expect(zoomedRect.x + zoomedRect.width / 4).toBeCloseTo(x + width / 4);
+    });
+
+    test('a pan updates the session once, when it ends', async () => {
+        await openTool(tool);
+        await pinchCanvas(3);
+        const listener = jest.fn();
+        getEditor().session.subscribe(listener);
+
+        await dragOnCanvas(...[0.5, 0.52, 0.54, 0.56].map(x => ({ x, y: 0.5 })));
+
+        expect(listener).toHaveBeenCalledTimes(1);
+        expect(getEditorState().view.zoom.centerX).toBeCloseTo(0.44);
     });
 
     test('buttons pan a zoomed canvas as far as its edge', async () => {
