@@ -11,6 +11,16 @@ export function getDistance(start, end) {
     return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
+/** Returns a point after a clockwise rotation around another. */
+export function rotatePoint({ x, y }, degrees, center) {
+    const radians = convertToRadians(degrees);
+    const [offsetX, offsetY] = [x - center.x, y - center.y];
+    return {
+        x: center.x + offsetX * Math.cos(radians) - offsetY * Math.sin(radians),
+        y: center.y + offsetX * Math.sin(radians) + offsetY * Math.cos(radians),
+    };
+}
+
 /** Returns the rectangle of `size` at the origin. */
 export function createRect({ width, height }) {
     return { x: 0, y: 0, width, height };
@@ -29,6 +39,16 @@ export function offsetRect(rect, offsetX, offsetY = offsetX) {
 /** Returns `rect` with each edge moved inwards. A negative inset grows it. */
 export function insetRect({ x, y, width, height }, insetX, insetY = insetX) {
     return { x: x + insetX, y: y + insetY, width: width - 2 * insetX, height: height - 2 * insetY };
+}
+
+/** Converts a rectangle inside `size` to fractions of it. */
+export function convertToFractionRect({ x, y, width, height }, size) {
+    return { x: x / size.width, y: y / size.height, width: width / size.width, height: height / size.height };
+}
+
+/** Returns whether a point lies in `rect` or on its edge. */
+export function containsPoint(rect, { x, y }) {
+    return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }
 
 /** Returns the centre point of `rect`. */

@@ -1,12 +1,11 @@
-import { BlendMode, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+import { BlendMode, FilterMode, MipmapMode, TileMode } from '@shopify/react-native-skia';
 
 import { createRect, getLongEdge, insetRect, limitSize } from './geometry';
 import { PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
 import { createBlurFilter, createPaint } from './paint';
 import { getCachedImage, renderImage } from './passes';
-import { getCrop, getPhotoTransform, isPixelAligned, removeCrop } from './photoTransform';
-import { trackResource } from './resourceScope';
-import { createImageShader, createTransformedShader, drawShader } from './shaders';
+import { getPhotoTransform, isPixelAligned, removeCrop } from './photoTransform';
+import { blendShaders, createImageShader, createTransformedShader, drawShader } from './shaders';
 
 const BACKDROP_EDGE_PX = 192;
 const BACKDROP_BLUR_SIGMA_RATIO = 0.05;
@@ -30,16 +29,16 @@ function createBackdropShader(photo, frame) {
 }
 
 /**
- * Creates a shader of the photo, cropped in `frame`. A blurred copy fills any part of the frame that the photo leaves.
- * `image` can be a processed copy of the whole photo.
+ * Creates a shader of the photo, cropped in `frame`. A blurred copy surrounds a photo that is fitted whole, and
+ * any other repeats its edges. `image` can be a processed copy of the whole photo.
  */
 export function createPhotoShader(photo, frame, image = photo.image) {
     const transform = getPhotoTransform(photo, frame);
-    if (getCrop(photo, frame).fit === 'fill') {
+    if (photo.crop?.fit !== 'whole') {
         return createTransformedShader(image, transform);
     }
     const photoShader = createTransformedShader(image, transform, { tileMode: TileMode.Decal });
-    return trackResource(Skia.Shader.MakeBlend(BlendMode.SrcOver, createBackdropShader(photo, frame), photoShader));
+    return blendShaders(BlendMode.SrcOver, createBackdropShader(photo, frame), photoShader);
 }
 
 /** Fills `frame` with the cropped photo. The remaining options are those of createPaint. */

@@ -18,6 +18,7 @@ export const DEFAULT_CROP = {
     isFlipped: false,
     fit: 'fill',
     aspectRatio: null,
+    isRatioLocked: false,
 };
 
 const MIN_VISIBLE_SUBJECT_SHARE = 0.9;

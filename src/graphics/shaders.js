@@ -51,6 +51,11 @@ export function createPixelShader(image) {
     return trackResource(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None));
 }
 
+/** Creates a shader that composites `sourceShader` onto `destinationShader`. */
+export function blendShaders(blendMode, destinationShader, sourceShader) {
+    return trackResource(Skia.Shader.MakeBlend(blendMode, destinationShader, sourceShader));
+}
+
 /** Fills `rect` with `shader`. `paintOptions` are those of createPaint. */
 export function drawShader(canvas, shader, rect, paintOptions) {
     canvas.drawRect(rect, createPaint({ ...paintOptions, shader }));

@@ -1,4 +1,3 @@
-import { adjustCrop, getCropPosition, MAX_CROP_ZOOM, moveCrop, setCropPosition } from '~/editor/canvas/cropGeometry';
 import { findTextError } from '~/editor/controls/textLimits';
 import { createEditorSession, MAX_UNDO_STEP_COUNT } from '~/editor/session/createEditorSession';
 
@@ -103,37 +102,6 @@ describe('history', () => {
         removeFirstOverride();
 
         expect(session.getState().view.animationProgress).toBe(0.5);
-    });
-});
-
-describe('crop', () => {
-    const photo = { width: 200, height: 100 };
-    const frame = { rect: { x: 0, y: 0, width: 100, height: 100 } };
-
-    test('the photo follows a drag', () => {
-        expect(moveCrop(photo, frame, { x: 20, y: 0 }).centerX).toBeCloseTo(0.4);
-    });
-
-    test('a drag stops where the photo would leave a gap', () => {
-        expect(moveCrop(photo, frame, { x: 500, y: 500 })).toMatchObject({ centerX: 0.25, centerY: 0.5, zoom: 1 });
-    });
-
-    test('the photo follows a drag in a rotated frame', () => {
-        expect(moveCrop(photo, { ...frame, rotationDegrees: 90 }, { x: 0, y: 20 }).centerX).toBeCloseTo(0.4);
-    });
-
-    test('zoom is limited', () => {
-        expect(adjustCrop(photo, frame, { zoom: 99 }).zoom).toBe(MAX_CROP_ZOOM);
-    });
-
-    test('a position reads back as it was set', () => {
-        const crop = setCropPosition(photo, frame, 'centerX', 0.8);
-
-        expect(getCropPosition({ ...photo, crop }, frame, 'centerX')).toBeCloseTo(0.8);
-    });
-
-    test('an axis on which the photo just fits has no position', () => {
-        expect(getCropPosition(photo, frame, 'centerY')).toBeNull();
     });
 });
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import LoadingIndicator from '~/components/status/LoadingIndicator';
 import Notice from '~/components/status/Notice';
 import ZoomableArea from '~/components/zoom/ZoomableArea';
+import CropOverlay from '~/editor/crop/CropOverlay';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { SPACING } from '~/global/theme';
 
 import { createCanvasInteraction } from './createCanvasInteraction';
-import CropGrid from './CropGrid';
 import PictureView from './PictureView';
 import { usePreview } from './usePreview';
 
@@ -26,8 +26,7 @@ function Overlays({ artworkRect }) {
 
     return (
         <View style={[StyleSheet.absoluteFill, isComparing && styles.hidden]}>
-            {Overlay && <Overlay artworkRect={artworkRect} />}
-            {isCropping && <CropGrid artworkRect={artworkRect} />}
+            {isCropping ? <CropOverlay artworkRect={artworkRect} /> : Overlay && <Overlay artworkRect={artworkRect} />}
         </View>
     );
 }

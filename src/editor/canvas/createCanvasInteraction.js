@@ -1,12 +1,10 @@
 import { Keyboard } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
+import { containsPoint, UNIT_RECT } from '~/graphics/geometry';
+
 function clampPoint({ x, y }) {
     return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
-}
-
-function isOnArtwork({ x, y }) {
-    return x >= 0 && x <= 1 && y >= 0 && y <= 1;
 }
 
 /** Creates the ZoomableArea interaction that passes gestures to the most recent useCanvasGestures, one undo step each. */
@@ -18,7 +16,7 @@ export function createCanvasInteraction(session) {
     return {
         handleTap: point => {
             Keyboard.dismiss();
-            if (isOnArtwork(point)) {
+            if (containsPoint(UNIT_RECT, point)) {
                 getTarget().getHandlers().onTap?.(point);
             }
         },

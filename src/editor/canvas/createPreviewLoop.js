@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
+import { UNCROPPED_PHOTO_TOOL } from '~/editor/crop/cropBox';
 import { selectSelectedPhotoIndex } from '~/editor/session/photoSelectors';
 import { logError } from '~/global/logger';
 import { getFrameDelaysMs } from '~/graphics/artwork';
@@ -10,11 +11,22 @@ import { drawPhoto } from '~/graphics/photoPlacement';
 // Constant, so that the keyboard or a taller panel does not invalidate the cached passes.
 export const PREVIEW_EDGE_PX = 1280;
 
-const ORIGINAL_PHOTO_TOOL = {
+const CROPPED_PHOTO_TOOL = {
     outputFormats: ['png'],
     getOutputSize: getSourceSize,
     drawArtwork: (canvas, { photos, outputSize }) => drawPhoto(canvas, photos[0], createRect(outputSize)),
 };
+
+// Returns the tool that draws the plain photo in place of the artwork, or null. A comparison lines up with a box's crop.
+function getPhotoTool(tool, { isComparing, isCropping }) {
+    if (tool.getPhotoFrame) {
+        return isComparing ? UNCROPPED_PHOTO_TOOL : null;
+    }
+    if (isComparing) {
+        return CROPPED_PHOTO_TOOL;
+    }
+    return isCropping ? UNCROPPED_PHOTO_TOOL : null;
+}
 
 /** Returns whether the preview has an animation to play, which is so unless the view holds it at one frame. */
 export function selectIsAnimated(editor, state) {
@@ -28,9 +40,9 @@ function getPlaybackProgress(delaysMs, elapsedMs) {
     return frameIndex / delaysMs.length;
 }
 
-async function recordFrame(editor, { originalPhoto, previewParams, animationProgress }) {
-    const { artwork, pageIndex } = originalPhoto
-        ? { artwork: { tool: ORIGINAL_PHOTO_TOOL, photos: [originalPhoto] } }
+async function recordFrame(editor, { photoTool, photo, previewParams, animationProgress }) {
+    const { artwork, pageIndex } = photoTool
+        ? { artwork: { tool: photoTool, photos: [photo] } }
         : await editor.resolveArtwork(previewParams);
     return editor.renderer.recordPreview(artwork, { maxEdgePx: PREVIEW_EDGE_PX, pageIndex, animationProgress });
 }
@@ -49,8 +61,10 @@ export function createPreviewLoop(editor) {
 
     function selectInputs(state) {
         const { photos, params, view } = state;
-        if (view.isComparing) {
-            return { originalPhoto: photos[selectSelectedPhotoIndex(state)] };
+        const photoTool = getPhotoTool(editor.tool, view);
+        const photo = photos[selectSelectedPhotoIndex(state)];
+        if (photoTool && photo) {
+            return { photoTool, photo };
         }
         const animationProgress = selectIsPlaying(state)
             ? getPlaybackProgress(getFrameDelaysMs(editor.selectArtwork(state)), Date.now() - startTimeMs)

@@ -5,13 +5,14 @@ import Touchable from '~/components/controls/Touchable';
 import { ICON_SIZES } from '~/global/theme';
 
 /** A compact action with its label under its icon. Four fit in a ControlRow on the narrowest phone. */
-export default function ControlButton({ icon, label, ...touchableProps }) {
+export default function ControlButton({ icon, label, isExpanded, ...touchableProps }) {
     const { colors } = useTheme();
+    const color = isExpanded ? colors.primary : colors.onSurface;
 
     return (
-        <Touchable aria-label={label} style={styles.button} {...touchableProps}>
-            <Icon source={icon} size={ICON_SIZES.md} color={colors.onSurface} />
-            <Text variant="labelSmall" style={styles.label}>
+        <Touchable aria-label={label} aria-expanded={isExpanded} style={styles.button} {...touchableProps}>
+            <Icon source={icon} size={ICON_SIZES.md} color={color} />
+            <Text variant="labelSmall" style={[styles.label, { color }]}>
                 {label}
             </Text>
         </Touchable>

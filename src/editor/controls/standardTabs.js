@@ -1,4 +1,5 @@
-import CropControls from './CropControls';
+import CropControls from '~/editor/crop/CropControls';
+
 import PhotoStrip from './PhotoStrip';
 import StylePicker from './StylePicker';
 

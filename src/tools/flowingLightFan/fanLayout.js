@@ -1,6 +1,15 @@
 import { clamp } from 'react-native-reanimated';
 
-import { convertToRadians, createRect, fitRect, getRectCenter, insetRect, listCorners, ORIGIN } from '~/graphics/geometry';
+import {
+    convertToRadians,
+    createRect,
+    fitRect,
+    getRectCenter,
+    insetRect,
+    listCorners,
+    ORIGIN,
+    rotatePoint,
+} from '~/graphics/geometry';
 
 export const SPREAD_RANGE = { min: 0.1, max: 1 };
 
@@ -18,15 +27,6 @@ export const TASSEL_LENGTH = 0.3;
 function getCardMetrics(photoCount) {
     const ribLength = PHOTO_CARD.baseRibLength + photoCount * PHOTO_CARD.ribLengthPerCard;
     return photoCount === 1 ? SLICED_CARDS : { cardCount: photoCount, cardWidth: PHOTO_CARD.width, ribLength };
-}
-
-function rotatePoint({ x, y }, degrees, center) {
-    const radians = convertToRadians(degrees);
-    const [offsetX, offsetY] = [x - center.x, y - center.y];
-    return {
-        x: center.x + offsetX * Math.cos(radians) - offsetY * Math.sin(radians),
-        y: center.y + offsetX * Math.sin(radians) + offsetY * Math.cos(radians),
-    };
 }
 
 // The bounds, around a pivot at the origin, of everything that the cards pass over as they open to `angles`.

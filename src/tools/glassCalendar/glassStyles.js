@@ -1,7 +1,12 @@
-import { createRect, insetRect } from '~/graphics/geometry';
+import { BlendMode } from '@shopify/react-native-skia';
+
+import { convertToFractionRect, createRect, insetRect } from '~/graphics/geometry';
 import { drawGlass, getGlassMaterial } from '~/graphics/materials/glass';
+import { createHorizontalGradient, createVerticalGradient } from '~/graphics/paint';
 import { createBlurredPhotoShader } from '~/graphics/photoBlur';
 import { drawPhoto } from '~/graphics/photoPlacement';
+import { getCrop } from '~/graphics/photoTransform';
+import { blendShaders, drawShader } from '~/graphics/shaders';
 import { drawHairline } from '~/graphics/typography/hairline';
 import { drawMonthGrid } from '~/tools/shared/calendars/drawMonthGrid';
 import { drawSidePanel } from '~/tools/shared/calendars/drawSidePanel';
@@ -15,6 +20,7 @@ const WIDE_PANE = { height: 1240, paddingX: 130, paddingY: 60 };
 const WIDE_HEADING = { height: 270, fontSize: 176 };
 const WIDE_GRID = { topGap: 16, overhang: 84, fontSize: 80, titleFontSize: 40 };
 const RULE_OPACITY = 0.4;
+const FADE_LENGTH_PX = 220;
 
 function drawWidePanel(canvas, page, rect, { color }) {
     const gridOffset = WIDE_HEADING.height + WIDE_GRID.topGap;
@@ -36,22 +42,50 @@ function getPaneRect(pageSize, pane, alignment) {
     };
 }
 
+// The uncovered area reaches from the far edge of the page to the pane.
+function getPhotoFrame(pageSize, paneRect, { isLandscape, alignment }) {
+    const [axis, lengthName] = isLandscape ? ['x', 'width'] : ['y', 'height'];
+    const paneEnd = paneRect[axis] + paneRect[lengthName];
+    const [start, end] = alignment === 0 ? [paneEnd, pageSize[lengthName]] : [0, paneRect[axis]];
+    const pageRect = createRect(pageSize);
+    const uncoveredArea = convertToFractionRect({ ...pageRect, [axis]: start, [lengthName]: end - start }, pageSize);
+    return { ...pageRect, uncoveredArea };
+}
+
+// A photo that was moved clear of the pane can end beside it. From there on, the page is blurred.
+function drawPhotoFade(canvas, frame, paneRect, { isLandscape, alignment, shader }) {
+    const [createGradient, start, length] = isLandscape
+        ? [createHorizontalGradient, paneRect.x, paneRect.width]
+        : [createVerticalGradient, paneRect.y, paneRect.height];
+    const [paneEdge, direction] = alignment === 0 ? [start + length, 1] : [start, -1];
+    const mask = createGradient(paneEdge, paneEdge + direction * FADE_LENGTH_PX, ['black', 'transparent']);
+    drawShader(canvas, blendShaders(BlendMode.SrcIn, mask, shader), frame);
+}
+
 // `alignment` is 0 for a pane at the top or left of the page, and 1 for one at the bottom or right.
 function createGlassStyle({ id, title, isLandscape, alignment }) {
     const [pane, drawPanel] = isLandscape ? [SIDE_PANE, drawSidePanel] : [WIDE_PANE, drawWidePanel];
 
+    function getPhotoFrameRect(pageSize) {
+        return getPhotoFrame(pageSize, getPaneRect(pageSize, pane, alignment), { isLandscape, alignment });
+    }
+
     function drawMonthPage(canvas, page, pageSize) {
         const { photo } = page;
         const paneRect = getPaneRect(pageSize, pane, alignment);
+        const frame = getPhotoFrameRect(pageSize);
         const material = getGlassMaterial(photo);
-        const blurredPhotoShader = createBlurredPhotoShader(photo, pageSize, BLUR_SIGMA_PX);
+        const blurredPhotoShader = createBlurredPhotoShader(photo, frame, BLUR_SIGMA_PX);
 
-        drawPhoto(canvas, photo, createRect(pageSize));
+        drawPhoto(canvas, photo, frame);
+        if (getCrop(photo, frame).fit === 'fillUncovered') {
+            drawPhotoFade(canvas, frame, paneRect, { isLandscape, alignment, shader: blurredPhotoShader });
+        }
         drawGlass(canvas, paneRect, { blurredPhotoShader, material, cornerRadius: CORNER_RADIUS_PX });
         drawPanel(canvas, page, insetRect(paneRect, pane.paddingX, pane.paddingY), { color: material.inkColor });
     }
 
-    return { id, title, isPro: false, isLandscape, getPhotoFrameRect: createRect, drawMonthPage };
+    return { id, title, isPro: false, isLandscape, getPhotoFrameRect, drawMonthPage };
 }
 
 export const GLASS_STYLES = [

@@ -1,11 +1,17 @@
+import { getRectCenter, UNIT_RECT } from '~/graphics/geometry';
+import { removeCrop } from '~/graphics/photoTransform';
 import { isLandscapePhoto } from '~/tools/shared/aspectRatio';
 import { createCalendarTool } from '~/tools/shared/calendars/createCalendarTool';
 
 import { GLASS_STYLES } from './glassStyles';
 
-// On a landscape page, an upright photo cannot move sideways, so the pane may cover its subject.
+// The pane goes to the side away from the subjects. Crops are ignored, so that it stays in place during one.
 function getDefaultStyleId(photos) {
-    return photos.every(isLandscapePhoto) ? 'left' : 'bottom';
+    if (!photos.every(photo => isLandscapePhoto(removeCrop(photo)))) {
+        return 'bottom';
+    }
+    const subjectOffsetSum = photos.reduce((sum, photo) => sum + getRectCenter(photo.subject ?? UNIT_RECT).x - 0.5, 0);
+    return subjectOffsetSum < 0 ? 'right' : 'left';
 }
 
 export const glassCalendarTool = createCalendarTool({

@@ -1,5 +1,5 @@
 import ControlTabs from '~/editor/controls/ControlTabs';
-import { PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import TextControl from '~/editor/controls/TextControl';
 import { DATE_TAB } from '~/tools/shared/prints/dateTab';
 
@@ -12,6 +12,7 @@ const TABS = [
     { id: 'notes', title: 'Notes', icon: 'format-text', content: NOTES_CONTROL },
     DATE_TAB,
     { id: 'layout', title: 'Layout', icon: 'view-agenda-outline', content: <LayoutControls /> },
+    CROP_TAB,
     PHOTOS_TAB,
 ];
 

@@ -23,7 +23,7 @@ const SMALL_PRINT = { fontFamily: FONT_FAMILIES.letterItalic, fontSize: 58, colo
 function getPhotoRect(shape) {
     const designRect = getDesignRect(shape);
     return shape.isRound
-        ? insetRect(designRect, RING_WIDTH_PX)
+        ? { ...insetRect(designRect, RING_WIDTH_PX), isRound: true }
         : { ...designRect, height: designRect.height - CAPTION_HEIGHT_PX };
 }
 

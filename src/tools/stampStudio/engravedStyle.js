@@ -41,7 +41,7 @@ const DENOMINATION = { fontFamily: FONT_FAMILIES.heading, fontSize: 170, lineHei
 
 function getPhotoRect(shape) {
     if (shape.isRound) {
-        return insetRect(getDesignRect(shape), RING_WIDTH_PX);
+        return { ...insetRect(getDesignRect(shape), RING_WIDTH_PX), isRound: true };
     }
     const rect = insetRect(getDesignRect(shape), FRAME_WIDTH_PX);
     return { ...rect, y: rect.y + BANNER_HEIGHT_PX, height: rect.height - BANNER_HEIGHT_PX };

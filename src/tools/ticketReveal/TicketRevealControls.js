@@ -2,7 +2,7 @@ import AppButton from '~/components/controls/AppButton';
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlRow from '~/editor/controls/ControlRow';
 import ControlTabs from '~/editor/controls/ControlTabs';
-import { STYLE_TAB } from '~/editor/controls/standardTabs';
+import { CROP_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import TextControl from '~/editor/controls/TextControl';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
@@ -68,6 +68,7 @@ const TABS = [
     { id: 'scratch', title: 'Scratch', icon: 'gesture', content: <ScratchControls /> },
     { ...STYLE_TAB, title: 'Foil' },
     { id: 'text', title: 'Text', icon: 'format-text', content: <TextControl name="coverText" /> },
+    CROP_TAB,
 ];
 
 /** The controls of Ticket Reveal. */

@@ -1,6 +1,6 @@
 import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
-import { PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
+import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 
 import { MAX_STRENGTH } from './strength';
 
@@ -10,7 +10,7 @@ const STRENGTH_TAB = {
     icon: 'tune-variant',
     content: <SliderControl name="strength" label="Strength" min={0} max={MAX_STRENGTH} />,
 };
-const TABS = [STYLE_TAB, STRENGTH_TAB, PHOTOS_TAB];
+const TABS = [STYLE_TAB, STRENGTH_TAB, CROP_TAB, PHOTOS_TAB];
 
 /** The controls of Photo Sketch and Photo Painting. */
 export default function StylizedPhotoControls() {

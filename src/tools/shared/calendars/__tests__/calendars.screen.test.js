@@ -6,11 +6,11 @@ import { photoCalendarTool } from '~/tools/photoCalendar';
 import {
     addLibraryPhotos,
     choosePhotos,
-    dragSlider,
     getEditor,
     getEditorState,
     openTab,
     openTool,
+    pinchCanvas,
     runWithPreviewFrame,
     saveCreation,
 } from '../../../../../test/editor/editorActions';
@@ -90,7 +90,7 @@ test('Crop applies to the photo of the shown month', async () => {
     const { user } = await openCalendarAtMay();
 
     await openTab(user, 'Crop');
-    await dragSlider('Zoom', 2);
+    await pinchCanvas(2);
 
     expect(getEditorState().photos.map(photo => photo.crop?.zoom)).toEqual([undefined, 2, undefined]);
 });
