@@ -29,7 +29,11 @@ function FrameHeading() {
     );
 
     if (!isSelectionCropped) {
-        return <ControlHint text="Drag and pinch the photo to frame it." />;
+        return (
+            <View style={styles.hint}>
+                <ControlHint text="Drag and pinch the photo to frame it." />
+            </View>
+        );
     }
     return (
         <StepperControl
@@ -126,5 +130,6 @@ export default function CropControls() {
 }
 
 const styles = StyleSheet.create({
+    hint: { marginBottom: SPACING.sm },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', marginTop: SPACING.xs },
 });

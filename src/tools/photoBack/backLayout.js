@@ -1,5 +1,6 @@
 import { createRect, getLongEdge, getShortEdge, limitSize, scaleSize } from '~/graphics/geometry';
 import { MAX_PHOTO_EDGE_PX, PRINT_DPI } from '~/graphics/outputFormats';
+import { getCroppedSize } from '~/graphics/photoTransform';
 
 // A back is drawn in its own units. This is the length of its short edge.
 const BACK_SHORT_EDGE = 2048;
@@ -28,7 +29,7 @@ export function getBackRect(size) {
 
 /** Returns the `outputSize` and both sides' `rects`. They meet at their long edges, so a wide photo lies above its back. */
 export function getPairLayout(photo) {
-    const size = limitSize(scaleToShortEdge(photo, PAIRED_SHORT_EDGE_PX), MAX_PAIRED_LONG_EDGE_PX);
+    const size = limitSize(scaleToShortEdge(getCroppedSize(photo), PAIRED_SHORT_EDGE_PX), MAX_PAIRED_LONG_EDGE_PX);
     const frontRect = { x: PAIR_MARGIN_PX, y: PAIR_MARGIN_PX, ...size };
     const backRect =
         size.height === getLongEdge(size)
@@ -44,7 +45,9 @@ export function getPairLayout(photo) {
 /** Returns the size of a PDF page, of the back alone, or of both sides on the table. */
 export function getBackOutputSize({ photos: [photo], params, outputFormat }) {
     if (outputFormat === 'pdf') {
-        return limitSize(scaleToShortEdge(photo, PRINT_SHORT_EDGE_PX), MAX_PRINT_LONG_EDGE_PX);
+        return limitSize(scaleToShortEdge(getCroppedSize(photo), PRINT_SHORT_EDGE_PX), MAX_PRINT_LONG_EDGE_PX);
     }
-    return params.isFrontShown ? getPairLayout(photo).outputSize : limitSize(getBackRect(photo), MAX_PHOTO_EDGE_PX);
+    return params.isFrontShown
+        ? getPairLayout(photo).outputSize
+        : limitSize(getBackRect(getCroppedSize(photo)), MAX_PHOTO_EDGE_PX);
 }

@@ -14,7 +14,7 @@ import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 const COLORS = { paper: '#15121A', gold: '#D9B560', ivory: '#F7F0DF' };
 const SIZE = { width: 2400, height: 960 };
 const TEAR_X = 1810;
-const PHOTO_RECT = { x: 0, y: 0, width: 960, height: SIZE.height, uncoveredArea: { ...UNIT_RECT, width: 0.8 } };
+const PHOTO_RECT = { x: 0, y: 0, width: 960, height: SIZE.height, uncoveredArea: { ...UNIT_RECT, width: 0.85 } };
 const PHOTO_FADE_START_X = 560;
 const PHOTO_FADE_COLORS = ['#00000000', '#00000030', '#000000A0', '#000000EA', '#000000FF'];
 const BORDER_RECT = { x: 36, y: 36, width: 1604, height: 888 };
