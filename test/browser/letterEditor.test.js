@@ -168,6 +168,15 @@ test('a paste that takes the whole letter past its size limit is refused with a 
     expect(await listParagraphs(body)).toEqual(['Kept']);
 });
 
+test('a paste of 1,000 stacked marks is refused', async () => {
+    await startLetter('Stacked marks');
+    await page.keyboard.insertText('Kept');
+
+    await pasteData({ 'text/plain': `a${'\u0301'.repeat(1000)}` });
+
+    expect(await listParagraphs(body)).toEqual(['Kept']);
+});
+
 test('a letter in several scripts looks the same in the editor and in a second browser, and no request reveals it', async () => {
     const lines = ['مرحبا بالعالم', 'שלום עולם', '', '你好世界 👨‍👩‍👧', 'w'.repeat(300), 'The wisteria is in bloom.'];
     const describeParagraphs = locator =>

@@ -10,6 +10,8 @@ import { Placeholder, UndoRedo } from '@tiptap/extensions';
 import { Fragment, Slice } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
 
+import { isTextTooComplex } from '~/letters/textLimits';
+
 import { convertPastedHtml } from './paste/convertPastedHtml';
 
 // The caret stays this far from the page bar and the toolbar.
@@ -19,7 +21,14 @@ function getSizeBytes(doc) {
     return new TextEncoder().encode(JSON.stringify(doc)).length;
 }
 
-/** Refuses an edit that grows the page past the command `setMaxSize(sizeBytes)`, and emits the event 'sizeLimit'. */
+function isDocumentTooComplex(doc) {
+    return isTextTooComplex(doc.textBetween(0, doc.content.size, '\n', '\n'));
+}
+
+/**
+ * Refuses an edit that takes the page past the command `setMaxSize(sizeBytes)` or past the readers' text limits, and emits
+ * the event 'sizeLimit'.
+ */
 const SizeLimit = Extension.create({
     name: 'sizeLimit',
     addStorage: () => ({ maxSizeBytes: 0 }),
@@ -35,7 +44,8 @@ const SizeLimit = Extension.create({
         // Every edit is checked, because an Android keyboard inserts its clipboard without a paste event.
         const filterTransaction = ({ doc, docChanged }, state) => {
             const sizeBytes = docChanged ? getSizeBytes(doc) : 0;
-            const isRefused = sizeBytes > this.storage.maxSizeBytes && sizeBytes > getSizeBytes(state.doc);
+            const isTooLarge = sizeBytes > this.storage.maxSizeBytes && sizeBytes > getSizeBytes(state.doc);
+            const isRefused = isTooLarge || (docChanged && isDocumentTooComplex(doc) && !isDocumentTooComplex(state.doc));
             if (isRefused) {
                 this.editor.emit('sizeLimit');
             }
