@@ -33,6 +33,7 @@ const DEVICE_IMPORTS = {
         'expo-linking',
         'expo-local-authentication',
         'expo-media-library',
+        'expo-print',
         'expo-screen-capture',
         'expo-secure-store',
         'expo-sharing',

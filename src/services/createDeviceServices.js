@@ -15,6 +15,7 @@ import { createMediaPicker } from './createMediaPicker';
 import { createMediaStore } from './createMediaStore';
 import { createPhotoDecoder } from './createPhotoDecoder';
 import { createPhotoLibrary } from './createPhotoLibrary';
+import { createPrinter } from './createPrinter';
 import { createSecureStore } from './createSecureStore';
 import { createSharing } from './createSharing';
 import { createVideo } from './createVideo';
@@ -37,6 +38,7 @@ export function createDeviceServices() {
         photoLibrary,
         video: createVideo(),
         camera: createCamera(),
+        printer: createPrinter(),
         sharing: createSharing(),
         clipboard: createClipboard(),
         documentPicker: createDocumentPicker(),

@@ -9,6 +9,7 @@ import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocalAuthentication } from './createFakeLocalAuthentication';
 import { createFakeMediaPicker } from './createFakeMediaPicker';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
+import { createFakePrinter } from './createFakePrinter';
 import { createFakeSharing } from './createFakeSharing';
 import { createFakeVideo } from './createFakeVideo';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
@@ -35,6 +36,7 @@ export function createMemoryDeviceServices() {
         photoLibrary: createFakePhotoLibrary(fileSystem),
         video: createFakeVideo(fileSystem),
         camera: createFakeCamera(),
+        printer: createFakePrinter(cacheStore, fileSystem),
         sharing: createFakeSharing(fileSystem),
         clipboard: createFakeClipboard(),
         documentPicker: createFakeDocumentPicker(),

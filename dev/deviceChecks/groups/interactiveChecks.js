@@ -1,7 +1,9 @@
 import { runWithTimeout } from '~/errors/runWithTimeout';
+import { createPrintDocument } from '~/media/letterPrint/createPrintDocument';
 import { exportLivePhoto } from '~/media/livePhoto/exportLivePhoto';
 import { MAX_SEGMENT_SECONDS, resolveStillTime, snapSegment } from '~/media/video/timeline';
 
+import SAMPLE_LETTER from '../../samples/letter.json';
 import { assertEqual } from '../assertions';
 import PHOTO_FILES from '../fixtures/photos.json';
 import QuestionDialog from '../QuestionDialog';
@@ -94,6 +96,11 @@ async function checkTextSharing({ sharing }, showDialog) {
     return confirmWithTester(showDialog, `Did ${CHECK_LINK} arrive whole?`);
 }
 
+async function checkPrinting({ printer }, showDialog) {
+    await printer.runWithPdf(await createPrintDocument(printer, SAMPLE_LETTER), printer.printFile);
+    return confirmWithTester(showDialog, 'Did the preview show one whole sheet of stationery, with text, on each page?');
+}
+
 async function checkScanner({ camera }, showDialog) {
     assertEqual('permission', await camera.requestPermission(), 'granted');
     const text = await showDialog(onResult => <ScannerDialog onResult={onResult} />);
@@ -162,6 +169,7 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Share a file', run: checkFileSharing },
     { title: 'Share two files', run: checkMultipleFileSharing },
     { title: 'Share a link', run: checkTextSharing },
+    { title: 'Print a letter', run: checkPrinting },
     { title: 'Scan a QR code', run: checkScanner },
     { title: 'Pick a date', run: checkDatePicker },
     { title: 'Copy and paste', run: checkClipboard },

@@ -13,6 +13,7 @@ import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserMediaStore } from './createBrowserMediaStore';
 import { createBrowserPhotoDecoder } from './createBrowserPhotoDecoder';
 import { createBrowserDocumentPicker, createBrowserMediaPicker } from './createBrowserPickers';
+import { createBrowserPrinter } from './createBrowserPrinter';
 import { createBrowserVideo } from './createBrowserVideo';
 
 function createBrowserSecureStore() {
@@ -71,6 +72,7 @@ export async function createBrowserDeviceServices() {
         photoLibrary: createBrowserPhotoLibrary(),
         video: createBrowserVideo(),
         camera: createBrowserCamera(),
+        printer: createBrowserPrinter(),
         sharing: {
             shareFile: async fileUri => downloadFile(fileUri),
             shareFiles: async fileUris => fileUris.forEach(fileUri => downloadFile(fileUri)),

@@ -11,7 +11,7 @@ const MAX_DECKLE_SAMPLE_COUNT = 2000;
 function createSheet(d, { size, colors, grainStrength }) {
     return [
         { d, fill: colors.paper },
-        { d, fill: createGrain(grainStrength) },
+        { d, fill: createGrain(grainStrength), isGrain: true },
     ];
 }
 

@@ -1,3 +1,10 @@
+const PRESENTATION_ATTRIBUTE_PATTERN = /^(clip|fill|stop|stroke)([A-Z])/;
+
+/** Returns an attribute's name in markup. Presentation attributes are hyphenated; others, such as viewBox, keep their case. */
+export function getSvgAttributeName(name) {
+    return name.replace(PRESENTATION_ATTRIBUTE_PATTERN, (_, prefix, letter) => `${prefix}-${letter.toLowerCase()}`);
+}
+
 function createNode(tag, attributes, children = []) {
     return { tag, attributes, children };
 }
