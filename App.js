@@ -11,8 +11,8 @@ import { ServicesContext } from '~/global/ServicesContext';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import RootNavigator from '~/navigation/RootNavigator';
 import { startAccountSync } from '~/store/actions/account';
+import { startDeliveryRetries } from '~/store/actions/deliveryRequests';
 import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
-import { startRequestQueue } from '~/store/actions/letterQueue';
 import { startPurging } from '~/store/actions/recentlyDeleted';
 import { loadSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
@@ -34,7 +34,7 @@ function AppContent() {
     }, [dispatch]);
     useEffect(() => dispatch(startPurging()), [dispatch]);
     useEffect(() => dispatch(startAccountSync()), [dispatch]);
-    useEffect(() => dispatch(startRequestQueue()), [dispatch]);
+    useEffect(() => dispatch(startDeliveryRetries()), [dispatch]);
 
     useEffect(() => {
         if (isReady) {

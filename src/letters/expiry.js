@@ -1,11 +1,7 @@
-import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 
-/** Returns the ISO time at which a link sent now expires, or null when `expiryDays` is null. */
-export function getExpiryTime(expiryDays) {
-    return expiryDays === null ? null : addDays(new Date(), expiryDays).toISOString();
-}
-
-/** Returns whether the `expiresAt` of a sent letter or an upload has passed. */
-export function hasExpired({ expiresAt }) {
-    return Boolean(expiresAt) && Date.parse(expiresAt) <= Date.now();
+/** Returns the ISO time at which a link sent now expires, or null without `expiryDays`. It counts from a future `opensAt`. */
+export function getExpiryTime({ expiryDays, opensAt }) {
+    const startMs = Math.max(Date.now(), opensAt ? Date.parse(opensAt) : 0);
+    return expiryDays ? addHours(startMs, 24 * expiryDays).toISOString() : null;
 }

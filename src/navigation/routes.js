@@ -10,6 +10,7 @@ export const ROUTES = {
     letterEditor: 'LetterEditor',
     sentLetter: 'SentLetter',
     letterShare: 'LetterShare',
+    unmatchedLinks: 'UnmatchedLinks',
     letterReader: 'LetterReader',
     openLetter: 'OpenLetter',
     letterScanner: 'LetterScanner',

@@ -26,13 +26,7 @@ function hasLinkIfSent({ status, remoteId, shareKey }) {
     return status !== 'sent' || Boolean(remoteId && shareKey);
 }
 
-/**
- * A letter written on this device. `status` is 'draft', 'private' or 'sent'. Beside the required fields it can have:
- *   stationeryId  the paper
- *   pendingSend   an upload that was started and not confirmed:
- *                 { remoteId, ownerId, shareKey, nonce, ciphertext, expiryDays, expiresAt }
- *   remoteId, shareKey, ownerId, ownerEmail, sentAt, expiresAt, openCount  once it is sent
- */
+/** A letter written on this device. ~/letters/sendOptions and ~/letters/delivery set the fields after `updatedAt`. */
 export const LETTER_RECORD = {
     kind: 'letter',
     schema: v.pipe(
@@ -47,6 +41,13 @@ export const LETTER_RECORD = {
             revoked: v.boolean(),
             createdAt: TIMESTAMP_SCHEMA,
             updatedAt: TIMESTAMP_SCHEMA,
+            to: v.optional(v.string()),
+            from: v.optional(v.string()),
+            canKeep: v.optional(v.boolean()),
+            expiryDays: v.nullish(v.number()),
+            opensAt: v.nullish(TIMESTAMP_SCHEMA),
+            hasPassword: v.optional(v.boolean()),
+            passwordHint: v.optional(v.string()),
             pendingSend: v.nullish(PENDING_SEND_SCHEMA),
             remoteId: v.nullish(v.string()),
             shareKey: v.nullish(v.string()),
@@ -54,7 +55,9 @@ export const LETTER_RECORD = {
             ownerEmail: v.nullish(v.string()),
             sentAt: v.nullish(TIMESTAMP_SCHEMA),
             expiresAt: v.nullish(TIMESTAMP_SCHEMA),
+            expired: v.optional(v.boolean()),
             openCount: v.nullish(v.number()),
+            isOpenCountFinal: v.optional(v.boolean()),
         }),
         v.check(hasLinkIfSent),
     ),

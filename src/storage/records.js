@@ -14,7 +14,8 @@ export function getRecordKey(recordType, id) {
     return `${recordType.kind}:${id}`;
 }
 
-async function listRecordKeys(keyValueStore, recordType) {
+/** Resolves with the key of every record of a type, the unreadable ones included. */
+export async function listRecordKeys(keyValueStore, recordType) {
     const keyPrefix = getRecordKey(recordType, '');
     return (await keyValueStore.listKeys()).filter(key => key.startsWith(keyPrefix));
 }

@@ -3,6 +3,7 @@ import { combineSlices, configureStore, createListenerMiddleware, isRejected } f
 import { logError } from '~/global/logger';
 
 import { accountSlice } from './reducers/account';
+import { letterListingSlice } from './reducers/letterListing';
 import { recordsSlice } from './reducers/records';
 import { settingsSlice } from './reducers/settings';
 
@@ -19,7 +20,7 @@ function createFailureLogger() {
 /** Creates the Redux store. Thunks receive `services` as their extra argument. */
 export function createStore(services) {
     return configureStore({
-        reducer: combineSlices(accountSlice, recordsSlice, settingsSlice),
+        reducer: combineSlices(accountSlice, letterListingSlice, recordsSlice, settingsSlice),
         middleware: getDefaultMiddleware =>
             getDefaultMiddleware({
                 thunk: { extraArgument: services },

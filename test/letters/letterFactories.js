@@ -38,13 +38,19 @@ export function createSentLetter(overrides) {
     });
 }
 
+/** Returns the in-memory server's document for a sent letter. Its ciphertext does not decrypt. */
+export function createServerDocument({ ownerId, envelopeId, paletteId, sentAt, revoked, openCount, expiresAt, opensAt }) {
+    const content = { ciphertext: 'AAAA', nonce: 'AAAA', envelopeId, paletteId };
+    return { ...content, ownerId, createdAt: sentAt, revoked, openCount, expiresAt, opensAt };
+}
+
 /** Stores `letters` on the device of `services`, and a document for each sent one on its in-memory server. */
 export async function storeLetters({ keyValueStore, server }, letters) {
     await writeRecords(
         keyValueStore,
         letters.map(record => ({ recordType: LETTER_RECORD, record })),
     );
-    for (const { remoteId, ownerId, revoked, openCount, expiresAt } of letters.filter(letter => letter.status === 'sent')) {
-        server.letters.set(remoteId, { ownerId, revoked, openCount, expiresAt, ciphertext: 'AAAA', nonce: 'AAAA' });
+    for (const letter of letters.filter(({ status }) => status === 'sent')) {
+        server.letters.set(letter.remoteId, createServerDocument(letter));
     }
 }

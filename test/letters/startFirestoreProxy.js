@@ -22,11 +22,19 @@ function dropCommitReply(request, response) {
     }
 }
 
+function createErrorHandler(statusCode) {
+    const error = { code: statusCode, message: http.STATUS_CODES[statusCode] };
+    return (request, response) => response.writeHead(statusCode).end(JSON.stringify({ error }));
+}
+
 const HANDLERS_BY_FAULT = {
     none: passRequest,
     connectionReset: (request, response) => response.destroy(),
     lostCommitReply: dropCommitReply,
     noReply: () => {},
+    status401: createErrorHandler(401),
+    status500: createErrorHandler(500),
+    status503: createErrorHandler(503),
 };
 
 /** Starts a loopback proxy in front of the Firestore emulator. `setFault` takes a key of HANDLERS_BY_FAULT. */
@@ -37,6 +45,7 @@ export async function startFirestoreProxy() {
 
     return {
         port: server.address().port,
+        url: `http://${LOOPBACK_HOST}:${server.address().port}`,
         setFault(faultName) {
             handleRequest = HANDLERS_BY_FAULT[faultName];
         },

@@ -1,16 +1,31 @@
 import { loadCollection } from '~/store/actions/collections';
-import { flushRequestQueue } from '~/store/actions/letterQueue';
+import { sendDeliveryRequests } from '~/store/actions/deliveryRequests';
 import { createStore } from '~/store/createStore';
 import { userChanged } from '~/store/reducers/account';
 import { letterCollection } from '~/store/reducers/collections';
-import { selectLetters, selectQueuedRequests } from '~/store/reducers/letters';
+import { selectDeliveryRequests, selectLetters } from '~/store/reducers/letters';
 
-/** Starts the app's store on `services` without any screen: it flushes the request queue and loads the letters. */
+import { createTestServices } from '../services/createTestServices';
+import { storeLetters } from './letterFactories';
+
+/** Starts the app's store on `services` without any screen: it sends the stored requests and loads the letters. */
 export async function startLetterStore(services) {
     const { dispatch, getState } = createStore(services);
     dispatch(userChanged(await new Promise(resolve => services.auth.subscribeToUser(resolve))));
-    await dispatch(flushRequestQueue());
+    await dispatch(sendDeliveryRequests());
     await dispatch(loadCollection(letterCollection));
 
-    return { dispatch, listLetters: () => selectLetters(getState()), listRequests: () => selectQueuedRequests(getState()) };
+    return {
+        dispatch,
+        getState,
+        listLetters: () => selectLetters(getState()),
+        listDeletedLetters: () => letterCollection.selectDeleted(getState()),
+        listRequests: () => selectDeliveryRequests(getState()),
+    };
+}
+
+/** Stores `letters` and starts the store. The result also has `services`, and their in-memory `server`. */
+export async function startLetterDevice(letters, services = createTestServices({ isSignedIn: true })) {
+    await storeLetters(services, letters);
+    return { ...(await startLetterStore(services)), services, server: services.server };
 }

@@ -4,6 +4,7 @@ import { AppError } from '~/errors/AppError';
 
 import { createFakeBilling } from '../../dev/billing/createFakeBilling';
 import { createEmitter } from './createEmitter';
+import { createMemoryLetterRequests } from './createMemoryLetterRequests';
 import { createMemoryServer } from './createMemoryServer';
 
 export const TEST_ACCOUNT = { uid: 'test-user', email: 'writer@example.com', password: 'correct-password' };
@@ -72,51 +73,6 @@ function createAccountRequests(server, session) {
     };
 }
 
-function createLetterRequests({ letters }, session) {
-    function assertOwner(letter) {
-        if (letter && letter.ownerId !== session.getUser()?.uid) {
-            throw new AppError('permission-denied', `ownerId ${letter.ownerId} is not signed in`);
-        }
-    }
-
-    function updateLetter(id, getChanges) {
-        if (letters.has(id)) {
-            letters.set(id, { ...letters.get(id), ...getChanges(letters.get(id)) });
-        }
-    }
-
-    return {
-        createSharedLetter(id, sharedLetter) {
-            assertOwner(sharedLetter);
-            if (!letters.has(id)) {
-                letters.set(id, {
-                    ...sharedLetter,
-                    expiresAt: sharedLetter.expiresAt ?? null,
-                    revoked: false,
-                    openCount: 0,
-                });
-            }
-            return { expiresAt: letters.get(id).expiresAt };
-        },
-        getSharedLetter(id) {
-            const letter = letters.get(id) ?? null;
-            if (letter?.expiresAt && new Date(letter.expiresAt) <= new Date()) {
-                throw new AppError('permission-denied', `expiresAt ${letter.expiresAt} has passed`);
-            }
-            return letter;
-        },
-        revokeSharedLetter(id) {
-            assertOwner(letters.get(id));
-            updateLetter(id, () => ({ revoked: true, ciphertext: '' }));
-        },
-        deleteSharedLetter(id) {
-            assertOwner(letters.get(id));
-            letters.delete(id);
-        },
-        recordLetterOpen: id => updateLetter(id, letter => ({ openCount: letter.openCount + 1 })),
-    };
-}
-
 function createRemoteMethods(server, requests) {
     const entries = Object.entries(requests).map(([name, request]) => [
         name,
@@ -144,7 +100,7 @@ export function createMemoryBackendServices({ isPro = false, isSignedIn = isPro,
         },
         accountFunctions: createRemoteMethods(server, createAccountRequests(server, session)),
         sharedLetters: {
-            ...createRemoteMethods(server, createLetterRequests(server, session)),
+            ...createRemoteMethods(server, createMemoryLetterRequests(server, session)),
             readerUrl: READER_URL,
         },
         billing: createFakeBilling(),

@@ -5,6 +5,7 @@ export function createMemoryServer() {
     const accounts = new Map();
     const entitlements = new Map();
     let failureCode = null;
+    let clockOffsetMs = 0;
 
     return {
         /** Accounts by email. */
@@ -13,12 +14,20 @@ export function createMemoryServer() {
         entitlements,
         /** Shared letters by id. */
         letters: new Map(),
+        /** Today's `{ letterCount, byteCount, resetsAt }` by uid. */
+        usage: new Map(),
         refundedUserIds: new Set(),
 
         addAccount({ uid, email, password }) {
             const user = { uid, email, providerIds: ['password'] };
             accounts.set(email, { user, password });
             return user;
+        },
+        hasAccount: uid => [...accounts.values()].some(({ user }) => user.uid === uid),
+        getTimeMs: () => Date.now() + clockOffsetMs,
+        /** Sets the server's clock `offsetMs` ahead of the phone's. */
+        setClockOffset(offsetMs) {
+            clockOffsetMs = offsetMs;
         },
         setEntitlement(userId, isPro) {
             entitlements.set(userId, {

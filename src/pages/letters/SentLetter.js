@@ -5,13 +5,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import LetterPages from '~/components/letters/LetterPages';
 import { showToast } from '~/global/toast';
+import { getDeliveryState } from '~/letters/delivery';
 import { ROUTES } from '~/navigation/routes';
 import { copyLetterToDraft } from '~/store/actions/letters';
 import { selectLetterById } from '~/store/reducers/letters';
 
 import ActionBar from './ActionBar';
 import { returnToTab } from './collection/letterTabs';
-import { getLinkState } from './letterLabels';
+import MissingLetter from './MissingLetter';
 
 /** Shows the sent letter `route.params.letterId` as its recipient sees it. */
 export default function SentLetter({ navigation, route }) {
@@ -29,6 +30,9 @@ export default function SentLetter({ navigation, route }) {
         }
     });
 
+    if (!letter) {
+        return <MissingLetter />;
+    }
     return (
         <View style={[styles.screen, { backgroundColor: colors.canvas }]}>
             <LetterPages letter={letter} />
@@ -36,7 +40,7 @@ export default function SentLetter({ navigation, route }) {
                 secondaryAction={{ icon: 'pencil-outline', label: 'Edit a copy', onPress: editCopy }}
                 primaryAction={{
                     icon: 'link-variant',
-                    label: getLinkState(letter) === 'active' ? 'Share' : 'Details',
+                    label: getDeliveryState(letter) === 'active' ? 'Share' : 'Details',
                     onPress: () => navigation.navigate(ROUTES.letterShare, { letterId }),
                 }}
             />

@@ -4,4 +4,9 @@ export const LETTER_SCREENS = [
     { name: ROUTES.letterEditor, getComponent: () => require('./editor/LetterEditor').default },
     { name: ROUTES.sentLetter, getComponent: () => require('./SentLetter').default, options: { title: 'Sent letter' } },
     { name: ROUTES.letterShare, getComponent: () => require('./share/LetterShare').default, options: { title: 'Share' } },
+    {
+        name: ROUTES.unmatchedLinks,
+        getComponent: () => require('./UnmatchedLinks').default,
+        options: { title: 'Other links' },
+    },
 ];

@@ -6,7 +6,7 @@ import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
 import { ROUTES } from '~/navigation/routes';
 import { selectHasPro, selectUser } from '~/store/reducers/account';
-import { selectQueuedRequests } from '~/store/reducers/letters';
+import { selectOwnDeliveryRequests } from '~/store/reducers/letters';
 
 import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
@@ -23,9 +23,7 @@ export default function AccountSettings() {
     const { auth } = useServices();
     const user = useSelector(selectUser);
     const hasPro = useSelector(selectHasPro);
-    const hasQueuedRequests = useSelector(selectQueuedRequests).some(
-        ({ ownerId, letterId }) => letterId && ownerId === user?.uid,
-    );
+    const hasQueuedRequests = useSelector(selectOwnDeliveryRequests).length > 0;
     const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
     async function signOut() {

@@ -7,6 +7,8 @@ const ACCOUNT_FUNCTION_METHODS = ['getEntitlement', 'verifyPurchase', 'deleteAcc
 const SHARED_LETTER_METHODS = [
     'createSharedLetter',
     'getSharedLetter',
+    'getReaderData',
+    'listSharedLetters',
     'revokeSharedLetter',
     'deleteSharedLetter',
     'recordLetterOpen',
@@ -26,7 +28,7 @@ function createSdkServices({ auth, stagingAuth, firestore, functions }, { reader
     return {
         auth: createAuth({ auth, stagingAuth, onUserChanged }),
         accountFunctions: createAccountFunctions({ firestore, functions }),
-        sharedLetters: createSharedLetters({ firestore, readerUrl }),
+        sharedLetters: createSharedLetters({ firestore, functions, readerUrl }),
     };
 }
 

@@ -25,6 +25,7 @@ import { findTool, TOOLS } from '~/tools/registry';
 
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import creationRecords from '../../../test/fixtures/version1/creationRecords.json';
+import deliveryRequests from '../../../test/fixtures/version1/deliveryRequests.json';
 import letterRecords from '../../../test/fixtures/version1/letterRecords.json';
 import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
 import purgeSchedule from '../../../test/fixtures/version1/purgeSchedule.json';
@@ -53,7 +54,13 @@ const RECORD_TYPES = readdirSync(STORAGE_DIRECTORY)
 
 async function createVersion1Services() {
     const services = createTestServices({ isSignedIn: true });
-    const entries = Object.entries({ ...creationRecords, ...letterRecords, ...otherRecords, ...purgeSchedule });
+    const entries = Object.entries({
+        ...creationRecords,
+        ...letterRecords,
+        ...otherRecords,
+        ...purgeSchedule,
+        ...deliveryRequests,
+    });
     await services.keyValueStore.setItems(entries.map(([key, record]) => [key, JSON.stringify(record)]));
     await services.secureStore.setSecret('deviceKey', ticket.deviceKey);
     for (const fileName of CREATIONS.flatMap(creation => [...listOutputFileNames(creation), ...creation.sourceUris])) {
@@ -176,7 +183,7 @@ test('a queued revoke completes', async () => {
 test('an unconfirmed send completes under its stored id', async () => {
     const { dispatch } = await startLetterStore(services);
 
-    await dispatch(sendLetter({ letterId: 'draft', expiryDays: null })).unwrap();
+    await dispatch(sendLetter({ letterId: 'draft' }));
 
     expect([...services.server.letters.keys()]).toEqual([letterRecords['letter:draft'].pendingSend.remoteId]);
 });

@@ -1,7 +1,7 @@
 import { encryptBackup } from '~/storage/letterBackup';
 import { writeRecords } from '~/storage/records';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
-import { revokeLetter } from '~/store/actions/letterDelivery';
+import { revokeLink } from '~/store/actions/letterDelivery';
 import { clearOpenedLetters } from '~/store/actions/reader';
 import { loadSettings, updateSettings } from '~/store/actions/settings';
 import { loadUnfinishedWork, saveUnfinishedWork } from '~/store/actions/unfinishedWork';
@@ -43,7 +43,7 @@ async function restoreDraft({ dispatch, services }) {
 }
 
 test.each([
-    ['requestQueue:letters', 'a revoke', ({ dispatch }) => dispatch(revokeLetter('sent'))],
+    ['requestQueue:letters', 'a revoke', ({ dispatch, listLetters }) => dispatch(revokeLink(listLetters()[0]))],
     ['settings:app', 'a change of settings', changeSettings],
     ['unfinishedWork:postcard', 'an autosave', editPostcard],
     ['signature:last', 'a signed export', exportSignature],

@@ -4,7 +4,7 @@ import { logError } from '~/global/logger';
 import { selectUser, userChanged } from '~/store/reducers/account';
 
 import { loadEntitlement, saveEntitlement, submitTransaction, syncEntitlement } from './entitlement';
-import { deleteAllLetters, markAccountLettersRevoked } from './letters';
+import { deleteAllLetters, markAccountLettersRevoked } from './letterDeletion';
 import { clearOpenedLetters } from './reader';
 
 /** Keeps the user and their entitlement current while the app runs. Returns the function that stops it. */
@@ -59,11 +59,11 @@ export function authorizeAccountDeletion(credential) {
 export function deleteAccount({ userId, shouldDeleteLocalLetters }) {
     return async (dispatch, getState, { accountFunctions, auth }) => {
         await accountFunctions.deleteAccount();
-        await dispatch(markAccountLettersRevoked(userId));
         if (shouldDeleteLocalLetters) {
-            await dispatch(deleteAllLetters());
+            await dispatch(deleteAllLetters(userId));
             await dispatch(clearOpenedLetters());
         }
+        await dispatch(markAccountLettersRevoked(userId));
         await dispatch(saveEntitlement({ userId, entitlement: null }));
         await auth.signOut();
     };

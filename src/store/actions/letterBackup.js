@@ -7,10 +7,10 @@ import { LETTER_RECORD } from '~/storage/letterRecord';
 import { mergeLetters } from '~/storage/mergeLetters';
 import { getRecordKey } from '~/storage/records';
 import { letterCollection } from '~/store/reducers/collections';
-import { selectLetterById, selectLetters, selectQueuedRequests } from '~/store/reducers/letters';
+import { selectLetterById, selectLetters } from '~/store/reducers/letters';
 
 import { listRecords } from './collections';
-import { commitLetterChanges, createRequest, runWithLetterLock } from './letterChanges';
+import { runWithLetterLock, saveLetters } from './letterChanges';
 
 const BACKUP_MIME_TYPE = 'application/octet-stream';
 
@@ -43,19 +43,6 @@ export function pickLetterBackup() {
     };
 }
 
-// A queued delete would remove the restored letter again. Its replacement ends the link and leaves the letter.
-function replaceQueuedDeletes(requests, restoredLetters) {
-    return requests.flatMap(request => {
-        const letter = request.type === 'delete' && restoredLetters.find(({ id }) => id === request.letterId);
-        if (!letter) {
-            return [];
-        }
-        return letter.remoteId === request.remoteId
-            ? createRequest('revoke', request, letter.id)
-            : createRequest('delete', request);
-    });
-}
-
 // An unreadable letter can be newer than its backup, so the backup is stored beside it.
 function renameUnreadableLetters(backupLetters) {
     return async (dispatch, getState, { keyValueStore }) => {
@@ -69,9 +56,8 @@ function storeBackupLetters(backupLetters) {
     return runWithLetterLock(async (dispatch, getState) => {
         const localLetters = await dispatch(listLetters);
         const letters = mergeLetters(localLetters, await dispatch(renameUnreadableLetters(backupLetters)));
-        const addedRequests = replaceQueuedDeletes(selectQueuedRequests(getState()), letters);
 
-        await dispatch(commitLetterChanges({ letters, addedRequests }));
+        await dispatch(saveLetters(letters));
         return { restoredCount: letters.length, unchangedCount: backupLetters.length - letters.length };
     });
 }

@@ -1,55 +1,73 @@
+import { getDeliveryState, getDocumentReference } from '~/letters/delivery';
+import { createDeliveryRequest, DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
-import { readOrQuarantineRecord } from '~/storage/quarantine';
-import { EMPTY_REQUEST_QUEUE, REQUEST_QUEUE_RECORD } from '~/storage/requestQueueRecord';
-import { selectLetterById, selectQueuedRequests, selectRequestQueue } from '~/store/reducers/letters';
+import { migrateRequestQueues } from '~/storage/migrateRequestQueues';
+import { deliveryRequestCollection, letterCollection } from '~/store/reducers/collections';
 import { recordsSaved } from '~/store/reducers/records';
 
-import { saveRecords } from './collections';
+import { listRecords, saveRecords } from './collections';
 import { runExclusively } from './runExclusively';
 
-/** Runs `thunk` with the request queue loaded, while nothing else changes a letter or the queue. */
+async function loadDeliveryRequests(dispatch, getState, { keyValueStore }) {
+    if (deliveryRequestCollection.selectLoadStatus(getState()) !== 'loaded') {
+        // On a full disk the migrated requests have no records yet, and must still be sent.
+        const migratedRequests = await migrateRequestQueues(keyValueStore);
+        dispatch(recordsSaved({ kind: DELIVERY_REQUEST_RECORD.kind, records: migratedRequests }));
+        await dispatch(listRecords(deliveryRequestCollection));
+    }
+}
+
+/** Runs `thunk` with the delivery requests loaded, while nothing else changes a letter or a request. */
 export function runWithLetterLock(thunk) {
-    return runExclusively('letters', async (dispatch, getState, { keyValueStore }) => {
-        if (!selectRequestQueue(getState())) {
-            const storedQueue = await readOrQuarantineRecord(keyValueStore, REQUEST_QUEUE_RECORD, EMPTY_REQUEST_QUEUE.id);
-            dispatch(recordsSaved({ kind: REQUEST_QUEUE_RECORD.kind, records: [storedQueue ?? EMPTY_REQUEST_QUEUE] }));
-        }
+    return runExclusively('letters', async dispatch => {
+        await dispatch(loadDeliveryRequests);
         return dispatch(thunk);
     });
 }
 
-/** Returns a 'revoke' or 'delete' request for the server document of a sent letter or of a pendingSend. */
-export function createRequest(type, { remoteId, ownerId }, letterId = null) {
-    return { type, remoteId, ownerId, letterId };
+/** Resolves with every readable letter, those in Recently Deleted included. Rejects when they cannot be loaded. */
+export function listStoredLetters() {
+    return async (dispatch, getState) => {
+        await dispatch(listRecords(letterCollection));
+        return letterCollection.selectAllStored(getState());
+    };
 }
 
-function listAbandonedUploads(state, letters) {
-    return letters.flatMap(letter => {
-        const upload = selectLetterById(state, letter.id)?.pendingSend;
-        return upload && upload.remoteId !== (letter.pendingSend ?? letter).remoteId ? [upload] : [];
-    });
+/** Stores `requests`. Each replaces an older one for its server document. The caller holds the letter lock. */
+export function saveDeliveryRequests(requests) {
+    return saveRecords(requests.map(record => ({ recordType: DELIVERY_REQUEST_RECORD, record })));
+}
+
+function findAbandonedUpload(storedLetter, letter) {
+    const wasUploading = storedLetter && getDeliveryState(storedLetter) === 'uploading';
+    const upload = wasUploading ? getDocumentReference(storedLetter) : null;
+    return upload?.remoteId === getDocumentReference(letter)?.remoteId ? null : upload;
 }
 
 /**
- * Stores `letters` and the changes to the request queue. A letter that loses its pendingSend gets a delete
- * for that upload, and a new request replaces an older one for its remoteId. The caller holds the letter lock.
+ * Stores `letters`. The delete of each upload that they abandon is stored first, because a letter holds the only
+ * reference to its server document. The caller holds the letter lock.
  */
-export function commitLetterChanges({ letters = [], addedRequests = [], shouldDropRequest = () => false }) {
+export function saveLetters(letters) {
     return async (dispatch, getState) => {
-        const previousRequests = selectQueuedRequests(getState());
-        const cleanupRequests = listAbandonedUploads(getState(), letters).map(upload => createRequest('delete', upload));
-        const allRequests = [...previousRequests, ...cleanupRequests, ...addedRequests];
-        const requestsByRemoteId = new Map(allRequests.map(request => [request.remoteId, request]));
-        const requests = [...requestsByRemoteId.values()].filter(request => !shouldDropRequest(request));
+        const abandonedUploads = letters
+            .map(letter => findAbandonedUpload(letterCollection.selectStoredById(getState(), letter.id), letter))
+            .filter(Boolean);
 
-        const writes = letters.map(record => ({ recordType: LETTER_RECORD, record }));
-        if (allRequests.length > previousRequests.length || requests.length < previousRequests.length) {
-            // A request is stored before its letter changes, and dropped after.
-            const queueIndex = allRequests.length > previousRequests.length ? 0 : writes.length;
-            writes.splice(queueIndex, 0, { recordType: REQUEST_QUEUE_RECORD, record: { ...EMPTY_REQUEST_QUEUE, requests } });
-        }
-        if (writes.length > 0) {
-            await dispatch(saveRecords(writes));
+        await dispatch(saveDeliveryRequests(abandonedUploads.map(upload => createDeliveryRequest('delete', upload))));
+        await dispatch(saveRecords(letters.map(record => ({ recordType: LETTER_RECORD, record }))));
+    };
+}
+
+/**
+ * Stores `letters` whose changes the server has reported. These are true even if the write fails, so the store is updated
+ * first. The caller holds the letter lock.
+ */
+export function saveServerChanges(letters) {
+    return async dispatch => {
+        if (letters.length > 0) {
+            dispatch(recordsSaved({ kind: LETTER_RECORD.kind, records: letters }));
+            await dispatch(saveRecords(letters.map(record => ({ recordType: LETTER_RECORD, record }))));
         }
     };
 }

@@ -1,133 +1,148 @@
-import { createAsyncThunk } from '@reduxjs/toolkit';
-
 import { AppError } from '~/errors/AppError';
+import { logError } from '~/global/logger';
 import { encryptLetter } from '~/letters/cipher';
-import { getExpiryTime, hasExpired } from '~/letters/expiry';
+import { abandonUpload, confirmUpload, getDocumentReference, isUploadReusable, startUpload } from '~/letters/delivery';
+import { getExpiryTime } from '~/letters/expiry';
 import { createSharedLetterId } from '~/letters/id';
+import { createDeliveryRequest } from '~/storage/deliveryRequestRecord';
 import { selectUser } from '~/store/reducers/account';
-import { selectLetterById, selectLettersByStatus } from '~/store/reducers/letters';
+import { letterCollection } from '~/store/reducers/collections';
+import { selectDeliveryRequest, selectDeliveryState } from '~/store/reducers/letters';
 
-import { commitLetterChanges, createRequest, runWithLetterLock } from './letterChanges';
-import { flushRequestQueue } from './letterQueue';
+import {
+    assertDeliveryAvailable,
+    queueDeliveryRequest,
+    sendDeliveryRequest,
+    sendDeliveryRequests,
+} from './deliveryRequests';
+import { runWithLetterLock, saveLetters } from './letterChanges';
+import { saveSendOptions } from './letters';
 
-// The rules allow no listing, so each refresh downloads one whole document.
-const MAX_REFRESH_COUNT = 10;
-
-/** Rejects with the code 'not-configured' or 'offline' when a send cannot succeed. It makes no request. */
-export function assertDeliveryAvailable() {
-    return async (dispatch, getState, { connectivity, sharedLetters }) => {
-        if (!sharedLetters.readerUrl) {
-            throw new AppError('not-configured', 'readerUrl is not set');
+function prepareUpload(letterId, { ownerId, password }) {
+    return runWithLetterLock(async (dispatch, getState, { crypto }) => {
+        const letter = letterCollection.selectStoredById(getState(), letterId);
+        const expiresAt = getExpiryTime(letter);
+        const isUploading = selectDeliveryState(getState(), letter) === 'uploading';
+        if (letter.status === 'sent' || (isUploading && isUploadReusable(letter, { ownerId, expiresAt }))) {
+            return letter;
         }
-        if (!(await connectivity.getIsOnline())) {
-            throw new AppError('offline', 'sendLetter requires a connection');
+        if (letter.hasPassword && !password) {
+            throw new AppError('blank-password', 'the letter has hasPassword true, and password is empty');
+        }
+
+        const passwordOptions = letter.hasPassword ? { password, passwordHint: letter.passwordHint } : {};
+        const { shareKey, nonce, ciphertext } = await encryptLetter(crypto, letter, passwordOptions);
+        const remoteId = await createSharedLetterId(crypto, { ownerId, nonce });
+        const uploadingLetter = startUpload(letter, { remoteId, ownerId, shareKey, nonce, ciphertext, expiresAt });
+        await dispatch(saveLetters([uploadingLetter]));
+        return uploadingLetter;
+    });
+}
+
+// The transition is skipped when the stored letter has lost the upload meanwhile, as it does by an edit or a delete.
+function endUpload({ id: letterId, pendingSend }, applyTransition) {
+    return runWithLetterLock(async (dispatch, getState) => {
+        const storedLetter = letterCollection.selectStoredById(getState(), letterId);
+        if (storedLetter?.pendingSend?.remoteId === pendingSend.remoteId) {
+            await dispatch(saveLetters([applyTransition(storedLetter)]));
+        }
+    });
+}
+
+// The delete of an upload that was abandoned in flight can reach the server before the upload, so it is repeated.
+function deleteAbandonedUploads({ id: letterId, pendingSend }) {
+    return async (dispatch, getState) => {
+        const storedLetter = await dispatch(
+            runWithLetterLock(() => letterCollection.selectStoredById(getState(), letterId)),
+        );
+        if (!storedLetter || getDocumentReference(storedLetter)?.remoteId !== pendingSend.remoteId) {
+            await dispatch(queueDeliveryRequest(createDeliveryRequest('delete', pendingSend)));
+        }
+        await dispatch(sendDeliveryRequests());
+    };
+}
+
+// The rules give no reason for a denied create, but the listing has the server's time and the state of the quota.
+async function findDenialCause(sharedLetters, expiresAt) {
+    const { serverTime, quotaResetsAt } = await sharedLetters.listSharedLetters({ pageSize: 1 });
+    if (quotaResetsAt) {
+        return Object.assign(new AppError('quota-exceeded', `quotaResetsAt is ${quotaResetsAt}`), { quotaResetsAt });
+    }
+    if (Date.parse(expiresAt) <= Date.parse(serverTime)) {
+        return new AppError('clock-behind', `expiresAt ${expiresAt} is not after serverTime ${serverTime}`);
+    }
+    return null;
+}
+
+async function createServerDocument(sharedLetters, { pendingSend, envelopeId, paletteId, opensAt }) {
+    const { remoteId, ownerId, nonce, ciphertext, expiresAt } = pendingSend;
+    const sharedLetter = { ownerId, ciphertext, nonce, envelopeId, paletteId, expiresAt, opensAt };
+    try {
+        await sharedLetters.createSharedLetter(remoteId, sharedLetter);
+    } catch (error) {
+        const cause = error.code === 'permission-denied' ? await findDenialCause(sharedLetters, expiresAt) : null;
+        throw cause ?? error;
+    }
+}
+
+function uploadLetter(letter, { ownerEmail, signal }) {
+    return async (dispatch, getState, { sharedLetters }) => {
+        try {
+            await createServerDocument(sharedLetters, letter);
+            const confirmLetter = stored => confirmUpload(stored, { ownerEmail, sentAt: new Date().toISOString() });
+            await dispatch(endUpload(letter, signal?.aborted ? abandonUpload : confirmLetter));
+        } finally {
+            dispatch(deleteAbandonedUploads(letter)).catch(error => logError('deleteAbandonedUploads', error));
         }
     };
 }
 
-// The rules hide an expired document from its owner too, so it cannot be adopted.
-function isUploadReusable(upload, { ownerId, expiryDays }) {
-    return upload?.ownerId === ownerId && upload.expiryDays === expiryDays && !hasExpired(upload);
-}
-
-function prepareUpload(letterId, { ownerId, expiryDays }) {
-    return runWithLetterLock(async (dispatch, getState, { crypto }) => {
-        const letter = selectLetterById(getState(), letterId);
-        if (letter.status === 'sent' || isUploadReusable(letter.pendingSend, { ownerId, expiryDays })) {
-            return letter;
-        }
-        const { shareKey, nonce, ciphertext } = await encryptLetter(crypto, letter);
-        const remoteId = await createSharedLetterId(crypto, { ownerId, nonce });
-        const expiresAt = getExpiryTime(expiryDays);
-        const pendingSend = { remoteId, ownerId, shareKey, nonce, ciphertext, expiryDays, expiresAt };
-        const preparedLetter = { ...letter, pendingSend };
-        await dispatch(commitLetterChanges({ letters: [preparedLetter] }));
-        return preparedLetter;
-    });
-}
-
-function completeUpload(letterId, delivery, abortSignal) {
-    return runWithLetterLock(async (dispatch, getState) => {
-        const letter = selectLetterById(getState(), letterId);
-        const isUploadCurrent = (letter?.pendingSend ?? letter)?.remoteId === delivery.remoteId;
-
-        if (!isUploadCurrent) {
-            // The letter was edited or deleted meanwhile, and that delete can have reached the server before the upload.
-            await dispatch(commitLetterChanges({ addedRequests: [createRequest('delete', delivery)] }));
-        } else if (!abortSignal.aborted) {
-            const sentAt = new Date().toISOString();
-            const sentFields = { status: 'sent', sentAt, updatedAt: sentAt, openCount: 0, pendingSend: null };
-            await dispatch(commitLetterChanges({ letters: [{ ...letter, ...delivery, ...sentFields }] }));
-        }
-    });
+function waitForAbort(signal) {
+    return new Promise(resolve => signal?.addEventListener('abort', resolve));
 }
 
 /**
- * Encrypts and uploads a letter. The id, key and ciphertext are stored first, so a repeat after a lost reply, a kill or
- * `abort()` adopts the same server document. `expiryDays` is null for a link that never expires.
+ * Stores `options` as saveSendOptions does, then encrypts and uploads the letter. The id, key and ciphertext are stored
+ * first, so a repeat after a lost reply or a kill adopts the same server document. An aborted `signal` rejects with
+ * 'cancelled' at once, and whatever reached the server is deleted.
  */
-export const sendLetter = createAsyncThunk(
-    'letters/send',
-    async ({ letterId, expiryDays }, { dispatch, getState, extra, signal }) => {
+export function sendLetter({ letterId, options = {}, signal }) {
+    return async (dispatch, getState) => {
+        await dispatch(saveSendOptions(letterId, options));
         await dispatch(assertDeliveryAvailable());
-        const { uid: ownerId, email: ownerEmail } = selectUser(getState());
-        const { status, pendingSend, envelopeId, paletteId } = await dispatch(
-            prepareUpload(letterId, { ownerId, expiryDays }),
-        );
-        if (status === 'sent' || signal.aborted) {
+        const user = selectUser(getState());
+        if (!user) {
+            throw new AppError('session-expired', 'no user is signed in');
+        }
+        const letter = await dispatch(prepareUpload(letterId, { ownerId: user.uid, password: options.password }));
+        if (letter.status === 'sent') {
             return;
         }
 
-        const { remoteId, shareKey, nonce, ciphertext } = pendingSend;
-        const sharedLetter = { ownerId, ciphertext, nonce, envelopeId, paletteId, expiresAt: getExpiryTime(expiryDays) };
-        const { expiresAt } = await extra.sharedLetters.createSharedLetter(remoteId, sharedLetter);
-
-        await dispatch(completeUpload(letterId, { remoteId, shareKey, ownerId, ownerEmail, expiresAt }, signal));
-        dispatch(flushRequestQueue());
-    },
-);
-
-/** Queues the revoke of a sent letter and tries it at once. Resolves to whether the server has confirmed it. */
-export function revokeLetter(letterId) {
-    return async (dispatch, getState) => {
-        const request = createRequest('revoke', selectLetterById(getState(), letterId), letterId);
-
-        await dispatch(runWithLetterLock(commitLetterChanges({ addedRequests: [request] })));
-        await dispatch(flushRequestQueue());
-        return selectLetterById(getState(), letterId)?.revoked === true;
+        if (!signal?.aborted) {
+            await Promise.race([dispatch(uploadLetter(letter, { ownerEmail: user.email, signal })), waitForAbort(signal)]);
+        }
+        if (signal?.aborted) {
+            await dispatch(endUpload(letter, abandonUpload));
+        }
+        if (letterCollection.selectStoredById(getState(), letterId)?.status !== 'sent') {
+            throw new AppError('cancelled', 'the upload was abandoned before it was confirmed');
+        }
     };
 }
 
-function applyServerState(letterId, sharedLetter) {
-    return runWithLetterLock(async (dispatch, getState) => {
-        const letter = selectLetterById(getState(), letterId);
-        if (!letter) {
-            return;
+/**
+ * Revokes the server document `{ remoteId, ownerId }`, so a sent letter can be passed. It resolves once the server has
+ * confirmed. After any rejection but that of a write, the request is stored and will be retried.
+ */
+export function revokeLink(reference) {
+    return async (dispatch, getState) => {
+        if (!selectDeliveryRequest(getState(), reference.remoteId)) {
+            await dispatch(queueDeliveryRequest(createDeliveryRequest('revoke', reference)));
         }
-        const revoked = letter.revoked || sharedLetter === null || sharedLetter.revoked;
-        const openCount = sharedLetter?.openCount ?? letter.openCount;
-        if (revoked !== letter.revoked || openCount !== letter.openCount) {
-            await dispatch(commitLetterChanges({ letters: [{ ...letter, revoked, openCount }] }));
+        const storedRequest = selectDeliveryRequest(getState(), reference.remoteId);
+        if (storedRequest) {
+            await dispatch(sendDeliveryRequest(storedRequest));
         }
-    });
-}
-
-/** Reads a sent letter's open count from the server, and whether another device has revoked or deleted it. */
-export const refreshSentLetter = createAsyncThunk('letters/refresh', async (letterId, { dispatch, getState, extra }) => {
-    const letter = selectLetterById(getState(), letterId);
-    if (letter.revoked || hasExpired(letter) || !(await extra.connectivity.getIsOnline())) {
-        return;
-    }
-    const sharedLetter = await extra.sharedLetters.getSharedLetter(letter.remoteId);
-    await dispatch(applyServerState(letterId, sharedLetter));
-});
-
-/** Refreshes the newest letters whose link works and that were unopened. The Share screen refreshes any other. */
-export function refreshRecentLetters() {
-    return (dispatch, getState) => {
-        const letters = selectLettersByStatus(getState(), 'sent')
-            .filter(letter => !letter.openCount && !letter.revoked && !hasExpired(letter))
-            .slice(0, MAX_REFRESH_COUNT);
-        return Promise.all(letters.map(letter => dispatch(refreshSentLetter(letter.id))));
     };
 }

@@ -1,10 +1,9 @@
+import { abandonUpload } from '~/letters/delivery';
 import { getPlainText, parseLetterContent } from '~/letters/document';
-import { LETTER_RECORD } from '~/storage/letterRecord';
+import { pickSendOptions } from '~/letters/sendOptions';
 import { letterCollection } from '~/store/reducers/collections';
-import { selectLetterById } from '~/store/reducers/letters';
 
-import { deleteAllRecords, deleteRecords, listRecords } from './collections';
-import { commitLetterChanges, createRequest, runWithLetterLock } from './letterChanges';
+import { runWithLetterLock, saveLetters } from './letterChanges';
 
 function createDraft(id, content) {
     const now = new Date().toISOString();
@@ -12,10 +11,12 @@ function createDraft(id, content) {
     return { id, ...content, plainText, status: 'draft', revoked: false, createdAt: now, updatedAt: now };
 }
 
-// An edited letter has no pendingSend, so its next upload gets a new key and nonce.
-function applyContent(letter, content) {
-    const isUnchanged = Object.keys(content).every(name => JSON.stringify(content[name]) === JSON.stringify(letter[name]));
-    return isUnchanged ? letter : { ...createDraft(letter.id, content), status: letter.status, createdAt: letter.createdAt };
+function applyEdits(letter, edits) {
+    if (Object.keys(edits).every(name => JSON.stringify(edits[name]) === JSON.stringify(letter[name]))) {
+        return letter;
+    }
+    const editedLetter = { ...abandonUpload(letter), ...edits };
+    return { ...editedLetter, plainText: getPlainText(editedLetter.pages), updatedAt: new Date().toISOString() };
 }
 
 /**
@@ -24,73 +25,52 @@ function applyContent(letter, content) {
  */
 export function saveLetter({ letterId, values, shouldKeepPrivate = false }) {
     return runWithLetterLock(async (dispatch, getState) => {
-        const storedLetter = selectLetterById(getState(), letterId);
+        const storedLetter = letterCollection.selectStoredById(getState(), letterId);
         if (storedLetter?.status === 'sent') {
             return;
         }
         const content = parseLetterContent({ ...values, title: values.title.trim() });
-        const editedLetter = storedLetter ? applyContent(storedLetter, content) : createDraft(letterId, content);
-        // Dropping pendingSend deletes the upload of a cancelled or unconfirmed send.
-        const letter = shouldKeepPrivate ? { ...editedLetter, status: 'private', pendingSend: null } : editedLetter;
+        const editedLetter = storedLetter ? applyEdits(storedLetter, content) : createDraft(letterId, content);
+        const letter = shouldKeepPrivate ? { ...abandonUpload(editedLetter), status: 'private' } : editedLetter;
 
         const isNewAndEmpty = !storedLetter && letter.title === '' && letter.plainText.trim() === '';
         if (letter !== storedLetter && !isNewAndEmpty) {
-            await dispatch(commitLetterChanges({ letters: [letter] }));
+            await dispatch(saveLetters([letter]));
         }
     });
 }
 
-/** Stores a new draft with the content of a letter and none of its delivery fields. Resolves to the draft's id. */
-export function copyLetterToDraft(letterId) {
-    return async (dispatch, getState, { crypto }) => {
-        const draftId = crypto.createUuid();
-        await dispatch(saveLetter({ letterId: draftId, values: selectLetterById(getState(), letterId) }));
-        return draftId;
-    };
-}
-
-// The requests are stored before the records go, because a record holds the only reference to its server document.
-function queueServerDeletes(letters) {
-    const addedRequests = letters.flatMap(letter => {
-        const upload = letter.pendingSend ?? letter;
-        return upload.ownerId ? [createRequest('delete', upload, letter.id)] : [];
-    });
-    return commitLetterChanges({ addedRequests });
-}
-
-/** Deletes a letter from this device, and queues the delete of its server document. */
-export function deleteLetter(letterId) {
+/** Stores the send options in `options` on a letter that is not sent yet. */
+export function saveSendOptions(letterId, options) {
     return runWithLetterLock(async (dispatch, getState) => {
-        const letter = selectLetterById(getState(), letterId);
-        if (letter) {
-            await dispatch(queueServerDeletes([letter]));
-            await dispatch(deleteRecords([{ recordType: LETTER_RECORD, id: letterId }]));
+        const storedLetter = letterCollection.selectStoredById(getState(), letterId);
+        const letter = applyEdits(storedLetter, pickSendOptions(options));
+        if (letter !== storedLetter && storedLetter.status !== 'sent') {
+            await dispatch(saveLetters([letter]));
         }
     });
 }
 
-/** Deletes every letter from this device, unreadable ones too, and queues the deletes of their server documents. */
-export function deleteAllLetters() {
-    return runWithLetterLock(async dispatch => {
-        await dispatch(queueServerDeletes(await dispatch(listRecords(letterCollection))));
-        await dispatch(deleteAllRecords(letterCollection));
+/** Stores a new draft with a letter's content and send options, but not its link or opening date. Resolves to its id. */
+export function copyLetterToDraft(letterId) {
+    return runWithLetterLock(async (dispatch, getState, { crypto }) => {
+        const letter = letterCollection.selectStoredById(getState(), letterId);
+        const content = { ...parseLetterContent(letter), ...pickSendOptions(letter), opensAt: null };
+        const draft = createDraft(crypto.createUuid(), content);
+        await dispatch(saveLetters([draft]));
+        return draft.id;
     });
 }
 
-/** Records that the server has deleted the account `ownerId`: its sent letters are revoked and its requests dropped. */
-export function markAccountLettersRevoked(ownerId) {
-    return runWithLetterLock(async dispatch => {
-        const storedLetters = await dispatch(listRecords(letterCollection));
-        // Without an ownerId, a later delete of the letter queues no request.
-        const letters = storedLetters
-            .filter(letter => (letter.pendingSend ?? letter).ownerId === ownerId)
-            .map(letter => ({
-                ...letter,
-                revoked: letter.status === 'sent',
-                ownerId: null,
-                ownerEmail: null,
-                pendingSend: null,
-            }));
-        await dispatch(commitLetterChanges({ letters, shouldDropRequest: request => request.ownerId === ownerId }));
+/**
+ * Stores `content`, a page that is about to be removed from the letter `letterId`, as a letter in Recently Deleted. The
+ * page of a private letter stays private. Resolves to the new letter's id.
+ */
+export function saveRemovedPage(letterId, content) {
+    return runWithLetterLock(async (dispatch, getState, { crypto }) => {
+        const isPrivate = letterCollection.selectStoredById(getState(), letterId)?.status === 'private';
+        const draft = createDraft(crypto.createUuid(), parseLetterContent(content));
+        await dispatch(saveLetters([{ ...draft, status: isPrivate ? 'private' : 'draft', deletedAt: draft.createdAt }]));
+        return draft.id;
     });
 }

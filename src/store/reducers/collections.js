@@ -1,4 +1,5 @@
 import { CREATION_RECORD } from '~/storage/creationRecord';
+import { DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
 import { STAMP_RECORD } from '~/storage/stampRecord';
@@ -7,6 +8,7 @@ import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
 import { createCollection } from './records';
 
 export const creationCollection = createCollection(CREATION_RECORD, 'createdAt');
+export const deliveryRequestCollection = createCollection(DELIVERY_REQUEST_RECORD);
 export const letterCollection = createCollection(LETTER_RECORD, 'updatedAt');
 export const openedLetterCollection = createCollection(OPENED_LETTER_RECORD, 'openedAt');
 export const stampCollection = createCollection(STAMP_RECORD, 'createdAt');

@@ -1,36 +1,32 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { EMPTY_REQUEST_QUEUE, REQUEST_QUEUE_RECORD } from '~/storage/requestQueueRecord';
+import { getDeliveryState, getDocumentReference } from '~/letters/delivery';
 
-import { letterCollection } from './collections';
-import { createCollection } from './records';
-
-const requestQueueCollection = createCollection(REQUEST_QUEUE_RECORD);
+import { selectUser } from './account';
+import { deliveryRequestCollection, letterCollection } from './collections';
 
 export const selectLetterById = letterCollection.selectById;
 
-/** Returns the request queue's record, or undefined until it has been read. */
-export function selectRequestQueue(state) {
-    return requestQueueCollection.selectById(state, EMPTY_REQUEST_QUEUE.id);
-}
-
-/** Returns the requests that the server has not confirmed, oldest first. */
-export function selectQueuedRequests(state) {
-    return (selectRequestQueue(state) ?? EMPTY_REQUEST_QUEUE).requests;
-}
-
-/** Returns whether the letter's revoke is waiting for the server. */
-export function selectIsRevokeQueued(state, letterId) {
-    return selectQueuedRequests(state).some(request => request.type === 'revoke' && request.letterId === letterId);
-}
-
-/** Returns the letters, newest first. A letter is deleted once its delete is queued, even if its record is still there. */
-export const selectLetters = createSelector([letterCollection.selectAll, selectQueuedRequests], (letters, requests) => {
-    const deletedIds = new Set(requests.filter(request => request.type === 'delete').map(request => request.letterId));
-    return deletedIds.size === 0 ? letters : letters.filter(letter => !deletedIds.has(letter.id));
-});
+/** Returns the letters that screens list, newest first. */
+export const selectLetters = letterCollection.selectAll;
 
 /** Returns the letters of one status, newest first. */
 export const selectLettersByStatus = createSelector([selectLetters, (state, status) => status], (letters, status) =>
     letters.filter(letter => letter.status === status),
 );
+
+/** Returns the revokes and deletes that the server has not confirmed. */
+export const selectDeliveryRequests = deliveryRequestCollection.selectAllStored;
+
+/** Returns the unconfirmed request for the server document `remoteId`, or undefined. */
+export const selectDeliveryRequest = deliveryRequestCollection.selectById;
+
+/** Returns the unconfirmed requests that the signed-in account can send. */
+export const selectOwnDeliveryRequests = createSelector([selectDeliveryRequests, selectUser], (requests, user) =>
+    requests.filter(request => request.ownerId === user?.uid),
+);
+
+/** Returns the result of getDeliveryState for `letter` and the stored requests. */
+export function selectDeliveryState(state, letter) {
+    return getDeliveryState(letter, Boolean(selectDeliveryRequest(state, getDocumentReference(letter)?.remoteId)));
+}

@@ -45,7 +45,7 @@ describe('the collection', () => {
         const overrides = [{}, { openCount: 2 }, { revoked: true }, { expiresAt: '2026-03-15T12:00:00.000Z' }];
         await renderLetters({ letters: overrides.map(createSentLetter) });
 
-        for (const label of ['Not opened yet', 'Opened', 'Revoked', 'Expired']) {
+        for (const label of ['Not opened yet', 'Opened', 'Never opened · Revoked', 'Never opened · Expired']) {
             expect(await screen.findByText(new RegExp(`2026 · ${label}$`))).toBeOnTheScreen();
         }
     });
@@ -343,7 +343,7 @@ describe('the Share screen', () => {
         expect(screen.getByRole('button', { name: 'Switch account' })).toBeOnTheScreen();
     });
 
-    test('deleting the local letters after Switch account leads back to the empty collection', async () => {
+    test('deleting the local letters after Switch account leaves the letter that the other account sent', async () => {
         const { user } = await openShare(createSentLetter({ ownerId: 'other-user' }));
         await revokeShownLetter(user);
         await pressControl(user, 'Switch account');
@@ -355,7 +355,7 @@ describe('the Share screen', () => {
         await screen.findByRole('button', { name: 'Sign in' });
         await pressControl(user, 'Back');
 
-        expect(await screen.findByText('No sent letters yet')).toBeOnTheScreen();
+        expect(await listLetterTitles(user, 'Sent')).toEqual(['Spring']);
     });
 });
 

@@ -1,40 +1,28 @@
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
-import { showErrorToast, showToast } from '~/global/toast';
-import { flushRequestQueue } from '~/store/actions/letterQueue';
-import { deleteLetter } from '~/store/actions/letters';
 import { selectUser } from '~/store/reducers/account';
-import { selectQueuedRequests } from '~/store/reducers/letters';
 
-import { getDisplayTitle, getLinkState, getSenderName } from '../letterLabels';
+import { getDisplayTitle, getSenderName } from '../letterLabels';
 
-/** Asks before a letter is deleted, and says what happens to its link. */
-export default function DeleteLetterDialog({ letter, onDismiss }) {
-    const dispatch = useDispatch();
-    const store = useStore();
+/** Asks before a delete that Undo cannot take back: one that ends a link, or with `isPermanent`, one on a full disk. */
+export default function DeleteLetterDialog({ letter, isPermanent, onConfirm, onDismiss }) {
     const isOwner = useSelector(selectUser)?.uid === letter.ownerId;
-    const hasWorkingLink = letter.status === 'sent' && getLinkState(letter) === 'active';
-    const linkCondition = isOwner ? 'Deckle can connect' : `you sign in as ${getSenderName(letter)}`;
-    const linkWarning = isOwner ? ' Its link will stop working too.' : ` Its link keeps working until ${linkCondition}.`;
-
-    async function confirmDelete() {
-        await dispatch(deleteLetter(letter.id));
-        showToast('Letter deleted');
-        onDismiss();
-
-        await dispatch(flushRequestQueue());
-        if (hasWorkingLink && selectQueuedRequests(store.getState()).some(request => request.letterId === letter.id)) {
-            showErrorToast(`Letter deleted. Its link still works until ${linkCondition}.`);
-        }
-    }
+    const title = getDisplayTitle(letter);
+    const linkWarning = isOwner
+        ? 'Its link will stop working too, even if you restore the letter.'
+        : `Its link keeps working until you sign in as ${getSenderName(letter)}.`;
 
     return (
         <ConfirmDialog
-            title="Delete this letter?"
-            message={`“${getDisplayTitle(letter)}” will be deleted from this phone for good.${hasWorkingLink ? linkWarning : ''}`}
-            confirmLabel="Delete"
-            onConfirm={confirmDelete}
+            title={isPermanent ? 'Delete it for good?' : 'Delete this letter?'}
+            message={
+                isPermanent
+                    ? `Your phone is out of storage, so “${title}” can’t be moved to Recently Deleted.`
+                    : `“${title}” will be kept in Recently Deleted for 30 days. ${linkWarning}`
+            }
+            confirmLabel={isPermanent ? 'Delete for good' : 'Delete'}
+            onConfirm={onConfirm}
             onDismiss={onDismiss}
         />
     );

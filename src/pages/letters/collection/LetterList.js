@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Divider } from 'react-native-paper';
@@ -9,11 +8,12 @@ import { ROUTES } from '~/navigation/routes';
 
 import DeleteLetterDialog from './DeleteLetterDialog';
 import LetterRow from './LetterRow';
+import { useLetterDeletion } from './useLetterDeletion';
 
 /** Rows that open and delete `letters`. With a search `query`, each row marks its match. */
 export default function LetterList({ letters, query, header, bottomInset }) {
     const navigation = useNavigation();
-    const [letterToDelete, setLetterToDelete] = useState(null);
+    const { startDelete, dialogProps } = useLetterDeletion();
 
     function openLetter({ id, status }) {
         navigation.navigate(status === 'sent' ? ROUTES.sentLetter : ROUTES.letterEditor, { letterId: id });
@@ -28,7 +28,7 @@ export default function LetterList({ letters, query, header, bottomInset }) {
                         letter={item}
                         query={query}
                         onOpen={() => openLetter(item)}
-                        onDelete={() => setLetterToDelete(item)}
+                        onDelete={() => startDelete(item)}
                     />
                 )}
                 ListHeaderComponent={header}
@@ -37,7 +37,7 @@ export default function LetterList({ letters, query, header, bottomInset }) {
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
             />
-            {letterToDelete && <DeleteLetterDialog letter={letterToDelete} onDismiss={() => setLetterToDelete(null)} />}
+            {dialogProps && <DeleteLetterDialog {...dialogProps} />}
         </>
     );
 }

@@ -1,6 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { useSelector } from 'react-redux';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import Touchable from '~/components/controls/Touchable';
@@ -9,22 +8,19 @@ import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { LARGE_FONT_SCALE, SPACING } from '~/global/theme';
 import { findSnippet } from '~/letters/search';
-import { selectIsRevokeQueued } from '~/store/reducers/letters';
 
-import { getDisplayTitle, getLinkState } from '../letterLabels';
+import { getDisplayTitle, listLinkLabels } from '../letterLabels';
+import { useLinkStatus } from '../useLinkStatus';
 
 const ENVELOPE_WIDTH = 78;
 const FIRST_LINE_PATTERN = /\S.{0,120}/u;
-const LINK_STATE_LABELS = { revoked: 'Revoked', expired: 'Expired', revokeQueued: 'Revoke pending, link still works' };
 const STATUS_LABELS = { private: 'Private', draft: 'Draft', sent: 'Sent' };
 
-function formatDetails(letter, { linkState, shouldShowStatus }) {
-    const openedLabel = letter.openCount > 0 ? 'Opened' : 'Not opened yet';
-    const linkLabel = LINK_STATE_LABELS[linkState] ?? openedLabel;
+function formatDetails(letter, { linkStatus, shouldShowStatus }) {
     return [
         shouldShowStatus && STATUS_LABELS[letter.status],
         formatDisplayDate(letter.updatedAt),
-        letter.status === 'sent' && linkLabel,
+        ...(letter.status === 'sent' ? listLinkLabels(letter, linkStatus) : []),
     ]
         .filter(Boolean)
         .join(' · ');
@@ -48,10 +44,10 @@ function MarkedSnippet({ snippet: { prefix, match, suffix }, style }) {
 export default function LetterRow({ letter, query, onOpen, onDelete }) {
     const { colors } = useTheme();
     const { fontScale } = useWindowDimensions();
-    const linkState = useSelector(state => getLinkState(letter, selectIsRevokeQueued(state, letter.id)));
+    const linkStatus = useLinkStatus(letter);
     const title = getDisplayTitle(letter);
     const firstLine = FIRST_LINE_PATTERN.exec(letter.plainText)?.[0] ?? 'Nothing written yet';
-    const details = formatDetails(letter, { linkState, shouldShowStatus: Boolean(query) });
+    const details = formatDetails(letter, { linkStatus, shouldShowStatus: Boolean(query) });
     const titleSnippet = query ? findSnippet(letter.title, query) : null;
     const bodySnippet = query ? findSnippet(letter.plainText, query) : null;
     const mutedStyle = { color: colors.onSurfaceVariant };
@@ -72,7 +68,10 @@ export default function LetterRow({ letter, query, onOpen, onDelete }) {
                     <Text variant="bodyMedium" numberOfLines={bodySnippet ? 2 : 1} style={mutedStyle}>
                         {bodySnippet ? <MarkedSnippet snippet={bodySnippet} style={styles.bodyMatch} /> : firstLine}
                     </Text>
-                    <Text variant="bodySmall" style={linkState === 'revokeQueued' ? { color: colors.warning } : mutedStyle}>
+                    <Text
+                        variant="bodySmall"
+                        style={linkStatus.deliveryState === 'revoking' ? { color: colors.warning } : mutedStyle}
+                    >
                         {details}
                     </Text>
                 </View>

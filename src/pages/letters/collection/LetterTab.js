@@ -1,19 +1,16 @@
-import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useFocusEffect } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import StatusMessage from '~/components/status/StatusMessage';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
-import { refreshRecentLetters } from '~/store/actions/letterDelivery';
 import { selectLettersByStatus } from '~/store/reducers/letters';
 
 import StationerySet from '../StationerySet';
 import LetterList from './LetterList';
 import { LETTER_TABS } from './letterTabs';
-import LostRequestsNotice from './LostRequestsNotice';
+import SentHeader from './SentHeader';
 
 const ILLUSTRATION_WIDTHS = { compact: 96, regular: 220 };
 const COMPACT_SCREEN_HEIGHT = 700;
@@ -21,31 +18,22 @@ const FLOATING_BUTTON_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
 
 /** The letters whose status is the route's name, or that tab's empty state. */
 export default function LetterTab({ navigation, route: { name: status } }) {
-    const dispatch = useDispatch();
     const { height, fontScale } = useWindowDimensions();
     const letters = useSelector(state => selectLettersByStatus(state, status));
     const { emptyTitle, emptyBody, illustration } = LETTER_TABS[status];
-
-    useFocusEffect(
-        useCallback(() => {
-            if (status === 'sent') {
-                dispatch(refreshRecentLetters());
-            }
-        }, [dispatch, status]),
-    );
 
     function openNewLetter() {
         navigation.navigate('draft');
         navigation.navigate(ROUTES.letterEditor);
     }
 
-    const notice = status === 'sent' && <LostRequestsNotice />;
+    const header = status === 'sent' && <SentHeader hasLetters={letters.length > 0} />;
 
     if (letters.length === 0) {
         const width = ILLUSTRATION_WIDTHS[height < COMPACT_SCREEN_HEIGHT ? 'compact' : 'regular'];
         return (
             <>
-                {notice}
+                {header}
                 <StatusMessage
                     illustration={<StationerySet themeIds={illustration} width={width} />}
                     title={emptyTitle}
@@ -58,7 +46,7 @@ export default function LetterTab({ navigation, route: { name: status } }) {
     }
     return (
         <>
-            {notice}
+            {header}
             <LetterList letters={letters} bottomInset={FLOATING_BUTTON_HEIGHT * fontScale + SPACING.lg} />
             <AppButton icon="feather" label="New letter" onPress={openNewLetter} style={styles.floatingButton} />
         </>

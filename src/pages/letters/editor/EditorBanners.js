@@ -32,7 +32,7 @@ export default function EditorBanners({ autosave, pages }) {
                 </Banner>
             )}
             {pages.removedPageIndex !== null && (
-                <Banner message={`Page ${pages.removedPageIndex + 1} removed`}>
+                <Banner message={`Page ${pages.removedPageIndex + 1} moved to Recently Deleted`}>
                     <AppButton mode="text" label="Undo" onPress={pages.undoRemoval} />
                     <AppIconButton icon="close" label="Dismiss" onPress={pages.clearRemovals} />
                 </Banner>

@@ -38,7 +38,7 @@ export default function LetterEditor({ navigation, route }) {
     const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
     const status = useSelector(state => selectLetterById(state, letterId)?.status);
     const letterForm = useLetterForm(letterId);
-    const pages = usePages(letterForm);
+    const pages = usePages(letterId, letterForm);
     const { autosave, themeIds } = letterForm;
 
     function showFirstError(errors) {

@@ -9,6 +9,7 @@ import Envelope from '~/components/letters/Envelope';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import Notice from '~/components/status/Notice';
 import { SPACING } from '~/global/theme';
+import { getSendOptions } from '~/letters/sendOptions';
 import { selectLetterById } from '~/store/reducers/letters';
 
 const ENVELOPE_WIDTH = 198;
@@ -24,7 +25,7 @@ const EXPIRY_OPTIONS = [
 export default function SendSheet({ letterId, lockedTheme, isSending, onSend, onCancel }) {
     const { colors } = useTheme();
     const letter = useSelector(state => selectLetterById(state, letterId));
-    const [expiryDays, setExpiryDays] = useState(letter.pendingSend?.expiryDays ?? null);
+    const [expiryDays, setExpiryDays] = useState(getSendOptions(letter).expiryDays);
 
     return (
         <BottomSheet title="Ready to send" onDismiss={onCancel}>
@@ -52,7 +53,7 @@ export default function SendSheet({ letterId, lockedTheme, isSending, onSend, on
                 icon="send"
                 label={isSending ? 'Sending…' : 'Seal and send'}
                 isBusy={isSending}
-                onPress={() => onSend(expiryDays)}
+                onPress={() => onSend({ expiryDays })}
             />
         </BottomSheet>
     );

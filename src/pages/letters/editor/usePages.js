@@ -1,9 +1,15 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast } from '~/global/toast';
 import { encodePlaintext, MAX_PLAINTEXT_SIZE_BYTES } from '~/letters/cipher';
 import { createEmptyPage, isPageEmpty, MAX_PAGE_COUNT } from '~/letters/document';
+import { purgeLetters } from '~/store/actions/letterDeletion';
+import { saveRemovedPage } from '~/store/actions/letters';
+
+import { getDisplayTitle } from '../letterLabels';
 
 function replacePage(pages, pageKey, document) {
     return pages.map(page => (page.key === pageKey ? { ...document, key: pageKey } : page));
@@ -15,7 +21,8 @@ function describePage(pages, pageIndex) {
 }
 
 /** The page that is open in a letter's form, and the operations on its pages. */
-export function usePages({ getValues, setField }) {
+export function usePages(letterId, { autosave, getValues, setField }) {
+    const dispatch = useDispatch();
     const { crypto } = useServices();
     const [currentPage, setCurrentPage] = useState(() => describePage(getValues('pages'), 0));
     const [removal, setRemoval] = useState(null);
@@ -46,28 +53,37 @@ export function usePages({ getValues, setField }) {
         return true;
     }
 
-    function removePage() {
-        const pages = getValues('pages');
-        const page = pages.find(({ key }) => key === currentPage.key);
-        if (!page || pages.length === 1) {
+    // A page with text is stored in Recently Deleted first, so leaving the editor or a kill cannot lose it.
+    async function removePage() {
+        const values = getValues();
+        const page = values.pages.find(({ key }) => key === currentPage.key);
+        if (!page || values.pages.length === 1) {
             return;
+        }
+        if (!isPageEmpty(page)) {
+            const title = `${getDisplayTitle(values)}, page ${currentPage.index + 1}`;
+            const deletedLetterId = await dispatch(saveRemovedPage(letterId, { ...values, title, pages: [page] }));
+            setRemoval({ page, pageIndex: currentPage.index, deletedLetterId, previousRemoval: removal });
         }
         setField(
             'pages',
-            pages.filter(({ key }) => key !== page.key),
+            getValues('pages').filter(({ key }) => key !== page.key),
         );
         selectPage(currentPage.index);
-        if (!isPageEmpty(page)) {
-            setRemoval({ page, pageIndex: currentPage.index, previousRemoval: removal });
-        }
     }
 
-    function undoRemoval() {
+    async function undoRemoval() {
         const isRestored = getValues('pages').some(page => page.key === removal.page.key);
         if (isRestored || insertPage(removal.page, removal.pageIndex)) {
             setRemoval(removal.previousRemoval);
+            if (await autosave.flushChanges()) {
+                await dispatch(purgeLetters([removal.deletedLetterId]));
+            }
         }
     }
+
+    const [runRemovePage] = useAsyncAction('removePage', removePage);
+    const [runUndoRemoval] = useAsyncAction('undoRemoval', undoRemoval);
 
     return {
         currentPage,
@@ -76,8 +92,8 @@ export function usePages({ getValues, setField }) {
         loadPage,
         updatePage: (pageKey, document) => setField('pages', replacePage(getValues('pages'), pageKey, document)),
         addPage: () => insertPage({ ...createEmptyPage(), key: crypto.createUuid() }, currentPage.index + 1),
-        removePage,
-        undoRemoval,
+        removePage: runRemovePage,
+        undoRemoval: runUndoRemoval,
         clearRemovals: () => setRemoval(null),
     };
 }

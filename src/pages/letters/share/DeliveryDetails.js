@@ -3,15 +3,22 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { formatDisplayTime } from '~/global/dates';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
-import { hasExpired } from '~/letters/expiry';
 
-import { formatOpenCount } from '../letterLabels';
+import { formatOpenCount, isExpiryUnconfirmed } from '../letterLabels';
 
-function formatExpiry(letter) {
+function formatExpiry(letter, linkStatus) {
     if (!letter.expiresAt) {
         return 'Never expires';
     }
-    return `${hasExpired(letter) ? 'Expired' : 'Expires'} ${formatDisplayTime(letter.expiresAt)}`;
+    const expiryTime = formatDisplayTime(letter.expiresAt);
+    if (linkStatus.deliveryState === 'expired') {
+        return `Expired ${expiryTime}`;
+    }
+    return isExpiryUnconfirmed(letter, linkStatus) ? `Was due to expire ${expiryTime}` : `Expires ${expiryTime}`;
+}
+
+function formatPassword({ passwordHint }) {
+    return passwordHint ? `Needs a password. Hint: ${passwordHint}` : 'Needs a password';
 }
 
 function Detail({ icon, text }) {
@@ -27,15 +34,18 @@ function Detail({ icon, text }) {
     );
 }
 
-/** When a letter was sent, how often it was opened and when its link expires. */
-export default function DeliveryDetails({ letter }) {
+/** When a letter was sent, what is known of its opens, and the conditions of its link. */
+export default function DeliveryDetails({ letter, linkStatus }) {
     const { colors } = useTheme();
+    const openCountText = linkStatus.isScheduled ? null : formatOpenCount(letter.openCount, linkStatus);
 
     return (
         <View style={[styles.details, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-            <Detail icon="send-outline" text={`Sent ${formatDisplayTime(letter.sentAt)}`} />
-            <Detail icon="email-open-outline" text={formatOpenCount(letter.openCount)} />
-            {!letter.revoked && <Detail icon="timer-sand" text={formatExpiry(letter)} />}
+            <Detail icon="send-outline" text={`Sent ${formatDisplayTime(letter.sentAt ?? letter.updatedAt)}`} />
+            {linkStatus.isScheduled && <Detail icon="calendar-clock" text={`Opens ${formatDisplayTime(letter.opensAt)}`} />}
+            {openCountText !== null && <Detail icon="email-open-outline" text={openCountText} />}
+            {letter.hasPassword && !letter.revoked && <Detail icon="key-outline" text={formatPassword(letter)} />}
+            {!letter.revoked && <Detail icon="timer-sand" text={formatExpiry(letter, linkStatus)} />}
         </View>
     );
 }

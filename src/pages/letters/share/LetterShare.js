@@ -1,55 +1,44 @@
-import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import ScrollScreen from '~/components/layout/ScrollScreen';
-import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
-import { subscribeToForeground } from '~/global/subscribeToForeground';
-import { refreshSentLetter, revokeLetter } from '~/store/actions/letterDelivery';
-import { selectIsRevokeQueued, selectLetterById } from '~/store/reducers/letters';
+import { selectLetterById } from '~/store/reducers/letters';
 
-import { getLinkState } from '../letterLabels';
+import MissingLetter from '../MissingLetter';
+import RevokeDialog from '../RevokeDialog';
+import { useLinkRefresh } from '../useLinkRefresh';
+import { useLinkStatus } from '../useLinkStatus';
 import ActiveLink from './ActiveLink';
 import DeliveryDetails from './DeliveryDetails';
 import InactiveLink from './InactiveLink';
 import QueuedRevoke from './QueuedRevoke';
 
-const CLOSED_LINK_BODY = 'Nobody can open it any more. Your own copy stays in Sent.';
+const CLOSED_LINK_BODY = 'Nobody can open its link any more. Your own copy stays in Sent.';
 const MESSAGES_BY_LINK_STATE = {
     revoked: { title: 'Letter revoked', body: CLOSED_LINK_BODY },
     expired: { title: 'The link has expired', body: CLOSED_LINK_BODY },
     notConfigured: { title: 'Delivery is not set up', body: 'This copy of Deckle can’t show or revoke the letter’s link.' },
 };
+const REVOKE_MESSAGE = 'Its link and QR code will stop working for everyone, for good. Your own copy stays in Sent.';
+const KEPT_COPY_WARNING = 'If someone has already kept a copy, that copy stays with them.';
 
-/** The link, open count, expiry and revoke of the sent letter `route.params.letterId`. */
-export default function LetterShare({ route }) {
-    const { letterId } = route.params;
-    const dispatch = useDispatch();
+function LetterLink({ letter }) {
     const { readerUrl } = useServices().sharedLetters;
-    const letter = useSelector(state => selectLetterById(state, letterId));
-    const isRevokeQueued = useSelector(state => selectIsRevokeQueued(state, letterId));
+    const linkStatus = useLinkStatus(letter);
     const [isRevokeDialogOpen, setIsRevokeDialogOpen] = useState(false);
     // The dialog stays open during the first attempt, so the pending state shows only once that has failed.
-    const linkState = readerUrl ? getLinkState(letter, isRevokeQueued && !isRevokeDialogOpen) : 'notConfigured';
-
-    useEffect(() => {
-        const refreshLetter = () => dispatch(refreshSentLetter(letterId));
-        refreshLetter();
-        return subscribeToForeground(refreshLetter);
-    }, [dispatch, letterId]);
-
-    async function confirmRevoke() {
-        await dispatch(revokeLetter(letterId));
-        setIsRevokeDialogOpen(false);
-    }
+    const isFirstAttempt = isRevokeDialogOpen && linkStatus.deliveryState === 'revoking';
+    const deliveryState = isFirstAttempt ? 'active' : linkStatus.deliveryState;
+    const linkState = readerUrl ? deliveryState : 'notConfigured';
 
     return (
         <ScrollScreen>
             {linkState === 'active' && <ActiveLink letter={letter} />}
-            {linkState === 'revokeQueued' && <QueuedRevoke letter={letter} />}
+            {linkState === 'revoking' && <QueuedRevoke letter={letter} />}
             {linkState in MESSAGES_BY_LINK_STATE && <InactiveLink letter={letter} {...MESSAGES_BY_LINK_STATE[linkState]} />}
-            <DeliveryDetails letter={letter} />
+            <DeliveryDetails letter={letter} linkStatus={linkStatus} />
             {linkState === 'active' && (
                 <AppButton
                     mode="text"
@@ -60,14 +49,20 @@ export default function LetterShare({ route }) {
                 />
             )}
             {isRevokeDialogOpen && (
-                <ConfirmDialog
-                    title="Revoke this letter?"
-                    message="Its link and QR code will stop working for everyone, for good. Your own copy stays in Sent."
-                    confirmLabel="Revoke letter"
-                    onConfirm={confirmRevoke}
+                <RevokeDialog
+                    reference={letter}
+                    message={letter.canKeep ? `${REVOKE_MESSAGE}\n\n${KEPT_COPY_WARNING}` : REVOKE_MESSAGE}
                     onDismiss={() => setIsRevokeDialogOpen(false)}
                 />
             )}
         </ScrollScreen>
     );
+}
+
+/** The link, open count, expiry and revoke of the sent letter `route.params.letterId`. */
+export default function LetterShare({ route }) {
+    const letter = useSelector(state => selectLetterById(state, route.params.letterId));
+    useLinkRefresh();
+
+    return letter ? <LetterLink letter={letter} /> : <MissingLetter />;
 }

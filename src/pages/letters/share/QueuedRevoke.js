@@ -3,12 +3,15 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import { logError } from '~/global/logger';
 import { showErrorToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
-import { revokeLetter } from '~/store/actions/letterDelivery';
+import { revokeLink } from '~/store/actions/letterDelivery';
+import { refreshSentLetters } from '~/store/actions/letterListing';
 import { selectUser } from '~/store/reducers/account';
 
 import { returnToTab } from '../collection/letterTabs';
+import { getFailureCause } from '../deliveryMessages';
 import { getSenderName } from '../letterLabels';
 import InactiveLink from './InactiveLink';
 
@@ -23,8 +26,12 @@ export default function QueuedRevoke({ letter }) {
         : `Sign in as ${getSenderName(letter)} to finish revoking it.`;
 
     const [retryRevoke, isRetrying] = useAsyncAction('retryRevoke', async () => {
-        if (!(await dispatch(revokeLetter(letter.id)))) {
-            showErrorToast('That didn’t get through. Deckle will keep trying.');
+        try {
+            await dispatch(revokeLink(letter));
+            dispatch(refreshSentLetters());
+        } catch (error) {
+            logError('retryRevoke', error);
+            showErrorToast(`${getFailureCause(error)} Deckle will keep trying.`);
         }
     });
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
+import { DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { readAllRecords } from '~/storage/records';
-import { EMPTY_REQUEST_QUEUE, REQUEST_QUEUE_RECORD } from '~/storage/requestQueueRecord';
 
 import { createSentLetter } from '../../../../test/letters/letterFactories';
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
@@ -52,8 +52,8 @@ test('signing out locks PRO', async () => {
 test('signing out with a queued delete warns that its link may keep working', async () => {
     const services = createTestServices({ isSignedIn: true });
     services.connectivity.setOnline(false);
-    const requests = [{ type: 'delete', remoteId: 'remote', ownerId: TEST_ACCOUNT.uid, letterId: 'letter' }];
-    const records = [{ recordType: REQUEST_QUEUE_RECORD, record: { ...EMPTY_REQUEST_QUEUE, requests } }];
+    const request = { id: 'remote', type: 'delete', ownerId: TEST_ACCOUNT.uid };
+    const records = [{ recordType: DELIVERY_REQUEST_RECORD, record: request }];
     const { user } = await openSettings({ services, records });
 
     await pressControl(user, 'Sign out');

@@ -1,0 +1,40 @@
+import { useDispatch, useStore } from 'react-redux';
+
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
+import { logError } from '~/global/logger';
+import { showErrorToast } from '~/global/toast';
+import { revokeLink } from '~/store/actions/letterDelivery';
+import { refreshSentLetters } from '~/store/actions/letterListing';
+import { selectDeliveryRequest } from '~/store/reducers/letters';
+
+import { getFailureCause } from './deliveryMessages';
+
+/** Asks before the link of `reference`, a `{ remoteId, ownerId }`, is revoked. Its screen shows a revoke that must wait. */
+export default function RevokeDialog({ reference, message, onDismiss }) {
+    const dispatch = useDispatch();
+    const store = useStore();
+
+    async function confirmRevoke() {
+        try {
+            await dispatch(revokeLink(reference));
+            // The listing has the final open count.
+            dispatch(refreshSentLetters());
+        } catch (error) {
+            logError('revokeLink', error);
+            if (!selectDeliveryRequest(store.getState(), reference.remoteId)) {
+                showErrorToast(`${getFailureCause(error)} The letter was not revoked, so please try again.`);
+            }
+        }
+        onDismiss();
+    }
+
+    return (
+        <ConfirmDialog
+            title="Revoke this letter?"
+            message={message}
+            confirmLabel="Revoke letter"
+            onConfirm={confirmRevoke}
+            onDismiss={onDismiss}
+        />
+    );
+}

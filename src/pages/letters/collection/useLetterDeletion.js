@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+
+import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
+import { logError } from '~/global/logger';
+import { showToast } from '~/global/toast';
+import { getDeliveryState } from '~/letters/delivery';
+import { sendDeliveryRequests } from '~/store/actions/deliveryRequests';
+import { deleteLetter, deleteLetterPermanently, restoreLetters } from '~/store/actions/letterDeletion';
+import { selectUser } from '~/store/reducers/account';
+import { selectDeliveryState, selectLetterById } from '~/store/reducers/letters';
+
+import { getSenderName } from '../letterLabels';
+
+/**
+ * Returns `startDelete(letter)`, and the `dialogProps` of a DeleteLetterDialog while one is needed. A letter without a
+ * working link is deleted at once, with Undo on the toast.
+ */
+export function useLetterDeletion() {
+    const dispatch = useDispatch();
+    const store = useStore();
+    const [confirmation, setConfirmation] = useState(null);
+
+    function showUndoToast(message, letterId) {
+        const undoDelete = () => dispatch(restoreLetters([letterId])).catch(error => reportFailure('restoreLetters', error));
+        showToast(message, { label: 'Undo', onPress: undoDelete });
+    }
+
+    async function endLink(letter) {
+        await dispatch(sendDeliveryRequests());
+
+        const state = store.getState();
+        if (selectDeliveryState(state, letter) === 'revoking' && !selectLetterById(state, letter.id)) {
+            const message =
+                selectUser(state)?.uid === letter.ownerId
+                    ? 'Letter deleted. Its link still works until Deckle can connect.'
+                    : `Letter deleted. Its link still works until you sign in as ${getSenderName(letter)}.`;
+            showUndoToast(message, letter.id);
+        }
+    }
+
+    const [runDelete] = useAsyncAction('deleteLetter', async ({ letter, isPermanent = false }) => {
+        try {
+            await dispatch(isPermanent ? deleteLetterPermanently(letter.id) : deleteLetter(letter.id));
+        } catch (error) {
+            if (error.code !== 'disk-full' || isPermanent) {
+                throw error;
+            }
+            setConfirmation({ letter, isPermanent: true });
+            return;
+        }
+        setConfirmation(null);
+        if (isPermanent) {
+            showToast('Letter deleted for good');
+        } else {
+            showUndoToast('Letter deleted', letter.id);
+        }
+        endLink(letter).catch(error => logError('sendDeliveryRequests', error));
+    });
+
+    return {
+        startDelete: letter => (getDeliveryState(letter) === 'active' ? setConfirmation({ letter }) : runDelete({ letter })),
+        dialogProps: confirmation && {
+            ...confirmation,
+            onConfirm: () => runDelete(confirmation),
+            onDismiss: () => setConfirmation(null),
+        },
+    };
+}

@@ -1,0 +1,79 @@
+import { abandonUpload, detachFromAccount, getDocumentReference, isOwnedByOtherAccount } from '~/letters/delivery';
+import { createDeliveryRequest, DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
+import { LETTER_RECORD } from '~/storage/letterRecord';
+import { getRecordKey, listRecordKeys } from '~/storage/records';
+import { letterCollection } from '~/store/reducers/collections';
+import { selectDeliveryRequests } from '~/store/reducers/letters';
+import { collectionCleared, recordsSaved } from '~/store/reducers/records';
+
+import { deleteRecords, updateRecords } from './collections';
+import { queueDeliveryRequest } from './deliveryRequests';
+import { listStoredLetters, runWithLetterLock, saveLetters, saveServerChanges } from './letterChanges';
+
+/** Takes letters out of Recently Deleted. The link of a sent one stays ended. */
+export function restoreLetters(letterIds) {
+    return runWithLetterLock(updateRecords(letterCollection, letterIds, { deletedAt: null }));
+}
+
+/** Removes the records of letters whose server documents need no further request, such as those in Recently Deleted. */
+export function purgeLetters(letterIds) {
+    return runWithLetterLock(deleteRecords(letterIds.map(id => ({ recordType: LETTER_RECORD, id }))));
+}
+
+function markLetterDeleted(letterId) {
+    return runWithLetterLock((dispatch, getState) => {
+        const letter = letterCollection.selectStoredById(getState(), letterId);
+        return dispatch(saveLetters([{ ...abandonUpload(letter), deletedAt: new Date().toISOString() }]));
+    });
+}
+
+function queueServerDelete(letterId) {
+    return (dispatch, getState) => {
+        const reference = getDocumentReference(letterCollection.selectStoredById(getState(), letterId));
+        return reference && dispatch(queueDeliveryRequest(createDeliveryRequest('delete', reference)));
+    };
+}
+
+/** Queues the delete of a letter's server document, then moves the letter to Recently Deleted. */
+export function deleteLetter(letterId) {
+    return async dispatch => {
+        await dispatch(queueServerDelete(letterId));
+        await dispatch(markLetterDeleted(letterId));
+    };
+}
+
+/** Queues the delete of a letter's server document, then removes the letter. Online, it needs no free space. */
+export function deleteLetterPermanently(letterId) {
+    return async dispatch => {
+        await dispatch(queueServerDelete(letterId));
+        await dispatch(purgeLetters([letterId]));
+    };
+}
+
+/**
+ * Removes the letters on this device once the account `userId` is deleted, those in Recently Deleted and the unreadable
+ * ones too. It leaves the letters of other accounts, and needs no free space.
+ */
+export function deleteAllLetters(userId) {
+    return runWithLetterLock(async (dispatch, getState, { keyValueStore }) => {
+        const keptLetters = (await dispatch(listStoredLetters())).filter(letter => isOwnedByOtherAccount(letter, userId));
+        const keptKeys = new Set(keptLetters.map(letter => getRecordKey(LETTER_RECORD, letter.id)));
+        const keys = await listRecordKeys(keyValueStore, LETTER_RECORD);
+
+        await keyValueStore.removeItems(keys.filter(key => !keptKeys.has(key)));
+        dispatch(collectionCleared({ kind: LETTER_RECORD.kind }));
+        dispatch(recordsSaved({ kind: LETTER_RECORD.kind, records: keptLetters }));
+    });
+}
+
+/** Records that the server has deleted the account `ownerId`: its requests are dropped and its sent letters revoked. */
+export function markAccountLettersRevoked(ownerId) {
+    return runWithLetterLock(async (dispatch, getState) => {
+        const requests = selectDeliveryRequests(getState()).filter(request => request.ownerId === ownerId);
+        await dispatch(deleteRecords(requests.map(({ id }) => ({ recordType: DELIVERY_REQUEST_RECORD, id }))));
+
+        const storedLetters = await dispatch(listStoredLetters());
+        const letters = storedLetters.filter(letter => getDocumentReference(letter)?.ownerId === ownerId);
+        await dispatch(saveServerChanges(letters.map(detachFromAccount)));
+    });
+}

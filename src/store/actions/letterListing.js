@@ -1,0 +1,73 @@
+import { shallowEqual } from 'react-redux';
+
+import { logError } from '~/global/logger';
+import { applyListedLink, applyMissingLink } from '~/letters/delivery';
+import { selectUser } from '~/store/reducers/account';
+import { letterCollection } from '~/store/reducers/collections';
+import { listingFailed, listingReceived } from '~/store/reducers/letterListing';
+
+import { assertDeliveryAvailable, sendDeliveryRequests } from './deliveryRequests';
+import { listStoredLetters, runWithLetterLock, saveServerChanges } from './letterChanges';
+import { runExclusively } from './runExclusively';
+
+async function fetchListing(sharedLetters) {
+    const linksById = {};
+    let page = { nextPageToken: null };
+    do {
+        page = await sharedLetters.listSharedLetters({ pageToken: page.nextPageToken });
+        page.letters.forEach(link => (linksById[link.id] = link));
+    } while (page.nextPageToken);
+    return { linksById, serverTime: page.serverTime };
+}
+
+function applyListing(letterIds, { linksById, serverTime }) {
+    return runWithLetterLock((dispatch, getState) => {
+        const letters = letterIds.map(id => letterCollection.selectById(getState(), id)).filter(Boolean);
+        const changedLetters = letters.flatMap(letter => {
+            const link = linksById[letter.remoteId];
+            const listedLetter = link ? applyListedLink(letter, link) : applyMissingLink(letter, serverTime);
+            return shallowEqual(letter, listedLetter) ? [] : listedLetter;
+        });
+        return dispatch(saveServerChanges(changedLetters)).catch(error => logError('applyListing', error));
+    });
+}
+
+function refreshAccountLetters(ownerId) {
+    return async (dispatch, getState, { sharedLetters }) => {
+        await dispatch(assertDeliveryAvailable());
+        await dispatch(sendDeliveryRequests());
+        // A letter that is sent after this point can be missing from the listing although its link works.
+        const letters = (await dispatch(listStoredLetters())).filter(letter => letter.ownerId === ownerId);
+        const listing = await fetchListing(sharedLetters);
+
+        // After a change of account, the pages can be the other account's.
+        if (ownerId === selectUser(getState())?.uid) {
+            await dispatch(
+                applyListing(
+                    letters.map(letter => letter.id),
+                    listing,
+                ),
+            );
+            dispatch(listingReceived({ ownerId, linksById: listing.linksById }));
+        }
+    };
+}
+
+/**
+ * Sends the signed-in account's stored requests, then reads the state and open count of each of its links from the
+ * server. A failure is kept in the store, where Sent shows it, so the thunk does not reject.
+ */
+export function refreshSentLetters() {
+    return runExclusively('letterListing', async (dispatch, getState) => {
+        const user = selectUser(getState());
+        if (!user) {
+            return;
+        }
+        try {
+            await dispatch(refreshAccountLetters(user.uid));
+        } catch (error) {
+            logError('refreshSentLetters', error);
+            dispatch(listingFailed(error.code ?? 'unknown'));
+        }
+    });
+}
