@@ -83,8 +83,8 @@ ol.ol1 {list-style-type: decimal}
         html:
             '<div dir="ltr" style="font-weight: 400; white-space: normal; background-color: rgb(255, 255, 255);">Dear Anna,' +
             '<div><br></div><div>Ask <a href="mailto:tom@example.com">Tom</a> or see ' +
-            '<a href="http://www.example.com/">www.example.com</a>.<br></div><div><ul><li>Tea</li></ul></div></div>',
-        expectedLines: ['Dear Anna,', '', 'Ask Tom (tom@example.com) or see www.example.com.', '• Tea'],
+            '<a href="http://www.example.com/">www.example.com</a>.<br></div><div><ul><li>Tea <img data-emoji="☕" alt="☕"><img alt="Logo"></li></ul></div></div>',
+        expectedLines: ['Dear Anna,', '', 'Ask Tom (tom@example.com) or see www.example.com.', '• Tea ☕'],
     },
     {
         source: 'Google Sheets',
@@ -126,5 +126,7 @@ export const BLANK_LINE_SAMPLES = [
     '<p>One</p><br><p>Two</p>',
     '<p>One<br><br></p><p>Two</p>',
     '<div>One<br></div><div><div><b><br></b></div></div><div>Two</div>',
+    '<p style="margin:0 0 16px">One</p><p style="margin:0 0 16px">Two</p>',
+    '<p style="margin:12pt 0">One</p><p style="margin:12pt 0">&nbsp;</p><p style="margin:12pt 0">Two</p>',
     'One<br>\n<br>\nTwo',
 ];

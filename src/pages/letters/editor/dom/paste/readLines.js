@@ -1,10 +1,14 @@
 import { createListMarkers, LIST_INDENT, readWordListMarker } from './listMarkers';
 import { readFormat } from './readFormat';
 
-// A line is an array of runs, and a run is `{ text, format }`. Nodes are first read as tokens: runs and these two.
+// A line is an array of runs, and a run is `{ text, format }`. Nodes are first read as tokens: runs and these line ends.
 // A line break ends a line even if it is empty. A block's boundary ends only a line that has text.
 const LINE_BREAK = { isLineEnd: true };
 const BLOCK_BOUNDARY = { isLineEnd: true };
+// A boundary with a margin becomes MARGIN_LINE, which is kept only between two lines of text.
+const MARGIN_BOUNDARY = { isLineEnd: true };
+const MARGIN_LINE = [];
+const MIN_BLANK_LINE_MARGINS = { px: 16, pt: 12, em: 1, rem: 1 };
 
 const BLOCK_SELECTOR =
     'address, article, aside, blockquote, caption, dd, div, dt, figcaption, footer, h1, h2, h3, h4, h5, h6, header, li, p, pre, section, summary, td, th';
@@ -45,8 +49,12 @@ function groupLines(tokens) {
         } else if (token === LINE_BREAK) {
             lines.push([]);
         }
+        if (token === MARGIN_BOUNDARY && lines.at(-1) !== MARGIN_LINE) {
+            lines.push(MARGIN_LINE);
+        }
     }
-    return lines;
+    const hasText = index => !isBlankLine(lines[index] ?? []);
+    return lines.filter((candidate, index) => candidate !== MARGIN_LINE || (hasText(index - 1) && hasText(index + 1)));
 }
 
 function readText(text, format) {
@@ -105,14 +113,29 @@ function readRow(row, format) {
     return convertLinesToTokens([joinLines(cellLines, CELL_SEPARATOR)]);
 }
 
+function getBoundary(margin) {
+    const [, size, unit] = /^([\d.]+)(\w+)$/.exec(margin) ?? [];
+    return Number(size) >= MIN_BLANK_LINE_MARGINS[unit] ? MARGIN_BOUNDARY : BLOCK_BOUNDARY;
+}
+
 function readBlock(block, format) {
     const tokens = readChildren(block, format);
     const isEmptyParagraph = block.matches('p') && tokens.length === 0;
-    return [BLOCK_BOUNDARY, ...tokens, isEmptyParagraph ? LINE_BREAK : BLOCK_BOUNDARY];
+    return [
+        getBoundary(block.style.marginTop),
+        ...tokens,
+        isEmptyParagraph ? LINE_BREAK : getBoundary(block.style.marginBottom),
+    ];
+}
+
+// Gmail and chat apps draw an emoji as an image whose alternative text is the emoji.
+function readImage({ alt }) {
+    return /^[\p{Extended_Pictographic}\p{Regional_Indicator}]\P{L}*$/u.test(alt) ? [{ text: alt }] : [];
 }
 
 const READERS_BY_SELECTOR = [
     ['br', () => [LINE_BREAK]],
+    ['img', readImage],
     ['a[href]', readLink],
     ['ol, ul', readList],
     ['tr', readRow],
