@@ -25,8 +25,10 @@ const FALLBACK_RUN_PATTERN = new RegExp(`(${FALLBACK_WORD}(?:[ \\u200c\\u200d]?$
 
 /** Returns the CSS that declares the file at `url` as a face of the letter font, for LETTER_FONT_RANGES only. */
 export function formatFontFaceRule({ url, isBold, isItalic }) {
+    // Without font-display, WebKit hides the text while the font loads, and would print it hidden.
     return `@font-face {
         font-family: 'EB Garamond';
+        font-display: swap;
         font-style: ${isItalic ? 'italic' : 'normal'};
         font-weight: ${isBold ? 700 : 400};
         src: url('${url}');

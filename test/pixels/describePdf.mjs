@@ -11,10 +11,15 @@ async function describePage(page) {
     return { widthPt, heightPt, images };
 }
 
+async function readPageText(page) {
+    const { items } = await page.getTextContent();
+    return items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
+}
+
 const data = new Uint8Array(await buffer(process.stdin));
 const pdf = await getDocument({ data, stopAtErrors: true, verbosity: VerbosityLevel.ERRORS }).promise;
-const pages = await Promise.all(
-    Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1).then(describePage)),
-);
-console.log(JSON.stringify({ pages }));
+const pdfPages = await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
+const pages = await Promise.all(pdfPages.map(describePage));
+const pageTexts = await Promise.all(pdfPages.map(readPageText));
+console.log(JSON.stringify({ pages, pageTexts }));
 await pdf.destroy();

@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import ScreenHeader from '~/components/layout/ScreenHeader';
 import LetterPages from '~/components/letters/LetterPages';
+import PrintButton from '~/components/letters/PrintButton';
+import PrintSheet from '~/components/letters/PrintSheet';
 import { showToast } from '~/global/toast';
 import { getDeliveryState } from '~/letters/delivery';
 import { ROUTES } from '~/navigation/routes';
@@ -20,6 +24,7 @@ export default function SentLetter({ navigation, route }) {
     const dispatch = useDispatch();
     const { colors } = useTheme();
     const letter = useSelector(state => selectLetterById(state, letterId));
+    const [isPrintSheetOpen, setIsPrintSheetOpen] = useState(false);
 
     const [editCopy] = useAsyncAction('copyLetter', async () => {
         // The screen stays mounted while it closes, so a second tap could make a second copy.
@@ -35,6 +40,9 @@ export default function SentLetter({ navigation, route }) {
     }
     return (
         <View style={[styles.screen, { backgroundColor: colors.canvas }]}>
+            <ScreenHeader title="Sent letter">
+                <PrintButton onPress={() => setIsPrintSheetOpen(true)} />
+            </ScreenHeader>
             <LetterPages letter={letter} />
             <ActionBar
                 secondaryAction={{ icon: 'pencil-outline', label: 'Edit a copy', onPress: editCopy }}
@@ -44,6 +52,7 @@ export default function SentLetter({ navigation, route }) {
                     onPress: () => navigation.navigate(ROUTES.letterShare, { letterId }),
                 }}
             />
+            {isPrintSheetOpen && <PrintSheet letter={letter} onDismiss={() => setIsPrintSheetOpen(false)} />}
         </View>
     );
 }
