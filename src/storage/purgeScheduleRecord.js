@@ -31,7 +31,7 @@ export function getFirstPurgeTimeMs(records) {
 
 /** Returns the days, from 1 to RETENTION_DAYS, until a deleted record is purged under the optional `schedule`. */
 export function getRemainingDayCount(record, schedule) {
-    const purgeTimeMs = Math.max(getPurgeTimeMs(record), schedule ? Date.parse(schedule.dueAt) : 0);
+    const purgeTimeMs = Math.max(getPurgeTimeMs(record), schedule?.isPostponed ? Date.parse(schedule.dueAt) : 0);
     return Math.min(Math.max(Math.ceil((purgeTimeMs - Date.now()) / MS_PER_DAY), 1), RETENTION_DAYS);
 }
 

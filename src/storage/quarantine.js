@@ -25,8 +25,7 @@ export async function readOrQuarantineRecord(keyValueStore, recordType, id) {
     }
 }
 
-/** Resolves with the kind of each quarantined record. */
-export async function listQuarantinedKinds(keyValueStore) {
-    const keys = await keyValueStore.listKeys();
-    return keys.filter(key => key.startsWith(KEY_PREFIX)).map(key => key.split(':')[1]);
+/** Resolves with the number of quarantined records. */
+export async function countQuarantinedRecords(keyValueStore) {
+    return (await keyValueStore.listKeys()).filter(key => key.startsWith(KEY_PREFIX)).length;
 }

@@ -1,17 +1,26 @@
 import * as v from 'valibot';
 
-// Date accepts 31 February and rolls it over, so the text is compared with what Date prints for it.
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?Z$/;
+const FILE_NAME_PATTERN = /^[^/.][^/]*$/;
+
+// Date accepts 31 February and rolls it over, so its day is compared with the text's.
 function isTimestamp(value) {
-    return typeof value === 'string' && value.endsWith('Z') && new Date(value).toJSON()?.slice(0, 19) === value.slice(0, 19);
+    return (
+        typeof value === 'string' &&
+        TIMESTAMP_PATTERN.test(value) &&
+        new Date(value).getUTCDate() === Number(value.slice(8, 10))
+    );
 }
+
+// These run for every record of a collection, so each is one v.custom step and not a v.pipe of several.
 
 /** An ISO 8601 time in UTC. */
 export const TIMESTAMP_SCHEMA = v.custom(isTimestamp);
 /** A calendar day as YYYY-MM-DD. */
 export const DATE_SCHEMA = v.custom(value => typeof value === 'string' && isTimestamp(`${value}T00:00:00Z`));
 /** The name of a file in the media store or the cache store. */
-export const FILE_NAME_SCHEMA = v.pipe(v.string(), v.regex(/^[^/.][^/]*$/));
-export const DIMENSION_SCHEMA = v.pipe(v.number(), v.gtValue(0));
+export const FILE_NAME_SCHEMA = v.custom(value => typeof value === 'string' && FILE_NAME_PATTERN.test(value));
+export const DIMENSION_SCHEMA = v.custom(value => typeof value === 'number' && value > 0);
 
 export const PHOTO_SCHEMA = v.object({
     fileName: FILE_NAME_SCHEMA,

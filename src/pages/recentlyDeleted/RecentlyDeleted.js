@@ -87,7 +87,7 @@ function DeletedItemList({ items }) {
                 )}
                 ListHeaderComponent={
                     <Text variant="bodyMedium" style={[styles.introduction, { color: colors.onSurfaceVariant }]}>
-                        {`Items stay here for ${RETENTION_DAYS} days, then they’re deleted for good.`}
+                        {`Items are deleted for good after ${RETENTION_DAYS} days.`}
                     </Text>
                 }
                 contentContainerStyle={styles.list}

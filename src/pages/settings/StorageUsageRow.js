@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
-import { useQuarantinedKinds } from '~/components/hooks/useQuarantinedKinds';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
+import { countQuarantinedRecords } from '~/storage/quarantine';
 
 import SettingsRow from './SettingsRow';
 
@@ -32,16 +32,19 @@ async function measureRecordBytes(keyValueStore) {
 }
 
 async function describeStorageUsage({ mediaStore, cacheStore, keyValueStore }) {
+    const quarantinedCount = await countQuarantinedRecords(keyValueStore);
     return [
         `Creations: ${formatSize(await measureFileBytes(mediaStore))}`,
         `Letters and other data: ${formatSize(await measureRecordBytes(keyValueStore))}`,
         `Temporary files: ${formatSize(await measureFileBytes(cacheStore))}`,
-    ].join('\n');
+        quarantinedCount > 0 && `Unreadable items kept: ${quarantinedCount}`,
+    ]
+        .filter(Boolean)
+        .join('\n');
 }
 
 export default function StorageUsageRow() {
     const services = useServices();
-    const quarantinedCount = useQuarantinedKinds().length;
     const [description, setDescription] = useState('Measuring…');
 
     useFocusEffect(
@@ -53,6 +56,5 @@ export default function StorageUsageRow() {
         }, [services]),
     );
 
-    const quarantineLine = quarantinedCount > 0 ? `\nUnreadable items kept: ${quarantinedCount}` : '';
-    return <SettingsRow icon="chart-donut" title="Storage used" description={description + quarantineLine} />;
+    return <SettingsRow icon="chart-donut" title="Storage used" description={description} />;
 }

@@ -67,3 +67,17 @@ test('a record that could not be read back is refused', async () => {
 
     await expect(writeRecords(createMemoryKeyValueStore(), [write])).rejects.toThrow('fails its schema at lines');
 });
+
+test('a field that the schema does not name is kept', async () => {
+    const keyValueStore = createMemoryKeyValueStore();
+
+    await writeRecords(keyValueStore, [{ recordType: NOTE_RECORD, record: { ...VALID_NOTE, color: 'red' } }]);
+
+    expect(await readRecord(keyValueStore, NOTE_RECORD, 'valid')).toMatchObject({ color: 'red' });
+});
+
+test('a listed key without a value is not counted as unreadable', async () => {
+    const keyValueStore = { ...createMemoryKeyValueStore(), listKeys: async () => ['note:removed'] };
+
+    expect(await readAllRecords(keyValueStore, NOTE_RECORD)).toMatchObject({ records: [], unreadableCount: 0 });
+});

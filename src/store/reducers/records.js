@@ -6,6 +6,9 @@ const PENDING_COLLECTION = { loadStatus: 'pending', recordsById: new Map(), chan
 const MAX_CHANGE_COUNT = 100;
 
 function mergeChanges(recordsById, changesById) {
+    if (changesById.size === 0) {
+        return recordsById;
+    }
     const mergedRecordsById = new Map(recordsById);
     changesById.forEach((record, id) => (record ? mergedRecordsById.set(id, record) : mergedRecordsById.delete(id)));
     return mergedRecordsById;
