@@ -9,10 +9,15 @@ const DEFAULT_SEND_OPTIONS = {
     passwordHint: '',
 };
 
+// Names and hints are shown on one line.
+function normalizeValue(value) {
+    return typeof value === 'string' ? value.trim().replace(/\s+/g, ' ') : value;
+}
+
 /** Returns the send options that are defined in `source`, which is a letter or a form's values. */
 export function pickSendOptions(source) {
     const names = Object.keys(DEFAULT_SEND_OPTIONS).filter(name => source[name] !== undefined);
-    return Object.fromEntries(names.map(name => [name, source[name]]));
+    return Object.fromEntries(names.map(name => [name, normalizeValue(source[name])]));
 }
 
 /** Returns every send option of `letter`. `lastFrom` is the From of a letter that has none yet. */

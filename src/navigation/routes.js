@@ -11,6 +11,7 @@ export const ROUTES = {
     sentLetter: 'SentLetter',
     letterShare: 'LetterShare',
     unmatchedLinks: 'UnmatchedLinks',
+    letterPreview: 'LetterPreview',
     letterReader: 'LetterReader',
     openLetter: 'OpenLetter',
     letterScanner: 'LetterScanner',

@@ -213,3 +213,18 @@ test('a letter in several scripts looks the same in the editor and in a second b
     expect(JSON.stringify(requests)).toContain(':commit');
     expect(JSON.stringify(requests)).not.toMatch(new RegExp(`Many scripts|wisteria|${link.split('#k=')[1]}`));
 });
+
+test('a second refused Keep private scrolls the title error back into view', async () => {
+    const waitForErrorInView = () =>
+        page.waitForFunction(() => document.querySelector('.title-error')?.getBoundingClientRect().top > 0);
+    await startLetter('');
+    await pasteData({ 'text/plain': 'A line\n'.repeat(60) });
+    await pressControl(page, 'Send');
+    await waitForErrorInView();
+    await body.locator('p').last().scrollIntoViewIfNeeded();
+    expect((await page.locator('.title-error').boundingBox()).y).toBeLessThan(0);
+
+    await pressControl(page, 'Keep private');
+
+    await waitForErrorInView();
+});

@@ -10,19 +10,26 @@ function DialogButton({ title, onPress }) {
     );
 }
 
-function DatePickerDialog({ isoDate, onConfirm, onDismiss }) {
-    const [selectedIsoDate, setSelectedIsoDate] = useState(isoDate);
+function PickerDialog({ label, initialValue, onConfirm, onDismiss }) {
+    const [value, setValue] = useState(initialValue);
 
     return (
         <View>
-            <TextInput accessibilityLabel="Selected date" value={selectedIsoDate} onChangeText={setSelectedIsoDate} />
+            <TextInput accessibilityLabel={label} value={value} onChangeText={setValue} />
             <DialogButton title="Cancel" onPress={() => onDismiss()} />
-            <DialogButton title="OK" onPress={() => onConfirm(selectedIsoDate)} />
+            <DialogButton title="OK" onPress={() => onConfirm(value)} />
         </View>
     );
 }
 
-/** Creates a date picker whose dialog is a YYYY-MM-DD field labelled "Selected date", with OK and Cancel. */
+/** Creates a date picker whose dialogs are a field labelled "Selected date" or "Selected time", with OK and Cancel. */
 export function createFakeDatePicker() {
-    return { DatePickerDialog };
+    return {
+        DatePickerDialog: ({ isoDate, ...props }) => (
+            <PickerDialog label="Selected date" initialValue={isoDate} {...props} />
+        ),
+        TimePickerDialog: ({ isoTime, ...props }) => (
+            <PickerDialog label="Selected time" initialValue={isoTime} {...props} />
+        ),
+    };
 }

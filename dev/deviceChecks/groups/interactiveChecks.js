@@ -114,6 +114,13 @@ async function checkDatePicker({ datePicker: { DatePickerDialog } }, showDialog)
     return isoDate && { detail: isoDate };
 }
 
+async function checkTimePicker({ datePicker: { TimePickerDialog } }, showDialog) {
+    const isoTime = await showDialog(onResult => (
+        <TimePickerDialog isoTime="21:45" onConfirm={onResult} onDismiss={() => onResult(null)} />
+    ));
+    return isoTime && { detail: isoTime };
+}
+
 async function checkClipboard({ clipboard }) {
     await clipboard.copyText(CHECK_LINK);
     assertEqual('text', await clipboard.readText(), CHECK_LINK);
@@ -172,6 +179,7 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Print a letter', run: checkPrinting },
     { title: 'Scan a QR code', run: checkScanner },
     { title: 'Pick a date', run: checkDatePicker },
+    { title: 'Pick a time', run: checkTimePicker },
     { title: 'Copy and paste', run: checkClipboard },
     { title: 'Haptics', run: checkHaptics },
     { title: 'Receive a link', run: checkIncomingLink },

@@ -5,10 +5,10 @@ import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
 import { createFakeLinks } from '../../../test/services/createFakeLinks';
 import { createFakeLocalAuthentication } from '../../../test/services/createFakeLocalAuthentication';
 import { createFakePhotoLibrary } from '../../../test/services/createFakePhotoLibrary';
-import BrowserDatePickerDialog from './BrowserDatePickerDialog';
 import { browserFileSystem, downloadFile } from './browserFiles';
 import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserCrypto } from './createBrowserCrypto';
+import { createBrowserDatePicker } from './createBrowserDatePicker';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserMediaStore } from './createBrowserMediaStore';
 import { createBrowserPhotoDecoder } from './createBrowserPhotoDecoder';
@@ -85,6 +85,6 @@ export async function createBrowserDeviceServices() {
         links: createFakeLinks(),
         localAuthentication: createFakeLocalAuthentication(),
         appSwitcher: createFakeAppSwitcher(),
-        datePicker: { DatePickerDialog: BrowserDatePickerDialog },
+        datePicker: createBrowserDatePicker(),
     };
 }

@@ -1,33 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { chooseFiles, pressControl, signUpAccount } from '../previewActions.mjs';
-
-const SAMPLE_LETTER = JSON.parse(await readFile(new URL('../../samples/letter.json', import.meta.url)));
-const OTHER_DRAFTS = [
-    [
-        'Notes from the night train',
-        'We crossed the border somewhere after two, and I thought of your garden.',
-        'airmail',
-        'sky',
-    ],
-    ['For your thirtieth', 'I have started this three times, so here is the short version.', 'lace', 'blush'],
-    ['The garden in October', 'The last of the tomatoes came in today, green and stubborn.', 'kraft', 'sage'],
-].map(([title, text, envelopeId, paletteId]) => ({
-    title,
-    pages: [{ type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text }] }] }],
-    envelopeId,
-    paletteId,
-}));
-
-function createDraftEntry(content, index) {
-    const id = randomUUID();
-    const createdAt = `2026-04-${20 - 3 * index}T12:00:00.000Z`;
-    const paragraphs = content.pages.flatMap(page => page.content);
-    const plainText = paragraphs.map(paragraph => paragraph.content?.map(node => node.text ?? '\n').join('')).join('\n');
-    const fields = { id, plainText, status: 'draft', revoked: false, createdAt, updatedAt: createdAt, schemaVersion: 1 };
-    return [`letter:${id}`, JSON.stringify({ ...content, ...fields })];
-}
+import { chooseFiles, pressControl } from '../previewActions.mjs';
+import { OTHER_DRAFTS, SAMPLE_LETTER, startWithDrafts } from '../sampleDrafts.mjs';
 
 async function captureEmptyStates({ page, captureScreen }) {
     await pressControl(page, 'Letters', 'radio');
@@ -43,11 +18,7 @@ async function captureEmptyStates({ page, captureScreen }) {
 }
 
 async function captureCollection({ page, captureScreen }) {
-    const entries = [SAMPLE_LETTER, ...OTHER_DRAFTS].map(createDraftEntry);
-    await page.evaluate(storedEntries => window.services.keyValueStore.setItems(storedEntries), entries);
-    await page.reload();
-    await page.getByRole('button', { name: 'New letter' }).waitFor();
-    await signUpAccount(page);
+    await startWithDrafts(page);
     await captureScreen('drafts');
 
     await page.getByLabel('Search letters').fill('garden');
@@ -58,7 +29,6 @@ async function captureCollection({ page, captureScreen }) {
 
     await pressControl(page, `Delete ${OTHER_DRAFTS[0].title}`);
     await captureScreen('delete');
-    await pressControl(page, 'Cancel');
 }
 
 async function captureEditor({ page, captureScreen }) {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createEnvelopeDrawing, ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
 
+import AddressLabel from './AddressLabel';
 import { getPaperShadow } from './shadows';
 import VectorDrawing from './VectorDrawing';
 
@@ -15,14 +16,15 @@ function getCachedDrawing(themeKey, themeIds) {
     return drawingsByThemeKey.get(themeKey);
 }
 
-/** A decorative sealed envelope. `themeIds` is `{ envelopeId, paletteId }`, so a letter can be passed. */
-export default function Envelope({ themeIds, width, style }) {
+/** A sealed envelope. A letter can be passed as `themeIds` and as the optional `names`, which is `{ to, from }`. */
+export default function Envelope({ themeIds, names, width, style }) {
     const themeKey = `${themeIds.envelopeId}:${themeIds.paletteId}`;
 
     return (
         <View style={[{ width, height: width / ENVELOPE_ASPECT_RATIO, boxShadow: getPaperShadow(width) }, style]}>
             {/* The key remounts the native nodes, which cache clip paths and brushes by id. */}
             <VectorDrawing key={themeKey} drawing={getCachedDrawing(themeKey, themeIds)} />
+            {names && <AddressLabel letter={{ ...names, paletteId: themeIds.paletteId }} width={width} />}
         </View>
     );
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,40 +7,52 @@ import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
 import Overlay from './Overlay';
 
-/** A panel over the bottom of the screen. Render it while it is open. */
-export default function BottomSheet({ title, onDismiss, children }) {
+/** A panel over the bottom of the screen, above the keyboard. Render it while it is open. `footer` does not scroll. */
+export default function BottomSheet({ title, footer, onDismiss, children }) {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
 
     return (
         <Overlay>
-            <Modal
-                visible
-                onDismiss={onDismiss}
-                style={styles.modal}
-                contentContainerStyle={[
-                    styles.sheet,
-                    { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
-                ]}
-            >
-                <View style={styles.header}>
-                    <Text
-                        variant="titleLarge"
-                        maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
-                        role="heading"
-                        style={styles.title}
+            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+                <View style={styles.container}>
+                    <Modal
+                        visible
+                        onDismiss={onDismiss}
+                        style={styles.modal}
+                        contentContainerStyle={[
+                            styles.sheet,
+                            {
+                                backgroundColor: colors.surface,
+                                borderColor: colors.outlineVariant,
+                                paddingBottom: insets.bottom,
+                            },
+                        ]}
                     >
-                        {title}
-                    </Text>
-                    <AppIconButton icon="close" label="Close" onPress={onDismiss} />
+                        <View style={styles.header}>
+                            <Text
+                                variant="titleLarge"
+                                maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+                                role="heading"
+                                style={styles.title}
+                            >
+                                {title}
+                            </Text>
+                            <AppIconButton icon="close" label="Close" onPress={onDismiss} />
+                        </View>
+                        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                            {children}
+                        </ScrollView>
+                        {footer && <View style={styles.content}>{footer}</View>}
+                    </Modal>
                 </View>
-                <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-            </Modal>
+            </KeyboardAvoidingView>
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
+    container: { flex: 1 },
     modal: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
     // On iOS, Paper wraps the sheet in a view of the sheet's own height, so a smaller percentage would cut its content.
     sheet: { maxHeight: '100%', borderTopWidth: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },

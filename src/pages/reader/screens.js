@@ -8,4 +8,5 @@ export const READER_SCREENS = [
         getComponent: () => require('./LetterScanner').default,
         options: { title: 'Scan a letter' },
     },
+    { name: ROUTES.letterPreview, getComponent: () => require('./LetterPreview').default, options: { title: 'Preview' } },
 ];

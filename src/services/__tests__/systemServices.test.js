@@ -14,12 +14,11 @@ import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
 import { createClipboard } from '../createClipboard';
 import { createConnectivity } from '../createConnectivity';
 import { createCrypto } from '../createCrypto';
+import { createDatePicker } from '../createDatePicker';
 import { createDocumentPicker } from '../createDocumentPicker';
 import { createHaptics } from '../createHaptics';
 import { createLinks } from '../createLinks';
 import { createSharing } from '../createSharing';
-import AndroidDatePickerDialog from '../datePicker/AndroidDatePickerDialog';
-import IosDatePickerDialog from '../datePicker/IosDatePickerDialog';
 import { addFile, CachesDirectoryPath, disk, resetDisk } from './mocks/fileSystemMock';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystemMock'));
@@ -198,14 +197,22 @@ describe('date picker', () => {
         );
     }
 
+    function createPlatformPicker(platform) {
+        const replacedProperty = jest.replaceProperty(Platform, 'OS', platform);
+        const datePicker = createDatePicker();
+        replacedProperty.restore();
+        return datePicker;
+    }
+
     // The dialog's fade would otherwise update state after its test.
     beforeAll(() => jest.useFakeTimers());
     afterAll(() => jest.useRealTimers());
 
     test("Android's dialog stays open across renders and confirms through the newest callback", () => {
         const onConfirm = jest.fn();
-        render(<AndroidDatePickerDialog isoDate="2027-03-01" onConfirm={jest.fn()} />);
-        screen.rerender(<AndroidDatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />);
+        const { DatePickerDialog } = createPlatformPicker('android');
+        render(<DatePickerDialog isoDate="2027-03-01" onConfirm={jest.fn()} />);
+        screen.rerender(<DatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />);
 
         const [[{ value, onValueChange }], ...laterCalls] = DateTimePickerAndroid.open.mock.calls;
         onValueChange({}, value);
@@ -216,12 +223,25 @@ describe('date picker', () => {
 
     test("iOS's dialog confirms the local day that the wheels show", async () => {
         const onConfirm = jest.fn();
-        render(<IosDatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />, { wrapper: DialogProviders });
+        const { DatePickerDialog } = createPlatformPicker('ios');
+        render(<DatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />, { wrapper: DialogProviders });
 
         fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(2027, 11, 31, 23, 59));
         fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
 
         expect(onConfirm.mock.calls).toEqual([['2027-12-31']]);
+    });
+
+    test("Android's time dialog starts at the given local time and confirms the chosen one", () => {
+        const onConfirm = jest.fn();
+        const { TimePickerDialog } = createPlatformPicker('android');
+        render(<TimePickerDialog isoTime="09:05" onConfirm={onConfirm} />);
+
+        const [{ mode, value, onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
+        onValueChange({}, new Date(2027, 2, 1, 21, 45));
+
+        expect([mode, value.getHours(), value.getMinutes()]).toEqual(['time', 9, 5]);
+        expect(onConfirm).toHaveBeenCalledWith('21:45');
     });
 });
 

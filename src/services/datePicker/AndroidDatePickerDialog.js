@@ -1,26 +1,25 @@
 import { useEffect, useEffectEvent } from 'react';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { parseISO } from 'date-fns/parseISO';
 
-import { formatIsoDate } from '~/global/dates';
-
-/** Shows Android's date dialog while it is mounted. */
-export default function AndroidDatePickerDialog({ isoDate, onConfirm, onDismiss }) {
-    const confirmDate = useEffectEvent(date => onConfirm(formatIsoDate(date)));
+/** Shows Android's dialog for `mode`, 'date' or 'time', while it is mounted. */
+export default function AndroidDatePickerDialog({ mode, initialDate, onConfirm, onDismiss }) {
+    const confirmDate = useEffectEvent(date => onConfirm(date));
     const dismissDialog = useEffectEvent(() => onDismiss());
+    const initialTimeMs = initialDate.getTime();
 
     // The library's component reopens the dialog, and resets the selection, whenever a callback prop changes.
     useEffect(() => {
         DateTimePickerAndroid.open({
-            value: parseISO(isoDate),
+            mode,
+            value: new Date(initialTimeMs),
             onValueChange: (event, date) => confirmDate(date),
             onDismiss: () => dismissDialog(),
             onError: () => dismissDialog(),
         });
         return () => {
-            DateTimePickerAndroid.dismiss('date');
+            DateTimePickerAndroid.dismiss(mode);
         };
-    }, [isoDate]);
+    }, [mode, initialTimeMs]);
 
     return null;
 }

@@ -21,7 +21,7 @@ function applyEdits(letter, edits) {
 
 /**
  * Stores the editor's `values` without validating them. The status changes only with `shouldKeepPrivate`. A new letter
- * without text is not stored, and a sent letter is never changed.
+ * starts with the optional `values.initialNames`, and is not stored without text. A sent letter is never changed.
  */
 export function saveLetter({ letterId, values, shouldKeepPrivate = false }) {
     return runWithLetterLock(async (dispatch, getState) => {
@@ -30,7 +30,9 @@ export function saveLetter({ letterId, values, shouldKeepPrivate = false }) {
             return;
         }
         const content = parseLetterContent({ ...values, title: values.title.trim() });
-        const editedLetter = storedLetter ? applyEdits(storedLetter, content) : createDraft(letterId, content);
+        const editedLetter = storedLetter
+            ? applyEdits(storedLetter, content)
+            : createDraft(letterId, { ...content, ...pickSendOptions(values.initialNames ?? {}) });
         const letter = shouldKeepPrivate ? { ...abandonUpload(editedLetter), status: 'private' } : editedLetter;
 
         const isNewAndEmpty = !storedLetter && letter.title === '' && letter.plainText.trim() === '';

@@ -172,7 +172,17 @@ describe('the editor', () => {
 
         await pressControl(user, 'Undo');
 
-        await waitFor(() => expect(readStoredLetters(services)[0].pages).toEqual(pages));
+        await waitFor(() => expect(readStoredLetters(services)).toMatchObject([{ pages }]));
+    });
+
+    test('a page that is removed just before going back is in Recently Deleted', async () => {
+        const { user } = await openLetter(createTestLetter({ pages: [createPage('One'), createPage('Two')] }));
+        await pressControl(user, 'Remove page');
+        await pressControl(user, 'Back');
+
+        await pressControl(user, 'Recently Deleted');
+
+        expect(await screen.findByRole('button', { name: 'Spring, page 1' })).toHaveTextContent(/One/);
     });
 
     test('refuses a 21st page', async () => {
@@ -253,6 +263,29 @@ describe('sending', () => {
 
         expect(await screen.findByText('No connection, letter kept private')).toBeOnTheScreen();
         expect(readStoredLetters(services)).toMatchObject([{ status: 'private' }]);
+    });
+
+    test('closing the sheet during the upload says that the send was cancelled', async () => {
+        const { user, services } = await openLetter();
+        services.sharedLetters.createSharedLetter = () => new Promise(() => {});
+        await pressControl(user, 'Send');
+        await pressControl(user, 'Seal and send');
+        await screen.findByText('Sending…');
+
+        await pressControl(user, 'Close');
+
+        expect(await screen.findByText('Sending cancelled, letter kept as draft')).toBeOnTheScreen();
+    });
+
+    test('past the quota, says when the next letter can be sent', async () => {
+        const { user, services } = await openLetter();
+        const resetsAt = new Date(2100, 2, 1, 1, 0).toISOString();
+        services.server.usage.set(TEST_ACCOUNT.uid, { letterCount: 200, byteCount: 0, resetsAt });
+
+        await pressControl(user, 'Send');
+        await pressControl(user, 'Seal and send');
+
+        expect(await screen.findByText(/You can send again on 1 Mar 2100 at 01:00/)).toBeOnTheScreen();
     });
 
     test('says that delivery is not set up when the build has no settings', async () => {

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
+import { RETENTION_DAYS } from '~/storage/purgeScheduleRecord';
 import { selectUser } from '~/store/reducers/account';
 
 import { getDisplayTitle, getSenderName } from '../letterLabels';
@@ -19,7 +20,7 @@ export default function DeleteLetterDialog({ letter, isPermanent, onConfirm, onD
             message={
                 isPermanent
                     ? `Your phone is out of storage, so “${title}” can’t be moved to Recently Deleted.`
-                    : `“${title}” will be kept in Recently Deleted for 30 days. ${linkWarning}`
+                    : `“${title}” will be kept in Recently Deleted for ${RETENTION_DAYS} days. ${linkWarning}`
             }
             confirmLabel={isPermanent ? 'Delete for good' : 'Delete'}
             onConfirm={onConfirm}

@@ -26,6 +26,12 @@ function formatDetails(letter, { linkStatus, shouldShowStatus }) {
         .join(' · ');
 }
 
+// From is the user's own name, so it shows only when it is what a search has found.
+function formatNames({ to, from }, query) {
+    const isFromMatched = Boolean(query && from && findSnippet(from, query));
+    return [to && `To ${to}`, isFromMatched && `From ${from}`].filter(Boolean).join(' · ');
+}
+
 function MarkedSnippet({ snippet: { prefix, match, suffix }, style }) {
     const { colors } = useTheme();
 
@@ -50,13 +56,14 @@ export default function LetterRow({ letter, query, onOpen, onDelete }) {
     const details = formatDetails(letter, { linkStatus, shouldShowStatus: Boolean(query) });
     const titleSnippet = query ? findSnippet(letter.title, query) : null;
     const bodySnippet = query ? findSnippet(letter.plainText, query) : null;
+    const names = formatNames(letter, query);
     const mutedStyle = { color: colors.onSurfaceVariant };
 
     return (
         <View style={styles.row}>
             <Touchable
                 aria-label={title}
-                accessibilityHint={`${details}. ${firstLine}`}
+                accessibilityHint={[names, details, firstLine].filter(Boolean).join('. ')}
                 onPress={onOpen}
                 style={styles.summary}
             >
@@ -65,6 +72,11 @@ export default function LetterRow({ letter, query, onOpen, onDelete }) {
                     <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
                         {titleSnippet ? <MarkedSnippet snippet={titleSnippet} style={styles.title} /> : title}
                     </Text>
+                    {names !== '' && (
+                        <Text variant="labelLarge" numberOfLines={1}>
+                            {names}
+                        </Text>
+                    )}
                     <Text variant="bodyMedium" numberOfLines={bodySnippet ? 2 : 1} style={mutedStyle}>
                         {bodySnippet ? <MarkedSnippet snippet={bodySnippet} style={styles.bodyMatch} /> : firstLine}
                     </Text>

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import StatusMessage from '~/components/status/StatusMessage';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
@@ -19,7 +19,7 @@ const FLOATING_BUTTON_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
 /** The letters whose status is the route's name, or that tab's empty state. */
 export default function LetterTab({ navigation, route: { name: status } }) {
     const { height, fontScale } = useWindowDimensions();
-    const letters = useSelector(state => selectLettersByStatus(state, status));
+    const letters = useFocusedSelector(state => selectLettersByStatus(state, status));
     const { emptyTitle, emptyBody, illustration } = LETTER_TABS[status];
 
     function openNewLetter() {

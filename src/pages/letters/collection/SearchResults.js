@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '~/components/hooks/useAnnouncement';
+import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import { useLetterSearch } from '~/components/hooks/useLetterSearch';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
@@ -14,14 +14,14 @@ import LetterList from './LetterList';
 function formatSummary(matchCount) {
     return matchCount > 0
         ? `${formatCount(matchCount, 'letter')} found`
-        : 'No letters found. Try another word from a title or a page.';
+        : 'No letters found. Try a name, or another word from a title or a page.';
 }
 
 /** The letters of all three tabs that match `query`. The summary is at the top, where the keyboard does not cover it. */
 export default function SearchResults({ query }) {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
-    const letters = useSelector(selectLetters);
+    const letters = useFocusedSelector(selectLetters);
     const matches = useLetterSearch(letters)?.(query);
     const summary = matches ? formatSummary(matches.length) : 'Searching…';
 

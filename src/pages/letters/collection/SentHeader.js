@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
+import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import Notice from '~/components/status/Notice';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
@@ -17,7 +18,7 @@ export default function SentHeader({ hasLetters }) {
     const navigation = useNavigation();
     const errorCode = useSelector(selectListingErrorCode);
     const unreadableCount = useSelector(deliveryRequestCollection.selectUnreadableCount);
-    const linkCount = useSelector(selectUnmatchedLinks).length;
+    const linkCount = useFocusedSelector(selectUnmatchedLinks).length;
     useLinkRefresh();
 
     return (

@@ -53,7 +53,7 @@ export function useLetterDeletion() {
         if (isPermanent) {
             showToast('Letter deleted for good');
         } else {
-            showUndoToast('Letter deleted', letter.id);
+            showUndoToast('Moved to Recently Deleted', letter.id);
         }
         endLink(letter).catch(error => logError('sendDeliveryRequests', error));
     });

@@ -41,6 +41,7 @@ export default function EditorPaper({ letterForm, pages, isCovered }) {
                 themeIds={letterForm.themeIds}
                 page={pages.currentPage}
                 titleError={letterForm.titleError}
+                submitCount={letterForm.submitCount}
                 colors={{ canvas, surface, onSurface, outlineVariant, primary, onPrimary, error, onError }}
                 // Android's web view applies the system font scale itself.
                 textScale={Platform.OS === 'ios' ? fontScale : 1}

@@ -17,17 +17,18 @@ import { selectLetterById } from '~/store/reducers/letters';
 
 import ActionBar from '../ActionBar';
 import { returnToTab } from '../collection/letterTabs';
+import SendOptionsSheet from '../send/SendOptionsSheet';
+import SendSheet from '../send/SendSheet';
+import { useSendFlow } from '../send/useSendFlow';
 import EditorBanners from './EditorBanners';
 import EditorPaper from './EditorPaper';
-import SendSheet from './SendSheet';
 import ThemeSheet from './ThemeSheet';
 import { useLetterForm } from './useLetterForm';
 import { usePages } from './usePages';
-import { useSendFlow } from './useSendFlow';
 
 const TITLES_BY_STATUS = { draft: 'Draft', private: 'Private', sent: 'Sent' };
 
-/** Edits the letter `route.params.letterId`, or a new one without it. */
+/** Edits the letter `route.params.letterId`, or a new one, which starts with the optional `names`, `{ to, from }`. */
 export default function LetterEditor({ navigation, route }) {
     const dispatch = useDispatch();
     const { crypto } = useServices();
@@ -37,7 +38,7 @@ export default function LetterEditor({ navigation, route }) {
     const [letterId] = useState(() => route.params?.letterId ?? crypto.createUuid());
     const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
     const status = useSelector(state => selectLetterById(state, letterId)?.status);
-    const letterForm = useLetterForm(letterId);
+    const letterForm = useLetterForm(letterId, route.params?.names);
     const pages = usePages(letterId, letterForm);
     const { autosave, themeIds } = letterForm;
 
@@ -75,7 +76,7 @@ export default function LetterEditor({ navigation, route }) {
             <EditorPaper
                 letterForm={letterForm}
                 pages={pages}
-                isCovered={isThemeSheetOpen || sendFlow.isSheetOpen || autosave.isExitBlocked}
+                isCovered={isThemeSheetOpen || sendFlow.openSheet !== null || autosave.isExitBlocked}
             />
             {!isKeyboardVisible && (
                 <ActionBar
@@ -90,13 +91,12 @@ export default function LetterEditor({ navigation, route }) {
                     onDismiss={() => setIsThemeSheetOpen(false)}
                 />
             )}
-            {sendFlow.isSheetOpen && (
-                <SendSheet
-                    letterId={letterId}
-                    lockedTheme={sendFlow.lockedTheme}
-                    isSending={sendFlow.isSending}
-                    onSend={sendFlow.confirmSend}
-                    onCancel={sendFlow.cancelSend}
+            {sendFlow.openSheet === 'send' && <SendSheet themeIds={themeIds} sendFlow={sendFlow} />}
+            {sendFlow.openSheet === 'options' && (
+                <SendOptionsSheet
+                    control={sendFlow.control}
+                    onDone={sendFlow.submitOptions}
+                    onDismiss={sendFlow.closeOptions}
                 />
             )}
             {autosave.isExitBlocked && (

@@ -8,6 +8,7 @@ import { findPagesError, findTitleError, MAX_TITLE_LENGTH } from '~/letters/vali
 import { saveLetter } from '~/store/actions/letters';
 import { selectLetterById } from '~/store/reducers/letters';
 
+import { createResolverResult } from '../createResolverResult';
 import { useAutosave } from './useAutosave';
 
 const EMPTY_LETTER = { title: '', pages: [createEmptyPage()], ...DEFAULT_THEME_IDS };
@@ -20,18 +21,17 @@ function createFormValues(letter) {
 }
 
 function validateFormValues(values) {
-    const messages = { title: findTitleError(values.title), pages: findPagesError(values) };
-    const errors = Object.entries(messages)
-        .filter(([, message]) => message !== null)
-        .map(([fieldName, message]) => [fieldName, { type: 'validate', message }]);
-    return { values, errors: Object.fromEntries(errors) };
+    return createResolverResult(values, { title: findTitleError(values.title), pages: findPagesError(values) });
 }
 
 /** The autosaved form of the letter `letterId`, which need not exist yet. Typing does not render the screen again. */
-export function useLetterForm(letterId) {
+export function useLetterForm(letterId, initialNames) {
     const dispatch = useDispatch();
     const store = useStore();
-    const [defaultValues] = useState(() => createFormValues(selectLetterById(store.getState(), letterId)));
+    const [defaultValues] = useState(() => ({
+        ...createFormValues(selectLetterById(store.getState(), letterId)),
+        initialNames,
+    }));
     const { control, formState, getValues, handleSubmit, setValue } = useForm({
         defaultValues,
         resolver: validateFormValues,
@@ -53,6 +53,7 @@ export function useLetterForm(letterId) {
     return {
         themeIds: { envelopeId, paletteId, stationeryId },
         titleError,
+        submitCount: formState.submitCount,
         autosave,
         getValues,
         handleSubmit,

@@ -43,7 +43,9 @@ export default function ActiveLink({ letter }) {
         shareKey: letter.shareKey,
     });
 
-    const [shareLink] = useAsyncAction('shareLink', () => services.sharing.shareText(link));
+    const [shareLink] = useAsyncAction('shareLink', () =>
+        services.sharing.shareText(letter.from ? `A letter from ${letter.from}\n${link}` : link),
+    );
     const [saveQr, isSavingQr] = useAsyncAction('saveQrCard', () => saveQrCard(services, letter, link));
     const [copyLink] = useAsyncAction('copyLink', async () => {
         await services.clipboard.copyText(link);
@@ -52,7 +54,7 @@ export default function ActiveLink({ letter }) {
 
     return (
         <>
-            <QrCard themeIds={letter} link={link} width={Math.max(height * CARD_WIDTH_PER_SCREEN_HEIGHT, MIN_CARD_WIDTH)} />
+            <QrCard letter={letter} link={link} width={Math.max(height * CARD_WIDTH_PER_SCREEN_HEIGHT, MIN_CARD_WIDTH)} />
             <View style={styles.actions}>
                 <AppButton icon="share-variant-outline" label="Share link" onPress={shareLink} />
                 <View style={styles.buttonRow}>
@@ -68,7 +70,11 @@ export default function ActiveLink({ letter }) {
                 </View>
             </View>
             <View style={styles.linkBlock}>
-                <Text variant="titleSmall">Anyone with this link can read the letter</Text>
+                <Text variant="titleSmall">
+                    {letter.hasPassword
+                        ? 'Anyone with this link and the password can read the letter'
+                        : 'Anyone with this link can read the letter'}
+                </Text>
                 <Text selectable variant="bodySmall" style={[styles.link, { color: colors.onSurfaceVariant }]}>
                     {link}
                 </Text>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import AddressLabel from '~/components/letters/AddressLabel';
 import Paper from '~/components/letters/Paper';
 import { getPaperShadow } from '~/components/letters/shadows';
 import VectorDrawing from '~/components/letters/VectorDrawing';
@@ -16,7 +17,8 @@ import { getQrCardLayout, QR_CARD_HEADING, QR_COLORS } from './qrCardLayout';
 const MODULE_AREA_FRACTION = 0.86;
 
 /** The QR code of `link` on a card that stands in the letter's open envelope. */
-export default function QrCard({ themeIds: { envelopeId, paletteId }, link, width }) {
+export default function QrCard({ letter, link, width }) {
+    const { envelopeId, paletteId } = letter;
     const layers = useMemo(() => createEnvelopeLayers({ envelopeId, paletteId }), [envelopeId, paletteId]);
     const { height, flap, envelope, card, heading, headingFontSize, code } = getQrCardLayout(width);
     const { accent } = resolveLetterTheme({ paletteId }).palette.colors;
@@ -46,6 +48,7 @@ export default function QrCard({ themeIds: { envelopeId, paletteId }, link, widt
             </View>
             <View style={getRectStyle(envelope)}>
                 <VectorDrawing drawing={layers.plainPocket} />
+                <AddressLabel letter={letter} width={width} />
             </View>
         </View>
     );

@@ -3,7 +3,7 @@ import { ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
 const ENVELOPE_TOP = 0.72;
 const ENVELOPE_HEIGHT = 1 / ENVELOPE_ASPECT_RATIO;
 
-/** The card says nothing of the letter, because the picture outlives a revoke. */
+/** The card has the names but nothing of the letter's text, because the picture outlives a revoke. */
 export const QR_CARD_HEADING = 'A letter for you';
 
 /** Scanners need dark modules on a light ground, whatever the palette. */

@@ -11,6 +11,7 @@ import { createRectPath } from '~/graphics/paths';
 import { drawQrCode } from '~/graphics/qrCode';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { drawText } from '~/graphics/typography/text';
+import { createAddressLabel } from '~/letters/artwork/addressLabel';
 import { createEnvelopeLayers } from '~/letters/artwork/envelope';
 import { createPaperDrawing } from '~/letters/artwork/paper';
 import { resolveLetterTheme } from '~/letters/themes';
@@ -39,10 +40,24 @@ function drawCard(canvas, { card, heading, headingFontSize, code }, { link, pale
     drawQrCode(canvas, link, code, { color: QR_COLORS.modules });
 }
 
-function drawQrCard(canvas, themeIds, link) {
-    const { palette } = resolveLetterTheme(themeIds);
+function drawAddressLabel(canvas, letter, envelopeRect) {
+    const label = createAddressLabel(letter, envelopeRect.width);
+    if (!label) {
+        return;
+    }
+    drawVectorDrawing(canvas, label.drawing, envelopeRect);
+    for (const { text, x, y, width, height, fontSize, color } of label.lines) {
+        // The font's line box is taller than the line, and drawText shrinks text that exceeds its rectangle.
+        const rect = { x: envelopeRect.x + x, y: envelopeRect.y + y - height / 2, width, height: 2 * height };
+        const style = { fontFamily: FONT_FAMILIES.handwriting, fontSize, color };
+        drawText(canvas, text, rect, { ...style, align: 'center', verticalAlign: 'center', maxLineCount: 1 });
+    }
+}
+
+function drawQrCard(canvas, letter, link) {
+    const { palette } = resolveLetterTheme(letter);
     const { paper, envelope, ink } = palette.colors;
-    const layers = createEnvelopeLayers(themeIds);
+    const layers = createEnvelopeLayers(letter);
     const layout = getQrCardLayout(ENVELOPE_WIDTH_PX);
 
     canvas.drawRect(createRect(IMAGE_SIZE), createPaint({ color: mixColors(paper, envelope, BACKGROUND_TINT_FRACTION) }));
@@ -59,14 +74,15 @@ function drawQrCard(canvas, themeIds, link) {
     drawVectorDrawing(canvas, layers.interior, layout.envelope);
     drawCard(canvas, layout, { link, palette });
     drawVectorDrawing(canvas, layers.plainPocket, layout.envelope);
+    drawAddressLabel(canvas, letter, layout.envelope);
 }
 
-/** Returns a PNG of the QR code of `link` on a card in the envelope of `themeIds`. */
-export async function renderQrCard(themeIds, link) {
+/** Returns a PNG of the QR code of `link` on a card in the envelope of `letter`. */
+export async function renderQrCard(letter, link) {
     await ensureFontsLoaded();
     return runInResourceScope(() =>
         encodeImage(
-            renderImage(IMAGE_SIZE, canvas => drawQrCard(canvas, themeIds, link)),
+            renderImage(IMAGE_SIZE, canvas => drawQrCard(canvas, letter, link)),
             'png',
         ),
     );

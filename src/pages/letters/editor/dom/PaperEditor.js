@@ -28,6 +28,7 @@ export default function PaperEditor({
     themeIds: { paletteId, stationeryId },
     page,
     titleError,
+    submitCount,
     colors,
     textScale,
     isActive,
@@ -73,6 +74,7 @@ export default function PaperEditor({
                             <TitleInput
                                 initialTitle={loadedPage.title}
                                 errorMessage={titleError}
+                                submitCount={submitCount}
                                 onChange={onTitleChange}
                                 onSizeLimit={onSizeLimit}
                                 onSubmit={() => focusEditor(editor, 'start')}

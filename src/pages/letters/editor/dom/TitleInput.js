@@ -4,15 +4,16 @@ import { useEffect, useId, useRef, useState } from 'react';
 const MAX_INPUT_LENGTH = 2000;
 
 /** The title on the first page. It wraps like the reader's heading, and Return moves on to the text. */
-export default function TitleInput({ initialTitle, errorMessage, onChange, onSizeLimit, onSubmit }) {
+export default function TitleInput({ initialTitle, errorMessage, submitCount, onChange, onSizeLimit, onSubmit }) {
     const [title, setTitle] = useState(initialTitle);
     const errorId = useId();
     const errorRef = useRef(null);
     const hasError = Boolean(errorMessage);
 
+    // Each refused Send or Keep private brings the error back into view.
     useEffect(() => {
         errorRef.current?.scrollIntoView({ block: 'end' });
-    }, [hasError]);
+    }, [hasError, submitCount]);
 
     function handleChange({ target, nativeEvent }) {
         // An Android keyboard's keydown does not say which key it was, so Return is detected from the input.

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { emitAppState } from '../../../../test/emitAppState';
+import { createSentLetter, createServerDocument } from '../../../../test/letters/letterFactories';
+import { openTab, renderLetters, revokeShownLetter } from '../../../../test/letters/letterScreens';
+import { pressControl } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+
+test('Sent refreshes on return to the foreground', async () => {
+    const letter = createSentLetter();
+    const { services } = await renderLetters({ letters: [letter] });
+    await screen.findByText(/Not opened yet$/);
+    await services.sharedLetters.recordLetterOpen(letter.remoteId);
+
+    emitAppState('active');
+
+    expect(await screen.findByText(/· Opened$/)).toBeOnTheScreen();
+});
+
+test('Sent names the cause of a failed refresh, and does not claim that a letter is unopened', async () => {
+    const services = createTestServices({ isSignedIn: true });
+    services.server.setFailureCode('server-error');
+
+    await renderLetters({ services, letters: [createSentLetter()] });
+
+    expect(await screen.findByText('Deckle’s server isn’t answering. This list may be out of date.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Not opened/)).not.toBeOnTheScreen();
+});
+
+test('Share offers Revoke for a link whose expiry has passed by the phone’s clock alone', async () => {
+    const services = createTestServices({ isSignedIn: true });
+    services.connectivity.setOnline(false);
+    const { user } = await renderLetters({
+        services,
+        letters: [createSentLetter({ expiresAt: '2026-03-15T12:00:00.000Z' })],
+    });
+
+    await pressControl(user, 'Spring');
+    await pressControl(user, 'Share');
+
+    expect(await screen.findByText(/^Was due to expire /)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Revoke' })).toBeOnTheScreen();
+});
+
+test('a link that was made on another phone is listed and can be revoked', async () => {
+    const { user, services } = await renderLetters();
+    services.server.letters.set('remote', createServerDocument(createSentLetter({ openCount: 2 })));
+    await openTab(user, 'Sent');
+    await pressControl(user, '1 link from another phone');
+    await screen.findByText('Opened twice');
+
+    await revokeShownLetter(user);
+
+    expect(await screen.findByText('No other links')).toBeOnTheScreen();
+    expect(services.server.letters.get('remote').revoked).toBe(true);
+});
+
+test('Undo brings a deleted sent letter back as revoked', async () => {
+    const { user, services } = await renderLetters({ letters: [createSentLetter()] });
+    await pressControl(user, 'Delete Spring');
+    await pressControl(user, 'Delete');
+
+    await pressControl(user, 'Undo');
+
+    expect(await screen.findByText(/2026 · Revoked$/)).toBeOnTheScreen();
+    expect(services.server.letters.size).toBe(0);
+});
+
+test('on a full disk, Delete ends the link and offers to delete the letter for good', async () => {
+    const { user, services } = await renderLetters({ letters: [createSentLetter()] });
+    services.keyValueStore.setDiskFull(true);
+    await pressControl(user, 'Delete Spring');
+    await pressControl(user, 'Delete');
+
+    await pressControl(user, 'Delete for good');
+
+    expect(await screen.findByText('No sent letters yet')).toBeOnTheScreen();
+    expect(services.server.letters.size).toBe(0);
+});

@@ -1,0 +1,138 @@
+import { StyleSheet, View } from 'react-native';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { useController } from 'react-hook-form';
+import { Divider } from 'react-native-paper';
+
+import AppButton from '~/components/controls/AppButton';
+import DateField from '~/components/forms/DateField';
+import FormTextField from '~/components/forms/FormTextField';
+import PasswordField from '~/components/forms/PasswordField';
+import TimeField from '~/components/forms/TimeField';
+import BottomSheet from '~/components/overlays/BottomSheet';
+import { formatDisplayDate } from '~/global/dates';
+import { SPACING } from '~/global/theme';
+
+import OptionSwitch from './OptionSwitch';
+
+const DEFAULT_OPENING_HOUR = 9;
+const MIN_FIELD_WIDTH = 120;
+
+function OpeningTimeFields({ opensAt, errorMessage, onChange }) {
+    const isoDate = formatDisplayDate(opensAt, 'yyyy-MM-dd');
+    const isoTime = formatDisplayDate(opensAt, 'HH:mm');
+    const changeOpeningTime = (date, time) => onChange(parseISO(`${date}T${time}`).toISOString());
+
+    return (
+        <View style={styles.fieldRow}>
+            <DateField
+                label="Date"
+                isoDate={isoDate}
+                errorMessage={errorMessage}
+                onChange={date => changeOpeningTime(date, isoTime)}
+                style={styles.dateField}
+            />
+            <TimeField
+                label="Time"
+                isoTime={isoTime}
+                onChange={time => changeOpeningTime(isoDate, time)}
+                style={styles.field}
+            />
+        </View>
+    );
+}
+
+function OpeningOption({ control }) {
+    const { field, fieldState } = useController({ control, name: 'opensAt' });
+    const getDefaultTime = () => setHours(startOfTomorrow(), DEFAULT_OPENING_HOUR).toISOString();
+
+    return (
+        <>
+            <OptionSwitch
+                icon="calendar-clock-outline"
+                label="Open on a date"
+                description="Until then they see a sealed envelope and a countdown."
+                isOn={field.value !== null}
+                onChange={isOn => field.onChange(isOn ? getDefaultTime() : null)}
+            />
+            {field.value !== null && (
+                <OpeningTimeFields
+                    opensAt={field.value}
+                    errorMessage={fieldState.error?.message}
+                    onChange={field.onChange}
+                />
+            )}
+        </>
+    );
+}
+
+function PasswordOption({ control }) {
+    const { field } = useController({ control, name: 'hasPassword' });
+
+    return (
+        <>
+            <OptionSwitch
+                icon="key-outline"
+                label="Ask for a password"
+                description="Tell them yourself, as Deckle doesn’t save it. Your own copy needs none."
+                isOn={field.value}
+                onChange={field.onChange}
+            />
+            {field.value && (
+                <>
+                    <PasswordField control={control} autoComplete="off" />
+                    <FormTextField
+                        control={control}
+                        name="passwordHint"
+                        label="Hint (optional)"
+                        placeholder="Where we first met"
+                    />
+                </>
+            )}
+        </>
+    );
+}
+
+function KeepOption({ control }) {
+    const { field } = useController({ control, name: 'canKeep' });
+
+    return (
+        <OptionSwitch
+            icon="bookmark-outline"
+            label="Let them keep a copy"
+            description="A kept copy stays with them, even if you revoke the link."
+            isOn={field.value}
+            onChange={field.onChange}
+        />
+    );
+}
+
+/** The optional choices of a send: names, an opening date, a password, and whether the recipient can keep a copy. */
+export default function SendOptionsSheet({ control, onDone, onDismiss }) {
+    const nameProps = { control, autoCapitalize: 'words', autoCorrect: false, placeholder: 'Optional', style: styles.field };
+
+    return (
+        <BottomSheet
+            title="Names, date and password"
+            footer={<AppButton label="Done" onPress={onDone} />}
+            onDismiss={onDismiss}
+        >
+            <View style={styles.fieldRow}>
+                <FormTextField name="to" label="To" {...nameProps} />
+                <FormTextField name="from" label="From" {...nameProps} />
+            </View>
+            <OpeningOption control={control} />
+            <Divider />
+            <PasswordOption control={control} />
+            <Divider />
+            <KeepOption control={control} />
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.xs },
+    field: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
+    dateField: { flexGrow: 2 },
+});
