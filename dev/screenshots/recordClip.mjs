@@ -2,8 +2,8 @@ import { BufferTarget, EncodedPacket, EncodedVideoPacketSource, Mp4OutputFormat,
 
 const CLIP_FORMAT = { codec: 'avc1.42001f', width: 720, height: 900, framerate: 10, bitrate: 4_000_000 };
 
-// Runs in the page. The camera zooms into the photo, with one sync frame a second.
-async function encodeFrames({ photoBase64, seconds, format }) {
+// Runs in the page. The camera zooms into the photo.
+async function encodeFrames({ photoBase64, seconds, syncIntervalSeconds, format }) {
     const { width, height, framerate } = format;
     const photo = await createImageBitmap(await (await fetch(`data:;base64,${photoBase64}`)).blob());
     const context = new OffscreenCanvas(width, height).getContext('2d');
@@ -16,7 +16,7 @@ async function encodeFrames({ photoBase64, seconds, format }) {
         context.setTransform(scale, 0, 0, scale, width / 2, height / 2);
         context.drawImage(photo, -photo.width / 2, -photo.height / 2);
         const frame = new VideoFrame(context.canvas, { timestamp: (frameIndex * 1e6) / framerate });
-        encoder.encode(frame, { keyFrame: frameIndex % framerate === 0 });
+        encoder.encode(frame, { keyFrame: frameIndex % (syncIntervalSeconds * framerate) === 0 });
         frame.close();
     }
     await encoder.flush();
@@ -29,10 +29,11 @@ async function encodeFrames({ photoBase64, seconds, format }) {
 }
 
 /** Returns an MP4 file of `seconds` that is made from an encoded `photo`. WebCodecs needs a `page` on a secure origin. */
-export async function recordClip(page, photo, seconds) {
+export async function recordClip(page, photo, seconds, { syncIntervalSeconds = 1 } = {}) {
     const frames = await page.evaluate(encodeFrames, {
         photoBase64: photo.toString('base64'),
         seconds,
+        syncIntervalSeconds,
         format: CLIP_FORMAT,
     });
     const decoderConfig = { codec: CLIP_FORMAT.codec, codedWidth: CLIP_FORMAT.width, codedHeight: CLIP_FORMAT.height };

@@ -21,7 +21,12 @@ export async function captureFlow({ page, photos, captureScreen }) {
     await page.getByText('That video is too short').waitFor();
     await captureScreen('refused');
 
+    await chooseVideo(page, await recordClip(page, photos[0], 5, { syncIntervalSeconds: 3 }));
+    await page.getByText('can only start at a mark').waitFor();
+    await captureScreen('sparse-starts');
+
     await chooseVideo(page, await recordClip(page, photos[0], 8));
+    await page.getByText('can only start at a mark').waitFor({ state: 'hidden' });
     await startDrag(page, page.getByTestId('filmstrip'), [
         { x: 0.25, y: 0.5 },
         { x: 0.46, y: 0.5 },

@@ -13,6 +13,7 @@ import { createTrimGesture } from './createTrimGesture';
 
 const STRIP_HEIGHT = 56;
 const HANDLE_WIDTH = ICON_SIZES.sm;
+const START_MARK_SIZE = 12;
 const SELECTION_BORDER_WIDTH = 3;
 // The gesture covers the bar's padding too, which enlarges the target of a handle at either end.
 const STRIP_INSET = SPACING.lg + HANDLE_WIDTH;
@@ -34,7 +35,7 @@ function StartMarks({ startTimes, pointsPerSecond }) {
         <View style={styles.startMarks}>
             {startTimes.map(time => (
                 <View key={time} style={[styles.startMark, { left: time * pointsPerSecond }]}>
-                    <Icon source="menu-up" size={ICON_SIZES.md} color={colors.onSurfaceVariant} />
+                    <Icon source="triangle" size={START_MARK_SIZE} color={colors.primary} />
                 </View>
             ))}
         </View>
@@ -99,8 +100,8 @@ const styles = StyleSheet.create({
     selection: { flexDirection: 'row', overflow: 'hidden', borderRadius: RADII.sm },
     selectionBorder: { flex: 1, borderTopWidth: SELECTION_BORDER_WIDTH, borderBottomWidth: SELECTION_BORDER_WIDTH },
     handle: { width: HANDLE_WIDTH, justifyContent: 'center' },
-    startMarks: { height: SPACING.sm, pointerEvents: 'none' },
-    startMark: { position: 'absolute', top: -SPACING.xs, marginLeft: -ICON_SIZES.md / 2 },
+    startMarks: { height: START_MARK_SIZE, marginTop: SPACING.xs, pointerEvents: 'none' },
+    startMark: { position: 'absolute', marginLeft: -START_MARK_SIZE / 2 },
     stillMark: {
         position: 'absolute',
         top: -SPACING.md,
