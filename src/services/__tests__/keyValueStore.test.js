@@ -3,6 +3,7 @@ import letterRecords from '../../../test/fixtures/version1/letterRecords.json';
 import { createSimulatedPhone } from '../../../test/phone/createSimulatedPhone';
 import { FAULT_CASES, injectFaultAtEachStep } from '../../../test/phone/injectFaults';
 import storageBridge from '../../../test/phone/storageBridge';
+import { disk } from './mocks/fileSystemMock';
 
 const OLD_ITEMS = { long: 'a'.repeat(2000), shrinking: 'b'.repeat(2000), growing: 'c', short: 'd' };
 const NEW_ITEMS = { long: 'A'.repeat(2000), shrinking: 'B', growing: 'C'.repeat(2000), short: 'D', added: 'E' };
@@ -120,6 +121,15 @@ describe.each(['ios', 'android'])('on %s', platform => {
     });
 });
 
+test('on iOS, no save of an inline value is confirmed while the manifest has no space', async () => {
+    const phone = await createSimulatedPhone('ios');
+    await writeUnpaddedItems(Object.fromEntries(Array.from({ length: 20 }, (_, index) => [index, 'a'.repeat(1000)])));
+    disk.freeBytes = 5000;
+
+    await expect(writeItems(phone.services, { 0: 'first' })).rejects.toMatchObject({ code: 'disk-full' });
+    await expect(writeItems(phone.services, { 0: 'second' })).rejects.toMatchObject({ code: 'disk-full' });
+});
+
 describe('a journal that version 1 left on iOS', () => {
     let phone;
 
@@ -133,6 +143,16 @@ describe('a journal that version 1 left on iOS', () => {
             'letter:sent': JSON.stringify(letterRecords['letter:sent']),
             'letter:draft': JSON.stringify(letterRecords['letter:draft']),
         });
+    });
+
+    test('gives its own space to the only copy of a value on a full disk', async () => {
+        await writeUnpaddedItems({ long: OLD_ITEMS.long, rollbackJournal: JSON.stringify([['long', OLD_ITEMS.long]]) });
+        phone.storage.entries.delete('long');
+        phone.setDiskFull(true);
+
+        await phone.restartApp();
+
+        expect(await readAllItems(await phone.restartApp())).toMatchObject({ long: OLD_ITEMS.long });
     });
 
     test('does not undo a later save when its rollback met a full disk', async () => {

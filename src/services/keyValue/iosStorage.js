@@ -13,22 +13,19 @@ const MAX_INLINE_LENGTH = 1024;
 const MANIFEST_ERROR_PATTERN = /^Failed to write manifest/;
 const JOURNAL_KEY = 'rollbackJournal';
 
-function writeValueFiles(entries) {
-    return writeEntries(entries.map(([key, value]) => [key, value.padEnd(MAX_INLINE_LENGTH + 1)]));
-}
-
+// An inline value must become inline again: the manifest on disk still holds it, and would hide a file of that key.
 function restoreEntries(entries) {
     const missingKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
-    return [AsyncStorage.multiRemove(missingKeys), writeValueFiles(entries.filter(([, value]) => value))];
+    return Promise.allSettled([AsyncStorage.multiRemove(missingKeys), writeEntries(entries.filter(([, value]) => value))]);
 }
 
 async function setItems(entries) {
     const previousEntries = await readEntries(entries.map(([key]) => key));
     try {
-        await writeValueFiles(entries);
+        await writeEntries(entries.map(([key, value]) => [key, value.padEnd(MAX_INLINE_LENGTH + 1)]));
     } catch (error) {
         // The native cache would go on serving the values that it failed to write.
-        await Promise.allSettled(restoreEntries(previousEntries));
+        await restoreEntries(previousEntries);
         throw error;
     }
 }
@@ -49,14 +46,15 @@ async function removeItems(keys) {
 
 // Version 1 stored the previous entries under JOURNAL_KEY during each write, and a kill could leave them there.
 async function rollBackJournal() {
-    const journal = await AsyncStorage.getItem(JOURNAL_KEY);
-    if (journal !== null) {
-        try {
-            await Promise.all(restoreEntries(JSON.parse(journal)));
-        } finally {
-            // A second attempt would undo the writes that were made in between.
-            await removeItems([JOURNAL_KEY]);
-        }
+    const previousEntries = JSON.parse(await AsyncStorage.getItem(JOURNAL_KEY));
+    if (previousEntries === null) {
+        return;
+    }
+    const results = await restoreEntries(previousEntries);
+    // It goes after a failure too, or the next launch would undo newer writes. That frees the space for a second attempt.
+    await removeItems([JOURNAL_KEY]);
+    if (results.some(result => result.status === 'rejected')) {
+        await restoreEntries(previousEntries);
     }
 }
 
