@@ -30,7 +30,7 @@ async function captureOptions({ page, captureScreen }) {
     await captureScreen('options-invalid');
 
     await page.getByLabel('Password', { exact: true }).fill('sweet peas');
-    await page.getByLabel('Hint (optional)').fill('What grows by your gate');
+    await page.getByLabel('Hint').fill('What grows by your gate');
     await pressControl(page, 'Done');
     await captureScreen('addressed');
     await pressControl(page, 'Preview');

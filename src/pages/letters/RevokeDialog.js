@@ -9,7 +9,10 @@ import { selectDeliveryRequest } from '~/store/reducers/letters';
 
 import { getFailureCause } from './deliveryMessages';
 
-/** Asks before the link of `reference`, a `{ remoteId, ownerId }`, is revoked. Its screen shows a revoke that must wait. */
+// The screen under the dialog already says that a queued revoke waits for these.
+const EXPLAINED_ERROR_CODES = ['offline', 'wrong-account'];
+
+/** Asks before the link of `reference`, a `{ remoteId, ownerId }`, is revoked. */
 export default function RevokeDialog({ reference, message, onDismiss }) {
     const dispatch = useDispatch();
     const store = useStore();
@@ -23,6 +26,8 @@ export default function RevokeDialog({ reference, message, onDismiss }) {
             logError('revokeLink', error);
             if (!selectDeliveryRequest(store.getState(), reference.remoteId)) {
                 showErrorToast(`${getFailureCause(error)} The letter was not revoked, so please try again.`);
+            } else if (!EXPLAINED_ERROR_CODES.includes(error.code)) {
+                showErrorToast(`${getFailureCause(error)} Deckle will keep trying.`);
             }
         }
         onDismiss();

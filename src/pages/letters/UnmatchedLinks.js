@@ -14,6 +14,7 @@ import { selectUser } from '~/store/reducers/account';
 import { selectListingErrorCode, selectUnmatchedLinks } from '~/store/reducers/letterListing';
 import { selectDeliveryRequest } from '~/store/reducers/letters';
 
+import { KEPT_COPY_WARNING } from './deliveryMessages';
 import { formatOpenCount } from './letterLabels';
 import RevokeDialog from './RevokeDialog';
 import { useLinkRefresh } from './useLinkRefresh';
@@ -90,7 +91,7 @@ export default function UnmatchedLinks() {
             {selectedReference && (
                 <RevokeDialog
                     reference={selectedReference}
-                    message="Its link and QR code will stop working for everyone, for good. If someone has already kept a copy, that copy stays with them."
+                    message={`Its link and QR code will stop working for everyone, for good. ${KEPT_COPY_WARNING}`}
                     onDismiss={() => setSelectedReference(null)}
                 />
             )}

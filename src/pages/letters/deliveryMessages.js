@@ -1,5 +1,7 @@
 import { formatDisplayTime } from '~/global/dates';
 
+export const KEPT_COPY_WARNING = 'If someone has already kept a copy, that copy stays with them.';
+
 const SERVER_ERROR_MESSAGE = 'Deckle’s server isn’t answering.';
 
 const CAUSES_BY_CODE = {

@@ -19,7 +19,7 @@ const STATUS_LABELS = { private: 'Private', draft: 'Draft', sent: 'Sent' };
 function formatDetails(letter, { linkStatus, shouldShowStatus }) {
     return [
         shouldShowStatus && STATUS_LABELS[letter.status],
-        formatDisplayDate(letter.updatedAt),
+        !linkStatus.isScheduled && formatDisplayDate(letter.updatedAt),
         ...(letter.status === 'sent' ? listLinkLabels(letter, linkStatus) : []),
     ]
         .filter(Boolean)

@@ -46,8 +46,7 @@ export default function LetterTab({ navigation, route: { name: status } }) {
     }
     return (
         <>
-            {header}
-            <LetterList letters={letters} bottomInset={FLOATING_BUTTON_HEIGHT * fontScale + SPACING.lg} />
+            <LetterList letters={letters} header={header} bottomInset={FLOATING_BUTTON_HEIGHT * fontScale + SPACING.lg} />
             <AppButton icon="feather" label="New letter" onPress={openNewLetter} style={styles.floatingButton} />
         </>
     );

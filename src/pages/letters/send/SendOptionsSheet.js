@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { Divider } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
 import DateField from '~/components/forms/DateField';
 import FormTextField from '~/components/forms/FormTextField';
-import PasswordField from '~/components/forms/PasswordField';
 import TimeField from '~/components/forms/TimeField';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import { formatDisplayDate } from '~/global/dates';
@@ -67,6 +66,26 @@ function OpeningOption({ control }) {
     );
 }
 
+// The password is not masked, because it is not stored and a typing error would make the letter unreadable.
+function PasswordFields({ control }) {
+    const { errors } = useFormState({ control, name: 'password' });
+
+    return (
+        <>
+            <FormTextField
+                control={control}
+                name="password"
+                label="Password"
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                autoFocus={Boolean(errors.password)}
+            />
+            <FormTextField control={control} name="passwordHint" label="Hint" placeholder="Optional" />
+        </>
+    );
+}
+
 function PasswordOption({ control }) {
     const { field } = useController({ control, name: 'hasPassword' });
 
@@ -79,17 +98,7 @@ function PasswordOption({ control }) {
                 isOn={field.value}
                 onChange={field.onChange}
             />
-            {field.value && (
-                <>
-                    <PasswordField control={control} autoComplete="off" />
-                    <FormTextField
-                        control={control}
-                        name="passwordHint"
-                        label="Hint (optional)"
-                        placeholder="Where we first met"
-                    />
-                </>
-            )}
+            {field.value && <PasswordFields control={control} />}
         </>
     );
 }

@@ -74,7 +74,9 @@ export default function SendSheet({ themeIds, sendFlow }) {
                 onPress={sendFlow.openOptions}
             />
             <View style={styles.expiry}>
-                <Text variant="titleSmall">{options.opensAt ? 'Once it opens, the link expires' : 'The link expires'}</Text>
+                <Text variant="titleSmall">
+                    {options.opensAt ? 'The link expires, counted from its opening date' : 'The link expires'}
+                </Text>
                 <SegmentedControl
                     label="The link expires"
                     options={EXPIRY_OPTIONS}

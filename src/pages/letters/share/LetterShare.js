@@ -6,6 +6,7 @@ import ScrollScreen from '~/components/layout/ScrollScreen';
 import { useServices } from '~/global/ServicesContext';
 import { selectLetterById } from '~/store/reducers/letters';
 
+import { KEPT_COPY_WARNING } from '../deliveryMessages';
 import MissingLetter from '../MissingLetter';
 import RevokeDialog from '../RevokeDialog';
 import { useLinkRefresh } from '../useLinkRefresh';
@@ -22,7 +23,6 @@ const MESSAGES_BY_LINK_STATE = {
     notConfigured: { title: 'Delivery is not set up', body: 'This copy of Deckle can’t show or revoke the letter’s link.' },
 };
 const REVOKE_MESSAGE = 'Its link and QR code will stop working for everyone, for good. Your own copy stays in Sent.';
-const KEPT_COPY_WARNING = 'If someone has already kept a copy, that copy stays with them.';
 
 function LetterLink({ letter }) {
     const { readerUrl } = useServices().sharedLetters;
