@@ -76,6 +76,9 @@ async function captureDelivery({ page, captureScreen }) {
     await captureScreen('sent');
     await pressControl(page, SAMPLE_LETTER.title);
     await captureScreen('sent-letter');
+    await pressControl(page, 'Save or print');
+    await captureScreen('print');
+    await pressControl(page, 'Close');
     await pressControl(page, 'Back');
 }
 

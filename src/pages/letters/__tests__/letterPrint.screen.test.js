@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createSentLetter } from '../../../../test/letters/letterFactories';
-import { openTab, renderLetters } from '../../../../test/letters/letterScreens';
+import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
+import { fillField, openTab, renderLetters } from '../../../../test/letters/letterScreens';
 import { pressControl } from '../../../../test/renderApp';
 
 jest.mock('~/pages/letters/editor/dom/PaperEditor', () => require('../../../../test/letters/FakePaperEditor'));
@@ -44,4 +44,25 @@ test('closing the sheet while the PDF is rendered opens no print screen', async 
     await waitFor(() => expect(runWithPdf.mock.results[0].value).rejects.toMatchObject({ code: 'cancelled' }));
     expect(services.printer.printedFiles).toEqual([]);
     expect(screen.queryByText(/Something went wrong/)).toBeNull();
+});
+
+test('the editor prints text that was typed a moment ago', async () => {
+    const { user, services } = await renderLetters();
+    await pressControl(user, 'New letter');
+    await fillField(user, 'Letter text', 'Wisteria');
+
+    await pressControl(user, 'Save or print');
+    await pressControl(user, 'Print');
+    await waitForSheetToClose();
+
+    expect(String(Buffer.from(services.printer.printedFiles[0]))).toContain('Wisteria');
+});
+
+test('a draft on PRO stationery opens Support for a free user', async () => {
+    const { user } = await renderLetters({ letters: [createTestLetter({ stationeryId: 'gilded' })] });
+    await pressControl(user, 'Spring');
+
+    await pressControl(user, 'Save or print');
+
+    expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -7,9 +8,12 @@ import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import KeyboardScreen from '~/components/layout/KeyboardScreen';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import PrintButton from '~/components/letters/PrintButton';
+import PrintSheet from '~/components/letters/PrintSheet';
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast, showToast } from '~/global/toast';
+import { resolveLetterTheme } from '~/letters/themes';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
 import { saveLetter } from '~/store/actions/letters';
@@ -37,6 +41,7 @@ export default function LetterEditor({ navigation, route }) {
     const isKeyboardVisible = useIsKeyboardVisible();
     const [letterId] = useState(() => route.params?.letterId ?? crypto.createUuid());
     const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
+    const [isPrintSheetOpen, setIsPrintSheetOpen] = useState(false);
     const status = useSelector(state => selectLetterById(state, letterId)?.status);
     const letterForm = useLetterForm(letterId, route.params?.names);
     const pages = usePages(letterId, letterForm);
@@ -56,6 +61,12 @@ export default function LetterEditor({ navigation, route }) {
         returnToTab(navigation, 'private');
     }
 
+    // A draft keeps its PRO theme after a sign-out or a refund.
+    function openPrintSheet() {
+        const { palette, stationery } = resolveLetterTheme(themeIds);
+        runIfUnlocked({ isPro: palette.isPro || stationery.isPro }, () => setIsPrintSheetOpen(true));
+    }
+
     const submitForm = onValid => letterForm.handleSubmit(onValid, showFirstError)();
     const [keepPrivate] = useAsyncAction('keepPrivate', () => submitForm(saveAsPrivate));
     const sendFlow = useSendFlow({ letterId, isPrivate: status === 'private', themeIds, submitForm });
@@ -70,13 +81,16 @@ export default function LetterEditor({ navigation, route }) {
     return (
         <KeyboardScreen>
             <ScreenHeader title={TITLES_BY_STATUS[status] ?? 'New letter'}>
-                <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
+                <View style={styles.headerActions}>
+                    <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
+                    <PrintButton onPress={openPrintSheet} />
+                </View>
             </ScreenHeader>
             <EditorBanners autosave={autosave} pages={pages} />
             <EditorPaper
                 letterForm={letterForm}
                 pages={pages}
-                isCovered={isThemeSheetOpen || sendFlow.openSheet !== null || autosave.isExitBlocked}
+                isCovered={isThemeSheetOpen || isPrintSheetOpen || sendFlow.openSheet !== null || autosave.isExitBlocked}
             />
             {!isKeyboardVisible && (
                 <ActionBar
@@ -91,6 +105,7 @@ export default function LetterEditor({ navigation, route }) {
                     onDismiss={() => setIsThemeSheetOpen(false)}
                 />
             )}
+            {isPrintSheetOpen && <PrintSheet letter={letterForm.getValues()} onDismiss={() => setIsPrintSheetOpen(false)} />}
             {sendFlow.openSheet === 'send' && <SendSheet themeIds={themeIds} sendFlow={sendFlow} />}
             {sendFlow.openSheet === 'options' && (
                 <SendOptionsSheet
@@ -111,3 +126,7 @@ export default function LetterEditor({ navigation, route }) {
         </KeyboardScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    headerActions: { flexDirection: 'row', alignItems: 'center' },
+});
