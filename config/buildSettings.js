@@ -4,11 +4,13 @@ const REQUIRED_RELEASE_VARIABLES = [
     'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
     'EXPO_PUBLIC_FIREBASE_APP_ID',
     'EXPO_PUBLIC_READER_URL',
+    'EXPO_PUBLIC_PUBLISHER_NAME',
+    'EXPO_PUBLIC_PUBLISHER_EMAIL',
 ];
 
-/** Throws when `environment` is that of a release profile of eas.json and lacks a setting that letter delivery needs. */
+/** Throws when `environment` is that of a release profile of eas.json and lacks a required setting. */
 function assertReleaseSettings(environment) {
-    const missingNames = REQUIRED_RELEASE_VARIABLES.filter(name => !environment[name]);
+    const missingNames = REQUIRED_RELEASE_VARIABLES.filter(name => !environment[name]?.trim());
     if (RELEASE_PROFILES.includes(environment.EAS_BUILD_PROFILE) && missingNames.length > 0) {
         throw new Error(`The ${environment.EAS_BUILD_PROFILE} profile needs ${missingNames.join(', ')}. See .env.example.`);
     }

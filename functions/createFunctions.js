@@ -20,13 +20,13 @@ const VERIFY_PURCHASE_OPTIONS = { maxInstances: 3, timeoutSeconds: 30 };
 const DELETE_ACCOUNT_OPTIONS = { maxInstances: 3, timeoutSeconds: 300 };
 
 /** Returns the Cloud Functions. `purchaseSecrets` are the secret parameters that `purchaseVerifier` reads. */
-function createFunctions({ purchaseVerifier, purchaseSecrets, getAppLinkSettings }) {
+function createFunctions({ purchaseVerifier, purchaseSecrets, getAppLinkSettings, getSiteSettings }) {
     const app = initializeApp();
     const auth = getAuth(app);
     const firestore = getFirestore(app);
 
     return {
-        serveReader: onRequest(READER_OPTIONS, createReaderHandler({ firestore, getAppLinkSettings })),
+        serveReader: onRequest(READER_OPTIONS, createReaderHandler({ firestore, getAppLinkSettings, getSiteSettings })),
         listSharedLetters: onCall(LIST_LETTERS_OPTIONS, createListSharedLettersHandler({ firestore })),
         // A 1st gen trigger, because a 2nd gen event is limited to 512 KB, which the largest letters exceed.
         countLetterUsage: runWith(COUNT_USAGE_OPTIONS)

@@ -3,18 +3,31 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'esbuild';
+import escapeHtml from 'escape-html';
+import { minify } from 'terser';
+
+import { readPolicyBlocks } from '../config/privacyPolicy.js';
+
+const require = createRequire(import.meta.url);
 
 const READER_DIRECTORY = import.meta.dirname;
 const OUTPUT_DIRECTORY = path.join(READER_DIRECTORY, '..', 'functions', 'generated');
-const FONT_VERSION = createRequire(import.meta.url)('@fontsource/eb-garamond/package.json').version;
+const FONT_VERSIONS = ['eb-garamond', 'caveat'].map(name => require(`@fontsource/${name}/package.json`).version);
 const BROWSER_TARGETS = ['chrome100', 'firefox100', 'safari15'];
+const PAGES = [
+    { name: 'letter', entryPoint: 'pages/letter.js', markupPath: 'pages/letter.html' },
+    { name: 'scheduledLetter', entryPoint: 'pages/scheduledLetter.js', markupPath: 'pages/letter.html' },
+    { name: 'deleteAccount', entryPoint: 'pages/deleteAccount.js', markupPath: 'pages/deleteAccount.html' },
+    { name: 'privacy', entryPoint: 'styles/document.css', markupPath: 'pages/privacy.html' },
+];
+const TAGS_BY_BLOCK_TYPE = { heading: 'h2', listItem: 'li', paragraph: 'p' };
 
-async function bundleReader() {
+async function bundleEntryPoint(entryPoint) {
     const { outputFiles } = await build({
-        entryPoints: [path.join(READER_DIRECTORY, 'main.js')],
+        entryPoints: [path.join(READER_DIRECTORY, entryPoint)],
         outdir: OUTPUT_DIRECTORY,
         // One version suffix compresses better than a hash per file, and also allows unlimited caching.
-        assetNames: `fonts/[name]-${FONT_VERSION.replaceAll('.', '-')}`,
+        assetNames: `fonts/[name]-${FONT_VERSIONS.join('-').replaceAll('.', '-')}`,
         // Every browser in BROWSER_TARGETS reads WOFF2.
         loader: { '.woff2': 'file', '.woff': 'empty' },
         target: BROWSER_TARGETS,
@@ -26,20 +39,22 @@ async function bundleReader() {
     const listFiles = extension => outputFiles.filter(file => file.path.endsWith(extension));
     // The empty loader leaves this source behind, which Chromium reports as a request.
     const style = listFiles('.css')[0].text.replaceAll(',url() format("woff")', '');
-    return { script: listFiles('.js')[0].text, style, fontFiles: listFiles('.woff2') };
+    // Terser's inlining and naming take another 1 kB off the compressed script.
+    const { code: script } = await minify(listFiles('.js')[0]?.text ?? '', { compress: { passes: 3 } });
+    return { script, style, fontFiles: listFiles('.woff2') };
 }
 
 function createHashSource(text) {
     return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 }
 
+// serveReader adds connect-src, which depends on its settings.
 function createContentSecurityPolicy({ script, style }) {
     return [
         "default-src 'none'",
         `script-src ${createHashSource(script)}`,
         `style-src ${createHashSource(style)}`,
         "font-src 'self'",
-        "connect-src 'self'",
         'img-src data:',
         "base-uri 'none'",
         "form-action 'none'",
@@ -47,17 +62,38 @@ function createContentSecurityPolicy({ script, style }) {
     ].join('; ');
 }
 
-async function createPageTemplate({ script, style }) {
-    const template = await readFile(path.join(READER_DIRECTORY, 'index.html'), 'utf8');
-    const [head, body, tail] = template.replace(/\s+/g, ' ').split(/<!-- (?:style|scripts) -->/);
-    return {
-        htmlBeforeData: `${head}<style>${style}</style>${body}<script id="page-data" type="application/json">`,
-        htmlAfterData: `</script><script>${script}</script>${tail}`,
-        contentSecurityPolicy: createContentSecurityPolicy({ script, style }),
-    };
+function formatPolicy() {
+    const elements = readPolicyBlocks().map(
+        ({ type, text }) => `<${TAGS_BY_BLOCK_TYPE[type]}>${escapeHtml(text)}</${TAGS_BY_BLOCK_TYPE[type]}>`,
+    );
+    return elements.join('').replace(/(<li>.*?<\/li>)+/g, '<ul>$&</ul>');
 }
 
-const bundle = await bundleReader();
+async function readMarkup(markupPath) {
+    return (await readFile(path.join(READER_DIRECTORY, markupPath), 'utf8')).replace(/\s+/g, ' ');
+}
+
+/** Replaces each comment `<!-- name -->` in `markup` with `slots[name]`. */
+function fillSlots(markup, slots) {
+    return markup.replace(/<!-- (\w+) -->/g, (comment, name) => slots[name]);
+}
+
+async function buildPage({ name, entryPoint, markupPath }) {
+    const { script, style, fontFiles } = await bundleEntryPoint(entryPoint);
+    const [head, body] = (await readMarkup(markupPath)).split('<!-- body -->');
+    const [beforeScripts, afterScripts] = (await readMarkup('layout.html')).split('<!-- scripts -->');
+    const slots = { head, style: `<style>${style}</style>`, body: fillSlots(body, { policy: formatPolicy() }) };
+    const template = {
+        htmlBeforeData: `${fillSlots(beforeScripts, slots)}<script id="page-data" type="application/json">`,
+        htmlAfterData: `</script><script>${script}</script>${afterScripts}`,
+        contentSecurityPolicy: createContentSecurityPolicy({ script, style }),
+    };
+
+    await Promise.all(fontFiles.map(file => writeFile(file.path, file.contents)));
+    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.json`), JSON.stringify(template));
+}
+
 await mkdir(path.join(OUTPUT_DIRECTORY, 'fonts'), { recursive: true });
-await Promise.all(bundle.fontFiles.map(file => writeFile(file.path, file.contents)));
-await writeFile(path.join(OUTPUT_DIRECTORY, 'page.json'), JSON.stringify(await createPageTemplate(bundle)));
+for (const page of PAGES) {
+    await buildPage(page);
+}

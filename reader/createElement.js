@@ -9,3 +9,10 @@ export function createElement(tag, attributes = {}, children = []) {
     }
     return element;
 }
+
+/** Returns a button that calls `onClick` and submits no form. */
+export function createButton(attributes, onClick, children) {
+    const button = createElement('button', { type: 'button', ...attributes }, children);
+    button.addEventListener('click', onClick);
+    return button;
+}

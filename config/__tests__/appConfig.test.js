@@ -10,14 +10,19 @@ const RELEASE_ENVIRONMENT = {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-deckle',
     EXPO_PUBLIC_FIREBASE_APP_ID: 'app-id',
     EXPO_PUBLIC_READER_URL: 'https://letters.example.com',
+    EXPO_PUBLIC_PUBLISHER_NAME: 'Example Publisher',
+    EXPO_PUBLIC_PUBLISHER_EMAIL: 'privacy@example.com',
 };
 
 describe('build settings', () => {
-    test('a release profile fails with the name of the missing variable', () => {
-        const environment = { ...RELEASE_ENVIRONMENT, EXPO_PUBLIC_FIREBASE_APP_ID: '' };
+    test.each(['EXPO_PUBLIC_FIREBASE_APP_ID', 'EXPO_PUBLIC_PUBLISHER_NAME', 'EXPO_PUBLIC_PUBLISHER_EMAIL'])(
+        'a release profile without %s fails and names it',
+        name => {
+            const environment = { ...RELEASE_ENVIRONMENT, [name]: '' };
 
-        expect(() => assertReleaseSettings(environment)).toThrow('needs EXPO_PUBLIC_FIREBASE_APP_ID.');
-    });
+            expect(() => assertReleaseSettings(environment)).toThrow(`needs ${name}.`);
+        },
+    );
 
     test('a development build needs no setting', () => {
         expect(() => assertReleaseSettings({ EAS_BUILD_PROFILE: 'development' })).not.toThrow();

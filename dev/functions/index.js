@@ -3,6 +3,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 
 const { createFunctions } = require('../../functions/createFunctions');
 const { parseFakeTransactionId } = require('../billing/fakeTransactionId');
+const { LOCAL_SITE_SETTINGS } = require('./siteSettings');
 
 module.exports = createFunctions({
     purchaseSecrets: [],
@@ -12,4 +13,5 @@ module.exports = createFunctions({
         androidPackageName: 'app.deckle',
         androidCertificateFingerprints: [],
     }),
+    getSiteSettings: () => LOCAL_SITE_SETTINGS,
 });

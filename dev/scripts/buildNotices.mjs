@@ -3,23 +3,12 @@ import path from 'node:path';
 import { isDeepStrictEqual, parseArgs } from 'node:util';
 import { format, resolveConfig } from 'prettier';
 
+import { readPolicyBlocks } from '../../config/privacyPolicy.js';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { collectLicenses } from './lib/licenses.mjs';
 import { REPOSITORY_DIRECTORY } from './lib/processes.mjs';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'src', 'pages', 'settings', 'generated');
-const BLOCK_TYPES_BY_PREFIX = { '## ': 'heading', '- ': 'listItem' };
-
-// The policy has one block per line, and its first line is the title, which the screen's header shows.
-async function readPrivacyPolicyBlocks() {
-    const markdown = await readFile(path.join(REPOSITORY_DIRECTORY, 'PRIVACY_POLICY.md'), 'utf8');
-    const [, ...lines] = markdown.split(/\r?\n/).filter(Boolean);
-
-    return lines.map(line => {
-        const [, prefix, text] = /^(## |- )?(.*)$/.exec(line);
-        return { type: BLOCK_TYPES_BY_PREFIX[prefix] ?? 'paragraph', text };
-    });
-}
 
 async function writeOutput(filePath, data) {
     await writeFile(filePath, await format(JSON.stringify(data), { ...(await resolveConfig(filePath)), parser: 'json' }));
@@ -36,7 +25,7 @@ async function buildNotices() {
     const processOutput = values.check ? assertOutputCurrent : writeOutput;
 
     await processOutput(path.join(OUTPUT_DIRECTORY, 'licenses.json'), await collectLicenses());
-    await processOutput(path.join(OUTPUT_DIRECTORY, 'privacyPolicy.json'), await readPrivacyPolicyBlocks());
+    await processOutput(path.join(OUTPUT_DIRECTORY, 'privacyPolicy.json'), readPolicyBlocks());
 }
 
 runCommand(buildNotices);

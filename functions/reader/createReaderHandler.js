@@ -23,8 +23,11 @@ const COMMON_HEADERS = {
 };
 const STATUS_BY_ERROR_CODE = { 'incomplete-link': 404, 'not-found': 404, revoked: 410, expired: 410, 'server-error': 503 };
 
-/** Returns the HTTP handler that serves the web reader, its fonts and the app link files, and counts opens. */
-function createReaderHandler({ firestore, getAppLinkSettings }) {
+/**
+ * Returns the HTTP handler that serves the web reader, the privacy policy, the account deletion page and the app link
+ * files, and counts opens. `getSiteSettings()` returns `{ publisher: { name, email }, authUrl, apiKey, deleteAccountUrl }`.
+ */
+function createReaderHandler({ firestore, getAppLinkSettings, getSiteSettings }) {
     async function loadPageData(requestPath) {
         const letterId = LETTER_PATH_PATTERN.exec(requestPath)?.[1];
         if (!letterId) {
@@ -44,8 +47,18 @@ function createReaderHandler({ firestore, getAppLinkSettings }) {
         if (DATA_PATH_PATTERN.test(request.path)) {
             response.json(pageData);
         } else {
-            await sendPage(request, response, pageData);
+            await sendPage(request, response, { pageName: pageData.opensAt ? 'scheduledLetter' : 'letter', pageData });
         }
+    }
+
+    function sendDeletionPage(request, response) {
+        const { publisher, authUrl, apiKey, deleteAccountUrl } = getSiteSettings();
+        return sendPage(request, response, {
+            pageName: 'deleteAccount',
+            pageData: { authUrl, apiKey, deleteAccountUrl },
+            publisher,
+            connectSources: [authUrl, deleteAccountUrl].map(url => new URL(url).origin),
+        });
     }
 
     async function handleGet(request, response) {
@@ -56,6 +69,13 @@ function createReaderHandler({ firestore, getAppLinkSettings }) {
             response.json(createAppleAppSiteAssociation(getAppLinkSettings()));
         } else if (request.path === '/.well-known/assetlinks.json') {
             response.json(createAndroidAssetLinks(getAppLinkSettings()));
+        } else if (request.path === '/privacy') {
+            await sendPage(request, response, { pageName: 'privacy', publisher: getSiteSettings().publisher });
+        } else if (request.path === '/delete-account') {
+            await sendDeletionPage(request, response);
+        } else if (request.path === '/privacy/' || request.path === '/delete-account/') {
+            // The two pages link to each other with relative URLs.
+            response.redirect(`..${request.path.slice(0, -1)}`);
         } else {
             await sendLetter(request, response);
         }

@@ -1,6 +1,7 @@
 const { readFile } = require('node:fs/promises');
 const path = require('node:path');
 const zlib = require('node:zlib');
+const escapeHtml = require('escape-html');
 
 // `npm run build:reader` writes this directory.
 const GENERATED_DIRECTORY = path.join(__dirname, '..', 'generated');
@@ -14,24 +15,35 @@ const BROTLI_OPTIONS = {
     },
 };
 // A lower memLevel makes shorter blocks, so the ciphertext and the script get separate Huffman tables.
-const GZIP_OPTIONS = { level: 9, memLevel: 5 };
+const GZIP_OPTIONS = { level: 9, memLevel: 6 };
 // Synchronous, so that one encoder is in memory at a time. An instance has one CPU, so threads would gain nothing.
 const COMPRESSORS = {
     br: body => zlib.brotliCompressSync(body, BROTLI_OPTIONS),
     gzip: body => zlib.gzipSync(body, GZIP_OPTIONS),
 };
 
-async function readPageTemplate() {
-    return JSON.parse(await readFile(path.join(GENERATED_DIRECTORY, 'page.json'), 'utf8'));
+async function readPageTemplate(pageName) {
+    return JSON.parse(await readFile(path.join(GENERATED_DIRECTORY, `${pageName}.json`), 'utf8'));
 }
 
-/** Sends the reader page with `pageData` inlined. Cloud Functions does not compress responses, so this does. */
-async function sendPage(request, response, pageData) {
-    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = await readPageTemplate();
+function fillPublisher(html, publisher) {
+    return html.replace(/\{publisher\.(name|email)\}/g, (placeholder, fieldName) => escapeHtml(publisher[fieldName]));
+}
+
+/**
+ * Sends a page of reader/build.mjs with `pageData` inlined and its `{publisher.…}` placeholders filled. Its script can
+ * connect only to `connectSources`. Cloud Functions does not compress responses, so this does.
+ */
+async function sendPage(request, response, { pageName, pageData = null, publisher, connectSources = ["'self'"] }) {
+    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = await readPageTemplate(pageName);
     // An escaped "<" cannot close the script element that holds the JSON.
     const json = JSON.stringify(pageData).replaceAll('<', '\\u003c');
-    const html = Buffer.concat([htmlBeforeData, json, htmlAfterData].map(text => Buffer.from(text)));
-    response.type('html').vary('Accept-Encoding').set('Content-Security-Policy', contentSecurityPolicy);
+    // Joined as strings, a large ciphertext would be copied at two bytes per character.
+    const html = Buffer.concat(
+        [fillPublisher(htmlBeforeData, publisher), json, htmlAfterData].map(text => Buffer.from(text)),
+    );
+    response.type('html').vary('Accept-Encoding');
+    response.set('Content-Security-Policy', `${contentSecurityPolicy}; connect-src ${connectSources.join(' ')}`);
 
     const encoding = Object.keys(COMPRESSORS).find(name => request.acceptsEncodings(name));
     if (encoding) {

@@ -7,11 +7,6 @@
     text-align: center;
 }
 
-.envelope-view > p {
-    margin: 0;
-    color: var(--muted-text);
-}
-
 .envelope {
     position: relative;
     width: var(--envelope-width);
@@ -59,9 +54,20 @@
     color: var(--letter-accent);
     font-size: calc(var(--envelope-width) * var(--cardFontFraction));
     font-style: italic;
+    font-synthesis: none;
     line-height: 1.27;
     overflow-wrap: anywhere;
     unicode-bidi: plaintext;
+}
+
+.address-line {
+    position: absolute;
+    inset: calc(var(--envelope-width) * var(--y)) 0 auto;
+    color: var(--color);
+    font-family: Caveat, 'Kaiti SC', KaiTi, serif;
+    font-size: calc(var(--envelope-width) * var(--fontSize));
+    line-height: calc(var(--envelope-width) * var(--height));
+    white-space: nowrap;
 }
 
 @media (prefers-reduced-motion: no-preference) {
@@ -73,11 +79,11 @@
         transition: scale 200ms;
     }
 
-    .envelope:hover {
+    .envelope:has(button:hover) {
         scale: 1.015;
     }
 
-    .is-opening > :is(h1, p) {
+    .is-opening > :not(.envelope) {
         animation: fade-out var(--breakSeal) forwards;
     }
 
@@ -101,8 +107,11 @@
         animation:
             lower-envelope var(--lowerEnvelope) ease-in-out forwards,
             fade-out var(--fadeOut) ease-in forwards;
+        pointer-events: none;
+    }
+
+    .is-opening button {
         outline: none;
-        cursor: default;
     }
 }
 

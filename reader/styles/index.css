@@ -2,8 +2,10 @@
 @import '@fontsource/eb-garamond/400-italic.css';
 @import '@fontsource/eb-garamond/700.css';
 @import '@fontsource/eb-garamond/700-italic.css';
+@import './handwriting.css';
 @import '../../src/letters/dom/sheet.css';
 @import './page.css';
+@import './form.css';
 @import './envelope.css';
 @import './letter.css';
 @import './print.css';

@@ -5,7 +5,9 @@
 }
 
 .letter-view .letter-sheet {
+    --letter-line-height: calc(1.875rem * var(--text-scale, 1));
     min-height: calc(var(--sheet-width) * 1.414);
+    font-size: calc(1.1875rem * var(--text-scale, 1));
 }
 
 .letter-view [hidden] {
@@ -14,35 +16,31 @@
 
 @media screen and (min-width: 40rem) {
     .letter-view .letter-sheet {
-        --letter-line-height: 2.25rem;
+        --letter-line-height: calc(2.25rem * var(--text-scale, 1));
         min-height: clamp(28rem, 100vh - 12rem, var(--sheet-width) * 1.414);
-        font-size: 1.375rem;
+        font-size: calc(1.375rem * var(--text-scale, 1));
     }
 }
 
 /* It stays in view, because a page that ends at the window's edge would otherwise look like the whole letter. */
-.pager {
+.toolbar {
     position: sticky;
     bottom: 0.75rem;
     display: flex;
-    align-items: center;
-    gap: 0.5rem;
     width: fit-content;
-    margin: 1.25rem auto 0;
+    margin: 1.25rem auto;
+    padding: 0 4px;
     border-radius: 24px;
     background: var(--glow);
     box-shadow: 0 2px 10px rgb(28 15 5 / 24%);
     font-variant-numeric: lining-nums tabular-nums;
 }
 
-.page-button {
-    display: grid;
-    place-items: center;
-}
-
-.page-button:disabled {
-    opacity: 0.3;
-    cursor: default;
+.toolbar nav {
+    display: flex;
+    align-items: center;
+    border-right: 1px solid var(--background);
+    text-align: center;
 }
 
 .page-button::before {
@@ -54,8 +52,33 @@
     transform: translateX(-2px) rotate(45deg);
 }
 
-.page-button.previous {
+.page-button[data-step='-1'] {
     transform: scaleX(-1);
+}
+
+.size-button::before {
+    content: 'A';
+    font-size: 1.5rem;
+}
+
+.size-button[data-step='-1']::before {
+    font-size: 0.9375rem;
+}
+
+.actions {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: center;
+    gap: 0.75rem;
+    text-align: center;
+}
+
+.actions .text-button {
+    min-width: 10.75rem;
+}
+
+.actions p {
+    width: 100%;
 }
 
 @media screen and (prefers-reduced-motion: no-preference) {

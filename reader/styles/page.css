@@ -3,6 +3,7 @@
     --glow: #f8f3e9;
     --text: #2e2620;
     --muted-text: #5c5147;
+    --error-text: #9a2b22;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -11,6 +12,7 @@
         --glow: #302a24;
         --text: #f1e9dc;
         --muted-text: #b9ae9f;
+        --error-text: #ffb4a9;
     }
 }
 
@@ -55,38 +57,59 @@ h1 {
     outline: none;
     font-size: clamp(2rem, 6vmin, 2.75rem);
     font-style: italic;
+    font-synthesis: none;
     font-weight: 400;
     line-height: 1.15;
 }
 
-button {
+p:where(:not(article *)) {
+    margin: 0;
+    color: var(--muted-text);
+}
+
+button,
+input {
     padding: 0;
     border: 0;
     background: none;
     color: inherit;
     font: inherit;
+}
+
+button {
     cursor: pointer;
     -webkit-tap-highlight-color: transparent;
 }
 
-button:focus-visible {
+button:disabled {
+    opacity: 0.4;
+    cursor: default;
+}
+
+:is(a, button):focus-visible {
     outline: 2px solid var(--text);
     outline-offset: 5px;
 }
 
 .text-button,
-.page-button {
-    min-width: 48px;
+.round-button {
+    display: inline-grid;
+    place-items: center;
+    min-width: 44px;
     min-height: 48px;
     border-radius: 24px;
+    touch-action: manipulation;
 }
 
 .text-button {
-    padding: 0 2rem;
+    box-sizing: border-box;
+    padding: 0 1.5rem;
     border: 1px solid;
+    color: inherit;
+    text-decoration: none;
 }
 
-:is(.text-button, .page-button):enabled:active {
+:is(.text-button, .round-button):not(:disabled):active {
     background: var(--text);
     color: var(--background);
 }
@@ -107,7 +130,6 @@ button:focus-visible {
 
 .notice p {
     margin: 0.75rem 0 1.5rem;
-    color: var(--muted-text);
 }
 
 .visually-hidden {

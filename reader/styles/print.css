@@ -14,7 +14,8 @@
     }
 
     footer,
-    .pager,
+    .toolbar,
+    .actions,
     .letter-paper,
     .visually-hidden {
         display: none;

@@ -1,40 +1,21 @@
-import axe from 'axe-core';
+import { encodeJson, encryptBytes } from '~/letters/aesGcm';
+import { parseLetterLink } from '~/letters/link';
 
 import SAMPLE_LETTER from '../../dev/samples/letter.json';
 import { pressControl } from '../../dev/screenshots/previewActions.mjs';
-import { createPhonePage, launchBrowser } from '../../dev/scripts/lib/browser.mjs';
-import { createLetterContent, createPage, MARKUP_TEXTS } from '../letters/contentFactories';
+import VERSION_1_LETTER from '../fixtures/version1/sentLetter.json';
+import { createLetterContent, createPage, createParagraph, createText, MARKUP_TEXTS } from '../letters/contentFactories';
 import { changeKeyCharacter } from '../letters/publishLetter';
-import { startReaderServer } from '../letters/startReaderServer';
-import { createAdminClients } from '../services/createAdminClients';
+import { createNodeCrypto } from '../services/createNodeCrypto';
+import { listAxeViolations, openEnvelope, setUpWebReader } from './setUpWebReader';
 
 jest.mock('firebase-functions/logger');
 
-let browser;
-let clients;
+let firestore;
 let server;
 let page;
 
-beforeAll(async () => {
-    clients = createAdminClients();
-    [browser, server] = await Promise.all([launchBrowser(), startReaderServer({ firestore: clients.firestore })]);
-});
-
-afterAll(async () => {
-    await Promise.all([browser.close(), server.closeServer()]);
-    await clients.closeClients();
-});
-
-beforeEach(async () => {
-    page = await createPhonePage(browser, { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
-});
-
-afterEach(() => page.close());
-
-async function openEnvelope(activateEnvelope = () => pressControl(page, 'Open the letter')) {
-    await Promise.all([page.waitForResponse(/\/open$/), activateEnvelope()]);
-    await page.getByRole('article').waitFor();
-}
+setUpWebReader(context => ({ firestore, server, page } = context));
 
 async function visitLetter(content) {
     const letter = await server.publishLetter({ content });
@@ -45,7 +26,7 @@ async function visitLetter(content) {
 
 async function readLetter(content) {
     const letter = await visitLetter(content);
-    await openEnvelope();
+    await openEnvelope(page);
     return letter;
 }
 
@@ -57,21 +38,31 @@ function getStyle(locator, propertyName) {
     return locator.evaluate((element, name) => getComputedStyle(element)[name], propertyName);
 }
 
-async function listAxeViolations() {
-    await page.evaluate(axe.source);
-    const { violations } = await page.evaluate('axe.run({ preload: false })');
-    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
-
 describe('opening', () => {
     test('the animation ends on the letter, and a double click counts one open', async () => {
         await page.emulateMedia({ reducedMotion: 'no-preference' });
         const { getOpenCount } = await visitLetter();
 
-        await openEnvelope(() => page.getByRole('button', { name: 'Open the letter' }).dblclick());
+        await openEnvelope(page, () => page.getByRole('button', { name: 'Open the letter' }).dblclick());
 
         expect(await getHeading()).toBe('Spring');
         expect(await getOpenCount()).toBe(1);
+    });
+
+    test('a letter in wire format 1 opens', async () => {
+        const { id, link, sharedLetter, content } = VERSION_1_LETTER;
+        await firestore.doc(`sharedLetters/${id}`).set(sharedLetter);
+        await page.goto(link.replace('https://letters.example.com', server.readerUrl));
+
+        await openEnvelope(page);
+
+        expect(await getHeading()).toBe(content.title);
+    });
+
+    test('the envelope shows To and From as text', async () => {
+        await visitLetter(createLetterContent({ to: 'Anna', from: MARKUP_TEXTS[0] }));
+
+        expect(await page.getByRole('main').innerText()).toContain(`To Anna\nFrom ${MARKUP_TEXTS[0]}`);
     });
 
     test('a mail scanner that runs the script counts no open and finds no text', async () => {
@@ -89,7 +80,7 @@ describe('opening', () => {
         const { link, getOpenCount } = await server.publishLetter();
         await page.goto(alterLink(link));
 
-        await openEnvelope();
+        await openEnvelope(page);
 
         expect(await getHeading()).toBe('Spring');
         expect(await getOpenCount()).toBe(1);
@@ -139,7 +130,7 @@ describe('the letter', () => {
         });
         await page.goto(link);
 
-        await openEnvelope();
+        await openEnvelope(page);
 
         expect(await getStyle(page.getByText('taller than the shed'), 'fontWeight')).toBe('700');
         expect(await getStyle(page.getByText('all at once'), 'fontStyle')).toBe('italic');
@@ -178,7 +169,7 @@ describe('the letter', () => {
     test('opens and turns its pages with the keyboard alone', async () => {
         await visitLetter(SAMPLE_LETTER);
         await page.keyboard.press('Tab');
-        await openEnvelope(() => page.keyboard.press('Enter'));
+        await openEnvelope(page, () => page.keyboard.press('Enter'));
 
         for (const key of ['Tab', 'Enter', 'ArrowRight', 'ArrowRight', 'ArrowLeft']) {
             await page.keyboard.press(key);
@@ -186,6 +177,56 @@ describe('the letter', () => {
 
         expect(await page.getByRole('status').textContent()).toBe('Page 2 of 3');
         expect(await page.getByRole('article').innerText()).toContain('Other news is small');
+    });
+
+    test.each(['bold', 'italic'])('draws %s Chinese differently from plain Chinese', async markType => {
+        await readLetter(
+            createLetterContent({
+                stationeryId: 'plain',
+                pages: [createPage(createParagraph(createText('你好世界', markType)))],
+            }),
+        );
+        const paragraph = page.locator('article p');
+        const markedPixels = await paragraph.screenshot();
+
+        await paragraph.evaluate(element => element.replaceChildren(element.textContent));
+
+        expect(markedPixels.equals(await paragraph.screenshot())).toBe(false);
+    });
+
+    test('the largest text size applies to every page and does not overflow at 320 px', async () => {
+        await readLetter(SAMPLE_LETTER);
+
+        await page.getByRole('button', { name: 'Larger text' }).click({ clickCount: 3 });
+        await pressControl(page, 'Next page');
+
+        expect(await getStyle(page.getByRole('article'), 'fontSize')).toBe('33.25px');
+        expect(await page.getByRole('button', { name: 'Larger text' }).isDisabled()).toBe(true);
+        expect(await page.getByRole('article').evaluate(sheet => sheet.scrollWidth - sheet.clientWidth)).toBe(0);
+    });
+
+    test('Open in Deckle passes the id and the key to the app', async () => {
+        const { link } = await readLetter();
+
+        const appUrl = await page.getByRole('link', { name: 'Open in Deckle' }).getAttribute('href');
+
+        expect(appUrl).toMatch(/^deckle:/);
+        expect(parseLetterLink(appUrl)).toEqual(parseLetterLink(link));
+    });
+
+    test.each([true, undefined])('Print or save opens the print dialog when canKeep is %s', async canKeep => {
+        await page.addInitScript('window.print = () => (window.hasPrinted = true)');
+        await readLetter(createLetterContent({ canKeep }));
+
+        await pressControl(page, 'Print or save');
+
+        expect(await page.evaluate('window.hasPrinted')).toBe(true);
+    });
+
+    test('has no Print or save when canKeep is false', async () => {
+        await readLetter(createLetterContent({ canKeep: false }));
+
+        expect(await page.getByRole('button', { name: 'Print or save' }).count()).toBe(0);
     });
 
     test('prints every page in black, without the controls', async () => {
@@ -206,7 +247,7 @@ describe('errors', () => {
     test.each([
         ['a revoked letter', { revoked: true, ciphertext: '' }, keepLink, 'Letter no longer available', 'took it back'],
         ['an expired letter', { expiresAt: new Date(0) }, keepLink, 'Letter no longer available', 'has expired'],
-        ['an unknown id', {}, replaceId, 'Letter no longer available', 'was deleted'],
+        ['an unknown id', {}, replaceId, 'Letter no longer available', 'deleted or has expired'],
         ['a short key', {}, link => link.slice(0, -1), 'This link is incomplete', 'whole link'],
         ['a changed key', {}, changeKeyCharacter, 'This letter can’t be decrypted', 'key doesn’t match'],
     ])('%s shows its own message and no envelope', async (description, fields, alterLink, expectedHeading, expectedText) => {
@@ -217,13 +258,30 @@ describe('errors', () => {
         expect(await page.getByRole('button').count()).toBe(0);
     });
 
+    test.each([
+        ['195,000 combining marks', { pages: [createPage('\u0301'.repeat(195_000))] }, 'This letter can’t be shown'],
+        ['alternating Latin and Hebrew', { pages: [createPage('aא'.repeat(130_000))] }, 'This letter can’t be shown'],
+        ['a newer version', { version: 3 }, 'This letter needs a newer Deckle'],
+    ])('a plaintext with %s is refused', async (description, fields, expectedHeading) => {
+        const encrypted = await encryptBytes(
+            createNodeCrypto(),
+            new Uint8Array(32),
+            encodeJson(createLetterContent(fields)),
+        );
+        const { id } = await server.publishLetter(encrypted);
+
+        await page.goto(`${server.readerUrl}/l/${id}#k=${'A'.repeat(43)}`);
+
+        expect(await getHeading()).toBe(expectedHeading);
+    });
+
     test('entering the whole link after one without a fragment shows the letter', async () => {
         const { link } = await server.publishLetter();
         await page.goto(link.split('#')[0]);
         expect(await getHeading()).toBe('This link is incomplete');
 
         await page.goto(link);
-        await openEnvelope();
+        await openEnvelope(page);
 
         expect(await getHeading()).toBe('Spring');
     });
@@ -231,12 +289,12 @@ describe('errors', () => {
     test('Retry loads the letter after the database was unreachable', async () => {
         const { link } = await server.publishLetter();
         const unreachableCollection = { doc: () => ({ get: () => Promise.reject(new Error('unavailable')) }) };
-        jest.spyOn(clients.firestore, 'collection').mockReturnValueOnce(unreachableCollection);
+        jest.spyOn(firestore, 'collection').mockReturnValueOnce(unreachableCollection);
         await page.goto(link);
         expect(await getHeading()).toBe('Deckle isn’t answering');
 
         await pressControl(page, 'Retry');
-        await openEnvelope();
+        await openEnvelope(page);
 
         expect(await getHeading()).toBe('Spring');
     });
@@ -256,12 +314,12 @@ test.each(['light', 'dark'])(
         await page.emulateMedia({ colorScheme });
 
         await visitLetter(SAMPLE_LETTER);
-        expect(await listAxeViolations()).toEqual([]);
-        await openEnvelope();
-        expect(await listAxeViolations()).toEqual([]);
+        expect(await listAxeViolations(page)).toEqual([]);
+        await openEnvelope(page);
+        expect(await listAxeViolations(page)).toEqual([]);
         await pressControl(page, 'Next page');
-        expect(await listAxeViolations()).toEqual([]);
+        expect(await listAxeViolations(page)).toEqual([]);
         await page.goto(`${server.readerUrl}/l/`);
-        expect(await listAxeViolations()).toEqual([]);
+        expect(await listAxeViolations(page)).toEqual([]);
     },
 );

@@ -9,8 +9,8 @@ import { prepareSharedLetter } from './publishLetter';
 const PATH_PREFIX = '/serveReader';
 
 /** Serves the serveReader handler in this process on a free loopback port. `firestore` is an Admin SDK client. */
-export async function startReaderServer({ firestore, getAppLinkSettings }) {
-    const app = express().use(PATH_PREFIX, createReaderHandler({ firestore, getAppLinkSettings }));
+export async function startReaderServer({ firestore, getAppLinkSettings, getSiteSettings }) {
+    const app = express().use(PATH_PREFIX, createReaderHandler({ firestore, getAppLinkSettings, getSiteSettings }));
     const server = app.listen(0, LOOPBACK_HOST);
     await once(server, 'listening');
     const readerUrl = `http://${LOOPBACK_HOST}:${server.address().port}${PATH_PREFIX}`;

@@ -2,10 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import ScrollScreen from '~/components/layout/ScrollScreen';
+import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 
 // Generated from PRIVACY_POLICY.md by `npm run build:notices`.
 import POLICY_BLOCKS from './generated/privacyPolicy.json';
+
+const PUBLISHER_PATTERN = /\{publisher\.(name|email)\}/g;
+
+// Only a release build must have a publisher. Without one, the paragraph that names it is left out.
+function listPolicyBlocks(publisher) {
+    return POLICY_BLOCKS.filter(({ text }) => publisher || !text.match(PUBLISHER_PATTERN)).map(({ type, text }) => ({
+        type,
+        text: text.replace(PUBLISHER_PATTERN, (placeholder, fieldName) => publisher[fieldName]),
+    }));
+}
 
 function ListItem({ text }) {
     return (
@@ -28,13 +39,21 @@ function PolicyBlock({ type, text }) {
             </Text>
         );
     }
-    return type === 'listItem' ? <ListItem text={text} /> : <Text variant="bodyLarge">{text}</Text>;
+    return type === 'listItem' ? (
+        <ListItem text={text} />
+    ) : (
+        <Text selectable variant="bodyLarge">
+            {text}
+        </Text>
+    );
 }
 
 export default function PrivacyPolicy() {
+    const { publisher } = useServices();
+
     return (
         <ScrollScreen contentStyle={styles.content}>
-            {POLICY_BLOCKS.map(block => (
+            {listPolicyBlocks(publisher).map(block => (
                 <PolicyBlock key={block.text} {...block} />
             ))}
         </ScrollScreen>

@@ -1,6 +1,7 @@
 import { createSvgElement } from '~/letters/dom/createSvgElement';
 
-import { createElement } from './createElement';
+import { createButton, createElement } from '../createElement';
+import { MESSAGES } from '../messages';
 
 const EMPTY_ENVELOPE_DRAWING = {
     width: 96,
@@ -16,9 +17,7 @@ export function createErrorView({ heading, message, isRetryable }) {
         createElement('p', {}, [message]),
     ]);
     if (isRetryable) {
-        const retryButton = createElement('button', { class: 'text-button' }, ['Retry']);
-        retryButton.addEventListener('click', () => location.reload());
-        view.append(retryButton);
+        view.append(createButton({ class: 'text-button' }, () => location.reload(), [MESSAGES.retry]));
     }
     return view;
 }

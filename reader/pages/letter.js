@@ -1,0 +1,5 @@
+import '../styles/index.css';
+
+import { startReader } from '../startReader';
+
+startReader(pageData => pageData);

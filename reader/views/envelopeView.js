@@ -1,0 +1,72 @@
+import { createAddressLabel } from '~/letters/artwork/addressLabel';
+import { createEnvelopeLayers, ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
+import { createPaperDrawing } from '~/letters/artwork/paper';
+import { setPaletteProperties } from '~/letters/dom/attachPaper';
+import { createSvgElement } from '~/letters/dom/createSvgElement';
+import { OPENING_GEOMETRY, OPENING_STEPS } from '~/letters/openingAnimation';
+
+import { createButton, createElement } from '../createElement';
+import { MESSAGES } from '../messages';
+
+function createLayer(className, drawing) {
+    return createElement('span', { class: `layer ${className}` }, [createSvgElement(drawing)]);
+}
+
+function setProperties(element, properties) {
+    for (const [name, value] of Object.entries(properties)) {
+        element.style.setProperty(`--${name}`, value);
+    }
+}
+
+// envelope.css holds the keyframes, and reads their distances, durations and delays from these properties.
+function setAnimationProperties(element) {
+    setProperties(element, OPENING_GEOMETRY);
+    for (const [stepName, { startMs, endMs }] of Object.entries(OPENING_STEPS)) {
+        element.style.setProperty(`--${stepName}`, `${endMs - startMs}ms ${startMs}ms`);
+    }
+}
+
+function createAddressLine({ text, ...properties }) {
+    const line = createElement('span', { class: 'address-line', translate: 'no' }, [text]);
+    setProperties(line, properties);
+    return line;
+}
+
+/** Returns the sealed envelope of `letter` above the element `caption`. With `onClick`, a button covers the envelope. */
+export function createEnvelopeView(letter, { caption, onClick }) {
+    const layers = createEnvelopeLayers(letter);
+    const envelope = createElement('div', { class: 'envelope' }, [
+        createLayer('open-flap', layers.openFlap),
+        createLayer('interior', layers.interior),
+        createLayer('card', createPaperDrawing(letter, ENVELOPE_ASPECT_RATIO)),
+        createLayer('pocket', layers.pocket),
+        createLayer('closed-flap', layers.closedFlap),
+        createLayer('seal', layers.seal),
+    ]);
+    // The label is laid out for an envelope 1 wide, and envelope.css multiplies its lengths by the real width.
+    const label = createAddressLabel(letter, 1);
+    if (label) {
+        envelope.append(createLayer('address', label.drawing), ...label.lines.map(createAddressLine));
+    }
+    if (onClick) {
+        envelope.append(createButton({ class: 'layer', 'aria-label': MESSAGES.openEnvelope }, onClick));
+    }
+
+    const view = createElement('div', { class: 'envelope-view' }, [
+        createElement('h1', {}, [MESSAGES.heading]),
+        envelope,
+        caption,
+    ]);
+    setPaletteProperties(view, letter);
+    setAnimationProperties(view);
+    return view;
+}
+
+/** Opens the envelope that is on the page, with `title` on its card. Resolves when the animation has ended. */
+export function playOpeningAnimation(title) {
+    const view = document.querySelector('.envelope-view');
+    view.querySelector('.card').dataset.title = title;
+    view.classList.add('is-opening');
+    // Under Reduce Motion the style sheet starts no animation, so this resolves at once.
+    return Promise.allSettled(view.getAnimations({ subtree: true }).map(animation => animation.finished));
+}

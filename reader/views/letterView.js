@@ -1,0 +1,57 @@
+import { attachPaper } from '~/letters/dom/attachPaper';
+
+import { createButton, createElement } from '../createElement';
+import { MESSAGES } from '../messages';
+import { createToolbar } from './toolbar';
+
+const TAGS_BY_MARK_TYPE = { bold: 'strong', italic: 'em', highlight: 'mark' };
+
+function createInlineNode(node) {
+    if (node.type === 'hardBreak') {
+        return createElement('br');
+    }
+    const markTypes = [...new Set(node.marks?.map(mark => mark.type))];
+    return markTypes.reduce((child, markType) => createElement(TAGS_BY_MARK_TYPE[markType], {}, [child]), node.text);
+}
+
+function createParagraph({ content = [] }) {
+    const paragraph = createElement('p', { dir: 'auto' }, content.map(createInlineNode));
+    // A browser gives a final br no line of its own, but the editor does.
+    if (paragraph.lastChild?.nodeName === 'BR') {
+        paragraph.append(createElement('br'));
+    }
+    return paragraph;
+}
+
+function createSheet(letter, pageIndex) {
+    const content = createElement('div', { class: 'letter-content' }, [
+        createElement('div', { class: 'letter-body' }, letter.pages[pageIndex].content.map(createParagraph)),
+    ]);
+    // Later pages repeat the title for screen readers alone. It takes the focus when its page is shown.
+    const titleClass = pageIndex === 0 ? 'letter-title' : 'visually-hidden';
+    content.prepend(createElement('h1', { class: titleClass, dir: 'auto', tabindex: -1 }, [letter.title]));
+
+    // Automatic translation would upload the decrypted text to the browser's vendor.
+    const sheet = createElement('article', { class: 'letter-sheet', translate: 'no' }, [content]);
+    attachPaper(sheet, letter);
+    return sheet;
+}
+
+function createActions({ canKeep }, { id, key }) {
+    const actions = createElement('div', { class: 'actions' }, [
+        // A universal link to the page's own host stays in the browser, so this uses the app's scheme.
+        createElement('a', { class: 'text-button', href: `deckle://l/${id}#k=${key}` }, [MESSAGES.openInApp]),
+        createElement('p', {}, [MESSAGES.appHint]),
+    ]);
+    // A letter without canKeep is from a sender who was not asked, and so has not declined.
+    if (canKeep !== false) {
+        actions.prepend(createButton({ class: 'text-button' }, () => print(), [MESSAGES.print]));
+    }
+    return actions;
+}
+
+/** Returns the pages of `letter` on their paper, one at a time. All of them are in the document, so that all print. */
+export function createLetterView(letter, link) {
+    const sheets = letter.pages.map((_, pageIndex) => createSheet(letter, pageIndex));
+    return createElement('div', { class: 'letter-view' }, [...sheets, createToolbar(sheets), createActions(letter, link)]);
+}

@@ -1,0 +1,72 @@
+import { TEXT_SCALES } from '~/letters/textScales';
+
+import { createButton, createElement } from '../createElement';
+import { MESSAGES } from '../messages';
+
+/** Returns two buttons that step an index below `count` down and up from `initialIndex`, and call `onChange(index, step)`. */
+function createStepButtons({ className, labels, count, initialIndex, onChange }) {
+    let index = initialIndex;
+    const buttons = [-1, 1].map((step, buttonIndex) =>
+        createButton({ class: `round-button ${className}`, 'data-step': step, 'aria-label': labels[buttonIndex] }, () => {
+            index += step;
+            updateButtons();
+            onChange(index, step);
+        }),
+    );
+
+    function updateButtons() {
+        buttons[0].disabled = index === 0;
+        buttons[1].disabled = index === count - 1;
+    }
+    updateButtons();
+    return buttons;
+}
+
+function createPager(sheets) {
+    const status = createElement('span', { role: 'status' });
+
+    function showPage(pageIndex) {
+        sheets.forEach((sheet, index) => sheet.toggleAttribute('hidden', index !== pageIndex));
+        status.textContent = MESSAGES.formatPageStatus(pageIndex + 1, sheets.length);
+    }
+
+    function turnPage(pageIndex, step) {
+        sheets[pageIndex].dataset.turn = step > 0 ? 'forward' : 'back';
+        showPage(pageIndex);
+        scrollTo(0, 0);
+        sheets[pageIndex].querySelector('h1').focus({ preventScroll: true });
+    }
+
+    const [previousButton, nextButton] = createStepButtons({
+        className: 'page-button',
+        labels: [MESSAGES.previousPage, MESSAGES.nextPage],
+        count: sheets.length,
+        initialIndex: 0,
+        onChange: turnPage,
+    });
+    const buttonsByKey = { ArrowLeft: previousButton, ArrowRight: nextButton };
+    addEventListener('keydown', event => {
+        // With a modifier, the arrow keys extend a selection or move through the history.
+        if (!(event.altKey || event.ctrlKey || event.metaKey || event.shiftKey)) {
+            buttonsByKey[event.key]?.click();
+        }
+    });
+    showPage(0);
+    return createElement('nav', { 'aria-label': MESSAGES.pages }, [previousButton, status, nextButton]);
+}
+
+/** Returns the controls that turn `sheets` and change their text size. */
+export function createToolbar(sheets) {
+    const sizeButtons = createStepButtons({
+        className: 'size-button',
+        labels: [MESSAGES.smallerText, MESSAGES.largerText],
+        count: TEXT_SCALES.length,
+        initialIndex: TEXT_SCALES.indexOf(1),
+        onChange: index => document.body.style.setProperty('--text-scale', TEXT_SCALES[index]),
+    });
+    return createElement(
+        'div',
+        { class: 'toolbar' },
+        sheets.length > 1 ? [createPager(sheets), ...sizeButtons] : sizeButtons,
+    );
+}
