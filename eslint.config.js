@@ -39,6 +39,7 @@ const DEVICE_IMPORTS = {
         'expo-sharing',
         'expo-video',
         'react-native-create-thumbnail',
+        'react-native-fast-tflite',
         'react-native-image-picker',
         'react-native-quick-*',
         'react-native-share',
@@ -83,7 +84,7 @@ const PAGE_AREA_ZONES = readdirSync(PAGES_DIRECTORY).map(areaName => ({
 }));
 
 module.exports = defineConfig([
-    globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'coverage/', 'functions/generated/']),
+    globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'coverage/', 'functions/generated/', 'dev/preview/public/']),
     expoConfig,
     {
         languageOptions: { ecmaVersion: 'latest' },

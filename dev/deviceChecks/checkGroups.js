@@ -1,4 +1,5 @@
 import { CRYPTO_CHECKS } from './groups/cryptoChecks';
+import { FACE_CHECKS } from './groups/faceChecks';
 import { INTERACTIVE_CHECKS } from './groups/interactiveChecks';
 import { NETWORK_CHECKS } from './groups/networkChecks';
 import { PHOTO_CHECKS } from './groups/photoChecks';
@@ -14,6 +15,7 @@ export const CHECK_GROUPS = [
     { title: 'Crypto', checks: CRYPTO_CHECKS },
     { title: 'Storage', checks: STORAGE_CHECKS },
     { title: 'Photo import', checks: PHOTO_CHECKS },
+    { title: 'Face detection', checks: FACE_CHECKS },
     { title: 'Video', checks: VIDEO_CHECKS },
     { title: 'Network', checks: NETWORK_CHECKS },
     { title: 'Export at 12 MP', checks: TOOL_CHECKS },

@@ -10,6 +10,7 @@ import { getPhotoErrorMessage } from '~/media/photoErrors';
 import { createMemoryMediaStore } from '../../test/services/createMemoryMediaStore';
 import { browserFileSystem } from '../preview/services/browserFiles';
 import { createBrowserCrypto } from '../preview/services/createBrowserCrypto';
+import { createBrowserFaceModel } from '../preview/services/createBrowserFaceModel';
 import { createBrowserGraphics } from '../preview/services/createBrowserGraphics';
 import { createBrowserPhotoDecoder } from '../preview/services/createBrowserPhotoDecoder';
 import { createBrowserMediaPicker } from '../preview/services/createBrowserPickers';
@@ -28,6 +29,7 @@ export function createGallery() {
         cacheStore,
         crypto: createBrowserCrypto(),
         photoDecoder: createBrowserPhotoDecoder(),
+        faceModel: createBrowserFaceModel(),
         mediaPicker: createBrowserMediaPicker(),
     };
 
@@ -54,5 +56,5 @@ export function createGallery() {
         return { bytes, extension: OUTPUT_FORMATS.png.extension, thumbnailBytes: bytes };
     }
 
-    return { listEntries, readFile, importPhotoFile, exportEntry, previewEntry, renderContactSheet };
+    return { services, listEntries, readFile, importPhotoFile, exportEntry, previewEntry, renderContactSheet };
 }

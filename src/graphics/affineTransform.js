@@ -1,4 +1,4 @@
-import { listCorners } from './geometry';
+import { getBoundingRect, listCorners } from './geometry';
 
 // A transform is `{ scaleX, skewX, translateX, skewY, scaleY, translateY }`: the first two rows of a Skia matrix.
 
@@ -14,10 +14,7 @@ export function mapPoint({ scaleX, skewX, translateX, skewY, scaleY, translateY 
 
 /** Returns the bounding box of `rect` after `transform`. */
 export function mapRect(transform, rect) {
-    const corners = listCorners(rect).map(corner => mapPoint(transform, corner));
-    const [xValues, yValues] = [corners.map(corner => corner.x), corners.map(corner => corner.y)];
-    const [x, y] = [Math.min(...xValues), Math.min(...yValues)];
-    return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+    return getBoundingRect(listCorners(rect).map(corner => mapPoint(transform, corner)));
 }
 
 /** Returns the inverse of a transform. */

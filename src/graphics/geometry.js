@@ -89,6 +89,13 @@ export function getOverlapShare(rect, otherRect) {
     return (Math.max(0, width) * Math.max(0, height)) / (rect.width * rect.height);
 }
 
+/** Returns the smallest rectangle that holds `points`. */
+export function getBoundingRect(points) {
+    const [xValues, yValues] = [points.map(point => point.x), points.map(point => point.y)];
+    const [x, y] = [Math.min(...xValues), Math.min(...yValues)];
+    return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+}
+
 /** Returns the corners of a rectangle, clockwise from the top left. */
 export function listCorners({ x, y, width, height }) {
     return [

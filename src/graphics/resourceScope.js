@@ -34,3 +34,13 @@ export function untrackResource(resource) {
     }
     return resource;
 }
+
+/** Keeps the Skia object that `createResource` returns until the asynchronous `task(resource)` has settled. */
+export async function runWithResource(createResource, task) {
+    const resource = runInResourceScope(() => untrackResource(createResource()));
+    try {
+        return await task(resource);
+    } finally {
+        resource.dispose();
+    }
+}

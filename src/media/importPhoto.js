@@ -11,8 +11,9 @@ import {
     samplePixels,
 } from '~/graphics/images';
 import { MAX_PHOTO_EDGE_PX, OUTPUT_FORMATS, PREVIEW_PHOTO_EDGE_PX } from '~/graphics/outputFormats';
-import { runInResourceScope } from '~/graphics/resourceScope';
+import { runInResourceScope, untrackResource } from '~/graphics/resourceScope';
 
+import { findFaceSubject } from './faces/findFaceSubject';
 import { findSubject, SUBJECT_SAMPLE_EDGE_PX } from './findSubject';
 import { ALPHA_IMAGE_TYPES, assertPhotoSize, createDecodeError, readPhotoHeader } from './photoHeader';
 
@@ -37,9 +38,21 @@ function normalizePhoto(sourceBytes, backgroundColor) {
         const bytes = encodeImage(image, format);
         const previewBytes = previewImage === image ? bytes : encodeImage(previewImage, format);
         const palette = extractPalette(samplePixels(previewImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT);
-        const subjectSample = readImagePixels(resizeImage(previewImage, SUBJECT_SAMPLE_EDGE_PX));
-        return { size: getImageSize(image), format, bytes, previewBytes, palette, subjectSample };
+        return {
+            size: getImageSize(image),
+            format,
+            bytes,
+            previewBytes,
+            palette,
+            previewImage: untrackResource(previewImage),
+        };
     });
+}
+
+async function findPhotoSubject({ faceModel }, image) {
+    const sample = runInResourceScope(() => readImagePixels(resizeImage(image, SUBJECT_SAMPLE_EDGE_PX)));
+    const faceSubject = await findFaceSubject(faceModel, image).catch(error => logError('findFaceSubject', error));
+    return faceSubject ?? findSubject(sample);
 }
 
 async function savePhotoFiles({ cacheStore, crypto }, { format, bytes, previewBytes }) {
@@ -68,7 +81,7 @@ export async function importPhoto(services, asset, { shouldKeepTransparency = fa
         const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
         await getGraphicsService().waitUntilGpuAvailable();
         const photo = normalizePhoto(bytes, shouldKeepTransparency ? 'transparent' : 'white');
-        const subject = await findSubject(photo.subjectSample);
+        const subject = await findPhotoSubject(services, photo.previewImage).finally(() => photo.previewImage.dispose());
         const fileNames = await savePhotoFiles(services, photo);
         return { ...fileNames, ...photo.size, capturedOn: asset.capturedOn ?? null, palette: photo.palette, subject };
     } finally {

@@ -7,6 +7,7 @@ import { createConnectivity } from './createConnectivity';
 import { createCrypto } from './createCrypto';
 import { createDatePicker } from './createDatePicker';
 import { createDocumentPicker } from './createDocumentPicker';
+import { createFaceModel } from './createFaceModel';
 import { createHaptics } from './createHaptics';
 import { createKeyValueStore } from './createKeyValueStore';
 import { createLinks } from './createLinks';
@@ -34,6 +35,7 @@ export function createDeviceServices() {
         cacheStore: createMediaStore(WORKING_DIRECTORY),
         crypto: createCrypto(),
         photoDecoder: createPhotoDecoder(),
+        faceModel: createFaceModel(),
         mediaPicker: createMediaPicker(photoLibrary),
         photoLibrary,
         video: createVideo(),

@@ -4,6 +4,7 @@ import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeConnectivity } from './createFakeConnectivity';
 import { createFakeDatePicker } from './createFakeDatePicker';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
+import { createFakeFaceModel } from './createFakeFaceModel';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocalAuthentication } from './createFakeLocalAuthentication';
@@ -32,6 +33,7 @@ export function createMemoryDeviceServices() {
         crypto: createNodeCrypto(),
         // Skia decodes every format that tests build, so no conversion is needed.
         photoDecoder: { decodePhoto: async asset => ({ bytes: await fileSystem.readFile(asset.uri) }) },
+        faceModel: createFakeFaceModel(),
         mediaPicker: createFakeMediaPicker(fileSystem),
         photoLibrary: createFakePhotoLibrary(fileSystem),
         video: createFakeVideo(fileSystem),

@@ -9,6 +9,7 @@ import { browserFileSystem, downloadFile } from './browserFiles';
 import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserCrypto } from './createBrowserCrypto';
 import { createBrowserDatePicker } from './createBrowserDatePicker';
+import { createBrowserFaceModel } from './createBrowserFaceModel';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserMediaStore } from './createBrowserMediaStore';
 import { createBrowserPhotoDecoder } from './createBrowserPhotoDecoder';
@@ -68,6 +69,7 @@ export async function createBrowserDeviceServices() {
         cacheStore: await createBrowserMediaStore('deckle-cache'),
         crypto: createBrowserCrypto(),
         photoDecoder: createBrowserPhotoDecoder(),
+        faceModel: createBrowserFaceModel(),
         mediaPicker: createBrowserMediaPicker(),
         photoLibrary: createBrowserPhotoLibrary(),
         video: createBrowserVideo(),

@@ -6,9 +6,9 @@ import { CommandError } from './command.mjs';
 
 async function loadGalleryPage(browser, pageName) {
     const page = await createPhonePage(browser);
-    // CanvasKit reports an SkSL compile error only on the console.
+    // CanvasKit reports an SkSL compile error only on the console. LiteRT warns there of WebGPU, which it does not need.
     page.on('console', message => {
-        if (/error/i.test(message.text())) {
+        if (/error/i.test(message.text()) && !message.text().includes('WebGPU')) {
             console.error(message.text());
         }
     });

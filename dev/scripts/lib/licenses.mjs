@@ -12,6 +12,11 @@ const BUILD_TOOL_PATTERNS = [
 ];
 const LICENSE_FILE_PATTERN = /^licen[cs]e/i;
 const COPYRIGHT_LINE_PATTERN = /^[ \t*#]*Copyright:? (?:\([cC]\)|©|\d{4}|(?!Holder)[A-Z][a-z]).*$/gm;
+// For packages that ship no licence file.
+const COPYRIGHTS_BY_PACKAGE = {
+    '@mediapipe/face_detection':
+        'BlazeFace model: Copyright The MediaPipe Authors\nIts runtime, TensorFlow Lite: Copyright The TensorFlow Authors',
+};
 
 function findInstallPath(lockedPackages, parentPath, packageName) {
     const installPath = path.posix.join(parentPath, 'node_modules', packageName);
@@ -74,7 +79,7 @@ export async function collectLicenses() {
         .map(([licenseId, packages]) => ({
             licenseId,
             terms: selectRepresentativeTerms(packages),
-            packages: packages.map(({ name, copyright }) => ({ name, copyright })),
+            packages: packages.map(({ name, copyright }) => ({ name, copyright: COPYRIGHTS_BY_PACKAGE[name] ?? copyright })),
         }))
         .sort((first, second) => second.packages.length - first.packages.length);
 }

@@ -7,7 +7,11 @@ import { assertPortsFree, isPortInUse, waitUntilReady } from './network.mjs';
 import { REPOSITORY_DIRECTORY, startProcess } from './processes.mjs';
 
 const PREVIEW_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev', 'preview');
-const CANVASKIT_PATH = createRequire(import.meta.url).resolve('canvaskit-wasm/bin/full/canvaskit.wasm');
+const WEBASSEMBLY_PATHS = [
+    'canvaskit-wasm/bin/full/canvaskit.wasm',
+    '@litertjs/core/wasm/litert_wasm_compat_internal.js',
+    '@litertjs/core/wasm/litert_wasm_compat_internal.wasm',
+].map(specifier => createRequire(import.meta.url).resolve(specifier));
 const STATUS_TIMEOUT_MS = 30_000;
 
 /** Starts Metro for a development build. `host` is the address at which the phone reaches the emulators. */
@@ -21,7 +25,9 @@ export async function startPhoneBundler({ host, isLan }) {
 /** Starts the server of the browser preview. */
 export async function startPreview({ output } = {}) {
     await assertPortsFree({ preview: PORTS.preview });
-    await copyFile(CANVASKIT_PATH, path.join(PREVIEW_DIRECTORY, 'public', 'canvaskit.wasm'));
+    for (const filePath of WEBASSEMBLY_PATHS) {
+        await copyFile(filePath, path.join(PREVIEW_DIRECTORY, 'public', path.basename(filePath)));
+    }
     const args = ['start', 'dev/preview', '--web', '--port', String(PORTS.preview), '--localhost'];
     const child = startProcess('expo', args, { env: { BROWSER: 'none' }, output });
     await waitUntilReady('The preview server', child, isPreviewRunning);
