@@ -42,7 +42,7 @@ function queueFaceLogits(...faceLogits) {
     };
 }
 
-test('every face of 48 px or more lies whole in a tile that is at most 12 times as wide', () => {
+test('every face of 48 px or more lies whole in a tile that is at most 11 times as wide', () => {
     const edgeArbitrary = fc.integer({ min: 600, max: 4096 });
     const fractionArbitrary = fc.double({ min: 0, max: 1, noNaN: true });
 
@@ -60,8 +60,8 @@ test('every face of 48 px or more lies whole in a tile that is at most 12 times 
                     width: faceWidth,
                     height: faceWidth,
                 };
-                const tiles = listTiles({ width, height }, 576).filter(tile => getOverlapShare(face, tile) > 0.999);
-                expect(Math.min(...tiles.map(tile => Math.round(tile.width)))).toBeLessThanOrEqual(12 * faceWidth);
+                const tiles = listTiles({ width, height }, 480).filter(tile => getOverlapShare(face, tile) > 0.999);
+                expect(Math.min(...tiles.map(tile => Math.round(tile.width)))).toBeLessThanOrEqual(11 * faceWidth);
             },
         ),
     );

@@ -11,9 +11,9 @@ import { MODEL_INPUT_EDGE_PX } from './modelTensors';
 
 const MODEL_INPUT_SIZE = { width: MODEL_INPUT_EDGE_PX, height: MODEL_INPUT_EDGE_PX };
 
-// The model reliably finds a face of a twelfth of its input, which in a tile of 576 px is 48 px.
+// The model reliably finds a face of a tenth of its input, which in a tile of 480 px is 48 px.
 function getDefaultMinTileEdge(imageSize) {
-    return Math.min(576, 0.46 * getLongEdge(imageSize));
+    return Math.min(480, 0.46 * getLongEdge(imageSize));
 }
 
 function renderTile(image, tile, isMirrored) {

@@ -21,7 +21,7 @@ export function encodeModelInput(rgbaBytes) {
 }
 
 /** Returns `{ rect, logit }` for each anchor above `minLogit`, with `rect` in the coordinates of the square `tile`. */
-export function decodeModelOutput({ regressors, logits }, tile, minLogit) {
+export function decodeModelOutput({ regressors, logits }, { tile, minLogit, isMirrored }) {
     const anchorSpacing = tile.width / ANCHORS_PER_EDGE;
     const scale = tile.width / MODEL_INPUT_EDGE_PX;
     const detections = [];
@@ -29,10 +29,9 @@ export function decodeModelOutput({ regressors, logits }, tile, minLogit) {
     logits.forEach((logit, anchorIndex) => {
         if (logit > minLogit) {
             const [offsetX, offsetY, width] = regressors.subarray(anchorIndex * REGRESSORS_PER_ANCHOR);
-            const center = {
-                x: tile.x + ((anchorIndex % ANCHORS_PER_EDGE) + 0.5) * anchorSpacing + offsetX * scale,
-                y: tile.y + (Math.floor(anchorIndex / ANCHORS_PER_EDGE) + 0.5) * anchorSpacing + offsetY * scale,
-            };
+            const x = ((anchorIndex % ANCHORS_PER_EDGE) + 0.5) * anchorSpacing + offsetX * scale;
+            const y = (Math.floor(anchorIndex / ANCHORS_PER_EDGE) + 0.5) * anchorSpacing + offsetY * scale;
+            const center = { x: tile.x + (isMirrored ? tile.width - x : x), y: tile.y + y };
             detections.push({ rect: createSquare(center, (width * scale) / 2), logit });
         }
     });
