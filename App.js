@@ -12,6 +12,7 @@ import { initializeGraphics } from '~/graphics/graphicsService';
 import RootNavigator from '~/navigation/RootNavigator';
 import { startAccountSync } from '~/store/actions/account';
 import { startDeliveryRetries } from '~/store/actions/deliveryRequests';
+import { startDraftExpiry } from '~/store/actions/editorDrafts';
 import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
 import { startPurging } from '~/store/actions/recentlyDeleted';
 import { loadSettings } from '~/store/actions/settings';
@@ -33,6 +34,7 @@ function AppContent() {
         dispatch(deleteUnreferencedFiles()).catch(error => logError('deleteUnreferencedFiles', error));
     }, [dispatch]);
     useEffect(() => dispatch(startPurging()), [dispatch]);
+    useEffect(() => dispatch(startDraftExpiry()), [dispatch]);
     useEffect(() => dispatch(startAccountSync()), [dispatch]);
     useEffect(() => dispatch(startDeliveryRetries()), [dispatch]);
 

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
 
+import { isPhotoBatchTool } from './document/items';
+
 const COUNT_SCHEMA = v.pipe(v.number(), v.integer(), v.minValue(0));
 const FORMAT_SCHEMA = v.picklist(Object.keys(OUTPUT_FORMATS));
 const OPTIONAL_FUNCTION_SCHEMA = v.optional(v.function());
@@ -37,6 +39,12 @@ const TOOL_SCHEMA = v.strictObject({
     maxItemCount: v.optional(COUNT_SCHEMA),
     itemParamNames: v.optional(v.array(v.string())),
     persistedParamNames: v.optional(v.array(v.string())),
+    legacyParams: v.optional(v.object({})),
+    uniformParamNames: v.optional(v.array(v.string())),
+    hasSharedPhotos: v.optional(v.boolean()),
+    pageParamName: v.optional(v.string()),
+    getItemTitle: OPTIONAL_FUNCTION_SCHEMA,
+    getDefaultOutputFormat: OPTIONAL_FUNCTION_SCHEMA,
     loadInitialParams: OPTIONAL_FUNCTION_SCHEMA,
     deriveParams: OPTIONAL_FUNCTION_SCHEMA,
     findExportError: OPTIONAL_FUNCTION_SCHEMA,
@@ -49,15 +57,28 @@ const TOOL_SCHEMA = v.strictObject({
     Overlay: OPTIONAL_FUNCTION_SCHEMA,
 });
 
-/** Returns `tool`, whose fields docs/tools.md describes. Throws a TypeError for a missing, mistyped or unknown field. */
-export function defineTool(tool) {
+function listViolations(tool) {
     const { issues } = v.safeParse(TOOL_SCHEMA, tool);
     if (issues) {
-        const details = issues.map(issue => `${v.getDotPath(issue)}: ${issue.message}`);
-        throw new TypeError(`tool ${tool.id} is invalid: ${details.join('; ')}`);
+        return issues.map(issue => `${v.getDotPath(issue)}: ${issue.message}`);
     }
-    if (tool.outputFormats.includes('gif') && !tool.getFrameDelaysMs) {
-        throw new TypeError(`tool ${tool.id} is invalid: outputFormats includes gif, which requires getFrameDelaysMs`);
+    const { outputFormats, photoCount, persistedParamNames = [], itemParamNames = [], textFields = {} } = tool;
+    return [
+        outputFormats.includes('gif') && !tool.getFrameDelaysMs && 'the output format gif requires getFrameDelaysMs',
+        tool.hasSharedPhotos && !tool.getItemTitle && 'hasSharedPhotos requires getItemTitle',
+        isPhotoBatchTool(tool) &&
+            (photoCount.min !== 1 || photoCount.max !== 1) &&
+            'maxItemCount requires a photoCount of 1 or hasSharedPhotos',
+        persistedParamNames.some(name => name in textFields || itemParamNames.includes(name)) &&
+            'persistedParamNames includes a text field or an item parameter',
+    ].filter(Boolean);
+}
+
+/** Returns `tool`, whose fields docs/tools.md describes. Throws a TypeError for a missing, mistyped or unknown field. */
+export function defineTool(tool) {
+    const violations = listViolations(tool);
+    if (violations.length > 0) {
+        throw new TypeError(`tool ${tool.id} is invalid: ${violations.join('; ')}`);
     }
     return tool;
 }

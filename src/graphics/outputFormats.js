@@ -12,6 +12,11 @@ export const OUTPUT_FORMATS = {
     pdf: { extension: 'pdf', mimeType: 'application/pdf' },
 };
 
+/** Returns the key of OUTPUT_FORMATS for the extension of `fileName`. */
+export function getFileFormat(fileName) {
+    return Object.keys(OUTPUT_FORMATS).find(format => fileName.endsWith(`.${OUTPUT_FORMATS[format].extension}`));
+}
+
 /** Paper sizes in pixels at PRINT_DPI. */
 export const PAGE_SIZES = {
     a4: { width: 2480, height: 3508 },

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { formatIsoDate } from '~/global/dates';
+
 import {
     createRecordSchema,
     DATE_SCHEMA,
@@ -42,4 +44,9 @@ export function listOutputFileNames({ outputUri, thumbnailUri, extraUris = {} })
 /** Returns every file that a creation refers to. */
 export function listFileNames(creation) {
     return [...listOutputFileNames(creation), ...creation.sourceUris];
+}
+
+/** Returns the day on which a creation's photo was taken, or else the day on which the creation was made. */
+export function getCaptureDate({ capturedOn, photos, createdAt }) {
+    return capturedOn ?? photos?.[0]?.capturedOn ?? formatIsoDate(new Date(createdAt));
 }

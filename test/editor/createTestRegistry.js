@@ -15,8 +15,8 @@ function AnimationSwitch() {
     return (
         <SwitchControl
             label="Animate"
-            selectValue={state => state.view.outputFormat === 'gif'}
-            onChange={isAnimated => session.updateView({ outputFormat: isAnimated ? 'gif' : 'png' })}
+            selectValue={state => state.outputFormat === 'gif'}
+            onChange={isAnimated => session.updateDocument({ outputFormat: isAnimated ? 'gif' : 'png' })}
         />
     );
 }

@@ -53,8 +53,11 @@ export async function waitForEditor() {
 
 /** Chooses the first `count` photos in the open picker and waits for the editor. */
 export async function choosePhotos(user, count) {
-    const tiles = await screen.findAllByLabelText(/^Library photo/);
-    for (const tile of tiles.slice(0, count)) {
+    await screen.findAllByLabelText(/^Library photo/);
+    if (count > 1 && screen.queryByLabelText('Select several')) {
+        await pressControl(user, 'Select several');
+    }
+    for (const tile of screen.getAllByLabelText(/^Library photo/).slice(0, count)) {
         await user.press(tile);
     }
     const confirmButton = screen.queryByLabelText(/^Use \d+ photos?$/);
@@ -152,7 +155,7 @@ export function pinchCanvas(scale, focalPoint = { x: 0.5, y: 0.5 }) {
 
 /** Exports with Save, in the format named `formatTitle` if given, and resolves with the creation once its viewer is open. */
 export async function saveCreation(user, services, formatTitle) {
-    const { creationId } = getEditor();
+    const creationId = getEditorState().itemId;
     await pressControl(user, 'Export');
     if (formatTitle) {
         await pressControl(user, formatTitle, 'radio');

@@ -11,10 +11,15 @@ const COMMON_MESSAGES_BY_CODE = {
 };
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
-/** Logs `error` and shows the sentence for its code. `messagesByCode` adds to the common sentences. */
-export function reportFailure(operationName, error, messagesByCode = {}) {
+/** Returns the sentence for the code of `error`. `messagesByCode` adds to the common sentences. */
+export function getFailureMessage(error, messagesByCode = {}) {
+    return messagesByCode[error.code] ?? COMMON_MESSAGES_BY_CODE[error.code] ?? DEFAULT_MESSAGE;
+}
+
+/** Logs `error` and shows its getFailureMessage. */
+export function reportFailure(operationName, error, messagesByCode) {
     logError(operationName, error);
-    showErrorToast(messagesByCode[error.code] ?? COMMON_MESSAGES_BY_CODE[error.code] ?? DEFAULT_MESSAGE);
+    showErrorToast(getFailureMessage(error, messagesByCode));
 }
 
 /**

@@ -24,6 +24,12 @@ test.each([
     ['an inverted photo count', { photoCount: { min: 2, max: 1 } }, 'photoCount'],
     ['a text field without a limit', { textFields: { caption: { label: 'Caption' } } }, 'textFields.caption.maxLength'],
     ['a GIF without frame delays', { outputFormats: ['gif'] }, 'getFrameDelaysMs'],
+    ['a batch of photo sequences', { maxItemCount: 30, photoCount: { min: 2, max: 6 } }, 'maxItemCount'],
+    [
+        'persisted text',
+        { textFields: { caption: { label: 'Caption', maxLength: 9 } }, persistedParamNames: ['caption'] },
+        'persistedParamNames',
+    ],
 ])('rejects %s and names it', (_, fields, expectedPath) => {
     expect(() => defineTool({ ...MINIMAL_TOOL, ...fields })).toThrow(expectedPath);
 });

@@ -1,14 +1,13 @@
 import { findTextError } from '~/editor/controls/textLimits';
-import { createEditorSession, MAX_UNDO_STEP_COUNT } from '~/editor/session/createEditorSession';
+import { MAX_UNDO_STEP_COUNT } from '~/editor/session/sessionReducer';
 
-function createTestSession(photos = []) {
-    const createInitialParams = () => ({ size: 1 });
-    return createEditorSession({ photos, params: createInitialParams(), isEdited: false, createInitialParams });
-}
+import { createTestSession } from '../../../test/editor/createTestSession';
+
+const TOOL = { outputFormats: ['jpeg'], createDefaultParams: () => ({ size: 1 }) };
 
 describe('history', () => {
     test('redo repeats an undone change', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
         session.updateParams({ size: 2 });
         session.undo();
 
@@ -18,7 +17,7 @@ describe('history', () => {
     });
 
     test('a new change clears the redo steps', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
         session.updateParams({ size: 2 });
         session.undo();
 
@@ -28,7 +27,7 @@ describe('history', () => {
     });
 
     test('setting the current value adds no step', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
 
         session.updateParams({ size: 1 });
 
@@ -36,7 +35,7 @@ describe('history', () => {
     });
 
     test('the runs of one step are undone together', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
         const step = session.createStep();
         [2, 3, 4].forEach(size => step.run(() => session.updateParams({ size })));
 
@@ -46,7 +45,7 @@ describe('history', () => {
     });
 
     test('a change between two runs of a step stays a step of its own', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
         const step = session.createStep();
         step.run(() => session.updateParams({ size: 2 }));
         session.updateParams({ size: 3 });
@@ -58,7 +57,7 @@ describe('history', () => {
     });
 
     test('cancelling a step that changed nothing keeps the previous change', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
         session.updateParams({ size: 2 });
 
         session.createStep().cancel();
@@ -67,17 +66,17 @@ describe('history', () => {
     });
 
     test('the history keeps only its newest steps', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
 
         for (let size = 2; size <= MAX_UNDO_STEP_COUNT + 10; size++) {
             session.updateParams({ size });
         }
 
-        expect(session.getState().undoStack[0].params).toEqual({ size: 10 });
+        expect(session.getState().undoStack[0].document.params).toEqual({ size: 10 });
     });
 
     test('reset keeps the photos and removes their crops', () => {
-        const session = createTestSession([{ fileName: 'a.jpg', crop: { zoom: 2 } }]);
+        const session = createTestSession(TOOL, { photos: [{ fileName: 'a.jpg', crop: { zoom: 2 } }] });
 
         session.resetDocument();
 
@@ -85,7 +84,7 @@ describe('history', () => {
     });
 
     test('a reset can be undone', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
         session.updateParams({ size: 2 });
         session.resetDocument();
 
@@ -95,7 +94,7 @@ describe('history', () => {
     });
 
     test('removing a view override leaves the other one in force', () => {
-        const session = createTestSession();
+        const session = createTestSession(TOOL);
         const removeFirstOverride = session.overrideView('animationProgress', 0);
         session.overrideView('animationProgress', 0.5);
 

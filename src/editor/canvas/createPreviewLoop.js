@@ -60,7 +60,7 @@ export function createPreviewLoop(editor) {
     }
 
     function selectInputs(state) {
-        const { photos, params, view } = state;
+        const { photos, params, outputFormat, view } = state;
         const photoTool = getPhotoTool(editor.tool, view);
         const photo = photos[selectSelectedPhotoIndex(state)];
         if (photoTool && photo) {
@@ -69,7 +69,7 @@ export function createPreviewLoop(editor) {
         const animationProgress = selectIsPlaying(state)
             ? getPlaybackProgress(getFrameDelaysMs(editor.selectArtwork(state)), Date.now() - startTimeMs)
             : (view.animationProgress ?? undefined);
-        const { pageIndex, outputFormat, previewParams } = view;
+        const { pageIndex, previewParams } = view;
         return { photos, params, pageIndex, outputFormat, previewParams, animationProgress };
     }
 

@@ -5,10 +5,14 @@ import { useTheme } from 'react-native-paper';
 import AppButton from '~/components/controls/AppButton';
 import AppIconButton from '~/components/controls/AppIconButton';
 import Touchable from '~/components/controls/Touchable';
+import { movePhoto } from '~/editor/document/documentEdits';
+import { isPhotoBatchTool } from '~/editor/document/items';
+import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { selectSelectedPhotoIndex, selectStripPhotoCount } from '~/editor/session/photoSelectors';
 import { RADII, SPACING } from '~/global/theme';
 
+import BatchPhotoControls, { useAddItems } from './BatchPhotoControls';
 import ControlButton from './ControlButton';
 import ControlRow from './ControlRow';
 import OptionScroller from './OptionScroller';
@@ -37,9 +41,8 @@ function usePhotoStrip() {
         }
     }
 
-    function movePhoto(offset) {
-        const otherPhotos = splicePhotos(photos, selectedIndex, 1);
-        session.updateDocument({ photos: splicePhotos(otherPhotos, selectedIndex + offset, 0, [photos[selectedIndex]]) });
+    function moveSelectedPhoto(offset) {
+        session.updateDocument({ photos: movePhoto(photos, selectedIndex, selectedIndex + offset) });
         selectPhoto(selectedIndex + offset);
     }
 
@@ -47,7 +50,7 @@ function usePhotoStrip() {
         photos: photos.slice(0, photoCount),
         selectedIndex,
         selectPhoto,
-        movePhoto,
+        moveSelectedPhoto,
         addPhotos: () =>
             insertPickedPhotos({ index: photoCount, removedCount: 0, maxCount: tool.photoCount.max - photoCount }),
         replacePhoto: () => insertPickedPhotos({ index: selectedIndex, removedCount: 1, maxCount: 1 }),
@@ -67,17 +70,21 @@ function PhotoThumbnail({ photo, isSelected }) {
 }
 
 function SinglePhoto({ strip: { photos, replacePhoto, removePhoto }, isOptional }) {
+    const { tool } = useEditor();
+    const addItems = useAddItems();
+
     return (
         <View style={styles.singlePhoto}>
             <PhotoThumbnail photo={photos[0]} />
             <AppButton mode="tonal" icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
             {isOptional && <AppButton mode="tonal" label="Remove" onPress={removePhoto} />}
+            {isPhotoBatchTool(tool) && <AppButton mode="tonal" label="Add more" onPress={addItems} />}
         </View>
     );
 }
 
 function PhotoSequence({ strip, min, max }) {
-    const { photos, selectedIndex, selectPhoto, movePhoto, addPhotos, replacePhoto, removePhoto } = strip;
+    const { photos, selectedIndex, selectPhoto, moveSelectedPhoto, addPhotos, replacePhoto, removePhoto } = strip;
     const { colors } = useTheme();
     const size = usePanelSizes().photoThumbnailSize;
     const addButtonStyle = [styles.addButton, { width: size, height: size, borderColor: colors.outline }];
@@ -105,13 +112,13 @@ function PhotoSequence({ strip, min, max }) {
                     icon="arrow-left"
                     label="Earlier"
                     isDisabled={selectedIndex === 0}
-                    onPress={() => movePhoto(-1)}
+                    onPress={() => moveSelectedPhoto(-1)}
                 />
                 <ControlButton
                     icon="arrow-right"
                     label="Later"
                     isDisabled={selectedIndex === photos.length - 1}
-                    onPress={() => movePhoto(1)}
+                    onPress={() => moveSelectedPhoto(1)}
                 />
                 <ControlButton icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
                 <ControlButton
@@ -127,9 +134,14 @@ function PhotoSequence({ strip, min, max }) {
 
 /** The work's photos, with the actions that the tool's `photoCount` allows: add, replace, remove and reorder. */
 export default function PhotoStrip() {
-    const { min, max } = useEditor().tool.photoCount;
+    const { tool } = useEditor();
+    const { min, max } = tool.photoCount;
     const strip = usePhotoStrip();
+    const isPhotoBatch = useEditorState(state => isPhotoBatchTool(tool) && selectItemCount(state) > 1);
 
+    if (isPhotoBatch) {
+        return <BatchPhotoControls onReplace={strip.replacePhoto} />;
+    }
     if (strip.photos.length === 0) {
         return <AppButton mode="tonal" icon="image-plus-outline" label="Add a photo" onPress={strip.addPhotos} />;
     }

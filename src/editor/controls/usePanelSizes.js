@@ -9,7 +9,8 @@ const REGULAR_SIZES = { panelHeight: 168, tallPanelHeight: 290, styleThumbnailSi
 /** Returns the sizes of the control panel in points. Its height is fixed, so the canvas keeps its size from tab to tab. */
 export function usePanelSizes() {
     const { height, fontScale } = useWindowDimensions();
-    const sizes = height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_SIZES : REGULAR_SIZES;
+    const isShortScreen = height < SHORT_SCREEN_HEIGHT;
+    const sizes = { ...(isShortScreen ? SHORT_SCREEN_SIZES : REGULAR_SIZES), isShortScreen };
     return fontScale > LARGE_FONT_SCALE
         ? { ...sizes, panelHeight: Math.round(sizes.panelHeight * LARGE_FONT_SCALE) }
         : sizes;

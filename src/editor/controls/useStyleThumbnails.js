@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useEditor } from '~/editor/session/editorContext';
+import { renderThumbnailUri } from '~/editor/session/renderThumbnailUri';
 import { logError } from '~/global/logger';
 
 const THUMBNAIL_EDGE_PX = 320;
@@ -10,14 +11,6 @@ const REFRESH_DELAY_MS = 500;
 
 function selectThumbnailInputs({ photos, params, view }) {
     return { ...params, styleId: null, photos, pageIndex: view.pageIndex };
-}
-
-async function renderThumbnailUri(editor, styleId) {
-    const { artwork, pageIndex } = await editor.resolveArtwork({ styleId });
-    const image = await editor.renderer.renderThumbnail(artwork, { pageIndex, maxEdgePx: THUMBNAIL_EDGE_PX });
-    const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-    image.dispose();
-    return uri;
 }
 
 /** Returns a data URI of the user's work in each of the tool's styles, by style id, as they become ready. */
@@ -32,7 +25,9 @@ export function useStyleThumbnails() {
 
         async function renderThumbnails(inputs) {
             for (const { id } of tool.styles) {
-                const uri = await renderThumbnailUri(editor, id).catch(error => logError('renderThumbnail', error));
+                const uri = await renderThumbnailUri(editor, THUMBNAIL_EDGE_PX, { styleId: id }).catch(error =>
+                    logError('renderThumbnail', error),
+                );
                 if (inputs !== currentInputs) {
                     return;
                 }

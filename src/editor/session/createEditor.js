@@ -1,14 +1,14 @@
+import { resolveArtwork } from '~/editor/export/exportCreation';
 import { getOutputSize, getPageCount } from '~/graphics/artwork';
 import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
-import { getPhotoStore } from '~/store/actions/unfinishedWork';
+import { getPhotoStore } from '~/store/actions/editorDrafts';
 
 import { createEditorSession } from './createEditorSession';
 import { selectSelectedPhotoIndex } from './photoSelectors';
+import { selectItem } from './sessionReducer';
 
 function createSelectors(tool, screenSize) {
-    function selectArtwork({ photos, params, view }) {
-        const { outputFormats } = tool;
-        const outputFormat = outputFormats.includes(view.outputFormat) ? view.outputFormat : outputFormats[0];
+    function selectArtwork({ photos, params, outputFormat }) {
         return { tool, photos, params, screenSize, outputFormat };
     }
 
@@ -28,40 +28,38 @@ function createSelectors(tool, screenSize) {
 }
 
 /**
- * Creates what the shell and a tool's components share during one edit. `work` is `{ photos, params, rememberedParams,
- * sourceCreation }`; without `params` the edit starts from the tool's defaults.
+ * Creates what the shell and a tool's components share during one edit. `edit` is `{ document, pageIndex, initialParams,
+ * sourceCreation }`, of which only the document is required.
  */
-export function createEditor({ tool, work, services, screenSize, pickPhotos }) {
-    const creationId = services.crypto.createUuid();
-    const createInitialParams = photos => ({ ...tool.createDefaultParams({ photos }), ...work.rememberedParams });
+export function createEditor({ tool, edit, services, screenSize, pickPhotos }) {
+    const { document, pageIndex, initialParams, sourceCreation } = edit;
     const session = createEditorSession({
-        photos: work.photos,
-        // Stored parameters lack those that a later version of the tool adds.
-        params: { ...createInitialParams(work.photos), ...work.params },
-        isEdited: Boolean(work.params),
-        createInitialParams,
+        tool: { ...tool, createDefaultParams: context => ({ ...tool.createDefaultParams(context), ...initialParams }) },
+        document,
+        pageIndex,
+        createId: services.crypto.createUuid,
     });
-    const selectors = createSelectors(tool, screenSize);
-    const getFileStore = fileName => getPhotoStore(services, work.sourceCreation, fileName);
+    const getFileStore = fileName => getPhotoStore(services, sourceCreation, fileName);
     const readFile = fileName => getFileStore(fileName).readFile(fileName);
 
-    /** Resolves with the `{ artwork, pageIndex }` on screen, with `paramOverrides` and the tool's derived parameters. */
-    async function resolveArtwork(paramOverrides) {
-        const { photos, params: editedParams, view } = session.getState();
-        const params = { ...editedParams, ...paramOverrides };
-        const derivedParams = await tool.deriveParams?.({ photos, params, creationId, services });
-        const state = { photos, params: { ...params, ...derivedParams }, view };
-        return { artwork: selectors.selectArtwork(state), pageIndex: selectors.selectPageIndex(state) };
+    function createRequest(itemIndex, paramOverrides) {
+        const state = session.getState();
+        const storedItem = selectItem(tool, state, itemIndex);
+        const item = { ...storedItem, params: { ...storedItem.params, ...paramOverrides } };
+        return { tool, item, screenSize, readFile, pageIndex: state.view.pageIndex, sourceCreation };
     }
 
     return {
-        ...selectors,
+        ...createSelectors(tool, screenSize),
         tool,
         session,
-        creationId,
+        sourceCreation,
         renderer: createPreviewRenderer({ readFile }),
-        gestureTargets: new Set(),
-        resolveArtwork,
+        /** Resolves with the `{ artwork, pageIndex }` on screen, with `paramOverrides` and the tool's derived parameters. */
+        resolveArtwork: paramOverrides =>
+            resolveArtwork(createRequest(session.getState().itemIndex, paramOverrides), services),
+        /** Returns the argument of exportCreation for each item. */
+        listExportRequests: () => session.getState().document.items.map((_, itemIndex) => createRequest(itemIndex)),
         readFile,
         getPhotoUri: ({ previewFileName }) => getFileStore(previewFileName).getFileUri(previewFileName),
         pickPhotos,

@@ -1,91 +1,87 @@
-import { configureStore, createSlice } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 
 import { INITIAL_ZOOM } from '~/components/zoom/zoomGeometry';
+import * as edits from '~/editor/document/documentEdits';
+import { resolveItem } from '~/editor/document/items';
+import { openDocument } from '~/editor/document/openDocument';
+import { omitParams } from '~/editor/document/params';
 
-export const MAX_UNDO_STEP_COUNT = 100;
-
-const INITIAL_VIEW = { pageIndex: 0, selectedPhotoIndex: 0, zoom: INITIAL_ZOOM };
-
-function getDocument({ photos, params, isEdited }) {
-    return { photos, params, isEdited };
-}
-
-function moveDocument(state, sourceStack, targetStack) {
-    if (sourceStack.length > 0) {
-        targetStack.push(getDocument(state));
-        Object.assign(state, sourceStack.pop(), { stepId: null });
-    }
-}
-
-const { actions, reducer } = createSlice({
-    name: 'editorSession',
-    initialState: {},
-    reducers: {
-        documentChanged(state, { payload: { document, stepId } }) {
-            if (stepId === null || stepId !== state.stepId) {
-                state.undoStack = [...state.undoStack, getDocument(state)].slice(-MAX_UNDO_STEP_COUNT);
-            }
-            Object.assign(state, document, { stepId, redoStack: [] });
-        },
-        stepCancelled(state, { payload: stepId }) {
-            if (stepId === state.stepId) {
-                moveDocument(state, state.undoStack, []);
-            }
-        },
-        stepUndone: state => moveDocument(state, state.undoStack, state.redoStack),
-        stepRedone: state => moveDocument(state, state.redoStack, state.undoStack),
-        viewChanged(state, { payload: changes }) {
-            Object.assign(state.view, changes);
-        },
-        toolViewChanged(state, { payload: changes }) {
-            Object.assign(state.toolView, changes);
-        },
-    },
-});
+import { sessionActions as actions, addItemFields, createSessionReducer } from './sessionReducer';
 
 /** Returns whether a drag is changing the document. */
 export function selectIsDragging({ stepId, view }) {
     return stepId === view.dragStepId;
 }
 
+/** Returns the number of items in the document. */
+export function selectItemCount({ document }) {
+    return document.items.length;
+}
+
+function createInitialState(tool, storedDocument, storedPageIndex) {
+    const document = openDocument(tool, storedDocument);
+    const pageIndex = storedPageIndex ?? resolveItem(tool, document, document.items[0]).params[tool.pageParamName] ?? 0;
+    const view = { pageIndex, selectedPhotoIndex: 0, zoom: INITIAL_ZOOM };
+    return addItemFields(tool, { document, itemIndex: 0, undoStack: [], redoStack: [], stepId: null, view, toolView: {} });
+}
+
 /**
- * Creates the state of one edit: the document (`photos` and `params`) with its history, and the `view`, which is neither
- * undone nor saved. It has its own store, so that a frame of a drag notifies nothing outside the editor.
+ * Creates the state of one edit: the `document` with its history; the `photos`, `params` and `outputFormat` of the item on
+ * screen; and the shell's `view` and the tool's `toolView`, which are not undone. It has its own store, so that a frame of a
+ * drag notifies nothing outside the editor.
  */
-export function createEditorSession({ photos, params, isEdited, createInitialParams }) {
+export function createEditorSession({ tool, document: storedDocument, pageIndex, createId }) {
     const store = configureStore({
-        reducer,
-        preloadedState: {
-            photos,
-            params,
-            isEdited,
-            undoStack: [],
-            redoStack: [],
-            stepId: null,
-            view: INITIAL_VIEW,
-            toolView: {},
-        },
+        reducer: createSessionReducer(tool),
+        preloadedState: createInitialState(tool, storedDocument, pageIndex),
         // The default checks would traverse the whole history on every frame of a drag.
         middleware: () => [],
     });
+    const initialDocument = store.getState().document;
     let viewOverrides = [];
     let stepCount = 0;
     let runningStepId = null;
 
-    function replaceDocument(document) {
-        store.dispatch(actions.documentChanged({ document, stepId: runningStepId }));
-    }
-
-    function updateDocument({ photos: nextPhotos, params: changes = {} }) {
+    function editDocument(applyEdit, nextItemIndex) {
         const state = store.getState();
-        if (nextPhotos || Object.keys(changes).some(name => changes[name] !== state.params[name])) {
-            replaceDocument({ photos: nextPhotos ?? state.photos, params: { ...state.params, ...changes }, isEdited: true });
+        const document = applyEdit(state.document, state.itemIndex);
+        if (document !== state.document) {
+            store.dispatch(actions.documentChanged({ document, itemIndex: nextItemIndex, stepId: runningStepId }));
         }
     }
 
-    function resetDocument() {
-        const uncroppedPhotos = store.getState().photos.map(({ crop, ...photo }) => photo);
-        replaceDocument({ photos: uncroppedPhotos, params: createInitialParams(uncroppedPhotos), isEdited: false });
+    function updateView(changes) {
+        store.dispatch(actions.viewChanged(changes));
+    }
+
+    /** Changes the item at `itemIndex` in one undo step. A change of the page parameter only turns the page. */
+    function updateItem(itemIndex, { photos, params = {}, defaultParams, outputFormat }) {
+        editDocument(currentDocument => {
+            let document = photos ? edits.setPhotos(tool, currentDocument, itemIndex, photos) : currentDocument;
+            document = defaultParams ? edits.setDefaultParams(document, itemIndex, defaultParams) : document;
+            document = outputFormat ? edits.setOutputFormat(tool, document, outputFormat) : document;
+            return edits.setParams(tool, document, itemIndex, omitParams(params, [tool.pageParamName]));
+        });
+        if (params[tool.pageParamName] !== undefined) {
+            updateView({ pageIndex: params[tool.pageParamName] });
+        }
+    }
+
+    function updateDocument(changes) {
+        updateItem(store.getState().itemIndex, changes);
+    }
+
+    /** Replaces `deleteCount` items from `startIndex` by `items`, each `{ photos, params }`, and shows the first of them. */
+    function spliceItems(startIndex, deleteCount, items = []) {
+        const addedItems = items.map(item => ({ ...item, id: createId() }));
+        editDocument(document => edits.spliceItems(tool, document, { startIndex, deleteCount, addedItems }), startIndex);
+    }
+
+    /** Removes some of the items, and clears the history, so that Undo cannot bring back one that has been exported. */
+    function removeExportedItems(itemIds) {
+        const { document } = store.getState();
+        const items = document.items.filter(item => !itemIds.includes(item.id));
+        store.dispatch(actions.documentReplaced({ ...document, items }));
     }
 
     /** Creates an undo step. The updates of its consecutive `run` calls are merged, and `cancel` reverts them. */
@@ -102,10 +98,6 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
             },
             cancel: () => store.dispatch(actions.stepCancelled(stepId)),
         };
-    }
-
-    function updateView(changes) {
-        store.dispatch(actions.viewChanged(changes));
     }
 
     /** Creates the undo step of a drag, which lasts until `endDrag` or until another edit. */
@@ -128,8 +120,16 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
 
     return {
         ...store,
+        hasChanges: () => store.getState().document !== initialDocument,
+        updateItem,
         updateDocument,
         updateParams: changes => updateDocument({ params: changes }),
+        spliceItems,
+        removeExportedItems,
+        showItem: itemIndex => store.dispatch(actions.itemSelected(itemIndex)),
+        setItemDetached: isDetached =>
+            editDocument((document, itemIndex) => edits.setItemDetached(tool, document, itemIndex, isDetached)),
+        resetDocument: () => editDocument((document, itemIndex) => edits.resetItem(tool, document, itemIndex)),
         updateView,
         updateToolView: changes => store.dispatch(actions.toolViewChanged(changes)),
         overrideView,
@@ -138,6 +138,5 @@ export function createEditorSession({ photos, params, isEdited, createInitialPar
         endDrag: () => updateView({ dragStepId: undefined }),
         undo: () => store.dispatch(actions.stepUndone()),
         redo: () => store.dispatch(actions.stepRedone()),
-        resetDocument,
     };
 }

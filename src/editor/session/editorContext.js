@@ -20,7 +20,7 @@ export function useEditor() {
     return useContext(EditorContext);
 }
 
-/** Subscribes to a part of the session's `{ photos, params, view }`, as useSelector does. */
+/** Subscribes to a part of the session's `{ photos, params, outputFormat, view, toolView }`, as useSelector does. */
 export const useEditorState = createSelectorHook(SessionContext);
 
 /** Subscribes to one parameter. */

@@ -8,23 +8,27 @@ import AppDialog from '~/components/overlays/AppDialog';
 import { useEditor } from '~/editor/session/editorContext';
 import { useBackListener } from '~/navigation/useBackListener';
 
+const KEEP_MESSAGE = 'It isn’t in your Album yet. Keep it, and you can carry on next time.';
+const SENSITIVE_KEEP_MESSAGE =
+    'It isn’t in your Album yet. It holds an uncovered copy of your photo, so Deckle keeps it for one day and then deletes it.';
+
 /** Asks whether to keep edited work when the user goes back. Untouched new work is discarded without a question. */
-export default function LeaveGuard({ autosave, isRestored }) {
+export default function LeaveGuard({ autosave, isResumed }) {
     const navigation = useNavigation();
-    const { session } = useEditor();
+    const { tool, session } = useEditor();
     const [blockedAction, setBlockedAction] = useState(null);
 
     useBackListener(event => {
-        if (isRestored || session.getState().undoStack.length > 0) {
+        if (isResumed || session.hasChanges()) {
             event.preventDefault();
             setBlockedAction(event.data.action);
         } else {
-            autosave.discardWork();
+            autosave.discardDraft();
         }
     });
 
-    const [leaveEditor] = useAsyncAction('leaveEditor', async closeWork => {
-        await closeWork();
+    const [leaveEditor] = useAsyncAction('leaveEditor', async closeDraft => {
+        await closeDraft();
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
     });
@@ -34,13 +38,13 @@ export default function LeaveGuard({ autosave, isRestored }) {
     }
     const actions = (
         <>
-            <AppButton isDestructive mode="text" label="Discard" onPress={() => leaveEditor(autosave.discardWork)} />
-            <AppButton label="Keep for later" onPress={() => leaveEditor(autosave.keepWork)} />
+            <AppButton isDestructive mode="text" label="Discard" onPress={() => leaveEditor(autosave.discardDraft)} />
+            <AppButton label="Keep for later" onPress={() => leaveEditor(autosave.keepDraft)} />
         </>
     );
     return (
         <AppDialog title="Keep this edit?" actions={actions} onDismiss={() => setBlockedAction(null)}>
-            <Text variant="bodyLarge">It isn’t in your Album yet. Keep it, and you can carry on next time.</Text>
+            <Text variant="bodyLarge">{tool.shouldDiscardSources ? SENSITIVE_KEEP_MESSAGE : KEEP_MESSAGE}</Text>
         </AppDialog>
     );
 }

@@ -1,38 +1,79 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 
 import AppButton from '~/components/controls/AppButton';
-import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import StatusMessage from '~/components/status/StatusMessage';
+import { renderDraftThumbnail } from '~/editor/session/renderDraftThumbnail';
 import { formatDisplayTime } from '~/global/dates';
+import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
-import { RADII } from '~/global/theme';
-import { getPhotoStore } from '~/store/actions/unfinishedWork';
 
-/** Offers `unfinishedWork` when its tool opens again. */
-export default function ResumePrompt({ unfinishedWork, sourceCreation, onResume, onDiscard }) {
+import { getScreenSizePx } from './getScreenSizePx';
+
+const THUMBNAIL_EDGE_PX = 640;
+
+// Returns undefined while the thumbnail renders, and null when there is none.
+function useDraftThumbnail(tool, edit) {
     const services = useServices();
-    const [discardWork] = useAsyncAction('discardUnfinishedWork', onDiscard);
-    const { photos, missingPhotoCount, updatedAt } = unfinishedWork;
-    const fileName = photos[0]?.previewFileName;
-    const photoUri = fileName && getPhotoStore(services, sourceCreation, fileName).getFileUri(fileName);
-    const editedSentence = `You last changed it on ${formatDisplayTime(updatedAt)}.`;
-    const missingSentence =
-        'Your phone has since cleared photos from it to free space, so you’ll need to choose them again.';
+    const [uri, setUri] = useState();
+
+    useEffect(() => {
+        const request = { tool, edit, services, screenSize: getScreenSizePx(), maxEdgePx: THUMBNAIL_EDGE_PX };
+        renderDraftThumbnail(request).then(setUri, error => {
+            logError('renderDraftThumbnail', error);
+            setUri(null);
+        });
+    }, [tool, edit, services]);
+
+    return uri;
+}
+
+function describeDraft({ missingPhotoCount, updatedAt }) {
+    const time = formatDisplayTime(updatedAt);
+    return missingPhotoCount > 0
+        ? `You last changed it on ${time}. Your phone has since cleared photos from it to free space, so you’ll need to choose them again.`
+        : `You last changed it on ${time}.`;
+}
+
+/** Offers the draft of `edit` when its tool opens again. */
+export default function ResumePrompt({ tool, edit, onResume, onDiscard }) {
+    const thumbnailUri = useDraftThumbnail(tool, edit);
+    const [isConfirming, setIsConfirming] = useState(false);
+    const itemCount = edit.document.items.length;
+    const thumbnail = (
+        <Image
+            source={thumbnailUri}
+            alt="Your unfinished edit"
+            contentFit="contain"
+            cachePolicy="none"
+            style={styles.thumbnail}
+        />
+    );
 
     return (
         <StatusMessage
             icon="history"
-            illustration={photoUri && <Image source={photoUri} alt="" cachePolicy="memory" style={styles.photo} />}
-            title="You have an unfinished edit"
-            body={missingPhotoCount > 0 ? `${editedSentence} ${missingSentence}` : editedSentence}
+            illustration={thumbnailUri === null ? undefined : thumbnail}
+            title={itemCount > 1 ? `You have an unfinished batch of ${itemCount}` : 'You have an unfinished edit'}
+            body={describeDraft(edit.draft)}
         >
             <AppButton label="Carry on editing" onPress={onResume} />
-            <AppButton isDestructive mode="text" label="Discard and start again" onPress={discardWork} />
+            <AppButton isDestructive mode="text" label="Discard and start again" onPress={() => setIsConfirming(true)} />
+            {isConfirming && (
+                <ConfirmDialog
+                    title="Discard this edit?"
+                    message="Your changes will be lost. This can’t be undone."
+                    confirmLabel="Discard"
+                    onConfirm={onDiscard}
+                    onDismiss={() => setIsConfirming(false)}
+                />
+            )}
         </StatusMessage>
     );
 }
 
 const styles = StyleSheet.create({
-    photo: { width: '60%', aspectRatio: 1, borderRadius: RADII.lg },
+    thumbnail: { width: '75%', aspectRatio: 1 },
 });

@@ -1,16 +1,18 @@
-import { useSelector } from 'react-redux';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import LoadingIndicator from '~/components/status/LoadingIndicator';
 import StatusMessage from '~/components/status/StatusMessage';
-import { selectStripPhotoCount } from '~/editor/session/photoSelectors';
+import { isPhotoBatchTool } from '~/editor/document/items';
+import { getMissingPhotoRange } from '~/editor/document/openDocument';
 import { creationCollection } from '~/store/reducers/collections';
 import { findTool } from '~/tools/registry';
 
 import PhotoPicker from './picker/PhotoPicker';
 import ResumePrompt from './ResumePrompt';
-import { useEditorWork } from './useEditorWork';
+import { useEdit } from './useEdit';
 import Workspace from './Workspace';
 
 function LoadFailure({ error, onRetry }) {
@@ -38,34 +40,26 @@ function LoadFailure({ error, onRetry }) {
 export default function ToolEditor({ route }) {
     const { toolId, creationId } = route.params;
     const tool = findTool(toolId);
-    const sourceCreation = useSelector(state => creationCollection.selectById(state, creationId));
-    const { work, unfinishedWork, error, reloadWork, resumeWork, discardWork, addPhotos } = useEditorWork(
-        tool,
-        sourceCreation,
-    );
+    const store = useStore();
+    // It is read once, because an export that replaces the creation deletes it while the editor is still mounted.
+    const sourceCreation = useMemo(() => creationCollection.selectById(store.getState(), creationId), [store, creationId]);
+    const { edit, isDraftOffered, error, reloadEdit, resumeDraft, discardDraft, addPhotos } = useEdit(tool, sourceCreation);
 
-    if (!work || unfinishedWork) {
+    if (!edit || isDraftOffered) {
         return (
             <>
                 <ScreenHeader title={tool.title} />
-                {!work && !error && <LoadingIndicator />}
-                {error && <LoadFailure error={error} onRetry={reloadWork} />}
-                {unfinishedWork && (
-                    <ResumePrompt
-                        unfinishedWork={unfinishedWork}
-                        sourceCreation={sourceCreation}
-                        onResume={resumeWork}
-                        onDiscard={discardWork}
-                    />
-                )}
+                {!edit && !error && <LoadingIndicator />}
+                {error && <LoadFailure error={error} onRetry={reloadEdit} />}
+                {edit && <ResumePrompt tool={tool} edit={edit} onResume={resumeDraft} onDiscard={discardDraft} />}
             </>
         );
     }
 
-    const photoCount = selectStripPhotoCount(work);
-    const { min, max } = tool.photoCount;
-    if (photoCount < min) {
-        return <PhotoPicker minCount={min - photoCount} maxCount={max - photoCount} onPick={addPhotos} />;
+    const photoRange = getMissingPhotoRange(tool, edit.document);
+    if (photoRange) {
+        const isSingleByDefault = isPhotoBatchTool(tool) && edit.document.items.length === 1;
+        return <PhotoPicker {...photoRange} isSingleByDefault={isSingleByDefault} onPick={addPhotos} />;
     }
-    return <Workspace tool={tool} work={work} />;
+    return <Workspace tool={tool} edit={edit} />;
 }

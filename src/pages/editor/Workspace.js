@@ -1,28 +1,24 @@
 import { useEffect, useState } from 'react';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import KeyboardScreen from '~/components/layout/KeyboardScreen';
 import CanvasPane from '~/editor/canvas/CanvasPane';
+import Filmstrip from '~/editor/controls/Filmstrip';
+import { createDraftAutosave } from '~/editor/session/createDraftAutosave';
 import { createEditor } from '~/editor/session/createEditor';
-import { createWorkAutosave } from '~/editor/session/createWorkAutosave';
 import { EditorProvider } from '~/editor/session/editorContext';
 import { useViewOverride } from '~/editor/session/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
-import { scaleSize } from '~/graphics/geometry';
 import { useBackListener } from '~/navigation/useBackListener';
 
 import ExportHeader from './export/ExportHeader';
+import { getScreenSizePx } from './getScreenSizePx';
 import LeaveGuard from './LeaveGuard';
 import PhotoPicker from './picker/PhotoPicker';
 
-function getScreenSizePx() {
-    const screen = Dimensions.get('screen');
-    return scaleSize(screen, screen.scale);
-}
-
 // The picker covers the editor instead of replacing it, so the control that asked for photos is still mounted to get them.
-function CoveringPicker({ request: { options, resolve }, onClose }) {
+function PhotoPickerOverlay({ request: { options, resolve }, onClose }) {
     function closePicker(photos) {
         onClose();
         resolve(photos);
@@ -42,15 +38,15 @@ function CoveringPicker({ request: { options, resolve }, onClose }) {
 }
 
 /** The editor itself: the canvas over the tool's Controls, with export, autosave and the picker that Controls can open. */
-export default function Workspace({ tool, work }) {
+export default function Workspace({ tool, edit }) {
     const dispatch = useDispatch();
     const services = useServices();
     const [pickRequest, setPickRequest] = useState(null);
     const [editor] = useState(() => {
         const pickPhotos = options => new Promise(resolve => setPickRequest({ options, resolve }));
-        return createEditor({ tool, work, services, screenSize: getScreenSizePx(), pickPhotos });
+        return createEditor({ tool, edit, services, screenSize: getScreenSizePx(), pickPhotos });
     });
-    const [autosave] = useState(() => createWorkAutosave({ editor, workId: work.id, dispatch }));
+    const [autosave] = useState(() => createDraftAutosave({ editor, draftId: edit.draftId, dispatch }));
 
     useEffect(() => {
         const stopAutosave = autosave.startSaving();
@@ -65,15 +61,16 @@ export default function Workspace({ tool, work }) {
             <View aria-hidden={pickRequest !== null} style={styles.workspace}>
                 <KeyboardScreen>
                     <CanvasPane />
+                    <Filmstrip />
                     <tool.Controls />
                 </KeyboardScreen>
             </View>
             {pickRequest ? (
-                <CoveringPicker request={pickRequest} onClose={() => setPickRequest(null)} />
+                <PhotoPickerOverlay request={pickRequest} onClose={() => setPickRequest(null)} />
             ) : (
                 <>
                     <ExportHeader autosave={autosave} />
-                    <LeaveGuard autosave={autosave} isRestored={work.isRestored} />
+                    <LeaveGuard autosave={autosave} isResumed={edit.draft !== null} />
                 </>
             )}
         </EditorProvider>

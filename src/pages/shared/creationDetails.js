@@ -1,6 +1,6 @@
 import { formatDisplayDate } from '~/global/dates';
 import { formatCount } from '~/global/formatCount';
-import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
+import { getFileFormat } from '~/graphics/outputFormats';
 import { findTool } from '~/tools/registry';
 
 // Values of a creation's `tool` that are not in the registry.
@@ -18,7 +18,7 @@ export function getCreationLabel({ tool, createdAt }) {
 
 /** Returns the key of OUTPUT_FORMATS for a creation's output file. */
 export function getCreationFormat({ outputUri }) {
-    return Object.keys(OUTPUT_FORMATS).find(format => outputUri.endsWith(`.${OUTPUT_FORMATS[format].extension}`));
+    return getFileFormat(outputUri);
 }
 
 /** Returns the file name of a live photo's video, or undefined for any other creation. */

@@ -1,50 +1,28 @@
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
-import { AppError } from '~/errors/AppError';
 import { useServices } from '~/global/ServicesContext';
-import { showToast } from '~/global/toast';
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
 
+import { createLibraryWriter, getExistingFileUri } from './createLibraryWriter';
 import { getCreationFormat, getVideoFileName } from './creationDetails';
 
-async function getExistingFileUri(mediaStore, fileName) {
-    if (!(await mediaStore.hasFile(fileName))) {
-        throw new AppError('file-missing', `fileName ${fileName} does not exist`);
-    }
-    return mediaStore.getFileUri(fileName);
-}
-
-async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation) {
-    const photoUri = await getExistingFileUri(mediaStore, creation.outputUri);
-    const videoFileName = getVideoFileName(creation);
-    if (videoFileName && photoLibrary.livePhotoFormat === 'pairedMovie') {
-        await photoLibrary.saveLivePhoto(photoUri, await getExistingFileUri(mediaStore, videoFileName));
-    } else {
-        await photoLibrary.saveImage(photoUri);
-    }
-}
-
-/** Returns `{ saveToPhotos, shareCreation, shareVideo }`. Each takes a creation and tells the user its outcome. */
+/** Returns `{ saveToPhotos, shareCreation, shareCreations, shareVideo }`. Each tells the user its outcome. */
 export function useCreationActions() {
-    const { links, mediaStore, photoLibrary, sharing } = useServices();
+    const services = useServices();
+    const { mediaStore, sharing } = services;
 
     const [saveToPhotos] = useAsyncAction('saveToPhotos', async creation => {
-        try {
-            await addToPhotoLibrary({ mediaStore, photoLibrary }, creation);
-            showToast('Saved to Photos');
-        } catch (error) {
-            if (error.code !== 'permission-denied') {
-                throw error;
-            }
-            showToast('It’s in your Album, but Deckle isn’t allowed to add to Photos.', {
-                label: 'Settings',
-                onPress: () => links.openSettings(),
-            });
-        }
+        const libraryWriter = createLibraryWriter(services);
+        await libraryWriter.addCreation(creation);
+        libraryWriter.reportOutcome();
     });
 
-    const [shareCreation] = useAsyncAction('shareCreation', async creation => {
-        const { mimeType } = OUTPUT_FORMATS[getCreationFormat(creation)];
-        await sharing.shareFile(await getExistingFileUri(mediaStore, creation.outputUri), mimeType);
+    const [shareCreations] = useAsyncAction('shareCreations', async creations => {
+        const fileUris = await Promise.all(creations.map(({ outputUri }) => getExistingFileUri(mediaStore, outputUri)));
+        if (creations.length === 1) {
+            await sharing.shareFile(fileUris[0], OUTPUT_FORMATS[getCreationFormat(creations[0])].mimeType);
+        } else {
+            await sharing.shareFiles(fileUris);
+        }
     });
 
     const [shareVideo] = useAsyncAction('shareVideo', async creation => {
@@ -53,5 +31,5 @@ export function useCreationActions() {
         await sharing.shareFile(await getExistingFileUri(mediaStore, fileName), mimeType);
     });
 
-    return { saveToPhotos, shareCreation, shareVideo };
+    return { saveToPhotos, shareCreation: creation => shareCreations([creation]), shareCreations, shareVideo };
 }

@@ -1,8 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createDocument } from '~/editor/document/openDocument';
 import { findExportError } from '~/editor/export/exportChecks';
 import { createEditor } from '~/editor/session/createEditor';
+import { loadEdit } from '~/editor/session/loadEdit';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { getCreationFormat, getVideoFileName } from '~/pages/shared/creationDetails';
 import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
@@ -15,7 +17,6 @@ import { restoreLetterBackup } from '~/store/actions/letterBackup';
 import { sendLetter } from '~/store/actions/letterDelivery';
 import { fetchReceivedLetter } from '~/store/actions/reader';
 import { loadSettings } from '~/store/actions/settings';
-import { loadCreationDocument, loadUnfinishedWork } from '~/store/actions/unfinishedWork';
 import { createStore } from '~/store/createStore';
 import { selectHasPro, userChanged } from '~/store/reducers/account';
 import { selectSettings } from '~/store/reducers/settings';
@@ -26,6 +27,7 @@ import { findTool, TOOLS } from '~/tools/registry';
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import creationRecords from '../../../test/fixtures/version1/creationRecords.json';
 import deliveryRequests from '../../../test/fixtures/version1/deliveryRequests.json';
+import editorRecords from '../../../test/fixtures/version1/editorRecords.json';
 import letterRecords from '../../../test/fixtures/version1/letterRecords.json';
 import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
 import purgeSchedule from '../../../test/fixtures/version1/purgeSchedule.json';
@@ -56,6 +58,7 @@ async function createVersion1Services() {
     const services = createTestServices({ isSignedIn: true });
     const entries = Object.entries({
         ...creationRecords,
+        ...editorRecords,
         ...letterRecords,
         ...otherRecords,
         ...purgeSchedule,
@@ -82,14 +85,13 @@ function readCreation(toolId) {
     return readRecord(services.keyValueStore, CREATION_RECORD, CREATIONS.find(({ tool }) => tool === toolId).id);
 }
 
-async function openEditor(toolId, work) {
-    const editor = createEditor({ tool: findTool(toolId), work, services, screenSize: SCREEN_SIZE });
+async function openEditor(toolId, edit) {
+    const editor = createEditor({ tool: findTool(toolId), edit, services, screenSize: SCREEN_SIZE });
     return { ...(await editor.resolveArtwork()), readFile: editor.readFile };
 }
 
 async function editAgain(toolId) {
-    const sourceCreation = await readCreation(toolId);
-    return openEditor(toolId, { ...(await store.dispatch(loadCreationDocument(sourceCreation))), sourceCreation });
+    return openEditor(toolId, await store.dispatch(loadEdit(findTool(toolId), await readCreation(toolId))));
 }
 
 test.each(RECORD_TYPES)('the record kind $kind has a fixture, and it is readable', async recordType => {
@@ -114,7 +116,7 @@ describe.each(CREATIONS.map(({ tool }) => tool).filter(toolId => toolId !== 'liv
         const { params } = await readCreation(toolId);
         const { tool, photos } = (await editAgain(toolId)).artwork;
 
-        const { artwork: newArtwork } = await openEditor(toolId, { photos });
+        const { artwork: newArtwork } = await openEditor(toolId, { document: createDocument({ id: 'new', photos }) });
 
         expect(Object.keys(newArtwork.params)).toEqual(expect.arrayContaining(Object.keys(params)));
         expect(tool.styles?.find(({ id }) => id === params.styleId)?.id).toBe(params.styleId);
@@ -142,7 +144,7 @@ test('an unfinished mosaic resumes with its regions', async () => {
     await services.cacheStore.saveFile('photo-1-preview.png', PHOTO_BYTES);
     const { artwork, readFile } = await openEditor(
         'privacyMosaic',
-        await store.dispatch(loadUnfinishedWork('privacyMosaic')),
+        await store.dispatch(loadEdit(findTool('privacyMosaic'))),
     );
 
     const { bytes } = await exportArtwork({ ...artwork, outputFormat: 'png' }, { readFile });

@@ -1,12 +1,13 @@
 import { encryptBackup } from '~/storage/letterBackup';
 import { writeRecords } from '~/storage/records';
+import { loadEditorDraft, saveEditorDraft } from '~/store/actions/editorDrafts';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
 import { revokeLink } from '~/store/actions/letterDelivery';
 import { clearOpenedLetters } from '~/store/actions/reader';
 import { loadSettings, updateSettings } from '~/store/actions/settings';
-import { loadUnfinishedWork, saveUnfinishedWork } from '~/store/actions/unfinishedWork';
 import { createSignatureRecords, loadLastSignature } from '~/tools/shared/signatures/lastSignature';
 
+import { createTestDraft } from '../../../test/editor/createTestDraft';
 import { createSentLetter, createTestLetter, storeLetters } from '../../../test/letters/letterFactories';
 import { startLetterStore } from '../../../test/letters/startLetterStore';
 import { createTestServices } from '../../../test/services/createTestServices';
@@ -27,8 +28,8 @@ async function changeSettings({ dispatch }) {
 }
 
 async function editPostcard({ dispatch }) {
-    await dispatch(loadUnfinishedWork('postcard'));
-    await dispatch(saveUnfinishedWork({ id: 'postcard', creationId: 'new', photos: [], params: {} }));
+    await dispatch(loadEditorDraft('postcard'));
+    await dispatch(saveEditorDraft(createTestDraft({ id: 'postcard' })));
 }
 
 async function exportSignature({ services }) {

@@ -1,11 +1,12 @@
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
 import { CREATION_RECORD, listFileNames, listOutputFileNames } from '~/storage/creationRecord';
+import { listPhotoFileNames } from '~/storage/editorDraftRecord';
 import { readAllRecords, readRecord } from '~/storage/records';
-import { listPhotoFileNames } from '~/storage/unfinishedWorkRecord';
 import { creationCollection } from '~/store/reducers/collections';
 
 import { deleteRecords, listRecords, saveRecords } from './collections';
-import { deleteFiles, deleteLinkedRecords, filterUnusedFileNames, runWithPendingCleanup } from './fileCleanup';
+import { deleteFiles } from './deleteFiles';
+import { deleteLinkedRecords, filterUnusedFileNames, runWithPendingCleanup } from './fileCleanup';
 
 function createCreation({ id, toolId, params, explicitParamNames, capturedOn, photos, output, extraFiles = {} }) {
     const { format, thumbnail, width, height, pageCount, fileNameSuffix = '' } = output;

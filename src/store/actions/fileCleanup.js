@@ -1,26 +1,21 @@
 import { logError } from '~/global/logger';
 import { parseOutputCreationId, rebuildCreations } from '~/media/rebuildCreation';
 import { CREATION_RECORD, listFileNames } from '~/storage/creationRecord';
+import { EDITOR_DRAFT_RECORD } from '~/storage/editorDraftRecord';
 import { PENDING_CLEANUP_ID, PENDING_CLEANUP_RECORD } from '~/storage/pendingCleanupRecord';
 import { readOrQuarantineRecord } from '~/storage/quarantine';
 import { readAllRecords, removeRecords, writeRecords } from '~/storage/records';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
-import { checkWorkExported, listPhotoFileNames, UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
 import { creationCollection } from '~/store/reducers/collections';
 
 import { deleteRecords, listRecords, saveRecords } from './collections';
+import { deleteFiles } from './deleteFiles';
+import { pruneEditorDrafts } from './editorDrafts';
 import { runExclusively } from './runExclusively';
 
 const MEDIA_LOCK_NAME = 'mediaFiles';
-const LINKED_RECORD_TYPES = [TICKET_STUB_RECORD, STAMP_RECORD, UNFINISHED_WORK_RECORD];
-
-/** Deletes `fileNames` from the media store or the cache store. */
-export async function deleteFiles(fileStore, fileNames) {
-    for (const fileName of fileNames) {
-        await fileStore.deleteFile(fileName);
-    }
-}
+const LINKED_RECORD_TYPES = [TICKET_STUB_RECORD, STAMP_RECORD, EDITOR_DRAFT_RECORD];
 
 function readPendingCleanup(keyValueStore) {
     return readOrQuarantineRecord(keyValueStore, PENDING_CLEANUP_RECORD, PENDING_CLEANUP_ID);
@@ -73,22 +68,15 @@ function deleteOtherFiles(fileStore, files, referencedFileNames) {
     return deleteFiles(fileStore, fileNames);
 }
 
-async function sweepCacheStore({ cacheStore, keyValueStore }) {
-    // The files are listed before the records are read, so a file that is written meanwhile is not a candidate.
-    const files = await cacheStore.listFiles();
-    if (files.length === 0) {
-        return;
-    }
-    const { records, unreadableCount } = await readAllRecords(keyValueStore, UNFINISHED_WORK_RECORD);
-    for (const work of records) {
-        if (await checkWorkExported(keyValueStore, work)) {
-            await deleteFiles(cacheStore, listPhotoFileNames(work.photos));
-            await removeRecords(keyValueStore, [{ recordType: UNFINISHED_WORK_RECORD, id: work.id }]);
+function sweepCacheStore() {
+    return async (dispatch, getState, { cacheStore }) => {
+        // The files are listed before the records are read, so a file that is written meanwhile is not a candidate.
+        const files = await cacheStore.listFiles();
+        const usedFileNames = files.length > 0 ? await dispatch(pruneEditorDrafts()) : null;
+        if (usedFileNames) {
+            await deleteOtherFiles(cacheStore, files, usedFileNames);
         }
-    }
-    if (unreadableCount === 0) {
-        await deleteOtherFiles(cacheStore, files, listPhotoFileNames(records.flatMap(work => work.photos)));
-    }
+    };
 }
 
 function filterOrphanedOutputs(files, isKnownCreationId) {
@@ -123,7 +111,7 @@ function reconcileMediaStore() {
 /** Deletes the files and records that a killed process left behind. */
 export function deleteUnreferencedFiles() {
     return async (dispatch, getState, services) => {
-        await sweepCacheStore(services);
+        await dispatch(sweepCacheStore());
         if (await readPendingCleanup(services.keyValueStore)) {
             await dispatch(reconcileMediaStore());
         }

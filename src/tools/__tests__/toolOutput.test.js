@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { createEditorSession } from '~/editor/session/createEditorSession';
+import { omitParams } from '~/editor/document/params';
 import { getFrameDelaysMs, getOutputSize } from '~/graphics/artwork';
 import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
 import { exportArtwork } from '~/graphics/exportArtwork';
@@ -8,6 +8,7 @@ import { createRect } from '~/graphics/geometry';
 import { renderPass } from '~/graphics/passes';
 import { drawImage } from '~/graphics/shaders';
 
+import { createTestSession } from '../../../test/editor/createTestSession';
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import { loadToolSample } from '../../../test/editor/toolSamples';
 import { countUndisposedObjects } from '../../../test/pixels/countUndisposedObjects';
@@ -94,13 +95,14 @@ describe.each(TOOLS.map(tool => [tool.id, tool]))('%s', (toolId, tool) => {
     });
 
     test.each(['undo', 'resetDocument'])('%s restores every parameter', methodName => {
-        const { params } = createArtwork();
-        const session = createEditorSession({ photos: [], params, createInitialParams: () => createArtwork().params });
-        session.updateParams(Object.assign({ styleId: null }, ...changes.map(change => change.params)));
+        const session = createTestSession(tool, { photos });
+        const expectedParams = session.getState().params;
+        const changedParams = Object.assign({ styleId: null }, ...changes.map(change => change.params));
+        session.updateParams(omitParams(changedParams, [tool.pageParamName]));
 
         session[methodName]();
 
-        expect(session.getState().params).toEqual(createArtwork().params);
+        expect(session.getState().params).toEqual(expectedParams);
     });
 
     test('the preview matches the scaled-down export', async () => {

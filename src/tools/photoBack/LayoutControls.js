@@ -24,8 +24,8 @@ const LAYOUTS = [
 ];
 
 // The export sheet sets the output format too, so the layout is derived from it and is not a parameter of its own.
-function selectLayoutId({ params, view }) {
-    if (view.outputFormat === 'pdf') {
+function selectLayoutId({ params, outputFormat }) {
+    if (outputFormat === 'pdf') {
         return 'duplex';
     }
     return params.isFrontShown ? 'pair' : 'back';
@@ -38,8 +38,8 @@ export default function LayoutControls() {
 
     function changeLayout(layoutId) {
         const { outputFormat, params } = getOption(LAYOUTS, layoutId);
-        session.updateView({ outputFormat, pageIndex: BACK_PAGE_INDEX });
-        session.updateParams(params);
+        session.updateDocument({ outputFormat, params });
+        session.updateView({ pageIndex: BACK_PAGE_INDEX });
     }
 
     return (

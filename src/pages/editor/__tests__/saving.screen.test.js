@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { UNFINISHED_WORK_RECORD } from '~/storage/unfinishedWorkRecord';
+import { EDITOR_DRAFT_RECORD } from '~/storage/editorDraftRecord';
 import { TOOLS } from '~/tools/registry';
 
+import { createTestDraft } from '../../../../test/editor/createTestDraft';
 import {
     addLibraryPhotos,
     choosePhotos,
@@ -129,14 +130,8 @@ describe('export', () => {
     });
 
     test('a PRO style in restored work leads a free user to Support', async () => {
-        const record = {
-            id: tool.id,
-            creationId: 'next',
-            photos: [],
-            params: { styleId: 'gold' },
-            updatedAt: '2027-01-01T12:00:00Z',
-        };
-        const { user, services } = await renderApp({ records: [{ recordType: UNFINISHED_WORK_RECORD, record }] });
+        const record = createTestDraft({ id: tool.id, params: { styleId: 'gold' } });
+        const { user, services } = await renderApp({ records: [{ recordType: EDITOR_DRAFT_RECORD, record }] });
         addLibraryPhotos(services, [createScenePhoto()]);
         await resumeWork(user);
         await choosePhotos(user, 1);
@@ -160,7 +155,7 @@ describe('export', () => {
     });
 });
 
-describe('unfinished work', () => {
+describe('a draft', () => {
     test('is on disk after a pause, and is restored after a restart', async () => {
         const { services } = await openTool(tool);
         await dragSlider('Tint', 40);
@@ -194,12 +189,25 @@ describe('unfinished work', () => {
         expect([...services.cacheStore.files.keys()]).toEqual([fileName, previewFileName]);
     });
 
-    test('can be discarded when it is offered', async () => {
+    test('can be discarded when it is offered, after a confirmation', async () => {
+        const { services } = await openTool(tool);
+        await dragSlider('Tint', 40);
+        const { user } = await restartApp(services);
+        await pressControl(user, tool.title);
+
+        await pressControl(user, 'Discard and start again');
+        expect(services.cacheStore.files.size).toBe(2);
+        await pressControl(user, 'Discard');
+
+        expect(await screen.findByLabelText('Library photo')).toBeOnTheScreen();
+        expect(services.cacheStore.files.size).toBe(0);
+    });
+
+    test('is not stored for a tool that was only opened', async () => {
         const { services } = await openTool(tool);
         const { user } = await restartApp(services);
 
         await pressControl(user, tool.title);
-        await pressControl(user, 'Discard and start again');
 
         expect(await screen.findByLabelText('Library photo')).toBeOnTheScreen();
         expect(services.cacheStore.files.size).toBe(0);

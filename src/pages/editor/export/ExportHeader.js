@@ -5,30 +5,51 @@ import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
-import { useEditor } from '~/editor/session/editorContext';
+import { findBlockedItem } from '~/editor/export/exportBatch';
+import { selectItemCount } from '~/editor/session/createEditorSession';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { useServices } from '~/global/ServicesContext';
+import { showErrorToast } from '~/global/toast';
 
+import ExportFailureDialog from './ExportFailureDialog';
 import ExportSheet from './ExportSheet';
-import { resolveExportableArtwork } from './useExport';
+import { useExport } from './useExport';
 
 /** The editor's header with its Export button, which is Done while the keyboard is open, and the sheet that it opens. */
 export default function ExportHeader({ autosave }) {
-    const editor = useEditor();
+    const { tool, session, listExportRequests } = useEditor();
+    const services = useServices();
     const isKeyboardVisible = useIsKeyboardVisible();
+    const isBatch = useEditorState(state => selectItemCount(state) > 1);
+    const { failure, clearFailure, ...exportTask } = useExport(autosave);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+
     const [openSheet] = useAsyncAction('openExportSheet', async () => {
-        setIsSheetOpen((await resolveExportableArtwork(editor)) !== null);
+        const blockedItem = await findBlockedItem(listExportRequests(), services);
+        if (blockedItem) {
+            session.showItem(blockedItem.itemIndex);
+            showErrorToast(blockedItem.errorMessage);
+        } else {
+            setIsSheetOpen(true);
+        }
     });
+
+    function dismissFailure() {
+        setIsSheetOpen(false);
+        clearFailure();
+    }
 
     return (
         <>
-            <ScreenHeader title={editor.tool.title}>
+            <ScreenHeader title={tool.title}>
                 {isKeyboardVisible ? (
                     <AppButton isInHeader mode="tonal" label="Done" onPress={Keyboard.dismiss} />
                 ) : (
-                    <AppButton isInHeader label="Export" onPress={openSheet} />
+                    <AppButton isInHeader label={isBatch ? 'Export all' : 'Export'} onPress={openSheet} />
                 )}
             </ScreenHeader>
-            {isSheetOpen && <ExportSheet autosave={autosave} onDismiss={() => setIsSheetOpen(false)} />}
+            {isSheetOpen && !failure && <ExportSheet {...exportTask} onDismiss={() => setIsSheetOpen(false)} />}
+            {failure && <ExportFailureDialog failure={failure} onDismiss={dismissFailure} />}
         </>
     );
 }

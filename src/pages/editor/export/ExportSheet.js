@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -8,21 +9,25 @@ import BottomSheet from '~/components/overlays/BottomSheet';
 import Notice from '~/components/status/Notice';
 import TaskProgress from '~/components/status/TaskProgress';
 import { isProArtwork } from '~/editor/export/exportChecks';
+import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { useViewOverride } from '~/editor/session/useViewOverride';
-import { showToast } from '~/global/toast';
 import { getOutputSize, getPageCount } from '~/graphics/artwork';
 import { useProGate } from '~/navigation/useProGate';
 import { describeOutput } from '~/pages/shared/creationDetails';
-import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { selectIsItemLocked } from '~/store/reducers/account';
 
-import { useExport } from './useExport';
+import ReplaceChoice from './ReplaceChoice';
 
-function FormatPicker({ artwork, pageIndex, onSelect }) {
+function FormatPicker({ artwork, pageIndex, itemCount, onSelect }) {
     const { colors } = useTheme();
     const { tool, outputFormat } = artwork;
     const options = tool.outputFormats.map(id => ({ id, title: tool.formatTitles?.[id] ?? id.toUpperCase() }));
+    const outputText = describeOutput({
+        format: outputFormat,
+        pageCount: getPageCount(artwork),
+        ...getOutputSize(artwork, pageIndex),
+    });
 
     return (
         <>
@@ -30,63 +35,64 @@ function FormatPicker({ artwork, pageIndex, onSelect }) {
                 <SegmentedControl label="Format" options={options} selectedId={outputFormat} onSelect={onSelect} />
             )}
             <Text variant="bodyMedium" style={[styles.details, { color: colors.onSurfaceVariant }]}>
-                {describeOutput({
-                    format: outputFormat,
-                    pageCount: getPageCount(artwork),
-                    ...getOutputSize(artwork, pageIndex),
-                })}
+                {itemCount === 1 ? outputText : `${itemCount} files`}
             </Text>
         </>
     );
 }
 
+function ExportProgress({ progress: { itemIndex, itemCount, fraction }, onCancel }) {
+    const label = itemCount === 1 ? 'Making your file…' : `Making file ${itemIndex + 1} of ${itemCount}…`;
+
+    return <TaskProgress label={label} fraction={fraction} onCancel={onCancel} />;
+}
+
 /** Chooses the format and the destination, then shows the export's progress. Every export is also saved to the Album. */
-export default function ExportSheet({ autosave, onDismiss }) {
-    const { session, selectArtwork, selectPageIndex } = useEditor();
+export default function ExportSheet({ startExport, cancelExport, progress, onDismiss }) {
+    const { tool, session, sourceCreation, selectArtwork, selectPageIndex, listExportRequests } = useEditor();
     const artwork = useEditorState(selectArtwork, shallowEqual);
     const pageIndex = useEditorState(selectPageIndex);
-    const proItem = { isPro: isProArtwork(artwork) };
+    const itemCount = useEditorState(selectItemCount);
+    const [proItem] = useState(() => ({ isPro: listExportRequests().some(({ item }) => isProArtwork({ tool, ...item })) }));
     const isLocked = useSelector(state => selectIsItemLocked(state, proItem));
     const runIfUnlocked = useProGate();
-    const { saveToPhotos, shareCreation } = useCreationActions();
-    const { startExport, cancelExport, isExporting, progress } = useExport(autosave);
-    const requestExport = deliverCreation => runIfUnlocked(proItem, () => startExport(deliverCreation));
+    // The old version of a redacted photo still shows what this edit covers.
+    const [shouldReplaceSource, setShouldReplaceSource] = useState(Boolean(sourceCreation && tool.shouldDiscardSources));
+    const requestExport = destination => runIfUnlocked(proItem, () => startExport({ destination, shouldReplaceSource }));
+    const isPdf = artwork.outputFormat === 'pdf';
+    const title = itemCount === 1 ? 'Export' : `Export all ${itemCount}`;
 
     useViewOverride('isCovered', true);
 
-    if (isExporting) {
+    if (progress) {
         return (
-            <BottomSheet title="Export" onDismiss={cancelExport}>
-                <TaskProgress label="Making your file…" fraction={progress} onCancel={cancelExport} />
+            <BottomSheet title={title} onDismiss={cancelExport}>
+                <ExportProgress progress={progress} onCancel={cancelExport} />
             </BottomSheet>
         );
     }
     return (
-        <BottomSheet title="Export" onDismiss={onDismiss}>
+        <BottomSheet title={title} onDismiss={onDismiss}>
             <FormatPicker
                 artwork={artwork}
                 pageIndex={pageIndex}
-                onSelect={outputFormat => session.updateView({ outputFormat })}
+                itemCount={itemCount}
+                onSelect={outputFormat => session.updateDocument({ outputFormat })}
             />
-            {isLocked && <Notice icon="lock-outline" message="This edit uses a PRO feature, so exporting it needs PRO." />}
-            {artwork.outputFormat === 'pdf' ? (
-                <AppButton
-                    icon="tray-arrow-down"
-                    label="Save to Album"
-                    onPress={() => requestExport(() => showToast('Saved to your Album'))}
-                />
-            ) : (
-                <AppButton
-                    icon="tray-arrow-down"
-                    label="Save to Photos and Album"
-                    onPress={() => requestExport(saveToPhotos)}
-                />
+            {sourceCreation && (
+                <ReplaceChoice tool={tool} shouldReplace={shouldReplaceSource} onChange={setShouldReplaceSource} />
             )}
+            {isLocked && <Notice icon="lock-outline" message="This edit uses a PRO feature, so exporting it needs PRO." />}
+            <AppButton
+                icon="tray-arrow-down"
+                label={isPdf ? 'Save to Album' : 'Save to Photos and Album'}
+                onPress={() => requestExport(isPdf ? 'album' : 'photos')}
+            />
             <AppButton
                 mode="tonal"
                 icon="export-variant"
-                label={artwork.outputFormat === 'pdf' ? 'Share or print' : 'Share'}
-                onPress={() => requestExport(shareCreation)}
+                label={isPdf ? 'Share or print' : 'Share'}
+                onPress={() => requestExport('share')}
             />
         </BottomSheet>
     );

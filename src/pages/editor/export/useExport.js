@@ -1,85 +1,104 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
-import { findExportError } from '~/editor/export/exportChecks';
+import { deleteSourceCreation, exportEdit } from '~/editor/export/exportBatch';
+import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor } from '~/editor/session/editorContext';
+import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
-import { showErrorToast } from '~/global/toast';
-import { getPageCount } from '~/graphics/artwork';
-import { exportArtwork } from '~/graphics/exportArtwork';
+import { showErrorToast, showToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
-import { saveCreation } from '~/store/actions/creations';
+import { createLibraryWriter } from '~/pages/shared/createLibraryWriter';
+import { useCreationActions } from '~/pages/shared/useCreationActions';
 
-const MESSAGES_BY_CODE = {
+export const EXPORT_MESSAGES_BY_CODE = {
     'file-missing': 'A photo in this edit is no longer on this phone. Replace it and try again.',
     'out-of-memory': 'Your phone ran out of memory. Close some other apps and try again.',
 };
 
-/** Resolves with the editor's `{ artwork, pageIndex }`, or tells the user what blocks the export and resolves with null. */
-export async function resolveExportableArtwork(editor) {
-    const page = await editor.resolveArtwork();
-    const errorSentence = findExportError(page.artwork);
-    if (errorSentence) {
-        showErrorToast(errorSentence);
-        return null;
+function showCreations(navigation, creations) {
+    if (creations.length === 1) {
+        navigation.popTo(ROUTES.creationViewer, { creationId: creations[0].id });
+    } else {
+        navigation.popTo(ROUTES.home);
+        navigation.navigate(ROUTES.album);
     }
-    return page;
+}
+
+function reportReplaceFailure(error) {
+    logError('deleteSourceCreation', error);
+    showErrorToast('The new version is saved, but the old one couldn’t be deleted.');
 }
 
 /**
- * Returns `{ startExport, cancelExport, isExporting, progress }`. `startExport(deliverCreation)` saves the work to the
- * Album, opens it in the viewer, and then passes it on, so a refusal by the photo library or share sheet loses nothing.
+ * Returns `{ startExport, cancelExport, progress, failure, clearFailure }`. `startExport({ destination, shouldReplaceSource })`
+ * saves each item to the Album before the `destination` ('photos', 'share' or 'album') gets it, so a refusal there loses
+ * nothing. `progress` is set during an export, and `failure` after an item of a batch has failed.
  */
 export function useExport(autosave) {
     const editor = useEditor();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const services = useServices();
-    const [progress, setProgress] = useState(0);
+    const { shareCreations } = useCreationActions();
     const { createSignal, abortTask } = useAbortableTask();
+    const [progress, setProgress] = useState(null);
+    const [failure, setFailure] = useState(null);
+    // It spans the runs of an interrupted batch, so that Share gets every item.
+    const creationsRef = useRef([]);
 
-    async function saveArtwork({ artwork, pageIndex }, signal) {
-        const { tool, photos, params } = artwork;
-        const output = await exportArtwork(artwork, {
-            readFile: editor.readFile,
-            pageIndex,
-            onProgress: setProgress,
-            signal,
-        });
-        return dispatch(
-            saveCreation({
-                id: editor.creationId,
-                toolId: tool.id,
-                params,
-                photos: tool.shouldDiscardSources ? undefined : photos,
-                output: { ...output, pageCount: output.format === 'pdf' ? getPageCount(artwork) : 1 },
-                createRecords: creation => tool.createRecords?.({ creation, params, services }),
-            }),
-        );
-    }
-
-    async function runExport(deliverCreation) {
-        const signal = createSignal();
-        setProgress(0);
-        try {
-            const page = await resolveExportableArtwork(editor);
-            if (page) {
-                const creation = await saveArtwork(page, signal);
-                await autosave.discardWork();
-                services.haptics.playSuccess();
-                navigation.popTo(ROUTES.creationViewer, { creationId: creation.id });
-                await deliverCreation(creation);
-            }
-        } catch (error) {
-            if (error.code !== 'cancelled') {
-                throw error;
-            }
+    async function finishExport({ destination, shouldReplaceSource }, libraryWriter) {
+        const creations = creationsRef.current;
+        services.haptics.playSuccess();
+        showCreations(navigation, creations);
+        if (destination === 'photos') {
+            libraryWriter.reportOutcome();
+        } else if (destination === 'album') {
+            showToast('Saved to your Album');
+        }
+        if (shouldReplaceSource) {
+            await dispatch(deleteSourceCreation(editor)).catch(reportReplaceFailure);
+        }
+        if (destination === 'share') {
+            await shareCreations(creations);
         }
     }
 
-    const [startExport, isExporting] = useAsyncAction('export', runExport, MESSAGES_BY_CODE);
-    return { startExport, cancelExport: abortTask, isExporting, progress };
+    async function runExport(options) {
+        const itemCount = selectItemCount(editor.session.getState());
+        const libraryWriter = options.destination === 'photos' ? createLibraryWriter(services) : null;
+        const onProgress = batchProgress => setProgress({ ...batchProgress, itemCount });
+        let exportedCount = 0;
+
+        function onCreation(creation) {
+            exportedCount++;
+            creationsRef.current.push(creation);
+            return libraryWriter?.addCreation(creation);
+        }
+
+        try {
+            onProgress({ itemIndex: 0, fraction: 0 });
+            await dispatch(exportEdit(editor, autosave, { onCreation, onProgress, signal: createSignal() }));
+        } catch (error) {
+            setProgress(null);
+            if (error.code === 'cancelled') {
+                if (exportedCount > 0) {
+                    showToast(`${exportedCount} of ${itemCount} saved to your Album. The rest are still here.`);
+                }
+            } else if (itemCount > 1) {
+                logError('exportBatch', error);
+                setFailure({ error, itemIndex: exportedCount, itemCount });
+            } else {
+                throw error;
+            }
+            return;
+        }
+        await finishExport(options, libraryWriter);
+    }
+
+    const [startExport] = useAsyncAction('export', runExport, EXPORT_MESSAGES_BY_CODE);
+    return { startExport, cancelExport: abortTask, progress, failure, clearFailure: () => setFailure(null) };
 }

@@ -6,6 +6,7 @@ import StatusMessage from '~/components/status/StatusMessage';
 import { useServices } from '~/global/ServicesContext';
 import { getCreationFormat, getToolTitle } from '~/pages/shared/creationDetails';
 import CreationGrid from '~/pages/shared/CreationGrid';
+import { getCaptureDate } from '~/storage/creationRecord';
 import { creationCollection } from '~/store/reducers/collections';
 
 /** Offers the Album's images as assets: all of them, or those made with `toolId`. */
@@ -18,8 +19,8 @@ export default function AlbumSource({ toolId, selectedIds, onPress }) {
         [allCreations, toolId],
     );
 
-    function handlePress({ id, outputUri }) {
-        onPress({ id, uri: mediaStore.getFileUri(outputUri) });
+    function handlePress(creation) {
+        onPress({ id: creation.id, uri: mediaStore.getFileUri(creation.outputUri), capturedOn: getCaptureDate(creation) });
     }
 
     return (

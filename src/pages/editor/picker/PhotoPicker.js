@@ -47,15 +47,19 @@ function ImportProgress({ progress: { index, count }, onCancel }) {
 
 /**
  * Picks `minCount` to `maxCount` photos from the library, the system's picker or the Album, imports them and passes them
- * to `onPick`. With `albumToolId` it offers only that tool's creations, and keeps their transparency.
+ * to `onPick`. With `albumToolId` it offers only that tool's creations, and keeps their transparency. With
+ * `isSingleByDefault` a tap picks one photo at once, until the user asks to select several.
  */
-export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, onPick }) {
+export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, isSingleByDefault = false, onPick }) {
     const { colors } = useTheme();
     const [sourceId, setSourceId] = useState(albumToolId ? 'album' : 'library');
-    const { selectedItems, selectedIds, toggleItem } = useSelection(maxCount > 1 ? [] : null);
+    const { selectedItems, selectedIds, toggleItem, setSelectedItems } = useSelection(
+        maxCount > 1 && !isSingleByDefault ? [] : null,
+    );
+    const selectableCount = selectedIds ? maxCount : 1;
     const { importAssets, browsePhotos, cancelImport, progress } = usePhotoImport({
         minCount,
-        maxCount,
+        maxCount: selectableCount,
         shouldKeepTransparency: Boolean(albumToolId),
         onPick,
     });
@@ -72,7 +76,7 @@ export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, onPic
 
     return (
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
-            <ScreenHeader title={getTitle({ maxCount, albumToolId })}>
+            <ScreenHeader title={getTitle({ maxCount: selectableCount, albumToolId })}>
                 {!albumToolId && <AppButton isInHeader mode="text" label="Browse" onPress={browsePhotos} />}
             </ScreenHeader>
             {!albumToolId && (
@@ -98,6 +102,16 @@ export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, onPic
                     maxCount={maxCount}
                     onConfirm={() => importAssets(selectedItems)}
                 />
+            )}
+            {selectableCount < maxCount && (
+                <BottomBar>
+                    <AppButton
+                        mode="tonal"
+                        icon="checkbox-multiple-marked-outline"
+                        label="Select several"
+                        onPress={() => setSelectedItems([])}
+                    />
+                </BottomBar>
             )}
             {progress && <ImportProgress progress={progress} onCancel={cancelImport} />}
         </View>

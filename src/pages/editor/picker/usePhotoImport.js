@@ -8,7 +8,7 @@ import { useServices } from '~/global/ServicesContext';
 import { showErrorToast } from '~/global/toast';
 import { importPhoto } from '~/media/importPhoto';
 import { getPhotoErrorMessage } from '~/media/photoErrors';
-import { deleteWorkingPhotos } from '~/store/actions/unfinishedWork';
+import { deleteWorkingPhotos } from '~/store/actions/editorDrafts';
 
 function reportPhotoError(error) {
     logError('importPhoto', error);

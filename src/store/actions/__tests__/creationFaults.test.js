@@ -1,5 +1,5 @@
 import { listFileNames } from '~/storage/creationRecord';
-import { listPhotoFileNames } from '~/storage/unfinishedWorkRecord';
+import { listPhotoFileNames } from '~/storage/editorDraftRecord';
 import { createStore } from '~/store/createStore';
 import { creationCollection, stampCollection, ticketStubCollection } from '~/store/reducers/collections';
 

@@ -1,19 +1,20 @@
 import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
+import { listPhotoFileNames } from '~/storage/editorDraftRecord';
 import { readRecord } from '~/storage/records';
 import { STAMP_RECORD } from '~/storage/stampRecord';
-import { listPhotoFileNames } from '~/storage/unfinishedWorkRecord';
 import { createStore } from '~/store/createStore';
 
+import { createTestDraft } from '../../../../test/editor/createTestDraft';
 import { createScenePhoto } from '../../../../test/pixels/photoFactories';
 import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
 import { interceptCalls, killAtCall } from '../../../../test/services/interceptCalls';
 import { deleteCreations, saveCreation } from '../creations';
+import { discardEditorDraft, loadEditorDraft, saveEditorDraft } from '../editorDrafts';
 import { deleteUnreferencedFiles } from '../fileCleanup';
-import { discardUnfinishedWork, loadUnfinishedWork, saveUnfinishedWork } from '../unfinishedWork';
 
 const BYTES = createScenePhoto({ width: 4, height: 3 }).image.encodeToBytes();
 const PHOTO = { fileName: 'photo.jpg', previewFileName: 'photo-preview.jpg', width: 4, height: 3 };
-const WORK_ID = 'stampStudio';
+const DRAFT_ID = 'stampStudio';
 const WRITE_METHODS = {
     keyValueStore: ['setItems', 'removeItems'],
     mediaStore: ['saveFile', 'deleteFile'],
@@ -33,28 +34,28 @@ function createStampThunk(id) {
     ];
     const output = { bytes: BYTES, format: 'png', width: 1, height: 1, thumbnail: { bytes: BYTES, format: 'png' } };
     const extraFiles = { video: { bytes: BYTES, extension: 'mov' } };
-    return saveCreation({ id, toolId: WORK_ID, params: {}, photos: [PHOTO], output, extraFiles, createRecords });
+    return saveCreation({ id, toolId: DRAFT_ID, params: {}, photos: [PHOTO], output, extraFiles, createRecords });
 }
 
 function saveStamp(services, id) {
     return runThunk(services, createStampThunk(id));
 }
 
-async function exportWork(services) {
+async function exportDraft(services) {
     await saveStamp(services, 'first');
-    await runThunk(services, discardUnfinishedWork(WORK_ID, [PHOTO]));
+    await runThunk(services, discardEditorDraft(DRAFT_ID, [PHOTO]));
 }
 
-async function createServicesWithWork() {
+async function createServicesWithDraft() {
     const services = createMemoryDeviceServices();
     await Promise.all(listPhotoFileNames([PHOTO]).map(fileName => services.cacheStore.saveFile(fileName, BYTES)));
-    await runThunk(services, saveUnfinishedWork({ id: WORK_ID, creationId: 'first', photos: [PHOTO], params: {} }));
+    await runThunk(services, saveEditorDraft(createTestDraft({ id: DRAFT_ID, creationId: 'first', photos: [PHOTO] })));
     return services;
 }
 
 async function createServicesWithCreation() {
-    const services = await createServicesWithWork();
-    await exportWork(services);
+    const services = await createServicesWithDraft();
+    await exportDraft(services);
     return services;
 }
 
@@ -91,13 +92,13 @@ describe('export', () => {
     });
 
     test('a kill at any write leaves the unfinished work or the whole creation', async () => {
-        const expectedStates = [await createServicesWithWork(), await createServicesWithCreation()].map(listStoredNames);
+        const expectedStates = [await createServicesWithDraft(), await createServicesWithCreation()].map(listStoredNames);
 
-        expect(await listStatesAfterKills(createServicesWithWork, exportWork)).toEqual(expectedStates);
+        expect(await listStatesAfterKills(createServicesWithDraft, exportDraft)).toEqual(expectedStates);
     });
 
     test.each([0, 1, 2, 3, 4, 5, 6])('a disk that fills at write %i leaves no record and no file', async fullIndex => {
-        const services = await createServicesWithWork();
+        const services = await createServicesWithDraft();
         const fillingServices = interceptCalls(services, WRITE_METHODS, (writeIndex, runWrite) => {
             [services.mediaStore, services.keyValueStore].forEach(store => store.setDiskFull(writeIndex >= fullIndex));
             return runWrite();
@@ -111,7 +112,7 @@ describe('export', () => {
     });
 
     test('works when the pendingCleanup record is damaged', async () => {
-        const services = await createServicesWithWork();
+        const services = await createServicesWithDraft();
         services.keyValueStore.items.set('pendingCleanup:media', '{');
 
         expect(await saveStamp(services, 'first')).toMatchObject({ id: 'first' });
@@ -180,7 +181,7 @@ describe('delete', () => {
 describe('launch cleanup', () => {
     test.each([
         ['creation:first', createServicesWithCreation],
-        [`unfinishedWork:${WORK_ID}`, createServicesWithWork],
+        [`unfinishedWork:${DRAFT_ID}`, createServicesWithDraft],
     ])('deletes no file when %s cannot be read', async (key, createServices) => {
         const services = await createServices();
         await killAtCall(services, WRITE_METHODS, 1, killedServices => saveStamp(killedServices, 'second'));
@@ -193,7 +194,7 @@ describe('launch cleanup', () => {
     });
 
     test('deletes the working copies of exported work although other work cannot be read', async () => {
-        const services = await createServicesWithWork();
+        const services = await createServicesWithDraft();
         await saveStamp(services, 'first');
         services.keyValueStore.items.set('unfinishedWork:postcard', '{');
 
@@ -203,7 +204,7 @@ describe('launch cleanup', () => {
     });
 
     test('keeps the files of an export that is in progress', async () => {
-        const services = await createServicesWithWork();
+        const services = await createServicesWithDraft();
         let cleanup;
         const store = createStore(
             interceptCalls(services, WRITE_METHODS, async (writeIndex, runWrite) => {
@@ -244,29 +245,28 @@ describe('launch cleanup', () => {
     });
 });
 
-describe('unfinished work', () => {
+describe('an editor draft', () => {
     test('loses only its photos when the system empties the cache', async () => {
-        const services = await createServicesWithWork();
+        const services = await createServicesWithDraft();
         services.cacheStore.files.clear();
 
-        expect(await runThunk(services, loadUnfinishedWork(WORK_ID))).toMatchObject({
-            photos: [],
-            params: {},
+        expect(await runThunk(services, loadEditorDraft(DRAFT_ID))).toMatchObject({
+            document: { items: [{ photos: [] }] },
             missingPhotoCount: 1,
         });
     });
 
     test('is not offered once its creation exists', async () => {
-        const services = await createServicesWithWork();
+        const services = await createServicesWithDraft();
         await saveStamp(services, 'first');
 
-        expect(await runThunk(services, loadUnfinishedWork(WORK_ID))).toBeNull();
+        expect(await runThunk(services, loadEditorDraft(DRAFT_ID))).toBeNull();
     });
 
     test('does not block its tool when it is damaged', async () => {
         const services = createMemoryDeviceServices();
-        services.keyValueStore.items.set(`unfinishedWork:${WORK_ID}`, '{');
+        services.keyValueStore.items.set(`unfinishedWork:${DRAFT_ID}`, '{');
 
-        expect(await runThunk(services, loadUnfinishedWork(WORK_ID))).toBeNull();
+        expect(await runThunk(services, loadEditorDraft(DRAFT_ID))).toBeNull();
     });
 });

@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { monthsInYear } from 'date-fns/constants';
 
 import ChoiceControl from '~/editor/controls/ChoiceControl';
@@ -7,7 +6,7 @@ import ControlRow from '~/editor/controls/ControlRow';
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import StepperControl from '~/editor/controls/StepperControl';
-import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { useViewOverride } from '~/editor/session/useViewOverride';
 
 import { formatMonthName } from './calendarPage';
@@ -68,21 +67,10 @@ const TABS = [
     { id: 'paper', title: 'Paper', icon: 'printer-outline', content: PAPER_CONTROLS },
 ];
 
-// While the year is previewed, the editor's page stepper and the month controls both choose the month on screen.
-function useMonthAsPage() {
-    const { session } = useEditor();
-    const monthIndex = useParam('monthIndex');
-    const pageIndex = useEditorState(state => state.view.pageIndex);
-
-    useLayoutEffect(() => session.updateView({ pageIndex: monthIndex }), [session, monthIndex]);
-    useLayoutEffect(() => session.updateParams({ monthIndex: session.getState().view.pageIndex }), [session, pageIndex]);
-}
-
 /** The controls of Photo Calendar and Glass Calendar. */
 export default function CalendarControls() {
     const photoIndex = useEditorState(({ photos, params }) => getMonthPhotoIndex(photos, params.monthIndex));
 
-    useMonthAsPage();
     // "Hold to compare" shows the selected photo.
     useViewOverride('selectedPhotoIndex', photoIndex);
 

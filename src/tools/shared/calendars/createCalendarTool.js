@@ -45,6 +45,8 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         photoCount: { min: 1, max: MONTH_INDICES.length },
         outputFormats: ['jpeg', 'pdf'],
         formatTitles: { jpeg: 'This month', pdf: 'Whole year' },
+        pageParamName: 'monthIndex',
+        persistedParamNames: ['styleId', 'firstWeekday', 'paperSize'],
         createDefaultParams,
         getOutputSize,
         getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? MONTH_INDICES.length : 1),

@@ -108,7 +108,7 @@ test('the month after December is January of the next year', async () => {
 
 test("turning a page of the year's preview chooses that month", async () => {
     const { user } = await openCalendarAtMay();
-    await runWithPreviewFrame(() => getEditor().session.updateView({ outputFormat: 'pdf' }));
+    await runWithPreviewFrame(() => getEditor().session.updateDocument({ outputFormat: 'pdf' }));
 
     await pressControl(user, 'Next page');
 

@@ -1,0 +1,72 @@
+import { saveToolPreset } from '~/editor/session/toolPreset';
+import { logError } from '~/global/logger';
+import { deleteCreations } from '~/store/actions/creations';
+import { softDeleteCreations } from '~/store/actions/recentlyDeleted';
+
+import { findExportError } from './exportChecks';
+import { exportCreation, resolveArtwork } from './exportCreation';
+
+/** Resolves with `{ itemIndex, errorMessage }` for the first of `requests` that cannot be exported yet, or with null. */
+export async function findBlockedItem(requests, services) {
+    for (const [itemIndex, request] of requests.entries()) {
+        const errorMessage = findExportError((await resolveArtwork(request, services)).artwork);
+        if (errorMessage) {
+            return { itemIndex, errorMessage };
+        }
+    }
+    return null;
+}
+
+/**
+ * Exports `requests` one at a time, so that only one output is in memory, and awaits `onCreation` after each. The first
+ * failure stops it. `onProgress` receives `{ itemIndex, fraction }`, with the fraction of the whole batch.
+ */
+export function exportBatch(requests, { onCreation, onProgress, signal } = {}) {
+    return async dispatch => {
+        for (const [itemIndex, request] of requests.entries()) {
+            const reportProgress = fraction =>
+                onProgress?.({ itemIndex, fraction: (itemIndex + fraction) / requests.length });
+            reportProgress(0);
+            const creation = await dispatch(exportCreation(request, { onProgress: reportProgress, signal }));
+            await onCreation?.(creation);
+        }
+    };
+}
+
+/**
+ * Exports every item of `editor` and then discards its draft. After a failure or a cancellation, the editor and the draft
+ * hold only the items that remain. The options are those of exportBatch, whose `onCreation` must not reject.
+ */
+export function exportEdit(editor, autosave, { onCreation, ...batchOptions } = {}) {
+    return async dispatch => {
+        const requests = editor.listExportRequests();
+        const exportedIds = [];
+
+        function recordCreation(creation) {
+            exportedIds.push(creation.id);
+            return onCreation?.(creation);
+        }
+
+        // After a kill, the draft offers the items whose creations do not exist.
+        if (requests.length > 1) {
+            await autosave.flushDraft();
+        }
+        try {
+            await dispatch(exportBatch(requests, { ...batchOptions, onCreation: recordCreation }));
+        } catch (error) {
+            if (exportedIds.length > 0) {
+                editor.session.removeExportedItems(exportedIds);
+                await autosave.deleteUnusedPhotos();
+                await autosave.flushDraft();
+            }
+            throw error;
+        }
+        await autosave.discardDraft();
+        await dispatch(saveToolPreset(editor)).catch(error => logError('saveToolPreset', error));
+    };
+}
+
+/** Deletes the creation that an edit replaces. One that can show what the edit covered skips Recently Deleted. */
+export function deleteSourceCreation({ tool, sourceCreation }) {
+    return tool.shouldDiscardSources ? deleteCreations([sourceCreation.id]) : softDeleteCreations([sourceCreation.id]);
+}

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { Image } from 'expo-image';
+import { Text } from 'react-native-paper';
+
+import AppButton from '~/components/controls/AppButton';
+import { getFailureMessage } from '~/components/hooks/useAsyncAction';
+import AppDialog from '~/components/overlays/AppDialog';
+import { useEditor } from '~/editor/session/editorContext';
+import { RADII } from '~/global/theme';
+
+import { EXPORT_MESSAGES_BY_CODE } from './useExport';
+
+const PHOTO_SIZE = 96;
+
+function describeExportedItems(exportedCount) {
+    return exportedCount === 1
+        ? 'The one before it is saved in your Album. The rest are still here.'
+        : `The ${exportedCount} before it are saved in your Album. The rest are still here.`;
+}
+
+/** Names the item at which a batch stopped, which is the first that remains in the editor. */
+export default function ExportFailureDialog({ failure: { error, itemIndex, itemCount }, onDismiss }) {
+    const { tool, session, listExportRequests, getPhotoUri } = useEditor();
+    const [{ item }] = listExportRequests();
+    const itemTitle = tool.getItemTitle?.({ ...item, itemIndex });
+
+    function showFailedItem() {
+        session.showItem(0);
+        onDismiss();
+    }
+
+    return (
+        <AppDialog
+            title={itemTitle ? `“${itemTitle}” wasn’t exported` : `Photo ${itemIndex + 1} of ${itemCount} wasn’t exported`}
+            actions={<AppButton label="OK" onPress={showFailedItem} />}
+            onDismiss={showFailedItem}
+        >
+            {!itemTitle && <Image source={getPhotoUri(item.photos[0])} alt="" cachePolicy="none" style={styles.photo} />}
+            <Text variant="bodyLarge">{getFailureMessage(error, EXPORT_MESSAGES_BY_CODE)}</Text>
+            {itemIndex > 0 && <Text variant="bodyLarge">{describeExportedItems(itemIndex)}</Text>}
+        </AppDialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADII.md },
+});

@@ -1,0 +1,64 @@
+import { getFailureMessage } from '~/components/hooks/useAsyncAction';
+import { AppError } from '~/errors/AppError';
+import { logError } from '~/global/logger';
+import { showErrorToast, showToast } from '~/global/toast';
+
+import { getVideoFileName } from './creationDetails';
+
+/** Resolves with the URI of a file in the media store, or rejects with 'file-missing'. */
+export async function getExistingFileUri(mediaStore, fileName) {
+    if (!(await mediaStore.hasFile(fileName))) {
+        throw new AppError('file-missing', `fileName ${fileName} does not exist`);
+    }
+    return mediaStore.getFileUri(fileName);
+}
+
+async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation) {
+    const photoUri = await getExistingFileUri(mediaStore, creation.outputUri);
+    const videoFileName = getVideoFileName(creation);
+    if (videoFileName && photoLibrary.livePhotoFormat === 'pairedMovie') {
+        await photoLibrary.saveLivePhoto(photoUri, await getExistingFileUri(mediaStore, videoFileName));
+    } else {
+        await photoLibrary.saveImage(photoUri);
+    }
+}
+
+/** Creates `{ addCreation, reportOutcome }`, which save creations to Photos and then tell the user once. Neither rejects. */
+export function createLibraryWriter(services) {
+    let attemptCount = 0;
+    let savedCount = 0;
+    let lastError = null;
+
+    async function addCreation(creation) {
+        attemptCount++;
+        // Android would ask for the permission again with each file.
+        if (lastError?.code === 'permission-denied') {
+            return;
+        }
+        try {
+            await addToPhotoLibrary(services, creation);
+            savedCount++;
+        } catch (error) {
+            logError('saveToPhotos', error);
+            lastError = error;
+        }
+    }
+
+    function reportOutcome() {
+        if (!lastError) {
+            showToast(savedCount === 1 ? 'Saved to Photos' : `${savedCount} saved to Photos`);
+        } else if (lastError.code === 'permission-denied') {
+            const message =
+                attemptCount === 1
+                    ? 'It’s in your Album, but Deckle isn’t allowed to add to Photos.'
+                    : 'They’re in your Album, but Deckle isn’t allowed to add to Photos.';
+            showToast(message, { label: 'Settings', onPress: () => services.links.openSettings() });
+        } else if (attemptCount === 1) {
+            showErrorToast(getFailureMessage(lastError));
+        } else {
+            showErrorToast(`${savedCount} of ${attemptCount} saved to Photos. ${getFailureMessage(lastError)}`);
+        }
+    }
+
+    return { addCreation, reportOutcome };
+}

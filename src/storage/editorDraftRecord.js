@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+
+import { createRecordSchema, PHOTO_SCHEMA, TIMESTAMP_SCHEMA } from './schemas';
+
+const PARAMS_SCHEMA = v.object({});
+const ITEM_SCHEMA = v.object({
+    id: v.string(),
+    photos: v.array(PHOTO_SCHEMA),
+    params: PARAMS_SCHEMA,
+    defaultParams: PARAMS_SCHEMA,
+});
+
+// Version 1 held one artwork, in which null stood for a value that the user had not set, and only a mosaic had regions.
+function convertToDocument({ creationId, photos, params, ...draft }) {
+    const explicitParams = Object.fromEntries(Object.entries(params).filter(([, value]) => value !== null));
+    const items = [{ id: creationId, photos, params: {}, defaultParams: {} }];
+    return { ...draft, document: { params: explicitParams, outputFormat: null, items }, isSensitive: 'regions' in params };
+}
+
+/**
+ * An edit that has not been exported. Its `id` is the tool's id for new work, or the id of the creation that is being
+ * edited again. An item's `id` is the id that its export gets, so an existing creation with that id marks it as finished.
+ * A draft that `isSensitive` is deleted at `expiresAt`.
+ */
+export const EDITOR_DRAFT_RECORD = {
+    kind: 'unfinishedWork',
+    schema: createRecordSchema({
+        document: v.object({
+            params: PARAMS_SCHEMA,
+            outputFormat: v.nullable(v.string()),
+            items: v.pipe(v.array(ITEM_SCHEMA), v.nonEmpty()),
+        }),
+        pageIndex: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0))),
+        isSensitive: v.optional(v.boolean()),
+        expiresAt: v.optional(TIMESTAMP_SCHEMA),
+        updatedAt: TIMESTAMP_SCHEMA,
+    }),
+    migrations: [convertToDocument],
+};
+
+/** Returns the photos of every item of `document`. */
+export function listDocumentPhotos({ items }) {
+    return items.flatMap(item => item.photos);
+}
+
+/** Returns the distinct names of the files of `photos`. */
+export function listPhotoFileNames(photos) {
+    return [...new Set(photos.flatMap(photo => [photo.fileName, photo.previewFileName]))];
+}
