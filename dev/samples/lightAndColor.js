@@ -12,6 +12,9 @@ export default {
         temperatureCurve: createCurve([-0.5, -0.25, 0.2, 0.4, 0.2]),
     },
     changes: [
+        { params: { isAuto: true } },
+        { params: { contrast: 60 } },
+        { params: { saturation: -60 } },
         { params: { exposure: -1 } },
         { params: { temperature: -80 } },
         { params: { tint: 80 } },

@@ -1,1 +1,6 @@
-export default { changes: [{ params: { title: 'The long way home, by the lake' } }] };
+export default {
+    listChanges: ([{ fileName }]) => [
+        { params: { title: 'The long way home, by the lake' } },
+        { params: { pickedColors: { fileName, hexesByIndex: { 0: '#C0432F' } } } },
+    ],
+};

@@ -8,6 +8,7 @@ export default {
         { name: 'duplex', outputFormat: 'pdf' },
     ],
     changes: [
+        { params: { tintHex: '#2040C0' } },
         { params: { notes: 'Keep this one.' } },
         { params: { date: '1999-12-31' } },
         { params: { isDateShown: false } },

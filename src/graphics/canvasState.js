@@ -1,6 +1,7 @@
 import { ClipOp } from '@shopify/react-native-skia';
 
 import { createPaint } from './paint';
+import { getPixelScale, runWithRenderTarget } from './passes';
 
 /** Runs `draw` with the canvas clipped to `path`. */
 export function drawClipped(canvas, path, draw) {
@@ -15,6 +16,16 @@ export function drawRotated(canvas, degrees, center, draw) {
     canvas.save();
     canvas.rotate(degrees, center.x, center.y);
     draw();
+    canvas.restore();
+}
+
+/** Runs `draw` in coordinates in which `size` fills `rect`. */
+export function drawScaled(canvas, size, rect, draw) {
+    const scale = rect.width / size.width;
+    canvas.save();
+    canvas.translate(rect.x, rect.y);
+    canvas.scale(scale, rect.height / size.height);
+    runWithRenderTarget({ pixelScale: getPixelScale() * scale }, draw);
     canvas.restore();
 }
 

@@ -11,5 +11,5 @@ export function loadToolSample(tool) {
         createGradientPhoto({ capturedOn: '2026-06-20' }),
         createSolidPhoto({ color: '#7A3F7D', capturedOn: '2026-07-02' }),
     ];
-    return { ...sample, photos: photos.slice(0, photoCount) };
+    return { changes: sample.listChanges?.(photos), ...sample, photos: photos.slice(0, photoCount) };
 }

@@ -4,6 +4,8 @@ import { addLibraryPhotos, pressControl, startDrag } from '../previewActions.mjs
 async function captureCurve({ page, captureScreen }) {
     const graph = page.getByLabel('Temperature curve');
     await openTool(page, 'Light & Colour');
+    await pressControl(page, 'Auto', 'switch');
+    await captureScreen('auto');
     await pressControl(page, 'Temperature', 'tab');
     await startDrag(page, graph, [
         { x: 0.28, y: 0.5 },
@@ -47,6 +49,19 @@ async function captureColorPicking({ page, captureScreen }) {
     await page.mouse.up();
 }
 
+async function captureSwatchPicking({ page, captureScreen }) {
+    await openTool(page, 'Palette Card', [0]);
+    await pressControl(page, 'Crop', 'tab');
+    await pressControl(page, 'Flip');
+    await pressControl(page, 'Pick', 'tab');
+    await startDrag(page, page.getByTestId('artwork-canvas'), [
+        { x: 0.3, y: 0.4 },
+        { x: 0.47, y: 0.4 },
+    ]);
+    await captureScreen('swatch');
+    await page.mouse.up();
+}
+
 async function captureCopiedValue({ page, captureScreen }) {
     await openTool(page, 'Solar-Term Colours');
     await captureScreen('current-term');
@@ -59,7 +74,13 @@ async function captureCopiedValue({ page, captureScreen }) {
 /** Captures the states of the colour tools that need a gesture or an input. */
 export async function captureFlow(flow) {
     await addLibraryPhotos(flow.page, flow.photos.slice(-1));
-    for (const captureState of [captureCurve, captureColorOrder, captureColorPicking, captureCopiedValue]) {
+    for (const captureState of [
+        captureCurve,
+        captureColorOrder,
+        captureColorPicking,
+        captureSwatchPicking,
+        captureCopiedValue,
+    ]) {
         await captureState(flow);
         await discardEdit(flow.page);
     }

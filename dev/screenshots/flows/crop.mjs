@@ -31,6 +31,10 @@ async function captureFrame({ page, captureScreen }) {
     await captureScreen('frame');
     await pressControl(page, 'Fit whole');
     await captureScreen('frame-whole');
+    await pressControl(page, 'Backdrop', 'tab');
+    await pressControl(page, 'None', 'radio');
+    await pressControl(page, '1:1', 'radio');
+    await captureScreen('backdrop');
 }
 
 export async function captureFlow(flow) {

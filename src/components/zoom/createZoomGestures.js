@@ -86,12 +86,13 @@ function createPanGesture(area, { sharedDrag, interaction, reportZoom }) {
 }
 
 function createPinchGesture({ layout, sharedZoom }, { interaction, reportZoom }) {
-    const { isPinchHandled, startPinch, updatePinch } = interaction;
+    const { isPinchHandled, startPinch, updatePinch, endPinch } = interaction;
 
     if (isPinchHandled) {
         return Gesture.Pinch()
             .onStart(() => scheduleOnRN(startPinch))
-            .onChange(({ scaleChange }) => scheduleOnRN(updatePinch, scaleChange));
+            .onChange(({ scaleChange }) => scheduleOnRN(updatePinch, scaleChange))
+            .onEnd(() => scheduleOnRN(endPinch));
     }
     return Gesture.Pinch()
         .onChange(({ scaleChange, focalX, focalY }) => {

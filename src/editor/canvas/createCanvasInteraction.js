@@ -33,8 +33,9 @@ export function createCanvasInteraction(session) {
             session.endDrag();
         },
         startPinch: () => {
-            pinch = { ...getTarget(), step: session.createStep() };
+            pinch = { ...getTarget(), step: session.startDrag() };
         },
         updatePinch: scaleChange => pinch.step.run(() => pinch.getHandlers().onPinch?.(scaleChange)),
+        endPinch: () => session.endDrag(),
     };
 }

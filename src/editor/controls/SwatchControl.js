@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Icon, useTheme } from 'react-native-paper';
 
+import { selectReadableColor } from '~/color/tones';
 import Touchable from '~/components/controls/Touchable';
 import { useEditorState } from '~/editor/session/editorContext';
-import { RADII, SPACING } from '~/global/theme';
+import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
 import ControlLabel from './ControlLabel';
 import OptionScroller from './OptionScroller';
 import SelectionRing from './SelectionRing';
 import { useBinding } from './useBinding';
 
-/** A row of colours. Each of `options` is `{ id, title, color }`, and its `id` is the value. */
+/** A row of colours. Each of `options` is `{ id, title, color, icon }`, and its `id` is the value. */
 export default function SwatchControl({ label, options, ...bindingProps }) {
     const { colors } = useTheme();
     const { selectValue, changeValue } = useBinding(bindingProps);
@@ -20,7 +21,7 @@ export default function SwatchControl({ label, options, ...bindingProps }) {
         <OptionScroller label={label}>
             <ControlLabel text={label} />
             <View style={styles.swatches}>
-                {options.map(({ id, title, color }) => (
+                {options.map(({ id, title, color, icon }) => (
                     <Touchable
                         key={id}
                         role="radio"
@@ -30,7 +31,15 @@ export default function SwatchControl({ label, options, ...bindingProps }) {
                         style={styles.target}
                     >
                         <SelectionRing isSelected={id === selectedId} borderRadius={RADII.full}>
-                            <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.outline }]} />
+                            <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.outline }]}>
+                                {icon && (
+                                    <Icon
+                                        source={icon}
+                                        size={ICON_SIZES.md}
+                                        color={selectReadableColor(color, [colors.onSurface, colors.surface])}
+                                    />
+                                )}
+                            </View>
                         </SelectionRing>
                     </Touchable>
                 ))}
@@ -42,5 +51,12 @@ export default function SwatchControl({ label, options, ...bindingProps }) {
 const styles = StyleSheet.create({
     swatches: { flexDirection: 'row' },
     target: { alignItems: 'center', justifyContent: 'center' },
-    swatch: { width: SPACING.xxl, height: SPACING.xxl, borderWidth: StyleSheet.hairlineWidth, borderRadius: RADII.full },
+    swatch: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: SPACING.xxl,
+        height: SPACING.xxl,
+        borderWidth: StyleSheet.hairlineWidth,
+        borderRadius: RADII.full,
+    },
 });

@@ -6,6 +6,7 @@ import { clamp } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import AppIconButton from '~/components/controls/AppIconButton';
+import { formatDegrees } from '~/editor/controls/valueFormats';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { useServices } from '~/global/ServicesContext';
 import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADII } from '~/global/theme';
@@ -56,7 +57,7 @@ export default function StraightenDial() {
     const selectDegrees = state => selectPhoto(state)?.crop?.straightenDegrees ?? 0;
     const getDegrees = () => selectDegrees(session.getState());
     const degrees = useEditorState(selectDegrees);
-    const valueText = `${degrees.toFixed(1).replace('-', '−')}°`;
+    const valueText = formatDegrees(degrees);
 
     function changeDegrees(targetDegrees) {
         const nextDegrees = roundDegrees(targetDegrees);

@@ -4,7 +4,6 @@ import { CONSTANTS_SKSL } from '../constantsSksl';
 import { getGrainContrast, isPatternResolved } from '../fineDetail';
 import { createRect } from '../geometry';
 import { NOISE_SKSL } from '../noise';
-import { getPhotoTint } from '../photoColors';
 import { createShader, drawShader, getColorUniform } from '../shaders';
 
 const THREAD_PITCH_PX = 7;
@@ -37,11 +36,16 @@ half4 main(float2 position) {
 }
 `;
 
-/** Covers `size` with linen that is dyed in the photo's tint at an OKLab `lightness`. */
-export function drawLinen(canvas, size, { photo, lightness }) {
-    const dyeColor = setLightness(getPhotoTint([photo]), lightness, MAX_DYE_CHROMA);
+/** Returns the colour of linen that is dyed in `tintHex`, at an OKLab `lightness`. */
+export function getDyedLinenColor(tintHex, lightness) {
+    const dyeColor = setLightness(tintHex, lightness, MAX_DYE_CHROMA);
+    return setLightness(mixColors(FLAX_COLOR, dyeColor, DYE_SHARE), lightness);
+}
+
+/** Covers `size` with linen of `color`. */
+export function drawLinen(canvas, size, color) {
     const shader = createShader(LINEN_SKSL, {
-        clothColor: getColorUniform(setLightness(mixColors(FLAX_COLOR, dyeColor, DYE_SHARE), lightness)),
+        clothColor: getColorUniform(color),
         size: [size.width, size.height],
         threadPitch: THREAD_PITCH_PX,
         threadContrast: getGrainContrast(THREAD_PITCH_PX / 2),

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { omitParams } from '~/editor/document/params';
 import { getFrameDelaysMs, getOutputSize } from '~/graphics/artwork';
@@ -15,6 +15,7 @@ import { countUndisposedObjects } from '../../../test/pixels/countUndisposedObje
 import { getMeanDifference } from '../../../test/pixels/measurePixels';
 import { readPhotoFile } from '../../../test/pixels/photoFactories';
 import { createTestArtwork, decodePixels, drawPixels } from '../../../test/pixels/renderPixels';
+import { createTestServices } from '../../../test/services/createTestServices';
 import { TOOLS } from '../registry';
 
 const FILE_EDGE_PX = 64;
@@ -23,6 +24,7 @@ const PREVIEW_EDGE_PX = 96;
 const GIF_FRAME_COUNT = 5;
 // The mean difference per channel, out of 255, that grain, dither and JPEG compression account for.
 const PREVIEW_TOLERANCE = 5;
+const DERIVE_CONTEXT = { creationId: randomUUID(), services: createTestServices(), readFile: readPhotoFile };
 
 // Keeps the animation's duration with fewer frames, because each frame costs as much as a still.
 function reduceFrameCount(artwork) {
@@ -32,7 +34,9 @@ function reduceFrameCount(artwork) {
 }
 
 async function hashExportedFile(artwork, pageIndex) {
-    const { bytes } = await exportArtwork(reduceFrameCount(artwork), { readFile: readPhotoFile, pageIndex });
+    const derivedParams = await artwork.tool.deriveParams?.({ ...artwork, ...DERIVE_CONTEXT });
+    const params = { ...derivedParams, ...artwork.params };
+    const { bytes } = await exportArtwork(reduceFrameCount({ ...artwork, params }), { readFile: readPhotoFile, pageIndex });
     return createHash('sha256').update(bytes).digest('hex');
 }
 

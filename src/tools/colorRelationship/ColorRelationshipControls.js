@@ -2,7 +2,7 @@ import { nameColors } from '~/color/names';
 import AppButton from '~/components/controls/AppButton';
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlTabs from '~/editor/controls/ControlTabs';
-import { PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
 import SwatchControl from '~/editor/controls/SwatchControl';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
@@ -50,6 +50,7 @@ const TABS = [
     { id: 'pick', title: 'Pick', icon: 'eyedropper', content: <SuggestedColors /> },
     { id: 'hex', title: 'Hex', icon: 'pound', content: <HexField /> },
     { id: 'values', title: 'Values', icon: 'content-copy', content: <RelatedColorValues /> },
+    CROP_TAB,
     PHOTOS_TAB,
 ];
 

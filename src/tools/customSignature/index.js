@@ -1,11 +1,12 @@
 import { createSignatureTool } from '~/tools/shared/signatures/createSignatureTool';
+import { CORNER_PRESETS } from '~/tools/shared/signatures/signatureOptions';
 
 import { drawCustomSignature, getSignatureSize } from './drawCustomSignature';
 
 export const customSignatureTool = createSignatureTool({
     id: 'customSignature',
     title: 'Custom Signature',
-    defaultPlacement: { size: 0.4, positionX: 0.98, positionY: 0.98 },
+    getDefaultPlacement: () => ({ size: 0.4, ...CORNER_PRESETS[0].position }),
     getMarkSize: getSignatureSize,
     drawArtwork: drawCustomSignature,
 });

@@ -1,25 +1,45 @@
+import { createRectTransform, mapRect } from '~/graphics/affineTransform';
+import { drawScaled } from '~/graphics/canvasState';
+import { createRect } from '~/graphics/geometry';
 import { getOption } from '~/tools/shared/getOption';
 import { getShownDate } from '~/tools/shared/prints/printDate';
 
+import { BACKDROPS, STYLE_BACKDROP_ID } from './backdrops';
 import { FILM_STYLE } from './filmStyle';
 import { CLASSIC_STYLE, SQUARE_STYLE, WIDE_STYLE } from './linenStyles';
+import { arrangeScene } from './sceneLayout';
 import { TAPED_STYLE } from './tapedStyle';
 
 export const JOURNAL_STYLES = [CLASSIC_STYLE, SQUARE_STYLE, WIDE_STYLE, TAPED_STYLE, FILM_STYLE];
 
-/** Returns the `outputSize`, and the `photoRect` and `captionRect` before they are turned by `tiltDegrees`. */
+/** Returns the result of arrangeScene, whose rectangles are not yet turned by its `tiltDegrees`. */
 export function getJournalLayout({ photos, params }) {
-    return getOption(JOURNAL_STYLES, params.styleId).getLayout(photos[0]);
+    return arrangeScene(getOption(JOURNAL_STYLES, params.styleId).getLayout(photos[0]), params);
 }
 
 /** Returns the frame in which the photo is cropped. */
 export function getJournalPhotoFrame(context) {
-    const { photoRect, tiltDegrees } = getJournalLayout(context);
-    return { photoIndex: 0, rect: photoRect, rotationDegrees: tiltDegrees };
+    const { photoRect, scale, tiltDegrees } = getJournalLayout(context);
+    const rect = mapRect(createRectTransform(createRect({ width: scale, height: scale })), photoRect);
+    return { photoIndex: 0, rect, rotationDegrees: tiltDegrees };
 }
 
-/** Draws the photo as a captioned print or film strip that lies on cloth or paper. */
+/** Returns the backdrop that the parameters select. */
+export function getBackdrop({ backdropId, styleId, tintHex }) {
+    return backdropId === STYLE_BACKDROP_ID
+        ? getOption(JOURNAL_STYLES, styleId).getBackdrop(tintHex)
+        : getOption(BACKDROPS, backdropId);
+}
+
+/** Draws the photo as a captioned print or film strip on its backdrop. */
 export function drawInstantJournal(canvas, { photos, params }) {
-    const content = { photo: photos[0], caption: params.caption.trim(), date: getShownDate(params) };
-    getOption(JOURNAL_STYLES, params.styleId).drawScene(canvas, getJournalLayout({ photos, params }), content);
+    const layout = getJournalLayout({ photos, params });
+    const { color: backdropColor, drawSurface } = getBackdrop(params);
+    const { styleId, caption, tintHex } = params;
+    const content = { photo: photos[0], caption: caption.trim(), date: getShownDate(params), tintHex, backdropColor };
+
+    drawScaled(canvas, layout.sceneSize, createRect(layout.outputSize), () => {
+        drawSurface(canvas, layout.sceneSize, backdropColor);
+        getOption(JOURNAL_STYLES, styleId).drawPrint(canvas, layout, content);
+    });
 }

@@ -1,6 +1,7 @@
 import { BlendMode } from '@shopify/react-native-skia';
 import { clamp } from 'react-native-reanimated';
 
+import { selectReadableColor } from '~/color/tones';
 import { formatDisplayDate } from '~/global/dates';
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
@@ -12,6 +13,7 @@ import { getCroppedAspectRatio } from '~/graphics/photoTransform';
 import { drawShader } from '~/graphics/shaders';
 import { createDotMatrixPath, getDotMatrixWidth } from '~/graphics/typography/dotMatrix';
 
+import { PAPER_BACKDROP } from './backdrops';
 import { drawCaption } from './caption';
 import { createEmulsionShader, drawSheen, EMULSIONS } from './emulsion';
 import { createStripPath, drawEdgePrint, PX_PER_MM } from './filmEdges';
@@ -24,13 +26,13 @@ const FRAME_CORNER_RADIUS_PX = 16;
 const ADJACENT_FRAME_OPACITY = 0.6;
 const REBATE_HEIGHT_PX = 5.5 * PX_PER_MM;
 const MARGINS_PX = { top: 230, side: 380, bottom: 620 };
+const TILT_DEGREES = -2;
 const CAPTION_INSET_PX = 110;
 const DATE_IMPRINT = { dotPitch: 8.5, inset: 70, color: '#FFA340', glowColor: '#FF4D12' };
 
-const PAPER_COLOR = '#F1ECE1';
 const FILM_BASE_COLOR = '#1B110D';
 const LIGHT_LEAK_COLORS = ['#FFB347', '#C2380F', '#3A0A05', '#000000'];
-const INK_COLOR = '#1D1B22';
+const INK_COLORS = ['#1D1B22', '#F6F1E6'];
 
 function getLayout(photo) {
     const { min, max } = FRAME_WIDTH_RANGE_PX;
@@ -38,11 +40,13 @@ function getLayout(photo) {
     const frameWidth = Math.round(clamp(FRAME_HEIGHT_PX * getCroppedAspectRatio(photo), min, max));
     const width = frameWidth + 2 * side;
     const stripBottom = top + FRAME_HEIGHT_PX + 2 * REBATE_HEIGHT_PX;
+    const outputSize = { width, height: stripBottom + bottom };
     return {
-        outputSize: { width, height: stripBottom + bottom },
+        outputSize,
+        cardRect: createRect(outputSize),
         photoRect: { x: side, y: top + REBATE_HEIGHT_PX, width: frameWidth, height: FRAME_HEIGHT_PX },
         captionRect: insetRect({ x: 0, y: stripBottom, width, height: bottom }, CAPTION_INSET_PX),
-        tiltDegrees: -2,
+        tiltDegrees: TILT_DEGREES,
     };
 }
 
@@ -67,7 +71,7 @@ function drawLightLeak(canvas, stripRect, photoRect) {
 }
 
 function drawStrip(canvas, photoRect, { photo, date }) {
-    const stripRect = insetRect(photoRect, -2 * MARGINS_PX.side, -REBATE_HEIGHT_PX);
+    const stripRect = insetRect(photoRect, -2 * photoRect.x, -REBATE_HEIGHT_PX);
     const framePitch = photoRect.width + FRAME_GAP_PX;
 
     drawRaisedCard(canvas, createStripPath(stripRect), () => {
@@ -85,10 +89,19 @@ function drawStrip(canvas, photoRect, { photo, date }) {
     });
 }
 
-function drawScene(canvas, { outputSize, photoRect, captionRect, tiltDegrees }, content) {
-    drawPaper(canvas, createRectPath(createRect(outputSize)), { color: PAPER_COLOR, grainSize: 3, roughness: 1.2 });
-    drawRotated(canvas, tiltDegrees, getRectCenter(photoRect), () => drawStrip(canvas, photoRect, content));
-    drawCaption(canvas, captionRect, content, INK_COLOR);
+// The caption is written on the backdrop. It is level at the style's own tilt, and turns with the strip from there.
+function drawPrint(canvas, { photoRect, captionRect, tiltDegrees }, content) {
+    const center = getRectCenter(photoRect);
+    const inkColor = selectReadableColor(content.backdropColor, INK_COLORS);
+    drawRotated(canvas, tiltDegrees, center, () => drawStrip(canvas, photoRect, content));
+    drawRotated(canvas, tiltDegrees - TILT_DEGREES, center, () => drawCaption(canvas, captionRect, content, inkColor));
 }
 
-export const FILM_STYLE = { id: 'film', title: 'Film', isPro: true, getLayout, drawScene };
+export const FILM_STYLE = {
+    id: 'film',
+    title: 'Film',
+    isPro: true,
+    getLayout,
+    getBackdrop: () => PAPER_BACKDROP,
+    drawPrint,
+};

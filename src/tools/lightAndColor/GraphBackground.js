@@ -3,8 +3,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Text, useTheme } from 'react-native-paper';
 import { Line, Path, Svg } from 'react-native-svg';
 
+import { useEditorState } from '~/editor/session/editorContext';
 import { usePhotoSample } from '~/editor/session/usePhotoSample';
 import { RADII, SPACING } from '~/global/theme';
+import { createRect } from '~/graphics/geometry';
+import { sampleCrop } from '~/graphics/photoSample';
+import { getCroppedSize } from '~/graphics/photoTransform';
 
 import { createHistogramPath } from './graphGeometry';
 import { computeHistogram } from './histogram';
@@ -16,6 +20,7 @@ const WASH_ALPHA_HEX = '2E';
 /** What lies behind a curve: the photo's histogram, the neutral line and the meaning of up and down. */
 export default function GraphBackground({ adjustment: { increase, decrease }, graphSize }) {
     const { colors } = useTheme();
+    const photo = useEditorState(state => state.photos[0]);
     const pixels = usePhotoSample(SAMPLE_EDGE_PX);
     const washColors = [
         `${increase.color}${WASH_ALPHA_HEX}`,
@@ -29,7 +34,10 @@ export default function GraphBackground({ adjustment: { increase, decrease }, gr
             <Svg {...graphSize} style={StyleSheet.absoluteFill}>
                 {pixels && (
                     <Path
-                        d={createHistogramPath(graphSize, computeHistogram(pixels.data))}
+                        d={createHistogramPath(
+                            graphSize,
+                            computeHistogram(sampleCrop(pixels, photo, createRect(getCroppedSize(photo)))),
+                        )}
                         fill={colors.outline}
                         opacity={HISTOGRAM_OPACITY}
                     />

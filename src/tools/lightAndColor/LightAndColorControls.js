@@ -1,9 +1,10 @@
 import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
-import { PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import SwitchControl from '~/editor/controls/SwitchControl';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
-import { ADJUSTMENTS } from './adjustments';
+import { ADJUSTMENTS, formatSigned, MAX_PERCENT } from './adjustments';
 import { selectPointIndex } from './curveGesture';
 import CurveGraph from './CurveGraph';
 import { CURVE_POINT_TITLES, moveCurvePoint } from './toneCurve';
@@ -45,7 +46,21 @@ function createAdjustmentTab(adjustment) {
     return { id, title, icon, content, isTall: true };
 }
 
-const TABS = [...ADJUSTMENTS.map(createAdjustmentTab), PHOTOS_TAB];
+const PERCENT_RANGE = { min: -MAX_PERCENT, max: MAX_PERCENT, formatValue: formatSigned };
+const ENHANCE_CONTROLS = (
+    <>
+        <SwitchControl name="isAuto" label="Auto" />
+        <SliderControl name="contrast" label="Contrast" {...PERCENT_RANGE} />
+        <SliderControl name="saturation" label="Saturation" {...PERCENT_RANGE} />
+    </>
+);
+
+const TABS = [
+    { id: 'enhance', title: 'Enhance', icon: 'auto-fix', content: ENHANCE_CONTROLS, shouldFitContent: true },
+    ...ADJUSTMENTS.map(createAdjustmentTab),
+    CROP_TAB,
+    PHOTOS_TAB,
+];
 
 /** The controls of Light & Colour. */
 export default function LightAndColorControls() {

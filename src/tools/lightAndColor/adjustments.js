@@ -1,4 +1,7 @@
-function formatSigned(amount, decimalCount) {
+export const MAX_PERCENT = 100;
+
+/** Formats an amount with its sign, unless it rounds to zero. */
+export function formatSigned(amount, decimalCount = 0) {
     const digits = Math.abs(amount).toFixed(decimalCount);
     if (Number(digits) === 0) {
         return digits;
@@ -29,7 +32,7 @@ export const ADJUSTMENTS = [
         icon: 'thermometer',
         maxAmount: 100,
         step: 1,
-        formatAmount: amount => formatSigned(amount, 0),
+        formatAmount: formatSigned,
         increase: { title: 'Warmer', color: '#F59E2B' },
         decrease: { title: 'Cooler', color: '#3B8BEB' },
     },
@@ -40,7 +43,7 @@ export const ADJUSTMENTS = [
         icon: 'invert-colors',
         maxAmount: 100,
         step: 1,
-        formatAmount: amount => formatSigned(amount, 0),
+        formatAmount: formatSigned,
         increase: { title: 'Magenta', color: '#DB4FC4' },
         decrease: { title: 'Green', color: '#3FB456' },
     },

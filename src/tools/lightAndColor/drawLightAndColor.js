@@ -3,7 +3,8 @@ import { createRect } from '~/graphics/geometry';
 import { createSourceShader } from '~/graphics/photoPlacement';
 import { createShader, drawShader } from '~/graphics/shaders';
 
-import { ADJUSTMENTS } from './adjustments';
+import { ADJUSTMENTS, MAX_PERCENT } from './adjustments';
+import { NEUTRAL_CORRECTION } from './autoCorrection';
 import { getCurveSegments } from './toneCurve';
 
 // The arrays hold exposure, temperature and tint. Each float4 holds a curve's four segments, which are evaluated together.
@@ -12,6 +13,11 @@ const float3 STOPS_PER_TEMPERATURE_STEP = float3(0.006, 0.0, -0.009);
 const float3 STOPS_PER_TINT_STEP = float3(0.0, -0.006, 0.0);
 
 uniform shader photo;
+uniform float blackLevel;
+uniform float whiteLevel;
+uniform float gamma;
+uniform float contrast;
+uniform float saturation;
 uniform float3 overallAmounts;
 uniform float3 maxAmounts;
 uniform float3 blackValues;
@@ -38,12 +44,16 @@ float3 evaluateCurves(float tone) {
 half4 main(float2 position) {
     float4 source = photo.eval(position);
     float3 color = source.rgb / max(source.a, 0.0001);
+    color = pow(saturate((color - blackLevel) / (whiteLevel - blackLevel)), float3(gamma));
     float3 amounts = overallAmounts + maxAmounts * evaluateCurves(getLuma(color));
 
     float3 whiteBalance = exp2(amounts.y * STOPS_PER_TEMPERATURE_STEP + amounts.z * STOPS_PER_TINT_STEP);
     // Dividing by its luminance keeps white balance from changing the exposure.
     float3 gains = exp2(amounts.x) * whiteBalance / getLuminance(whiteBalance);
-    return half4(encodeSrgb(saturate(decodeSrgb(color) * gains)) * source.a, source.a);
+    color = encodeSrgb(saturate(decodeSrgb(color) * gains));
+
+    color = mix(color, smoothstep(0.0, 1.0, color), contrast);
+    return half4(saturate(scaleSaturation(color, saturation)) * source.a, source.a);
 }
 `;
 
@@ -61,8 +71,13 @@ function expandSegment([start, firstHandle, secondHandle, end]) {
 function createUniforms(params) {
     const curves = ADJUSTMENTS.map(({ curveParamName }) => params[curveParamName]);
     const segments = curves.flatMap(getCurveSegments).map(expandSegment);
+    const { temperature, saturation, ...levels } = params.autoCorrection ?? NEUTRAL_CORRECTION;
+    const amounts = { ...params, temperature: params.temperature + temperature };
     return {
-        overallAmounts: ADJUSTMENTS.map(({ id }) => params[id]),
+        ...levels,
+        contrast: params.contrast / MAX_PERCENT,
+        saturation: (1 + params.saturation / MAX_PERCENT) * (1 + saturation / MAX_PERCENT),
+        overallAmounts: ADJUSTMENTS.map(({ id }) => amounts[id]),
         maxAmounts: ADJUSTMENTS.map(({ maxAmount }) => maxAmount),
         blackValues: curves.map(([blackPoint]) => blackPoint.value),
         startTones: segments.map(segment => segment.startTone),
@@ -73,7 +88,7 @@ function createUniforms(params) {
     };
 }
 
-/** Draws the photo with exposure, temperature and tint applied in linear light, in one pass. */
+/** Draws the photo in one pass: levels, exposure and white balance in linear light, then contrast and saturation. */
 export function drawLightAndColor(canvas, { photos, params, outputSize }) {
     const shader = createShader(LIGHT_AND_COLOR_SKSL, createUniforms(params), [createSourceShader(photos[0], outputSize)]);
     drawShader(canvas, shader, createRect(outputSize));

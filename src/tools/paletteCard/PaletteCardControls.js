@@ -1,25 +1,23 @@
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import TextControl from '~/editor/controls/TextControl';
-import { useEditorState } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
-import { listCardColors, suggestTitle } from './cardContent';
+import { suggestTitle } from './cardContent';
+import SwatchPicker from './SwatchPicker';
+import { useCardColors, useHeldPalette } from './useCardColors';
 
 function PhotoColorValues() {
-    const photo = useEditorState(state => state.photos[0]);
-
-    return <ColorValues namedColors={listCardColors(photo)} />;
+    return <ColorValues namedColors={useCardColors()} />;
 }
 
 function TitleControl() {
-    const photo = useEditorState(state => state.photos[0]);
-
-    return <TextControl name="title" placeholder={suggestTitle(photo, listCardColors(photo))} />;
+    return <TextControl name="title" placeholder={suggestTitle(useCardColors())} />;
 }
 
 const TABS = [
     STYLE_TAB,
+    { id: 'pick', title: 'Pick', icon: 'eyedropper', content: <SwatchPicker /> },
     { id: 'values', title: 'Values', icon: 'content-copy', content: <PhotoColorValues /> },
     { id: 'title', title: 'Title', icon: 'format-text', content: <TitleControl /> },
     CROP_TAB,
@@ -28,5 +26,7 @@ const TABS = [
 
 /** The controls of Palette Card. */
 export default function PaletteCardControls() {
+    useHeldPalette();
+
     return <ControlTabs tabs={TABS} />;
 }

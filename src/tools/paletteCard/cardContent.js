@@ -3,15 +3,33 @@ import { sortPaletteByLightness } from '~/color/palette';
 import { findMostVividColor } from '~/color/tones';
 import { formatDisplayDate } from '~/global/dates';
 
-/** Returns the photo's colours as `{ hex, name }`, from lightest to darkest. */
-export function listCardColors(photo) {
-    return nameColors(sortPaletteByLightness(photo.palette).reverse());
+/** Returns the palette of the cropped photo, which is derived, or else that of the whole photo. */
+export function getCardPalette(photo, params) {
+    return params.palette ?? photo.palette;
+}
+
+/** Returns the colours that the user picked, by swatch index. Those of a replaced photo do not apply. */
+export function getPickedHexes(photo, { pickedColors }) {
+    return pickedColors?.fileName === photo.fileName ? pickedColors.hexesByIndex : {};
+}
+
+/** Returns the swatches as `{ hex, name, weight }`, from lightest to darkest. A picked colour keeps its swatch's position. */
+export function listCardColors(photo, params) {
+    const palette = getCardPalette(photo, params);
+    const extractedHexes = sortPaletteByLightness(palette).reverse();
+    const pickedHexes = getPickedHexes(photo, params);
+    return nameColors(extractedHexes.map((hex, index) => pickedHexes[index] ?? hex)).map((color, index) => ({
+        ...color,
+        weight: palette.find(({ hex }) => hex === extractedHexes[index])?.weight ?? 1,
+    }));
 }
 
 /** Returns the title of an untitled card: the names of the photo's most vivid and most common colours. */
-export function suggestTitle(photo, colors) {
+export function suggestTitle(colors) {
     const vividHex = findMostVividColor(colors.map(color => color.hex));
-    const commonHex = photo.palette.find(color => color.hex !== vividHex)?.hex;
+    const commonHex = [...colors]
+        .sort((first, second) => second.weight - first.weight)
+        .find(color => color.hex !== vividHex)?.hex;
     return colors
         .filter(({ hex }) => hex === vividHex || hex === commonHex)
         .map(color => color.name)
@@ -20,11 +38,11 @@ export function suggestTitle(photo, colors) {
 
 /** Returns what every style prints: `{ photo, colors, title, caption }`. */
 export function getCardContent(photo, params) {
-    const colors = listCardColors(photo);
+    const colors = listCardColors(photo, params);
     return {
         photo,
         colors,
-        title: params.title.trim() || suggestTitle(photo, colors),
+        title: params.title.trim() || suggestTitle(colors),
         caption: photo.capturedOn ? formatDisplayDate(photo.capturedOn, 'd MMMM yyyy') : 'A colour study',
     };
 }

@@ -26,7 +26,7 @@ const MAX_BACKGROUND_CHROMA = 0.045;
 
 function getLayout(photo, colorCount) {
     const photoHeight = Math.round(ARCH_RECT.width / clampAspectRatio(photo, PHOTO_ASPECT_RATIO_RANGE));
-    const photoRect = { ...ARCH_RECT, height: photoHeight };
+    const photoRect = { ...ARCH_RECT, height: photoHeight, isRound: true };
     const bandRects = splitIntoRows(createRowBelow(photoRect, ARCH_RECT.height - photoRect.height), colorCount);
     return { size: POSTER_SIZE, photoRect, bandRects };
 }

@@ -1,8 +1,7 @@
-import { drawRotated } from '~/graphics/canvasState';
+import { drawRotated, drawScaled } from '~/graphics/canvasState';
 import { createRect, getLongEdge, getRectCenter } from '~/graphics/geometry';
-import { drawLinen } from '~/graphics/materials/linen';
+import { drawLinen, getDyedLinenColor } from '~/graphics/materials/linen';
 import { drawRaisedCard } from '~/graphics/materials/shadows';
-import { getPixelScale, runWithRenderTarget } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { getOption } from '~/tools/shared/getOption';
@@ -29,23 +28,16 @@ function drawFront(canvas, rect, { photos }) {
 
 function drawBack(canvas, rect, { photos, params }) {
     const backRect = getBackRect(rect);
-    const scale = rect.width / backRect.width;
     const content = { photo: photos[0], notes: params.notes.trim(), date: getShownDate(params) };
 
-    canvas.save();
-    canvas.translate(rect.x, rect.y);
-    canvas.scale(scale, rect.height / backRect.height);
-    runWithRenderTarget({ pixelScale: getPixelScale() * scale }, () =>
-        getOption(BACK_STYLES, params.styleId).drawBack(canvas, backRect, content),
-    );
-    canvas.restore();
+    drawScaled(canvas, backRect, rect, () => getOption(BACK_STYLES, params.styleId).drawBack(canvas, backRect, content));
 }
 
 function drawPair(canvas, context) {
     const [photo] = context.photos;
     const { cornerRadius, linenLightness } = getOption(BACK_STYLES, context.params.styleId);
 
-    drawLinen(canvas, context.outputSize, { photo, lightness: linenLightness });
+    drawLinen(canvas, context.outputSize, getDyedLinenColor(context.params.tintHex, linenLightness));
     getPairLayout(photo).rects.forEach((rect, sideIndex) =>
         drawRotated(canvas, getTiltDegrees(TILT_OFFSETS_PX[sideIndex], getLongEdge(rect)), getRectCenter(rect), () =>
             drawRaisedCard(canvas, createRectPath(rect, cornerRadius), () =>

@@ -1,4 +1,5 @@
 import { defineTool } from '~/editor/defineTool';
+import { getPhotoTint } from '~/graphics/photoColors';
 import { DEFAULT_DATE_PARAMS, deriveDateParams } from '~/tools/shared/prints/printDate';
 
 import { getBackOutputSize } from './backLayout';
@@ -20,7 +21,14 @@ export const photoBackTool = defineTool({
     outputFormats: ['jpeg', 'pdf'],
     formatTitles: { jpeg: 'Picture', pdf: 'Two-sided PDF' },
     textFields: { notes: { label: 'Notes', maxLength: 400 } },
-    createDefaultParams: () => ({ styleId: 'labPrint', notes: '', isFrontShown: true, ...DEFAULT_DATE_PARAMS }),
+    uniformParamNames: ['tintHex'],
+    createDefaultParams: ({ photos }) => ({
+        styleId: 'labPrint',
+        notes: '',
+        isFrontShown: true,
+        tintHex: getPhotoTint(photos),
+        ...DEFAULT_DATE_PARAMS,
+    }),
     deriveParams: deriveDateParams,
     getOutputSize: getBackOutputSize,
     getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? SIDES.length : 1),

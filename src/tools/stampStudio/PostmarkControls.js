@@ -1,14 +1,16 @@
+import { clamp } from 'react-native-reanimated';
+
 import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlRow from '~/editor/controls/ControlRow';
 import DateControl from '~/editor/controls/DateControl';
-import SliderControl from '~/editor/controls/SliderControl';
+import NudgeButtons from '~/editor/controls/NudgeButtons';
 import SwitchControl from '~/editor/controls/SwitchControl';
 import TextControl from '~/editor/controls/TextControl';
 import { useEditor, useParam } from '~/editor/session/editorContext';
-import { PERCENT_SLIDER_PROPS } from '~/tools/shared/percentSlider';
 
 import { CLASSIC_STYLE } from './classicStyle';
+import { getPostmarkPosition } from './drawStampStudio';
 
 /** The postmark's place, date and position. While these are shown, a tap or a drag on the stamp moves it. */
 export default function PostmarkControls() {
@@ -17,6 +19,11 @@ export default function PostmarkControls() {
 
     function movePostmark({ x, y }) {
         session.updateParams({ hasPostmark: true, postmarkX: x, postmarkY: y });
+    }
+
+    function nudgePostmark({ x, y }) {
+        const { postmarkX, postmarkY } = getPostmarkPosition(session.getState());
+        movePostmark({ x: clamp(postmarkX + x, 0, 1), y: clamp(postmarkY + y, 0, 1) });
     }
 
     useCanvasGestures({ onTap: movePostmark, onDrag: movePostmark });
@@ -30,8 +37,7 @@ export default function PostmarkControls() {
             <SwitchControl name="hasPostmark" label="Show the postmark" />
             {isClassic && <SwitchControl name="isPostmarkWhite" label="White ink on the photo" />}
             <ControlHint text="Tap or drag on the stamp to move the postmark." />
-            <SliderControl name="postmarkX" label="Horizontal" {...PERCENT_SLIDER_PROPS} />
-            <SliderControl name="postmarkY" label="Vertical" {...PERCENT_SLIDER_PROPS} />
+            <NudgeButtons onMove={nudgePostmark} />
         </>
     );
 }

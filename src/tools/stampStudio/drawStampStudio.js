@@ -2,10 +2,12 @@ import { formatDisplayDate } from '~/global/dates';
 import { drawClipped } from '~/graphics/canvasState';
 import { drawPaper } from '~/graphics/materials/paper';
 import { createPaint } from '~/graphics/paint';
+import { getSubjectRect } from '~/graphics/photoTransform';
 import { getOption } from '~/tools/shared/getOption';
 
 import { CLASSIC_STYLE } from './classicStyle';
 import { ENGRAVED_STYLE } from './engravedStyle';
+import { findClearPostmarkPosition } from './postmark';
 import { createStampOutline, getStampShape } from './stampShapes';
 
 export const STAMP_STYLES = [CLASSIC_STYLE, ENGRAVED_STYLE];
@@ -16,6 +18,13 @@ const RIM_PAINT_OPTIONS = { color: '#6B5B40', opacity: 0.35, strokeWidth: 7, blu
 /** Returns the photo's frame in output pixels. */
 export function getStampPhotoFrame({ params }) {
     return { photoIndex: 0, rect: getOption(STAMP_STYLES, params.styleId).getPhotoRect(getStampShape(params)) };
+}
+
+/** Returns the postmark's `{ postmarkX, postmarkY }`. Until the user moves it, it avoids the photo's subject. */
+export function getPostmarkPosition({ photos, params }) {
+    const subjectRect = getSubjectRect(photos[0], getStampPhotoFrame({ params }).rect);
+    const { postmarkX, postmarkY } = findClearPostmarkPosition(getStampShape(params), subjectRect);
+    return { postmarkX: params.postmarkX ?? postmarkX, postmarkY: params.postmarkY ?? postmarkY };
 }
 
 function getPrintedTexts({ inscription, denomination, postmarkDate }) {
@@ -37,7 +46,7 @@ export function drawStampStudio(canvas, { photos, params }) {
     drawClipped(canvas, outline, () => {
         canvas.drawPath(outline, createPaint(RIM_PAINT_OPTIONS));
         if (params.hasPostmark) {
-            style.drawCancellation(canvas, params, shape);
+            style.drawCancellation(canvas, { ...params, ...getPostmarkPosition({ photos, params }) }, shape);
         }
     });
 }

@@ -2,12 +2,13 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { ORIGIN } from '~/graphics/geometry';
+import { createSquare, ORIGIN } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
 import { drawArcText } from '~/graphics/typography/arcText';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
+import { selectClearPosition } from '~/tools/shared/subjectClearance';
 
 const INK_COLOR = '#17151C';
 const WHITE_INK_COLOR = '#FBF6EA';
@@ -16,6 +17,17 @@ const TILT_DEGREES = -20;
 const OUTER_RADIUS_PX = 340;
 const INNER_RADIUS_PX = 216;
 const WAVE = { count: 4, gap: 30, spacing: 84, halfLength: 150, amplitude: 56, halfCount: 3 };
+
+// The top right is left out, because the waves would run from there across the picture.
+const POSITIONS = [
+    { postmarkX: 0.83, postmarkY: 0.7 },
+    { postmarkX: 0.17, postmarkY: 0.7 },
+    { postmarkX: 0.17, postmarkY: 0.16 },
+];
+const ROUND_STAMP_POSITIONS = [
+    { postmarkX: 0.76, postmarkY: 0.74 },
+    { postmarkX: 0.24, postmarkY: 0.74 },
+];
 
 const LETTERING = {
     fontFamily: FONT_FAMILIES.condensedBold,
@@ -59,6 +71,12 @@ function drawPostmarkDesign(canvas, { postmarkPlace, postmarkDate }) {
 /** Returns the centre of the postmark on a stamp of `size`. */
 export function getPostmarkCenter({ postmarkX, postmarkY }, size) {
     return { x: postmarkX * size.width, y: postmarkY * size.height };
+}
+
+/** Returns the `{ postmarkX, postmarkY }` on a stamp of `shape` that keep the postmark furthest off `subjectRect`. */
+export function findClearPostmarkPosition(shape, subjectRect) {
+    const getRingRect = position => createSquare(getPostmarkCenter(position, shape), OUTER_RADIUS_PX * POSTMARK_SCALE);
+    return selectClearPosition(shape.isRound ? ROUND_STAMP_POSITIONS : POSITIONS, getRingRect, subjectRect);
 }
 
 /** Draws a postmark with cancellation waves on the stamp that fills `bounds`. Inside `whiteInkPath`, if any, it is white. */

@@ -4,7 +4,7 @@ import { instantJournalTool } from '..';
 import { findChangedBounds } from '../../../../test/pixels/findChangedBounds';
 import { cropPixels, findPixelBounds, getMeanLuma, getPixel, listPixels } from '../../../../test/pixels/measurePixels';
 import { createSolidPhoto } from '../../../../test/pixels/photoFactories';
-import { drawPixels, renderPixels } from '../../../../test/pixels/renderPixels';
+import { createTestArtwork, drawPixels, renderPixels } from '../../../../test/pixels/renderPixels';
 import { drawCaption } from '../caption';
 import { getJournalLayout, JOURNAL_STYLES } from '../drawInstantJournal';
 import { drawWashiTape } from '../washiTape';
@@ -18,7 +18,7 @@ function renderJournal(params, photo = BLACK_PHOTO) {
 }
 
 function getRenderedRect(styleId, rectName) {
-    const layout = getJournalLayout({ photos: [BLACK_PHOTO], params: { styleId } });
+    const layout = getJournalLayout(createTestArtwork(instantJournalTool, { photos: [BLACK_PHOTO], params: { styleId } }));
     const scale = RENDER_EDGE_PX / getLongEdge(layout.outputSize);
     return Object.fromEntries(Object.entries(layout[rectName]).map(([name, value]) => [name, value * scale]));
 }
@@ -46,7 +46,7 @@ describe.each(JOURNAL_STYLES)('$id', ({ id: styleId }) => {
     test('the long edge is from 2048 to 4096 px for a photo of any shape', () => {
         const longEdges = [0.01, 0.75, 1, 100].map(aspectRatio => {
             const photos = [{ width: 1000 * aspectRatio, height: 1000 }];
-            return getLongEdge(instantJournalTool.getOutputSize({ photos, params: { styleId } }));
+            return getLongEdge(instantJournalTool.getOutputSize({ photos, params: { styleId, shapeId: 'fitted' } }));
         });
 
         expect(Math.min(...longEdges)).toBeGreaterThanOrEqual(2048);

@@ -8,6 +8,12 @@ import { createNeutralCurve } from '../toneCurve';
 // The plot inside this graph is 400 by 200 points.
 const GRAPH_LAYOUT = { width: 444, height: 224 };
 
+async function openExposureTab(options) {
+    const app = await openTool(lightAndColorTool, options);
+    await openTab(app.user, 'Exposure');
+    return app;
+}
+
 async function dragShadowsPoint(...translations) {
     fireEvent(screen.getByLabelText('Exposure curve'), 'layout', { nativeEvent: { layout: GRAPH_LAYOUT } });
     await screen.findByRole('radio', { name: 'Shadows' });
@@ -15,7 +21,7 @@ async function dragShadowsPoint(...translations) {
 }
 
 test('a drag moves the nearest curve point and shows its amount', async () => {
-    await openTool(lightAndColorTool);
+    await openExposureTab();
 
     await dragShadowsPoint({ translationX: 20, translationY: -50 });
 
@@ -24,7 +30,7 @@ test('a drag moves the nearest curve point and shows its amount', async () => {
 });
 
 test('one Undo reverts a whole curve drag', async () => {
-    const { user } = await openTool(lightAndColorTool);
+    const { user } = await openExposureTab();
     await dragShadowsPoint({ translationX: 0, translationY: -20 }, { translationX: 0, translationY: -50 });
 
     await pressControl(user, 'Undo');
@@ -33,7 +39,7 @@ test('one Undo reverts a whole curve drag', async () => {
 });
 
 test('a curve point can be chosen and raised without a drag', async () => {
-    const { user } = await openTool(lightAndColorTool);
+    const { user } = await openExposureTab();
     await openTab(user, 'Tint');
     fireEvent(screen.getByLabelText('Tint curve'), 'layout', { nativeEvent: { layout: GRAPH_LAYOUT } });
 
@@ -44,7 +50,7 @@ test('a curve point can be chosen and raised without a drag', async () => {
 });
 
 test('the overall slider changes only the adjustment of its tab', async () => {
-    const { user } = await openTool(lightAndColorTool);
+    const { user } = await openExposureTab();
     await openTab(user, 'Temperature');
 
     await dragSlider('Overall', -40);

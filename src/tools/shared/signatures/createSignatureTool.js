@@ -1,15 +1,16 @@
 import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
 import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
-import { PHOTOS_TAB } from '~/editor/controls/standardTabs';
+import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
 import SwatchControl from '~/editor/controls/SwatchControl';
 import { defineTool } from '~/editor/defineTool';
 import { getSourceSize } from '~/graphics/outputFormats';
 
 import { PERCENT_SLIDER_PROPS } from '../percentSlider';
 import { createSignatureRecords, loadLastSignature } from './lastSignature';
+import PlacementControls from './PlacementControls';
 import SignatureInput from './SignatureInput';
-import { INKS, selectDefaultInkId, SIZE_RANGE } from './signatureOptions';
+import { INKS, selectDefaultInkId } from './signatureOptions';
 import { hasSignature } from './signatureShape';
 import { usePlacementGestures } from './usePlacementGestures';
 
@@ -22,18 +23,6 @@ const INK_CONTROLS = (
     </>
 );
 
-function PlacementControls({ getMarkSize }) {
-    useCanvasGestures(usePlacementGestures(getMarkSize));
-
-    return (
-        <>
-            <SliderControl name="size" label="Size" {...PERCENT_SLIDER_PROPS} {...SIZE_RANGE} />
-            <SliderControl name="positionX" label="Horizontal" {...PERCENT_SLIDER_PROPS} />
-            <SliderControl name="positionY" label="Vertical" {...PERCENT_SLIDER_PROPS} />
-        </>
-    );
-}
-
 // Outside the Position tab only a drag moves the mark, so that a pinch zooms and a tap just closes the keyboard.
 function DragOverlay({ getMarkSize }) {
     const { onDragStart, onDrag } = usePlacementGestures(getMarkSize);
@@ -42,7 +31,7 @@ function DragOverlay({ getMarkSize }) {
 }
 
 /** Creates a tool that signs a photo. `getMarkSize(photoSize, params)` is the size of what `drawArtwork` places on it. */
-export function createSignatureTool({ id, title, defaultPlacement, getMarkSize, drawArtwork }) {
+export function createSignatureTool({ id, title, getDefaultPlacement, getMarkSize, drawArtwork }) {
     const tabs = [
         { id: 'sign', title: 'Sign', icon: 'signature-freehand', content: <SignatureInput />, isTall: true },
         {
@@ -53,6 +42,7 @@ export function createSignatureTool({ id, title, defaultPlacement, getMarkSize, 
             shouldFitContent: true,
         },
         { id: 'ink', title: 'Ink', icon: 'water-outline', content: INK_CONTROLS },
+        CROP_TAB,
         PHOTOS_TAB,
     ];
 
@@ -66,7 +56,7 @@ export function createSignatureTool({ id, title, defaultPlacement, getMarkSize, 
         textFields: { signatureText: { label: 'Signature', maxLength: 40 } },
         createDefaultParams: ({ photos }) => ({
             ...EMPTY_SIGNATURE,
-            ...defaultPlacement,
+            ...getDefaultPlacement(photos[0]),
             inkId: selectDefaultInkId(photos[0]),
             opacity: 1,
         }),

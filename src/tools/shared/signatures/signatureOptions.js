@@ -6,6 +6,17 @@ import { getOption } from '../getOption';
 
 export const SIZE_RANGE = { min: 0.1, max: 0.9 };
 
+export const CORNER_PRESETS = [
+    { id: 'bottomRight', title: 'Bottom right', position: { positionX: 0.98, positionY: 0.98 } },
+    { id: 'bottomLeft', title: 'Bottom left', position: { positionX: 0.02, positionY: 0.98 } },
+    { id: 'topRight', title: 'Top right', position: { positionX: 0.98, positionY: 0.02 } },
+    { id: 'topLeft', title: 'Top left', position: { positionX: 0.02, positionY: 0.02 } },
+];
+export const POSITION_PRESETS = [
+    ...CORNER_PRESETS,
+    { id: 'center', title: 'Centre', position: { positionX: 0.5, positionY: 0.5 } },
+];
+
 export const SIGNATURE_FONTS = [
     { id: 'script', title: 'Script', fontFamily: FONT_FAMILIES.script },
     { id: 'pen', title: 'Pen', fontFamily: FONT_FAMILIES.handwriting },

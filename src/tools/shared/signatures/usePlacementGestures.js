@@ -3,17 +3,18 @@ import { clamp } from 'react-native-reanimated';
 
 import { useEditor } from '~/editor/session/editorContext';
 import { offsetRect } from '~/graphics/geometry';
+import { getSourceSize } from '~/graphics/outputFormats';
 
 import { getMarkPosition, getMarkRect } from './placement';
 import { SIZE_RANGE } from './signatureOptions';
 
-/** Returns the handlers for useCanvasGestures that move and resize the mark whose size `getMarkSize` returns. */
+/** Returns `nudgeMark` and the handlers for useCanvasGestures, for the mark whose size `getMarkSize` returns. */
 export function usePlacementGestures(getMarkSize) {
     const { session } = useEditor();
     const startRectRef = useRef(null);
 
     function getPhotoSize() {
-        return session.getState().photos[0];
+        return getSourceSize(session.getState());
     }
 
     function getCurrentRect() {
@@ -28,6 +29,7 @@ export function usePlacementGestures(getMarkSize) {
     }
 
     return {
+        nudgeMark: offset => moveMark(getCurrentRect(), offset),
         onDragStart() {
             startRectRef.current = getCurrentRect();
         },

@@ -33,6 +33,18 @@ describe('Palette Card', () => {
 
         expect(services.clipboard.copiedTexts).toEqual(['Teal', '#008080', '0, 128, 128']);
     });
+
+    test('the eyedropper replaces the selected swatch with the colour that a flipped photo shows', async () => {
+        const { user } = await openTool(paletteCardTool, { photos: [createTealAndRedPhoto()] });
+        await openTab(user, 'Crop');
+        await pressControl(user, 'Flip');
+        await openTab(user, 'Pick');
+        await pressControl(user, 'Teal', 'radio');
+
+        await tapCanvas({ x: 0.25, y: 0.2 });
+
+        expect(getEditorState().params.pickedColors.hexesByIndex).toEqual({ 1: '#FF0000' });
+    });
 });
 
 describe('Colour Relationship', () => {

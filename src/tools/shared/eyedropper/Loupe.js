@@ -6,6 +6,7 @@ import { clamp } from 'react-native-reanimated';
 import { useEditor } from '~/editor/session/editorContext';
 import { RADII, SPACING } from '~/global/theme';
 import { getLongEdge, scaleSize } from '~/graphics/geometry';
+import { getCrop } from '~/graphics/photoTransform';
 import { getTextColor } from '~/tools/shared/colorCards/cardStock';
 
 import SampleMarker from './SampleMarker';
@@ -27,6 +28,10 @@ function createTranslation(x, y) {
     return { transform: [{ translateX: x }, { translateY: y }] };
 }
 
+function createOrientation({ quarterTurns, straightenDegrees, isFlipped }) {
+    return { transform: [{ rotate: `${90 * quarterTurns + straightenDegrees}deg` }, { scaleX: isFlipped ? -1 : 1 }] };
+}
+
 /** Magnifies the photo around `photoPoint`, clear of the finger at `canvasPoint`, inside a ring of the colour `hex`. */
 export default function Loupe({ photo, photoPoint, canvasPoint, hex }) {
     const { getPhotoUri } = useEditor();
@@ -41,7 +46,7 @@ export default function Loupe({ photo, photoPoint, canvasPoint, hex }) {
 
     return (
         <View style={[styles.loupe, surfaceStyle, createTranslation(center.x - RADIUS_PT, center.y - RADIUS_PT)]}>
-            <View style={styles.lens}>
+            <View style={[styles.lens, createOrientation(getCrop(photo))]}>
                 <Image source={getPhotoUri(photo)} alt="" cachePolicy="memory" style={[imageSize, imageOffset]} />
             </View>
             <View style={[styles.lens, styles.ring, { borderColor: hex }]} />

@@ -6,8 +6,6 @@ import { invertTransform, mapPoint } from '~/graphics/affineTransform';
 import { getPhotoTransform } from '~/graphics/photoTransform';
 import { CARD_COLORS } from '~/tools/shared/colorCards/cardStock';
 
-import { getRelationshipLayout } from './relationshipLayout';
-
 const CHANNEL_COUNT = 4;
 const OPAQUE_ALPHA = 255;
 
@@ -15,8 +13,7 @@ const OPAQUE_ALPHA = 255;
  * Moves `touchPoint` (fractions of the card) to the nearest point of the photo, and returns that as `cardPoint` and as
  * `photoPoint` (fractions of the photo). `isOnPhoto` says whether it was there already.
  */
-export function locateOnPhoto(photo, touchPoint) {
-    const { size, photoRect } = getRelationshipLayout({ photos: [photo] });
+export function locateOnPhoto(photo, { size, photoRect }, touchPoint) {
     const [touchX, touchY] = [touchPoint.x * size.width, touchPoint.y * size.height];
     const x = clamp(touchX, photoRect.x, photoRect.x + photoRect.width);
     const y = clamp(touchY, photoRect.y, photoRect.y + photoRect.height);
