@@ -28,9 +28,10 @@ function decodeSourceImage(bytes, header) {
     }
 }
 
-function normalizePhoto(sourceBytes, backgroundColor) {
+function normalizePhoto(sourceBytes, { shouldKeepTransparency, isLossless }) {
+    const backgroundColor = shouldKeepTransparency ? 'transparent' : 'white';
     const header = readPhotoHeader(sourceBytes);
-    const format = ALPHA_IMAGE_TYPES.includes(header?.type) ? 'png' : 'jpeg';
+    const format = isLossless || ALPHA_IMAGE_TYPES.includes(header?.type) ? 'png' : 'jpeg';
 
     return runInResourceScope(() => {
         const image = resizeImage(convertToSrgb(decodeSourceImage(sourceBytes, header), backgroundColor), MAX_PHOTO_EDGE_PX);
@@ -70,21 +71,41 @@ async function savePhotoFiles({ cacheStore, crypto }, { format, bytes, previewBy
     return { fileName, previewFileName };
 }
 
-/**
- * Turns a picked asset into a photo whose two files are in `cacheStore`: upright, sRGB, at most MAX_PHOTO_EDGE_PX long,
- * without metadata, and over white unless `shouldKeepTransparency`. It releases the asset, also after a failure, which
- * getPhotoErrorMessage explains.
- */
-export async function importPhoto(services, asset, { shouldKeepTransparency = false } = {}) {
+/** Normalises the decoded `bytes` of `asset`, writes the photo's two files to `cacheStore` and resolves with the photo. */
+export async function storePhoto(services, asset, bytes, { shouldFindSubject = true, ...options }) {
+    await getGraphicsService().waitUntilGpuAvailable();
+    const { size, palette, previewImage, ...files } = normalizePhoto(bytes, options);
+    try {
+        const subject = shouldFindSubject ? await findPhotoSubject(services, previewImage) : null;
+        return {
+            ...(await savePhotoFiles(services, files)),
+            ...size,
+            capturedOn: asset.capturedOn ?? null,
+            palette,
+            subject,
+        };
+    } finally {
+        previewImage.dispose();
+    }
+}
+
+/** Checks the size of a picked asset, runs `task` and releases the asset, also after a failure. */
+export async function runWithAsset({ mediaPicker }, asset, task) {
     try {
         assertPhotoSize(asset);
-        const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
-        await getGraphicsService().waitUntilGpuAvailable();
-        const photo = normalizePhoto(bytes, shouldKeepTransparency ? 'transparent' : 'white');
-        const subject = await findPhotoSubject(services, photo.previewImage).finally(() => photo.previewImage.dispose());
-        const fileNames = await savePhotoFiles(services, photo);
-        return { ...fileNames, ...photo.size, capturedOn: asset.capturedOn ?? null, palette: photo.palette, subject };
+        return await task();
     } finally {
-        await services.mediaPicker.releaseAsset(asset).catch(error => logError('releaseAsset', error));
+        await mediaPicker.releaseAsset(asset).catch(error => logError('releaseAsset', error));
     }
+}
+
+/**
+ * Turns a picked asset into a photo whose two files are in `cacheStore`: upright, sRGB, at most MAX_PHOTO_EDGE_PX long,
+ * without metadata, and over white unless `shouldKeepTransparency`. getPhotoErrorMessage explains a failure.
+ */
+export function importPhoto(services, asset, { shouldKeepTransparency = false } = {}) {
+    return runWithAsset(services, asset, async () => {
+        const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
+        return storePhoto(services, asset, bytes, { shouldKeepTransparency });
+    });
 }

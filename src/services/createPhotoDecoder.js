@@ -6,7 +6,7 @@ import { getLongEdge } from '~/graphics/geometry';
 import { createDecodeError, readPhotoHeader } from '~/media/photoHeader';
 
 import { convertUriToPath, getFileSize, readBytes } from './files/fileSystem';
-import { encodeImage, renderUprightImage } from './nativeImages';
+import { encodeImage, renderCroppedImage, renderUprightImage } from './nativeImages';
 
 // A JPEG declares its size after its EXIF, XMP and ICC segments.
 const HEADER_SIZE_BYTES = 512 * 1024;
@@ -21,6 +21,14 @@ async function getPhotoKitFileUri(assetUri) {
     } catch (error) {
         throw new AppError('photo-unavailable', `PhotoKit request failed with code ${error.code}`, { cause: error });
     }
+}
+
+async function resolveFileUri({ uri }) {
+    return uri.startsWith('ph://') ? getPhotoKitFileUri(uri) : uri;
+}
+
+async function readFileHeader(path) {
+    return readPhotoHeader(await readBytes(path, HEADER_SIZE_BYTES));
 }
 
 // expo-image downsamples while it decodes, so a 200 MP photo is never in memory.
@@ -42,7 +50,7 @@ function isSkiaPhoto(header, maxEdgePx) {
 
 // Returns `{ header }`, with the file's `bytes` when Skia can decode them as they are.
 async function readPhotoFile(path, maxEdgePx) {
-    const initialHeader = readPhotoHeader(await readBytes(path, HEADER_SIZE_BYTES));
+    const initialHeader = await readFileHeader(path);
     if (!isSkiaPhoto(initialHeader, maxEdgePx) || (await getFileSize(path)) > MAX_READ_SIZE_BYTES) {
         return { header: initialHeader };
     }
@@ -53,7 +61,7 @@ async function readPhotoFile(path, maxEdgePx) {
 }
 
 async function decodePhoto(asset, { maxEdgePx }) {
-    const uri = asset.uri.startsWith('ph://') ? await getPhotoKitFileUri(asset.uri) : asset.uri;
+    const uri = await resolveFileUri(asset);
     const { header, bytes } = await readPhotoFile(convertUriToPath(uri), maxEdgePx);
     if (bytes) {
         return { bytes };
@@ -63,10 +71,24 @@ async function decodePhoto(asset, { maxEdgePx }) {
     return { bytes: await encodeImage(image, header?.type) };
 }
 
+async function readHeader(asset) {
+    return readFileHeader(convertUriToPath(await resolveFileUri(asset)));
+}
+
+// A long screenshot can exceed the GPU's largest texture, so the system cuts it, keeping its colour profile.
+async function openRegionDecoder(asset) {
+    const image = await renderUprightImage(await resolveFileUri(asset), Infinity);
+    return {
+        decodeRegion: async rect => encodeImage(await renderCroppedImage(image, rect), 'png'),
+        releaseImage: () => image.release(),
+    };
+}
+
 /**
- * Creates the service that turns an asset into `{ bytes }` that Skia decodes upright and within `maxEdgePx`. A file that
- * already qualifies is returned unchanged. The system's decoder converts the rest, such as HEIC.
+ * Creates the service whose `decodePhoto` turns an asset into `{ bytes }` that Skia decodes upright and within `maxEdgePx`.
+ * A file that already qualifies is returned unchanged, and the system's decoder converts the rest, such as HEIC.
+ * `openRegionDecoder` gives rectangles of an asset at its full resolution, as PNG bytes.
  */
 export function createPhotoDecoder() {
-    return { decodePhoto };
+    return { decodePhoto, readHeader, openRegionDecoder };
 }

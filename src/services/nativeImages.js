@@ -42,3 +42,13 @@ export async function renderUprightImage(source, maxEdgePx) {
         context.release();
     }
 }
+
+/** Renders a rectangle of the rendered `image`, in pixels. */
+export async function renderCroppedImage(image, { x: originX, y: originY, width, height }) {
+    const context = ImageManipulator.manipulate(image);
+    try {
+        return await context.crop({ originX, originY, width, height }).renderAsync();
+    } finally {
+        context.release();
+    }
+}

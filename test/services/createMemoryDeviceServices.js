@@ -9,6 +9,7 @@ import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocalAuthentication } from './createFakeLocalAuthentication';
 import { createFakeMediaPicker } from './createFakeMediaPicker';
+import { createFakePhotoDecoder } from './createFakePhotoDecoder';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakePrinter } from './createFakePrinter';
 import { createFakeSharing } from './createFakeSharing';
@@ -31,8 +32,7 @@ export function createMemoryDeviceServices() {
         mediaStore,
         cacheStore,
         crypto: createNodeCrypto(),
-        // Skia decodes every format that tests build, so no conversion is needed.
-        photoDecoder: { decodePhoto: async asset => ({ bytes: await fileSystem.readFile(asset.uri) }) },
+        photoDecoder: createFakePhotoDecoder(fileSystem),
         faceModel: createFakeFaceModel(),
         mediaPicker: createFakeMediaPicker(fileSystem),
         photoLibrary: createFakePhotoLibrary(fileSystem),

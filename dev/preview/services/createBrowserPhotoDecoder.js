@@ -25,9 +25,23 @@ async function convertPhoto(bytes, header, maxEdgePx) {
     return readBlob(await context.canvas.convertToBlob({ type, quality: 1 }));
 }
 
+async function openRegionDecoder({ uri }) {
+    const bitmap = await createImageBitmap(new Blob([await browserFileSystem.readFile(uri)]));
+
+    async function decodeRegion({ x, y, width, height }) {
+        const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+        context.drawImage(bitmap, -x, -y);
+        return readBlob(await context.canvas.convertToBlob());
+    }
+
+    return { decodeRegion, releaseImage: () => bitmap.close() };
+}
+
 /** Creates the photo decoder of the preview. Chromium has no HEIC decoder, so HEIC opens only on a phone. */
 export function createBrowserPhotoDecoder() {
     return {
+        readHeader: async ({ uri }) => readPhotoHeader(await browserFileSystem.readFile(uri)),
+        openRegionDecoder,
         async decodePhoto(asset, { maxEdgePx }) {
             const bytes = await browserFileSystem.readFile(asset.uri);
             const header = readPhotoHeader(bytes);

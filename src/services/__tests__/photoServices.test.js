@@ -178,6 +178,18 @@ describe('photo decoder', () => {
         expect(Image.loadAsync).toHaveBeenCalledWith('file:///photos/photo.jpg', { maxWidth: 4096, maxHeight: 4096 });
     });
 
+    test('a region is cropped from the image at its full size, and encoded as PNG', async () => {
+        renderedImage.height = 14_760;
+        context.crop = jest.fn(() => context);
+        const { decodeRegion } = await createPhotoDecoder().openRegionDecoder({ uri: 'file:///photos/long.jpg' });
+
+        const bytes = await decodeRegion({ x: 0, y: 4000, width: 1170, height: 3000 });
+
+        expect(String(Buffer.from(bytes))).toBe('png');
+        expect(context.crop.mock.calls).toEqual([[{ originX: 0, originY: 4000, width: 1170, height: 3000 }]]);
+        expect(context.resize).not.toHaveBeenCalled();
+    });
+
     test('a GIF whose frame exceeds its header and maxEdgePx is downsampled by the system decoder', async () => {
         expect(String(await decodeFile(createOversizedFrameGif({ width: 15_000, height: 15_000 })))).toBe('png');
     });
