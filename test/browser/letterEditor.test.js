@@ -1,7 +1,10 @@
+import { readFile } from 'node:fs/promises';
+
 import { getReaderUrl } from '../../dev/localConfig';
 import { pressControl } from '../../dev/screenshots/previewActions.mjs';
 import { createPhonePage, launchBrowser, openPreview } from '../../dev/scripts/lib/browser.mjs';
 import { BLANK_LINE_SAMPLES, CLIPBOARD_SAMPLES } from '../letters/clipboardSamples';
+import { readPdf } from '../pixels/readPdf';
 import { createEmulatorAccount } from '../services/createEmulatorAccount';
 
 let browser;
@@ -175,6 +178,22 @@ test('a paste of 1,000 stacked marks is refused', async () => {
     await pasteData({ 'text/plain': `a${'\u0301'.repeat(1000)}` });
 
     expect(await listParagraphs(body)).toEqual(['Kept']);
+});
+
+test('a long page prints as A4 sheets that hold all of its text, as text', async () => {
+    const lines = Array.from({ length: 70 }, (_, index) => `<b>Line ${index + 1}</b> of the first draft`);
+    await startLetter('To print');
+    await pasteData({ 'text/plain': lines.join('\n') });
+    await pressControl(page, 'Save or print');
+
+    // The preview downloads the document that a phone renders. Android renders it in Chromium, without scripts.
+    const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, 'Save as PDF')]);
+    const printPage = await createPhonePage(browser, { javaScriptEnabled: false });
+    await printPage.setContent(await readFile(await download.path(), 'utf8'));
+    const { pages, pageTexts } = readPdf(await printPage.pdf({ preferCSSPageSize: true }));
+
+    expect(pages).toMatchObject(Array(3).fill({ widthPt: expect.closeTo(595, 0), heightPt: expect.closeTo(842, 0) }));
+    expect(pageTexts.join('\n').split('\n')).toEqual(['To print', ...lines]);
 });
 
 test('a letter in several scripts looks the same in the editor and in a second browser, and no request reveals it', async () => {
