@@ -5,56 +5,24 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import { useSelection } from '~/components/hooks/useSelection';
-import BottomBar from '~/components/layout/BottomBar';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import RecordLoader from '~/components/status/RecordLoader';
 import StatusMessage from '~/components/status/StatusMessage';
-import ControlRow from '~/editor/controls/ControlRow';
 import { logError } from '~/global/logger';
 import { ROUTES } from '~/navigation/routes';
-import { useBackListener } from '~/navigation/useBackListener';
 import CreationGrid from '~/pages/shared/CreationGrid';
 import RecentlyDeletedButton from '~/pages/shared/RecentlyDeletedButton';
-import { useCreationDeletion } from '~/pages/shared/useCreationDeletion';
 import { recoverLostCreations } from '~/store/actions/fileCleanup';
 import { updateSettings } from '~/store/actions/settings';
 import { creationCollection } from '~/store/reducers/collections';
 
+import SelectionActions from './SelectionActions';
 import ToolFilter from './ToolFilter';
-
-function SelectionActions({ selectedIds, onSelectAll, onEnd }) {
-    const { startDelete, deleteDialog } = useCreationDeletion(selectedIds, onEnd);
-
-    useBackListener(event => {
-        event.preventDefault();
-        onEnd();
-    });
-
-    return (
-        <BottomBar>
-            <ScreenHeader title={`${selectedIds.length} selected`}>
-                <AppButton isInHeader mode="text" label="Done" onPress={onEnd} />
-            </ScreenHeader>
-            <ControlRow>
-                <AppButton mode="tonal" label="Select all" onPress={onSelectAll} />
-                <AppButton
-                    isDestructive
-                    icon="trash-can-outline"
-                    label="Delete"
-                    aria-label="Delete selected"
-                    isDisabled={selectedIds.length === 0}
-                    onPress={startDelete}
-                />
-            </ControlRow>
-            {deleteDialog}
-        </BottomBar>
-    );
-}
 
 function CreationBrowser({ creations }) {
     const navigation = useNavigation();
     const [filterToolId, setFilterToolId] = useState(null);
-    const { selectedIds, toggleItem, setSelectedItems } = useSelection(null);
+    const { selectedItems, selectedIds, toggleItem, setSelectedItems } = useSelection(null);
     const toolIds = useMemo(() => [...new Set(creations.map(creation => creation.tool))], [creations]);
     const toolId = toolIds.includes(filterToolId) ? filterToolId : null;
     const shownCreations = useMemo(
@@ -88,7 +56,7 @@ function CreationBrowser({ creations }) {
             />
             {selectedIds ? (
                 <SelectionActions
-                    selectedIds={selectedIds}
+                    creations={selectedItems}
                     onSelectAll={() => setSelectedItems(shownCreations)}
                     onEnd={() => setSelectedItems(null)}
                 />

@@ -3,7 +3,9 @@ import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
 import { showErrorToast, showToast } from '~/global/toast';
 
-import { getVideoFileName } from './creationDetails';
+import { getCreationFormat, getVideoFileName } from './creationDetails';
+
+const MESSAGES_BY_CODE = { 'unsupported-format': 'Photos can’t hold a PDF. Use Share for that.' };
 
 /** Resolves with the URI of a file in the media store, or rejects with 'file-missing'. */
 export async function getExistingFileUri(mediaStore, fileName) {
@@ -14,6 +16,9 @@ export async function getExistingFileUri(mediaStore, fileName) {
 }
 
 async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation) {
+    if (getCreationFormat(creation) === 'pdf') {
+        throw new AppError('unsupported-format', 'the photo library does not accept the format pdf');
+    }
     const photoUri = await getExistingFileUri(mediaStore, creation.outputUri);
     const videoFileName = getVideoFileName(creation);
     if (videoFileName && photoLibrary.livePhotoFormat === 'pairedMovie') {
@@ -54,9 +59,11 @@ export function createLibraryWriter(services) {
                     : 'They’re in your Album, but Deckle isn’t allowed to add to Photos.';
             showToast(message, { label: 'Settings', onPress: () => services.links.openSettings() });
         } else if (attemptCount === 1) {
-            showErrorToast(getFailureMessage(lastError));
+            showErrorToast(getFailureMessage(lastError, MESSAGES_BY_CODE));
         } else {
-            showErrorToast(`${savedCount} of ${attemptCount} saved to Photos. ${getFailureMessage(lastError)}`);
+            showErrorToast(
+                `${savedCount} of ${attemptCount} saved to Photos. ${getFailureMessage(lastError, MESSAGES_BY_CODE)}`,
+            );
         }
     }
 

@@ -101,6 +101,30 @@ describe('selection', () => {
         await pressControl(user, 'Delete selected');
     }
 
+    async function selectAll(creationFields) {
+        const app = await openAlbum(creationFields);
+        await pressControl(app.user, 'Select');
+        await pressControl(app.user, 'Select all');
+        return app;
+    }
+
+    test('Share passes every selected file to one share sheet', async () => {
+        const { user, services } = await selectAll([{}, { outputUri: 'year.pdf' }]);
+
+        await pressControl(user, 'Share selected');
+
+        expect(services.sharing.sharedFileGroups).toEqual([[expect.stringMatching(/pdf$/), expect.stringMatching(/png$/)]]);
+    });
+
+    test('Save adds the selected images to Photos, and explains a PDF', async () => {
+        const { user, services } = await selectAll([{}, { outputUri: 'year.pdf' }, {}]);
+
+        await pressControl(user, 'Save selected to Photos');
+
+        expect(await screen.findByText(/^2 of 3 saved to Photos. Photos can’t hold a PDF/)).toBeOnTheScreen();
+        expect(services.photoLibrary.savedImages).toHaveLength(2);
+    });
+
     test('a delete spares the creations that the filter hides', async () => {
         const { user } = await openAlbum([{ tool: 'privacyMosaic' }, { tool: 'postcard' }, { tool: 'postcard' }]);
         await pressControl(user, 'Postcard', 'radio');
