@@ -1,5 +1,4 @@
 import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
-import { exportArtwork } from '~/graphics/exportArtwork';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import { encodeImage } from '~/graphics/images';
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
@@ -14,7 +13,8 @@ import { createBrowserFaceModel } from '../preview/services/createBrowserFaceMod
 import { createBrowserGraphics } from '../preview/services/createBrowserGraphics';
 import { createBrowserPhotoDecoder } from '../preview/services/createBrowserPhotoDecoder';
 import { createBrowserMediaPicker } from '../preview/services/createBrowserPickers';
-import { createEntryArtwork, listEntries } from './galleryEntries';
+import { createEntryExporter } from './createEntryExporter';
+import { listEntries } from './galleryEntries';
 import { renderContactSheet } from './renderContactSheet';
 
 const SAMPLE_CAPTURE_DATE = '2026-06-14';
@@ -32,6 +32,7 @@ export function createGallery() {
         faceModel: createBrowserFaceModel(),
         mediaPicker: createBrowserMediaPicker(),
     };
+    const exporter = createEntryExporter(services);
 
     /** Resolves with `{ photo }`, or with the `{ errorMessage }` that the app would show. */
     async function importPhotoFile(bytes, serviceOverrides) {
@@ -44,14 +45,14 @@ export function createGallery() {
     }
 
     async function exportEntry({ entry, photos }) {
-        const artwork = createEntryArtwork(entry, photos);
-        const { bytes, format, thumbnail } = await exportArtwork(artwork, { readFile, pageIndex: entry.pageIndex });
-        return { bytes, extension: OUTPUT_FORMATS[format].extension, thumbnailBytes: thumbnail.bytes };
+        const { creation, output, thumbnail } = await exporter.exportEntry(entry, photos);
+        const { extension } = OUTPUT_FORMATS[output.format];
+        return { bytes: output.bytes, extension, thumbnailBytes: thumbnail.bytes, params: creation.params };
     }
 
     async function previewEntry({ entry, photos, maxEdgePx }) {
-        const artwork = createEntryArtwork(entry, photos);
-        const image = await previewRenderer.renderThumbnail(artwork, { maxEdgePx, pageIndex: entry.pageIndex });
+        const { artwork, pageIndex } = await exporter.resolveEntry(entry, photos);
+        const image = await previewRenderer.renderThumbnail(artwork, { maxEdgePx, pageIndex });
         const bytes = runInResourceScope(() => encodeImage(trackResource(image), 'png'));
         return { bytes, extension: OUTPUT_FORMATS.png.extension, thumbnailBytes: bytes };
     }

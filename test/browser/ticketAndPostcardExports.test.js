@@ -1,6 +1,5 @@
 import { createTicketPayload } from '~/tickets/payload';
 
-import photoTicketSample from '../../dev/samples/photoTicket';
 import { drawPhotos } from '../../dev/screenshots/drawnPhotos.mjs';
 import { launchBrowser } from '../../dev/scripts/lib/browser.mjs';
 import { openGallery } from '../../dev/scripts/lib/galleryPage.mjs';
@@ -24,8 +23,8 @@ beforeAll(async () => {
 
 afterAll(() => browser.close());
 
-async function exportSample(entry) {
-    return (await gallery.callGallery('exportEntry', { entry, photos: [photo] })).bytes;
+function exportSample(entry) {
+    return gallery.callGallery('exportEntry', { entry, photos: [photo] });
 }
 
 // Runs in a page, on Chromium's own scaler and JPEG codec.
@@ -41,18 +40,18 @@ async function recompressPicture({ bytes, longEdgePx, quality }) {
 }
 
 test.each(['cinema', 'boardingPass', 'concert'])('a %s ticket scans at 1080 px and JPEG quality 60', async styleId => {
-    const bytes = await exportSample({ toolId: 'photoTicket', params: { styleId } });
+    const { bytes, params } = await exportSample({ toolId: 'photoTicket', params: { styleId } });
     const page = await browser.newPage();
 
     const pixels = await page.evaluate(recompressPicture, { bytes, ...CHAT_COMPRESSION });
 
-    expect(readQrCode(pixels)).toBe(createTicketPayload(photoTicketSample.params.identity));
+    expect(readQrCode(pixels)).toBe(createTicketPayload(params.identity));
 });
 
 test("a postcard's PDF has a front and a back of 6 × 4 inches at 300 dpi", async () => {
     const expectedPage = { widthPt: 432, heightPt: 288, images: [{ width: 1800, height: 1200 }] };
 
-    const bytes = await exportSample({ toolId: 'postcard', outputFormat: 'pdf' });
+    const { bytes } = await exportSample({ toolId: 'postcard', outputFormat: 'pdf' });
 
     expect(readPdf(bytes).pages).toEqual([expectedPage, expectedPage]);
 });

@@ -1,11 +1,10 @@
-import { exportArtwork } from '~/graphics/exportArtwork';
 import { encodeImage } from '~/graphics/images';
 import { createLinearGradient } from '~/graphics/paint';
 import { renderShaderImage } from '~/graphics/passes';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { TOOLS } from '~/tools/registry';
 
-import { createEntryArtwork } from '../../gallery/galleryEntries';
+import { createEntryExporter } from '../../gallery/createEntryExporter';
 import { runWithPhotoBytes } from '../temporaryFiles';
 
 const CAMERA_PHOTO_SIZE = { width: 4032, height: 3024 };
@@ -23,14 +22,12 @@ function createPhotoBytes() {
 
 function checkToolExport(services, tool) {
     return runWithPhotoBytes(services, createPhotoBytes(), async photo => {
-        const artwork = createEntryArtwork({ toolId: tool.id }, [{ ...photo, capturedOn: '2026-06-14' }]);
+        const photos = [{ ...photo, capturedOn: '2026-06-14' }];
         const startTimeMs = performance.now();
-        const { format, width, height, thumbnail } = await exportArtwork(artwork, {
-            readFile: services.cacheStore.readFile,
-        });
+        const { creation, output, thumbnail } = await createEntryExporter(services).exportEntry({ toolId: tool.id }, photos);
 
         return {
-            detail: `${width} × ${height} ${format.toUpperCase()}`,
+            detail: `${creation.width} × ${creation.height} ${output.format.toUpperCase()}`,
             durationMs: performance.now() - startTimeMs,
             // A GPU fault draws black and throws nothing, so the tester has to see the result.
             imageUri: `data:image/${thumbnail.format};base64,${services.crypto.encodeBase64(thumbnail.bytes)}`,
