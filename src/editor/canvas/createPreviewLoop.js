@@ -68,7 +68,7 @@ export function createPreviewLoop(editor) {
         }
         const animationProgress = selectIsPlaying(state)
             ? getPlaybackProgress(getFrameDelaysMs(editor.selectArtwork(state)), Date.now() - startTimeMs)
-            : (view.animationProgress ?? undefined);
+            : (view.animationProgress ?? view.pausedProgress);
         const { pageIndex, previewParams } = view;
         return { photos, params, pageIndex, outputFormat, previewParams, animationProgress };
     }

@@ -9,7 +9,7 @@ import { useTextParam } from './useTextParam';
 /** An input for one of the tool's `textFields`. Text over the limit is kept, with an error beside it. */
 export default function TextControl({ name, ...inputProps }) {
     const field = useEditor().tool.textFields[name];
-    const { inputKey, value, changeText, endTyping } = useTextParam(name);
+    const { inputKey, shouldFocus, value, changeText, startTyping, endTyping } = useTextParam(name);
 
     return (
         <TextField
@@ -20,6 +20,8 @@ export default function TextControl({ name, ...inputProps }) {
             errorMessage={findLengthError(value, field)}
             enterKeyHint={inputProps.multiline ? 'enter' : 'done'}
             onChangeText={changeText}
+            autoFocus={shouldFocus}
+            onFocus={startTyping}
             onBlur={endTyping}
             {...inputProps}
         />

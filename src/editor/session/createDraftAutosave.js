@@ -40,7 +40,13 @@ export function createDraftAutosave({ editor: { tool, session }, draftId, dispat
     /** Saves after each change and when the app leaves the foreground. Returns the function that stops it. */
     function startSaving() {
         trackPhotos();
-        const stopFunctions = [session.subscribe(handleStateChange), autosave.startSaving(), lockEditorDraft(draftId)];
+        // The effects of a tool's components run first, and can edit the document.
+        handleStateChange();
+        const stopFunctions = [
+            session.subscribe(handleStateChange),
+            autosave.startSaving(),
+            dispatch(lockEditorDraft(draftId)),
+        ];
         return () => stopFunctions.forEach(stop => stop());
     }
 

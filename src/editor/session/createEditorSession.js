@@ -1,6 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { INITIAL_ZOOM } from '~/components/zoom/zoomGeometry';
 import * as edits from '~/editor/document/documentEdits';
 import { resolveItem } from '~/editor/document/items';
 import { openDocument } from '~/editor/document/openDocument';
@@ -21,7 +20,7 @@ export function selectItemCount({ document }) {
 function createInitialState(tool, storedDocument, storedPageIndex) {
     const document = openDocument(tool, storedDocument);
     const pageIndex = storedPageIndex ?? resolveItem(tool, document, document.items[0]).params[tool.pageParamName] ?? 0;
-    const view = { pageIndex, selectedPhotoIndex: 0, zoom: INITIAL_ZOOM };
+    const view = { pageIndex, selectedPhotoIndex: 0 };
     return addItemFields(tool, { document, itemIndex: 0, undoStack: [], redoStack: [], stepId: null, view, toolView: {} });
 }
 

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { INITIAL_ZOOM } from '~/components/zoom/zoomGeometry';
 import { isItemEdited } from '~/editor/document/documentEdits';
 import { resolveItem } from '~/editor/document/items';
 
@@ -60,7 +61,8 @@ export function addItemFields(tool, state) {
     const itemIndex = Math.min(state.itemIndex, state.document.items.length - 1);
     const { id: itemId, photos, params, outputFormat } = selectItem(tool, state, itemIndex);
     const isEdited = isItemEdited(tool, state.document, itemIndex);
-    return { ...state, itemIndex, itemId, photos, params, outputFormat, isEdited };
+    const view = itemId === state.itemId ? state.view : { ...state.view, zoom: INITIAL_ZOOM };
+    return { ...state, view, itemIndex, itemId, photos, params, outputFormat, isEdited };
 }
 
 /** Creates the reducer of a session of `tool`. */

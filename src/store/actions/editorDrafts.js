@@ -13,7 +13,12 @@ import { deleteFiles } from './deleteFiles';
 
 const SENSITIVE_DRAFT_LIFETIME_HOURS = 24;
 
-const lockedDraftIds = new Set();
+const lockedDraftIdsByStore = new WeakMap();
+
+function getLockedDraftIds({ keyValueStore }) {
+    lockedDraftIdsByStore.set(keyValueStore, lockedDraftIdsByStore.get(keyValueStore) ?? new Set());
+    return lockedDraftIdsByStore.get(keyValueStore);
+}
 
 /** Returns the store that holds a photo's file: the media store for a source of `sourceCreation`, or else the cache. */
 export function getPhotoStore({ cacheStore, mediaStore }, sourceCreation, fileName) {
@@ -122,8 +127,10 @@ export function discardEditorDraft(draftId, photos) {
 
 /** Exempts the draft of an open editor from pruneEditorDrafts, until the returned function is called. */
 export function lockEditorDraft(draftId) {
-    lockedDraftIds.add(draftId);
-    return () => lockedDraftIds.delete(draftId);
+    return (dispatch, getState, services) => {
+        getLockedDraftIds(services).add(draftId);
+        return () => getLockedDraftIds(services).delete(draftId);
+    };
 }
 
 /**
@@ -134,7 +141,7 @@ export function pruneEditorDrafts() {
     return async (dispatch, getState, services) => {
         const { records: drafts, unreadableCount } = await readAllRecords(services.keyValueStore, EDITOR_DRAFT_RECORD);
         for (const draft of drafts) {
-            if (!lockedDraftIds.has(draft.id)) {
+            if (!getLockedDraftIds(services).has(draft.id)) {
                 await pruneDraft(services, draft);
             }
         }

@@ -24,6 +24,7 @@ export const flowingLightFanTool = defineTool({
     outputFormats: ['gif', 'jpeg'],
     formatTitles: { gif: 'Animation', jpeg: 'Still' },
     posterProgress: POSTER_PROGRESS,
+    persistedParamNames: ['spread', 'speed'],
     createDefaultParams: () => ({ spread: 0.85, speed: 1 }),
     getOutputSize: getFanOutputSize,
     getFrameDelaysMs: getFanFrameDelaysMs,

@@ -3,8 +3,11 @@ import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
 import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
 import TextControl from '~/editor/controls/TextControl';
+import { useEditorState } from '~/editor/session/editorContext';
+import { selectSelectedPhotoIndex } from '~/editor/session/photoSelectors';
+import { useViewOverride } from '~/editor/session/useViewOverride';
 
-import { DEFAULT_SPEED, LOOP_STYLES, STEP_DURATIONS_MS } from './timeline';
+import { DEFAULT_SPEED, getRestProgress, LOOP_STYLES, STEP_DURATIONS_MS } from './timeline';
 
 function formatSpeed(speed) {
     return `${Number((STEP_DURATIONS_MS[DEFAULT_SPEED] / STEP_DURATIONS_MS[speed]).toFixed(2))}×`;
@@ -32,5 +35,9 @@ const TABS = [
 
 /** The controls of Motion Card. */
 export default function MotionCardControls() {
+    const restProgress = useEditorState(state => getRestProgress(state, selectSelectedPhotoIndex(state)));
+
+    useViewOverride('pausedProgress', restProgress);
+
     return <ControlTabs tabs={TABS} />;
 }

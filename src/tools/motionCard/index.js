@@ -25,6 +25,7 @@ export const motionCardTool = defineTool({
     photoCount: { min: 2, max: 6 },
     outputFormats: ['gif'],
     textFields: { title: { label: 'Title', maxLength: 40 } },
+    persistedParamNames: ['styleId', 'speed'],
     createDefaultParams: () => ({ styleId: 'loop', speed: DEFAULT_SPEED, title: '' }),
     getOutputSize: context => getCardLayout(context).outputSize,
     getFrameDelaysMs: context => listFrames(context).map(frame => frame.delayMs),

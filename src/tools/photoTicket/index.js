@@ -18,6 +18,7 @@ export const photoTicketTool = defineTool({
         seat: { label: 'Seat', maxLength: 16 },
         venue: { label: 'Venue', maxLength: 40 },
     },
+    persistedParamNames: ['styleId'],
     createDefaultParams: () => ({ styleId: 'cinema', title: '', date: formatIsoDate(new Date()), seat: '', venue: '' }),
     deriveParams: deriveTicketParams,
     findExportError: findSigningError,

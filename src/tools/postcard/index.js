@@ -19,6 +19,7 @@ export const postcardTool = defineTool({
         message: { label: 'Message', maxLength: 400 },
         address: { label: 'Address', maxLength: 160 },
     },
+    persistedParamNames: ['styleId'],
     createDefaultParams: () => ({ styleId: 'classic', caption: '', message: '', address: '' }),
     getOutputSize: getPostcardOutputSize,
     getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? SIDE_TITLES.length : 1),

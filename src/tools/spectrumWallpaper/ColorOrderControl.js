@@ -23,7 +23,7 @@ export default function ColorOrderControl() {
     const { colors } = useTheme();
     const { photoThumbnailSize } = usePanelSizes();
     const hexes = useEditorState(listWallpaperColors, shallowEqual);
-    const selectedIndex = useEditorState(state => Math.max(0, hexes.indexOf(state.view.selectedHex)));
+    const selectedIndex = useEditorState(state => Math.max(0, hexes.indexOf(state.toolView.selectedHex)));
     const [rowWidth, setRowWidth] = useState(0);
     const gesture = useMemo(() => createReorderGesture(session, rowWidth), [session, rowWidth]);
     const moveSelectedColor = offset => moveColor(session, hexes[selectedIndex], selectedIndex + offset);
@@ -44,7 +44,7 @@ export default function ColorOrderControl() {
                                 role="radio"
                                 aria-label={name}
                                 aria-checked={index === selectedIndex}
-                                onPress={() => session.updateView({ selectedHex: hex })}
+                                onPress={() => session.updateToolView({ selectedHex: hex })}
                             >
                                 <SelectionRing isSelected={index === selectedIndex} borderRadius={RADII.md}>
                                     <View style={[styles.swatch, swatchStyle, { backgroundColor: hex }]} />

@@ -17,6 +17,7 @@ export const ticketRevealTool = defineTool({
     outputFormats: ['gif'],
     textFields: { coverText: { label: 'Cover text', maxLength: 40 } },
     posterProgress: POSTER_PROGRESS,
+    persistedParamNames: ['styleId'],
     createDefaultParams: () => ({ styleId: 'silver', coverText: 'A surprise for you', strokes: [] }),
     findExportError: ({ photos }) => (photos.length > 0 ? null : 'Choose a ticket or a photo to hide first.'),
     getOutputSize: ({ photos }) => getRevealLayout(photos[0]).size,

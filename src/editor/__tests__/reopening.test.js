@@ -1,0 +1,177 @@
+import { renderDraftThumbnail } from '~/editor/session/renderDraftThumbnail';
+import { lockEditorDraft, pruneEditorDrafts } from '~/store/actions/editorDrafts';
+import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
+import { createStore } from '~/store/createStore';
+import { entitlementChanged, userChanged } from '~/store/reducers/account';
+
+import { createBatchTool, createDatedPhoto } from '../../../test/editor/createBatchTool';
+import { openTestEditor, storeWorkingPhotos } from '../../../test/editor/openTestEditor';
+import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
+import { createTestServices } from '../../../test/services/createTestServices';
+
+const TOOL = createBatchTool();
+const HOUR_MS = 3_600_000;
+
+let services;
+
+beforeEach(() => {
+    services = createTestServices();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+function openNewWork(tool = TOOL, store = undefined) {
+    return openTestEditor(services, tool, { photos: [createDatedPhoto(2001)], store });
+}
+
+async function exportWork(changes, store) {
+    const { session, exportAll } = await openNewWork(TOOL, store);
+    session.updateDocument(changes);
+    const [creation] = await exportAll();
+    return creation;
+}
+
+async function getInitialParams() {
+    return (await openNewWork()).session.getState().params;
+}
+
+describe('Edit again', () => {
+    test('keeps the output format', async () => {
+        const sourceCreation = await exportWork({ outputFormat: 'png' });
+
+        const { session } = await openTestEditor(services, TOOL, { sourceCreation });
+
+        expect(session.getState().outputFormat).toBe('png');
+    });
+
+    test('keeps a default that the tool has since changed', async () => {
+        const sourceCreation = await exportWork({});
+        const laterTool = createBatchTool({ createDefaultParams: () => ({ styleId: 'wide', caption: '' }) });
+
+        const { session } = await openTestEditor(services, laterTool, { sourceCreation });
+
+        expect(session.getState().params).toEqual(sourceCreation.params);
+    });
+
+    test.each([
+        ['with', {}],
+        ['without', { explicitParamNames: undefined }],
+    ])('%s explicitParamNames, lets only unset values follow a replaced photo', async (_, fields) => {
+        const sourceCreation = { ...(await exportWork({ params: { ink: 'red' } })), ...fields };
+        const { session } = await openTestEditor(services, TOOL, { sourceCreation });
+
+        session.updateDocument({ photos: [createDatedPhoto(2002)] });
+
+        expect(session.getState().params).toMatchObject({ ink: 'red', date: '2002-01-01' });
+    });
+});
+
+describe('the preset', () => {
+    test('holds the style of the last export, but not its text or its date', async () => {
+        await exportWork({ params: { styleId: 'wide', caption: 'Hello', date: '1999-01-01' } });
+
+        expect(await getInitialParams()).toMatchObject({ styleId: 'wide', caption: '', date: '2001-01-01' });
+    });
+
+    test('omits a PRO style for a user without PRO', async () => {
+        const proStore = createStore(services);
+        proStore.dispatch(userChanged({ uid: 'user' }));
+        proStore.dispatch(entitlementChanged({ userId: 'user', entitlement: { pro: true } }));
+        await exportWork({ params: { styleId: 'gold', ink: 'red' } }, proStore);
+
+        expect(await getInitialParams()).toMatchObject({ styleId: 'plain', ink: 'red' });
+    });
+
+    test('is cleared by an export after Reset', async () => {
+        await exportWork({ params: { styleId: 'wide' } });
+        const { session, exportAll } = await openNewWork();
+
+        session.resetDocument();
+        await exportAll();
+
+        expect((await getInitialParams()).styleId).toBe('plain');
+    });
+
+    test('is not replaced by the export of an old creation', async () => {
+        const sourceCreation = await exportWork({ params: { ink: 'red' } });
+        await exportWork({ params: { ink: 'blue' } });
+
+        await (await openTestEditor(services, TOOL, { sourceCreation })).exportAll();
+
+        expect((await getInitialParams()).ink).toBe('blue');
+    });
+});
+
+test('a draft keeps the output format', async () => {
+    const { session, keepDraft } = await openNewWork();
+    session.updateDocument({ outputFormat: 'png' });
+    await keepDraft();
+
+    expect((await openTestEditor(services, TOOL)).session.getState().outputFormat).toBe('png');
+});
+
+describe('the draft of a tool that discards its sources', () => {
+    const redactingTool = createBatchTool({
+        shouldDiscardSources: true,
+        findExportError: ({ params }) => (params.caption ? null : 'Cover something first.'),
+    });
+
+    function advanceClock(hourCount) {
+        jest.spyOn(Date, 'now').mockReturnValue(Date.now() + hourCount * HOUR_MS);
+    }
+
+    function runLaunchCleanup() {
+        return createStore(services).dispatch(deleteUnreferencedFiles());
+    }
+
+    test.each([
+        [23, 2],
+        [25, 0],
+    ])('has after %i hours %i working files', async (hourCount, expectedFileCount) => {
+        await (await openNewWork(redactingTool)).keepDraft();
+        advanceClock(hourCount);
+
+        await runLaunchCleanup();
+
+        expect(services.cacheStore.files.size).toBe(expectedFileCount);
+    });
+
+    test('is the only kind that expires', async () => {
+        await (await openNewWork()).keepDraft();
+        advanceClock(1000);
+
+        await runLaunchCleanup();
+
+        expect(services.cacheStore.files.size).toBe(2);
+    });
+
+    test('does not expire while its editor is open', async () => {
+        await (await openNewWork(redactingTool)).keepDraft();
+        const { dispatch } = createStore(services);
+        dispatch(lockEditorDraft(redactingTool.id));
+        advanceClock(25);
+
+        await dispatch(pruneEditorDrafts());
+
+        expect(services.cacheStore.files.size).toBe(2);
+    });
+
+    test('of version 1 expires a day after the first launch, whatever its age', async () => {
+        const record = { ...otherRecords['unfinishedWork:privacyMosaic'], updatedAt: '2026-01-01T00:00:00.000Z' };
+        services.keyValueStore.items.set('unfinishedWork:privacyMosaic', JSON.stringify(record));
+        await storeWorkingPhotos(services, record.photos);
+
+        await runLaunchCleanup();
+        expect(services.cacheStore.files.size).toBe(2);
+
+        advanceClock(25);
+        await runLaunchCleanup();
+        expect(services.cacheStore.files.size).toBe(0);
+    });
+
+    test('has no thumbnail while nothing is covered', async () => {
+        const edit = (await openNewWork(redactingTool)).session.getState();
+
+        expect(await renderDraftThumbnail({ tool: redactingTool, edit, services, maxEdgePx: 8 })).toBeNull();
+    });
+});
