@@ -6,7 +6,7 @@ import { createRect, getLongEdge, limitSize } from './geometry';
 import { getGraphicsService } from './graphicsService';
 import { createPaint } from './paint';
 import { renderImage } from './passes';
-import { runInResourceScope, trackResource } from './resourceScope';
+import { trackResource } from './resourceScope';
 import { drawImage } from './shaders';
 
 const JPEG_QUALITY = 93;
@@ -17,28 +17,22 @@ export function getImageSize(image) {
     return { width: image.width(), height: image.height() };
 }
 
-// A lazy image has parsed only the file's header. It is null for bytes that Skia has no codec for.
-function createLazyImage(bytes) {
+/**
+ * Decodes a JPEG, PNG, WebP or GIF file to an upright image. Throws the code 'image-unreadable' for other bytes, and,
+ * before native Skia allocates any pixel, for an image of more than `maxPixelCount`.
+ */
+export function decodeImage(bytes, { maxPixelCount = Infinity } = {}) {
     // Native Data.fromBytes reads the whole underlying buffer, whatever the view's byteOffset and length.
     const exactBytes = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
     const lazyImage = Skia.Image.MakeImageFromEncoded(trackResource(Skia.Data.fromBytes(exactBytes)));
-    return lazyImage && trackResource(lazyImage);
-}
-
-/** Returns the size that decodeImage would allocate for a file, without decoding it, or null for an unreadable one. */
-export function readDecodedSize(bytes) {
-    return runInResourceScope(() => {
-        const lazyImage = createLazyImage(bytes);
-        return lazyImage && getImageSize(lazyImage);
-    });
-}
-
-/** Decodes a JPEG, PNG, WebP or GIF file to an upright image. Throws the code 'image-unreadable' for other bytes. */
-export function decodeImage(bytes) {
+    const isDecodable = lazyImage && trackResource(lazyImage).width() * lazyImage.height() <= maxPixelCount;
     // A lazy image is decoded again by each GPU context and after each cache purge; a raster copy is decoded once.
-    const image = createLazyImage(bytes)?.makeNonTextureImage();
+    const image = isDecodable && lazyImage.makeNonTextureImage();
     if (!image) {
-        throw new AppError('image-unreadable', `Skia cannot decode bytes of length ${bytes.length}`);
+        throw new AppError(
+            'image-unreadable',
+            `Skia cannot decode bytes of length ${bytes.length} within maxPixelCount ${maxPixelCount}`,
+        );
     }
     return trackResource(image);
 }

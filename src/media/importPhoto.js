@@ -21,8 +21,10 @@ const PALETTE_COLOR_COUNT = 5;
 const PALETTE_SAMPLE_EDGE_PX = 160;
 
 function decodeSourceImage(bytes, header) {
+    // The size limits relied on the header, so a file of any type that understates its size is not decoded.
+    const maxPixelCount = Math.max(MAX_PHOTO_EDGE_PX ** 2, header ? header.width * header.height : 0);
     try {
-        return decodeImage(bytes);
+        return decodeImage(bytes, { maxPixelCount });
     } catch (error) {
         throw createDecodeError(header, error);
     }

@@ -1,7 +1,8 @@
 import { imageSize } from 'image-size';
 
 import { AppError } from '~/errors/AppError';
-import { readDecodedSize } from '~/graphics/images';
+
+import { readGifFrameExtent } from './readGifFrameExtent';
 
 export const MAX_PHOTO_MEGAPIXELS = 250;
 
@@ -24,6 +25,12 @@ export function parsePhotoHeader(bytes) {
     }
 }
 
+// Decoders enlarge a GIF's declared canvas to hold its first frame.
+function expandGifHeader(header, bytes) {
+    const { right, bottom } = readGifFrameExtent(bytes);
+    return { ...header, width: Math.max(header.width, right), height: Math.max(header.height, bottom) };
+}
+
 /**
  * Returns the `{ type, width, height }` that a file would decode to, or null when it has no image header.
  * Throws for an empty file and for a photo that is too large to decode.
@@ -32,10 +39,12 @@ export function readPhotoHeader(bytes) {
     if (bytes.length === 0) {
         throw new AppError('photo-empty', 'bytes.length is 0');
     }
-    // The decoder's size takes precedence over the declared one: a GIF's frame, for example, can exceed its canvas.
-    const header = { ...parsePhotoHeader(bytes), ...readDecodedSize(bytes) };
-    assertPhotoSize(header);
-    return 'width' in header ? header : null;
+    const declaredHeader = parsePhotoHeader(bytes);
+    const header = declaredHeader?.type === 'gif' ? expandGifHeader(declaredHeader, bytes) : declaredHeader;
+    if (header) {
+        assertPhotoSize(header);
+    }
+    return header;
 }
 
 /** Creates the error for a file that a decoder refused. Its `header` tells a damaged photo from another kind of file. */

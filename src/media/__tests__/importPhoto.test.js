@@ -1,4 +1,4 @@
-import { ImageFormat } from '@shopify/react-native-skia';
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { imageSize } from 'image-size';
 
 import { addExifOrientation, createOversizedFrameGif, createPngHeader } from '../../../test/pixels/imageFiles';
@@ -126,6 +126,23 @@ test('an asset that reports more than 250 MP does not reach the decoder', async 
     });
 
     expect(decodePhoto).not.toHaveBeenCalled();
+});
+
+test('a GIF whose frame is too large does not reach Skia', async () => {
+    const decodeSpy = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
+
+    await expect(importFile(createOversizedFrameGif({ width: 16_000, height: 16_000 }))).rejects.toThrow();
+
+    expect(decodeSpy).not.toHaveBeenCalled();
+});
+
+test('a file that Skia finds far larger than its header declares is not rasterised', async () => {
+    const lazyImage = { width: () => 15_000, height: () => 15_000, makeNonTextureImage: jest.fn(), dispose() {} };
+    jest.spyOn(Skia.Image, 'MakeImageFromEncoded').mockReturnValueOnce(lazyImage);
+
+    await expect(importFile(SCENE_JPEG)).rejects.toMatchObject({ code: 'photo-undecodable' });
+
+    expect(lazyImage.makeNonTextureImage).not.toHaveBeenCalled();
 });
 
 describe.each([
