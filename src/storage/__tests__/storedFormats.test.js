@@ -25,6 +25,7 @@ import { verifyTicketPayload } from '~/tickets/verification';
 import { findTool, TOOLS } from '~/tools/registry';
 
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
+import { openTestEditor, storeWorkingPhotos } from '../../../test/editor/openTestEditor';
 import creationRecords from '../../../test/fixtures/version1/creationRecords.json';
 import deliveryRequests from '../../../test/fixtures/version1/deliveryRequests.json';
 import editorRecords from '../../../test/fixtures/version1/editorRecords.json';
@@ -151,6 +152,17 @@ test('an unfinished mosaic resumes with its regions', async () => {
 
     expect(findExportError(artwork)).toBeNull();
     expect(decodePixels(bytes)).not.toEqual(decodePixels(PHOTO_BYTES));
+});
+
+test('an unfinished print resumes with its style, caption and crop, and the date of its photo', async () => {
+    const { photos } = editorRecords['unfinishedWork:instantJournal'];
+    await storeWorkingPhotos(services, photos);
+
+    const { session } = await openTestEditor(services, findTool('instantJournal'));
+
+    const expectedParams = { styleId: 'wide', caption: 'Low tide', date: photos[0].capturedOn };
+    expect(session.getState()).toMatchObject({ photos, params: expectedParams });
+    expect(session.getState().document.params).not.toHaveProperty('caption');
 });
 
 test('a pending cleanup deletes the interrupted export and no other file', async () => {

@@ -7,7 +7,7 @@ import SwatchControl from '~/editor/controls/SwatchControl';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
-import { getBaseHex, listRelatedColors, listSuggestedHexes } from './harmonySets';
+import { getBaseHex, getDefaultHex, listRelatedColors, listSuggestedHexes } from './harmonySets';
 import HexField from './HexField';
 
 function AddPhotoButton() {
@@ -16,7 +16,7 @@ function AddPhotoButton() {
     async function addPhoto() {
         const photos = await pickPhotos({ maxCount: 1 });
         if (photos.length > 0) {
-            session.updateDocument({ photos, params: { pickedHex: null } });
+            session.updateDocument({ photos, defaultParams: { pickedHex: getDefaultHex(photos) } });
         }
     }
 
@@ -24,16 +24,17 @@ function AddPhotoButton() {
 }
 
 function SuggestedColors() {
+    const { session } = useEditor();
     const photo = useEditorState(state => state.photos[0]);
     const hexes = listSuggestedHexes(photo);
 
     return (
         <>
             <SwatchControl
-                name="pickedHex"
                 label="Colour"
                 options={nameColors(hexes).map(({ hex, name }) => ({ id: hex, title: name, color: hex }))}
                 selectValue={state => hexes.find(hex => hex === getBaseHex(state))}
+                onChange={pickedHex => session.updateDocument({ defaultParams: { pickedHex } })}
             />
             {photo ? <ControlHint text="Tap or drag on the photo to pick any colour." /> : <AddPhotoButton />}
         </>

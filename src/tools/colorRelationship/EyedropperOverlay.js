@@ -13,7 +13,7 @@ export default function EyedropperOverlay({ artworkRect }) {
             artworkRect={artworkRect}
             getLayout={getRelationshipLayout}
             pickedHex={pickedHex}
-            onPick={hex => session.updateParams({ pickedHex: hex })}
+            onPick={hex => session.updateDocument({ defaultParams: { pickedHex: hex } })}
         />
     );
 }

@@ -20,7 +20,7 @@ export default function HexField() {
             session.subscribe(() => {
                 const state = session.getState();
                 const hex = getBaseHex(state);
-                if (hex !== expectedHexRef.current && !state.view.isSampling) {
+                if (hex !== expectedHexRef.current && !state.toolView.isSampling) {
                     expectedHexRef.current = hex;
                     typingRef.current = null;
                     setInput(({ key }) => ({ key: key + 1, initialHex: hex }));

@@ -15,9 +15,14 @@ export function listSuggestedHexes(photo) {
     return photo ? sortPaletteByLightness(photo.palette) : DEFAULT_HEXES;
 }
 
-/** Returns the colour that the user picked, or until then the most vivid suggestion. */
+/** Returns the most vivid suggestion. */
+export function getDefaultHex(photos) {
+    return findMostVividColor(listSuggestedHexes(photos[0]));
+}
+
+/** Returns the base colour. A stored creation can have a `pickedHex` of null. */
 export function getBaseHex({ photos, params }) {
-    return params.pickedHex ?? findMostVividColor(listSuggestedHexes(photos[0]));
+    return params.pickedHex ?? getDefaultHex(photos);
 }
 
 /** Returns the distinct colours of all three sets as `{ hex, name }`, the base colour first. */

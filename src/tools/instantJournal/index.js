@@ -1,6 +1,7 @@
 import { defineTool } from '~/editor/defineTool';
+import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
 import { getPhotoTint } from '~/graphics/photoColors';
-import { DEFAULT_DATE_PARAMS, deriveDateParams } from '~/tools/shared/prints/printDate';
+import { createDateParams } from '~/tools/shared/prints/printDate';
 
 import { NO_BACKDROP, STYLE_BACKDROP_ID } from './backdrops';
 import { drawInstantJournal, getJournalLayout, getJournalPhotoFrame, JOURNAL_STYLES } from './drawInstantJournal';
@@ -17,6 +18,9 @@ export const instantJournalTool = defineTool({
     // Only a PNG can be transparent around the print.
     getDefaultOutputFormat: ({ params }) => (params.backdropId === NO_BACKDROP.id ? 'png' : 'jpeg'),
     textFields: { caption: { label: 'Caption', maxLength: 60 } },
+    maxItemCount: MAX_BATCH_PHOTO_COUNT,
+    itemParamNames: ['caption', 'date'],
+    persistedParamNames: ['styleId', 'backdropId', 'shapeId', 'tiltDegrees', 'isDateShown'],
     uniformParamNames: ['tintHex'],
     createDefaultParams: ({ photos }) => ({
         styleId: 'classic',
@@ -25,9 +29,8 @@ export const instantJournalTool = defineTool({
         tintHex: getPhotoTint(photos),
         shapeId: 'fitted',
         tiltDegrees: null,
-        ...DEFAULT_DATE_PARAMS,
+        ...createDateParams(photos),
     }),
-    deriveParams: deriveDateParams,
     getOutputSize: context => getJournalLayout(context).outputSize,
     getPhotoFrame: getJournalPhotoFrame,
     drawArtwork: drawInstantJournal,

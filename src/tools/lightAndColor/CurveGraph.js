@@ -52,7 +52,7 @@ function CurveHandle({ shape, curvePointIndex }) {
                 role="radio"
                 aria-label={CURVE_POINT_TITLES[curvePointIndex]}
                 aria-checked={isSelected}
-                onPress={() => session.updateView({ curvePointIndex })}
+                onPress={() => session.updateToolView({ curvePointIndex })}
                 style={styles.target}
             >
                 <View style={[styles.handle, { backgroundColor, borderColor: colors.primary }]} />

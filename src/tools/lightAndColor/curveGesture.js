@@ -11,7 +11,7 @@ const MIN_DRAG_DISTANCE_PT = 2;
 
 /** Returns the index of the curve point that was last touched. */
 export function selectPointIndex(state) {
-    return state.view.curvePointIndex ?? MIDTONES_POINT_INDEX;
+    return state.toolView.curvePointIndex ?? MIDTONES_POINT_INDEX;
 }
 
 // Babel turns a function that is passed straight to a gesture into a worklet, which would get its own copy of `drag`.
@@ -24,7 +24,7 @@ function createDragHandlers(session, curveParamName, graphSize) {
         const nearestPoint = findMaximum(points, point => -Math.abs(point.tone - tone));
         const pointIndex = points.indexOf(nearestPoint);
         drag = { points, pointIndex, origin: convertToPosition(graphSize, nearestPoint), step: session.startDrag() };
-        session.updateView({ curvePointIndex: pointIndex });
+        session.updateToolView({ curvePointIndex: pointIndex });
     }
 
     function updateDrag({ translationX, translationY }) {

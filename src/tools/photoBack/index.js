@@ -1,6 +1,7 @@
 import { defineTool } from '~/editor/defineTool';
+import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
 import { getPhotoTint } from '~/graphics/photoColors';
-import { DEFAULT_DATE_PARAMS, deriveDateParams } from '~/tools/shared/prints/printDate';
+import { createDateParams } from '~/tools/shared/prints/printDate';
 
 import { getBackOutputSize } from './backLayout';
 import { BACK_STYLES, drawPhotoBack, SIDES } from './drawPhotoBack';
@@ -21,15 +22,17 @@ export const photoBackTool = defineTool({
     outputFormats: ['jpeg', 'pdf'],
     formatTitles: { jpeg: 'Picture', pdf: 'Two-sided PDF' },
     textFields: { notes: { label: 'Notes', maxLength: 400 } },
+    maxItemCount: MAX_BATCH_PHOTO_COUNT,
+    itemParamNames: ['notes', 'date'],
+    persistedParamNames: ['styleId', 'isFrontShown', 'isDateShown'],
     uniformParamNames: ['tintHex'],
     createDefaultParams: ({ photos }) => ({
         styleId: 'labPrint',
         notes: '',
         isFrontShown: true,
         tintHex: getPhotoTint(photos),
-        ...DEFAULT_DATE_PARAMS,
+        ...createDateParams(photos),
     }),
-    deriveParams: deriveDateParams,
     getOutputSize: getBackOutputSize,
     getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? SIDES.length : 1),
     getPageTitle: ({ pageIndex }) => SIDES[pageIndex].title,

@@ -14,7 +14,7 @@ export function arrangeColors(session, orderedHexes) {
 export function moveColor(session, hex, targetIndex) {
     const hexes = listWallpaperColors(session.getState());
     const otherHexes = hexes.filter(otherHex => otherHex !== hex);
-    session.updateView({ selectedHex: hex });
+    session.updateToolView({ selectedHex: hex });
     if (hexes[targetIndex] !== hex) {
         arrangeColors(session, [...otherHexes.slice(0, targetIndex), hex, ...otherHexes.slice(targetIndex)]);
     }

@@ -1,4 +1,5 @@
 import { defineTool } from '~/editor/defineTool';
+import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
 import { formatIsoDate } from '~/global/dates';
 import { getPhotoLightness } from '~/graphics/photoColors';
 import { STAMP_RECORD } from '~/storage/stampRecord';
@@ -35,6 +36,9 @@ export const stampStudioTool = defineTool({
         denomination: { label: 'Value', maxLength: 8 },
         postmarkPlace: { label: 'Place', maxLength: 24 },
     },
+    maxItemCount: MAX_BATCH_PHOTO_COUNT,
+    itemParamNames: ['inscription', 'postmarkX', 'postmarkY', 'isPostmarkWhite'],
+    persistedParamNames: ['styleId', 'shapeId', 'perforationSize', 'inkId', 'hasPostmark'],
     createDefaultParams: ({ photos }) => ({
         styleId: 'classic',
         shapeId: 'portrait',

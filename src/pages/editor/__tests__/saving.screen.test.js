@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { CREATION_RECORD } from '~/storage/creationRecord';
 import { EDITOR_DRAFT_RECORD } from '~/storage/editorDraftRecord';
+import { readRecord } from '~/storage/records';
 import { TOOLS } from '~/tools/registry';
 
 import { createTestDraft } from '../../../../test/editor/createTestDraft';
@@ -152,6 +154,33 @@ describe('export', () => {
 
         expect(await saveCreation(user, services)).toMatchObject({ sourceUris, params: { tint: 40 } });
         expect(countCreations(services)).toBe(2);
+    });
+});
+
+describe('the old version after Edit again', () => {
+    afterEach(() => delete tool.shouldDiscardSources);
+
+    async function exportAgain(choiceTitle) {
+        const { user, services } = await openTool(tool);
+        const { id } = await saveCreation(user, services);
+        await pressControl(user, 'Edit again');
+        await waitForEditor();
+        await saveCreation(user, services, choiceTitle);
+        return readRecord(services.keyValueStore, CREATION_RECORD, id);
+    }
+
+    test('stays by default', async () => {
+        expect(await exportAgain()).not.toHaveProperty('deletedAt');
+    });
+
+    test('moves to Recently Deleted when it is replaced', async () => {
+        expect(await exportAgain('Replace old version')).toHaveProperty('deletedAt');
+    });
+
+    test('is by default deleted permanently when its tool discards sources', async () => {
+        tool.shouldDiscardSources = true;
+
+        expect(await exportAgain()).toBeNull();
     });
 });
 

@@ -52,6 +52,10 @@ export function useExport(autosave) {
 
     async function finishExport({ destination, shouldReplaceSource }, libraryWriter) {
         const creations = creationsRef.current;
+        let replaceError;
+        if (shouldReplaceSource) {
+            await dispatch(deleteSourceCreation(editor)).catch(error => (replaceError = error));
+        }
         services.haptics.playSuccess();
         showCreations(navigation, creations);
         if (destination === 'photos') {
@@ -59,8 +63,8 @@ export function useExport(autosave) {
         } else if (destination === 'album') {
             showToast('Saved to your Album');
         }
-        if (shouldReplaceSource) {
-            await dispatch(deleteSourceCreation(editor)).catch(reportReplaceFailure);
+        if (replaceError) {
+            reportReplaceFailure(replaceError);
         }
         if (destination === 'share') {
             await shareCreations(creations);

@@ -5,8 +5,6 @@ import SwitchControl from '~/editor/controls/SwitchControl';
 import { useEditor } from '~/editor/session/editorContext';
 import { SPACING } from '~/global/theme';
 
-import { selectPrintDate } from './printDate';
-
 export const DATE_TAB = { id: 'date', title: 'Date', icon: 'calendar-blank-outline', content: <PrintDateControls /> };
 
 function PrintDateControls() {
@@ -15,11 +13,7 @@ function PrintDateControls() {
     return (
         <View style={styles.row}>
             <View style={styles.field}>
-                <DateControl
-                    label="Date"
-                    selectValue={selectPrintDate}
-                    onChange={date => session.updateParams({ date, isDateShown: true })}
-                />
+                <DateControl name="date" label="Date" onChange={date => session.updateParams({ date, isDateShown: true })} />
             </View>
             <SwitchControl name="isDateShown" label="Show date" />
         </View>

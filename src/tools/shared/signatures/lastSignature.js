@@ -1,3 +1,4 @@
+import { areValuesEqual } from '~/editor/document/params';
 import { logError } from '~/global/logger';
 import { readOrQuarantineRecord } from '~/storage/quarantine';
 import { LAST_SIGNATURE_ID, SIGNATURE_RECORD } from '~/storage/signatureRecord';
@@ -14,7 +15,11 @@ export async function loadLastSignature({ services }) {
     return record ? getSignatureFields(record) : {};
 }
 
-/** Returns the write that keeps an exported signature for the next edit. */
-export function createSignatureRecords({ params }) {
-    return [{ recordType: SIGNATURE_RECORD, record: { id: LAST_SIGNATURE_ID, ...getSignatureFields(params) } }];
+/** Returns the write that keeps an exported signature for the next edit, unless it is unchanged from an old creation. */
+export function createSignatureRecords({ params, sourceCreation }) {
+    const fields = getSignatureFields(params);
+    if (sourceCreation && areValuesEqual(fields, getSignatureFields(sourceCreation.params))) {
+        return [];
+    }
+    return [{ recordType: SIGNATURE_RECORD, record: { id: LAST_SIGNATURE_ID, ...fields } }];
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getSolarTermIndex, SOLAR_TERMS } from '~/color/solarTerms';
 import { formatIsoDate } from '~/global/dates';
@@ -14,7 +14,7 @@ import {
     openTool,
     tapCanvas,
 } from '../../../../../test/editor/editorActions';
-import { createTestPhoto } from '../../../../../test/pixels/photoFactories';
+import { createSolidPhoto, createTestPhoto } from '../../../../../test/pixels/photoFactories';
 import { pressControl } from '../../../../../test/renderApp';
 
 function createTealAndRedPhoto() {
@@ -53,10 +53,13 @@ describe('Colour Relationship', () => {
     const POINT_BELOW_PHOTO = { x: 0.25, y: 0.9 };
 
     async function openWithPhoto() {
-        const { user } = await openTool(colorRelationshipTool, { photos: [createTealAndRedPhoto()] });
+        const { user } = await openTool(colorRelationshipTool, {
+            photos: [createTealAndRedPhoto(), createSolidPhoto({ color: 'blue' })],
+        });
         await pressControl(user, 'Pick from a photo');
         await choosePhotos(user, 1);
         await openTab(user, 'Hex');
+        return user;
     }
 
     async function typeHexValue(text) {
@@ -88,7 +91,18 @@ describe('Colour Relationship', () => {
 
         await tapCanvas(POINT_BELOW_PHOTO);
 
-        expect(getEditorState().params.pickedHex).toBeNull();
+        expect(getEditorState().undoStack).toHaveLength(1);
+    });
+
+    test('a colour from the photo gives way to that of a replacement', async () => {
+        const user = await openWithPhoto();
+        await tapCanvas(TEAL_POINT);
+        await openTab(user, 'Photo');
+        await pressControl(user, 'Replace');
+
+        await user.press((await screen.findAllByLabelText(/^Library photo/))[1]);
+
+        await waitFor(() => expect(getEditorState().params.pickedHex).toBe('#0000FF'));
     });
 
     test('a value typed in lower case without a hash becomes the base colour', async () => {
@@ -101,7 +115,7 @@ describe('Colour Relationship', () => {
         await typeHexValue('#123x');
 
         expect(screen.getByText(/^Use 3 or 6/)).toBeOnTheScreen();
-        expect(getEditorState().params.pickedHex).toBeNull();
+        expect(getEditorState().params.pickedHex).toBe('#C0432F');
     });
 
     test('one Undo restores the value from before typing', async () => {

@@ -71,3 +71,16 @@ test('the PDF layout previews the back and exports two pages', async () => {
     expect(screen.getByText('Back')).toBeOnTheScreen();
     expect(await saveCreation(user, services)).toMatchObject({ outputUri: expect.stringMatching(/\.pdf$/), pageCount: 2 });
 });
+
+test('a picture from the Album has the date of the photo that it was made from', async () => {
+    const { user, services } = await openPrintTool(photoBackTool);
+    await saveCreation(user, services);
+    await pressControl(user, 'Back');
+    await pressControl(user, instantJournalTool.title);
+
+    await pressControl(user, 'From Album', 'radio');
+    await pressControl(user, /^Photo Backs, /);
+    await openTab(user, 'Date');
+
+    expect(screen.getByText('2 Mar 2019')).toBeOnTheScreen();
+});

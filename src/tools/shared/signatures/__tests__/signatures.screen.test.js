@@ -13,6 +13,7 @@ import {
     pinchCanvas,
     saveCreation,
     tapCanvas,
+    waitForEditor,
 } from '../../../../../test/editor/editorActions';
 import { pressControl, restartApp } from '../../../../../test/renderApp';
 import { createTestServices } from '../../../../../test/services/createTestServices';
@@ -85,6 +86,20 @@ test('after a restart, Bubble Stamp offers the signature that Custom Signature e
     await choosePhotos(user, 1);
 
     expect(getEditorState().params.strokes).toEqual(params.strokes);
+});
+
+test('the export of an old creation keeps the newer saved signature', async () => {
+    const { user, services } = await openTool(customSignatureTool);
+    await drawLine(40);
+    await saveCreation(user, services);
+    const expectedJson = services.keyValueStore.items.get('signature:last').replace('"drawn"', '"typed"');
+    services.keyValueStore.items.set('signature:last', expectedJson);
+    await pressControl(user, 'Edit again');
+    await waitForEditor();
+
+    await saveCreation(user, services);
+
+    expect(services.keyValueStore.items.get('signature:last')).toBe(expectedJson);
 });
 
 test('a damaged stored signature opens an empty pad', async () => {
