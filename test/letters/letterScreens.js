@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '~/storage/settingsRecord';
 
 import { pressControl, renderApp } from '../renderApp';
 import { createTestServices } from '../services/createTestServices';
-import { storeLetters } from './letterFactories';
+import { createTestLetter, storeLetters } from './letterFactories';
 
 const LETTER_MODE_RECORD = { recordType: SETTINGS_RECORD, record: { ...DEFAULT_SETTINGS, homeMode: 'letters' } };
 
@@ -55,4 +55,23 @@ export async function sendOpenLetter(user) {
 export async function revokeShownLetter(user) {
     await pressControl(user, 'Revoke');
     await pressControl(user, 'Revoke letter');
+}
+
+/** Returns the letter records in the in-memory storage of `services`. */
+export function readStoredLetters({ keyValueStore }) {
+    return [...keyValueStore.items].filter(([key]) => key.startsWith('letter:')).map(([, json]) => JSON.parse(json));
+}
+
+/** Starts the app with `letter` stored, and opens it. */
+export async function openLetter(letter = createTestLetter(), services = undefined) {
+    const app = await renderLetters({ letters: [letter], services });
+    await pressControl(app.user, letter.title || 'Untitled');
+    return app;
+}
+
+/** Presses the button `name` twice before React renders again. */
+export async function pressTwice(name) {
+    const button = await screen.findByRole('button', { name });
+    fireEvent.press(button);
+    fireEvent.press(button);
 }

@@ -43,7 +43,7 @@ export default function BottomSheet({ title, footer, onDismiss, children }) {
                         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                             {children}
                         </ScrollView>
-                        {footer && <View style={styles.content}>{footer}</View>}
+                        {footer && <View style={styles.footer}>{footer}</View>}
                     </Modal>
                 </View>
             </KeyboardAvoidingView>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     sheet: { maxHeight: '100%', borderTopWidth: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
     header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
     title: { flex: 1 },
+    footer: { padding: SPACING.lg, paddingTop: SPACING.xs },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

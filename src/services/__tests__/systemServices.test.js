@@ -7,6 +7,7 @@ import { impactAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
 import { PaperProvider } from 'react-native-paper';
 
+import OverlayHost from '~/components/overlays/OverlayHost';
 import { subscribeToLog } from '~/global/logger';
 import { ServicesContext } from '~/global/ServicesContext';
 
@@ -192,7 +193,9 @@ describe('date picker', () => {
     function DialogProviders({ children }) {
         return (
             <ServicesContext value={{ haptics: createFakeHaptics() }}>
-                <PaperProvider>{children}</PaperProvider>
+                <PaperProvider>
+                    <OverlayHost>{children}</OverlayHost>
+                </PaperProvider>
             </ServicesContext>
         );
     }

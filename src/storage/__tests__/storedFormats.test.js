@@ -102,7 +102,9 @@ test.each(RECORD_TYPES)('the record kind $kind has a fixture, and it is readable
     expect(unreadableCount).toBe(0);
 });
 
-test('every stored kind still has a record type', async () => {
+test('after launch, every stored kind has a record type', async () => {
+    await startLetterStore(services);
+
     const storedKinds = (await services.keyValueStore.listKeys()).map(key => key.split(':')[0]);
 
     expect(RECORD_TYPES.map(({ kind }) => kind)).toEqual(expect.arrayContaining(storedKinds));

@@ -18,7 +18,7 @@ async function renderSendSheet(letters = [createTestLetter()]) {
 }
 
 async function setSwitch(label, isOn) {
-    fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange', isOn);
+    fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
 }
 
 async function pickValue(user, fieldName, inputLabel, value) {

@@ -61,7 +61,7 @@ export function usePages(letterId, { autosave, getValues, setField }) {
             return;
         }
         if (!isPageEmpty(page)) {
-            const title = `${getDisplayTitle(values)}, page ${currentPage.index + 1}`;
+            const title = `Page ${currentPage.index + 1} of “${getDisplayTitle(values)}”`;
             const deletedLetterId = await dispatch(saveRemovedPage(letterId, { ...values, title, pages: [page] }));
             setRemoval({ page, pageIndex: currentPage.index, deletedLetterId, previousRemoval: removal });
         }

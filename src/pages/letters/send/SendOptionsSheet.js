@@ -122,11 +122,7 @@ export default function SendOptionsSheet({ control, onDone, onDismiss }) {
     const nameProps = { control, autoCapitalize: 'words', autoCorrect: false, placeholder: 'Optional', style: styles.field };
 
     return (
-        <BottomSheet
-            title="Names, date and password"
-            footer={<AppButton label="Done" onPress={onDone} />}
-            onDismiss={onDismiss}
-        >
+        <BottomSheet title="Send options" onDismiss={onDismiss}>
             <View style={styles.fieldRow}>
                 <FormTextField name="to" label="To" {...nameProps} />
                 <FormTextField name="from" label="From" {...nameProps} />
@@ -136,6 +132,7 @@ export default function SendOptionsSheet({ control, onDone, onDismiss }) {
             <PasswordOption control={control} />
             <Divider />
             <KeepOption control={control} />
+            <AppButton label="Done" onPress={onDone} />
         </BottomSheet>
     );
 }

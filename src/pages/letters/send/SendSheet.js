@@ -63,8 +63,7 @@ export default function SendSheet({ themeIds, sendFlow }) {
                 style={styles.envelope}
             />
             <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-                Your letter is encrypted on this phone, and only someone with its link can read it. Once it is sent you can
-                revoke it, but not change it.
+                It is encrypted on this phone, and only its link opens it. You can revoke it later, but not change it.
             </Text>
             <NavigationRow
                 icon="card-account-mail-outline"
