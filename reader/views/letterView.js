@@ -5,6 +5,10 @@ import { MESSAGES } from '../messages';
 import { createToolbar } from './toolbar';
 
 const TAGS_BY_MARK_TYPE = { bold: 'strong', italic: 'em', highlight: 'mark' };
+const SHAPING_RUN_LENGTH = 500;
+const CHUNK = `.{1,${SHAPING_RUN_LENGTH}}`;
+// Where it can, a chunk ends after white space or else before a letter, so that no word or emoji is divided.
+const CHUNK_PATTERN = new RegExp(`${CHUNK}(?:\\s|$)|${CHUNK}(?=\\p{L})|${CHUNK}`, 'gsu');
 
 function createInlineNode(node) {
     if (node.type === 'hardBreak') {
@@ -14,8 +18,22 @@ function createInlineNode(node) {
     return markTypes.reduce((child, markType) => createElement(TAGS_BY_MARK_TYPE[markType], {}, [child]), node.text);
 }
 
+// Chromium's line breaking can be quadratic in the length of the text that it shapes at once. An invisible wbr ends that run.
+function createInlineNodes(nodes) {
+    const chunks = nodes.flatMap(node => node.text?.match(CHUNK_PATTERN).map(text => ({ ...node, text })) ?? node);
+    let runLength = 0;
+    return chunks.flatMap(chunk => {
+        runLength += chunk.text?.length ?? 0;
+        if (runLength < SHAPING_RUN_LENGTH) {
+            return createInlineNode(chunk);
+        }
+        runLength = 0;
+        return [createInlineNode(chunk), createElement('wbr')];
+    });
+}
+
 function createParagraph({ content = [] }) {
-    const paragraph = createElement('p', { dir: 'auto' }, content.map(createInlineNode));
+    const paragraph = createElement('p', { dir: 'auto' }, createInlineNodes(content));
     // A browser gives a final br no line of its own, but the editor does.
     if (paragraph.lastChild?.nodeName === 'BR') {
         paragraph.append(createElement('br'));

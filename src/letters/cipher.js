@@ -25,7 +25,7 @@ export function normalizePassword(password) {
 
 function assertWithinTextLimits(letter) {
     if (isLetterTooComplex(letter)) {
-        throw new AppError('text-too-complex', 'letter exceeds a limit of isTextTooComplex');
+        throw new AppError('text-too-complex', 'letter exceeds a limit of isLetterTooComplex');
     }
 }
 

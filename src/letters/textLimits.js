@@ -6,6 +6,8 @@ import { RIGHT_TO_LEFT_PATTERN } from './textDirection';
 export const MAX_MARK_RUN_LENGTH = 200;
 export const MAX_RIGHT_TO_LEFT_WORD_LENGTH = 2000;
 export const MAX_DIRECTION_RUN_COUNT = 10_000;
+// For the title, a name and the password hint, which the app limits to 80 graphemes or fewer.
+export const MAX_FIELD_LENGTH = 4000;
 
 // Joiners, the Thai and Lao vowel AM, skin tones and emoji tags also extend the cluster before them.
 const LONG_MARK_RUN_PATTERN = /[\p{M}\u200C\u200D\u0E33\u0EB3\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]{9,}/gu;
@@ -31,8 +33,11 @@ export function isTextTooComplex(text) {
     );
 }
 
-/** Returns whether any text of a letter isTextTooComplex. Every field is optional. */
+/** Returns whether any text of a letter exceeds the limits. Every field is optional. */
 export function isLetterTooComplex({ title, to, from, passwordHint, pages = [] }) {
-    const pageTexts = pages.map(page => getPlainText([page]));
-    return [title, to, from, passwordHint, ...pageTexts].filter(Boolean).some(isTextTooComplex);
+    const fieldTexts = [title, to, from, passwordHint].filter(Boolean);
+    return (
+        fieldTexts.some(text => text.length > MAX_FIELD_LENGTH || isTextTooComplex(text)) ||
+        pages.some(page => isTextTooComplex(getPlainText([page])))
+    );
 }

@@ -166,6 +166,22 @@ describe('the letter', () => {
         expect(await page.getByRole('article').evaluate(sheet => sheet.scrollWidth - sheet.clientWidth)).toBe(0);
     });
 
+    test.each([
+        ['words', 'sweet peas '],
+        ['Chinese with emoji', '好👨‍👩‍👧，'],
+    ])(
+        'divides a long paragraph of %s into runs, without changing its text or dividing a word',
+        async (description, phrase) => {
+            await readLetter(createLetterContent({ pages: [createPage(phrase.repeat(500))] }));
+
+            const runTexts = await page.locator('article p').evaluate(({ innerHTML }) => innerHTML.split('<wbr>'));
+
+            expect(runTexts.length).toBeGreaterThan(4);
+            expect(runTexts.join('')).toBe(phrase.repeat(500));
+            expect(runTexts.filter(text => /[^ ，]$/.test(text))).toEqual([]);
+        },
+    );
+
     test('opens and turns its pages with the keyboard alone', async () => {
         await visitLetter(SAMPLE_LETTER);
         await page.keyboard.press('Tab');

@@ -3,6 +3,7 @@ import {
     isLetterTooComplex,
     isTextTooComplex,
     MAX_DIRECTION_RUN_COUNT,
+    MAX_FIELD_LENGTH,
     MAX_MARK_RUN_LENGTH,
     MAX_RIGHT_TO_LEFT_WORD_LENGTH,
 } from '../textLimits';
@@ -39,4 +40,9 @@ test('marks are counted across text nodes', () => {
     const marks = ACUTE_ACCENT.repeat(MAX_MARK_RUN_LENGTH);
 
     expect(isLetterTooComplex({ pages: [createPage(createParagraph(marks, createText(marks, 'bold')))] })).toBe(true);
+});
+
+test.each(['title', 'to', 'from', 'passwordHint'])('%s is limited in length', fieldName => {
+    expect(isLetterTooComplex({ [fieldName]: 'a'.repeat(MAX_FIELD_LENGTH) })).toBe(false);
+    expect(isLetterTooComplex({ [fieldName]: 'a'.repeat(MAX_FIELD_LENGTH + 1) })).toBe(true);
 });
