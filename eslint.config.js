@@ -24,6 +24,7 @@ const DEVICE_IMPORTS = {
         '@react-native-clipboard/*',
         '@react-native-community/datetimepicker',
         '@react-native-community/netinfo',
+        '@react-native-documents/*',
         '@react-native-google-signin/*',
         'expo-apple-authentication',
         'expo-camera',

@@ -1,6 +1,6 @@
 import { splitCountdown } from '~/letters/countdown';
 
-import { createCalendarEvent } from '../calendarEvent';
+import { createCalendarEvent } from '../../src/letters/calendarEvent';
 import { createElement } from '../createElement';
 import { MESSAGES, SCHEDULED_MESSAGES } from '../messages';
 

@@ -7,6 +7,7 @@ import { createConnectivity } from './createConnectivity';
 import { createCrypto } from './createCrypto';
 import { createDatePicker } from './createDatePicker';
 import { createDocumentPicker } from './createDocumentPicker';
+import { createDocumentViewer } from './createDocumentViewer';
 import { createFaceModel } from './createFaceModel';
 import { createHaptics } from './createHaptics';
 import { createKeyValueStore } from './createKeyValueStore';
@@ -44,6 +45,7 @@ export function createDeviceServices() {
         sharing: createSharing(),
         clipboard: createClipboard(),
         documentPicker: createDocumentPicker(),
+        documentViewer: createDocumentViewer(),
         connectivity: createConnectivity(),
         haptics: createHaptics(),
         links: createLinks(),

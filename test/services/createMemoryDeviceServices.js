@@ -4,6 +4,7 @@ import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeConnectivity } from './createFakeConnectivity';
 import { createFakeDatePicker } from './createFakeDatePicker';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
+import { createFakeDocumentViewer } from './createFakeDocumentViewer';
 import { createFakeFaceModel } from './createFakeFaceModel';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeLinks } from './createFakeLinks';
@@ -42,6 +43,7 @@ export function createMemoryDeviceServices() {
         sharing: createFakeSharing(fileSystem),
         clipboard: createFakeClipboard(),
         documentPicker: createFakeDocumentPicker(),
+        documentViewer: createFakeDocumentViewer(fileSystem),
         connectivity: createFakeConnectivity(),
         haptics: createFakeHaptics(),
         links: createFakeLinks(),

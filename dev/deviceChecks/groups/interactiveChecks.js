@@ -1,4 +1,5 @@
 import { runWithTimeout } from '~/errors/runWithTimeout';
+import { createCalendarEvent } from '~/letters/calendarEvent';
 import { createPrintDocument } from '~/media/letterPrint/createPrintDocument';
 import { exportLivePhoto } from '~/media/livePhoto/exportLivePhoto';
 import { MAX_SEGMENT_SECONDS, resolveStillTime, snapSegment } from '~/media/video/timeline';
@@ -101,6 +102,17 @@ async function checkPrinting({ printer }, showDialog) {
     return confirmWithTester(showDialog, 'Did the preview show one whole sheet of stationery, with text, on each page?');
 }
 
+async function checkCalendarEvent({ cacheStore, documentViewer }, showDialog) {
+    const calendarEvent = createCalendarEvent({
+        title: 'Device check',
+        opensAt: new Date().toISOString(),
+        link: CHECK_LINK,
+    });
+    await cacheStore.saveFile('check.ics', new TextEncoder().encode(calendarEvent));
+    await documentViewer.openFile(cacheStore.getFileUri('check.ics'), 'text/calendar');
+    return confirmWithTester(showDialog, 'Could you add the event “Device check” to a calendar, with no permission prompt?');
+}
+
 async function checkScanner({ camera }, showDialog) {
     assertEqual('permission', await camera.requestPermission(), 'granted');
     const text = await showDialog(onResult => <ScannerDialog onResult={onResult} />);
@@ -177,6 +189,7 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Share two files', run: checkMultipleFileSharing },
     { title: 'Share a link', run: checkTextSharing },
     { title: 'Print a letter', run: checkPrinting },
+    { title: 'Add to Calendar', run: checkCalendarEvent },
     { title: 'Scan a QR code', run: checkScanner },
     { title: 'Pick a date', run: checkDatePicker },
     { title: 'Pick a time', run: checkTimePicker },

@@ -82,6 +82,7 @@ export async function createBrowserDeviceServices() {
         },
         clipboard,
         documentPicker: createBrowserDocumentPicker(),
+        documentViewer: { openFile: async fileUri => downloadFile(fileUri) },
         connectivity: createBrowserConnectivity(),
         haptics: createFakeHaptics(),
         links: createFakeLinks(),

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import AppButton from '~/components/controls/AppButton';
+import SearchField from '~/components/letters/SearchField';
 import RecordLoader from '~/components/status/RecordLoader';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { letterCollection } from '~/store/reducers/collections';
 
 import CollectionTabs from './collection/CollectionTabs';
-import SearchField from './collection/SearchField';
 import SearchResults from './collection/SearchResults';
 
 const MIN_SEARCH_WIDTH = 120;

@@ -5,7 +5,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import ScreenHeader from '~/components/layout/ScreenHeader';
+import ActionBar from '~/components/letters/ActionBar';
 import LetterPages from '~/components/letters/LetterPages';
+import MissingLetter from '~/components/letters/MissingLetter';
 import PrintButton from '~/components/letters/PrintButton';
 import PrintSheet from '~/components/letters/PrintSheet';
 import { showToast } from '~/global/toast';
@@ -14,9 +16,7 @@ import { ROUTES } from '~/navigation/routes';
 import { copyLetterToDraft } from '~/store/actions/letters';
 import { selectLetterById } from '~/store/reducers/letters';
 
-import ActionBar from './ActionBar';
 import { returnToTab } from './collection/letterTabs';
-import MissingLetter from './MissingLetter';
 
 /** Shows the sent letter `route.params.letterId` as its recipient sees it. */
 export default function SentLetter({ navigation, route }) {

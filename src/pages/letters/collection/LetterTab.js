@@ -2,12 +2,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import AppButton from '~/components/controls/AppButton';
 import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
+import StationerySet from '~/components/letters/StationerySet';
 import StatusMessage from '~/components/status/StatusMessage';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { selectLettersByStatus } from '~/store/reducers/letters';
 
-import StationerySet from '../StationerySet';
 import LetterList from './LetterList';
 import { LETTER_TABS } from './letterTabs';
 import SentHeader from './SentHeader';

@@ -8,6 +8,7 @@ import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import KeyboardScreen from '~/components/layout/KeyboardScreen';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import ActionBar from '~/components/letters/ActionBar';
 import PrintButton from '~/components/letters/PrintButton';
 import PrintSheet from '~/components/letters/PrintSheet';
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
@@ -19,7 +20,6 @@ import { useProGate } from '~/navigation/useProGate';
 import { saveLetter } from '~/store/actions/letters';
 import { selectLetterById } from '~/store/reducers/letters';
 
-import ActionBar from '../ActionBar';
 import { returnToTab } from '../collection/letterTabs';
 import SendOptionsSheet from '../send/SendOptionsSheet';
 import SendSheet from '../send/SendSheet';

@@ -6,10 +6,9 @@ import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
 import Touchable from '~/components/controls/Touchable';
 import Envelope from '~/components/letters/Envelope';
 import PaperPreview from '~/components/letters/PaperPreview';
+import StationerySet from '~/components/letters/StationerySet';
 import { RADII, SPACING } from '~/global/theme';
 import { selectIsItemLocked } from '~/store/reducers/account';
-
-import StationerySet from '../StationerySet';
 
 const BORDER_WIDTH = 2;
 const PREVIEWS_BY_FIELD_NAME = { envelopeId: Envelope, paletteId: StationerySet, stationeryId: PaperPreview };

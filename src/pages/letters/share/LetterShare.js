@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import ScrollScreen from '~/components/layout/ScrollScreen';
+import MissingLetter from '~/components/letters/MissingLetter';
 import { useServices } from '~/global/ServicesContext';
 import { selectLetterById } from '~/store/reducers/letters';
 
 import { KEPT_COPY_WARNING } from '../deliveryMessages';
-import MissingLetter from '../MissingLetter';
 import RevokeDialog from '../RevokeDialog';
 import { useLinkRefresh } from '../useLinkRefresh';
 import { useLinkStatus } from '../useLinkStatus';

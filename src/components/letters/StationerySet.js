@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import Envelope from '~/components/letters/Envelope';
-import PaperPreview from '~/components/letters/PaperPreview';
+import Envelope from './Envelope';
+import PaperPreview from './PaperPreview';
 
 const HEIGHT_FRACTION = 0.72;
 const PAPER_WIDTH_FRACTION = 0.52;

@@ -11,7 +11,7 @@ export function createCalendarEvent({ title, opensAt, link }) {
     const lines = [
         'BEGIN:VCALENDAR',
         'VERSION:2.0',
-        'PRODID:-//Deckle//Web reader//EN',
+        'PRODID:-//Deckle//Letters//EN',
         'BEGIN:VEVENT',
         // The same UID makes a second import replace the first.
         `UID:${link.split('#')[0]}`,
