@@ -5,6 +5,7 @@ const RECTANGLE = {
         { x: 0.68, y: 0.58 },
     ],
 };
+const OVAL = { ...RECTANGLE, shape: 'oval' };
 const STROKE = {
     shape: 'brush',
     radius: 0.03,
@@ -17,6 +18,13 @@ const STROKE = {
 
 export default {
     params: { regions: [RECTANGLE] },
-    variants: [{ name: 'brush', params: { regions: [STROKE] } }],
-    changes: [{ params: { blockSizePx: 40 } }, { params: { regions: [RECTANGLE, STROKE] } }],
+    variants: [
+        { name: 'brush', params: { regions: [STROKE] } },
+        { name: 'oval', params: { regions: [OVAL] } },
+    ],
+    changes: [
+        { params: { blockSizePx: 40 } },
+        { params: { regions: [RECTANGLE, STROKE] } },
+        { params: { emojiId: 'cat' }, given: { params: { styleId: 'emoji' } } },
+    ],
 };

@@ -9,8 +9,8 @@ import { runInResourceScope, untrackResource } from './resourceScope';
 const DECODE_EDGES_PX = [PREVIEW_PHOTO_EDGE_PX / 4, PREVIEW_PHOTO_EDGE_PX / 2, PREVIEW_PHOTO_EDGE_PX];
 
 /** Returns the photo's image from `imageCache`, or decodes it from the smaller file that satisfies `maxEdgePx`. */
-export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, isOnScreen }) {
-    const largestEdgePx = isOnScreen ? PREVIEW_PHOTO_EDGE_PX : MAX_PHOTO_EDGE_PX;
+export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, isOnScreen, isFullSizeOnScreen }) {
+    const largestEdgePx = isOnScreen && !isFullSizeOnScreen ? PREVIEW_PHOTO_EDGE_PX : MAX_PHOTO_EDGE_PX;
     const edgePx = DECODE_EDGES_PX.find(candidateEdgePx => candidateEdgePx >= maxEdgePx) ?? largestEdgePx;
     const fileName = edgePx > PREVIEW_PHOTO_EDGE_PX ? photo.fileName : photo.previewFileName;
     const key = `${fileName}@${edgePx}`;
@@ -31,9 +31,12 @@ export async function loadPage(artwork, pageIndex, loadOptions) {
     await ensureFontsLoaded();
     const photos = [...artwork.photos];
     // Sequential, so that only one file and one full decode are in memory at a time.
-    for (const { photoIndex, maxEdgePx = Infinity } of getPhotoRequests(artwork, pageIndex)) {
+    for (const { photoIndex, maxEdgePx = Infinity, isFullSizeOnScreen } of getPhotoRequests(artwork, pageIndex)) {
         const photo = photos[photoIndex];
-        photos[photoIndex] = { ...photo, image: await loadPhotoImage(photo, maxEdgePx, loadOptions) };
+        photos[photoIndex] = {
+            ...photo,
+            image: await loadPhotoImage(photo, maxEdgePx, { ...loadOptions, isFullSizeOnScreen }),
+        };
     }
     await getGraphicsService().waitUntilGpuAvailable();
     return { ...artwork, photos };

@@ -30,14 +30,17 @@ export function getColorUniform(color) {
     return [red, green, blue];
 }
 
+/** Creates the Skia matrix that does to pixels of an image of `size` what `transform` does to fractions of it. */
+export function createPixelMatrix({ scaleX, skewX, translateX, skewY, scaleY, translateY }, { width, height }) {
+    return trackResource(
+        Skia.Matrix([scaleX / width, skewX / height, translateX, skewY / width, scaleY / height, translateY, 0, 0, 1]),
+    );
+}
+
 /** Creates a shader of `image`, whose fractions `transform` maps to the canvas. By default it repeats its edges outside. */
 export function createTransformedShader(image, transform, sampling = {}) {
     const { tileMode = TileMode.Clamp, filterMode = FilterMode.Linear, mipmapMode = MipmapMode.Linear } = sampling;
-    const { scaleX, skewX, translateX, skewY, scaleY, translateY } = transform;
-    const [width, height] = [image.width(), image.height()];
-    const matrix = trackResource(
-        Skia.Matrix([scaleX / width, skewX / height, translateX, skewY / width, scaleY / height, translateY, 0, 0, 1]),
-    );
+    const matrix = createPixelMatrix(transform, { width: image.width(), height: image.height() });
     return trackResource(image.makeShaderOptions(tileMode, tileMode, filterMode, mipmapMode, matrix));
 }
 

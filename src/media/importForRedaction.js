@@ -47,7 +47,7 @@ async function findPartHeight(decodeRegion, { width, height }, top) {
     return minHeight + findCutRow(pixels, JPEG_TILE_PX);
 }
 
-async function importParts(services, asset, header, { onProgress, signal }) {
+async function importParts(services, asset, header, { maxPartCount = Infinity, onProgress, signal }) {
     const { width, height } = header;
     if (width * height > MAX_SPLIT_PIXEL_COUNT || height > MAX_SPLIT_HEIGHT_PX) {
         throw new AppError('photo-too-long', `${width} x ${height} exceeds MAX_SPLIT_PIXEL_COUNT or MAX_SPLIT_HEIGHT_PX`);
@@ -57,6 +57,9 @@ async function importParts(services, asset, header, { onProgress, signal }) {
     try {
         for (let top = 0; top < height; top += parts.at(-1).height) {
             assertNotAborted(signal);
+            if (parts.length >= maxPartCount) {
+                throw new AppError('too-many-parts', `height ${height} needs more than maxPartCount ${maxPartCount} parts`);
+            }
             onProgress?.(top / height);
             const bytes = await decodeRegion({
                 x: 0,

@@ -6,6 +6,7 @@ const PHOTO_ERROR_MESSAGES = {
     'photo-undecodable': 'That photo is damaged, or in a format that this device can’t open.',
     'photo-too-large': `That photo is too large. Deckle opens photos of up to ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
     'photo-too-long': 'That screenshot is too long to split. Crop it in your photos app, then try again.',
+    'too-many-parts': 'That screenshot’s parts don’t fit beside your other photos. Open it on its own.',
     'photo-unavailable': 'That photo couldn’t be loaded. If it’s stored in the cloud, check your connection.',
     'file-missing': 'That photo is no longer on this phone.',
     'disk-full': 'There isn’t enough storage to open that photo. Free up some space and try again.',

@@ -19,6 +19,7 @@ async function captureMosaic({ page, captureScreen }) {
         { x: 0.64, y: 0.5 },
     ]);
     await captureScreen('rectangle');
+    await pressControl(page, 'Draw', 'tab');
     await pressControl(page, 'Brush', 'radio');
     await dragOnCanvas(page, [
         { x: 0.3, y: 0.7 },

@@ -33,9 +33,15 @@ function usePhotoStrip() {
         session.updateView({ selectedPhotoIndex });
     }
 
+    // One long screenshot can come back as several photos, of which the later ones become items of their own.
     async function insertPickedPhotos({ index, removedCount, maxCount }) {
-        const pickedPhotos = await pickPhotos({ maxCount });
-        if (pickedPhotos.length > 0) {
+        const state = session.getState();
+        const freeItemCount = (tool.maxItemCount ?? 1) - selectItemCount(state);
+        const pickedPhotos = await pickPhotos({ maxCount, maxImportCount: maxCount + freeItemCount });
+        const addedItems = pickedPhotos.slice(maxCount).map(photo => ({ photos: [photo] }));
+        if (addedItems.length > 0) {
+            session.spliceItems(state.itemIndex, 1, [{ photos: pickedPhotos.slice(0, maxCount) }, ...addedItems]);
+        } else if (pickedPhotos.length > 0) {
             session.updateDocument({ photos: splicePhotos(photos, index, removedCount, pickedPhotos) });
             selectPhoto(index);
         }

@@ -59,7 +59,14 @@ export default function ToolEditor({ route }) {
     const photoRange = getMissingPhotoRange(tool, edit.document);
     if (photoRange) {
         const isSingleByDefault = isPhotoBatchTool(tool) && edit.document.items.length === 1;
-        return <PhotoPicker {...photoRange} isSingleByDefault={isSingleByDefault} onPick={addPhotos} />;
+        return (
+            <PhotoPicker
+                {...photoRange}
+                isSingleByDefault={isSingleByDefault}
+                isForRedaction={tool.shouldDiscardSources}
+                onPick={addPhotos}
+            />
+        );
     }
     return <Workspace tool={tool} edit={edit} />;
 }

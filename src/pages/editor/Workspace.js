@@ -7,7 +7,7 @@ import CanvasPane from '~/editor/canvas/CanvasPane';
 import Filmstrip from '~/editor/controls/Filmstrip';
 import { createDraftAutosave } from '~/editor/session/createDraftAutosave';
 import { createEditor } from '~/editor/session/createEditor';
-import { EditorProvider } from '~/editor/session/editorContext';
+import { EditorProvider, useEditor } from '~/editor/session/editorContext';
 import { useViewOverride } from '~/editor/session/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
 import { useBackListener } from '~/navigation/useBackListener';
@@ -19,6 +19,8 @@ import PhotoPicker from './picker/PhotoPicker';
 
 // The picker covers the editor instead of replacing it, so the control that asked for photos is still mounted to get them.
 function PhotoPickerOverlay({ request: { options, resolve }, onClose }) {
+    const { tool } = useEditor();
+
     function closePicker(photos) {
         onClose();
         resolve(photos);
@@ -32,7 +34,7 @@ function PhotoPickerOverlay({ request: { options, resolve }, onClose }) {
 
     return (
         <View style={StyleSheet.absoluteFill}>
-            <PhotoPicker {...options} onPick={closePicker} />
+            <PhotoPicker {...options} isForRedaction={tool.shouldDiscardSources} onPick={closePicker} />
         </View>
     );
 }

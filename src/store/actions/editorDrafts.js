@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
 import { subscribeToForeground } from '~/global/subscribeToForeground';
-import { importPhoto } from '~/media/importPhoto';
+import { importForRedaction } from '~/media/importForRedaction';
 import { CREATION_RECORD, getCaptureDate } from '~/storage/creationRecord';
 import { EDITOR_DRAFT_RECORD, listDocumentPhotos, listPhotoFileNames } from '~/storage/editorDraftRecord';
 import { readOrQuarantineRecord } from '~/storage/quarantine';
@@ -97,7 +97,7 @@ export function loadCreationPhotos(creation) {
     return async (dispatch, getState, services) => {
         if (!creation.photos) {
             const uri = services.mediaStore.getFileUri(creation.outputUri);
-            return [await importPhoto(services, { uri, capturedOn: getCaptureDate(creation) })];
+            return importForRedaction(services, { uri, capturedOn: getCaptureDate(creation) });
         }
         if (!creation.photos.every(await createAvailabilityCheck(services, creation, creation.photos))) {
             throw new AppError('file-missing', `a source photo of creation ${creation.id} does not exist`);

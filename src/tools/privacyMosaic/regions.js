@@ -1,22 +1,19 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { clamp } from 'react-native-reanimated';
 
-import { getLongEdge, insetRect } from '~/graphics/geometry';
+import { getBoundingRect, getLongEdge, insetRect, listCorners } from '~/graphics/geometry';
 
-// A region is `{ shape, points }` in fractions of the photo. A 'rectangle' has two opposite corners. A 'brush' has its
-// stroke's points, and a `radius` as a fraction of the long edge.
+// A region is `{ shape, points }` in fractions of the photo's file, so a crop does not move it. A 'rectangle' and an 'oval'
+// have two opposite corners. A 'brush' has its stroke's points, and a `radius` as a fraction of the long edge.
 
-/** Creates a rectangular region from two opposite corners. */
-export function createRectangle(firstCorner, secondCorner) {
-    return { shape: 'rectangle', points: [firstCorner, secondCorner] };
+/** Creates the region of `shape`, 'rectangle' or 'oval', that fills `rect`. */
+export function createRegion(shape, rect) {
+    const [topLeft, , bottomRight] = listCorners(rect);
+    return { shape, points: [topLeft, bottomRight] };
 }
 
-/** Returns the smallest rectangle that holds the region's points. */
-export function getPointBounds({ points }) {
-    const xValues = points.map(point => point.x);
-    const yValues = points.map(point => point.y);
-    const [x, y] = [Math.min(...xValues), Math.min(...yValues)];
-    return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
-}
+/** Returns the smallest rectangle that holds the region's points. Each frame of a drag asks for that of every region. */
+export const getPointBounds = weakMapMemoize(region => getBoundingRect(region.points));
 
 /** Returns the rectangle, in fractions, that holds all that the region covers on a photo of `size`. */
 export function getRegionBounds(region, size) {
@@ -24,16 +21,20 @@ export function getRegionBounds(region, size) {
     return insetRect(getPointBounds(region), -radius / size.width, -radius / size.height);
 }
 
-/** Returns the region moved by `offset`, or by as much of it as keeps the region on the photo. */
+function clampOffset(offset, start, length) {
+    return clamp(offset, Math.min(0, -start), Math.max(0, 1 - start - length));
+}
+
+/** Returns the region moved by `offset`, or by as much of it as takes the region no further off the photo. */
 export function moveRegion(region, offset) {
     const { x, y, width, height } = getPointBounds(region);
-    const offsetX = clamp(offset.x, -x, 1 - x - width);
-    const offsetY = clamp(offset.y, -y, 1 - y - height);
+    const [offsetX, offsetY] = [clampOffset(offset.x, x, width), clampOffset(offset.y, y, height)];
     return { ...region, points: region.points.map(point => ({ x: point.x + offsetX, y: point.y + offsetY })) };
 }
 
-/** Returns a rectangular region with a new `width` or `height`, moved back onto the photo if it has outgrown an edge. */
-export function resizeRectangle(region, sizeChanges) {
-    const { x, y, width, height } = { ...getPointBounds(region), ...sizeChanges };
-    return moveRegion(createRectangle({ x, y }, { x: x + width, y: y + height }), { x: 0, y: 0 });
+/** Returns a rectangle or an oval with a new `width` or `height`, around the same centre. */
+export function resizeRegion(region, sizeChanges) {
+    const bounds = getPointBounds(region);
+    const { width, height } = { ...bounds, ...sizeChanges };
+    return createRegion(region.shape, insetRect(bounds, (bounds.width - width) / 2, (bounds.height - height) / 2));
 }

@@ -14,6 +14,7 @@ import { showToast } from '~/global/toast';
 
 import AlbumSource from './AlbumSource';
 import LibrarySource from './LibrarySource';
+import SplitDialog from './SplitDialog';
 import { usePhotoImport } from './usePhotoImport';
 
 const SOURCES = [
@@ -39,28 +40,39 @@ function ConfirmBar({ selectedCount, minCount, maxCount, onConfirm }) {
     );
 }
 
-function ImportProgress({ progress: { index, count }, onCancel }) {
+function ImportProgress({ progress: { index, count, fraction }, onCancel }) {
     const label = count === 1 ? 'Opening your photo…' : `Opening photo ${index + 1} of ${count}…`;
 
-    return <ProgressSheet title="One moment" label={label} fraction={index / count} onCancel={onCancel} />;
+    return <ProgressSheet title="One moment" label={label} fraction={fraction} onCancel={onCancel} />;
 }
 
 /**
  * Picks `minCount` to `maxCount` photos from the library, the system's picker or the Album, imports them and passes them
  * to `onPick`. With `albumToolId` it offers only that tool's creations, and keeps their transparency. With
- * `isSingleByDefault` a tap picks one photo at once, until the user asks to select several.
+ * `isSingleByDefault` a tap picks one photo at once, until the user asks to select several. A picker that
+ * `isForRedaction` offers to split a long screenshot, and so gives up to `maxImportCount` photos.
  */
-export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, isSingleByDefault = false, onPick }) {
+export default function PhotoPicker({
+    minCount = 1,
+    maxCount,
+    albumToolId,
+    isSingleByDefault = false,
+    isForRedaction,
+    maxImportCount = maxCount,
+    onPick,
+}) {
     const { colors } = useTheme();
     const [sourceId, setSourceId] = useState(albumToolId ? 'album' : 'library');
     const { selectedItems, selectedIds, toggleItem, setSelectedItems } = useSelection(
         maxCount > 1 && !isSingleByDefault ? [] : null,
     );
     const selectableCount = selectedIds ? maxCount : 1;
-    const { importAssets, browsePhotos, cancelImport, progress } = usePhotoImport({
+    const { importAssets, browsePhotos, cancelImport, progress, answerSplit } = usePhotoImport({
         minCount,
         maxCount: selectableCount,
         shouldKeepTransparency: Boolean(albumToolId),
+        isForRedaction,
+        maxImportCount,
         onPick,
     });
 
@@ -113,7 +125,8 @@ export default function PhotoPicker({ minCount = 1, maxCount, albumToolId, isSin
                     />
                 </BottomBar>
             )}
-            {progress && <ImportProgress progress={progress} onCancel={cancelImport} />}
+            {answerSplit && <SplitDialog onAnswer={answerSplit} onDismiss={cancelImport} />}
+            {progress && !answerSplit && <ImportProgress progress={progress} onCancel={cancelImport} />}
         </View>
     );
 }

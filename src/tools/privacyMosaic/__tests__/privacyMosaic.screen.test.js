@@ -1,6 +1,8 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { insetRect } from '~/graphics/geometry';
+
 import { privacyMosaicTool } from '..';
 import {
     choosePhotos,
@@ -59,6 +61,7 @@ describe('regions', () => {
 
     test('a tap and a drag inside a stroke paint and leave the stroke unchanged', async () => {
         const { user } = await openTool(privacyMosaicTool);
+        await openTab(user, 'Draw');
         await pressControl(user, 'Brush', 'radio');
         await dragOnCanvas(TOP_LEFT, CENTER);
 
@@ -70,7 +73,7 @@ describe('regions', () => {
 
     test('Move drags a region, no further than the edge', async () => {
         const { user } = await openWithRectangle();
-        await pressControl(user, 'Move', 'radio');
+        await openTab(user, 'Adjust');
 
         await dragOnCanvas({ x: 0.35, y: 0.35 }, { x: 0.45, y: 1 });
 
@@ -79,7 +82,7 @@ describe('regions', () => {
 
     test('Move resizes a rectangle by a handle', async () => {
         const { user } = await openWithRectangle();
-        await pressControl(user, 'Move', 'radio');
+        await openTab(user, 'Adjust');
 
         await dragOnCanvas(CENTER, { x: 0.8, y: 0.6 });
 
@@ -88,10 +91,11 @@ describe('regions', () => {
 
     test('a tapped region can be deleted', async () => {
         const { user } = await openWithRectangle();
+        await openTab(user, 'Draw');
         await pressControl(user, 'Brush', 'radio');
         await dragOnCanvas({ x: 0.7, y: 0.8 }, { x: 0.9, y: 0.8 });
 
-        await pressControl(user, 'Move', 'radio');
+        await openTab(user, 'Adjust');
         await tapCanvas({ x: 0.3, y: 0.3 });
         await pressControl(user, 'Delete area');
 
@@ -101,12 +105,13 @@ describe('regions', () => {
     test('a region can be added, moved and resized without touching the canvas', async () => {
         const { user } = await openTool(privacyMosaicTool);
 
+        await openTab(user, 'Draw');
         await pressControl(user, 'Add area');
         await openTab(user, 'Adjust');
-        await pressControl(user, 'Decrease horizontal');
+        await pressControl(user, 'Move left');
         await dragSlider('Height', 0.9);
 
-        expect(listRegionBounds()).toEqual([[0.3, 0.1, 0.3, 0.9]]);
+        expect(listRegionBounds()).toEqual([[0.38, 0.05, 0.23, 0.9]]);
     });
 
     test('the first finger of a pinch draws nothing', async () => {
@@ -151,7 +156,9 @@ describe('regions', () => {
             const redBounds = findPixelBounds(pixels, ([red, green]) => red > 200 && green < 80);
             expect(pixels.width).toBe(orientation < 5 ? 160 : 144);
             expect([redBounds.x === 0 ? 'left' : 'right', redBounds.y === 0 ? 'top' : 'bottom']).toEqual(corner);
-            expect(findPixelBounds(pixels, ([red]) => red < 80)).toEqual({ x: 15, y: 15, width: 50, height: 50 });
+            // A JPEG that is turned at import is compressed again, so its cover takes a further ring of tiles.
+            const expectedBounds = insetRect({ x: 31, y: 31, width: 18, height: 18 }, orientation === 1 ? 0 : -16);
+            expect(findPixelBounds(pixels, ([red]) => red < 80)).toEqual(expectedBounds);
         },
     );
 });
@@ -162,7 +169,7 @@ describe('the unredacted photo', () => {
 
         await pressControl(user, 'Export');
 
-        expect(await screen.findByText('Drag over what you want to hide first.')).toBeOnTheScreen();
+        expect(await screen.findByText('Cover what you want to hide first.')).toBeOnTheScreen();
         expect(screen.queryByText('Share')).toBeNull();
     });
 

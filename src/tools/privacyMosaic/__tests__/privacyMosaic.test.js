@@ -3,24 +3,34 @@ import * as fc from 'fast-check';
 
 import { createRandom } from '~/graphics/createRandom';
 import { exportArtwork } from '~/graphics/exportArtwork';
+import { getOverlapShare, insetRect } from '~/graphics/geometry';
 import { getGraphicsService } from '~/graphics/graphicsService';
+import { importForRedaction } from '~/media/importForRedaction';
 import { importPhoto } from '~/media/importPhoto';
 
 import { privacyMosaicTool } from '..';
-import { cropPixels, getLumaDeviation, getMeanColor, getPixel } from '../../../../test/pixels/measurePixels';
+import {
+    cropPixels,
+    findPixelBounds,
+    getLumaDeviation,
+    getMeanColor,
+    getPixel,
+} from '../../../../test/pixels/measurePixels';
 import { createGradientPhoto, createSolidPhoto, createTestPhoto } from '../../../../test/pixels/photoFactories';
 import { createTestArtwork, readPixels, renderPixels } from '../../../../test/pixels/renderPixels';
 import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
-import { createRectangle } from '../regions';
+import { createRegion } from '../regions';
 
 const SIZE = { width: 130, height: 98 };
 const SECRET_RECT = { x: 37, y: 21, width: 50, height: 22 };
 
-function createRegion({ x, y, width, height }) {
-    return createRectangle(
-        { x: x / SIZE.width, y: y / SIZE.height },
-        { x: (x + width) / SIZE.width, y: (y + height) / SIZE.height },
-    );
+function createPixelRegion({ x, y, width, height }, shape = 'rectangle') {
+    return createRegion(shape, {
+        x: x / SIZE.width,
+        y: y / SIZE.height,
+        width: width / SIZE.width,
+        height: height / SIZE.height,
+    });
 }
 
 function isInRect({ x, y, width, height }, pixelX, pixelY) {
@@ -38,8 +48,10 @@ function renderMosaic(photo, params) {
     return renderPixels(privacyMosaicTool, { photos: [photo], params });
 }
 
-function isSecretHidden(isSecret, params) {
-    const [first, second] = ['1234', '9876'].map(seed => renderMosaic(createSecretPhoto(seed, isSecret), params));
+function isSecretHidden(isSecret, params, crop) {
+    const [first, second] = ['1234', '9876'].map(seed =>
+        renderMosaic({ ...createSecretPhoto(seed, isSecret), crop }, params),
+    );
     return Buffer.from(first.data).equals(Buffer.from(second.data));
 }
 
@@ -62,22 +74,26 @@ function renderWithSkippedDraw(photo, params, skippedIndex) {
     return { bytes: Buffer.from(pixels.data), drawCount };
 }
 
-async function exportPhotoFile(bytes) {
+async function exportPhotoFile(bytes, crop) {
     const services = createMemoryDeviceServices();
-    const photo = await importPhoto(services, { uri: services.fileSystem.addFile(bytes) });
+    const [photo] = await importForRedaction(services, { uri: services.fileSystem.addFile(bytes) });
     const artwork = createTestArtwork(privacyMosaicTool, {
-        photos: [photo],
-        params: { regions: [createRegion(SECRET_RECT)] },
+        photos: [{ ...photo, crop }],
+        params: { regions: [createPixelRegion(SECRET_RECT)] },
     });
     return exportArtwork(artwork, { readFile: services.cacheStore.readFile });
 }
 
 describe('the output does not depend on the covered pixels', () => {
-    test.each(['PNG', 'JPEG'])('from a %s file to the exported file and its thumbnail', async formatName => {
+    test.each([
+        ['PNG', {}],
+        ['JPEG', {}],
+        ['JPEG', { aspectRatio: 1, straightenDegrees: 7 }],
+    ])('from a %s file with the crop %j to the exported file and its thumbnail', async (formatName, crop) => {
         const photos = ['1234', '9876'].map(seed => createSecretPhoto(seed, (x, y) => isInRect(SECRET_RECT, x, y)));
 
         const [first, second] = await Promise.all(
-            photos.map(({ image }) => exportPhotoFile(image.encodeToBytes(ImageFormat[formatName], 90))),
+            photos.map(({ image }) => exportPhotoFile(image.encodeToBytes(ImageFormat[formatName], 90), crop)),
         );
 
         expect(first).toEqual(second);
@@ -98,10 +114,58 @@ describe('the output does not depend on the covered pixels', () => {
         fc.assert(
             fc.property(fc.array(rectArbitrary, { minLength: 1, maxLength: 3 }), paramsArbitrary, (rects, params) => {
                 const isSecret = (x, y) => rects.some(rect => isInRect(rect, x, y));
-                expect(isSecretHidden(isSecret, { ...params, regions: rects.map(createRegion) })).toBe(true);
+                expect(isSecretHidden(isSecret, { ...params, regions: rects.map(rect => createPixelRegion(rect)) })).toBe(
+                    true,
+                );
             }),
             { numRuns: 25 },
         );
+    });
+
+    test('from a JPEG that is compressed again at import', async () => {
+        const services = createMemoryDeviceServices();
+
+        const [first, second] = await Promise.all(
+            ['1234', '9876'].map(async seed => {
+                const { image } = createSecretPhoto(seed, (x, y) => isInRect(SECRET_RECT, x, y));
+                const photo = await importPhoto(services, {
+                    uri: services.fileSystem.addFile(image.encodeToBytes(ImageFormat.JPEG, 90)),
+                });
+                const artwork = createTestArtwork(privacyMosaicTool, {
+                    photos: [photo],
+                    params: { regions: [createPixelRegion(SECRET_RECT)] },
+                });
+                return exportArtwork(artwork, services.cacheStore);
+            }),
+        );
+
+        expect(first).toEqual(second);
+    });
+
+    test('for any crop, rotation and flip', () => {
+        const cropArbitrary = fc.record({
+            centerX: fc.constantFrom(0.2, 0.5),
+            zoom: fc.constantFrom(1, 1.37, 2),
+            quarterTurns: fc.nat(3),
+            straightenDegrees: fc.constantFrom(0, 0, 0.5, -13, 45),
+            isFlipped: fc.boolean(),
+            aspectRatio: fc.constantFrom(null, 1, 16 / 9),
+        });
+        const isSecret = (x, y) => isInRect(SECRET_RECT, x, y);
+
+        fc.assert(
+            fc.property(cropArbitrary, fc.constantFrom('secure', 'solid', 'emoji'), (crop, styleId) => {
+                expect(isSecretHidden(isSecret, { styleId, regions: [createPixelRegion(SECRET_RECT)] }, crop)).toBe(true);
+            }),
+            { numRuns: 30 },
+        );
+    });
+
+    test.each(['secure', 'solid', 'emoji'])('inside a %s oval that extends past the edge', styleId => {
+        const isSecret = (x, y) => Math.hypot((x - 20) / 30, (y - 30) / 40) < 1;
+        const regions = [createPixelRegion({ x: -10, y: -10, width: 60, height: 80 }, 'oval')];
+
+        expect(isSecretHidden(isSecret, { styleId, regions })).toBe(true);
     });
 
     test('along the whole of a brush stroke with distant points', () => {
@@ -113,7 +177,7 @@ describe('the output does not depend on the covered pixels', () => {
 
     test.each(['secure', 'solid'])('when Skia skips any one draw call of the %s fill', styleId => {
         const photos = ['1234', '9876'].map(seed => createSecretPhoto(seed, (x, y) => isInRect(SECRET_RECT, x, y)));
-        const params = { styleId, regions: [createRegion(SECRET_RECT)] };
+        const params = { styleId, regions: [createPixelRegion(SECRET_RECT)] };
         const { drawCount } = renderWithSkippedDraw(photos[0], params, -1);
 
         const leakingIndexes = [...Array(drawCount).keys()].filter(skippedIndex => {
@@ -127,14 +191,14 @@ describe('the output does not depend on the covered pixels', () => {
 
     test('when the photo has one pixel', () => {
         const [first, second] = ['red', 'blue'].map(color =>
-            renderMosaic(createSolidPhoto({ width: 1, height: 1, color }), { regions: [createRegion(SECRET_RECT)] }),
+            renderMosaic(createSolidPhoto({ width: 1, height: 1, color }), { regions: [createPixelRegion(SECRET_RECT)] }),
         );
 
         expect(first).toEqual(second);
     });
 
     test('when the whole photo is covered', () => {
-        expect(isSecretHidden(() => true, { regions: [createRegion({ x: 0, y: 0, ...SIZE })] })).toBe(true);
+        expect(isSecretHidden(() => true, { regions: [createPixelRegion({ x: 0, y: 0, ...SIZE })] })).toBe(true);
     });
 });
 
@@ -142,15 +206,54 @@ test('pixels away from the regions are unchanged', () => {
     const photo = createGradientPhoto(SIZE);
     const lowerRect = { x: 0, y: 50, width: SIZE.width, height: 48 };
 
-    const pixels = renderMosaic(photo, { regions: [createRegion(SECRET_RECT)] });
+    const pixels = renderMosaic(photo, { regions: [createPixelRegion(SECRET_RECT)] });
 
     expect(cropPixels(pixels, lowerRect)).toEqual(cropPixels(readPixels(photo), lowerRect));
+});
+
+test('a cover stays on its pixels when the photo is turned and flipped', () => {
+    const getColor = (x, y) => (isInRect(SECRET_RECT, x, y) ? [255, 0, 0] : [255, 255, 255]);
+    const photo = createTestPhoto({ ...SIZE, getColor, crop: { quarterTurns: 1, isFlipped: true, zoom: 1.2 } });
+
+    const [redBounds, coverBounds] = [[], [createPixelRegion(SECRET_RECT)]].map(regions =>
+        findPixelBounds(renderMosaic(photo, { styleId: 'solid', regions }), ([, green]) => green < 128),
+    );
+
+    expect(getOverlapShare(redBounds, coverBounds)).toBe(1);
+    expect(getOverlapShare(coverBounds, insetRect(redBounds, -3))).toBe(1);
+});
+
+test('an oval leaves the corners of its bounds uncovered', () => {
+    const photo = createSolidPhoto({ ...SIZE, color: 'white' });
+
+    const pixels = renderMosaic(photo, { styleId: 'solid', regions: [createPixelRegion({ x: 0, y: 0, ...SIZE }, 'oval')] });
+
+    expect([getPixel(pixels, 4, 4)[0], getPixel(pixels, 65, 4)[0]]).toEqual([255, 22]);
+});
+
+test.each([
+    ['decorates an oval', { shape: 'oval' }, true],
+    ['skips a short line of text', { isTextLine: true }, false],
+])('the Emoji fill %s', (_, regionFields, isDrawn) => {
+    const regions = [{ ...createPixelRegion({ x: 40, y: 20, width: 50, height: 60 }), ...regionFields }];
+
+    const pixels = renderMosaic(createSolidPhoto({ ...SIZE, color: 'blue' }), { styleId: 'emoji', regions });
+
+    expect(getPixel(pixels, 65, 32)[0] > 200).toBe(isDrawn);
+});
+
+test.each([
+    [1170, 2532, 16],
+    [1170, 4096, 16],
+    [4032, 3024, 40],
+])('the default block of a %i × %i photo is %i px', (width, height, expectedSizePx) => {
+    expect(privacyMosaicTool.createDefaultParams({ photos: [{ width, height }] }).blockSizePx).toBe(expectedSizePx);
 });
 
 test('Secure fills a region with varied blocks of the surrounding colour', () => {
     const photo = createSolidPhoto({ ...SIZE, color: 'rgb(200, 100, 50)' });
 
-    const pixels = cropPixels(renderMosaic(photo, { regions: [createRegion(SECRET_RECT)] }), SECRET_RECT);
+    const pixels = cropPixels(renderMosaic(photo, { regions: [createPixelRegion(SECRET_RECT)] }), SECRET_RECT);
 
     expect(getMeanColor(pixels)).toEqual([200, 100, 50, 255].map(value => expect.closeTo(value, -1)));
     expect(getLumaDeviation(pixels)).toBeGreaterThan(4);
@@ -160,7 +263,7 @@ test('Classic fills a block with the mean of its pixels', () => {
     const photo = createSecretPhoto('noise', () => true);
     const blockRect = { x: 48, y: 24, width: 24, height: 24 };
 
-    const pixels = renderMosaic(photo, { styleId: 'classic', blockSizePx: 24, regions: [createRegion(blockRect)] });
+    const pixels = renderMosaic(photo, { styleId: 'classic', blockSizePx: 24, regions: [createPixelRegion(blockRect)] });
 
     const expectedColor = getMeanColor(cropPixels(readPixels(photo), blockRect));
     expect(getPixel(pixels, 50, 30)).toEqual(expectedColor.map(value => expect.closeTo(value, -0.4)));

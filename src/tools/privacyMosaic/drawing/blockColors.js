@@ -75,18 +75,18 @@ half4 main(float2 position) {
 `;
 
 // Every pass reads single pixels, because filtering and mipmaps would blend covered pixels into uncovered ones.
-function renderBlockAverages({ photo, outputSize, gridSize, blockSizePx }, sampleSpacing) {
+function renderBlockAverages({ photo, gridSize, blockSizePx }, sampleSpacing) {
     const [imageWidth, imageHeight] = [photo.image.width(), photo.image.height()];
 
-    function createAverageShader(image, axis, imageLength, outputLength) {
-        const blockLength = (blockSizePx * imageLength) / outputLength;
+    function createAverageShader(image, axis, imageLength, photoLength) {
+        const blockLength = (blockSizePx * imageLength) / photoLength;
         return createShader(AVERAGE_SKSL, { axis, blockLength, imageLength, sampleSpacing }, [createPixelShader(image)]);
     }
 
     return getCachedImage(['blockAverages', photo, blockSizePx, sampleSpacing], () => {
-        const columnShader = createAverageShader(photo.image, [1, 0], imageWidth, outputSize.width);
+        const columnShader = createAverageShader(photo.image, [1, 0], imageWidth, photo.width);
         const columns = renderShaderImage({ width: gridSize.width, height: imageHeight }, columnShader);
-        return renderShaderImage(gridSize, createAverageShader(columns, [0, 1], imageHeight, outputSize.height));
+        return renderShaderImage(gridSize, createAverageShader(columns, [0, 1], imageHeight, photo.height));
     });
 }
 
@@ -100,7 +100,7 @@ export function renderSecureBlocks(mosaic) {
     const averages = renderBlockAverages(mosaic, SECURE_SAMPLE_SPACING_PX);
     const uncoveredBlocks = renderImage(mosaic.gridSize, canvas => {
         const paint = createPaint({ shader: createPixelShader(averages) });
-        subtractRects(mosaic.gridSize, mosaic.coveredRuns).forEach(rect => canvas.drawRect(rect, paint));
+        subtractRects(mosaic.gridSize, mosaic.coveredCells).forEach(rect => canvas.drawRect(rect, paint));
     });
     return renderShaderImage(mosaic.gridSize, createShader(SURROUNDINGS_SKSL, {}, [createPixelShader(uncoveredBlocks)]));
 }

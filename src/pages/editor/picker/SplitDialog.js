@@ -1,0 +1,23 @@
+import { Text } from 'react-native-paper';
+
+import AppButton from '~/components/controls/AppButton';
+import AppDialog from '~/components/overlays/AppDialog';
+
+/** Offers to split a long screenshot. `onAnswer` receives whether to do so. */
+export default function SplitDialog({ onAnswer, onDismiss }) {
+    const actions = (
+        <>
+            <AppButton mode="tonal" label="Shrink it" onPress={() => onAnswer(false)} />
+            <AppButton label="Split into parts" onPress={() => onAnswer(true)} />
+        </>
+    );
+
+    return (
+        <AppDialog title="That’s a long screenshot" actions={actions} onDismiss={onDismiss}>
+            <Text variant="bodyLarge">
+                Split between its lines of text, it stays as sharp as it is now. As one picture it has to shrink, and may be
+                hard to read.
+            </Text>
+        </AppDialog>
+    );
+}

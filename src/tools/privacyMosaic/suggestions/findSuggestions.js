@@ -1,0 +1,59 @@
+import { assertNotAborted } from '~/errors/assertNotAborted';
+import { createRectTransform, invertTransform, mapRect } from '~/graphics/affineTransform';
+import { createRect, getLongEdge } from '~/graphics/geometry';
+import { getGraphicsService } from '~/graphics/graphicsService';
+import { decodeImage, readImagePixels, resizeImage, samplePixels } from '~/graphics/images';
+import { runInResourceScope, runWithResource } from '~/graphics/resourceScope';
+import { findHeads } from '~/media/faces/findHeads';
+import { findTextLines } from '~/media/findTextLines';
+
+import { isLossless, isTall } from '../photoKinds';
+import { createRegion } from '../regions';
+
+// The largest part of a long screenshot, and the largest tablet screen.
+const MAX_TEXT_PIXEL_COUNT = 6_000_000;
+const FLATNESS_SAMPLE_EDGE_PX = 96;
+const MIN_SCREENSHOT_FLAT_SHARE = 0.2;
+const MIN_SENTENCE_ASPECT_RATIO = 6;
+
+// A camera seldom gives two distant pixels exactly the same colour. A user interface does.
+function hasFlatColors(image) {
+    const colors = new Int32Array(new Uint8Array(samplePixels(image, FLATNESS_SAMPLE_EDGE_PX).data).buffer);
+    return colors.filter((color, index) => color === colors[index - 1]).length >= MIN_SCREENSHOT_FLAT_SHARE * colors.length;
+}
+
+function findLineRegions(photo, image) {
+    const isScreenshot = isLossless(photo) || isTall(photo);
+    if (!isScreenshot && !hasFlatColors(image)) {
+        return [];
+    }
+    const maxEdgePx = getLongEdge(photo) * Math.sqrt(MAX_TEXT_PIXEL_COUNT / (photo.width * photo.height));
+    const pixels = readImagePixels(resizeImage(image, maxEdgePx));
+    const transform = invertTransform(createRectTransform(createRect(pixels)));
+    const lines = findTextLines(pixels);
+    // Details of a drawing or a studio photo pass for short words, but not for a sentence.
+    if (!isScreenshot && !lines.some(line => line.width >= MIN_SENTENCE_ASPECT_RATIO * line.height)) {
+        return [];
+    }
+    return lines.map(line => ({ ...createRegion('rectangle', mapRect(transform, line)), isTextLine: true }));
+}
+
+const FINDERS_BY_KIND = {
+    async lines({ photo, image }) {
+        await getGraphicsService().waitUntilGpuAvailable();
+        return runInResourceScope(() => findLineRegions(photo, image));
+    },
+    async faces({ faceModel, image, signal }) {
+        return (await findHeads(faceModel, image, { signal })).map(head => createRegion('oval', head));
+    },
+};
+
+/** Resolves with the regions that would cover the 'faces' or the text 'lines' of `photo`. A camera's photo has no lines. */
+export async function findSuggestions(kind, photo, { readFile, faceModel, signal }) {
+    const bytes = await readFile(photo.fileName);
+    assertNotAborted(signal);
+    return runWithResource(
+        () => decodeImage(bytes),
+        image => FINDERS_BY_KIND[kind]({ photo, image, faceModel, signal }),
+    );
+}
