@@ -18,16 +18,9 @@ const OUTER_RADIUS_PX = 340;
 const INNER_RADIUS_PX = 216;
 const WAVE = { count: 4, gap: 30, spacing: 84, halfLength: 150, amplitude: 56, halfCount: 3 };
 
-// The top right is left out, because the waves would run from there across the picture.
-const POSITIONS = [
-    { postmarkX: 0.83, postmarkY: 0.7 },
-    { postmarkX: 0.17, postmarkY: 0.7 },
-    { postmarkX: 0.17, postmarkY: 0.16 },
-];
-const ROUND_STAMP_POSITIONS = [
-    { postmarkX: 0.76, postmarkY: 0.74 },
-    { postmarkX: 0.24, postmarkY: 0.74 },
-];
+// At this height the waves pass below a portrait's chin and above the lettering.
+const POSITIONS = [0.84, 0.16].map(postmarkX => ({ postmarkX, postmarkY: 0.665 }));
+const ROUND_STAMP_POSITIONS = [0.8, 0.2].map(postmarkX => ({ postmarkX, postmarkY: 0.655 }));
 
 const LETTERING = {
     fontFamily: FONT_FAMILIES.condensedBold,
