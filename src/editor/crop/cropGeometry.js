@@ -37,7 +37,7 @@ function getDrawnZoom(photo, rect, crop) {
 
 /** Enlarges the photo by the factor `scaleChange`. */
 export function zoomCrop(photo, { rect }, scaleChange) {
-    const crop = getCrop(photo, rect);
+    const crop = getClampedCrop(photo, rect);
     const zoom = scaleChange > 1 && crop.fit !== 'whole' ? getDrawnZoom(photo, rect, crop) : crop.zoom;
     return { ...crop, zoom: clamp(zoom * scaleChange, 1, MAX_CROP_ZOOM) };
 }

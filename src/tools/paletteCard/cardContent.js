@@ -13,14 +13,14 @@ export function getPickedHexes(photo, { pickedColors }) {
     return pickedColors?.fileName === photo.fileName ? pickedColors.hexesByIndex : {};
 }
 
-/** Returns the swatches as `{ hex, name, weight }`, from lightest to darkest. A picked colour keeps its swatch's position. */
+/** Returns the swatches as `{ hex, name, rank }`, from lightest to darkest. A picked colour keeps its swatch's position. */
 export function listCardColors(photo, params) {
     const palette = getCardPalette(photo, params);
     const extractedHexes = sortPaletteByLightness(palette).reverse();
     const pickedHexes = getPickedHexes(photo, params);
     return nameColors(extractedHexes.map((hex, index) => pickedHexes[index] ?? hex)).map((color, index) => ({
         ...color,
-        weight: palette.find(({ hex }) => hex === extractedHexes[index])?.weight ?? 1,
+        rank: palette.findIndex(({ hex }) => hex === extractedHexes[index]),
     }));
 }
 
@@ -28,7 +28,7 @@ export function listCardColors(photo, params) {
 export function suggestTitle(colors) {
     const vividHex = findMostVividColor(colors.map(color => color.hex));
     const commonHex = [...colors]
-        .sort((first, second) => second.weight - first.weight)
+        .sort((first, second) => first.rank - second.rank)
         .find(color => color.hex !== vividHex)?.hex;
     return colors
         .filter(({ hex }) => hex === vividHex || hex === commonHex)
