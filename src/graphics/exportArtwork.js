@@ -1,4 +1,4 @@
-import { assertNotAborted } from '~/errors/assertNotAborted';
+import { yieldToEventLoop } from '~/global/yieldToEventLoop';
 
 import {
     getFrameDelaysMs,
@@ -68,12 +68,6 @@ const PLANNERS_BY_FORMAT = { jpeg: planStill, png: planStill, gif: planGif, pdf:
 export function encodeThumbnail(image, outputFormat) {
     const format = outputFormat === 'png' ? 'png' : 'jpeg';
     return { bytes: encodeImage(resizeImage(image, THUMBNAIL_EDGE_PX), format), format };
-}
-
-// A timer, unlike a resolved promise, lets the progress bar render and a press on Cancel arrive.
-async function yieldToEventLoop(signal) {
-    await new Promise(resolve => setTimeout(resolve, 0));
-    assertNotAborted(signal);
 }
 
 /**

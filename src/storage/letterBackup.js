@@ -1,30 +1,29 @@
 import { AppError } from '~/errors/AppError';
 import { concatenateBytes } from '~/global/concatenateBytes';
-import { getPlainText, parseLetterContent } from '~/letters/document';
 
-import { LETTER_RECORD } from './letterRecord';
-import { addSchemaVersion, migrateRecord } from './records';
+import { decodeRecords, encodeRecords } from './backupRecords';
 
 /*
  * A backup file of version 1:
  *   "DECKLEBK" | version (1 byte) | salt (16) | nonce (12) | AES-256-GCM output and tag | SHA-256 of all before it (32)
  * The first four fields are the cipher's additional data. The key is PBKDF2-HMAC-SHA-256 of the NFKC passphrase. The
- * plaintext is one letter record per line as UTF-8 JSON. The checksum only tells damage from a wrong passphrase.
+ * plaintext is described in backupRecords.js. The checksum only tells damage from a wrong passphrase.
  */
 const SIGNATURE = new TextEncoder().encode('DECKLEBK');
 const FORMAT_VERSION = 1;
 const SALT_SIZE_BYTES = 16;
 const NONCE_SIZE_BYTES = 12;
+const TAG_SIZE_BYTES = 16;
 const CHECKSUM_SIZE_BYTES = 32;
 const SALT_OFFSET = SIGNATURE.length + 1;
 const NONCE_OFFSET = SALT_OFFSET + SALT_SIZE_BYTES;
 const HEADER_SIZE_BYTES = NONCE_OFFSET + NONCE_SIZE_BYTES;
 const PBKDF2_ITERATION_COUNT = 600_000;
 const KEY_SIZE_BITS = 256;
-const LINE_FEED = 0x0a;
 
 export const MAX_BACKUP_SIZE_MB = 100;
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1024 * 1024;
+const MAX_PLAINTEXT_SIZE_BYTES = MAX_BACKUP_SIZE_BYTES - HEADER_SIZE_BYTES - TAG_SIZE_BYTES - CHECKSUM_SIZE_BYTES;
 
 async function computeChecksum(crypto, bytes) {
     return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
@@ -43,55 +42,17 @@ async function deriveCipher({ subtle }, passphrase, header) {
     };
 }
 
-// plainText is derived from the pages. A pendingSend stays on its device, or an edit elsewhere would delete that upload.
-function encodeLetter(letter) {
-    const record = { ...addSchemaVersion(LETTER_RECORD, letter), plainText: undefined, pendingSend: undefined };
-    return new TextEncoder().encode(`${JSON.stringify(record)}\n`);
-}
-
-function parseLine(lineBytes) {
-    try {
-        const record = JSON.parse(new TextDecoder().decode(lineBytes));
-        const letter = migrateRecord(LETTER_RECORD, { ...record, plainText: '' });
-        return letter && { ...letter, plainText: getPlainText(parseLetterContent(letter).pages) };
-    } catch {
-        return null;
-    }
-}
-
-// Lines are decoded one at a time, because the TextDecoder on a phone is JavaScript that holds an array of its input.
-function decodeLetters(plaintext) {
-    const letters = [];
-    let lineStart = 0;
-    for (let lineEnd = plaintext.indexOf(LINE_FEED); lineEnd !== -1; lineEnd = plaintext.indexOf(LINE_FEED, lineStart)) {
-        letters.push(parseLine(plaintext.slice(lineStart, lineEnd)));
-        lineStart = lineEnd + 1;
-    }
-    if (letters.includes(null)) {
-        // The plaintext is authenticated, so the record is intact and has a schema that this version does not know.
-        throw new AppError('backup-too-new', `record at index ${letters.indexOf(null)} has an unknown schema`);
-    }
-    return letters;
-}
-
-/** Returns the bytes of a backup file that holds `letters`. Rejects with 'backup-too-large' past the restore limit. */
-export async function encryptBackup(crypto, letters, passphrase) {
+/** Returns the bytes of a backup file that holds `recordsByKind`. Rejects with 'backup-too-large' before it encrypts. */
+export async function encryptBackup(crypto, recordsByKind, passphrase, signal) {
+    const plaintext = await encodeRecords(recordsByKind, { maxSizeBytes: MAX_PLAINTEXT_SIZE_BYTES, signal });
     const header = concatenateBytes([
         SIGNATURE,
         [FORMAT_VERSION],
         crypto.getRandomBytes(SALT_SIZE_BYTES + NONCE_SIZE_BYTES),
     ]);
     const { algorithm, key } = await deriveCipher(crypto, passphrase, header);
-    const cipherOutput = await crypto.subtle.encrypt(algorithm, key, concatenateBytes(letters.map(encodeLetter)));
+    const cipherOutput = await crypto.subtle.encrypt(algorithm, key, plaintext);
     const body = concatenateBytes([header, new Uint8Array(cipherOutput)]);
-
-    const sizeBytes = body.length + CHECKSUM_SIZE_BYTES;
-    if (sizeBytes > MAX_BACKUP_SIZE_BYTES) {
-        throw new AppError(
-            'backup-too-large',
-            `sizeBytes ${sizeBytes} exceeds MAX_BACKUP_SIZE_BYTES ${MAX_BACKUP_SIZE_BYTES}`,
-        );
-    }
     return concatenateBytes([body, await computeChecksum(crypto, body)]);
 }
 
@@ -115,13 +76,13 @@ export async function verifyBackup(crypto, bytes) {
     }
 }
 
-/** Returns every letter of a backup file. Rejects like verifyBackup, or with 'wrong-passphrase'. */
-export async function decryptBackup(crypto, bytes, passphrase) {
+/** Returns the records of a backup file as decodeRecords does. Also rejects like verifyBackup, or with 'wrong-passphrase'. */
+export async function decryptBackup(crypto, bytes, passphrase, signal) {
     await verifyBackup(crypto, bytes);
     const { algorithm, key } = await deriveCipher(crypto, passphrase, bytes.slice(0, HEADER_SIZE_BYTES));
     const cipherOutput = bytes.slice(HEADER_SIZE_BYTES, -CHECKSUM_SIZE_BYTES);
     const plaintext = await crypto.subtle.decrypt(algorithm, key, cipherOutput).catch(cause => {
         throw new AppError('wrong-passphrase', 'authentication tag does not match the derived key', { cause });
     });
-    return decodeLetters(new Uint8Array(plaintext));
+    return decodeRecords(new Uint8Array(plaintext), signal);
 }

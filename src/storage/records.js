@@ -20,7 +20,8 @@ export async function listRecordKeys(keyValueStore, recordType) {
     return (await keyValueStore.listKeys()).filter(key => key.startsWith(keyPrefix));
 }
 
-function getSchemaVersion(recordType) {
+/** Returns the schemaVersion at which records of a type are written. */
+export function getSchemaVersion(recordType) {
     return recordType.migrations.length + 1;
 }
 

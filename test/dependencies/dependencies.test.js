@@ -107,6 +107,12 @@ test('unicode-segmenter counts a joined emoji as one character', () => {
     expect(countGraphemes('👩‍👩‍👧春')).toBe(2);
 });
 
+test('zxcvbn finds a common password in its dictionary', () => {
+    const { NEW_PASSPHRASE_SCHEMA, is } = loadWithPhoneGlobals(['~/pages/backup/passphraseSchema', 'valibot']);
+
+    expect(is(NEW_PASSPHRASE_SCHEMA, { passphrase: 'basketball', confirmation: 'basketball' })).toBe(false);
+});
+
 test("valibot's form resolver reports an invalid field", async () => {
     const { object, pipe, rfcEmail, string, valibotResolver } = loadWithPhoneGlobals([
         'valibot',

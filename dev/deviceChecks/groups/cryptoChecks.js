@@ -53,7 +53,8 @@ async function checkBackupRoundTrip({ crypto }) {
     const createdAt = new Date().toISOString();
     const letter = { ...content, id: 'deviceCheck', status: 'draft', revoked: false, createdAt, updatedAt: createdAt };
 
-    const [restoredLetter] = await decryptBackup(crypto, await encryptBackup(crypto, [letter], passphrase), passphrase);
+    const bytes = await encryptBackup(crypto, { letter: [letter] }, passphrase);
+    const [restoredLetter] = (await decryptBackup(crypto, bytes, passphrase)).recordsByKind.letter;
 
     assertEqual('pages', restoredLetter.pages, letter.pages);
 }

@@ -24,7 +24,7 @@ export function reportFailure(operationName, error, messagesByCode) {
 
 /**
  * Returns `[runAction, isRunning]`. A call while `action` runs is ignored, so a double tap runs it once, and a failure
- * is reported to the user.
+ * other than a cancellation is reported to the user.
  */
 export function useAsyncAction(operationName, action, messagesByCode) {
     const [isRunning, setIsRunning] = useState(false);
@@ -40,7 +40,9 @@ export function useAsyncAction(operationName, action, messagesByCode) {
         try {
             await action(...args);
         } catch (error) {
-            reportFailure(operationName, error, messagesByCode);
+            if (error.code !== 'cancelled') {
+                reportFailure(operationName, error, messagesByCode);
+            }
         } finally {
             isRunningRef.current = false;
             setIsRunning(false);

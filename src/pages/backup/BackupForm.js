@@ -2,47 +2,31 @@ import { Keyboard } from 'react-native';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import * as v from 'valibot';
 
 import AppButton from '~/components/controls/AppButton';
 import PasswordField from '~/components/forms/PasswordField';
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import Notice from '~/components/status/Notice';
-import { shareLetterBackup } from '~/store/actions/letterBackup';
+import { createLetterBackup, shareLetterBackup } from '~/store/actions/letterBackup';
 
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';
+import { NEW_PASSPHRASE_SCHEMA } from './passphraseSchema';
 
-const MIN_PASSPHRASE_LENGTH = 10;
-const BACKUP_SCHEMA = v.pipe(
-    v.object({
-        passphrase: v.pipe(
-            v.string(),
-            v.minLength(MIN_PASSPHRASE_LENGTH, `Use at least ${MIN_PASSPHRASE_LENGTH} characters. A few words work well.`),
-        ),
-        confirmation: v.string(),
-    }),
-    v.forward(
-        v.check(({ passphrase, confirmation }) => passphrase === confirmation, 'The two passphrases don’t match.'),
-        ['confirmation'],
-    ),
-);
-
-/** Asks for a passphrase twice, then shares the backup file. */
-export default function BackupForm() {
+/** Asks for a passphrase twice, shares the backup file, and calls `onCreated` with the result of createLetterBackup. */
+export default function BackupForm({ onCreated }) {
     const dispatch = useDispatch();
     const { createSignal, abortTask } = useAbortableTask();
     const { control, handleSubmit, setFocus } = useForm({
         defaultValues: { passphrase: '', confirmation: '' },
-        resolver: standardSchemaResolver(BACKUP_SCHEMA),
+        resolver: standardSchemaResolver(NEW_PASSPHRASE_SCHEMA),
     });
 
     async function createBackup({ passphrase }) {
         Keyboard.dismiss();
-        const { error, meta } = await dispatch(shareLetterBackup(passphrase, { signal: createSignal() }));
-        if (error && !meta.aborted) {
-            throw error;
-        }
+        const backup = await dispatch(createLetterBackup({ passphrase, signal: createSignal() }));
+        await dispatch(shareLetterBackup(backup.fileName));
+        onCreated(backup);
     }
 
     const [submitForm, isRunning] = useAsyncAction(

@@ -15,7 +15,9 @@ import { selectLetters } from '~/store/reducers/letters';
 
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';
 import BackupForm from './BackupForm';
+import FinishedBackup from './FinishedBackup';
 import RestoreDialog from './RestoreDialog';
+import RestoreResult from './RestoreResult';
 
 function Section({ title, description, children }) {
     const { colors } = useTheme();
@@ -37,7 +39,9 @@ function Section({ title, description, children }) {
 export default function LetterBackup() {
     const dispatch = useDispatch();
     const letterCount = useSelector(state => selectLetters(state).length);
+    const [backup, setBackup] = useState(null);
     const [pickedFile, setPickedFile] = useState(null);
+    const [restoreResult, setRestoreResult] = useState(null);
     const [pickFile, isPicking] = useAsyncAction(
         'pickBackup',
         async () => setPickedFile(await dispatch(pickLetterBackup())),
@@ -48,16 +52,22 @@ export default function LetterBackup() {
             ? `Save your ${formatCount(letterCount, 'letter')} and any links as one encrypted file, and keep it wherever you like.`
             : 'There are no letters on this phone yet. Once you have written one, you can back it up here.';
 
+    function showRestoreResult(result) {
+        setPickedFile(null);
+        setRestoreResult(result);
+    }
+
     return (
         <RecordLoader collection={letterCollection} itemName="letter">
             <ScrollScreen>
                 <Section title="Back up" description={backupDescription}>
-                    {letterCount > 0 && <BackupForm />}
+                    {backup && <FinishedBackup backup={backup} onDismiss={() => setBackup(null)} />}
+                    {!backup && letterCount > 0 && <BackupForm onCreated={setBackup} />}
                 </Section>
                 <Divider />
                 <Section
                     title="Restore"
-                    description="Add the letters from a backup to this phone. Newer letters are kept, and revoked links stay revoked."
+                    description="Add the letters from a backup to this phone. Where a letter differs you keep both versions, and revoked links stay revoked."
                 >
                     <AppButton
                         mode="tonal"
@@ -68,7 +78,10 @@ export default function LetterBackup() {
                     />
                 </Section>
             </ScrollScreen>
-            {pickedFile && <RestoreDialog file={pickedFile} onDismiss={() => setPickedFile(null)} />}
+            {pickedFile && (
+                <RestoreDialog file={pickedFile} onRestored={showRestoreResult} onDismiss={() => setPickedFile(null)} />
+            )}
+            {restoreResult && <RestoreResult result={restoreResult} onDismiss={() => setRestoreResult(null)} />}
         </RecordLoader>
     );
 }

@@ -7,36 +7,24 @@ import PasswordField from '~/components/forms/PasswordField';
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import AppDialog from '~/components/overlays/AppDialog';
-import { formatCount } from '~/global/formatCount';
-import { showToast } from '~/global/toast';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
 
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';
 
-function formatRestoreResult({ restoredCount, unchangedCount }) {
-    if (restoredCount === 0) {
-        return 'Everything in this backup is already on this phone';
-    }
-    return `${formatCount(restoredCount, 'letter')} restored${unchangedCount > 0 ? `, ${unchangedCount} already here` : ''}`;
-}
-
 /** Asks for the passphrase of the verified backup `file`, and restores its letters. Closing it cancels a restore. */
-export default function RestoreDialog({ file, onDismiss }) {
+export default function RestoreDialog({ file, onRestored, onDismiss }) {
     const dispatch = useDispatch();
     const { createSignal } = useAbortableTask();
     const { control, handleSubmit, setError } = useForm({ defaultValues: { passphrase: '' } });
 
     async function restoreLetters({ passphrase }) {
         try {
-            const result = await dispatch(restoreLetterBackup({ bytes: file.bytes, passphrase, signal: createSignal() }));
-            showToast(formatRestoreResult(result));
-            onDismiss();
+            onRestored(await dispatch(restoreLetterBackup({ bytes: file.bytes, passphrase, signal: createSignal() })));
         } catch (error) {
-            if (error.code === 'wrong-passphrase') {
-                setError('passphrase', { message: 'That passphrase doesn’t open this backup.' }, { shouldFocus: true });
-            } else if (error.code !== 'cancelled') {
+            if (error.code !== 'wrong-passphrase') {
                 throw error;
             }
+            setError('passphrase', { message: 'That passphrase doesn’t open this backup.' }, { shouldFocus: true });
         }
     }
 

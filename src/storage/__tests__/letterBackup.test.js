@@ -4,7 +4,6 @@ import { createPage } from '../../../test/letters/contentFactories';
 import { createSentLetter, createTestLetter } from '../../../test/letters/letterFactories';
 import { createNodeCrypto } from '../../../test/services/createNodeCrypto';
 import { decryptBackup, encryptBackup } from '../letterBackup';
-import { LETTER_RECORD } from '../letterRecord';
 
 const crypto = createNodeCrypto();
 const PASSPHRASE = 'café by the harbour';
@@ -14,7 +13,7 @@ describe('the backup file', () => {
     let bytes;
 
     beforeAll(async () => {
-        bytes = await encryptBackup(crypto, letters, PASSPHRASE);
+        bytes = await encryptBackup(crypto, { letter: letters }, PASSPHRASE);
     });
 
     function replaceByte(index, value) {
@@ -27,11 +26,13 @@ describe('the backup file', () => {
     }
 
     test('returns every letter with its share key', async () => {
-        expect(await decryptBackup(crypto, bytes, PASSPHRASE)).toMatchObject(letters);
+        expect((await decryptBackup(crypto, bytes, PASSPHRASE)).recordsByKind.letter).toMatchObject(letters);
     });
 
     test('opens with the passphrase in another Unicode form', async () => {
-        expect(await decryptBackup(crypto, bytes, PASSPHRASE.normalize('NFD'))).toHaveLength(letters.length);
+        const { recordsByKind } = await decryptBackup(crypto, bytes, PASSPHRASE.normalize('NFD'));
+
+        expect(recordsByKind.letter).toHaveLength(letters.length);
     });
 
     test("opens with Node's own PBKDF2 and AES-GCM at the documented offsets", () => {
@@ -42,16 +43,6 @@ describe('the backup file', () => {
         const plaintext = Buffer.concat([decipher.update(bytes.slice(37, -48)), decipher.final()]).toString();
 
         expect(JSON.parse(plaintext.split('\n')[0])).toMatchObject({ shareKey: letters[0].shareKey, schemaVersion: 1 });
-    });
-
-    test('leaves out an unconfirmed upload', async () => {
-        const draftBytes = await encryptBackup(
-            crypto,
-            [createTestLetter({ pendingSend: { remoteId: 'upload' } })],
-            PASSPHRASE,
-        );
-
-        expect((await decryptBackup(crypto, draftBytes, PASSPHRASE))[0]).not.toHaveProperty('pendingSend');
     });
 
     test('rejects a wrong passphrase', async () => {
@@ -72,13 +63,5 @@ describe('the backup file', () => {
         ['a newer file version', 'backup-too-new', () => replaceByte(8, 2)],
     ])('rejects %s as %s', async (_, code, createBytes) => {
         await expect(decryptBackup(crypto, createBytes(), PASSPHRASE)).rejects.toMatchObject({ code });
-    });
-
-    test('rejects records of a newer schemaVersion', async () => {
-        const migrations = jest.replaceProperty(LETTER_RECORD, 'migrations', [record => record]);
-        const newerBytes = await encryptBackup(crypto, letters, PASSPHRASE);
-        migrations.restore();
-
-        await expect(decryptBackup(crypto, newerBytes, PASSPHRASE)).rejects.toMatchObject({ code: 'backup-too-new' });
     });
 });

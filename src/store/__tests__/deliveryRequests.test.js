@@ -110,7 +110,7 @@ describe('the delete of a sent letter', () => {
     test('still ends its link after the letter is restored from a backup', async () => {
         const { dispatch, listLetters, server, services } = await startLetterDevice([letter]);
         const passphrase = 'four quiet paper boats';
-        const bytes = await encryptBackup(services.crypto, [letter], passphrase);
+        const bytes = await encryptBackup(services.crypto, { letter: [letter] }, passphrase);
         await dispatch(deleteLetterPermanently(letter.id));
 
         await dispatch(restoreLetterBackup({ bytes, passphrase }));
@@ -199,7 +199,7 @@ describe('after an account is deleted', () => {
         services.keyValueStore.items.set('letter:damaged', '{"id":');
         services.keyValueStore.setDiskFull(true);
 
-        await dispatch(deleteAllLetters(TEST_ACCOUNT.uid));
+        await dispatch(deleteAllLetters(TEST_ACCOUNT.uid, new Date().toISOString()));
 
         expect(listLetters()).toMatchObject([otherLetter]);
         expect([...services.keyValueStore.items.keys()]).toEqual([`letter:${otherLetter.id}`]);

@@ -39,7 +39,11 @@ async function exportSignature({ services }) {
 }
 
 async function restoreDraft({ dispatch, services }) {
-    const bytes = await encryptBackup(services.crypto, [createTestLetter({ id: 'draft', title: 'Summer' })], passphrase);
+    const bytes = await encryptBackup(
+        services.crypto,
+        { letter: [createTestLetter({ id: 'draft', title: 'Summer' })] },
+        passphrase,
+    );
     await dispatch(restoreLetterBackup({ bytes, passphrase }));
 }
 

@@ -1,36 +1,45 @@
-import { createAsyncThunk } from '@reduxjs/toolkit';
-
 import { assertNotAborted } from '~/errors/assertNotAborted';
+import { rejectOnAbort } from '~/errors/rejectOnAbort';
 import { formatIsoDate } from '~/global/dates';
 import { decryptBackup, encryptBackup, MAX_BACKUP_SIZE_BYTES, verifyBackup } from '~/storage/letterBackup';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { mergeLetters } from '~/storage/mergeLetters';
-import { getRecordKey } from '~/storage/records';
+import { getRecordKey, listRecordKeys } from '~/storage/records';
 import { letterCollection } from '~/store/reducers/collections';
-import { selectLetterById, selectLetters } from '~/store/reducers/letters';
+import { selectDeliveryRequest, selectDeliveryRequests } from '~/store/reducers/letters';
 
 import { listRecords } from './collections';
-import { runWithLetterLock, saveLetters } from './letterChanges';
+import { listStoredLetters, runWithLetterLock, saveDeliveryRequests, saveLetters } from './letterChanges';
+import { refreshSentLetters } from './letterListing';
 
 const BACKUP_MIME_TYPE = 'application/octet-stream';
 
-async function listLetters(dispatch, getState) {
-    await dispatch(listRecords(letterCollection));
-    return selectLetters(getState());
+// Letters in Recently Deleted are left out, and the requests that end their links are not.
+async function listBackupRecords(dispatch, getState) {
+    return { letter: await dispatch(listRecords(letterCollection)), deliveryRequest: selectDeliveryRequests(getState()) };
 }
 
-/** Encrypts every letter under `passphrase` and opens the share sheet with the file, unless it is aborted first. */
-export const shareLetterBackup = createAsyncThunk('letters/shareBackup', async (passphrase, { dispatch, extra, signal }) => {
-    const letters = await dispatch(runWithLetterLock(listLetters));
-    const bytes = await encryptBackup(extra.crypto, letters, passphrase);
-    assertNotAborted(signal);
+/**
+ * Encrypts the letters under `passphrase` into a cache file, and resolves to `{ fileName, letterCount }`. The file stays until
+ * the next launch, because the receiving app can read it after the share sheet has closed.
+ */
+export function createLetterBackup({ passphrase, signal }) {
+    return async (dispatch, getState, { cacheStore, crypto }) => {
+        const recordsByKind = await dispatch(runWithLetterLock(listBackupRecords));
+        const bytes = await rejectOnAbort(encryptBackup(crypto, recordsByKind, passphrase, signal), signal);
 
-    // The file stays in the cache, because the receiving app can read it after the share sheet has closed.
-    const fileName = `deckle-letters-${formatIsoDate(new Date())}.deckle`;
-    await extra.cacheStore.saveFile(fileName, bytes);
-    assertNotAborted(signal);
-    await extra.sharing.shareFile(extra.cacheStore.getFileUri(fileName), BACKUP_MIME_TYPE);
-});
+        const fileName = `deckle-letters-${formatIsoDate(new Date())}.deckle`;
+        await cacheStore.saveFile(fileName, bytes);
+        assertNotAborted(signal);
+        return { fileName, letterCount: recordsByKind.letter.length };
+    };
+}
+
+/** Opens the share sheet with a file that createLetterBackup wrote. */
+export function shareLetterBackup(fileName) {
+    return (dispatch, getState, { cacheStore, sharing }) =>
+        sharing.shareFile(cacheStore.getFileUri(fileName), BACKUP_MIME_TYPE);
+}
 
 /** Lets the user pick a file and verifies it. Resolves to `{ fileName, bytes }`, or to null on cancel. */
 export function pickLetterBackup() {
@@ -43,33 +52,32 @@ export function pickLetterBackup() {
     };
 }
 
-// An unreadable letter can be newer than its backup, so the backup is stored beside it.
-function renameUnreadableLetters(backupLetters) {
-    return async (dispatch, getState, { keyValueStore }) => {
-        const storedKeys = new Set(await keyValueStore.listKeys());
-        const isUnreadable = id => storedKeys.has(getRecordKey(LETTER_RECORD, id)) && !selectLetterById(getState(), id);
-        return backupLetters.map(letter => (isUnreadable(letter.id) ? { ...letter, id: `${letter.id}-restored` } : letter));
-    };
-}
+function storeBackupRecords({ letter: backupLetters, deliveryRequest: backupRequests }) {
+    return runWithLetterLock(async (dispatch, getState, { keyValueStore }) => {
+        const storedLetters = await dispatch(listStoredLetters());
+        // These include the unreadable letters, which can be newer than their backup and must not be replaced.
+        const storedKeys = await listRecordKeys(keyValueStore, LETTER_RECORD);
+        const storedIds = storedKeys.map(key => key.replace(getRecordKey(LETTER_RECORD, ''), ''));
+        const letters = mergeLetters(storedLetters, backupLetters, storedIds);
 
-function storeBackupLetters(backupLetters) {
-    return runWithLetterLock(async (dispatch, getState) => {
-        const localLetters = await dispatch(listLetters);
-        const letters = mergeLetters(localLetters, await dispatch(renameUnreadableLetters(backupLetters)));
-
+        // The requests are first, so that an interrupted restore shows no revoked link as working.
+        await dispatch(saveDeliveryRequests(backupRequests.filter(({ id }) => !selectDeliveryRequest(getState(), id))));
         await dispatch(saveLetters(letters));
-        return { restoredCount: letters.length, unchangedCount: backupLetters.length - letters.length };
+
+        const knownIds = new Set([...storedIds, ...backupLetters.map(letter => letter.id)]);
+        return { restoredCount: letters.length, copyCount: letters.filter(letter => !knownIds.has(letter.id)).length };
     });
 }
 
 /**
- * Merges a backup into this device's letters in one write, and resolves to `{ restoredCount, unchangedCount }`. A `signal`
- * that is aborted during decryption rejects with 'cancelled' and changes nothing.
+ * Merges a backup into this device's letters, and resolves to `{ restoredCount, copyCount, skippedCount }`. No write replaces
+ * text, so a second call completes an interrupted one. A `signal` that is aborted before the writes changes nothing.
  */
 export function restoreLetterBackup({ bytes, passphrase, signal }) {
     return async (dispatch, getState, { crypto }) => {
-        const backupLetters = await decryptBackup(crypto, bytes, passphrase);
-        assertNotAborted(signal);
-        return dispatch(storeBackupLetters(backupLetters));
+        const { recordsByKind, skippedCount } = await decryptBackup(crypto, bytes, passphrase, signal);
+        const counts = await dispatch(storeBackupRecords(recordsByKind));
+        dispatch(refreshSentLetters());
+        return { ...counts, skippedCount };
     };
 }

@@ -63,6 +63,7 @@ test('after a restore on a second device, a sent letter opens and its link can b
     await chooseFile({ user, services }, sharing.sharedFiles[0].bytes);
     await submitPassphrase(user, PASSPHRASE);
     await screen.findByText('1 letter restored');
+    await pressControl(user, 'Done');
     await pressControl(user, 'Back');
     await pressControl(user, 'Back');
     await openTab(user, 'Sent');
@@ -74,8 +75,19 @@ test('after a restore on a second device, a sent letter opens and its link can b
     await waitFor(() => expect(server.letters.get(letter.remoteId).revoked).toBe(true));
 });
 
+test('a finished backup is confirmed, and the next form is empty', async () => {
+    const { user } = await openBackupScreen({ letters: [createTestLetter()] });
+
+    await createBackup(user, PASSPHRASE);
+
+    expect(await screen.findByText(/^Backup created with 1 letter\./)).toBeOnTheScreen();
+    await pressControl(user, 'Make a new backup');
+    expect(screen.getByLabelText('New passphrase')).toHaveDisplayValue('');
+});
+
 test.each([
     ['short', 'short', /^Use at least 10 characters/],
+    ['aaaaaaaaaa', 'aaaaaaaaaa', /too easy to guess/],
     [PASSPHRASE, 'four quiet paper goats', 'The two passphrases don’t match.'],
 ])('no backup is made for the passphrase %j repeated as %j', async (passphrase, confirmation, expectedMessage) => {
     const { user, services } = await openBackupScreen({ letters: [createTestLetter()] });
@@ -88,7 +100,7 @@ test.each([
 
 test('a wrong passphrase changes nothing, and can be corrected', async () => {
     const { user, services } = await openBackupScreen();
-    await chooseFile({ user, services }, await encryptBackup(services.crypto, [createTestLetter()], PASSPHRASE));
+    await chooseFile({ user, services }, await encryptBackup(services.crypto, { letter: [createTestLetter()] }, PASSPHRASE));
     const expectedItems = new Map(services.keyValueStore.items);
 
     await submitPassphrase(user, 'four quiet paper goats');
@@ -101,7 +113,7 @@ test('a wrong passphrase changes nothing, and can be corrected', async () => {
 
 test('a truncated file is refused before the passphrase is asked for', async () => {
     const app = await openBackupScreen();
-    const bytes = await encryptBackup(app.services.crypto, [createTestLetter()], PASSPHRASE);
+    const bytes = await encryptBackup(app.services.crypto, { letter: [createTestLetter()] }, PASSPHRASE);
 
     await chooseFile(app, bytes.slice(0, -20));
 
@@ -123,7 +135,7 @@ test('Cancel during a backup frees the form at once and opens no share sheet', a
 
 test('Cancel during a restore changes nothing', async () => {
     const { user, services } = await openBackupScreen();
-    await chooseFile({ user, services }, await encryptBackup(services.crypto, [createTestLetter()], PASSPHRASE));
+    await chooseFile({ user, services }, await encryptBackup(services.crypto, { letter: [createTestLetter()] }, PASSPHRASE));
     const expectedItems = new Map(services.keyValueStore.items);
     const finishKeyDerivation = pauseKeyDerivation(services);
     await submitPassphrase(user, PASSPHRASE);

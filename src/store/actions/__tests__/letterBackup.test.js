@@ -1,0 +1,107 @@
+import { createDeliveryRequest } from '~/storage/deliveryRequestRecord';
+import { encryptBackup } from '~/storage/letterBackup';
+import { selectDeliveryState } from '~/store/reducers/letters';
+
+import { createPage } from '../../../../test/letters/contentFactories';
+import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
+import { startLetterDevice, startLetterStore } from '../../../../test/letters/startLetterStore';
+import { FAULT_CASES, injectFaultAtEachStep } from '../../../../test/phone/injectFaults';
+import { createNodeCrypto } from '../../../../test/services/createNodeCrypto';
+import { createTestServices } from '../../../../test/services/createTestServices';
+import { queueDeliveryRequest } from '../deliveryRequests';
+import { createLetterBackup, restoreLetterBackup } from '../letterBackup';
+import { deleteLetter } from '../letterDeletion';
+import { refreshSentLetters } from '../letterListing';
+
+const passphrase = 'four quiet paper boats';
+
+async function createBackupBytes({ dispatch, services }) {
+    const { fileName } = await dispatch(createLetterBackup({ passphrase }));
+    return services.cacheStore.readFile(fileName);
+}
+
+function createOfflineServices(options) {
+    const services = createTestServices({ isSignedIn: true, ...options });
+    services.connectivity.setOnline(false);
+    return services;
+}
+
+function createDraft(id, text) {
+    return createTestLetter({ id, pages: [createPage(text)] });
+}
+
+function describeLetters({ getState, listLetters }) {
+    return listLetters()
+        .map(letter => `${selectDeliveryState(getState(), letter)}: ${letter.plainText}`)
+        .sort();
+}
+
+test('a restore keeps both versions of a letter, and a second restore adds nothing', async () => {
+    const bytes = await createBackupBytes(await startLetterDevice([createDraft('letter', 'Erased')]));
+    const device = await startLetterDevice([createDraft('letter', 'Current')]);
+
+    const firstResult = await device.dispatch(restoreLetterBackup({ bytes, passphrase }));
+    const secondResult = await device.dispatch(restoreLetterBackup({ bytes, passphrase }));
+
+    expect(describeLetters(device)).toEqual(['unsent: Current', 'unsent: Erased']);
+    expect([firstResult, secondResult]).toMatchObject([{ restoredCount: 1, copyCount: 1 }, { restoredCount: 0 }]);
+});
+
+test('a queued revoke is sent by the device that restores the backup', async () => {
+    const letter = createSentLetter();
+    const oldDevice = await startLetterDevice([letter], createOfflineServices());
+    await oldDevice.dispatch(queueDeliveryRequest(createDeliveryRequest('revoke', letter)));
+    const newDevice = await startLetterDevice([], createOfflineServices({ server: oldDevice.server }));
+
+    await newDevice.dispatch(restoreLetterBackup({ bytes: await createBackupBytes(oldDevice), passphrase }));
+    expect(selectDeliveryState(newDevice.getState(), letter)).toBe('revoking');
+    newDevice.services.connectivity.setOnline(true);
+    await newDevice.dispatch(refreshSentLetters());
+
+    expect(oldDevice.server.letters.get(letter.remoteId).revoked).toBe(true);
+});
+
+test('a backup leaves out a letter in Recently Deleted, but not the queued delete of its link', async () => {
+    const letter = createSentLetter();
+    const oldDevice = await startLetterDevice([letter, createDraft('draft', 'Kept')], createOfflineServices());
+    await oldDevice.dispatch(deleteLetter(letter.id));
+    const newDevice = await startLetterDevice([], createOfflineServices());
+
+    await newDevice.dispatch(restoreLetterBackup({ bytes: await createBackupBytes(oldDevice), passphrase }));
+
+    expect([describeLetters(newDevice), newDevice.listDeletedLetters()]).toEqual([['unsent: Kept'], []]);
+    expect(newDevice.listRequests()).toMatchObject([{ id: letter.remoteId, type: 'delete' }]);
+});
+
+test.each(FAULT_CASES)(
+    'a $fault on $platform at any step loses nothing, and a second restore completes it',
+    async faultCase => {
+        const sentLetter = createSentLetter({ id: 'sent', pages: [createPage('Sent')] });
+        const localLetters = [createDraft('edited', 'Current'), createDraft('sent', 'Sent')];
+        const recordsByKind = {
+            letter: [createDraft('edited', 'Erased'), sentLetter, createDraft('missing', 'Missing')],
+            deliveryRequest: [createDeliveryRequest('revoke', sentLetter)],
+        };
+        const bytes = await encryptBackup(createNodeCrypto(), recordsByKind, passphrase);
+
+        await injectFaultAtEachStep(faultCase, {
+            createServices: createOfflineServices,
+            setUp: services => startLetterDevice(localLetters, services),
+            runTask: (services, device) => device.dispatch(restoreLetterBackup({ bytes, passphrase })),
+            async verify(services) {
+                const device = await startLetterStore(services);
+                const keptLetters = ['unsent: Current', expect.stringMatching(/^(unsent|revoking): Sent$/)];
+                expect(describeLetters(device)).toEqual(expect.arrayContaining(keptLetters));
+
+                await device.dispatch(restoreLetterBackup({ bytes, passphrase }));
+
+                expect(describeLetters(device)).toEqual([
+                    'revoking: Sent',
+                    'unsent: Current',
+                    'unsent: Erased',
+                    'unsent: Missing',
+                ]);
+            },
+        });
+    },
+);
