@@ -4,6 +4,8 @@ import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication
 
 import { AppError } from '~/errors/AppError';
 
+import AppleSignInButton from './AppleSignInButton';
+
 async function computeSha256Hex(crypto, text) {
     const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
     return Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
@@ -57,5 +59,9 @@ export function createFederatedSignIn({ clientIds, crypto }) {
     const hasApple = isIos && clientIds.apple;
     const hasGoogle = clientIds.googleWeb && (!isIos || clientIds.googleIos);
 
-    return { providerIds: [hasApple && 'apple.com', hasGoogle && 'google.com'].filter(Boolean), requestCredential };
+    return {
+        providerIds: [hasApple && 'apple.com', hasGoogle && 'google.com'].filter(Boolean),
+        requestCredential,
+        AppleSignInButton,
+    };
 }

@@ -2,13 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
-import { SPACING } from '~/global/theme';
+import { useServices } from '~/global/ServicesContext';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
-import { IDENTITY_PROVIDERS } from './identityProviders';
+/** A button for each federated provider of this build. Apple's has no disabled state, so `onSelect` must ignore a repeat. */
+export default function ProviderButtons({ isDisabled, onSelect }) {
+    const { colors, dark: isDark } = useTheme();
+    const { providerIds, AppleSignInButton } = useServices().federatedSignIn;
 
-export default function ProviderButtons({ providerIds, isDisabled, onSelect }) {
-    const { colors } = useTheme();
-
+    if (providerIds.length === 0) {
+        return null;
+    }
     return (
         <View style={styles.container}>
             <View aria-hidden style={styles.separator}>
@@ -18,17 +22,24 @@ export default function ProviderButtons({ providerIds, isDisabled, onSelect }) {
                 </Text>
                 <Divider style={styles.line} />
             </View>
-            {providerIds.map(providerId => (
-                <AppButton
-                    key={providerId}
-                    mode="tonal"
-                    icon={IDENTITY_PROVIDERS[providerId].icon}
-                    label={`Continue with ${IDENTITY_PROVIDERS[providerId].title}`}
-                    isDisabled={isDisabled}
-                    onPress={() => onSelect(providerId)}
-                    style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+            {providerIds.includes('apple.com') && (
+                <AppleSignInButton
+                    isDark={isDark}
+                    cornerRadius={RADII.md}
+                    onPress={() => onSelect('apple.com')}
+                    style={styles.appleButton}
                 />
-            ))}
+            )}
+            {providerIds.includes('google.com') && (
+                <AppButton
+                    mode="tonal"
+                    icon="google"
+                    label="Continue with Google"
+                    isDisabled={isDisabled}
+                    onPress={() => onSelect('google.com')}
+                    style={[styles.googleButton, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+                />
+            )}
         </View>
     );
 }
@@ -37,5 +48,6 @@ const styles = StyleSheet.create({
     container: { gap: SPACING.md },
     separator: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     line: { flex: 1 },
-    button: { borderWidth: 1 },
+    appleButton: { height: MIN_TARGET_SIZE },
+    googleButton: { borderWidth: 1 },
 });

@@ -6,7 +6,6 @@ import FormTextField from '~/components/forms/FormTextField';
 import PasswordField from '~/components/forms/PasswordField';
 import ScrollScreen from '~/components/layout/ScrollScreen';
 import Notice from '~/components/status/Notice';
-import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 
 import ProviderButtons from './ProviderButtons';
@@ -27,7 +26,6 @@ function ModeLinks({ modeId, onSelect }) {
 
 export default function SignIn() {
     const { colors } = useTheme();
-    const { providerIds } = useServices().federatedSignIn;
     const { form, modeId, resetEmail, isRunning, selectMode, submitForm, signInWithProvider, cancelRequest } =
         useSignInForm();
     const { heading, body, submitLabel, progressLabel } = SIGN_IN_MODES[modeId];
@@ -81,9 +79,7 @@ export default function SignIn() {
                     <ModeLinks modeId={modeId} onSelect={selectMode} />
                 )}
             </View>
-            {hasPassword && providerIds.length > 0 && (
-                <ProviderButtons providerIds={providerIds} isDisabled={isRunning} onSelect={signInWithProvider} />
-            )}
+            {hasPassword && <ProviderButtons isDisabled={isRunning} onSelect={signInWithProvider} />}
         </ScrollScreen>
     );
 }

@@ -4,9 +4,15 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 
 const emailSchema = v.pipe(v.string(), v.trim(), v.rfcEmail(INVALID_EMAIL_MESSAGE));
+// The RFC allows a domain without a dot, as in name@gmail. An account that already has such an address still signs in.
+const newEmailSchema = v.pipe(emailSchema, v.regex(/\.[a-z][a-z\d-]+$/i, INVALID_EMAIL_MESSAGE));
 const newPasswordSchema = v.pipe(
     v.string(),
     v.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+    v.check(
+        password => password.trim().length >= MIN_PASSWORD_LENGTH,
+        `Use at least ${MIN_PASSWORD_LENGTH} characters. Spaces at either end don’t count.`,
+    ),
 );
 export const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty('Enter your password.'));
 
@@ -23,7 +29,7 @@ export const SIGN_IN_MODES = {
         body: 'An email address and a password are all it takes. Your photos stay on this phone.',
         submitLabel: 'Create account',
         progressLabel: 'Creating your account…',
-        schema: v.object({ email: emailSchema, password: newPasswordSchema }),
+        schema: v.object({ email: newEmailSchema, password: newPasswordSchema }),
     },
     passwordReset: {
         heading: 'Reset your password',
