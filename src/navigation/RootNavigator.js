@@ -10,6 +10,7 @@ import OverlayHost from '~/components/overlays/OverlayHost';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { useServices } from '~/global/ServicesContext';
 import { createNavigationTheme, SPACING } from '~/global/theme';
+import DeletionOutcome from '~/pages/account/DeletionOutcome';
 import { ACCOUNT_SCREENS } from '~/pages/account/screens';
 import { ALBUM_SCREENS } from '~/pages/album/screens';
 import { BACKUP_SCREENS } from '~/pages/backup/screens';
@@ -98,6 +99,7 @@ export default function RootNavigator() {
         >
             <OverlayHost>
                 <AppStack initialState={initialState} />
+                <DeletionOutcome />
             </OverlayHost>
         </RenderErrorBoundary>
     );

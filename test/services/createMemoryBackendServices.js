@@ -58,17 +58,23 @@ function createAccountRequests(server, session) {
         getEntitlement,
         verifyPurchase(transactionId) {
             const { uid } = session.getUser();
+            if (server.deletionRequestIds.has(uid)) {
+                throw new AppError('account-deleted', 'the signed-in account is deleted');
+            }
             const isRefunded = server.refundedUserIds.has(uid);
             if (transactionId || getEntitlement(uid)) {
                 server.setEntitlement(uid, !isRefunded);
             }
             return { entitlement: getEntitlement(uid), isRefunded, appAccountToken: randomUUID() };
         },
-        deleteAccount() {
-            const { uid, email } = session.getUser();
-            server.letters.forEach((letter, id) => letter.ownerId === uid && server.letters.delete(id));
-            server.entitlements.delete(uid);
-            server.accounts.delete(email);
+        deleteAccount({ userId, requestId }) {
+            if (server.deletionRequestIds.get(userId) !== requestId && session.getUser()?.uid !== userId) {
+                throw new AppError(session.getUser() ? 'wrong-account' : 'session-expired', 'userId is not signed in');
+            }
+            server.deletionRequestIds.set(userId, requestId);
+            server.letters.forEach((letter, id) => letter.ownerId === userId && server.letters.delete(id));
+            server.entitlements.delete(userId);
+            server.accounts.forEach(({ user }, email) => user.uid === userId && server.accounts.delete(email));
         },
     };
 }

@@ -16,6 +16,8 @@ export function createMemoryServer() {
         letters: new Map(),
         /** Today's `{ letterCount, byteCount, resetsAt }` by uid. */
         usage: new Map(),
+        /** The accepted requestId of each deleted account, by uid. */
+        deletionRequestIds: new Map(),
         refundedUserIds: new Set(),
 
         addAccount({ uid, email, password }) {

@@ -1,9 +1,17 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { ICON_SIZES, SPACING } from '~/global/theme';
+import { isOwnedByOtherAccount } from '~/letters/delivery';
+import { loadCollection } from '~/store/actions/collections';
+import { letterCollection } from '~/store/reducers/collections';
 
-const LOCAL_LETTERS_TEXT = 'The private letters, drafts and sent copies on this phone';
+const LOCAL_LETTER_TEXTS = [
+    'The private letters, drafts and sent copies on this phone, also those in Recently Deleted',
+    'The letters you’ve received on this phone',
+];
 
 function ConsequenceList({ heading, icon, iconColor, texts }) {
     return (
@@ -23,15 +31,28 @@ function ConsequenceList({ heading, icon, iconColor, texts }) {
     );
 }
 
-export default function DeletionSummary({ email, shouldDeleteLocalLetters }) {
+export default function DeletionSummary({ user: { uid, email }, shouldDeleteLocalLetters }) {
+    const dispatch = useDispatch();
     const { colors } = useTheme();
+    const hasOtherAccountLetters = useSelector(state =>
+        letterCollection.selectAllStored(state).some(letter => isOwnedByOtherAccount(letter, uid)),
+    );
+
+    useEffect(() => {
+        dispatch(loadCollection(letterCollection));
+    }, [dispatch]);
+
     const deletedTexts = [
         `Your account, ${email}`,
         'Every letter you’ve sent from it: their links stop working',
         'PRO, if you bought it. You can restore it to a new account on your iPhone.',
-        ...(shouldDeleteLocalLetters ? [LOCAL_LETTERS_TEXT] : []),
+        ...(shouldDeleteLocalLetters ? LOCAL_LETTER_TEXTS : []),
     ];
-    const keptTexts = ['Your creations, tickets and stamps', ...(shouldDeleteLocalLetters ? [] : [LOCAL_LETTERS_TEXT])];
+    const keptTexts = [
+        'Your creations, tickets and stamps',
+        ...(shouldDeleteLocalLetters ? [] : LOCAL_LETTER_TEXTS),
+        ...(hasOtherAccountLetters ? ['The letters that another account sent from this phone, and their links'] : []),
+    ];
 
     return (
         <>

@@ -1,16 +1,21 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import { useAnnouncement } from '~/components/hooks/useAnnouncement';
 import Notice from '~/components/status/Notice';
 import { SPACING } from '~/global/theme';
+import { selectIsPurchaseUnconfirmed } from '~/store/reducers/account';
 
 import { useBillingStatus } from './useBillingStatus';
 import { usePurchase } from './usePurchase';
 
 const UNAVAILABLE_MESSAGE =
     'PRO can’t be bought on this phone. If you bought it on an iPhone, restore it with the same account.';
+const UNCONFIRMED_MESSAGE =
+    'You’ve paid, but we couldn’t confirm it yet. Deckle keeps trying, and PRO unlocks by itself. You won’t be charged again.';
 
 export default function PurchasePanel({ hasPro }) {
     const { colors } = useTheme();
@@ -18,6 +23,13 @@ export default function PurchasePanel({ hasPro }) {
     const { isAvailable, displayPrice } = useBillingStatus();
     const { message, runningOperation, startOperation } = usePurchase();
     const isRunning = runningOperation !== null;
+    const isUnconfirmed = useSelector(selectIsPurchaseUnconfirmed) && runningOperation !== 'buy';
+    const isOffered = !hasPro && !isUnconfirmed;
+    useAnnouncement(isUnconfirmed ? UNCONFIRMED_MESSAGE : null);
+
+    function getButtonProps(operation) {
+        return { isBusy: runningOperation === operation, isDisabled: isRunning, onPress: () => startOperation(operation) };
+    }
 
     return (
         <ScrollView
@@ -25,25 +37,23 @@ export default function PurchasePanel({ hasPro }) {
             style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
         >
-            {!hasPro && (message || !isAvailable) && (
+            {isUnconfirmed && (
+                <>
+                    <Notice icon="clock-outline" message={UNCONFIRMED_MESSAGE} style={styles.notice} />
+                    <AppButton label="Try again now" style={styles.mainButton} {...getButtonProps('confirm')} />
+                </>
+            )}
+            {isOffered && (message || !isAvailable) && (
                 <Notice message={message ?? UNAVAILABLE_MESSAGE} style={styles.notice} />
             )}
-            {!hasPro && isAvailable && (
+            {isOffered && isAvailable && (
                 <AppButton
                     label={displayPrice ? `Buy PRO for ${displayPrice}` : 'Buy PRO'}
-                    isBusy={runningOperation === 'buy'}
-                    isDisabled={isRunning}
-                    onPress={() => startOperation('buy')}
-                    style={styles.buyButton}
+                    style={styles.mainButton}
+                    {...getButtonProps('buy')}
                 />
             )}
-            <AppButton
-                mode="text"
-                label="Restore purchase"
-                isBusy={runningOperation === 'restore'}
-                isDisabled={isRunning}
-                onPress={() => startOperation('restore')}
-            />
+            <AppButton mode="text" label="Restore purchase" {...getButtonProps('restore')} />
         </ScrollView>
     );
 }
@@ -53,5 +63,5 @@ const styles = StyleSheet.create({
     panel: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', borderTopWidth: StyleSheet.hairlineWidth },
     content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
     notice: { marginBottom: SPACING.sm },
-    buyButton: { paddingVertical: SPACING.lg },
+    mainButton: { paddingVertical: SPACING.lg },
 });

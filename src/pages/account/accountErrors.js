@@ -10,10 +10,12 @@ export const FIELD_ERRORS = {
 
 /** Sentences for the failures of an account request that typing cannot correct, by error code. */
 export const ACCOUNT_ERROR_MESSAGES = {
+    'account-deleted': 'This account has been deleted, so you’ve been signed out.',
     'account-disabled': 'This account has been disabled.',
     'email-in-use': 'This address already has an account. Sign in the way you did before.',
     'not-configured': 'Accounts and letter delivery are not set up in this version of Deckle.',
     'provider-failed': 'That sign-in didn’t finish. Please try again.',
     'service-unavailable': 'Deckle’s server isn’t answering. Please try again later.',
+    'session-expired': 'Your sign-in has expired. Please sign in again.',
     'too-many-attempts': 'Too many attempts. Wait a few minutes and try again.',
 };

@@ -8,11 +8,11 @@ import { useServices } from '~/global/ServicesContext';
 import { showToast } from '~/global/toast';
 import { closeScreen } from '~/navigation/closeScreen';
 import { useSignInGate } from '~/navigation/useSignInGate';
-import { buyPro, restorePro } from '~/store/actions/entitlement';
+import { buyPro, confirmPurchase, restorePro } from '~/store/actions/purchases';
 
 import { ACCOUNT_ERROR_MESSAGES } from './accountErrors';
 
-const THUNKS_BY_OPERATION = { buy: buyPro, restore: restorePro };
+const THUNKS_BY_OPERATION = { buy: buyPro, confirm: confirmPurchase, restore: restorePro };
 
 const UNLOCKED_MESSAGES = {
     purchased: 'Thank you! PRO is unlocked.',
@@ -22,7 +22,6 @@ const UNLOCKED_MESSAGES = {
 const STILL_LOCKED_MESSAGES = {
     cancelled: 'Purchase cancelled. You haven’t been charged.',
     pending: 'Your purchase is waiting for approval. PRO unlocks by itself once it goes through.',
-    unverified: 'You’ve paid, but we couldn’t confirm it yet. Deckle will try again, or you can tap Restore purchase.',
     refunded: 'This purchase was refunded, so PRO is locked.',
     'nothing-to-restore': 'No purchase was found. Check that you’re signed in to the account that bought PRO.',
 };
@@ -33,7 +32,10 @@ const ERROR_MESSAGES = {
     'store-failed': 'The store couldn’t complete that. Please try again.',
 };
 
-/** Runs 'buy' or 'restore', after a sign-in if needed. Unlocking PRO closes the screen; other outcomes set `message`. */
+/**
+ * Runs 'buy', 'confirm' or 'restore', after a sign-in if needed. Unlocking PRO closes the screen, the store holds an
+ * unconfirmed purchase, and the other outcomes set `message`.
+ */
 export function usePurchase() {
     const dispatch = useDispatch();
     const navigation = useNavigation();
@@ -45,8 +47,11 @@ export function usePurchase() {
     async function performOperation(operation) {
         setLastOperation(operation);
         setMessage(null);
-        const outcome = await dispatch(THUNKS_BY_OPERATION[operation]()).unwrap();
+        const outcome = await dispatch(THUNKS_BY_OPERATION[operation]());
 
+        if (outcome === 'unconfirmed') {
+            return;
+        }
         if (outcome in STILL_LOCKED_MESSAGES) {
             setMessage(STILL_LOCKED_MESSAGES[outcome]);
             AccessibilityInfo.announceForAccessibility(STILL_LOCKED_MESSAGES[outcome]);

@@ -1,31 +1,37 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { closeScreen } from '~/navigation/closeScreen';
 import { sendPasswordReset, signIn, signUp } from '~/store/actions/account';
+import { selectSignInEmail, signInAttempted } from '~/store/reducers/account';
 
 import { ACCOUNT_ERROR_MESSAGES, FIELD_ERRORS } from './accountErrors';
 import { SIGN_IN_MODES } from './signInModes';
 
-/** The state and requests of the sign-in screen. A typing mistake keeps the screen open; success or any other failure closes it. */
+/**
+ * The state and requests of the sign-in screen. A typing mistake keeps the screen open. Success or any other failure closes
+ * it, and the next visit starts with the address of a failed attempt.
+ */
 export function useSignInForm() {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { federatedSignIn } = useServices();
+    const { createSignal, abortTask } = useAbortableTask();
     const [modeId, setModeId] = useState('signIn');
     const [resetEmail, setResetEmail] = useState(null);
-    const pendingRequestRef = useRef(null);
     const form = useForm({
-        defaultValues: { email: '', password: '' },
+        defaultValues: { email: useSelector(selectSignInEmail), password: '' },
         resolver: standardSchemaResolver(SIGN_IN_MODES[modeId].schema),
     });
 
-    useEffect(() => navigation.addListener('beforeRemove', () => pendingRequestRef.current?.abort()), [navigation]);
+    // The screen unmounts only after its closing animation.
+    useEffect(() => navigation.addListener('beforeRemove', abortTask), [navigation, abortTask]);
 
     function selectMode(nextModeId) {
         form.clearErrors();
@@ -33,39 +39,40 @@ export function useSignInForm() {
         setModeId(nextModeId);
     }
 
-    async function sendRequest(thunk, { fieldErrors, onSuccess = () => closeScreen(navigation) }) {
-        pendingRequestRef.current = dispatch(thunk);
-        const { error, meta } = await pendingRequestRef.current;
-        const fieldError = fieldErrors[error?.code];
-
-        if (!error) {
-            onSuccess();
-        } else if (fieldError) {
+    function handleFailure(error, fieldError) {
+        if (fieldError) {
             form.setError(fieldError.fieldName, { message: fieldError.message }, { shouldFocus: true });
-        } else if (!meta.aborted) {
+        } else if (error.code !== 'cancelled') {
             reportFailure('signIn', error, ACCOUNT_ERROR_MESSAGES);
             closeScreen(navigation);
         }
     }
 
-    function sendFormRequest({ email, password }) {
+    async function sendFormRequest({ email, password }) {
+        const signal = createSignal();
+        dispatch(signInAttempted(email));
+
         if (modeId === 'passwordReset') {
-            const showResetNotice = () => {
-                selectMode('signIn');
-                setResetEmail(email);
-            };
-            return sendRequest(sendPasswordReset(email), { fieldErrors: FIELD_ERRORS, onSuccess: showResetNotice });
+            await dispatch(sendPasswordReset(email, signal));
+            selectMode('signIn');
+            setResetEmail(email);
+        } else {
+            const startSession = modeId === 'signUp' ? signUp : signIn;
+            await dispatch(startSession({ providerId: 'password', email, password }, signal));
+            closeScreen(navigation);
         }
-        const thunk =
-            modeId === 'signUp' ? signUp({ email, password }) : signIn({ providerId: 'password', email, password });
-        return sendRequest(thunk, { fieldErrors: FIELD_ERRORS });
     }
 
     async function sendProviderRequest(providerId) {
+        const signal = createSignal();
         const credential = await federatedSignIn.requestCredential(providerId);
-        if (credential && navigation.isFocused()) {
-            await sendRequest(signIn(credential), { fieldErrors: {} });
+        if (credential && !signal.aborted) {
+            await dispatch(signIn(credential, signal)).then(() => closeScreen(navigation), handleFailure);
         }
+    }
+
+    function submitValues(values) {
+        return sendFormRequest(values).catch(error => handleFailure(error, FIELD_ERRORS[error.code]));
     }
 
     const [runRequest, isRunning] = useAsyncAction('signIn', request => request(), ACCOUNT_ERROR_MESSAGES);
@@ -76,8 +83,8 @@ export function useSignInForm() {
         resetEmail,
         isRunning,
         selectMode,
-        submitForm: () => runRequest(form.handleSubmit(sendFormRequest)),
+        submitForm: () => runRequest(form.handleSubmit(submitValues)),
         signInWithProvider: providerId => runRequest(() => sendProviderRequest(providerId)),
-        cancelRequest: () => pendingRequestRef.current?.abort(),
+        cancelRequest: abortTask,
     };
 }

@@ -24,6 +24,7 @@ export function createAccountFunctions({ firestore, functions }) {
         },
         /** Resolves to `{ entitlement, isRefunded, appAccountToken }`. A null `transactionId` selects the stored purchase. */
         verifyPurchase: transactionId => callFunction('verifyPurchase', { transactionId }),
-        deleteAccount: () => callFunction('deleteAccount', null, DELETE_ACCOUNT_TIMEOUT_MS),
+        /** `request` is `{ userId, requestId }`. Once the server has accepted it, it can be repeated without a session. */
+        deleteAccount: request => callFunction('deleteAccount', request, DELETE_ACCOUNT_TIMEOUT_MS),
     };
 }

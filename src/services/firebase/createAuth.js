@@ -68,6 +68,20 @@ export function createAuth({ auth, stagingAuth, onUserChanged }) {
         });
     }
 
+    async function reauthenticate(credential) {
+        await auth.authStateReady();
+        if (!auth.currentUser) {
+            throw new AppError('session-expired', 'auth.currentUser is null');
+        }
+        try {
+            await reauthenticateWithCredential(auth.currentUser, createFirebaseCredential(credential));
+        } catch (error) {
+            // An account that was deleted elsewhere fails like a wrong credential. A reload tells them apart, and signs it out.
+            await auth.currentUser?.reload();
+            throw error;
+        }
+    }
+
     return {
         signIn: (credential, abortSignal) =>
             startSession(() => signInWithCredential(stagingAuth, createFirebaseCredential(credential)), abortSignal),
@@ -76,11 +90,7 @@ export function createAuth({ auth, stagingAuth, onUserChanged }) {
         signOut: () => setSessionUser(null),
         sendPasswordReset: email =>
             runAccountRequest(() => sendPasswordResetEmail(stagingAuth, email).catch(ignoreUnknownUser)),
-        reauthenticate: credential =>
-            runAccountRequest(async () => {
-                await auth.authStateReady();
-                await reauthenticateWithCredential(auth.currentUser, createFirebaseCredential(credential));
-            }),
+        reauthenticate: credential => runAccountRequest(() => reauthenticate(credential)),
         revokeAppleAuthorization: credential => runAccountRequest(() => revokeAppleAuthorization(auth, credential)),
     };
 }

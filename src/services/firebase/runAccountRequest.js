@@ -14,8 +14,10 @@ const APP_ERROR_CODES = {
     'auth/user-disabled': 'account-disabled',
     'auth/user-mismatch': 'wrong-account',
     'auth/user-not-found': 'wrong-credentials',
+    'auth/user-token-expired': 'session-expired',
     'auth/weak-password': 'weak-password',
     'auth/wrong-password': 'wrong-credentials',
+    'functions/unauthenticated': 'session-expired',
 };
 
 /** Runs an Auth or callable request under a timeout, and converts its failure to an AppError. */

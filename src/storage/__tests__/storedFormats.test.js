@@ -26,6 +26,7 @@ import { findTool, TOOLS } from '~/tools/registry';
 
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import { openTestEditor, storeWorkingPhotos } from '../../../test/editor/openTestEditor';
+import accountRecords from '../../../test/fixtures/version1/accountRecords.json';
 import creationRecords from '../../../test/fixtures/version1/creationRecords.json';
 import deliveryRequests from '../../../test/fixtures/version1/deliveryRequests.json';
 import editorRecords from '../../../test/fixtures/version1/editorRecords.json';
@@ -58,6 +59,7 @@ const RECORD_TYPES = readdirSync(STORAGE_DIRECTORY)
 async function createVersion1Services() {
     const services = createTestServices({ isSignedIn: true });
     const entries = Object.entries({
+        ...accountRecords,
         ...creationRecords,
         ...editorRecords,
         ...letterRecords,

@@ -1,70 +1,67 @@
-import { createAsyncThunk } from '@reduxjs/toolkit';
-
+import { rejectOnAbort } from '~/errors/rejectOnAbort';
 import { logError } from '~/global/logger';
 import { selectUser, userChanged } from '~/store/reducers/account';
 
-import { loadEntitlement, saveEntitlement, submitTransaction, syncEntitlement } from './entitlement';
-import { deleteAllLetters, markAccountLettersRevoked } from './letterDeletion';
-import { clearOpenedLetters } from './reader';
+import { finishAccountDeletions } from './accountDeletion';
+import { loadEntitlement } from './entitlement';
+import { confirmPurchase, submitTransaction, syncEntitlement } from './purchases';
 
-/** Keeps the user and their entitlement current while the app runs. Returns the function that stops it. */
+const RETRY_INTERVAL_MS = 60_000;
+
+/**
+ * Keeps the user and their entitlement current, and retries an unconfirmed purchase or account deletion at launch, on
+ * reconnection and at an interval. Returns the function that stops it.
+ */
 export function startAccountSync() {
     return (dispatch, getState, { auth, billing, connectivity }) => {
+        const runInBackground = thunk => dispatch(thunk).catch(error => logError('syncAccount', error));
+
+        function syncWithServer() {
+            runInBackground(finishAccountDeletions());
+            runInBackground(syncEntitlement());
+        }
+
+        function retryUnconfirmedRequests() {
+            runInBackground(finishAccountDeletions());
+            runInBackground(confirmPurchase());
+        }
+
         async function handleUser(user) {
             const previousUser = selectUser(getState());
             dispatch(userChanged(user));
 
-            if (user && user.uid !== previousUser?.uid) {
+            if (!user) {
+                syncWithServer();
+            } else if (user.uid !== previousUser?.uid) {
                 await dispatch(loadEntitlement(user.uid));
-                await dispatch(syncEntitlement());
+                syncWithServer();
             }
         }
 
-        const unsubscribeFunctions = [
+        const timer = setInterval(retryUnconfirmedRequests, RETRY_INTERVAL_MS);
+        const stopFunctions = [
             auth.subscribeToUser(handleUser),
             billing.subscribeToTransactions(
-                transactionId => selectUser(getState()) && dispatch(submitTransaction(transactionId)),
+                transactionId => selectUser(getState()) && runInBackground(submitTransaction(transactionId)),
             ),
-            connectivity.subscribeToConnectivity(isOnline => isOnline && dispatch(syncEntitlement())),
+            connectivity.subscribeToConnectivity(isOnline => isOnline && syncWithServer()),
+            () => clearInterval(timer),
         ];
-        return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+        return () => stopFunctions.forEach(stop => stop());
     };
 }
 
-/** Signs in with a password or a federated credential. After `abort()` on the returned promise no session starts. */
-export const signIn = createAsyncThunk('account/signIn', (credential, { extra, signal }) =>
-    extra.auth.signIn(credential, signal),
-);
+/** Signs in with a password or a federated credential. Once `signal` is aborted, no session starts. */
+export function signIn(credential, signal) {
+    return (dispatch, getState, { auth }) => rejectOnAbort(auth.signIn(credential, signal), signal);
+}
 
-/** Creates an account from `{ email, password }` and signs in. It can be aborted like signIn. */
-export const signUp = createAsyncThunk('account/signUp', (login, { extra, signal }) => extra.auth.signUp(login, signal));
+/** Creates an account from `{ email, password }` and signs in. Once `signal` is aborted, no session starts. */
+export function signUp(login, signal) {
+    return (dispatch, getState, { auth }) => rejectOnAbort(auth.signUp(login, signal), signal);
+}
 
 /** Asks Firebase to send a password reset link to `email`. */
-export const sendPasswordReset = createAsyncThunk('account/sendPasswordReset', (email, { extra }) =>
-    extra.auth.sendPasswordReset(email),
-);
-
-/** Signs the current user in again with `credential`, because the server deletes an account only after a recent sign-in. */
-export function authorizeAccountDeletion(credential) {
-    return async (dispatch, getState, { auth }) => {
-        await auth.reauthenticate(credential);
-        if (credential.authorizationCode) {
-            // An outage at Apple must not prevent the deletion.
-            await auth.revokeAppleAuthorization(credential).catch(error => logError('revokeAppleAuthorization', error));
-        }
-    };
-}
-
-/** Deletes the account on the server, then its local data. The sign-out is last, so that a failed step can be retried. */
-export function deleteAccount({ userId, shouldDeleteLocalLetters }) {
-    return async (dispatch, getState, { accountFunctions, auth }) => {
-        await accountFunctions.deleteAccount();
-        if (shouldDeleteLocalLetters) {
-            await dispatch(deleteAllLetters(userId));
-            await dispatch(clearOpenedLetters());
-        }
-        await dispatch(markAccountLettersRevoked(userId));
-        await dispatch(saveEntitlement({ userId, entitlement: null }));
-        await auth.signOut();
-    };
+export function sendPasswordReset(email, signal) {
+    return (dispatch, getState, { auth }) => rejectOnAbort(auth.sendPasswordReset(email), signal);
 }

@@ -52,11 +52,13 @@ export function deleteLetterPermanently(letterId) {
 
 /**
  * Removes the letters on this device once the account `userId` is deleted, those in Recently Deleted and the unreadable
- * ones too. It leaves the letters of other accounts, and needs no free space.
+ * ones too. It leaves the letters of other accounts and those changed after `requestedAt`, and needs no free space.
  */
-export function deleteAllLetters(userId) {
+export function deleteAllLetters(userId, requestedAt) {
     return runWithLetterLock(async (dispatch, getState, { keyValueStore }) => {
-        const keptLetters = (await dispatch(listStoredLetters())).filter(letter => isOwnedByOtherAccount(letter, userId));
+        const keptLetters = (await dispatch(listStoredLetters())).filter(
+            letter => isOwnedByOtherAccount(letter, userId) || letter.updatedAt > requestedAt,
+        );
         const keptKeys = new Set(keptLetters.map(letter => getRecordKey(LETTER_RECORD, letter.id)));
         const keys = await listRecordKeys(keyValueStore, LETTER_RECORD);
 

@@ -1,3 +1,4 @@
+import { ACCOUNT_DELETION_RECORD } from '~/storage/accountDeletionRecord';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
@@ -7,6 +8,7 @@ import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
 
 import { createCollection } from './records';
 
+export const accountDeletionCollection = createCollection(ACCOUNT_DELETION_RECORD, 'requestedAt');
 export const creationCollection = createCollection(CREATION_RECORD, 'createdAt');
 export const deliveryRequestCollection = createCollection(DELIVERY_REQUEST_RECORD);
 export const letterCollection = createCollection(LETTER_RECORD, 'updatedAt');

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '~/errors/AppError';
 
-import { pressControl, renderApp } from '../../../../test/renderApp';
+import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { signInThroughForm } from '../../../../test/signInThroughForm';
@@ -58,6 +58,17 @@ describe('Sign in', () => {
 
         expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
         expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
+    });
+
+    test('starts with the address of a failed attempt', async () => {
+        const { user, services } = await openSettingsRow('Sign in');
+        services.server.setFailureCode('offline');
+        await signInThroughForm(user, TEST_ACCOUNT);
+        await screen.findByRole('heading', { name: 'Appearance' });
+
+        await pressControl(user, 'Sign in');
+
+        expect(await screen.findByLabelText('Email')).toHaveDisplayValue(TEST_ACCOUNT.email);
     });
 
     test.each(['Cancel', 'Back'])('aborts a slow request on %s', async buttonName => {
@@ -145,16 +156,45 @@ describe('Support', () => {
         expect(await screen.findByText(/already own PRO/)).toBeOnTheScreen();
     });
 
-    test('confirms a paid but unverified purchase when the connection returns', async () => {
-        const { user, services } = await openSupport();
-        const { buyProduct } = services.billing;
-        services.billing.buyProduct = token => buyProduct(token).finally(() => services.connectivity.setOnline(false));
-        await pressControl(user, BUY_BUTTON_NAME);
-        await screen.findByText(/couldn’t confirm it yet/);
+    describe('a paid but unconfirmed purchase', () => {
+        async function payWithoutConfirmation() {
+            const { user, services } = await openSupport();
+            const { buyProduct } = services.billing;
+            services.billing.buyProduct = token =>
+                buyProduct(token).finally(() => services.server.setFailureCode('timeout'));
+            await pressControl(user, BUY_BUTTON_NAME);
+            await screen.findByRole('button', { name: 'Try again now', disabled: false });
+            services.server.setFailureCode(null);
+            return { user, services };
+        }
 
-        services.connectivity.setOnline(true);
+        test('is shown in place of Buy after a restart', async () => {
+            const { user, services } = await payWithoutConfirmation();
+            services.connectivity.setOnline(false);
 
-        expect(await screen.findByRole('heading', { name: 'PRO is yours' })).toBeOnTheScreen();
+            await restartApp(services);
+            await pressControl(user, 'Settings');
+            await pressControl(user, 'Confirming your purchase');
+
+            expect(await screen.findByText(/couldn’t confirm it yet/)).toBeOnTheScreen();
+            expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+        });
+
+        test('is confirmed by Try again now', async () => {
+            const { user } = await payWithoutConfirmation();
+
+            await pressControl(user, 'Try again now');
+
+            expect(await screen.findByRole('button', { name: PRO_ROW_NAME })).toBeOnTheScreen();
+        });
+
+        test('is confirmed when the connection returns', async () => {
+            const { services } = await payWithoutConfirmation();
+
+            services.connectivity.setOnline(true);
+
+            expect(await screen.findByRole('heading', { name: 'PRO is yours' })).toBeOnTheScreen();
+        });
     });
 
     test('unlocks PRO when a pending purchase is approved', async () => {

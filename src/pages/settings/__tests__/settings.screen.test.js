@@ -3,10 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
 import { DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
-import { LETTER_RECORD } from '~/storage/letterRecord';
-import { readAllRecords } from '~/storage/records';
 
-import { createSentLetter } from '../../../../test/letters/letterFactories';
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
 import { createTestServices } from '../../../../test/services/createTestServices';
@@ -88,78 +85,4 @@ test('the copied log holds the error without its link', async () => {
     expect(services.clipboard.copiedTexts).toEqual([
         expect.stringMatching(/openLetter: offline: no reply from \[redacted\]$/m),
     ]);
-});
-
-describe('Delete account', () => {
-    async function openDeleteAccount() {
-        const records = [{ recordType: LETTER_RECORD, record: createSentLetter() }];
-        const { user, services } = await openSettings({ services: createTestServices({ isPro: true }), records });
-        await pressControl(user, 'Delete account');
-        return { user, services };
-    }
-
-    async function submitPassword(user, password = TEST_ACCOUNT.password) {
-        await user.paste(await screen.findByLabelText('Password'), password);
-        await pressControl(user, 'Delete my account');
-    }
-
-    const waitUntilSignedOut = () => screen.findByRole('button', { name: 'Sign in' });
-    const readLetters = async services => (await readAllRecords(services.keyValueStore, LETTER_RECORD)).records;
-
-    test('keeps local letters by default and marks the sent ones as revoked', async () => {
-        const { user, services } = await openDeleteAccount();
-
-        await submitPassword(user);
-        await waitUntilSignedOut();
-
-        expect(services.server.accounts.size).toBe(0);
-        expect(await readLetters(services)).toMatchObject([{ title: 'Spring', revoked: true }]);
-    });
-
-    test('with "delete local" leaves no letter or entitlement on the phone', async () => {
-        const { user, services } = await openDeleteAccount();
-        await pressControl(user, 'Delete local letters too', 'checkbox');
-
-        await submitPassword(user);
-        await waitUntilSignedOut();
-
-        expect(await readLetters(services)).toEqual([]);
-        expect(await services.keyValueStore.getItem(`entitlement:${TEST_ACCOUNT.uid}`)).toBeNull();
-    });
-
-    test('deletes nothing with a wrong password', async () => {
-        const { user, services } = await openDeleteAccount();
-
-        await submitPassword(user, 'wrong-password');
-
-        expect(await screen.findByText('That password isn’t right.')).toBeOnTheScreen();
-        expect(services.server.accounts.size).toBe(1);
-    });
-
-    test('deletes no local letter when the server fails', async () => {
-        const { user, services } = await openDeleteAccount();
-        jest.spyOn(services.accountFunctions, 'deleteAccount').mockRejectedValue(new AppError('timeout', 'no reply'));
-        await pressControl(user, 'Delete local letters too', 'checkbox');
-
-        await submitPassword(user);
-        await screen.findByText(/^No connection/);
-
-        expect(await readLetters(services)).toMatchObject([{ revoked: false }]);
-    });
-
-    test('completes on a second tap after its reply was lost', async () => {
-        const { user, services } = await openDeleteAccount();
-        const { deleteAccount } = services.accountFunctions;
-        jest.spyOn(services.accountFunctions, 'deleteAccount').mockImplementationOnce(async () => {
-            await deleteAccount();
-            throw new AppError('timeout', 'no reply');
-        });
-        await submitPassword(user);
-        await screen.findByText(/^No connection/);
-
-        await pressControl(user, 'Delete my account');
-        await waitUntilSignedOut();
-
-        expect(await readLetters(services)).toMatchObject([{ revoked: true }]);
-    });
 });

@@ -208,6 +208,16 @@ describe('account deletion', () => {
         await expect(createDevice().auth.signIn(account)).rejects.toMatchObject({ code: 'wrong-credentials' });
     });
 
+    test('on another device signs this one out when it authenticates again', async () => {
+        const { account, accountFunctions } = await createSignedInDevice();
+        const { auth } = createDevice();
+        await auth.signIn(account);
+        await accountFunctions.deleteAccount();
+
+        await expect(auth.reauthenticate(account)).rejects.toMatchObject({ code: 'session-expired' });
+        expect(await getCurrentUser(auth)).toBeNull();
+    });
+
     test("sends Apple's authorisation code to Firebase for revocation", async () => {
         const fetchMock = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true });
         const auth = { config: { apiKey: 'api-key' }, currentUser: { getIdToken: async () => 'id-token' } };

@@ -11,7 +11,9 @@ import { createMemoryKeyValueStore } from '../../../../test/services/createMemor
 import { createMemorySecureStore } from '../../../../test/services/createMemorySecureStore';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { killAtCall } from '../../../../test/services/interceptCalls';
-import { buyPro, loadEntitlement, restorePro, syncEntitlement } from '../entitlement';
+import { startAccountSync } from '../account';
+import { loadEntitlement } from '../entitlement';
+import { buyPro, restorePro, syncEntitlement } from '../purchases';
 
 const STEP_METHODS = {
     accountFunctions: ['verifyPurchase'],
@@ -22,7 +24,10 @@ const STEP_METHODS = {
 const STEP_NUMBERS = [1, 2, 3, 4, 5, 6];
 const PAYMENT_STEP_NUMBER = 3;
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+});
 
 async function createDevice({ account, billing } = {}) {
     const keyValueStore = createMemoryKeyValueStore();
@@ -42,14 +47,15 @@ async function launchApp({ user, services }) {
     const store = createStore(services);
     store.dispatch(userChanged(user));
     await store.dispatch(loadEntitlement(user.uid));
-    await store.dispatch(syncEntitlement());
+    // The app only logs a failed sync.
+    await Promise.allSettled([store.dispatch(syncEntitlement())]);
     return { dispatch: store.dispatch, getHasPro: () => selectHasPro(store.getState()) };
 }
 
 async function createProDevice() {
     const device = await createDevice();
     const app = await launchApp(device);
-    await app.dispatch(buyPro()).unwrap();
+    await app.dispatch(buyPro());
     return device;
 }
 
@@ -77,7 +83,7 @@ describe('a purchase', () => {
         const app = await launchApp(device);
         device.services.keyValueStore.setDiskFull(true);
 
-        expect(await app.dispatch(buyPro()).unwrap()).toBe('purchased');
+        expect(await app.dispatch(buyPro())).toBe('purchased');
         expect(app.getHasPro()).toBe(true);
         expect((await launchApp(device)).getHasPro()).toBe(true);
     });
@@ -87,7 +93,7 @@ describe('a purchase', () => {
         const app = await launchApp(device);
         jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
 
-        await expect(app.dispatch(buyPro()).unwrap()).rejects.toMatchObject({ code: 'service-unavailable' });
+        await expect(app.dispatch(buyPro())).rejects.toMatchObject({ code: 'service-unavailable' });
         expect(await device.services.billing.restorePurchase()).toBeNull();
     });
 
@@ -95,8 +101,34 @@ describe('a purchase', () => {
         const secondDevice = await createDevice({ account: (await createProDevice()).account });
         const app = await launchApp(secondDevice);
 
-        expect(await app.dispatch(buyPro()).unwrap()).toBe('already-owned');
+        expect(await app.dispatch(buyPro())).toBe('already-owned');
         expect(await secondDevice.services.billing.restorePurchase()).toBeNull();
+    });
+
+    test('takes no payment on a second device of a deleted account, and signs it out', async () => {
+        const device = await createDevice();
+        const app = await launchApp(device);
+        await (await createDevice({ account: device.account })).services.accountFunctions.deleteAccount();
+
+        await expect(app.dispatch(buyPro())).rejects.toMatchObject({ code: 'account-deleted' });
+        expect(await device.services.billing.restorePurchase()).toBeNull();
+        expect(await new Promise(resolve => device.services.auth.subscribeToUser(resolve))).toBeNull();
+    });
+
+    test('that the server failed to confirm is submitted again after a minute', async () => {
+        jest.useFakeTimers();
+        const services = createTestServices({ isSignedIn: true });
+        const { buyProduct } = services.billing;
+        services.billing.buyProduct = token => buyProduct(token).finally(() => services.server.setFailureCode('timeout'));
+        const { dispatch, getState } = createStore(services);
+        dispatch(startAccountSync());
+        expect(await dispatch(buyPro())).toBe('unconfirmed');
+        await jest.advanceTimersByTimeAsync(1000);
+        services.server.setFailureCode(null);
+
+        await jest.advanceTimersByTimeAsync(60_000);
+
+        expect(selectHasPro(getState())).toBe(true);
     });
 
     test('is not undone by an older entitlement read that returns after it', async () => {
@@ -119,7 +151,7 @@ describe('a purchase', () => {
         const { billing } = (await createProDevice()).services;
         const app = await launchApp(await createDevice({ billing }));
 
-        await expect(app.dispatch(createThunk()).unwrap()).rejects.toMatchObject({ code: 'purchase-claimed' });
+        await expect(app.dispatch(createThunk())).rejects.toMatchObject({ code: 'purchase-claimed' });
         expect(app.getHasPro()).toBe(false);
     });
 });
@@ -135,7 +167,7 @@ test.each(STEP_NUMBERS)(
         const app = await launchApp(device);
 
         expect(app.getHasPro()).toBe(stepNumber > PAYMENT_STEP_NUMBER);
-        expect(await app.dispatch(restorePro()).unwrap()).toBe('restored');
+        expect(await app.dispatch(restorePro())).toBe('restored');
     },
 );
 

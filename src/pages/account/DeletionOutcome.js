@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { Text } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/controls/AppButton';
+import AppDialog from '~/components/overlays/AppDialog';
+import { showToast } from '~/global/toast';
+import { deletionOutcomeChanged, selectDeletionOutcome } from '~/store/reducers/account';
+
+/** Says how an account deletion ended, on whichever screen is open by then. */
+export default function DeletionOutcome() {
+    const dispatch = useDispatch();
+    const outcome = useSelector(selectDeletionOutcome);
+    const clearOutcome = () => dispatch(deletionOutcomeChanged(null));
+
+    useEffect(() => {
+        if (outcome === 'deleted') {
+            showToast('Your account has been deleted.');
+            dispatch(deletionOutcomeChanged(null));
+        }
+    }, [dispatch, outcome]);
+
+    if (outcome !== 'refused') {
+        return null;
+    }
+    return (
+        <AppDialog
+            title="Your account wasn’t deleted"
+            actions={<AppButton label="OK" onPress={clearOutcome} />}
+            onDismiss={clearOutcome}
+        >
+            <Text variant="bodyLarge">
+                Your request didn’t reach us in time, so we need to check it’s you again. Go to Settings and choose Delete
+                account.
+            </Text>
+        </AppDialog>
+    );
+}
