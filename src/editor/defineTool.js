@@ -48,6 +48,7 @@ const TOOL_SCHEMA = v.strictObject({
     loadInitialParams: OPTIONAL_FUNCTION_SCHEMA,
     deriveParams: OPTIONAL_FUNCTION_SCHEMA,
     findExportError: OPTIONAL_FUNCTION_SCHEMA,
+    findBatchError: OPTIONAL_FUNCTION_SCHEMA,
     createRecords: OPTIONAL_FUNCTION_SCHEMA,
     getPageCount: OPTIONAL_FUNCTION_SCHEMA,
     getPageTitle: OPTIONAL_FUNCTION_SCHEMA,

@@ -27,6 +27,8 @@ function listDirections(bounds, contentRect) {
 export default function PanButtons({ bounds, contentRect, onPan }) {
     const { colors } = useTheme();
     const directions = listDirections(bounds, contentRect).filter(({ overflow }) => overflow >= MIN_HIDDEN_LENGTH_PT);
+    // A screenshot that only scrolls has its title and its text in the middle, which the buttons must not hide.
+    const isScrollOnly = contentRect.width - bounds.width < MIN_HIDDEN_LENGTH_PT;
 
     return directions.map(({ name, offset, hiddenLength }) => (
         <AppIconButton
@@ -35,7 +37,11 @@ export default function PanButtons({ bounds, contentRect, onPan }) {
             label={`Look ${name}`}
             isDisabled={hiddenLength < MIN_HIDDEN_LENGTH_PT}
             onPress={() => onPan(offset)}
-            style={[styles.button, styles[name], { backgroundColor: colors.surface, borderColor: colors.outline }]}
+            style={[
+                styles.button,
+                isScrollOnly ? scrollStyles[name] : styles[name],
+                { backgroundColor: colors.surface, borderColor: colors.outline },
+            ]}
         />
     ));
 }
@@ -46,4 +52,9 @@ const styles = StyleSheet.create({
     right: { right: SPACING.xs, top: '50%', marginTop: -MIN_TARGET_SIZE / 2 },
     up: { top: SPACING.xs, left: '50%', marginLeft: -MIN_TARGET_SIZE / 2 },
     down: { bottom: SPACING.xs, left: '50%', marginLeft: -MIN_TARGET_SIZE / 2 },
+});
+
+const scrollStyles = StyleSheet.create({
+    up: { right: 0, top: '50%', marginTop: -MIN_TARGET_SIZE - SPACING.xs },
+    down: { right: 0, top: '50%', marginTop: SPACING.xs },
 });

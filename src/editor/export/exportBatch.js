@@ -14,7 +14,8 @@ export async function findBlockedItem(requests, services) {
             return { itemIndex, errorMessage };
         }
     }
-    return null;
+    const errorMessage = requests[0].tool.findBatchError?.(requests.map(request => request.item));
+    return errorMessage ? { itemIndex: 0, errorMessage } : null;
 }
 
 /**

@@ -6,7 +6,7 @@ import { renderThumbnailUri } from './renderThumbnailUri';
 
 /**
  * Resolves with a data URI of the first artwork of `edit`, or with null when none can be shown. A tool that discards its
- * sources shows only an exportable item, because any other can still be the plain source.
+ * sources shows only an item that is exportable alone, because any other can still be the plain source.
  */
 export async function renderDraftThumbnail({ tool, edit, services, screenSize, maxEdgePx }) {
     const document = removeIncompleteItems(tool, edit.document);
@@ -17,7 +17,10 @@ export async function renderDraftThumbnail({ tool, edit, services, screenSize, m
     try {
         const itemIndex = editor
             .listExportRequests()
-            .findIndex(({ item }) => !tool.shouldDiscardSources || !findExportError({ tool, ...item }));
+            .findIndex(
+                ({ item }) =>
+                    !tool.shouldDiscardSources || !(findExportError({ tool, ...item }) ?? tool.findBatchError?.([item])),
+            );
         if (itemIndex === -1) {
             return null;
         }

@@ -18,9 +18,13 @@ function createDefaultParams({ photos }) {
     return { styleId: 'secure', emojiId: EMOJI_OPTIONS[0].id, blockSizePx, regions: [] };
 }
 
+function findBatchError(items) {
+    return items.some(item => item.params.regions.length > 0) ? null : 'Cover what you want to hide first.';
+}
+
 // Some parts of a long screenshot have nothing to hide.
-function findExportError({ photos, params }) {
-    return params.regions.length === 0 && !photos[0].isPart ? 'Cover what you want to hide first.' : null;
+function findExportError(item) {
+    return item.photos[0].isPart ? null : findBatchError([item]);
 }
 
 export const privacyMosaicTool = defineTool({
@@ -37,6 +41,7 @@ export const privacyMosaicTool = defineTool({
     shouldDiscardSources: true,
     createDefaultParams,
     findExportError,
+    findBatchError,
     getOutputSize: getSourceSize,
     getPhotoRequests: ({ photos }) => [{ photoIndex: 0, isFullSizeOnScreen: isScreenSized(photos[0]) }],
     drawArtwork: drawPrivacyMosaic,

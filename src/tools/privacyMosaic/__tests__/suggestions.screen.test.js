@@ -145,6 +145,18 @@ describe('a long screenshot', () => {
         expect(countRegions()).toEqual([0, 0]);
     });
 
+    test('can be exported only once one of its parts has a cover', async () => {
+        const { user } = await openSplitScreenshot();
+        await pressControl(user, 'Export all');
+        await screen.findByText('Cover what you want to hide first.');
+
+        await screen.findAllByTestId('suggestion-outline');
+        await tapCanvas({ x: 0.5, y: 0.01 });
+        await pressControl(user, 'Export all');
+
+        expect(await screen.findByLabelText(/^Save .*Album$/)).toBeOnTheScreen();
+    });
+
     test('that replaces a photo becomes a batch', async () => {
         const { user } = await openTool(privacyMosaicTool, { photos: [GROUP_PHOTO, LONG_SCREENSHOT] });
         await openTab(user, 'Photo');
