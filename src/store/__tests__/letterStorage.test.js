@@ -86,6 +86,17 @@ test('an autosave keeps the send options', async () => {
     expect(listLetters()).toMatchObject([{ title: 'Summer', ...options }]);
 });
 
+test('a new letter starts with initialNames, which do not overwrite a later choice', async () => {
+    const { dispatch, listLetters } = await startLetterDevice([]);
+    const values = createLetterContent({ initialNames: { to: 'Grandma', from: 'Your grandson' } });
+    await dispatch(saveLetter({ letterId, values }));
+    await dispatch(saveSendOptions(letterId, { to: 'Nana' }));
+
+    await dispatch(saveLetter({ letterId, values: { ...values, title: 'Summer' } }));
+
+    expect(listLetters()).toMatchObject([{ to: 'Nana', from: 'Your grandson' }]);
+});
+
 test('a page that is removed from a private letter stays private in Recently Deleted', async () => {
     const { dispatch, listDeletedLetters } = await startLetterDevice([
         createTestLetter({ id: letterId, status: 'private' }),
