@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useDispatch, useSelector } from 'react-redux';
 
+import { useAutoLock } from '~/components/lock/useAutoLock';
 import { FONT_ASSETS } from '~/global/fonts';
 import { logError } from '~/global/logger';
 import { ServicesContext } from '~/global/ServicesContext';
@@ -14,9 +15,11 @@ import { startAccountSync } from '~/store/actions/account';
 import { startDeliveryRetries } from '~/store/actions/deliveryRequests';
 import { startDraftExpiry } from '~/store/actions/editorDrafts';
 import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
+import { loadPrivateLock } from '~/store/actions/privateLock';
 import { startPurging } from '~/store/actions/recentlyDeleted';
 import { loadSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
+import { selectLockState } from '~/store/reducers/privateLock';
 import { selectAreSettingsLoaded } from '~/store/reducers/settings';
 
 import ThemedRoot from './src/components/layout/ThemedRoot';
@@ -26,17 +29,20 @@ SplashScreen.preventAutoHideAsync();
 function AppContent() {
     const dispatch = useDispatch();
     const areSettingsLoaded = useSelector(selectAreSettingsLoaded);
+    const isLockLoaded = useSelector(state => selectLockState(state) !== 'loading');
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-    const isReady = areSettingsLoaded && (areFontsLoaded || Boolean(fontError));
+    const isReady = areSettingsLoaded && isLockLoaded && (areFontsLoaded || Boolean(fontError));
 
     useEffect(() => {
         dispatch(loadSettings());
+        dispatch(loadPrivateLock());
         dispatch(deleteUnreferencedFiles()).catch(error => logError('deleteUnreferencedFiles', error));
     }, [dispatch]);
     useEffect(() => dispatch(startPurging()), [dispatch]);
     useEffect(() => dispatch(startDraftExpiry()), [dispatch]);
     useEffect(() => dispatch(startAccountSync()), [dispatch]);
     useEffect(() => dispatch(startDeliveryRetries()), [dispatch]);
+    useAutoLock();
 
     useEffect(() => {
         if (isReady) {

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
 import { AppError } from '~/errors/AppError';
-import { subscribeToForeground } from '~/global/subscribeToForeground';
+import { waitForForeground } from '~/global/subscribeToForeground';
 
 const CANCEL_ERRORS = ['user_cancel', 'system_cancel', 'app_cancel'];
 const MAX_RETURN_DELAY_MS = 2000;
@@ -10,9 +10,7 @@ const MAX_RETURN_DELAY_MS = 2000;
 async function measureReturnDelay() {
     const startTimeMs = Date.now();
     if (AppState.currentState === 'background') {
-        let unsubscribe;
-        await new Promise(resolve => (unsubscribe = subscribeToForeground(resolve)));
-        unsubscribe();
+        await waitForForeground();
     }
     return Date.now() - startTimeMs;
 }

@@ -4,6 +4,7 @@ import { logError } from '~/global/logger';
 
 import { accountSlice } from './reducers/account';
 import { letterListingSlice } from './reducers/letterListing';
+import { privateLockSlice } from './reducers/privateLock';
 import { recordsSlice } from './reducers/records';
 import { settingsSlice } from './reducers/settings';
 
@@ -20,7 +21,7 @@ function createFailureLogger() {
 /** Creates the Redux store. Thunks receive `services` as their extra argument. */
 export function createStore(services) {
     return configureStore({
-        reducer: combineSlices(accountSlice, letterListingSlice, recordsSlice, settingsSlice),
+        reducer: combineSlices(accountSlice, letterListingSlice, privateLockSlice, recordsSlice, settingsSlice),
         middleware: getDefaultMiddleware =>
             getDefaultMiddleware({
                 thunk: { extraArgument: services },

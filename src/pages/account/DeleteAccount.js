@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import { LOCK_ERROR_MESSAGES } from '~/components/lock/useLockAction';
 import StatusMessage from '~/components/status/StatusMessage';
 import { finishAccountDeletions } from '~/store/actions/accountDeletion';
 import { selectIsDeletionUnconfirmed, selectUser } from '~/store/reducers/account';
@@ -13,6 +14,7 @@ import DeletionForm from './DeletionForm';
 
 const ERROR_MESSAGES = {
     ...ACCOUNT_ERROR_MESSAGES,
+    ...LOCK_ERROR_MESSAGES,
     'wrong-account': 'That’s a different account. Choose the one you’re signed in with.',
 };
 

@@ -12,12 +12,22 @@ import { SPACING } from '~/global/theme';
 import { pickLetterBackup } from '~/store/actions/letterBackup';
 import { letterCollection } from '~/store/reducers/collections';
 import { selectLetters } from '~/store/reducers/letters';
+import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
 
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';
 import BackupForm from './BackupForm';
 import FinishedBackup from './FinishedBackup';
 import RestoreDialog from './RestoreDialog';
 import RestoreResult from './RestoreResult';
+
+function describeBackup(letterCount, isPrivateLocked) {
+    if (isPrivateLocked) {
+        return 'Save your letters and any links as one encrypted file. It holds your private letters too, so you’ll be asked to unlock them.';
+    }
+    return letterCount > 0
+        ? `Save your ${formatCount(letterCount, 'letter')} and any links as one encrypted file, and keep it wherever you like.`
+        : 'There are no letters on this phone yet. Once you have written one, you can back it up here.';
+}
 
 function Section({ title, description, children }) {
     const { colors } = useTheme();
@@ -39,6 +49,7 @@ function Section({ title, description, children }) {
 export default function LetterBackup() {
     const dispatch = useDispatch();
     const letterCount = useSelector(state => selectLetters(state).length);
+    const isPrivateLocked = useSelector(selectIsPrivateLocked);
     const [backup, setBackup] = useState(null);
     const [pickedFile, setPickedFile] = useState(null);
     const [restoreResult, setRestoreResult] = useState(null);
@@ -47,10 +58,6 @@ export default function LetterBackup() {
         async () => setPickedFile(await dispatch(pickLetterBackup())),
         BACKUP_ERROR_MESSAGES,
     );
-    const backupDescription =
-        letterCount > 0
-            ? `Save your ${formatCount(letterCount, 'letter')} and any links as one encrypted file, and keep it wherever you like.`
-            : 'There are no letters on this phone yet. Once you have written one, you can back it up here.';
 
     function showRestoreResult(result) {
         setPickedFile(null);
@@ -60,9 +67,9 @@ export default function LetterBackup() {
     return (
         <RecordLoader collection={letterCollection} itemName="letter">
             <ScrollScreen>
-                <Section title="Back up" description={backupDescription}>
+                <Section title="Back up" description={describeBackup(letterCount, isPrivateLocked)}>
                     {backup && <FinishedBackup backup={backup} onDismiss={() => setBackup(null)} />}
-                    {!backup && letterCount > 0 && <BackupForm onCreated={setBackup} />}
+                    {!backup && (letterCount > 0 || isPrivateLocked) && <BackupForm onCreated={setBackup} />}
                 </Section>
                 <Divider />
                 <Section

@@ -9,6 +9,7 @@ import { ROUTES } from '~/navigation/routes';
 
 import AccountSettings from './AccountSettings';
 import AppearanceSettings from './AppearanceSettings';
+import PrivateLockRow from './PrivateLockRow';
 import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 import StorageUsageRow from './StorageUsageRow';
@@ -28,6 +29,7 @@ export default function Settings({ navigation }) {
             <AccountSettings />
             <AppearanceSettings />
             <SettingsSection title="On this phone">
+                <PrivateLockRow />
                 <SettingsRow
                     icon="archive-lock-outline"
                     title="Letter backup"

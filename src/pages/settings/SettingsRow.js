@@ -4,8 +4,8 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Touchable from '~/components/controls/Touchable';
 import { ICON_SIZES, SPACING } from '~/global/theme';
 
-/** A row of a SettingsSection. It is a button when it has `onPress`. */
-export default function SettingsRow({ icon, title, description, isDestructive, onPress }) {
+/** A row of a SettingsSection. It is a button when it has `onPress`, and otherwise can end in a `control`. */
+export default function SettingsRow({ icon, title, description, isDestructive, control, onPress }) {
     const { colors } = useTheme();
     const content = (
         <>
@@ -25,8 +25,9 @@ export default function SettingsRow({ icon, title, description, isDestructive, o
 
     if (!onPress) {
         return (
-            <View accessible style={styles.row}>
+            <View accessible={!control} style={styles.row}>
                 {content}
+                {control}
             </View>
         );
     }

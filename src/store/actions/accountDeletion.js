@@ -9,6 +9,7 @@ import { deleteRecords, listRecords } from './collections';
 import { assertDeliveryAvailable } from './deliveryRequests';
 import { saveEntitlement } from './entitlement';
 import { deleteAllLetters, markAccountLettersRevoked } from './letterDeletion';
+import { unlockPrivate } from './privateLock';
 import { clearOpenedLetters } from './reader';
 import { runExclusively } from './runExclusively';
 
@@ -76,6 +77,10 @@ export function finishAccountDeletions() {
 export function deleteAccount({ credential, shouldDeleteLocalLetters }) {
     return async (dispatch, getState, { auth, crypto, keyValueStore }) => {
         const userId = selectUser(getState())?.uid;
+        // Anyone who holds the phone can make an account, so its password does not cover the private letters.
+        if (shouldDeleteLocalLetters) {
+            await dispatch(unlockPrivate());
+        }
         // The server deletes an account only after a recent sign-in.
         await auth.reauthenticate(credential);
         if (credential.authorizationCode) {

@@ -11,6 +11,7 @@ import { selectDeliveryRequest, selectDeliveryRequests } from '~/store/reducers/
 import { listRecords } from './collections';
 import { listStoredLetters, runWithLetterLock, saveDeliveryRequests, saveLetters } from './letterChanges';
 import { refreshSentLetters } from './letterListing';
+import { unlockPrivate } from './privateLock';
 
 const BACKUP_MIME_TYPE = 'application/octet-stream';
 
@@ -25,6 +26,8 @@ async function listBackupRecords(dispatch, getState) {
  */
 export function createLetterBackup({ passphrase, signal }) {
     return async (dispatch, getState, { cacheStore, crypto }) => {
+        // A backup always holds the private letters.
+        await dispatch(unlockPrivate());
         const recordsByKind = await dispatch(runWithLetterLock(listBackupRecords));
         const bytes = await rejectOnAbort(encryptBackup(crypto, recordsByKind, passphrase, signal), signal);
 

@@ -4,11 +4,22 @@ import { getDeliveryState, getDocumentReference } from '~/letters/delivery';
 
 import { selectUser } from './account';
 import { deliveryRequestCollection, letterCollection } from './collections';
+import { selectIsPrivateLocked } from './privateLock';
 
-export const selectLetterById = letterCollection.selectById;
+/** Returns whether the letter `letterId` is private while Private is locked. */
+export function selectIsLetterLocked(state, letterId) {
+    return selectIsPrivateLocked(state) && letterCollection.selectStoredById(state, letterId)?.status === 'private';
+}
 
-/** Returns the letters that screens list, newest first. */
-export const selectLetters = letterCollection.selectAll;
+/** Returns a letter that a screen may show, or undefined. Only thunks and the covered editor read a locked one. */
+export function selectLetterById(state, letterId) {
+    return selectIsLetterLocked(state, letterId) ? undefined : letterCollection.selectById(state, letterId);
+}
+
+/** Returns the letters that screens list, newest first, without the locked ones. */
+export const selectLetters = createSelector([letterCollection.selectAll, selectIsPrivateLocked], (letters, isLocked) =>
+    isLocked ? letters.filter(letter => letter.status !== 'private') : letters,
+);
 
 /** Returns the letters of one status, newest first. */
 export const selectLettersByStatus = createSelector([selectLetters, (state, status) => status], (letters, status) =>

@@ -1,15 +1,19 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import StationerySet from '~/components/letters/StationerySet';
+import LockedMessage from '~/components/lock/LockedMessage';
 import StatusMessage from '~/components/status/StatusMessage';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { selectLettersByStatus } from '~/store/reducers/letters';
+import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
 
 import LetterList from './LetterList';
 import { LETTER_TABS } from './letterTabs';
+import PrivateHeader from './PrivateHeader';
 import SentHeader from './SentHeader';
 
 const ILLUSTRATION_WIDTHS = { compact: 96, regular: 220 };
@@ -20,6 +24,7 @@ const FLOATING_BUTTON_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
 export default function LetterTab({ navigation, route: { name: status } }) {
     const { height, fontScale } = useWindowDimensions();
     const letters = useFocusedSelector(state => selectLettersByStatus(state, status));
+    const isLocked = useSelector(selectIsPrivateLocked) && status === 'private';
     const { emptyTitle, emptyBody, illustration } = LETTER_TABS[status];
 
     function openNewLetter() {
@@ -27,9 +32,17 @@ export default function LetterTab({ navigation, route: { name: status } }) {
         navigation.navigate(ROUTES.letterEditor);
     }
 
-    const header = status === 'sent' && <SentHeader hasLetters={letters.length > 0} />;
+    const hasLetters = letters.length > 0;
+    const header = { private: hasLetters && <PrivateHeader />, sent: <SentHeader hasLetters={hasLetters} /> }[status];
 
-    if (letters.length === 0) {
+    if (isLocked) {
+        return (
+            <LockedMessage body="Unlock it to read and search your private letters.">
+                <AppButton mode="text" icon="feather" label="New letter" onPress={openNewLetter} />
+            </LockedMessage>
+        );
+    }
+    if (!hasLetters) {
         const width = ILLUSTRATION_WIDTHS[height < COMPACT_SCREEN_HEIGHT ? 'compact' : 'regular'];
         return (
             <>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { logError } from '~/global/logger';
@@ -8,7 +8,7 @@ import { getDeliveryState } from '~/letters/delivery';
 import { sendDeliveryRequests } from '~/store/actions/deliveryRequests';
 import { deleteLetter, deleteLetterPermanently, restoreLetters } from '~/store/actions/letterDeletion';
 import { selectUser } from '~/store/reducers/account';
-import { selectDeliveryState, selectLetterById } from '~/store/reducers/letters';
+import { selectDeliveryState, selectIsLetterLocked, selectLetterById } from '~/store/reducers/letters';
 
 import { getSenderName } from '../letterLabels';
 
@@ -20,6 +20,7 @@ export function useLetterDeletion() {
     const dispatch = useDispatch();
     const store = useStore();
     const [confirmation, setConfirmation] = useState(null);
+    const isLetterLocked = useSelector(state => selectIsLetterLocked(state, confirmation?.letter.id));
 
     function showUndoToast(message, letterId) {
         const undoDelete = () => dispatch(restoreLetters([letterId])).catch(error => reportFailure('restoreLetters', error));
@@ -60,10 +61,11 @@ export function useLetterDeletion() {
 
     return {
         startDelete: letter => (getDeliveryState(letter) === 'active' ? setConfirmation({ letter }) : runDelete({ letter })),
-        dialogProps: confirmation && {
-            ...confirmation,
-            onConfirm: () => runDelete(confirmation),
-            onDismiss: () => setConfirmation(null),
-        },
+        dialogProps: confirmation &&
+            !isLetterLocked && {
+                ...confirmation,
+                onConfirm: () => runDelete(confirmation),
+                onDismiss: () => setConfirmation(null),
+            },
     };
 }

@@ -18,7 +18,8 @@ import { resolveLetterTheme } from '~/letters/themes';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
 import { saveLetter } from '~/store/actions/letters';
-import { selectLetterById } from '~/store/reducers/letters';
+import { letterCollection } from '~/store/reducers/collections';
+import { selectIsLetterLocked } from '~/store/reducers/letters';
 
 import { returnToTab } from '../collection/letterTabs';
 import SendOptionsSheet from '../send/SendOptionsSheet';
@@ -26,6 +27,7 @@ import SendSheet from '../send/SendSheet';
 import { useSendFlow } from '../send/useSendFlow';
 import EditorBanners from './EditorBanners';
 import EditorPaper from './EditorPaper';
+import LockCover from './LockCover';
 import ThemeSheet from './ThemeSheet';
 import { useLetterForm } from './useLetterForm';
 import { usePages } from './usePages';
@@ -42,7 +44,8 @@ export default function LetterEditor({ navigation, route }) {
     const [letterId] = useState(() => route.params?.letterId ?? crypto.createUuid());
     const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
     const [isPrintSheetOpen, setIsPrintSheetOpen] = useState(false);
-    const status = useSelector(state => selectLetterById(state, letterId)?.status);
+    const status = useSelector(state => letterCollection.selectById(state, letterId)?.status);
+    const isLocked = useSelector(state => selectIsLetterLocked(state, letterId));
     const letterForm = useLetterForm(letterId, route.params?.names);
     const pages = usePages(letterId, letterForm);
     const { autosave, themeIds } = letterForm;
@@ -78,26 +81,8 @@ export default function LetterEditor({ navigation, route }) {
         }
     }, [navigation, status, isFocused, letterId]);
 
-    return (
-        <KeyboardScreen>
-            <ScreenHeader title={TITLES_BY_STATUS[status] ?? 'New letter'}>
-                <View style={styles.headerActions}>
-                    <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
-                    <PrintButton onPress={openPrintSheet} />
-                </View>
-            </ScreenHeader>
-            <EditorBanners autosave={autosave} pages={pages} />
-            <EditorPaper
-                letterForm={letterForm}
-                pages={pages}
-                isCovered={isThemeSheetOpen || isPrintSheetOpen || sendFlow.openSheet !== null || autosave.isExitBlocked}
-            />
-            {!isKeyboardVisible && (
-                <ActionBar
-                    secondaryAction={{ icon: 'lock-outline', label: 'Keep private', onPress: keepPrivate }}
-                    primaryAction={{ icon: 'send', label: 'Send', onPress: sendFlow.startSend }}
-                />
-            )}
+    const sheets = (
+        <>
             {isThemeSheetOpen && (
                 <ThemeSheet
                     themeIds={themeIds}
@@ -114,6 +99,40 @@ export default function LetterEditor({ navigation, route }) {
                     onDismiss={sendFlow.closeOptions}
                 />
             )}
+        </>
+    );
+
+    return (
+        <KeyboardScreen>
+            <ScreenHeader title={TITLES_BY_STATUS[status] ?? 'New letter'}>
+                {!isLocked && (
+                    <View style={styles.headerActions}>
+                        <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
+                        <PrintButton onPress={openPrintSheet} />
+                    </View>
+                )}
+            </ScreenHeader>
+            <LockCover isLocked={isLocked}>
+                <EditorBanners autosave={autosave} pages={pages} />
+                <EditorPaper
+                    letterForm={letterForm}
+                    pages={pages}
+                    isCovered={
+                        isLocked ||
+                        isThemeSheetOpen ||
+                        isPrintSheetOpen ||
+                        sendFlow.openSheet !== null ||
+                        autosave.isExitBlocked
+                    }
+                />
+                {!isKeyboardVisible && (
+                    <ActionBar
+                        secondaryAction={{ icon: 'lock-outline', label: 'Keep private', onPress: keepPrivate }}
+                        primaryAction={{ icon: 'send', label: 'Send', onPress: sendFlow.startSend }}
+                    />
+                )}
+            </LockCover>
+            {!isLocked && sheets}
             {autosave.isExitBlocked && (
                 <ConfirmDialog
                     title="Leave without saving?"

@@ -6,7 +6,7 @@ import { createEmptyPage } from '~/letters/document';
 import { DEFAULT_THEME_IDS } from '~/letters/themes';
 import { findPagesError, findTitleError, MAX_TITLE_LENGTH } from '~/letters/validation';
 import { saveLetter } from '~/store/actions/letters';
-import { selectLetterById } from '~/store/reducers/letters';
+import { letterCollection } from '~/store/reducers/collections';
 
 import { createResolverResult } from '../createResolverResult';
 import { useAutosave } from './useAutosave';
@@ -29,7 +29,7 @@ export function useLetterForm(letterId, initialNames) {
     const dispatch = useDispatch();
     const store = useStore();
     const [defaultValues] = useState(() => ({
-        ...createFormValues(selectLetterById(store.getState(), letterId)),
+        ...createFormValues(letterCollection.selectById(store.getState(), letterId)),
         initialNames,
     }));
     const { control, formState, getValues, handleSubmit, setValue } = useForm({

@@ -6,7 +6,8 @@ import { normalizePassword } from '~/letters/cipher';
 import { getSendOptions } from '~/letters/sendOptions';
 import { isTextTooComplex } from '~/letters/textLimits';
 import { MAX_NAME_LENGTH, MAX_PASSWORD_HINT_LENGTH } from '~/letters/validation';
-import { selectLastFrom, selectLetterById } from '~/store/reducers/letters';
+import { letterCollection } from '~/store/reducers/collections';
+import { selectLastFrom } from '~/store/reducers/letters';
 
 import { createResolverResult } from '../createResolverResult';
 
@@ -36,7 +37,7 @@ export function useSendOptionsForm(letterId) {
     /** Fills the form from the stored letter, unless it holds the choices of an earlier attempt. */
     function loadOptions() {
         const state = store.getState();
-        const storedOptions = getSendOptions(selectLetterById(state, letterId), selectLastFrom(state));
+        const storedOptions = getSendOptions(letterCollection.selectById(state, letterId), selectLastFrom(state));
         reset({ ...storedOptions, password: '', ...getValues() });
     }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
@@ -34,6 +34,17 @@ test('storage used adds up the stored files', async () => {
     await pressControl(user, 'Settings');
 
     expect(await screen.findByText(/Creations: 1\.5 MB/)).toBeOnTheScreen();
+});
+
+test('the switch turns the lock on Private on and off, each after a prompt', async () => {
+    const { services } = await openSettings();
+    const findSwitch = checked => screen.findByRole('switch', { name: 'Lock private letters', checked });
+
+    fireEvent(await findSwitch(false), 'valueChange', true);
+    fireEvent(await findSwitch(true), 'valueChange', false);
+    await findSwitch(false);
+
+    expect(services.localAuthentication.promptMessages).toHaveLength(2);
 });
 
 test('signing out locks PRO', async () => {

@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+import { subscribeToForeground } from '~/global/subscribeToForeground';
+
+/** Returns whether the phone has a passcode, or null until that is known. It asks again each time the app returns. */
+export function useHasPasscode() {
+    const { localAuthentication } = useServices();
+    const [hasPasscode, setHasPasscode] = useState(null);
+
+    useEffect(() => {
+        const loadHasPasscode = () =>
+            localAuthentication.getHasPasscode().then(setHasPasscode, error => logError('getHasPasscode', error));
+        loadHasPasscode();
+        return subscribeToForeground(loadHasPasscode);
+    }, [localAuthentication]);
+
+    return hasPasscode;
+}

@@ -1,0 +1,74 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppButton from '~/components/controls/AppButton';
+import { useHasPasscode } from '~/components/lock/useHasPasscode';
+import { useLockAction } from '~/components/lock/useLockAction';
+import { RADII, SPACING } from '~/global/theme';
+import { declinePrivateLock, enablePrivateLock } from '~/store/actions/privateLock';
+import { privateLocked, selectLockState } from '~/store/reducers/privateLock';
+
+const OFFER_TEXT = Platform.select({
+    ios: 'Only your Face ID, Touch ID or passcode will open them.',
+    default: 'Only your fingerprint, face or screen lock will open them.',
+});
+
+function LockOffer() {
+    const { colors } = useTheme();
+    const runLockAction = useLockAction();
+
+    return (
+        <View style={[styles.offer, { backgroundColor: colors.surfaceVariant }]}>
+            <Text variant="titleMedium" role="heading">
+                Lock your private letters?
+            </Text>
+            <Text variant="bodyMedium">{OFFER_TEXT}</Text>
+            <View style={styles.offerActions}>
+                <AppButton mode="text" label="No, thanks" onPress={() => runLockAction(declinePrivateLock())} />
+                <AppButton label="Turn on lock" onPress={() => runLockAction(enablePrivateLock())} />
+            </View>
+        </View>
+    );
+}
+
+/** Heads the private letters: the offer of a lock until the user has chosen, and Lock now while they are unlocked. */
+export default function PrivateHeader() {
+    const dispatch = useDispatch();
+    const { colors } = useTheme();
+    const lockState = useSelector(selectLockState);
+    const hasPasscode = useHasPasscode();
+
+    if (lockState !== 'unlocked') {
+        return lockState === 'unset' && hasPasscode ? <LockOffer /> : null;
+    }
+    return (
+        <View style={styles.status}>
+            <Text variant="bodyMedium" style={[styles.statusText, { color: colors.onSurfaceVariant }]}>
+                {hasPasscode === false
+                    ? 'This phone has no passcode, so anyone can unlock these.'
+                    : 'Unlocked until you leave Deckle'}
+            </Text>
+            <AppButton mode="text" icon="lock-outline" label="Lock now" onPress={() => dispatch(privateLocked())} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    offer: {
+        gap: SPACING.xs,
+        marginHorizontal: SPACING.lg,
+        marginVertical: SPACING.sm,
+        padding: SPACING.lg,
+        borderRadius: RADII.md,
+    },
+    offerActions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        gap: SPACING.xs,
+        marginTop: SPACING.sm,
+    },
+    status: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
+    statusText: { flex: 1 },
+});

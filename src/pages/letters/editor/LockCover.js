@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import LockedMessage from '~/components/lock/LockedMessage';
+
+/** Covers `children` while `isLocked`. They stay mounted, because the web view's last edit can arrive after the lock. */
+export default function LockCover({ isLocked, children }) {
+    const { colors } = useTheme();
+
+    return (
+        <View style={styles.content}>
+            <View aria-hidden={isLocked} collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
+                {children}
+            </View>
+            {isLocked && (
+                <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+                    <LockedMessage />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+    hidden: { opacity: 0, pointerEvents: 'none' },
+});

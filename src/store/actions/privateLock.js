@@ -1,0 +1,74 @@
+import { AppError } from '~/errors/AppError';
+import { logError } from '~/global/logger';
+import { PRIVATE_LOCK_ID, PRIVATE_LOCK_RECORD } from '~/storage/privateLockRecord';
+import { readRecord, writeRecords } from '~/storage/records';
+import { lockStateChanged, selectIsPrivateLocked } from '~/store/reducers/privateLock';
+
+async function readLockState(keyValueStore) {
+    try {
+        const record = await readRecord(keyValueStore, PRIVATE_LOCK_RECORD, PRIVATE_LOCK_ID);
+        if (!record) {
+            return 'unset';
+        }
+        return record.isEnabled ? 'locked' : 'off';
+    } catch (error) {
+        logError('readLockState', error);
+        return 'locked';
+    }
+}
+
+function saveLockChoice(keyValueStore, isEnabled) {
+    return writeRecords(keyValueStore, [{ recordType: PRIVATE_LOCK_RECORD, record: { id: PRIVATE_LOCK_ID, isEnabled } }]);
+}
+
+/** Loads the lock, which no screen may precede. Private starts locked if the lock is on or its record is unreadable. */
+export function loadPrivateLock() {
+    return async (dispatch, getState, { keyValueStore }) => {
+        dispatch(lockStateChanged(await readLockState(keyValueStore)));
+    };
+}
+
+// Removing a passcode needs that passcode. Afterwards the phone can identify nobody, and the letters must still open.
+async function authenticateOwner(localAuthentication, promptMessage) {
+    if (await localAuthentication.getHasPasscode()) {
+        await localAuthentication.authenticateUser(promptMessage);
+    }
+}
+
+/** Asks for the phone's unlock if Private is locked. Rejects with 'cancelled' or 'authentication-failed'. */
+export function unlockPrivate() {
+    return async (dispatch, getState, { localAuthentication }) => {
+        if (selectIsPrivateLocked(getState())) {
+            await authenticateOwner(localAuthentication, 'Unlock your private letters');
+            dispatch(lockStateChanged('unlocked'));
+        }
+    };
+}
+
+/** Turns the lock on once the user has shown that they can open it. Rejects with 'passcode-not-set', or like unlockPrivate. */
+export function enablePrivateLock() {
+    return async (dispatch, getState, { keyValueStore, localAuthentication }) => {
+        if (!(await localAuthentication.getHasPasscode())) {
+            throw new AppError('passcode-not-set', 'the lock needs a device passcode');
+        }
+        await localAuthentication.authenticateUser('Turn on the lock for your private letters');
+        await saveLockChoice(keyValueStore, true);
+        dispatch(lockStateChanged('locked'));
+    };
+}
+
+/** Turns the lock off. It always asks for the phone's unlock, and rejects like unlockPrivate. */
+export function disablePrivateLock() {
+    return async (dispatch, getState, { localAuthentication }) => {
+        await authenticateOwner(localAuthentication, 'Turn off the lock for your private letters');
+        await dispatch(declinePrivateLock());
+    };
+}
+
+/** Stores that the user wants no lock, so that it is not offered again. */
+export function declinePrivateLock() {
+    return async (dispatch, getState, { keyValueStore }) => {
+        await saveLockChoice(keyValueStore, false);
+        dispatch(lockStateChanged('off'));
+    };
+}
