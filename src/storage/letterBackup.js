@@ -1,5 +1,6 @@
 import { AppError } from '~/errors/AppError';
 import { concatenateBytes } from '~/global/concatenateBytes';
+import { deriveKeyBytes } from '~/letters/keyDerivation';
 
 import { decodeRecords, encodeRecords } from './backupRecords';
 
@@ -18,8 +19,6 @@ const CHECKSUM_SIZE_BYTES = 32;
 const SALT_OFFSET = SIGNATURE.length + 1;
 const NONCE_OFFSET = SALT_OFFSET + SALT_SIZE_BYTES;
 const HEADER_SIZE_BYTES = NONCE_OFFSET + NONCE_SIZE_BYTES;
-const PBKDF2_ITERATION_COUNT = 600_000;
-const KEY_SIZE_BITS = 256;
 
 export const MAX_BACKUP_SIZE_MB = 100;
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1024 * 1024;
@@ -29,16 +28,12 @@ async function computeChecksum(crypto, bytes) {
     return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
 }
 
-async function deriveCipher({ subtle }, passphrase, header) {
-    const passphraseBytes = new TextEncoder().encode(passphrase.normalize('NFKC'));
-    const passphraseKey = await subtle.importKey('raw', passphraseBytes, { name: 'PBKDF2' }, false, ['deriveBits']);
-    const salt = header.slice(SALT_OFFSET, NONCE_OFFSET);
-    const derivation = { name: 'PBKDF2', hash: 'SHA-256', salt, iterations: PBKDF2_ITERATION_COUNT };
-    const keyBytes = await subtle.deriveBits(derivation, passphraseKey, KEY_SIZE_BITS);
+async function deriveCipher(crypto, passphrase, header) {
+    const keyBytes = await deriveKeyBytes(crypto, passphrase.normalize('NFKC'), header.slice(SALT_OFFSET, NONCE_OFFSET));
 
     return {
         algorithm: { name: 'AES-GCM', iv: header.slice(NONCE_OFFSET), additionalData: header },
-        key: await subtle.importKey('raw', keyBytes, { name: 'AES-GCM' }, false, ['encrypt', 'decrypt']),
+        key: await crypto.subtle.importKey('raw', keyBytes, { name: 'AES-GCM' }, false, ['encrypt', 'decrypt']),
     };
 }
 

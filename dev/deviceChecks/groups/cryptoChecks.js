@@ -1,5 +1,6 @@
 import { decryptLetter, encryptLetter } from '~/letters/cipher';
 import { createSharedLetterId } from '~/letters/id';
+import { deriveKeyBytes } from '~/letters/keyDerivation';
 import { decryptBackup, encryptBackup } from '~/storage/letterBackup';
 import { createTicketSignature } from '~/tickets/signature';
 
@@ -38,11 +39,8 @@ async function checkTicketSignature({ crypto }) {
 }
 
 async function checkKeyDerivation({ crypto }) {
-    const { passphrase, salt, iterations, expectedKey } = VECTORS.pbkdf2;
-    const passphraseBytes = new TextEncoder().encode(passphrase);
-    const baseKey = await crypto.subtle.importKey('raw', passphraseBytes, { name: 'PBKDF2' }, false, ['deriveBits']);
-    const algorithm = { name: 'PBKDF2', hash: 'SHA-256', salt: crypto.decodeBase64(salt), iterations };
-    const keyBytes = await crypto.subtle.deriveBits(algorithm, baseKey, 256);
+    const { passphrase, salt, expectedKey } = VECTORS.pbkdf2;
+    const keyBytes = await deriveKeyBytes(crypto, passphrase, crypto.decodeBase64(salt));
 
     assertEqual('key', crypto.encodeBase64(new Uint8Array(keyBytes)), expectedKey);
 }
@@ -82,7 +80,7 @@ export const CRYPTO_CHECKS = [
     { title: 'A new letter encrypts and decrypts', run: checkLetterRoundTrip },
     { title: 'SHA-256 letter id', run: checkLetterId },
     { title: 'HMAC ticket signature', run: checkTicketSignature },
-    { title: 'PBKDF2 backup key', run: checkKeyDerivation },
+    { title: 'PBKDF2 backup and password key', run: checkKeyDerivation },
     { title: 'A new backup encrypts and decrypts', run: checkBackupRoundTrip },
     { title: 'Base64 and base64url', run: checkBase64 },
     { title: 'Byte comparison', run: checkByteComparison },
