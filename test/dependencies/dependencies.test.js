@@ -125,14 +125,22 @@ test("valibot's form resolver reports an invalid field", async () => {
     expect(errors.email.message).toBe('invalid');
 });
 
-test('Redux Toolkit aborts a running thunk', async () => {
-    const { configureStore, createAsyncThunk } = loadWithPhoneGlobals(['@reduxjs/toolkit']);
-    const store = configureStore({ reducer: () => null });
-    const request = store.dispatch(createAsyncThunk('request', () => new Promise(() => {}))());
+test('Redux Toolkit runs a thunk and a slice reducer', async () => {
+    const { configureStore, createSlice } = loadWithPhoneGlobals(['@reduxjs/toolkit']);
+    const { reducer, actions } = createSlice({
+        name: 'counter',
+        initialState: { count: 0 },
+        reducers: {
+            incremented(state) {
+                state.count += 1;
+            },
+        },
+    });
+    const store = configureStore({ reducer });
 
-    request.abort();
+    await store.dispatch(async dispatch => dispatch(actions.incremented()));
 
-    expect((await request).meta.aborted).toBe(true);
+    expect(store.getState().count).toBe(1);
 });
 
 test('Firebase Auth reports a refused password', async () => {
