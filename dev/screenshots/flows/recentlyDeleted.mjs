@@ -2,6 +2,7 @@ import { openTool, saveCreation } from '../editorActions.mjs';
 import { addLibraryPhotos, pressControl } from '../previewActions.mjs';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
+const LOCK_KEY = 'privateLock:app';
 const DELETED_LETTERS = [
     {
         title: 'A second try at thanking you for the whole of last summer',
@@ -48,11 +49,24 @@ function failNextWrite() {
     };
 }
 
+async function captureLockedList({ page, captureScreen }) {
+    const lockEntry = [LOCK_KEY, JSON.stringify({ id: 'app', isEnabled: true, schemaVersion: 1 })];
+    await page.evaluate(entry => window.services.keyValueStore.setItems([entry]), lockEntry);
+    await page.reload();
+    await pressControl(page, 'Settings');
+    await pressControl(page, /^Recently Deleted/);
+    await captureScreen('locked');
+    await page.evaluate(key => window.services.keyValueStore.removeItems([key]), LOCK_KEY);
+    await page.reload();
+    await page.getByRole('button', { name: 'Settings' }).waitFor();
+}
+
 export async function captureFlow({ page, photos, captureScreen }) {
     await page.evaluate(
         entries => window.services.keyValueStore.setItems(entries),
         DELETED_LETTERS.map(createDeletedLetterEntry),
     );
+    await captureLockedList({ page, captureScreen });
     await addLibraryPhotos(page, photos);
     await fillAlbum(page, photos.length);
     for (const name of ['Your creations', 'Select', 'Select all']) {

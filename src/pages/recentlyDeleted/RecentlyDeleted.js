@@ -7,6 +7,7 @@ import AppButton from '~/components/controls/AppButton';
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import AppList from '~/components/layout/AppList';
 import BottomBar from '~/components/layout/BottomBar';
+import LockedMessage from '~/components/lock/LockedMessage';
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import CollectionLoader from '~/components/status/CollectionLoader';
 import StatusMessage from '~/components/status/StatusMessage';
@@ -15,6 +16,7 @@ import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
 import { getRemainingDayCount, RETENTION_DAYS } from '~/storage/purgeScheduleRecord';
 import { purgeItems, restoreItems } from '~/store/actions/recentlyDeleted';
+import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
 import {
     purgeScheduleCollection,
     RECOVERABLE_COLLECTIONS,
@@ -25,6 +27,7 @@ import {
 import DeletedItemRow from './DeletedItemRow';
 import DeletedItemSheet from './DeletedItemSheet';
 import { describeItem } from './describeItem';
+import LockedItemsNotice from './LockedItemsNotice';
 
 const COLLECTIONS = [...RECOVERABLE_COLLECTIONS, purgeScheduleCollection];
 
@@ -112,20 +115,37 @@ function DeletedItemList({ items }) {
     );
 }
 
-export default function RecentlyDeleted() {
-    const items = useSelector(selectDeletedItems);
+function VisibleItems() {
+    const allItems = useSelector(selectDeletedItems);
+    const isLocked = useSelector(selectIsPrivateLocked);
+    const items = isLocked ? allItems.filter(item => item.recordsByKind.letter?.status !== 'private') : allItems;
+    const hasHiddenItems = items.length < allItems.length;
 
+    if (items.length > 0) {
+        return (
+            <>
+                {hasHiddenItems && <LockedItemsNotice />}
+                {/* Locking closes an open dialog, which could include a letter that is now hidden. */}
+                <DeletedItemList key={isLocked} items={items} />
+            </>
+        );
+    }
+    if (hasHiddenItems) {
+        return <LockedMessage body="Unlock to see the private letters that you deleted." />;
+    }
+    return (
+        <StatusMessage
+            icon="delete-clock-outline"
+            title="Nothing deleted"
+            body={`Letters, creations, tickets and stamps that you delete wait here for ${RETENTION_DAYS} days, in case you change your mind.`}
+        />
+    );
+}
+
+export default function RecentlyDeleted() {
     return (
         <CollectionLoader collections={COLLECTIONS} failureTitle="Recently Deleted didn’t load">
-            {items.length > 0 ? (
-                <DeletedItemList items={items} />
-            ) : (
-                <StatusMessage
-                    icon="delete-clock-outline"
-                    title="Nothing deleted"
-                    body={`Letters, creations, tickets and stamps that you delete wait here for ${RETENTION_DAYS} days, in case you change your mind.`}
-                />
-            )}
+            <VisibleItems />
         </CollectionLoader>
     );
 }

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
 
+import { PRIVATE_LOCK_ID, PRIVATE_LOCK_RECORD } from '~/storage/privateLockRecord';
+import { writeRecords } from '~/storage/records';
 import { createTicketPayload } from '~/tickets/payload';
 
 import { createTestLetter } from '../../../../test/letters/letterFactories';
@@ -114,4 +116,38 @@ test('Delete all empties the list after a question', async () => {
     await pressControl(user, 'Delete for good');
 
     expect(await screen.findByText('Nothing deleted')).toBeOnTheScreen();
+});
+
+describe('while Private is locked', () => {
+    async function openWithLockedLetter() {
+        const services = createTestServices();
+        await writeRecords(services.keyValueStore, [
+            { recordType: PRIVATE_LOCK_RECORD, record: { id: PRIVATE_LOCK_ID, isEnabled: true } },
+        ]);
+        const deletedAt = new Date().toISOString();
+        const letters = [
+            createTestLetter({ title: 'Diary', status: 'private', deletedAt }),
+            createTestLetter({ deletedAt }),
+        ];
+        const { user } = await renderLetters({ letters, services });
+        await pressControl(user, 'Recently Deleted');
+        await screen.findByText('Private letters are hidden.');
+        return user;
+    }
+
+    test('a deleted private letter is not shown', async () => {
+        await openWithLockedLetter();
+
+        expect(screen.queryByText('Diary', { includeHiddenElements: true })).toBeNull();
+    });
+
+    test('Delete all leaves it, and Unlock shows it', async () => {
+        const user = await openWithLockedLetter();
+
+        await pressControls(user, ['Delete all', 'Delete for good']);
+        await screen.findByText('Deleted for good');
+        await pressControl(user, 'Unlock');
+
+        expect(await screen.findByRole('button', { name: 'Restore Diary' })).toBeOnTheScreen();
+    });
 });
