@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import * as v from 'valibot';
 
 import { createRecordSchema, PHOTO_SCHEMA, TIMESTAMP_SCHEMA } from './schemas';
@@ -28,7 +29,7 @@ export const EDITOR_DRAFT_RECORD = {
         document: v.object({
             params: PARAMS_SCHEMA,
             outputFormat: v.nullable(v.string()),
-            items: v.pipe(v.array(ITEM_SCHEMA), v.nonEmpty()),
+            items: v.tupleWithRest([ITEM_SCHEMA], v.partial(ITEM_SCHEMA, ['photos'])),
         }),
         pageIndex: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0))),
         isSensitive: v.optional(v.boolean()),
@@ -37,6 +38,32 @@ export const EDITOR_DRAFT_RECORD = {
     }),
     migrations: [convertToDocument],
 };
+
+function mapLaterItems(draft, convertItem) {
+    const [firstItem, ...laterItems] = draft.document.items;
+    const items = [firstItem, ...laterItems.map(item => convertItem(item, firstItem))];
+    return { ...draft, document: { ...draft.document, items } };
+}
+
+/** Returns `draft` as it is stored: its later items omit the photos and the defaults that they share with the first. */
+export function compactDraft(draft) {
+    return mapLaterItems(draft, (item, firstItem) => {
+        const ownEntries = Object.entries(item.defaultParams).filter(
+            ([name, value]) => value !== firstItem.defaultParams[name],
+        );
+        const photos = shallowEqual(item.photos, firstItem.photos) ? undefined : item.photos;
+        return { ...item, photos, defaultParams: Object.fromEntries(ownEntries) };
+    });
+}
+
+/** The inverse of compactDraft. */
+export function expandDraft(record) {
+    return mapLaterItems(record, (item, firstItem) => ({
+        ...item,
+        photos: item.photos ?? firstItem.photos,
+        defaultParams: { ...firstItem.defaultParams, ...item.defaultParams },
+    }));
+}
 
 /** Returns the photos of every item of `document`. */
 export function listDocumentPhotos({ items }) {

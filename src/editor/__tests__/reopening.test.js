@@ -1,4 +1,5 @@
 import { renderDraftThumbnail } from '~/editor/session/renderDraftThumbnail';
+import { createPaint } from '~/graphics/paint';
 import { lockEditorDraft, pruneEditorDrafts } from '~/store/actions/editorDrafts';
 import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
 import { createStore } from '~/store/createStore';
@@ -7,6 +8,8 @@ import { entitlementChanged, userChanged } from '~/store/reducers/account';
 import { createBatchTool, createDatedPhoto } from '../../../test/editor/createBatchTool';
 import { openTestEditor, storeWorkingPhotos } from '../../../test/editor/openTestEditor';
 import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
+import { getPixel } from '../../../test/pixels/measurePixels';
+import { decodePixels } from '../../../test/pixels/renderPixels';
 import { createTestServices } from '../../../test/services/createTestServices';
 
 const TOOL = createBatchTool();
@@ -110,9 +113,21 @@ test('a draft keeps the output format', async () => {
     expect((await openTestEditor(services, TOOL)).session.getState().outputFormat).toBe('png');
 });
 
+test('a draft stores the photos and defaults that its items share once, and restores them', async () => {
+    const tool = createBatchTool({ maxItemCount: 200, hasSharedPhotos: true, getItemTitle: () => 'Guest' });
+    const { session, keepDraft } = await openNewWork(tool);
+    session.spliceItems(1, 0, Array(199).fill({ params: { caption: 'Guest' } }));
+
+    await keepDraft();
+
+    expect(services.keyValueStore.items.get('unfinishedWork:print').match(/2001\.png|plain/g)).toHaveLength(2);
+    expect((await openTestEditor(services, tool)).session.getState().document).toEqual(session.getState().document);
+});
+
 describe('the draft of a tool that discards its sources', () => {
     const redactingTool = createBatchTool({
         shouldDiscardSources: true,
+        drawArtwork: canvas => canvas.drawPaint(createPaint({ color: 'black' })),
         findExportError: ({ params }) => (params.caption ? null : 'Cover something first.'),
     });
 
@@ -167,6 +182,15 @@ describe('the draft of a tool that discards its sources', () => {
         advanceClock(25);
         await runLaunchCleanup();
         expect(services.cacheStore.files.size).toBe(0);
+    });
+
+    test('has the artwork as its thumbnail, not the photo', async () => {
+        const { session } = await openNewWork(redactingTool);
+        session.updateParams({ caption: 'Hide' });
+
+        const uri = await renderDraftThumbnail({ tool: redactingTool, edit: session.getState(), services, maxEdgePx: 8 });
+
+        expect(getPixel(decodePixels(services.crypto.decodeBase64(uri.split(',')[1])), 4, 4)).toEqual([0, 0, 0, 255]);
     });
 
     test('has no thumbnail while nothing is covered', async () => {

@@ -13,6 +13,11 @@ export function isPhotoBatchTool({ maxItemCount, hasSharedPhotos }) {
     return maxItemCount > 1 && !hasSharedPhotos;
 }
 
+/** Returns the format of an artwork until the user chooses one. */
+export function getDefaultOutputFormat(tool, { photos, params }) {
+    return tool.getDefaultOutputFormat?.({ photos, params }) ?? tool.outputFormats[0];
+}
+
 /** Returns the `{ id, photos, params, explicitParamNames, outputFormat }` with which an item of `document` is drawn. */
 export function resolveItem(tool, document, { id, photos, params: itemParams, defaultParams }) {
     const explicitParams = { ...document.params, ...itemParams };
@@ -22,7 +27,7 @@ export function resolveItem(tool, document, { id, photos, params: itemParams, de
         photos,
         params,
         explicitParamNames: Object.keys(explicitParams),
-        outputFormat: document.outputFormat ?? tool.getDefaultOutputFormat?.({ photos, params }) ?? tool.outputFormats[0],
+        outputFormat: document.outputFormat ?? getDefaultOutputFormat(tool, { photos, params }),
     };
 }
 

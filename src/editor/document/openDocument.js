@@ -1,6 +1,6 @@
 import { selectStripPhotoCount } from '~/editor/session/photoSelectors';
 
-import { createItem, isPhotoBatchTool } from './items';
+import { createItem, getDefaultOutputFormat, isPhotoBatchTool } from './items';
 import { diffParams, omitParams, pickParams } from './params';
 
 /** Creates the document of new work, with one item. `params` are set as if the user had set them. */
@@ -13,7 +13,11 @@ export function convertCreationToDocument(tool, { photos, params, explicitParamN
     const explicitParams = explicitParamNames
         ? pickParams(params, explicitParamNames)
         : diffParams(params, tool.createDefaultParams({ photos }));
-    return { params: explicitParams, outputFormat, items: [{ id, photos, params: {}, defaultParams: params }] };
+    return {
+        params: explicitParams,
+        outputFormat: outputFormat === getDefaultOutputFormat(tool, { photos, params }) ? null : outputFormat,
+        items: [{ id, photos, params: {}, defaultParams: params }],
+    };
 }
 
 function isItemIncomplete(tool, item) {

@@ -30,10 +30,13 @@ function useDraftThumbnail(tool, edit) {
     return uri;
 }
 
-function describeDraft({ missingPhotoCount, updatedAt }) {
+function describeDraft({ missingPhotoCount, updatedAt, expiresAt }) {
     const time = formatDisplayTime(updatedAt);
-    return missingPhotoCount > 0
-        ? `You last changed it on ${time}. Your phone has since cleared photos from it to free space, so you’ll need to choose them again.`
+    if (missingPhotoCount > 0) {
+        return `You last changed it on ${time}. Your phone has since cleared photos from it to free space, so you’ll need to choose them again.`;
+    }
+    return expiresAt
+        ? `You last changed it on ${time}. It will be deleted on ${formatDisplayTime(expiresAt)}.`
         : `You last changed it on ${time}.`;
 }
 

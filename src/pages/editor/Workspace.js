@@ -67,13 +67,11 @@ export default function Workspace({ tool, edit }) {
                     <tool.Controls />
                 </KeyboardScreen>
             </View>
+            <ExportHeader autosave={autosave} isHidden={pickRequest !== null} />
             {pickRequest ? (
                 <PhotoPickerOverlay request={pickRequest} onClose={() => setPickRequest(null)} />
             ) : (
-                <>
-                    <ExportHeader autosave={autosave} />
-                    <LeaveGuard autosave={autosave} isResumed={edit.draft !== null} />
-                </>
+                <LeaveGuard autosave={autosave} isResumed={edit.draft !== null} />
             )}
         </EditorProvider>
     );

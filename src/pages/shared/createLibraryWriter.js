@@ -28,21 +28,24 @@ async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation) {
     }
 }
 
-/** Creates `{ addCreation, reportOutcome }`, which save creations to Photos and then tell the user once. Neither rejects. */
-export function createLibraryWriter(services) {
-    let attemptCount = 0;
-    let savedCount = 0;
+/**
+ * Creates `{ addCreation, reportOutcome }`, which save creations to Photos and then tell the user once. Neither rejects.
+ * `savedIds` collects the ids that are saved, and none of them is saved twice.
+ */
+export function createLibraryWriter(services, savedIds = new Set()) {
+    const attemptedIds = new Set(savedIds);
     let lastError = null;
 
     async function addCreation(creation) {
-        attemptCount++;
-        // Android would ask for the permission again with each file.
-        if (lastError?.code === 'permission-denied') {
+        const isRepeat = attemptedIds.has(creation.id);
+        attemptedIds.add(creation.id);
+        // After a refusal, Android would ask for the permission again with each file.
+        if (isRepeat || lastError?.code === 'permission-denied') {
             return;
         }
         try {
             await addToPhotoLibrary(services, creation);
-            savedCount++;
+            savedIds.add(creation.id);
         } catch (error) {
             logError('saveToPhotos', error);
             lastError = error;
@@ -50,6 +53,7 @@ export function createLibraryWriter(services) {
     }
 
     function reportOutcome() {
+        const [savedCount, attemptCount] = [savedIds.size, attemptedIds.size];
         if (!lastError) {
             showToast(savedCount === 1 ? 'Saved to Photos' : `${savedCount} saved to Photos`);
         } else if (lastError.code === 'permission-denied') {

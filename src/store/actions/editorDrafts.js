@@ -5,7 +5,13 @@ import { logError } from '~/global/logger';
 import { subscribeToForeground } from '~/global/subscribeToForeground';
 import { importForRedaction } from '~/media/importForRedaction';
 import { CREATION_RECORD, getCaptureDate } from '~/storage/creationRecord';
-import { EDITOR_DRAFT_RECORD, listDocumentPhotos, listPhotoFileNames } from '~/storage/editorDraftRecord';
+import {
+    compactDraft,
+    EDITOR_DRAFT_RECORD,
+    expandDraft,
+    listDocumentPhotos,
+    listPhotoFileNames,
+} from '~/storage/editorDraftRecord';
 import { readOrQuarantineRecord } from '~/storage/quarantine';
 import { getRecordKey, readAllRecords, removeRecords, writeRecords } from '~/storage/records';
 
@@ -35,7 +41,7 @@ async function createAvailabilityCheck(services, sourceCreation, photos) {
 
 function writeDraft(keyValueStore, draft) {
     const expiresAt = draft.isSensitive ? addHours(new Date(), SENSITIVE_DRAFT_LIFETIME_HOURS).toISOString() : undefined;
-    return writeRecords(keyValueStore, [{ recordType: EDITOR_DRAFT_RECORD, record: { expiresAt, ...draft } }]);
+    return writeRecords(keyValueStore, [{ recordType: EDITOR_DRAFT_RECORD, record: { expiresAt, ...compactDraft(draft) } }]);
 }
 
 function removeDraft(keyValueStore, id) {
@@ -52,7 +58,8 @@ async function listPendingItems(keyValueStore, { document: { items }, expiresAt 
 }
 
 // Removes what is exported or expired from a stored draft, with its working copies. Resolves with the rest, or with null.
-async function pruneDraft({ cacheStore, keyValueStore }, storedDraft) {
+async function pruneDraft({ cacheStore, keyValueStore }, record) {
+    const storedDraft = expandDraft(record);
     const items = await listPendingItems(keyValueStore, storedDraft);
     const draft = { ...storedDraft, document: { ...storedDraft.document, items } };
     const usedFileNames = listPhotoFileNames(listDocumentPhotos(draft.document));
@@ -79,8 +86,8 @@ async function pruneDraft({ cacheStore, keyValueStore }, storedDraft) {
  */
 export function loadEditorDraft(draftId, sourceCreation) {
     return async (dispatch, getState, services) => {
-        const storedDraft = await readOrQuarantineRecord(services.keyValueStore, EDITOR_DRAFT_RECORD, draftId);
-        const draft = storedDraft && (await pruneDraft(services, storedDraft));
+        const record = await readOrQuarantineRecord(services.keyValueStore, EDITOR_DRAFT_RECORD, draftId);
+        const draft = record && (await pruneDraft(services, record));
         if (!draft) {
             return null;
         }
@@ -139,13 +146,14 @@ export function lockEditorDraft(draftId) {
  */
 export function pruneEditorDrafts() {
     return async (dispatch, getState, services) => {
-        const { records: drafts, unreadableCount } = await readAllRecords(services.keyValueStore, EDITOR_DRAFT_RECORD);
-        for (const draft of drafts) {
-            if (!getLockedDraftIds(services).has(draft.id)) {
-                await pruneDraft(services, draft);
+        const { records, unreadableCount } = await readAllRecords(services.keyValueStore, EDITOR_DRAFT_RECORD);
+        for (const record of records) {
+            if (!getLockedDraftIds(services).has(record.id)) {
+                await pruneDraft(services, record);
             }
         }
-        return unreadableCount > 0 ? null : listPhotoFileNames(drafts.flatMap(draft => listDocumentPhotos(draft.document)));
+        const photos = records.flatMap(record => listDocumentPhotos(expandDraft(record).document));
+        return unreadableCount > 0 ? null : listPhotoFileNames(photos);
     };
 }
 

@@ -87,18 +87,32 @@ test('each photo of the filmstrip has its own caption', async () => {
     expect(await listCreationParams(services)).toMatchObject([{ caption: 'One' }, { caption: 'Two' }]);
 });
 
-test('a failure names its photo, and Share then passes on the files of both runs', async () => {
-    const { user, services } = await openBatch('Instant Journal', 3);
-    services.cacheStore.files.delete(getEditorState().document.items[1].photos[0].fileName);
-    await exportAll(user, 'Share');
-    await screen.findByText('Photo 2 of 3 wasn’t exported');
-    await pressControl(user, 'OK');
-    await openTab(user, 'Photo');
-    await pressControl(user, 'Remove');
+describe('after a failure that names its photo', () => {
+    async function retryWithReplacedPhoto(buttonName) {
+        const { user, services } = await openBatch('Instant Journal', 3);
+        services.cacheStore.files.delete(getEditorState().document.items[1].photos[0].fileName);
+        await exportAll(user, buttonName);
+        await screen.findByText('Photo 2 of 3 wasn’t exported');
+        await pressControl(user, 'OK');
+        await openTab(user, 'Photo');
+        await pressControl(user, 'Replace');
+        await choosePhotos(user, 1);
+        await exportAll(user, buttonName);
+        return services;
+    }
 
-    await exportAll(user, 'Share');
+    test('Share passes on the files of both runs', async () => {
+        const { sharing } = await retryWithReplacedPhoto('Share');
 
-    await waitFor(() => expect(services.sharing.sharedFileGroups.map(fileUris => fileUris.length)).toEqual([2]));
+        await waitFor(() => expect(sharing.sharedFileGroups.map(fileUris => fileUris.length)).toEqual([3]));
+    });
+
+    test('Photos gets each file once', async () => {
+        const { photoLibrary } = await retryWithReplacedPhoto('Save to Photos and Album');
+
+        await screen.findByText('3 saved to Photos');
+        expect(photoLibrary.savedImages).toHaveLength(3);
+    });
 });
 
 test('a refused photo library permission keeps the whole batch in the Album', async () => {

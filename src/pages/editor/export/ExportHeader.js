@@ -16,7 +16,7 @@ import ExportSheet from './ExportSheet';
 import { useExport } from './useExport';
 
 /** The editor's header with its Export button, which is Done while the keyboard is open, and the sheet that it opens. */
-export default function ExportHeader({ autosave }) {
+export default function ExportHeader({ autosave, isHidden }) {
     const { tool, session, listExportRequests } = useEditor();
     const services = useServices();
     const isKeyboardVisible = useIsKeyboardVisible();
@@ -39,6 +39,9 @@ export default function ExportHeader({ autosave }) {
         clearFailure();
     }
 
+    if (isHidden) {
+        return null;
+    }
     return (
         <>
             <ScreenHeader title={tool.title}>

@@ -28,11 +28,6 @@ function showCreations(navigation, creations) {
     }
 }
 
-function reportReplaceFailure(error) {
-    logError('deleteSourceCreation', error);
-    showErrorToast('The new version is saved, but the old one couldn’t be deleted.');
-}
-
 /**
  * Returns `{ startExport, cancelExport, progress, failure, clearFailure }`. `startExport({ destination, shouldReplaceSource })`
  * saves each item to the Album before the `destination` ('photos', 'share' or 'album') gets it, so a refusal there loses
@@ -47,24 +42,35 @@ export function useExport(autosave) {
     const { createSignal, abortTask } = useAbortableTask();
     const [progress, setProgress] = useState(null);
     const [failure, setFailure] = useState(null);
-    // It spans the runs of an interrupted batch, so that Share gets every item.
+    // Both span the runs of an interrupted batch, so that the last run's destination gets every item.
     const creationsRef = useRef([]);
+    const libraryIdsRef = useRef(new Set());
+
+    // Resolves with whether it succeeded.
+    async function replaceSource() {
+        try {
+            await dispatch(deleteSourceCreation(editor));
+            return true;
+        } catch (error) {
+            logError('deleteSourceCreation', error);
+            return false;
+        }
+    }
 
     async function finishExport({ destination, shouldReplaceSource }, libraryWriter) {
         const creations = creationsRef.current;
-        let replaceError;
-        if (shouldReplaceSource) {
-            await dispatch(deleteSourceCreation(editor)).catch(error => (replaceError = error));
+        const hasReplaceFailed = shouldReplaceSource && !(await replaceSource());
+        for (const creation of creations) {
+            await libraryWriter?.addCreation(creation);
         }
         services.haptics.playSuccess();
         showCreations(navigation, creations);
-        if (destination === 'photos') {
+        if (hasReplaceFailed) {
+            showErrorToast('The new version is in your Album, but the old one couldn’t be deleted.');
+        } else if (destination === 'photos') {
             libraryWriter.reportOutcome();
         } else if (destination === 'album') {
             showToast('Saved to your Album');
-        }
-        if (replaceError) {
-            reportReplaceFailure(replaceError);
         }
         if (destination === 'share') {
             await shareCreations(creations);
@@ -73,7 +79,7 @@ export function useExport(autosave) {
 
     async function runExport(options) {
         const itemCount = selectItemCount(editor.session.getState());
-        const libraryWriter = options.destination === 'photos' ? createLibraryWriter(services) : null;
+        const libraryWriter = options.destination === 'photos' ? createLibraryWriter(services, libraryIdsRef.current) : null;
         const onProgress = batchProgress => setProgress({ ...batchProgress, itemCount });
         let exportedCount = 0;
 
