@@ -7,7 +7,7 @@ import { createFirebaseServices } from '~/services/firebase/createFirebaseServic
 
 import { createFakeBilling } from './billing/createFakeBilling';
 import { createFakeFederatedSignIn } from './createFakeFederatedSignIn';
-import { getReaderUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from './localConfig';
+import { getReaderUrl, LOOPBACK_HOST, PORTS, PROJECT_ID, TEST_PUBLISHER } from './localConfig';
 
 const FIREBASE_OPTIONS = { apiKey: 'demo', projectId: PROJECT_ID, appId: 'demo' };
 
@@ -37,5 +37,6 @@ export function createEmulatorServices({ keyValueStore, secureStore, createPersi
         ...createFirebaseServices({ settings, keyValueStore, secureStore, createClients }),
         billing: createFakeBilling(),
         federatedSignIn: createFakeFederatedSignIn(),
+        publisher: TEST_PUBLISHER,
     };
 }

@@ -15,10 +15,11 @@ const PORTS = {
 const EMULATOR_PORTS = [PORTS.auth, PORTS.firestore, PORTS.functions];
 const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
 const TEST_LOGIN = { email: 'writer@example.com', password: 'deckle-dev' };
+const TEST_PUBLISHER = { name: 'Example Publisher', email: 'privacy@example.com' };
 
 /** Returns the base URL of the emulated serveReader function on `host`. */
 function getReaderUrl(host = LOOPBACK_HOST) {
     return `http://${host}:${PORTS.functions}/${PROJECT_ID}/us-central1/serveReader`;
 }
 
-module.exports = { PROJECT_ID, LOOPBACK_HOST, PORTS, EMULATOR_PORTS, PREVIEW_URL, TEST_LOGIN, getReaderUrl };
+module.exports = { PROJECT_ID, LOOPBACK_HOST, PORTS, EMULATOR_PORTS, PREVIEW_URL, TEST_LOGIN, TEST_PUBLISHER, getReaderUrl };
