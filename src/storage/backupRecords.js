@@ -4,11 +4,12 @@ import { yieldToEventLoop } from '~/global/yieldToEventLoop';
 import { getPlainText } from '~/letters/document';
 
 import { DELIVERY_REQUEST_RECORD } from './deliveryRequestRecord';
+import { KEPT_LETTER_RECORD } from './keptLetterRecord';
 import { LETTER_RECORD } from './letterRecord';
 import { addSchemaVersion, getSchemaVersion, migrateRecord } from './records';
 
 // The plaintext of a backup is one record per line as UTF-8 JSON. Every record but a letter names its `kind`.
-const RECORD_TYPES = [LETTER_RECORD, DELIVERY_REQUEST_RECORD];
+const RECORD_TYPES = [LETTER_RECORD, KEPT_LETTER_RECORD, DELIVERY_REQUEST_RECORD];
 const LINE_FEED = 0x0a;
 // No record is shorter. With its plainText, a longer one would not fit in a row of the key-value store.
 const MIN_LINE_SIZE_BYTES = 50;

@@ -26,23 +26,28 @@ function hasLinkIfSent({ status, remoteId, shareKey }) {
     return status !== 'sent' || Boolean(remoteId && shareKey);
 }
 
+/** The fields that a written letter and a kept one have in common. */
+export const LETTER_CONTENT_SCHEMAS = {
+    title: v.string(),
+    pages: v.custom(arePagesValid),
+    plainText: v.string(),
+    envelopeId: v.string(),
+    paletteId: v.string(),
+    stationeryId: v.nullish(v.string()),
+    to: v.optional(v.string()),
+    from: v.optional(v.string()),
+};
+
 /** A letter written on this device. ~/letters/sendOptions and ~/letters/delivery set the fields after `updatedAt`. */
 export const LETTER_RECORD = {
     kind: 'letter',
     schema: v.pipe(
         createRecordSchema({
-            title: v.string(),
-            pages: v.custom(arePagesValid),
-            plainText: v.string(),
-            envelopeId: v.string(),
-            paletteId: v.string(),
-            stationeryId: v.nullish(v.string()),
+            ...LETTER_CONTENT_SCHEMAS,
             status: v.picklist(['draft', 'private', 'sent']),
             revoked: v.boolean(),
             createdAt: TIMESTAMP_SCHEMA,
             updatedAt: TIMESTAMP_SCHEMA,
-            to: v.optional(v.string()),
-            from: v.optional(v.string()),
             canKeep: v.optional(v.boolean()),
             expiryDays: v.nullish(v.number()),
             opensAt: v.nullish(TIMESTAMP_SCHEMA),

@@ -123,8 +123,3 @@ export async function removeRecords(keyValueStore, removals) {
         await keyValueStore.removeItems(group.map(({ recordType, id }) => getRecordKey(recordType, id)));
     }
 }
-
-/** Removes every record of a type, the unreadable ones included. */
-export async function removeAllRecords(keyValueStore, recordType) {
-    await keyValueStore.removeItems(await listRecordKeys(keyValueStore, recordType));
-}

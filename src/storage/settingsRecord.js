@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { TEXT_SCALES } from '~/letters/textScales';
+
 import { createRecordSchema } from './schemas';
 
 export const SETTINGS_RECORD = {
@@ -8,6 +10,7 @@ export const SETTINGS_RECORD = {
         homeMode: v.picklist(['creative', 'letters']),
         colorScheme: v.picklist(['system', 'light', 'dark']),
         accentId: v.string(),
+        letterTextScale: v.optional(v.picklist(TEXT_SCALES)),
     }),
     migrations: [],
 };

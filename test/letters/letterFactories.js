@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getPlainText } from '~/letters/document';
+import { KEPT_LETTER_RECORD } from '~/storage/keptLetterRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { writeRecords } from '~/storage/records';
 
@@ -53,4 +54,17 @@ export async function storeLetters({ keyValueStore, server }, letters) {
     for (const letter of letters.filter(({ status }) => status === 'sent')) {
         server.letters.set(letter.remoteId, createServerDocument(letter));
     }
+}
+
+/** Stores a kept letter with the content `overrides` on the device of `services`, and returns its record. */
+export async function storeKeptLetter({ keyValueStore }, overrides) {
+    const content = createLetterContent({ canKeep: true, ...overrides });
+    const record = {
+        id: randomUUID().slice(0, 22),
+        openedAt: CREATED_AT,
+        ...content,
+        plainText: getPlainText(content.pages),
+    };
+    await writeRecords(keyValueStore, [{ recordType: KEPT_LETTER_RECORD, record }]);
+    return record;
 }

@@ -1,10 +1,9 @@
-import { getReaderUrl } from '../../localConfig.js';
 import { createPhonePage } from '../../scripts/lib/browser.mjs';
 import { importSource } from '../../scripts/lib/importSource.mjs';
 import { pressControl, signUpAccount } from '../previewActions.mjs';
+import { sendSampleLetter } from '../sendSampleLetter.mjs';
 
-const { default: SAMPLE_LETTER } = await importSource('dev/samples/letter.json');
-const { changeKeyCharacter, prepareSharedLetter } = await importSource('test/letters/publishLetter.js');
+const { changeKeyCharacter } = await importSource('test/letters/publishLetter.js');
 
 const THEME_VARIANTS = [
     { envelopeId: 'classic', paletteId: 'ivory', stationeryId: 'deckle' },
@@ -12,19 +11,6 @@ const THEME_VARIANTS = [
     { envelopeId: 'meadow', paletteId: 'sage', stationeryId: 'botanical' },
     { envelopeId: 'starlight', paletteId: 'midnight', stationeryId: 'gilded' },
 ];
-
-async function sendSampleLetter(page, ownerId, themeIds) {
-    const letter = await prepareSharedLetter({
-        readerUrl: getReaderUrl(),
-        ownerId,
-        content: { ...SAMPLE_LETTER, ...themeIds },
-    });
-    await page.evaluate(
-        ({ id, sharedLetter }) => window.services.sharedLetters.createSharedLetter(id, sharedLetter),
-        letter,
-    );
-    return letter;
-}
 
 async function createLinks(page) {
     const { uid } = await signUpAccount(page);
@@ -64,24 +50,6 @@ async function captureReader({ page, openLink, capture }, { letterLinks, errorSt
     }
 }
 
-async function captureOpenLetter(page, captureScreen) {
-    await pressControl(page, 'Letters', 'radio');
-    await pressControl(page, 'Open a letter');
-    await page.getByRole('heading', { name: 'Recently opened' }).waitFor();
-    await captureScreen('open-letter');
-
-    await page.getByRole('textbox', { name: 'Letter link' }).fill('https://example.com');
-    await pressControl(page, 'Open link');
-    await captureScreen('open-letter-error');
-
-    await pressControl(page, 'Scan a QR code');
-    await captureScreen('scanner');
-    await pressControl(page, 'Use a link instead');
-    await page.evaluate(() => window.services.camera.setPermission('denied'));
-    await pressControl(page, 'Scan a QR code');
-    await captureScreen('scanner-denied');
-}
-
 export async function captureFlow({ page, captureScreen, browser, contextOptions }) {
     const links = await createLinks(page);
 
@@ -97,8 +65,4 @@ export async function captureFlow({ page, captureScreen, browser, contextOptions
     await openLink(links.letterLinks[0]);
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await captureScreen('offline');
-    await page.evaluate(() => window.services.connectivity.setOnline(true));
-    await pressControl(page, 'Back');
-
-    await captureOpenLetter(page, captureScreen);
 }

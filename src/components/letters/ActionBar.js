@@ -4,12 +4,12 @@ import AppButton from '~/components/controls/AppButton';
 import BottomBar from '~/components/layout/BottomBar';
 import { SPACING } from '~/global/theme';
 
-/** The two buttons under a letter. Each action is the props of an AppButton. */
+/** The buttons under a letter or a list. Each action is the props of an AppButton, and `secondaryAction` is optional. */
 export default function ActionBar({ secondaryAction, primaryAction }) {
     return (
         <BottomBar>
             <View style={styles.row}>
-                <AppButton mode="tonal" style={styles.button} {...secondaryAction} />
+                {secondaryAction && <AppButton mode="tonal" style={styles.button} {...secondaryAction} />}
                 <AppButton style={styles.button} {...primaryAction} />
             </View>
         </BottomBar>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import Animated, {
     clamp,
     useAnimatedScrollHandler,
@@ -9,11 +9,14 @@ import Animated, {
     useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useSelector } from 'react-redux';
 
 import AppIconButton from '~/components/controls/AppIconButton';
-import { SPACING } from '~/global/theme';
+import { RADII, SPACING } from '~/global/theme';
+import { selectLetterTextScale } from '~/store/reducers/settings';
 
 import LetterSheet from './LetterSheet';
+import TextSizeButtons from './TextSizeButtons';
 
 const MAX_SHEET_WIDTH = 640;
 const TURN_TILT_DEGREES = 3;
@@ -40,8 +43,10 @@ function TurningPage({ pageIndex, scrollPosition, width, isCurrent, children }) 
 
 /** Fills a screen with the read-only pages of `letter`, which turn by a swipe or by the buttons under them. */
 export default function LetterPages({ letter }) {
+    const { colors } = useTheme();
     const { width } = useWindowDimensions();
     const shouldReduceMotion = useReducedMotion();
+    const textScale = useSelector(selectLetterTextScale);
     const scrollViewRef = useRef(null);
     const scrollPosition = useSharedValue(0);
     const [currentIndex, setCurrentIndex] = useState(0);
@@ -83,40 +88,48 @@ export default function LetterPages({ letter }) {
                         isCurrent={pageIndex === currentIndex}
                     >
                         {Math.abs(pageIndex - currentIndex) <= 1 && (
-                            <LetterSheet letter={letter} pageIndex={pageIndex} width={sheetWidth} />
+                            <LetterSheet letter={letter} pageIndex={pageIndex} width={sheetWidth} textScale={textScale} />
                         )}
                     </TurningPage>
                 ))}
             </Animated.ScrollView>
-            {pageCount > 1 && (
-                <View style={styles.controls}>
-                    <AppIconButton
-                        icon="chevron-left"
-                        label="Previous page"
-                        isDisabled={currentIndex === 0}
-                        onPress={() => turnToPage(currentIndex - 1)}
-                    />
-                    <Text variant="labelLarge">{formatPageLabel(currentIndex)}</Text>
-                    <AppIconButton
-                        icon="chevron-right"
-                        label="Next page"
-                        isDisabled={currentIndex === pageCount - 1}
-                        onPress={() => turnToPage(currentIndex + 1)}
-                    />
-                </View>
-            )}
+            <View style={[styles.toolbar, { backgroundColor: colors.surface }]}>
+                {pageCount > 1 && (
+                    <View style={[styles.pager, { borderColor: colors.outlineVariant }]}>
+                        <AppIconButton
+                            icon="chevron-left"
+                            label="Previous page"
+                            isDisabled={currentIndex === 0}
+                            onPress={() => turnToPage(currentIndex - 1)}
+                        />
+                        <Text variant="labelLarge" style={styles.pageLabel}>
+                            {formatPageLabel(currentIndex)}
+                        </Text>
+                        <AppIconButton
+                            icon="chevron-right"
+                            label="Next page"
+                            isDisabled={currentIndex === pageCount - 1}
+                            onPress={() => turnToPage(currentIndex + 1)}
+                        />
+                    </View>
+                )}
+                <TextSizeButtons />
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     container: { flex: 1 },
-    page: { height: '100%', alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
-    controls: {
+    page: { height: '100%', alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
+    toolbar: {
         flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: SPACING.xl,
-        paddingBottom: SPACING.sm,
+        alignSelf: 'center',
+        maxWidth: '100%',
+        marginBottom: SPACING.sm,
+        paddingHorizontal: SPACING.xs,
+        borderRadius: RADII.full,
     },
+    pager: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', borderRightWidth: 1 },
+    pageLabel: { flexShrink: 1, textAlign: 'center' },
 });

@@ -29,8 +29,8 @@ function scaleFont({ fontSize, lineHeight }, fontScale) {
  * One page of `letter` on its paper. The text scrolls inside the sheet, because Android draws an SVG into a bitmap of
  * its full size, and a long page would not fit in memory.
  */
-export default function LetterSheet({ letter, pageIndex, width }) {
-    const { fontScale } = useWindowDimensions();
+export default function LetterSheet({ letter, pageIndex, width, textScale }) {
+    const fontScale = useWindowDimensions().fontScale * textScale;
     const { hasMoreBelow, scrollProps } = useScrollOverflow(FADE_HEIGHT);
     const { colors } = resolveLetterTheme(letter).palette;
     const { marginXFraction, marginYFraction, isRuled } = getPaperLayout(letter);

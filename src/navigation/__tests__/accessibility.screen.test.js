@@ -6,7 +6,7 @@ import { addLibraryPhotos } from '../../../test/editor/editorActions';
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import { expectAccessibleControls } from '../../../test/expectAccessibleControls';
 import { createLetterContent, createPage } from '../../../test/letters/contentFactories';
-import { createSentLetter, createTestLetter, storeLetters } from '../../../test/letters/letterFactories';
+import { createSentLetter, createTestLetter, storeKeptLetter, storeLetters } from '../../../test/letters/letterFactories';
 import { publishLetter } from '../../../test/letters/publishLetter';
 import { createScenePhoto } from '../../../test/pixels/photoFactories';
 import { renderApp } from '../../../test/renderApp';
@@ -33,9 +33,11 @@ const PATHS_BY_ROUTE = {
     letterEditor: ['Letters', 'Drafts', 'Spring', 'Stationery', 'Close', 'Send', 'Seal and send'],
     sentLetter: ['Letters', 'Sent', 'Autumn', 'Edit a copy'],
     letterShare: ['Letters', 'Sent', 'Autumn', 'Share', 'Copy link'],
-    letterReader: ['Letters', 'Open a letter', 'Paste', 'Open the letter', 'Next page'],
-    openLetter: ['Letters', 'Open a letter', 'Letter link'],
-    letterScanner: ['Letters', 'Open a letter', 'Scan a QR code', 'Torch'],
+    letterPreview: ['Letters', 'Drafts', 'Spring', 'Send', 'Preview', 'Open the letter', 'Larger text'],
+    letterReader: ['Letters', 'Received', 'Paste link', 'Open the letter', 'Next page'],
+    received: ['Letters', 'Received', 'Delete Winter'],
+    keptLetter: ['Letters', 'Received', 'Winter', 'Write back'],
+    letterScanner: ['Letters', 'Received', 'Scan code', 'Torch'],
     signIn: ['Settings', 'Sign out', 'Yes, sign out', 'Sign in', 'Show password'],
     support: ['Glass Calendar, needs PRO', 'Restore purchase'],
     settings: ['Settings', 'Sign out'],
@@ -53,6 +55,7 @@ async function createPopulatedServices() {
     const content = createLetterContent({ pages: [createPage('One'), createPage('Two')] });
     await services.clipboard.copyText((await publishLetter(services, { content })).link);
     await storeLetters(services, [createTestLetter({ title: 'Spring' }), createSentLetter({ title: 'Autumn' })]);
+    await storeKeptLetter(services, { title: 'Winter' });
     await storeTestTicket(services);
     await storeTestStamp(services);
     return services;

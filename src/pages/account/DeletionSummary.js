@@ -10,7 +10,7 @@ import { letterCollection } from '~/store/reducers/collections';
 
 const LOCAL_LETTER_TEXTS = [
     'The private letters, drafts and sent copies on this phone, also those in Recently Deleted',
-    'The letters you’ve received on this phone',
+    'The letters you’ve received on this phone, also those you kept',
 ];
 
 function ConsequenceList({ heading, icon, iconColor, texts }) {

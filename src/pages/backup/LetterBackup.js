@@ -10,7 +10,7 @@ import RecordLoader from '~/components/status/RecordLoader';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { pickLetterBackup } from '~/store/actions/letterBackup';
-import { letterCollection } from '~/store/reducers/collections';
+import { keptLetterCollection, letterCollection } from '~/store/reducers/collections';
 import { selectLetters } from '~/store/reducers/letters';
 import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
 
@@ -48,7 +48,7 @@ function Section({ title, description, children }) {
 /** Writes the letters to one passphrase-encrypted file, and restores them from one. */
 export default function LetterBackup() {
     const dispatch = useDispatch();
-    const letterCount = useSelector(state => selectLetters(state).length);
+    const letterCount = useSelector(state => selectLetters(state).length + keptLetterCollection.selectAll(state).length);
     const isPrivateLocked = useSelector(selectIsPrivateLocked);
     const [backup, setBackup] = useState(null);
     const [pickedFile, setPickedFile] = useState(null);
@@ -66,25 +66,27 @@ export default function LetterBackup() {
 
     return (
         <RecordLoader collection={letterCollection} itemName="letter">
-            <ScrollScreen>
-                <Section title="Back up" description={describeBackup(letterCount, isPrivateLocked)}>
-                    {backup && <FinishedBackup backup={backup} onDismiss={() => setBackup(null)} />}
-                    {!backup && (letterCount > 0 || isPrivateLocked) && <BackupForm onCreated={setBackup} />}
-                </Section>
-                <Divider />
-                <Section
-                    title="Restore"
-                    description="Add the letters from a backup to this phone. Where a letter differs you keep both versions, and revoked links stay revoked."
-                >
-                    <AppButton
-                        mode="tonal"
-                        icon="tray-arrow-down"
-                        label="Choose a backup file"
-                        isBusy={isPicking}
-                        onPress={pickFile}
-                    />
-                </Section>
-            </ScrollScreen>
+            <RecordLoader collection={keptLetterCollection} itemName="kept letter">
+                <ScrollScreen>
+                    <Section title="Back up" description={describeBackup(letterCount, isPrivateLocked)}>
+                        {backup && <FinishedBackup backup={backup} onDismiss={() => setBackup(null)} />}
+                        {!backup && (letterCount > 0 || isPrivateLocked) && <BackupForm onCreated={setBackup} />}
+                    </Section>
+                    <Divider />
+                    <Section
+                        title="Restore"
+                        description="Add the letters from a backup to this phone. Where a letter differs you keep both versions, and revoked links stay revoked."
+                    >
+                        <AppButton
+                            mode="tonal"
+                            icon="tray-arrow-down"
+                            label="Choose a backup file"
+                            isBusy={isPicking}
+                            onPress={pickFile}
+                        />
+                    </Section>
+                </ScrollScreen>
+            </RecordLoader>
             {pickedFile && (
                 <RestoreDialog file={pickedFile} onRestored={showRestoreResult} onDismiss={() => setPickedFile(null)} />
             )}

@@ -14,7 +14,7 @@ import SearchResults from './collection/SearchResults';
 
 const MIN_SEARCH_WIDTH = 120;
 
-/** Home's letter mode: search, Open a letter, and the three tabs. */
+/** Home's letter mode: search, Received, and the three tabs. */
 export default function LetterCollection() {
     const navigation = useNavigation();
     const [searchText, setSearchText] = useState('');
@@ -28,8 +28,8 @@ export default function LetterCollection() {
                     <AppButton
                         mode="tonal"
                         icon="email-open-outline"
-                        label="Open a letter"
-                        onPress={() => navigation.navigate(ROUTES.openLetter)}
+                        label="Received"
+                        onPress={() => navigation.navigate(ROUTES.received)}
                     />
                 )}
             </View>

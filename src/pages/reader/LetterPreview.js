@@ -1,29 +1,98 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import LetterPages from '~/components/letters/LetterPages';
-import { selectLetterById } from '~/store/reducers/letters';
+import AppButton from '~/components/controls/AppButton';
+import BottomBar from '~/components/layout/BottomBar';
+import LockedMessage from '~/components/lock/LockedMessage';
+import { getSendOptions } from '~/letters/sendOptions';
+import { selectIsLetterLocked, selectLetterById } from '~/store/reducers/letters';
 
+import OpenedPages from './OpenedPages';
+import ReaderScreen from './ReaderScreen';
+import ScheduledLetter from './ScheduledLetter';
 import SealedLetter from './SealedLetter';
+import { useLetterLoader } from './useLetterLoader';
+
+function PreviewStep({ note, action, children }) {
+    return (
+        <>
+            {children}
+            <BottomBar>
+                <Text variant="bodyMedium" style={styles.note}>
+                    {note}
+                </Text>
+                {action && <AppButton mode="tonal" {...action} />}
+            </BottomBar>
+        </>
+    );
+}
+
+// Answers as the server would, by the phone's clock.
+async function loadPreviewData({ opensAt, ...letter }, isWaitSkipped) {
+    const isScheduled = !isWaitSkipped && Date.parse(opensAt) > Date.now();
+    return isScheduled ? { ...letter, opensAt, serverTime: new Date().toISOString() } : letter;
+}
+
+function PreviewSteps({ draft }) {
+    const [isWaitSkipped, setIsWaitSkipped] = useState(false);
+    const [isOpen, setIsOpen] = useState(false);
+    const loadLetter = useCallback(() => loadPreviewData(draft, isWaitSkipped), [draft, isWaitSkipped]);
+    const { letter, schedule, remainingMs } = useLetterLoader(loadLetter);
+    const { canKeep, hasPassword } = getSendOptions(draft);
+
+    if (schedule) {
+        return (
+            <PreviewStep
+                note="Until then, they see only this."
+                action={{ label: 'Skip the wait', onPress: () => setIsWaitSkipped(true) }}
+            >
+                <ScheduledLetter schedule={schedule} remainingMs={remainingMs} />
+            </PreviewStep>
+        );
+    }
+    if (!letter) {
+        return null;
+    }
+    if (!isOpen) {
+        return (
+            <PreviewStep
+                note={
+                    hasPassword ? 'They will need your password. Here, just tap Unlock.' : 'This is how your letter arrives.'
+                }
+            >
+                <SealedLetter
+                    letter={letter}
+                    unlockLetter={hasPassword ? async () => letter : null}
+                    onOpenEnd={() => setIsOpen(true)}
+                />
+            </PreviewStep>
+        );
+    }
+    return (
+        <PreviewStep
+            note={canKeep ? 'They can keep it, print it and write back.' : 'They can write back, but not keep a copy.'}
+        >
+            <OpenedPages letter={letter} />
+        </PreviewStep>
+    );
+}
 
 /** Shows the user's own letter `route.params.letterId` as its recipient will get it. It makes no request. */
 export default function LetterPreview({ route }) {
-    const { colors } = useTheme();
-    const insets = useSafeAreaInsets();
-    const letter = useSelector(state => selectLetterById(state, route.params.letterId));
-    const [isOpen, setIsOpen] = useState(false);
+    const { letterId } = route.params;
+    const draft = useSelector(state => selectLetterById(state, letterId));
+    const isLocked = useSelector(state => selectIsLetterLocked(state, letterId));
 
     return (
-        <View style={[styles.screen, { backgroundColor: colors.canvas, paddingBottom: insets.bottom }]}>
-            {letter && !isOpen && <SealedLetter letter={letter} onOpenStart={() => {}} onOpenEnd={() => setIsOpen(true)} />}
-            {letter && isOpen && <LetterPages letter={letter} />}
-        </View>
+        <ReaderScreen>
+            {isLocked && <LockedMessage />}
+            {draft && <PreviewSteps draft={draft} />}
+        </ReaderScreen>
     );
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1 },
+    note: { textAlign: 'center' },
 });

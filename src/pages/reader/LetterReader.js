@@ -1,72 +1,69 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import LetterPages from '~/components/letters/LetterPages';
+import ScreenHeader from '~/components/layout/ScreenHeader';
 import LoadingIndicator from '~/components/status/LoadingIndicator';
-import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+import { decryptProtectedLetter, isPasswordProtected } from '~/letters/cipher';
+import { parseLetterLink } from '~/letters/link';
 import { fetchReceivedLetter, recordReceivedLetterOpen } from '~/store/actions/reader';
+import { loadReceivedLetters } from '~/store/actions/receivedLetters';
 
 import ReaderError from './ReaderError';
+import ReaderScreen from './ReaderScreen';
+import ReceivedLetter from './ReceivedLetter';
+import ScheduledLetter from './ScheduledLetter';
 import SealedLetter from './SealedLetter';
+import { useLetterLoader } from './useLetterLoader';
 
-function ReceivedLetter({ link, onRetry }) {
+function LinkedLetter({ link, onRetry }) {
     const dispatch = useDispatch();
-    const [letter, setLetter] = useState(null);
-    const [fetchError, setFetchError] = useState(null);
-    const [isOpen, setIsOpen] = useState(false);
+    const { crypto } = useServices();
+    const loadLetter = useCallback(() => dispatch(fetchReceivedLetter(link)), [dispatch, link]);
+    const { letter, schedule, remainingMs, error } = useLetterLoader(loadLetter);
+    const [unlockError, setUnlockError] = useState(null);
+    const [content, setContent] = useState(null);
+    const letterId = parseLetterLink(link)?.id;
 
-    useEffect(() => {
-        dispatch(fetchReceivedLetter(link)).then(setLetter, error => {
-            logError('fetchReceivedLetter', error);
-            setFetchError(error);
-        });
-    }, [dispatch, link]);
-
-    if (fetchError) {
-        return <ReaderError error={fetchError} onRetry={onRetry} />;
+    if (error || unlockError) {
+        return <ReaderError error={error ?? unlockError} letterId={letterId} onRetry={onRetry} />;
+    }
+    if (schedule) {
+        return <ScheduledLetter schedule={schedule} remainingMs={remainingMs} link={link} />;
     }
     if (!letter) {
         return <LoadingIndicator label="Fetching your letter" />;
     }
-    if (!isOpen) {
+    const hasPassword = isPasswordProtected(letter);
+    if (!content) {
         return (
             <SealedLetter
                 letter={letter}
-                onOpenStart={() => dispatch(recordReceivedLetterOpen(link, letter))}
-                onOpenEnd={() => setIsOpen(true)}
+                unlockLetter={hasPassword ? password => decryptProtectedLetter(crypto, letter, password) : null}
+                onUnlockError={setUnlockError}
+                onOpenStart={() => dispatch(recordReceivedLetterOpen(link))}
+                onOpenEnd={setContent}
             />
         );
     }
-    return (
-        <Animated.View entering={FadeInDown} style={styles.fill}>
-            <LetterPages letter={letter} />
-        </Animated.View>
-    );
+    return <ReceivedLetter letterId={letterId} letter={content} hasPassword={hasPassword} />;
 }
 
-/** Fetches, decrypts and shows the letter whose link is in the text `route.params.link`. */
+/** Fetches, decrypts and shows the letter whose link is in the text `route.params.link`. It always asks the server. */
 export default function LetterReader({ route }) {
     const { link, receivedAt } = route.params;
-    const { colors } = useTheme();
-    const insets = useSafeAreaInsets();
+    const dispatch = useDispatch();
     const [retryCount, setRetryCount] = useState(0);
 
+    useEffect(() => {
+        dispatch(loadReceivedLetters());
+    }, [dispatch]);
+
+    // A new key starts over, so that neither the header nor a late response of an earlier link is shown.
     return (
-        <View style={[styles.fill, { backgroundColor: colors.canvas, paddingBottom: insets.bottom }]}>
-            {/* A new key starts over, so that a late response for an earlier link is never shown. */}
-            <ReceivedLetter
-                key={`${link} ${receivedAt} ${retryCount}`}
-                link={link}
-                onRetry={() => setRetryCount(retryCount + 1)}
-            />
-        </View>
+        <ReaderScreen key={`${link} ${receivedAt} ${retryCount}`}>
+            <ScreenHeader title="Letter" />
+            <LinkedLetter link={link} onRetry={() => setRetryCount(retryCount + 1)} />
+        </ReaderScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    fill: { flex: 1 },
-});

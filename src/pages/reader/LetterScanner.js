@@ -25,7 +25,7 @@ export default function LetterScanner({ navigation }) {
                 mode="tonal"
                 icon="link-variant"
                 label="Use a link instead"
-                onPress={() => navigation.popTo(ROUTES.openLetter)}
+                onPress={() => navigation.popTo(ROUTES.received)}
             />
         </CodeScanner>
     );

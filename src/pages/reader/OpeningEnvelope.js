@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { Easing } from 'react-native-reanimated';
 
+import AddressLabel from '~/components/letters/AddressLabel';
 import LetterSpans from '~/components/letters/LetterSpans';
 import Paper from '~/components/letters/Paper';
 import { getPaperShadow } from '~/components/letters/shadows';
@@ -78,6 +79,7 @@ export default function OpeningEnvelope({ letter, cardTitle, width, elapsedMs })
                     <VectorDrawing drawing={layers.seal} />
                 </Animated.View>
             </Animated.View>
+            <AddressLabel letter={letter} width={width} />
         </Animated.View>
     );
 }

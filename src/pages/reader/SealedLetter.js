@@ -1,78 +1,78 @@
 import { useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
-import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Keyboard, Pressable } from 'react-native';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { FONT_FAMILIES } from '~/global/fonts';
 import { useServices } from '~/global/ServicesContext';
-import { SPACING } from '~/global/theme';
 import { OPENING_STEPS } from '~/letters/openingAnimation';
 import { resolveLetterTheme } from '~/letters/themes';
 
+import EnvelopeCaption from './EnvelopeCaption';
+import EnvelopeLayout from './EnvelopeLayout';
 import OpeningEnvelope from './OpeningEnvelope';
+import PasswordForm from './PasswordForm';
 import { getFadeOutStyle, useStepStyle } from './useStepStyle';
 
 const OPENING_DURATION_MS = OPENING_STEPS.fadeOut.endMs;
-const MAX_WINDOW_WIDTH_FRACTION = 0.86;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
 
-/** The sealed envelope. A press calls `onOpenStart`, plays the opening animation and then calls `onOpenEnd`. */
-export default function SealedLetter({ letter, onOpenStart, onOpenEnd }) {
+/**
+ * The sealed envelope. Opening it calls `onOpenStart`, plays the animation and then calls `onOpenEnd(content)`. With
+ * `unlockLetter(password)`, which resolves to the content, it opens on the right password and not on a press.
+ */
+export default function SealedLetter({ letter, unlockLetter, onUnlockError, onOpenStart, onOpenEnd }) {
     const { haptics } = useServices();
-    const { colors } = useTheme();
-    const { width, height } = useWindowDimensions();
     const { envelope, palette } = resolveLetterTheme(letter);
-    const [isOpening, setIsOpening] = useState(false);
-    // A second tap can arrive before React renders isOpening.
+    const [cardTitle, setCardTitle] = useState(null);
+    // A second tap can arrive before React renders the first.
     const hasStartedRef = useRef(false);
+    const passwordFormRef = useRef(null);
     const elapsedMs = useSharedValue(0);
-    const captionStyle = useStepStyle(elapsedMs, OPENING_STEPS.breakSeal, getFadeOutStyle);
+    const textStyle = useStepStyle(elapsedMs, OPENING_STEPS.breakSeal, getFadeOutStyle);
+    const hintParts = [
+        letter.to && `To ${letter.to}`,
+        letter.from && `From ${letter.from}`,
+        `${envelope.title} envelope in ${palette.title}`,
+    ];
 
-    function openEnvelope() {
+    function openEnvelope(content) {
         if (hasStartedRef.current) {
             return;
         }
         hasStartedRef.current = true;
-        setIsOpening(true);
+        Keyboard.dismiss();
+        setCardTitle(content.title);
         haptics.playSuccess();
-        onOpenStart();
+        onOpenStart?.();
         // Under Reduce Motion, withTiming jumps to the end.
         const timing = { duration: OPENING_DURATION_MS, easing: Easing.linear };
-        elapsedMs.set(withTiming(OPENING_DURATION_MS, timing, () => scheduleOnRN(onOpenEnd)));
+        const finishOpening = () => onOpenEnd(content);
+        elapsedMs.set(withTiming(OPENING_DURATION_MS, timing, () => scheduleOnRN(finishOpening)));
     }
 
+    const renderEnvelope = width => (
+        <Pressable
+            role="button"
+            aria-label="Open the letter"
+            accessibilityHint={hintParts.filter(Boolean).join('. ')}
+            onPress={() => (unlockLetter ? passwordFormRef.current.submitForm() : openEnvelope(letter))}
+        >
+            <OpeningEnvelope letter={letter} cardTitle={cardTitle} width={width} elapsedMs={elapsedMs} />
+        </Pressable>
+    );
+
     return (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Animated.View style={captionStyle}>
-                <Text variant="displaySmall" role="heading" style={styles.heading}>
-                    A letter for you
-                </Text>
-            </Animated.View>
-            <Pressable
-                role="button"
-                aria-label="Open the letter"
-                accessibilityHint={`${envelope.title} envelope in ${palette.title}`}
-                onPress={openEnvelope}
-            >
-                <OpeningEnvelope
-                    letter={letter}
-                    cardTitle={isOpening ? letter.title : null}
-                    width={Math.min(width * MAX_WINDOW_WIDTH_FRACTION, height * MAX_WINDOW_HEIGHT_FRACTION)}
-                    elapsedMs={elapsedMs}
+        <EnvelopeLayout renderEnvelope={renderEnvelope} textStyle={textStyle}>
+            {unlockLetter ? (
+                <PasswordForm
+                    ref={passwordFormRef}
+                    hint={letter.passwordHint}
+                    unlockLetter={unlockLetter}
+                    onUnlock={openEnvelope}
+                    onError={onUnlockError}
                 />
-            </Pressable>
-            <Animated.View style={captionStyle}>
-                <Text variant="bodyLarge" style={[styles.hint, { color: colors.onSurfaceVariant }]}>
-                    Tap the envelope to open it
-                </Text>
-            </Animated.View>
-        </ScrollView>
+            ) : (
+                <EnvelopeCaption>Tap the envelope to open it</EnvelopeCaption>
+            )}
+        </EnvelopeLayout>
     );
 }
-
-const styles = StyleSheet.create({
-    content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxl, padding: SPACING.lg },
-    heading: { fontFamily: FONT_FAMILIES.letterItalic, textAlign: 'center' },
-    hint: { textAlign: 'center' },
-});

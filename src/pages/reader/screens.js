@@ -2,7 +2,8 @@ import { ROUTES } from '~/navigation/routes';
 
 export const READER_SCREENS = [
     { name: ROUTES.letterReader, getComponent: () => require('./LetterReader').default, options: { title: 'Letter' } },
-    { name: ROUTES.openLetter, getComponent: () => require('./OpenLetter').default, options: { title: 'Open a letter' } },
+    { name: ROUTES.received, getComponent: () => require('./Received').default, options: { title: 'Received' } },
+    { name: ROUTES.keptLetter, getComponent: () => require('./KeptLetter').default, options: { title: 'Letter' } },
     {
         name: ROUTES.letterScanner,
         getComponent: () => require('./LetterScanner').default,

@@ -13,12 +13,13 @@ import ItemStatus, { formatItemStatus } from './ItemStatus';
 
 const THUMBNAIL_SIZE = 60;
 
-function ItemThumbnail({ recordsByKind: { letter, creation } }) {
+function ItemThumbnail({ recordsByKind: { letter, keptLetter, creation } }) {
     const { colors } = useTheme();
+    const themeIds = letter ?? keptLetter;
 
     return (
         <View aria-hidden style={[styles.thumbnailFrame, { backgroundColor: colors.surfaceVariant }]}>
-            {letter && <Envelope themeIds={letter} width={THUMBNAIL_SIZE} />}
+            {themeIds && <Envelope themeIds={themeIds} width={THUMBNAIL_SIZE} />}
             {creation && <CreationThumbnail creation={creation} style={styles.thumbnail} />}
         </View>
     );

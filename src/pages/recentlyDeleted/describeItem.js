@@ -13,11 +13,16 @@ const LETTER_TEXTS_BY_STATUS = {
     },
 };
 
+function describeLetterContent({ title, plainText }) {
+    return { title: title || 'Untitled', summary: plainText.slice(0, MAX_EXCERPT_LENGTH).trim() || 'Nothing written' };
+}
+
 const DESCRIBERS_BY_KIND = {
-    letter: letter => ({
-        title: letter.title || 'Untitled',
-        summary: letter.plainText.slice(0, MAX_EXCERPT_LENGTH).trim() || 'Nothing written',
-        ...LETTER_TEXTS_BY_STATUS[letter.status],
+    letter: letter => ({ ...describeLetterContent(letter), ...LETTER_TEXTS_BY_STATUS[letter.status] }),
+    keptLetter: letter => ({
+        ...describeLetterContent(letter),
+        kindLabel: 'Kept letter',
+        restoredMessage: 'Restored to Received',
     }),
     creation: creation => ({
         title: getToolTitle(creation.tool),

@@ -8,8 +8,15 @@ import { REQUEST_TIMEOUT_MS, runLetterRequest } from './runLetterRequest';
 const COLLECTION_NAME = 'sharedLetters';
 
 function convertSnapshot(snapshot) {
-    const { ciphertext, nonce, revoked, openCount, expiresAt } = snapshot.data();
-    return { ciphertext, nonce, revoked, openCount, expiresAt: expiresAt?.toDate().toISOString() ?? null };
+    const { ciphertext, nonce, revoked, openCount, expiresAt, opensAt } = snapshot.data();
+    return {
+        ciphertext,
+        nonce,
+        revoked,
+        openCount,
+        expiresAt: expiresAt?.toDate().toISOString() ?? null,
+        opensAt: opensAt?.toDate().toISOString(),
+    };
 }
 
 function createDocumentData({ ownerId, ciphertext, nonce, envelopeId, paletteId, expiresAt, opensAt }) {
@@ -50,8 +57,8 @@ export function createSharedLetters({ firestore, functions, readerUrl }) {
     }
 
     /**
-     * Resolves to `{ ciphertext, nonce, revoked, openCount, expiresAt }` or null. The rules deny an expired letter, and
-     * one before its `opensAt` to all but its owner.
+     * Resolves to `{ ciphertext, nonce, revoked, openCount, expiresAt, opensAt }` or null. The rules deny an expired letter,
+     * and one before its `opensAt` to all but its owner.
      */
     function getSharedLetter(id) {
         return runLetterRequest('getSharedLetter', async () => {

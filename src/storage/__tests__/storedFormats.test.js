@@ -30,6 +30,7 @@ import accountRecords from '../../../test/fixtures/version1/accountRecords.json'
 import creationRecords from '../../../test/fixtures/version1/creationRecords.json';
 import deliveryRequests from '../../../test/fixtures/version1/deliveryRequests.json';
 import editorRecords from '../../../test/fixtures/version1/editorRecords.json';
+import keptLetters from '../../../test/fixtures/version1/keptLetters.json';
 import letterRecords from '../../../test/fixtures/version1/letterRecords.json';
 import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
 import purgeSchedule from '../../../test/fixtures/version1/purgeSchedule.json';
@@ -62,6 +63,7 @@ async function createVersion1Services() {
         ...accountRecords,
         ...creationRecords,
         ...editorRecords,
+        ...keptLetters,
         ...letterRecords,
         ...otherRecords,
         ...purgeSchedule,

@@ -3,7 +3,7 @@ import { writeRecords } from '~/storage/records';
 import { loadEditorDraft, saveEditorDraft } from '~/store/actions/editorDrafts';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
 import { revokeLink } from '~/store/actions/letterDelivery';
-import { clearOpenedLetters } from '~/store/actions/reader';
+import { deleteAllReceivedLetters } from '~/store/actions/receivedLetters';
 import { loadSettings, updateSettings } from '~/store/actions/settings';
 import { createSignatureRecords, loadLastSignature } from '~/tools/shared/signatures/lastSignature';
 
@@ -70,10 +70,10 @@ test('the backup of an unreadable letter is restored beside it, once', async () 
     expect(device.listLetters().filter(letter => letter.title === 'Summer')).toHaveLength(1);
 });
 
-test('clearing the recently opened letters removes an unreadable one, which can hold a key', async () => {
+test('deleting all received letters removes an unreadable one, which can hold a key', async () => {
     const { dispatch, services } = await startWithUnreadableRecord('openedLetter:received');
 
-    await dispatch(clearOpenedLetters());
+    await dispatch(deleteAllReceivedLetters(new Date().toISOString()));
 
     expect([...services.keyValueStore.items.keys()]).toEqual(['letter:sent']);
 });

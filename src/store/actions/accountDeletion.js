@@ -10,7 +10,7 @@ import { assertDeliveryAvailable } from './deliveryRequests';
 import { saveEntitlement } from './entitlement';
 import { deleteAllLetters, markAccountLettersRevoked } from './letterDeletion';
 import { unlockPrivate } from './privateLock';
-import { clearOpenedLetters } from './reader';
+import { deleteAllReceivedLetters } from './receivedLetters';
 import { runExclusively } from './runExclusively';
 
 // The server has not accepted the request, and repeating it would not change that.
@@ -31,7 +31,7 @@ export function removeDeletedAccount(userId) {
 function deleteLocalLetters({ id: userId, requestedAt }) {
     return async dispatch => {
         await dispatch(deleteAllLetters(userId, requestedAt));
-        await dispatch(clearOpenedLetters());
+        await dispatch(deleteAllReceivedLetters(requestedAt));
     };
 }
 

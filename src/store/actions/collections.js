@@ -1,7 +1,14 @@
 import { AppError } from '~/errors/AppError';
 import { logError, logWarning } from '~/global/logger';
 import { addScheduleWrite } from '~/storage/purgeScheduleRecord';
-import { groupByRecordType, readAllRecords, removeAllRecords, removeRecords, writeRecords } from '~/storage/records';
+import {
+    getRecordKey,
+    groupByRecordType,
+    listRecordKeys,
+    readAllRecords,
+    removeRecords,
+    writeRecords,
+} from '~/storage/records';
 import {
     collectionCleared,
     collectionLoaded,
@@ -72,10 +79,14 @@ export function deleteRecords(removals) {
     };
 }
 
-/** Removes every record of a collection, the unreadable ones included. */
-export function deleteAllRecords({ recordType }) {
+/** Removes every record of a collection but `retainedRecords`, the unreadable ones included. It needs no free space. */
+export function deleteAllRecords({ recordType }, retainedRecords) {
     return async (dispatch, getState, { keyValueStore }) => {
-        await removeAllRecords(keyValueStore, recordType);
+        const retainedKeys = new Set(retainedRecords.map(({ id }) => getRecordKey(recordType, id)));
+        const keys = await listRecordKeys(keyValueStore, recordType);
+
+        await keyValueStore.removeItems(keys.filter(key => !retainedKeys.has(key)));
         dispatch(collectionCleared({ kind: recordType.kind }));
+        dispatch(recordsSaved({ kind: recordType.kind, records: retainedRecords }));
     };
 }

@@ -5,19 +5,24 @@ import { decryptBackup, encryptBackup, MAX_BACKUP_SIZE_BYTES, verifyBackup } fro
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { mergeLetters } from '~/storage/mergeLetters';
 import { getRecordKey, listRecordKeys } from '~/storage/records';
-import { letterCollection } from '~/store/reducers/collections';
+import { keptLetterCollection, letterCollection } from '~/store/reducers/collections';
 import { selectDeliveryRequest, selectDeliveryRequests } from '~/store/reducers/letters';
 
 import { listRecords } from './collections';
 import { listStoredLetters, runWithLetterLock, saveDeliveryRequests, saveLetters } from './letterChanges';
 import { refreshSentLetters } from './letterListing';
 import { unlockPrivate } from './privateLock';
+import { restoreKeptLetters } from './receivedLetters';
 
 const BACKUP_MIME_TYPE = 'application/octet-stream';
 
 // Letters in Recently Deleted are left out, and the requests that end their links are not.
 async function listBackupRecords(dispatch, getState) {
-    return { letter: await dispatch(listRecords(letterCollection)), deliveryRequest: selectDeliveryRequests(getState()) };
+    return {
+        letter: await dispatch(listRecords(letterCollection)),
+        keptLetter: await dispatch(listRecords(keptLetterCollection)),
+        deliveryRequest: selectDeliveryRequests(getState()),
+    };
 }
 
 /**
@@ -34,7 +39,7 @@ export function createLetterBackup({ passphrase, signal }) {
         const fileName = `deckle-letters-${formatIsoDate(new Date())}.deckle`;
         await cacheStore.saveFile(fileName, bytes);
         assertNotAborted(signal);
-        return { fileName, letterCount: recordsByKind.letter.length };
+        return { fileName, letterCount: recordsByKind.letter.length + recordsByKind.keptLetter.length };
     };
 }
 
@@ -79,8 +84,9 @@ function storeBackupRecords({ letter: backupLetters, deliveryRequest: backupRequ
 export function restoreLetterBackup({ bytes, passphrase, signal }) {
     return async (dispatch, getState, { crypto }) => {
         const { recordsByKind, skippedCount } = await decryptBackup(crypto, bytes, passphrase, signal);
-        const counts = await dispatch(storeBackupRecords(recordsByKind));
+        const { restoredCount, copyCount } = await dispatch(storeBackupRecords(recordsByKind));
+        const keptCount = await dispatch(restoreKeptLetters(recordsByKind.keptLetter));
         dispatch(refreshSentLetters());
-        return { ...counts, skippedCount };
+        return { restoredCount: restoredCount + keptCount, copyCount, skippedCount };
     };
 }

@@ -1,12 +1,10 @@
 import { abandonUpload, detachFromAccount, getDocumentReference, isOwnedByOtherAccount } from '~/letters/delivery';
 import { createDeliveryRequest, DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
-import { getRecordKey, listRecordKeys } from '~/storage/records';
 import { letterCollection } from '~/store/reducers/collections';
 import { selectDeliveryRequests } from '~/store/reducers/letters';
-import { collectionCleared, recordsSaved } from '~/store/reducers/records';
 
-import { deleteRecords, updateRecords } from './collections';
+import { deleteAllRecords, deleteRecords, updateRecords } from './collections';
 import { queueDeliveryRequest } from './deliveryRequests';
 import { listStoredLetters, runWithLetterLock, saveLetters, saveServerChanges } from './letterChanges';
 
@@ -55,16 +53,11 @@ export function deleteLetterPermanently(letterId) {
  * ones too. It leaves the letters of other accounts and those changed after `requestedAt`, and needs no free space.
  */
 export function deleteAllLetters(userId, requestedAt) {
-    return runWithLetterLock(async (dispatch, getState, { keyValueStore }) => {
-        const keptLetters = (await dispatch(listStoredLetters())).filter(
+    return runWithLetterLock(async dispatch => {
+        const retainedLetters = (await dispatch(listStoredLetters())).filter(
             letter => isOwnedByOtherAccount(letter, userId) || letter.updatedAt > requestedAt,
         );
-        const keptKeys = new Set(keptLetters.map(letter => getRecordKey(LETTER_RECORD, letter.id)));
-        const keys = await listRecordKeys(keyValueStore, LETTER_RECORD);
-
-        await keyValueStore.removeItems(keys.filter(key => !keptKeys.has(key)));
-        dispatch(collectionCleared({ kind: LETTER_RECORD.kind }));
-        dispatch(recordsSaved({ kind: LETTER_RECORD.kind, records: keptLetters }));
+        await dispatch(deleteAllRecords(letterCollection, retainedLetters));
     });
 }
 

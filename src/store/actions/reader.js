@@ -1,14 +1,43 @@
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
+import { createCalendarEvent } from '~/letters/calendarEvent';
 import { decryptLetter } from '~/letters/cipher';
 import { createLetterLink, parseLetterLink } from '~/letters/link';
-import { resolveLetterTheme } from '~/letters/themes';
-import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
-import { openedLetterCollection } from '~/store/reducers/collections';
 
-import { deleteAllRecords, deleteRecords, saveRecords } from './collections';
+import { markLinkEnded, saveReceivedLink } from './receivedLetters';
 
-/** Resolves with the decrypted letter at `link`. The content is returned to the caller and never enters the store. */
+const CALENDAR_FILE_NAME = 'letter.ics';
+
+// The text can be a whole pasted message, and can name any host.
+function createCanonicalLink({ readerUrl }, text) {
+    const { id, key } = parseLetterLink(text);
+    return createLetterLink({ readerUrl, id, shareKey: key });
+}
+
+// serveReader explains a denied read, and needs no session. It also applies `opensAt` to the owner, whom the rules exempt.
+async function readSharedLetter(sharedLetters, id) {
+    let sharedLetter;
+    try {
+        sharedLetter = await sharedLetters.getSharedLetter(id);
+    } catch (error) {
+        if (error.code !== 'permission-denied' && error.code !== 'session-expired') {
+            throw error;
+        }
+        return sharedLetters.getReaderData(id);
+    }
+    if (!sharedLetter) {
+        throw new AppError('not-found', 'no shared letter has the id in link');
+    }
+    if (sharedLetter.revoked) {
+        throw new AppError('revoked', 'the shared letter has revoked true');
+    }
+    return sharedLetter.opensAt ? sharedLetters.getReaderData(id) : sharedLetter;
+}
+
+/**
+ * Asks the server for the letter at `link`, and lists the link in Received. Resolves with the result of decryptLetter, or
+ * with `{ opensAt, serverTime, envelopeId, paletteId }` before the letter opens. The content never enters the store.
+ */
 export function fetchReceivedLetter(link) {
     return async (dispatch, getState, { connectivity, crypto, sharedLetters }) => {
         const { id, key } = parseLetterLink(link) ?? {};
@@ -19,43 +48,27 @@ export function fetchReceivedLetter(link) {
             throw new AppError('offline', 'the device has no connection');
         }
 
-        const sharedLetter = await sharedLetters.getSharedLetter(id);
-        if (!sharedLetter) {
-            throw new AppError('not-found', 'no shared letter has the id in link');
-        }
-        if (sharedLetter.revoked) {
-            throw new AppError('revoked', 'the shared letter has revoked true');
-        }
-        return decryptLetter(crypto, sharedLetter, key);
+        const data = await readSharedLetter(sharedLetters, id).catch(async error => {
+            await dispatch(markLinkEnded(id, error));
+            throw error;
+        });
+        const letter = data.opensAt ? data : await decryptLetter(crypto, data, key);
+        await dispatch(saveReceivedLink({ id, link: createCanonicalLink(sharedLetters, link), letter }));
+        return letter;
     };
 }
 
-/** Counts an open on the server and adds `link` to the recently opened. A failure of either is only logged. */
-export function recordReceivedLetterOpen(link, letter) {
-    return (dispatch, getState, { sharedLetters }) => {
-        const { id, key } = parseLetterLink(link);
-        const { envelope, palette } = resolveLetterTheme(letter);
-        const record = {
-            id,
-            // Rebuilt, because `link` can be a whole pasted message.
-            link: createLetterLink({ readerUrl: sharedLetters.readerUrl, id, shareKey: key }),
-            envelopeId: envelope.id,
-            paletteId: palette.id,
-            openedAt: new Date().toISOString(),
-        };
-        sharedLetters.recordLetterOpen(id).catch(error => logError('recordLetterOpen', error));
-        dispatch(saveRecords([{ recordType: OPENED_LETTER_RECORD, record }])).catch(error =>
-            logError('saveOpenedLetter', error),
-        );
+/** Counts an open of the letter at `link` on the server. A failure is only logged. */
+export function recordReceivedLetterOpen(link) {
+    return (dispatch, getState, { sharedLetters }) =>
+        sharedLetters.recordLetterOpen(parseLetterLink(link).id).catch(error => logError('recordLetterOpen', error));
+}
+
+/** Opens an event at `opensAt` that holds `link`, for the user to add to a calendar. It needs no permission. */
+export function addLetterToCalendar({ title, opensAt, link }) {
+    return async (dispatch, getState, { cacheStore, documentViewer, sharedLetters }) => {
+        const calendarEvent = createCalendarEvent({ title, opensAt, link: createCanonicalLink(sharedLetters, link) });
+        await cacheStore.saveFile(CALENDAR_FILE_NAME, new TextEncoder().encode(calendarEvent));
+        await documentViewer.openFile(cacheStore.getFileUri(CALENDAR_FILE_NAME), 'text/calendar');
     };
-}
-
-/** Removes the letters with `ids` from the recently opened. */
-export function removeOpenedLetters(ids) {
-    return deleteRecords(ids.map(id => ({ recordType: OPENED_LETTER_RECORD, id })));
-}
-
-/** Removes every recently opened letter, unreadable ones too. */
-export function clearOpenedLetters() {
-    return deleteAllRecords(openedLetterCollection);
 }

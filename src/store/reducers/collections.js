@@ -1,6 +1,7 @@
 import { ACCOUNT_DELETION_RECORD } from '~/storage/accountDeletionRecord';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
+import { KEPT_LETTER_RECORD } from '~/storage/keptLetterRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
 import { STAMP_RECORD } from '~/storage/stampRecord';
@@ -11,6 +12,7 @@ import { createCollection } from './records';
 export const accountDeletionCollection = createCollection(ACCOUNT_DELETION_RECORD, 'requestedAt');
 export const creationCollection = createCollection(CREATION_RECORD, 'createdAt');
 export const deliveryRequestCollection = createCollection(DELIVERY_REQUEST_RECORD);
+export const keptLetterCollection = createCollection(KEPT_LETTER_RECORD, 'openedAt');
 export const letterCollection = createCollection(LETTER_RECORD, 'updatedAt');
 export const openedLetterCollection = createCollection(OPENED_LETTER_RECORD, 'openedAt');
 export const stampCollection = createCollection(STAMP_RECORD, 'createdAt');

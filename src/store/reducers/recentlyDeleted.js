@@ -2,11 +2,23 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { PURGE_SCHEDULE_ID, PURGE_SCHEDULE_RECORD } from '~/storage/purgeScheduleRecord';
 
-import { creationCollection, letterCollection, stampCollection, ticketStubCollection } from './collections';
+import {
+    creationCollection,
+    keptLetterCollection,
+    letterCollection,
+    stampCollection,
+    ticketStubCollection,
+} from './collections';
 import { createCollection } from './records';
 
 /** The collections that Recently Deleted covers. Each comes after the ones that its records refer to. */
-export const RECOVERABLE_COLLECTIONS = [letterCollection, creationCollection, ticketStubCollection, stampCollection];
+export const RECOVERABLE_COLLECTIONS = [
+    letterCollection,
+    keptLetterCollection,
+    creationCollection,
+    ticketStubCollection,
+    stampCollection,
+];
 
 export const purgeScheduleCollection = createCollection(PURGE_SCHEDULE_RECORD);
 

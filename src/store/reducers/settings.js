@@ -11,8 +11,9 @@ export const settingsSlice = createSlice({
     selectors: {
         selectSettings: state => state.values,
         selectAreSettingsLoaded: state => state.isLoaded,
+        selectLetterTextScale: state => state.values.letterTextScale ?? 1,
     },
 });
 
 export const { settingsChanged } = settingsSlice.actions;
-export const { selectSettings, selectAreSettingsLoaded } = settingsSlice.selectors;
+export const { selectSettings, selectAreSettingsLoaded, selectLetterTextScale } = settingsSlice.selectors;

@@ -1,51 +1,43 @@
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { Divider } from 'react-native-paper';
 
-import AppList from '~/components/layout/AppList';
+import LetterRowList from '~/components/letters/LetterRowList';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
+import ReceivedRow from '~/pages/shared/ReceivedRow';
+import { useReceivedRemoval } from '~/pages/shared/useReceivedRemoval';
+import { isReceivedLetter } from '~/store/reducers/receivedLetters';
 
 import DeleteLetterDialog from './DeleteLetterDialog';
 import LetterRow from './LetterRow';
 import { useLetterDeletion } from './useLetterDeletion';
 
-/** Rows that open and delete `letters`. With a search `query`, each row marks its match. */
+/** Rows that open and delete `letters`, written or received. With a search `query`, each row marks its match. */
 export default function LetterList({ letters, query, header, bottomInset }) {
     const navigation = useNavigation();
     const { startDelete, dialogProps } = useLetterDeletion();
+    const { startRemoval, removalDialog } = useReceivedRemoval();
 
     function openLetter({ id, status }) {
         navigation.navigate(status === 'sent' ? ROUTES.sentLetter : ROUTES.letterEditor, { letterId: id });
     }
 
+    function renderRow({ item }) {
+        if (isReceivedLetter(item)) {
+            return <ReceivedRow letter={item} query={query} onRemove={() => startRemoval(item)} />;
+        }
+        return <LetterRow letter={item} query={query} onOpen={() => openLetter(item)} onDelete={() => startDelete(item)} />;
+    }
+
     return (
         <>
-            <AppList
+            <LetterRowList
                 data={letters}
-                renderItem={({ item }) => (
-                    <LetterRow
-                        letter={item}
-                        query={query}
-                        onOpen={() => openLetter(item)}
-                        onDelete={() => startDelete(item)}
-                    />
-                )}
+                renderItem={renderRow}
                 ListHeaderComponent={header}
-                ItemSeparatorComponent={RowDivider}
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
             />
             {dialogProps && <DeleteLetterDialog {...dialogProps} />}
+            {removalDialog}
         </>
     );
 }
-
-function RowDivider() {
-    return <Divider style={styles.divider} />;
-}
-
-const styles = StyleSheet.create({
-    divider: { marginHorizontal: SPACING.lg },
-});

@@ -1,49 +1,16 @@
-import { FlatList } from 'react-native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { emitAppState } from '../../../../test/emitAppState';
+import { encodeJson, encryptBytes } from '~/letters/aesGcm';
+import { parseLetterLink } from '~/letters/link';
+
 import { createLetterContent, createPage, MARKUP_TEXTS } from '../../../../test/letters/contentFactories';
-import { renderLetters } from '../../../../test/letters/letterScreens';
 import { publishLetter } from '../../../../test/letters/publishLetter';
-import { pressControl, renderApp } from '../../../../test/renderApp';
+import { findEnvelope, launchFromLink, readLetter } from '../../../../test/letters/readerScreens';
+import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 
-// The last step sets the animation's duration. The acceptance tests play it in full.
-jest.mock('~/letters/openingAnimation', () => {
-    const actual = jest.requireActual('~/letters/openingAnimation');
-    return { ...actual, OPENING_STEPS: { ...actual.OPENING_STEPS, fadeOut: { startMs: 0, endMs: 1 } } };
-});
-
-function findEnvelope() {
-    return screen.findByRole('button', { name: 'Open the letter' });
-}
-
-async function launchFromLink({ alterLink = link => link, services = createTestServices(), ...fields } = {}) {
-    const { id, link } = await publishLetter(services, fields);
-    services.links.setInitialUrl(alterLink(link));
-    return { id, link, ...(await renderApp({ services })) };
-}
-
-async function readLetter(content = createLetterContent()) {
-    const app = await launchFromLink({ content });
-    await pressControl(app.user, 'Open the letter');
-    await screen.findByRole('heading', { name: content.title });
-    return app;
-}
-
-async function showOpenLetter(services = createTestServices()) {
-    const { user } = await renderLetters({ services });
-    await pressControl(user, 'Open a letter');
-    await screen.findByRole('heading', { name: 'Recently opened' });
-    return { user, services, ...(await publishLetter(services)) };
-}
-
-async function showScanner(services) {
-    const app = await showOpenLetter(services);
-    await pressControl(app.user, 'Scan a QR code');
-    await screen.findByRole('button', { name: 'Use a link instead' });
-    return app;
-}
+jest.mock('~/letters/openingAnimation', () => require('../../../../test/letters/shortOpeningAnimation'));
 
 describe('the reader', () => {
     test('shows no text and counts no open until the envelope is pressed', async () => {
@@ -82,10 +49,11 @@ describe('the reader', () => {
     });
 
     test('shows the letter when counting the open and saving the link both fail', async () => {
-        const { user, services } = await launchFromLink();
+        const services = createTestServices();
+        services.keyValueStore.setDiskFull(true);
+        const { user } = await launchFromLink({ services });
         const envelope = await findEnvelope();
         services.server.setFailureCode('offline');
-        services.keyValueStore.setDiskFull(true);
 
         await user.press(envelope);
 
@@ -156,6 +124,33 @@ describe('the reader', () => {
         expect(screen.queryByRole('button', { name: /Retry|Open the letter/ })).toBeNull();
     });
 
+    test.each([
+        ['This letter needs a newer Deckle', { version: 3 }],
+        ['This letter can’t be shown', createLetterContent({ pages: [createPage(`a${'\u0301'.repeat(1000)}`)] })],
+    ])('shows "%s" for a plaintext that it refuses', async (expectedHeading, plaintext) => {
+        const { services } = await renderApp();
+        const { id, link } = await publishLetter(services);
+        const keyBytes = services.crypto.decodeBase64Url(parseLetterLink(link).key);
+        Object.assign(services.server.letters.get(id), await encryptBytes(services.crypto, keyBytes, encodeJson(plaintext)));
+
+        services.links.emitUrl(link);
+
+        expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+    });
+
+    test('keeps the text size after a restart', async () => {
+        const { user, services } = await readLetter();
+        const findParagraph = async () => (await screen.findAllByRole('text', { name: /garden/ })).at(0);
+        const { fontSize } = StyleSheet.flatten((await findParagraph()).props.style);
+        await pressControl(user, 'Smaller text');
+
+        await restartApp(services);
+        await pressControl(user, 'Open the letter');
+
+        expect(await findParagraph()).toHaveStyle({ fontSize: fontSize * 0.85 });
+        expect(screen.getByRole('button', { name: 'Smaller text' })).toBeDisabled();
+    });
+
     test('Retry loads the letter once the connection is back', async () => {
         const services = createTestServices();
         services.connectivity.setOnline(false);
@@ -168,16 +163,13 @@ describe('the reader', () => {
         expect(await findEnvelope()).toBeOnTheScreen();
     });
 
-    test.each([
-        ['timeout', 'No connection'],
-        ['server-error', 'The letter didn’t load'],
-    ])('offers Retry after a %s', async (failureCode, expectedHeading) => {
+    test.each(['timeout', 'server-error'])('offers Retry after a %s', async failureCode => {
         const services = createTestServices();
         services.server.setFailureCode(failureCode);
 
         await launchFromLink({ services });
 
-        expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+        expect(await screen.findByRole('heading', { name: 'Deckle isn’t answering' })).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     });
 });
@@ -199,116 +191,5 @@ describe('a link that arrives while the app runs', () => {
         services.links.emitUrl(link);
 
         expect(await screen.findByText('The sender took it back.')).toBeOnTheScreen();
-    });
-});
-
-describe('Open a letter', () => {
-    test('Paste opens the link inside a copied message', async () => {
-        const { user, services, link } = await showOpenLetter();
-        await services.clipboard.copyText(`For you (${link.replace('#', '?utm_source=chat#')}).`);
-
-        await pressControl(user, 'Paste');
-
-        expect(await findEnvelope()).toBeOnTheScreen();
-    });
-
-    test('text without a link gets an error at the field', async () => {
-        const { user } = await showOpenLetter();
-
-        await user.paste(screen.getByLabelText('Letter link'), 'https://example.com');
-        await pressControl(user, 'Open link');
-
-        expect(await screen.findByText(/isn’t a letter link/)).toBeOnTheScreen();
-    });
-});
-
-describe('recently opened', () => {
-    async function readLetterAndRestart() {
-        const { services, link } = await readLetter();
-        screen.unmount();
-        services.links.setInitialUrl(null);
-        return { ...(await showOpenLetter(services)), link };
-    }
-
-    function readStoredText({ keyValueStore }) {
-        return [...keyValueStore.items.values()].join();
-    }
-
-    test('stores the link and no content', async () => {
-        const { services, link } = await readLetter();
-
-        expect(readStoredText(services)).toContain(link);
-        expect(readStoredText(services)).not.toMatch(/Spring|garden/);
-    });
-
-    test('opens a letter again after a restart', async () => {
-        const { user } = await readLetterAndRestart();
-
-        await pressControl(user, /^Classic envelope, opened/);
-
-        expect(await findEnvelope()).toBeOnTheScreen();
-    });
-
-    test('Remove asks first and then deletes the link', async () => {
-        const { user, services, link } = await readLetterAndRestart();
-
-        await pressControl(user, /^Remove the letter/);
-        await pressControl(user, 'Remove');
-
-        expect(await screen.findByText(/Letters you open will wait here/)).toBeOnTheScreen();
-        expect(readStoredText(services)).not.toContain(link);
-    });
-});
-
-describe('the scanner', () => {
-    function countErrorHaptics({ haptics }) {
-        return haptics.playedEffects.filter(effect => effect === 'error').length;
-    }
-
-    test("asks for the camera and opens a letter's code", async () => {
-        const services = createTestServices();
-        services.camera.setPermission('undetermined');
-        const { link } = await showScanner(services);
-
-        services.camera.emitCode(link);
-
-        expect(await findEnvelope()).toBeOnTheScreen();
-    });
-
-    test('reports another code once while it stays in view, and again after it was away', async () => {
-        const { services } = await showScanner();
-        function emitCodeAt(timeMs) {
-            const clock = jest.spyOn(Date, 'now').mockReturnValue(timeMs);
-            services.camera.emitCode('https://example.com');
-            clock.mockRestore();
-        }
-
-        [0, 1000, 2000, 3000, 4000, 5000].forEach(emitCodeAt);
-        expect(countErrorHaptics(services)).toBe(1);
-        emitCodeAt(8000);
-
-        expect(countErrorHaptics(services)).toBe(2);
-        expect(await screen.findByText('That code isn’t a Deckle letter')).toBeOnTheScreen();
-    });
-
-    test('switches the torch on', async () => {
-        const { user } = await showScanner();
-
-        await pressControl(user, 'Torch', 'switch');
-
-        expect(await screen.findByTestId('scanner-torch-on')).toBeOnTheScreen();
-    });
-
-    test('links to the settings when the camera is denied, and starts after access is granted there', async () => {
-        const services = createTestServices();
-        services.camera.setPermission('denied');
-        const { user } = await showScanner(services);
-
-        await pressControl(user, 'Open Settings');
-        await waitFor(() => expect(services.links.openedUrls).toEqual(['app-settings:']));
-        services.camera.setPermission('granted');
-        emitAppState('active');
-
-        expect(await screen.findByRole('switch', { name: 'Torch' })).toBeOnTheScreen();
     });
 });

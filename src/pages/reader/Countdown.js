@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import { FONT_FAMILIES } from '~/global/fonts';
+import { MAX_FONT_SCALES } from '~/global/theme';
+import { splitCountdown } from '~/letters/countdown';
+
+const UNIT_LABELS = {
+    day: { one: 'day', other: 'days' },
+    hour: { one: 'hour', other: 'hours' },
+    minute: { one: 'minute', other: 'minutes' },
+    second: { one: 'second', other: 'seconds' },
+};
+
+/** Shows `remainingMs` as days, hours, minutes and seconds. */
+export default function Countdown({ remainingMs }) {
+    const { colors } = useTheme();
+
+    return (
+        <View accessible role="timer" style={styles.row}>
+            {Object.entries(splitCountdown(remainingMs)).map(([unit, count]) => (
+                <View key={unit} style={styles.cell}>
+                    <Text variant="displaySmall" maxFontSizeMultiplier={MAX_FONT_SCALES.header} style={styles.text}>
+                        {count}
+                    </Text>
+                    <Text
+                        variant="bodyLarge"
+                        maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+                        style={[styles.text, { color: colors.onSurfaceVariant }]}
+                    >
+                        {UNIT_LABELS[unit][count === 1 ? 'one' : 'other']}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    cell: { flex: 1, alignItems: 'center' },
+    text: { fontFamily: FONT_FAMILIES.letter, fontVariant: ['lining-nums', 'tabular-nums'] },
+});

@@ -1,0 +1,57 @@
+import { useImperativeHandle } from 'react';
+import { useForm } from 'react-hook-form';
+
+import AppButton from '~/components/controls/AppButton';
+import PasswordField from '~/components/forms/PasswordField';
+import { useAbortableTask } from '~/components/hooks/useAbortableTask';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import LetterSpans from '~/components/letters/LetterSpans';
+import { rejectOnAbort } from '~/errors/rejectOnAbort';
+import { useServices } from '~/global/ServicesContext';
+
+import EnvelopeCaption from './EnvelopeCaption';
+
+/**
+ * Asks for a letter's password, and passes the result of `unlockLetter(password)` to `onUnlock`. It shows 'wrong-password'
+ * at the field, and passes other errors to `onError`. `ref` gets `{ submitForm }`.
+ */
+export default function PasswordForm({ ref, hint, unlockLetter, onUnlock, onError }) {
+    const { haptics } = useServices();
+    const { createSignal } = useAbortableTask();
+    const { control, handleSubmit, setError } = useForm({ defaultValues: { password: '' } });
+
+    async function submitPassword({ password }) {
+        try {
+            // Deriving the key takes a moment, and a reader who leaves meanwhile has not opened the letter.
+            onUnlock(await rejectOnAbort(unlockLetter(password), createSignal()));
+        } catch (error) {
+            if (error.code === 'wrong-password') {
+                const message = password === '' ? 'Enter the password to open it.' : 'That is not the password. Try again.';
+                haptics.playError();
+                setError('password', { message }, { shouldFocus: true });
+            } else if (error.code !== 'cancelled') {
+                onError(error);
+            }
+        }
+    }
+
+    const [submitForm, isUnlocking] = useAsyncAction('unlockLetter', () => handleSubmit(submitPassword)());
+    useImperativeHandle(ref, () => ({ submitForm }));
+
+    return (
+        <>
+            <EnvelopeCaption>
+                <LetterSpans nodes={[{ text: hint ? `Hint: ${hint}` : 'This letter needs a password' }]} />
+            </EnvelopeCaption>
+            {/* AutoFill would offer the account's password, and then offer to replace it with the letter's. */}
+            <PasswordField
+                control={control}
+                autoComplete="off"
+                enterKeyHint="go"
+                submitBehavior="submit"
+                onSubmitEditing={submitForm}
+            />
+            <AppButton icon="lock-open-outline" label="Unlock" isBusy={isUnlocking} onPress={submitForm} />
+        </>
+    );
+}

@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { emitAppState } from '../../../../test/emitAppState';
+import { publishLetter } from '../../../../test/letters/publishLetter';
+import { findEnvelope, showReceived } from '../../../../test/letters/readerScreens';
+import { pressControl } from '../../../../test/renderApp';
+import { createTestServices } from '../../../../test/services/createTestServices';
+
+async function showScanner(services = createTestServices()) {
+    const { user } = await showReceived(services);
+    await pressControl(user, 'Scan code');
+    await screen.findByRole('button', { name: 'Use a link instead' });
+    return { user, services, ...(await publishLetter(services)) };
+}
+
+function countErrorHaptics({ haptics }) {
+    return haptics.playedEffects.filter(effect => effect === 'error').length;
+}
+
+test("asks for the camera and opens a letter's code", async () => {
+    const services = createTestServices();
+    services.camera.setPermission('undetermined');
+    const { link } = await showScanner(services);
+
+    services.camera.emitCode(link);
+
+    expect(await findEnvelope()).toBeOnTheScreen();
+});
+
+test('reports another code once while it stays in view, and again after it was away', async () => {
+    const { services } = await showScanner();
+    function emitCodeAt(timeMs) {
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(timeMs);
+        services.camera.emitCode('https://example.com');
+        clock.mockRestore();
+    }
+
+    [0, 1000, 2000, 3000, 4000, 5000].forEach(emitCodeAt);
+    expect(countErrorHaptics(services)).toBe(1);
+    emitCodeAt(8000);
+
+    expect(countErrorHaptics(services)).toBe(2);
+    expect(await screen.findByText('That code isn’t a Deckle letter')).toBeOnTheScreen();
+});
+
+test('switches the torch on', async () => {
+    const { user } = await showScanner();
+
+    await pressControl(user, 'Torch', 'switch');
+
+    expect(await screen.findByTestId('scanner-torch-on')).toBeOnTheScreen();
+});
+
+test('links to the settings when the camera is denied, and starts after access is granted there', async () => {
+    const services = createTestServices();
+    services.camera.setPermission('denied');
+    const { user } = await showScanner(services);
+
+    await pressControl(user, 'Open Settings');
+    await waitFor(() => expect(services.links.openedUrls).toEqual(['app-settings:']));
+    services.camera.setPermission('granted');
+    emitAppState('active');
+
+    expect(await screen.findByRole('switch', { name: 'Torch' })).toBeOnTheScreen();
+});
