@@ -10,14 +10,17 @@ function startAutoLock(store, appSwitcher) {
     let isAppActive = true;
     let isPreviewHidden = false;
 
-    // The system can take its snapshot before the locked screen is drawn, so the preview is shown only while the app is active.
-    function updatePreview() {
-        const shouldHidePreview = selectLockState(store.getState()) === 'unlocked' || (isPreviewHidden && !isAppActive);
-        if (shouldHidePreview !== isPreviewHidden) {
-            isPreviewHidden = shouldHidePreview;
-            const request = shouldHidePreview ? appSwitcher.hidePreview() : appSwitcher.showPreview();
-            request.catch(error => logError('updatePreview', error));
+    function setPreviewHidden(shouldHide) {
+        if (shouldHide !== isPreviewHidden) {
+            isPreviewHidden = shouldHide;
+            const request = shouldHide ? appSwitcher.hidePreview() : appSwitcher.showPreview();
+            request.catch(error => logError('setPreviewHidden', error));
         }
+    }
+
+    // The system can take its snapshot before the locked screen is drawn, so the preview stays hidden until the app is active.
+    function updatePreview() {
+        setPreviewHidden(selectLockState(store.getState()) === 'unlocked' || (isPreviewHidden && !isAppActive));
     }
 
     function handleAppState(appState) {
@@ -34,6 +37,8 @@ function startAutoLock(store, appSwitcher) {
     return () => {
         unsubscribeFromStore();
         appStateSubscription.remove();
+        // Android can replace the activity and keep the process. The library would then ignore the next hidePreview.
+        setPreviewHidden(false);
     };
 }
 

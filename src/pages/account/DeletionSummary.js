@@ -9,7 +9,7 @@ import { loadCollection } from '~/store/actions/collections';
 import { letterCollection } from '~/store/reducers/collections';
 
 const LOCAL_LETTER_TEXTS = [
-    'The private letters, drafts and sent copies on this phone, also those in Recently Deleted',
+    'The private letters, drafts and sent copies on this phone, including any in Recently Deleted',
     'The letters you’ve received on this phone, also those you kept',
 ];
 

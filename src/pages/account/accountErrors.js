@@ -15,6 +15,7 @@ export const ACCOUNT_ERROR_MESSAGES = {
     'email-in-use': 'This address already has an account. Sign in the way you did before.',
     'not-configured': 'Accounts and letter delivery are not set up in this version of Deckle.',
     'provider-failed': 'That sign-in didn’t finish. Please try again.',
+    'secure-store-unavailable': 'Deckle can’t read your sign-in on this phone. Sign out in Settings, then sign in again.',
     'service-unavailable': 'Deckle’s server isn’t answering. Please try again later.',
     'session-expired': 'Your sign-in has expired. Please sign in again.',
     'too-many-attempts': 'Too many attempts. Wait a few minutes and try again.',

@@ -20,7 +20,7 @@ export default function PrivateLockRow() {
         <SettingsRow
             icon="lock-outline"
             title={TITLE}
-            description={hasPasscode === false ? 'Needs a passcode on this phone' : 'Unlock them as you unlock your phone'}
+            description={hasPasscode === false ? 'Needs a passcode on this phone' : 'With your phone’s screen lock'}
             control={
                 <Switch
                     accessibilityLabel={TITLE}

@@ -37,7 +37,7 @@ export default function LetterTab({ navigation, route: { name: status } }) {
 
     if (isLocked) {
         return (
-            <LockedMessage body="Unlock it to read and search your private letters.">
+            <LockedMessage body="Unlock it to see your private letters.">
                 <AppButton mode="text" icon="feather" label="New letter" onPress={openNewLetter} />
             </LockedMessage>
         );
