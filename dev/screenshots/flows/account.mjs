@@ -4,6 +4,8 @@ import { pressControl } from '../previewActions.mjs';
 
 const PASSWORD = 'correct-password';
 const SIGN_IN_URL_PATTERN = /accounts:signInWithPassword/;
+const PURCHASE_URL_PATTERN = /verifyPurchase$/;
+const DELETION_URL_PATTERN = /deleteAccount$/;
 
 async function captureSignIn(page, captureScreen) {
     await pressControl(page, 'Sign in');
@@ -46,10 +48,35 @@ async function captureSupport(page, captureScreen) {
     await page.getByText('No purchase was found').waitFor();
     await captureScreen('support-nothing-to-restore');
 
+    await page.route(PURCHASE_URL_PATTERN, route =>
+        route.request().postDataJSON()?.data.transactionId ? route.abort() : route.fallback(),
+    );
     await pressControl(page, /^Buy PRO/);
+    await page.getByRole('button', { name: 'Try again now' }).waitFor();
+    await captureScreen('support-unconfirmed');
+    await page.unroute(PURCHASE_URL_PATTERN);
+
+    await pressControl(page, 'Try again now');
     await pressControl(page, 'PRO is unlocked');
     await captureScreen('support-owned');
     await pressControl(page, 'Back');
+}
+
+async function captureDeletion(page, captureScreen) {
+    await pressControl(page, 'Delete account');
+    await captureScreen('delete');
+    await pressControl(page, 'Delete local letters too', 'checkbox');
+    await captureScreen('delete-local');
+
+    await page.route(DELETION_URL_PATTERN, route => route.abort(), { times: 1 });
+    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await pressControl(page, 'Delete my account');
+    await page.getByText('keeps trying').waitFor();
+    await captureScreen('delete-unconfirmed');
+
+    await page.reload();
+    await page.getByText('Your account has been deleted.').waitFor();
+    await captureScreen('deleted');
 }
 
 export async function captureFlow({ page, captureScreen }) {
@@ -62,6 +89,5 @@ export async function captureFlow({ page, captureScreen }) {
     await captureScreen('sign-out');
     await pressControl(page, 'Cancel');
 
-    await pressControl(page, 'Delete account');
-    await captureScreen('delete');
+    await captureDeletion(page, captureScreen);
 }

@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-
-import { chooseFiles, pressControl } from '../previewActions.mjs';
+import { pressControl } from '../previewActions.mjs';
 import { OTHER_DRAFTS, SAMPLE_LETTER, startWithDrafts } from '../sampleDrafts.mjs';
 
 async function captureEmptyStates({ page, captureScreen }) {
@@ -82,33 +79,9 @@ async function captureDelivery({ page, captureScreen }) {
     await pressControl(page, 'Back');
 }
 
-async function captureBackup({ page, captureScreen }) {
-    await pressControl(page, 'Settings');
-    await pressControl(page, /^Letter backup/);
-    await captureScreen('backup');
-    await page.getByLabel('New passphrase').fill('short');
-    await pressControl(page, 'Create backup');
-    await captureScreen('backup-invalid');
-
-    const passphrase = randomUUID();
-    await page.getByLabel('New passphrase').fill(passphrase);
-    await page.getByLabel('Repeat passphrase').fill(passphrase);
-    const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, 'Create backup')]);
-    const buffer = await readFile(await download.path());
-    await chooseFiles(page, 'Choose a backup file', {
-        name: download.suggestedFilename(),
-        mimeType: 'application/octet-stream',
-        buffer,
-    });
-    await pressControl(page, 'Restore');
-    await page.getByText('open this backup').waitFor();
-    await captureScreen('restore');
-}
-
 export async function captureFlow(flow) {
     await captureEmptyStates(flow);
     await captureCollection(flow);
     await captureEditor(flow);
     await captureDelivery(flow);
-    await captureBackup(flow);
 }
