@@ -12,8 +12,8 @@ function getDefaultPlacement(photo) {
     const photoSize = getCroppedSize(photo);
     const bubbleSize = getBubbleSize(photoSize, { size: DEFAULT_SIZE });
     const positions = CORNER_PRESETS.map(preset => preset.position);
-    const getBubbleRect = position => getMarkRect(photoSize, bubbleSize, position);
-    return { size: DEFAULT_SIZE, ...selectClearPosition(positions, getBubbleRect, getSubjectRect(photo)) };
+    const listBubbleRects = position => [getMarkRect(photoSize, bubbleSize, position)];
+    return { size: DEFAULT_SIZE, ...selectClearPosition(positions, listBubbleRects, getSubjectRect(photo)) };
 }
 
 export const bubbleStampTool = createSignatureTool({

@@ -6,9 +6,11 @@ import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
 import SwatchControl from '~/editor/controls/SwatchControl';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
+import { useCropPalette } from '~/tools/shared/colorCards/useCropPalette';
 
 import { getBaseHex, getDefaultHex, listRelatedColors, listSuggestedHexes } from './harmonySets';
 import HexField from './HexField';
+import { getRelationshipLayout } from './relationshipLayout';
 
 function AddPhotoButton() {
     const { session, pickPhotos } = useEditor();
@@ -25,8 +27,8 @@ function AddPhotoButton() {
 
 function SuggestedColors() {
     const { session } = useEditor();
-    const photo = useEditorState(state => state.photos[0]);
-    const hexes = listSuggestedHexes(photo);
+    const palette = useCropPalette(getRelationshipLayout);
+    const hexes = listSuggestedHexes(palette);
 
     return (
         <>
@@ -36,7 +38,7 @@ function SuggestedColors() {
                 selectValue={state => hexes.find(hex => hex === getBaseHex(state))}
                 onChange={pickedHex => session.updateDocument({ defaultParams: { pickedHex } })}
             />
-            {photo ? <ControlHint text="Tap or drag on the photo to pick any colour." /> : <AddPhotoButton />}
+            {palette ? <ControlHint text="Tap or drag on the photo to pick any colour." /> : <AddPhotoButton />}
         </>
     );
 }

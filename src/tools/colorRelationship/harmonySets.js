@@ -11,13 +11,13 @@ const HARMONIES = [
 ];
 
 /** Returns the colours that are offered as a base: the photo's palette, or a default set without a photo. */
-export function listSuggestedHexes(photo) {
-    return photo ? sortPaletteByLightness(photo.palette) : DEFAULT_HEXES;
+export function listSuggestedHexes(palette) {
+    return palette ? sortPaletteByLightness(palette) : DEFAULT_HEXES;
 }
 
 /** Returns the most vivid suggestion. */
 export function getDefaultHex(photos) {
-    return findMostVividColor(listSuggestedHexes(photos[0]));
+    return findMostVividColor(listSuggestedHexes(photos[0]?.palette));
 }
 
 /** Returns the base colour. A stored creation can have a `pickedHex` of null. */

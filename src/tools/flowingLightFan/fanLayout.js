@@ -81,7 +81,7 @@ export function getFanLayout(context) {
         angles,
         cardRect: convertToOutput(cardRect),
         photoRects: listPhotoRects(cardRect, angles, stepDegrees).map(convertToOutput),
-        bounds: convertToOutput(bounds),
+        bounds: { ...convertToOutput(bounds), isRound: true },
     };
 }
 

@@ -1,10 +1,16 @@
 import { defineTool } from '~/editor/defineTool';
 import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
+import { loadCropPalette } from '~/tools/shared/colorCards/cropPalette';
 
-import { derivePaletteParams } from './cardPalette';
 import { drawPaletteCard, getPaletteCardLayout, PALETTE_CARD_STYLES } from './drawPaletteCard';
 import PaletteCardControls from './PaletteCardControls';
 import SwatchOverlay from './SwatchOverlay';
+
+// During a drag, the preview's `params.heldPalette` saves the extraction.
+async function derivePaletteParams({ photos, params, readFile }) {
+    const { photoRect } = getPaletteCardLayout({ photos, params });
+    return { palette: params.heldPalette ?? (await loadCropPalette(photos[0], photoRect, readFile)) };
+}
 
 export const paletteCardTool = defineTool({
     id: 'paletteCard',

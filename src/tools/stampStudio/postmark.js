@@ -2,7 +2,7 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { createSquare, ORIGIN } from '~/graphics/geometry';
+import { createSquare, offsetRect, ORIGIN } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
 import { createPath } from '~/graphics/paths';
@@ -17,10 +17,12 @@ const TILT_DEGREES = -20;
 const OUTER_RADIUS_PX = 340;
 const INNER_RADIUS_PX = 216;
 const WAVE = { count: 4, gap: 30, spacing: 84, halfLength: 150, amplitude: 56, halfCount: 3 };
+// Where the waves lie, from the centre of the scaled and tilted postmark.
+const WAVES_RECT = { x: -730, y: 0, width: 430, height: 360 };
 
 // At this height the waves pass below a portrait's chin and above the lettering.
-const POSITIONS = [0.84, 0.16].map(postmarkX => ({ postmarkX, postmarkY: 0.665 }));
-const ROUND_STAMP_POSITIONS = [0.8, 0.2].map(postmarkX => ({ postmarkX, postmarkY: 0.655 }));
+const BOTTOM_DISTANCE_PX = 695;
+const RIGHT_POSITIONS = { round: 0.8, rectangular: 0.84 };
 
 const LETTERING = {
     fontFamily: FONT_FAMILIES.condensedBold,
@@ -68,8 +70,17 @@ export function getPostmarkCenter({ postmarkX, postmarkY }, size) {
 
 /** Returns the `{ postmarkX, postmarkY }` on a stamp of `shape` that keep the postmark furthest off `subjectRect`. */
 export function findClearPostmarkPosition(shape, subjectRect) {
-    const getRingRect = position => createSquare(getPostmarkCenter(position, shape), OUTER_RADIUS_PX * POSTMARK_SCALE);
-    return selectClearPosition(shape.isRound ? ROUND_STAMP_POSITIONS : POSITIONS, getRingRect, subjectRect);
+    function listRects(position) {
+        const center = getPostmarkCenter(position, shape);
+        return [createSquare(center, OUTER_RADIUS_PX * POSTMARK_SCALE), offsetRect(WAVES_RECT, center.x, center.y)];
+    }
+
+    const rightX = shape.isRound ? RIGHT_POSITIONS.round : RIGHT_POSITIONS.rectangular;
+    const positions = [rightX, 1 - rightX].map(postmarkX => ({
+        postmarkX,
+        postmarkY: 1 - BOTTOM_DISTANCE_PX / shape.height,
+    }));
+    return selectClearPosition(positions, listRects, subjectRect);
 }
 
 /** Draws a postmark with cancellation waves on the stamp that fills `bounds`. Inside `whiteInkPath`, if any, it is white. */
