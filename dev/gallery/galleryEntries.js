@@ -7,15 +7,18 @@ import { getSample } from '../samples';
 const SCREEN_SIZE = { width: 1170, height: 2532 };
 const CREATION_ID = '0b9f6c1e-52d7-4a38-9e41-7c2d8f5a6b03';
 const DEFAULT_STYLE_ID = 'default';
+const PRINT_SHOP_VARIANT = { name: 'printShop', outputFormat: 'pdf', params: { isPrintShop: true } };
 
 function listToolEntries(tool) {
     const styleVariants = tool.styles?.length
         ? tool.styles.map(style => ({ name: style.id, params: { styleId: style.id } }))
         : [{ name: DEFAULT_STYLE_ID }];
-    return [...styleVariants, ...(getSample(tool.id).variants ?? [])].map(variant => ({ ...variant, toolId: tool.id }));
+    const sampleVariants = getSample(tool.id).variants ?? [];
+    const printVariants = tool.outputFormats.includes('pdf') ? [PRINT_SHOP_VARIANT] : [];
+    return [...styleVariants, ...sampleVariants, ...printVariants].map(variant => ({ ...variant, toolId: tool.id }));
 }
 
-/** Returns `{ toolId, name, params, outputFormat, pageIndex }` for every style and sample variant of every tool. */
+/** Returns `{ toolId, name, params, outputFormat, pageIndex }` for every style, sample variant and print-shop PDF of every tool. */
 export function listEntries() {
     return TOOLS.flatMap(listToolEntries);
 }

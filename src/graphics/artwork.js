@@ -1,3 +1,6 @@
+import { BLEED_PX } from './formats/printShop';
+import { createRect, insetRect } from './geometry';
+
 // An artwork is { tool, photos, params, screenSize, outputFormat }. This module calls the tool's hooks, with defaults.
 
 /** Returns the artwork's output format, by default the tool's first. */
@@ -5,7 +8,8 @@ export function getOutputFormat({ tool, outputFormat }) {
     return outputFormat ?? tool.outputFormats[0];
 }
 
-function getToolContext(artwork, pageIndex = 0) {
+/** Returns the argument of a tool's hooks. */
+export function getToolContext(artwork, pageIndex = 0) {
     const { photos, params, screenSize } = artwork;
     return { photos, params, screenSize, outputFormat: getOutputFormat(artwork), pageIndex };
 }
@@ -14,6 +18,11 @@ function getToolContext(artwork, pageIndex = 0) {
 export function getOutputSize(artwork, pageIndex) {
     const { width, height } = artwork.tool.getOutputSize(getToolContext(artwork, pageIndex));
     return { width: Math.round(width), height: Math.round(height) };
+}
+
+/** Returns how far each page is drawn past its edges: BLEED_PX in a PDF for a print shop, and otherwise 0. */
+export function getBleedPx(artwork) {
+    return getOutputFormat(artwork) === 'pdf' && artwork.params.isPrintShop ? BLEED_PX : 0;
 }
 
 /** Returns the number of pages, which is 1 for most tools. */
@@ -40,5 +49,6 @@ export function getPosterProgress({ tool }) {
 /** Draws a page in output pixels. The requested photos must have their `image`. */
 export function drawPage(canvas, artwork, { pageIndex, animationProgress = getPosterProgress(artwork) }) {
     const outputSize = getOutputSize(artwork, pageIndex);
-    artwork.tool.drawArtwork(canvas, { ...getToolContext(artwork, pageIndex), outputSize, animationProgress });
+    const bleedRect = insetRect(createRect(outputSize), -getBleedPx(artwork));
+    artwork.tool.drawArtwork(canvas, { ...getToolContext(artwork, pageIndex), outputSize, bleedRect, animationProgress });
 }

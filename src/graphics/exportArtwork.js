@@ -1,6 +1,7 @@
 import { yieldToEventLoop } from '~/global/yieldToEventLoop';
 
 import {
+    getBleedPx,
     getFrameDelaysMs,
     getOutputFormat,
     getOutputSize,
@@ -11,7 +12,7 @@ import {
 import { createImageCache } from './createImageCache';
 import { createGifEncoder } from './formats/createGifEncoder';
 import { encodePdf } from './formats/encodePdf';
-import { encodeImage, resizeImage } from './images';
+import { encodeImage, resizeImage, trimImage } from './images';
 import { runWithRenderTarget } from './passes';
 import { loadPage } from './photoLoading';
 import { renderPageImage } from './renderPageImage';
@@ -58,7 +59,7 @@ function planPdf(artwork) {
         // Pages that share a photo are rendered together, so it is decoded once although the cache holds only one.
         frames: frames.sort((first, second) => getPhotoIndex(first) - getPhotoIndex(second)),
         addImage: (image, { pageIndex }) => (jpegPages[pageIndex] = encodeImage(image, 'jpeg')),
-        finishFile: () => encodePdf(jpegPages),
+        finishFile: () => encodePdf(jpegPages, getBleedPx(artwork)),
     };
 }
 
@@ -77,14 +78,15 @@ export function encodeThumbnail(image, outputFormat) {
 export async function exportArtwork(artwork, { readFile, pageIndex = 0, onProgress, signal }) {
     const format = getOutputFormat(artwork);
     const { frames, addImage, finishFile } = PLANNERS_BY_FORMAT[format](artwork, pageIndex);
+    const bleedPx = getBleedPx(artwork);
     const imageCache = createImageCache();
     let thumbnail;
 
     function exportFrame(loadedArtwork, frame) {
-        const image = renderPageImage(loadedArtwork, frame);
+        const image = renderPageImage(loadedArtwork, { ...frame, bleedPx });
         addImage(image, frame);
         if (frame.isPoster) {
-            thumbnail = encodeThumbnail(image, format);
+            thumbnail = encodeThumbnail(trimImage(image, bleedPx), format);
         }
     }
 

@@ -2,7 +2,7 @@ import { AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, Skia } from 
 
 import { AppError } from '~/errors/AppError';
 
-import { createRect, getLongEdge, limitSize } from './geometry';
+import { createRect, getLongEdge, insetRect, limitSize } from './geometry';
 import { getGraphicsService } from './graphicsService';
 import { createPaint } from './paint';
 import { renderImage } from './passes';
@@ -53,6 +53,15 @@ export function resizeImage(image, maxEdgePx) {
     }
     const size = limitSize(getImageSize(image), maxEdgePx);
     return renderImage(size, canvas => drawImage(canvas, image, createRect(size)));
+}
+
+/** Returns `image` without `marginPx` on each side. */
+export function trimImage(image, marginPx) {
+    if (marginPx === 0) {
+        return image;
+    }
+    const trimRect = insetRect(createRect(getImageSize(image)), marginPx);
+    return renderImage(trimRect, canvas => canvas.drawImage(image, -marginPx, -marginPx));
 }
 
 /** Reads every pixel of `image` as `{ data, width, height }`, where `data` is unpremultiplied RGBA. */

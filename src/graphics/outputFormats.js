@@ -19,7 +19,9 @@ export function getFileFormat(fileName) {
 
 /** Paper sizes in pixels at PRINT_DPI. */
 export const PAGE_SIZES = {
+    a3: { width: 3508, height: 4961 },
     a4: { width: 2480, height: 3508 },
+    a6: { width: 1240, height: 1748 },
     letter: { width: 2550, height: 3300 },
     postcard: { width: 1800, height: 1200 },
 };

@@ -41,10 +41,21 @@ export function createPhotoShader(photo, frame, image = photo.image) {
     return blendShaders(BlendMode.SrcOver, createBackdropShader(photo, frame), photoShader);
 }
 
-/** Fills `frame` with the cropped photo. The remaining options are those of createPaint. */
-export function drawPhoto(canvas, photo, frame, { cornerRadius = 0, ...paintOptions } = {}) {
-    const paint = createPaint({ ...paintOptions, shader: createPhotoShader(photo, frame) });
-    canvas.drawRRect({ rect: frame, rx: cornerRadius, ry: cornerRadius }, paint);
+function createContinuedPhotoShader(photo, frame) {
+    if (photo.crop?.fit === 'whole') {
+        return createPhotoShader(photo, frame);
+    }
+    return createTransformedShader(photo.image, getPhotoTransform(photo, frame), { tileMode: TileMode.Mirror });
+}
+
+/**
+ * Fills `frame` with the cropped photo. With `bounds`, such as a page's bleed, the photo continues past `frame` to fill
+ * them, mirrored where it has no more pixels. The remaining options are those of createPaint.
+ */
+export function drawPhoto(canvas, photo, frame, { cornerRadius = 0, bounds, ...paintOptions } = {}) {
+    const shader = bounds ? createContinuedPhotoShader(photo, frame) : createPhotoShader(photo, frame);
+    const paint = createPaint({ ...paintOptions, shader });
+    canvas.drawRRect({ rect: bounds ?? frame, rx: cornerRadius, ry: cornerRadius }, paint);
 }
 
 /** Creates a shader of the cropped photo for a tool whose output size is getSourceSize. */

@@ -1,15 +1,20 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 
 import { drawPage, getOutputFormat, getOutputSize } from './artwork';
+import { createRect, insetRect } from './geometry';
 import { renderPass } from './passes';
 
-/** Renders a loaded page to an image, at most `maxEdgePx` long. Only a PNG keeps transparency; the rest get white. */
-export function renderPageImage(artwork, { pageIndex, animationProgress, maxEdgePx }) {
+/**
+ * Renders a loaded page and `bleedPx` around it to an image, at most `maxEdgePx` long. Only a PNG keeps transparency; the
+ * rest get white.
+ */
+export function renderPageImage(artwork, { pageIndex, animationProgress, maxEdgePx, bleedPx = 0 }) {
     const drawContent = canvas => {
+        canvas.translate(bleedPx, bleedPx);
         drawPage(canvas, artwork, { pageIndex, animationProgress });
         if (getOutputFormat(artwork) !== 'png') {
             canvas.drawColor(Skia.Color('white'), BlendMode.DstOver);
         }
     };
-    return renderPass(getOutputSize(artwork, pageIndex), drawContent, { maxEdgePx });
+    return renderPass(insetRect(createRect(getOutputSize(artwork, pageIndex)), -bleedPx), drawContent, { maxEdgePx });
 }

@@ -6,6 +6,7 @@ export async function decodePdf(pdfBytes) {
 
     return document.getPages().map(page => {
         const [imageReference] = page.node.normalizedEntries().XObject.values();
-        return { jpegBytes: document.context.lookup(imageReference).getContents(), ...page.getSize() };
+        const { width, height } = page.getBleedBox();
+        return { jpegBytes: document.context.lookup(imageReference).getContents(), width, height };
     });
 }

@@ -4,7 +4,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { FONT_FAMILIES } from '~/global/fonts';
 import { formatCount } from '~/global/formatCount';
-import { createRect } from '~/graphics/geometry';
 import { drawGlass, getGlassMaterial } from '~/graphics/materials/glass';
 import { createPaint } from '~/graphics/paint';
 import { createBlurredPhotoShader } from '~/graphics/photoBlur';
@@ -80,13 +79,13 @@ function drawLettering(canvas, { month, headingRect, captionRect, timelineRect }
 
 /** Draws one month's photos on a frosted card, over the month's blurred cover. */
 export function drawGlassArchive(canvas, context) {
-    const { photos, outputSize } = context;
+    const { photos, outputSize, bleedRect } = context;
     const layout = getArchiveLayout(context);
     const cover = photos[layout.month.coverIndex];
     const material = getGlassMaterial(cover);
     const blurredPhotoShader = createBlurredPhotoShader(cover, outputSize, GLASS_BLUR_SIGMA_PX);
 
-    drawShader(canvas, createBlurredPhotoShader(cover, outputSize, BACKDROP_BLUR_SIGMA_PX), createRect(outputSize));
+    drawShader(canvas, createBlurredPhotoShader(cover, outputSize, BACKDROP_BLUR_SIGMA_PX), bleedRect);
     drawGlass(canvas, layout.cardRect, { blurredPhotoShader, material, cornerRadius: CARD_CORNER_RADIUS_PX });
     for (const { photoIndex, rect } of layout.tiles) {
         const photo = photos[photoIndex];

@@ -6,14 +6,13 @@ import { useController, useFormState } from 'react-hook-form';
 import { Divider } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
+import OptionSwitch from '~/components/controls/OptionSwitch';
 import DateField from '~/components/forms/DateField';
 import FormTextField from '~/components/forms/FormTextField';
 import TimeField from '~/components/forms/TimeField';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import { formatDisplayDate } from '~/global/dates';
 import { SPACING } from '~/global/theme';
-
-import OptionSwitch from './OptionSwitch';
 
 const DEFAULT_OPENING_HOUR = 9;
 const MIN_FIELD_WIDTH = 120;
