@@ -2,6 +2,7 @@ import { exists, mkdir, moveFile, readDir } from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'react-native-quick-crypto';
 
 import { classifyWriteError, convertPathToUri, deletePath, readBytes, writeBytes } from './files/fileSystem';
+import { createNamedCopy, deleteNamedCopy } from './files/namedCopies';
 
 const FILE_NAME_PATTERN = /^[^/.][^/]*$/;
 
@@ -46,5 +47,7 @@ export function createMediaStore(directory) {
         deleteFile: async fileName => deletePath(getPath(fileName)),
         hasFile: async fileName => exists(getPath(fileName)),
         getFileUri: fileName => convertPathToUri(`${directory}/${fileName}`),
+        createNamedCopy: async (fileName, copyName) => createNamedCopy(getPath(fileName), copyName),
+        deleteNamedCopy,
     };
 }

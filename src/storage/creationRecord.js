@@ -13,7 +13,8 @@ import {
 
 /**
  * A saved piece of work. Each `…Uri` is a file name in the media store. Optional fields: `photos` (what Edit again
- * opens), `pageCount`, and `extraUris` (further output files by name, such as a live photo's video).
+ * opens), `pageCount`, `fileTitle` (what a shared copy is named after) and `extraUris` (further output files by name, such as
+ * a live photo's video).
  */
 export const CREATION_RECORD = {
     kind: 'creation',
@@ -24,6 +25,7 @@ export const CREATION_RECORD = {
         params: v.object({}),
         explicitParamNames: v.nullish(v.array(v.string())),
         capturedOn: v.nullish(DATE_SCHEMA),
+        fileTitle: v.nullish(v.string()),
         outputUri: FILE_NAME_SCHEMA,
         thumbnailUri: FILE_NAME_SCHEMA,
         extraUris: v.optional(v.record(v.string(), FILE_NAME_SCHEMA)),

@@ -10,6 +10,10 @@ export function createMemoryFileSystem(stores) {
         return stores.find(store => store.getFileUri(fileName) === uri)?.files.get(fileName)?.bytes;
     }
 
+    function findCopiedBytes(uri) {
+        return stores.map(store => store.namedCopies.get(uri)).find(Boolean);
+    }
+
     return {
         addFile(bytes) {
             addedFileCount += 1;
@@ -18,7 +22,7 @@ export function createMemoryFileSystem(stores) {
             return uri;
         },
         async readFile(uri) {
-            const bytes = externalFiles.get(uri) ?? findStoredBytes(uri);
+            const bytes = externalFiles.get(uri) ?? findStoredBytes(uri) ?? findCopiedBytes(uri);
             if (!bytes) {
                 throw new AppError('file-missing', `uri ${uri} does not exist`);
             }

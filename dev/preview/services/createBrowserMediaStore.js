@@ -13,6 +13,13 @@ export async function createBrowserMediaStore(databaseName) {
         entries.set(file.name, { file, uri: createNamedFileUri(file) });
     }
 
+    function getFile(fileName) {
+        if (!entries.has(fileName)) {
+            throw new AppError('file-missing', `fileName ${fileName} does not exist`);
+        }
+        return entries.get(fileName).file;
+    }
+
     (await values(database)).forEach(addEntry);
 
     return {
@@ -21,12 +28,7 @@ export async function createBrowserMediaStore(databaseName) {
             await set(fileName, file, database);
             addEntry(file);
         },
-        async readFile(fileName) {
-            if (!entries.has(fileName)) {
-                throw new AppError('file-missing', `fileName ${fileName} does not exist`);
-            }
-            return readBlob(entries.get(fileName).file);
-        },
+        readFile: async fileName => readBlob(getFile(fileName)),
         listFiles: async () =>
             [...entries].map(([fileName, { file }]) => ({ fileName, sizeBytes: file.size, modifiedAt: file.lastModified })),
         async deleteFile(fileName) {
@@ -35,5 +37,7 @@ export async function createBrowserMediaStore(databaseName) {
         },
         hasFile: async fileName => entries.has(fileName),
         getFileUri: fileName => entries.get(fileName)?.uri ?? `data:,missing/${fileName}`,
+        createNamedCopy: async (fileName, copyName) => createNamedFileUri(new File([getFile(fileName)], copyName)),
+        deleteNamedCopy: async uri => URL.revokeObjectURL(uri.split('#')[0]),
     };
 }

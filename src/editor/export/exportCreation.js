@@ -1,5 +1,5 @@
 import { AppError } from '~/errors/AppError';
-import { getPageCount } from '~/graphics/artwork';
+import { getPageCount, getToolContext } from '~/graphics/artwork';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { saveCreation } from '~/store/actions/creations';
 import { selectIsItemLocked } from '~/store/reducers/account';
@@ -44,6 +44,7 @@ export function exportCreation(request, { onProgress, signal } = {}) {
                 explicitParamNames: item.explicitParamNames,
                 photos: tool.shouldDiscardSources ? undefined : photos,
                 capturedOn: photos[0]?.capturedOn,
+                fileTitle: tool.getFileTitle?.(getToolContext(artwork, pageIndex)),
                 output: { ...output, pageCount: output.format === 'pdf' ? getPageCount(artwork) : 1 },
                 createRecords: creation => tool.createRecords?.({ creation, params, sourceCreation, services }),
             }),

@@ -1,4 +1,5 @@
 import { AppError } from '~/errors/AppError';
+import { createFileName } from '~/global/fileNames';
 import { ensureFontsLoaded } from '~/graphics/graphicsService';
 import { createPaperDrawing, getPaperLayout } from '~/letters/artwork/paper';
 import { createSvgTree } from '~/letters/artwork/svgTree';
@@ -8,8 +9,6 @@ import { createPrintStyles } from './printStyles';
 import { serializeNode } from './serializeNode';
 
 const DEFAULT_FILE_NAME = 'Letter';
-// A file name has at most 255 bytes, and a character has up to 4.
-const MAX_FILE_NAME_LENGTH = 60;
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/g;
 const BLANK_LINE = { runs: [], styleName: 'body' };
 const PAPER_ID = 'paper';
@@ -18,11 +17,6 @@ const PAPER_NODE = {
     attributes: { width: '100%', height: '100%' },
     children: [{ tag: 'use', attributes: { href: `#${PAPER_ID}` } }],
 };
-
-function createFileName(title) {
-    const words = title.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’-]*/gu) ?? [DEFAULT_FILE_NAME];
-    return `${[...words.join(' ')].slice(0, MAX_FILE_NAME_LENGTH).join('').trim()}.pdf`;
-}
 
 function createRunNode({ text, isBold, isItalic, isHighlighted }) {
     const classNames = [isBold && 'bold', isItalic && 'italic', isHighlighted && 'highlight'].filter(Boolean);
@@ -74,6 +68,6 @@ export async function createPrintDocument(printer, letter) {
     return {
         html: `<!DOCTYPE html><html><head>${head}<style>${styles}</style></head>${serializeNode(body)}</html>`,
         ...SHEET_SIZE,
-        fileName: createFileName(letter.title),
+        fileName: createFileName(letter.title, '.pdf', DEFAULT_FILE_NAME),
     };
 }

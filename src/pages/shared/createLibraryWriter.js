@@ -4,27 +4,25 @@ import { logError } from '~/global/logger';
 import { showErrorToast, showToast } from '~/global/toast';
 
 import { getCreationFormat, getVideoFileName } from './creationDetails';
+import { createNamedFileCopier } from './namedFiles';
 
 const MESSAGES_BY_CODE = { 'unsupported-format': 'Photos can’t hold a PDF. Use Share for that.' };
 
-/** Resolves with the URI of a file in the media store, or rejects with 'file-missing'. */
-export async function getExistingFileUri(mediaStore, fileName) {
-    if (!(await mediaStore.hasFile(fileName))) {
-        throw new AppError('file-missing', `fileName ${fileName} does not exist`);
-    }
-    return mediaStore.getFileUri(fileName);
-}
-
-async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation) {
+async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation, copyNamedFile) {
     if (getCreationFormat(creation) === 'pdf') {
         throw new AppError('unsupported-format', 'the photo library does not accept the format pdf');
     }
-    const photoUri = await getExistingFileUri(mediaStore, creation.outputUri);
     const videoFileName = getVideoFileName(creation);
-    if (videoFileName && photoLibrary.livePhotoFormat === 'pairedMovie') {
-        await photoLibrary.saveLivePhoto(photoUri, await getExistingFileUri(mediaStore, videoFileName));
-    } else {
-        await photoLibrary.saveImage(photoUri);
+    const copyUris = [await copyNamedFile(creation)];
+    try {
+        if (videoFileName && photoLibrary.livePhotoFormat === 'pairedMovie') {
+            copyUris.push(await copyNamedFile(creation, videoFileName));
+            await photoLibrary.saveLivePhoto(...copyUris);
+        } else {
+            await photoLibrary.saveImage(copyUris[0]);
+        }
+    } finally {
+        await Promise.all(copyUris.map(mediaStore.deleteNamedCopy)).catch(error => logError('deleteNamedCopy', error));
     }
 }
 
@@ -34,6 +32,7 @@ async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation) {
  */
 export function createLibraryWriter(services, savedIds = new Set()) {
     const attemptedIds = new Set(savedIds);
+    const copyNamedFile = createNamedFileCopier(services.mediaStore);
     let lastError = null;
 
     async function addCreation(creation) {
@@ -44,7 +43,7 @@ export function createLibraryWriter(services, savedIds = new Set()) {
             return;
         }
         try {
-            await addToPhotoLibrary(services, creation);
+            await addToPhotoLibrary(services, creation, copyNamedFile);
             savedIds.add(creation.id);
         } catch (error) {
             logError('saveToPhotos', error);

@@ -2,8 +2,9 @@ import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useServices } from '~/global/ServicesContext';
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
 
-import { createLibraryWriter, getExistingFileUri } from './createLibraryWriter';
+import { createLibraryWriter } from './createLibraryWriter';
 import { getCreationFormat, getVideoFileName } from './creationDetails';
+import { createNamedFileCopier, createNamedOutputs } from './namedFiles';
 
 /** Returns `{ saveToPhotos, shareCreation, shareCreations, shareVideo }`. Each tells the user its outcome. */
 export function useCreationActions() {
@@ -17,7 +18,7 @@ export function useCreationActions() {
     });
 
     const [shareCreations] = useAsyncAction('shareCreations', async creations => {
-        const fileUris = await Promise.all(creations.map(({ outputUri }) => getExistingFileUri(mediaStore, outputUri)));
+        const fileUris = await createNamedOutputs(mediaStore, creations);
         if (creations.length === 1) {
             await sharing.shareFile(fileUris[0], OUTPUT_FORMATS[getCreationFormat(creations[0])].mimeType);
         } else {
@@ -28,7 +29,8 @@ export function useCreationActions() {
     const [shareVideo] = useAsyncAction('shareVideo', async creation => {
         const fileName = getVideoFileName(creation);
         const mimeType = fileName.endsWith('.mov') ? 'video/quicktime' : 'video/mp4';
-        await sharing.shareFile(await getExistingFileUri(mediaStore, fileName), mimeType);
+        const copyNamedFile = createNamedFileCopier(mediaStore);
+        await sharing.shareFile(await copyNamedFile(creation, fileName), mimeType);
     });
 
     return { saveToPhotos, shareCreation: creation => shareCreations([creation]), shareCreations, shareVideo };

@@ -4,6 +4,7 @@ import { getItemAsync } from 'expo-secure-store';
 import { createMediaStore } from '../createMediaStore';
 import { createSecureStore } from '../createSecureStore';
 import { MEDIA_DIRECTORY } from '../files/directories';
+import { convertUriToPath } from '../files/fileSystem';
 import { disk, resetDisk } from './mocks/fileSystemMock';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystemMock'));
@@ -51,6 +52,37 @@ describe.each(['ios', 'android'])('media store on %s', platform => {
         await expect(store.saveFile('a.jpg', MULTI_CHUNK_BYTES)).rejects.toMatchObject({ code: 'disk-full' });
 
         expect(await store.listFiles()).toMatchObject([{ fileName: 'a.jpg', sizeBytes: 1 }]);
+    });
+
+    test('two named copies with one name keep their own contents', async () => {
+        await store.saveFile('a.jpg', Uint8Array.of(1));
+        await store.saveFile('b.jpg', Uint8Array.of(2));
+
+        const uris = [await store.createNamedCopy('a.jpg', 'Card.jpg'), await store.createNamedCopy('b.jpg', 'Card.jpg')];
+
+        expect(uris.map(uri => disk.files.get(convertUriToPath(uri))[0])).toEqual([1, 2]);
+    });
+
+    test("a named copy's URI has only characters that Android's MimeTypeMap accepts", async () => {
+        await store.saveFile('a.jpg', Uint8Array.of(1));
+
+        expect(await store.createNamedCopy('a.jpg', "Zoë's party! ~ 生日.jpg")).toMatch(/\/[\w.()%-]+\.jpg$/);
+    });
+
+    test('a named copy on a full disk rejects with disk-full', async () => {
+        await store.saveFile('a.jpg', Uint8Array.of(1));
+        disk.freeBytes = 0;
+
+        await expect(store.createNamedCopy('a.jpg', 'Card.jpg')).rejects.toMatchObject({ code: 'disk-full' });
+    });
+
+    test('deleteNamedCopy deletes a copy and never a stored file', async () => {
+        await store.saveFile('a.jpg', Uint8Array.of(1));
+
+        await store.deleteNamedCopy(await store.createNamedCopy('a.jpg', 'Card.jpg'));
+        await store.deleteNamedCopy(store.getFileUri('a.jpg'));
+
+        expect([...disk.files.keys()]).toEqual([`${MEDIA_DIRECTORY}/a.jpg`]);
     });
 
     test('a new install lists no file', async () => {

@@ -16,9 +16,14 @@ export function convertUriToPath(uri) {
     return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
 }
 
+// Android's MimeTypeMap finds no extension in a URI with one of these characters, which encodeURIComponent keeps.
+function encodePathSegment(segment) {
+    return encodeURIComponent(segment).replace(/[!'*~]/g, character => `%${character.charCodeAt(0).toString(16)}`);
+}
+
 /** Converts a path to a file: URI. */
 export function convertPathToUri(path) {
-    return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+    return FILE_SCHEME + path.split('/').map(encodePathSegment).join('/');
 }
 
 /** Returns the size of a file in bytes. Rejects with 'file-missing'. */

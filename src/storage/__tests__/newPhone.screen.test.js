@@ -29,7 +29,7 @@ beforeEach(async () => {
         createTestLetter({ title: 'Summer' }),
         createTestLetter({ title: 'Autumn', status: 'private' }),
     ]);
-    await storeTestCreation(oldServices, { tool: 'privacyMosaic' });
+    await storeTestCreation(oldServices, { tool: 'privacyMosaic', outputUri: 'output.png' });
     oldStub = await storeTestTicket(oldServices);
 
     services = createTestServices({ isSignedIn: true, server: oldServices.server });
@@ -107,7 +107,7 @@ describe('a creation', () => {
 
         await pressControl(await openCreation(), 'Share');
 
-        const expectedFile = { fileUri: expect.stringContaining('/new-container/') };
+        const expectedFile = { bytes: await oldServices.mediaStore.readFile('output.png') };
         await waitFor(() => expect(services.sharing.sharedFiles).toMatchObject([expectedFile]));
     });
 });

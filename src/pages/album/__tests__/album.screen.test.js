@@ -184,12 +184,19 @@ describe('selection', () => {
 });
 
 describe('viewer', () => {
-    test('Save adds the output to Photos', async () => {
-        const { user, services } = await openViewer({ outputUri: 'output.png' });
+    test('Save adds the output to Photos under its title, and leaves no copy', async () => {
+        const { user, services } = await openViewer({ outputUri: 'output.png', fileTitle: 'Low tide' });
 
         await pressControl(user, 'Save to Photos');
 
-        expect(services.photoLibrary.savedImages).toMatchObject([{ fileUri: services.mediaStore.getFileUri('output.png') }]);
+        await screen.findByText('Saved to Photos');
+        expect(services.photoLibrary.savedImages).toEqual([
+            {
+                fileUri: expect.stringMatching(/\/Low%20tide\.png$/),
+                bytes: await services.mediaStore.readFile('output.png'),
+            },
+        ]);
+        expect(services.mediaStore.namedCopies.size).toBe(0);
     });
 
     test('a double tap zooms in', async () => {

@@ -12,7 +12,7 @@ import { createLetterLink } from '~/letters/link';
 import QrCard from './QrCard';
 import { renderQrCard } from './renderQrCard';
 
-const QR_FILE_NAME = 'deckle-letter.png';
+const QR_FILE_NAME = 'Letter QR code.png';
 const CARD_WIDTH_PER_SCREEN_HEIGHT = 0.31;
 const MIN_CARD_WIDTH = 220;
 

@@ -42,14 +42,14 @@ describe.each([STUBS, STAMPS])('$title', list => {
 
     test('Share and Save export the full picture', async () => {
         const { user, services, record } = await openRecord(list);
-        const fileUri = services.mediaStore.getFileUri(`${record.creationId}.png`);
+        const bytes = await services.mediaStore.readFile(`${record.creationId}.png`);
 
         await pressControl(user, 'Share');
         await pressControl(user, 'Save to Photos');
 
         await screen.findByText('Saved to Photos');
-        expect(services.sharing.sharedFiles).toMatchObject([{ fileUri, mimeType: 'image/png' }]);
-        expect(services.photoLibrary.savedImages).toMatchObject([{ fileUri }]);
+        expect(services.sharing.sharedFiles).toMatchObject([{ bytes, mimeType: 'image/png' }]);
+        expect(services.photoLibrary.savedImages).toMatchObject([{ bytes }]);
     });
 
     test('a delete leaves the empty state', async () => {
