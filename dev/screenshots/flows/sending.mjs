@@ -35,6 +35,10 @@ async function captureOptions({ page, captureScreen }) {
     await captureScreen('addressed');
     await pressControl(page, 'Preview');
     await captureScreen('preview');
+    await pressControl(page, 'Skip the wait');
+    await captureScreen('preview-password');
+    await pressControl(page, 'Unlock');
+    await captureScreen('preview-pages');
     await pressControl(page, 'Back');
 
     await confirmSend(page);

@@ -31,6 +31,9 @@ export default function ReceivedLetter({ letterId, letter, hasPassword = false }
 
     function writeBack() {
         navigation.navigate(ROUTES.letterEditor, { names: { to: letter.from, from: letter.to } });
+        if (letter.from) {
+            showToast(`Your reply is addressed to ${letter.from}`);
+        }
     }
 
     const keepAction = isKept
