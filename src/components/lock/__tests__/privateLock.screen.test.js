@@ -115,4 +115,17 @@ describe('a lock with a private letter open', () => {
         await pressControl(user, 'Unlock');
         expect(await screen.findByText('Ready to send')).toBeOnTheScreen();
     });
+
+    test('replaces its preview', async () => {
+        const { user } = await renderUnlockedLetters();
+        await pressControl(user, 'Diary');
+        await pressControl(user, 'Send');
+        await pressControl(user, 'Preview');
+        await screen.findByRole('button', { name: /^Open the letter/ });
+
+        emitAppState('background');
+        await waitUntilLocked();
+
+        expect(screen.queryByRole('button', { name: /^Open the letter/ })).toBeNull();
+    });
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '~/components/hooks/useAnnouncement';
 import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
@@ -8,6 +9,7 @@ import { useLetterSearch } from '~/components/hooks/useLetterSearch';
 import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { selectLetters } from '~/store/reducers/letters';
+import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
 
 import LetterList from './LetterList';
 
@@ -21,6 +23,7 @@ function formatSummary(matchCount) {
 export default function SearchResults({ query }) {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
+    const isPrivateLocked = useSelector(selectIsPrivateLocked);
     const letters = useFocusedSelector(selectLetters);
     const matches = useLetterSearch(letters)?.(query);
     const summary = matches ? formatSummary(matches.length) : 'Searching…';
@@ -30,6 +33,7 @@ export default function SearchResults({ query }) {
     const header = (
         <Text variant="bodyMedium" style={[styles.summary, { color: colors.onSurfaceVariant }]}>
             {summary}
+            {isPrivateLocked && '\nPrivate is locked, so it wasn’t searched.'}
         </Text>
     );
     return <LetterList letters={matches ?? []} query={query} header={header} bottomInset={insets.bottom} />;
