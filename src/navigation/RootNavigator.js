@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
@@ -28,6 +28,9 @@ import { ROUTES } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createStackNavigator();
+// Each phone keeps its own transition. Elsewhere 'default' scales a screen up from 85 %, and FlashList's measurement there
+// includes transforms, so a list would keep that width.
+const STACK_ANIMATION = Platform.select({ native: 'default', default: 'slide_from_right' });
 const SETTINGS_STATE = { routes: [{ name: ROUTES.home }, { name: ROUTES.settings }] };
 
 function HomeScreen({ navigation }) {
@@ -66,7 +69,7 @@ function AppStack({ initialState }) {
     useIncomingLinks(navigationRef);
 
     const screenOptions = {
-        animation: shouldReduceMotion ? 'none' : 'default',
+        animation: shouldReduceMotion ? 'none' : STACK_ANIMATION,
         cardStyle: styles.card,
         // Without an animation a detached screen gets `display: 'none'`, in which a FlashList would mount all of its rows.
         detachPreviousScreen: !shouldReduceMotion,
