@@ -1,4 +1,5 @@
 import { extractPalette } from '~/color/palette';
+import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
 import { getGraphicsService } from '~/graphics/graphicsService';
 import {
@@ -94,6 +95,9 @@ export async function storePhoto(services, asset, bytes, { shouldFindSubject = t
 /** Checks the size of a picked asset, runs `task` and releases the asset, also after a failure. */
 export async function runWithAsset({ mediaPicker }, asset, task) {
     try {
+        if (asset.isUnavailable) {
+            throw new AppError('photo-unavailable', 'the system delivered no file for the asset');
+        }
         assertPhotoSize(asset);
         return await task();
     } finally {

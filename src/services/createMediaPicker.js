@@ -17,27 +17,33 @@ function parseCaptureDate(timestamp) {
 }
 
 // The picker's duration is left out, because Android truncates it to whole seconds.
-async function createAsset({ uri, width, height, fileSize, timestamp }) {
-    return { uri: await movePickerCopy(uri), width, height, sizeBytes: fileSize, capturedOn: parseCaptureDate(timestamp) };
+async function createAsset({ uri, fileName, width, height, fileSize, timestamp }) {
+    // iOS lists a file that it could not download, with the URI of a file that it never wrote.
+    const isUnavailable = fileSize === undefined;
+    return {
+        uri: isUnavailable ? uri : await movePickerCopy(uri),
+        // On iOS the library makes up a UUID as the name.
+        fileName: Platform.OS === 'android' ? fileName : undefined,
+        width,
+        height,
+        sizeBytes: fileSize,
+        capturedOn: parseCaptureDate(timestamp),
+        isUnavailable,
+    };
 }
 
 async function createAssets({ errorCode, errorMessage, assets = [] }, maxCount) {
     if (errorCode) {
         throw new AppError('photo-unavailable', `picker failed with errorCode ${errorCode}: ${errorMessage}`);
     }
-    // iOS lists a photo that it could not download, with the URI of a file that it never wrote.
-    const loadedAssets = assets.filter(asset => asset.fileSize !== undefined);
     // Android's fallback picker ignores selectionLimit.
-    const pickedAssets = await Promise.all(loadedAssets.slice(0, maxCount).map(createAsset));
-
-    if (loadedAssets.length < assets.length) {
-        await Promise.all(pickedAssets.map(({ uri }) => deletePickerCopy(uri)));
-        throw new AppError('photo-unavailable', `picker loaded ${loadedAssets.length} of ${assets.length} assets`);
-    }
-    return pickedAssets;
+    return Promise.all(assets.slice(0, maxCount).map(createAsset));
 }
 
-/** Creates the system picker, which needs no permission. Its assets are temporary copies: pass each to `releaseAsset`. */
+/**
+ * Creates the system picker, which needs no permission. Its assets are temporary copies: pass each to `releaseAsset`. A photo
+ * that `isUnavailable` has no file.
+ */
 export function createMediaPicker(photoLibrary) {
     let isPickerOpen = false;
 
@@ -66,9 +72,17 @@ export function createMediaPicker(photoLibrary) {
         }
     }
 
+    async function pickVideo() {
+        const [asset = null] = await pickAssets('video', 1);
+        if (asset?.isUnavailable) {
+            throw new AppError('photo-unavailable', 'the picker wrote no file for the video');
+        }
+        return asset;
+    }
+
     return {
         pickPhotos: ({ maxCount }) => pickAssets('photo', maxCount),
-        pickVideo: async () => (await pickAssets('video', 1))[0] ?? null,
+        pickVideo,
         releaseAsset: asset => deletePickerCopy(asset.uri),
     };
 }

@@ -73,6 +73,6 @@ function createTestTool() {
 
 /** Creates a stand-in for the tool registry, with one small tool that uses each feature of the editor shell. */
 export function createTestRegistry() {
-    const tool = createTestTool();
+    const tool = { ...createTestTool(), mapPickedPhotos: ({ photos }) => photos };
     return { TOOLS: [tool], findTool: toolId => (toolId === tool.id ? tool : undefined) };
 }

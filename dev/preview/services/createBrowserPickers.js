@@ -5,7 +5,13 @@ import { createFakeMediaPicker } from '../../../test/services/createFakeMediaPic
 import { browserFileSystem, readBlob, selectFiles } from './browserFiles';
 
 async function readMediaFile(file) {
-    return { bytes: await readBlob(file), width: 0, height: 0, capturedOn: formatIsoDate(file.lastModified) };
+    return {
+        bytes: await readBlob(file),
+        fileName: file.name,
+        width: 0,
+        height: 0,
+        capturedOn: formatIsoDate(file.lastModified),
+    };
 }
 
 /** Creates a media picker on the browser's file chooser. Dimensions are 0, as when a phone cannot read them. */

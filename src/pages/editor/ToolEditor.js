@@ -59,14 +59,7 @@ export default function ToolEditor({ route }) {
     const photoRange = getMissingPhotoRange(tool, edit.document);
     if (photoRange) {
         const isSingleByDefault = isPhotoBatchTool(tool) && edit.document.items.length === 1;
-        return (
-            <PhotoPicker
-                {...photoRange}
-                isSingleByDefault={isSingleByDefault}
-                isForRedaction={tool.shouldDiscardSources}
-                onPick={addPhotos}
-            />
-        );
+        return <PhotoPicker {...photoRange} isSingleByDefault={isSingleByDefault} tool={tool} onPick={addPhotos} />;
     }
     return <Workspace tool={tool} edit={edit} />;
 }

@@ -34,7 +34,7 @@ function PhotoPickerOverlay({ request: { options, resolve }, onClose }) {
 
     return (
         <View style={StyleSheet.absoluteFill}>
-            <PhotoPicker {...options} isForRedaction={tool.shouldDiscardSources} onPick={closePicker} />
+            <PhotoPicker {...options} tool={tool} onPick={closePicker} />
         </View>
     );
 }

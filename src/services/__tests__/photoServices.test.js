@@ -57,12 +57,19 @@ describe('media picker', () => {
         await expect(pickPhotos({ errorCode: 'others' })).rejects.toMatchObject({ code: 'photo-unavailable' });
     });
 
-    test('a photo that iCloud did not deliver rejects and leaves no copy of the others', async () => {
+    test('a photo that iCloud did not deliver keeps its index and is marked as unavailable', async () => {
         const assets = [addPickerCopy('first'), { uri: 'file:///var/app%20data/tmp/missing.jpg', width: 0, height: 0 }];
 
-        await expect(pickPhotos({ assets }, { maxCount: 2 })).rejects.toMatchObject({ code: 'photo-unavailable' });
+        expect(await pickPhotos({ assets }, { maxCount: 2 })).toMatchObject([
+            { isUnavailable: false },
+            { isUnavailable: true },
+        ]);
+    });
 
-        expect(disk.files.size).toBe(0);
+    test('a video that iCloud did not deliver rejects', async () => {
+        launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///var/app%20data/tmp/missing.mov' }] });
+
+        await expect(createPicker().pickVideo()).rejects.toMatchObject({ code: 'photo-unavailable' });
     });
 
     test('only the first maxCount photos remain on disk, without the copies that Android does not report', async () => {

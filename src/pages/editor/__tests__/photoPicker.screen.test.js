@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { TOOLS } from '~/tools/registry';
 
 import { storeTestCreation } from '../../../../test/editor/createTestCreation';
-import { addLibraryPhotos, choosePhotos, getEditorState, waitForEditor } from '../../../../test/editor/editorActions';
+import { addLibraryPhotos, getEditorState, waitForEditor } from '../../../../test/editor/editorActions';
 import { createScenePhoto } from '../../../../test/pixels/photoFactories';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
@@ -12,6 +12,10 @@ jest.mock('~/tools/registry', () => jest.requireActual('../../../../test/editor/
 
 const PHOTOS = ['01', '02', '03', '04'].map(day => createScenePhoto({ capturedOn: `2026-03-${day}` }));
 const TEXT_FILE = { bytes: new TextEncoder().encode('This is not an image.') };
+
+function createPhotoFile(photoIndex) {
+    return { bytes: PHOTOS[photoIndex].image.encodeToBytes(), capturedOn: PHOTOS[photoIndex].capturedOn };
+}
 
 async function openPicker(prepareServices) {
     const services = createTestServices();
@@ -97,15 +101,48 @@ test('a file that is not an image is explained, and nothing is saved', async () 
     expect(services.cacheStore.files.size).toBe(0);
 });
 
-test('one bad file does not lose the rest of a selection', async () => {
-    const { user } = await openPicker(services => {
-        addLibraryPhotos(services, [PHOTOS[0]]);
-        services.photoLibrary.addPhoto(TEXT_FILE);
-    });
+test('one bad file is named until the user continues with the rest of the selection', async () => {
+    const files = [createPhotoFile(0), { ...TEXT_FILE, fileName: 'notes.jpg' }, createPhotoFile(1)];
+    const { user } = await openPicker(({ mediaPicker }) => mediaPicker.queuePhotos(files));
 
-    await choosePhotos(user, 2);
+    await pressControl(user, 'Browse');
 
-    expect(getEditorState().photos).toHaveLength(1);
+    expect(await screen.findByText('Photo 2 · notes.jpg')).toBeOnTheScreen();
+    await pressControl(user, 'Continue with the rest');
+    await waitForEditor();
+    expect(getEditorState().photos).toHaveLength(2);
+});
+
+test('the tool learns the index of a photo that the system did not deliver', async () => {
+    const mapPickedPhotosSpy = jest.spyOn(TOOLS[0], 'mapPickedPhotos');
+    const files = [createPhotoFile(0), { ...createPhotoFile(1), isUnavailable: true }, createPhotoFile(2)];
+    const { user } = await openPicker(({ mediaPicker }) => mediaPicker.queuePhotos(files));
+
+    await pressControl(user, 'Browse');
+    await pressControl(user, 'Continue with the rest');
+
+    await waitForEditor();
+    expect(mapPickedPhotosSpy).toHaveBeenLastCalledWith(expect.objectContaining({ failedIndices: [1] }));
+});
+
+test('Browse adds to the photos that are ticked, up to the tool’s limit', async () => {
+    const { user, services } = await openPicker(testServices => addLibraryPhotos(testServices, PHOTOS));
+    services.mediaPicker.queuePhotos([0, 1, 2].map(createPhotoFile));
+    await pressControl(user, 'Library photo, 4 Mar 2026', 'checkbox');
+
+    await pressControl(user, 'Browse');
+
+    await waitForEditor();
+    expect(getEditorState().photos.map(photo => photo.capturedOn)).toEqual(['2026-03-04', '2026-03-01', '2026-03-02']);
+});
+
+test('cancelling Browse leaves the ticked photos in the picker', async () => {
+    const { user } = await openPicker(services => addLibraryPhotos(services, PHOTOS));
+    await pressControl(user, 'Library photo, 4 Mar 2026', 'checkbox');
+
+    await pressControl(user, 'Browse');
+
+    expect(screen.getByRole('button', { name: 'Use 1 photo' })).toBeEnabled();
 });
 
 test('an image from the Album can be the source, and a PDF is not offered', async () => {

@@ -4,17 +4,19 @@ import { useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useSelection } from '~/components/hooks/useSelection';
 import BottomBar from '~/components/layout/BottomBar';
 import ScreenHeader from '~/components/layout/ScreenHeader';
-import ProgressSheet from '~/components/overlays/ProgressSheet';
 import ControlHint from '~/editor/controls/ControlHint';
+import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
-import { showToast } from '~/global/toast';
+import { showErrorToast, showToast } from '~/global/toast';
+import { getPhotoErrorMessage } from '~/media/photoErrors';
 
 import AlbumSource from './AlbumSource';
 import LibrarySource from './LibrarySource';
-import SplitDialog from './SplitDialog';
 import { usePhotoImport } from './usePhotoImport';
 
 const SOURCES = [
@@ -29,6 +31,11 @@ function getTitle({ maxCount, albumToolId }) {
     return maxCount > 1 ? 'Choose photos' : 'Choose a photo';
 }
 
+function reportBrowseError(error) {
+    logError('browsePhotos', error);
+    showErrorToast(getPhotoErrorMessage(error));
+}
+
 function ConfirmBar({ selectedCount, minCount, maxCount, onConfirm }) {
     const label = { 0: 'Use photos', 1: 'Use 1 photo' }[selectedCount] ?? `Use ${selectedCount} photos`;
 
@@ -40,49 +47,69 @@ function ConfirmBar({ selectedCount, minCount, maxCount, onConfirm }) {
     );
 }
 
-function ImportProgress({ progress: { index, count, fraction }, onCancel }) {
-    const label = count === 1 ? 'Opening your photo…' : `Opening photo ${index + 1} of ${count}…`;
-
-    return <ProgressSheet title="One moment" label={label} fraction={fraction} onCancel={onCancel} />;
-}
-
 /**
- * Picks `minCount` to `maxCount` photos from the library, the system's picker or the Album, imports them and passes them
- * to `onPick`. With `albumToolId` it offers only that tool's creations, and keeps their transparency. With
- * `isSingleByDefault` a tap picks one photo at once, until the user asks to select several. A picker that
- * `isForRedaction` offers to split a long screenshot, and so gives up to `maxImportCount` photos.
+ * Picks `minCount` to `maxCount` photos from the library, the system's picker or the Album, imports them for `tool` and passes
+ * them to `onPick`. With `albumToolId` it offers only that tool's creations, and keeps their transparency. With
+ * `isSingleByDefault` a tap picks one photo at once, until the user asks to select several. Splitting a long screenshot
+ * gives up to `maxImportCount` photos.
  */
 export default function PhotoPicker({
+    tool,
     minCount = 1,
     maxCount,
     albumToolId,
     isSingleByDefault = false,
-    isForRedaction,
     maxImportCount = maxCount,
     onPick,
 }) {
     const { colors } = useTheme();
+    const { mediaPicker } = useServices();
     const [sourceId, setSourceId] = useState(albumToolId ? 'album' : 'library');
     const { selectedItems, selectedIds, toggleItem, setSelectedItems } = useSelection(
         maxCount > 1 && !isSingleByDefault ? [] : null,
     );
     const selectableCount = selectedIds ? maxCount : 1;
-    const { importAssets, browsePhotos, cancelImport, progress, answerSplit } = usePhotoImport({
-        minCount,
-        maxCount: selectableCount,
-        shouldKeepTransparency: Boolean(albumToolId),
-        isForRedaction,
-        maxImportCount,
-        onPick,
+    const remainingCount = selectableCount - (selectedIds?.length ?? 0);
+    const { importPhotos, importOverlay } = usePhotoImport();
+    const reportLimit = () => showToast(`You can choose up to ${maxCount} photos.`);
+
+    const [pickAssets] = useAsyncAction('pickAssets', async assets => {
+        const options = { minCount, maxImportCount, shouldKeepTransparency: Boolean(albumToolId) };
+        const photos = await importPhotos(tool, assets, options);
+        if (photos) {
+            onPick(photos);
+        }
     });
+
+    async function addBrowsedAssets() {
+        const browsedAssets = await mediaPicker.pickPhotos({ maxCount: remainingCount });
+        const assets = [...(selectedItems ?? []), ...browsedAssets];
+        if (browsedAssets.length === 0) {
+            return;
+        }
+        if (assets.length >= minCount) {
+            await pickAssets(assets);
+        } else {
+            showErrorToast(`Choose at least ${minCount} photos.`);
+            await Promise.all(browsedAssets.map(asset => mediaPicker.releaseAsset(asset)));
+        }
+    }
+
+    function browsePhotos() {
+        if (remainingCount > 0) {
+            addBrowsedAssets().catch(reportBrowseError);
+        } else {
+            reportLimit();
+        }
+    }
 
     function handlePress(asset) {
         if (!selectedIds) {
-            importAssets([asset]);
-        } else if (selectedIds.length < maxCount || selectedIds.includes(asset.id)) {
+            pickAssets([asset]);
+        } else if (remainingCount > 0 || selectedIds.includes(asset.id)) {
             toggleItem(asset);
         } else {
-            showToast(`You can choose up to ${maxCount} photos.`);
+            reportLimit();
         }
     }
 
@@ -112,7 +139,7 @@ export default function PhotoPicker({
                     selectedCount={selectedIds.length}
                     minCount={minCount}
                     maxCount={maxCount}
-                    onConfirm={() => importAssets(selectedItems)}
+                    onConfirm={() => pickAssets(selectedItems)}
                 />
             )}
             {selectableCount < maxCount && (
@@ -125,8 +152,7 @@ export default function PhotoPicker({
                     />
                 </BottomBar>
             )}
-            {answerSplit && <SplitDialog onAnswer={answerSplit} onDismiss={cancelImport} />}
-            {progress && !answerSplit && <ImportProgress progress={progress} onCancel={cancelImport} />}
+            {importOverlay}
         </View>
     );
 }

@@ -4,7 +4,7 @@ import AppButton from '~/components/controls/AppButton';
 import AppDialog from '~/components/overlays/AppDialog';
 
 /** Offers to split a long screenshot. `onAnswer` receives whether to do so. */
-export default function SplitDialog({ onAnswer, onDismiss }) {
+export default function SplitDialog({ onAnswer, onCancel }) {
     const actions = (
         <>
             <AppButton mode="tonal" label="Shrink it" onPress={() => onAnswer(false)} />
@@ -13,7 +13,7 @@ export default function SplitDialog({ onAnswer, onDismiss }) {
     );
 
     return (
-        <AppDialog title="That’s a long screenshot" actions={actions} onDismiss={onDismiss}>
+        <AppDialog title="That’s a long screenshot" actions={actions} onDismiss={onCancel}>
             <Text variant="bodyLarge">
                 Split between its lines of text, it stays as sharp as it is now. As one picture it has to shrink, and may be
                 hard to read.

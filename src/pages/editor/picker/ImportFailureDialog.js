@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import AppButton from '~/components/controls/AppButton';
+import AppDialog from '~/components/overlays/AppDialog';
+import { formatDisplayDate } from '~/global/dates';
+import { getPhotoErrorMessage } from '~/media/photoErrors';
+
+// The system's picker on iOS gives no file name, so the position and the date identify the photo too.
+function getAssetLabel({ index, asset: { fileName, capturedOn } }, assetCount) {
+    const parts = [assetCount > 1 && `Photo ${index + 1}`, fileName, capturedOn && formatDisplayDate(capturedOn)];
+    return parts.filter(Boolean).join(' · ');
+}
+
+function FailureRow({ label, error }) {
+    return (
+        <View>
+            {label !== '' && <Text variant="titleSmall">{label}</Text>}
+            <Text variant="bodyMedium">{getPhotoErrorMessage(error)}</Text>
+        </View>
+    );
+}
+
+/** Names each of the `failures` of importAssets, with its reason. */
+export default function ImportFailureDialog({ failures, assetCount, canContinue, onAnswer }) {
+    const title = assetCount === 1 ? 'That didn’t open' : `${failures.length} of ${assetCount} photos didn’t open`;
+    const actions = <AppButton label={canContinue ? 'Continue with the rest' : 'OK'} onPress={onAnswer} />;
+
+    return (
+        <AppDialog title={title} actions={actions} onDismiss={onAnswer}>
+            {failures.map(failure => (
+                <FailureRow key={failure.index} label={getAssetLabel(failure, assetCount)} error={failure.error} />
+            ))}
+        </AppDialog>
+    );
+}
