@@ -13,6 +13,9 @@ export default {
     changes: [
         { params: { title: 'Winter Ball' } },
         { params: { date: '2028-12-01' } },
+        { params: { time: '19:30' } },
+        { params: { guest: 'Ada Lovelace' } },
+        { params: { banner: 'You’re invited' } },
         { params: { seat: 'Balcony' } },
         { params: { venue: 'Town Hall' } },
     ],

@@ -44,6 +44,8 @@ const TOOL_SCHEMA = v.strictObject({
     hasSharedPhotos: v.optional(v.boolean()),
     pageParamName: v.optional(v.string()),
     getItemTitle: OPTIONAL_FUNCTION_SCHEMA,
+    getBatchRoute: OPTIONAL_FUNCTION_SCHEMA,
+    getReplaceChoice: OPTIONAL_FUNCTION_SCHEMA,
     getDefaultOutputFormat: OPTIONAL_FUNCTION_SCHEMA,
     loadInitialParams: OPTIONAL_FUNCTION_SCHEMA,
     deriveParams: OPTIONAL_FUNCTION_SCHEMA,

@@ -6,6 +6,7 @@ export const ROUTES = {
     livePhoto: 'LivePhoto',
     scanAndVerify: 'ScanAndVerify',
     ticketStubs: 'TicketStubs',
+    ticketEvent: 'TicketEvent',
     stampCollection: 'StampCollection',
     letterEditor: 'LetterEditor',
     sentLetter: 'SentLetter',

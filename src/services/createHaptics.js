@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import {
     AndroidHaptics,
     impactAsync,
@@ -10,6 +10,9 @@ import {
 } from 'expo-haptics';
 
 import { logError } from '~/global/logger';
+
+// Android reads pauses and durations in turn. iOS reads the delay before each vibration, which lasts 400 ms.
+const ALARM_PATTERNS_MS = { android: [0, 400, 150, 400, 150, 400], ios: [0, 550, 550] };
 
 function createEffect(playEffect) {
     return () => {
@@ -31,5 +34,7 @@ export function createHaptics() {
         ),
         playSuccess: createEffect(() => notificationAsync(NotificationFeedbackType.Success)),
         playError: createEffect(() => notificationAsync(NotificationFeedbackType.Error)),
+        // The error effect is too like the success effect to tell apart without looking.
+        playAlarm: createEffect(async () => Vibration.vibrate(ALARM_PATTERNS_MS[Platform.OS])),
     };
 }

@@ -15,7 +15,8 @@ async function shareFile(fileUri, mimeType) {
 
 // expo-sharing takes one file.
 async function shareFiles(fileUris) {
-    await RNShare.open({ urls: fileUris, failOnCancel: false });
+    const { success } = await RNShare.open({ urls: fileUris, failOnCancel: false });
+    return success;
 }
 
 async function shareText(text) {
@@ -23,7 +24,7 @@ async function shareText(text) {
     await Share.share({ message: text });
 }
 
-/** Creates the share sheet. Each function also resolves when the user dismisses it. */
+/** Creates the share sheet. Each function also resolves when the user dismisses it, `shareFiles` then with false. */
 export function createSharing() {
     return { shareFile, shareFiles, shareText };
 }

@@ -8,10 +8,10 @@ const PAYLOAD_PATTERN = new RegExp(
     `^${PAYLOAD_PREFIX}\\.(${UUID_PATTERN_SOURCE})\\.(${CODE_PATTERN_SOURCE})\\.(${SIGNATURE_PATTERN_SOURCE})$`,
 );
 
-/** Returns the text of a ticket's QR code, which carries the base64 `signature` as base64url. */
-export function createTicketPayload({ id, code, signature }) {
+/** Returns the text of the QR code of an identity or a stub. It carries the base64 `signature` as base64url. */
+export function createTicketPayload({ id, ticketId, code, signature }) {
     const urlSafeSignature = signature.replaceAll('+', '-').replaceAll('/', '_').replace('=', '');
-    return [PAYLOAD_PREFIX, id, code, urlSafeSignature].join('.');
+    return [PAYLOAD_PREFIX, ticketId ?? id, code, urlSafeSignature].join('.');
 }
 
 /** Returns the `{ id, code, signature }` of a payload, with the signature in standard base64, or null. */

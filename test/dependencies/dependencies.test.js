@@ -43,6 +43,12 @@ test('gifenc encodes a frame', () => {
     expect(decodedPixels).toEqual(pixels);
 });
 
+test('papaparse reads quoted cells', () => {
+    const { parseGuestList } = loadWithPhoneGlobals(['~/tickets/guestList']);
+
+    expect(parseGuestList('Name,Seat\n"Hopper, Grace",A1')).toEqual([{ name: 'Hopper, Grace', seat: 'A1' }]);
+});
+
 test('smartcrop finds a subject without a canvas', async () => {
     const { findSubject } = loadWithPhoneGlobals(['~/media/findSubject']);
 

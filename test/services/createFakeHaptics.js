@@ -11,6 +11,7 @@ export function createFakeHaptics() {
         playSelection: () => playEffect('selection'),
         playSuccess: () => playEffect('success'),
         playError: () => playEffect('error'),
+        playAlarm: () => playEffect('alarm'),
 
         playedEffects,
     };

@@ -11,6 +11,7 @@ export function createFakeSharing(fileSystem) {
         async shareFiles(fileUris) {
             await Promise.all(fileUris.map(fileUri => fileSystem.readFile(fileUri)));
             sharedFileGroups.push(fileUris);
+            return true;
         },
         async shareText(text) {
             sharedTexts.push(text);

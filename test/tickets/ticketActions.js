@@ -20,5 +20,6 @@ export function scanCode(services, text) {
 
 /** Waits for the result of a scan and returns its verdict, such as "Valid". */
 export async function findVerdict() {
-    return (await screen.findByRole('heading', { name: /^(Valid|Code matches|Unknown|Invalid)$/ })).props.children;
+    return (await screen.findByRole('heading', { name: /^(Valid|Code matches|Already used|Cancelled|Unknown|Invalid)$/ }))
+        .props.children;
 }

@@ -1,3 +1,4 @@
+import { formatIsoDate } from '~/global/dates';
 import { loadDeviceKey } from '~/storage/deviceKey';
 import { writeRecords } from '~/storage/records';
 import { STAMP_RECORD } from '~/storage/stampRecord';
@@ -40,4 +41,20 @@ export function storeTestStamp(services) {
         postmarkDate: '2027-03-01',
     };
     return storeWithCreation(services, { tool: 'stampStudio', recordType: STAMP_RECORD, fields });
+}
+
+/** Stores a ticket of one event today for each of `guests`, and resolves with their stubs. */
+export async function storeTestEvent(services, guests) {
+    const stubs = [];
+    for (const [index, guest] of guests.entries()) {
+        stubs.push(
+            await storeTestTicket(services, {
+                title: 'Reunion',
+                date: formatIsoDate(new Date()),
+                guest,
+                seat: `A${index + 1}`,
+            }),
+        );
+    }
+    return stubs;
 }

@@ -143,6 +143,11 @@ function checkHaptics({ haptics }, showDialog) {
     return confirmWithTester(showDialog, 'Did the phone vibrate several times?');
 }
 
+function checkAlarm({ haptics }, showDialog) {
+    haptics.playAlarm();
+    return confirmWithTester(showDialog, 'Did the phone give three long vibrations?');
+}
+
 async function checkIncomingLink({ links }) {
     let unsubscribe;
     const incomingUrl = new Promise(resolve => {
@@ -195,6 +200,7 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Pick a time', run: checkTimePicker },
     { title: 'Copy and paste', run: checkClipboard },
     { title: 'Haptics', run: checkHaptics },
+    { title: 'Used-ticket alarm', run: checkAlarm },
     { title: 'Receive a link', run: checkIncomingLink },
     { title: 'Apple and Google prompts', run: checkSignInPrompts },
     { title: 'Face ID, fingerprint or passcode', run: checkLocalAuthentication },

@@ -77,7 +77,10 @@ export async function createBrowserDeviceServices() {
         printer: createBrowserPrinter(),
         sharing: {
             shareFile: async fileUri => downloadFile(fileUri),
-            shareFiles: async fileUris => fileUris.forEach(fileUri => downloadFile(fileUri)),
+            async shareFiles(fileUris) {
+                fileUris.forEach(fileUri => downloadFile(fileUri));
+                return true;
+            },
             shareText: clipboard.copyText,
         },
         clipboard,

@@ -6,7 +6,7 @@ import AppIconButton from '~/components/controls/AppIconButton';
 import { ICON_SIZES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
 /** The search box. It is uncontrolled, because a controlled value breaks composing keyboards such as pinyin. */
-export default function SearchField({ hasText, onChangeText, style }) {
+export default function SearchField({ label = 'Search letters', hasText, onChangeText, style }) {
     const { colors, fonts, dark } = useTheme();
     const inputRef = useRef(null);
 
@@ -22,7 +22,7 @@ export default function SearchField({ hasText, onChangeText, style }) {
             <TextInput
                 ref={inputRef}
                 role="searchbox"
-                aria-label="Search letters"
+                aria-label={label}
                 placeholder="Search"
                 placeholderTextColor={colors.onSurfaceVariant}
                 cursorColor={colors.primary}

@@ -97,9 +97,11 @@ export default function CodeScanner({ hint, isPaused = false, onCodeScanned, chi
         <>
             <CameraPreview isPaused={isPaused} onCodeScanned={onCodeScanned} />
             <View style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.lg }]}>
-                <Text variant="bodyLarge" style={styles.hint}>
-                    {hint}
-                </Text>
+                {hint && (
+                    <Text variant="bodyLarge" style={styles.hint}>
+                        {hint}
+                    </Text>
+                )}
                 {children}
             </View>
         </>

@@ -1,7 +1,5 @@
 import { saveToolPreset } from '~/editor/session/toolPreset';
 import { logError } from '~/global/logger';
-import { deleteCreations } from '~/store/actions/creations';
-import { softDeleteCreations } from '~/store/actions/recentlyDeleted';
 
 import { findExportError } from './exportChecks';
 import { exportCreation, resolveArtwork } from './exportCreation';
@@ -65,9 +63,4 @@ export function exportEdit(editor, autosave, { onCreation, ...batchOptions } = {
         await autosave.discardDraft();
         await dispatch(saveToolPreset(editor)).catch(error => logError('saveToolPreset', error));
     };
-}
-
-/** Deletes the creation that an edit replaces. One that can show what the edit covered skips Recently Deleted. */
-export function deleteSourceCreation({ tool, sourceCreation }) {
-    return tool.shouldDiscardSources ? deleteCreations([sourceCreation.id]) : softDeleteCreations([sourceCreation.id]);
 }

@@ -1,6 +1,6 @@
 import { getContrastRatio } from '~/color/tones';
 
-import { ACCENTS, createTheme } from '../theme';
+import { ACCENTS, createTheme, SIGNAL_COLORS } from '../theme';
 
 const WCAG_AA_CONTRAST = 4.5;
 const TEXT_COLOR_NAMES = ['onSurface', 'onSurfaceVariant', 'primary', 'error', 'success', 'warning'];
@@ -15,4 +15,8 @@ test.each(APPEARANCES)('text meets WCAG AA on every surface with accent $accentI
     );
 
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(WCAG_AA_CONTRAST);
+});
+
+test.each(Object.entries(SIGNAL_COLORS))('text on the %s signal meets WCAG AA', (_, { foreground, background }) => {
+    expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(WCAG_AA_CONTRAST);
 });

@@ -29,6 +29,7 @@ const PATHS_BY_ROUTE = {
     livePhoto: ['Video to Live Photo', 'Choose a video', 'Save live photo'],
     scanAndVerify: ['Scan & Verify', 'Type the code', 'Check code'],
     ticketStubs: ['Ticket Stubs', /^Midsummer/, 'Rename', 'Save name'],
+    ticketEvent: ['Ticket Stubs', /^Midsummer/, 'Add guests or print', 'Door list', 'Close', 'Print', 'Share PDF'],
     stampCollection: ['Stamp Collection', /^Tulips/, 'Rename'],
     letterEditor: ['Letters', 'Drafts', 'Spring', 'Stationery', 'Close', 'Send', 'Seal and send'],
     sentLetter: ['Letters', 'Sent', 'Autumn', 'Edit a copy'],

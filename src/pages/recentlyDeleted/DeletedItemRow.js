@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import Touchable from '~/components/controls/Touchable';
 import Envelope from '~/components/letters/Envelope';
 import { FONT_FAMILIES } from '~/global/fonts';
-import { LARGE_FONT_SCALE, RADII, SPACING } from '~/global/theme';
+import { ICON_SIZES, LARGE_FONT_SCALE, RADII, SPACING } from '~/global/theme';
 import CreationThumbnail from '~/pages/shared/CreationThumbnail';
 
 import { describeItem } from './describeItem';
@@ -13,7 +13,7 @@ import ItemStatus, { formatItemStatus } from './ItemStatus';
 
 const THUMBNAIL_SIZE = 60;
 
-function ItemThumbnail({ recordsByKind: { letter, keptLetter, creation } }) {
+function ItemThumbnail({ recordsByKind: { letter, keptLetter, creation, doorList } }) {
     const { colors } = useTheme();
     const themeIds = letter ?? keptLetter;
 
@@ -21,6 +21,7 @@ function ItemThumbnail({ recordsByKind: { letter, keptLetter, creation } }) {
         <View aria-hidden style={[styles.thumbnailFrame, { backgroundColor: colors.surfaceVariant }]}>
             {themeIds && <Envelope themeIds={themeIds} width={THUMBNAIL_SIZE} />}
             {creation && <CreationThumbnail creation={creation} style={styles.thumbnail} />}
+            {doorList && <Icon source="clipboard-list-outline" size={ICON_SIZES.xl} color={colors.onSurfaceVariant} />}
         </View>
     );
 }

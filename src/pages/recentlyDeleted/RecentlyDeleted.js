@@ -27,6 +27,7 @@ import {
 import DeletedItemRow from './DeletedItemRow';
 import DeletedItemSheet from './DeletedItemSheet';
 import { describeItem } from './describeItem';
+import { groupEventItems } from './groupEventItems';
 import LockedItemsNotice from './LockedItemsNotice';
 
 const COLLECTIONS = [...RECOVERABLE_COLLECTIONS, purgeScheduleCollection];
@@ -126,7 +127,7 @@ function VisibleItems() {
             <>
                 {hasHiddenItems && <LockedItemsNotice />}
                 {/* Locking closes an open dialog, which could include a letter that is now hidden. */}
-                <DeletedItemList key={isLocked} items={items} />
+                <DeletedItemList key={isLocked} items={groupEventItems(items)} />
             </>
         );
     }

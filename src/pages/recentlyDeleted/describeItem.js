@@ -1,6 +1,6 @@
 import { formatDisplayDate } from '~/global/dates';
 import { getToolTitle } from '~/pages/shared/creationDetails';
-import { describeStamp, describeStub, getStampName, getStubName } from '~/pages/shared/recordDescriptions';
+import { describeEvent, describeStamp, describeStub, getStampName, getStubName } from '~/pages/shared/recordDescriptions';
 
 const MAX_EXCERPT_LENGTH = 2000;
 const LETTER_TEXTS_BY_STATUS = {
@@ -36,6 +36,20 @@ const DESCRIBERS_BY_KIND = {
         kindLabel: 'Ticket',
         restoredMessage: 'Restored to Ticket Stubs and your Album',
         restoreHint: 'This ticket verifies again once you restore it.',
+    }),
+    event: event => ({
+        title: event.title,
+        summary: describeEvent(event),
+        kindLabel: `${event.ticketCount} tickets`,
+        restoredMessage: 'Restored to Ticket Stubs and your Album',
+        restoreHint: 'These tickets verify again once you restore them.',
+    }),
+    doorList: doorList => ({
+        title: doorList.title,
+        summary: describeEvent(doorList),
+        kindLabel: 'Door list',
+        restoredMessage: 'Restored to Ticket Stubs',
+        restoreHint: 'Its tickets verify again once you restore it.',
     }),
     stamp: stamp => ({
         title: getStampName(stamp),

@@ -1,22 +1,28 @@
-import { formatDisplayDate, formatDisplayTime } from '~/global/dates';
+import { formatDisplayDate } from '~/global/dates';
 
-function joinDetails(details) {
+/** Returns those of `details` that are present, on one line. */
+export function joinDetails(details) {
     return details.filter(Boolean).join(' · ');
 }
 
 /** Returns the name under which a stub is listed. */
-export function getStubName({ displayName, title }) {
-    return displayName ?? title;
+export function getStubName({ displayName, title, guest }) {
+    return displayName ?? joinDetails([title, guest]);
 }
 
-/** Returns a stub's date, venue and seat on one line. */
-export function describeStub({ date, venue, seat }) {
-    return joinDetails([formatDisplayDate(date), venue, seat && `Seat\u00A0${seat}`]);
+/** Returns the date, time and venue of an event or of one of its tickets on one line. */
+export function describeEvent({ date, time, venue }) {
+    return joinDetails([formatDisplayDate(date), time, venue]);
 }
 
-/** Returns when a stub was checked in, in the phone's time zone. */
-export function describeCheckIn({ checkedInAt }) {
-    return `Checked in ${formatDisplayTime(checkedInAt)}`;
+/** Returns a ticket's seat. A bare number such as F12 is labelled, and words such as "Table 4" stand alone. */
+export function describeSeat({ seat }) {
+    return seat && !/[a-z]{3}/i.test(seat) ? `Seat\u00A0${seat}` : seat;
+}
+
+/** Returns a ticket's date, time, venue and seat on one line. */
+export function describeStub(stub) {
+    return joinDetails([describeEvent(stub), describeSeat(stub)]);
 }
 
 /** Returns the name under which a stamp is listed. */

@@ -18,6 +18,9 @@ function describeDeletion(items) {
         return SINGLE_ITEM_MESSAGES[items[0].kind];
     }
     const stubCount = items.filter(item => item.kind === 'ticketStub').length;
+    if (stubCount === items.length) {
+        return `${stubCount} tickets moved to Recently Deleted. They no longer verify.`;
+    }
     const stampCount = items.filter(item => item.kind === 'stamp').length;
     const sentences = [
         `${items.length} creations moved to Recently Deleted.`,

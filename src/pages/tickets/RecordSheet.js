@@ -20,11 +20,19 @@ const NAME_RULE = {
 };
 
 /** Shows a ticket stub or a stamp of `collection`, with rename, share, save and delete. `children` are its details. */
-export default function RecordSheet({ collection, record, name, onDismiss, children }) {
+export default function RecordSheet({
+    collection,
+    record,
+    creationIds = [record.creationId],
+    name,
+    onShare,
+    onDismiss,
+    children,
+}) {
     const dispatch = useDispatch();
     const creation = useLinkedCreation(record);
     const { saveToPhotos, shareCreation } = useCreationActions();
-    const { startDelete, deleteDialog } = useCreationDeletion([record.creationId], onDismiss);
+    const { startDelete, deleteDialog } = useCreationDeletion(creationIds, onDismiss);
     const [isRenaming, setIsRenaming] = useState(false);
     const closeDialog = () => setIsRenaming(false);
 
@@ -60,7 +68,7 @@ export default function RecordSheet({ collection, record, name, onDismiss, child
                     icon="export-variant"
                     label="Share"
                     isDisabled={!creation}
-                    onPress={() => shareCreation(creation)}
+                    onPress={onShare ?? (() => shareCreation(creation))}
                 />
                 <ControlButton
                     icon="tray-arrow-down"

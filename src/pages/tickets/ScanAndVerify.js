@@ -1,58 +1,100 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { Switch, Text } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import CodeScanner from '~/components/media/CodeScanner';
 import { useServices } from '~/global/ServicesContext';
+import { MIN_TARGET_SIZE, SPACING } from '~/global/theme';
 import { parseLetterLink } from '~/letters/link';
 import { ROUTES } from '~/navigation/routes';
-import { ticketStubCollection } from '~/store/reducers/collections';
+import { verifyTicket } from '~/store/actions/admissions';
+import { updateSettings } from '~/store/actions/settings';
+import { selectSettings } from '~/store/reducers/settings';
 import { parseTypedCode } from '~/tickets/code';
-import { verifyTicketCode, verifyTicketPayload } from '~/tickets/verification';
 
-import LinkedRecordLoader from './LinkedRecordLoader';
-import ScanResultSheet from './ScanResultSheet';
+import { describeVerification } from './describeVerification';
 import TextPromptDialog from './TextPromptDialog';
+import TicketLoader from './TicketLoader';
+import VerificationResult from './VerificationResult';
 
 const CODE_RULE = {
     isValid: typedText => parseTypedCode(typedText) !== null,
     errorMessage: 'Check the code. It is the 12 letters and digits beside the QR code.',
 };
 
+function CheckInSwitch({ isOn }) {
+    const dispatch = useDispatch();
+    const [saveSetting] = useAsyncAction('updateSettings', shouldCheckInOnScan =>
+        dispatch(updateSettings({ shouldCheckInOnScan })),
+    );
+
+    return (
+        <View style={styles.switchRow}>
+            <Switch accessibilityLabel="Check in on scan" value={isOn} hitSlop={SPACING.md} onValueChange={saveSetting} />
+            <Text aria-hidden variant="labelLarge" style={styles.switchLabel}>
+                Check in on scan
+            </Text>
+        </View>
+    );
+}
+
 export default function ScanAndVerify() {
+    const dispatch = useDispatch();
     const navigation = useNavigation();
-    const { crypto, haptics } = useServices();
-    const stubs = useSelector(ticketStubCollection.selectAll);
+    const { haptics } = useServices();
+    const shouldCheckIn = useSelector(state => Boolean(selectSettings(state).shouldCheckInOnScan));
     const [result, setResult] = useState(null);
     const [isTyping, setIsTyping] = useState(false);
+    const clearResult = useCallback(() => setResult(null), []);
 
-    function showResult(nextResult) {
+    function showResult(verification) {
         setIsTyping(false);
-        setResult(nextResult);
-        if (nextResult.stubId) {
-            haptics.playSuccess();
-        } else {
-            haptics.playError();
+        setResult(previousResult => ({ verification, key: (previousResult?.key ?? 0) + 1 }));
+        haptics[describeVerification(verification).hapticName]();
+        if (verification.checkInError) {
+            reportFailure('checkInOnScan', verification.checkInError);
         }
+    }
+
+    async function handleTypedCode(typedText) {
+        const verification = await dispatch(verifyTicket({ code: parseTypedCode(typedText), shouldCheckIn }));
+        if (verification.status === 'codeNotFound') {
+            setResult(null);
+            haptics.playError();
+            return 'No ticket has this code. Check it for a typo.';
+        }
+        showResult(verification);
+        return null;
     }
 
     function handleScannedText(text) {
         if (parseLetterLink(text)) {
             navigation.navigate(ROUTES.letterReader, { link: text });
         } else {
-            showResult(verifyTicketPayload(crypto, text, stubs));
+            dispatch(verifyTicket({ text, shouldCheckIn }))
+                .then(showResult)
+                .catch(error => reportFailure('verifyTicket', error));
         }
     }
 
     return (
-        <LinkedRecordLoader collection={ticketStubCollection} itemName="ticket stub">
+        <TicketLoader>
             <CodeScanner
-                hint="Point the camera at a ticket’s QR code."
-                isPaused={isTyping || result !== null}
+                hint={result ? null : 'Point the camera at a ticket’s QR code.'}
+                isPaused={isTyping}
                 onCodeScanned={handleScannedText}
             >
-                <AppButton mode="tonal" icon="keyboard-outline" label="Type the code" onPress={() => setIsTyping(true)} />
+                {result && (
+                    <VerificationResult key={result.key} verification={result.verification} onDismiss={clearResult} />
+                )}
+                <View style={styles.options}>
+                    <CheckInSwitch isOn={shouldCheckIn} />
+                    <AppButton mode="tonal" label="Type the code" onPress={() => setIsTyping(true)} />
+                </View>
             </CodeScanner>
             {isTyping && (
                 <TextPromptDialog
@@ -63,11 +105,23 @@ export default function ScanAndVerify() {
                     autoCapitalize="characters"
                     autoCorrect={false}
                     rule={CODE_RULE}
-                    onSubmit={typedText => showResult(verifyTicketCode(parseTypedCode(typedText), stubs))}
+                    onSubmit={handleTypedCode}
                     onDismiss={() => setIsTyping(false)}
                 />
             )}
-            {result && <ScanResultSheet key={result.stubId} {...result} onDismiss={() => setResult(null)} />}
-        </LinkedRecordLoader>
+        </TicketLoader>
     );
 }
+
+const styles = StyleSheet.create({
+    options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+    switchRow: {
+        flexGrow: 1,
+        flexBasis: 3 * MIN_TARGET_SIZE,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.sm,
+        minHeight: MIN_TARGET_SIZE,
+    },
+    switchLabel: { flex: 1 },
+});

@@ -7,7 +7,10 @@ import FormTextField from '~/components/forms/FormTextField';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import AppDialog from '~/components/overlays/AppDialog';
 
-/** Asks for one line of text. `onSubmit(text)` may be async, and runs only for a text that `rule.isValid` accepts. */
+/**
+ * Asks for one line of text. `onSubmit(text)` runs only for a text that `rule.isValid` accepts. It may be async, and may
+ * return an error message for the field.
+ */
 export default function TextPromptDialog({
     title,
     submitLabel,
@@ -18,11 +21,19 @@ export default function TextPromptDialog({
     ...fieldProps
 }) {
     const schema = object({ text: pipe(string(), check(rule.isValid, rule.errorMessage)) });
-    const { control, handleSubmit } = useForm({
+    const { control, handleSubmit, setError } = useForm({
         defaultValues: { text: initialText },
         resolver: standardSchemaResolver(schema),
     });
-    const [submitText, isSubmitting] = useAsyncAction('submitText', () => handleSubmit(({ text }) => onSubmit(text))());
+
+    async function submitValidText({ text }) {
+        const message = await onSubmit(text);
+        if (message) {
+            setError('text', { message });
+        }
+    }
+
+    const [submitText, isSubmitting] = useAsyncAction('submitText', () => handleSubmit(submitValidText)());
 
     const actions = (
         <>

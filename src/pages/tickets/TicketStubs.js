@@ -1,73 +1,139 @@
 import { useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
-import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import Touchable from '~/components/controls/Touchable';
+import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import AppList from '~/components/layout/AppList';
-import Notice from '~/components/status/Notice';
+import BottomBar from '~/components/layout/BottomBar';
 import StatusMessage from '~/components/status/StatusMessage';
+import ControlRow from '~/editor/controls/ControlRow';
+import { formatIsoDate } from '~/global/dates';
 import { SPACING } from '~/global/theme';
-import { describeCheckIn, getStubName } from '~/pages/shared/recordDescriptions';
-import { setTicketCheckedIn } from '~/store/actions/stubsAndStamps';
-import { ticketStubCollection } from '~/store/reducers/collections';
+import { ROUTES } from '~/navigation/routes';
+import { describeEvent, describeStub } from '~/pages/shared/recordDescriptions';
+import { isEventDay } from '~/store/actions/admissions';
+import { selectEvents } from '~/store/reducers/tickets';
 
-import LinkedRecordLoader from './LinkedRecordLoader';
+import EventPass, { describeEventStatus } from './EventPass';
 import NewCreationButton from './NewCreationButton';
-import RecordSheet from './RecordSheet';
-import StubDetails from './StubDetails';
-import WalletPocket from './WalletPocket';
+import { getEventName } from './ticketDescriptions';
+import TicketLoader from './TicketLoader';
+import TicketSheet from './TicketSheet';
+import { useDoorListImport } from './useDoorListImport';
 
-function StubSheet({ stub, onDismiss }) {
-    const dispatch = useDispatch();
-    const [undoCheckIn] = useAsyncAction('undoCheckIn', () => dispatch(setTicketCheckedIn(stub.id, false)));
+const PASS_HEIGHT = 112;
+
+function listRows(events) {
+    const today = formatIsoDate(new Date());
+    const otherEvents = events.filter(event => !isEventDay(event.date));
+    const sections = [
+        { heading: 'Today', events: events.filter(event => isEventDay(event.date)) },
+        { heading: 'Upcoming', events: otherEvents.filter(event => event.date > today) },
+        { heading: 'Past', events: otherEvents.filter(event => event.date < today).reverse() },
+    ];
+    return sections
+        .filter(section => section.events.length > 0)
+        .flatMap(section => [{ id: section.heading, heading: section.heading }, ...section.events]);
+}
+
+function SectionHeading({ text }) {
+    const { colors } = useTheme();
 
     return (
-        <RecordSheet collection={ticketStubCollection} record={stub} name={getStubName(stub)} onDismiss={onDismiss}>
-            <StubDetails stub={stub} />
-            {stub.checkedInAt && (
-                <>
-                    <Notice icon="check-decagram" message={describeCheckIn(stub)} />
-                    <AppButton mode="text" label="Undo check-in" onPress={undoCheckIn} />
-                </>
-            )}
-        </RecordSheet>
+        <Text variant="titleSmall" role="heading" style={[styles.heading, { color: colors.onSurfaceVariant }]}>
+            {text}
+        </Text>
     );
 }
 
-function Wallet({ stubs }) {
-    const insets = useSafeAreaInsets();
-    const [openStubId, setOpenStubId] = useState(null);
-    const openStub = stubs.find(stub => stub.id === openStubId);
+function EventRow({ event, onPress }) {
+    const details = event.tickets.length === 1 ? describeStub(event.tickets[0]) : describeEvent(event);
+    const label = [getEventName(event), details, describeEventStatus(event)].filter(Boolean).join(', ');
+
+    return (
+        <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+            <EventPass event={event} height={PASS_HEIGHT} />
+        </Touchable>
+    );
+}
+
+function OpenDoorListButton() {
+    const [openDoorList, isOpening] = useDoorListImport();
+
+    return <AppButton mode="tonal" label="Open a door list" isBusy={isOpening} onPress={openDoorList} />;
+}
+
+function Wallet({ events }) {
+    const navigation = useNavigation();
+    const [openTicketId, setOpenTicketId] = useState(null);
+    const openTicket = events.map(event => event.tickets[0]).find(ticket => ticket.id === openTicketId);
+
+    function showEvent(eventId) {
+        setOpenTicketId(null);
+        navigation.navigate(ROUTES.ticketEvent, { eventId });
+    }
+
+    function handlePress({ id, tickets }) {
+        if (tickets.length === 1 && tickets[0].stub) {
+            setOpenTicketId(tickets[0].id);
+        } else {
+            showEvent(id);
+        }
+    }
 
     return (
         <>
             <AppList
-                data={stubs}
-                renderItem={({ item }) => <WalletPocket stub={item} onPress={() => setOpenStubId(item.id)} />}
-                contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}
+                data={listRows(events)}
+                getItemType={row => (row.heading ? 'heading' : 'event')}
+                renderItem={({ item }) =>
+                    item.heading ? (
+                        <SectionHeading text={item.heading} />
+                    ) : (
+                        <EventRow event={item} onPress={() => handlePress(item)} />
+                    )
+                }
             />
-            {openStub && <StubSheet stub={openStub} onDismiss={() => setOpenStubId(null)} />}
+            <BottomBar>
+                <ControlRow>
+                    <OpenDoorListButton />
+                    <AppButton icon="qrcode-scan" label="Scan" onPress={() => navigation.navigate(ROUTES.scanAndVerify)} />
+                </ControlRow>
+            </BottomBar>
+            {openTicket && (
+                <TicketSheet ticket={openTicket} onDismiss={() => setOpenTicketId(null)}>
+                    <AppButton mode="tonal" label="Add guests or print" onPress={() => showEvent(openTicket.eventId)} />
+                </TicketSheet>
+            )}
         </>
     );
 }
 
 export default function TicketStubs() {
-    const stubs = useSelector(ticketStubCollection.selectAll);
+    const events = useFocusedSelector(selectEvents);
 
     return (
-        <LinkedRecordLoader collection={ticketStubCollection} itemName="ticket stub">
-            {stubs.length > 0 ? (
-                <Wallet stubs={stubs} />
+        <TicketLoader>
+            {events.length > 0 ? (
+                <Wallet events={events} />
             ) : (
                 <StatusMessage
                     icon="ticket-outline"
                     title="Your wallet is empty"
-                    body="Each ticket you make leaves its stub here, so you can check it at the door."
+                    body="Each ticket you make leaves its stub here. Helping at someone else’s door? Open the door list they sent you."
                 >
                     <NewCreationButton toolId="photoTicket" label="Make a ticket" />
+                    <OpenDoorListButton />
                 </StatusMessage>
             )}
-        </LinkedRecordLoader>
+        </TicketLoader>
     );
 }
+
+const styles = StyleSheet.create({
+    heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+    row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

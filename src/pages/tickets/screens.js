@@ -18,6 +18,7 @@ export const TICKET_SCREENS = [
             ),
         },
     },
+    { name: ROUTES.ticketEvent, getComponent: () => require('./event/TicketEvent').default, options: { title: 'Event' } },
     {
         name: ROUTES.stampCollection,
         getComponent: () => require('./StampCollection').default,

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, Linking, NativeModules, Platform, Share } from 'react-native';
+import { DeviceEventEmitter, Linking, NativeModules, Platform, Share, Vibration } from 'react-native';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
@@ -177,8 +177,7 @@ describe('sharing', () => {
         const fileUris = ['file:///a.jpg', 'file:///b.pdf'];
         NativeModules.RNShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
 
-        await createSharing().shareFiles(fileUris);
-
+        expect(await createSharing().shareFiles(fileUris)).toBe(false);
         expect(NativeModules.RNShare.open.mock.calls).toMatchObject([[{ urls: fileUris }]]);
     });
 
@@ -261,6 +260,14 @@ test('a failed haptic effect is logged and does not reject', async () => {
     createHaptics().playTap();
 
     expect((await logEntry).message).toContain('No haptic engine');
+});
+
+test('the alarm is three long vibrations', () => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+
+    createHaptics().playAlarm();
+
+    expect(vibrate.mock.lastCall[0]).toHaveLength(Platform.OS === 'android' ? 6 : 3);
 });
 
 test('an incoming link keeps its fragment', () => {

@@ -11,6 +11,7 @@ import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
 import { loadDeviceKey } from '~/storage/deviceKey';
 import { readAllRecords, readRecord } from '~/storage/records';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
+import { verifyTicket } from '~/store/actions/admissions';
 import { loadEntitlement } from '~/store/actions/entitlement';
 import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
@@ -30,6 +31,7 @@ import accountRecords from '../../../test/fixtures/version1/accountRecords.json'
 import creationRecords from '../../../test/fixtures/version1/creationRecords.json';
 import deliveryRequests from '../../../test/fixtures/version1/deliveryRequests.json';
 import editorRecords from '../../../test/fixtures/version1/editorRecords.json';
+import eventRecords from '../../../test/fixtures/version1/eventRecords.json';
 import keptLetters from '../../../test/fixtures/version1/keptLetters.json';
 import letterRecords from '../../../test/fixtures/version1/letterRecords.json';
 import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
@@ -66,6 +68,7 @@ async function createVersion1Services() {
         ...keptLetters,
         ...letterRecords,
         ...otherRecords,
+        ...eventRecords,
         ...purgeSchedule,
         ...deliveryRequests,
     });
@@ -229,6 +232,12 @@ test('a ticket payload is valid for its stub', async () => {
     const { records: stubs } = await readAllRecords(services.keyValueStore, TICKET_STUB_RECORD);
 
     expect(verifyTicketPayload(services.crypto, ticket.payload, stubs).status).toBe('valid');
+});
+
+test('a check-in of a version 1 stub still refuses its ticket', async () => {
+    const result = await store.dispatch(verifyTicket({ text: ticket.payload }));
+
+    expect(result).toMatchObject({ status: 'used', usedAt: '2027-01-07T23:46:52.968Z' });
 });
 
 test('the device key gives the signature of the stub that it signed', async () => {

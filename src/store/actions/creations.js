@@ -54,7 +54,8 @@ async function saveOutputFiles(mediaStore, creation, { output, extraFiles }) {
 export function saveCreation(request) {
     return async (dispatch, getState, { cacheStore, keyValueStore, mediaStore }) => {
         const creation = createCreation(request);
-        const writes = [...(request.createRecords?.(creation) ?? []), { recordType: CREATION_RECORD, record: creation }];
+        const toolWrites = (await request.createRecords?.(creation)) ?? [];
+        const writes = [...toolWrites, { recordType: CREATION_RECORD, record: creation }];
 
         async function writeCreation() {
             const newSourceFileNames = await listMissingFileNames(mediaStore, creation.sourceUris);

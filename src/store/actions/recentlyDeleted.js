@@ -37,6 +37,7 @@ function changeItems(items, createThunk) {
     return async (dispatch, getState) => {
         function changeCollection(collection) {
             const ids = items
+                .flatMap(item => item.members ?? item)
                 .map(item => item.recordsByKind[collection.recordType.kind]?.id)
                 .filter(id => collection.selectStoredById(getState(), id)?.deletedAt);
             return ids.length > 0 && dispatch(createThunk(collection, ids));

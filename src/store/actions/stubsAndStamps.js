@@ -1,13 +1,14 @@
 import { ticketStubCollection } from '~/store/reducers/collections';
 
+import { runWithTicketLock } from './admissions';
 import { updateRecords } from './collections';
 
 /** Sets the `displayName` of a ticket stub or a stamp, and no printed field. A blank `name` removes it. */
 export function renameRecord(collection, id, name) {
-    return updateRecords(collection, [id], { displayName: name.trim() || null });
+    return updateRecords(collection, [id], { displayName: name.trim() || null, updatedAt: new Date().toISOString() });
 }
 
-/** Records that a ticket was checked in now, or undoes that. */
-export function setTicketCheckedIn(stubId, isCheckedIn) {
-    return updateRecords(ticketStubCollection, [stubId], { checkedInAt: isCheckedIn ? new Date().toISOString() : null });
+/** Records that the picture of a stub's ticket was shared now. */
+export function markTicketShared(stubId) {
+    return runWithTicketLock(updateRecords(ticketStubCollection, [stubId], { sharedAt: new Date().toISOString() }));
 }

@@ -1,6 +1,7 @@
 import { ACCOUNT_DELETION_RECORD } from '~/storage/accountDeletionRecord';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
+import { DOOR_LIST_RECORD } from '~/storage/doorListRecord';
 import { KEPT_LETTER_RECORD } from '~/storage/keptLetterRecord';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
@@ -12,6 +13,7 @@ import { createCollection } from './records';
 export const accountDeletionCollection = createCollection(ACCOUNT_DELETION_RECORD, 'requestedAt');
 export const creationCollection = createCollection(CREATION_RECORD, 'createdAt');
 export const deliveryRequestCollection = createCollection(DELIVERY_REQUEST_RECORD);
+export const doorListCollection = createCollection(DOOR_LIST_RECORD, 'date');
 export const keptLetterCollection = createCollection(KEPT_LETTER_RECORD, 'openedAt');
 export const letterCollection = createCollection(LETTER_RECORD, 'updatedAt');
 export const openedLetterCollection = createCollection(OPENED_LETTER_RECORD, 'openedAt');

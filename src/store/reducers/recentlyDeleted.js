@@ -4,6 +4,7 @@ import { PURGE_SCHEDULE_ID, PURGE_SCHEDULE_RECORD } from '~/storage/purgeSchedul
 
 import {
     creationCollection,
+    doorListCollection,
     keptLetterCollection,
     letterCollection,
     stampCollection,
@@ -18,6 +19,7 @@ export const RECOVERABLE_COLLECTIONS = [
     creationCollection,
     ticketStubCollection,
     stampCollection,
+    doorListCollection,
 ];
 
 export const purgeScheduleCollection = createCollection(PURGE_SCHEDULE_RECORD);

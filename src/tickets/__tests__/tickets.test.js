@@ -4,7 +4,7 @@ import { createNodeCrypto } from '../../../test/services/createNodeCrypto';
 import { createTicketCode, formatTicketCode, parseTypedCode } from '../code';
 import { createTicketPayload, parseTicketPayload } from '../payload';
 import { createTicketIdentity, createTicketSignature } from '../signature';
-import { verifyTicketCode, verifyTicketPayload } from '../verification';
+import { matchTypedCode, verifyTicketPayload } from '../verification';
 
 const crypto = createNodeCrypto();
 const SECRET_BYTES = Uint8Array.from({ length: 32 }, (_, index) => index);
@@ -127,11 +127,13 @@ describe('verification', () => {
         expect(listStatuses([createTicketPayload(otherTicket)])).toEqual(['unknown']);
     });
 
-    test('a typed code finds its stub without being valid', () => {
-        expect(verifyTicketCode(STUB.code, [STUB])).toEqual({ status: 'codeMatches', stubId: STUB.id });
+    test('a typed code finds its stub without being valid', async () => {
+        const ticket = { stub: STUB };
+
+        expect(await matchTypedCode(crypto, STUB.code, [ticket])).toEqual({ status: 'codeMatches', ticket });
     });
 
-    test('a typed code without a stub is unknown', () => {
-        expect(verifyTicketCode('AAAAAAAAAAAA', [STUB]).status).toBe('unknown');
+    test('a typed code without a stub is not found', async () => {
+        expect((await matchTypedCode(crypto, 'AAAAAAAAAAAA', [{ stub: STUB }])).status).toBe('codeNotFound');
     });
 });

@@ -1,10 +1,12 @@
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 
+import GuestControls from './guests/GuestControls';
 import TicketForm from './TicketForm';
 
 const TABS = [
     { id: 'details', title: 'Details', icon: 'ticket-outline', content: <TicketForm />, isTall: true },
+    { id: 'guests', title: 'Guests', icon: 'account-multiple-outline', content: <GuestControls /> },
     STYLE_TAB,
     CROP_TAB,
     PHOTOS_TAB,

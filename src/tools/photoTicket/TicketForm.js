@@ -7,7 +7,11 @@ import ControlRow from '~/editor/controls/ControlRow';
 import DateControl from '~/editor/controls/DateControl';
 import { findTextError } from '~/editor/controls/textLimits';
 import { useTextParam } from '~/editor/controls/useTextParam';
-import { useEditor } from '~/editor/session/editorContext';
+import { useEditor, useParam } from '~/editor/session/editorContext';
+import { getOption } from '~/tools/shared/getOption';
+
+import { TICKET_STYLES } from './drawPhotoTicket';
+import StartTimeField from './StartTimeField';
 
 function TicketField({ name, ...inputProps }) {
     const limits = useEditor().tool.textFields[name];
@@ -45,9 +49,10 @@ function TicketField({ name, ...inputProps }) {
     );
 }
 
-/** The title, date, seat and venue of a ticket. */
+/** The title, date, time, venue, seat and banner of a ticket. */
 export default function TicketForm() {
     const form = useForm({ mode: 'onBlur' });
+    const { defaultBanner } = getOption(TICKET_STYLES, useParam('styleId'));
     const getNextKeyProps = nextName => ({
         enterKeyHint: 'next',
         submitBehavior: 'submit',
@@ -60,13 +65,17 @@ export default function TicketForm() {
                 name="title"
                 placeholder="What is the occasion?"
                 autoCapitalize="words"
-                {...getNextKeyProps('seat')}
+                {...getNextKeyProps('venue')}
             />
             <ControlRow>
                 <DateControl name="date" label="Date" />
-                <TicketField name="seat" placeholder="Optional" autoCorrect={false} {...getNextKeyProps('venue')} />
+                <StartTimeField />
             </ControlRow>
-            <TicketField name="venue" placeholder="Optional" autoCapitalize="words" enterKeyHint="done" />
+            <ControlRow>
+                <TicketField name="venue" placeholder="Optional" autoCapitalize="words" {...getNextKeyProps('seat')} />
+                <TicketField name="seat" placeholder="Optional" autoCorrect={false} enterKeyHint="done" />
+            </ControlRow>
+            <TicketField name="banner" placeholder={defaultBanner} enterKeyHint="done" />
         </FormProvider>
     );
 }

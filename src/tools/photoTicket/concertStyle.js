@@ -22,10 +22,12 @@ const HOLOGRAM_RECT = { x: 1676, y: 0, width: 76, height: SIZE.height };
 const STUB_RECT = { x: TEAR_X, y: 0, width: SIZE.width - TEAR_X, height: SIZE.height };
 const DETAILS_RULE = { startX: 900, endX: 1570, y: 722 };
 const SEAT_DIVIDER = { x: 1340, startY: 752, endY: 872 };
+const GUEST_RECT = { x: 880, y: 472, width: 710, height: 100 };
 const TITLE_RECT = { x: 880, y: 186, width: 710, height: 390 };
 
 const TITLE = { fontFamily: FONT_FAMILIES.condensedBold, fontSize: 210, lineHeight: 1.06, maxLineCount: 3, align: 'center' };
 const SCRIPT = { fontFamily: FONT_FAMILIES.script, fontSize: 80, color: COLORS.ivory, align: 'center' };
+const GUEST = { ...SCRIPT, fontFamily: FONT_FAMILIES.heading, fontSize: 68, maxLineCount: 2 };
 const LABEL = { fontFamily: FONT_FAMILIES.condensed, fontSize: 26, letterSpacing: 8, color: COLORS.gold, align: 'center' };
 const VALUE = { ...LABEL, fontSize: 56, letterSpacing: 3, color: COLORS.ivory };
 const CODE = { fontFamily: FONT_FAMILIES.printedBold, fontSize: 48, color: COLORS.ivory, align: 'center' };
@@ -51,15 +53,21 @@ function drawFoilRules(canvas) {
     canvas.drawLine(SEAT_DIVIDER.x, SEAT_DIVIDER.startY, SEAT_DIVIDER.x, SEAT_DIVIDER.endY, paint);
 }
 
-function listTextBoxes({ title, date, seat, venue, code }) {
+function listTextBoxes({ banner, title, guest, date, seat, venue, code }) {
     // Text is drawn from its own origin, so its shader starts there too.
     const foilTitle = {
         ...TITLE,
         paint: createPaint({ shader: createFoilShader(FOIL_COLORS.gold, createRect(TITLE_RECT)) }),
     };
     return [
-        { text: 'One night only', x: 880, y: 70, width: 710, height: 116, ...SCRIPT },
-        { text: title.toUpperCase(), ...TITLE_RECT, ...foilTitle },
+        { text: banner, x: 880, y: 70, width: 710, height: 116, ...SCRIPT },
+        {
+            text: title.toUpperCase(),
+            ...TITLE_RECT,
+            height: TITLE_RECT.height - (guest ? GUEST_RECT.height : 0),
+            ...foilTitle,
+        },
+        { text: guest, ...GUEST_RECT, ...GUEST },
         { text: 'LIVE AT', x: 900, y: 582, width: 670, height: 40, ...LABEL },
         { text: venue.toUpperCase(), x: 900, y: 616, width: 670, height: 86, ...VALUE },
         { text: 'DATE', x: 900, y: 754, width: 420, height: 40, ...LABEL },
@@ -92,6 +100,7 @@ export const CONCERT_STYLE = {
     id: 'concert',
     title: 'Concert',
     isPro: true,
+    defaultBanner: 'One night only',
     size: SIZE,
     paperColor: COLORS.paper,
     photoRect: PHOTO_RECT,

@@ -1,7 +1,7 @@
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
-import { getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
+import { createRect, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
 import { drawGuillocheRosette } from '~/graphics/materials/guilloche';
 import { drawPaper } from '~/graphics/materials/paper';
 import { listCirclesAlongLine, perforatePath } from '~/graphics/materials/perforation';
@@ -41,10 +41,18 @@ export function getTicketPhotoFrame({ params }) {
     return { photoIndex: 0, rect: offsetRect(photoRect, SHADOW_MARGIN_PX) };
 }
 
-function getPrintedTexts({ title, date, seat, venue, identity }) {
+/** Returns the ticket itself within an output of `outputSize`. */
+export function getTicketFaceRect(outputSize) {
+    return insetRect(createRect(outputSize), SHADOW_MARGIN_PX);
+}
+
+function getPrintedTexts({ title, date, time, guest, seat, venue, banner, identity }, { defaultBanner }) {
+    const dateText = formatDisplayDate(date, 'EEE d MMM yyyy').toUpperCase();
     return {
+        banner: banner.trim() || defaultBanner,
+        guest: guest.trim(),
         title: title.trim() || 'Your title',
-        date: formatDisplayDate(date, 'EEE d MMM yyyy').toUpperCase(),
+        date: time ? `${dateText}, ${time}` : dateText,
         seat: seat.trim() || EMPTY_FIELD_TEXT,
         venue: venue.trim() || EMPTY_FIELD_TEXT,
         code: identity ? formatTicketCode(identity.code) : '',
@@ -83,7 +91,7 @@ export function drawPhotoTicket(canvas, { photos, params }) {
     canvas.translate(SHADOW_MARGIN_PX, SHADOW_MARGIN_PX);
     drawShadow(canvas, outline, { elevation: 10 });
     drawPaper(canvas, outline, { color: style.paperColor });
-    drawClipped(canvas, outline, () => style.drawFace(canvas, photos[0], getPrintedTexts(params)));
+    drawClipped(canvas, outline, () => style.drawFace(canvas, photos[0], getPrintedTexts(params, style)));
     canvas.drawPath(outline, createPaint(CUT_EDGE_PAINT_OPTIONS));
     drawCodePanel(canvas, style, params.identity);
     canvas.restore();

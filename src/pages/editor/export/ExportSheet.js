@@ -9,6 +9,7 @@ import BottomSheet from '~/components/overlays/BottomSheet';
 import Notice from '~/components/status/Notice';
 import TaskProgress from '~/components/status/TaskProgress';
 import { isProArtwork } from '~/editor/export/exportChecks';
+import { getReplaceChoice } from '~/editor/export/replaceChoice';
 import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { useViewOverride } from '~/editor/session/useViewOverride';
@@ -49,17 +50,20 @@ function ExportProgress({ progress: { itemIndex, itemCount, fraction }, onCancel
 
 /** Chooses the format and the destination, then shows the export's progress. Every export is also saved to the Album. */
 export default function ExportSheet({ startExport, cancelExport, progress, onDismiss }) {
-    const { tool, session, sourceCreation, selectArtwork, selectPageIndex, listExportRequests } = useEditor();
+    const editor = useEditor();
+    const { tool, session, sourceCreation, selectArtwork, selectPageIndex, listExportRequests } = editor;
     const artwork = useEditorState(selectArtwork, shallowEqual);
     const pageIndex = useEditorState(selectPageIndex);
     const itemCount = useEditorState(selectItemCount);
     const [proItem] = useState(() => ({ isPro: listExportRequests().some(({ item }) => isProArtwork({ tool, ...item })) }));
     const isLocked = useSelector(state => selectIsItemLocked(state, proItem));
     const runIfUnlocked = useProGate();
-    // The old version of a redacted photo still shows what this edit covers.
-    const [shouldReplaceSource, setShouldReplaceSource] = useState(Boolean(sourceCreation && tool.shouldDiscardSources));
+    const [replaceChoice] = useState(() => sourceCreation && getReplaceChoice(editor));
+    const [shouldReplaceSource, setShouldReplaceSource] = useState(Boolean(replaceChoice?.isReplaceDefault));
     const requestExport = destination => runIfUnlocked(proItem, () => startExport({ destination, shouldReplaceSource }));
     const isPdf = artwork.outputFormat === 'pdf';
+    // A batch with its own screen is handed out from there, and would only fill the photo library.
+    const isAlbumOnly = isPdf || (itemCount > 1 && Boolean(tool.getBatchRoute));
     const title = itemCount === 1 ? 'Export' : `Export all ${itemCount}`;
 
     useViewOverride('isCovered', true);
@@ -79,14 +83,18 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
                 itemCount={itemCount}
                 onSelect={outputFormat => session.updateDocument({ outputFormat })}
             />
-            {sourceCreation && (
-                <ReplaceChoice tool={tool} shouldReplace={shouldReplaceSource} onChange={setShouldReplaceSource} />
+            {replaceChoice && (
+                <ReplaceChoice
+                    choice={replaceChoice}
+                    shouldReplace={shouldReplaceSource}
+                    onChange={setShouldReplaceSource}
+                />
             )}
             {isLocked && <Notice icon="lock-outline" message="This edit uses a PRO feature, so exporting it needs PRO." />}
             <AppButton
                 icon="tray-arrow-down"
-                label={isPdf ? 'Save to Album' : 'Save to Photos and Album'}
-                onPress={() => requestExport(isPdf ? 'album' : 'photos')}
+                label={isAlbumOnly ? 'Save to Album' : 'Save to Photos and Album'}
+                onPress={() => requestExport(isAlbumOnly ? 'album' : 'photos')}
             />
             <AppButton
                 mode="tonal"

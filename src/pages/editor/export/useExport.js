@@ -4,7 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
-import { deleteSourceCreation, exportEdit } from '~/editor/export/exportBatch';
+import { exportEdit } from '~/editor/export/exportBatch';
+import { getReplaceChoice, replaceSourceCreation } from '~/editor/export/replaceChoice';
 import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor } from '~/editor/session/editorContext';
 import { logError } from '~/global/logger';
@@ -19,12 +20,13 @@ export const EXPORT_MESSAGES_BY_CODE = {
     'out-of-memory': 'Your phone ran out of memory. Close some other apps and try again.',
 };
 
-function showCreations(navigation, creations) {
+function showCreations(navigation, tool, creations) {
     if (creations.length === 1) {
         navigation.popTo(ROUTES.creationViewer, { creationId: creations[0].id });
     } else {
+        const { name, params } = tool.getBatchRoute?.(creations.at(-1)) ?? { name: ROUTES.album };
         navigation.popTo(ROUTES.home);
-        navigation.navigate(ROUTES.album);
+        navigation.navigate(name, params);
     }
 }
 
@@ -49,10 +51,10 @@ export function useExport(autosave) {
     // Resolves with whether it succeeded.
     async function replaceSource() {
         try {
-            await dispatch(deleteSourceCreation(editor));
+            await dispatch(replaceSourceCreation(editor));
             return true;
         } catch (error) {
-            logError('deleteSourceCreation', error);
+            logError('replaceSourceCreation', error);
             return false;
         }
     }
@@ -64,9 +66,9 @@ export function useExport(autosave) {
             await libraryWriter?.addCreation(creation);
         }
         services.haptics.playSuccess();
-        showCreations(navigation, creations);
+        showCreations(navigation, editor.tool, creations);
         if (hasReplaceFailed) {
-            showErrorToast('The new version is in your Album, but the old one couldn’t be deleted.');
+            showErrorToast(getReplaceChoice(editor).failureMessage);
         } else if (destination === 'photos') {
             libraryWriter.reportOutcome();
         } else if (destination === 'album') {

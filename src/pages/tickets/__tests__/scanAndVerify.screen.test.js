@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { SIGNAL_COLORS } from '~/global/theme';
 import { formatTicketCode } from '~/tickets/code';
 import { createTicketPayload } from '~/tickets/payload';
 
@@ -7,7 +8,7 @@ import { publishLetter } from '../../../../test/letters/publishLetter';
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { fillField, findVerdict, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
-import { storeTestTicket } from '../../../../test/tickets/ticketFactories';
+import { storeTestEvent, storeTestTicket } from '../../../../test/tickets/ticketFactories';
 
 async function renderScanner(services) {
     const { user } = await renderApp({ services });
@@ -17,8 +18,8 @@ async function renderScanner(services) {
 
 async function renderScannerWithTicket() {
     const services = createTestServices();
-    const stub = await storeTestTicket(services);
-    return { user: await renderScanner(services), services, stub, payload: createTicketPayload(stub) };
+    const [stub, otherStub] = await storeTestEvent(services, ['Ada', 'Grace']);
+    return { user: await renderScanner(services), services, stub, otherStub, payload: createTicketPayload(stub) };
 }
 
 async function submitTypedCode(user, typedText) {
@@ -55,17 +56,19 @@ test('a ticket that stays in view for five seconds gives one result and one hapt
     expect(services.haptics.playedEffects.filter(effect => effect !== 'tap')).toEqual(['success']);
 });
 
-test('a checked-in ticket is still Valid after a restart, and says when it was checked in', async () => {
+test('a checked-in ticket is Already used after a restart, in red, with its time and the alarm', async () => {
     const { user, services, payload } = await renderScannerWithTicket();
     await scanCode(services, payload);
     await pressControl(user, 'Check in');
-    const checkInText = (await screen.findByText(/^Checked in .* at \d\d:\d\d/)).props.children;
+    const checkInText = (await screen.findByText(/^Checked in at \d\d:\d\d/)).props.children;
 
     await openScanner((await restartApp(services)).user);
     await scanCode(services, payload);
 
-    expect(await findVerdict()).toBe('Valid');
-    expect(screen.getByText(`Already used. ${checkInText}`)).toBeOnTheScreen();
+    expect(await findVerdict()).toBe('Already used');
+    expect(screen.getByTestId('status-banner')).toHaveStyle({ backgroundColor: SIGNAL_COLORS.error.background });
+    expect(screen.getByText(checkInText)).toBeOnTheScreen();
+    expect(services.haptics.playedEffects.at(-1)).toBe('alarm');
     expect(screen.queryByRole('button', { name: 'Check in' })).not.toBeOnTheScreen();
 });
 
@@ -86,7 +89,50 @@ test('a code typed in lower case with a space and a hyphen gives Code matches', 
     await submitTypedCode(user, formatTicketCode(stub.code).toLowerCase().replace('-', ' '));
 
     expect(await findVerdict()).toBe('Code matches');
-    expect(screen.getByText('1 Mar 2027 · Boathouse · Seat F12')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
+    expect(screen.getByText('Seat A1')).toBeOnTheScreen();
+});
+
+test('the typed code of a checked-in ticket is Already used, with the alarm', async () => {
+    const { user, services, stub, payload } = await renderScannerWithTicket();
+    await scanCode(services, payload);
+    await pressControl(user, 'Check in');
+
+    await submitTypedCode(user, stub.code);
+
+    expect(await findVerdict()).toBe('Already used');
+    expect(services.haptics.playedEffects.at(-1)).toBe('alarm');
+});
+
+test('a mistyped code suggests a typo, and stays in its field', async () => {
+    const { user } = await renderScannerWithTicket();
+
+    await submitTypedCode(user, 'AAAA-AAAA-AAAA');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/typo/);
+    expect(screen.getByLabelText('Ticket code')).toHaveDisplayValue('AAAA-AAAA-AAAA');
+});
+
+test('with Check in on scan, one guest after another is checked in without a tap', async () => {
+    const { services, payload, otherStub } = await renderScannerWithTicket();
+    await act(async () => fireEvent(screen.getByLabelText('Check in on scan'), 'valueChange', true));
+
+    await scanCode(services, payload);
+    await scanCode(services, createTicketPayload(otherStub));
+
+    expect(await screen.findByText('2 of 2 arrived')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Grace' })).toBeOnTheScreen();
+});
+
+test('a ticket for another day shows its date, without the success haptic', async () => {
+    const services = createTestServices();
+    const stub = await storeTestTicket(services, { date: '2020-03-01' });
+    await renderScanner(services);
+
+    await scanCode(services, createTicketPayload(stub));
+
+    expect(await screen.findByText('It is for Sunday 1 March 2020.')).toBeOnTheScreen();
+    expect(services.haptics.playedEffects.at(-1)).toBe('error');
 });
 
 test('an incomplete typed code gets an error beside its field', async () => {

@@ -7,8 +7,20 @@ import { createTestServices } from '../../../../test/services/createTestServices
 import { fillField, findVerdict, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
 import { storeTestStamp, storeTestTicket } from '../../../../test/tickets/ticketFactories';
 
-const STUBS = { title: 'Ticket Stubs', name: 'Midsummer', emptyTitle: 'Your wallet is empty', storeRecord: storeTestTicket };
-const STAMPS = { title: 'Stamp Collection', name: 'Tulips', emptyTitle: 'No stamps yet', storeRecord: storeTestStamp };
+const STUBS = {
+    title: 'Ticket Stubs',
+    name: 'Midsummer',
+    emptyTitle: 'Your wallet is empty',
+    storeRecord: storeTestTicket,
+    getExpectedSharing: () => ({ sharedFileGroups: [[expect.stringMatching(/Ticket.*\d\.png$/)]] }),
+};
+const STAMPS = {
+    title: 'Stamp Collection',
+    name: 'Tulips',
+    emptyTitle: 'No stamps yet',
+    storeRecord: storeTestStamp,
+    getExpectedSharing: bytes => ({ sharedFiles: [{ bytes, mimeType: 'image/png' }] }),
+};
 
 async function openRecord({ title, name, storeRecord }, fields) {
     const services = createTestServices();
@@ -48,7 +60,7 @@ describe.each([STUBS, STAMPS])('$title', list => {
         await pressControl(user, 'Save to Photos');
 
         await screen.findByText('Saved to Photos');
-        expect(services.sharing.sharedFiles).toMatchObject([{ bytes, mimeType: 'image/png' }]);
+        expect(services.sharing).toMatchObject(list.getExpectedSharing(bytes));
         expect(services.photoLibrary.savedImages).toMatchObject([{ bytes }]);
     });
 
@@ -108,7 +120,7 @@ test("a blank name restores the ticket's title", async () => {
 });
 
 test('a check-in can be undone from the wallet', async () => {
-    const { user } = await openRecord(STUBS, { checkedInAt: '2027-03-01T19:30:00.000Z' });
+    const { user } = await openRecord(STUBS, { checkIns: [{ at: '2027-03-01T19:30:00.000Z', isUndone: false }] });
 
     await pressControl(user, 'Undo check-in');
     await pressControl(user, 'Close');

@@ -1,25 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { loadDeviceKey } from '~/storage/deviceKey';
-import { readAllRecords, readRecord } from '~/storage/records';
+import { readRecord } from '~/storage/records';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
-import { createTicketPayload } from '~/tickets/payload';
 import { createTicketSignature } from '~/tickets/signature';
-import { verifyTicketPayload } from '~/tickets/verification';
 
 import { photoTicketTool } from '..';
 import { getEditor, openTool, saveCreation, waitForEditor } from '../../../../test/editor/editorActions';
 import { pressControl } from '../../../../test/renderApp';
+import { startTicketStore } from '../../../../test/tickets/startTicketStore';
 import { fillField } from '../../../../test/tickets/ticketActions';
 
 async function saveTicket(user, services) {
     const creation = await saveCreation(user, services);
     return readRecord(services.keyValueStore, TICKET_STUB_RECORD, creation.id);
-}
-
-async function listStatuses({ crypto, keyValueStore }, tickets) {
-    const { records } = await readAllRecords(keyValueStore, TICKET_STUB_RECORD);
-    return tickets.map(ticket => verifyTicketPayload(crypto, createTicketPayload(ticket), records).status);
 }
 
 test('the stub holds the trimmed fields, signed with the device key', async () => {
@@ -44,18 +38,39 @@ test('the preview carries the code and signature that are saved', async () => {
     expect(await saveTicket(user, services)).toMatchObject(artwork.params.identity);
 });
 
-test('Edit again makes a new ticket and leaves the first one valid', async () => {
+test.each([
+    ['Cancel old ticket', ['cancelled', 'expected']],
+    ['Keep both valid', ['expected', 'expected']],
+])('Edit again with a new title and %s leaves the tickets %j', async (choiceTitle, expectedStates) => {
     const { user, services } = await openTool(photoTicketTool);
     fillField('Title', 'Midsummer');
-    const firstStub = await saveTicket(user, services);
-
+    await saveTicket(user, services);
     await pressControl(user, 'Edit again');
     await waitForEditor();
     fillField('Title', 'Midwinter');
-    const secondStub = await saveTicket(user, services);
 
-    expect(secondStub.code).not.toBe(firstStub.code);
-    expect(await listStatuses(services, [firstStub, secondStub])).toEqual(['valid', 'valid']);
+    await pressControl(user, 'Export');
+    await pressControl(user, choiceTitle, 'radio');
+    await pressControl(user, 'Save to Photos and Album');
+    await screen.findByLabelText('Edit again');
+
+    expect(await startTicketStore(services).listStates()).toEqual(expectedStates);
+});
+
+test('a quantity makes that many tickets, opens their event and saves none to Photos', async () => {
+    const { user, services } = await openTool(photoTicketTool, { maxRenderEdgePx: 48 });
+    fillField('Title', 'Midsummer');
+    await pressControl(user, 'Guests', 'tab');
+    await pressControl(user, 'Add a guest list');
+    await pressControl(user, 'By quantity', 'radio');
+    fillField('Number of tickets', '3');
+
+    for (const name of ['Add 3 tickets', 'Export all', 'Save to Album']) {
+        await pressControl(user, name);
+    }
+
+    expect(await screen.findByText('0 of 3 arrived')).toBeOnTheScreen();
+    expect(services.photoLibrary.savedImages).toEqual([]);
 });
 
 test('a secure store that throws blocks the export until it works again', async () => {

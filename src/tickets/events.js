@@ -1,0 +1,74 @@
+import { getAdmissionState, mergeAdmissions } from './admission';
+
+/*
+ * An event is the tickets with one title and date. Both are signed, so a ticket never changes its event, and two phones
+ * agree on it. A ticket is `{ id, eventId, title, date, time, venue, guest, seat, number, state, checkIns, cancellations }`,
+ * with a `stub` and `creationIds` if this phone issued it, or else with the `doorListId` of the list that holds it.
+ */
+
+/** Returns the id of the event of a stub, a ticket or a door list. */
+export function getEventId({ date, title }) {
+    return `${date}|${title}`;
+}
+
+/** Returns the lists of `items` that have the same `getKey(item)`. */
+export function groupItems(items, getKey) {
+    const groupsByKey = new Map();
+    for (const item of items) {
+        const group = groupsByKey.get(getKey(item)) ?? [];
+        group.push(item);
+        groupsByKey.set(getKey(item), group);
+    }
+    return [...groupsByKey.values()];
+}
+
+/** Returns a copy of `items` in ascending order of the string `getKey(item)`, whatever the locale. */
+export function sortItems(items, getKey) {
+    return [...items].sort((first, second) => (getKey(first) > getKey(second)) - (getKey(first) < getKey(second)));
+}
+
+// Edit again adds a stub with the same code. The newest describes the ticket, and each can hold part of its admission.
+function convertStubsToTicket(stubs) {
+    const liveStubs = stubs.filter(({ deletedAt }) => !deletedAt);
+    const stub = sortItems(liveStubs, ({ createdAt }) => createdAt).at(-1);
+    if (!stub) {
+        return [];
+    }
+    const creationIds = liveStubs.map(({ creationId }) => creationId);
+    return { ...stub, ...mergeAdmissions(stubs), id: stub.code, guest: stub.displayName ?? stub.guest, stub, creationIds };
+}
+
+function listImportedTickets({ id: doorListId, title, date, tickets }) {
+    return tickets.map(entry => ({ ...entry, id: entry.payloadHash, title, date, doorListId }));
+}
+
+function createEvent(unsortedTickets) {
+    const id = getEventId(unsortedTickets[0]);
+    const tickets = sortItems(unsortedTickets, ({ createdAt }) => createdAt).map((ticket, index) => ({
+        ...ticket,
+        eventId: id,
+        number: unsortedTickets.length > 1 ? index + 1 : null,
+        state: getAdmissionState(ticket),
+    }));
+    const { title, date, time, venue } = tickets.at(-1);
+    return {
+        id,
+        title,
+        date,
+        time,
+        venue,
+        tickets,
+        latestStub: tickets.findLast(ticket => ticket.stub)?.stub,
+        guestCount: tickets.filter(ticket => ticket.state !== 'cancelled').length,
+        arrivedCount: tickets.filter(ticket => ticket.state === 'checkedIn').length,
+    };
+}
+
+/** Returns the events of `storedStubs`, which include those in Recently Deleted, and of `doorLists`, earliest first. */
+export function listEvents(storedStubs, doorLists) {
+    const tickets = [
+        ...groupItems(storedStubs, stub => stub.code).flatMap(convertStubsToTicket),
+        ...doorLists.flatMap(listImportedTickets),
+    ];
+    return sortItems(groupItems(tickets, getEventId).map(createEvent), event => event.id);
+}

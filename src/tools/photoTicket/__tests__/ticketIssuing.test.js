@@ -1,0 +1,98 @@
+import { replaceSourceCreation } from '~/editor/export/replaceChoice';
+import { deleteCreations } from '~/store/actions/creations';
+
+import { photoTicketTool } from '..';
+import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
+import { openTestEditor } from '../../../../test/editor/openTestEditor';
+import { startTicketStore } from '../../../../test/tickets/startTicketStore';
+import { addGuestTickets } from '../addGuestTickets';
+import { addGuestItems } from '../guests/guestItems';
+
+const PHOTO = {
+    fileName: 'photo.png',
+    previewFileName: 'preview.png',
+    width: 8,
+    height: 8,
+    palette: [{ hex: '#3A6536', weight: 1 }],
+};
+const GUESTS = [
+    { name: 'Grace', seat: 'B1' },
+    { name: 'Alan', seat: null },
+];
+
+let phone;
+let sourceCreation;
+
+beforeEach(async () => {
+    limitRenderSize(32);
+    phone = startTicketStore();
+    const options = { photos: [PHOTO], store: phone.store };
+    const { session, exportAll } = await openTestEditor(phone.services, photoTicketTool, options);
+    session.updateParams({ title: 'Midsummer', guest: 'Ada', seat: 'A1', time: '19:30', styleId: 'boardingPass' });
+    [sourceCreation] = await exportAll();
+});
+
+async function editAgain(applyEdit) {
+    const { editor, exportAll } = await openTestEditor(phone.services, photoTicketTool, {
+        sourceCreation,
+        store: phone.store,
+    });
+    applyEdit(editor.session);
+    return { editor, creations: await exportAll() };
+}
+
+async function scanCreation({ params }, options) {
+    return (await phone.scanTicket(params.identity, options)).status;
+}
+
+async function listTickets() {
+    return (await phone.listEvents()).flatMap(event => event.tickets);
+}
+
+describe('Edit again', () => {
+    test('with a new seat keeps the code, and the event keeps one ticket', async () => {
+        const { creations } = await editAgain(session => session.updateParams({ seat: 'B2' }));
+
+        expect(creations[0].params.identity).toEqual(sourceCreation.params.identity);
+        expect(await listTickets()).toMatchObject([{ guest: 'Ada', seat: 'B2' }]);
+    });
+
+    test('keeps a check-in after the old version is deleted for good', async () => {
+        await scanCreation(sourceCreation, { shouldCheckIn: true });
+        await editAgain(session => session.updateParams({ seat: 'B2' }));
+
+        await phone.dispatch(deleteCreations([sourceCreation.id]));
+
+        expect(await scanCreation(sourceCreation)).toBe('used');
+    });
+
+    test.each([{ title: 'Midwinter' }, { date: '2040-01-01' }])(
+        'with %j cancels the ticket that it replaces',
+        async changes => {
+            const { editor, creations } = await editAgain(session => session.updateParams(changes));
+
+            await phone.dispatch(replaceSourceCreation(editor));
+
+            expect([await scanCreation(sourceCreation), await scanCreation(creations[0])]).toEqual(['cancelled', 'valid']);
+        },
+    );
+
+    test('gives added guests their own codes', async () => {
+        await editAgain(session => addGuestItems(session, GUESTS));
+
+        expect((await listTickets()).map(ticket => ticket.guest)).toEqual(['Ada', 'Grace', 'Alan']);
+    });
+});
+
+test('guests who are added later join the event in its design', async () => {
+    const onCreation = jest.fn();
+
+    await phone.dispatch(addGuestTickets(sourceCreation, GUESTS, { onCreation }));
+
+    const [event] = await phone.listEvents();
+    expect(event.tickets).toMatchObject([{ guest: 'Ada' }, { guest: 'Grace', seat: 'B1' }, { guest: 'Alan', seat: null }]);
+    expect(onCreation.mock.lastCall[0]).toMatchObject({
+        photos: sourceCreation.photos,
+        params: { styleId: 'boardingPass', time: '19:30' },
+    });
+});

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+
+import AppButton from '~/components/controls/AppButton';
+import SegmentedControl from '~/components/controls/SegmentedControl';
+import TextField from '~/components/forms/TextField';
+import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import BottomSheet from '~/components/overlays/BottomSheet';
+import ConfirmDialog from '~/components/overlays/ConfirmDialog';
+import { useServices } from '~/global/ServicesContext';
+
+import GuestPreview from './GuestPreview';
+import { readNames, readQuantity } from './readGuestInput';
+
+const MODES = [
+    { id: 'names', title: 'By name' },
+    { id: 'quantity', title: 'By quantity' },
+];
+
+function NamesField({ text, errorMessage, onChangeText }) {
+    const { clipboard } = useServices();
+    const [pasteCount, setPasteCount] = useState(0);
+    const [pasteList] = useAsyncAction('pasteGuestList', async () => {
+        onChangeText(await clipboard.readText());
+        setPasteCount(pasteCount + 1);
+    });
+
+    return (
+        <>
+            <TextField
+                key={pasteCount}
+                multiline
+                label="Guest list"
+                placeholder={'One guest a line, or spreadsheet columns.\nA seat can follow: Ada Lovelace, F12'}
+                autoCapitalize="words"
+                autoCorrect={false}
+                initialValue={text}
+                errorMessage={errorMessage}
+                onChangeText={onChangeText}
+            />
+            {text === '' && <AppButton mode="tonal" icon="content-paste" label="Paste" onPress={pasteList} />}
+        </>
+    );
+}
+
+function getSubmitLabel(guestCount) {
+    return ['Add tickets', 'Add 1 ticket'][guestCount] ?? `Add ${guestCount} tickets`;
+}
+
+/** Takes a list of names, which it shows as it was read, or a quantity. `onSubmit` receives `[{ name, seat }]`. */
+export default function GuestListSheet({ maxGuestCount, onSubmit, onDismiss }) {
+    const [modeId, setModeId] = useState('names');
+    const [listText, setListText] = useState('');
+    const [quantityText, setQuantityText] = useState('');
+    const [isDiscarding, setIsDiscarding] = useState(false);
+    const hasNames = modeId === 'names';
+    const { guests, errorMessage } = hasNames
+        ? readNames(listText, maxGuestCount)
+        : readQuantity(quantityText, maxGuestCount);
+
+    if (isDiscarding) {
+        return (
+            <ConfirmDialog
+                title="Discard this list?"
+                message="No tickets have been added for these guests."
+                confirmLabel="Discard"
+                onConfirm={onDismiss}
+                onDismiss={() => setIsDiscarding(false)}
+            />
+        );
+    }
+    const submitButton = (
+        <AppButton
+            label={getSubmitLabel(guests.length)}
+            isDisabled={guests.length === 0 || Boolean(errorMessage)}
+            onPress={() => onSubmit(guests)}
+        />
+    );
+    return (
+        <BottomSheet
+            title="Add guests"
+            footer={submitButton}
+            onDismiss={listText.trim() ? () => setIsDiscarding(true) : onDismiss}
+        >
+            <SegmentedControl label="Add guests" options={MODES} selectedId={modeId} onSelect={setModeId} />
+            {hasNames ? (
+                <NamesField text={listText} errorMessage={errorMessage} onChangeText={setListText} />
+            ) : (
+                <TextField
+                    autoFocus
+                    label="Number of tickets"
+                    placeholder={`Up to ${maxGuestCount}`}
+                    inputMode="numeric"
+                    initialValue={quantityText}
+                    errorMessage={errorMessage}
+                    onChangeText={setQuantityText}
+                />
+            )}
+            {hasNames && guests.length > 0 && <GuestPreview guests={guests} />}
+        </BottomSheet>
+    );
+}
