@@ -52,6 +52,7 @@ const TOOL_SCHEMA = v.strictObject({
     findExportError: OPTIONAL_FUNCTION_SCHEMA,
     findBatchError: OPTIONAL_FUNCTION_SCHEMA,
     createRecords: OPTIONAL_FUNCTION_SCHEMA,
+    getFileTitle: OPTIONAL_FUNCTION_SCHEMA,
     getPageCount: OPTIONAL_FUNCTION_SCHEMA,
     getPageTitle: OPTIONAL_FUNCTION_SCHEMA,
     getFrameDelaysMs: OPTIONAL_FUNCTION_SCHEMA,

@@ -8,7 +8,7 @@ import { deleteRecords, listRecords, saveRecords } from './collections';
 import { deleteFiles } from './deleteFiles';
 import { deleteLinkedRecords, filterUnusedFileNames, runWithPendingCleanup } from './fileCleanup';
 
-function createCreation({ id, toolId, params, explicitParamNames, capturedOn, photos, output, extraFiles = {} }) {
+function createCreation({ id, toolId, params, explicitParamNames, capturedOn, fileTitle, photos, output, extraFiles = {} }) {
     const { format, thumbnail, width, height, pageCount, fileNameSuffix = '' } = output;
     const createdAt = new Date().toISOString();
     const extraEntries = Object.entries(extraFiles).map(([name, { extension }]) => [name, `${id}-${name}.${extension}`]);
@@ -21,7 +21,7 @@ function createCreation({ id, toolId, params, explicitParamNames, capturedOn, ph
         params,
         explicitParamNames,
         capturedOn,
-        // The share sheet and the photo library show this name.
+        fileTitle,
         outputUri: `deckle-${id}${fileNameSuffix}.${OUTPUT_FORMATS[format].extension}`,
         thumbnailUri: `${id}-thumbnail.${OUTPUT_FORMATS[thumbnail.format].extension}`,
         extraUris: Object.fromEntries(extraEntries),
@@ -49,7 +49,8 @@ async function saveOutputFiles(mediaStore, creation, { output, extraFiles }) {
 /**
  * Stores a creation and resolves with its record: the files, then the tool's records, and last its own. `request` is
  * `{ id, toolId, params, output }`, with optional `photos` to keep for Edit again, `explicitParamNames`, `capturedOn`,
- * `extraFiles` (`{ bytes, extension }` by name) and `createRecords(creation)`. A failure leaves no record and no file.
+ * `fileTitle`, `extraFiles` (`{ bytes, extension }` by name) and `createRecords(creation)`. A failure leaves no record and
+ * no file.
  */
 export function saveCreation(request) {
     return async (dispatch, getState, { cacheStore, keyValueStore, mediaStore }) => {

@@ -16,6 +16,7 @@ import { useViewOverride } from '~/editor/session/useViewOverride';
 import { getOutputSize, getPageCount } from '~/graphics/artwork';
 import { useProGate } from '~/navigation/useProGate';
 import { describeOutput } from '~/pages/shared/creationDetails';
+import PrintOptions from '~/pages/shared/PrintOptions';
 import { selectIsItemLocked } from '~/store/reducers/account';
 
 import ReplaceChoice from './ReplaceChoice';
@@ -83,6 +84,7 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
                 itemCount={itemCount}
                 onSelect={outputFormat => session.updateDocument({ outputFormat })}
             />
+            {isPdf && <PrintOptions artwork={artwork} onChange={session.updateParams} />}
             {replaceChoice && (
                 <ReplaceChoice
                     choice={replaceChoice}
