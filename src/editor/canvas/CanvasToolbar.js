@@ -57,13 +57,14 @@ function CompareButton() {
     );
 }
 
-/** History on the left, and ways to look at the artwork on the right. */
+/** History on the left, and ways to look at the artwork on the right. The Crop tab has its own Reset instead. */
 export default function CanvasToolbar() {
     const editor = useEditor();
     const { session } = editor;
     const hasUndoStep = useEditorState(state => state.undoStack.length > 0);
     const hasRedoStep = useEditorState(state => state.redoStack.length > 0);
     const isEdited = useEditorState(state => state.isEdited);
+    const isCropping = useEditorState(state => state.view.isCropping);
     const hasPhoto = useEditorState(state => state.photos.length > 0);
     const isAnimated = useEditorState(state => selectIsAnimated(editor, state));
 
@@ -71,7 +72,9 @@ export default function CanvasToolbar() {
         <View style={styles.toolbar}>
             <AppIconButton icon="undo" label="Undo" isDisabled={!hasUndoStep} onPress={session.undo} />
             <AppIconButton icon="redo" label="Redo" isDisabled={!hasRedoStep} onPress={session.redo} />
-            <AppIconButton icon="restore" label="Reset" isDisabled={!isEdited} onPress={session.resetDocument} />
+            {!isCropping && (
+                <AppIconButton icon="restore" label="Reset" isDisabled={!isEdited} onPress={session.resetDocument} />
+            )}
             <View style={styles.spacer} />
             {isAnimated && <PreviewPlayback />}
             <ZoomButton />
