@@ -6,10 +6,14 @@ import { useEditor } from '~/editor/session/editorContext';
 import { findLengthError } from './textLimits';
 import { useTextParam } from './useTextParam';
 
-/** An input for one of the tool's `textFields`. Text over the limit is kept, with an error beside it. */
-export default function TextControl({ name, ...inputProps }) {
-    const field = useEditor().tool.textFields[name];
-    const { inputKey, shouldFocus, value, changeText, startTyping, endTyping } = useTextParam(name);
+/** An input for one of the tool's `textFields`, or for a `field` of its own. Text over the limit is kept, with an error. */
+export default function TextControl({ name, field: ownField, selectValue, onChange, ...inputProps }) {
+    const { tool } = useEditor();
+    const field = ownField ?? tool.textFields[name];
+    const { inputKey, shouldFocus, value, changeText, startTyping, endTyping } = useTextParam(name, {
+        selectValue,
+        onChange,
+    });
 
     return (
         <TextField
