@@ -56,6 +56,8 @@ const TOOL_SCHEMA = v.strictObject({
     getPageCount: OPTIONAL_FUNCTION_SCHEMA,
     getPageTitle: OPTIONAL_FUNCTION_SCHEMA,
     getFrameDelaysMs: OPTIONAL_FUNCTION_SCHEMA,
+    getExportSummary: OPTIONAL_FUNCTION_SCHEMA,
+    mapPickedPhotos: OPTIONAL_FUNCTION_SCHEMA,
     getPhotoRequests: OPTIONAL_FUNCTION_SCHEMA,
     getPhotoFrame: OPTIONAL_FUNCTION_SCHEMA,
     Overlay: OPTIONAL_FUNCTION_SCHEMA,

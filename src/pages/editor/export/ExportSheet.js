@@ -25,6 +25,7 @@ function FormatPicker({ artwork, pageIndex, itemCount, onSelect }) {
     const { colors } = useTheme();
     const { tool, outputFormat } = artwork;
     const options = tool.outputFormats.map(id => ({ id, title: tool.formatTitles?.[id] ?? id.toUpperCase() }));
+    const summary = tool.getExportSummary?.({ ...artwork, pageIndex });
     const outputText = describeOutput({
         format: outputFormat,
         pageCount: getPageCount(artwork),
@@ -35,6 +36,11 @@ function FormatPicker({ artwork, pageIndex, itemCount, onSelect }) {
         <>
             {options.length > 1 && (
                 <SegmentedControl label="Format" options={options} selectedId={outputFormat} onSelect={onSelect} />
+            )}
+            {summary && (
+                <Text variant="titleMedium" style={styles.details}>
+                    {summary}
+                </Text>
             )}
             <Text variant="bodyMedium" style={[styles.details, { color: colors.onSurfaceVariant }]}>
                 {itemCount === 1 ? outputText : `${itemCount} files`}
