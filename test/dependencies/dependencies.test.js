@@ -101,6 +101,12 @@ test("astronomy-engine finds the Sun's longitude at a solstice", () => {
     expect(getSolarTermLongitude(getSolarTermIndex('2026-06-22'))).toBe(90);
 });
 
+test('tyme4ts finds a leap month', () => {
+    const { getLunarDate } = loadWithPhoneGlobals(['~/color/lunarDates']);
+
+    expect(getLunarDate('2028-07-01')).toEqual({ month: 5, day: 9, isLeapMonth: true });
+});
+
 test('date-fns formats a date', () => {
     const { formatDisplayDate } = loadWithPhoneGlobals(['~/global/dates']);
 

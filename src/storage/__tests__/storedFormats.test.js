@@ -38,6 +38,7 @@ import otherRecords from '../../../test/fixtures/version1/otherRecords.json';
 import purgeSchedule from '../../../test/fixtures/version1/purgeSchedule.json';
 import sentLetter from '../../../test/fixtures/version1/sentLetter.json';
 import ticket from '../../../test/fixtures/version1/ticket.json';
+import yearlyDates from '../../../test/fixtures/version1/yearlyDates.json';
 import { startLetterStore } from '../../../test/letters/startLetterStore';
 import { createScenePhoto } from '../../../test/pixels/photoFactories';
 import { decodePixels } from '../../../test/pixels/renderPixels';
@@ -71,6 +72,7 @@ async function createVersion1Services() {
         ...eventRecords,
         ...purgeSchedule,
         ...deliveryRequests,
+        ...yearlyDates,
     });
     await services.keyValueStore.setItems(entries.map(([key, record]) => [key, JSON.stringify(record)]));
     await services.secureStore.setSecret('deviceKey', ticket.deviceKey);

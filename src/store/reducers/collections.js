@@ -7,6 +7,7 @@ import { LETTER_RECORD } from '~/storage/letterRecord';
 import { OPENED_LETTER_RECORD } from '~/storage/openedLetterRecord';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
+import { YEARLY_DATE_RECORD } from '~/storage/yearlyDateRecord';
 
 import { createCollection } from './records';
 
@@ -19,3 +20,4 @@ export const letterCollection = createCollection(LETTER_RECORD, 'updatedAt');
 export const openedLetterCollection = createCollection(OPENED_LETTER_RECORD, 'openedAt');
 export const stampCollection = createCollection(STAMP_RECORD, 'createdAt');
 export const ticketStubCollection = createCollection(TICKET_STUB_RECORD, 'createdAt');
+export const yearlyDateCollection = createCollection(YEARLY_DATE_RECORD);
