@@ -7,6 +7,7 @@ import { createGroupPhoto } from '../../../test/pixels/createGroupPhoto';
 import { createTestServices } from '../../../test/services/createTestServices';
 import { findHeads } from '../faces/findHeads';
 import { listTiles } from '../faces/listTiles';
+import { ANCHORS_PER_EDGE } from '../faces/modelTensors';
 import { importPhoto } from '../importPhoto';
 
 const SIZE = { width: 800, height: 500 };
@@ -90,6 +91,28 @@ test.each([
     queueFaceLogits(...faceLogits);
 
     const heads = await findHeadRects([createSquare({ x: 200, y: 250 }, 60)], { minTileEdgePx: SIZE.width });
+
+    expect(heads).toHaveLength(expectedCount);
+});
+
+test.each([
+    ['keeps', 'beside', { x: 600, y: 100 }, 2],
+    ['drops', 'far below', { x: 600, y: 400 }, 1],
+])('%s a doubtful face %s a certain one', async (verb, position, center, expectedCount) => {
+    const { runModel } = services.faceModel;
+    const isOnLeft = anchorIndex => anchorIndex % ANCHORS_PER_EDGE < ANCHORS_PER_EDGE / 4;
+    services.faceModel.runModel = async input => {
+        const { regressors, logits } = await runModel(input);
+        return {
+            regressors,
+            logits: logits.map((logit, anchorIndex) => (isOnLeft(anchorIndex) ? logit : Math.min(logit, -0.8))),
+        };
+    };
+
+    const heads = await findHeadRects(
+        [{ x: 100, y: 100 }, center].map(point => createSquare(point, 50)),
+        { minTileEdgePx: SIZE.width },
+    );
 
     expect(heads).toHaveLength(expectedCount);
 });

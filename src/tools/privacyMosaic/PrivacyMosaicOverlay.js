@@ -8,7 +8,7 @@ import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { RADII } from '~/global/theme';
 import { mapPoint } from '~/graphics/affineTransform';
-import { createSquare, getRectCenter, listCorners } from '~/graphics/geometry';
+import { createRect, createSquare, getRectCenter, listCorners } from '~/graphics/geometry';
 import { getCrop, getDrawnPhotoSize, getPhotoTransform } from '~/graphics/photoTransform';
 
 import { selectDragMode } from './editing/drawingTools';
@@ -43,12 +43,18 @@ function RegionOutline({ region, photo, artworkRect, style, testID }) {
     );
 }
 
-function SuggestionOutlines(layoutProps) {
+// They are clipped, because a crop can leave some outside the artwork.
+function SuggestionOutlines({ photo, artworkRect }) {
     const suggestions = useEditorState(selectOpenSuggestions, shallowEqual);
+    const outlineProps = { photo, artworkRect: createRect(artworkRect), style: styles.suggestion };
 
-    return suggestions.map((region, index) => (
-        <RegionOutline key={index} testID="suggestion-outline" region={region} style={styles.suggestion} {...layoutProps} />
-    ));
+    return (
+        <View style={[styles.clip, getRectStyle(artworkRect)]}>
+            {suggestions.map((region, index) => (
+                <RegionOutline key={index} testID="suggestion-outline" region={region} {...outlineProps} />
+            ))}
+        </View>
+    );
 }
 
 function SelectionOutline({ photo, artworkRect, hasHandles }) {
@@ -115,6 +121,7 @@ export default function PrivacyMosaicOverlay({ artworkRect }) {
 }
 
 const styles = StyleSheet.create({
+    clip: { overflow: 'hidden', pointerEvents: 'none' },
     suggestion: { borderColor: GUIDE_COLORS.halo, outlineWidth: 2, outlineColor: GUIDE_COLORS.suggestion, borderRadius: 2 },
     oval: { borderRadius: '50%' },
     handle: { borderRadius: RADII.full, backgroundColor: GUIDE_COLORS.line },
