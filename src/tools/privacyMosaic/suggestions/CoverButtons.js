@@ -6,7 +6,7 @@ import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import ProgressSheet from '~/components/overlays/ProgressSheet';
 import { selectItemCount } from '~/editor/session/createEditorSession';
-import { useEditorState } from '~/editor/session/editorContext';
+import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
 
@@ -40,44 +40,43 @@ function CompactButton(props) {
 /** Shows the search for `kind` in the photo on screen, and covers what it found. */
 export function PhotoCoverButton({ kind }) {
     const { icon, labels, getCoverLabel } = APPEARANCES_BY_KIND[kind];
-    const { searchPhoto, coverSuggestions } = useSuggestionActions();
+    const { session } = useEditor();
+    const { searchPhoto } = useSuggestionActions();
     const photo = useEditorState(state => state.photos[0]);
-    const itemIndex = useEditorState(state => state.itemIndex);
     const search = useEditorState(state => selectSearch(state, kind));
-    const uncoveredCount = useEditorState(
-        state => search?.regions && listUncovered(search.regions, state.params.regions).length,
-    );
+    const selectUncovered = state => (search?.regions ? listUncovered(search.regions, state.params.regions) : []);
+    const uncoveredCount = useEditorState(state => selectUncovered(state).length);
 
-    if (!search) {
-        return <CompactButton isBusy label={labels.searching} />;
+    function coverSuggestions() {
+        const state = session.getState();
+        session.updateParams({ regions: [...state.params.regions, ...selectUncovered(state)] });
     }
-    if (search.error) {
+
+    if (search?.error) {
         return <CompactButton icon="refresh" label={labels.failed} onPress={() => searchPhoto(kind, photo)} />;
     }
-    if (uncoveredCount === 0) {
-        return <CompactButton isDisabled label={getOutcomeLabel(kind, search.regions.length)} />;
+    if (uncoveredCount > 0) {
+        return <CompactButton icon={icon} label={getCoverLabel(uncoveredCount)} onPress={coverSuggestions} />;
     }
-    return (
-        <CompactButton
-            icon={icon}
-            label={getCoverLabel(uncoveredCount)}
-            onPress={() => coverSuggestions(kind, [itemIndex])}
-        />
+    return search?.isComplete ? (
+        <CompactButton isDisabled label={getOutcomeLabel(kind, search.regions.length)} />
+    ) : (
+        <CompactButton isBusy label={labels.searching} />
     );
 }
 
 /** Searches every photo of the batch for `kind`, and covers what it finds. */
 export function BatchCoverButton({ kind }) {
     const { icon, labels } = APPEARANCES_BY_KIND[kind];
-    const { coverSuggestions } = useSuggestionActions();
+    const { coverBatch } = useSuggestionActions();
     const { createSignal, abortTask } = useAbortableTask();
     const itemCount = useEditorState(selectItemCount);
     const [searchedCount, setSearchedCount] = useState(0);
 
-    const [coverBatch, isRunning] = useAsyncAction('coverSuggestions', async () => {
+    const [startCovering, isRunning] = useAsyncAction('coverBatch', async () => {
         const signal = createSignal();
         try {
-            const foundCount = await coverSuggestions(kind, [...Array(itemCount).keys()], {
+            const foundCount = await coverBatch(kind, {
                 onProgress: setSearchedCount,
                 signal,
             });
@@ -91,7 +90,7 @@ export function BatchCoverButton({ kind }) {
 
     return (
         <>
-            <CompactButton icon={icon} label={labels.batch} onPress={coverBatch} />
+            <CompactButton icon={icon} label={labels.batch} onPress={startCovering} />
             {isRunning && (
                 <ProgressSheet
                     title={labels.searching}

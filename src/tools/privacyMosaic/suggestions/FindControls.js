@@ -8,7 +8,7 @@ import { selectDragMode } from '../editing/drawingTools';
 import { selectSelectedIndex } from '../editing/regionActions';
 import SelectionButtons from '../editing/SelectionButtons';
 import { BatchCoverButton, PhotoCoverButton } from './CoverButtons';
-import { selectOpenSuggestions } from './suggestionSelectors';
+import { selectOpenSuggestions, selectSearch } from './suggestionSelectors';
 
 // By default the parts of a long screenshot are covered together.
 function selectIsBatchWide(state) {
@@ -16,6 +16,10 @@ function selectIsBatchWide(state) {
 }
 
 function selectHint(state) {
+    const faceSearch = selectSearch(state, 'faces');
+    if (faceSearch?.regions && !faceSearch.isComplete) {
+        return 'Still looking for smaller faces…';
+    }
     if (selectOpenSuggestions(state).length > 0) {
         return 'Tap an outline to cover it. Deckle can miss things.';
     }

@@ -7,7 +7,7 @@ import { runInResourceScope, runWithResource } from '~/graphics/resourceScope';
 import { findHeads } from '~/media/faces/findHeads';
 import { findTextLines } from '~/media/findTextLines';
 
-import { isLossless, isTall } from '../photoKinds';
+import { isLossless, isScreenSized, isTall } from '../photoKinds';
 import { createRegion } from '../regions';
 
 // The largest part of a long screenshot, and the largest tablet screen.
@@ -15,6 +15,8 @@ const MAX_TEXT_PIXEL_COUNT = 6_000_000;
 const FLATNESS_SAMPLE_EDGE_PX = 96;
 const MIN_SCREENSHOT_FLAT_SHARE = 0.2;
 const MIN_SENTENCE_ASPECT_RATIO = 6;
+// These tiles hold the faces of most groups, in an eighth of the time that all the tiles of a 12 MP photo take.
+const COARSE_TILE_EDGE_RATIO = 1 / 3;
 
 // A camera seldom gives two distant pixels exactly the same colour. A user interface does.
 function hasFlatColors(image) {
@@ -43,17 +45,27 @@ const FINDERS_BY_KIND = {
         await getGraphicsService().waitUntilGpuAvailable();
         return runInResourceScope(() => findLineRegions(photo, image));
     },
-    async faces({ faceModel, image, signal }) {
-        return (await findHeads(faceModel, image, { signal })).map(head => createRegion('oval', head));
+    async faces({ photo, image, faceModel, onPartialResult, signal }) {
+        async function findHeadRegions(minTileEdgePx) {
+            return (await findHeads(faceModel, image, { minTileEdgePx, signal })).map(head => createRegion('oval', head));
+        }
+
+        if (onPartialResult && !isScreenSized(photo)) {
+            onPartialResult(await findHeadRegions(COARSE_TILE_EDGE_RATIO * getLongEdge(photo)));
+        }
+        return findHeadRegions();
     },
 };
 
-/** Resolves with the regions that would cover the 'faces' or the text 'lines' of `photo`. A camera's photo has no lines. */
-export async function findSuggestions(kind, photo, { readFile, faceModel, signal }) {
+/**
+ * Resolves with the regions that would cover the 'faces' or the text 'lines' of `photo`. A camera's photo has no lines.
+ * In a large photo, `onPartialResult` first receives those of the large faces.
+ */
+export async function findSuggestions(kind, photo, { readFile, ...options }) {
     const bytes = await readFile(photo.fileName);
-    assertNotAborted(signal);
+    assertNotAborted(options.signal);
     return runWithResource(
         () => decodeImage(bytes),
-        image => FINDERS_BY_KIND[kind]({ photo, image, faceModel, signal }),
+        image => FINDERS_BY_KIND[kind]({ photo, image, ...options }),
     );
 }

@@ -36,12 +36,12 @@ export function listUncovered(suggestions, regions) {
     return suggestions.filter(suggestion => !coveredSuggestions.has(suggestion));
 }
 
-/** Returns the key in `toolView` of a search of `photo`. Its value is `{ regions }` or `{ error }` once the search has ended. */
+/** Returns the key in `toolView` of a search of `photo`. Its value becomes `{ regions, isComplete }` or `{ error }`. */
 export function getSearchKey(kind, photo) {
     return `${kind}:${photo.fileName}`;
 }
 
-/** Returns the outcome of the search for `kind` in the photo on screen, or undefined while it runs. */
+/** Returns the outcome of the search for `kind` in the photo on screen, or undefined while it has none. */
 export function selectSearch({ photos, toolView }, kind) {
     return toolView[getSearchKey(kind, photos[0])];
 }

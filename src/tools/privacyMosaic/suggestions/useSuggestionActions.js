@@ -10,37 +10,38 @@ import { findSuggestions } from './findSuggestions';
 import { getSearchKey, listUncovered } from './suggestionSelectors';
 
 function createSuggestionActions({ tool, session, readFile }, faceModel) {
-    async function loadSuggestions(kind, photo, signal) {
+    async function loadSuggestions(kind, photo, options) {
         const key = getSearchKey(kind, photo);
-        if (!session.getState().toolView[key]?.regions) {
+        if (!session.getState().toolView[key]?.isComplete) {
             session.updateToolView({ [key]: undefined });
-            session.updateToolView({
-                [key]: { regions: await findSuggestions(kind, photo, { readFile, faceModel, signal }) },
-            });
+            const regions = await findSuggestions(kind, photo, { readFile, faceModel, ...options });
+            session.updateToolView({ [key]: { regions, isComplete: true } });
         }
         return session.getState().toolView[key].regions;
     }
 
     /** Searches `photo` unless that is done, and keeps a failure for the controls to show. */
     async function searchPhoto(kind, photo, signal) {
+        const key = getSearchKey(kind, photo);
+        const onPartialResult = regions => session.updateToolView({ [key]: { regions } });
         try {
-            await loadSuggestions(kind, photo, signal);
+            await loadSuggestions(kind, photo, { onPartialResult, signal });
         } catch (error) {
             if (!signal?.aborted) {
                 logError('findSuggestions', error);
-                session.updateToolView({ [getSearchKey(kind, photo)]: { error } });
+                session.updateToolView({ [key]: { error } });
             }
         }
     }
 
-    /** Covers every suggestion of `kind` in the items at `itemIndexes`, as one undo step. Resolves with their number. */
-    async function coverSuggestions(kind, itemIndexes, { onProgress, signal } = {}) {
+    /** Covers every suggestion of `kind` in every item, as one undo step. Resolves with their number. */
+    async function coverBatch(kind, { onProgress, signal }) {
         const regionsByItemIndex = new Map();
         let suggestionCount = 0;
-        for (const [searchedCount, itemIndex] of itemIndexes.entries()) {
-            onProgress?.(searchedCount);
+        for (const itemIndex of session.getState().document.items.keys()) {
+            onProgress(itemIndex);
             const { photos, params } = selectItem(tool, session.getState(), itemIndex);
-            const suggestions = await loadSuggestions(kind, photos[0], signal);
+            const suggestions = await loadSuggestions(kind, photos[0], { signal });
             suggestionCount += suggestions.length;
             const addedRegions = listUncovered(suggestions, params.regions);
             if (addedRegions.length > 0) {
@@ -56,10 +57,10 @@ function createSuggestionActions({ tool, session, readFile }, faceModel) {
         return suggestionCount;
     }
 
-    return { searchPhoto, coverSuggestions };
+    return { searchPhoto, coverBatch };
 }
 
-/** Returns the open editor's `{ searchPhoto, coverSuggestions }`. Their `kind` is 'faces' or 'lines'. */
+/** Returns the open editor's `{ searchPhoto, coverBatch }`. Their `kind` is 'faces' or 'lines'. */
 export function useSuggestionActions() {
     const editor = useEditor();
     const { faceModel } = useServices();
