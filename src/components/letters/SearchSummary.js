@@ -11,8 +11,8 @@ function formatSummary(matchCount) {
         : 'No letters found. Try a name, or another word from a title or a page.';
 }
 
-/** Shows and announces the number of `matches`, which is undefined while the letters are being indexed. */
-export default function SearchSummary({ matches }) {
+/** Shows and announces the number of `matches`, which is undefined during indexing, above an optional `note`. */
+export default function SearchSummary({ matches, note }) {
     const { colors } = useTheme();
     const summary = matches ? formatSummary(matches.length) : 'Searching…';
 
@@ -21,6 +21,7 @@ export default function SearchSummary({ matches }) {
     return (
         <Text variant="bodyMedium" style={[styles.summary, { color: colors.onSurfaceVariant }]}>
             {summary}
+            {note && `\n${note}`}
         </Text>
     );
 }

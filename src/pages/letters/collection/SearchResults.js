@@ -1,44 +1,35 @@
-import { StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useEffect } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { useAnnouncement } from '~/components/hooks/useAnnouncement';
 import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import { useLetterSearch } from '~/components/hooks/useLetterSearch';
-import { formatCount } from '~/global/formatCount';
-import { SPACING } from '~/global/theme';
+import SearchSummary from '~/components/letters/SearchSummary';
+import { loadReceivedLetters } from '~/store/actions/receivedLetters';
 import { selectLetters } from '~/store/reducers/letters';
 import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
+import { selectReceivedLetters } from '~/store/reducers/receivedLetters';
 
 import LetterList from './LetterList';
 
-function formatSummary(matchCount) {
-    return matchCount > 0
-        ? `${formatCount(matchCount, 'letter')} found`
-        : 'No letters found. Try a name, or another word from a title or a page.';
-}
+const selectSearchableLetters = createSelector([selectLetters, selectReceivedLetters], (letters, receivedLetters) => [
+    ...letters,
+    ...receivedLetters,
+]);
 
-/** The letters of all three tabs that match `query`. The summary is at the top, where the keyboard does not cover it. */
+/** The matches of `query` in the three tabs, then in Received. The summary is at the top, clear of the keyboard. */
 export default function SearchResults({ query }) {
-    const { colors } = useTheme();
+    const dispatch = useDispatch();
     const insets = useSafeAreaInsets();
     const isPrivateLocked = useSelector(selectIsPrivateLocked);
-    const letters = useFocusedSelector(selectLetters);
+    const letters = useFocusedSelector(selectSearchableLetters);
     const matches = useLetterSearch(letters)?.(query);
-    const summary = matches ? formatSummary(matches.length) : 'Searching…';
 
-    useAnnouncement(summary);
+    useEffect(() => {
+        dispatch(loadReceivedLetters());
+    }, [dispatch]);
 
-    const header = (
-        <Text variant="bodyMedium" style={[styles.summary, { color: colors.onSurfaceVariant }]}>
-            {summary}
-            {isPrivateLocked && '\nPrivate is locked, so it wasn’t searched.'}
-        </Text>
-    );
+    const header = <SearchSummary matches={matches} note={isPrivateLocked && 'Private is locked, so it wasn’t searched.'} />;
     return <LetterList letters={matches ?? []} query={query} header={header} bottomInset={insets.bottom} />;
 }
-
-const styles = StyleSheet.create({
-    summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});

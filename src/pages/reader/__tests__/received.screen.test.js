@@ -2,8 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import otherRecords from '../../../../test/fixtures/version1/otherRecords.json';
 import { createLetterContent, createPage } from '../../../../test/letters/contentFactories';
-import { storeKeptLetter } from '../../../../test/letters/letterFactories';
-import { fillField, listRowTitles, readStoredLetters, sendOpenLetter } from '../../../../test/letters/letterScreens';
+import { createTestLetter, storeKeptLetter } from '../../../../test/letters/letterFactories';
+import {
+    fillField,
+    listRowTitles,
+    readStoredLetters,
+    renderLetters,
+    sendOpenLetter,
+} from '../../../../test/letters/letterScreens';
 import { publishLetter } from '../../../../test/letters/publishLetter';
 import { findEnvelope, readLetter, showReceived } from '../../../../test/letters/readerScreens';
 import { pressControl } from '../../../../test/renderApp';
@@ -118,6 +124,17 @@ describe('a kept letter', () => {
         await fillField(user, 'Search letters', 'pond dad');
 
         expect(listRowTitles()).toEqual(['Winter']);
+    });
+
+    test("is in no tab, and is found by the collection's search", async () => {
+        const services = createTestServices();
+        await storeKeptLetter(services, { title: 'Winter' });
+        const { user } = await renderLetters({ services, letters: [createTestLetter()] });
+        await waitFor(() => expect(listRowTitles()).toEqual(['Spring']));
+
+        await fillField(user, 'Search letters', 'garden');
+
+        await waitFor(() => expect(listRowTitles()).toEqual(['Spring', 'Winter']));
     });
 
     test('is restored from Recently Deleted', async () => {
