@@ -34,7 +34,7 @@ async function captureMosaic({ page, captureScreen }) {
     await page.mouse.up();
 }
 
-async function captureUnfinishedWork({ page, captureScreen }) {
+async function captureDraft({ page, captureScreen }) {
     await pressControl(page, 'Back');
     await captureScreen('leave');
     await pressControl(page, 'Keep for later');
@@ -55,7 +55,7 @@ export async function captureFlow(flow) {
     await capturePicker(flow, 'granted', 'granted');
 
     await captureMosaic(flow);
-    await captureUnfinishedWork(flow);
+    await captureDraft(flow);
     await pressControl(page, 'Export');
     await captureScreen('export');
     await pressControl(page, 'Close');
