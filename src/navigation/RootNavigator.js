@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
@@ -10,6 +10,7 @@ import OverlayHost from '~/components/overlays/OverlayHost';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { useServices } from '~/global/ServicesContext';
 import { createNavigationTheme, SPACING } from '~/global/theme';
+import { bindToastsToScreens } from '~/global/toast';
 import DeletionOutcome from '~/pages/account/DeletionOutcome';
 import { ACCOUNT_SCREENS } from '~/pages/account/screens';
 import { ALBUM_SCREENS } from '~/pages/album/screens';
@@ -67,6 +68,7 @@ function AppStack({ initialState }) {
     const { fontFamily, fontWeight } = theme.fonts.titleLarge;
     const navigationRef = useNavigationContainerRef();
     useIncomingLinks(navigationRef);
+    useEffect(() => bindToastsToScreens(navigationRef), [navigationRef]);
 
     const screenOptions = {
         animation: shouldReduceMotion ? 'none' : STACK_ANIMATION,

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ToastAnchor from '~/components/overlays/ToastAnchor';
 import { SPACING } from '~/global/theme';
 
 /** Holds a screen's main actions under its content, clear of the home bar. */
@@ -10,9 +11,11 @@ export default function BottomBar({ children }) {
     const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
 
     return (
-        <View style={[styles.bar, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+        <ToastAnchor
+            style={[styles.bar, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+        >
             {children}
-        </View>
+        </ToastAnchor>
     );
 }
 

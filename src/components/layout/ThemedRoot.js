@@ -22,10 +22,11 @@ export default function ThemedRoot({ children }) {
     return (
         <View style={[styles.root, { backgroundColor: theme.colors.background }]}>
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            <PaperProvider theme={theme}>{children}</PaperProvider>
             {/* Outside PaperProvider, so that a toast is drawn above dialogs. */}
             <ThemeProvider theme={theme}>
-                <ToastHost />
+                <ToastHost>
+                    <PaperProvider theme={theme}>{children}</PaperProvider>
+                </ToastHost>
             </ThemeProvider>
         </View>
     );

@@ -6,6 +6,7 @@ import AppIconButton from '~/components/controls/AppIconButton';
 import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
 import Overlay from './Overlay';
+import ToastAnchor from './ToastAnchor';
 
 /** A panel over the bottom of the screen, above the keyboard. Render it while it is open. `footer` does not scroll. */
 export default function BottomSheet({ title, footer, onDismiss, children }) {
@@ -29,6 +30,7 @@ export default function BottomSheet({ title, footer, onDismiss, children }) {
                             },
                         ]}
                     >
+                        <ToastAnchor style={styles.anchor} />
                         <View style={styles.header}>
                             <Text
                                 variant="titleLarge"
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
     modal: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
     // On iOS, Paper wraps the sheet in a view of the sheet's own height, so a smaller percentage would cut its content.
     sheet: { maxHeight: '100%', borderTopWidth: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
+    anchor: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
     title: { flex: 1 },
     footer: { padding: SPACING.lg, paddingTop: SPACING.xs },

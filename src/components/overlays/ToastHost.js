@@ -1,10 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { createContext, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import Touchable from '~/components/controls/Touchable';
-import { ICON_SIZES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
+import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+
+// Room for a toast of four lines above a sheet of any height.
+const MIN_AREA_HEIGHT = 120;
 
 function ToastCard({ icon, message, action }) {
     const { colors } = useTheme();
@@ -16,7 +20,13 @@ function ToastCard({ icon, message, action }) {
     }
 
     return (
-        <View style={[styles.card, { backgroundColor: colors.inverseSurface, borderColor: colors.outline }]}>
+        <View
+            style={[
+                styles.card,
+                !action && styles.passThrough,
+                { backgroundColor: colors.inverseSurface, borderColor: colors.outline },
+            ]}
+        >
             <Icon source={icon} size={ICON_SIZES.md} color={colors.inverseOnSurface} />
             <Text variant="bodyMedium" style={[styles.message, textStyle]}>
                 {message}
@@ -41,14 +51,38 @@ const TOAST_CONFIG = {
     error: toast => renderToast('alert-circle-outline', toast),
 };
 
-/** Draws toasts below the header, where neither the keyboard nor a screen's controls are. */
-export default function ToastHost() {
-    const insets = useSafeAreaInsets();
+/** Sets the list of `{ id, top }` that holds each visible ToastAnchor, in points from the top of the screen. */
+export const ToastAnchorContext = createContext(null);
 
-    return <Toast type="info" config={TOAST_CONFIG} topOffset={insets.top + MIN_TARGET_SIZE + SPACING.xl} />;
+/** Draws toasts over `children`, at the bottom of the screen but above the keyboard and every ToastAnchor. */
+export default function ToastHost({ children }) {
+    const insets = useSafeAreaInsets();
+    const [anchors, setAnchors] = useState([]);
+    const anchorTop = Math.min(...anchors.map(anchor => anchor.top));
+    const maxHeight = anchors.length > 0 ? Math.max(anchorTop, insets.top + MIN_AREA_HEIGHT) : undefined;
+
+    return (
+        <ToastAnchorContext value={setAnchors}>
+            {children}
+            <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+                <View style={[styles.area, { maxHeight, marginBottom: insets.bottom }]}>
+                    <Toast
+                        type="info"
+                        config={TOAST_CONFIG}
+                        position="bottom"
+                        bottomOffset={SPACING.md}
+                        avoidKeyboard={false}
+                    />
+                </View>
+            </KeyboardAvoidingView>
+        </ToastAnchorContext>
+    );
 }
 
 const styles = StyleSheet.create({
+    layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+    area: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
+    passThrough: { pointerEvents: 'none' },
     card: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import ToastAnchor from '~/components/overlays/ToastAnchor';
 import StepperControl from '~/editor/controls/StepperControl';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { RADII, SPACING } from '~/global/theme';
@@ -58,9 +59,9 @@ export default function CanvasPane() {
         <View style={[styles.pane, { backgroundColor: colors.canvas }]}>
             {pageCount > 1 && !isKeyboardVisible && <PageStepper pageCount={pageCount} />}
             <ArtworkCanvas />
-            <View style={isKeyboardVisible && styles.hidden}>
+            <ToastAnchor style={isKeyboardVisible && styles.hidden}>
                 <CanvasToolbar />
-            </View>
+            </ToastAnchor>
             <OriginalBadge />
         </View>
     );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Touchable from '~/components/controls/Touchable';
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
+import ToastAnchor from '~/components/overlays/ToastAnchor';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
@@ -69,7 +70,7 @@ export default function ControlTabs({ tabs }) {
     const heightStyle = selectedTab.shouldFitContent ? { minHeight: panelHeight, maxHeight: tallPanelHeight } : { height };
 
     return (
-        <View style={[styles.section, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+        <ToastAnchor style={[styles.section, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
             <View style={heightStyle}>
                 <TabContent key={selectedTab.id} isKeyboardVisible={isKeyboardVisible}>
                     {selectedTab.content}
@@ -94,7 +95,7 @@ export default function ControlTabs({ tabs }) {
                     </ScrollView>
                 </View>
             )}
-        </View>
+        </ToastAnchor>
     );
 }
 

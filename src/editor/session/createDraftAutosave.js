@@ -10,7 +10,7 @@ export function createDraftAutosave({ editor: { tool, session }, draftId, dispat
     const ownedPhotosByFileName = new Map();
     const autosave = createAutosave({ save: saveDraft, onResult: reportFirstFailure });
     let document = session.getState().document;
-    let hasLastSaveFailed = false;
+    let hideFailureToast = null;
     let isDiscarded = false;
 
     function saveDraft() {
@@ -19,10 +19,12 @@ export function createDraftAutosave({ editor: { tool, session }, draftId, dispat
     }
 
     function reportFirstFailure(error) {
-        if (error && !hasLastSaveFailed) {
-            showErrorToast('Your changes can’t be kept for later. Check your phone’s storage.');
+        if (error) {
+            hideFailureToast ??= showErrorToast('Your changes can’t be kept for later. Check your phone’s storage.');
+        } else {
+            hideFailureToast?.();
+            hideFailureToast = null;
         }
-        hasLastSaveFailed = error !== null;
     }
 
     function trackPhotos() {

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAnnouncement } from '~/components/hooks/useAnnouncement';
+import ToastAnchor from '~/components/overlays/ToastAnchor';
 import Notice from '~/components/status/Notice';
 import { SPACING } from '~/global/theme';
 import { selectIsPurchaseUnconfirmed } from '~/store/reducers/account';
@@ -32,35 +33,38 @@ export default function PurchasePanel({ hasPro }) {
     }
 
     return (
-        <ScrollView
-            alwaysBounceVertical={false}
-            style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
-        >
-            {isUnconfirmed && (
-                <>
-                    <Notice icon="clock-outline" message={UNCONFIRMED_MESSAGE} style={styles.notice} />
-                    <AppButton label="Try again now" style={styles.mainButton} {...getButtonProps('confirm')} />
-                </>
-            )}
-            {isOffered && (message || !isAvailable) && (
-                <Notice message={message ?? UNAVAILABLE_MESSAGE} style={styles.notice} />
-            )}
-            {isOffered && isAvailable && (
-                <AppButton
-                    label={displayPrice ? `Buy PRO for ${displayPrice}` : 'Buy PRO'}
-                    style={styles.mainButton}
-                    {...getButtonProps('buy')}
-                />
-            )}
-            <AppButton mode="text" label="Restore purchase" {...getButtonProps('restore')} />
-        </ScrollView>
+        <ToastAnchor style={styles.frame}>
+            <ScrollView
+                alwaysBounceVertical={false}
+                style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+                contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
+            >
+                {isUnconfirmed && (
+                    <>
+                        <Notice icon="clock-outline" message={UNCONFIRMED_MESSAGE} style={styles.notice} />
+                        <AppButton label="Try again now" style={styles.mainButton} {...getButtonProps('confirm')} />
+                    </>
+                )}
+                {isOffered && (message || !isAvailable) && (
+                    <Notice message={message ?? UNAVAILABLE_MESSAGE} style={styles.notice} />
+                )}
+                {isOffered && isAvailable && (
+                    <AppButton
+                        label={displayPrice ? `Buy PRO for ${displayPrice}` : 'Buy PRO'}
+                        style={styles.mainButton}
+                        {...getButtonProps('buy')}
+                    />
+                )}
+                <AppButton mode="text" label="Restore purchase" {...getButtonProps('restore')} />
+            </ScrollView>
+        </ToastAnchor>
     );
 }
 
 const styles = StyleSheet.create({
     // At large text sizes the panel scrolls, so that the benefits keep half of the screen.
-    panel: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', borderTopWidth: StyleSheet.hairlineWidth },
+    frame: { maxHeight: '50%' },
+    panel: { flexGrow: 0, borderTopWidth: StyleSheet.hairlineWidth },
     content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
     notice: { marginBottom: SPACING.sm },
     mainButton: { paddingVertical: SPACING.lg },

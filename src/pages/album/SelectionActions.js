@@ -1,4 +1,5 @@
 import AppButton from '~/components/controls/AppButton';
+import { useToastScope } from '~/components/hooks/useToastScope';
 import BottomBar from '~/components/layout/BottomBar';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import ProgressSheet from '~/components/overlays/ProgressSheet';
@@ -20,6 +21,7 @@ export default function SelectionActions({ creations, onSelectAll, onEnd }) {
     const { saveCreations, cancelSave, progress } = useSelectionSave();
     const creationIds = creations.map(({ id }) => id);
     const { startDelete, deleteDialog } = useCreationDeletion(creationIds, onEnd);
+    const bindToast = useToastScope(creations.length);
     const isEmpty = creations.length === 0;
 
     useBackListener(event => {
@@ -29,7 +31,7 @@ export default function SelectionActions({ creations, onSelectAll, onEnd }) {
 
     function shareSelection() {
         if (creations.length > MAX_SHARED_FILE_COUNT) {
-            showErrorToast(`You can share up to ${MAX_SHARED_FILE_COUNT} at a time.`);
+            bindToast(showErrorToast(`You can share up to ${MAX_SHARED_FILE_COUNT} at a time.`));
         } else {
             shareCreations(creations);
         }

@@ -8,6 +8,7 @@ import SegmentedControl from '~/components/controls/SegmentedControl';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { logError } from '~/global/logger';
 import { SPACING } from '~/global/theme';
+import { dismissToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
 import RecentlyDeletedButton from '~/pages/shared/RecentlyDeletedButton';
 import { updateSettings } from '~/store/actions/settings';
@@ -29,6 +30,11 @@ export default function Home({ navigation, LettersMode }) {
     const headerStyle = { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.outlineVariant };
     const openSettings = () => navigation.navigate(ROUTES.settings);
 
+    function selectMode(modeId) {
+        dismissToast();
+        dispatch(updateSettings({ homeMode: modeId })).catch(error => logError('updateSettings', error));
+    }
+
     return (
         <View style={styles.screen}>
             <View style={[styles.header, headerStyle]}>
@@ -48,9 +54,7 @@ export default function Home({ navigation, LettersMode }) {
                     label="Mode"
                     options={HOME_MODES}
                     selectedId={homeMode}
-                    onSelect={modeId =>
-                        dispatch(updateSettings({ homeMode: modeId })).catch(error => logError('updateSettings', error))
-                    }
+                    onSelect={selectMode}
                     style={styles.modeSwitch}
                 />
             </View>

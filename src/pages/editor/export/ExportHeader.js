@@ -15,6 +15,17 @@ import ExportFailureDialog from './ExportFailureDialog';
 import ExportSheet from './ExportSheet';
 import { useExport } from './useExport';
 
+function showErrorUntilEdit(session, errorMessage) {
+    const { document } = session.getState();
+    const hideToast = showErrorToast(errorMessage);
+    const unsubscribe = session.subscribe(() => {
+        if (session.getState().document !== document) {
+            unsubscribe();
+            hideToast();
+        }
+    });
+}
+
 /** The editor's header with its Export button, which is Done while the keyboard is open, and the sheet that it opens. */
 export default function ExportHeader({ autosave, isHidden }) {
     const { tool, session, listExportRequests } = useEditor();
@@ -28,7 +39,7 @@ export default function ExportHeader({ autosave, isHidden }) {
         const blockedItem = await findBlockedItem(listExportRequests(), services);
         if (blockedItem) {
             session.showItem(blockedItem.itemIndex);
-            showErrorToast(blockedItem.errorMessage);
+            showErrorUntilEdit(session, blockedItem.errorMessage);
         } else {
             setIsSheetOpen(true);
         }

@@ -6,6 +6,7 @@ import AppButton from '~/components/controls/AppButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { useSelection } from '~/components/hooks/useSelection';
+import { useToastScope } from '~/components/hooks/useToastScope';
 import BottomBar from '~/components/layout/BottomBar';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import ControlHint from '~/editor/controls/ControlHint';
@@ -71,7 +72,8 @@ export default function PhotoPicker({
     const selectableCount = selectedIds ? maxCount : 1;
     const remainingCount = selectableCount - (selectedIds?.length ?? 0);
     const { importPhotos, importOverlay } = usePhotoImport();
-    const reportLimit = () => showToast(`You can choose up to ${maxCount} photos.`);
+    const bindToast = useToastScope(selectedItems);
+    const reportLimit = () => bindToast(showToast(`You can choose up to ${maxCount} photos.`));
 
     const [pickAssets] = useAsyncAction('pickAssets', async assets => {
         const options = { minCount, maxImportCount, shouldKeepTransparency: Boolean(albumToolId) };
@@ -90,7 +92,7 @@ export default function PhotoPicker({
         if (assets.length >= minCount) {
             await pickAssets(assets);
         } else {
-            showErrorToast(`Choose at least ${minCount} photos.`);
+            bindToast(showErrorToast(`Choose at least ${minCount} photos.`));
             await Promise.all(browsedAssets.map(asset => mediaPicker.releaseAsset(asset)));
         }
     }

@@ -1,10 +1,11 @@
 import { memo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'react-redux';
 
+import ToastAnchor from '~/components/overlays/ToastAnchor';
 import { useServices } from '~/global/ServicesContext';
 import { ICON_SIZES } from '~/global/theme';
 import { selectLetters } from '~/store/reducers/letters';
@@ -37,6 +38,7 @@ function CollectionTabs() {
     const screenOptions = {
         headerShown: false,
         tabBarAllowFontScaling: true,
+        tabBarBackground: () => <ToastAnchor style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]} />,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelStyle: fonts.labelMedium,
         tabBarStyle: { height: ICON_AREA_HEIGHT + fonts.labelMedium.lineHeight * fontScale + insets.bottom },

@@ -5,6 +5,7 @@ import AppButton from '~/components/controls/AppButton';
 import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import StationerySet from '~/components/letters/StationerySet';
 import LockedMessage from '~/components/lock/LockedMessage';
+import ToastAnchor from '~/components/overlays/ToastAnchor';
 import StatusMessage from '~/components/status/StatusMessage';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
@@ -60,18 +61,14 @@ export default function LetterTab({ navigation, route: { name: status } }) {
     return (
         <>
             <LetterList letters={letters} header={header} bottomInset={FLOATING_BUTTON_HEIGHT * fontScale + SPACING.lg} />
-            <AppButton icon="feather" label="New letter" onPress={openNewLetter} style={styles.floatingButton} />
+            <ToastAnchor style={styles.floatingAnchor}>
+                <AppButton icon="feather" label="New letter" onPress={openNewLetter} style={styles.floatingButton} />
+            </ToastAnchor>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    floatingButton: {
-        position: 'absolute',
-        right: SPACING.lg,
-        bottom: SPACING.lg,
-        minHeight: FLOATING_BUTTON_HEIGHT,
-        paddingHorizontal: SPACING.xl,
-        borderRadius: RADII.full,
-    },
+    floatingAnchor: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+    floatingButton: { minHeight: FLOATING_BUTTON_HEIGHT, paddingHorizontal: SPACING.xl, borderRadius: RADII.full },
 });

@@ -3,7 +3,9 @@ import { AppState, Platform, StyleSheet, useWindowDimensions, View } from 'react
 import { useIsFocused } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 
+import ToastAnchor from '~/components/overlays/ToastAnchor';
 import { waitForForeground } from '~/global/subscribeToForeground';
+import { MIN_TARGET_SIZE } from '~/global/theme';
 import { showErrorToast } from '~/global/toast';
 
 import PaperEditor from './dom/PaperEditor';
@@ -54,10 +56,13 @@ export default function EditorPaper({ letterForm, pages, isCovered }) {
                 onAddPage={pages.addPage}
                 onRemovePage={pages.removePage}
             />
+            <ToastAnchor style={styles.formatToolbar} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     paper: { flex: 1 },
+    // The toolbar itself is inside the web view.
+    formatToolbar: { position: 'absolute', bottom: 0, width: '100%', height: MIN_TARGET_SIZE, pointerEvents: 'none' },
 });

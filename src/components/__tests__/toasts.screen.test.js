@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
+
+import ToastAnchor from '~/components/overlays/ToastAnchor';
+import ToastHost from '~/components/overlays/ToastHost';
+import { showErrorToast, showToast } from '~/global/toast';
+import { privacyMosaicTool } from '~/tools/privacyMosaic';
+
+import { dragOnCanvas, openTool } from '../../../test/editor/editorActions';
+import { pressControl, renderApp } from '../../../test/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the area for toasts ends at the top of an anchor', () => {
+    jest.spyOn(View.prototype, 'measure').mockImplementation(onMeasure => onMeasure(0, 0, 390, 80, 0, 700));
+    render(
+        <ToastHost>
+            <ToastAnchor testID="bar" />
+        </ToastHost>,
+    );
+
+    fireEvent(screen.getByTestId('bar'), 'layout');
+
+    expect(screen.UNSAFE_getByType(Toast).parent).toHaveStyle({ maxHeight: 700 });
+});
+
+test.each([
+    ['opens another screen', 'Settings', 'button'],
+    ['switches the mode', 'Letters', 'radio'],
+])('a toast ends when the user %s', async (description, name, role) => {
+    const { user } = await renderApp();
+    await act(async () => showErrorToast('That failed'));
+    const hideSpy = jest.spyOn(Toast, 'hide');
+
+    await pressControl(user, name, role);
+
+    expect(hideSpy).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('That failed')).toBeNull();
+});
+
+test('Undo stays reachable on another screen', async () => {
+    const onPress = jest.fn();
+    const { user } = await renderApp();
+    await pressControl(user, 'Settings');
+    await act(async () => showToast('Deleted', { label: 'Undo', onPress }));
+
+    await pressControl(user, 'Back');
+    await pressControl(user, 'Undo');
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('hiding a toast that has been replaced leaves the new one', async () => {
+    render(<ToastHost />);
+    const hideFirstToast = await act(async () => showToast('First'));
+    await act(async () => showToast('Second'));
+
+    act(hideFirstToast);
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('the reason that blocks an export ends with the next edit', async () => {
+    const showSpy = jest.spyOn(Toast, 'show');
+    const { user } = await openTool(privacyMosaicTool);
+    await pressControl(user, 'Export');
+    const [{ text1: errorMessage }] = showSpy.mock.lastCall;
+    expect(screen.getByText(errorMessage)).toBeOnTheScreen();
+
+    await dragOnCanvas({ x: 0.2, y: 0.2 }, { x: 0.6, y: 0.6 });
+
+    expect(screen.queryByText(errorMessage)).toBeNull();
+});
