@@ -7,6 +7,9 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'app.deckle';
 const COLORS = { accent: '#A8322A', darkAccent: '#F2867A', background: '#FAF6EE', darkBackground: '#161413' };
 
+// The most that any tool takes.
+const MAX_SHARED_PHOTO_COUNT = 60;
+
 // The template and the libraries declare these for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = ['android.permission.ACCESS_WIFI_STATE', 'android.permission.SYSTEM_ALERT_WINDOW'];
 
@@ -87,6 +90,17 @@ module.exports = {
         ],
         ['expo-local-authentication', { faceIDPermission: 'Deckle uses Face ID to unlock your private letters.' }],
         ['expo-secure-store', { configureAndroidBackup: false }],
+        [
+            'expo-sharing',
+            {
+                ios: {
+                    enabled: true,
+                    appGroupId: `group.${APPLICATION_ID}`,
+                    activationRule: { supportsImageWithMaxCount: MAX_SHARED_PHOTO_COUNT },
+                },
+                android: { enabled: true, singleShareMimeTypes: ['image/*'], multipleShareMimeTypes: ['image/*'] },
+            },
+        ],
         'expo-apple-authentication',
         googleIosClientId && [
             '@react-native-google-signin/google-signin',

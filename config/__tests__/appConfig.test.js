@@ -120,9 +120,22 @@ describe('native projects', () => {
     test('Android opens letter links on the reader host', () => {
         const intentFilters = android.manifest.manifest.application[0].activity[0]['intent-filter'];
 
-        expect(intentFilters.find(filter => filter.$?.['android:autoVerify']).data).toEqual([
+        expect(intentFilters.find(filter => filter.$?.['android:autoVerify'] === 'true').data).toEqual([
             { $: { 'android:scheme': 'https', 'android:host': 'letters.example.com', 'android:pathPrefix': '/l/' } },
         ]);
+    });
+
+    test.each(['SEND', 'SEND_MULTIPLE'])('Android receives images through %s', actionName => {
+        const intentFilters = android.manifest.manifest.application[0].activity[0]['intent-filter'];
+        const filter = intentFilters.find(
+            ({ action }) => action[0].$['android:name'] === `android.intent.action.${actionName}`,
+        );
+
+        expect(filter.data).toEqual([{ $: { 'android:mimeType': 'image/*' } }]);
+    });
+
+    test('iOS has the app group through which its share extension hands photos over', () => {
+        expect(ios.entitlements['com.apple.security.application-groups']).toEqual(['group.app.deckle']);
     });
 
     test('iOS backups include the records', () => {

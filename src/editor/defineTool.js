@@ -42,6 +42,7 @@ const TOOL_SCHEMA = v.strictObject({
     legacyParams: v.optional(v.object({})),
     uniformParamNames: v.optional(v.array(v.string())),
     hasSharedPhotos: v.optional(v.boolean()),
+    cutoutFieldsByToolId: v.optional(v.record(v.string(), v.object({}))),
     pageParamName: v.optional(v.string()),
     getItemTitle: OPTIONAL_FUNCTION_SCHEMA,
     getBatchRoute: OPTIONAL_FUNCTION_SCHEMA,

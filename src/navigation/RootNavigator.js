@@ -27,6 +27,7 @@ import { TICKET_SCREENS } from '~/pages/tickets/screens';
 
 import { ROUTES } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
+import { useIncomingShares } from './useIncomingShares';
 
 const Stack = createStackNavigator();
 // Each phone keeps its own transition. Elsewhere 'default' scales a screen up from 85 %, and FlashList's measurement there
@@ -68,6 +69,7 @@ function AppStack({ initialState }) {
     const { fontFamily, fontWeight } = theme.fonts.titleLarge;
     const navigationRef = useNavigationContainerRef();
     useIncomingLinks(navigationRef);
+    useIncomingShares(navigationRef);
     useEffect(() => bindToastsToScreens(navigationRef), [navigationRef]);
 
     const screenOptions = {

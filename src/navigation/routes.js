@@ -1,6 +1,7 @@
 export const ROUTES = {
     home: 'Home',
     toolEditor: 'ToolEditor',
+    toolChooser: 'ToolChooser',
     album: 'Album',
     creationViewer: 'CreationViewer',
     livePhoto: 'LivePhoto',

@@ -10,6 +10,7 @@ import { createDocumentPicker } from './createDocumentPicker';
 import { createDocumentViewer } from './createDocumentViewer';
 import { createFaceModel } from './createFaceModel';
 import { createHaptics } from './createHaptics';
+import { createIncomingShares } from './createIncomingShares';
 import { createKeyValueStore } from './createKeyValueStore';
 import { createLinks } from './createLinks';
 import { createLocalAuthentication } from './createLocalAuthentication';
@@ -43,6 +44,7 @@ export function createDeviceServices() {
         camera: createCamera(),
         printer: createPrinter(),
         sharing: createSharing(),
+        incomingShares: createIncomingShares(),
         clipboard: createClipboard(),
         documentPicker: createDocumentPicker(),
         documentViewer: createDocumentViewer(),

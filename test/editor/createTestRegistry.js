@@ -62,6 +62,7 @@ function createTestTool() {
         textFields: { caption: { label: 'Caption', maxLength: 5 } },
         createDefaultParams: () => ({ styleId: 'red', tint: 0, caption: '' }),
         deriveParams: async ({ params }) => ({ heading: params.caption.toUpperCase() }),
+        mapPickedPhotos: ({ photos }) => photos,
         getOutputSize: () => ({ width: 32, height: 32 }),
         getPageCount: ({ photos }) => photos.length,
         getFrameDelaysMs: () => [70, 70],
@@ -73,6 +74,6 @@ function createTestTool() {
 
 /** Creates a stand-in for the tool registry, with one small tool that uses each feature of the editor shell. */
 export function createTestRegistry() {
-    const tool = { ...createTestTool(), mapPickedPhotos: ({ photos }) => photos };
+    const tool = createTestTool();
     return { TOOLS: [tool], findTool: toolId => (toolId === tool.id ? tool : undefined) };
 }

@@ -7,6 +7,7 @@ import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeDocumentViewer } from './createFakeDocumentViewer';
 import { createFakeFaceModel } from './createFakeFaceModel';
 import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeIncomingShares } from './createFakeIncomingShares';
 import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocalAuthentication } from './createFakeLocalAuthentication';
 import { createFakeMediaPicker } from './createFakeMediaPicker';
@@ -41,6 +42,7 @@ export function createMemoryDeviceServices() {
         camera: createFakeCamera(),
         printer: createFakePrinter(cacheStore, fileSystem),
         sharing: createFakeSharing(fileSystem),
+        incomingShares: createFakeIncomingShares(fileSystem),
         clipboard: createFakeClipboard(),
         documentPicker: createFakeDocumentPicker(),
         documentViewer: createFakeDocumentViewer(fileSystem),

@@ -184,6 +184,13 @@ async function checkAppSwitcher({ appSwitcher }, showDialog) {
     );
 }
 
+function checkIncomingShare(services, showDialog) {
+    return confirmWithTester(
+        showDialog,
+        'Share two photos from Photos, then go back here. Was Deckle listed by name, and did both appear?',
+    );
+}
+
 export const INTERACTIVE_CHECKS = [
     { title: 'Open the newest library photo', run: checkLibraryPhoto },
     { title: 'Save to the photo library', run: checkLibrarySave },
@@ -201,6 +208,7 @@ export const INTERACTIVE_CHECKS = [
     { title: 'Copy and paste', run: checkClipboard },
     { title: 'Haptics', run: checkHaptics },
     { title: 'Used-ticket alarm', run: checkAlarm },
+    { title: 'Receive shared photos', run: checkIncomingShare },
     { title: 'Receive a link', run: checkIncomingLink },
     { title: 'Apple and Google prompts', run: checkSignInPrompts },
     { title: 'Face ID, fingerprint or passcode', run: checkLocalAuthentication },

@@ -2,6 +2,7 @@ import { createFakeAppSwitcher } from '../../../test/services/createFakeAppSwitc
 import { createFakeClipboard } from '../../../test/services/createFakeClipboard';
 import { createFakeConnectivity } from '../../../test/services/createFakeConnectivity';
 import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
+import { createFakeIncomingShares } from '../../../test/services/createFakeIncomingShares';
 import { createFakeLinks } from '../../../test/services/createFakeLinks';
 import { createFakeLocalAuthentication } from '../../../test/services/createFakeLocalAuthentication';
 import { createFakePhotoLibrary } from '../../../test/services/createFakePhotoLibrary';
@@ -83,6 +84,7 @@ export async function createBrowserDeviceServices() {
             },
             shareText: clipboard.copyText,
         },
+        incomingShares: createFakeIncomingShares(browserFileSystem),
         clipboard,
         documentPicker: createBrowserDocumentPicker(),
         documentViewer: { openFile: async fileUri => downloadFile(fileUri) },

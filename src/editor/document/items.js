@@ -13,6 +13,11 @@ export function isPhotoBatchTool({ maxItemCount, hasSharedPhotos }) {
     return maxItemCount > 1 && !hasSharedPhotos;
 }
 
+/** Returns how many photos new work in `tool` can start with. */
+export function getMaxPhotoCount(tool) {
+    return isPhotoBatchTool(tool) ? tool.maxItemCount : tool.photoCount.max;
+}
+
 /** Returns the format of an artwork until the user chooses one. */
 export function getDefaultOutputFormat(tool, { photos, params }) {
     return tool.getDefaultOutputFormat?.({ photos, params }) ?? tool.outputFormats[0];

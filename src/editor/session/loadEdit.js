@@ -18,16 +18,23 @@ function loadDocument(tool, sourceCreation) {
     };
 }
 
+/** Resolves as loadEdit does, but without a `document` when no draft is stored. */
+export function loadDraftEdit(tool, sourceCreation) {
+    return async (dispatch, getState, services) => {
+        const draftId = sourceCreation?.id ?? tool.id;
+        const initialParams = await tool.loadInitialParams?.({ services });
+        const draft = await dispatch(loadEditorDraft(draftId, sourceCreation));
+        return { draftId, draft, document: draft?.document, pageIndex: draft?.pageIndex, initialParams, sourceCreation };
+    };
+}
+
 /**
  * Resolves with what the editor opens: `{ draftId, draft, document, pageIndex, initialParams, sourceCreation }`. The
  * document is that of the stored `draft` if there is one, or else of `sourceCreation`, or else a new one without photos.
  */
 export function loadEdit(tool, sourceCreation) {
-    return async (dispatch, getState, services) => {
-        const draftId = sourceCreation?.id ?? tool.id;
-        const initialParams = await tool.loadInitialParams?.({ services });
-        const draft = await dispatch(loadEditorDraft(draftId, sourceCreation));
-        const document = draft?.document ?? (await dispatch(loadDocument(tool, sourceCreation)));
-        return { draftId, draft, document, pageIndex: draft?.pageIndex, initialParams, sourceCreation };
+    return async dispatch => {
+        const edit = await dispatch(loadDraftEdit(tool, sourceCreation));
+        return edit.draft ? edit : { ...edit, document: await dispatch(loadDocument(tool, sourceCreation)) };
     };
 }

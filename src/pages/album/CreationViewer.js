@@ -16,12 +16,19 @@ import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
-import { describeOutput, getCreationFormat, getToolTitle, getVideoFileName } from '~/pages/shared/creationDetails';
+import {
+    describeOutput,
+    getCreationFormat,
+    getToolTitle,
+    getVideoFileName,
+    isImageCreation,
+} from '~/pages/shared/creationDetails';
 import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { useCreationDeletion } from '~/pages/shared/useCreationDeletion';
 import { creationCollection } from '~/store/reducers/collections';
 import { findTool } from '~/tools/registry';
 
+import ContinueButton from './ContinueButton';
 import CreationImage from './CreationImage';
 import LivePhotoShareSheet from './LivePhotoShareSheet';
 import LivePhotoView from './LivePhotoView';
@@ -90,6 +97,7 @@ function CreationActions({ creation, isFileMissing }) {
                 {tool && <ControlButton icon="pencil-outline" label="Edit again" onPress={editAgain} />}
                 <ControlButton icon="trash-can-outline" label="Delete" aria-label="Delete creation" onPress={startDelete} />
             </ControlRow>
+            {isImageCreation(creation) && !isFileMissing && <ContinueButton creations={[creation]} />}
             {deleteDialog}
         </>
     );

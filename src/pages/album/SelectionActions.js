@@ -10,6 +10,7 @@ import { useBackListener } from '~/navigation/useBackListener';
 import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { useCreationDeletion } from '~/pages/shared/useCreationDeletion';
 
+import ContinueButton from './ContinueButton';
 import { useSelectionSave } from './useSelectionSave';
 
 // Android passes every URI twice in one Binder transaction, whose buffer is 1 MB.
@@ -66,6 +67,7 @@ export default function SelectionActions({ creations, onSelectAll, onEnd }) {
                     onPress={startDelete}
                 />
             </ControlRow>
+            <ContinueButton creations={creations} />
             {progress && (
                 <ProgressSheet
                     title="Save to Photos"

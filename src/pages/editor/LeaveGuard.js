@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 
@@ -26,6 +26,17 @@ export default function LeaveGuard({ autosave, isResumed }) {
             autosave.discardDraft();
         }
     });
+
+    // The tool chooser closes an editor with a reset, after it has asked about any draft.
+    useEffect(
+        () =>
+            navigation.addListener('beforeRemove', event => {
+                if (event.data.action.type === 'RESET' && !isResumed && !session.hasChanges()) {
+                    autosave.discardDraft();
+                }
+            }),
+        [navigation, session, autosave, isResumed],
+    );
 
     const [leaveEditor] = useAsyncAction('leaveEditor', async closeDraft => {
         await closeDraft();

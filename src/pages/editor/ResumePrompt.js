@@ -1,34 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 
 import AppButton from '~/components/controls/AppButton';
-import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import StatusMessage from '~/components/status/StatusMessage';
-import { renderDraftThumbnail } from '~/editor/session/renderDraftThumbnail';
+import { useDraftThumbnail } from '~/editor/session/DraftThumbnail';
 import { formatDisplayTime } from '~/global/dates';
-import { logError } from '~/global/logger';
-import { useServices } from '~/global/ServicesContext';
-
-import { getScreenSizePx } from './getScreenSizePx';
+import DiscardDraftDialog from '~/pages/shared/DiscardDraftDialog';
 
 const THUMBNAIL_EDGE_PX = 640;
-
-// Returns undefined while the thumbnail renders, and null when there is none.
-function useDraftThumbnail(tool, edit) {
-    const services = useServices();
-    const [uri, setUri] = useState();
-
-    useEffect(() => {
-        const request = { tool, edit, services, screenSize: getScreenSizePx(), maxEdgePx: THUMBNAIL_EDGE_PX };
-        renderDraftThumbnail(request).then(setUri, error => {
-            logError('renderDraftThumbnail', error);
-            setUri(null);
-        });
-    }, [tool, edit, services]);
-
-    return uri;
-}
 
 function describeDraft({ missingPhotoCount, updatedAt, expiresAt }) {
     const time = formatDisplayTime(updatedAt);
@@ -42,7 +22,7 @@ function describeDraft({ missingPhotoCount, updatedAt, expiresAt }) {
 
 /** Offers the draft of `edit` when its tool opens again. */
 export default function ResumePrompt({ tool, edit, onResume, onDiscard }) {
-    const thumbnailUri = useDraftThumbnail(tool, edit);
+    const thumbnailUri = useDraftThumbnail(tool, edit, THUMBNAIL_EDGE_PX);
     const [isConfirming, setIsConfirming] = useState(false);
     const itemCount = edit.document.items.length;
     const thumbnail = (
@@ -64,15 +44,7 @@ export default function ResumePrompt({ tool, edit, onResume, onDiscard }) {
         >
             <AppButton label="Carry on editing" onPress={onResume} />
             <AppButton isDestructive mode="text" label="Discard and start again" onPress={() => setIsConfirming(true)} />
-            {isConfirming && (
-                <ConfirmDialog
-                    title="Discard this edit?"
-                    message="Your changes will be lost. This can’t be undone."
-                    confirmLabel="Discard"
-                    onConfirm={onDiscard}
-                    onDismiss={() => setIsConfirming(false)}
-                />
-            )}
+            {isConfirming && <DiscardDraftDialog onConfirm={onDiscard} onDismiss={() => setIsConfirming(false)} />}
         </StatusMessage>
     );
 }

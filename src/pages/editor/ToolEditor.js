@@ -36,14 +36,17 @@ function LoadFailure({ error, onRetry }) {
     );
 }
 
-/** Opens the tool `toolId` for new work, or with the creation `creationId` for Edit again. */
+/** Opens the tool `toolId` for new work, on the imported `photos` if given, or with the creation `creationId` for Edit again. */
 export default function ToolEditor({ route }) {
-    const { toolId, creationId } = route.params;
+    const { toolId, creationId, photos, shouldResume } = route.params;
     const tool = findTool(toolId);
     const store = useStore();
     // It is read once, because an export that replaces the creation deletes it while the editor is still mounted.
     const sourceCreation = useMemo(() => creationCollection.selectById(store.getState(), creationId), [store, creationId]);
-    const { edit, isDraftOffered, error, reloadEdit, resumeDraft, discardDraft, addPhotos } = useEdit(tool, sourceCreation);
+    const { edit, isDraftOffered, error, reloadEdit, resumeDraft, discardDraft, addPhotos } = useEdit(tool, sourceCreation, {
+        initialPhotos: photos,
+        shouldResume,
+    });
 
     if (!edit || isDraftOffered) {
         return (

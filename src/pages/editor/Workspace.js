@@ -8,12 +8,12 @@ import Filmstrip from '~/editor/controls/Filmstrip';
 import { createDraftAutosave } from '~/editor/session/createDraftAutosave';
 import { createEditor } from '~/editor/session/createEditor';
 import { EditorProvider, useEditor } from '~/editor/session/editorContext';
+import { getScreenSizePx } from '~/editor/session/getScreenSizePx';
 import { useViewOverride } from '~/editor/session/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
 import { useBackListener } from '~/navigation/useBackListener';
 
 import ExportHeader from './export/ExportHeader';
-import { getScreenSizePx } from './getScreenSizePx';
 import LeaveGuard from './LeaveGuard';
 import PhotoPicker from './picker/PhotoPicker';
 

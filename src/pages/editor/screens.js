@@ -13,4 +13,5 @@ const EDITOR_OPTIONS = {
 
 export const EDITOR_SCREENS = [
     { name: ROUTES.toolEditor, getComponent: () => require('./ToolEditor').default, options: EDITOR_OPTIONS },
+    { name: ROUTES.toolChooser, getComponent: () => require('./chooser/ToolChooser').default, options: { title: '' } },
 ];

@@ -8,36 +8,56 @@ import { useServices } from '~/global/ServicesContext';
 import { listDocumentPhotos } from '~/storage/editorDraftRecord';
 import { discardEditorDraft } from '~/store/actions/editorDrafts';
 
-/** Loads the `edit` that the editor opens with. `isDraftOffered` holds until the user resumes or discards its draft. */
-export function useEdit(tool, sourceCreation) {
+function addEditPhotos(tool, edit, photos, crypto) {
+    return { ...edit, document: addMissingPhotos(tool, edit.document, photos, crypto.createUuid) };
+}
+
+/**
+ * Loads the `edit` that the editor opens with. New work starts with `initialPhotos`, if given. `isDraftOffered` holds until the
+ * user resumes or discards a draft; with `shouldResume`, only for a draft that has lost photos.
+ */
+export function useEdit(tool, sourceCreation, { initialPhotos, shouldResume }) {
     const dispatch = useDispatch();
     const { crypto } = useServices();
-    const [loadCount, setLoadCount] = useState(0);
+    const [request, setRequest] = useState({ photos: initialPhotos });
     const [{ edit, isDraftOffered, error }, setResult] = useState({});
 
     useEffect(() => {
-        dispatch(loadEdit(tool, sourceCreation)).then(
-            loadedEdit => setResult({ edit: loadedEdit, isDraftOffered: loadedEdit.draft !== null }),
-            loadError => {
-                logError('loadEdit', loadError);
-                setResult({ error: loadError });
-            },
-        );
-    }, [dispatch, tool, sourceCreation, loadCount]);
+        function openEdit(loadedEdit) {
+            if (loadedEdit.draft) {
+                setResult({ edit: loadedEdit, isDraftOffered: !shouldResume || loadedEdit.draft.missingPhotoCount > 0 });
+            } else {
+                setResult({ edit: request.photos ? addEditPhotos(tool, loadedEdit, request.photos, crypto) : loadedEdit });
+            }
+        }
 
-    function reloadEdit() {
+        dispatch(loadEdit(tool, sourceCreation)).then(openEdit, loadError => {
+            logError('loadEdit', loadError);
+            setResult({ error: loadError });
+        });
+    }, [dispatch, tool, sourceCreation, shouldResume, crypto, request]);
+
+    function requestEdit(photos) {
         setResult({});
-        setLoadCount(loadCount + 1);
+        setRequest({ photos });
     }
 
     async function discardDraft() {
         await dispatch(discardEditorDraft(edit.draftId, listDocumentPhotos(edit.document)));
-        reloadEdit();
+        requestEdit();
     }
 
     function addPhotos(photos) {
-        setResult({ edit: { ...edit, document: addMissingPhotos(tool, edit.document, photos, crypto.createUuid) } });
+        setResult({ edit: addEditPhotos(tool, edit, photos, crypto) });
     }
 
-    return { edit, isDraftOffered, error, reloadEdit, discardDraft, resumeDraft: () => setResult({ edit }), addPhotos };
+    return {
+        edit,
+        isDraftOffered,
+        error,
+        reloadEdit: () => requestEdit(request.photos),
+        discardDraft,
+        resumeDraft: () => setResult({ edit }),
+        addPhotos,
+    };
 }

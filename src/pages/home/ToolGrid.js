@@ -6,6 +6,7 @@ import ScrollScreen from '~/components/layout/ScrollScreen';
 import { SPACING } from '~/global/theme';
 import { useProGate } from '~/navigation/useProGate';
 
+import DraftList from './DraftList';
 import { TILE_GROUPS } from './tileGroups';
 import ToolTile from './ToolTile';
 
@@ -32,6 +33,7 @@ export default function ToolGrid() {
 
     return (
         <ScrollScreen contentStyle={styles.content}>
+            <DraftList />
             {TILE_GROUPS.map(group => (
                 <View key={group.id} style={styles.group}>
                     <Text variant="titleLarge" role="heading">

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -7,6 +7,7 @@ import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
 import Touchable from '~/components/controls/Touchable';
 import { RADII, SPACING } from '~/global/theme';
 import { selectIsItemLocked } from '~/store/reducers/account';
+import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
 import { TILE_PICTURES } from '~/tools/tilePictures';
 
 export default function ToolTile({ tile, width, onPress }) {
@@ -14,9 +15,19 @@ export default function ToolTile({ tile, width, onPress }) {
     const isLocked = useSelector(state => selectIsItemLocked(state, tile));
 
     return (
-        <Touchable aria-label={getLockableLabel(tile.title, isLocked)} onPress={onPress} style={[styles.tile, { width }]}>
+        <Touchable
+            aria-label={getLockableLabel(tile.title, isLocked)}
+            accessibilityHint={TILE_DESCRIPTIONS[tile.id]}
+            onPress={onPress}
+            style={[styles.tile, { width }]}
+        >
             <Image source={TILE_PICTURES[tile.id]} style={[styles.picture, { backgroundColor: colors.surfaceVariant }]} />
-            <Text variant="labelLarge">{tile.title}</Text>
+            <View>
+                <Text variant="labelLarge">{tile.title}</Text>
+                <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+                    {TILE_DESCRIPTIONS[tile.id]}
+                </Text>
+            </View>
             {isLocked && <LockBadge style={styles.badge} />}
         </Touchable>
     );

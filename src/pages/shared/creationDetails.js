@@ -1,6 +1,7 @@
 import { formatDisplayDate } from '~/global/dates';
 import { formatCount } from '~/global/formatCount';
 import { getFileFormat } from '~/graphics/outputFormats';
+import { getCaptureDate } from '~/storage/creationRecord';
 import { findTool } from '~/tools/registry';
 
 // Values of a creation's `tool` that are not in the registry.
@@ -19,6 +20,22 @@ export function getCreationLabel({ tool, createdAt }) {
 /** Returns the key of OUTPUT_FORMATS for a creation's output file. */
 export function getCreationFormat({ outputUri }) {
     return getFileFormat(outputUri);
+}
+
+/** Returns whether a tool can take the output of `creation` as a photo. */
+export function isImageCreation(creation) {
+    return getCreationFormat(creation) !== 'pdf';
+}
+
+/** Returns the output of `creation` as an asset that importPhoto accepts. */
+export function convertCreationToAsset(mediaStore, creation) {
+    return {
+        id: creation.id,
+        toolId: creation.tool,
+        uri: mediaStore.getFileUri(creation.outputUri),
+        thumbnailUri: mediaStore.getFileUri(creation.thumbnailUri),
+        capturedOn: getCaptureDate(creation),
+    };
 }
 
 /** Returns the file name of a live photo's video, or undefined for any other creation. */

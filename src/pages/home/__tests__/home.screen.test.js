@@ -1,13 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
+import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
+
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
+import { TILE_GROUPS } from '../tileGroups';
 
 test('a fresh install shows the four tool groups', async () => {
     await renderApp();
 
     for (const name of ['Photo Creation', 'Colour & Time', 'Tickets & Post', 'More']) {
         expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    }
+});
+
+test('each tile says what it makes', async () => {
+    await renderApp();
+
+    for (const { id } of TILE_GROUPS.flatMap(group => group.tiles)) {
+        expect(screen.getByText(TILE_DESCRIPTIONS[id])).toBeOnTheScreen();
     }
 });
 

@@ -1,0 +1,118 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Image } from 'expo-image';
+import { Text, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+
+import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
+import Touchable from '~/components/controls/Touchable';
+import { useSelection } from '~/components/hooks/useSelection';
+import ScreenHeader from '~/components/layout/ScreenHeader';
+import ScrollScreen from '~/components/layout/ScrollScreen';
+import { getMaxPhotoCount } from '~/editor/document/items';
+import { logError } from '~/global/logger';
+import { useServices } from '~/global/ServicesContext';
+import { RADII, SPACING } from '~/global/theme';
+import { useProGate } from '~/navigation/useProGate';
+import { selectIsItemLocked } from '~/store/reducers/account';
+import { TOOLS } from '~/tools/registry';
+import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
+import { TILE_PICTURES } from '~/tools/tilePictures';
+
+import AssetStrip from './AssetStrip';
+import { useToolLaunch } from './useToolLaunch';
+
+const PICTURE_SIZE = 56;
+
+function getSectionTitle(usedCount, selectedCount) {
+    if (usedCount === selectedCount) {
+        return { 1: 'Choose a tool', 2: 'With both photos' }[selectedCount] ?? `With all ${selectedCount} photos`;
+    }
+    return usedCount === 1 ? 'With the first photo' : `With the first ${usedCount} photos`;
+}
+
+// Groups the tools by how many of the selected photos they take, most first.
+function listSections(selectedCount) {
+    const getUsedCount = tool => Math.min(selectedCount, getMaxPhotoCount(tool));
+    return [...new Set(TOOLS.map(getUsedCount))]
+        .sort((first, second) => second - first)
+        .map(usedCount => ({
+            title: getSectionTitle(usedCount, selectedCount),
+            tools: TOOLS.filter(tool => getUsedCount(tool) === usedCount),
+        }));
+}
+
+function ToolRow({ tool, onPress }) {
+    const { colors } = useTheme();
+    const isLocked = useSelector(state => selectIsItemLocked(state, tool));
+
+    return (
+        <Touchable
+            aria-label={getLockableLabel(tool.title, isLocked)}
+            accessibilityHint={TILE_DESCRIPTIONS[tool.id]}
+            onPress={onPress}
+            style={styles.row}
+        >
+            <Image source={TILE_PICTURES[tool.id]} alt="" style={styles.picture} />
+            <View style={styles.text}>
+                <Text variant="titleSmall">{tool.title}</Text>
+                <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+                    {TILE_DESCRIPTIONS[tool.id]}
+                </Text>
+            </View>
+            {isLocked && <LockBadge />}
+        </Touchable>
+    );
+}
+
+/** Opens `assets` in the tool that the user chooses. The copies of an incoming share are deleted when the screen closes. */
+export default function ToolChooser({ route }) {
+    const { assets, isIncomingShare } = route.params;
+    const { incomingShares } = useServices();
+    const runIfUnlocked = useProGate();
+    const { selectedItems, selectedIds, toggleItem } = useSelection(assets);
+    const { launchTool, launchOverlay } = useToolLaunch(selectedItems);
+
+    useEffect(
+        () => () => {
+            if (isIncomingShare) {
+                incomingShares.releasePhotos(assets).catch(error => logError('releaseSharedPhotos', error));
+            }
+        },
+        [assets, incomingShares, isIncomingShare],
+    );
+
+    // At least one photo stays selected.
+    function toggleAsset(asset) {
+        if (selectedIds.some(id => id !== asset.id)) {
+            toggleItem(asset);
+        }
+    }
+
+    return (
+        <>
+            <ScreenHeader title={isIncomingShare ? 'Shared to Deckle' : 'Continue in…'} />
+            <AssetStrip assets={assets} selectedIds={selectedIds} onToggle={toggleAsset} />
+            <ScrollScreen>
+                {listSections(selectedIds.length).map(({ title, tools }) => (
+                    <View key={title} style={styles.section}>
+                        <Text variant="titleLarge" role="heading">
+                            {title}
+                        </Text>
+                        {tools.map(tool => (
+                            <ToolRow key={tool.id} tool={tool} onPress={() => runIfUnlocked(tool, () => launchTool(tool))} />
+                        ))}
+                    </View>
+                ))}
+            </ScrollScreen>
+            {launchOverlay}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    section: { gap: SPACING.sm },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADII.md },
+    text: { flex: 1 },
+});
