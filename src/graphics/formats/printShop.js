@@ -15,7 +15,7 @@ export function extendIntoBleed(rect, { outputSize, bleedRect }) {
         const end = rect[start] + rect[length];
         return [
             Math.round(rect[start]) <= 0 ? bleedRect[start] : rect[start],
-            Math.round(end) >= outputSize[length] ? bleedRect[start] + bleedRect[length] : end,
+            Math.round(end - outputSize[length]) >= 0 ? bleedRect[start] + bleedRect[length] : end,
         ];
     };
     const [x, right] = extendAxis('x', 'width');

@@ -48,18 +48,13 @@ half4 main(float2 position) {
 }
 `;
 
-/** Returns the metrics of `text` as drawHandwriting fits it into `boxSize`. */
-export function layoutHandwriting(text, boxSize, style) {
-    return layoutText(text, boxSize, { ...style, fontFamily: FONT_FAMILIES.handwriting });
-}
-
 /** Draws `text` inside `rect` with one of PENS. The remaining options are those of drawText. */
 export function drawHandwriting(canvas, text, rect, { pen, ...style }) {
-    const { fontSize } = layoutHandwriting(text, rect, style);
+    const textStyle = { ...style, fontFamily: FONT_FAMILIES.handwriting };
+    const { fontSize } = layoutText(text, rect, textStyle);
     const overhang = OVERHANG_EM * fontSize;
     const inkRect = insetRect(rect, -overhang);
     const textRect = insetRect(createRect(inkRect), overhang);
-    const textStyle = { ...style, fontFamily: FONT_FAMILIES.handwriting };
     const glyphs = getCachedImage(['handwriting', text, textRect, style], () => {
         const linesRect = style.align === 'center' ? balanceTextRect(text, textRect, textStyle) : textRect;
         return renderPass(inkRect, glyphCanvas => drawText(glyphCanvas, text, linesRect, textStyle));

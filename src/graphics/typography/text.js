@@ -70,7 +70,7 @@ function isInsideWord(text, index) {
 }
 
 // Text shrinks by a wider layout that is drawn scaled down, so it is shaped only once.
-function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infinity, ...style }) {
+function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infinity, minFontSize = 0, ...style }) {
     if (!(width > 0 && height > 0)) {
         throw new Error(`text box width ${width} and height ${height} must be positive`);
     }
@@ -88,9 +88,10 @@ function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infin
     const hasWholeWords = candidateScale => !layoutLines(candidateScale).some(line => isInsideWord(text, line.startIndex));
 
     const boxScale = findLargestScale(1, isWithinBox);
-    const scale = hasWholeWords(boxScale * MIN_WHOLE_WORD_SCALE)
+    const fittedScale = hasWholeWords(boxScale * MIN_WHOLE_WORD_SCALE)
         ? findLargestScale(boxScale, candidateScale => hasWholeWords(candidateScale) && isWithinBox(candidateScale))
         : boxScale;
+    const scale = Math.max(fittedScale, minFontSize / style.fontSize);
     layoutLines(scale);
     return { paragraph, scale };
 }
@@ -111,6 +112,7 @@ export function layoutText(text, boxSize, style) {
 
 /**
  * Draws all of `text` inside `rect`: it wraps, then shrinks until it fits the height and `style.maxLineCount`.
+ * It overflows instead of shrinking below `style.minFontSize`.
  * Returns the `width`, `height` and `fontSize` as drawn, and the `baselines` measured from the top of the text.
  */
 export function drawText(canvas, text, rect, { verticalAlign = 'top', ...style }) {

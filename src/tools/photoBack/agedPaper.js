@@ -19,15 +19,15 @@ float sampleSpot(float2 position) {
 }
 
 half4 main(float2 position) {
-    float2 edgeStains = exp(-min(position, size - position) / 90.0);
+    float2 edgeStains = exp(-abs(min(position, size - position)) / 90.0);
     float blotches = sampleFractalNoise(position / 380.0);
     float stain = 0.4 * blotches * (edgeStains.x + edgeStains.y) + 0.12 * blotches * blotches + 0.7 * age * sampleSpot(position);
     return half4(paper.eval(position).rgb * (1.0 - age * stain * STAIN_ABSORPTION), 1.0);
 }
 `;
 
-/** Fills `rect`, which lies at the origin, with paper that has yellowed and spotted by `age`, from 0 to 1. */
-export function drawAgedPaper(canvas, rect, { age, ...paperOptions }) {
+/** Fills a sheet, whose `rect` lies at the origin, to its `bleedRect` with paper aged by `age`, from 0 to 1. */
+export function drawAgedPaper(canvas, { rect, bleedRect }, { age, ...paperOptions }) {
     const shader = createShader(AGING_SKSL, { size: [rect.width, rect.height], age }, [createPaperShader(paperOptions)]);
-    drawShader(canvas, shader, rect);
+    drawShader(canvas, shader, bleedRect);
 }

@@ -9,8 +9,10 @@ import { createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { drawText, layoutText } from '~/graphics/typography/text';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
+import { layoutColumns } from '~/graphics/typography/textColumns';
 
-import { listRulePositions } from './rulePositions';
+import { MIN_NOTES_FONT_SIZE } from './backLayout';
+import { listColumnRulePositions } from './rulePositions';
 
 const LABEL = { maxWidth: 2500, maxHeight: 2250, minMargin: 230, notchRadius: 70, padding: 150 };
 const LABEL_BORDERS = [
@@ -20,6 +22,8 @@ const LABEL_BORDERS = [
 // Offsets from the top of the label's content.
 const ROWS = { headingRule: 190, fields: 220, values: 275, fieldsRule: 420, notesLabel: 450, notes: 540 };
 const SWATCH = { width: 130, height: 70, gap: 14, topMargin: 50 };
+// The seal on the label's corner reaches this far into the form.
+const SEAL_CLEARANCE = 50;
 const FORMATS = [
     { name: 'Portrait', maxAspectRatio: 0.95 },
     { name: 'Square', maxAspectRatio: 1.05 },
@@ -31,6 +35,7 @@ const COLORS = { label: '#F4ECD8', print: '#A3302A', typing: '#24201E' };
 const HEADING_STYLE = { fontFamily: FONT_FAMILIES.heading, fontSize: 112, letterSpacing: 12, align: 'center', height: 160 };
 const CAPTION_STYLE = { fontFamily: FONT_FAMILIES.condensed, fontSize: 44, letterSpacing: 12, height: 70 };
 const TYPING_STYLE = { fontFamily: FONT_FAMILIES.printed, fontSize: 92, lineHeight: 1.4, color: COLORS.typing };
+const DENSE_TYPING_STYLE = { ...TYPING_STYLE, lineHeight: 1.1, minFontSize: MIN_NOTES_FONT_SIZE };
 
 /** Returns the rectangle of the label on a back that fills `rect`. */
 export function getLabelRect(rect) {
@@ -47,12 +52,15 @@ function createLabelPath(labelRect, inset) {
     return perforatePath(createRectPath(insetRect(labelRect, inset)), notches);
 }
 
-function getNotesRect(formRect) {
-    return {
-        ...formRect,
-        y: formRect.y + ROWS.notes,
-        height: formRect.height - ROWS.notes - SWATCH.height - SWATCH.topMargin,
-    };
+// Notes that would be too small above the colour patches take their place, on closer rules.
+function layoutNotes(formRect, notes) {
+    const fullRect = { ...formRect, y: formRect.y + ROWS.notes, height: formRect.height - ROWS.notes };
+    const rect = { ...fullRect, height: fullRect.height - SWATCH.height - SWATCH.topMargin };
+    if (layoutText(notes, rect, TYPING_STYLE).fontSize >= MIN_NOTES_FONT_SIZE) {
+        return { noteColumns: [{ text: notes, rect, style: TYPING_STYLE }], hasPatches: true };
+    }
+    const denseRect = { ...fullRect, width: fullRect.width - SEAL_CLEARANCE };
+    return { noteColumns: layoutColumns(notes, denseRect, DENSE_TYPING_STYLE), hasPatches: false };
 }
 
 function getFormatName({ width, height }) {
@@ -70,12 +78,7 @@ function listFields({ x, y, width }, { photo, date }) {
 function drawPrintedForm(canvas, formRect, content) {
     const { x, y, width } = formRect;
     const color = COLORS.print;
-    const notesRect = getNotesRect(formRect);
-    const rulePositions = listRulePositions(
-        notesRect,
-        layoutText(content.notes, notesRect, TYPING_STYLE),
-        TYPING_STYLE.lineHeight,
-    );
+    const rulePositions = listColumnRulePositions(content.noteColumns);
     const solidPaint = createPaint({ color, strokeWidth: 4 });
     const dottedPaint = createPaint({ color, opacity: 0.7, strokeWidth: 5, dashIntervals: [0.1, 15] });
 
@@ -97,7 +100,7 @@ function drawTypedEntries(canvas, formRect, content) {
         ...TYPING_STYLE,
     });
     drawTextBoxes(canvas, listFields(formRect, content).map(createValueBox));
-    drawText(canvas, content.notes, getNotesRect(formRect), TYPING_STYLE);
+    content.noteColumns.forEach(({ text, rect, style }) => drawText(canvas, text, rect, style));
 }
 
 function drawColorPatches(canvas, { x, y, height }, palette) {
@@ -107,10 +110,12 @@ function drawColorPatches(canvas, { x, y, height }, palette) {
     });
 }
 
-/** Draws a gummed label with a printed form, the typewritten `content` and patches of the photo's palette. */
-export function drawLabel(canvas, labelRect, content) {
+/** Draws a gummed label with a printed form, the typewritten `date` and `notes`, and patches of the photo's palette. */
+export function drawLabel(canvas, labelRect, { photo, date, notes }) {
     const outline = createLabelPath(labelRect, 0);
     const formRect = insetRect(labelRect, LABEL.padding);
+    const { noteColumns, hasPatches } = layoutNotes(formRect, notes);
+    const content = { photo, date, noteColumns };
 
     drawShadow(canvas, outline, { elevation: 6, opacity: 0.4 });
     drawPaper(canvas, outline, { color: COLORS.label, grainSize: 2.5 });
@@ -120,6 +125,8 @@ export function drawLabel(canvas, labelRect, content) {
         }
         drawPrintedForm(canvas, formRect, content);
         drawTypedEntries(canvas, formRect, content);
-        drawColorPatches(canvas, formRect, content.photo.palette);
+        if (hasPatches) {
+            drawColorPatches(canvas, formRect, photo.palette);
+        }
     });
 }

@@ -33,11 +33,12 @@ function drawSeal(canvas, center, date) {
     );
 }
 
-function drawBack(canvas, rect, content) {
+function drawBack(canvas, sheet, content) {
+    const { rect } = sheet;
     const labelRect = getLabelRect(rect);
     const [, , bottomRightCorner] = listCorners(insetRect(labelRect, SEAL.inset));
 
-    drawAgedPaper(canvas, rect, { color: COLORS.board, grainSize: 3, roughness: 2, age: 1 });
+    drawAgedPaper(canvas, sheet, { color: COLORS.board, grainSize: 3, roughness: 2, age: 1 });
     drawRotated(canvas, LABEL_TILT_DEGREES, getRectCenter(rect), () => drawLabel(canvas, labelRect, content));
     drawSeal(canvas, bottomRightCorner, content.date);
 }

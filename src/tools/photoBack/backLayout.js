@@ -4,6 +4,8 @@ import { getCroppedSize } from '~/graphics/photoTransform';
 
 // A back is drawn in its own units. This is the length of its short edge.
 const BACK_SHORT_EDGE = 2048;
+/** 9 pt in those units, on a print with a short edge of 4 in. */
+export const MIN_NOTES_FONT_SIZE = 64;
 
 // A 3:2 photo prints at 6 × 4 in, and a panorama still fits on A4 or US Letter.
 const PRINT_SHORT_EDGE_PX = 4 * PRINT_DPI;

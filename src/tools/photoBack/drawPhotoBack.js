@@ -1,5 +1,5 @@
 import { drawRotated, drawScaled } from '~/graphics/canvasState';
-import { createRect, getLongEdge, getRectCenter } from '~/graphics/geometry';
+import { createRect, getLongEdge, getRectCenter, insetRect } from '~/graphics/geometry';
 import { drawLinen, getDyedLinenColor } from '~/graphics/materials/linen';
 import { drawRaisedCard } from '~/graphics/materials/shadows';
 import { createRectPath } from '~/graphics/paths';
@@ -22,15 +22,19 @@ export const SIDES = [
 
 const TILT_OFFSETS_PX = [-44, 36];
 
-function drawFront(canvas, rect, { photos }) {
-    drawPhoto(canvas, photos[0], rect);
+function drawFront(canvas, rect, { photos, bleedRect }) {
+    drawPhoto(canvas, photos[0], rect, { bounds: insetRect(rect, bleedRect.x) });
 }
 
-function drawBack(canvas, rect, { photos, params }) {
+function drawBack(canvas, rect, { photos, params, bleedRect }) {
     const backRect = getBackRect(rect);
+    const sheet = {
+        rect: backRect,
+        bleedRect: insetRect(backRect, Math.floor((bleedRect.x * backRect.width) / rect.width)),
+    };
     const content = { photo: photos[0], notes: params.notes.trim(), date: getShownDate(params) };
 
-    drawScaled(canvas, backRect, rect, () => getOption(BACK_STYLES, params.styleId).drawBack(canvas, backRect, content));
+    drawScaled(canvas, backRect, rect, () => getOption(BACK_STYLES, params.styleId).drawBack(canvas, sheet, content));
 }
 
 function drawPair(canvas, context) {

@@ -12,9 +12,10 @@ import { createImageShader, createShader, drawShader } from '~/graphics/shaders'
 import { createDotMatrixPath } from '~/graphics/typography/dotMatrix';
 import { drawHandwriting, PENS } from '~/graphics/typography/handwriting';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
+import { layoutColumns } from '~/graphics/typography/textColumns';
 
 import { drawAgedPaper } from './agedPaper';
-import { getTiltDegrees } from './backLayout';
+import { getTiltDegrees, MIN_NOTES_FONT_SIZE } from './backLayout';
 
 const MARGIN = 170;
 const NOTES_INSET = { x: 200, y: 480 };
@@ -23,7 +24,15 @@ const STAMP_SIZE = { width: 720, height: 280 };
 const DOT_PITCH = 8.5;
 const WATERMARK_TILE = { x: 0, y: 0, width: 1000, height: 520 };
 const COLORS = { paper: '#F7F5EF', watermark: '#6F7480', stamp: '#6B3F94', backprint: '#3C3A44', pen: '#1C348F' };
-const NOTES_STYLE = { pen: PENS.ballpoint, fontSize: 210, lineHeight: 1.1, verticalAlign: 'center', color: COLORS.pen };
+const NOTES_STYLE = {
+    pen: PENS.ballpoint,
+    fontFamily: FONT_FAMILIES.handwriting,
+    fontSize: 210,
+    minFontSize: MIN_NOTES_FONT_SIZE,
+    lineHeight: 1.1,
+    verticalAlign: 'center',
+    color: COLORS.pen,
+};
 
 const WATERMARK_SKSL = `
 uniform shader tile;
@@ -93,17 +102,22 @@ function drawDateStamp(canvas, rect, date) {
     );
 }
 
-function drawBack(canvas, rect, { notes, date }) {
+function drawBack(canvas, sheet, { notes, date }) {
+    const { rect, bleedRect } = sheet;
     const notesRect = insetRect(rect, NOTES_INSET.x, NOTES_INSET.y);
     const tiltDegrees = getTiltDegrees(NOTES_TILT_OFFSET, getLongEdge(notesRect));
 
-    drawAgedPaper(canvas, rect, { color: COLORS.paper, roughness: 0.6, age: 0.3 });
-    drawWatermark(canvas, rect);
+    drawAgedPaper(canvas, sheet, { color: COLORS.paper, roughness: 0.6, age: 0.3 });
+    drawWatermark(canvas, bleedRect);
     drawBackprint(canvas, rect, date);
     if (date) {
         drawDateStamp(canvas, rect, date);
     }
-    drawRotated(canvas, tiltDegrees, getRectCenter(rect), () => drawHandwriting(canvas, notes, notesRect, NOTES_STYLE));
+    drawRotated(canvas, tiltDegrees, getRectCenter(rect), () =>
+        layoutColumns(notes, notesRect, NOTES_STYLE).forEach(column =>
+            drawHandwriting(canvas, column.text, column.rect, column.style),
+        ),
+    );
 }
 
 export const LAB_PRINT_STYLE = {

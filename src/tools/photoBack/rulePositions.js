@@ -1,3 +1,5 @@
+import { layoutText } from '~/graphics/typography/text';
+
 // Writing sits slightly above its rule.
 const RULE_OFFSET_EM = 0.12;
 
@@ -9,4 +11,9 @@ export function listRulePositions(rect, { baselines, fontSize }, lineHeight) {
         offsets.push(offsets.at(-1) + pitch);
     }
     return offsets.map(offset => rect.y + offset + RULE_OFFSET_EM * fontSize);
+}
+
+/** Returns the y of each rule under the result of layoutColumns, whose columns share their lines. */
+export function listColumnRulePositions([{ text, rect, style }]) {
+    return listRulePositions(rect, layoutText(text, rect, style), style.lineHeight);
 }

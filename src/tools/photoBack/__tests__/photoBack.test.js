@@ -3,18 +3,19 @@ import { getOutputSize, getPhotoRequests } from '~/graphics/artwork';
 import { photoBackTool } from '..';
 import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
 import { findChangedBounds } from '../../../../test/pixels/findChangedBounds';
+import { listDrawnTexts } from '../../../../test/pixels/listDrawnTexts';
 import { getMeanLuma } from '../../../../test/pixels/measurePixels';
 import { createGradientPhoto } from '../../../../test/pixels/photoFactories';
 import { readPdf } from '../../../../test/pixels/readPdf';
 import { createTestArtwork, exportTestFile, readPixels, renderPixels } from '../../../../test/pixels/renderPixels';
-import { getPairLayout } from '../backLayout';
+import { getPairLayout, MIN_NOTES_FONT_SIZE } from '../backLayout';
 import { BACK_STYLES } from '../drawPhotoBack';
 import { listRulePositions } from '../rulePositions';
 
 const PHOTO = createGradientPhoto({ width: 96, height: 64 });
 
 function getSize(photoSize, options) {
-    return getOutputSize(createTestArtwork(photoBackTool, { photos: [photoSize], ...options }));
+    return getOutputSize(createTestArtwork(photoBackTool, { photos: [{ ...PHOTO, ...photoSize }], ...options }));
 }
 
 function renderBack(params, photo = PHOTO) {
@@ -95,4 +96,16 @@ describe('two-sided PDF', () => {
 
         expect(readPdf(bytes).pages).toEqual([expectedPage, expectedPage]);
     });
+});
+
+test.each(photoBackTool.styles)('20 short lines print at 9 pt or more in the $title style', ({ id }) => {
+    const params = { styleId: id, notes: Array(20).fill('Second cousin').join('\n') };
+
+    const texts = listDrawnTexts(() =>
+        renderPixels(photoBackTool, { photos: [PHOTO], params, outputFormat: 'pdf', pageIndex: 1, maxEdgePx: 24 }),
+    );
+
+    const columns = texts.filter(({ text }) => text.includes('cousin'));
+    expect(columns.map(({ text }) => text).join('\n')).toBe(params.notes);
+    expect(Math.min(...columns.map(({ fontSize }) => fontSize))).toBeGreaterThanOrEqual(MIN_NOTES_FONT_SIZE);
 });
