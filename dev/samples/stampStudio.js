@@ -22,6 +22,7 @@ export default {
         { params: { inkId: 'carmine' }, given: { params: { styleId: 'engraved' } } },
         { params: { hasPostmark: false } },
         { params: { isPostmarkWhite: true }, given: { params: { isPostmarkWhite: false } } },
+        { params: { hasPostmarkBackdrop: false } },
         { params: { postmarkX: 0.3 } },
         { params: { postmarkY: 0.7 } },
         { params: { postmarkPlace: 'Oban' } },

@@ -18,7 +18,6 @@ const MAX_LETTERING_CHROMA = 0.17;
 
 const DENOMINATION = { fontFamily: FONT_FAMILIES.heading, fontSize: 230, lineHeight: 1 };
 const INSCRIPTION = { fontFamily: FONT_FAMILIES.condensed, fontSize: 112, letterSpacing: 14, lineHeight: 1.15 };
-const SMALL_PRINT = { fontFamily: FONT_FAMILIES.letterItalic, fontSize: 58, color: '#5A544C' };
 
 function getPhotoRect(shape) {
     const designRect = getDesignRect(shape);
@@ -27,14 +26,13 @@ function getPhotoRect(shape) {
         : { ...designRect, height: designRect.height - CAPTION_HEIGHT_PX };
 }
 
-function drawCaption(canvas, photoRect, { inscription, denomination, issueYear }, color) {
+function drawCaption(canvas, photoRect, { inscription, denomination }, color) {
     const { x } = photoRect;
     const y = photoRect.y + photoRect.height;
     const width = photoRect.width - DENOMINATION_WIDTH_PX;
     const valueBox = { x: x + width, y: y + 24, width: DENOMINATION_WIDTH_PX, height: 236 };
     drawTextBoxes(canvas, [
-        { text: inscription, x, y: y + 44, width: width - 40, height: 136, ...INSCRIPTION, color, align: 'left' },
-        { text: `Keepsake issue, ${issueYear}`, x, y: y + 178, width, height: 80, ...SMALL_PRINT },
+        { text: inscription, x, y: y + 80, width: width - 40, height: 136, ...INSCRIPTION, color, align: 'left' },
         { text: denomination, ...valueBox, ...DENOMINATION, color, align: 'right' },
     ]);
 }
@@ -65,8 +63,8 @@ function drawDesign(canvas, { photo, shape, texts }) {
 }
 
 function drawCancellation(canvas, params, shape) {
-    const whiteInkPath = params.isPostmarkWhite ? createShapePath(shape, getPhotoRect(shape)) : null;
-    drawPostmark(canvas, params, { bounds: createRect(shape), whiteInkPath });
+    const picturePath = createShapePath(shape, getPhotoRect(shape));
+    drawPostmark(canvas, params, { bounds: createRect(shape), picturePath, isWhite: params.isPostmarkWhite });
 }
 
 export const CLASSIC_STYLE = {

@@ -1,4 +1,3 @@
-import { formatDisplayDate } from '~/global/dates';
 import { drawClipped } from '~/graphics/canvasState';
 import { drawPaper } from '~/graphics/materials/paper';
 import { createPaint } from '~/graphics/paint';
@@ -27,11 +26,10 @@ export function getPostmarkPosition({ photos, params }) {
     return { postmarkX: params.postmarkX ?? postmarkX, postmarkY: params.postmarkY ?? postmarkY };
 }
 
-function getPrintedTexts({ inscription, denomination, postmarkDate }) {
+function getPrintedTexts({ inscription, denomination }) {
     return {
         inscription: inscription.trim().toUpperCase() || 'POSTAGE',
         denomination: denomination.trim(),
-        issueYear: formatDisplayDate(postmarkDate, 'yyyy'),
     };
 }
 

@@ -142,7 +142,7 @@ function drawCancellation(canvas, params, shape) {
         FADED_RADIUS_PX,
         createPaint({ color: PAPER_COLOR, opacity: 0.5, blurSigma: FADED_RADIUS_PX / 3 }),
     );
-    drawPostmark(canvas, params, { bounds: createRect(shape), whiteInkPath: null });
+    drawPostmark(canvas, params, { bounds: createRect(shape), picturePath: createShapePath(shape, getPhotoRect(shape)) });
 }
 
 export const ENGRAVED_STYLE = {

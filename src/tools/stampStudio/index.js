@@ -11,13 +11,17 @@ import StampStudioControls from './StampStudioControls';
 // Above mid-grey, because the postmark starts in the lower half, which is usually darker than the mean.
 const DARK_PHOTO_MAX_LIGHTNESS = 0.68;
 
+function getStampTitle({ params }) {
+    return params.inscription.trim() || params.postmarkPlace.trim() || null;
+}
+
 function createStampRecords({ creation, params }) {
     const record = {
         id: creation.id,
         creationId: creation.id,
         denomination: params.denomination.trim(),
         postmarkDate: params.postmarkDate,
-        displayName: params.inscription.trim() || params.postmarkPlace.trim() || null,
+        displayName: getStampTitle({ params }),
         createdAt: creation.createdAt,
     };
     return [{ recordType: STAMP_RECORD, record }];
@@ -39,6 +43,7 @@ export const stampStudioTool = defineTool({
     maxItemCount: MAX_BATCH_PHOTO_COUNT,
     itemParamNames: ['inscription', 'postmarkX', 'postmarkY', 'isPostmarkWhite'],
     persistedParamNames: ['styleId', 'shapeId', 'perforationSize', 'inkId', 'hasPostmark'],
+    legacyParams: { hasPostmarkBackdrop: false },
     createDefaultParams: ({ photos }) => ({
         styleId: 'classic',
         shapeId: 'portrait',
@@ -47,6 +52,7 @@ export const stampStudioTool = defineTool({
         denomination: '1st',
         inkId: 'blue',
         hasPostmark: true,
+        hasPostmarkBackdrop: true,
         isPostmarkWhite: getPhotoLightness(photos) < DARK_PHOTO_MAX_LIGHTNESS,
         postmarkX: null,
         postmarkY: null,
@@ -54,6 +60,7 @@ export const stampStudioTool = defineTool({
         postmarkDate: formatIsoDate(new Date()),
     }),
     createRecords: createStampRecords,
+    getFileTitle: getStampTitle,
     getOutputSize: ({ params }) => getStampShape(params),
     getPhotoFrame: getStampPhotoFrame,
     drawArtwork: drawStampStudio,

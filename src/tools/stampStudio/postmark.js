@@ -2,6 +2,7 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
+import { drawClipped } from '~/graphics/canvasState';
 import { createSquare, offsetRect, ORIGIN } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
 import { createPaint } from '~/graphics/paint';
@@ -22,7 +23,15 @@ const WAVES_RECT = { x: -730, y: 0, width: 430, height: 360 };
 
 // At this height the waves pass below a portrait's chin and above the lettering.
 const BOTTOM_DISTANCE_PX = 695;
-const RIGHT_POSITIONS = { round: 0.8, rectangular: 0.84 };
+// At these distances from the side, the perforations cut none of the lettering.
+const SIDE_DISTANCES_PX = { round: 380, rectangular: 330 };
+
+const BACKDROP = { discMargin: 30, discBlurSigma: 24, waveWidth: 40, waveBlurSigma: 12 };
+// Each limits the picture to the tones that have a WCAG contrast above 4.5 with the ink.
+const BACKDROP_PAINTS = {
+    whiteInk: { color: '#5C5C5C', blendMode: BlendMode.Darken },
+    darkInk: { color: '#A8A8A8', blendMode: BlendMode.Lighten },
+};
 
 const LETTERING = {
     fontFamily: FONT_FAMILIES.condensedBold,
@@ -75,7 +84,7 @@ export function findClearPostmarkPosition(shape, subjectRect) {
         return [createSquare(center, OUTER_RADIUS_PX * POSTMARK_SCALE), offsetRect(WAVES_RECT, center.x, center.y)];
     }
 
-    const rightX = shape.isRound ? RIGHT_POSITIONS.round : RIGHT_POSITIONS.rectangular;
+    const rightX = 1 - (shape.isRound ? SIDE_DISTANCES_PX.round : SIDE_DISTANCES_PX.rectangular) / shape.width;
     const positions = [rightX, 1 - rightX].map(postmarkX => ({
         postmarkX,
         postmarkY: 1 - BOTTOM_DISTANCE_PX / shape.height,
@@ -83,19 +92,37 @@ export function findClearPostmarkPosition(shape, subjectRect) {
     return selectClearPosition(positions, listRects, subjectRect);
 }
 
-/** Draws a postmark with cancellation waves on the stamp that fills `bounds`. Inside `whiteInkPath`, if any, it is white. */
-export function drawPostmark(canvas, params, { bounds, whiteInkPath }) {
+function drawAtPostmark(canvas, center, draw) {
+    canvas.save();
+    canvas.translate(center.x, center.y);
+    canvas.rotate(TILT_DEGREES, 0, 0);
+    canvas.scale(POSTMARK_SCALE, POSTMARK_SCALE);
+    draw();
+    canvas.restore();
+}
+
+function drawBackdrop(canvas, paintOptions) {
+    const { discMargin, discBlurSigma, waveWidth, waveBlurSigma } = BACKDROP;
+    const wavePaint = createPaint({ ...paintOptions, strokeWidth: waveWidth, blurSigma: waveBlurSigma });
+    canvas.drawCircle(0, 0, OUTER_RADIUS_PX + discMargin, createPaint({ ...paintOptions, blurSigma: discBlurSigma }));
+    canvas.drawPath(createCancellationWaves(), wavePaint);
+}
+
+/**
+ * Draws a postmark with cancellation waves on the stamp that fills `bounds`. Inside `picturePath` its ink is white if
+ * `isWhite`, and the picture under it is toned until the ink stands out.
+ */
+export function drawPostmark(canvas, params, { bounds, picturePath, isWhite = false }) {
     const center = getPostmarkCenter(params, bounds);
 
+    if (params.hasPostmarkBackdrop) {
+        const paintOptions = isWhite ? BACKDROP_PAINTS.whiteInk : BACKDROP_PAINTS.darkInk;
+        drawClipped(canvas, picturePath, () => drawAtPostmark(canvas, center, () => drawBackdrop(canvas, paintOptions)));
+    }
     drawWithUnevenInk(canvas, { bounds, unevenness: 0.65, grainSize: 4 }, () => {
-        canvas.save();
-        canvas.translate(center.x, center.y);
-        canvas.rotate(TILT_DEGREES, 0, 0);
-        canvas.scale(POSTMARK_SCALE, POSTMARK_SCALE);
-        drawPostmarkDesign(canvas, params);
-        canvas.restore();
-        if (whiteInkPath) {
-            canvas.drawPath(whiteInkPath, createPaint({ color: WHITE_INK_COLOR, blendMode: BlendMode.SrcATop }));
+        drawAtPostmark(canvas, center, () => drawPostmarkDesign(canvas, params));
+        if (isWhite) {
+            canvas.drawPath(picturePath, createPaint({ color: WHITE_INK_COLOR, blendMode: BlendMode.SrcATop }));
         }
     });
 }

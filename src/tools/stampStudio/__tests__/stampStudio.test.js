@@ -1,3 +1,4 @@
+import { insetRect } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { drawShader } from '~/graphics/shaders';
@@ -82,6 +83,17 @@ describe('postmark', () => {
         const lumas = listLumas(cropPixels(renderStamp({ postmarkX: 0.5, postmarkY: 0.5 }, photoColor), MIDDLE_RECT));
 
         expect(Math.max(...lumas) - Math.min(...lumas)).toBeGreaterThan(150);
+    });
+
+    test.each([
+        ['white', true],
+        ['black', false],
+    ])('its date stands out where the photo is as %s as its ink', (photoColor, isPostmarkWhite) => {
+        const pixels = renderStamp({ postmarkX: 0.5, postmarkY: 0.5, isPostmarkWhite }, photoColor);
+
+        const lumas = listLumas(cropPixels(pixels, insetRect(MIDDLE_RECT, 13)));
+
+        expect(Math.max(...lumas) - Math.min(...lumas)).toBeGreaterThan(100);
     });
 });
 
