@@ -177,10 +177,7 @@ async function captureStampedPostcard({ page, captureScreen }) {
     await openTool(page, 'Postcard', [1]);
     await pressControl(page, 'Stamp', 'tab');
     await pressControl(page, 'Choose a stamp');
-    await page
-        .getByRole('button', { name: /^Stamp Studio, / })
-        .nth(1)
-        .click();
+    await pressControl(page, 'Summer No. 2');
     await page.getByRole('button', { name: 'Remove stamp' }).waitFor();
     await captureScreen('postcard-stamped');
     await saveAndReturn(page);

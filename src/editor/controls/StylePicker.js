@@ -21,7 +21,7 @@ const SCROLLING_SIZE_RATIO = 0.84;
 // The width at which the longest word of a title fits at the default text size.
 const TITLE_WIDTH = 78;
 
-function StyleOption({ toolStyle, thumbnailUri, size, isSelected, onPress }) {
+function StyleOption({ toolStyle, thumbnailUri, thumbnailFit, size, isSelected, onPress }) {
     const { colors } = useTheme();
     const { fontScale } = useWindowDimensions();
     const isLocked = useSelector(state => selectIsItemLocked(state, toolStyle));
@@ -35,7 +35,13 @@ function StyleOption({ toolStyle, thumbnailUri, size, isSelected, onPress }) {
             style={[styles.option, { maxWidth: Math.max(size + SPACING.sm, TITLE_WIDTH * fontScale) }]}
         >
             <SelectionRing isSelected={isSelected} borderRadius={RADII.sm}>
-                <Image source={thumbnailUri} alt="" cachePolicy="none" style={{ width: size, height: size }} />
+                <Image
+                    source={thumbnailUri}
+                    alt=""
+                    contentFit={thumbnailFit}
+                    cachePolicy="none"
+                    style={{ width: size, height: size }}
+                />
                 {isLocked && <LockBadge isCompact style={styles.badge} />}
             </SelectionRing>
             <Text
@@ -48,11 +54,14 @@ function StyleOption({ toolStyle, thumbnailUri, size, isSelected, onPress }) {
     );
 }
 
-/** The tool's styles as thumbnails of the user's own work. A locked style opens Support and applies after a purchase. */
-export default function StylePicker() {
+/**
+ * The tool's styles as thumbnails of the user's own work, with the constant `thumbnailParams` over its parameters. A locked
+ * style opens Support and applies after a purchase.
+ */
+export default function StylePicker({ thumbnailParams, thumbnailFit = 'cover' }) {
     const { tool, session } = useEditor();
     const styleId = useParam('styleId');
-    const thumbnailUris = useStyleThumbnails();
+    const thumbnailUris = useStyleThumbnails(thumbnailParams);
     const runIfUnlocked = useProGate();
     const sizeRatio = tool.styles.length > FULL_ROW_STYLE_COUNT ? SCROLLING_SIZE_RATIO : 1;
     const size = Math.round(usePanelSizes().styleThumbnailSize * sizeRatio);
@@ -64,6 +73,7 @@ export default function StylePicker() {
                     key={toolStyle.id}
                     toolStyle={toolStyle}
                     thumbnailUri={thumbnailUris[toolStyle.id]}
+                    thumbnailFit={thumbnailFit}
                     size={size}
                     isSelected={toolStyle.id === styleId}
                     onPress={() => runIfUnlocked(toolStyle, () => session.updateParams({ styleId: toolStyle.id }))}

@@ -14,7 +14,7 @@ function selectThumbnailInputs({ photos, params, view }) {
 }
 
 /** Returns a data URI of the user's work in each of the tool's styles, by style id, as they become ready. */
-export function useStyleThumbnails() {
+export function useStyleThumbnails(paramOverrides) {
     const editor = useEditor();
     const [urisByStyleId, setUrisByStyleId] = useState({});
 
@@ -25,8 +25,8 @@ export function useStyleThumbnails() {
 
         async function renderThumbnails(inputs) {
             for (const { id } of tool.styles) {
-                const uri = await renderThumbnailUri(editor, THUMBNAIL_EDGE_PX, { styleId: id }).catch(error =>
-                    logError('renderThumbnail', error),
+                const uri = await renderThumbnailUri(editor, THUMBNAIL_EDGE_PX, { ...paramOverrides, styleId: id }).catch(
+                    error => logError('renderThumbnail', error),
                 );
                 if (inputs !== currentInputs) {
                     return;
@@ -50,7 +50,7 @@ export function useStyleThumbnails() {
             clearTimeout(refreshTimer);
             unsubscribe();
         };
-    }, [editor]);
+    }, [editor, paramOverrides]);
 
     return urisByStyleId;
 }

@@ -13,21 +13,27 @@ import CreationThumbnail from './CreationThumbnail';
 const MIN_COLUMN_WIDTH = 120;
 const BADGES_BY_FORMAT = { gif: 'GIF', pdf: 'PDF' };
 
-function CreationTile({ creation, selectedIds, onPress, onLongPress }) {
+function CreationTile({ creation, getCaption, selectedIds, onPress, onLongPress }) {
     const { colors } = useTheme();
     const badgeText = getVideoFileName(creation) ? 'LIVE' : BADGES_BY_FORMAT[getCreationFormat(creation)];
     const isSelected = selectedIds?.includes(creation.id);
+    const caption = getCaption?.(creation);
 
     return (
         <Touchable
             role={selectedIds ? 'checkbox' : 'button'}
-            aria-label={getCreationLabel(creation)}
+            aria-label={caption ?? getCreationLabel(creation)}
             aria-checked={isSelected}
             onPress={() => onPress(creation)}
             onLongPress={onLongPress && (() => onLongPress(creation))}
             style={[styles.tile, { backgroundColor: isSelected ? colors.primaryContainer : colors.surfaceVariant }]}
         >
             <CreationThumbnail creation={creation} style={styles.thumbnail} />
+            {caption && (
+                <Text variant="labelMedium" numberOfLines={2} style={styles.caption}>
+                    {caption}
+                </Text>
+            )}
             {badgeText && (
                 <View style={[styles.badge, { backgroundColor: colors.inverseSurface }]}>
                     <Text variant="labelSmall" style={{ color: colors.inverseOnSurface }}>
@@ -40,7 +46,10 @@ function CreationTile({ creation, selectedIds, onPress, onLongPress }) {
     );
 }
 
-/** A grid of `creations` that mounts only what is on screen. With `selectedIds`, its tiles are checkboxes. */
+/**
+ * A grid of `creations` that mounts only what is on screen. With `selectedIds`, its tiles are checkboxes, and
+ * `getCaption(creation)` names each.
+ */
 export default function CreationGrid({ creations, ...tileProps }) {
     const insets = useSafeAreaInsets();
     const columnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
@@ -58,6 +67,7 @@ export default function CreationGrid({ creations, ...tileProps }) {
 const styles = StyleSheet.create({
     tile: { aspectRatio: 1, margin: SPACING.xs, padding: SPACING.sm, borderRadius: RADII.md },
     thumbnail: { flex: 1 },
+    caption: { marginTop: SPACING.xs, textAlign: 'center' },
     badge: {
         position: 'absolute',
         left: SPACING.sm,

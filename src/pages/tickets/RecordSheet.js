@@ -31,6 +31,7 @@ export default function RecordSheet({
 }) {
     const dispatch = useDispatch();
     const creation = useLinkedCreation(record);
+    const namedCreation = creation && { ...creation, fileTitle: record.displayName ?? creation.fileTitle };
     const { saveToPhotos, shareCreation } = useCreationActions();
     const { startDelete, deleteDialog } = useCreationDeletion(creationIds, onDismiss);
     const [isRenaming, setIsRenaming] = useState(false);
@@ -68,14 +69,14 @@ export default function RecordSheet({
                     icon="export-variant"
                     label="Share"
                     isDisabled={!creation}
-                    onPress={onShare ?? (() => shareCreation(creation))}
+                    onPress={onShare ?? (() => shareCreation(namedCreation))}
                 />
                 <ControlButton
                     icon="tray-arrow-down"
                     label="Save"
                     aria-label="Save to Photos"
                     isDisabled={!creation}
-                    onPress={() => saveToPhotos(creation)}
+                    onPress={() => saveToPhotos(namedCreation)}
                 />
                 <ControlButton icon="trash-can-outline" label="Delete" aria-label={`Delete ${name}`} onPress={startDelete} />
             </ControlRow>

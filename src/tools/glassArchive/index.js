@@ -7,10 +7,18 @@ import { findPageIndex, listArchiveMonths } from './archiveMonths';
 import { drawGlassArchive } from './drawGlassArchive';
 import GlassArchiveControls from './GlassArchiveControls';
 
+function formatMonth({ isoMonth }) {
+    return isoMonth ? formatDisplayDate(isoMonth, 'MMMM yyyy') : 'Undated';
+}
+
+function getFileTitle({ photos, params, outputFormat, pageIndex }) {
+    const title = params.title.trim() || 'Glass Archive';
+    return outputFormat === 'pdf' ? title : `${title} – ${formatMonth(listArchiveMonths(photos)[pageIndex])}`;
+}
+
 function getPageTitle({ photos, pageIndex }) {
     const months = listArchiveMonths(photos);
-    const { isoMonth } = months[pageIndex];
-    return `${isoMonth ? formatDisplayDate(isoMonth, 'MMMM yyyy') : 'Undated'} · ${pageIndex + 1} of ${months.length}`;
+    return `${formatMonth(months[pageIndex])} · ${pageIndex + 1} of ${months.length}`;
 }
 
 function getPhotoFrame({ photos, selectedPhotoIndex }) {
@@ -31,6 +39,7 @@ export const glassArchiveTool = defineTool({
     getOutputSize: () => ARCHIVE_PAGE_SIZE,
     getPageCount: ({ photos }) => listArchiveMonths(photos).length,
     getPageTitle,
+    getFileTitle,
     getPhotoRequests: context => getArchiveLayout(context).tiles.map(tile => createPhotoRequest(context.photos, tile)),
     getPhotoFrame,
     drawArtwork: drawGlassArchive,

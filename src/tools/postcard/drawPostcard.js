@@ -1,8 +1,8 @@
-import { drawClipped } from '~/graphics/canvasState';
-import { createRect, offsetRect } from '~/graphics/geometry';
+import { createRectTransform, mapRect } from '~/graphics/affineTransform';
+import { drawClipped, drawScaled } from '~/graphics/canvasState';
+import { convertToFractionRect, insetRect } from '~/graphics/geometry';
 import { drawPaper } from '~/graphics/materials/paper';
 import { drawShadow } from '~/graphics/materials/shadows';
-import { PAGE_SIZES } from '~/graphics/outputFormats';
 import { createRectPath } from '~/graphics/paths';
 import { getOption } from '~/tools/shared/getOption';
 
@@ -11,7 +11,7 @@ import { CLASSIC_STYLE } from './classicStyle';
 import { GILDED_STYLE } from './gildedStyle';
 import { GREETINGS_STYLE } from './greetingsStyle';
 import { drawPostcardBack } from './postcardBack';
-import { CARD_RECT } from './postcardLayout';
+import { getCardRect, getPostcardLayout } from './postcardLayout';
 import { SEPIA_STYLE } from './sepiaStyle';
 import { TRAVEL_POSTER_STYLE } from './travelPosterStyle';
 
@@ -25,30 +25,30 @@ export const POSTCARD_STYLES = [
 ];
 
 const BACKDROP_COLOR = '#CFC6B6';
-const BACKDROP_MARGIN_PX = 90;
-const BOTH_SIDES_SIZE = {
-    width: CARD_RECT.width + 2 * BACKDROP_MARGIN_PX,
-    height: 2 * CARD_RECT.height + 3 * BACKDROP_MARGIN_PX,
-};
-
-/** Returns the size of one side for a PDF page, and of both sides for a picture. */
-export function getPostcardOutputSize({ outputFormat }) {
-    return outputFormat === 'pdf' ? PAGE_SIZES.postcard : BOTH_SIDES_SIZE;
-}
 
 /** Returns the photo's frame in output pixels, or null on the PDF page of the back. */
-export function getPostcardPhotoFrame({ params, outputFormat, pageIndex }) {
-    const rect = getOption(POSTCARD_STYLES, params.styleId).getPhotoRect(params.caption.trim());
-    if (outputFormat === 'pdf') {
-        return pageIndex === 0 ? { photoIndex: 0, rect } : null;
+export function getPostcardPhotoFrame(context) {
+    const { params, outputFormat, pageIndex } = context;
+    if (outputFormat === 'pdf' && pageIndex > 0) {
+        return null;
     }
-    return { photoIndex: 0, rect: offsetRect(rect, BACKDROP_MARGIN_PX) };
+    const cardRect = getCardRect(params);
+    const photoRect = getOption(POSTCARD_STYLES, params.styleId).getPhotoRect(cardRect, params.caption.trim());
+    const [frontRect] = getPostcardLayout(context).sideRects;
+    return { photoIndex: 0, rect: mapRect(createRectTransform(frontRect), convertToFractionRect(photoRect, cardRect)) };
 }
 
-function listSides(canvas, style, { photos: [photo, stamp], params }) {
+// What a style draws from. Its `rect` and `bleedRect` are in the card's own units.
+function createCard({ photos: [photo, stamp], params, bleedRect }) {
+    const rect = getCardRect(params);
+    const texts = { caption: params.caption.trim(), message: params.message.trim(), address: params.address };
+    return { rect, bleedRect: insetRect(rect, bleedRect.x), photo, stamp, ...texts };
+}
+
+function listSides(canvas, style, card) {
     return [
-        { paperColor: style.paperColor, drawFace: () => style.drawFront(canvas, photo, params.caption.trim()) },
-        { paperColor: style.back.paperColor, drawFace: () => drawPostcardBack(canvas, style.back, { ...params, stamp }) },
+        { paperColor: style.paperColor, drawFace: () => style.drawFront(canvas, card) },
+        { paperColor: style.back.paperColor, drawFace: () => drawPostcardBack(canvas, style.back, card) },
     ];
 }
 
@@ -57,22 +57,24 @@ function drawSide(canvas, { paperColor, drawFace }, outline) {
     drawClipped(canvas, outline, drawFace);
 }
 
-/** Draws one side to the edges of a PDF page, or the front above the back in a picture. */
+/** Draws one side to the edges of the page, or both sides on a table. */
 export function drawPostcard(canvas, context) {
     const style = getOption(POSTCARD_STYLES, context.params.styleId);
-    const sides = listSides(canvas, style, context);
-    if (context.outputFormat === 'pdf') {
-        drawSide(canvas, sides[context.pageIndex], createRectPath(CARD_RECT));
+    const card = createCard(context);
+    const sides = listSides(canvas, style, card);
+    const { sideRects } = getPostcardLayout(context);
+    if (sideRects.length === 1) {
+        const outline = createRectPath(card.bleedRect);
+        drawScaled(canvas, card.rect, sideRects[0], () => drawSide(canvas, sides[context.pageIndex], outline));
         return;
     }
 
-    const outline = style.createOutline();
-    drawPaper(canvas, createRectPath(createRect(context.outputSize)), { color: BACKDROP_COLOR, grainSize: 3 });
-    sides.forEach((side, sideIndex) => {
-        canvas.save();
-        canvas.translate(BACKDROP_MARGIN_PX, BACKDROP_MARGIN_PX + sideIndex * (CARD_RECT.height + BACKDROP_MARGIN_PX));
-        drawShadow(canvas, outline, { elevation: 16 });
-        drawSide(canvas, side, outline);
-        canvas.restore();
-    });
+    const outline = style.createOutline(card.rect);
+    drawPaper(canvas, createRectPath(context.bleedRect), { color: BACKDROP_COLOR, grainSize: 3 });
+    sides.forEach((side, sideIndex) =>
+        drawScaled(canvas, card.rect, sideRects[sideIndex], () => {
+            drawShadow(canvas, outline, { elevation: 16 });
+            drawSide(canvas, side, outline);
+        }),
+    );
 }

@@ -11,15 +11,13 @@ import { drawPhoto } from '~/graphics/photoPlacement';
 import { createShader, drawShader } from '~/graphics/shaders';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
-import { CARD_RECT } from './postcardLayout';
+import { isPortrait } from './postcardLayout';
 
 const COLORS = { paper: '#0F2B27', backPaper: '#F8F2E2', bronze: '#7A5C1E' };
 const CORNER_RADIUS_PX = 48;
 const CORNER_STEP_PX = 30;
-const PATTERN_RECT = insetRect(CARD_RECT, 40);
-const PHOTO_RECT = insetRect(CARD_RECT, 200, 150);
-const PLAQUE_RECT = { x: 440, y: 966, width: 920, height: 164 };
-const CAPTION_RECT = insetRect(PLAQUE_RECT, 80, 24);
+const GILT_EDGE_WIDTH = 13;
+const PATTERN_INSET = 40;
 
 const CAPTION = { fontFamily: FONT_FAMILIES.heading, fontSize: 72, letterSpacing: 16, maxLineCount: 2, align: 'center' };
 
@@ -51,38 +49,48 @@ function createSteppedPath(rect) {
     return rects.map(part => createRectPath(part)).reduce((union, path) => combinePaths(union, path, PathOp.Union));
 }
 
-function createFoilLinePaint(strokeWidth) {
-    return createPaint({ shader: createFoilShader(FOIL_COLORS.gold, CARD_RECT), strokeWidth, strokeCap: StrokeCap.Square });
+function createFoilPaint(cardRect, strokeWidth) {
+    return createPaint({ shader: createFoilShader(FOIL_COLORS.gold, cardRect), strokeWidth, strokeCap: StrokeCap.Square });
 }
 
-function drawMount(canvas, rect) {
-    const path = createSteppedPath(rect);
+function drawMount(canvas, cardRect, mountRect) {
+    const path = createSteppedPath(mountRect);
     drawPaper(canvas, path, { color: COLORS.paper });
-    canvas.drawPath(path, createFoilLinePaint(8));
+    canvas.drawPath(path, createFoilPaint(cardRect, 8));
 }
 
-function drawBorder(canvas) {
-    canvas.drawPath(createRectPath(CARD_RECT, CORNER_RADIUS_PX), createFoilLinePaint(26));
-    canvas.drawRect(PATTERN_RECT, createFoilLinePaint(5));
+function drawBorder(canvas, { rect, bleedRect }) {
+    const innerPath = createRectPath(insetRect(rect, GILT_EDGE_WIDTH), CORNER_RADIUS_PX - GILT_EDGE_WIDTH);
+    canvas.drawPath(combinePaths(createRectPath(bleedRect), innerPath, PathOp.Difference), createFoilPaint(rect));
+    canvas.drawRect(insetRect(rect, PATTERN_INSET), createFoilPaint(rect, 5));
 }
 
-function drawCaption(canvas, caption) {
-    const paint = createPaint({ shader: createFoilShader(FOIL_COLORS.gold, createRect(CAPTION_RECT)) });
-    drawMount(canvas, PLAQUE_RECT);
-    drawTextBoxes(canvas, [{ text: caption.toUpperCase(), ...CAPTION_RECT, ...CAPTION, paint }]);
+function drawCaption(canvas, cardRect, caption) {
+    const width = isPortrait(cardRect) ? 740 : 920;
+    const plaqueRect = { x: (cardRect.width - width) / 2, y: cardRect.height - 234, width, height: 164 };
+    const captionRect = insetRect(plaqueRect, 80, 24);
+    const paint = createFoilPaint(createRect(captionRect));
+    drawMount(canvas, cardRect, plaqueRect);
+    drawTextBoxes(canvas, [{ text: caption.toUpperCase(), ...captionRect, ...CAPTION, paint }]);
 }
 
-function drawFront(canvas, photo, caption) {
-    const photoPath = createSteppedPath(PHOTO_RECT);
-    const pattern = createShader(FAN_PATTERN_SKSL, {}, [createFoilShader(FOIL_COLORS.gold, CARD_RECT)]);
+function getPhotoRect(cardRect) {
+    return insetRect(cardRect, isPortrait(cardRect) ? 150 : 200, 150);
+}
 
-    drawShader(canvas, pattern, PATTERN_RECT, { opacity: 0.8 });
-    drawBorder(canvas);
-    drawMount(canvas, insetRect(PHOTO_RECT, -24));
-    drawClipped(canvas, photoPath, () => drawPhoto(canvas, photo, PHOTO_RECT));
-    canvas.drawPath(photoPath, createFoilLinePaint(3));
+function drawFront(canvas, card) {
+    const { rect, photo, caption } = card;
+    const photoRect = getPhotoRect(rect);
+    const photoPath = createSteppedPath(photoRect);
+    const pattern = createShader(FAN_PATTERN_SKSL, {}, [createFoilShader(FOIL_COLORS.gold, rect)]);
+
+    drawShader(canvas, pattern, insetRect(rect, PATTERN_INSET), { opacity: 0.8 });
+    drawBorder(canvas, card);
+    drawMount(canvas, rect, insetRect(photoRect, -24));
+    drawClipped(canvas, photoPath, () => drawPhoto(canvas, photo, photoRect));
+    canvas.drawPath(photoPath, createFoilPaint(rect, 3));
     if (caption) {
-        drawCaption(canvas, caption);
+        drawCaption(canvas, rect, caption);
     }
 }
 
@@ -91,15 +99,14 @@ export const GILDED_STYLE = {
     title: 'Gilded',
     isPro: true,
     paperColor: COLORS.paper,
-    createOutline: () => createRectPath(CARD_RECT, CORNER_RADIUS_PX),
-    getPhotoRect: () => PHOTO_RECT,
+    createOutline: cardRect => createRectPath(cardRect, CORNER_RADIUS_PX),
+    getPhotoRect,
     drawFront,
     back: {
         paperColor: COLORS.backPaper,
         inkColor: COLORS.bronze,
         penColor: COLORS.paper,
         heading: { text: 'POST CARD', fontFamily: FONT_FAMILIES.headingLight, fontSize: 82, letterSpacing: 30 },
-        subheading: 'With compliments',
         drawBorder,
     },
 };

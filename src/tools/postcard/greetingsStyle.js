@@ -2,23 +2,21 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawLayer } from '~/graphics/canvasState';
-import { insetRect } from '~/graphics/geometry';
+import { getRectCenter, insetRect } from '~/graphics/geometry';
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createPaint, createVerticalGradient } from '~/graphics/paint';
+import { drawPhoto } from '~/graphics/photoPlacement';
 import { createShader, drawShader } from '~/graphics/shaders';
 import { createNormalizedPhotoShader } from '~/graphics/stylization/normalizedPhoto';
 import { layoutText } from '~/graphics/typography/text';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
-import { CARD_RECT, createPlainOutline } from './postcardLayout';
+import { createPlainOutline, isPortrait } from './postcardLayout';
 
 const COLORS = { paper: '#F6ECD2', navy: '#17294D', red: '#D2402B', yellow: '#F7C443', green: '#2F5D46' };
 const SKY_COLORS = ['#2C8FB0', '#7CC4C0', '#F7DC8C', '#F0954A'];
-const SKY_RECT = insetRect(CARD_RECT, 44);
-const PHOTO_RECT = { x: 110, y: 190, width: 1560, height: 920 };
-// The letters are laid out around the origin, then stretched and slanted into place.
-const LETTERS_BOX = { x: -770, y: -410, width: 1540, height: 820 };
-const LETTERS = { centerX: 880, centerY: 650, slant: -0.07, maxStretch: 1.7, emboldening: 28, depthPx: 48, depthStepPx: 4 };
+const BORDER_WIDTH = 44;
+const LETTERS = { slant: -0.07, maxStretch: 1.7, emboldening: 28, depthPx: 48, depthStepPx: 4 };
 
 const BLOCK = {
     fontFamily: FONT_FAMILIES.condensedBold,
@@ -31,8 +29,10 @@ const BLOCK = {
 const SCRIPT = { fontFamily: FONT_FAMILIES.script, fontSize: 190, degrees: -5 };
 
 const SUNBURST_SKSL = `
+uniform float2 origin;
+
 half4 main(float2 position) {
-    float2 offset = position - float2(900.0, 1300.0);
+    float2 offset = position - origin;
     return half4(0.14 * smoothstep(-0.03, 0.03, cos(30.0 * atan(offset.x, -offset.y))));
 }
 `;
@@ -44,26 +44,46 @@ half4 main(float2 position) {
 }
 `;
 
-function drawBackdrop(canvas) {
-    const sky = createVerticalGradient(0, CARD_RECT.height, SKY_COLORS);
-    drawShader(canvas, sky, SKY_RECT);
-    drawShader(canvas, createShader(SUNBURST_SKSL), SKY_RECT);
+// Letters across a portrait card are too small to hold a picture, so there the photo and the sky change places.
+function getLayout(cardRect) {
+    const { width, height } = cardRect;
+    if (isPortrait(cardRect)) {
+        return {
+            photoRect: insetRect(cardRect, BORDER_WIDTH),
+            greetingRect: { x: 100, y: height - 790, width: 820, height: 220 },
+            lettersRect: { x: 105, y: height - 610, width: width - 240, height: 460 },
+        };
+    }
+    return {
+        photoRect: { x: 110, y: 190, width: width - 240, height: 920 },
+        greetingRect: { x: 120, y: 70, width: 1200, height: 260 },
+        lettersRect: { x: 110, y: 240, width: width - 260, height: 820 },
+    };
 }
 
-function drawLetters(canvas, { text, stretchX, stretchY }, { offsetPx = 0, ...paintOptions }) {
+function drawSky(canvas, cardRect) {
+    const skyRect = insetRect(cardRect, BORDER_WIDTH);
+    drawShader(canvas, createVerticalGradient(0, cardRect.height, SKY_COLORS), skyRect);
+    drawShader(canvas, createShader(SUNBURST_SKSL, { origin: [cardRect.width / 2, cardRect.height + 100] }), skyRect);
+}
+
+// The letters are laid out around the origin, then stretched and slanted into `rect`.
+function drawLetters(canvas, { text, rect, stretchX, stretchY }, { offsetPx = 0, ...paintOptions }) {
+    const center = getRectCenter(rect);
+    const box = { ...rect, x: -rect.width / 2, y: -rect.height / 2 };
     canvas.save();
-    canvas.translate(LETTERS.centerX + 0.7 * offsetPx, LETTERS.centerY + offsetPx);
+    canvas.translate(center.x + 0.7 * offsetPx, center.y + offsetPx);
     canvas.skew(0, LETTERS.slant);
     canvas.scale(stretchX, stretchY);
-    drawTextBoxes(canvas, [{ text, ...LETTERS_BOX, ...BLOCK, paint: createPaint(paintOptions) }]);
+    drawTextBoxes(canvas, [{ text, ...box, ...BLOCK, paint: createPaint(paintOptions) }]);
     canvas.restore();
 }
 
-function drawLargeLetters(canvas, photo, text) {
-    const { width, height, fontSize } = layoutText(text, LETTERS_BOX, BLOCK);
-    const stretchX = Math.min(LETTERS.maxStretch, LETTERS_BOX.width / width);
-    const stretchY = Math.min(LETTERS.maxStretch, LETTERS_BOX.height / height);
-    const letters = { text, stretchX, stretchY };
+function drawLargeLetters(canvas, cardRect, { text, rect, fillShader }) {
+    const { width, height, fontSize } = layoutText(text, rect, BLOCK);
+    const stretchX = Math.min(LETTERS.maxStretch, rect.width / width);
+    const stretchY = Math.min(LETTERS.maxStretch, rect.height / height);
+    const letters = { text, rect, stretchX, stretchY };
     // A stroke shrinks with the text, but the outlines must not.
     const getStrokeWidth = outlinePx => LETTERS.emboldening + (2 * outlinePx * BLOCK.fontSize) / fontSize;
 
@@ -74,23 +94,32 @@ function drawLargeLetters(canvas, photo, text) {
     drawLetters(canvas, letters, { color: COLORS.navy, strokeWidth: getStrokeWidth(13) });
     drawLetters(canvas, letters, { color: COLORS.paper, strokeWidth: getStrokeWidth(5) });
 
-    drawLayer(canvas, CARD_RECT, {}, () => {
+    drawLayer(canvas, cardRect, {}, () => {
         drawLetters(canvas, letters, {});
         // The stroke makes the letters bolder than the font, so that they show more of the photo.
         drawLetters(canvas, letters, { strokeWidth: LETTERS.emboldening });
-        drawShader(canvas, createNormalizedPhotoShader(photo, PHOTO_RECT, 0), CARD_RECT, { blendMode: BlendMode.SrcIn });
+        drawShader(canvas, fillShader, cardRect, { blendMode: BlendMode.SrcIn });
     });
 }
 
-function drawFront(canvas, photo, caption) {
-    const greeting = { text: 'Greetings from', x: 120, y: 70, width: 1200, height: 260, ...SCRIPT };
-    drawBackdrop(canvas);
-    drawLargeLetters(canvas, photo, caption.toUpperCase() || 'AFAR');
+function drawFront(canvas, { rect, bleedRect, photo, caption }) {
+    const { photoRect, greetingRect, lettersRect } = getLayout(rect);
+    const greeting = { text: 'Greetings from', ...greetingRect, ...SCRIPT };
+    const letters = { text: caption.toUpperCase() || 'AFAR', rect: lettersRect };
+
+    if (isPortrait(rect)) {
+        const fillShader = createVerticalGradient(lettersRect.y, lettersRect.y + lettersRect.height, SKY_COLORS);
+        drawPhoto(canvas, photo, photoRect);
+        drawLargeLetters(canvas, rect, { ...letters, fillShader });
+    } else {
+        drawSky(canvas, rect);
+        drawLargeLetters(canvas, rect, { ...letters, fillShader: createNormalizedPhotoShader(photo, photoRect, 0) });
+    }
     drawTextBoxes(canvas, [
         { ...greeting, paint: createPaint({ color: COLORS.navy, strokeWidth: 20 }) },
         { ...greeting, color: COLORS.yellow },
     ]);
-    drawShader(canvas, createShader(LINEN_SKSL), CARD_RECT, { blendMode: BlendMode.Overlay });
+    drawShader(canvas, createShader(LINEN_SKSL), bleedRect, { blendMode: BlendMode.Overlay });
 }
 
 export const GREETINGS_STYLE = {
@@ -99,13 +128,12 @@ export const GREETINGS_STYLE = {
     isPro: true,
     paperColor: COLORS.paper,
     createOutline: createPlainOutline,
-    getPhotoRect: () => PHOTO_RECT,
+    getPhotoRect: cardRect => getLayout(cardRect).photoRect,
     drawFront,
     back: {
         paperColor: COLORS.paper,
         inkColor: COLORS.green,
         penColor: COLORS.navy,
         heading: { text: 'Post Card', fontFamily: FONT_FAMILIES.script, fontSize: 116, color: COLORS.red },
-        subheading: 'Large-letter series, linen finish',
     },
 };

@@ -1,5 +1,6 @@
 import { FONT_FAMILIES } from '~/global/fonts';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
+import { extendIntoBleed } from '~/graphics/formats/printShop';
 import { insetRect } from '~/graphics/geometry';
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createHorizontalGradient, createPaint } from '~/graphics/paint';
@@ -7,12 +8,12 @@ import { createShader, drawShader } from '~/graphics/shaders';
 import { createNormalizedPhotoShader } from '~/graphics/stylization/normalizedPhoto';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 
-import { CARD_RECT, createPlainOutline } from './postcardLayout';
+import { createPlainOutline } from './postcardLayout';
 
 const COLORS = { paper: '#F5EBD3', night: '#1B2A41', amber: '#F2B861' };
 const INK_COLORS = [COLORS.night, '#27566B', '#4F8A8B', '#E2703A', COLORS.amber, '#FAEBC4'];
-const FRAME_RECT = insetRect(CARD_RECT, 44);
-const PHOTO_RECT = { ...insetRect(FRAME_RECT, 14), height: 860 };
+const FRAME = { inset: 44, lineWidth: 14, titleHeight: 224 };
+const INK_BAR_HEIGHT = 40;
 const SHAPE_BLUR_SIGMA = 1.8;
 
 const TITLE = {
@@ -22,7 +23,6 @@ const TITLE = {
     lineHeight: 1.05,
     align: 'center',
 };
-const SLOGAN = { fontFamily: FONT_FAMILIES.condensed, fontSize: 34, letterSpacing: 16, align: 'center' };
 
 const SCREEN_PRINT_SKSL = `${COLOR_SKSL}${NOISE_SKSL}
 uniform shader photo;
@@ -37,24 +37,28 @@ half4 main(float2 position) {
 }
 `;
 
-function drawFront(canvas, photo, caption) {
-    const inks = createHorizontalGradient(0, 1, INK_COLORS);
-    const layers = [createNormalizedPhotoShader(photo, PHOTO_RECT, SHAPE_BLUR_SIGMA), inks];
-    const title = caption.toUpperCase() || 'SEE THE WORLD';
-
-    canvas.drawRect(FRAME_RECT, createPaint({ color: COLORS.night }));
-    drawShader(canvas, createShader(SCREEN_PRINT_SKSL, { inkCount: INK_COLORS.length }, layers), PHOTO_RECT);
-    drawTextBoxes(canvas, [
-        { text: title, x: 110, y: 930, width: 1580, height: 150, ...TITLE, color: COLORS.paper },
-        { text: 'WELL WORTH THE JOURNEY', x: 110, y: 1082, width: 1580, height: 52, ...SLOGAN, color: COLORS.amber },
-    ]);
+function getPhotoRect(cardRect) {
+    const innerRect = insetRect(cardRect, FRAME.inset + FRAME.lineWidth);
+    return { ...innerRect, height: innerRect.height - FRAME.titleHeight };
 }
 
-function drawInkBar(canvas) {
-    const width = CARD_RECT.width / INK_COLORS.length;
-    INK_COLORS.forEach((color, index) =>
-        canvas.drawRect({ x: index * width, y: 1160, width, height: 40 }, createPaint({ color })),
-    );
+function drawFront(canvas, { rect, photo, caption }) {
+    const photoRect = getPhotoRect(rect);
+    const titleRect = { ...insetRect(rect, 110), y: photoRect.y + photoRect.height, height: FRAME.titleHeight };
+    const inks = createHorizontalGradient(0, 1, INK_COLORS);
+    const layers = [createNormalizedPhotoShader(photo, photoRect, SHAPE_BLUR_SIGMA), inks];
+
+    canvas.drawRect(insetRect(rect, FRAME.inset), createPaint({ color: COLORS.night }));
+    drawShader(canvas, createShader(SCREEN_PRINT_SKSL, { inkCount: INK_COLORS.length }, layers), photoRect);
+    drawTextBoxes(canvas, [{ text: caption.toUpperCase() || 'SEE THE WORLD', ...titleRect, ...TITLE, color: COLORS.paper }]);
+}
+
+function drawInkBar(canvas, { rect, bleedRect }) {
+    const width = rect.width / INK_COLORS.length;
+    INK_COLORS.forEach((color, index) => {
+        const inkRect = { x: index * width, y: rect.height - INK_BAR_HEIGHT, width, height: INK_BAR_HEIGHT };
+        canvas.drawRect(extendIntoBleed(inkRect, { outputSize: rect, bleedRect }), createPaint({ color }));
+    });
 }
 
 export const TRAVEL_POSTER_STYLE = {
@@ -63,14 +67,13 @@ export const TRAVEL_POSTER_STYLE = {
     isPro: true,
     paperColor: COLORS.paper,
     createOutline: createPlainOutline,
-    getPhotoRect: () => PHOTO_RECT,
+    getPhotoRect,
     drawFront,
     back: {
         paperColor: COLORS.paper,
         inkColor: COLORS.night,
         penColor: COLORS.night,
         heading: { text: 'POSTCARD', fontFamily: FONT_FAMILIES.condensedBold, fontSize: 84, letterSpacing: 30 },
-        subheading: 'Poster series, in six colours',
         drawBorder: drawInkBar,
     },
 };

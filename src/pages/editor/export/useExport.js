@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
@@ -30,6 +30,13 @@ function showCreations(navigation, tool, creations) {
     }
 }
 
+// goBack would make LeaveGuard ask whether to keep the edit that has just been exported.
+function returnToPreviousScreen(navigation) {
+    navigation.dispatch(state =>
+        CommonActions.reset({ ...state, index: state.index - 1, routes: state.routes.slice(0, -1) }),
+    );
+}
+
 /**
  * Returns `{ startExport, cancelExport, progress, failure, clearFailure }`. `startExport({ destination, shouldReplaceSource })`
  * saves each item to the Album before the `destination` ('photos', 'share' or 'album') gets it, so a refusal there loses
@@ -39,6 +46,7 @@ export function useExport(autosave) {
     const editor = useEditor();
     const dispatch = useDispatch();
     const navigation = useNavigation();
+    const { shouldReturn } = useRoute().params;
     const services = useServices();
     const { shareCreations } = useCreationActions();
     const { createSignal, abortTask } = useAbortableTask();
@@ -66,7 +74,11 @@ export function useExport(autosave) {
             await libraryWriter?.addCreation(creation);
         }
         services.haptics.playSuccess();
-        showCreations(navigation, editor.tool, creations);
+        if (shouldReturn) {
+            returnToPreviousScreen(navigation);
+        } else {
+            showCreations(navigation, editor.tool, creations);
+        }
         if (hasReplaceFailed) {
             showErrorToast(getReplaceChoice(editor).failureMessage);
         } else if (destination === 'photos') {

@@ -9,6 +9,21 @@ import CreationGrid from '~/pages/shared/CreationGrid';
 import { getCaptureDate } from '~/storage/creationRecord';
 import { creationCollection } from '~/store/reducers/collections';
 
+import StampGrid, { STAMP_TOOL_ID } from './StampGrid';
+
+function AlbumGrid({ toolId, creations, ...gridProps }) {
+    if (creations.length === 0) {
+        return (
+            <StatusMessage
+                icon="image-multiple-outline"
+                title="Nothing to choose yet"
+                body={`What you make with ${toolId ? getToolTitle(toolId) : 'Deckle'} appears here.`}
+            />
+        );
+    }
+    return <CreationGrid creations={creations} {...gridProps} />;
+}
+
 /** Offers the Album's images as assets: all of them, or those made with `toolId`. */
 export default function AlbumSource({ toolId, selectedIds, onPress }) {
     const { mediaStore } = useServices();
@@ -23,17 +38,10 @@ export default function AlbumSource({ toolId, selectedIds, onPress }) {
         onPress({ id: creation.id, uri: mediaStore.getFileUri(creation.outputUri), capturedOn: getCaptureDate(creation) });
     }
 
+    const gridProps = { creations, selectedIds, onPress: handlePress };
     return (
         <RecordLoader collection={creationCollection} itemName="creation">
-            {creations.length > 0 ? (
-                <CreationGrid creations={creations} selectedIds={selectedIds} onPress={handlePress} />
-            ) : (
-                <StatusMessage
-                    icon="image-multiple-outline"
-                    title="Nothing to choose yet"
-                    body={`What you make with ${toolId ? getToolTitle(toolId) : 'Deckle'} appears here.`}
-                />
-            )}
+            {toolId === STAMP_TOOL_ID ? <StampGrid {...gridProps} /> : <AlbumGrid toolId={toolId} {...gridProps} />}
         </RecordLoader>
     );
 }

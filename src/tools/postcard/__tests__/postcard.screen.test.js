@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { stampStudioTool } from '~/tools/stampStudio';
 
@@ -15,12 +16,13 @@ import { getPixel } from '../../../../test/pixels/measurePixels';
 import { decodePixels } from '../../../../test/pixels/renderPixels';
 import { pressControl } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
+import { fillField } from '../../../../test/tickets/ticketActions';
 import { storeTestStamp } from '../../../../test/tickets/ticketFactories';
 
-async function chooseStamp(user) {
+async function chooseStamp(user, name) {
     await openTab(user, 'Stamp');
     await pressControl(user, 'Choose a stamp');
-    await pressControl(user, /^Stamp Studio, /);
+    await pressControl(user, name);
     await screen.findByRole('button', { name: 'Change stamp' });
 }
 
@@ -31,7 +33,7 @@ test('a stamp from Stamp Studio goes on a postcard as its own copy, with open pe
     await pressControl(user, 'Postcard');
     await choosePhotos(user, 1);
 
-    await chooseStamp(user);
+    await chooseStamp(user, 'Untitled stamp');
     const { fileName } = (await saveCreation(user, services)).photos[1];
 
     expect(fileName).not.toBe(stampCreation.outputUri);
@@ -43,11 +45,55 @@ test('Remove stamp keeps the front photo', async () => {
     await storeTestStamp(services);
     const { user } = await openTool(postcardTool, { services });
     const expectedPhotos = getEditorState().photos;
-    await chooseStamp(user);
+    await chooseStamp(user, 'Tulips');
 
     await pressControl(user, 'Remove stamp');
 
     expect(getEditorState().photos).toEqual(expectedPhotos);
+});
+
+test('Make a stamp returns to the waiting postcard, which can then take it', async () => {
+    const { user } = await openTool(postcardTool);
+    await openTab(user, 'Stamp');
+    await pressControl(user, 'Choose a stamp');
+
+    await pressControl(user, 'Make a stamp');
+    await choosePhotos(user, 1);
+    await pressControl(user, 'Export');
+    await pressControl(user, 'Save to Photos and Album');
+    await pressControl(user, 'Untitled stamp');
+
+    expect(await screen.findByRole('button', { name: 'Change stamp' })).toBeOnTheScreen();
+});
+
+describe('the export sheet of a PDF', () => {
+    async function openPdfSheet() {
+        const { user, services } = await openTool(postcardTool);
+        await openTab(user, 'Words');
+        fillField('Caption', 'Rye/Hythe');
+        await pressControl(user, 'Export');
+        await pressControl(user, 'PDF to print', 'radio');
+        return { user, services };
+    }
+
+    test('says that a small photo prints below 150 dpi', async () => {
+        await openPdfSheet();
+
+        expect(screen.getByText(/^A photo on page 1 will print at \d+ dpi/)).toBeOnTheScreen();
+    });
+
+    test('shares a print-shop file that is named after the caption', async () => {
+        const { user, services } = await openPdfSheet();
+
+        fireEvent(screen.getByRole('switch', { name: 'For a print shop' }), 'valueChange', true);
+        await pressControl(user, 'Share or print');
+
+        await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
+        const [{ fileUri, bytes }] = services.sharing.sharedFiles;
+        const [page] = (await PDFDocument.load(bytes)).getPages();
+        expect(decodeURIComponent(fileUri)).toMatch(/\/Postcard – Rye Hythe\.pdf$/);
+        expect(page.getTrimBox().x).toBeGreaterThan(0);
+    });
 });
 
 test("a tap on a stamp moves its postmark while Stamp Studio's Postmark tab is open", async () => {

@@ -1,9 +1,13 @@
+import { resolveItem } from '~/editor/document/items';
+import { convertCreationToDocument, openDocument } from '~/editor/document/openDocument';
+import { convertToFractionRect, getOverlapShare } from '~/graphics/geometry';
+
 import { postcardTool } from '..';
 import { findChangedBounds } from '../../../../test/pixels/findChangedBounds';
+import { listDrawnTexts } from '../../../../test/pixels/listDrawnTexts';
 import { findPixelBounds, getMeanDifference } from '../../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto } from '../../../../test/pixels/photoFactories';
-import { renderPixels } from '../../../../test/pixels/renderPixels';
-import { splitAddress } from '../postcardBack';
+import { createTestArtwork, renderPixels } from '../../../../test/pixels/renderPixels';
 
 const RENDER_OPTIONS = { maxEdgePx: 120 };
 const BACK_PAGE = { ...RENDER_OPTIONS, outputFormat: 'pdf', pageIndex: 1 };
@@ -59,11 +63,56 @@ test.each([
     expect(x + width).toBeLessThan(0.55 * pixels.width);
 });
 
+describe('orientation', () => {
+    const portraitPhoto = { width: 300, height: 400 };
+
+    test.each([
+        ['landscape', { width: 400, height: 300 }],
+        ['portrait', portraitPhoto],
+        ['landscape', { ...portraitPhoto, crop: { quarterTurns: 1 } }],
+    ])('defaults to %s for the photo %j', (expectedOrientation, photo) => {
+        expect(postcardTool.createDefaultParams({ photos: [photo] }).orientation).toBe(expectedOrientation);
+    });
+
+    test('a stored postcard without one stays landscape, 6 × 4 in', () => {
+        const creation = { photos: [portraitPhoto], params: { styleId: 'classic', caption: '', message: '', address: '' } };
+        const storedDocument = convertCreationToDocument(postcardTool, creation, { id: 'new', outputFormat: 'pdf' });
+
+        const document = openDocument(postcardTool, storedDocument);
+
+        const item = resolveItem(postcardTool, document, document.items[0]);
+        expect(postcardTool.getOutputSize(item)).toEqual({ width: 1800, height: 1200 });
+    });
+});
+
 test.each([
-    ['Flat 2, Mill House\n\n Anytown \n', ['Flat 2, Mill House', 'Anytown']],
-    ['Flat 2, Mill House, Anytown\n', ['Flat 2', 'Mill House', 'Anytown']],
-    ['上海市，示例路 12 号', ['上海市', '示例路 12 号']],
-    ['  ', []],
-])('the address %j is written as %j', (address, expectedLines) => {
-    expect(splitAddress(address)).toEqual(expectedLines);
+    ['a6', 'portrait', { width: 1240, height: 1748 }],
+    ['6x4', 'portrait', { width: 1200, height: 1800 }],
+    ['7x5', 'landscape', { width: 2100, height: 1500 }],
+])('the front of a %s %s card alone is %j px', (sizeId, orientation, expectedSize) => {
+    const params = { sizeId, orientation, isBackShown: false };
+
+    expect(postcardTool.getOutputSize({ params, outputFormat: 'jpeg' })).toEqual(expectedSize);
+});
+
+test('the crop frame of a portrait 7 × 5 in card is where its photo is drawn', () => {
+    const options = { photos: [createSolidPhoto({ color: 'magenta' })], params: { sizeId: '7x5', orientation: 'portrait' } };
+    const artwork = createTestArtwork(postcardTool, options);
+    const pixels = renderPixels(postcardTool, { ...RENDER_OPTIONS, ...options });
+
+    const frameRect = convertToFractionRect(postcardTool.getPhotoFrame(artwork).rect, postcardTool.getOutputSize(artwork));
+
+    const drawnRect = convertToFractionRect(findPixelBounds(pixels, isMagenta), pixels);
+    expect(Math.min(getOverlapShare(frameRect, drawnRect), getOverlapShare(drawnRect, frameRect))).toBeGreaterThan(0.93);
+});
+
+test.each([
+    ['', 1],
+    ['Anytown', 0],
+])('with the address %j, the prompt for it is printed %i times', (address, expectedCount) => {
+    const texts = listDrawnTexts(() =>
+        renderPixels(postcardTool, { ...BACK_PAGE, photos: [createScenePhoto()], params: { address } }),
+    );
+
+    expect(texts.filter(({ text }) => text.includes('ADDRESS'))).toHaveLength(expectedCount);
 });

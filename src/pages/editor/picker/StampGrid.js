@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+import AppButton from '~/components/controls/AppButton';
+import RecordLoader from '~/components/status/RecordLoader';
+import StatusMessage from '~/components/status/StatusMessage';
+import { ROUTES } from '~/navigation/routes';
+import CreationGrid from '~/pages/shared/CreationGrid';
+import { getStampName } from '~/pages/shared/recordDescriptions';
+import { stampCollection } from '~/store/reducers/collections';
+
+export const STAMP_TOOL_ID = 'stampStudio';
+
+/** A CreationGrid of stamps, each over its name in the collection. When there is none, it offers to make one. */
+export default function StampGrid({ creations, ...gridProps }) {
+    const navigation = useNavigation();
+    const stamps = useSelector(stampCollection.selectAll);
+    const getCaption = creation => getStampName(stamps.find(stamp => stamp.creationId === creation.id) ?? {});
+
+    if (creations.length === 0) {
+        // navigate would reuse the editor that is open under the picker, and a double tap must not push twice.
+        const openStampStudio = () =>
+            navigation.isFocused() && navigation.push(ROUTES.toolEditor, { toolId: STAMP_TOOL_ID, shouldReturn: true });
+        return (
+            <StatusMessage
+                icon="postage-stamp"
+                title="No stamps yet"
+                body="Make one from a photo. Your postcard will wait here."
+            >
+                <AppButton label="Make a stamp" onPress={openStampStudio} />
+            </StatusMessage>
+        );
+    }
+    return (
+        <RecordLoader collection={stampCollection} itemName="stamp">
+            <CreationGrid creations={creations} getCaption={getCaption} {...gridProps} />
+        </RecordLoader>
+    );
+}
