@@ -13,7 +13,8 @@ function createSuggestionActions({ tool, session, readFile }, faceModel) {
     async function loadSuggestions(kind, photo, options) {
         const key = getSearchKey(kind, photo);
         if (!session.getState().toolView[key]?.isComplete) {
-            session.updateToolView({ [key]: undefined });
+            // This clears an earlier error, and keeps the partial result of an interrupted search.
+            session.updateToolView({ [key]: { regions: session.getState().toolView[key]?.regions } });
             const regions = await findSuggestions(kind, photo, { readFile, faceModel, ...options });
             session.updateToolView({ [key]: { regions, isComplete: true } });
         }
