@@ -59,8 +59,16 @@ function findTermDatesInYear(termIndex, year) {
 }
 
 /** Returns the term's `{ firstDate, lastDate }` in the year of `isoDate`, or from the year before while that is running. */
-export function getSolarTermDates(termIndex, isoDate) {
+export function getSolarTermDatesInYear(termIndex, isoDate) {
     const year = new Date(isoDate).getUTCFullYear();
     const previousDates = findTermDatesInYear(termIndex, year - 1);
     return previousDates.lastDate >= isoDate ? previousDates : findTermDatesInYear(termIndex, year);
+}
+
+/** Returns the dates of getSolarTermDatesInYear, or those of the next year once they are nearer to `isoDate`. */
+export function getSolarTermDates(termIndex, isoDate) {
+    const date = new Date(isoDate);
+    const dates = getSolarTermDatesInYear(termIndex, isoDate);
+    const nextDates = findTermDatesInYear(termIndex, date.getUTCFullYear() + 1);
+    return new Date(nextDates.firstDate) - date < date - new Date(dates.lastDate) ? nextDates : dates;
 }

@@ -5,7 +5,7 @@ const DEFAULT_PHOTO_SIZE = { width: 192, height: 144 };
 /** Returns a tool's sample from dev/samples, with one to three different `photos`. */
 export function loadToolSample(tool) {
     const sample = jest.requireActual(`../../dev/samples/${tool.id}`).default;
-    const photoCount = Math.max(1, sample.photoCount ?? tool.photoCount.min);
+    const photoCount = Math.max(1, sample.testPhotoCount ?? sample.photoCount ?? tool.photoCount.min);
     const photos = [
         createScenePhoto({ ...DEFAULT_PHOTO_SIZE, ...sample.testPhotoSize, capturedOn: '2026-06-14' }),
         createGradientPhoto({ capturedOn: '2026-06-20' }),

@@ -27,6 +27,15 @@ test('in the first days of January, Winter Solstice has the dates of the running
     expect(getSolarTermDates(termIndex, '2022-01-02')).toEqual({ firstDate: '2021-12-21', lastDate: '2022-01-04' });
 });
 
+test.each(['2026-12-21', '2026-12-30', '2027-01-02', '2027-01-25', '2027-07-01'])(
+    'on %s, the terms of the next five months are dated in the future',
+    isoDate => {
+        const termIndices = Array.from({ length: 10 }, (_, offset) => (getSolarTermIndex(isoDate) + offset + 1) % 24);
+
+        expect(termIndices.filter(termIndex => getSolarTermDates(termIndex, isoDate).firstDate <= isoDate)).toEqual([]);
+    },
+);
+
 test('the first and last date of each term belong to that term', () => {
     SOLAR_TERMS.forEach((_, termIndex) => {
         const { firstDate, lastDate } = getSolarTermDates(termIndex, '2028-06-01');

@@ -8,8 +8,8 @@ import { createRectPath } from '~/graphics/paths';
 import { getPhotoAccent } from '~/graphics/photoColors';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { createColumnAfter } from '~/graphics/rectLayout';
-import { drawSidePanel } from '~/tools/shared/calendars/drawSidePanel';
 import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
+import { drawSidePanel, getSidePanelCellsRect } from '~/tools/shared/calendars/sidePanel';
 
 import { getMonthTint } from './monthTint';
 
@@ -31,25 +31,43 @@ function getPhotoFrameRect(pageSize) {
     return { ...bounds, width: bounds.width - PANEL.width };
 }
 
+function getPanelRect(pageSize) {
+    return createColumnAfter(getPhotoFrameRect(pageSize), PANEL.width);
+}
+
+function getContentRect(pageSize) {
+    return insetRect(getPanelRect(pageSize), PANEL.paddingX, PANEL.paddingY);
+}
+
+function getDayCellsRect(pageSize, page) {
+    return getSidePanelCellsRect(getContentRect(pageSize), page);
+}
+
 function drawTornSheet(canvas, rect, { colors, seed }) {
     const createEdgePath = ({ overlap, depth }) => createDeckledPath(insetRect(rect, -overlap), { depth, seed });
     canvas.drawPath(createEdgePath(CORE_EDGE), createPaint({ color: colors.core }));
     drawPaper(canvas, createEdgePath(SURFACE_EDGE), { color: colors.surface, grainSize: 3 });
 }
 
-function drawMonthPage(canvas, page, pageSize) {
+function drawPage(canvas, page, pageSize) {
     const colors = createTonalColors(getMonthTint(page), TONES);
-    const photoRect = getPhotoFrameRect(pageSize);
-    const panelRect = createColumnAfter(photoRect, PANEL.width);
 
     drawClipped(canvas, createRectPath(getPrintableRect(pageSize), CORNER_RADIUS_PX), () => {
-        drawPhoto(canvas, page.photo, photoRect);
-        drawTornSheet(canvas, panelRect, { colors, seed: page.monthIndex });
+        drawPhoto(canvas, page.photo, getPhotoFrameRect(pageSize));
+        drawTornSheet(canvas, getPanelRect(pageSize), { colors, seed: page.slotIndex });
     });
-    drawSidePanel(canvas, page, insetRect(panelRect, PANEL.paddingX, PANEL.paddingY), {
+    drawSidePanel(canvas, page, getContentRect(pageSize), {
         color: colors.ink,
         accentColor: setLightness(getPhotoAccent(page.photo), ACCENT_LIGHTNESS, MAX_ACCENT_CHROMA),
     });
 }
 
-export const DESK_STYLE = { id: 'desk', title: 'Desk', isPro: true, isLandscape: true, getPhotoFrameRect, drawMonthPage };
+export const DESK_STYLE = {
+    id: 'desk',
+    title: 'Desk',
+    isPro: true,
+    isLandscape: true,
+    getPhotoFrameRect,
+    getDayCellsRect,
+    drawPage,
+};

@@ -1,4 +1,5 @@
 import { SOLAR_TERMS } from '~/color/solarTerms';
+import ControlHint from '~/editor/controls/ControlHint';
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
 import { useEditorState, useParam } from '~/editor/session/editorContext';
@@ -12,8 +13,15 @@ function TermColorValues() {
     return <ColorValues namedColors={SOLAR_TERMS[termIndex].colors} />;
 }
 
+const TERM_CONTROLS = (
+    <>
+        <TermPicker />
+        <ControlHint text="Dates are China’s, and can differ by a day elsewhere." />
+    </>
+);
+
 const TABS = [
-    { id: 'term', title: 'Term', icon: 'sun-angle-outline', content: <TermPicker /> },
+    { id: 'term', title: 'Term', icon: 'sun-angle-outline', content: TERM_CONTROLS, shouldFitContent: true },
     { id: 'values', title: 'Values', icon: 'content-copy', content: <TermColorValues /> },
     PHOTOS_TAB,
 ];

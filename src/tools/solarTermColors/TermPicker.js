@@ -63,7 +63,7 @@ export default function TermPicker() {
                     isCurrent={termIndex === currentIndex}
                     isSelected={termIndex === selectedIndex}
                     onLayout={event => handleOptionLayout(termIndex, event)}
-                    onPress={() => session.updateParams({ termIndex })}
+                    onPress={() => session.updateParams({ termIndex, hasLegacyCaption: false })}
                 />
             ))}
         </OptionScroller>

@@ -1,6 +1,6 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
-import { getSolarTermLongitude, SOLAR_TERMS } from '~/color/solarTerms';
+import { SOLAR_TERMS } from '~/color/solarTerms';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect, insetRect } from '~/graphics/geometry';
@@ -13,6 +13,7 @@ import { drawPhoto } from '~/graphics/photoPlacement';
 import { createRowBelow, splitIntoColumns } from '~/graphics/rectLayout';
 import { drawImage } from '~/graphics/shaders';
 import { drawText } from '~/graphics/typography/text';
+import { getSolarTermName } from '~/tools/shared/calendars/calendarText';
 import { GUTTER_PX } from '~/tools/shared/colorCards/cardLayout';
 import { CARD_COLORS, drawCardStock, drawSwatch } from '~/tools/shared/colorCards/cardStock';
 import { drawCaption, drawColorLabel, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
@@ -20,7 +21,7 @@ import { drawCaption, drawColorLabel, TEXT_STYLES } from '~/tools/shared/colorCa
 import { SCENE_SIZE } from './scene/nodes';
 import { drawTermScene } from './scene/termScenes';
 import { getSolarTermLayout, MEDALLION } from './solarTermLayout';
-import { formatTermDates } from './termDates';
+import { getTermCaption } from './termCaption';
 
 const INK_EDGE_DEPTH_PX = 7;
 const CARTOUCHE = { width: 250, height: 640, margin: 80, padding: 16, keylineWidth: 3, nameHeight: 470, fontSize: 156 };
@@ -64,14 +65,10 @@ function drawCartouche(canvas, termIndex, pictureRect) {
     drawText(canvas, String(termIndex + 1), sealRect, { ...nameStyle, fontSize: SEAL.fontSize, color: CARD_COLORS.paper });
 }
 
-function drawHeading(canvas, { termIndex, referenceDate }, { datesRect, titleRect, noteRect }) {
-    const { englishName, pinyin, description } = SOLAR_TERMS[termIndex];
-    drawCaption(
-        canvas,
-        `${formatTermDates(termIndex, referenceDate)} · Sun at ${getSolarTermLongitude(termIndex)}°`,
-        datesRect,
-    );
-    drawText(canvas, englishName, titleRect, TEXT_STYLES.display);
+function drawHeading(canvas, params, { datesRect, titleRect, noteRect }) {
+    const { pinyin, description } = SOLAR_TERMS[params.termIndex];
+    drawCaption(canvas, getTermCaption(params), datesRect);
+    drawText(canvas, getSolarTermName(params.termIndex), titleRect, TEXT_STYLES.display);
     drawText(canvas, `${pinyin}. ${description}`, noteRect, TEXT_STYLES.note);
 }
 

@@ -1,13 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
-import { Text, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
 import Touchable from '~/components/controls/Touchable';
 import OptionScroller from '~/editor/controls/OptionScroller';
 import SelectionRing from '~/editor/controls/SelectionRing';
 import { usePanelSizes } from '~/editor/controls/usePanelSizes';
 import { useEditor } from '~/editor/session/editorContext';
-import { RADII, SPACING } from '~/global/theme';
+import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
 import { useCenteredSelection } from '../useCenteredSelection';
 
@@ -21,7 +21,13 @@ function CaptionedPhoto({ item, isSelected, ...touchableProps }) {
     return (
         <Touchable role="radio" aria-label={item.label} aria-checked={isSelected} style={styles.item} {...touchableProps}>
             <SelectionRing isSelected={isSelected} borderRadius={RADII.sm}>
-                <Image source={getPhotoUri(item.photo)} alt="" cachePolicy="memory" style={sizeStyle} />
+                {item.photo ? (
+                    <Image source={getPhotoUri(item.photo)} alt="" cachePolicy="memory" style={sizeStyle} />
+                ) : (
+                    <View style={[styles.gap, sizeStyle]}>
+                        <Icon source="image-off-outline" size={ICON_SIZES.lg} color={colors.warning} />
+                    </View>
+                )}
             </SelectionRing>
             <Text variant="labelSmall" style={{ color: item.hasWarning ? colors.warning : captionColor }}>
                 {item.caption}
@@ -50,5 +56,6 @@ export default function CaptionedPhotoStrip({ label, items, selectedIndex, onSel
 }
 
 const styles = StyleSheet.create({
+    gap: { alignItems: 'center', justifyContent: 'center' },
     item: { alignItems: 'center' },
 });

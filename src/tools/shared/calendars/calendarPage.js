@@ -1,24 +1,53 @@
-import { format } from 'date-fns/format';
+import { formatMonthAndYear } from './calendarText';
+import { listMonthDays } from './monthDays';
+import { COVER_SLOT_INDEX, listMonthIndices, listSlotPhotoIndices } from './monthPhotos';
+import { GAP_PHOTO } from './photoGap';
 
-import { getMonthPhotoIndex, MONTH_INDICES } from './monthPhotos';
-
-const ANY_YEAR = 2000;
-
-/** Formats the name of a month, by default in full. */
-export function formatMonthName(monthIndex, pattern = 'MMMM') {
-    return format(new Date(ANY_YEAR, monthIndex), pattern);
+/** Returns the first day of the calendar. */
+export function getStartDate({ year, startMonthIndex }) {
+    return new Date(year, startMonthIndex);
 }
 
-/** Returns what a page shows. A PDF has a page for each month of the year, and an image has the chosen month. */
-export function getCalendarPage({ photos, params, outputFormat, pageIndex }) {
-    const monthIndex = outputFormat === 'pdf' ? pageIndex : params.monthIndex;
-    const photoIndex = getMonthPhotoIndex(photos, monthIndex);
+/** Returns the slot index of each page. */
+export function listPageSlotIndices(params) {
+    return [...(params.hasCover ? [COVER_SLOT_INDEX] : []), ...listMonthIndices(params)];
+}
+
+/** Returns what the page at `pageIndex` shows. The cover has the first month's `monthStart`, and no `days`. */
+export function getCalendarPage({ photos, params, pageIndex = 0 }) {
+    const { year, startMonthIndex, firstWeekday, hasWeekNumbers, hasLunarDates } = params;
+    const slotIndices = listPageSlotIndices(params);
+    const slotIndex = slotIndices[Math.min(pageIndex, slotIndices.length - 1)];
+    const isCover = slotIndex === COVER_SLOT_INDEX;
+    const monthIndex = isCover ? startMonthIndex : slotIndex;
+    const monthStart = new Date(monthIndex < startMonthIndex ? year + 1 : year, monthIndex);
+    const photoIndices = listSlotPhotoIndices({ photos, params });
+    const photoIndex = photoIndices[slotIndex];
+    const photo = photos[photoIndex] ?? GAP_PHOTO;
+    const photoMonthIndices = listMonthIndices(params).filter(index => photoIndices[index] === photoIndex);
+
     return {
-        monthIndex,
-        monthStart: new Date(params.year, monthIndex),
-        firstWeekday: params.firstWeekday,
+        slotIndex,
+        isCover,
+        monthStart,
+        firstWeekday,
+        hasWeekNumbers,
+        hasLunarDates,
+        days: isCover ? [] : listMonthDays(monthStart, params),
         photoIndex,
-        photo: photos[photoIndex],
-        repeatIndex: MONTH_INDICES.filter(index => getMonthPhotoIndex(photos, index) === photoIndex).indexOf(monthIndex),
+        photo,
+        repeatIndex: isCover ? 0 : photoMonthIndices.indexOf(monthIndex),
+        caption: photo.caption?.trim() ?? '',
+        coverTitle: params.coverTitle.trim(),
     };
+}
+
+/** Returns the page on screen in an editor session. */
+export function selectShownPage({ photos, params, view }) {
+    return getCalendarPage({ photos, params, pageIndex: view.pageIndex });
+}
+
+/** Returns the user's name for a page. */
+export function formatPageTitle({ isCover, monthStart }) {
+    return isCover ? 'Cover' : formatMonthAndYear(monthStart);
 }

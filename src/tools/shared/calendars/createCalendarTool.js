@@ -1,42 +1,93 @@
-import { format } from 'date-fns/format';
-
 import { defineTool } from '~/editor/defineTool';
-import { PAGE_SIZES } from '~/graphics/outputFormats';
+import { createRectTransform, mapRect } from '~/graphics/affineTransform';
+import { drawScaled } from '~/graphics/canvasState';
+import { convertToFractionRect, createRect } from '~/graphics/geometry';
 
-import { getOption } from '../getOption';
 import { createPhotoRequest } from '../photoRequest';
-import CalendarControls from './CalendarControls';
-import { getCalendarPage } from './calendarPage';
-import { MONTH_INDICES } from './monthPhotos';
+import { findMonthError } from './calendarChecks';
+import { formatPageTitle, getCalendarPage, getStartDate, listPageSlotIndices } from './calendarPage';
+import { formatMonthAndYear, formatMonthRange, formatYearRange } from './calendarText';
+import CalendarControls from './controls/CalendarControls';
+import { addFailedIndices, GAP_INDEX, MONTH_INDICES } from './monthPhotos';
+import { getPageLayout } from './pageLayout';
+import { drawGapMark, renderGapPhoto } from './photoGap';
+import DayTapOverlay from './yearlyDates/DayTapOverlay';
+import { loadYearlyDateParams } from './yearlyDates/storedDates';
 
 const MONDAY = 1;
+const DEFAULT_PARAMS = {
+    firstWeekday: MONDAY,
+    paperSize: 'a4',
+    shouldMatchCaptureMonths: true,
+    hasCover: false,
+    coverTitle: '',
+    hasWeekNumbers: false,
+    hasLunarDates: false,
+    hasSolarTerms: false,
+    yearlyDates: [],
+};
+
+function rescaleRect(rect, fromSize, toSize) {
+    return { ...rect, ...mapRect(createRectTransform(createRect(toSize)), convertToFractionRect(rect, fromSize)) };
+}
+
+function getPageTitle(context) {
+    return formatPageTitle(getCalendarPage(context));
+}
+
+function getExportSummary(context) {
+    return context.outputFormat === 'pdf' ? formatMonthRange(getStartDate(context.params)) : getPageTitle(context);
+}
+
+function getFileTitle(context) {
+    const { isCover, monthStart } = getCalendarPage(context);
+    const isOneMonth = context.outputFormat !== 'pdf' && !isCover;
+    return `Calendar ${isOneMonth ? formatMonthAndYear(monthStart) : formatYearRange(getStartDate(context.params))}`;
+}
 
 /**
  * Creates a calendar tool from its own fields and its `styles`. Besides `id`, `title` and `isPro`, a style has
- * `isLandscape`, `getPhotoFrameRect(pageSize, photo)` and `drawMonthPage(canvas, page, pageSize)`.
+ * `isLandscape`, `getPhotoFrameRect(pageSize, page)`, `getDayCellsRect(pageSize, page)` and
+ * `drawPage(canvas, page, pageSize, bleedRect)`.
  */
 export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
-    const getStyle = ({ params }) => getOption(toolFields.styles, params.styleId);
+    const getLayout = ({ params }) => getPageLayout(toolFields.styles, params);
 
     function createDefaultParams({ photos }) {
         const today = new Date();
         return {
+            ...DEFAULT_PARAMS,
             styleId: getDefaultStyleId(photos),
             year: today.getFullYear(),
-            monthIndex: today.getMonth(),
-            firstWeekday: MONDAY,
-            paperSize: 'a4',
+            startMonthIndex: today.getMonth(),
         };
     }
 
-    function getOutputSize(context) {
-        const { width, height } = PAGE_SIZES[context.params.paperSize];
-        return getStyle(context).isLandscape ? { width: height, height: width } : { width, height };
+    function getPhotoFrame(context) {
+        const { style, pageSize, outputSize } = getLayout(context);
+        const page = getCalendarPage(context);
+        const rect = rescaleRect(style.getPhotoFrameRect(pageSize, page), pageSize, outputSize);
+        return page.photoIndex === GAP_INDEX ? null : { photoIndex: page.photoIndex, rect };
     }
 
-    function getPhotoFrame(context) {
-        const { photo, photoIndex } = getCalendarPage(context);
-        return { photoIndex, rect: getStyle(context).getPhotoFrameRect(getOutputSize(context), photo) };
+    function getPhotoRequests(context) {
+        const frame = getPhotoFrame(context);
+        return frame ? [createPhotoRequest(context.photos, frame)] : [];
+    }
+
+    function drawArtwork(canvas, context) {
+        const { style, pageSize, outputSize } = getLayout(context);
+        const page = getCalendarPage(context);
+        const bleedRect = rescaleRect(context.bleedRect, outputSize, pageSize);
+
+        drawScaled(canvas, pageSize, createRect(outputSize), () => {
+            if (page.photoIndex === GAP_INDEX) {
+                style.drawPage(canvas, { ...page, photo: renderGapPhoto() }, pageSize, bleedRect);
+                drawGapMark(canvas, style.getPhotoFrameRect(pageSize, page));
+            } else {
+                style.drawPage(canvas, page, pageSize, bleedRect);
+            }
+        });
     }
 
     return defineTool({
@@ -45,16 +96,25 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         photoCount: { min: 1, max: MONTH_INDICES.length },
         outputFormats: ['jpeg', 'pdf'],
         formatTitles: { jpeg: 'This month', pdf: 'Whole year' },
+        textFields: { coverTitle: { label: 'Cover title', maxLength: 40 } },
+        // Stored creations have this name for the index of their page.
         pageParamName: 'monthIndex',
-        persistedParamNames: ['styleId', 'firstWeekday', 'paperSize'],
+        persistedParamNames: ['styleId', 'firstWeekday', 'paperSize', 'hasWeekNumbers', 'hasLunarDates', 'hasSolarTerms'],
+        legacyParams: { startMonthIndex: 0, shouldMatchCaptureMonths: false, yearlyDates: [] },
         createDefaultParams,
-        getOutputSize,
-        getPageCount: ({ outputFormat }) => (outputFormat === 'pdf' ? MONTH_INDICES.length : 1),
-        getPageTitle: context => format(getCalendarPage(context).monthStart, 'MMMM yyyy'),
-        getPhotoRequests: context => [createPhotoRequest(context.photos, getPhotoFrame(context))],
+        loadInitialParams: loadYearlyDateParams,
+        mapPickedPhotos: addFailedIndices,
+        getDefaultOutputFormat: ({ params }) => (params.hasCover ? 'pdf' : 'jpeg'),
+        findExportError: findMonthError,
+        getOutputSize: context => getLayout(context).outputSize,
+        getPageCount: ({ params }) => listPageSlotIndices(params).length,
+        getPageTitle,
+        getExportSummary,
+        getFileTitle,
+        getPhotoRequests,
         getPhotoFrame,
-        drawArtwork: (canvas, context) =>
-            getStyle(context).drawMonthPage(canvas, getCalendarPage(context), context.outputSize),
+        drawArtwork,
         Controls: CalendarControls,
+        Overlay: DayTapOverlay,
     });
 }

@@ -3,6 +3,8 @@ import { format } from 'date-fns/format';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawText } from '~/graphics/typography/text';
 
+import { formatMonthName, formatYear } from './calendarText';
+
 const LINE_STYLE = { lineHeight: 1, verticalAlign: 'center', maxLineCount: 1 };
 const WORD_SPACING_RATIO = 0.22;
 
@@ -18,10 +20,10 @@ export function drawMonthNumeral(canvas, monthStart, rect, style) {
 
 /** Draws the name of the month in bold, followed by its year in a light weight. */
 export function drawMonthHeading(canvas, monthStart, rect, { fontSize, color, yearColor = color }) {
-    const { width } = drawHeading(canvas, format(monthStart, 'MMMM'), rect, { fontSize, color });
+    const { width } = drawHeading(canvas, formatMonthName(monthStart.getMonth()), rect, { fontSize, color });
     const yearOffset = width + fontSize * WORD_SPACING_RATIO;
     const yearRect = { ...rect, x: rect.x + yearOffset, width: rect.width - yearOffset };
-    drawHeading(canvas, format(monthStart, 'yyyy'), yearRect, {
+    drawHeading(canvas, formatYear(monthStart), yearRect, {
         fontFamily: FONT_FAMILIES.headingLight,
         fontSize,
         color: yearColor,

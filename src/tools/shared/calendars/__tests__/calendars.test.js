@@ -1,6 +1,6 @@
-import * as fc from 'fast-check';
-
-import { getOutputSize } from '~/graphics/artwork';
+import { convertCreationToDocument } from '~/editor/document/openDocument';
+import { createEditorSession } from '~/editor/session/createEditorSession';
+import { getOutputSize, getPageCount } from '~/graphics/artwork';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { createRect } from '~/graphics/geometry';
 import { glassCalendarTool } from '~/tools/glassCalendar';
@@ -8,122 +8,80 @@ import { photoCalendarTool } from '~/tools/photoCalendar';
 import { getMonthTint } from '~/tools/photoCalendar/monthTint';
 
 import { limitRenderSize } from '../../../../../test/editor/limitRenderSize';
-import { cropPixels, findPixelBounds, getMeanLuma, getPixel } from '../../../../../test/pixels/measurePixels';
+import { findPixelBounds, getMeanDifference, getPixel } from '../../../../../test/pixels/measurePixels';
 import { listExtremePhotos, measureTextContrast } from '../../../../../test/pixels/measureTextContrast';
 import { createScenePhoto, createSolidPhoto, readPhotoFile } from '../../../../../test/pixels/photoFactories';
 import { readPdf } from '../../../../../test/pixels/readPdf';
-import { createTestArtwork, drawPixels, renderPixels } from '../../../../../test/pixels/renderPixels';
-import { getCalendarPage } from '../calendarPage';
-import { drawMonthGrid } from '../drawMonthGrid';
-import { listWeekdayColumns } from '../monthGrid';
-import { assignMonthPhotos, getMonthPhoto, MONTH_INDICES } from '../monthPhotos';
+import { createTestArtwork, renderPixels } from '../../../../../test/pixels/renderPixels';
+import { getCalendarPage, selectShownPage } from '../calendarPage';
+import { addFailedIndices, MONTH_INDICES } from '../monthPhotos';
 
-const [SUNDAY, MONDAY, SATURDAY] = [0, 1, 6];
 const MIN_CONTRAST = 4.5;
 const HALF_INCH_PX = 150;
+const SCHOOL_YEAR = { year: 2027, startMonthIndex: 8 };
+const ALL_OPTIONS = {
+    year: 2027,
+    startMonthIndex: 7,
+    hasWeekNumbers: true,
+    hasLunarDates: true,
+    hasSolarTerms: true,
+    yearlyDates: [{ id: '1', title: 'W'.repeat(40), calendarSystem: 'solar', month: 8, day: 29 }],
+};
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('month grid', () => {
-    function formatGrid(monthStart, firstWeekday) {
-        const columns = listWeekdayColumns(monthStart, firstWeekday);
-        const weeks = columns[0].days.map((_, weekIndex) => columns.map(({ days }) => days[weekIndex] ?? '.'));
-        return [columns.map(({ title }) => title), ...weeks].map(cells => cells.join(' '));
+describe('pages', () => {
+    function createCalendar(params, outputFormat = 'pdf') {
+        return createTestArtwork(photoCalendarTool, { photos: [createScenePhoto()], params, outputFormat });
     }
 
-    test('February 2028 has its leap day under Tuesday', () => {
-        expect(formatGrid(new Date(2028, 1), MONDAY)).toEqual([
-            'Mon Tue Wed Thu Fri Sat Sun',
-            '. 1 2 3 4 5 6',
-            '7 8 9 10 11 12 13',
-            '14 15 16 17 18 19 20',
-            '21 22 23 24 25 26 27',
-            '28 29 . . . . .',
-        ]);
-    });
-
-    test('May 2027 takes six rows from Sunday', () => {
-        expect(formatGrid(new Date(2027, 4), SUNDAY)).toEqual([
-            'Sun Mon Tue Wed Thu Fri Sat',
-            '. . . . . . 1',
-            '2 3 4 5 6 7 8',
-            '9 10 11 12 13 14 15',
-            '16 17 18 19 20 21 22',
-            '23 24 25 26 27 28 29',
-            '30 31 . . . . .',
-        ]);
-    });
-
-    test('every day of any month appears once, under its weekday', () => {
-        const weekdayFormat = new Intl.DateTimeFormat('en-GB', { weekday: 'short', timeZone: 'UTC' });
-        const arbitraries = [fc.integer({ min: 1900, max: 2200 }), fc.nat(11), fc.constantFrom(SUNDAY, MONDAY, SATURDAY)];
-
-        fc.assert(
-            fc.property(...arbitraries, (year, monthIndex, firstWeekday) => {
-                const dayCount = new Date(Date.UTC(year, monthIndex + 1, 0)).getUTCDate();
-                const expectedCells = Array.from(
-                    { length: dayCount },
-                    (_, index) => `${weekdayFormat.format(Date.UTC(year, monthIndex, index + 1))} ${index + 1}`,
-                );
-
-                const cells = listWeekdayColumns(new Date(year, monthIndex), firstWeekday).flatMap(({ title, days }) =>
-                    days.filter(Boolean).map(day => `${title} ${day}`),
-                );
-
-                expect(cells.sort()).toEqual(expectedCells.sort());
-            }),
+    function listPageTitles(artwork) {
+        return Array.from({ length: getPageCount(artwork) }, (_, pageIndex) =>
+            artwork.tool.getPageTitle({ ...artwork, pageIndex }),
         );
+    }
+
+    test('a calendar that starts in September 2027 ends in August 2028', () => {
+        const titles = listPageTitles(createCalendar(SCHOOL_YEAR));
+
+        expect(titles).toHaveLength(12);
+        expect([0, 3, 4, 11].map(index => titles[index])).toEqual([
+            'September 2027',
+            'December 2027',
+            'January 2028',
+            'August 2028',
+        ]);
     });
 
-    test.each([SUNDAY, MONDAY, SATURDAY])('the weekend is Saturday and Sunday with firstWeekday %i', firstWeekday => {
-        const weekendColumns = listWeekdayColumns(new Date(2027, 0), firstWeekday).filter(column => column.isWeekend);
-
-        expect(weekendColumns.map(column => column.title).sort()).toEqual(['Sat', 'Sun']);
+    test('a cover precedes the twelve months', () => {
+        expect(listPageTitles(createCalendar({ ...SCHOOL_YEAR, hasCover: true }))).toEqual([
+            'Cover',
+            ...listPageTitles(createCalendar(SCHOOL_YEAR)),
+        ]);
     });
 
     test.each([
-        [MONDAY, ['......#', '#######', '#######', '#######', '#######', '##.....']],
-        [SUNDAY, ['#######', '#######', '#######', '#######', '###....']],
-    ])('August 2027 with firstWeekday %i has ink in the cells of its days only', (firstWeekday, expectedRows) => {
-        const cellSize = { width: 30, height: 30 };
-        const size = { width: 7 * cellSize.width, height: (expectedRows.length + 1) * cellSize.height };
-        const page = { monthStart: new Date(2027, 7), firstWeekday };
+        [8, 'pdf', 'Calendar 2027–2028'],
+        [0, 'pdf', 'Calendar 2027'],
+        [8, 'jpeg', 'Calendar January 2028'],
+    ])('with startMonthIndex %i, the %s is named %s', (startMonthIndex, outputFormat, expectedTitle) => {
+        const artwork = createCalendar({ year: 2027, startMonthIndex }, outputFormat);
 
-        const pixels = drawPixels(size, canvas =>
-            drawMonthGrid(canvas, page, createRect(size), { fontSize: 16, titleFontSize: 8, color: 'white' }),
-        );
-
-        const readCell = (rowIndex, columnIndex) => {
-            const cellRect = { ...cellSize, x: columnIndex * cellSize.width, y: (rowIndex + 1) * cellSize.height };
-            return getMeanLuma(cropPixels(pixels, cellRect)) > 0 ? '#' : '.';
-        };
-        const rows = expectedRows.map((row, rowIndex) =>
-            Array.from(row, (_, columnIndex) => readCell(rowIndex, columnIndex)).join(''),
-        );
-        expect(rows).toEqual(expectedRows);
-    });
-});
-
-describe('photos of the months', () => {
-    const createPhotos = names => Array.from(names, fileName => ({ fileName }));
-    const formatYear = photos => MONTH_INDICES.map(monthIndex => getMonthPhoto(photos, monthIndex).fileName).join('');
-
-    test('fewer than twelve photos repeat in order', () => {
-        expect(formatYear(createPhotos('abcde'))).toBe('abcdeabcdeab');
+        expect(photoCalendarTool.getFileTitle({ ...artwork, pageIndex: 4 })).toBe(expectedTitle);
     });
 
-    test('a new photo changes only its own month', () => {
-        expect(formatYear(assignMonthPhotos(createPhotos('abc'), { 4: { fileName: 'X' } }))).toBe('abcaXcabcabc');
-    });
+    test('a creation without startMonthIndex opens on its month, with the photo that it had', () => {
+        const photos = ['2026-05-01', '2026-01-01', '2026-02-01'].map(capturedOn => ({ capturedOn }));
+        const params = { styleId: 'wall', year: 2025, monthIndex: 4, firstWeekday: 1, paperSize: 'a4' };
+        const document = convertCreationToDocument(photoCalendarTool, { photos, params }, { id: '1', outputFormat: 'jpeg' });
 
-    test('a photo that loses its only month is dropped', () => {
-        const photos = assignMonthPhotos(createPhotos('abcdefghijkl'), { 0: { fileName: 'X' } });
+        const session = createEditorSession({ tool: photoCalendarTool, document });
 
-        expect(photos.map(photo => photo.fileName).join('')).toBe('Xbcdefghijkl');
+        expect(selectShownPage(session.getState())).toMatchObject({ monthStart: new Date(2025, 4), photoIndex: 1 });
     });
 
     test('with one photo, neighbouring months have different colours', () => {
-        const artwork = createTestArtwork(photoCalendarTool, { photos: [createScenePhoto()], outputFormat: 'pdf' });
+        const artwork = createCalendar(SCHOOL_YEAR);
 
         const tints = MONTH_INDICES.map(pageIndex => getMonthTint(getCalendarPage({ ...artwork, pageIndex })));
 
@@ -134,11 +92,10 @@ describe('photos of the months', () => {
 describe.each([glassCalendarTool, photoCalendarTool])('$title', tool => {
     test("a PDF page is the same picture as that month's image", () => {
         const photos = ['red', 'lime', 'blue'].map(color => createSolidPhoto({ color }));
-        const expectedPixels = renderPixels(tool, { photos, params: { monthIndex: 7 }, maxEdgePx: 96 });
+        const expectedPixels = renderPixels(tool, { photos, pageIndex: 7, maxEdgePx: 96 });
 
         const pixels = renderPixels(tool, {
             photos,
-            params: { monthIndex: 0 },
             outputFormat: 'pdf',
             pageIndex: 7,
             maxEdgePx: 96,
@@ -146,6 +103,27 @@ describe.each([glassCalendarTool, photoCalendarTool])('$title', tool => {
 
         expect(pixels).toEqual(expectedPixels);
         expect(getPixel(pixels, pixels.width * 0.7, pixels.height * 0.3)).toEqual([0, 255, 0, 255]);
+    });
+
+    test('A3 is the A4 page enlarged', () => {
+        const renderPage = paperSize =>
+            renderPixels(tool, { photos: [createScenePhoto()], params: { paperSize }, maxEdgePx: 96 });
+
+        expect(getMeanDifference(renderPage('a3'), renderPage('a4'))).toBeLessThan(1);
+    });
+
+    test('a caption is printed', () => {
+        const renderPage = caption => renderPixels(tool, { photos: [{ ...createScenePhoto(), caption }], maxEdgePx: 96 });
+
+        expect(getMeanDifference(renderPage('Low tide'), renderPage(' '))).toBeGreaterThan(0);
+    });
+
+    test('a gap shows none of the photos', () => {
+        const photos = addFailedIndices({ photos: [createSolidPhoto({ color: 'blue' })], failedIndices: [0] });
+
+        const pixels = renderPixels(tool, { photos, maxEdgePx: 96 });
+
+        expect(getPixel(pixels, pixels.width * 0.7, pixels.height * 0.2)).toEqual([230, 223, 208, 255]);
     });
 
     test('the year is a 12-page PDF that reads one photo before each page', async () => {
@@ -170,6 +148,7 @@ describe.each([glassCalendarTool, photoCalendarTool])('$title', tool => {
 describe('Photo Calendar', () => {
     test.each([
         ['a4', { width: 2480, height: 3508 }],
+        ['a3', { width: 3508, height: 4961 }],
         ['letter', { width: 2550, height: 3300 }],
     ])('a PDF page on %s paper has that size at 300 dpi', (paperSize, expectedSize) => {
         const artwork = createTestArtwork(photoCalendarTool, { params: { paperSize }, outputFormat: 'pdf' });
@@ -183,7 +162,7 @@ describe('Photo Calendar', () => {
         ['desk', 'a4'],
         ['desk', 'letter'],
     ])('%s on %s prints nothing within half an inch of an edge', (styleId, paperSize) => {
-        const options = { photos: [createScenePhoto()], params: { styleId, paperSize, year: 2027, monthIndex: 7 } };
+        const options = { photos: [createScenePhoto()], params: { styleId, paperSize, ...ALL_OPTIONS } };
 
         const pixels = renderPixels(photoCalendarTool, options);
 
@@ -203,17 +182,23 @@ describe('Photo Calendar', () => {
     });
 
     test.each(['wall', 'desk'])('%s keeps its text legible with the colours of a yellow photo', styleId => {
-        const options = { photos: [createSolidPhoto({ color: 'yellow' })], params: { styleId } };
+        const options = { photos: [createSolidPhoto({ color: 'yellow' })], params: { styleId, ...ALL_OPTIONS } };
 
         expect(measureTextContrast(() => renderPixels(photoCalendarTool, options))).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
 });
 
 describe('Glass Calendar', () => {
+    test('the frame of an A3 photo is in output pixels', () => {
+        const artwork = createTestArtwork(glassCalendarTool, { photos: [createScenePhoto()], params: { paperSize: 'a3' } });
+
+        expect(glassCalendarTool.getPhotoFrame(artwork).rect).toMatchObject(createRect(getOutputSize(artwork)));
+    });
+
     describe.each(['bottom', 'left'])('%s pane', styleId => {
         test.each(listExtremePhotos())('text is legible on a %s photo', (_, photo) => {
             const renderCalendar = () =>
-                renderPixels(glassCalendarTool, { photos: [photo], params: { styleId }, maxEdgePx: 160 });
+                renderPixels(glassCalendarTool, { photos: [photo], params: { styleId, ...ALL_OPTIONS }, maxEdgePx: 160 });
 
             expect(measureTextContrast(renderCalendar)).toBeGreaterThanOrEqual(MIN_CONTRAST);
         });

@@ -8,7 +8,7 @@ import { getCardContent } from '~/tools/paletteCard/cardContent';
 import { solarTermColorsTool } from '~/tools/solarTermColors';
 import { SCENE_SIZE } from '~/tools/solarTermColors/scene/nodes';
 import { drawTermScene } from '~/tools/solarTermColors/scene/termScenes';
-import { formatTermDates } from '~/tools/solarTermColors/termDates';
+import { getTermCaption } from '~/tools/solarTermColors/termCaption';
 
 import { getMeanDifference, listPixels } from '../../../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto } from '../../../../../test/pixels/photoFactories';
@@ -135,10 +135,16 @@ describe('Solar-Term Colours', () => {
     });
 
     test.each([
-        [0, '4 – 18 February 2024'],
-        [1, '19 February – 4 March 2024'],
-        [21, '21 December 2024 – 4 January 2025'],
+        [0, '4 – 18 February 2024 in China · Sun at 315°'],
+        [1, '19 February – 4 March 2024 in China · Sun at 330°'],
+        [21, '21 December 2024 – 4 January 2025 in China · Sun at 270°'],
     ])('term %i of 2024 is dated %s', (termIndex, expectedText) => {
-        expect(formatTermDates(termIndex, '2024-06-01')).toBe(expectedText);
+        expect(getTermCaption({ termIndex, referenceDate: '2024-06-01' })).toBe(expectedText);
+    });
+
+    test('a stored card keeps its caption', () => {
+        const params = { ...solarTermColorsTool.legacyParams, termIndex: 22, referenceDate: '2026-12-30' };
+
+        expect(getTermCaption(params)).toBe('5 – 19 January 2026 · Sun at 285°');
     });
 });

@@ -1,0 +1,99 @@
+import { FONT_FAMILIES } from '~/global/fonts';
+import { insetRect } from '~/graphics/geometry';
+import { createPaint } from '~/graphics/paint';
+import { splitIntoColumns } from '~/graphics/rectLayout';
+import { drawHairline } from '~/graphics/typography/hairline';
+import { drawText } from '~/graphics/typography/text';
+import {
+    drawCapitals,
+    drawDayColumn,
+    drawWeekColumn,
+    NOTE_STYLE,
+    removeWeekColumn,
+} from '~/tools/shared/calendars/drawMonthGrid';
+import { countWeeks, listDayCells, listWeekdayColumns } from '~/tools/shared/calendars/monthGrid';
+
+const TITLE_ROW = { height: 80, fontSize: 34 };
+const DAY = { fontSize: 58, paddingX: 22, centerY: 54 };
+const DAY_LABEL = { left: 106, right: 8, height: 80, fontSize: 36 };
+const DATE_TITLES = { top: 92, right: 10, bottom: 8, fontSize: 38, lineHeight: 1, minRowHeight: 196 };
+const CELL_RULE_WIDTH_PX = 2;
+
+/** Returns the height at which the titles of the page's yearly dates fit their cells, or 0 when it has none. */
+export function getMinPlannerHeight({ monthStart, firstWeekday, days }) {
+    const hasDates = days.some(({ dateTitles }) => dateTitles.length > 0);
+    return hasDates ? TITLE_ROW.height + countWeeks(monthStart, firstWeekday) * DATE_TITLES.minRowHeight : 0;
+}
+
+/** Returns the part of the planner's `rect` that the days fill. */
+export function getPlannerCellsRect(rect, page) {
+    const rowCount = countWeeks(page.monthStart, page.firstWeekday);
+    const rowHeight = Math.floor((rect.height - TITLE_ROW.height) / rowCount);
+    return { ...removeWeekColumn(rect, page), y: rect.y + TITLE_ROW.height, height: rowHeight * rowCount };
+}
+
+function drawCellRules(canvas, rect, columns, colors) {
+    const rowCount = columns[0].days.length;
+    const paint = createPaint({ color: colors.rule, strokeWidth: CELL_RULE_WIDTH_PX });
+
+    for (const { x } of splitIntoColumns(rect, columns.length).slice(1)) {
+        canvas.drawLine(x, rect.y, x, rect.y + rect.height, paint);
+    }
+    for (let rowIndex = 1; rowIndex <= rowCount; rowIndex++) {
+        const y = rect.y + (rect.height * rowIndex) / rowCount;
+        canvas.drawLine(rect.x, y, rect.x + rect.width, y, paint);
+    }
+    drawHairline(canvas, rect, { color: colors.ink });
+}
+
+function drawDayLabel(canvas, { rect, lunarLabel, termName }, colors) {
+    const { left, right, height, fontSize } = DAY_LABEL;
+    const labelRect = { x: rect.x + left, y: rect.y + DAY.centerY - height / 2, width: rect.width - left - right, height };
+    const text = [lunarLabel, termName].filter(Boolean).join('\n');
+    const color = termName ? colors.accent : colors.ink;
+    if (text) {
+        drawText(canvas, text, labelRect, { ...NOTE_STYLE, fontSize, color, align: 'left', maxLineCount: 2 });
+    }
+}
+
+function drawDateTitles(canvas, { rect, dateTitles }, colors) {
+    const { top, right, bottom, fontSize, lineHeight } = DATE_TITLES;
+    const titlesRect = {
+        x: rect.x + DAY.paddingX,
+        y: rect.y + top,
+        width: rect.width - DAY.paddingX - right,
+        height: rect.height - top - bottom,
+    };
+    const style = { fontFamily: FONT_FAMILIES.letterBold, fontSize, lineHeight, color: colors.accent };
+    if (dateTitles.length > 0) {
+        drawText(canvas, dateTitles.join('\n'), titlesRect, style);
+    }
+}
+
+/** Fills `rect` with the month. Each day has its number in the corner of a ruled cell, which leaves room to write. */
+export function drawPlanner(canvas, page, rect, colors) {
+    const columns = listWeekdayColumns(page.monthStart, page.firstWeekday);
+    const cellsRect = getPlannerCellsRect(rect, page);
+    const columnRects = splitIntoColumns(cellsRect, columns.length);
+    const rowHeight = cellsRect.height / columns[0].days.length;
+    const titleRow = { y: rect.y, height: TITLE_ROW.height };
+    const dayRows = { y: cellsRect.y + DAY.centerY - rowHeight / 2, rowHeight };
+
+    for (const [columnIndex, { title, isWeekend, days }] of columns.entries()) {
+        const columnRect = columnRects[columnIndex];
+        const textRect = insetRect(columnRect, DAY.paddingX, 0);
+        const textStyle = { color: isWeekend ? colors.accent : colors.ink, align: 'left' };
+        const fontFamily = isWeekend ? FONT_FAMILIES.heading : FONT_FAMILIES.headingLight;
+        if (isWeekend) {
+            canvas.drawRect(columnRect, createPaint({ color: colors.weekend }));
+        }
+        drawCapitals(canvas, title, { ...textRect, ...titleRow }, { ...textStyle, fontSize: TITLE_ROW.fontSize });
+        drawDayColumn(canvas, days, { ...textRect, ...dayRows }, { ...textStyle, fontFamily, fontSize: DAY.fontSize });
+    }
+    drawWeekColumn(canvas, page, { ...dayRows, x: rect.x, titleRect: titleRow }, colors.accent);
+    for (const cell of listDayCells(page, cellsRect)) {
+        drawDayLabel(canvas, cell, colors);
+        drawDateTitles(canvas, cell, colors);
+    }
+    drawCellRules(canvas, cellsRect, columns, colors);
+}
