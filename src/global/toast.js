@@ -4,12 +4,21 @@ import Toast from 'react-native-toast-message';
 const INFO_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
 const ACTION_DURATION_MS = 8000;
+// A cause can navigate some time after its toast, such as when a screen saves before it closes.
+const MIN_DURATION_MS = 2000;
 
 let currentToast = null;
 let getScopeId = () => undefined;
 
+function hideToast(toast) {
+    if (currentToast === toast) {
+        currentToast = null;
+        Toast.hide();
+    }
+}
+
 function presentToast(type, message, durationMs, action) {
-    const toast = { hasAction: Boolean(action) };
+    const toast = { hasAction: Boolean(action), startTime: Date.now() };
     currentToast = toast;
     // The scope is read after the caller returns, so that a toast belongs to the screen to which its cause navigates.
     queueMicrotask(() => {
@@ -18,11 +27,7 @@ function presentToast(type, message, durationMs, action) {
     Toast.show({ type, text1: message, visibilityTime: durationMs, props: { action } });
     AccessibilityInfo.announceForAccessibility(message);
 
-    return function hideToast() {
-        if (currentToast === toast) {
-            Toast.hide();
-        }
-    };
+    return () => hideToast(toast);
 }
 
 /** Shows a confirmation, and returns the function that hides it. `action`, `{ label, onPress }`, adds a button such as Undo. */
@@ -38,17 +43,24 @@ export function showErrorToast(message) {
 /** Hides the toast because the user has moved on. One with an action stays, so that Undo remains reachable. */
 export function dismissToast() {
     if (currentToast && !currentToast.hasAction) {
-        currentToast = null;
-        Toast.hide();
+        hideToast(currentToast);
     }
 }
 
 /** Dismisses each toast when the user leaves its screen in `navigationRef`. Returns the function that stops it. */
 export function bindToastsToScreens(navigationRef) {
+    let dismissTimer;
     getScopeId = () => navigationRef.current?.getRootState()?.routes.at(-1).key;
-    return navigationRef.addListener('state', () => {
-        if (currentToast?.scopeId && currentToast.scopeId !== getScopeId()) {
-            dismissToast();
+
+    const unsubscribe = navigationRef.addListener('state', () => {
+        const toast = currentToast;
+        if (toast?.scopeId && toast.scopeId !== getScopeId() && !toast.hasAction) {
+            clearTimeout(dismissTimer);
+            dismissTimer = setTimeout(hideToast, Math.max(0, toast.startTime + MIN_DURATION_MS - Date.now()), toast);
         }
     });
+    return () => {
+        clearTimeout(dismissTimer);
+        unsubscribe();
+    };
 }

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
 import ToastAnchor from '~/components/overlays/ToastAnchor';
 import ToastHost from '~/components/overlays/ToastHost';
 import { showErrorToast, showToast } from '~/global/toast';
+import { ROUTES } from '~/navigation/routes';
+import Home from '~/pages/home/Home';
 import { privacyMosaicTool } from '~/tools/privacyMosaic';
 
 import { dragOnCanvas, openTool } from '../../../test/editor/editorActions';
@@ -35,8 +37,22 @@ test.each([
 
     await pressControl(user, name, role);
 
+    await waitFor(() => expect(screen.queryAllByText('That failed')).toHaveLength(0));
+    // The library's own timeout does not call hide.
     expect(hideSpy).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText('That failed')).toBeNull();
+});
+
+test('a toast stays on the screen to which its cause navigates', async () => {
+    await renderApp();
+    const { navigation } = screen.UNSAFE_getByType(Home).props;
+
+    await act(async () => {
+        showToast('Done');
+        navigation.navigate(ROUTES.settings);
+    });
+
+    await screen.findByLabelText('App log');
+    expect(screen.getByText('Done')).toBeOnTheScreen();
 });
 
 test('Undo stays reachable on another screen', async () => {

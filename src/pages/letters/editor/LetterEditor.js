@@ -13,7 +13,7 @@ import PrintButton from '~/components/letters/PrintButton';
 import PrintSheet from '~/components/letters/PrintSheet';
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 import { useServices } from '~/global/ServicesContext';
-import { showErrorToast, showToast } from '~/global/toast';
+import { showToast } from '~/global/toast';
 import { resolveLetterTheme } from '~/letters/themes';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
@@ -54,7 +54,7 @@ export default function LetterEditor({ navigation, route }) {
         if (errors.title) {
             pages.selectPage(0);
         } else {
-            showErrorToast(errors.pages.message);
+            letterForm.showErrorUntilEdit(errors.pages.message);
         }
     }
 

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
 
+import { showErrorToast } from '~/global/toast';
 import { createEmptyPage } from '~/letters/document';
 import { DEFAULT_THEME_IDS } from '~/letters/themes';
 import { findPagesError, findTitleError, MAX_TITLE_LENGTH } from '~/letters/validation';
@@ -39,8 +40,15 @@ export function useLetterForm(letterId, initialNames) {
     const [envelopeId, paletteId, stationeryId] = useWatch({ control, name: ['envelopeId', 'paletteId', 'stationeryId'] });
     const autosave = useAutosave(() => dispatch(saveLetter({ letterId, values: getValues() })));
     const titleError = formState.errors.title?.message ?? null;
+    const hideErrorRef = useRef(null);
+
+    function showErrorUntilEdit(message) {
+        hideErrorRef.current = showErrorToast(message);
+    }
 
     function setField(fieldName, value, options) {
+        hideErrorRef.current?.();
+        hideErrorRef.current = null;
         setValue(fieldName, value, options);
         autosave.scheduleSave();
     }
@@ -59,5 +67,6 @@ export function useLetterForm(letterId, initialNames) {
         handleSubmit,
         setField,
         setTitle,
+        showErrorUntilEdit,
     };
 }
