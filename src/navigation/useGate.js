@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 
 /**
- * Returns `runGated(selectIsAllowed, action)`. It runs `action` at once when the selector is true. Otherwise it opens
- * the screen `routeName`, and runs `action` on return only if the selector has become true.
+ * Returns `runGated(selectIsAllowed, action, routeParams)`. It runs `action` at once when the selector is true. Otherwise it
+ * opens the screen `routeName`, and runs `action` on return only if the selector has become true.
  */
 export function useGate(routeName) {
     const navigation = useNavigation();
@@ -23,12 +23,12 @@ export function useGate(routeName) {
         [navigation, store],
     );
 
-    return function runGated(selectIsAllowed, action) {
+    return function runGated(selectIsAllowed, action, routeParams) {
         if (selectIsAllowed(store.getState())) {
             action();
         } else {
             pendingRequestRef.current = { selectIsAllowed, action };
-            navigation.navigate(routeName);
+            navigation.navigate(routeName, routeParams);
         }
     };
 }

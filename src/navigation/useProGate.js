@@ -3,8 +3,8 @@ import { selectIsItemLocked } from '~/store/reducers/account';
 import { ROUTES } from './routes';
 import { useGate } from './useGate';
 
-/** Returns `runIfUnlocked(item, action)`. A locked item opens Support, and `action` runs after a purchase. */
+/** Returns `runIfUnlocked(item, action, supportParams)`. A locked item opens Support, and `action` runs after a purchase. */
 export function useProGate() {
     const runGated = useGate(ROUTES.support);
-    return (item, action) => runGated(state => !selectIsItemLocked(state, item), action);
+    return (item, action, supportParams) => runGated(state => !selectIsItemLocked(state, item), action, supportParams);
 }

@@ -6,8 +6,8 @@ import { useSelector } from 'react-redux';
 import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
 import Touchable from '~/components/controls/Touchable';
 import { useEditor, useParam } from '~/editor/session/editorContext';
+import { useStyleGate } from '~/editor/session/useStyleGate';
 import { RADII, SPACING } from '~/global/theme';
-import { useProGate } from '~/navigation/useProGate';
 import { selectIsItemLocked } from '~/store/reducers/account';
 
 import OptionScroller from './OptionScroller';
@@ -59,10 +59,10 @@ function StyleOption({ toolStyle, thumbnailUri, thumbnailFit, size, isSelected, 
  * style opens Support and applies after a purchase.
  */
 export default function StylePicker({ thumbnailParams, thumbnailFit = 'cover' }) {
-    const { tool, session } = useEditor();
+    const { tool } = useEditor();
     const styleId = useParam('styleId');
     const thumbnailUris = useStyleThumbnails(thumbnailParams);
-    const runIfUnlocked = useProGate();
+    const applyStyle = useStyleGate();
     const sizeRatio = tool.styles.length > FULL_ROW_STYLE_COUNT ? SCROLLING_SIZE_RATIO : 1;
     const size = Math.round(usePanelSizes().styleThumbnailSize * sizeRatio);
 
@@ -76,7 +76,7 @@ export default function StylePicker({ thumbnailParams, thumbnailFit = 'cover' })
                     thumbnailFit={thumbnailFit}
                     size={size}
                     isSelected={toolStyle.id === styleId}
-                    onPress={() => runIfUnlocked(toolStyle, () => session.updateParams({ styleId: toolStyle.id }))}
+                    onPress={() => applyStyle(toolStyle)}
                 />
             ))}
         </OptionScroller>

@@ -23,6 +23,7 @@ const RENDER_EDGE_PX = 32;
 const PATHS_BY_ROUTE = {
     home: ['Letters', 'New letter'],
     toolEditor: ['Palette Card', /^Library photo/, 'Export', 'Save to Photos and Album'],
+    toolChooser: ['Album', /^Stamp Studio, /, 'Continue in…', 'Postcard'],
     album: ['Album', 'Select', /^Stamp Studio, /, 'Delete selected'],
     recentlyDeleted: ['Album', /^Stamp Studio, /, 'Delete creation', 'Recently Deleted', 'Tulips', 'Delete now', 'Cancel'],
     creationViewer: ['Album', /^Stamp Studio, /, 'Edit again'],

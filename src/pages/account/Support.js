@@ -7,6 +7,7 @@ import { selectHasPro } from '~/store/reducers/account';
 
 import ProBenefits from './ProBenefits';
 import PurchasePanel from './PurchasePanel';
+import StylePreview from './StylePreview';
 import SupportCollage from './SupportCollage';
 
 const OFFER_TEXT = {
@@ -18,7 +19,9 @@ const OWNED_TEXT = {
     body: 'Thank you for supporting Deckle. Everything below is unlocked on every phone you sign in to.',
 };
 
-export default function Support() {
+/** Offers PRO. `route.params.preview`, `{ uri, title }`, is the user's work in the locked style that led here. */
+export default function Support({ route }) {
+    const preview = route.params?.preview;
     const { colors } = useTheme();
     const { width } = useWindowDimensions();
     const hasPro = useSelector(selectHasPro);
@@ -27,7 +30,7 @@ export default function Support() {
     return (
         <View style={styles.screen}>
             <ScrollView>
-                <SupportCollage width={width} />
+                {preview ? <StylePreview {...preview} /> : <SupportCollage width={width} />}
                 <View style={styles.content}>
                     <View style={styles.introduction}>
                         <Text variant="headlineMedium" role="heading" style={styles.centered}>

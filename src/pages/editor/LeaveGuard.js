@@ -27,7 +27,7 @@ export default function LeaveGuard({ autosave, isResumed }) {
         }
     });
 
-    // The tool chooser closes an editor with a reset, after it has asked about any draft.
+    // A reset closes the editor from another screen. Edited work stays as its draft, and untouched work has none.
     useEffect(
         () =>
             navigation.addListener('beforeRemove', event => {

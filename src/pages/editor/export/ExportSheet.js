@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRoute } from '@react-navigation/native';
 import { Text, useTheme } from 'react-native-paper';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -58,6 +59,7 @@ function ExportProgress({ progress: { itemIndex, itemCount, fraction }, onCancel
 /** Chooses the format and the destination, then shows the export's progress. Every export is also saved to the Album. */
 export default function ExportSheet({ startExport, cancelExport, progress, onDismiss }) {
     const editor = useEditor();
+    const { shouldReturn } = useRoute().params;
     const { tool, session, sourceCreation, selectArtwork, selectPageIndex, listExportRequests } = editor;
     const artwork = useEditorState(selectArtwork, shallowEqual);
     const pageIndex = useEditorState(selectPageIndex);
@@ -110,6 +112,9 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
                 label={isPdf ? 'Share or print' : 'Share'}
                 onPress={() => requestExport('share')}
             />
+            {!isPdf && !shouldReturn && (
+                <AppButton mode="tonal" icon="arrow-right" label="Continue in…" onPress={() => requestExport('tool')} />
+            )}
         </BottomSheet>
     );
 }

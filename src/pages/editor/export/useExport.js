@@ -14,6 +14,7 @@ import { showErrorToast, showToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
 import { createLibraryWriter } from '~/pages/shared/createLibraryWriter';
 import { useCreationActions } from '~/pages/shared/useCreationActions';
+import { useToolChooser } from '~/pages/shared/useToolChooser';
 
 export const EXPORT_MESSAGES_BY_CODE = {
     'file-missing': 'A photo in this edit is no longer on this phone. Replace it and try again.',
@@ -39,7 +40,7 @@ function returnToPreviousScreen(navigation) {
 
 /**
  * Returns `{ startExport, cancelExport, progress, failure, clearFailure }`. `startExport({ destination, shouldReplaceSource })`
- * saves each item to the Album before the `destination` ('photos', 'share' or 'album') gets it, so a refusal there loses
+ * saves each item to the Album before the `destination` ('photos', 'share', 'tool' or 'album') gets it, so a refusal there loses
  * nothing. `progress` is set during an export, and `failure` after an item of a batch has failed.
  */
 export function useExport(autosave) {
@@ -49,6 +50,7 @@ export function useExport(autosave) {
     const { shouldReturn } = useRoute().params;
     const services = useServices();
     const { shareCreations } = useCreationActions();
+    const openToolChooser = useToolChooser();
     const { createSignal, abortTask } = useAbortableTask();
     const [progress, setProgress] = useState(null);
     const [failure, setFailure] = useState(null);
@@ -83,11 +85,13 @@ export function useExport(autosave) {
             showErrorToast(getReplaceChoice(editor).failureMessage);
         } else if (destination === 'photos') {
             libraryWriter.reportOutcome();
-        } else if (destination === 'album') {
+        } else if (destination !== 'share') {
             showToast('Saved to your Album');
         }
         if (destination === 'share') {
             await shareCreations(creations);
+        } else if (destination === 'tool') {
+            openToolChooser(creations);
         }
     }
 

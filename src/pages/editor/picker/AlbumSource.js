@@ -4,9 +4,8 @@ import { useSelector } from 'react-redux';
 import RecordLoader from '~/components/status/RecordLoader';
 import StatusMessage from '~/components/status/StatusMessage';
 import { useServices } from '~/global/ServicesContext';
-import { getCreationFormat, getToolTitle } from '~/pages/shared/creationDetails';
+import { convertCreationToAsset, getToolTitle, isImageCreation } from '~/pages/shared/creationDetails';
 import CreationGrid from '~/pages/shared/CreationGrid';
-import { getCaptureDate } from '~/storage/creationRecord';
 import { creationCollection } from '~/store/reducers/collections';
 
 import StampGrid, { STAMP_TOOL_ID } from './StampGrid';
@@ -29,13 +28,12 @@ export default function AlbumSource({ toolId, selectedIds, onPress }) {
     const { mediaStore } = useServices();
     const allCreations = useSelector(creationCollection.selectAll);
     const creations = useMemo(
-        () =>
-            allCreations.filter(creation => getCreationFormat(creation) !== 'pdf' && (!toolId || creation.tool === toolId)),
+        () => allCreations.filter(creation => isImageCreation(creation) && (!toolId || creation.tool === toolId)),
         [allCreations, toolId],
     );
 
     function handlePress(creation) {
-        onPress({ id: creation.id, uri: mediaStore.getFileUri(creation.outputUri), capturedOn: getCaptureDate(creation) });
+        onPress(convertCreationToAsset(mediaStore, creation));
     }
 
     const gridProps = { creations, selectedIds, onPress: handlePress };
