@@ -99,7 +99,7 @@ describe('two-sided PDF', () => {
 });
 
 test.each(photoBackTool.styles)('20 short lines print at 9 pt or more in the $title style', ({ id }) => {
-    const params = { styleId: id, notes: Array(20).fill('Second cousin').join('\n') };
+    const params = { styleId: id, notes: Array.from({ length: 20 }, (_, index) => `Our cousin ${index}`).join('\n') };
 
     const texts = listDrawnTexts(() =>
         renderPixels(photoBackTool, { photos: [PHOTO], params, outputFormat: 'pdf', pageIndex: 1, maxEdgePx: 24 }),
