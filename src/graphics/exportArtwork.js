@@ -74,12 +74,13 @@ export function encodeThumbnail(image, outputFormat) {
 /**
  * Renders and encodes an artwork, and returns `{ bytes, format, width, height, thumbnail }`. A PDF holds every page;
  * the other formats hold the page at `pageIndex`. An aborted `signal` rejects with the code 'cancelled'.
+ * `sharedImageCache`, which the caller disposes, keeps decoded photos and passes for the next export.
  */
-export async function exportArtwork(artwork, { readFile, pageIndex = 0, onProgress, signal }) {
+export async function exportArtwork(artwork, { readFile, pageIndex = 0, onProgress, signal, sharedImageCache }) {
     const format = getOutputFormat(artwork);
     const { frames, addImage, finishFile } = PLANNERS_BY_FORMAT[format](artwork, pageIndex);
     const bleedPx = getBleedPx(artwork);
-    const imageCache = createImageCache();
+    const imageCache = sharedImageCache ?? createImageCache();
     let thumbnail;
 
     function exportFrame(loadedArtwork, frame) {
@@ -100,7 +101,9 @@ export async function exportArtwork(artwork, { readFile, pageIndex = 0, onProgre
             await yieldToEventLoop(signal);
         }
     } finally {
-        imageCache.dispose();
+        if (!sharedImageCache) {
+            imageCache.dispose();
+        }
     }
     const outputSize = getOutputSize(artwork, frames.find(frame => frame.isPoster).pageIndex);
     return { bytes: await finishFile(), format, ...outputSize, thumbnail };

@@ -1,10 +1,11 @@
 import { groupItems } from './events';
 
-const POINTS_PER_MM = 72 / 25.4;
+const POINTS_PER_INCH = 72;
 const PAPER_SIZES_PT = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 // At this length, a module of the smallest QR code is three pixels of a 150 dpi print.
-const TICKET_LENGTH_PT = 127 * POINTS_PER_MM;
-const MIN_MARGIN_PT = 12 * POINTS_PER_MM;
+export const TICKET_LENGTH_INCHES = 5;
+const TICKET_LENGTH_PT = TICKET_LENGTH_INCHES * POINTS_PER_INCH;
+const MIN_MARGIN_PT = 34;
 
 function listGridEdges(pageLength, cellLength) {
     const cellCount = Math.floor((pageLength - 2 * MIN_MARGIN_PT) / cellLength);

@@ -8,7 +8,15 @@ import { createTicketIdentity } from '~/tickets/signature';
 import { storeTestCreation } from '../editor/createTestCreation';
 
 async function storeWithCreation(services, { tool, recordType, fields }) {
-    const creation = await storeTestCreation(services, { id: fields.id, tool, sourceUris: [`${fields.id}-source.png`] });
+    const fileName = `${fields.id}-source.png`;
+    const photo = { fileName, previewFileName: fileName, width: 96, height: 72, palette: [{ hex: '#3A6536', weight: 1 }] };
+    const params = { styleId: 'cinema' };
+    const creation = await storeTestCreation(services, {
+        id: fields.id,
+        tool,
+        sourceUris: [fileName],
+        ...(tool === 'photoTicket' && { photos: [photo], params }),
+    });
     const record = { ...fields, creationId: creation.id, createdAt: creation.createdAt };
     await writeRecords(services.keyValueStore, [{ recordType, record }]);
     return record;

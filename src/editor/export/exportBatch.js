@@ -1,5 +1,6 @@
 import { saveToolPreset } from '~/editor/session/toolPreset';
 import { logError } from '~/global/logger';
+import { createImageCache } from '~/graphics/createImageCache';
 
 import { findExportError } from './exportChecks';
 import { exportCreation, resolveArtwork } from './exportCreation';
@@ -22,12 +23,19 @@ export async function findBlockedItem(requests, services) {
  */
 export function exportBatch(requests, { onCreation, onProgress, signal } = {}) {
     return async dispatch => {
-        for (const [itemIndex, request] of requests.entries()) {
-            const reportProgress = fraction =>
-                onProgress?.({ itemIndex, fraction: (itemIndex + fraction) / requests.length });
-            reportProgress(0);
-            const creation = await dispatch(exportCreation(request, { onProgress: reportProgress, signal }));
-            await onCreation?.(creation);
+        const sharedImageCache = requests[0]?.tool.hasSharedPhotos ? createImageCache() : null;
+        try {
+            for (const [itemIndex, request] of requests.entries()) {
+                const reportProgress = fraction =>
+                    onProgress?.({ itemIndex, fraction: (itemIndex + fraction) / requests.length });
+                reportProgress(0);
+                const creation = await dispatch(
+                    exportCreation(request, { onProgress: reportProgress, signal, sharedImageCache }),
+                );
+                await onCreation?.(creation);
+            }
+        } finally {
+            sharedImageCache?.dispose();
         }
     };
 }

@@ -23,7 +23,7 @@ export async function resolveArtwork({ tool, item, screenSize, readFile, pageInd
  * Derives, checks, renders and stores one item, and resolves with its creation. Rejects with 'export-blocked',
  * 'pro-required' or, after `signal` is aborted, 'cancelled'.
  */
-export function exportCreation(request, { onProgress, signal } = {}) {
+export function exportCreation(request, { onProgress, signal, sharedImageCache } = {}) {
     return async (dispatch, getState, services) => {
         const { tool, item, readFile, sourceCreation } = request;
         const { artwork, pageIndex } = await resolveArtwork(request, services);
@@ -35,7 +35,7 @@ export function exportCreation(request, { onProgress, signal } = {}) {
         if (selectIsItemLocked(getState(), { isPro: isProArtwork(artwork) })) {
             throw new AppError('pro-required', `tool ${tool.id} with styleId ${params.styleId} requires PRO`);
         }
-        const output = await exportArtwork(artwork, { readFile, pageIndex, onProgress, signal });
+        const output = await exportArtwork(artwork, { readFile, pageIndex, onProgress, signal, sharedImageCache });
         return dispatch(
             saveCreation({
                 id: item.id,

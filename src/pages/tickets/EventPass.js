@@ -64,7 +64,7 @@ export default function EventPass({ event, height }) {
                 </Text>
                 <Text
                     variant="titleLarge"
-                    numberOfLines={2}
+                    numberOfLines={3}
                     maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
                     style={styles.title}
                 >

@@ -9,8 +9,8 @@ import { getTicketFaceRect } from '~/tools/photoTicket/drawPhotoTicket';
 
 import { useLinkedCreation } from './useLinkedCreation';
 
-const BACKDROP_LIGHTNESS = 0.42;
-const MAX_BACKDROP_CHROMA = 0.07;
+const BACKDROP_LIGHTNESS = { light: 0.76, dark: 0.58 };
+const MAX_BACKDROP_CHROMA = 0.11;
 const FACE_SHADOW = '0 1px 6px rgba(0, 0, 0, 0.45)';
 // From back to front. `offset` is across the ticket, in multiples of its short edge.
 const SINGLE_LAYOUT = { sizeRatio: 0.86, layers: [{ offset: 0, degrees: 0 }] };
@@ -42,12 +42,12 @@ function TicketFace({ creation, maxWidth, maxHeight, offset, degrees }) {
 
 /** The ticket of `stub`, alone or as a stack, on its photo's colour. Without a stub it shows the symbol of a door list. */
 export default function TicketArtwork({ stub, isStack, width, height }) {
-    const { colors } = useTheme();
+    const { colors, dark } = useTheme();
     const creation = useLinkedCreation(stub ?? {});
     const photo = creation?.photos?.[0];
     const { sizeRatio, layers } = isStack ? STACK_LAYOUT : SINGLE_LAYOUT;
     const backgroundColor = photo
-        ? setLightness(getPhotoAccent(photo), BACKDROP_LIGHTNESS, MAX_BACKDROP_CHROMA)
+        ? setLightness(getPhotoAccent(photo), BACKDROP_LIGHTNESS[dark ? 'dark' : 'light'], MAX_BACKDROP_CHROMA)
         : colors.primaryContainer;
 
     return (
@@ -58,7 +58,7 @@ export default function TicketArtwork({ stub, isStack, width, height }) {
                         key={layer.offset}
                         creation={creation}
                         maxWidth={width * sizeRatio}
-                        maxHeight={height * sizeRatio}
+                        maxHeight={Math.min(width, height) * sizeRatio}
                         {...layer}
                     />
                 ))

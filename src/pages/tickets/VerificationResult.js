@@ -59,7 +59,7 @@ function TicketSummary({ ticket }) {
                 </View>
             )}
             <View style={styles.texts}>
-                <Text variant="titleLarge" role="heading" {...textProps}>
+                <Text variant="titleLarge" role="heading" {...textProps} adjustsFontSizeToFit>
                     {name}
                 </Text>
                 {Boolean(ticket.seat) && (
@@ -94,10 +94,14 @@ function CheckInConfirmation({ ticket, onTimeout }) {
     );
 }
 
+// It is not in the accent colour, which can be red.
 function CheckInButton({ ticket }) {
+    const { colors } = useTheme();
     const { setCheckedIn } = useAdmission(ticket.id);
 
-    return <AppButton label="Check in" onPress={() => setCheckedIn(true)} />;
+    return (
+        <AppButton label="Check in" onPress={() => setCheckedIn(true)} style={{ backgroundColor: colors.inverseSurface }} />
+    );
 }
 
 /** The outcome of a scan or a typed code. It is not modal, so the next scan replaces it. */

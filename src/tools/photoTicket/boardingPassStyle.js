@@ -125,7 +125,7 @@ function listTextBoxes({ banner, title, guest, date, seat, venue, code }) {
         { text: 'DESTINATION', x: 740, y: 206, width: 240, height: 50, ...LABEL },
         ...listTitleBoxes(title, guest),
         { text: 'DATE', x: 740, y: 580, width: 620, height: 50, ...LABEL },
-        { text: date, x: 740, y: 626, width: 620, height: 76, ...VALUE },
+        { text: date, x: 740, y: 626, width: 590, height: 76, ...VALUE },
         { text: 'SEAT', x: 1410, y: 580, width: 330, height: 50, ...LABEL },
         { text: seat, x: 1410, y: 626, width: 330, height: 76, ...VALUE },
         { text: 'BOARDING AT', x: 740, y: 726, width: 1000, height: 50, ...LABEL },

@@ -1,14 +1,16 @@
 import { formatDisplayDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
-import { createRect, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
+import { createRect, getLongEdge, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
 import { drawGuillocheRosette } from '~/graphics/materials/guilloche';
 import { drawPaper } from '~/graphics/materials/paper';
 import { listCirclesAlongLine, perforatePath } from '~/graphics/materials/perforation';
 import { drawShadow } from '~/graphics/materials/shadows';
 import { createPaint } from '~/graphics/paint';
+import { getCachedImage, renderPass } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
 import { drawQrCode } from '~/graphics/qrCode';
+import { drawImage } from '~/graphics/shaders';
 import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 import { formatTicketCode } from '~/tickets/code';
 import { createTicketPayload } from '~/tickets/payload';
@@ -82,15 +84,35 @@ function drawCodePanel(canvas, { qrRect, qrPaperColor }, identity) {
     drawTextBoxes(canvas, [{ text: 'SPECIMEN', ...rosetteRect, ...SPECIMEN, color: QR_INK_COLOR }]);
 }
 
+// The shadow and the paper grain are the same for every guest, and for every frame of the preview.
+function drawBlankCard(canvas, style, outline, outputSize) {
+    function drawCard(passCanvas) {
+        passCanvas.translate(SHADOW_MARGIN_PX, SHADOW_MARGIN_PX);
+        drawShadow(passCanvas, outline, { elevation: 10 });
+        drawPaper(passCanvas, outline, { color: style.paperColor });
+    }
+
+    const renderCard = () => renderPass(outputSize, drawCard, { maxEdgePx: getLongEdge(outputSize) });
+    drawImage(canvas, getCachedImage(['blankTicket', style.id], renderCard), createRect(outputSize));
+}
+
+/** Draws the ticket as a plain rectangle of its style's size, without notches or a shadow. */
+export function drawUncutTicket(canvas, photo, params) {
+    const style = getOption(TICKET_STYLES, params.styleId);
+
+    drawPaper(canvas, createRectPath(createRect(style.size)), { color: style.paperColor });
+    style.drawFace(canvas, photo, getPrintedTexts(params, style));
+    drawCodePanel(canvas, style, params.identity);
+}
+
 /** Draws the ticket on a transparent background. Until it is signed, it is a specimen without a code. */
-export function drawPhotoTicket(canvas, { photos, params }) {
+export function drawPhotoTicket(canvas, { photos, params, outputSize }) {
     const style = getOption(TICKET_STYLES, params.styleId);
     const outline = createNotchedOutline(style);
 
+    drawBlankCard(canvas, style, outline, outputSize);
     canvas.save();
     canvas.translate(SHADOW_MARGIN_PX, SHADOW_MARGIN_PX);
-    drawShadow(canvas, outline, { elevation: 10 });
-    drawPaper(canvas, outline, { color: style.paperColor });
     drawClipped(canvas, outline, () => style.drawFace(canvas, photos[0], getPrintedTexts(params, style)));
     canvas.drawPath(outline, createPaint(CUT_EDGE_PAINT_OPTIONS));
     drawCodePanel(canvas, style, params.identity);

@@ -32,6 +32,7 @@ export const photoTicketTool = defineTool({
         banner: '',
     }),
     getItemTitle: ({ params, itemIndex }) => params.guest.trim() || `Ticket ${itemIndex + 1}`,
+    getFileTitle: ({ params }) => `${params.guest.trim() || 'Ticket'} – ${params.title.trim()}`,
     getBatchRoute: ({ params: { title, date } }) => ({
         name: ROUTES.ticketEvent,
         params: { eventId: getEventId({ title: title.trim(), date }) },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
@@ -11,9 +11,12 @@ import ControlHint from '~/editor/controls/ControlHint';
 import { createFileName } from '~/global/fileNames';
 import { formatCount } from '~/global/formatCount';
 import { useServices } from '~/global/ServicesContext';
+import { exportArtwork } from '~/graphics/exportArtwork';
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
+import PrintOptions from '~/pages/shared/PrintOptions';
 import { joinDetails } from '~/pages/shared/recordDescriptions';
 import { creationCollection } from '~/store/reducers/collections';
+import { createPrintShopArtwork } from '~/tools/photoTicket/createPrintShopArtwork';
 import { encodeTicketSheets, layOutTickets } from '~/tools/photoTicket/encodeTicketSheets';
 
 const PAPER_OPTIONS = [
@@ -26,12 +29,13 @@ const SCOPE_OPTIONS = [
 ];
 const MESSAGES_BY_CODE = { 'file-missing': 'The picture of a ticket is no longer on this phone.' };
 
-/** Prints `tickets` several to a page, or shares those pages as a PDF. */
+/** Prints `tickets` or shares them as a PDF: several to a page, or one to a page for a print shop. */
 export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
     const { cacheStore, mediaStore, printer, sharing } = useServices();
     const { createSignal, abortTask } = useAbortableTask();
     const [paperId, setPaperId] = useState('a4');
     const [scopeId, setScopeId] = useState('all');
+    const [isPrintShop, setIsPrintShop] = useState(false);
     const [fraction, setFraction] = useState(0);
     const unsharedTickets = tickets.filter(ticket => !ticket.stub.sharedAt);
     const chosenTickets = scopeId === 'all' ? tickets : unsharedTickets;
@@ -40,17 +44,22 @@ export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
         shallowEqual,
     );
 
+    const shopArtwork = useMemo(() => createPrintShopArtwork(creations, isPrintShop), [creations, isPrintShop]);
+
     async function exportSheets(sendFile) {
         const fileName = createFileName(`${title} tickets`, '.pdf');
         const options = { paperId, readFile: mediaStore.readFile, onProgress: setFraction, signal: createSignal() };
-        await cacheStore.saveFile(fileName, await encodeTicketSheets(creations, options));
+        const bytes = isPrintShop
+            ? (await exportArtwork(shopArtwork, options)).bytes
+            : await encodeTicketSheets(creations, options);
+        await cacheStore.saveFile(fileName, bytes);
         onDismiss();
         await sendFile(cacheStore.getFileUri(fileName));
     }
 
     const [startExport, isExporting] = useAsyncAction('exportTicketSheets', exportSheets, MESSAGES_BY_CODE);
     const sharePdf = fileUri => sharing.shareFile(fileUri, OUTPUT_FORMATS.pdf.mimeType);
-    const pageCount = layOutTickets(creations, paperId).length;
+    const pageCount = isPrintShop ? creations.length : layOutTickets(creations, paperId).length;
 
     if (isExporting) {
         return (
@@ -59,10 +68,13 @@ export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
     }
     return (
         <BottomSheet title="Print tickets" onDismiss={onDismiss}>
-            <SegmentedControl label="Paper" options={PAPER_OPTIONS} selectedId={paperId} onSelect={setPaperId} />
+            {!isPrintShop && (
+                <SegmentedControl label="Paper" options={PAPER_OPTIONS} selectedId={paperId} onSelect={setPaperId} />
+            )}
             {unsharedTickets.length > 0 && unsharedTickets.length < tickets.length && (
                 <SegmentedControl label="Tickets" options={SCOPE_OPTIONS} selectedId={scopeId} onSelect={setScopeId} />
             )}
+            <PrintOptions artwork={shopArtwork} onChange={changes => setIsPrintShop(changes.isPrintShop)} />
             <ControlHint
                 text={joinDetails([
                     formatCount(creations.length, 'ticket'),

@@ -73,6 +73,21 @@ test('a quantity makes that many tickets, opens their event and saves none to Ph
     expect(services.photoLibrary.savedImages).toEqual([]);
 });
 
+test('a pasted list fills its field, and survives a cancelled discard', async () => {
+    const { user, services } = await openTool(photoTicketTool);
+    await services.clipboard.copyText('1. Hopper, Grace');
+
+    for (const [name, role] of [['Guests', 'tab'], ['Add a guest list'], ['Paste']]) {
+        await pressControl(user, name, role);
+    }
+    expect(await screen.findByDisplayValue('1. Hopper, Grace')).toBeOnTheScreen();
+    await pressControl(user, 'Close');
+    await pressControl(user, 'Cancel');
+
+    expect(await screen.findByDisplayValue('1. Hopper, Grace')).toBeOnTheScreen();
+    expect(screen.getByText('Hopper, Grace')).toBeOnTheScreen();
+});
+
 test('a secure store that throws blocks the export until it works again', async () => {
     const { user, services } = await openTool(photoTicketTool);
     services.secureStore.setLocked(true);

@@ -1,11 +1,14 @@
 import { replaceSourceCreation } from '~/editor/export/replaceChoice';
+import { exportArtwork } from '~/graphics/exportArtwork';
 import { deleteCreations } from '~/store/actions/creations';
 
 import { photoTicketTool } from '..';
 import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
 import { openTestEditor } from '../../../../test/editor/openTestEditor';
+import { readPdf } from '../../../../test/pixels/readPdf';
 import { startTicketStore } from '../../../../test/tickets/startTicketStore';
 import { addGuestTickets } from '../addGuestTickets';
+import { createPrintShopArtwork } from '../createPrintShopArtwork';
 import { addGuestItems } from '../guests/guestItems';
 
 const PHOTO = {
@@ -95,4 +98,23 @@ test('guests who are added later join the event in its design', async () => {
         photos: sourceCreation.photos,
         params: { styleId: 'boardingPass', time: '19:30' },
     });
+});
+
+test('a batch reads its photo once', async () => {
+    const readFile = jest.spyOn(phone.services.mediaStore, 'readFile');
+
+    await phone.dispatch(addGuestTickets(sourceCreation, GUESTS));
+
+    expect(readFile).toHaveBeenCalledTimes(1);
+});
+
+test('a print shop gets one page for each ticket', async () => {
+    const creations = [sourceCreation];
+    await phone.dispatch(addGuestTickets(sourceCreation, GUESTS, { onCreation: creation => creations.push(creation) }));
+
+    const { bytes } = await exportArtwork(createPrintShopArtwork(creations, true), {
+        readFile: phone.services.mediaStore.readFile,
+    });
+
+    expect(readPdf(bytes).pages.map(page => page.images.length)).toEqual([1, 1, 1]);
 });

@@ -18,22 +18,24 @@ const MODES = [
 
 function NamesField({ text, errorMessage, onChangeText }) {
     const { clipboard } = useServices();
-    const [pasteCount, setPasteCount] = useState(0);
+    // A sheet's props arrive one render after its own state, so the remounted input cannot start from `text`.
+    const [input, setInput] = useState({ key: 0, initialText: text });
     const [pasteList] = useAsyncAction('pasteGuestList', async () => {
-        onChangeText(await clipboard.readText());
-        setPasteCount(pasteCount + 1);
+        const pastedText = await clipboard.readText();
+        setInput({ key: input.key + 1, initialText: pastedText });
+        onChangeText(pastedText);
     });
 
     return (
         <>
             <TextField
-                key={pasteCount}
+                key={input.key}
                 multiline
                 label="Guest list"
                 placeholder={'One guest a line, or spreadsheet columns.\nA seat can follow: Ada Lovelace, F12'}
                 autoCapitalize="words"
                 autoCorrect={false}
-                initialValue={text}
+                initialValue={input.initialText}
                 errorMessage={errorMessage}
                 onChangeText={onChangeText}
             />
