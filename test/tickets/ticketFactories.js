@@ -7,16 +7,15 @@ import { createTicketIdentity } from '~/tickets/signature';
 
 import { storeTestCreation } from '../editor/createTestCreation';
 
+function createTicketCreationFields(fileName) {
+    const photo = { fileName, previewFileName: fileName, width: 96, height: 72, palette: [{ hex: '#3A6536', weight: 1 }] };
+    return { photos: [photo], params: { styleId: 'cinema' }, width: 1168, height: 2408 };
+}
+
 async function storeWithCreation(services, { tool, recordType, fields }) {
     const fileName = `${fields.id}-source.png`;
-    const photo = { fileName, previewFileName: fileName, width: 96, height: 72, palette: [{ hex: '#3A6536', weight: 1 }] };
-    const params = { styleId: 'cinema' };
-    const creation = await storeTestCreation(services, {
-        id: fields.id,
-        tool,
-        sourceUris: [fileName],
-        ...(tool === 'photoTicket' && { photos: [photo], params }),
-    });
+    const toolFields = tool === 'photoTicket' ? createTicketCreationFields(fileName) : {};
+    const creation = await storeTestCreation(services, { id: fields.id, tool, sourceUris: [fileName], ...toolFields });
     const record = { ...fields, creationId: creation.id, createdAt: creation.createdAt };
     await writeRecords(services.keyValueStore, [{ recordType, record }]);
     return record;

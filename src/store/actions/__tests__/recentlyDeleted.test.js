@@ -52,7 +52,7 @@ test('a deleted ticket and its stub are one item, and in no list', async () => {
 test('a restored stub is unchanged', async () => {
     await runThunk(async dispatch => dispatch(restoreItems(await dispatch(loadDeletedItems()))));
 
-    expect(await runThunk(listRecords(ticketStubCollection))).toEqual([{ ...stub, schemaVersion: 1 }]);
+    expect(await runThunk(listRecords(ticketStubCollection))).toEqual([{ ...stub, schemaVersion: 2 }]);
 });
 
 test('a purge skips an item that was restored before its turn', async () => {

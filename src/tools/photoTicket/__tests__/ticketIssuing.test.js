@@ -111,6 +111,8 @@ test('a batch reads its photo once', async () => {
 test('a print shop gets one page for each ticket', async () => {
     const creations = [sourceCreation];
     await phone.dispatch(addGuestTickets(sourceCreation, GUESTS, { onCreation: creation => creations.push(creation) }));
+    // A page must be larger than its bleed.
+    limitRenderSize(240);
 
     const { bytes } = await exportArtwork(createPrintShopArtwork(creations, true), {
         readFile: phone.services.mediaStore.readFile,
