@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import { i18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -17,7 +19,7 @@ import { startDraftExpiry } from '~/store/actions/editorDrafts';
 import { deleteUnreferencedFiles } from '~/store/actions/fileCleanup';
 import { loadPrivateLock } from '~/store/actions/privateLock';
 import { startPurging } from '~/store/actions/recentlyDeleted';
-import { loadSettings } from '~/store/actions/settings';
+import { loadSettings, startLocaleSync } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
 import { selectLockState } from '~/store/reducers/privateLock';
 import { selectAreSettingsLoaded } from '~/store/reducers/settings';
@@ -38,6 +40,7 @@ function AppContent() {
         dispatch(loadPrivateLock());
         dispatch(deleteUnreferencedFiles()).catch(error => logError('deleteUnreferencedFiles', error));
     }, [dispatch]);
+    useEffect(() => dispatch(startLocaleSync()), [dispatch]);
     useEffect(() => dispatch(startPurging()), [dispatch]);
     useEffect(() => dispatch(startDraftExpiry()), [dispatch]);
     useEffect(() => dispatch(startAccountSync()), [dispatch]);
@@ -54,9 +57,11 @@ function AppContent() {
         return null;
     }
     return (
-        <ThemedRoot>
-            <RootNavigator />
-        </ThemedRoot>
+        <I18nProvider i18n={i18n}>
+            <ThemedRoot>
+                <RootNavigator />
+            </ThemedRoot>
+        </I18nProvider>
     );
 }
 

@@ -1,8 +1,10 @@
 const path = require('node:path');
 
 const { assertReleaseSettings, getLetterLinkLocation } = require('./config/buildSettings');
+const { createPermissionLocales, PERMISSION_TEXTS } = require('./config/permissionTexts');
 const { PRIVACY_MANIFEST } = require('./config/privacyManifest');
 const { version } = require('./package.json');
+const { LANGUAGES } = require('./src/locales/languages');
 
 const APPLICATION_ID = 'app.deckle';
 const COLORS = { accent: '#A8322A', darkAccent: '#F2867A', background: '#FAF6EE', darkBackground: '#161413' };
@@ -31,6 +33,7 @@ module.exports = {
     userInterfaceStyle: 'automatic',
     primaryColor: COLORS.accent,
     icon: getAssetPath('icon.png'),
+    locales: createPermissionLocales(),
     ios: {
         bundleIdentifier: APPLICATION_ID,
         usesAppleSignIn: true,
@@ -73,7 +76,7 @@ module.exports = {
         [
             'expo-camera',
             {
-                cameraPermission: 'Deckle uses the camera to scan the QR codes on tickets and letters.',
+                cameraPermission: PERMISSION_TEXTS.camera.message,
                 microphonePermission: false,
                 recordAudioAndroid: false,
             },
@@ -81,14 +84,14 @@ module.exports = {
         [
             'expo-media-library',
             {
-                photosPermission:
-                    'Deckle shows your photos so that you can choose one to create with. They stay on your phone.',
-                savePhotosPermission: 'Deckle saves the pictures that you make to your photo library.',
+                photosPermission: PERMISSION_TEXTS.photos.message,
+                savePhotosPermission: PERMISSION_TEXTS.savePhotos.message,
                 preventAutomaticLimitedAccessAlert: true,
                 granularPermissions: ['photo'],
             },
         ],
-        ['expo-local-authentication', { faceIDPermission: 'Deckle uses Face ID to unlock your private letters.' }],
+        ['expo-local-authentication', { faceIDPermission: PERMISSION_TEXTS.faceId.message }],
+        ['expo-localization', { supportedLocales: LANGUAGES.map(language => language.id), supportsRTL: false }],
         ['expo-secure-store', { configureAndroidBackup: false }],
         [
             'expo-sharing',

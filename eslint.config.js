@@ -2,9 +2,12 @@ const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
+const linguiPlugin = require('eslint-plugin-lingui');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const { PHONE_RESTRICTIONS } = require('./config/phoneRestrictions');
+const { FILES_WITHOUT_USER_TEXT, TRANSLATION_RULES } = require('./config/translationRules');
+const UNTRANSLATED_DIRECTORIES = require('./config/untranslatedDirectories.json');
 
 const NODE_GLOBALS = { __dirname: 'readonly', Buffer: 'readonly' };
 
@@ -33,6 +36,7 @@ const DEVICE_IMPORTS = {
         'expo-image-manipulator',
         'expo-linking',
         'expo-local-authentication',
+        'expo-localization',
         'expo-media-library',
         'expo-print',
         'expo-screen-capture',
@@ -107,6 +111,17 @@ module.exports = defineConfig([
             'no-restricted-properties': ['error', ...UNSUPPORTED_SKIA_PROPERTIES, ...PHONE_RESTRICTIONS.properties],
             'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS.syntax],
         },
+    },
+    {
+        files: ['App.js', 'src/**'],
+        ignores: [
+            '**/__tests__/**',
+            ...FILES_WITHOUT_USER_TEXT,
+            ...UNTRANSLATED_DIRECTORIES.map(directory => `${directory}/**`),
+            ...UNTRANSLATED_DIRECTORIES,
+        ],
+        plugins: { lingui: linguiPlugin },
+        rules: TRANSLATION_RULES,
     },
     restrictImports(['index.js', 'src/services/**', 'functions/**'], [DEVELOPMENT_IMPORTS]),
     restrictImports(['reader/**'], [DEVELOPMENT_IMPORTS, PAGE_IMPORTS, INTERFACE_IMPORTS]),

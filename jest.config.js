@@ -54,7 +54,7 @@ function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatter
             '@shopify/react-native-skia/jestSetup.js',
             'react-native-gesture-handler/jestSetup.js',
         ],
-        setupFilesAfterEnv: ['<rootDir>/test/setup/libraryMocks.js'],
+        setupFilesAfterEnv: ['<rootDir>/test/setup/libraryMocks.js', '<rootDir>/test/setup/locale.js'],
     };
 }
 

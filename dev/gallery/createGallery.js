@@ -1,3 +1,4 @@
+import { activateLocale } from '~/global/locale';
 import { createPreviewRenderer } from '~/graphics/createPreviewRenderer';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import { encodeImage } from '~/graphics/images';
@@ -11,6 +12,7 @@ import { browserFileSystem } from '../preview/services/browserFiles';
 import { createBrowserCrypto } from '../preview/services/createBrowserCrypto';
 import { createBrowserFaceModel } from '../preview/services/createBrowserFaceModel';
 import { createBrowserGraphics } from '../preview/services/createBrowserGraphics';
+import { createBrowserLocalization } from '../preview/services/createBrowserLocalization';
 import { createBrowserPhotoDecoder } from '../preview/services/createBrowserPhotoDecoder';
 import { createBrowserMediaPicker } from '../preview/services/createBrowserPickers';
 import { createEntryExporter } from './createEntryExporter';
@@ -21,6 +23,7 @@ const SAMPLE_CAPTURE_DATE = '2026-06-14';
 
 /** Creates the functions that Node scripts call in the gallery page. They run the app's import, draw and export code. */
 export function createGallery() {
+    activateLocale(createBrowserLocalization().getPreferences());
     initializeGraphics(createBrowserGraphics());
     const cacheStore = createMemoryMediaStore();
     const { readFile } = cacheStore;

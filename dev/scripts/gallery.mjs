@@ -2,14 +2,14 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { runWithBrowser } from './lib/browser.mjs';
+import { DEFAULT_LOCALE, runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { openGallery } from './lib/galleryPage.mjs';
 import { ensurePreview } from './lib/metro.mjs';
 import { runWithProcessCleanup } from './lib/processes.mjs';
 
 const USAGE =
-    'Usage: npm run gallery -- --photo FILE... --output-directory DIR [--tool ID]... [--style ID]... [--max-edge PX]';
+    'Usage: npm run gallery -- --photo FILE... --output-directory DIR [--tool ID]... [--style ID]... [--max-edge PX] [--locale TAG]';
 
 function parseOptions() {
     const { values } = parseArgs({
@@ -18,6 +18,7 @@ function parseOptions() {
             'output-directory': { type: 'string' },
             tool: { type: 'string', multiple: true },
             style: { type: 'string', multiple: true },
+            locale: { type: 'string', default: DEFAULT_LOCALE },
             'max-edge': { type: 'string' },
         },
     });
@@ -30,6 +31,7 @@ function parseOptions() {
         outputDirectory: values['output-directory'],
         toolIds: values.tool,
         styleIds: values.style,
+        locale: values.locale,
         maxEdgePx,
     };
 }
@@ -43,8 +45,8 @@ function filterEntries(entries, property, selectedValues, optionName) {
     return entries.filter(entry => selectedValues?.includes(entry[property]) ?? true);
 }
 
-async function writeGallery(browser, { photoPaths, outputDirectory, toolIds, styleIds, maxEdgePx }) {
-    const { callGallery, importPhoto } = await openGallery(browser);
+async function writeGallery(browser, { photoPaths, outputDirectory, toolIds, styleIds, locale, maxEdgePx }) {
+    const { callGallery, importPhoto } = await openGallery(browser, 'gallery', { locale });
     const toolEntries = filterEntries(await callGallery('listEntries'), 'toolId', toolIds, '--tool');
     const entries = filterEntries(toolEntries, 'name', styleIds, '--style');
     const photos = await Promise.all(photoPaths.map(importPhoto));

@@ -2,7 +2,7 @@ import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { openPreview, runWithBrowser } from './lib/browser.mjs';
+import { DEFAULT_LOCALE, openPreview, runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { ensureEmulators } from './lib/emulators.mjs';
 import { ensurePreview } from './lib/metro.mjs';
@@ -16,6 +16,7 @@ const OPTIONS = {
     'photo-directory': { type: 'string' },
     flow: { type: 'string', multiple: true },
     width: { type: 'string', default: '390' },
+    locale: { type: 'string', default: DEFAULT_LOCALE },
     scale: { type: 'string', default: '2' },
 };
 
@@ -39,6 +40,7 @@ async function readOptions() {
     }
     return {
         flowNames,
+        locale: values.locale,
         outputDirectory: values['output-directory'],
         photoDirectory: values['photo-directory'],
         contextOptions: {
@@ -74,14 +76,21 @@ async function captureBothSchemes(page, pathPrefix) {
     }
 }
 
-async function runFlow(flowName, { browser, photos, outputDirectory, contextOptions }) {
+async function setPhoneLocale(page, locale) {
+    await page.evaluate(languageTag => window.services?.localization.setLocale(languageTag), locale);
+}
+
+async function runFlow(flowName, { browser, locale, photos, outputDirectory, contextOptions }) {
     const { captureFlow } = await import(new URL(`${flowName}.mjs`, FLOWS_URL));
     const page = await openPreview(browser, contextOptions);
     page.on('pageerror', error => console.error(`${flowName}: ${error.message}`));
     page.on('console', message => message.type() === 'error' && console.error(`${flowName}: ${message.text()}`));
 
-    function captureScreen(stateName, targetPage = page) {
-        return captureBothSchemes(targetPage, path.join(outputDirectory, `${flowName}-${stateName}`));
+    // Flows find controls by their English names, so the phone has `locale` only during a capture.
+    async function captureScreen(stateName, targetPage = page) {
+        await setPhoneLocale(targetPage, locale);
+        await captureBothSchemes(targetPage, path.join(outputDirectory, `${flowName}-${stateName}`));
+        await setPhoneLocale(targetPage, DEFAULT_LOCALE);
     }
 
     try {

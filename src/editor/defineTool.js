@@ -7,18 +7,20 @@ import { isPhotoBatchTool } from './document/items';
 const COUNT_SCHEMA = v.pipe(v.number(), v.integer(), v.minValue(0));
 const FORMAT_SCHEMA = v.picklist(Object.keys(OUTPUT_FORMATS));
 const OPTIONAL_FUNCTION_SCHEMA = v.optional(v.function());
+// A `msg` descriptor, or a string that is the same in every language.
+const TEXT_SCHEMA = v.union([v.looseObject({ id: v.string() }), v.string()]);
 
 // A style's other fields belong to its tool's draw code.
-const STYLE_SCHEMA = v.looseObject({ id: v.string(), title: v.string(), isPro: v.optional(v.boolean()) });
+const STYLE_SCHEMA = v.looseObject({ id: v.string(), title: TEXT_SCHEMA, isPro: v.optional(v.boolean()) });
 const TEXT_FIELD_SCHEMA = v.strictObject({
-    label: v.string(),
+    label: TEXT_SCHEMA,
     maxLength: COUNT_SCHEMA,
     isRequired: v.optional(v.boolean()),
 });
 
 const TOOL_SCHEMA = v.strictObject({
     id: v.string(),
-    title: v.string(),
+    title: TEXT_SCHEMA,
     groupId: v.string(),
     isPro: v.boolean(),
     photoCount: v.pipe(
@@ -33,7 +35,7 @@ const TOOL_SCHEMA = v.strictObject({
 
     styles: v.optional(v.pipe(v.array(STYLE_SCHEMA), v.nonEmpty())),
     textFields: v.optional(v.record(v.string(), TEXT_FIELD_SCHEMA)),
-    formatTitles: v.optional(v.record(FORMAT_SCHEMA, v.string())),
+    formatTitles: v.optional(v.record(FORMAT_SCHEMA, TEXT_SCHEMA)),
     posterProgress: v.optional(v.number()),
     shouldDiscardSources: v.optional(v.boolean()),
     maxItemCount: v.optional(COUNT_SCHEMA),

@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { translateText } from './locale';
+
 const INFO_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
 const ACTION_DURATION_MS = 8000;
@@ -17,6 +19,7 @@ function hideToast(toast) {
     }
 }
 
+// `message` and the label of `action` are each a `msg` descriptor or a string.
 function presentToast(type, message, durationMs, action) {
     const toast = { hasAction: Boolean(action), startTime: Date.now() };
     currentToast = toast;
@@ -25,7 +28,7 @@ function presentToast(type, message, durationMs, action) {
         toast.scopeId = getScopeId();
     });
     Toast.show({ type, text1: message, visibilityTime: durationMs, props: { action } });
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(translateText(message));
 
     return () => hideToast(toast);
 }

@@ -6,6 +6,7 @@ import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import AppIconButton from '~/components/controls/AppIconButton';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import OverlayHost from '~/components/overlays/OverlayHost';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { useServices } from '~/global/ServicesContext';
@@ -63,6 +64,7 @@ function renderScreenLayout({ navigation, children }) {
 }
 
 function AppStack({ initialState }) {
+    const translateText = useTranslateText();
     const theme = useTheme();
     const shouldReduceMotion = useReducedMotion();
     const { developerScreens } = useServices();
@@ -88,7 +90,11 @@ function AppStack({ initialState }) {
         <NavigationContainer ref={navigationRef} initialState={initialState} theme={createNavigationTheme(theme)}>
             <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
                 {[...APP_SCREENS, ...developerScreens].map(screen => (
-                    <Stack.Screen key={screen.name} {...screen} />
+                    <Stack.Screen
+                        key={screen.name}
+                        {...screen}
+                        options={{ ...screen.options, title: translateText(screen.options?.title) }}
+                    />
                 ))}
             </Stack.Navigator>
         </NavigationContainer>

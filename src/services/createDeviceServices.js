@@ -14,6 +14,7 @@ import { createIncomingShares } from './createIncomingShares';
 import { createKeyValueStore } from './createKeyValueStore';
 import { createLinks } from './createLinks';
 import { createLocalAuthentication } from './createLocalAuthentication';
+import { createLocalization } from './createLocalization';
 import { createMediaPicker } from './createMediaPicker';
 import { createMediaStore } from './createMediaStore';
 import { createPhotoDecoder } from './createPhotoDecoder';
@@ -52,6 +53,7 @@ export function createDeviceServices() {
         haptics: createHaptics(),
         links: createLinks(),
         localAuthentication: createLocalAuthentication(),
+        localization: createLocalization(),
         appSwitcher: createAppSwitcher(),
         datePicker: createDatePicker(),
     };

@@ -10,6 +10,7 @@ export const SETTINGS_RECORD = {
         homeMode: v.picklist(['creative', 'letters']),
         colorScheme: v.picklist(['system', 'light', 'dark']),
         accentId: v.string(),
+        languageId: v.nullish(v.string()),
         shouldCheckInOnScan: v.optional(v.boolean()),
         letterTextScale: v.optional(v.picklist(TEXT_SCALES)),
     }),

@@ -11,26 +11,26 @@ const JPEG_BYTES = new Uint8Array(
 const FIREBASE_OPTIONS = { apiKey: 'demo', projectId: 'demo-dependencies', appId: 'demo' };
 
 // Every request gets `responseBody`, so nothing leaves the process.
-function loadFirebase(moduleName, responseBody, status = 200) {
+async function loadFirebase(moduleName, responseBody, status = 200) {
     const fetch = async () => ({ ok: status === 200, status, json: async () => responseBody });
-    const sdk = loadWithPhoneGlobals(['firebase/app', moduleName], { fetch });
+    const sdk = await loadWithPhoneGlobals(['firebase/app', moduleName], { fetch });
     return { sdk, app: sdk.initializeApp(FIREBASE_OPTIONS) };
 }
 
-test('a library that needs a browser fails to load', () => {
-    expect(() => loadWithPhoneGlobals(['exifr/dist/lite.umd.js'])).toThrow("reading 'includes'");
+test('a library that needs a browser fails to load', async () => {
+    await expect(loadWithPhoneGlobals(['exifr/dist/lite.umd.js'])).rejects.toThrow("reading 'includes'");
 });
 
 test('pdf-lib writes a page for a JPEG', async () => {
-    const { encodePdf, PDFDocument } = loadWithPhoneGlobals(['~/graphics/formats/encodePdf', '@cantoo/pdf-lib']);
+    const { encodePdf, PDFDocument } = await loadWithPhoneGlobals(['~/graphics/formats/encodePdf', '@cantoo/pdf-lib']);
 
     const document = await PDFDocument.load(await encodePdf([JPEG_BYTES]));
 
     expect(document.getPageCount()).toBe(1);
 });
 
-test('gifenc encodes a frame', () => {
-    const { applyPalette, GIFEncoder, quantize } = loadWithPhoneGlobals(['gifenc']);
+test('gifenc encodes a frame', async () => {
+    const { applyPalette, GIFEncoder, quantize } = await loadWithPhoneGlobals(['gifenc']);
     const pixels = new Uint8Array([255, 0, 0, 255, 0, 0, 255, 255]);
     const palette = quantize(pixels, 2);
     const encoder = GIFEncoder();
@@ -43,26 +43,26 @@ test('gifenc encodes a frame', () => {
     expect(decodedPixels).toEqual(pixels);
 });
 
-test('papaparse reads quoted cells', () => {
-    const { parseGuestList } = loadWithPhoneGlobals(['~/tickets/guestList']);
+test('papaparse reads quoted cells', async () => {
+    const { parseGuestList } = await loadWithPhoneGlobals(['~/tickets/guestList']);
 
     expect(parseGuestList('Name,Seat\n"Hopper, Grace",A1')).toEqual([{ name: 'Hopper, Grace', seat: 'A1' }]);
 });
 
 test('smartcrop finds a subject without a canvas', async () => {
-    const { findSubject } = loadWithPhoneGlobals(['~/media/findSubject']);
+    const { findSubject } = await loadWithPhoneGlobals(['~/media/findSubject']);
 
     expect(await findSubject({ data: new Uint8Array(400), width: 10, height: 10 })).toMatchObject({ width: 0.6 });
 });
 
-test("image-size reads a JPEG's size", () => {
-    const { imageSize } = loadWithPhoneGlobals(['image-size']);
+test("image-size reads a JPEG's size", async () => {
+    const { imageSize } = await loadWithPhoneGlobals(['image-size']);
 
     expect(imageSize(JPEG_BYTES)).toMatchObject({ type: 'jpg', width: 3, height: 2 });
 });
 
 test.each(['pairedMovie', 'motionPhoto'])('mediabunny trims a video for the format %s', async livePhotoFormat => {
-    const { createLivePhotoFiles } = loadWithPhoneGlobals(['~/media/livePhoto/livePhotoFiles']);
+    const { createLivePhotoFiles } = await loadWithPhoneGlobals(['~/media/livePhoto/livePhotoFiles']);
     const services = { ...createMemoryDeviceServices(), photoLibrary: { livePhotoFormat } };
     const segment = { startTime: 2, endTime: 4.5 };
     services.mediaPicker.queueVideo({ bytes: await createTestClip() });
@@ -73,15 +73,15 @@ test.each(['pairedMovie', 'motionPhoto'])('mediabunny trims a video for the form
     expect(listStoredFrameIndexes(movie.bytes)).toEqual(listExpectedFrameIndexes(segment));
 });
 
-test('qrcode encodes text as it does in Node', () => {
-    const { create } = loadWithPhoneGlobals(['qrcode']);
+test('qrcode encodes text as it does in Node', async () => {
+    const { create } = await loadWithPhoneGlobals(['qrcode']);
     const text = 'https://example.com/l/春';
 
     expect([...create(text).modules.data]).toEqual([...require('qrcode').create(text).modules.data]);
 });
 
-test('perfect-freehand outlines a stroke', () => {
-    const { getStroke } = loadWithPhoneGlobals(['perfect-freehand']);
+test('perfect-freehand outlines a stroke', async () => {
+    const { getStroke } = await loadWithPhoneGlobals(['perfect-freehand']);
     const points = [0, 50, 100].map(x => ({ x, y: 0 }));
 
     const outline = getStroke(points, { size: 10, thinning: 0 });
@@ -89,44 +89,51 @@ test('perfect-freehand outlines a stroke', () => {
     expect(Math.max(...outline.map(([, y]) => y))).toBeCloseTo(5);
 });
 
-test('culori measures contrast', () => {
-    const { wcagContrast } = loadWithPhoneGlobals(['culori/require']);
+test('culori measures contrast', async () => {
+    const { wcagContrast } = await loadWithPhoneGlobals(['culori/require']);
 
     expect(wcagContrast('#000000', '#FFFFFF')).toBe(21);
 });
 
-test("astronomy-engine finds the Sun's longitude at a solstice", () => {
-    const { getSolarTermIndex, getSolarTermLongitude } = loadWithPhoneGlobals(['~/color/solarTerms']);
+test("astronomy-engine finds the Sun's longitude at a solstice", async () => {
+    const { getSolarTermIndex, getSolarTermLongitude } = await loadWithPhoneGlobals(['~/color/solarTerms']);
 
     expect(getSolarTermLongitude(getSolarTermIndex('2026-06-22'))).toBe(90);
 });
 
-test('tyme4ts finds a leap month', () => {
-    const { getLunarDate } = loadWithPhoneGlobals(['~/color/lunarDates']);
+test('tyme4ts finds a leap month', async () => {
+    const { getLunarDate } = await loadWithPhoneGlobals(['~/color/lunarDates']);
 
     expect(getLunarDate('2028-07-01')).toEqual({ month: 5, day: 9, isLeapMonth: true });
 });
 
-test('date-fns formats a date', () => {
-    const { formatDisplayDate } = loadWithPhoneGlobals(['~/global/dates']);
+test('date-fns formats a date', async () => {
+    const { formatDate } = await loadWithPhoneGlobals(['~/global/dates']);
 
-    expect(formatDisplayDate('2026-03-20')).toBe('20 Mar 2026');
+    expect(formatDate('zh-Hans-CN', '2026-03-20', 'EEEE')).toBe('星期五');
 });
 
-test('unicode-segmenter counts a joined emoji as one character', () => {
-    const { countGraphemes } = loadWithPhoneGlobals(['unicode-segmenter/grapheme']);
+test('Lingui selects a plural form', async () => {
+    const { getI18n } = await loadWithPhoneGlobals(['~/global/locale']);
+    const formatPageCount = count => getI18n('en-GB')._('{count, plural, one {# page} other {# pages}}', { count });
+
+    expect([1, 2].map(formatPageCount)).toEqual(['1 page', '2 pages']);
+});
+
+test('unicode-segmenter counts a joined emoji as one character', async () => {
+    const { countGraphemes } = await loadWithPhoneGlobals(['unicode-segmenter/grapheme']);
 
     expect(countGraphemes('👩‍👩‍👧春')).toBe(2);
 });
 
-test('zxcvbn finds a common password in its dictionary', () => {
-    const { NEW_PASSPHRASE_SCHEMA, is } = loadWithPhoneGlobals(['~/pages/backup/passphraseSchema', 'valibot']);
+test('zxcvbn finds a common password in its dictionary', async () => {
+    const { NEW_PASSPHRASE_SCHEMA, is } = await loadWithPhoneGlobals(['~/pages/backup/passphraseSchema', 'valibot']);
 
     expect(is(NEW_PASSPHRASE_SCHEMA, { passphrase: 'basketball', confirmation: 'basketball' })).toBe(false);
 });
 
 test("valibot's form resolver reports an invalid field", async () => {
-    const { object, pipe, rfcEmail, string, valibotResolver } = loadWithPhoneGlobals([
+    const { object, pipe, rfcEmail, string, valibotResolver } = await loadWithPhoneGlobals([
         'valibot',
         '@hookform/resolvers/valibot',
     ]);
@@ -138,7 +145,7 @@ test("valibot's form resolver reports an invalid field", async () => {
 });
 
 test('Redux Toolkit runs a thunk and a slice reducer', async () => {
-    const { configureStore, createSlice } = loadWithPhoneGlobals(['@reduxjs/toolkit']);
+    const { configureStore, createSlice } = await loadWithPhoneGlobals(['@reduxjs/toolkit']);
     const { reducer, actions } = createSlice({
         name: 'counter',
         initialState: { count: 0 },
@@ -156,7 +163,7 @@ test('Redux Toolkit runs a thunk and a slice reducer', async () => {
 });
 
 test('Firebase Auth reports a refused password', async () => {
-    const { sdk, app } = loadFirebase('firebase/auth', { error: { message: 'INVALID_LOGIN_CREDENTIALS' } }, 400);
+    const { sdk, app } = await loadFirebase('firebase/auth', { error: { message: 'INVALID_LOGIN_CREDENTIALS' } }, 400);
     const storage = { getItem: async () => null, setItem: async () => {}, removeItem: async () => {} };
     const auth = sdk.initializeAuth(app, { persistence: sdk.getReactNativePersistence(storage) });
 
@@ -168,7 +175,7 @@ test('Firebase Auth reports a refused password', async () => {
 test('Firestore reads a document', async () => {
     const name = `projects/${FIREBASE_OPTIONS.projectId}/databases/(default)/documents/letters/first`;
     const found = { name, fields: { revoked: { booleanValue: true } }, updateTime: '2026-03-20T12:00:00Z' };
-    const { sdk, app } = loadFirebase('firebase/firestore/lite', [{ found }]);
+    const { sdk, app } = await loadFirebase('firebase/firestore/lite', [{ found }]);
 
     const snapshot = await sdk.getDoc(sdk.doc(sdk.getFirestore(app), 'letters', 'first'));
 
@@ -176,7 +183,7 @@ test('Firestore reads a document', async () => {
 });
 
 test('Firebase Functions returns the result of a call', async () => {
-    const { sdk, app } = loadFirebase('firebase/functions', { result: 'deleted' });
+    const { sdk, app } = await loadFirebase('firebase/functions', { result: 'deleted' });
 
     const { data } = await sdk.httpsCallable(sdk.getFunctions(app), 'deleteAccount')();
 

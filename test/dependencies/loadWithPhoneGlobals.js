@@ -1,6 +1,7 @@
 import vm from 'node:vm';
-import { buildSync } from 'esbuild';
+import { build } from 'esbuild';
 
+import { linguiMacroPlugin } from '../../config/linguiMacroPlugin';
 import { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATIC_MEMBERS } from '../../config/missingBuiltIns';
 
 // Metro picks a package's entry by these fields and conditions.
@@ -39,13 +40,14 @@ function createPhoneGlobals() {
     };
 }
 
-/** Runs the modules without any global of Node or of a browser but `extraGlobals`, and returns their merged exports. */
-export function loadWithPhoneGlobals(moduleNames, extraGlobals) {
+/** Runs the modules without any global of Node or of a browser but `extraGlobals`, and resolves with their exports. */
+export async function loadWithPhoneGlobals(moduleNames, extraGlobals) {
     const requireCalls = moduleNames.map(moduleName => `require('${moduleName}')`);
-    const { outputFiles } = buildSync({
+    const { outputFiles } = await build({
         ...METRO_RESOLUTION,
         stdin: { contents: `module.exports = Object.assign({}, ${requireCalls.join(', ')});`, resolveDir: __dirname },
         bundle: true,
+        plugins: [linguiMacroPlugin],
         write: false,
         globalName: 'moduleExports',
         tsconfig: require.resolve('../../jsconfig.json'),

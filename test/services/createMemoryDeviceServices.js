@@ -10,6 +10,7 @@ import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeIncomingShares } from './createFakeIncomingShares';
 import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocalAuthentication } from './createFakeLocalAuthentication';
+import { createFakeLocalization } from './createFakeLocalization';
 import { createFakeMediaPicker } from './createFakeMediaPicker';
 import { createFakePhotoDecoder } from './createFakePhotoDecoder';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
@@ -50,6 +51,7 @@ export function createMemoryDeviceServices() {
         haptics: createFakeHaptics(),
         links: createFakeLinks(),
         localAuthentication: createFakeLocalAuthentication(),
+        localization: createFakeLocalization(),
         appSwitcher: createFakeAppSwitcher(),
         datePicker: createFakeDatePicker(),
         fileSystem,

@@ -12,6 +12,7 @@ import { createBrowserCrypto } from './createBrowserCrypto';
 import { createBrowserDatePicker } from './createBrowserDatePicker';
 import { createBrowserFaceModel } from './createBrowserFaceModel';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
+import { createBrowserLocalization } from './createBrowserLocalization';
 import { createBrowserMediaStore } from './createBrowserMediaStore';
 import { createBrowserPhotoDecoder } from './createBrowserPhotoDecoder';
 import { createBrowserDocumentPicker, createBrowserMediaPicker } from './createBrowserPickers';
@@ -92,6 +93,7 @@ export async function createBrowserDeviceServices() {
         haptics: createFakeHaptics(),
         links: createFakeLinks(),
         localAuthentication: createFakeLocalAuthentication(),
+        localization: createBrowserLocalization(),
         appSwitcher: createFakeAppSwitcher(),
         datePicker: createBrowserDatePicker(),
     };

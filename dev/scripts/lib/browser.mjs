@@ -3,6 +3,8 @@ import { chromium } from 'playwright-core';
 import { PREVIEW_URL } from '../../localConfig.js';
 import { findChromium } from './prerequisites.mjs';
 
+export const DEFAULT_LOCALE = 'en-GB';
+
 const OFFLINE_FLAGS = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--no-first-run'];
 // Only WebGL needs the software GPU. Chromium's CPU compositor draws the rest of a page faster.
 const SOFTWARE_GPU_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'];
@@ -26,7 +28,7 @@ export async function runWithBrowser(task) {
 
 /** Opens a blank phone-sized page with its own storage. `contextOptions` are Playwright's. */
 export async function createPhonePage(browser, contextOptions = {}) {
-    const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-GB', ...contextOptions });
+    const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: DEFAULT_LOCALE, ...contextOptions });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
     // Metro's sockets stay unconnected, so that saving a file does not reload the page during a run.

@@ -4,8 +4,8 @@ import { PREVIEW_URL } from '../../localConfig.js';
 import { createPhonePage } from './browser.mjs';
 import { CommandError } from './command.mjs';
 
-async function loadGalleryPage(browser, pageName) {
-    const page = await createPhonePage(browser);
+async function loadGalleryPage(browser, pageName, contextOptions) {
+    const page = await createPhonePage(browser, contextOptions);
     // CanvasKit reports an SkSL compile error only on the console. LiteRT warns there of WebGPU, which it does not need.
     page.on('console', message => {
         if (/error/i.test(message.text()) && !message.text().includes('WebGPU')) {
@@ -28,8 +28,8 @@ async function loadGalleryPage(browser, pageName) {
 }
 
 /** Opens the gallery, or a page that extends it. `callGallery(name, argument)` calls a function of createGallery in it. */
-export async function openGallery(browser, pageName = 'gallery') {
-    const page = await loadGalleryPage(browser, pageName);
+export async function openGallery(browser, pageName = 'gallery', contextOptions = {}) {
+    const page = await loadGalleryPage(browser, pageName, contextOptions);
 
     function callGallery(name, argument) {
         return page.evaluate(async call => (await globalThis.galleryPromise)[call.name](call.argument), { name, argument });

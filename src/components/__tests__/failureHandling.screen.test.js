@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { act, render, renderHook, screen, userEvent } from '@testing-library/react-native';
+import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
 
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import ToastHost from '~/components/overlays/ToastHost';
@@ -7,10 +7,11 @@ import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { AppError } from '~/errors/AppError';
 import { ServicesContext } from '~/global/ServicesContext';
 
+import { renderWithLocale } from '../../../test/renderWithLocale';
 import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
 
 function renderWithServices(element) {
-    render(<ServicesContext value={{ haptics: createFakeHaptics() }}>{element}</ServicesContext>);
+    renderWithLocale(<ServicesContext value={{ haptics: createFakeHaptics() }}>{element}</ServicesContext>);
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,5 +1,5 @@
 import { AccessibilityInfo, Appearance, Keyboard } from 'react-native';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
 import TextField from '~/components/forms/TextField';
@@ -11,6 +11,7 @@ import { ServicesContext } from '~/global/ServicesContext';
 import { updateSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
 
+import { renderWithLocale } from '../../../test/renderWithLocale';
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
 
 jest.mock('@react-navigation/native', () => ({
@@ -21,7 +22,7 @@ jest.mock('@react-navigation/native', () => ({
 function renderThemed(element) {
     const services = createMemoryDeviceServices();
     const store = createStore(services);
-    render(
+    renderWithLocale(
         <ServicesContext value={services}>
             <StoreProvider store={store}>
                 <ThemedRoot>

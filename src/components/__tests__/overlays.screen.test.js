@@ -1,11 +1,12 @@
 import { Text } from 'react-native';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { ServicesContext } from '~/global/ServicesContext';
 
+import { renderWithLocale } from '../../../test/renderWithLocale';
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
 import AppDialog from '../overlays/AppDialog';
 import BottomSheet from '../overlays/BottomSheet';
@@ -21,7 +22,7 @@ function renderOnScreen(overlay) {
             {overlay}
         </>
     );
-    render(
+    renderWithLocale(
         <ServicesContext value={createMemoryDeviceServices()}>
             <PaperProvider>
                 <OverlayHost>

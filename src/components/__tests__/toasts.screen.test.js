@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
 import ToastAnchor from '~/components/overlays/ToastAnchor';
@@ -11,12 +11,13 @@ import { privacyMosaicTool } from '~/tools/privacyMosaic';
 
 import { dragOnCanvas, openTool } from '../../../test/editor/editorActions';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { renderWithLocale } from '../../../test/renderWithLocale';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('the area for toasts ends at the top of an anchor', () => {
     jest.spyOn(View.prototype, 'measure').mockImplementation(onMeasure => onMeasure(0, 0, 390, 80, 0, 700));
-    render(
+    renderWithLocale(
         <ToastHost>
             <ToastAnchor testID="bar" />
         </ToastHost>,
@@ -68,7 +69,7 @@ test('Undo stays reachable on another screen', async () => {
 });
 
 test('hiding a toast that has been replaced leaves the new one', async () => {
-    render(<ToastHost />);
+    renderWithLocale(<ToastHost />);
     const hideFirstToast = await act(async () => showToast('First'));
     await act(async () => showToast('Second'));
 

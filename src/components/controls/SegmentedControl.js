@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
 import Touchable from './Touchable';
 
 /** One choice among a few `options`, each `{ id, title, icon }` with an optional icon. */
 export default function SegmentedControl({ label, options, selectedId, onSelect, style }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
 
     return (
@@ -18,14 +20,14 @@ export default function SegmentedControl({ label, options, selectedId, onSelect,
                     <Touchable
                         key={id}
                         role="radio"
-                        aria-label={title}
+                        aria-label={translateText(title)}
                         aria-checked={isSelected}
                         onPress={() => onSelect(id)}
                         style={[styles.segment, isSelected && { backgroundColor: colors.inverseSurface }]}
                     >
                         {icon && <Icon source={icon} size={ICON_SIZES.md} color={color} />}
                         <Text variant="labelLarge" style={[styles.title, { color }]}>
-                            {title}
+                            {translateText(title)}
                         </Text>
                     </Touchable>
                 );

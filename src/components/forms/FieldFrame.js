@@ -2,14 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { useAnnouncement } from '~/components/hooks/useAnnouncement';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { RADII, SPACING } from '~/global/theme';
 
-/** The label, outline, counter and error message around a form control. */
+/** The label, outline, counter and error message around a form control. `errorMessage` can be a `msg` descriptor. */
 export default function FieldFrame({ label, counterText, errorMessage, isFocused, style, children }) {
+    const translateText = useTranslateText();
+    const errorText = translateText(errorMessage);
     const { colors } = useTheme();
     const outlineColor = isFocused ? colors.primary : colors.outline;
     const captionStyle = { color: colors.onSurfaceVariant };
-    useAnnouncement(errorMessage);
+    useAnnouncement(errorText);
 
     return (
         <View style={[styles.field, style]}>
@@ -31,7 +34,7 @@ export default function FieldFrame({ label, counterText, errorMessage, isFocused
             </View>
             {Boolean(errorMessage) && (
                 <Text variant="bodySmall" role="alert" style={{ color: colors.error }}>
-                    {errorMessage}
+                    {errorText}
                 </Text>
             )}
         </View>

@@ -1,25 +1,31 @@
 import { useRef, useState } from 'react';
+import { msg } from '@lingui/core/macro';
 
+import { translateText } from '~/global/locale';
 import { logError } from '~/global/logger';
 import { showErrorToast } from '~/global/toast';
 
 const COMMON_MESSAGES_BY_CODE = {
-    'disk-full': 'Your phone is out of storage. Free some space and try again.',
-    'file-missing': 'That file is no longer on this phone.',
-    offline: 'No connection. Check it and try again.',
-    timeout: 'No connection. Check it and try again.',
+    'disk-full': msg`Your phone is out of storage. Free some space and try again.`,
+    'file-missing': msg`That file is no longer on this phone.`,
+    offline: msg`No connection. Check it and try again.`,
+    timeout: msg`No connection. Check it and try again.`,
 };
-const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+const DEFAULT_MESSAGE = msg`Something went wrong. Please try again.`;
+
+function findFailureMessage(error, messagesByCode = {}) {
+    return messagesByCode[error.code] ?? COMMON_MESSAGES_BY_CODE[error.code] ?? DEFAULT_MESSAGE;
+}
 
 /** Returns the sentence for the code of `error`. `messagesByCode` adds to the common sentences. */
-export function getFailureMessage(error, messagesByCode = {}) {
-    return messagesByCode[error.code] ?? COMMON_MESSAGES_BY_CODE[error.code] ?? DEFAULT_MESSAGE;
+export function getFailureMessage(error, messagesByCode) {
+    return translateText(findFailureMessage(error, messagesByCode));
 }
 
 /** Logs `error` and shows its getFailureMessage. */
 export function reportFailure(operationName, error, messagesByCode) {
     logError(operationName, error);
-    showErrorToast(getFailureMessage(error, messagesByCode));
+    showErrorToast(findFailureMessage(error, messagesByCode));
 }
 
 /**

@@ -5,12 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import Touchable from '~/components/controls/Touchable';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
 // Room for a toast of four lines above a sheet of any height.
 const MIN_AREA_HEIGHT = 120;
 
 function ToastCard({ icon, message, action }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
     const textStyle = { color: colors.inverseOnSurface };
 
@@ -29,12 +31,12 @@ function ToastCard({ icon, message, action }) {
         >
             <Icon source={icon} size={ICON_SIZES.md} color={colors.inverseOnSurface} />
             <Text variant="bodyMedium" style={[styles.message, textStyle]}>
-                {message}
+                {translateText(message)}
             </Text>
             {action && (
                 <Touchable onPress={handleAction} style={styles.action}>
                     <Text variant="labelLarge" style={[styles.actionLabel, textStyle]}>
-                        {action.label}
+                        {translateText(action.label)}
                     </Text>
                 </Touchable>
             )}

@@ -9,6 +9,7 @@ import { ROUTES } from '~/navigation/routes';
 
 import AccountSettings from './AccountSettings';
 import AppearanceSettings from './AppearanceSettings';
+import LanguageSettings from './LanguageSettings';
 import PrivateLockRow from './PrivateLockRow';
 import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
@@ -28,6 +29,7 @@ export default function Settings({ navigation }) {
         <ScrollScreen contentStyle={styles.content}>
             <AccountSettings />
             <AppearanceSettings />
+            <LanguageSettings />
             <SettingsSection title="On this phone">
                 <PrivateLockRow />
                 <SettingsRow

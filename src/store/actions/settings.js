@@ -1,8 +1,24 @@
+import { activateLocale } from '~/global/locale';
 import { logError } from '~/global/logger';
 import { readOrQuarantineRecord } from '~/storage/quarantine';
 import { writeRecords } from '~/storage/records';
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '~/storage/settingsRecord';
 import { selectSettings, settingsChanged } from '~/store/reducers/settings';
+
+function applySettings(settings) {
+    return (dispatch, getState, { localization }) => {
+        activateLocale(localization.getPreferences(), settings.languageId);
+        dispatch(settingsChanged(settings));
+    };
+}
+
+/** Follows the phone's language and region. Returns the function that stops it. */
+export function startLocaleSync() {
+    return (dispatch, getState, { localization }) =>
+        localization.subscribeToPreferences(() =>
+            activateLocale(localization.getPreferences(), selectSettings(getState()).languageId),
+        );
+}
 
 /** Loads the stored settings. The app starts with the defaults when they cannot be read. */
 export function loadSettings() {
@@ -10,7 +26,7 @@ export function loadSettings() {
         const storedSettings = await readOrQuarantineRecord(keyValueStore, SETTINGS_RECORD, DEFAULT_SETTINGS.id).catch(
             error => logError('loadSettings', error),
         );
-        dispatch(settingsChanged(storedSettings ?? DEFAULT_SETTINGS));
+        dispatch(applySettings(storedSettings ?? DEFAULT_SETTINGS));
     };
 }
 
@@ -19,7 +35,7 @@ export function updateSettings(changes) {
     return async (dispatch, getState, { keyValueStore }) => {
         const record = { ...selectSettings(getState()), ...changes };
 
-        dispatch(settingsChanged(record));
+        dispatch(applySettings(record));
         await writeRecords(keyValueStore, [{ recordType: SETTINGS_RECORD, record }]);
     };
 }

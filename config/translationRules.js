@@ -1,0 +1,59 @@
+// ESLint's rules for user text. The options list what is text for programmers or machines.
+const UNTRANSLATED_TEXT_OPTIONS = {
+    ignore: [
+        // Ids, paths, colours and file names.
+        '^(?![A-Z])\\S+$',
+        // Names that are the same in every language.
+        '^(Deckle|PRO|PDF|GIF|JPEG|PNG|RGB|A[3-6])$',
+        // Numeric date-fns patterns, and those that print one name.
+        "^([yMdHms]{1,2}|yyyy|[-.: '])+$",
+        '^(M{3,4}|E{3,6})$',
+        // Names from standards, and the separator in an ISO timestamp.
+        '^(AES-GCM|HMAC|NFK?[CD]|PBKDF2|POST|SHA-256|T|T00:00:00Z)$',
+        // CSS values and SVG paths.
+        'rgba?\\(',
+        '^(?!.*[a-z]{2})[MHVZ][-\\d\\s.,MLHVCSQTAZmlhvcsqtaz]*$',
+        // SkSL.
+        '\\b(uniform|half[234]?|float[234]?|vec[234])[ (].*[;{]',
+        '^use dom$',
+    ],
+    ignoreNames: [
+        {
+            regex: {
+                pattern:
+                    '(SKSL|[sS]ksl|[fF]ontFamily|FONT_FAMILIES|className|[sS]hadow|SHADOW|_ALPHABET|_PREFIX|_RANGES|_SOURCE|SIGNATURE)$',
+            },
+        },
+    ],
+    ignoreFunctions: [
+        'Error',
+        'AppError',
+        'RangeError',
+        'TypeError',
+        'logError',
+        'logWarning',
+        'require',
+        'requireNativeModule',
+        'RegExp',
+        'assertValid',
+    ],
+};
+
+const TRANSLATION_RULES = {
+    'lingui/no-unlocalized-strings': ['error', UNTRANSLATED_TEXT_OPTIONS],
+    'lingui/no-expression-in-message': 'error',
+    'lingui/no-single-variables-to-translate': 'error',
+    'lingui/t-call-in-function': 'error',
+};
+
+// These write file formats, style sheets and programmers' errors.
+const FILES_WITHOUT_USER_TEXT = [
+    'src/{errors,locales}/**',
+    'src/letters/{calendarEvent,fontRuns}.js',
+    'src/media/letterPrint/printStyles.js',
+    'src/media/livePhoto/**',
+    'src/services/firebase/**',
+    'src/storage/**',
+];
+
+module.exports = { FILES_WITHOUT_USER_TEXT, TRANSLATION_RULES };
