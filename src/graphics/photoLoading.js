@@ -1,12 +1,18 @@
 import { getPhotoRequests } from './artwork';
 import { ensureFontsLoaded, getGraphicsService } from './graphicsService';
-import { decodeImage, resizeImage } from './images';
+import { convertToSrgb, decodeImage, resizeImage } from './images';
 import { MAX_PHOTO_EDGE_PX, PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
 import { runWithRenderTarget } from './passes';
 import { runInResourceScope, untrackResource } from './resourceScope';
 
 // A request is rounded up to one of these, so a size that follows a gesture does not decode on every frame.
 const DECODE_EDGES_PX = [PREVIEW_PHOTO_EDGE_PX / 4, PREVIEW_PHOTO_EDGE_PX / 2, PREVIEW_PHOTO_EDGE_PX];
+
+/** Decodes a file of an imported photo to an upright sRGB image. */
+export function decodePhotoFile(bytes, { hasColorProfile }) {
+    const image = decodeImage(bytes);
+    return hasColorProfile ? convertToSrgb(image) : image;
+}
 
 /** Returns the photo's image from `imageCache`, or decodes it from the smaller file that satisfies `maxEdgePx`. */
 export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, isOnScreen, isFullSizeOnScreen }) {
@@ -21,7 +27,8 @@ export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, i
     }
     const bytes = await readFile(fileName);
     await getGraphicsService().waitUntilGpuAvailable();
-    const decodeUntracked = () => untrackResource(resizeImage(decodeImage(bytes), edgePx));
+    const hasColorProfile = photo.hasColorProfile && fileName === photo.fileName;
+    const decodeUntracked = () => untrackResource(resizeImage(decodePhotoFile(bytes, { hasColorProfile }), edgePx));
     const image = runWithRenderTarget({ isOnScreen }, () => runInResourceScope(decodeUntracked));
     return imageCache.addImage(key, image);
 }

@@ -7,6 +7,8 @@ import { runInResourceScope } from '~/graphics/resourceScope';
 
 import { findCutRow } from './findCutRow';
 import { runWithAsset, storePhoto } from './importPhoto';
+import { UPRIGHT_ORIENTATION } from './jpeg/jpegMetadata';
+import { readJpegOrientation } from './jpeg/stripJpegMetadata';
 
 export const JPEG_TILE_PX = 16;
 /** The width of the largest phone screens. */
@@ -22,17 +24,17 @@ const MIN_LAST_PART_HEIGHT_PX = 1024;
 const STORE_OPTIONS = { shouldKeepTransparency: true, shouldFindSubject: false };
 
 function isUpright(header) {
-    return (header.orientation ?? 1) === 1;
+    return (header.orientation ?? UPRIGHT_ORIENTATION) === UPRIGHT_ORIENTATION;
 }
 
 function isLongScreenshot(header) {
     return isUpright(header) && header.height > Math.max(MAX_PHOTO_EDGE_PX, MIN_LONG_ASPECT_RATIO * header.width);
 }
 
-// Compressing a JPEG again spreads traces of each pixel a tile further, so a cover would reach the next line of text.
-function needsLosslessCopy(header) {
+// Its compression tiles start at its top left, so a cover needs no margin that would reach the next line of text.
+function isJpegScreenshot(header, bytes) {
     const isScreenSized = getShortEdge(header) <= MAX_SCREEN_WIDTH_PX && getLongEdge(header) <= MAX_PHOTO_EDGE_PX;
-    return header.type === 'jpg' && isUpright(header) && isScreenSized;
+    return header.type === 'jpg' && isScreenSized && readJpegOrientation(bytes) === UPRIGHT_ORIENTATION;
 }
 
 // Cuts lie on JPEG's tile grid, so that the grid of each part starts at its top.
@@ -80,9 +82,9 @@ async function importParts(services, asset, header, { maxPartCount = Infinity, o
 }
 
 /**
- * Imports an asset as importPhoto does, but with the least loss, and resolves with a list of photos. A long screenshot
- * becomes several full-width photos with `isPart` if `confirmSplit()` resolves with true. `isCopyOfJpeg` marks a PNG that
- * holds the pixels of a JPEG.
+ * Imports an asset as importPhoto does, but with its transparency, and resolves with a list of photos. A long screenshot
+ * becomes several full-width photos with `isPart` if `confirmSplit()` resolves with true. `isCopyOfJpeg` marks a photo
+ * with exactly the pixels of an upright JPEG.
  */
 export function importForRedaction(services, asset, { confirmSplit, ...splitOptions } = {}) {
     return runWithAsset(services, asset, async () => {
@@ -91,10 +93,8 @@ export function importForRedaction(services, asset, { confirmSplit, ...splitOpti
             return importParts(services, asset, header, splitOptions);
         }
         assertNotAborted(splitOptions.signal);
-        const isCopyOfJpeg = needsLosslessCopy(header);
         const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
-        return [
-            { ...(await storePhoto(services, asset, bytes, { ...STORE_OPTIONS, isLossless: isCopyOfJpeg })), isCopyOfJpeg },
-        ];
+        const photo = await storePhoto(services, asset, bytes, STORE_OPTIONS);
+        return [{ ...photo, isCopyOfJpeg: isJpegScreenshot(header, bytes) }];
     });
 }

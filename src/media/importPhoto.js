@@ -1,6 +1,7 @@
 import { extractPalette } from '~/color/palette';
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
+import { getLongEdge } from '~/graphics/geometry';
 import { getGraphicsService } from '~/graphics/graphicsService';
 import {
     convertToSrgb,
@@ -16,6 +17,7 @@ import { runInResourceScope, untrackResource } from '~/graphics/resourceScope';
 
 import { findFaceSubject } from './faces/findFaceSubject';
 import { findSubject, SUBJECT_SAMPLE_EDGE_PX } from './findSubject';
+import { stripJpegMetadata } from './jpeg/stripJpegMetadata';
 import { ALPHA_IMAGE_TYPES, assertPhotoSize, createDecodeError, readPhotoHeader } from './photoHeader';
 
 const PALETTE_COLOR_COUNT = 5;
@@ -31,23 +33,34 @@ function decodeSourceImage(bytes, header) {
     }
 }
 
-function normalizePhoto(sourceBytes, { shouldKeepTransparency, isLossless }) {
+// A JPEG keeps its compressed data: encoding it again would take longer than the rest of the import, and lose detail.
+function copyJpegSource(sourceBytes, header) {
+    const { bytes, hasColorProfile } = stripJpegMetadata(sourceBytes);
+    const image = decodeSourceImage(bytes, header);
+    return { image: hasColorProfile ? convertToSrgb(image) : image, format: 'jpeg', bytes, hasColorProfile };
+}
+
+function transcodeSource(sourceBytes, header, { shouldKeepTransparency }) {
     const backgroundColor = shouldKeepTransparency ? 'transparent' : 'white';
+    const format = ALPHA_IMAGE_TYPES.includes(header?.type) ? 'png' : 'jpeg';
+    const image = resizeImage(convertToSrgb(decodeSourceImage(sourceBytes, header), backgroundColor), MAX_PHOTO_EDGE_PX);
+    return { image, format, bytes: encodeImage(image, format), hasColorProfile: false };
+}
+
+function normalizePhoto(sourceBytes, options) {
     const header = readPhotoHeader(sourceBytes);
-    const format = isLossless || ALPHA_IMAGE_TYPES.includes(header?.type) ? 'png' : 'jpeg';
+    const isCopied = header?.type === 'jpg' && getLongEdge(header) <= MAX_PHOTO_EDGE_PX;
 
     return runInResourceScope(() => {
-        const image = resizeImage(convertToSrgb(decodeSourceImage(sourceBytes, header), backgroundColor), MAX_PHOTO_EDGE_PX);
+        const { image, ...source } = isCopied
+            ? copyJpegSource(sourceBytes, header)
+            : transcodeSource(sourceBytes, header, options);
         const previewImage = resizeImage(image, PREVIEW_PHOTO_EDGE_PX);
-        const bytes = encodeImage(image, format);
-        const previewBytes = previewImage === image ? bytes : encodeImage(previewImage, format);
-        const palette = extractPalette(samplePixels(previewImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT);
         return {
+            ...source,
             size: getImageSize(image),
-            format,
-            bytes,
-            previewBytes,
-            palette,
+            previewBytes: previewImage === image && !isCopied ? source.bytes : encodeImage(previewImage, source.format),
+            palette: extractPalette(samplePixels(previewImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT),
             previewImage: untrackResource(previewImage),
         };
     });
@@ -77,12 +90,13 @@ async function savePhotoFiles({ cacheStore, crypto }, { format, bytes, previewBy
 /** Normalises the decoded `bytes` of `asset`, writes the photo's two files to `cacheStore` and resolves with the photo. */
 export async function storePhoto(services, asset, bytes, { shouldFindSubject = true, ...options }) {
     await getGraphicsService().waitUntilGpuAvailable();
-    const { size, palette, previewImage, ...files } = normalizePhoto(bytes, options);
+    const { size, hasColorProfile, palette, previewImage, ...files } = normalizePhoto(bytes, options);
     try {
         const subject = shouldFindSubject ? await findPhotoSubject(services, previewImage) : null;
         return {
             ...(await savePhotoFiles(services, files)),
             ...size,
+            hasColorProfile,
             capturedOn: asset.capturedOn ?? null,
             palette,
             subject,
@@ -106,8 +120,9 @@ export async function runWithAsset({ mediaPicker }, asset, task) {
 }
 
 /**
- * Turns a picked asset into a photo whose two files are in `cacheStore`: upright, sRGB, at most MAX_PHOTO_EDGE_PX long,
- * without metadata, and over white unless `shouldKeepTransparency`. getPhotoErrorMessage explains a failure.
+ * Turns a picked asset into a photo whose two files are in `cacheStore`. They decode upright, at most MAX_PHOTO_EDGE_PX
+ * long, and over white unless `shouldKeepTransparency`. They hold no metadata, and are sRGB, except for the full-size file of
+ * a photo with `hasColorProfile`. getPhotoErrorMessage explains a failure.
  */
 export function importPhoto(services, asset, { shouldKeepTransparency = false } = {}) {
     return runWithAsset(services, asset, async () => {

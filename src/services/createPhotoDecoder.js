@@ -12,6 +12,8 @@ import { encodeImage, renderCroppedImage, renderUprightImage } from './nativeIma
 const HEADER_SIZE_BYTES = 512 * 1024;
 // A larger file, such as a long animation, is never read into JavaScript memory as a whole.
 const MAX_READ_SIZE_BYTES = 64 * 1024 * 1024;
+// Import stores the converted file as it is, and quality 1 would triple its size.
+const CONVERTED_JPEG_QUALITY = 0.93;
 const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
 
 // Both image libraries decode a ph: URI at full size, so the photo is read from PhotoKit's file of its current version.
@@ -68,7 +70,7 @@ async function decodePhoto(asset, { maxEdgePx }) {
     }
 
     const image = await loadFileImage(uri, header, maxEdgePx);
-    return { bytes: await encodeImage(image, header?.type) };
+    return { bytes: await encodeImage(image, header?.type, CONVERTED_JPEG_QUALITY) };
 }
 
 async function readHeader(asset) {

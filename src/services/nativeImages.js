@@ -7,12 +7,12 @@ import { classifyWriteError, convertUriToPath, deletePath, readBytes } from './f
 
 /**
  * Writes a rendered image to a temporary file, releases it and returns the file's URI. The format is PNG when `sourceType`
- * can be transparent, and JPEG otherwise.
+ * can be transparent, and otherwise JPEG with a `quality` from 0 to 1.
  */
-export async function saveImage(image, sourceType) {
+export async function saveImage(image, sourceType, quality = 1) {
     const format = ALPHA_IMAGE_TYPES.includes(sourceType) ? SaveFormat.PNG : SaveFormat.JPEG;
     try {
-        return (await image.saveAsync({ format, compress: 1 })).uri;
+        return (await image.saveAsync({ format, compress: quality })).uri;
     } catch (error) {
         throw await classifyWriteError(error);
     } finally {
@@ -21,8 +21,8 @@ export async function saveImage(image, sourceType) {
 }
 
 /** Returns the bytes that `saveImage` writes, and leaves no file. */
-export async function encodeImage(image, sourceType) {
-    const path = convertUriToPath(await saveImage(image, sourceType));
+export async function encodeImage(image, sourceType, quality) {
+    const path = convertUriToPath(await saveImage(image, sourceType, quality));
     return readBytes(path).finally(() => deletePath(path));
 }
 

@@ -1,4 +1,5 @@
-import { decodeImage, readImagePixels } from '~/graphics/images';
+import { readImagePixels } from '~/graphics/images';
+import { decodePhotoFile } from '~/graphics/photoLoading';
 import { runInResourceScope } from '~/graphics/resourceScope';
 
 import { assertClose, assertEqual, assertRejects } from '../assertions';
@@ -18,7 +19,7 @@ function createImportCheck(base64, { size, topLeftColor, topRightColor }) {
     return services =>
         runWithPhotoBytes(services, services.crypto.decodeBase64(base64), async photo => {
             const bytes = await services.cacheStore.readFile(photo.fileName);
-            const { data, width, height } = runInResourceScope(() => readImagePixels(decodeImage(bytes)));
+            const { data, width, height } = runInResourceScope(() => readImagePixels(decodePhotoFile(bytes, photo)));
             const getColor = x => [...data.subarray(x * 4, x * 4 + 3)];
 
             assertEqual('size', [width, height], size);

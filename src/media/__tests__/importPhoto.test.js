@@ -1,6 +1,11 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { imageSize } from 'image-size';
 
+import { createImageCache } from '~/graphics/createImageCache';
+import { getGraphicsService } from '~/graphics/graphicsService';
+import { loadPhotoImage } from '~/graphics/photoLoading';
+
+import PHOTO_FILES from '../../../dev/deviceChecks/fixtures/photos.json';
 import { addExifOrientation, createOversizedFrameGif, createPngHeader } from '../../../test/pixels/imageFiles';
 import { findPixelBounds, getPixel } from '../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
@@ -56,6 +61,10 @@ test('a screenshot keeps every pixel', async () => {
     expect(await importPixels(SCENE_PHOTO.image.encodeToBytes())).toEqual(readPixels(SCENE_PHOTO));
 });
 
+test('a JPEG keeps every pixel', async () => {
+    expect(await importPixels(SCENE_JPEG)).toEqual(decodePixels(SCENE_JPEG));
+});
+
 test('transparency is composited over white', async () => {
     const colors = [
         [0, 0, 255, 128],
@@ -102,6 +111,18 @@ test('neither stored file holds the EXIF segment or appended data', async () => 
     const storedBytes = Buffer.concat([...services.cacheStore.files.values()].map(({ bytes }) => bytes));
     expect(services.cacheStore.files.size).toBe(2);
     expect(storedBytes.toString('latin1')).not.toMatch(/Exif|ftypmp42/);
+});
+
+test.each([
+    ['full-size', Infinity, 1],
+    ['preview', 1600, 0],
+])('the %s file of a Display P3 JPEG, loaded for maxEdgePx %d, takes %i sRGB conversions', async (_, maxEdgePx, count) => {
+    const photo = await importFile(services.crypto.decodeBase64(PHOTO_FILES.displayP3Jpeg));
+    const conversionSpy = jest.spyOn(getGraphicsService(), 'createSrgbShader').mockClear();
+
+    await loadPhotoImage(photo, maxEdgePx, { readFile: services.cacheStore.readFile, imageCache: createImageCache() });
+
+    expect(conversionSpy).toHaveBeenCalledTimes(count);
 });
 
 test("the picker's copy is deleted", async () => {

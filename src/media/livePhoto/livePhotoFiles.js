@@ -1,7 +1,8 @@
 import { MovOutputFormat, Mp4OutputFormat } from 'mediabunny';
 
+import { createAppleExif, insertApp1Segments } from '~/media/jpeg/jpegMetadata';
+
 import { trimVideo } from '../video/trimVideo';
-import { createAppleExif, insertApp1Segments } from './jpegMetadata';
 import { createMotionPhoto } from './motionPhoto';
 import { addLivePhotoMetadata } from './quickTimeMetadata';
 

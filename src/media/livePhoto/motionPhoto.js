@@ -1,5 +1,5 @@
-import { joinFields } from './binaryFields';
-import { createMinimalExif, insertApp1Segments } from './jpegMetadata';
+import { joinFields } from '~/media/binaryFields';
+import { createMinimalExif, insertApp1Segments } from '~/media/jpeg/jpegMetadata';
 
 const XMP_SIGNATURE = 'http://ns.adobe.com/xap/1.0/\0';
 

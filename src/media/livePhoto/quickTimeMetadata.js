@@ -1,4 +1,4 @@
-import { encodeInt16, encodeInt32, joinFields } from './binaryFields';
+import { encodeInt16, encodeInt32, joinFields } from '~/media/binaryFields';
 
 // mediabunny writes no timed metadata track, and puts tags in moov/udta/meta, whereas a Live Photo has them in moov/meta.
 

@@ -5,10 +5,13 @@ import { createRandom } from '~/graphics/createRandom';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { getOverlapShare, insetRect } from '~/graphics/geometry';
 import { getGraphicsService } from '~/graphics/graphicsService';
+import { decodeImage, encodeImage } from '~/graphics/images';
+import { runInResourceScope } from '~/graphics/resourceScope';
 import { importForRedaction } from '~/media/importForRedaction';
 import { importPhoto } from '~/media/importPhoto';
 
 import { privacyMosaicTool } from '..';
+import { addExifOrientation } from '../../../../test/pixels/imageFiles';
 import {
     cropPixels,
     findPixelBounds,
@@ -38,10 +41,10 @@ function isInRect({ x, y, width, height }, pixelX, pixelY) {
 }
 
 // A gradient, with noise from `seed` wherever `isSecret(x, y)` holds.
-function createSecretPhoto(seed, isSecret) {
+function createSecretPhoto(seed, isSecret, size = SIZE) {
     const getRandom = createRandom(seed);
     const getColor = (x, y) => (isSecret(x, y) ? [0, 0, 0].map(() => 255 * getRandom()) : [x, 2 * y, 128]);
-    return createTestPhoto({ ...SIZE, getColor });
+    return createTestPhoto({ ...size, getColor });
 }
 
 function renderMosaic(photo, params) {
@@ -99,6 +102,30 @@ describe('the output does not depend on the covered pixels', () => {
         expect(first).toEqual(second);
     });
 
+    // SIZE is no multiple of 16 px, so each orientation puts the JPEG's tiles at other offsets from SECRET_RECT.
+    test.each([
+        [1, (x, y) => [x, y]],
+        [2, (x, y) => [SIZE.width - 1 - x, y]],
+        [3, (x, y) => [SIZE.width - 1 - x, SIZE.height - 1 - y]],
+        [4, (x, y) => [x, SIZE.height - 1 - y]],
+        [5, (x, y) => [y, x]],
+        [6, (x, y) => [SIZE.width - 1 - y, x]],
+        [7, (x, y) => [SIZE.width - 1 - y, SIZE.height - 1 - x]],
+        [8, (x, y) => [y, SIZE.height - 1 - x]],
+    ])('from a JPEG with EXIF orientation %i', async (orientation, convertToUpright) => {
+        const storedSize = orientation <= 4 ? SIZE : { width: SIZE.height, height: SIZE.width };
+        const isSecret = (x, y) => isInRect(SECRET_RECT, ...convertToUpright(x, y));
+
+        const [first, second] = await Promise.all(
+            ['1234', '9876'].map(seed => {
+                const jpegBytes = createSecretPhoto(seed, isSecret, storedSize).image.encodeToBytes(ImageFormat.JPEG, 90);
+                return exportPhotoFile(addExifOrientation(jpegBytes, orientation));
+            }),
+        );
+
+        expect(first).toEqual(second);
+    });
+
     test('for any overlapping rectangles and block size', () => {
         const rectArbitrary = fc.record({
             x: fc.nat(80),
@@ -122,15 +149,17 @@ describe('the output does not depend on the covered pixels', () => {
         );
     });
 
-    test('from a JPEG that is compressed again at import', async () => {
+    test('from a JPEG that has been compressed twice', async () => {
         const services = createMemoryDeviceServices();
 
         const [first, second] = await Promise.all(
             ['1234', '9876'].map(async seed => {
                 const { image } = createSecretPhoto(seed, (x, y) => isInRect(SECRET_RECT, x, y));
-                const photo = await importPhoto(services, {
-                    uri: services.fileSystem.addFile(image.encodeToBytes(ImageFormat.JPEG, 90)),
-                });
+                const jpegBytes = image.encodeToBytes(ImageFormat.JPEG, 90);
+                const uri = services.fileSystem.addFile(
+                    runInResourceScope(() => encodeImage(decodeImage(jpegBytes), 'jpeg')),
+                );
+                const photo = await importPhoto(services, { uri });
                 const artwork = createTestArtwork(privacyMosaicTool, {
                     photos: [photo],
                     params: { regions: [createPixelRegion(SECRET_RECT)] },

@@ -8,17 +8,17 @@ import { isLossless } from '../photoKinds';
 import { getPointBounds } from '../regions';
 
 // How far traces of a covered pixel reach. In a lossless photo only resizing spreads it. JPEG mixes the pixels of each
-// tile, and a second compression carries them into the adjacent tiles.
+// tile. A rotated JPEG has its tiles at other offsets, and a second compression carries traces into the adjacent tiles.
 const LOSSLESS_SPREAD = { tilePx: 1, marginPx: 2 };
 const JPEG_SPREAD = { tilePx: JPEG_TILE_PX, marginPx: 0 };
-const RECOMPRESSED_JPEG_SPREAD = { tilePx: JPEG_TILE_PX, marginPx: JPEG_TILE_PX };
+const UNALIGNED_JPEG_SPREAD = { tilePx: JPEG_TILE_PX, marginPx: JPEG_TILE_PX };
 const DABS_PER_RADIUS = 3;
 
 function getSpread(photo) {
     if (isLossless(photo)) {
         return LOSSLESS_SPREAD;
     }
-    return photo.isCopyOfJpeg ? JPEG_SPREAD : RECOMPRESSED_JPEG_SPREAD;
+    return photo.isCopyOfJpeg ? JPEG_SPREAD : UNALIGNED_JPEG_SPREAD;
 }
 
 /** Returns the columns and rows of a grid of `cellSizePx` that `rect` touches, as a rectangle in cells. */

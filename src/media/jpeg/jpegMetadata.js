@@ -1,16 +1,16 @@
-import { encodeInt16, encodeInt32, joinFields } from './binaryFields';
+import { encodeInt16, encodeInt32, joinFields } from '~/media/binaryFields';
 
 const APP0_MARKER = 0xffe0;
 const APP1_MARKER = 0xffe1;
-const MARKER_BYTES = 2;
-const LENGTH_BYTES = 2;
+export const MARKER_BYTES = 2;
+export const LENGTH_BYTES = 2;
 
 const TIFF_HEADER_BYTES = 8;
 // The entry count, one entry and the offset of the next directory.
 const DIRECTORY_BYTES = 2 + 12 + 4;
 const TIFF_TYPES = { ascii: 2, short: 3, long: 4, undefined: 7 };
-const TAGS = { orientation: 0x0112, exifDirectory: 0x8769, makerNote: 0x927c, appleContentIdentifier: 0x0011 };
-const UPRIGHT_ORIENTATION = 1;
+export const TAGS = { orientation: 0x0112, exifDirectory: 0x8769, makerNote: 0x927c, appleContentIdentifier: 0x0011 };
+export const UPRIGHT_ORIENTATION = 1;
 // The signature, version 1 and big-endian byte order.
 const APPLE_MAKER_NOTE_HEADER = 'Apple iOS\0\0\x01MM';
 
@@ -43,9 +43,9 @@ export function createAppleExif(contentIdentifier) {
     );
 }
 
-/** Returns an Exif payload that holds only an upright orientation. */
-export function createMinimalExif() {
-    return createExif(createDirectory(TAGS.orientation, TIFF_TYPES.short, 1, encodeInt16(UPRIGHT_ORIENTATION, 0)));
+/** Returns an Exif payload that holds only `orientation`. */
+export function createMinimalExif(orientation = UPRIGHT_ORIENTATION) {
+    return createExif(createDirectory(TAGS.orientation, TIFF_TYPES.short, 1, encodeInt16(orientation, 0)));
 }
 
 /** Adds one APP1 segment per payload to a JPEG that has none, after its JFIF segment. */
