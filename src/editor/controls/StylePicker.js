@@ -62,7 +62,7 @@ export default function StylePicker({ thumbnailParams, thumbnailFit = 'cover' })
     const { tool } = useEditor();
     const styleId = useParam('styleId');
     const thumbnailUris = useStyleThumbnails(thumbnailParams);
-    const applyStyle = useStyleGate();
+    const applyStyle = useStyleGate(thumbnailParams);
     const sizeRatio = tool.styles.length > FULL_ROW_STYLE_COUNT ? SCROLLING_SIZE_RATIO : 1;
     const size = Math.round(usePanelSizes().styleThumbnailSize * sizeRatio);
 

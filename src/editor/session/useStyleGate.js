@@ -11,8 +11,11 @@ import { renderThumbnailUri } from './renderThumbnailUri';
 
 const PREVIEW_EDGE_PX = 900;
 
-/** Returns `applyStyle(toolStyle)`. A locked style opens Support with the user's work in it, and applies after a purchase. */
-export function useStyleGate() {
+/**
+ * Returns `applyStyle(toolStyle)`. A locked style opens Support, which shows the user's work in that style with
+ * `previewParams`, and applies after a purchase.
+ */
+export function useStyleGate(previewParams) {
     const editor = useEditor();
     const navigation = useNavigation();
     const store = useStore();
@@ -20,7 +23,7 @@ export function useStyleGate() {
     const setStyle = ({ id }) => editor.session.updateParams({ styleId: id });
 
     const [offerStyle] = useAsyncAction('offerStyle', async toolStyle => {
-        const preview = await renderThumbnailUri(editor, PREVIEW_EDGE_PX, { styleId: toolStyle.id }).then(
+        const preview = await renderThumbnailUri(editor, PREVIEW_EDGE_PX, { ...previewParams, styleId: toolStyle.id }).then(
             uri => ({ uri, title: toolStyle.title }),
             error => logError('renderStylePreview', error),
         );
