@@ -19,7 +19,7 @@ const SCHOOL_YEAR_PARAMS = {
 
 export default {
     params: { year: 2027, startMonthIndex: 0 },
-    testPhotoCount: 2,
+    testPhotoCount: 3,
     variants: [
         { name: 'year', outputFormat: 'pdf' },
         { name: 'school-year', outputFormat: 'pdf', params: SCHOOL_YEAR_PARAMS },

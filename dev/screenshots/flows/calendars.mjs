@@ -1,64 +1,74 @@
-import { dragOnCanvas, openTool, unlockPro } from '../editorActions.mjs';
+import { waitForEditor } from '../editorActions.mjs';
 import { addLibraryPhotos, chooseFiles, pressControl } from '../previewActions.mjs';
 
-const UNDATED_PHOTO_COUNT = 3;
+const UNREADABLE_FILE_INDEX = 2;
+const DAY_POINT = { x: 0.5, y: 0.8 };
 
-async function saveAndReturnHome(page) {
-    await pressControl(page, /^Save to .*Album$/);
-    await page.getByRole('button', { name: 'Edit again' }).waitFor();
-    await pressControl(page, 'Back');
-}
-
-async function captureCalendar({ page, captureScreen }) {
-    await openTool(page, 'Glass Calendar');
-    await pressControl(page, 'Photos', 'tab');
-    await pressControl(page, 'September', 'radio');
-    await captureScreen('month-photos');
-    await pressControl(page, 'Export');
-    await pressControl(page, 'Whole year', 'radio');
-    await captureScreen('export-year');
-    await pressControl(page, 'This month', 'radio');
-    await saveAndReturnHome(page);
-}
-
-// Runs in the page, whose picker dates every file by its modification time.
-function removePickedDates() {
-    const { mediaPicker } = window.services;
-    const { pickPhotos } = mediaPicker;
-    mediaPicker.pickPhotos = async options => (await pickPhotos(options)).map(asset => ({ ...asset, capturedOn: null }));
-}
-
-async function captureArchive({ page, photos, captureScreen }) {
-    await openTool(page, 'Glass Archive');
-    await pressControl(page, 'Add');
-    await page.evaluate(removePickedDates);
+async function openWithUnreadableFile({ page, photos }) {
+    const buffers = photos.slice(0, 5).toSpliced(UNREADABLE_FILE_INDEX, 0, Buffer.from('not a photo'));
+    await pressControl(page, 'Photo Calendar');
     await chooseFiles(
         page,
         'Browse',
-        photos
-            .slice(-UNDATED_PHOTO_COUNT)
-            .map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+        buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
     );
-    await page.getByText(/^Undated/).waitFor();
-    await captureScreen('archive-undated');
-    await pressControl(page, 'Export');
-    await saveAndReturnHome(page);
+    await pressControl(page, 'Continue with the rest');
+    await waitForEditor(page);
 }
 
-async function captureFan({ page, captureScreen }) {
-    await openTool(page, 'Flowing-Light Fan');
-    await dragOnCanvas(
-        page,
-        [0.5, 0.65].map(x => ({ x, y: 0.4 })),
-    );
-    await captureScreen('fan-dragged');
+async function capturePhotos({ page, captureScreen }) {
+    await pressControl(page, 'Photos', 'tab');
+    await pressControl(page, /, no photo$/, 'radio');
+    await captureScreen('gap');
+    await pressControl(page, 'Choose');
+    await page
+        .getByLabel(/^Library photo/)
+        .last()
+        .click();
+    await page.getByRole('textbox', { name: 'Caption' }).fill('The last warm weekend');
+    await captureScreen('caption');
 }
 
-/** Captures the states of the calendars, the archive and the fan that the tools flow does not reach. */
+async function captureYearlyDates({ page, captureScreen }) {
+    const canvas = page.getByTestId('artwork-canvas');
+    const nameInput = page.getByRole('textbox', { name: 'Name' });
+    await pressControl(page, 'Dates', 'tab');
+    await captureScreen('dates-empty');
+
+    const { width, height } = await canvas.boundingBox();
+    await canvas.click({ position: { x: DAY_POINT.x * width, y: DAY_POINT.y * height } });
+    await nameInput.fill('Grandma’s birthday');
+    await pressControl(page, 'Same lunar date', 'radio');
+    await captureScreen('date-new');
+    await pressControl(page, 'Save');
+
+    await pressControl(page, 'Add date');
+    await nameInput.fill('Wedding anniversary');
+    await pressControl(page, 'Save');
+    await pressControl(page, 'Edit Wedding anniversary');
+    await captureScreen('date-edit');
+    await pressControl(page, 'Remove');
+    await page.getByText('Undo', { exact: true }).click();
+    await page.getByRole('checkbox', { name: /^Wedding anniversary/ }).waitFor();
+    await captureScreen('dates');
+}
+
+/** Makes a school-year calendar from a selection with one unreadable file, and captures each step. */
 export async function captureFlow(flow) {
-    await addLibraryPhotos(flow.page, flow.photos);
-    await unlockPro(flow.page);
-    await captureCalendar(flow);
-    await captureArchive(flow);
-    await captureFan(flow);
+    const { page, photos, captureScreen } = flow;
+    await addLibraryPhotos(page, photos);
+    await openWithUnreadableFile(flow);
+    await pressControl(page, 'Sep', 'radio');
+    await captureScreen('months');
+    await capturePhotos(flow);
+    await captureYearlyDates(flow);
+
+    await pressControl(page, 'Page', 'tab');
+    for (const label of ['Week numbers', 'Lunar dates', 'Solar terms', 'Cover']) {
+        await pressControl(page, label, 'switch');
+    }
+    await page.getByRole('textbox', { name: 'Cover title' }).fill('Our family year');
+    await captureScreen('cover');
+    await pressControl(page, 'Export');
+    await captureScreen('export-year');
 }

@@ -14,6 +14,8 @@ import { drawWidePanel, getWidePanelCellsRect, getWidePanelHeight } from './wide
 
 const CORNER_RADIUS_PX = 96;
 const BLUR_SIGMA_PX = 42;
+// Past its end a photo repeats its edge, which a weaker blur would show as stripes.
+const EXTENDED_PHOTO_BLUR_SIGMA_PX = 150;
 const SIDE_PANE_WIDTH_PX = 1160;
 const SIDE_PANE = { paddingX: 100, paddingY: 70, getCellsRect: getSidePanelCellsRect, drawPanel: drawSidePanel };
 const WIDE_PANE = { paddingX: 130, paddingY: 60, getCellsRect: getWidePanelCellsRect, drawPanel: drawWidePanel };
@@ -69,10 +71,12 @@ function createGlassStyle({ id, title, isLandscape, alignment }) {
         const { photo } = page;
         const { paneRect, contentRect, frame } = layoutPage(pageSize, page);
         const material = getGlassMaterial(photo);
-        const blurredPhotoShader = createBlurredPhotoShader(photo, frame, BLUR_SIGMA_PX);
+        const isExtended = getCrop(photo, frame).fit === 'fillUncovered';
+        const blurSigma = isExtended ? EXTENDED_PHOTO_BLUR_SIGMA_PX : BLUR_SIGMA_PX;
+        const blurredPhotoShader = createBlurredPhotoShader(photo, frame, blurSigma);
 
         drawPhoto(canvas, photo, frame, { bounds: bleedRect });
-        if (getCrop(photo, frame).fit === 'fillUncovered') {
+        if (isExtended) {
             drawPhotoFade(canvas, bleedRect, paneRect, { ...placement, shader: blurredPhotoShader });
         }
         drawGlass(canvas, paneRect, { blurredPhotoShader, material, cornerRadius: CORNER_RADIUS_PX });

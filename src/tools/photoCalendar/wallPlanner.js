@@ -15,14 +15,14 @@ import { countWeeks, listDayCells, listWeekdayColumns } from '~/tools/shared/cal
 
 const TITLE_ROW = { height: 80, fontSize: 34 };
 const DAY = { fontSize: 58, paddingX: 22, centerY: 54 };
-const DAY_LABEL = { left: 106, right: 8, height: 80, fontSize: 36 };
-const DATE_TITLES = { top: 92, right: 10, bottom: 8, fontSize: 38, lineHeight: 1, minRowHeight: 196 };
+const DAY_LABEL = { left: 112, right: 8, height: 80, fontSize: 36 };
+const CELL_TEXT = { top: 92, right: 10, bottom: 8, fontSize: 38, lineHeight: 1, minRowHeight: 196 };
 const CELL_RULE_WIDTH_PX = 2;
 
 /** Returns the height at which the titles of the page's yearly dates fit their cells, or 0 when it has none. */
 export function getMinPlannerHeight({ monthStart, firstWeekday, days }) {
     const hasDates = days.some(({ dateTitles }) => dateTitles.length > 0);
-    return hasDates ? TITLE_ROW.height + countWeeks(monthStart, firstWeekday) * DATE_TITLES.minRowHeight : 0;
+    return hasDates ? TITLE_ROW.height + countWeeks(monthStart, firstWeekday) * CELL_TEXT.minRowHeight : 0;
 }
 
 /** Returns the part of the planner's `rect` that the days fill. */
@@ -46,27 +46,39 @@ function drawCellRules(canvas, rect, columns, colors) {
     drawHairline(canvas, rect, { color: colors.ink });
 }
 
-function drawDayLabel(canvas, { rect, lunarLabel, termName }, colors) {
+function drawDayLabel(canvas, text, cellRect, color) {
     const { left, right, height, fontSize } = DAY_LABEL;
-    const labelRect = { x: rect.x + left, y: rect.y + DAY.centerY - height / 2, width: rect.width - left - right, height };
-    const text = [lunarLabel, termName].filter(Boolean).join('\n');
-    const color = termName ? colors.accent : colors.ink;
-    if (text) {
-        drawText(canvas, text, labelRect, { ...NOTE_STYLE, fontSize, color, align: 'left', maxLineCount: 2 });
-    }
+    const rect = {
+        x: cellRect.x + left,
+        y: cellRect.y + DAY.centerY - height / 2,
+        width: cellRect.width - left - right,
+        height,
+    };
+    drawText(canvas, text, rect, { ...NOTE_STYLE, fontSize, color, align: 'left', maxLineCount: 2 });
 }
 
-function drawDateTitles(canvas, { rect, dateTitles }, colors) {
-    const { top, right, bottom, fontSize, lineHeight } = DATE_TITLES;
-    const titlesRect = {
-        x: rect.x + DAY.paddingX,
-        y: rect.y + top,
-        width: rect.width - DAY.paddingX - right,
-        height: rect.height - top - bottom,
+function drawCellText(canvas, text, cellRect, style) {
+    const { top, right, bottom, fontSize, lineHeight } = CELL_TEXT;
+    const rect = {
+        x: cellRect.x + DAY.paddingX,
+        y: cellRect.y + top,
+        width: cellRect.width - DAY.paddingX - right,
+        height: cellRect.height - top - bottom,
     };
-    const style = { fontFamily: FONT_FAMILIES.letterBold, fontSize, lineHeight, color: colors.accent };
-    if (dateTitles.length > 0) {
-        drawText(canvas, dateTitles.join('\n'), titlesRect, style);
+    drawText(canvas, text, rect, { fontSize, lineHeight, ...style });
+}
+
+// A solar term goes under the day's number, or beside it when yearly dates need that space.
+function drawDayNotes(canvas, { rect, lunarLabel, termName, dateTitles }, colors) {
+    const hasDates = dateTitles.length > 0;
+    const label = [lunarLabel, hasDates && termName].filter(Boolean).join('\n');
+    if (label) {
+        drawDayLabel(canvas, label, rect, colors.ink);
+    }
+    if (hasDates) {
+        drawCellText(canvas, dateTitles.join('\n'), rect, { fontFamily: FONT_FAMILIES.letterBold, color: colors.accent });
+    } else if (termName) {
+        drawCellText(canvas, termName, rect, { fontFamily: FONT_FAMILIES.letterItalic, color: colors.accent });
     }
 }
 
@@ -92,8 +104,7 @@ export function drawPlanner(canvas, page, rect, colors) {
     }
     drawWeekColumn(canvas, page, { ...dayRows, x: rect.x, titleRect: titleRow }, colors.accent);
     for (const cell of listDayCells(page, cellsRect)) {
-        drawDayLabel(canvas, cell, colors);
-        drawDateTitles(canvas, cell, colors);
+        drawDayNotes(canvas, cell, colors);
     }
     drawCellRules(canvas, cellsRect, columns, colors);
 }

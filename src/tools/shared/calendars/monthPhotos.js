@@ -42,12 +42,18 @@ function selectRepeatedIndex(photos, photoIndices, adjacentIndices) {
     return findMaximum([...photos.keys()], photoIndex => -getCost(photoIndex));
 }
 
+// Photos that are all from one month, such as those of one holiday, keep the order picked.
+function listCaptureMonthIndices(photos, { shouldMatchCaptureMonths }) {
+    const monthIndices = photos.map(({ capturedOn }) => (capturedOn ? getMonth(parseISO(capturedOn)) : null));
+    return shouldMatchCaptureMonths && new Set(monthIndices).size > 1 ? monthIndices : [];
+}
+
 function distributePhotos(photos, params) {
+    const captureMonthIndices = listCaptureMonthIndices(photos, params);
     const photoIndices = MONTH_INDICES.map(() => null);
     const remainingIndices = [];
     for (const photoIndex of listPickedIndices(photos)) {
-        const capturedOn = params.shouldMatchCaptureMonths && photos[photoIndex]?.capturedOn;
-        const monthIndex = capturedOn ? getMonth(parseISO(capturedOn)) : null;
+        const monthIndex = captureMonthIndices[photoIndex] ?? null;
         if (monthIndex !== null && photoIndices[monthIndex] === null) {
             photoIndices[monthIndex] = photoIndex;
         } else {

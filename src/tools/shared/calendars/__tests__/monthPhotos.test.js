@@ -39,6 +39,10 @@ test('a photo whose month is taken fills the first free month', () => {
     expect(formatPages(createPhotos('abcdefghijkl', [3, 3, 1]))).toBe('cbadefghijkl');
 });
 
+test('photos that are all from one month keep the order picked', () => {
+    expect(formatPages(createPhotos('abc', [8, 8, 8]))).toBe('abcabcabcabc');
+});
+
 test('without shouldMatchCaptureMonths, photos keep the order picked', () => {
     expect(formatPages(createPhotos('abc', [3, 2, 1]), { shouldMatchCaptureMonths: false })).toBe('abcabcabcabc');
 });

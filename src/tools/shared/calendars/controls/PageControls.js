@@ -1,8 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
 import ChoiceControl from '~/editor/controls/ChoiceControl';
 import ControlHint from '~/editor/controls/ControlHint';
-import ControlRow from '~/editor/controls/ControlRow';
 import SwitchControl from '~/editor/controls/SwitchControl';
 import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
+import { RADII, SPACING } from '~/global/theme';
 
 import CoverTitleControl from './CoverTitleControl';
 
@@ -11,10 +14,17 @@ const PAPER_SIZES = [
     { id: 'a3', title: 'A3' },
     { id: 'letter', title: 'US Letter' },
 ];
+const SWITCHES = [
+    { name: 'hasCover', label: 'Cover' },
+    { name: 'hasWeekNumbers', label: 'Week numbers' },
+    { name: 'hasLunarDates', label: 'Lunar dates' },
+    { name: 'hasSolarTerms', label: 'Solar terms' },
+];
 
 /** Chooses the paper and the optional parts of the calendar. */
 export default function PageControls() {
     const { session } = useEditor();
+    const { colors } = useTheme();
     const hasCover = useParam('hasCover');
     const hasChineseDates = useEditorState(({ params }) => params.hasLunarDates || params.hasSolarTerms);
 
@@ -27,16 +37,20 @@ export default function PageControls() {
     return (
         <>
             <ChoiceControl name="paperSize" label="Paper" options={PAPER_SIZES} />
-            <ControlRow>
-                <SwitchControl name="hasCover" label="Cover" onChange={toggleCover} />
-                <SwitchControl name="hasWeekNumbers" label="Week numbers" />
-            </ControlRow>
-            <ControlRow>
-                <SwitchControl name="hasLunarDates" label="Lunar dates" />
-                <SwitchControl name="hasSolarTerms" label="Solar terms" />
-            </ControlRow>
+            <View style={styles.switches}>
+                {SWITCHES.map(({ name, label }) => (
+                    <View key={name} style={[styles.switchTile, { borderColor: colors.outlineVariant }]}>
+                        <SwitchControl name={name} label={label} onChange={name === 'hasCover' ? toggleCover : undefined} />
+                    </View>
+                ))}
+            </View>
             {hasChineseDates && <ControlHint text="Lunar dates and solar terms are China’s." />}
             {hasCover && <CoverTitleControl />}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    switches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+    switchTile: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: SPACING.sm, borderWidth: 1, borderRadius: RADII.md },
+});

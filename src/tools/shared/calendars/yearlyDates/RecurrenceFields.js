@@ -48,7 +48,7 @@ export default function RecurrenceFields({ recurrence, startDate, onChange }) {
                 selectedIndex={recurrence.day - 1}
                 onSelect={index => onChange({ ...recurrence, day: index + 1 })}
             />
-            <ControlHint text={`Falls on ${formatDisplayDate(isoDate, 'EEEE d MMMM yyyy')}, and every year after.`} />
+            <ControlHint text={`Repeats every year, from ${formatDisplayDate(isoDate, 'EEE d MMMM yyyy')}.`} />
             {recurrence.isLeapMonth && (
                 <ControlHint text="This is a leap month. A year without it uses the ordinary month." />
             )}
