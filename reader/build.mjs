@@ -12,7 +12,9 @@ const require = createRequire(import.meta.url);
 
 const READER_DIRECTORY = import.meta.dirname;
 const OUTPUT_DIRECTORY = path.join(READER_DIRECTORY, '..', 'functions', 'generated');
-const FONT_VERSIONS = ['eb-garamond', 'caveat'].map(name => require(`@fontsource/${name}/package.json`).version);
+const FONT_VERSIONS = ['eb-garamond', 'caveat', 'ma-shan-zheng'].map(
+    name => require(`@fontsource/${name}/package.json`).version,
+);
 const BROWSER_TARGETS = ['chrome100', 'firefox100', 'safari15'];
 const PAGES = [
     { name: 'letter', entryPoint: 'pages/letter.js', markupPath: 'pages/letter.html' },

@@ -64,10 +64,15 @@
     position: absolute;
     inset: calc(var(--envelope-width) * var(--y)) 0 auto;
     color: var(--color);
-    font-family: Caveat, 'Kaiti SC', KaiTi, serif;
+    font-family: Caveat, 'Ma Shan Zheng', 'Kaiti SC', KaiTi, serif;
     font-size: calc(var(--envelope-width) * var(--fontSize));
     line-height: calc(var(--envelope-width) * var(--height));
     white-space: nowrap;
+}
+
+/* Ma Shan Zheng has simplified characters only. */
+.address-line:is(:lang(ja), :lang(zh-Hant)) {
+    font-family: Caveat, serif;
 }
 
 @media (prefers-reduced-motion: no-preference) {

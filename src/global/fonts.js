@@ -30,6 +30,13 @@ export const FONT_ASSETS = {
     [FONT_FAMILIES.script]: require('@expo-google-fonts/yellowtail/400Regular/Yellowtail_400Regular.ttf'),
 };
 
+export const CHINESE_HANDWRITING_FAMILY = 'MaShanZheng-Regular';
+
+/** The Chinese handwriting. Its file is 5.9 MB, so it is loaded only when a text needs it. */
+export const CHINESE_FONT_ASSETS = {
+    [CHINESE_HANDWRITING_FAMILY]: require('@expo-google-fonts/ma-shan-zheng/400Regular/MaShanZheng_400Regular.ttf'),
+};
+
 /** Returns the family of the letter font's face. */
 export function getLetterFontFamily({ isBold, isItalic }) {
     if (isBold) {

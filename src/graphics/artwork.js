@@ -1,5 +1,7 @@
 import { BLEED_PX } from './formats/printShop';
 import { createRect, insetRect } from './geometry';
+import { hasChineseLetters } from './typography/chineseRuns';
+import { runWithTypography } from './typography/paragraph';
 
 // An artwork is { tool, photos, params, screenSize, outputFormat }. This module calls the tool's hooks, with defaults.
 
@@ -46,9 +48,15 @@ export function getPosterProgress({ tool }) {
     return tool.posterProgress ?? 0;
 }
 
+/** Returns whether the user's text or the words that the tool prints are Chinese. */
+export function hasChineseText({ params }) {
+    return params.locale?.startsWith('zh') || hasChineseLetters(JSON.stringify(params));
+}
+
 /** Draws a page in output pixels. The requested photos must have their `image`. */
 export function drawPage(canvas, artwork, { pageIndex, animationProgress = getPosterProgress(artwork) }) {
     const outputSize = getOutputSize(artwork, pageIndex);
     const bleedRect = insetRect(createRect(outputSize), -getBleedPx(artwork));
-    artwork.tool.drawArtwork(canvas, { ...getToolContext(artwork, pageIndex), outputSize, bleedRect, animationProgress });
+    const context = { ...getToolContext(artwork, pageIndex), outputSize, bleedRect, animationProgress };
+    runWithTypography({ isLegacy: artwork.params.hasLegacyTypography }, () => artwork.tool.drawArtwork(canvas, context));
 }

@@ -1,4 +1,4 @@
-import { getPhotoRequests } from './artwork';
+import { getPhotoRequests, hasChineseText } from './artwork';
 import { ensureFontsLoaded, getGraphicsService } from './graphicsService';
 import { convertToSrgb, decodeImage, resizeImage } from './images';
 import { MAX_PHOTO_EDGE_PX, PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
@@ -35,7 +35,7 @@ export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, i
 
 /** Resolves once a page can be drawn, to the artwork with an `image` on each photo that the page draws. */
 export async function loadPage(artwork, pageIndex, loadOptions) {
-    await ensureFontsLoaded();
+    await ensureFontsLoaded({ hasChinese: hasChineseText(artwork) });
     const photos = [...artwork.photos];
     // Sequential, so that only one file and one full decode are in memory at a time.
     for (const { photoIndex, maxEdgePx = Infinity, isFullSizeOnScreen } of getPhotoRequests(artwork, pageIndex)) {

@@ -1,11 +1,11 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 
 import { runWithTimeout } from '~/errors/runWithTimeout';
-import { FONT_ASSETS } from '~/global/fonts';
 import { waitForForeground } from '~/global/subscribeToForeground';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
+import { createFontRegistry } from '~/graphics/createFontRegistry';
 import { createPaint } from '~/graphics/paint';
 import { trackResource } from '~/graphics/resourceScope';
 import { createPixelShader, createShader } from '~/graphics/shaders';
@@ -36,11 +36,10 @@ function createSrgbShader(image) {
     return createPixelShader(trackResource(surface.makeImageSnapshot()));
 }
 
-async function loadTypeface(assetModule) {
+async function readFontData(assetModule) {
     const { localUri } = await Asset.fromModule(assetModule).downloadAsync();
     // On Android, Data.fromURI never settles when the read fails.
-    const data = await runWithTimeout(() => Skia.Data.fromURI(localUri), FONT_READ_TIMEOUT_MS);
-    return Skia.Typeface.MakeFreeTypeFaceFromData(data);
+    return runWithTimeout(() => Skia.Data.fromURI(localUri), FONT_READ_TIMEOUT_MS);
 }
 
 // iOS aborts GPU commands in the background, where JavaScript runs on for a while, and Skia reports no error.
@@ -52,19 +51,22 @@ async function waitUntilGpuAvailable() {
 
 /** Creates what Skia needs from the phone: GPU surfaces, colour conversion and the bundled fonts. */
 export function createGraphics() {
-    const fontProvider = Skia.TypefaceFontProvider.Make();
+    const { fontProvider, registerFont, getTypeface } = createFontRegistry();
 
-    async function registerFont([fontFamily, assetModule]) {
-        fontProvider.registerFont(await loadTypeface(assetModule), fontFamily);
+    async function loadFont([fontFamily, assetModule]) {
+        registerFont(fontFamily, await readFontData(assetModule));
     }
 
     return {
         createSurface: (width, height) => Skia.Surface.MakeOffscreen(width, height),
         createSrgbShader,
         fontProvider,
-        loadFonts: () => Promise.all(Object.entries(FONT_ASSETS).map(registerFont)),
+        getTypeface,
+        loadFonts: fontAssets => Promise.all(Object.entries(fontAssets).map(loadFont)),
         // Native Skia falls back to the system's fonts for other scripts and for emoji.
         resolveFontFamilies: fontFamily => [fontFamily],
+        // Android's Chinese fonts have no family name; they are the fallback of its generic families.
+        resolveChineseFontFamily: () => Platform.select({ ios: 'PingFang SC', default: 'serif' }),
         waitUntilGpuAvailable,
     };
 }

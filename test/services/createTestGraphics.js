@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 
-import { FONT_FAMILIES } from '~/global/fonts';
+import { CHINESE_HANDWRITING_FAMILY, FONT_FAMILIES } from '~/global/fonts';
 import { createPixelShader } from '~/graphics/shaders';
 
 import { createCanvasKitFonts } from '../../dev/preview/services/createCanvasKitFonts';
@@ -22,10 +22,12 @@ const FONT_PATHS = {
     [FONT_FAMILIES.condensed]: 'oswald/400Regular/Oswald_400Regular.ttf',
     [FONT_FAMILIES.condensedBold]: 'oswald/700Bold/Oswald_700Bold.ttf',
     [FONT_FAMILIES.script]: 'yellowtail/400Regular/Yellowtail_400Regular.ttf',
+    [CHINESE_HANDWRITING_FAMILY]: 'ma-shan-zheng/400Regular/MaShanZheng_400Regular.ttf',
     NotoColorEmoji: 'noto-color-emoji/400Regular/NotoColorEmoji_400Regular.ttf',
     NotoNaskhArabic: 'noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf',
     NotoSerifHebrew: 'noto-serif-hebrew/400Regular/NotoSerifHebrew_400Regular.ttf',
     NotoSerifSC: 'noto-serif-sc/400Regular/NotoSerifSC_400Regular.ttf',
+    NotoSerifSCBold: 'noto-serif-sc/800ExtraBold/NotoSerifSC_800ExtraBold.ttf',
 };
 
 function readFont(fontFamily) {
@@ -35,23 +37,22 @@ function readFont(fontFamily) {
 // CanvasKit never frees a registered font, so the services of one test file share theirs.
 let sharedFonts;
 
-function getSharedFonts() {
-    if (!sharedFonts) {
-        sharedFonts = createCanvasKitFonts(readFont);
-        Object.values(FONT_FAMILIES).forEach(fontFamily => sharedFonts.registerFont(fontFamily, readFont(fontFamily)));
-    }
-    return sharedFonts;
+function registerFonts(fontFamilies) {
+    fontFamilies
+        .filter(fontFamily => !sharedFonts.getTypeface(fontFamily))
+        .forEach(fontFamily => sharedFonts.registerFont(fontFamily, readFont(fontFamily)));
 }
 
-/** Creates a graphics service on CanvasKit's CPU surfaces. Its fonts are ready at once, so a test can draw synchronously. */
+/** Creates a graphics service on CanvasKit's CPU surfaces. Its Latin fonts are ready at once, for synchronous draws. */
 export function createTestGraphics() {
-    const { fontProvider, resolveFontFamilies } = getSharedFonts();
+    sharedFonts ??= createCanvasKitFonts(readFont);
+    registerFonts(Object.values(FONT_FAMILIES));
+    const { registerFont, ...fonts } = sharedFonts;
     return {
         createSurface: (width, height) => Skia.Surface.Make(width, height),
         createSrgbShader: createPixelShader,
-        fontProvider,
-        loadFonts: async () => {},
+        ...fonts,
+        loadFonts: async fontAssets => registerFonts(Object.keys(fontAssets)),
         waitUntilGpuAvailable: async () => {},
-        resolveFontFamilies,
     };
 }

@@ -14,4 +14,4 @@ jest.mock('react-native-reanimated', () => ({
     useReducedMotion: () => true,
 }));
 
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], loadAsync: async () => {} }));

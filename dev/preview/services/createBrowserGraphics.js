@@ -1,7 +1,6 @@
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import { Asset } from 'expo-asset';
 
-import { FONT_ASSETS } from '~/global/fonts';
 import { createPixelShader } from '~/graphics/shaders';
 
 import { createCanvasKitFonts } from './createCanvasKitFonts';
@@ -11,6 +10,7 @@ const FALLBACK_FONT_ASSETS = {
     NotoNaskhArabic: require('@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf'),
     NotoSerifHebrew: require('@expo-google-fonts/noto-serif-hebrew/400Regular/NotoSerifHebrew_400Regular.ttf'),
     NotoSerifSC: require('@expo-google-fonts/noto-serif-sc/400Regular/NotoSerifSC_400Regular.ttf'),
+    NotoSerifSCBold: require('@expo-google-fonts/noto-serif-sc/800ExtraBold/NotoSerifSC_800ExtraBold.ttf'),
 };
 
 // Drawing is synchronous, and a synchronous request can return binary data only as text with one character per byte.
@@ -26,7 +26,7 @@ function readFallbackFont(fontFamily) {
 /** Creates the graphics service of the browser preview, on CanvasKit and WebGL. */
 export function createBrowserGraphics() {
     const { CanvasKit } = globalThis;
-    const { fontProvider, registerFont, resolveFontFamilies } = createCanvasKitFonts(readFallbackFont);
+    const { registerFont, ...fonts } = createCanvasKitFonts(readFallbackFont);
     let gpuContext;
 
     // Skia.Surface.MakeOffscreen creates a WebGL context per call and never frees it, so all surfaces share this one.
@@ -45,9 +45,8 @@ export function createBrowserGraphics() {
         createSurface,
         // CanvasKit's surfaces are sRGB, so Skia converts an image as it draws it.
         createSrgbShader: createPixelShader,
-        fontProvider,
-        loadFonts: () => Promise.all(Object.entries(FONT_ASSETS).map(loadFont)),
-        resolveFontFamilies,
+        ...fonts,
+        loadFonts: fontAssets => Promise.all(Object.entries(fontAssets).map(loadFont)),
         waitUntilGpuAvailable: async () => {},
     };
 }

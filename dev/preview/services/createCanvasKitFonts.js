@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
+import { createFontRegistry } from '~/graphics/createFontRegistry';
 
 // CanvasKit has no system fonts. These families stand in for them, each for the characters that its pattern matches.
 const FALLBACK_PATTERNS = {
@@ -11,26 +12,32 @@ const FALLBACK_PATTERNS = {
 };
 
 /**
- * Creates the font half of a graphics service on CanvasKit. The fallback files total 40 MB, so the synchronous
+ * Creates the font half of a graphics service on CanvasKit. The fallback files total 55 MB, so the synchronous
  * `readFallbackFont(fontFamily)` is called only when a text first needs that family.
  */
 export function createCanvasKitFonts(readFallbackFont) {
-    const fontProvider = Skia.TypefaceFontProvider.Make();
-    const registeredFamilies = new Set();
+    const { fontProvider, getTypeface, ...registry } = createFontRegistry();
 
     function registerFont(fontFamily, bytes) {
-        fontProvider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes)), fontFamily);
-        registeredFamilies.add(fontFamily);
+        registry.registerFont(fontFamily, Skia.Data.fromBytes(bytes));
+    }
+
+    function loadFallbackFamily(fontFamily) {
+        if (!getTypeface(fontFamily)) {
+            registerFont(fontFamily, readFallbackFont(fontFamily));
+        }
+        return fontFamily;
     }
 
     function resolveFontFamilies(fontFamily, text) {
         const fallbackFamilies = Object.keys(FALLBACK_PATTERNS).filter(family => FALLBACK_PATTERNS[family].test(text));
-        fallbackFamilies
-            .filter(family => !registeredFamilies.has(family))
-            .forEach(family => registerFont(family, readFallbackFont(family)));
         // The letter font has the widest coverage of the bundled ones: Greek, Cyrillic and Vietnamese.
-        return [fontFamily, ...fallbackFamilies, FONT_FAMILIES.letter];
+        return [fontFamily, ...fallbackFamilies.map(loadFallbackFamily), FONT_FAMILIES.letter];
     }
 
-    return { fontProvider, registerFont, resolveFontFamilies };
+    function resolveChineseFontFamily({ isBold }) {
+        return loadFallbackFamily(isBold ? 'NotoSerifSCBold' : 'NotoSerifSC');
+    }
+
+    return { fontProvider, getTypeface, registerFont, resolveFontFamilies, resolveChineseFontFamily };
 }

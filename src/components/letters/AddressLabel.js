@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FONT_FAMILIES } from '~/global/fonts';
 import { createAddressLabel } from '~/letters/artwork/addressLabel';
 
+import HandwrittenText from './HandwrittenText';
 import VectorDrawing from './VectorDrawing';
 
 /** The handwritten To and From of `letter`, over a parent that is its envelope of `width`. Empty without names. */
@@ -21,19 +21,17 @@ export default function AddressLabel({ letter: { to, from, paletteId }, width: e
             <VectorDrawing drawing={label.drawing} />
             {/* A text box of the line's own height would clip the font's ascenders and descenders. */}
             {label.lines.map(({ text, x, y, width, height, fontSize, color }) => (
-                <Text
+                <HandwrittenText
                     key={text}
-                    allowFontScaling={false}
-                    numberOfLines={1}
-                    style={[styles.line, { left: x, top: y - height / 2, width, lineHeight: 2 * height, fontSize, color }]}
-                >
-                    {text}
-                </Text>
+                    text={text}
+                    fontSize={fontSize}
+                    style={[styles.line, { left: x, top: y - height / 2, width, lineHeight: 2 * height, color }]}
+                />
             ))}
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    line: { position: 'absolute', fontFamily: FONT_FAMILIES.handwriting, textAlign: 'center' },
+    line: { position: 'absolute', textAlign: 'center' },
 });

@@ -1,49 +1,12 @@
-import { Skia, TextAlign, TextDirection } from '@shopify/react-native-skia';
+import { buildParagraph } from './paragraph';
 
-import { getGraphicsService } from '../graphicsService';
-import { trackResource } from '../resourceScope';
-
-const TEXT_ALIGNS = {
-    start: TextAlign.Start,
-    center: TextAlign.Center,
-    end: TextAlign.End,
-    left: TextAlign.Left,
-    right: TextAlign.Right,
-};
+const ALIGN_FRACTIONS = { start: 0, left: 0, center: 0.5, end: 1, right: 1 };
 const VERTICAL_ALIGN_FRACTIONS = { top: 0, center: 0.5, bottom: 1 };
-// The first letter sets a paragraph's direction. The ranges hold Hebrew, Arabic and their neighbouring scripts.
-const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 // Two characters of one word. Scripts without case, such as Chinese, may break between any two letters.
 const WORD_INTERIOR_PATTERN = /^[\p{Lu}\p{Ll}\d][\p{Lu}\p{Ll}\d\p{P}]$/u;
 // A word that would need a smaller scale than this to fit on one line is broken across lines instead.
 const MIN_WHOLE_WORD_SCALE = 0.5;
 const BISECTION_STEP_COUNT = 6;
-
-function buildParagraph(
-    text,
-    { fontFamily, fontSize, color = 'black', paint, align = 'start', lineHeight, letterSpacing = 0 },
-) {
-    const { fontProvider, resolveFontFamilies } = getGraphicsService();
-    const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(text);
-    const paragraphStyle = {
-        textAlign: TEXT_ALIGNS[align],
-        textDirection: isRightToLeft ? TextDirection.RTL : TextDirection.LTR,
-    };
-    const textStyle = {
-        fontFamilies: resolveFontFamilies(fontFamily, text),
-        fontSize,
-        color: Skia.Color(color),
-        // Letter spacing would break the joins of Arabic script.
-        letterSpacing: isRightToLeft ? 0 : letterSpacing,
-        // Native Skia throws on a property whose value is undefined.
-        ...(lineHeight && { heightMultiplier: lineHeight, halfLeading: true }),
-    };
-
-    const builder = trackResource(Skia.ParagraphBuilder.Make(paragraphStyle, fontProvider));
-    builder.pushStyle(textStyle, ...(paint ? [paint] : []));
-    builder.addText(text);
-    return trackResource(builder.build());
-}
 
 function findLargestScale(maxScale, isFitting) {
     if (isFitting(maxScale)) {
@@ -74,7 +37,7 @@ function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infin
     if (!(width > 0 && height > 0)) {
         throw new Error(`text box width ${width} and height ${height} must be positive`);
     }
-    const paragraph = buildParagraph(text, style);
+    const { paragraph, shapedText, isChinese } = buildParagraph(text, style);
     paragraph.layout(Number.MAX_SAFE_INTEGER);
     // No scale removes a line break that the text itself holds.
     const allowedLineCount = Math.max(maxLineCount, paragraph.getLineMetrics().length);
@@ -85,15 +48,28 @@ function fitParagraph(text, { width, height = Infinity }, { maxLineCount = Infin
     }
     const isWithinBox = candidateScale =>
         layoutLines(candidateScale).length <= allowedLineCount && paragraph.getHeight() * candidateScale <= height;
-    const hasWholeWords = candidateScale => !layoutLines(candidateScale).some(line => isInsideWord(text, line.startIndex));
+    const hasWholeWords = candidateScale =>
+        !layoutLines(candidateScale).some(line => isInsideWord(shapedText, line.startIndex));
 
     const boxScale = findLargestScale(1, isWithinBox);
     const fittedScale = hasWholeWords(boxScale * MIN_WHOLE_WORD_SCALE)
         ? findLargestScale(boxScale, candidateScale => hasWholeWords(candidateScale) && isWithinBox(candidateScale))
         : boxScale;
     const scale = Math.max(fittedScale, minFontSize / style.fontSize);
-    layoutLines(scale);
-    return { paragraph, scale };
+    const lineCount = layoutLines(scale).length;
+    // Chinese breaks after any character, so a title would often leave one alone on its last line.
+    if (!isChinese || lineCount === 1 || maxLineCount === Infinity) {
+        return { paragraph, scale, unusedWidth: 0 };
+    }
+    const balancedScale = Math.max(
+        scale,
+        findLargestScale(
+            2 * scale,
+            candidateScale => layoutLines(candidateScale).length <= lineCount && hasWholeWords(candidateScale),
+        ),
+    );
+    layoutLines(balancedScale);
+    return { paragraph, scale, unusedWidth: width * (1 - scale / balancedScale) };
 }
 
 function getMetrics({ paragraph, scale }, fontSize) {
@@ -112,7 +88,7 @@ export function layoutText(text, boxSize, style) {
 
 /**
  * Draws all of `text` inside `rect`: it wraps, then shrinks until it fits the height and `style.maxLineCount`.
- * It overflows instead of shrinking below `style.minFontSize`.
+ * It overflows instead of shrinking below `style.minFontSize`. Chinese with a `maxLineCount` gets lines of even length.
  * Returns the `width`, `height` and `fontSize` as drawn, and the `baselines` measured from the top of the text.
  */
 export function drawText(canvas, text, rect, { verticalAlign = 'top', ...style }) {
@@ -120,7 +96,10 @@ export function drawText(canvas, text, rect, { verticalAlign = 'top', ...style }
     const metrics = getMetrics(fittedText, style.fontSize);
 
     canvas.save();
-    canvas.translate(rect.x, rect.y + (rect.height - metrics.height) * VERTICAL_ALIGN_FRACTIONS[verticalAlign]);
+    canvas.translate(
+        rect.x + fittedText.unusedWidth * ALIGN_FRACTIONS[style.align ?? 'start'],
+        rect.y + (rect.height - metrics.height) * VERTICAL_ALIGN_FRACTIONS[verticalAlign],
+    );
     canvas.scale(fittedText.scale, fittedText.scale);
     fittedText.paragraph.paint(canvas, 0, 0);
     canvas.restore();

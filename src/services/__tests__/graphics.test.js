@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { AppState } from 'react-native';
 import { Skia } from '@shopify/react-native-skia';
 
-import { FONT_FAMILIES } from '~/global/fonts';
+import { FONT_ASSETS, FONT_FAMILIES } from '~/global/fonts';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { initializeGraphics } from '~/graphics/graphicsService';
 import { convertToSrgb, readImagePixels } from '~/graphics/images';
@@ -38,7 +38,7 @@ test('registers every bundled font', async () => {
     jest.spyOn(Skia.Data, 'fromURI').mockResolvedValue(Skia.Data.fromBytes(fontBytes));
     const graphics = createGraphics();
 
-    await graphics.loadFonts();
+    await graphics.loadFonts(FONT_ASSETS);
 
     expect(graphics.fontProvider.countFamilies()).toBe(Object.keys(FONT_FAMILIES).length);
 });
@@ -47,7 +47,7 @@ test('rejects with a timeout when a font read never settles', async () => {
     jest.useFakeTimers();
     jest.spyOn(Skia.Data, 'fromURI').mockReturnValue(new Promise(() => {}));
 
-    const [outcome] = await Promise.allSettled([createGraphics().loadFonts(), jest.runAllTimersAsync()]);
+    const [outcome] = await Promise.allSettled([createGraphics().loadFonts(FONT_ASSETS), jest.runAllTimersAsync()]);
 
     expect(outcome.reason).toMatchObject({ code: 'timeout' });
 });

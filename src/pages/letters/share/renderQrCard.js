@@ -10,6 +10,7 @@ import { renderImage } from '~/graphics/passes';
 import { createRectPath } from '~/graphics/paths';
 import { drawQrCode } from '~/graphics/qrCode';
 import { runInResourceScope } from '~/graphics/resourceScope';
+import { hasChineseLetters } from '~/graphics/typography/chineseRuns';
 import { drawText } from '~/graphics/typography/text';
 import { createAddressLabel } from '~/letters/artwork/addressLabel';
 import { createEnvelopeLayers } from '~/letters/artwork/envelope';
@@ -79,7 +80,8 @@ function drawQrCard(canvas, letter, link) {
 
 /** Returns a PNG of the QR code of `link` on a card in the envelope of `letter`. */
 export async function renderQrCard(letter, link) {
-    await ensureFontsLoaded();
+    const addressLines = createAddressLabel(letter, ENVELOPE_WIDTH_PX)?.lines ?? [];
+    await ensureFontsLoaded({ hasChinese: addressLines.some(line => hasChineseLetters(line.text)) });
     return runInResourceScope(() =>
         encodeImage(
             renderImage(IMAGE_SIZE, canvas => drawQrCard(canvas, letter, link)),
