@@ -1,6 +1,6 @@
 import { removeCrop } from '~/graphics/photoTransform';
 
-import { createItem, getChangedDefaults, resolveItem } from './items';
+import { createItem, createItemDefaults, getChangedDefaults, resolveItem } from './items';
 import { areValuesEqual, omitParams, pickParams } from './params';
 
 // Each edit returns a new document, or the same one when nothing changes.
@@ -104,7 +104,7 @@ function resetPhotos(photos) {
 
 function createFreshDefaults(tool, document, { defaultParams }, photos) {
     const uniformParams = document.items.length > 1 ? pickParams(defaultParams, tool.uniformParamNames) : {};
-    return { ...tool.createDefaultParams({ photos }), ...uniformParams };
+    return { ...createItemDefaults(tool, photos), ...uniformParams };
 }
 
 /** Returns an item to the tool's defaults. The other items keep their own parameters and crops. */

@@ -1,3 +1,5 @@
+import { getAppLocale } from '~/global/locale';
+
 import { diffParams, omitParams, pickParams } from './params';
 
 /*
@@ -41,9 +43,14 @@ export function getChangedDefaults(tool, previousPhotos, photos) {
     return diffParams(tool.createDefaultParams({ photos }), tool.createDefaultParams({ photos: previousPhotos }));
 }
 
+/** Returns the defaults of new work: the tool's, and the `locale` in which its printed words and dates are drawn. */
+export function createItemDefaults(tool, photos) {
+    return { locale: getAppLocale(), ...tool.createDefaultParams({ photos }) };
+}
+
 /** Creates an item. It takes the shared defaults of `siblingItem`, if given, except where its own photos change them. */
 export function createItem(tool, { id, photos, params = {} }, siblingItem) {
-    const defaultParams = tool.createDefaultParams({ photos });
+    const defaultParams = createItemDefaults(tool, photos);
     if (siblingItem) {
         const ownDefaults = omitParams(getChangedDefaults(tool, siblingItem.photos, photos), tool.uniformParamNames);
         Object.assign(defaultParams, omitParams(siblingItem.defaultParams, tool.itemParamNames), ownDefaults);

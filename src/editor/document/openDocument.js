@@ -1,7 +1,10 @@
 import { selectStripPhotoCount } from '~/editor/session/photoSelectors';
+import { LEGACY_LOCALE } from '~/global/locale';
 
 import { createItem, getDefaultOutputFormat, isPhotoBatchTool } from './items';
 import { diffParams, omitParams, pickParams } from './params';
+
+const LEGACY_TEXT_PARAMS = { locale: LEGACY_LOCALE, hasLegacyTypography: true };
 
 /** Creates the document of new work, with one item. `params` are set as if the user had set them. */
 export function createDocument({ id, photos = [], params = {}, outputFormat = null }) {
@@ -63,7 +66,8 @@ export function openDocument(tool, { params, outputFormat, items: [storedFirstIt
             return createItem(tool, item, siblingItem);
         }
         const currentDefaults = tool.createDefaultParams({ photos: item.photos });
-        return { ...item, defaultParams: { ...currentDefaults, ...tool.legacyParams, ...item.defaultParams } };
+        const legacyParams = { ...(!item.defaultParams.locale && LEGACY_TEXT_PARAMS), ...tool.legacyParams };
+        return { ...item, defaultParams: { ...currentDefaults, ...legacyParams, ...item.defaultParams } };
     }
 
     const firstItem = openItem(storedFirstItem);
