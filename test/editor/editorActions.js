@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { EditorProvider } from '~/editor/session/editorContext';
+import { translateText } from '~/global/locale';
 import { limitSize } from '~/graphics/geometry';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { readRecord } from '~/storage/records';
@@ -76,7 +77,7 @@ export async function openTool(tool, options = {}) {
     addLibraryPhotos(services, photos);
 
     const { user } = await renderApp({ services, records });
-    await pressControl(user, tool.title);
+    await pressControl(user, translateText(tool.title));
     await (min > 0 ? choosePhotos(user, Math.min(photos.length, max)) : waitForEditor());
     return { user, services };
 }

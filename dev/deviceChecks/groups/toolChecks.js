@@ -1,3 +1,4 @@
+import { getI18n } from '~/global/locale';
 import { encodeImage } from '~/graphics/images';
 import { createLinearGradient } from '~/graphics/paint';
 import { renderShaderImage } from '~/graphics/passes';
@@ -35,4 +36,7 @@ function checkToolExport(services, tool) {
     });
 }
 
-export const TOOL_CHECKS = TOOLS.map(tool => ({ title: tool.title, run: services => checkToolExport(services, tool) }));
+export const TOOL_CHECKS = TOOLS.map(tool => ({
+    title: getI18n()._(tool.title),
+    run: services => checkToolExport(services, tool),
+}));

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import LoadingIndicator from '~/components/status/LoadingIndicator';
 import Notice from '~/components/status/Notice';
 import ZoomableArea from '~/components/zoom/ZoomableArea';
@@ -33,6 +34,7 @@ function Overlays({ artworkRect }) {
 
 /** The zoomable preview of the artwork, under the tool's Overlay. */
 export default function ArtworkCanvas() {
+    const translateText = useTranslateText();
     const editor = useEditor();
     const { session, tool } = editor;
     const interaction = useCanvasInteraction(session);
@@ -42,7 +44,7 @@ export default function ArtworkCanvas() {
 
     function renderArtwork(area) {
         return (
-            <View accessible role="img" aria-label={`${tool.title} preview`} style={styles.fill}>
+            <View accessible role="img" aria-label={`${translateText(tool.title)} preview`} style={styles.fill}>
                 <PictureView {...sharedFrame} {...area} />
             </View>
         );

@@ -4,6 +4,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Touchable from '~/components/controls/Touchable';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
 import ToastAnchor from '~/components/overlays/ToastAnchor';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
@@ -14,16 +15,23 @@ import { usePanelSizes } from './usePanelSizes';
 const FIELD_LABEL_HEIGHT = SPACING.xl;
 
 function TabButton({ tab, isSelected, onPress }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
     const color = isSelected ? colors.primary : colors.onSurfaceVariant;
 
     return (
-        <Touchable role="tab" aria-label={tab.title} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+        <Touchable
+            role="tab"
+            aria-label={translateText(tab.title)}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={styles.tab}
+        >
             <View style={[styles.tabIcon, isSelected && { backgroundColor: colors.primaryContainer }]}>
                 <Icon source={tab.icon} size={ICON_SIZES.md} color={color} />
             </View>
             <Text variant="labelSmall" style={{ color }}>
-                {tab.title}
+                {translateText(tab.title)}
             </Text>
         </Touchable>
     );

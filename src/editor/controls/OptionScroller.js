@@ -1,11 +1,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { SPACING } from '~/global/theme';
 
 /** A group of options that is centred when it fits, and otherwise scrolls from edge to edge of the panel. */
 export default function OptionScroller({ label, scrollViewRef, children }) {
+    const translateText = useTranslateText();
+
     return (
-        <View role="radiogroup" aria-label={label} style={styles.group}>
+        <View role="radiogroup" aria-label={translateText(label)} style={styles.group}>
             <ScrollView
                 ref={scrollViewRef}
                 horizontal

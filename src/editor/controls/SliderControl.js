@@ -5,6 +5,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
 
 import AppIconButton from '~/components/controls/AppIconButton';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { selectIsDragging } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { MIN_TARGET_SIZE, OPACITIES, SPACING } from '~/global/theme';
@@ -73,11 +74,12 @@ function SliderTrack({ label, min, max, step, selectValue, formatValue, isDisabl
 
 /** A slider with its value and with buttons that do the same without a drag. A drag is one undo step. */
 export default function SliderControl({ label, min, max, step = 1, formatValue = String, isDisabled, ...bindingProps }) {
+    const translateText = useTranslateText();
     const { session } = useEditor();
     const { colors } = useTheme();
     const { selectValue, changeValue } = useBinding(bindingProps);
     const buttonIncrement = step * Math.max(1, Math.round((max - min) / step / BUTTON_PRESS_COUNT));
-    const noun = label.toLowerCase();
+    const noun = translateText(label).toLowerCase();
 
     function changeRoundedValue(value) {
         const roundedValue = Number(clamp(value, min, max).toFixed(VALUE_DECIMAL_COUNT));
@@ -105,7 +107,7 @@ export default function SliderControl({ label, min, max, step = 1, formatValue =
                 onPress={() => incrementValue(-1)}
             />
             <SliderTrack
-                label={label}
+                label={translateText(label)}
                 min={min}
                 max={max}
                 step={step}

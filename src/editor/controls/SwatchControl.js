@@ -3,6 +3,7 @@ import { Icon, useTheme } from 'react-native-paper';
 
 import { selectReadableColor } from '~/color/tones';
 import Touchable from '~/components/controls/Touchable';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { useEditorState } from '~/editor/session/editorContext';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
@@ -13,6 +14,7 @@ import { useBinding } from './useBinding';
 
 /** A row of colours. Each of `options` is `{ id, title, color, icon }`, and its `id` is the value. */
 export default function SwatchControl({ label, options, ...bindingProps }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
     const { selectValue, changeValue } = useBinding(bindingProps);
     const selectedId = useEditorState(selectValue);
@@ -25,7 +27,7 @@ export default function SwatchControl({ label, options, ...bindingProps }) {
                     <Touchable
                         key={id}
                         role="radio"
-                        aria-label={title}
+                        aria-label={translateText(title)}
                         aria-checked={id === selectedId}
                         onPress={() => changeValue(id)}
                         style={styles.target}

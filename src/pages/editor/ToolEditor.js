@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import LoadingIndicator from '~/components/status/LoadingIndicator';
 import StatusMessage from '~/components/status/StatusMessage';
@@ -38,6 +39,7 @@ function LoadFailure({ error, onRetry }) {
 
 /** Opens the tool `toolId` for new work, on the imported `photos` if given, or with the creation `creationId` for Edit again. */
 export default function ToolEditor({ route }) {
+    const translateText = useTranslateText();
     const { toolId, creationId, photos, shouldResume } = route.params;
     const tool = findTool(toolId);
     const store = useStore();
@@ -51,7 +53,7 @@ export default function ToolEditor({ route }) {
     if (!edit || isDraftOffered) {
         return (
             <>
-                <ScreenHeader title={tool.title} />
+                <ScreenHeader title={translateText(tool.title)} />
                 {!edit && !error && <LoadingIndicator />}
                 {error && <LoadFailure error={error} onRetry={reloadEdit} />}
                 {edit && <ResumePrompt tool={tool} edit={edit} onResume={resumeDraft} onDiscard={discardDraft} />}

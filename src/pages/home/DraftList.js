@@ -10,6 +10,7 @@ import Touchable from '~/components/controls/Touchable';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import DraftThumbnail from '~/editor/session/DraftThumbnail';
 import { formatDisplayTime } from '~/global/dates';
+import { translateText } from '~/global/locale';
 import { RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
@@ -23,10 +24,11 @@ const THUMBNAIL_SIZE = 56;
 const COLLAPSED_ROW_COUNT = 2;
 
 function getDraftTitle({ tool, edit: { document, sourceCreation } }) {
+    const toolTitle = translateText(tool.title);
     if (document.items.length > 1) {
-        return `${tool.title}, batch of ${document.items.length}`;
+        return `${toolTitle}, batch of ${document.items.length}`;
     }
-    return sourceCreation ? `${tool.title}, new version` : tool.title;
+    return sourceCreation ? `${toolTitle}, new version` : toolTitle;
 }
 
 function DraftRow({ entry, onDiscard }) {

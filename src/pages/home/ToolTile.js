@@ -5,27 +5,29 @@ import { useSelector } from 'react-redux';
 
 import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
 import Touchable from '~/components/controls/Touchable';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { RADII, SPACING } from '~/global/theme';
 import { selectIsItemLocked } from '~/store/reducers/account';
 import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
 import { TILE_PICTURES } from '~/tools/tilePictures';
 
 export default function ToolTile({ tile, width, onPress }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
     const isLocked = useSelector(state => selectIsItemLocked(state, tile));
 
     return (
         <Touchable
-            aria-label={getLockableLabel(tile.title, isLocked)}
-            accessibilityHint={TILE_DESCRIPTIONS[tile.id]}
+            aria-label={getLockableLabel(translateText(tile.title), isLocked)}
+            accessibilityHint={translateText(TILE_DESCRIPTIONS[tile.id])}
             onPress={onPress}
             style={[styles.tile, { width }]}
         >
             <Image source={TILE_PICTURES[tile.id]} style={[styles.picture, { backgroundColor: colors.surfaceVariant }]} />
             <View>
-                <Text variant="labelLarge">{tile.title}</Text>
+                <Text variant="labelLarge">{translateText(tile.title)}</Text>
                 <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-                    {TILE_DESCRIPTIONS[tile.id]}
+                    {translateText(TILE_DESCRIPTIONS[tile.id])}
                 </Text>
             </View>
             {isLocked && <LockBadge style={styles.badge} />}

@@ -1,5 +1,6 @@
 import { formatDisplayDate } from '~/global/dates';
 import { formatCount } from '~/global/formatCount';
+import { translateText } from '~/global/locale';
 import { getFileFormat } from '~/graphics/outputFormats';
 import { getCaptureDate } from '~/storage/creationRecord';
 import { findTool } from '~/tools/registry';
@@ -9,7 +10,7 @@ const PAGE_TITLES = { livePhoto: 'Live Photo', recovered: 'Recovered' };
 
 /** Returns the user's name for the tool or page `toolId` that made a creation. */
 export function getToolTitle(toolId) {
-    return findTool(toolId)?.title ?? PAGE_TITLES[toolId] ?? 'Creation';
+    return translateText(findTool(toolId)?.title) ?? PAGE_TITLES[toolId] ?? 'Creation';
 }
 
 /** Returns the screen-reader name of a creation. */

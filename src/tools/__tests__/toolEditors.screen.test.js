@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getI18n } from '~/global/locale';
 import { getLogEntries } from '~/global/logger';
 
 import { choosePhotos, getEditor, openTool, runWithPreviewFrame, saveCreation } from '../../../test/editor/editorActions';
@@ -23,7 +24,7 @@ async function ensurePhoto(user) {
     }
 }
 
-test.each(TOOLS.map(tool => [tool.title, tool]))(
+test.each(TOOLS.map(tool => [getI18n()._(tool.title), tool]))(
     '%s opens from Home, labels the controls of each tab and exports to the Album',
     async (title, tool) => {
         const { photos, params } = loadToolSample(tool);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { translateText } from '~/global/locale';
 import { instantJournalTool } from '~/tools/instantJournal';
 import { postcardTool } from '~/tools/postcard';
 import { stampStudioTool } from '~/tools/stampStudio';
@@ -24,7 +25,7 @@ async function openSmallTool(tool, photoCount = 1) {
         services,
         CAPTURE_DATES.map(capturedOn => createScenePhoto({ capturedOn })),
     );
-    await pressControl(user, tool.title);
+    await pressControl(user, translateText(tool.title));
     await choosePhotos(user, photoCount);
     return { user, services };
 }

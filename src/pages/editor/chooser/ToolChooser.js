@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
 import Touchable from '~/components/controls/Touchable';
 import { useSelection } from '~/components/hooks/useSelection';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import ScrollScreen from '~/components/layout/ScrollScreen';
 import { getMaxPhotoCount } from '~/editor/document/items';
@@ -43,21 +44,22 @@ function listSections(selectedCount) {
 }
 
 function ToolRow({ tool, onPress }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
     const isLocked = useSelector(state => selectIsItemLocked(state, tool));
 
     return (
         <Touchable
-            aria-label={getLockableLabel(tool.title, isLocked)}
-            accessibilityHint={TILE_DESCRIPTIONS[tool.id]}
+            aria-label={getLockableLabel(translateText(tool.title), isLocked)}
+            accessibilityHint={translateText(TILE_DESCRIPTIONS[tool.id])}
             onPress={onPress}
             style={styles.row}
         >
             <Image source={TILE_PICTURES[tool.id]} alt="" style={styles.picture} />
             <View style={styles.text}>
-                <Text variant="titleSmall">{tool.title}</Text>
+                <Text variant="titleSmall">{translateText(tool.title)}</Text>
                 <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-                    {TILE_DESCRIPTIONS[tool.id]}
+                    {translateText(TILE_DESCRIPTIONS[tool.id])}
                 </Text>
             </View>
             {isLocked && <LockBadge />}

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
 import { findBlockedItem } from '~/editor/export/exportBatch';
@@ -28,6 +29,7 @@ function showErrorUntilEdit(session, errorMessage) {
 
 /** The editor's header with its Export button, which is Done while the keyboard is open, and the sheet that it opens. */
 export default function ExportHeader({ autosave, isHidden }) {
+    const translateText = useTranslateText();
     const { tool, session, listExportRequests } = useEditor();
     const services = useServices();
     const isKeyboardVisible = useIsKeyboardVisible();
@@ -55,7 +57,7 @@ export default function ExportHeader({ autosave, isHidden }) {
     }
     return (
         <>
-            <ScreenHeader title={tool.title}>
+            <ScreenHeader title={translateText(tool.title)}>
                 {isKeyboardVisible ? (
                     <AppButton isInHeader mode="tonal" label="Done" onPress={Keyboard.dismiss} />
                 ) : (

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { translateText } from '~/global/locale';
 import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
 
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
@@ -18,7 +19,7 @@ test('each tile says what it makes', async () => {
     await renderApp();
 
     for (const { id } of TILE_GROUPS.flatMap(group => group.tiles)) {
-        expect(screen.getByText(TILE_DESCRIPTIONS[id])).toBeOnTheScreen();
+        expect(screen.getByText(translateText(TILE_DESCRIPTIONS[id]))).toBeOnTheScreen();
     }
 });
 

@@ -98,7 +98,7 @@ describe('two-sided PDF', () => {
     });
 });
 
-test.each(photoBackTool.styles)('20 short lines print at 9 pt or more in the $title style', ({ id }) => {
+test.each(photoBackTool.styles)('20 short lines print at 9 pt or more in the $id style', ({ id }) => {
     const params = { styleId: id, notes: Array.from({ length: 20 }, (_, index) => `Our cousin ${index}`).join('\n') };
 
     const texts = listDrawnTexts(() =>

@@ -3,7 +3,7 @@ import { getPixel } from '../../../../test/pixels/measurePixels';
 import { createScenePhoto } from '../../../../test/pixels/photoFactories';
 import { renderPixels } from '../../../../test/pixels/renderPixels';
 
-test.each(photoTicketTool.styles)('the $title ticket has a notch at the end of its tear line', ({ id, size, tearLine }) => {
+test.each(photoTicketTool.styles)('the $id ticket has a notch at the end of its tear line', ({ id, size, tearLine }) => {
     const params = { styleId: id };
     const pixels = renderPixels(photoTicketTool, { photos: [createScenePhoto()], params });
     const outputSize = photoTicketTool.getOutputSize({ params });

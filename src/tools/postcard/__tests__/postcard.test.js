@@ -38,7 +38,7 @@ test('a stamp keeps its proportions at the top right of the back', () => {
     expect(bounds.width / bounds.height).toBeCloseTo(2, 0);
 });
 
-test.each(postcardTool.styles)('the front of the $title style shows the photo', ({ id }) => {
+test.each(postcardTool.styles)('the front of the $id style shows the photo', ({ id }) => {
     const [darkFront, lightFront] = ['#101010', '#E0E0E0'].map(color =>
         renderPixels(postcardTool, {
             photos: [createSolidPhoto({ color })],

@@ -66,7 +66,7 @@ test('grain adds texture and keeps the brightness', () => {
     expect(getMeanLuma(pixels)).toBeCloseTo(128, 0);
 });
 
-describe.each(spectrumWallpaperTool.styles)('$title', ({ id: styleId }) => {
+describe.each(spectrumWallpaperTool.styles)('$id', ({ id: styleId }) => {
     test('a one-colour photo gives that colour', () => {
         expect(getRoundedColor(renderWallpaper(['#336699'], { styleId }))).toEqual([51, 102, 153]);
     });

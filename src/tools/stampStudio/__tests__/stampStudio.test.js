@@ -46,7 +46,7 @@ function renderEngraving(photoColor) {
 }
 
 describe('perforation', () => {
-    test.each(stampStudioTool.styles)('the holes of the $title style are fully transparent', ({ id }) => {
+    test.each(stampStudioTool.styles)('the holes of the $id style are fully transparent', ({ id }) => {
         expect(countTopHoles(renderStamp({ styleId: id }))).toBe(17);
     });
 

@@ -29,7 +29,7 @@ function getUncoveredRatio(pixels) {
     return listPixels(pixels).filter(isPhotoColor).length / panelPixelCount;
 }
 
-test.each(ticketRevealTool.styles)('the first frame under $title foil does not depend on the hidden picture', ({ id }) => {
+test.each(ticketRevealTool.styles)('the first frame under $id foil does not depend on the hidden picture', ({ id }) => {
     const interiorRect = insetRect({ x: 0, y: 10, width: 160, height: 128 }, 12, 14);
     const [firstFrame, secondFrame] = [photo, createSolidPhoto({ color: 'black' })].map(hiddenPhoto =>
         cropPixels(renderFrame(0, { styleId: id }, hiddenPhoto), interiorRect),

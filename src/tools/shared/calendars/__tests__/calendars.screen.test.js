@@ -1,6 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { glassCalendarTool } from '~/tools/glassCalendar';
 import { photoCalendarTool } from '~/tools/photoCalendar';
 
 import {
@@ -49,7 +48,7 @@ test('a PRO tile shows its lock and opens Support, then opens the tool after the
     await pressControl(user, /^Buy PRO/);
     await choosePhotos(user, 1);
 
-    expect(screen.getByLabelText(`${glassCalendarTool.title} preview`)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Glass Calendar preview')).toBeOnTheScreen();
 });
 
 test('the first month, year, first weekday and paper are saved with the creation', async () => {

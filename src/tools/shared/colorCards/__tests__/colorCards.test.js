@@ -45,7 +45,7 @@ test('text on any swatch has a contrast ratio of at least 4.5', () => {
 });
 
 describe('Palette Card', () => {
-    describe.each(paletteCardTool.styles)('$title', ({ id: styleId }) => {
+    describe.each(paletteCardTool.styles)('$id', ({ id: styleId }) => {
         test('prints a swatch of each palette colour', () => {
             const pixels = renderCard(paletteCardTool, { photos: [createPalettePhoto()], params: { styleId } });
 

@@ -76,7 +76,7 @@ test('a picture from the Album has the date of the photo that it was made from',
     const { user, services } = await openPrintTool(photoBackTool);
     await saveCreation(user, services);
     await pressControl(user, 'Back');
-    await pressControl(user, instantJournalTool.title);
+    await pressControl(user, 'Instant Journal');
 
     await pressControl(user, 'From Album', 'radio');
     await pressControl(user, /^Photo Backs, /);
