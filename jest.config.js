@@ -19,7 +19,19 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     '@firebase',
 ];
 
+// The screen tests of code that branches on the platform. `accessibility` opens every route.
+const PLATFORM_SCREEN_TESTS = [
+    'accessibility',
+    'editorPaper',
+    'letterSpans',
+    'livePhoto',
+    'nativeBehavior',
+    'overlays',
+    'privateLock',
+];
+
 const PURE_DIRECTORIES = ['color', 'letters', 'tickets'];
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const SOURCE_ALIAS = { '^~/(.*)$': '<rootDir>/src/$1' };
 
 function createNodeProject(displayName, testMatch) {
@@ -33,17 +45,21 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatterns = []) {
+    const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
+    const transformer = ['<rootDir>/test/setup/babelTransformer.js', babelOptions];
     return {
+        // Projects with one id share their caches, so Babel compiles each file once per platform.
+        id: `deckle-${preset.haste.defaultPlatform}`,
         displayName,
         testMatch,
         testPathIgnorePatterns: ['/node_modules/', ...testPathIgnorePatterns],
-        testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+        testEnvironment: '<rootDir>/test/setup/PhoneEnvironment.js',
         testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
         resolver: 'react-native-worklets/jest/resolver.js',
         haste: preset.haste,
         moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
         moduleNameMapper: { ...SOURCE_ALIAS, ...preset.moduleNameMapper },
-        transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+        transform: { ...preset.transform, [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
         transformIgnorePatterns: [
             `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`,
             '/node_modules/@react-native/babel-preset/',
@@ -58,14 +74,16 @@ function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatter
     };
 }
 
-function createScreenProject(displayName, preset) {
-    const project = createPhoneProject(displayName, preset, ['<rootDir>/{src,dev,test}/**/*.screen.test.js']);
+function createScreenProject(displayName, preset, testMatch) {
+    const project = createPhoneProject(displayName, preset, testMatch);
     return { ...project, setupFilesAfterEnv: [...project.setupFilesAfterEnv, '<rootDir>/test/setup/screenTests.js'] };
 }
 
 module.exports = {
+    // Jest's default leaves one core idle.
+    maxWorkers: '100%',
     testTimeout: 180_000,
-    workerIdleMemoryLimit: '1500MB',
+    testSequencer: '<rootDir>/test/setup/LongestFirstSequencer.js',
     projects: [
         createNodeProject('pure', [`<rootDir>/src/{${PURE_DIRECTORIES}}/**/*.test.js`, '<rootDir>/config/**/*.test.js']),
         createPhoneProject(
@@ -74,8 +92,11 @@ module.exports = {
             ['<rootDir>/{src,dev,test}/**/*.test.js'],
             ['\\.screen\\.test\\.js$', `<rootDir>/src/(${PURE_DIRECTORIES.join('|')})/`, '<rootDir>/test/(rules|browser)/'],
         ),
-        createScreenProject('ios', iosPreset),
-        createScreenProject('android', androidPreset),
+        createScreenProject('ios', iosPreset, ['<rootDir>/{src,dev,test}/**/*.screen.test.js']),
+        createScreenProject('android', androidPreset, [
+            '<rootDir>/test/acceptance/*.screen.test.js',
+            `<rootDir>/src/**/{${PLATFORM_SCREEN_TESTS}}.screen.test.js`,
+        ]),
         createNodeProject('server', ['<rootDir>/test/rules/**/*.test.js', '<rootDir>/functions/**/*.test.js']),
         createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.js']),
     ],

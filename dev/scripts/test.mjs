@@ -1,36 +1,52 @@
-import os from 'node:os';
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
 
 import { openPreview, runWithBrowser } from './lib/browser.mjs';
-import { runCommand } from './lib/command.mjs';
+import { CommandError, runCommand } from './lib/command.mjs';
 import { ensureEmulators } from './lib/emulators.mjs';
 import { ensurePreview } from './lib/metro.mjs';
 import { findChromium } from './lib/prerequisites.mjs';
 import { runProcess, runWithProcessCleanup } from './lib/processes.mjs';
+import { needsEmulators, needsPreview } from './lib/testServers.js';
 
-const CORE_COUNT = os.availableParallelism();
 const jestArguments = process.argv.slice(2);
+// Rendering allocates many short-lived objects, and a larger young generation collects them less often.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
-function runJestProjects(projectNames, workerCount) {
-    const filterArguments = jestArguments.length > 0 ? [...jestArguments, '--passWithNoTests'] : [];
-    return runProcess('jest', [...filterArguments, `--maxWorkers=${workerCount}`, '--selectProjects', ...projectNames]);
+function listTestPaths() {
+    const { stdout, stderr } = spawnSync('jest', ['--listTests', ...jestArguments], { encoding: 'utf8' });
+    const testPaths = stdout.split('\n').filter(line => path.isAbsolute(line));
+    if (testPaths.length === 0) {
+        throw new CommandError(stderr || `No test file matches ${jestArguments.join(' ')}.`);
+    }
+    return testPaths;
+}
+
+function runTestStage(stageName) {
+    const env = { NODE_OPTIONS, TEST_STAGE: stageName };
+    return runProcess('jest', ['--filter=./dev/scripts/lib/filterTestStage.js', ...jestArguments], { env });
 }
 
 // Metro builds a bundle on its first request, which takes longer than a test's timeout.
-async function buildPreviewBundle() {
+async function preparePreview() {
+    findChromium();
+    await ensurePreview();
     await runWithBrowser(openPreview);
 }
 
+/** Runs the files that need no server while the servers start, then the rest. */
 async function runTests() {
-    findChromium();
-    await ensureEmulators();
-    const appExitCode = await runJestProjects(['pure', 'logic', 'ios', 'android', 'server'], CORE_COUNT);
-
-    await ensurePreview();
-    await buildPreviewBundle();
-    // Chromium renders on several threads, so each browser worker gets two cores.
-    const browserExitCode = await runJestProjects(['browser'], Math.ceil(CORE_COUNT / 2));
-
-    return appExitCode || browserExitCode;
+    const testPaths = listTestPaths();
+    if (!testPaths.some(needsEmulators)) {
+        return runTestStage('standalone');
+    }
+    const [standaloneExitCode] = await Promise.all([
+        testPaths.every(needsEmulators) ? 0 : runTestStage('standalone'),
+        ensureEmulators(),
+        testPaths.some(needsPreview) && preparePreview(),
+    ]);
+    const serverExitCode = await runTestStage('servers');
+    return standaloneExitCode || serverExitCode;
 }
 
 runCommand(() => runWithProcessCleanup(runTests));

@@ -1,37 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { AppError } from '~/errors/AppError';
-import { LETTER_RECORD } from '~/storage/letterRecord';
-import { readAllRecords } from '~/storage/records';
 
-import { createEmulatorServices } from '../../../../dev/createEmulatorServices';
-import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
-import { fillField, renderLetters } from '../../../../test/letters/letterScreens';
-import { pressControl, restartApp } from '../../../../test/renderApp';
-import { createEmulatorAccount } from '../../../../test/services/createEmulatorAccount';
-import { createEmulatorTestServices } from '../../../../test/services/createEmulatorTestServices';
+import { createSentLetter } from '../../../../test/letters/letterFactories';
+import { readStoredLetters } from '../../../../test/letters/letterScreens';
+import { pressControl } from '../../../../test/renderApp';
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
-import { createTestServices } from '../../../../test/services/createTestServices';
-
-async function openDeleteAccount({ services = createTestServices({ isPro: true }), letters = [createSentLetter()] } = {}) {
-    const { user } = await renderLetters({ services, letters });
-    await pressControl(user, 'Settings');
-    await pressControl(user, 'Delete account');
-    return { user, services };
-}
-
-async function submitPassword(user, password = TEST_ACCOUNT.password) {
-    await fillField(user, 'Password', password);
-    await pressControl(user, 'Delete my account');
-}
+import { openDeleteAccount, selectDeleteLocal, submitPassword, waitUntilDeleted } from './deletionActions';
 
 function rejectNextDeletion({ accountFunctions }, code) {
     jest.spyOn(accountFunctions, 'deleteAccount').mockRejectedValueOnce(new AppError(code, 'deleteAccount failed'));
 }
-
-const selectDeleteLocal = user => pressControl(user, 'Delete local letters too', 'checkbox');
-const waitUntilDeleted = () => screen.findByText('Your account has been deleted.');
-const readLetters = async services => (await readAllRecords(services.keyValueStore, LETTER_RECORD)).records;
 
 test('keeps local letters by default and marks the sent ones as revoked', async () => {
     const { user, services } = await openDeleteAccount();
@@ -41,7 +20,7 @@ test('keeps local letters by default and marks the sent ones as revoked', async 
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     expect(services.server.accounts.size).toBe(0);
-    expect(await readLetters(services)).toMatchObject([{ title: 'Spring', revoked: true }]);
+    expect(await readStoredLetters(services)).toMatchObject([{ title: 'Spring', revoked: true }]);
 });
 
 test('with "delete local" leaves no letter or entitlement on the phone', async () => {
@@ -51,7 +30,7 @@ test('with "delete local" leaves no letter or entitlement on the phone', async (
     await submitPassword(user);
     await waitUntilDeleted();
 
-    expect(await readLetters(services)).toEqual([]);
+    expect(await readStoredLetters(services)).toEqual([]);
     expect(await services.keyValueStore.getItem(`entitlement:${TEST_ACCOUNT.uid}`)).toBeNull();
 });
 
@@ -105,23 +84,4 @@ test('a sent letter that is opened during a slow deletion shows that it was dele
     await act(async () => sendReply());
 
     expect(await screen.findByText('This letter was deleted')).toBeOnTheScreen();
-});
-
-test('on the emulators, a deletion whose reply was lost is finished at the next launch', async () => {
-    const services = createEmulatorTestServices();
-    await services.auth.signIn(await createEmulatorAccount());
-    const { deleteAccount } = services.accountFunctions;
-    jest.spyOn(services.accountFunctions, 'deleteAccount').mockImplementation(async request => {
-        await deleteAccount(request);
-        throw new AppError('timeout', 'no reply');
-    });
-    const { user } = await openDeleteAccount({ services, letters: [createTestLetter()] });
-    await selectDeleteLocal(user);
-    await submitPassword(user);
-    await screen.findByText(/Deckle keeps trying/);
-
-    await restartApp({ ...services, ...createEmulatorServices(services) });
-
-    expect(await waitUntilDeleted()).toBeOnTheScreen();
-    expect(await readLetters(services)).toEqual([]);
 });

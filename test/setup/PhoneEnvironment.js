@@ -1,0 +1,49 @@
+const { readFileSync } = require('node:fs');
+const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+const { TestEnvironment } = require('jest-environment-node');
+
+// V8 reuses the machine code of a WebAssembly module while the module is referenced, so a worker compiles CanvasKit once.
+let compiledModule;
+// CanvasKit never frees what a test leaves undisposed, so only an instance that no file has used passes to the next file.
+let unusedCanvasKit;
+
+/** Jest's Node environment with CanvasKit, on which Skia's mock draws. As in jsdom, a file's timers end with the file. */
+class PhoneEnvironment extends TestEnvironment {
+    timers = [];
+
+    async setup() {
+        await super.setup();
+        await this.provideCanvasKit();
+        this.trackTimers('setTimeout');
+        this.trackTimers('setInterval');
+    }
+
+    async teardown() {
+        this.timers.forEach(timer => clearTimeout(timer.deref()));
+        await super.teardown();
+    }
+
+    async provideCanvasKit() {
+        compiledModule ??= await WebAssembly.compile(
+            readFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')),
+        );
+        const canvasKit = (unusedCanvasKit ??= await initializeCanvasKit());
+        Object.defineProperty(this.global, 'CanvasKit', {
+            get() {
+                unusedCanvasKit = undefined;
+                return canvasKit;
+            },
+        });
+    }
+
+    trackTimers(functionName) {
+        const startTimer = this.global[functionName];
+        this.global[functionName] = (...args) => {
+            const timer = startTimer(...args);
+            this.timers.push(new WeakRef(timer));
+            return timer;
+        };
+    }
+}
+
+module.exports = PhoneEnvironment;
