@@ -16,11 +16,12 @@ const BARE_NUMBER_PATTERN = /^(\d{1,3}) (?=\S)/;
 const COMMA_DELIMITERS = [',', '，'];
 const COLUMN_DELIMITERS = ['\t', ';', '|'];
 const SEAT_SOURCE = '(?:(?:seat|table|row) \\w{1,3}(?:,? seat \\w{1,3})?|[a-z]{0,2}-?\\d{1,3}[a-z]?|[\\d排桌座号號]{2,8})';
-const TRAILING_SEAT_PATTERN = new RegExp(`^(.+?)(?: ?[,，:：] ?| [-–—] )(${SEAT_SOURCE})$`, 'i');
+const TRAILING_SEAT_PATTERN = new RegExp(`^(.+?)(?: ?[,，:：] ?| [-–—] | (?=\\d+[排桌座号號]))(${SEAT_SOURCE})$`, 'i');
 const ROW_NUMBER_PATTERN = /^\d*$/;
 const RULE_PATTERN = /^(?:[-=_:\s]*|```\w*)$/;
 const TOTAL_PATTERN = /^(?:total|合计|合計|总计|總計)(?:[:： ]+\d*)?$/i;
 const MAX_TITLE_ROW_COUNT = 5;
+const MAX_COMMAS_PER_NAME = 3;
 
 function cleanCell(text) {
     return text
@@ -81,22 +82,31 @@ function readUnlabelledRow(row) {
     return { name: removeListMarker(name), seat: seat.includes('@') ? '' : seat };
 }
 
+// What stands above a column's header, or above the first number of a list, is a title.
+function removeHeadings(lines) {
+    const firstLines = lines.slice(0, MAX_TITLE_ROW_COUNT + 1);
+    const startIndex = Math.max(
+        firstLines.findIndex(line => /^(?:names?|姓名)$/i.test(line)) + 1,
+        firstLines.findIndex(line => /^1[.)、]/.test(line)),
+        isHeaderRow(lines.slice(0, 1)) ? 1 : 0,
+    );
+    return lines.slice(startIndex).filter(line => !/[:：]$/.test(line) && !TOTAL_PATTERN.test(line));
+}
+
+function readLine(line) {
+    const [, names = line, seat] = TRAILING_SEAT_PATTERN.exec(line) ?? [];
+    const separator = names.split(',').length - 1 > MAX_COMMAS_PER_NAME ? /[,，]/ : '，';
+    return names.split(separator).map(name => ({ name: name.trim().replace(/^"([^"]*)"$/, '$1'), seat }));
+}
+
 function readLines(text) {
-    const allLines = parseRows(text, '\t').map(([line]) => line);
-    const headingIndex = allLines.slice(0, MAX_TITLE_ROW_COUNT + 1).findIndex(line => /^(?:names?|姓名)$/i.test(line));
-    const lines = allLines
-        .slice(headingIndex + 1)
-        .filter((line, index) => !/[:：]$/.test(line) && !TOTAL_PATTERN.test(line) && !(index === 0 && isHeaderRow([line])));
+    const lines = removeHeadings(parseRows(text, '\t').map(([line]) => line));
     const hasBareNumbers = lines.every((line, index) => Number(BARE_NUMBER_PATTERN.exec(line)?.[1]) === index + 1);
 
     return lines
         .map(line => (hasBareNumbers ? line.replace(BARE_NUMBER_PATTERN, '') : line))
         .flatMap(line => removeListMarker(line).split(/[、;；]/))
-        .map(line => line.replace(/[,，]$/, '').trim())
-        .map(line => {
-            const [, name = line, seat] = TRAILING_SEAT_PATTERN.exec(line) ?? [];
-            return { name: name.replace(/^"([^"]*)"$/, '$1'), seat };
-        });
+        .flatMap(line => readLine(line.replace(/[,，]$/, '').trim()));
 }
 
 function readGuests(text) {

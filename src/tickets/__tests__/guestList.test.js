@@ -19,6 +19,7 @@ test.each([
     ['numbers and tabs from a word processor', '1.\tAda Lovelace\n2.\tHopper, Grace\n3.\t李明'],
     ['bullets and checkboxes', '• Ada Lovelace\n- [x] Hopper, Grace\n* 李明'],
     ['headings', 'Guest list\nFamily:\nAda Lovelace\nHopper, Grace\n朋友：\n李明'],
+    ['a title above its numbers', '#接龙\nSaturday at ours\n\n1. Ada Lovelace\n2. Hopper, Grace\n3. 李明'],
     ['one CSV column', 'Name\nAda Lovelace\n"Hopper, Grace"\n李明\n'],
     ['semicolons on one line', 'Ada Lovelace; Hopper, Grace; 李明'],
     ['a column of email addresses', 'Ada Lovelace\ta@example.com\nHopper, Grace\tg@example.com\n李明\t'],
@@ -61,8 +62,16 @@ test.each([
     expect(listNames(text)).toEqual([expectedName]);
 });
 
-test('an enumeration comma separates names', () => {
-    expect(listNames('张三、李四、王五')).toEqual(['张三', '李四', '王五']);
+test('a line with more commas than a name holds is a list', () => {
+    expect(listNames('Ann, Bob, Cat, Dan, Eve')).toEqual(['Ann', 'Bob', 'Cat', 'Dan', 'Eve']);
+});
+
+test('a Chinese seat can follow a space', () => {
+    expect(parseGuestList('张三 3排5座')).toEqual([{ name: '张三', seat: '3排5座' }]);
+});
+
+test('Chinese commas separate names', () => {
+    expect(listNames('张三、李四，王五')).toEqual(['张三', '李四', '王五']);
 });
 
 test('two guests with one name are both kept', () => {

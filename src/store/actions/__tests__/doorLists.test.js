@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { encodeDoorList } from '~/storage/doorListFile';
 import { selectDeletedItems } from '~/store/reducers/recentlyDeleted';
 import { createTicketPayload } from '~/tickets/payload';
@@ -9,6 +12,8 @@ import { setTicketCancelled, setTicketCheckedIn, verifyTicket } from '../admissi
 import { setDoorListDeleted } from '../doorLists';
 import { restoreItems, softDeleteCreations } from '../recentlyDeleted';
 
+const FIXTURE_PATH = path.join(__dirname, '../../../../test/fixtures/version1/event.deckledoor');
+const FIXTURE_PAYLOAD = 'TKT1.0b9f6c1e-52d7-4a38-9e41-7c2d8f5a6b03.K7QOI2BXWM4D.q-7_0Zr5Jm1cXw9uT3hLkP2sVd8aYb4nGf6eRi-_oUw';
 const WITH_CHECK_IN = { shouldCheckIn: true };
 
 async function startPhones(hostServices) {
@@ -40,6 +45,16 @@ describe('verification', () => {
         const { door, stubs } = await startPhones();
 
         expect((await door.scanTicket({ ...stubs[0], ...changes })).status).toBe('invalid');
+    });
+
+    test('a version 1 file verifies its ticket, with the check-in that was not undone', async () => {
+        const door = startTicketStore();
+
+        await door.importList(new Uint8Array(readFileSync(FIXTURE_PATH)));
+
+        expect(await door.dispatch(verifyTicket({ text: FIXTURE_PAYLOAD }))).toMatchObject({
+            usedAt: '2027-03-01T19:25:00.000Z',
+        });
     });
 
     test('the file holds no id, code or signature', async () => {
