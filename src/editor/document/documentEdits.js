@@ -3,6 +3,9 @@ import { removeCrop } from '~/graphics/photoTransform';
 import { createItem, createItemDefaults, getChangedDefaults, resolveItem } from './items';
 import { areValuesEqual, omitParams, pickParams } from './params';
 
+// The export sheet sets these for the whole batch, as it does the format.
+const EXPORT_PARAM_NAMES = ['isPrintShop'];
+
 // Each edit returns a new document, or the same one when nothing changes.
 
 function mapItems(document, getNextItem) {
@@ -23,7 +26,7 @@ function hasEffect(tool, document, items, changes) {
 /** Sets parameters: the tool's `itemParamNames` for one item, and the others for all, unless that item is detached. */
 export function setParams(tool, document, itemIndex, changes) {
     const item = document.items[itemIndex];
-    const itemChanges = item.isDetached ? changes : pickParams(changes, tool.itemParamNames);
+    const itemChanges = item.isDetached ? omitParams(changes, EXPORT_PARAM_NAMES) : pickParams(changes, tool.itemParamNames);
     const sharedChanges = omitParams(changes, Object.keys(itemChanges));
 
     if (!hasEffect(tool, document, [item], changes) && !hasEffect(tool, document, document.items, sharedChanges)) {

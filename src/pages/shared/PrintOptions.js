@@ -1,19 +1,35 @@
-import { useMemo } from 'react';
-
 import OptionSwitch from '~/components/controls/OptionSwitch';
 import Notice from '~/components/status/Notice';
 import { listLowResolutionPhotos, MIN_SHARP_DPI } from '~/graphics/formats/printResolution';
 import { BLEED_MM } from '~/graphics/formats/printShop';
 
-function describeLowResolution([{ dpi, pageIndex }, ...otherPhotos]) {
+function describePhotos([{ dpi, pageIndex }, ...otherPhotos]) {
     return otherPhotos.length === 0
         ? `A photo on page ${pageIndex + 1} will print at ${dpi} dpi. Below ${MIN_SHARP_DPI} dpi it can look blurred, so try a larger photo or less zoom.`
         : `${otherPhotos.length + 1} photos will print below ${MIN_SHARP_DPI} dpi and can look blurred. The lowest is on page ${pageIndex + 1}, at ${dpi} dpi.`;
 }
 
-/** The print-shop switch of a PDF `artwork`, and a notice of photos that will print blurred. `onChange` gets parameters. */
-export default function PrintOptions({ artwork, onChange }) {
-    const lowResolutionPhotos = useMemo(() => listLowResolutionPhotos(artwork), [artwork]);
+function describeFiles(fileNumbers) {
+    return fileNumbers.length === 1
+        ? `Photo ${fileNumbers[0]} will print below ${MIN_SHARP_DPI} dpi and can look blurred.`
+        : `Photos ${fileNumbers.join(', ')} will print below ${MIN_SHARP_DPI} dpi and can look blurred.`;
+}
+
+function findResolutionMessage(artworks) {
+    const photosByFile = artworks.map(listLowResolutionPhotos);
+    const fileNumbers = photosByFile.flatMap((photos, index) => (photos.length > 0 ? [index + 1] : []));
+    if (fileNumbers.length === 0) {
+        return null;
+    }
+    return artworks.length === 1 ? describePhotos(photosByFile[0]) : describeFiles(fileNumbers);
+}
+
+/**
+ * The print-shop switch of a PDF `artwork`, and a notice of the photos in `batchArtworks` that will print blurred.
+ * `onChange` receives the changed parameters.
+ */
+export default function PrintOptions({ artwork, batchArtworks = [artwork], onChange }) {
+    const resolutionMessage = findResolutionMessage(batchArtworks);
 
     return (
         <>
@@ -24,9 +40,7 @@ export default function PrintOptions({ artwork, onChange }) {
                 isOn={Boolean(artwork.params.isPrintShop)}
                 onChange={isPrintShop => onChange({ isPrintShop })}
             />
-            {lowResolutionPhotos.length > 0 && (
-                <Notice icon="alert-outline" message={describeLowResolution(lowResolutionPhotos)} />
-            )}
+            {resolutionMessage && <Notice icon="alert-outline" message={resolutionMessage} />}
         </>
     );
 }

@@ -92,7 +92,13 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
                 itemCount={itemCount}
                 onSelect={outputFormat => session.updateDocument({ outputFormat })}
             />
-            {isPdf && <PrintOptions artwork={artwork} onChange={session.updateParams} />}
+            {isPdf && (
+                <PrintOptions
+                    artwork={artwork}
+                    batchArtworks={listExportRequests().map(({ item }) => ({ tool, ...item }))}
+                    onChange={session.updateParams}
+                />
+            )}
             {replaceChoice && (
                 <ReplaceChoice
                     choice={replaceChoice}
