@@ -4,7 +4,7 @@ import { drawScaled } from '~/graphics/canvasState';
 import { convertToFractionRect, createRect } from '~/graphics/geometry';
 
 import { createPhotoRequest } from '../photoRequest';
-import { findMonthError } from './calendarChecks';
+import { findCoverError, findMonthError } from './calendarChecks';
 import { formatPageTitle, getCalendarPage, getStartDate, listPageSlotIndices } from './calendarPage';
 import { formatMonthAndYear, formatMonthRange, formatYearRange } from './calendarText';
 import CalendarControls from './controls/CalendarControls';
@@ -96,7 +96,6 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         photoCount: { min: 1, max: MONTH_INDICES.length },
         outputFormats: ['jpeg', 'pdf'],
         formatTitles: { jpeg: 'This month', pdf: 'Whole year' },
-        textFields: { coverTitle: { label: 'Cover title', maxLength: 40 } },
         // Stored creations have this name for the index of their page.
         pageParamName: 'monthIndex',
         persistedParamNames: ['styleId', 'firstWeekday', 'paperSize', 'hasWeekNumbers', 'hasLunarDates', 'hasSolarTerms'],
@@ -105,7 +104,7 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         loadInitialParams: loadYearlyDateParams,
         mapPickedPhotos: addFailedIndices,
         getDefaultOutputFormat: ({ params }) => (params.hasCover ? 'pdf' : 'jpeg'),
-        findExportError: findMonthError,
+        findExportError: context => findCoverError(context) ?? findMonthError(context),
         getOutputSize: context => getLayout(context).outputSize,
         getPageCount: ({ params }) => listPageSlotIndices(params).length,
         getPageTitle,

@@ -1,6 +1,7 @@
 import TextControl from '~/editor/controls/TextControl';
 import { useEditorState } from '~/editor/session/editorContext';
 
+import { COVER_TITLE_FIELD } from '../calendarChecks';
 import { getStartDate } from '../calendarPage';
 import { formatYearRange } from '../calendarText';
 
@@ -8,5 +9,5 @@ import { formatYearRange } from '../calendarText';
 export default function CoverTitleControl() {
     const placeholder = useEditorState(({ params }) => formatYearRange(getStartDate(params)));
 
-    return <TextControl name="coverTitle" placeholder={placeholder} />;
+    return <TextControl name="coverTitle" field={COVER_TITLE_FIELD} placeholder={placeholder} />;
 }
