@@ -39,3 +39,13 @@ export function drawLayer(canvas, rect, paintOptions, draw) {
     canvas.restore();
     canvas.restore();
 }
+
+/** Draws `path` once for each of `layers`, which are options of createPaint with an optional `offsetY`. */
+export function drawPathLayers(canvas, path, layers) {
+    for (const { offsetY = 0, ...paintOptions } of layers) {
+        canvas.save();
+        canvas.translate(0, offsetY);
+        canvas.drawPath(path, createPaint(paintOptions));
+        canvas.restore();
+    }
+}

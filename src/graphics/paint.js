@@ -2,6 +2,8 @@ import { BlurStyle, PaintStyle, Skia, StrokeCap, StrokeJoin, TileMode } from '@s
 
 import { trackResource } from './resourceScope';
 
+export const BLUR_RADIUS_IN_SIGMAS = 3;
+
 function applyStroke(paint, { strokeWidth, strokeCap = StrokeCap.Round, dashIntervals }) {
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(strokeWidth);
@@ -36,6 +38,13 @@ export function createPaint({ color = 'black', opacity = 1, shader, blendMode, .
         applyStroke(paint, effects);
     }
     applyFilters(paint, effects);
+    return paint;
+}
+
+/** Creates the paint of a thin stroke around a card. With round joins, Skia would rasterise a rotated one on the CPU. */
+export function createOutlinePaint(paintOptions) {
+    const paint = createPaint(paintOptions);
+    paint.setStrokeJoin(StrokeJoin.Bevel);
     return paint;
 }
 

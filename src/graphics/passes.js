@@ -1,4 +1,4 @@
-import { BlendMode, Skia } from '@shopify/react-native-skia';
+import { BlendMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 
 import { AppError } from '~/errors/AppError';
 
@@ -6,6 +6,7 @@ import { limitSize, scaleSize } from './geometry';
 import { getGraphicsService } from './graphicsService';
 import { createPaint } from './paint';
 import { runInResourceScope, trackResource, untrackResource } from './resourceScope';
+import { createImageShader } from './shaders';
 
 let renderTarget = { pixelScale: 1, isOnScreen: false, imageCache: null };
 
@@ -26,6 +27,11 @@ export function runWithRenderTarget(overrides, task) {
 /** Returns the device pixels per output pixel of the current draw: 1 in an export, less in a preview. */
 export function getPixelScale() {
     return renderTarget.pixelScale;
+}
+
+/** Returns whether the current draw is recorded for the screen, where it is drawn again at any size. */
+export function isTargetOnScreen() {
+    return renderTarget.isOnScreen;
 }
 
 // A texture belongs to this thread's GPU context and would draw black on the UI thread.
@@ -64,6 +70,11 @@ export function renderPass(size, draw, { maxEdgePx = Infinity } = {}) {
         canvas.scale(pixelScale, pixelSize.height / size.height);
         runWithRenderTarget({ pixelScale }, () => draw(canvas));
     });
+}
+
+/** Creates a shader that stretches the image of a renderPass over `rect`. Only the screen shrinks it enough to need mipmaps. */
+export function createPassShader(image, rect) {
+    return createImageShader(image, rect, renderTarget.isOnScreen ? MipmapMode.Nearest : MipmapMode.None);
 }
 
 function serializeKeyPart(part) {

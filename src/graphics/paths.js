@@ -24,6 +24,12 @@ export function parseSvgPath(svgPath) {
     return trackResource(Skia.Path.MakeFromSVGString(svgPath));
 }
 
+/** Returns the rectangle around the points of `path`. */
+export function getPathBounds(path) {
+    const { x, y, width, height } = path.getBounds();
+    return { x, y, width, height };
+}
+
 /** Returns the union, difference or intersection of two paths. `operation` is a Skia PathOp. */
 export function combinePaths(firstPath, secondPath, operation) {
     return trackResource(Skia.Path.MakeFromOp(firstPath, secondPath, operation));

@@ -1,5 +1,7 @@
+import { MipmapMode } from '@shopify/react-native-skia';
+
 import { createRect, ORIGIN } from './geometry';
-import { renderPass } from './passes';
+import { getCachedImage, renderPass } from './passes';
 import { createPhotoShader, drawBlurredShader } from './photoPlacement';
 import { createImageShader } from './shaders';
 
@@ -15,5 +17,8 @@ export function renderBlurredPhoto(photo, frame, blurSigma) {
 
 /** Creates a shader that stretches the image of renderBlurredPhoto over `frame`, which lies at the origin. */
 export function createBlurredPhotoShader(photo, frame, blurSigma) {
-    return createImageShader(renderBlurredPhoto(photo, frame, blurSigma), createRect(frame));
+    const image = getCachedImage(['blurredPhoto', photo, frame, blurSigma], () =>
+        renderBlurredPhoto(photo, frame, blurSigma),
+    );
+    return createImageShader(image, createRect(frame), MipmapMode.None);
 }

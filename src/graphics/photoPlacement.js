@@ -2,14 +2,13 @@ import { BlendMode, FilterMode, MipmapMode, TileMode } from '@shopify/react-nati
 
 import { createRect, getLongEdge, insetRect, limitSize } from './geometry';
 import { PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
-import { createBlurFilter, createPaint } from './paint';
+import { BLUR_RADIUS_IN_SIGMAS, createBlurFilter, createPaint } from './paint';
 import { getCachedImage, renderImage } from './passes';
 import { getPhotoTransform, isPixelAligned, removeCrop } from './photoTransform';
 import { blendShaders, createImageShader, createTransformedShader, drawShader } from './shaders';
 
 const BACKDROP_EDGE_PX = 192;
 const BACKDROP_BLUR_SIGMA_RATIO = 0.05;
-const BLUR_RADIUS_IN_SIGMAS = 3;
 
 /** Draws `shader` over `rect` and beyond it, blurred by `blurSigma`. */
 export function drawBlurredShader(canvas, shader, rect, blurSigma) {

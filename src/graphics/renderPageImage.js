@@ -1,4 +1,4 @@
-import { BlendMode, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 
 import { drawPage, getOutputFormat, getOutputSize } from './artwork';
 import { createRect, insetRect } from './geometry';
@@ -10,11 +10,11 @@ import { renderPass } from './passes';
  */
 export function renderPageImage(artwork, { pageIndex, animationProgress, maxEdgePx, bleedPx = 0 }) {
     const drawContent = canvas => {
+        if (getOutputFormat(artwork) !== 'png') {
+            canvas.clear(Skia.Color('white'));
+        }
         canvas.translate(bleedPx, bleedPx);
         drawPage(canvas, artwork, { pageIndex, animationProgress });
-        if (getOutputFormat(artwork) !== 'png') {
-            canvas.drawColor(Skia.Color('white'), BlendMode.DstOver);
-        }
     };
     return renderPass(insetRect(createRect(getOutputSize(artwork, pageIndex)), -bleedPx), drawContent, { maxEdgePx });
 }

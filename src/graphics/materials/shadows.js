@@ -1,5 +1,6 @@
-import { drawClipped } from '../canvasState';
-import { createPaint } from '../paint';
+import { drawBlurredPath } from '../cachedLayers';
+import { drawClipped, drawPathLayers } from '../canvasState';
+import { createOutlinePaint } from '../paint';
 
 const SHADOW_COLOR = '#1c140c';
 // A tight contact shadow under a wide ambient one. Offsets and blurs are multiples of the elevation.
@@ -16,30 +17,37 @@ const CARD_EDGE_STROKES = [
     { color: 'black', opacity: 0.2, offset: -CARD_EDGE_WIDTH_PX / 2 },
 ];
 
-/** Draws the soft shadow of a sheet with the outline `path` that lies `elevation` pixels above the background. */
-export function drawShadow(canvas, path, { elevation, opacity = 0.28 }) {
-    for (const { offsetRatio, blurRatio, opacityRatio } of SHADOW_LAYERS) {
-        const paint = createPaint({
-            color: SHADOW_COLOR,
-            opacity: opacity * opacityRatio,
-            blurSigma: elevation * blurRatio,
-        });
-        canvas.save();
-        canvas.translate(0, elevation * offsetRatio);
-        canvas.drawPath(path, paint);
-        canvas.restore();
-    }
+function listShadowLayers({ elevation, opacity = 0.28 }) {
+    return SHADOW_LAYERS.map(({ offsetRatio, blurRatio, opacityRatio }) => ({
+        color: SHADOW_COLOR,
+        opacity: opacity * opacityRatio,
+        blurSigma: elevation * blurRatio,
+        offsetY: elevation * offsetRatio,
+    }));
+}
+
+/**
+ * Draws the soft shadow of a card with the outline `path` that lies `elevation` pixels above the background. Skia does so
+ * without a blur pass only for a rectangle, or an upright one with round corners.
+ */
+export function drawShadow(canvas, path, shadowOptions) {
+    drawPathLayers(canvas, path, listShadowLayers(shadowOptions));
+}
+
+/** Draws the shadow of drawShadow for any other large outline. */
+export function drawCachedShadow(canvas, path, shadowOptions) {
+    drawBlurredPath(canvas, path, listShadowLayers(shadowOptions));
 }
 
 /** Draws a card on a surface: its shadow, what `drawFace` draws inside `outline`, and its lit and shaded edges. */
 export function drawRaisedCard(canvas, outline, drawFace) {
-    drawShadow(canvas, outline, { elevation: CARD_ELEVATION_PX, opacity: 0.42 });
+    drawCachedShadow(canvas, outline, { elevation: CARD_ELEVATION_PX, opacity: 0.42 });
     drawClipped(canvas, outline, () => {
         drawFace();
         for (const { offset, ...paintOptions } of CARD_EDGE_STROKES) {
             canvas.save();
             canvas.translate(offset, offset);
-            canvas.drawPath(outline, createPaint({ ...paintOptions, strokeWidth: CARD_EDGE_WIDTH_PX }));
+            canvas.drawPath(outline, createOutlinePaint({ ...paintOptions, strokeWidth: CARD_EDGE_WIDTH_PX }));
             canvas.restore();
         }
     });

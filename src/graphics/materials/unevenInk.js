@@ -1,5 +1,6 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
+import { getCachedShader } from '../cachedLayers';
 import { drawLayer } from '../canvasState';
 import { getGrainContrast } from '../fineDetail';
 import { NOISE_SKSL } from '../noise';
@@ -20,10 +21,15 @@ half4 main(float2 position) {
 }
 `;
 
-/** Prints what `draw` draws inside `bounds` as ink on rough paper. `unevenness` is from 0 to 1. */
-export function drawWithUnevenInk(canvas, { bounds, unevenness, grainSize }, draw) {
+/**
+ * Prints what `draw` draws inside `bounds` as ink on rough paper. `unevenness` is from 0 to 1. `isDraggable` says that a drag
+ * changes `bounds`, so that the ink's pattern is not cached.
+ */
+export function drawWithUnevenInk(canvas, { bounds, unevenness, grainSize, isDraggable = false }, draw) {
     const gapOpacity = Math.sqrt(unevenness) * getGrainContrast(grainSize / 2);
-    const inkLoss = createShader(INK_LOSS_SKSL, { unevenness, grainSize, gapOpacity });
+    const uniforms = { unevenness, grainSize, gapOpacity };
+    const shader = createShader(INK_LOSS_SKSL, uniforms);
+    const inkLoss = isDraggable ? shader : getCachedShader(['inkLoss', uniforms], bounds, shader);
 
     drawLayer(canvas, bounds, {}, () => {
         draw();

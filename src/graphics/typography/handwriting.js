@@ -3,8 +3,8 @@ import { FONT_FAMILIES } from '~/global/fonts';
 import { CONSTANTS_SKSL } from '../constantsSksl';
 import { createRect, insetRect } from '../geometry';
 import { NOISE_SKSL } from '../noise';
-import { getCachedImage, renderPass } from '../passes';
-import { createImageShader, createShader, drawShader } from '../shaders';
+import { createPassShader, getCachedImage, renderPass } from '../passes';
+import { createShader, drawShader } from '../shaders';
 import { balanceTextRect } from './balancedText';
 import { drawText, layoutText } from './text';
 
@@ -41,6 +41,9 @@ half4 main(float2 position) {
         ink += tapColor / float(TAP_COUNT);
         coverage = max(coverage, tapColor.a);
     }
+    if (coverage == 0.0) {
+        return half4(0.0);
+    }
     float lightness = 0.6 * sampleNoise(point * 3.5) + 0.4 * sampleNoise(point * float2(55.0, 22.0));
     // Ink pools along a stroke's edges, so only its middle fades.
     float alpha = coverage * (1.0 - fading * smoothstep(0.25, 0.8, lightness) * ink.a);
@@ -60,5 +63,5 @@ export function drawHandwriting(canvas, text, rect, { pen, ...style }) {
         return renderPass(inkRect, glyphCanvas => drawText(glyphCanvas, text, linesRect, textStyle));
     });
 
-    drawShader(canvas, createShader(PEN_SKSL, { fontSize, ...pen }, [createImageShader(glyphs, inkRect)]), inkRect);
+    drawShader(canvas, createShader(PEN_SKSL, { fontSize, ...pen }, [createPassShader(glyphs, inkRect)]), inkRect);
 }

@@ -1,8 +1,8 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { drawClipped, drawRotated } from '~/graphics/canvasState';
-import { drawShadow } from '~/graphics/materials/shadows';
-import { createPaint } from '~/graphics/paint';
+import { drawCachedShadow } from '~/graphics/materials/shadows';
+import { createOutlinePaint, createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { getPhotoTint } from '~/graphics/photoColors';
 import { drawPhoto } from '~/graphics/photoPlacement';
@@ -27,7 +27,7 @@ function createCardOutline({ cardRect }) {
 function drawCardFrame(canvas, layout) {
     const strokeWidth = 2 * CARD.edgeWidth * layout.cardRect.height;
     drawRib(canvas, layout);
-    canvas.drawPath(createCardOutline(layout), createPaint({ color: GILT_COLOR, strokeWidth }));
+    canvas.drawPath(createCardOutline(layout), createOutlinePaint({ color: GILT_COLOR, strokeWidth }));
 }
 
 function drawCardPhoto(canvas, photos, { pivot, angles, photoRects, bounds }, cardIndex) {
@@ -48,11 +48,11 @@ function drawCard(canvas, photos, layout, { cardIndex, openness, lightPosition }
     const shader = createLightShader(layout, degrees, lightPosition);
 
     drawRotated(canvas, degrees, pivot, () => {
-        drawShadow(canvas, outline, { elevation: CARD.elevation * cardRect.height, opacity: opacities.shadow });
+        drawCachedShadow(canvas, outline, { elevation: CARD.elevation * cardRect.height, opacity: opacities.shadow });
         drawClipped(canvas, outline, () => drawCardPhoto(canvas, photos, layout, cardIndex));
         canvas.drawPath(outline, createPaint({ shader, blendMode: BlendMode.Screen }));
-        canvas.drawPath(outline, createPaint({ color: GILT_COLOR, opacity: opacities.gilt, strokeWidth }));
-        canvas.drawPath(outline, createPaint({ shader, blendMode: BlendMode.Plus, strokeWidth }));
+        canvas.drawPath(outline, createOutlinePaint({ color: GILT_COLOR, opacity: opacities.gilt, strokeWidth }));
+        canvas.drawPath(outline, createOutlinePaint({ shader, blendMode: BlendMode.Plus, strokeWidth }));
     });
 }
 

@@ -38,6 +38,9 @@ half4 main(float2 position) {
     float2 scenePoint = pivot + float2x2(cos(angle), sin(angle), -sin(angle), cos(angle)) * cardPoint;
     // Each card catches the beam at its own angle, so the reflection breaks at every edge.
     float beamOffset = dot(scenePoint - fanCenter, SWEEP_DIRECTION) / fanWidth - 0.06 * angle - (lightPosition - 0.5) * SWEEP_LENGTH;
+    if (abs(beamOffset) > BEAM_RADIUS) {
+        return half4(0.0);
+    }
 
     // The fringes run from blue through gold to rose. They leave out green, which distorts skin tones.
     float3 spectrum = mix(GOLD, beamOffset > 0.0 ? ROSE : BLUE, smoothstep(0.0, 0.08, abs(beamOffset)));

@@ -1,3 +1,4 @@
+import { getCachedShader } from '~/graphics/cachedLayers';
 import { createPaperShader } from '~/graphics/materials/paper';
 import { NOISE_SKSL } from '~/graphics/noise';
 import { createShader, drawShader } from '~/graphics/shaders';
@@ -29,5 +30,5 @@ half4 main(float2 position) {
 /** Fills a sheet, whose `rect` lies at the origin, to its `bleedRect` with paper aged by `age`, from 0 to 1. */
 export function drawAgedPaper(canvas, { rect, bleedRect }, { age, ...paperOptions }) {
     const shader = createShader(AGING_SKSL, { size: [rect.width, rect.height], age }, [createPaperShader(paperOptions)]);
-    drawShader(canvas, shader, bleedRect);
+    drawShader(canvas, getCachedShader(['agedPaper', age, paperOptions], bleedRect, shader), bleedRect);
 }
