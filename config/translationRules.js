@@ -11,8 +11,11 @@ const UNTRANSLATED_TEXT_OPTIONS = {
         // Names from standards, and the separator in an ISO timestamp.
         '^(AES-GCM|HMAC|NFK?[CD]|PBKDF2|POST|SHA-256|T|T00:00:00Z)$',
         // CSS values and SVG paths.
-        'rgba?\\(',
-        '^(?!.*[a-z]{2})[MHVZ][-\\d\\s.,MLHVCSQTAZmlhvcsqtaz]*$',
+        'rgba?\\(|px .*px',
+        '^(?!.*[a-z]{2})[MLHVZ][-\\d\\s.,MLHVCSQTAZmlhvcsqtaz]*$',
+        // HTML, and a number with a unit symbol.
+        '^<(!DOCTYPE|meta) ',
+        '^ ?[MG]B$',
         // SkSL.
         '\\b(uniform|half[234]?|float[234]?|vec[234])[ (].*[;{]',
         '^use dom$',
@@ -21,7 +24,7 @@ const UNTRANSLATED_TEXT_OPTIONS = {
         {
             regex: {
                 pattern:
-                    '(SKSL|[sS]ksl|[fF]ontFamily|FONT_FAMILIES|className|[sS]hadow|SHADOW|_ALPHABET|_PREFIX|_RANGES|_SOURCE|SIGNATURE)$',
+                    '(SKSL|[sS]ksl|[fF]ontFamily|className|[sS]hadow|SHADOW|_ALPHABET|_PREFIX|_RANGES|_SOURCE|SIGNATURE)$',
             },
         },
     ],
@@ -46,12 +49,15 @@ const TRANSLATION_RULES = {
     'lingui/t-call-in-function': 'error',
 };
 
-// These write file formats, style sheets and programmers' errors.
+// These hold identifiers, file formats, style sheets and programmers' errors.
 const FILES_WITHOUT_USER_TEXT = [
     'src/{errors,locales}/**',
+    'src/global/fonts.js',
     'src/letters/{calendarEvent,fontRuns}.js',
     'src/media/letterPrint/printStyles.js',
     'src/media/livePhoto/**',
+    'src/navigation/{routes,useBackListener}.js',
+    'src/pages/letters/editor/dom/paste/**',
     'src/services/firebase/**',
     'src/storage/**',
 ];

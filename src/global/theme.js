@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper';
 
@@ -23,31 +24,31 @@ export const SIGNAL_COLORS = {
 export const ACCENTS = [
     {
         id: 'wax',
-        title: 'Sealing wax',
+        title: msg({ message: 'Sealing wax', context: 'accent colour' }),
         light: { primary: '#A8322A', container: '#F6DDD6' },
         dark: { primary: '#F2867A', container: '#4D201B' },
     },
     {
         id: 'ink',
-        title: 'Blue ink',
+        title: msg({ message: 'Blue ink', context: 'accent colour' }),
         light: { primary: '#2C559C', container: '#DCE4F4' },
         dark: { primary: '#94B5F2', container: '#1E304F' },
     },
     {
         id: 'moss',
-        title: 'Moss',
+        title: msg({ message: 'Moss', context: 'accent colour' }),
         light: { primary: '#3A6536', container: '#DEE9D4' },
         dark: { primary: '#9CC78F', container: '#243820' },
     },
     {
         id: 'ochre',
-        title: 'Ochre',
+        title: msg({ message: 'Ochre', context: 'accent colour' }),
         light: { primary: '#7F5500', container: '#F4E3BF' },
         dark: { primary: '#E5B75C', container: '#42310F' },
     },
     {
         id: 'plum',
-        title: 'Plum',
+        title: msg({ message: 'Plum', context: 'accent colour' }),
         light: { primary: '#7A3F7D', container: '#EEDEEC' },
         dark: { primary: '#D5A2D8', container: '#3F2541' },
     },

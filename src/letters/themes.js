@@ -3,23 +3,23 @@ import { PALETTES } from './palettes';
 export { PALETTES };
 
 export const ENVELOPES = [
-    { id: 'classic', title: 'Classic', isPro: false },
-    { id: 'airmail', title: 'Airmail', isPro: false },
-    { id: 'kraft', title: 'Kraft', isPro: false },
-    { id: 'lace', title: 'Lace', isPro: false },
-    { id: 'meadow', title: 'Meadow', isPro: true },
-    { id: 'ribbon', title: 'Ribbon', isPro: true },
-    { id: 'deco', title: 'Deco', isPro: true },
-    { id: 'starlight', title: 'Starlight', isPro: true },
+    { id: 'classic', isPro: false },
+    { id: 'airmail', isPro: false },
+    { id: 'kraft', isPro: false },
+    { id: 'lace', isPro: false },
+    { id: 'meadow', isPro: true },
+    { id: 'ribbon', isPro: true },
+    { id: 'deco', isPro: true },
+    { id: 'starlight', isPro: true },
 ];
 
 export const STATIONERY = [
-    { id: 'deckle', title: 'Deckle Edge', isPro: false },
-    { id: 'plain', title: 'Plain', isPro: false },
-    { id: 'ruled', title: 'Ruled', isPro: false },
-    { id: 'laid', title: 'Laid', isPro: true },
-    { id: 'botanical', title: 'Botanical', isPro: true },
-    { id: 'gilded', title: 'Gilded', isPro: true },
+    { id: 'deckle', isPro: false },
+    { id: 'plain', isPro: false },
+    { id: 'ruled', isPro: false },
+    { id: 'laid', isPro: true },
+    { id: 'botanical', isPro: true },
+    { id: 'gilded', isPro: true },
 ];
 
 export const DEFAULT_THEME_IDS = { envelopeId: ENVELOPES[0].id, paletteId: PALETTES[0].id, stationeryId: STATIONERY[0].id };

@@ -8,31 +8,31 @@ export const MAX_TITLE_LENGTH = 80;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_PASSWORD_HINT_LENGTH = 80;
 
-/** Returns what the user must fix in `title`, or null. */
+/** Returns the error code of `title`, or null. */
 export function findTitleError(title) {
     const titleLength = countGraphemes(title.trim());
     if (titleLength === 0) {
-        return 'Give your letter a title.';
+        return 'title-missing';
     }
     if (titleLength > MAX_TITLE_LENGTH) {
-        return `Shorten the title to ${MAX_TITLE_LENGTH} characters (it has ${titleLength}).`;
+        return 'title-too-long';
     }
-    return isTextTooComplex(title) ? 'The title has too many stacked accents.' : null;
+    return isTextTooComplex(title) ? 'title-too-complex' : null;
 }
 
-/** Returns what the user must fix in the pages of `letter`, or null. */
+/** Returns the error code of the pages of `letter`, or null. */
 export function findPagesError(letter) {
     if (letter.pages.every(isPageEmpty)) {
-        return 'Write something on at least one page';
+        return 'pages-empty';
     }
     if (letter.pages.length > MAX_PAGE_COUNT) {
-        return `A letter can have up to ${MAX_PAGE_COUNT} pages`;
+        return 'too-many-pages';
     }
     if (encodePlaintext(letter).length > MAX_PLAINTEXT_SIZE_BYTES) {
-        return 'This letter is too long. Shorten it, or split it into two.';
+        return 'letter-too-large';
     }
     if (isLetterTooComplex({ pages: letter.pages })) {
-        return 'A page has too many stacked accents or changes of writing direction.';
+        return 'page-too-complex';
     }
     return null;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { t } from '@lingui/core/macro';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
@@ -56,7 +57,7 @@ const APP_SCREENS = [
 ];
 
 function renderBackButton({ onPress }) {
-    return <AppIconButton icon="arrow-left" label="Back" onPress={onPress} style={styles.backButton} />;
+    return <AppIconButton icon="arrow-left" label={t`Back`} onPress={onPress} style={styles.backButton} />;
 }
 
 function renderScreenLayout({ navigation, children }) {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { msg } from '@lingui/core/macro';
 import { StackActions } from '@react-navigation/native';
 
 import { logError } from '~/global/logger';
@@ -21,7 +22,7 @@ export function useIncomingShares(navigationRef) {
                 }
             } catch (error) {
                 logError('takeSharedPhotos', error);
-                showErrorToast('What you shared didn’t reach Deckle. Please share it again.');
+                showErrorToast(msg`What you shared didn’t reach Deckle. Please share it again.`);
             }
         }
 

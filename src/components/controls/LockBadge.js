@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '@lingui/core/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { RADII, SPACING } from '~/global/theme';
 
 /** Returns the screen-reader name of an item that may be locked. */
 export function getLockableLabel(title, isLocked) {
-    return isLocked ? `${title}, needs PRO` : title;
+    return isLocked ? t`${title}, needs PRO` : title;
 }
 
 /** Marks an item that needs PRO. The item's own label says so to screen readers. `isCompact` leaves only the lock. */

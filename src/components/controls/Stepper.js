@@ -1,17 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 
 import AppIconButton from './AppIconButton';
 
 /** Steps `value` through the integers from `min` to `max`, such as months, years or pages. */
 export default function Stepper({ label, value, min, max, formatValue = String, onChange, style }) {
+    const { t } = useLingui();
     const noun = label.toLowerCase();
 
     return (
         <View style={[styles.row, style]}>
             <AppIconButton
                 icon="chevron-left"
-                label={`Previous ${noun}`}
+                label={t`Previous ${noun}`}
                 isDisabled={value <= min}
                 onPress={() => onChange(value - 1)}
             />
@@ -20,7 +22,7 @@ export default function Stepper({ label, value, min, max, formatValue = String, 
             </Text>
             <AppIconButton
                 icon="chevron-right"
-                label={`Next ${noun}`}
+                label={t`Next ${noun}`}
                 isDisabled={value >= max}
                 onPress={() => onChange(value + 1)}
             />

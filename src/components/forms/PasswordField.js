@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useLingui } from '@lingui/react/macro';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 
@@ -6,12 +7,13 @@ import FormTextField from './FormTextField';
 
 /** The `password` field of a react-hook-form `control`, with a button that reveals its text. */
 export default function PasswordField({ isNewPassword = false, ...fieldProps }) {
+    const { t } = useLingui();
     const [isRevealed, setIsRevealed] = useState(false);
 
     return (
         <FormTextField
             name="password"
-            label="Password"
+            label={t`Password`}
             autoCapitalize="none"
             autoComplete={isNewPassword ? 'new-password' : 'current-password'}
             autoCorrect={false}
@@ -19,7 +21,7 @@ export default function PasswordField({ isNewPassword = false, ...fieldProps }) 
             accessory={
                 <AppIconButton
                     icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-                    label={isRevealed ? 'Hide password' : 'Show password'}
+                    label={isRevealed ? t`Hide password` : t`Show password`}
                     onPress={() => setIsRevealed(!isRevealed)}
                 />
             }

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import Animated, {
     clamp,
@@ -43,6 +44,7 @@ function TurningPage({ pageIndex, scrollPosition, width, isCurrent, children }) 
 
 /** Fills a screen with the read-only pages of `letter`, which turn by a swipe or by the buttons under them. */
 export default function LetterPages({ letter }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { width } = useWindowDimensions();
     const shouldReduceMotion = useReducedMotion();
@@ -52,7 +54,7 @@ export default function LetterPages({ letter }) {
     const [currentIndex, setCurrentIndex] = useState(0);
     const pageCount = letter.pages.length;
     const sheetWidth = Math.min(width - 2 * SPACING.md, MAX_SHEET_WIDTH);
-    const formatPageLabel = pageIndex => `Page ${pageIndex + 1} of ${pageCount}`;
+    const formatPageLabel = pageNumber => t`Page ${pageNumber} of ${pageCount}`;
 
     const handleScroll = useAnimatedScrollHandler(event => {
         const position = clamp(event.contentOffset.x / width, 0, pageCount - 1);
@@ -65,7 +67,7 @@ export default function LetterPages({ letter }) {
     function turnToPage(pageIndex) {
         setCurrentIndex(pageIndex);
         scrollViewRef.current.scrollTo({ x: pageIndex * width, animated: !shouldReduceMotion });
-        AccessibilityInfo.announceForAccessibility(formatPageLabel(pageIndex));
+        AccessibilityInfo.announceForAccessibility(formatPageLabel(pageIndex + 1));
     }
 
     return (
@@ -98,16 +100,16 @@ export default function LetterPages({ letter }) {
                     <View style={[styles.pager, { borderColor: colors.outlineVariant }]}>
                         <AppIconButton
                             icon="chevron-left"
-                            label="Previous page"
+                            label={t`Previous page`}
                             isDisabled={currentIndex === 0}
                             onPress={() => turnToPage(currentIndex - 1)}
                         />
                         <Text variant="labelLarge" style={styles.pageLabel}>
-                            {formatPageLabel(currentIndex)}
+                            {formatPageLabel(currentIndex + 1)}
                         </Text>
                         <AppIconButton
                             icon="chevron-right"
-                            label="Next page"
+                            label={t`Next page`}
                             isDisabled={currentIndex === pageCount - 1}
                             onPress={() => turnToPage(currentIndex + 1)}
                         />

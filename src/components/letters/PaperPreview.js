@@ -1,4 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 
 import { FONT_FAMILIES } from '~/global/fonts';
 import { getPaperLayout } from '~/letters/artwork/paper';
@@ -13,6 +14,7 @@ const RULE_SPACING_FRACTION = 0.15;
 
 /** A decorative sample of a sheet for theme pickers. `themeIds` is `{ paletteId, stationeryId }`. */
 export default function PaperPreview({ themeIds, width, height = width / PREVIEW_ASPECT_RATIO }) {
+    const { t } = useLingui();
     const { colors } = resolveLetterTheme(themeIds).palette;
 
     return (
@@ -24,9 +26,7 @@ export default function PaperPreview({ themeIds, width, height = width / PREVIEW
                 aria-hidden
                 allowFontScaling={false}
                 style={[styles.sample, { color: colors.accent, fontSize: width * FONT_SIZE_FRACTION }]}
-            >
-                Dear
-            </Text>
+            >{t`Dear`}</Text>
         </Paper>
     );
 }

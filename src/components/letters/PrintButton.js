@@ -1,6 +1,9 @@
+import { useLingui } from '@lingui/react/macro';
+
 import AppIconButton from '~/components/controls/AppIconButton';
 
 /** The header button that opens PrintSheet. */
 export default function PrintButton({ onPress }) {
-    return <AppIconButton icon="printer-outline" label="Save or print" onPress={onPress} />;
+    const { t } = useLingui();
+    return <AppIconButton icon="printer-outline" label={t`Save or print`} onPress={onPress} />;
 }

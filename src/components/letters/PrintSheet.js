@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
@@ -7,10 +9,11 @@ import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import { printLetter, shareLetterPdf } from '~/store/actions/letterPrint';
 
-const MESSAGES_BY_CODE = { 'letter-empty': 'Write something first, then save or print it.' };
+const MESSAGES_BY_CODE = { 'letter-empty': msg`Write something first, then save or print it.` };
 
 /** Offers `letter` as a PDF or on paper. Closing the sheet cancels a PDF that is still being rendered. */
 export default function PrintSheet({ letter, onDismiss }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { createSignal } = useAbortableTask();
 
@@ -30,13 +33,11 @@ export default function PrintSheet({ letter, onDismiss }) {
     const [startPrint, isPrinting] = useAsyncAction('printLetter', () => runAndDismiss(printLetter), MESSAGES_BY_CODE);
 
     return (
-        <BottomSheet title="Save or print" onDismiss={onDismiss}>
-            <Text variant="bodyLarge">
-                The whole letter on its stationery. A PDF isn’t encrypted, so anyone who has it can read it.
-            </Text>
+        <BottomSheet title={t`Save or print`} onDismiss={onDismiss}>
+            <Text variant="bodyLarge">{t`The whole letter on its stationery. A PDF isn’t encrypted, so anyone who has it can read it.`}</Text>
             <AppButton
                 icon="file-pdf-box"
-                label="Save as PDF"
+                label={t`Save as PDF`}
                 isBusy={isSaving}
                 isDisabled={isPrinting}
                 onPress={startSave}
@@ -44,7 +45,7 @@ export default function PrintSheet({ letter, onDismiss }) {
             <AppButton
                 mode="tonal"
                 icon="printer-outline"
-                label="Print"
+                label={t`Print`}
                 isBusy={isPrinting}
                 isDisabled={isSaving}
                 onPress={startPrint}

@@ -1,12 +1,14 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, useTheme } from 'react-native-paper';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import { ICON_SIZES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
 /** The search box. It is uncontrolled, because a controlled value breaks composing keyboards such as pinyin. */
-export default function SearchField({ label = 'Search letters', hasText, onChangeText, style }) {
+export default function SearchField({ label, hasText, onChangeText, style }) {
+    const { t } = useLingui();
     const { colors, fonts, dark } = useTheme();
     const inputRef = useRef(null);
 
@@ -22,8 +24,8 @@ export default function SearchField({ label = 'Search letters', hasText, onChang
             <TextInput
                 ref={inputRef}
                 role="searchbox"
-                aria-label={label}
-                placeholder="Search"
+                aria-label={label ?? t`Search letters`}
+                placeholder={t`Search`}
                 placeholderTextColor={colors.onSurfaceVariant}
                 cursorColor={colors.primary}
                 keyboardAppearance={dark ? 'dark' : 'light'}
@@ -33,7 +35,7 @@ export default function SearchField({ label = 'Search letters', hasText, onChang
                 onChangeText={onChangeText}
                 style={[styles.input, { color: colors.onSurface, fontSize: fonts.bodyLarge.fontSize }]}
             />
-            {hasText && <AppIconButton icon="close" label="Clear search" onPress={clearText} />}
+            {hasText && <AppIconButton icon="close" label={t`Clear search`} onPress={clearText} />}
         </View>
     );
 }

@@ -1,20 +1,22 @@
 import { StyleSheet } from 'react-native';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import { useAnnouncement } from '~/components/hooks/useAnnouncement';
-import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 
-function formatSummary(matchCount) {
+function describeMatches(matchCount) {
     return matchCount > 0
-        ? `${formatCount(matchCount, 'letter')} found`
-        : 'No letters found. Try a name, or another word from a title or a page.';
+        ? msg({ message: plural(matchCount, { one: '# letter found', other: '# letters found' }) })
+        : msg`No letters found. Try a name, or another word from a title or a page.`;
 }
 
 /** Shows and announces the number of `matches`, which is undefined during indexing, above an optional `note`. */
 export default function SearchSummary({ matches, note }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
-    const summary = matches ? formatSummary(matches.length) : 'Searching…';
+    const summary = matches ? t(describeMatches(matches.length)) : t`Searching…`;
 
     useAnnouncement(summary);
 

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { MD3Colors, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +31,7 @@ function Viewfinder() {
 }
 
 function CameraPreview({ isPaused, onCodeScanned }) {
+    const { t } = useLingui();
     const { camera } = useServices();
     const { colors } = useTheme();
     const isFocused = useIsFocused();
@@ -57,7 +59,7 @@ function CameraPreview({ isPaused, onCodeScanned }) {
             <Viewfinder />
             <AppIconButton
                 role="switch"
-                label="Torch"
+                label={t`Torch`}
                 aria-checked={isTorchOn}
                 icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
                 color={isTorchOn ? colors.onPrimary : colors.onSurface}
@@ -73,22 +75,23 @@ function CameraPreview({ isPaused, onCodeScanned }) {
  * comes into view, and not while `isPaused`. `children` are buttons, which are also shown when the camera is denied.
  */
 export default function CodeScanner({ hint, isPaused = false, onCodeScanned, children }) {
+    const { t } = useLingui();
     const { camera, links } = useServices();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const permission = usePermission(camera);
 
     if (permission === null || permission === 'undetermined') {
-        return <LoadingIndicator label="Starting the camera" />;
+        return <LoadingIndicator label={t`Starting the camera`} />;
     }
     if (permission === 'denied') {
         return (
             <StatusMessage
                 icon="camera-off-outline"
-                title="Camera access is off"
-                body="Deckle needs the camera to read QR codes. It doesn’t take or keep any pictures."
+                title={t`Camera access is off`}
+                body={t`Deckle needs the camera to read QR codes. It doesn’t take or keep any pictures.`}
             >
-                <AppButton label="Open Settings" onPress={links.openSettings} />
+                <AppButton label={t`Open Settings`} onPress={links.openSettings} />
                 {children}
             </StatusMessage>
         );

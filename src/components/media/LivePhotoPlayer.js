@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
@@ -12,13 +13,8 @@ import { ICON_SIZES, SPACING } from '~/global/theme';
  * Loops `segment` of the video at `uri`, muted at first. While `isPaused` it shows the frame at `pausedTime`, in seconds,
  * which `pausedCaption` names.
  */
-export default function LivePhotoPlayer({
-    isPaused,
-    pausedTime,
-    pausedCaption = 'Key frame',
-    onPausedChange,
-    ...playerProps
-}) {
+export default function LivePhotoPlayer({ isPaused, pausedTime, pausedCaption, onPausedChange, ...playerProps }) {
+    const { t } = useLingui();
     const { VideoPlayer } = useServices().video;
     const { colors } = useTheme();
     const [isMuted, setIsMuted] = useState(true);
@@ -26,7 +22,7 @@ export default function LivePhotoPlayer({
 
     return (
         <View style={styles.player}>
-            <View accessible role="img" aria-label="Live photo" style={styles.picture}>
+            <View accessible role="img" aria-label={t`Live photo`} style={styles.picture}>
                 <VideoPlayer
                     {...playerProps}
                     pausedTime={isPaused || !isScreenFocused ? pausedTime : null}
@@ -43,12 +39,12 @@ export default function LivePhotoPlayer({
                         color={colors.onSurfaceVariant}
                     />
                     <Text variant="labelLarge" style={{ color: colors.onSurfaceVariant }}>
-                        {isPaused ? pausedCaption : 'Live'}
+                        {isPaused ? (pausedCaption ?? t`Key frame`) : t`Live`}
                     </Text>
                 </View>
                 <AppIconButton
                     icon={isMuted ? 'volume-off' : 'volume-high'}
-                    label={isMuted ? 'Unmute' : 'Mute'}
+                    label={isMuted ? t`Unmute` : t`Mute`}
                     onPress={() => setIsMuted(!isMuted)}
                 />
             </View>

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Modal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +11,7 @@ import ToastAnchor from './ToastAnchor';
 
 /** A panel over the bottom of the screen, above the keyboard. Render it while it is open. `footer` does not scroll. */
 export default function BottomSheet({ title, footer, onDismiss, children }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
 
@@ -40,7 +42,7 @@ export default function BottomSheet({ title, footer, onDismiss, children }) {
                             >
                                 {title}
                             </Text>
-                            <AppIconButton icon="close" label="Close" onPress={onDismiss} />
+                            <AppIconButton icon="close" label={t`Close`} onPress={onDismiss} />
                         </View>
                         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                             {children}

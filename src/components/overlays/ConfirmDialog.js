@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -7,11 +8,12 @@ import AppDialog from './AppDialog';
 
 /** Asks before an action that cannot be undone. Render it while it is open; `onConfirm` may be async. */
 export default function ConfirmDialog({ title, message, confirmLabel, onConfirm, onDismiss }) {
+    const { t } = useLingui();
     const [runConfirm, isConfirming] = useAsyncAction('confirm', onConfirm);
 
     const actions = (
         <>
-            <AppButton mode="tonal" label="Cancel" isDisabled={isConfirming} onPress={onDismiss} />
+            <AppButton mode="tonal" label={t`Cancel`} isDisabled={isConfirming} onPress={onDismiss} />
             <AppButton isDestructive label={confirmLabel} isBusy={isConfirming} onPress={runConfirm} />
         </>
     );

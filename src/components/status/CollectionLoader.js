@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'react';
+import { useLingui } from '@lingui/react/macro';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
@@ -9,6 +10,7 @@ import StatusMessage from './StatusMessage';
 
 /** Loads `collections`, a stable array, and renders `children` once all are in the store. A failed load offers Retry. */
 export default function CollectionLoader({ collections, failureTitle, children }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const loadStatuses = useSelector(
         state => collections.map(collection => collection.selectLoadStatus(state)),
@@ -26,8 +28,8 @@ export default function CollectionLoader({ collections, failureTitle, children }
     }
     if (loadStatuses.includes('failed')) {
         return (
-            <StatusMessage icon="alert-circle-outline" title={failureTitle} body="Nothing has been deleted.">
-                <AppButton label="Retry" onPress={loadCollections} />
+            <StatusMessage icon="alert-circle-outline" title={failureTitle} body={t`Nothing has been deleted.`}>
+                <AppButton label={t`Retry`} onPress={loadCollections} />
             </StatusMessage>
         );
     }

@@ -1,27 +1,26 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useSelector } from 'react-redux';
 
 import { SPACING } from '~/global/theme';
 
 import CollectionLoader from './CollectionLoader';
 import Notice from './Notice';
+import { RECORD_MESSAGES } from './recordMessages';
 
-/**
- * A CollectionLoader for one `collection` that also reports its unreadable records. `itemName` is the user's word for one
- * record, such as "letter".
- */
-export default function RecordLoader({ collection, itemName, children }) {
+/** A CollectionLoader for one `collection` that also reports its unreadable records. */
+export default function RecordLoader({ collection, children }) {
+    const { t } = useLingui();
     const collections = useMemo(() => [collection], [collection]);
     const unreadableCount = useSelector(collection.selectUnreadableCount);
-    const unreadableMessage =
-        unreadableCount === 1
-            ? `1 ${itemName} can’t be opened. It is still kept on this phone.`
-            : `${unreadableCount} ${itemName}s can’t be opened. They are still kept on this phone.`;
+    const { failureTitle, describeUnreadable } = RECORD_MESSAGES[collection.recordType.kind];
 
     return (
-        <CollectionLoader collections={collections} failureTitle={`Your ${itemName}s didn’t load`}>
-            {unreadableCount > 0 && <Notice icon="alert-outline" message={unreadableMessage} style={styles.notice} />}
+        <CollectionLoader collections={collections} failureTitle={t(failureTitle)}>
+            {unreadableCount > 0 && (
+                <Notice icon="alert-outline" message={t(describeUnreadable(unreadableCount))} style={styles.notice} />
+            )}
             {children}
         </CollectionLoader>
     );

@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { t } from '@lingui/core/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import { logError } from '~/global/logger';
@@ -29,11 +30,15 @@ export default class RenderErrorBoundary extends Component {
         return (
             <StatusMessage
                 icon="alert-circle-outline"
-                title="Something went wrong"
-                body="Your saved letters and creations are safe. The log in Settings has the details."
+                title={t`Something went wrong`}
+                body={t`Your saved letters and creations are safe. The log in Settings has the details.`}
             >
-                <AppButton label="Try again" onPress={() => this.clearError(this.props.onRetry)} />
-                <AppButton mode="tonal" label="Open Settings" onPress={() => this.clearError(this.props.onOpenSettings)} />
+                <AppButton label={t`Try again`} onPress={() => this.clearError(this.props.onRetry)} />
+                <AppButton
+                    mode="tonal"
+                    label={t`Open Settings`}
+                    onPress={() => this.clearError(this.props.onOpenSettings)}
+                />
             </StatusMessage>
         );
     }

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -6,6 +7,7 @@ import { RADII, SPACING } from '~/global/theme';
 
 /** Shows how far a long task is, as a `fraction` from 0 to 1, with a button that cancels it. */
 export default function TaskProgress({ label, fraction, onCancel }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const percent = Math.round(fraction * 100);
 
@@ -29,7 +31,7 @@ export default function TaskProgress({ label, fraction, onCancel }) {
             >
                 <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
             </View>
-            <AppButton mode="tonal" label="Cancel" onPress={onCancel} />
+            <AppButton mode="tonal" label={t`Cancel`} onPress={onCancel} />
         </View>
     );
 }

@@ -1,4 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useTheme } from 'react-native-paper';
 
 import AppIconButton from '~/components/controls/AppIconButton';
@@ -6,6 +8,7 @@ import { MIN_TARGET_SIZE, SPACING } from '~/global/theme';
 
 const STEP_FRACTION = 1 / 3;
 const MIN_HIDDEN_LENGTH_PT = 1;
+const LABELS_BY_DIRECTION = { left: msg`Look left`, right: msg`Look right`, up: msg`Look up`, down: msg`Look down` };
 
 function listDirections(bounds, contentRect) {
     const stepX = bounds.width * STEP_FRACTION;
@@ -25,6 +28,7 @@ function listDirections(bounds, contentRect) {
 
 /** Buttons at the edges of `bounds` that pan content without a drag. `onPan` receives the content's offset in points. */
 export default function PanButtons({ bounds, contentRect, onPan }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const directions = listDirections(bounds, contentRect).filter(({ overflow }) => overflow >= MIN_HIDDEN_LENGTH_PT);
     // A screenshot that only scrolls has its title and its text in the middle, which the buttons must not hide.
@@ -34,7 +38,7 @@ export default function PanButtons({ bounds, contentRect, onPan }) {
         <AppIconButton
             key={name}
             icon={`arrow-${name}`}
-            label={`Look ${name}`}
+            label={t(LABELS_BY_DIRECTION[name])}
             isDisabled={hiddenLength < MIN_HIDDEN_LENGTH_PT}
             onPress={() => onPan(offset)}
             style={[

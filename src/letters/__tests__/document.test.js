@@ -99,12 +99,12 @@ test.each([
 
 describe('validation', () => {
     test('a blank title is an error', () => {
-        expect(findTitleError('  ')).toBe('Give your letter a title.');
+        expect(findTitleError('  ')).toBe('title-missing');
     });
 
     test('the title limit counts an emoji sequence as one character', () => {
         expect(findTitleError(FAMILY_EMOJI.repeat(80))).toBeNull();
-        expect(findTitleError(FAMILY_EMOJI.repeat(81))).toBe('Shorten the title to 80 characters (it has 81).');
+        expect(findTitleError(FAMILY_EMOJI.repeat(81))).toBe('title-too-long');
     });
 
     test.each([
@@ -115,11 +115,11 @@ describe('validation', () => {
     });
 
     test.each([
-        ['only white space', createLetterContent({ pages: [createEmptyPage(), createPage(' ')] }), /Write something/],
-        ['21 pages', createContentWithPageCount(21), /up to 20 pages/],
-        ['too many UTF-8 bytes', createLetterContent({ pages: [createPage('好'.repeat(140_000))] }), /too long/],
-        ['alternating directions', createLetterContent({ pages: [createPage('aא'.repeat(20_000))] }), /writing direction/],
-    ])('says what to fix for %s', (description, letter, expectedMessage) => {
-        expect(findPagesError(letter)).toMatch(expectedMessage);
+        ['only white space', createLetterContent({ pages: [createEmptyPage(), createPage(' ')] }), 'pages-empty'],
+        ['21 pages', createContentWithPageCount(21), 'too-many-pages'],
+        ['too many UTF-8 bytes', createLetterContent({ pages: [createPage('好'.repeat(140_000))] }), 'letter-too-large'],
+        ['alternating directions', createLetterContent({ pages: [createPage('aא'.repeat(20_000))] }), 'page-too-complex'],
+    ])('returns the error code for %s', (description, letter, expectedCode) => {
+        expect(findPagesError(letter)).toBe(expectedCode);
     });
 });

@@ -1,14 +1,15 @@
+import { t } from '@lingui/core/macro';
+
 import { AppError } from '~/errors/AppError';
 import { createFileName } from '~/global/fileNames';
 import { ensureFontsLoaded } from '~/graphics/graphicsService';
 import { createPaperDrawing, getPaperLayout } from '~/letters/artwork/paper';
 import { createSvgTree } from '~/letters/artwork/svgTree';
 
-import { getTextArea, layoutSheets, SHEET_SIZE, TEXT_STYLES } from './layoutSheets';
+import { getSheetSize, getTextArea, layoutSheets, TEXT_STYLES } from './layoutSheets';
 import { createPrintStyles } from './printStyles';
 import { serializeNode } from './serializeNode';
 
-const DEFAULT_FILE_NAME = 'Letter';
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/g;
 const BLANK_LINE = { runs: [], styleName: 'body' };
 const PAPER_ID = 'paper';
@@ -40,7 +41,8 @@ function createSheetNode(lines, themeIds) {
 
 // The paper is defined once, and each sheet refers to it. Its grain is left out, because it adds 220 kB to each page.
 function createPaperDefinition(themeIds) {
-    const drawing = createPaperDrawing(themeIds, SHEET_SIZE.width / SHEET_SIZE.height);
+    const { width, height } = getSheetSize();
+    const drawing = createPaperDrawing(themeIds, width / height);
     const shapes = drawing.shapes.filter(shape => !shape.isGrain);
     const { attributes, children } = createSvgTree({ ...drawing, shapes }, PAPER_ID);
     const symbol = { tag: 'symbol', attributes: { ...attributes, id: PAPER_ID }, children };
@@ -67,7 +69,7 @@ export async function createPrintDocument(printer, letter) {
 
     return {
         html: `<!DOCTYPE html><html><head>${head}<style>${styles}</style></head>${serializeNode(body)}</html>`,
-        ...SHEET_SIZE,
-        fileName: createFileName(letter.title, '.pdf', DEFAULT_FILE_NAME),
+        ...getSheetSize(),
+        fileName: createFileName(letter.title, '.pdf', t`Letter`),
     };
 }

@@ -1,3 +1,4 @@
+import { getPaperSizeId } from '~/global/locale';
 import { getPaperLayout } from '~/letters/artwork/paper';
 import { getParagraphText, hasMark } from '~/letters/document';
 import { splitFontRuns } from '~/letters/fontRuns';
@@ -7,18 +8,23 @@ import { wrapParagraph } from './wrapParagraph';
 
 // Every length is in points.
 
-/** A4. */
-export const SHEET_SIZE = { width: 595, height: 842 };
+const SHEET_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 export const TEXT_STYLES = { title: { fontSize: 28, lineHeight: 38 }, body: { fontSize: 15, lineHeight: 24 } };
 export const TITLE_SPACING = 12;
 
 const TAB_TEXT = '    ';
 
+/** Returns the `{ width, height }` of the paper in the phone's region. */
+export function getSheetSize() {
+    return SHEET_SIZES[getPaperSizeId()];
+}
+
 /** Returns the `{ x, y, width, height }` of the text on a sheet of the stationery of `themeIds`. */
 export function getTextArea(themeIds) {
+    const { width, height } = getSheetSize();
     const { marginXFraction, marginYFraction } = getPaperLayout(themeIds);
-    const [x, y] = [marginXFraction, marginYFraction].map(fraction => Math.round(fraction * SHEET_SIZE.width));
-    return { x, y, width: SHEET_SIZE.width - 2 * x, height: SHEET_SIZE.height - 2 * y };
+    const [x, y] = [marginXFraction, marginYFraction].map(fraction => Math.round(fraction * width));
+    return { x, y, width: width - 2 * x, height: height - 2 * y };
 }
 
 function createLines(paragraph, styleName, width) {

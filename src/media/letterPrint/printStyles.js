@@ -2,7 +2,7 @@ import { getLetterFontFamily } from '~/global/fonts';
 import { formatFontFaceRule } from '~/letters/fontRuns';
 import { resolveLetterTheme } from '~/letters/themes';
 
-import { getTextArea, SHEET_SIZE, TEXT_STYLES, TITLE_SPACING } from './layoutSheets';
+import { getSheetSize, getTextArea, TEXT_STYLES, TITLE_SPACING } from './layoutSheets';
 
 const FONT_FACES = [{}, { isBold: true }, { isItalic: true }, { isBold: true, isItalic: true }];
 
@@ -13,7 +13,7 @@ function formatTextRule([styleName, { fontSize, lineHeight }]) {
 /** Returns the CSS of a printed letter. `getFontUrl(fontFamily)` resolves to the URL of a bundled font. */
 export async function createPrintStyles(themeIds, getFontUrl) {
     const { colors } = resolveLetterTheme(themeIds).palette;
-    const { width, height } = SHEET_SIZE;
+    const { width, height } = getSheetSize();
     const { x, y } = getTextArea(themeIds);
     const fontFaceRules = await Promise.all(
         FONT_FACES.map(async face => formatFontFaceRule({ ...face, url: await getFontUrl(getLetterFontFamily(face)) })),

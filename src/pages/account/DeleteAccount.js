@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -15,11 +17,12 @@ import DeletionForm from './DeletionForm';
 const ERROR_MESSAGES = {
     ...ACCOUNT_ERROR_MESSAGES,
     ...LOCK_ERROR_MESSAGES,
-    'wrong-account': 'That’s a different account. Choose the one you’re signed in with.',
+    'wrong-account': msg`That’s a different account. Choose the one you’re signed in with.`,
 };
 
 /** Asks the user to confirm the deletion of their account, and then shows its progress. */
 export default function DeleteAccount({ navigation }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const isFocused = useIsFocused();
     const user = useSelector(selectUser);
@@ -41,15 +44,15 @@ export default function DeleteAccount({ navigation }) {
     return (
         <StatusMessage
             icon="account-clock-outline"
-            title="Deleting your account"
+            title={t`Deleting your account`}
             body={
                 isRunning
-                    ? 'This can take a minute. You don’t have to wait here.'
-                    : 'We couldn’t confirm that it’s gone yet. Deckle keeps trying, and will tell you how it ends.'
+                    ? t`This can take a minute. You don’t have to wait here.`
+                    : t`We couldn’t confirm that it’s gone yet. Deckle keeps trying, and will tell you how it ends.`
             }
         >
             <AppButton
-                label={isRunning ? 'Deleting…' : 'Try again now'}
+                label={isRunning ? t({ message: 'Deleting…', context: 'account' }) : t`Try again now`}
                 isBusy={isRunning}
                 onPress={() => runRequest(() => dispatch(finishAccountDeletions()))}
             />

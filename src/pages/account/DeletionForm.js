@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useForm } from 'react-hook-form';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
@@ -20,18 +22,19 @@ import { currentPasswordSchema } from './signInModes';
 const passwordResolver = standardSchemaResolver(v.object({ password: currentPasswordSchema }));
 
 const INSTRUCTIONS_BY_PROVIDER_ID = {
-    password: 'This can’t be undone. Enter your password to confirm.',
-    'apple.com': 'This can’t be undone. Apple will ask you to confirm.',
-    'google.com': 'This can’t be undone. Google will ask you to confirm.',
+    password: msg`This can’t be undone. Enter your password to confirm.`,
+    'apple.com': msg`This can’t be undone. Apple will ask you to confirm.`,
+    'google.com': msg`This can’t be undone. Google will ask you to confirm.`,
 };
 
 function DeleteLocalCheckbox({ isChecked, onChange }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
 
     return (
         <Touchable
             role="checkbox"
-            aria-label="Delete local letters too"
+            aria-label={t`Delete local letters too`}
             aria-checked={isChecked}
             onPress={() => onChange(!isChecked)}
             style={[styles.checkbox, { backgroundColor: colors.surfaceVariant }]}
@@ -41,15 +44,14 @@ function DeleteLocalCheckbox({ isChecked, onChange }) {
                 size={ICON_SIZES.lg}
                 color={isChecked ? colors.error : colors.onSurfaceVariant}
             />
-            <Text variant="bodyLarge" style={styles.checkboxLabel}>
-                Delete local letters too
-            </Text>
+            <Text variant="bodyLarge" style={styles.checkboxLabel}>{t`Delete local letters too`}</Text>
         </Touchable>
     );
 }
 
 /** Lists what deleting the account of `user` removes, and takes their password or provider as the confirmation. */
 export default function DeletionForm({ user, isRunning, runRequest }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { federatedSignIn } = useServices();
     const [shouldDeleteLocalLetters, setShouldDeleteLocalLetters] = useState(false);
@@ -70,7 +72,7 @@ export default function DeletionForm({ user, isRunning, runRequest }) {
         if (!hasPassword || error.code !== 'wrong-credentials') {
             throw error;
         }
-        form.setError('password', { message: 'That password isn’t right.' }, { shouldFocus: true });
+        form.setError('password', { message: msg`That password isn’t right.` }, { shouldFocus: true });
     }
 
     const submitForm = () => runRequest(() => form.handleSubmit(requestDeletion)().catch(handleFailure));
@@ -79,9 +81,9 @@ export default function DeletionForm({ user, isRunning, runRequest }) {
         <ScrollScreen contentStyle={styles.content}>
             <DeletionSummary user={user} shouldDeleteLocalLetters={shouldDeleteLocalLetters} />
             <DeleteLocalCheckbox isChecked={shouldDeleteLocalLetters} onChange={setShouldDeleteLocalLetters} />
-            <Text variant="bodyLarge">{INSTRUCTIONS_BY_PROVIDER_ID[providerId]}</Text>
+            <Text variant="bodyLarge">{t(INSTRUCTIONS_BY_PROVIDER_ID[providerId])}</Text>
             {hasPassword && <PasswordField control={form.control} enterKeyHint="done" />}
-            <AppButton isDestructive label="Delete my account" isBusy={isRunning} onPress={submitForm} />
+            <AppButton isDestructive label={t`Delete my account`} isBusy={isRunning} onPress={submitForm} />
         </ScrollScreen>
     );
 }

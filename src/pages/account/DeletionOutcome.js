@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,13 +11,14 @@ import { deletionOutcomeChanged, selectDeletionOutcome } from '~/store/reducers/
 
 /** Says how an account deletion ended, on whichever screen is open by then. */
 export default function DeletionOutcome() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const outcome = useSelector(selectDeletionOutcome);
     const clearOutcome = () => dispatch(deletionOutcomeChanged(null));
 
     useEffect(() => {
         if (outcome === 'deleted') {
-            showToast('Your account has been deleted.');
+            showToast(msg`Your account has been deleted.`);
             dispatch(deletionOutcomeChanged(null));
         }
     }, [dispatch, outcome]);
@@ -25,14 +28,11 @@ export default function DeletionOutcome() {
     }
     return (
         <AppDialog
-            title="Your account wasn’t deleted"
-            actions={<AppButton label="OK" onPress={clearOutcome} />}
+            title={t`Your account wasn’t deleted`}
+            actions={<AppButton label={t`OK`} onPress={clearOutcome} />}
             onDismiss={clearOutcome}
         >
-            <Text variant="bodyLarge">
-                Your request didn’t reach us in time, so we need to check it’s you again. Go to Settings and choose Delete
-                account.
-            </Text>
+            <Text variant="bodyLarge">{t`Your request didn’t reach us in time, so we need to check it’s you again. Go to Settings and choose Delete account.`}</Text>
         </AppDialog>
     );
 }

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,8 +11,8 @@ import { loadCollection } from '~/store/actions/collections';
 import { letterCollection } from '~/store/reducers/collections';
 
 const LOCAL_LETTER_TEXTS = [
-    'The private letters, drafts and sent copies on this phone, including any in Recently Deleted',
-    'The letters you’ve received on this phone, also those you kept',
+    msg`The private letters, drafts and sent copies on this phone, including any in Recently Deleted`,
+    msg`The letters you’ve received on this phone, also those you kept`,
 ];
 
 function ConsequenceList({ heading, icon, iconColor, texts }) {
@@ -32,6 +34,7 @@ function ConsequenceList({ heading, icon, iconColor, texts }) {
 }
 
 export default function DeletionSummary({ user: { uid, email }, shouldDeleteLocalLetters }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { colors } = useTheme();
     const hasOtherAccountLetters = useSelector(state =>
@@ -42,22 +45,23 @@ export default function DeletionSummary({ user: { uid, email }, shouldDeleteLoca
         dispatch(loadCollection(letterCollection));
     }, [dispatch]);
 
+    const localLetterTexts = LOCAL_LETTER_TEXTS.map(text => t(text));
     const deletedTexts = [
-        `Your account, ${email}`,
-        'Every letter you’ve sent from it: their links stop working',
-        'PRO, if you bought it. You can restore it to a new account on your iPhone.',
-        ...(shouldDeleteLocalLetters ? LOCAL_LETTER_TEXTS : []),
+        t`Your account, ${email}`,
+        t`Every letter you’ve sent from it: their links stop working`,
+        t`PRO, if you bought it. You can restore it to a new account on your iPhone.`,
+        ...(shouldDeleteLocalLetters ? localLetterTexts : []),
     ];
     const keptTexts = [
-        'Your creations, tickets and stamps',
-        ...(shouldDeleteLocalLetters ? [] : LOCAL_LETTER_TEXTS),
-        ...(hasOtherAccountLetters ? ['The letters that another account sent from this phone, and their links'] : []),
+        t`Your creations, tickets and stamps`,
+        ...(shouldDeleteLocalLetters ? [] : localLetterTexts),
+        ...(hasOtherAccountLetters ? [t`The letters that another account sent from this phone, and their links`] : []),
     ];
 
     return (
         <>
-            <ConsequenceList heading="What goes" icon="close" iconColor={colors.error} texts={deletedTexts} />
-            <ConsequenceList heading="What stays" icon="check" iconColor={colors.success} texts={keptTexts} />
+            <ConsequenceList heading={t`What goes`} icon="close" iconColor={colors.error} texts={deletedTexts} />
+            <ConsequenceList heading={t`What stays`} icon="check" iconColor={colors.success} texts={keptTexts} />
         </>
     );
 }

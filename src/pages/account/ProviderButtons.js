@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Divider, Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -7,6 +8,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
 /** A button for each federated provider of this build. Apple's has no disabled state, so `onSelect` must ignore a repeat. */
 export default function ProviderButtons({ isDisabled, onSelect }) {
+    const { t } = useLingui();
     const { colors, dark: isDark } = useTheme();
     const { providerIds, AppleSignInButton } = useServices().federatedSignIn;
 
@@ -34,7 +36,7 @@ export default function ProviderButtons({ isDisabled, onSelect }) {
                 <AppButton
                     mode="tonal"
                     icon="google"
-                    label="Continue with Google"
+                    label={t`Continue with Google`}
                     isDisabled={isDisabled}
                     onPress={() => onSelect('google.com')}
                     style={[styles.googleButton, { backgroundColor: colors.surface, borderColor: colors.outline }]}

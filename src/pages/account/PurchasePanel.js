@@ -1,4 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -13,12 +15,11 @@ import { selectIsPurchaseUnconfirmed } from '~/store/reducers/account';
 import { useBillingStatus } from './useBillingStatus';
 import { usePurchase } from './usePurchase';
 
-const UNAVAILABLE_MESSAGE =
-    'PRO can’t be bought on this phone. If you bought it on an iPhone, restore it with the same account.';
-const UNCONFIRMED_MESSAGE =
-    'You’ve paid, but we couldn’t confirm it yet. Deckle keeps trying, and PRO unlocks by itself. You won’t be charged again.';
+const UNAVAILABLE_MESSAGE = msg`PRO can’t be bought on this phone. If you bought it on an iPhone, restore it with the same account.`;
+const UNCONFIRMED_MESSAGE = msg`You’ve paid, but we couldn’t confirm it yet. Deckle keeps trying, and PRO unlocks by itself. You won’t be charged again.`;
 
 export default function PurchasePanel({ hasPro }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const { isAvailable, displayPrice } = useBillingStatus();
@@ -26,7 +27,7 @@ export default function PurchasePanel({ hasPro }) {
     const isRunning = runningOperation !== null;
     const isUnconfirmed = useSelector(selectIsPurchaseUnconfirmed) && runningOperation !== 'buy';
     const isOffered = !hasPro && !isUnconfirmed;
-    useAnnouncement(isUnconfirmed ? UNCONFIRMED_MESSAGE : null);
+    useAnnouncement(isUnconfirmed ? t(UNCONFIRMED_MESSAGE) : null);
 
     function getButtonProps(operation) {
         return { isBusy: runningOperation === operation, isDisabled: isRunning, onPress: () => startOperation(operation) };
@@ -41,21 +42,21 @@ export default function PurchasePanel({ hasPro }) {
             >
                 {isUnconfirmed && (
                     <>
-                        <Notice icon="clock-outline" message={UNCONFIRMED_MESSAGE} style={styles.notice} />
-                        <AppButton label="Try again now" style={styles.mainButton} {...getButtonProps('confirm')} />
+                        <Notice icon="clock-outline" message={t(UNCONFIRMED_MESSAGE)} style={styles.notice} />
+                        <AppButton label={t`Try again now`} style={styles.mainButton} {...getButtonProps('confirm')} />
                     </>
                 )}
                 {isOffered && (message || !isAvailable) && (
-                    <Notice message={message ?? UNAVAILABLE_MESSAGE} style={styles.notice} />
+                    <Notice message={t(message ?? UNAVAILABLE_MESSAGE)} style={styles.notice} />
                 )}
                 {isOffered && isAvailable && (
                     <AppButton
-                        label={displayPrice ? `Buy PRO for ${displayPrice}` : 'Buy PRO'}
+                        label={displayPrice ? t`Buy PRO for ${displayPrice}` : t`Buy PRO`}
                         style={styles.mainButton}
                         {...getButtonProps('buy')}
                     />
                 )}
-                <AppButton mode="text" label="Restore purchase" {...getButtonProps('restore')} />
+                <AppButton mode="text" label={t`Restore purchase`} {...getButtonProps('restore')} />
             </ScrollView>
         </ToastAnchor>
     );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -13,18 +14,20 @@ import { MIN_PASSWORD_LENGTH, SIGN_IN_MODES } from './signInModes';
 import { useSignInForm } from './useSignInForm';
 
 function ModeLinks({ modeId, onSelect }) {
+    const { t } = useLingui();
     if (modeId !== 'signIn') {
-        return <AppButton mode="text" label="Sign in instead" onPress={() => onSelect('signIn')} />;
+        return <AppButton mode="text" label={t`Sign in instead`} onPress={() => onSelect('signIn')} />;
     }
     return (
         <View style={styles.links}>
-            <AppButton mode="text" label="Create an account" onPress={() => onSelect('signUp')} />
-            <AppButton mode="text" label="Forgot password?" onPress={() => onSelect('passwordReset')} />
+            <AppButton mode="text" label={t`Create an account`} onPress={() => onSelect('signUp')} />
+            <AppButton mode="text" label={t`Forgot password?`} onPress={() => onSelect('passwordReset')} />
         </View>
     );
 }
 
 export default function SignIn() {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { form, modeId, resetEmail, isRunning, selectMode, submitForm, signInWithProvider, cancelRequest } =
         useSignInForm();
@@ -36,22 +39,22 @@ export default function SignIn() {
         <ScrollScreen>
             <View style={styles.introduction}>
                 <Text variant="headlineMedium" role="heading">
-                    {heading}
+                    {t(heading)}
                 </Text>
                 <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
-                    {body}
+                    {t(body)}
                 </Text>
             </View>
             {resetEmail && (
                 <Notice
                     icon="email-check-outline"
-                    message={`If ${resetEmail} has an account, a reset link is on its way.`}
+                    message={t`If ${resetEmail} has an account, a reset link is on its way.`}
                 />
             )}
             <FormTextField
                 control={form.control}
                 name="email"
-                label="Email"
+                label={t`Email`}
                 inputMode="email"
                 autoCapitalize="none"
                 autoComplete="email"
@@ -66,15 +69,15 @@ export default function SignIn() {
                 <PasswordField
                     control={form.control}
                     isNewPassword={isNewPassword}
-                    counterText={isNewPassword ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+                    counterText={isNewPassword ? t`At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
                     enterKeyHint="go"
                     onSubmitEditing={submitForm}
                 />
             )}
             <View style={styles.actions}>
-                <AppButton label={isRunning ? progressLabel : submitLabel} isBusy={isRunning} onPress={submitForm} />
+                <AppButton label={t(isRunning ? progressLabel : submitLabel)} isBusy={isRunning} onPress={submitForm} />
                 {isRunning ? (
-                    <AppButton mode="text" label="Cancel" onPress={cancelRequest} />
+                    <AppButton mode="text" label={t`Cancel`} onPress={cancelRequest} />
                 ) : (
                     <ModeLinks modeId={modeId} onSelect={selectMode} />
                 )}

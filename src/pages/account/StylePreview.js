@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 
@@ -8,6 +9,7 @@ const HEIGHT_FRACTION = 0.34;
 
 /** The user's own work, at `uri`, in the locked style `title` that led to Support. */
 export default function StylePreview({ uri, title }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const height = useWindowDimensions().height * HEIGHT_FRACTION;
 
@@ -15,7 +17,7 @@ export default function StylePreview({ uri, title }) {
         <View style={styles.preview}>
             <Image testID="style-preview" source={uri} alt="" contentFit="contain" cachePolicy="none" style={{ height }} />
             <Text variant="labelLarge" style={[styles.caption, { color: colors.onSurfaceVariant }]}>
-                {`Your picture in ${title}`}
+                {t`Your picture in ${title}`}
             </Text>
         </View>
     );

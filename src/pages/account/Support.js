@@ -1,4 +1,6 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -11,16 +13,17 @@ import StylePreview from './StylePreview';
 import SupportCollage from './SupportCollage';
 
 const OFFER_TEXT = {
-    heading: 'Pay once, keep it all',
-    body: 'Deckle has no adverts and no subscription. One purchase supports it and unlocks PRO on every phone you sign in to.',
+    heading: msg`Pay once, keep it all`,
+    body: msg`Deckle has no adverts and no subscription. One purchase supports it and unlocks PRO on every phone you sign in to.`,
 };
 const OWNED_TEXT = {
-    heading: 'PRO is yours',
-    body: 'Thank you for supporting Deckle. Everything below is unlocked on every phone you sign in to.',
+    heading: msg`PRO is yours`,
+    body: msg`Thank you for supporting Deckle. Everything below is unlocked on every phone you sign in to.`,
 };
 
 /** Offers PRO. `route.params.preview`, `{ uri, title }`, is the user's work in the locked style that led here. */
 export default function Support({ route }) {
+    const { t } = useLingui();
     const preview = route.params?.preview;
     const { colors } = useTheme();
     const { width } = useWindowDimensions();
@@ -34,10 +37,10 @@ export default function Support({ route }) {
                 <View style={styles.content}>
                     <View style={styles.introduction}>
                         <Text variant="headlineMedium" role="heading" style={styles.centered}>
-                            {heading}
+                            {t(heading)}
                         </Text>
                         <Text variant="bodyLarge" style={[styles.centered, { color: colors.onSurfaceVariant }]}>
-                            {body}
+                            {t(body)}
                         </Text>
                     </View>
                     <ProBenefits width={width - 2 * SPACING.lg} />

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -15,21 +17,21 @@ import { ACCOUNT_ERROR_MESSAGES } from './accountErrors';
 const THUNKS_BY_OPERATION = { buy: buyPro, confirm: confirmPurchase, restore: restorePro };
 
 const UNLOCKED_MESSAGES = {
-    purchased: 'Thank you! PRO is unlocked.',
-    'already-owned': 'You already own PRO, so there was nothing to pay.',
-    restored: 'PRO is restored.',
+    purchased: msg`Thank you! PRO is unlocked.`,
+    'already-owned': msg`You already own PRO, so there was nothing to pay.`,
+    restored: msg`PRO is restored.`,
 };
 const STILL_LOCKED_MESSAGES = {
-    cancelled: 'Purchase cancelled. You haven’t been charged.',
-    pending: 'Your purchase is waiting for approval. PRO unlocks by itself once it goes through.',
-    refunded: 'This purchase was refunded, so PRO is locked.',
-    'nothing-to-restore': 'No purchase was found. Check that you’re signed in to the account that bought PRO.',
+    cancelled: msg`Purchase cancelled. You haven’t been charged.`,
+    pending: msg`Your purchase is waiting for approval. PRO unlocks by itself once it goes through.`,
+    refunded: msg`This purchase was refunded, so PRO is locked.`,
+    'nothing-to-restore': msg`No purchase was found. Check that you’re signed in to the account that bought PRO.`,
 };
 const ERROR_MESSAGES = {
     ...ACCOUNT_ERROR_MESSAGES,
-    'purchase-claimed': 'This purchase belongs to another Deckle account. Sign in to that one to use PRO.',
-    'purchase-not-found': 'The store doesn’t recognise this purchase yet. Please try again later.',
-    'store-failed': 'The store couldn’t complete that. Please try again.',
+    'purchase-claimed': msg`This purchase belongs to another Deckle account. Sign in to that one to use PRO.`,
+    'purchase-not-found': msg`The store doesn’t recognise this purchase yet. Please try again later.`,
+    'store-failed': msg`The store couldn’t complete that. Please try again.`,
 };
 
 /**
@@ -37,6 +39,7 @@ const ERROR_MESSAGES = {
  * unconfirmed purchase, and the other outcomes set `message`.
  */
 export function usePurchase() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const runIfSignedIn = useSignInGate();
@@ -54,7 +57,7 @@ export function usePurchase() {
         }
         if (outcome in STILL_LOCKED_MESSAGES) {
             setMessage(STILL_LOCKED_MESSAGES[outcome]);
-            AccessibilityInfo.announceForAccessibility(STILL_LOCKED_MESSAGES[outcome]);
+            AccessibilityInfo.announceForAccessibility(t(STILL_LOCKED_MESSAGES[outcome]));
             return;
         }
         haptics.playSuccess();

@@ -104,7 +104,7 @@ export default function Album() {
     }, [dispatch]);
 
     return (
-        <RecordLoader collection={creationCollection} itemName="creation">
+        <RecordLoader collection={creationCollection}>
             {creations.length > 0 ? <CreationBrowser creations={creations} /> : <EmptyAlbum />}
         </RecordLoader>
     );

@@ -133,7 +133,7 @@ export default function CreationViewer({ route }) {
     const creation = useSelector(state => creationCollection.selectById(state, route.params.creationId));
 
     return (
-        <RecordLoader collection={creationCollection} itemName="creation">
+        <RecordLoader collection={creationCollection}>
             {creation && <CreationPage key={creation.id} creation={creation} />}
         </RecordLoader>
     );

@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useLingui } from '@lingui/react/macro';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
@@ -15,6 +16,7 @@ import { NEW_PASSPHRASE_SCHEMA } from './passphraseSchema';
 
 /** Asks for a passphrase twice, shares the backup file, and calls `onCreated` with the result of createLetterBackup. */
 export default function BackupForm({ onCreated }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { createSignal, abortTask } = useAbortableTask();
     const { control, handleSubmit, setFocus } = useForm({
@@ -41,7 +43,7 @@ export default function BackupForm({ onCreated }) {
                 isNewPassword
                 control={control}
                 name="passphrase"
-                label="New passphrase"
+                label={t`New passphrase`}
                 enterKeyHint="next"
                 onSubmitEditing={() => setFocus('confirmation')}
             />
@@ -49,16 +51,16 @@ export default function BackupForm({ onCreated }) {
                 isNewPassword
                 control={control}
                 name="confirmation"
-                label="Repeat passphrase"
+                label={t`Repeat passphrase`}
                 enterKeyHint="done"
                 onSubmitEditing={submitForm}
             />
             <Notice
                 icon="key-outline"
-                message="Keep the passphrase somewhere safe. Without it nobody can open the backup, and it can’t be reset."
+                message={t`Keep the passphrase somewhere safe. Without it nobody can open the backup, and it can’t be reset.`}
             />
-            <AppButton icon="tray-arrow-up" label="Create backup" isBusy={isRunning} onPress={submitForm} />
-            {isRunning && <AppButton mode="text" label="Cancel" onPress={abortTask} />}
+            <AppButton icon="tray-arrow-up" label={t`Create backup`} isBusy={isRunning} onPress={submitForm} />
+            {isRunning && <AppButton mode="text" label={t`Cancel`} onPress={abortTask} />}
         </>
     );
 }

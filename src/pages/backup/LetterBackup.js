@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -7,7 +9,6 @@ import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import ScrollScreen from '~/components/layout/ScrollScreen';
 import RecordLoader from '~/components/status/RecordLoader';
-import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { pickLetterBackup } from '~/store/actions/letterBackup';
 import { keptLetterCollection, letterCollection } from '~/store/reducers/collections';
@@ -22,11 +23,16 @@ import RestoreResult from './RestoreResult';
 
 function describeBackup(letterCount, isPrivateLocked) {
     if (isPrivateLocked) {
-        return 'Save your letters and any links as one encrypted file. It holds your private letters too, so you’ll be asked to unlock them.';
+        return msg`Save your letters and any links as one encrypted file. It holds your private letters too, so you’ll be asked to unlock them.`;
     }
     return letterCount > 0
-        ? `Save your ${formatCount(letterCount, 'letter')} and any links as one encrypted file, and keep it wherever you like.`
-        : 'There are no letters on this phone yet. Once you have written one, you can back it up here.';
+        ? msg({
+              message: plural(letterCount, {
+                  one: 'Save your # letter and any links as one encrypted file, and keep it wherever you like.',
+                  other: 'Save your # letters and any links as one encrypted file, and keep it wherever you like.',
+              }),
+          })
+        : msg`There are no letters on this phone yet. Once you have written one, you can back it up here.`;
 }
 
 function Section({ title, description, children }) {
@@ -47,6 +53,7 @@ function Section({ title, description, children }) {
 
 /** Writes the letters to one passphrase-encrypted file, and restores them from one. */
 export default function LetterBackup() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const letterCount = useSelector(state => selectLetters(state).length + keptLetterCollection.selectAll(state).length);
     const isPrivateLocked = useSelector(selectIsPrivateLocked);
@@ -65,22 +72,22 @@ export default function LetterBackup() {
     }
 
     return (
-        <RecordLoader collection={letterCollection} itemName="letter">
-            <RecordLoader collection={keptLetterCollection} itemName="kept letter">
+        <RecordLoader collection={letterCollection}>
+            <RecordLoader collection={keptLetterCollection}>
                 <ScrollScreen>
-                    <Section title="Back up" description={describeBackup(letterCount, isPrivateLocked)}>
+                    <Section title={t`Back up`} description={t(describeBackup(letterCount, isPrivateLocked))}>
                         {backup && <FinishedBackup backup={backup} onDismiss={() => setBackup(null)} />}
                         {!backup && (letterCount > 0 || isPrivateLocked) && <BackupForm onCreated={setBackup} />}
                     </Section>
                     <Divider />
                     <Section
-                        title="Restore"
-                        description="Add the letters from a backup to this phone. Where a letter differs you keep both versions, and revoked links stay revoked."
+                        title={t`Restore`}
+                        description={t`Add the letters from a backup to this phone. Where a letter differs you keep both versions, and revoked links stay revoked.`}
                     >
                         <AppButton
                             mode="tonal"
                             icon="tray-arrow-down"
-                            label="Choose a backup file"
+                            label={t`Choose a backup file`}
                             isBusy={isPicking}
                             onPress={pickFile}
                         />

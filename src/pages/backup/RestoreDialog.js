@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
@@ -12,19 +14,20 @@ import { restoreLetterBackup } from '~/store/actions/letterBackup';
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';
 
 /** Asks for the passphrase of the verified backup `file`, and restores its letters. Closing it cancels a restore. */
-export default function RestoreDialog({ file, onRestored, onDismiss }) {
+export default function RestoreDialog({ file: { bytes, fileName }, onRestored, onDismiss }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { createSignal } = useAbortableTask();
     const { control, handleSubmit, setError } = useForm({ defaultValues: { passphrase: '' } });
 
     async function restoreLetters({ passphrase }) {
         try {
-            onRestored(await dispatch(restoreLetterBackup({ bytes: file.bytes, passphrase, signal: createSignal() })));
+            onRestored(await dispatch(restoreLetterBackup({ bytes, passphrase, signal: createSignal() })));
         } catch (error) {
             if (error.code !== 'wrong-passphrase') {
                 throw error;
             }
-            setError('passphrase', { message: 'That passphrase doesn’t open this backup.' }, { shouldFocus: true });
+            setError('passphrase', { message: msg`That passphrase doesn’t open this backup.` }, { shouldFocus: true });
         }
     }
 
@@ -36,19 +39,19 @@ export default function RestoreDialog({ file, onRestored, onDismiss }) {
 
     const actions = (
         <>
-            <AppButton mode="tonal" label="Cancel" onPress={onDismiss} />
-            <AppButton label="Restore" isBusy={isRunning} onPress={submitForm} />
+            <AppButton mode="tonal" label={t`Cancel`} onPress={onDismiss} />
+            <AppButton label={t`Restore`} isBusy={isRunning} onPress={submitForm} />
         </>
     );
 
     return (
-        <AppDialog title="Restore letters" actions={actions} onDismiss={onDismiss}>
-            <Text variant="bodyMedium">{`Enter the passphrase you chose for ${file.fileName}.`}</Text>
+        <AppDialog title={t`Restore letters`} actions={actions} onDismiss={onDismiss}>
+            <Text variant="bodyMedium">{t`Enter the passphrase you chose for ${fileName}.`}</Text>
             <PasswordField
                 autoFocus
                 control={control}
                 name="passphrase"
-                label="Passphrase"
+                label={t`Passphrase`}
                 enterKeyHint="done"
                 onSubmitEditing={submitForm}
             />

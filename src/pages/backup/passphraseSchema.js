@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import * as v from 'valibot';
 
 const MIN_PASSPHRASE_LENGTH = 10;
@@ -18,13 +19,16 @@ export const NEW_PASSPHRASE_SCHEMA = v.pipe(
     v.object({
         passphrase: v.pipe(
             v.string(),
-            v.minLength(MIN_PASSPHRASE_LENGTH, `Use at least ${MIN_PASSPHRASE_LENGTH} characters. A few words work well.`),
-            v.check(isHardToGuess, 'That’s too easy to guess. Try three or four unrelated words.'),
+            v.minLength(
+                MIN_PASSPHRASE_LENGTH,
+                msg`Use at least ${MIN_PASSPHRASE_LENGTH} characters. A few words work well.`,
+            ),
+            v.check(isHardToGuess, msg`That’s too easy to guess. Try three or four unrelated words.`),
         ),
         confirmation: v.string(),
     }),
     v.forward(
-        v.check(({ passphrase, confirmation }) => passphrase === confirmation, 'The two passphrases don’t match.'),
+        v.check(({ passphrase, confirmation }) => passphrase === confirmation, msg`The two passphrases don’t match.`),
         ['confirmation'],
     ),
 );

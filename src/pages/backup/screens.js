@@ -1,9 +1,11 @@
+import { msg } from '@lingui/core/macro';
+
 import { ROUTES } from '~/navigation/routes';
 
 export const BACKUP_SCREENS = [
     {
         name: ROUTES.letterBackup,
         getComponent: () => require('./LetterBackup').default,
-        options: { title: 'Letter backup' },
+        options: { title: msg`Letter backup` },
     },
 ];

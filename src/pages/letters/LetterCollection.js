@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import AppButton from '~/components/controls/AppButton';
@@ -16,6 +17,7 @@ const MIN_SEARCH_WIDTH = 120;
 
 /** Home's letter mode: search, Received, and the three tabs. */
 export default function LetterCollection() {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const [searchText, setSearchText] = useState('');
     const query = searchText.trim();
@@ -28,12 +30,12 @@ export default function LetterCollection() {
                     <AppButton
                         mode="tonal"
                         icon="email-open-outline"
-                        label="Received"
+                        label={t`Received`}
                         onPress={() => navigation.navigate(ROUTES.received)}
                     />
                 )}
             </View>
-            <RecordLoader collection={letterCollection} itemName="letter">
+            <RecordLoader collection={letterCollection}>
                 {query !== '' && <SearchResults query={query} />}
                 {/* The tabs stay mounted during a search, so that the same one is open after it. */}
                 <View aria-hidden={query !== ''} style={query === '' ? styles.tabs : styles.hiddenTabs}>

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useDispatch, useStore } from 'react-redux';
 
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
@@ -14,6 +16,7 @@ const EXPLAINED_ERROR_CODES = ['offline', 'wrong-account'];
 
 /** Asks before the link of `reference`, a `{ remoteId, ownerId }`, is revoked. */
 export default function RevokeDialog({ reference, message, onDismiss }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const store = useStore();
 
@@ -24,10 +27,11 @@ export default function RevokeDialog({ reference, message, onDismiss }) {
             dispatch(refreshSentLetters());
         } catch (error) {
             logError('revokeLink', error);
+            const cause = getFailureCause(error);
             if (!selectDeliveryRequest(store.getState(), reference.remoteId)) {
-                showErrorToast(`${getFailureCause(error)} The letter was not revoked, so please try again.`);
+                showErrorToast(msg`${cause} The letter was not revoked, so please try again.`);
             } else if (!EXPLAINED_ERROR_CODES.includes(error.code)) {
-                showErrorToast(`${getFailureCause(error)} Deckle will keep trying.`);
+                showErrorToast(msg`${cause} Deckle will keep trying.`);
             }
         }
         onDismiss();
@@ -35,9 +39,9 @@ export default function RevokeDialog({ reference, message, onDismiss }) {
 
     return (
         <ConfirmDialog
-            title="Revoke this letter?"
+            title={t`Revoke this letter?`}
             message={message}
-            confirmLabel="Revoke letter"
+            confirmLabel={t`Revoke letter`}
             onConfirm={confirmRevoke}
             onDismiss={onDismiss}
         />

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -20,6 +22,7 @@ import { returnToTab } from './collection/letterTabs';
 
 /** Shows the sent letter `route.params.letterId` as its recipient sees it. */
 export default function SentLetter({ navigation, route }) {
+    const { t } = useLingui();
     const { letterId } = route.params;
     const dispatch = useDispatch();
     const { colors } = useTheme();
@@ -30,7 +33,7 @@ export default function SentLetter({ navigation, route }) {
         // The screen stays mounted while it closes, so a second tap could make a second copy.
         if (navigation.isFocused()) {
             const draftId = await dispatch(copyLetterToDraft(letterId));
-            showToast('This is a new draft. The sent letter is unchanged.');
+            showToast(msg`This is a new draft. The sent letter is unchanged.`);
             returnToTab(navigation, 'draft', { name: ROUTES.letterEditor, params: { letterId: draftId } });
         }
     });
@@ -40,15 +43,15 @@ export default function SentLetter({ navigation, route }) {
     }
     return (
         <View style={[styles.screen, { backgroundColor: colors.canvas }]}>
-            <ScreenHeader title="Sent letter">
+            <ScreenHeader title={t`Sent letter`}>
                 <PrintButton onPress={() => setIsPrintSheetOpen(true)} />
             </ScreenHeader>
             <LetterPages letter={letter} />
             <ActionBar
-                secondaryAction={{ icon: 'pencil-outline', label: 'Edit a copy', onPress: editCopy }}
+                secondaryAction={{ icon: 'pencil-outline', label: t`Edit a copy`, onPress: editCopy }}
                 primaryAction={{
                     icon: 'link-variant',
-                    label: getDeliveryState(letter) === 'active' ? 'Share' : 'Details',
+                    label: getDeliveryState(letter) === 'active' ? t`Share` : t`Details`,
                     onPress: () => navigation.navigate(ROUTES.letterShare, { letterId }),
                 }}
             />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -7,6 +8,7 @@ import { useSelector } from 'react-redux';
 import AppButton from '~/components/controls/AppButton';
 import AppList from '~/components/layout/AppList';
 import Envelope from '~/components/letters/Envelope';
+import { formatOpeningTime } from '~/components/letters/formatOpeningTime';
 import StatusMessage from '~/components/status/StatusMessage';
 import { formatDisplayTime } from '~/global/dates';
 import { LARGE_FONT_SCALE, SPACING } from '~/global/theme';
@@ -14,7 +16,6 @@ import { selectUser } from '~/store/reducers/account';
 import { selectListingErrorCode, selectUnmatchedLinks } from '~/store/reducers/letterListing';
 import { selectDeliveryRequest } from '~/store/reducers/letters';
 
-import { KEPT_COPY_WARNING } from './deliveryMessages';
 import { formatOpenCount } from './letterLabels';
 import RevokeDialog from './RevokeDialog';
 import { useLinkRefresh } from './useLinkRefresh';
@@ -22,13 +23,14 @@ import { useLinkRefresh } from './useLinkRefresh';
 const ENVELOPE_WIDTH = 66;
 
 function LinkRow({ link, onRevoke }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { fontScale } = useWindowDimensions();
     const isRevoking = useSelector(state => Boolean(selectDeliveryRequest(state, link.id)));
     const isOpenCountKnown = useSelector(selectListingErrorCode) === null;
     const details =
         link.state === 'scheduled'
-            ? `Opens ${formatDisplayTime(link.opensAt)}`
+            ? formatOpeningTime(link.opensAt)
             : formatOpenCount(link.openCount, { deliveryState: 'active', isOpenCountKnown });
     const sentTime = formatDisplayTime(link.createdAt);
 
@@ -38,15 +40,15 @@ function LinkRow({ link, onRevoke }) {
             <View accessible style={styles.text}>
                 <Text variant="titleSmall">{sentTime}</Text>
                 <Text variant="bodySmall" style={{ color: isRevoking ? colors.warning : colors.onSurfaceVariant }}>
-                    {isRevoking ? 'Revoke pending, link still works' : details}
+                    {isRevoking ? t`Revoke pending, link still works` : details}
                 </Text>
             </View>
             <AppButton
                 mode="text"
                 isDestructive
                 isDisabled={isRevoking}
-                label="Revoke"
-                accessibilityHint={`Ends the link sent on ${sentTime}`}
+                label={t`Revoke`}
+                accessibilityHint={t`Ends the link sent on ${sentTime}`}
                 onPress={onRevoke}
             />
         </View>
@@ -55,6 +57,7 @@ function LinkRow({ link, onRevoke }) {
 
 /** The account's working links that have no letter on this phone, by envelope and date, each with Revoke. */
 export default function UnmatchedLinks() {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const links = useSelector(selectUnmatchedLinks);
@@ -63,10 +66,10 @@ export default function UnmatchedLinks() {
     useLinkRefresh();
 
     const header = (
-        <Text variant="bodyMedium" style={[styles.header, { color: colors.onSurfaceVariant }]}>
-            Your account sent these letters, and their links still work. This phone doesn’t have their words or their keys,
-            but it can revoke them.
-        </Text>
+        <Text
+            variant="bodyMedium"
+            style={[styles.header, { color: colors.onSurfaceVariant }]}
+        >{t`Your account sent these letters, and their links still work. This phone doesn’t have their words or their keys, but it can revoke them.`}</Text>
     );
 
     return (
@@ -74,8 +77,8 @@ export default function UnmatchedLinks() {
             {links.length === 0 ? (
                 <StatusMessage
                     icon="check-circle-outline"
-                    title="No other links"
-                    body="Every link that still works has its letter in Sent."
+                    title={t`No other links`}
+                    body={t`Every link that still works has its letter in Sent.`}
                 />
             ) : (
                 <AppList
@@ -91,7 +94,7 @@ export default function UnmatchedLinks() {
             {selectedReference && (
                 <RevokeDialog
                     reference={selectedReference}
-                    message={`Its link and QR code will stop working for everyone, for good. ${KEPT_COPY_WARNING}`}
+                    message={t`Its link and QR code will stop working for everyone, for good. If someone has already kept a copy, that copy stays with them.`}
                     onDismiss={() => setSelectedReference(null)}
                 />
             )}

@@ -1,12 +1,18 @@
-import { formatDisplayTime } from '~/global/dates';
+import { msg, t } from '@lingui/core/macro';
+
+import { formatOpeningTime } from '~/components/letters/formatOpeningTime';
 
 // The server stops counting here.
 const MAX_OPEN_COUNT = 1000;
-const DELIVERY_STATE_LABELS = { revoked: 'Revoked', expired: 'Expired', revoking: 'Revoke pending, link still works' };
+const DELIVERY_STATE_LABELS = {
+    revoked: msg`Revoked`,
+    expired: msg`Expired`,
+    revoking: msg`Revoke pending, link still works`,
+};
 
 /** Returns the title under which a letter is listed. */
 export function getDisplayTitle(letter) {
-    return letter.title || 'Untitled';
+    return letter.title || t`Untitled`;
 }
 
 /**
@@ -15,13 +21,13 @@ export function getDisplayTitle(letter) {
  */
 export function formatOpenCount(openCount, { deliveryState, isOpenCountKnown }) {
     if (!openCount) {
-        const label = deliveryState === 'active' ? 'Not opened yet' : 'Never opened';
+        const label = deliveryState === 'active' ? t`Not opened yet` : t`Never opened`;
         return isOpenCountKnown ? label : null;
     }
     if (isOpenCountKnown && openCount < MAX_OPEN_COUNT) {
-        return { 1: 'Opened once', 2: 'Opened twice' }[openCount] ?? `Opened ${openCount} times`;
+        return { 1: t`Opened once`, 2: t`Opened twice` }[openCount] ?? t`Opened ${openCount} times`;
     }
-    return { 1: 'Opened at least once', 2: 'Opened at least twice' }[openCount] ?? `Opened at least ${openCount} times`;
+    return { 1: t`Opened at least once`, 2: t`Opened at least twice` }[openCount] ?? t`Opened at least ${openCount} times`;
 }
 
 /** Returns whether a link's expiry has passed by the phone's clock, while the server has not confirmed its state. */
@@ -31,16 +37,16 @@ export function isExpiryUnconfirmed(letter, { deliveryState, isOpenCountKnown })
 
 /** Returns the short labels of a sent letter's row, for a result of selectLinkStatus. */
 export function listLinkLabels(letter, linkStatus) {
-    const openLabel = letter.openCount > 0 ? 'Opened' : formatOpenCount(0, linkStatus);
+    const openLabel = letter.openCount > 0 ? t`Opened` : formatOpenCount(0, linkStatus);
     return [
-        linkStatus.isScheduled ? `Opens ${formatDisplayTime(letter.opensAt)}` : openLabel,
-        linkStatus.deliveryState === 'active' && letter.hasPassword && 'Password',
-        isExpiryUnconfirmed(letter, linkStatus) && 'Past its expiry date',
+        linkStatus.isScheduled ? formatOpeningTime(letter.opensAt) : openLabel,
+        linkStatus.deliveryState === 'active' && letter.hasPassword && t`Password`,
+        isExpiryUnconfirmed(letter, linkStatus) && t`Past its expiry date`,
         DELIVERY_STATE_LABELS[linkStatus.deliveryState],
     ].filter(Boolean);
 }
 
 /** Returns the user's name for the account that sent a letter. */
 export function getSenderName(letter) {
-    return letter.ownerEmail ?? 'the account that sent it';
+    return letter.ownerEmail ?? t`the account that sent it`;
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { ROUTES } from '~/navigation/routes';
 
 export const LETTER_SCREENS = [
@@ -7,11 +9,11 @@ export const LETTER_SCREENS = [
         // iOS would centre the title under the header's two buttons.
         options: { headerTitleAlign: 'left' },
     },
-    { name: ROUTES.sentLetter, getComponent: () => require('./SentLetter').default, options: { title: 'Sent letter' } },
-    { name: ROUTES.letterShare, getComponent: () => require('./share/LetterShare').default, options: { title: 'Share' } },
+    { name: ROUTES.sentLetter, getComponent: () => require('./SentLetter').default, options: { title: msg`Sent letter` } },
+    { name: ROUTES.letterShare, getComponent: () => require('./share/LetterShare').default, options: { title: msg`Share` } },
     {
         name: ROUTES.unmatchedLinks,
         getComponent: () => require('./UnmatchedLinks').default,
-        options: { title: 'Other links' },
+        options: { title: msg`Other links` },
     },
 ];

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '~/global/fonts';
@@ -6,14 +8,15 @@ import { MAX_FONT_SCALES } from '~/global/theme';
 import { splitCountdown } from '~/letters/countdown';
 
 const UNIT_LABELS = {
-    day: { one: 'day', other: 'days' },
-    hour: { one: 'hour', other: 'hours' },
-    minute: { one: 'minute', other: 'minutes' },
-    second: { one: 'second', other: 'seconds' },
+    day: count => msg({ message: plural(count, { one: 'day', other: 'days' }) }),
+    hour: count => msg({ message: plural(count, { one: 'hour', other: 'hours' }) }),
+    minute: count => msg({ message: plural(count, { one: 'minute', other: 'minutes' }) }),
+    second: count => msg({ message: plural(count, { one: 'second', other: 'seconds' }) }),
 };
 
 /** Shows `remainingMs` as days, hours, minutes and seconds. */
 export default function Countdown({ remainingMs }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
 
     return (
@@ -28,7 +31,7 @@ export default function Countdown({ remainingMs }) {
                         maxFontSizeMultiplier={MAX_FONT_SCALES.header}
                         style={[styles.text, { color: colors.onSurfaceVariant }]}
                     >
-                        {UNIT_LABELS[unit][count === 1 ? 'one' : 'other']}
+                        {t(UNIT_LABELS[unit](count))}
                     </Text>
                 </View>
             ))}

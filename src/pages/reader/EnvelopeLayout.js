@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ const GAP_HEIGHT_FRACTION = 0.028;
 
 /** The heading, the envelope from `renderEnvelope(width)`, and `children` under it. `textStyle` animates all but the envelope. */
 export default function EnvelopeLayout({ renderEnvelope, textStyle, children }) {
+    const { t } = useLingui();
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const isKeyboardVisible = useIsKeyboardVisible();
@@ -38,9 +40,7 @@ export default function EnvelopeLayout({ renderEnvelope, textStyle, children }) 
             contentContainerStyle={[styles.content, spacingStyle]}
         >
             <Animated.View style={textStyle}>
-                <Text variant="displaySmall" role="heading" style={styles.heading}>
-                    A letter for you
-                </Text>
+                <Text variant="displaySmall" role="heading" style={styles.heading}>{t`A letter for you`}</Text>
             </Animated.View>
             {renderEnvelope(Math.min(contentWidth, height * MAX_WINDOW_HEIGHT_FRACTION))}
             <Animated.View style={[styles.caption, { width: contentWidth }, textStyle]}>{children}</Animated.View>

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -36,6 +37,7 @@ async function loadPreviewData({ opensAt, ...letter }, isWaitSkipped) {
 }
 
 function PreviewSteps({ draft }) {
+    const { t } = useLingui();
     const [isWaitSkipped, setIsWaitSkipped] = useState(false);
     const [isOpen, setIsOpen] = useState(false);
     const loadLetter = useCallback(() => loadPreviewData(draft, isWaitSkipped), [draft, isWaitSkipped]);
@@ -45,8 +47,8 @@ function PreviewSteps({ draft }) {
     if (schedule) {
         return (
             <PreviewStep
-                note="Until then, they see only this."
-                action={{ label: 'Skip the wait', onPress: () => setIsWaitSkipped(true) }}
+                note={t`Until then, they see only this.`}
+                action={{ label: t`Skip the wait`, onPress: () => setIsWaitSkipped(true) }}
             >
                 <ScheduledLetter schedule={schedule} remainingMs={remainingMs} />
             </PreviewStep>
@@ -59,7 +61,9 @@ function PreviewSteps({ draft }) {
         return (
             <PreviewStep
                 note={
-                    hasPassword ? 'They will need your password. Here, just tap Unlock.' : 'This is how your letter arrives.'
+                    hasPassword
+                        ? t`They will need your password. Here, just tap Unlock.`
+                        : t`This is how your letter arrives.`
                 }
             >
                 <SealedLetter
@@ -72,7 +76,7 @@ function PreviewSteps({ draft }) {
     }
     return (
         <PreviewStep
-            note={canKeep ? 'They can keep it, print it and write back.' : 'They can write back, but not keep a copy.'}
+            note={canKeep ? t`They can keep it, print it and write back.` : t`They can write back, but not keep a copy.`}
         >
             <OpenedPages letter={letter} />
         </PreviewStep>

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useLingui } from '@lingui/react/macro';
 import { useDispatch } from 'react-redux';
 
 import ScreenHeader from '~/components/layout/ScreenHeader';
@@ -17,6 +18,7 @@ import SealedLetter from './SealedLetter';
 import { useLetterLoader } from './useLetterLoader';
 
 function LinkedLetter({ link, onRetry }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { crypto } = useServices();
     const loadLetter = useCallback(() => dispatch(fetchReceivedLetter(link)), [dispatch, link]);
@@ -32,7 +34,7 @@ function LinkedLetter({ link, onRetry }) {
         return <ScheduledLetter schedule={schedule} remainingMs={remainingMs} link={link} />;
     }
     if (!letter) {
-        return <LoadingIndicator label="Fetching your letter" />;
+        return <LoadingIndicator label={t`Fetching your letter`} />;
     }
     const hasPassword = isPasswordProtected(letter);
     if (!content) {
@@ -51,6 +53,7 @@ function LinkedLetter({ link, onRetry }) {
 
 /** Fetches, decrypts and shows the letter whose link is in the text `route.params.link`. It always asks the server. */
 export default function LetterReader({ route }) {
+    const { t } = useLingui();
     const { link, receivedAt } = route.params;
     const dispatch = useDispatch();
     const [retryCount, setRetryCount] = useState(0);
@@ -62,7 +65,7 @@ export default function LetterReader({ route }) {
     // A new key starts over, so that neither the header nor a late response of an earlier link is shown.
     return (
         <ReaderScreen key={`${link} ${receivedAt} ${retryCount}`}>
-            <ScreenHeader title="Letter" />
+            <ScreenHeader title={t`Letter`} />
             <LinkedLetter link={link} onRetry={() => setRetryCount(retryCount + 1)} />
         </ReaderScreen>
     );

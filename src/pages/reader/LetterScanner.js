@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import AppButton from '~/components/controls/AppButton';
 import CodeScanner from '~/components/media/CodeScanner';
 import { useServices } from '~/global/ServicesContext';
@@ -7,6 +10,7 @@ import { ROUTES } from '~/navigation/routes';
 
 /** Scans a letter's QR code and replaces itself with the reader. */
 export default function LetterScanner({ navigation }) {
+    const { t } = useLingui();
     const { haptics } = useServices();
 
     function handleCodeScanned(text) {
@@ -15,16 +19,16 @@ export default function LetterScanner({ navigation }) {
             navigation.replace(ROUTES.letterReader, { link: text });
         } else {
             haptics.playError();
-            showErrorToast('That code isn’t a Deckle letter');
+            showErrorToast(msg`That code isn’t a Deckle letter`);
         }
     }
 
     return (
-        <CodeScanner hint="Point the camera at the letter’s QR code." onCodeScanned={handleCodeScanned}>
+        <CodeScanner hint={t`Point the camera at the letter’s QR code.`} onCodeScanned={handleCodeScanned}>
             <AppButton
                 mode="tonal"
                 icon="link-variant"
-                label="Use a link instead"
+                label={t`Use a link instead`}
                 onPress={() => navigation.popTo(ROUTES.received)}
             />
         </CodeScanner>

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -15,13 +17,14 @@ const linkFormSchema = v.object({
     link: v.pipe(
         v.string(),
         v.trim(),
-        v.nonEmpty('Paste the link you were sent.'),
-        v.check(text => parseLetterLink(text) !== null, 'That isn’t a letter link. Copy the whole link and try again.'),
+        v.nonEmpty(msg`Paste the link you were sent.`),
+        v.check(text => parseLetterLink(text) !== null, msg`That isn’t a letter link. Copy the whole link and try again.`),
     ),
 });
 
 /** A field for a letter link, or for a message that contains one. Calls `onSubmit(link)` for a valid one. */
 export default function LinkForm({ onSubmit }) {
+    const { t } = useLingui();
     const { clipboard } = useServices();
     const { control, handleSubmit, setValue } = useForm({
         defaultValues: { link: '' },
@@ -43,16 +46,16 @@ export default function LinkForm({ onSubmit }) {
                 key={pasteCount}
                 control={control}
                 name="link"
-                label="Letter link"
+                label={t`Letter link`}
                 placeholder="https://"
                 inputMode="url"
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="go"
                 onSubmitEditing={() => submitForm()}
-                accessory={<AppButton mode="text" label="Paste" onPress={pasteLink} />}
+                accessory={<AppButton mode="text" label={t`Paste`} onPress={pasteLink} />}
             />
-            <AppButton icon="email-open-outline" label="Open link" onPress={submitForm} />
+            <AppButton icon="email-open-outline" label={t`Open link`} onPress={submitForm} />
         </View>
     );
 }

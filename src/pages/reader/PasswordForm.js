@@ -1,4 +1,6 @@
 import { useImperativeHandle } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useForm } from 'react-hook-form';
 
 import AppButton from '~/components/controls/AppButton';
@@ -16,6 +18,7 @@ import EnvelopeCaption from './EnvelopeCaption';
  * at the field, and passes other errors to `onError`. `ref` gets `{ submitForm }`.
  */
 export default function PasswordForm({ ref, hint, unlockLetter, onUnlock, onError }) {
+    const { t } = useLingui();
     const { haptics } = useServices();
     const { createSignal } = useAbortableTask();
     const { control, handleSubmit, setError } = useForm({ defaultValues: { password: '' } });
@@ -26,7 +29,8 @@ export default function PasswordForm({ ref, hint, unlockLetter, onUnlock, onErro
             onUnlock(await rejectOnAbort(unlockLetter(password), createSignal()));
         } catch (error) {
             if (error.code === 'wrong-password') {
-                const message = password === '' ? 'Enter the password to open it.' : 'That is not the password. Try again.';
+                const message =
+                    password === '' ? msg`Enter the password to open it.` : msg`That is not the password. Try again.`;
                 haptics.playError();
                 setError('password', { message }, { shouldFocus: true });
             } else if (error.code !== 'cancelled') {
@@ -41,7 +45,7 @@ export default function PasswordForm({ ref, hint, unlockLetter, onUnlock, onErro
     return (
         <>
             <EnvelopeCaption>
-                <LetterSpans nodes={[{ text: hint ? `Hint: ${hint}` : 'This letter needs a password' }]} />
+                <LetterSpans nodes={[{ text: hint ? t`Hint: ${hint}` : t`This letter needs a password` }]} />
             </EnvelopeCaption>
             {/* AutoFill would offer the account's password, and then offer to replace it with the letter's. */}
             <PasswordField
@@ -51,7 +55,7 @@ export default function PasswordForm({ ref, hint, unlockLetter, onUnlock, onErro
                 submitBehavior="submit"
                 onSubmitEditing={submitForm}
             />
-            <AppButton icon="lock-open-outline" label="Unlock" isBusy={isUnlocking} onPress={submitForm} />
+            <AppButton icon="lock-open-outline" label={t`Unlock`} isBusy={isUnlocking} onPress={submitForm} />
         </>
     );
 }

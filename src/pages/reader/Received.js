@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
@@ -18,6 +19,7 @@ import ReceivedList from './ReceivedList';
 
 /** Lists the received letters, and opens a new one from a pasted link or a scan. */
 export default function Received({ navigation }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { clipboard } = useServices();
     const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
@@ -43,8 +45,8 @@ export default function Received({ navigation }) {
     return (
         <>
             <View style={styles.content}>
-                <RecordLoader collection={openedLetterCollection} itemName="saved link">
-                    <RecordLoader collection={keptLetterCollection} itemName="kept letter">
+                <RecordLoader collection={openedLetterCollection}>
+                    <RecordLoader collection={keptLetterCollection}>
                         <ReceivedList />
                     </RecordLoader>
                 </RecordLoader>
@@ -52,16 +54,14 @@ export default function Received({ navigation }) {
             <ActionBar
                 secondaryAction={{
                     icon: 'qrcode-scan',
-                    label: 'Scan code',
+                    label: t`Scan code`,
                     onPress: () => navigation.navigate(ROUTES.letterScanner),
                 }}
-                primaryAction={{ icon: 'content-paste', label: 'Paste link', onPress: pasteLink }}
+                primaryAction={{ icon: 'content-paste', label: t`Paste link`, onPress: pasteLink }}
             />
             {isLinkSheetOpen && (
-                <BottomSheet title="Open a link" onDismiss={() => setIsLinkSheetOpen(false)}>
-                    <Text variant="bodyLarge">
-                        There was no letter link to paste. Copy the one you were sent and put it here.
-                    </Text>
+                <BottomSheet title={t`Open a link`} onDismiss={() => setIsLinkSheetOpen(false)}>
+                    <Text variant="bodyLarge">{t`There was no letter link to paste. Copy the one you were sent and put it here.`}</Text>
                     <LinkForm onSubmit={openLink} />
                 </BottomSheet>
             )}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useSelector } from 'react-redux';
 
 import { useLetterSearch } from '~/components/hooks/useLetterSearch';
@@ -18,6 +19,7 @@ const ILLUSTRATION_WIDTH = 200;
 
 /** The received letters under their search field, or the empty state. */
 export default function ReceivedList() {
+    const { t } = useLingui();
     const letters = useSelector(selectReceivedLetters);
     const { startRemoval, removalDialog } = useReceivedRemoval();
     const [searchText, setSearchText] = useState('');
@@ -29,8 +31,8 @@ export default function ReceivedList() {
         return (
             <StatusMessage
                 illustration={<StationerySet themeIds={ILLUSTRATION_THEME_IDS} width={ILLUSTRATION_WIDTH} />}
-                title="Nothing received yet"
-                body="Paste a letter’s link or scan its QR code. It will wait here, so you can read it again."
+                title={t`Nothing received yet`}
+                body={t`Paste a letter’s link or scan its QR code. It will wait here, so you can read it again.`}
             />
         );
     }

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useDispatch } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import Envelope from '~/components/letters/Envelope';
-import { formatDisplayDate } from '~/global/dates';
+import { DATE_FORMATS, formatDisplayTime } from '~/global/dates';
 import { SPACING } from '~/global/theme';
 import { addLetterToCalendar } from '~/store/actions/reader';
 
@@ -12,33 +14,34 @@ import Countdown from './Countdown';
 import EnvelopeCaption from './EnvelopeCaption';
 import EnvelopeLayout from './EnvelopeLayout';
 
-const OPENING_TIME_PATTERN = "EEEE, d MMMM yyyy 'at' HH:mm";
-const MESSAGES_BY_CODE = { 'no-viewer': 'No calendar app on this phone can add the event.' };
+const MESSAGES_BY_CODE = { 'no-viewer': msg`No calendar app on this phone can add the event.` };
 
 /**
  * The envelope of a letter before `schedule.opensAt`. `remainingMs` is null while the server does not answer. Without a
  * `link`, Add to Calendar is disabled.
  */
 export default function ScheduledLetter({ schedule, remainingMs, link }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { opensAt } = schedule;
+    const openingTime = formatDisplayTime(opensAt, DATE_FORMATS.longWithWeekday);
     const [addToCalendar] = useAsyncAction(
         'addLetterToCalendar',
-        () => dispatch(addLetterToCalendar({ title: 'Open your letter', opensAt, link })),
+        () => dispatch(addLetterToCalendar({ title: t`Open your letter`, opensAt, link })),
         MESSAGES_BY_CODE,
     );
 
     return (
         <EnvelopeLayout renderEnvelope={width => <Envelope themeIds={schedule} width={width} />}>
-            <EnvelopeCaption>{`It opens on\n${formatDisplayDate(opensAt, OPENING_TIME_PATTERN)}`}</EnvelopeCaption>
+            <EnvelopeCaption>{t`It opens on\n${openingTime}`}</EnvelopeCaption>
             {remainingMs === null ? (
-                <EnvelopeCaption>Deckle can’t be reached. Trying again…</EnvelopeCaption>
+                <EnvelopeCaption>{t`Deckle can’t be reached. Trying again…`}</EnvelopeCaption>
             ) : (
                 <Countdown remainingMs={remainingMs} />
             )}
             <AppButton
                 icon="calendar-plus"
-                label="Add to Calendar"
+                label={t`Add to Calendar`}
                 isDisabled={!link}
                 onPress={addToCalendar}
                 style={styles.button}

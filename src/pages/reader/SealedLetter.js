@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { THEME_TITLES } from '~/components/letters/themeTitles';
 import { useServices } from '~/global/ServicesContext';
 import { OPENING_STEPS } from '~/letters/openingAnimation';
 import { resolveLetterTheme } from '~/letters/themes';
@@ -20,6 +22,7 @@ const OPENING_DURATION_MS = OPENING_STEPS.fadeOut.endMs;
  * `unlockLetter(password)`, which resolves to the content, it opens on the right password and not on a press.
  */
 export default function SealedLetter({ letter, unlockLetter, onUnlockError, onOpenStart, onOpenEnd }) {
+    const { t } = useLingui();
     const { haptics } = useServices();
     const { envelope, palette } = resolveLetterTheme(letter);
     const [cardTitle, setCardTitle] = useState(null);
@@ -28,11 +31,9 @@ export default function SealedLetter({ letter, unlockLetter, onUnlockError, onOp
     const passwordFormRef = useRef(null);
     const elapsedMs = useSharedValue(0);
     const textStyle = useStepStyle(elapsedMs, OPENING_STEPS.breakSeal, getFadeOutStyle);
-    const hintParts = [
-        letter.to && `To ${letter.to}`,
-        letter.from && `From ${letter.from}`,
-        `${envelope.title} envelope in ${palette.title}`,
-    ];
+    const { to, from } = letter;
+    const [envelopeTitle, paletteTitle] = [envelope, palette].map(({ id }) => t(THEME_TITLES[id]));
+    const hintParts = [to && t`To ${to}`, from && t`From ${from}`, t`${envelopeTitle} envelope in ${paletteTitle}`];
 
     function openEnvelope(content) {
         if (hasStartedRef.current) {
@@ -52,7 +53,7 @@ export default function SealedLetter({ letter, unlockLetter, onUnlockError, onOp
     const renderEnvelope = width => (
         <Pressable
             role="button"
-            aria-label="Open the letter"
+            aria-label={t`Open the letter`}
             accessibilityHint={hintParts.filter(Boolean).join('. ')}
             onPress={() => (unlockLetter ? passwordFormRef.current.submitForm() : openEnvelope(letter))}
         >
@@ -71,7 +72,7 @@ export default function SealedLetter({ letter, unlockLetter, onUnlockError, onOp
                     onError={onUnlockError}
                 />
             ) : (
-                <EnvelopeCaption>Tap the envelope to open it</EnvelopeCaption>
+                <EnvelopeCaption>{t`Tap the envelope to open it`}</EnvelopeCaption>
             )}
         </EnvelopeLayout>
     );

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import AppIconButton from '~/components/controls/AppIconButton';
@@ -27,6 +28,7 @@ function ItemThumbnail({ recordsByKind: { letter, keptLetter, creation, doorList
 }
 
 export default function DeletedItemRow({ item, remainingDayCount, onOpen, onRestore }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { fontScale } = useWindowDimensions();
     const { title, summary, kindLabel } = describeItem(item);
@@ -50,7 +52,7 @@ export default function DeletedItemRow({ item, remainingDayCount, onOpen, onRest
                     <ItemStatus kindLabel={kindLabel} remainingDayCount={remainingDayCount} />
                 </View>
             </Touchable>
-            <AppIconButton icon="restore" label={`Restore ${title}`} color={colors.primary} onPress={onRestore} />
+            <AppIconButton icon="restore" label={t`Restore ${title}`} color={colors.primary} onPress={onRestore} />
         </View>
     );
 }

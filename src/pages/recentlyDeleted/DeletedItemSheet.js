@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -15,6 +16,7 @@ const MAX_SUMMARY_LINE_COUNT = 8;
 
 /** Shows enough of a deleted item to decide between Restore and Delete now. */
 export default function DeletedItemSheet({ item, remainingDayCount, onRestore, onDelete, onDismiss }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { title, summary, kindLabel, restoreHint } = describeItem(item);
     const { creation } = item.recordsByKind;
@@ -30,8 +32,8 @@ export default function DeletedItemSheet({ item, remainingDayCount, onRestore, o
             <ItemStatus kindLabel={kindLabel} remainingDayCount={remainingDayCount} />
             {restoreHint && <Text variant="bodyMedium">{restoreHint}</Text>}
             <ControlRow>
-                <AppButton mode="text" isDestructive label="Delete now" onPress={onDelete} />
-                <AppButton icon="restore" label="Restore" onPress={onRestore} />
+                <AppButton mode="text" isDestructive label={t`Delete now`} onPress={onDelete} />
+                <AppButton icon="restore" label={t`Restore`} onPress={onRestore} />
             </ControlRow>
         </BottomSheet>
     );

@@ -1,10 +1,11 @@
+import { plural, t } from '@lingui/core/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 const WARNING_DAY_COUNT = 3;
 
 /** Returns an item's kind and its time in Recently Deleted, as in "Draft · 12 days left". */
 export function formatItemStatus(kindLabel, remainingDayCount) {
-    return [kindLabel, remainingDayCount === 1 ? '1 day left' : `${remainingDayCount} days left`].join(' · ');
+    return [kindLabel, t({ message: plural(remainingDayCount, { one: '# day left', other: '# days left' }) })].join(' · ');
 }
 
 export default function ItemStatus({ kindLabel, remainingDayCount }) {

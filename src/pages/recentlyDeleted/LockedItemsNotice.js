@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import { useLockAction } from '~/components/lock/useLockAction';
@@ -8,12 +9,13 @@ import { unlockPrivate } from '~/store/actions/privateLock';
 
 /** Stands in for the deleted private letters while Private is locked. */
 export default function LockedItemsNotice() {
+    const { t } = useLingui();
     const runLockAction = useLockAction();
 
     return (
         <View style={styles.row}>
-            <Notice icon="lock-outline" message="Private letters are hidden." style={styles.notice} />
-            <AppButton mode="text" label="Unlock" onPress={() => runLockAction(unlockPrivate())} />
+            <Notice icon="lock-outline" message={t`Private letters are hidden.`} style={styles.notice} />
+            <AppButton mode="text" label={t`Unlock`} onPress={() => runLockAction(unlockPrivate())} />
         </View>
     );
 }

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -33,19 +35,21 @@ import LockedItemsNotice from './LockedItemsNotice';
 const COLLECTIONS = [...RECOVERABLE_COLLECTIONS, purgeScheduleCollection];
 
 function PurgeDialog({ items, onDismiss }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
+    const itemCount = items.length;
 
     async function handleConfirm() {
         await dispatch(purgeItems(items));
-        showToast('Deleted for good');
+        showToast(msg`Deleted for good`);
         onDismiss();
     }
 
     return (
         <ConfirmDialog
-            title={items.length === 1 ? 'Delete it for good?' : `Delete ${items.length} items for good?`}
-            message="This can’t be undone. Copies that you saved or shared stay where they are."
-            confirmLabel="Delete for good"
+            title={t({ message: plural(itemCount, { one: 'Delete it for good?', other: 'Delete # items for good?' }) })}
+            message={t`This can’t be undone. Copies that you saved or shared stay where they are.`}
+            confirmLabel={t`Delete for good`}
             onConfirm={handleConfirm}
             onDismiss={onDismiss}
         />
@@ -53,6 +57,7 @@ function PurgeDialog({ items, onDismiss }) {
 }
 
 function DeletedItemList({ items }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { colors } = useTheme();
     const schedule = useSelector(selectPurgeSchedule);
@@ -66,7 +71,11 @@ function DeletedItemList({ items }) {
         try {
             await dispatch(restoreItems(restoredItems));
             const itemCount = restoredItems.length;
-            showToast(itemCount === 1 ? describeItem(restoredItems[0]).restoredMessage : `${itemCount} items restored`);
+            showToast(
+                itemCount === 1
+                    ? describeItem(restoredItems[0]).restoredMessage
+                    : msg({ message: plural(itemCount, { one: '# item restored', other: '# items restored' }) }),
+            );
         } catch (error) {
             reportFailure('restoreItems', error);
         }
@@ -91,15 +100,15 @@ function DeletedItemList({ items }) {
                 )}
                 ListHeaderComponent={
                     <Text variant="bodyMedium" style={[styles.introduction, { color: colors.onSurfaceVariant }]}>
-                        {`Items are deleted for good after ${RETENTION_DAYS} days.`}
+                        {t`Items are deleted for good after ${RETENTION_DAYS} days.`}
                     </Text>
                 }
                 contentContainerStyle={styles.list}
             />
             <BottomBar>
                 <ControlRow>
-                    <AppButton mode="text" isDestructive label="Delete all" onPress={() => requestPurge(items)} />
-                    <AppButton mode="tonal" label="Restore all" isBusy={isRestoringAll} onPress={restoreAll} />
+                    <AppButton mode="text" isDestructive label={t`Delete all`} onPress={() => requestPurge(items)} />
+                    <AppButton mode="tonal" label={t`Restore all`} isBusy={isRestoringAll} onPress={restoreAll} />
                 </ControlRow>
             </BottomBar>
             {openItem && (
@@ -117,6 +126,7 @@ function DeletedItemList({ items }) {
 }
 
 function VisibleItems() {
+    const { t } = useLingui();
     const allItems = useSelector(selectDeletedItems);
     const isLocked = useSelector(selectIsPrivateLocked);
     const items = isLocked ? allItems.filter(item => item.recordsByKind.letter?.status !== 'private') : allItems;
@@ -132,20 +142,21 @@ function VisibleItems() {
         );
     }
     if (hasHiddenItems) {
-        return <LockedMessage body="Unlock to see the private letters that you deleted." />;
+        return <LockedMessage body={t`Unlock to see the private letters that you deleted.`} />;
     }
     return (
         <StatusMessage
             icon="delete-clock-outline"
-            title="Nothing deleted"
-            body={`Letters, creations, tickets and stamps that you delete wait here for ${RETENTION_DAYS} days, in case you change your mind.`}
+            title={t`Nothing deleted`}
+            body={t`Letters, creations, tickets and stamps that you delete wait here for ${RETENTION_DAYS} days, in case you change your mind.`}
         />
     );
 }
 
 export default function RecentlyDeleted() {
+    const { t } = useLingui();
     return (
-        <CollectionLoader collections={COLLECTIONS} failureTitle="Recently Deleted didn’t load">
+        <CollectionLoader collections={COLLECTIONS} failureTitle={t`Recently Deleted didn’t load`}>
             <VisibleItems />
         </CollectionLoader>
     );

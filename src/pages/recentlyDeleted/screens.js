@@ -1,9 +1,11 @@
+import { msg } from '@lingui/core/macro';
+
 import { ROUTES } from '~/navigation/routes';
 
 export const RECENTLY_DELETED_SCREENS = [
     {
         name: ROUTES.recentlyDeleted,
         getComponent: () => require('./RecentlyDeleted').default,
-        options: { title: 'Recently Deleted' },
+        options: { title: msg`Recently Deleted` },
     },
 ];

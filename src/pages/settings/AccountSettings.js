@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
@@ -16,13 +18,19 @@ import { selectOwnDeliveryRequests } from '~/store/reducers/letters';
 import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 
-const PRO_ROW = { icon: 'heart', title: 'PRO is unlocked', description: 'Thank you for supporting Deckle' };
-const UNCONFIRMED_ROW = { icon: 'clock-outline', title: 'Confirming your purchase', description: 'PRO unlocks by itself' };
-const FREE_ROW = { icon: 'heart-outline', title: 'Support us and unlock PRO', description: 'You have the free version' };
-const SIGN_OUT_MESSAGE =
-    'Your letters and creations stay on this phone. You’ll need to sign in again to send or revoke letters, or to use PRO.';
-const QUEUED_REQUESTS_WARNING =
-    'A letter you revoked or deleted is waiting for a connection. Its link may keep working until you sign in again.';
+const PRO_ROW = { icon: 'heart', title: msg`PRO is unlocked`, description: msg`Thank you for supporting Deckle` };
+const UNCONFIRMED_ROW = {
+    icon: 'clock-outline',
+    title: msg`Confirming your purchase`,
+    description: msg`PRO unlocks by itself`,
+};
+const FREE_ROW = {
+    icon: 'heart-outline',
+    title: msg`Support us and unlock PRO`,
+    description: msg`You have the free version`,
+};
+const SIGN_OUT_MESSAGE = msg`Your letters and creations stay on this phone. You’ll need to sign in again to send or revoke letters, or to use PRO.`;
+const QUEUED_REQUESTS_WARNING = msg`A letter you revoked or deleted is waiting for a connection. Its link may keep working until you sign in again.`;
 
 function selectProRow(state) {
     if (selectHasPro(state)) {
@@ -32,6 +40,7 @@ function selectProRow(state) {
 }
 
 export default function AccountSettings() {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const { auth } = useServices();
     const user = useSelector(selectUser);
@@ -46,35 +55,42 @@ export default function AccountSettings() {
     }
 
     return (
-        <SettingsSection title="Account">
+        <SettingsSection title={t`Account`}>
             {user ? (
-                <SettingsRow icon="account-circle-outline" title="Signed in" description={user.email} />
+                <SettingsRow icon="account-circle-outline" title={t`Signed in`} description={user.email} />
             ) : (
                 <SettingsRow
                     icon="account-circle-outline"
-                    title="Sign in"
-                    description="To send letters and keep PRO"
+                    title={t`Sign in`}
+                    description={t`To send letters and keep PRO`}
                     onPress={() => navigation.navigate(ROUTES.signIn)}
                 />
             )}
-            <SettingsRow {...proRow} onPress={() => navigation.navigate(ROUTES.support)} />
+            <SettingsRow
+                icon={proRow.icon}
+                title={t(proRow.title)}
+                description={t(proRow.description)}
+                onPress={() => navigation.navigate(ROUTES.support)}
+            />
             {user && (
                 <>
-                    <SettingsRow icon="logout" title="Sign out" onPress={() => setIsConfirmingSignOut(true)} />
+                    <SettingsRow icon="logout" title={t`Sign out`} onPress={() => setIsConfirmingSignOut(true)} />
                     <SettingsRow
                         isDestructive
                         icon="account-remove-outline"
-                        title="Delete account"
-                        description={isDeletionUnconfirmed && 'Waiting for the server to confirm it'}
+                        title={t`Delete account`}
+                        description={isDeletionUnconfirmed && t`Waiting for the server to confirm it`}
                         onPress={() => navigation.navigate(ROUTES.deleteAccount)}
                     />
                 </>
             )}
             {isConfirmingSignOut && (
                 <ConfirmDialog
-                    title="Sign out?"
-                    message={hasQueuedRequests ? `${QUEUED_REQUESTS_WARNING}\n\n${SIGN_OUT_MESSAGE}` : SIGN_OUT_MESSAGE}
-                    confirmLabel="Yes, sign out"
+                    title={t`Sign out?`}
+                    message={
+                        hasQueuedRequests ? `${t(QUEUED_REQUESTS_WARNING)}\n\n${t(SIGN_OUT_MESSAGE)}` : t(SIGN_OUT_MESSAGE)
+                    }
+                    confirmLabel={t`Yes, sign out`}
                     onConfirm={signOut}
                     onDismiss={() => setIsConfirmingSignOut(false)}
                 />

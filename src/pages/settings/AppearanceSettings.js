@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -12,19 +14,20 @@ import { selectSettings } from '~/store/reducers/settings';
 import SettingsSection from './SettingsSection';
 
 const COLOR_SCHEMES = [
-    { id: 'system', title: 'System' },
-    { id: 'light', title: 'Light' },
-    { id: 'dark', title: 'Dark' },
+    { id: 'system', title: msg`System` },
+    { id: 'light', title: msg`Light` },
+    { id: 'dark', title: msg`Dark` },
 ];
 
 function AccentSwatch({ accent, isSelected, onPress }) {
+    const { t } = useLingui();
     const { colors, dark } = useTheme();
     const backgroundColor = (dark ? accent.dark : accent.light).primary;
 
     return (
         <Touchable
             role="radio"
-            aria-label={accent.title}
+            aria-label={t(accent.title)}
             aria-checked={isSelected}
             onPress={onPress}
             style={[styles.swatch, { backgroundColor }]}
@@ -35,6 +38,7 @@ function AccentSwatch({ accent, isSelected, onPress }) {
 }
 
 export default function AppearanceSettings() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { colorScheme, accentId } = useSelector(selectSettings);
 
@@ -43,16 +47,16 @@ export default function AppearanceSettings() {
     }
 
     return (
-        <SettingsSection title="Appearance">
+        <SettingsSection title={t`Appearance`}>
             <View style={styles.content}>
                 <SegmentedControl
-                    label="Theme"
+                    label={t`Theme`}
                     options={COLOR_SCHEMES}
                     selectedId={colorScheme}
                     onSelect={id => saveChanges({ colorScheme: id })}
                 />
-                <Text variant="bodyLarge">Accent colour</Text>
-                <View role="radiogroup" aria-label="Accent colour" style={styles.swatches}>
+                <Text variant="bodyLarge">{t`Accent colour`}</Text>
+                <View role="radiogroup" aria-label={t`Accent colour`} style={styles.swatches}>
                     {ACCENTS.map(accent => (
                         <AccentSwatch
                             key={accent.id}

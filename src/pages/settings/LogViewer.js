@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,16 +15,18 @@ import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
 
-const LOG_DESCRIPTION = 'The log lists problems since Deckle was opened. It holds no letter text, keys or links.';
+const LOG_DESCRIPTION = msg`The log lists problems since Deckle was opened. It holds no letter text, keys or links.`;
 
 function LogRow({ entry }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const isError = entry.level === 'error';
+    const time = formatDisplayDate(entry.loggedAt, 'HH:mm:ss');
 
     return (
         <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
             <Text variant="labelMedium" style={{ color: isError ? colors.error : colors.warning }}>
-                {isError ? 'Error' : 'Warning'} at {formatDisplayDate(entry.loggedAt, 'HH:mm:ss')}
+                {isError ? t`Error at ${time}` : t`Warning at ${time}`}
             </Text>
             <Text selectable variant="bodyMedium">
                 {entry.message}
@@ -32,27 +36,29 @@ function LogRow({ entry }) {
 }
 
 function LogHeader() {
+    const { t } = useLingui();
     const { clipboard } = useServices();
     const [copyLog] = useAsyncAction('copyLog', async () => {
         const lines = getLogEntries().map(({ loggedAt, level, message }) => `${loggedAt} ${level} ${message}`);
         await clipboard.copyText(lines.join('\n'));
-        showToast('Log copied');
+        showToast(msg`Log copied`);
     });
 
     return (
         <View style={styles.header}>
-            <Text variant="bodyLarge">{LOG_DESCRIPTION}</Text>
-            <AppButton mode="tonal" icon="content-copy" label="Copy log" onPress={copyLog} />
+            <Text variant="bodyLarge">{t(LOG_DESCRIPTION)}</Text>
+            <AppButton mode="tonal" icon="content-copy" label={t`Copy log`} onPress={copyLog} />
         </View>
     );
 }
 
 export default function LogViewer() {
+    const { t } = useLingui();
     const insets = useSafeAreaInsets();
     const entries = useSyncExternalStore(subscribeToLog, getLogEntries);
 
     if (entries.length === 0) {
-        return <StatusMessage icon="check-circle-outline" title="Nothing to report" body={LOG_DESCRIPTION} />;
+        return <StatusMessage icon="check-circle-outline" title={t`Nothing to report`} body={t(LOG_DESCRIPTION)} />;
     }
     return (
         <FlashList

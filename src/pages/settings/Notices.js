@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,15 +35,17 @@ function NoticeRow({ notice, onPress }) {
 }
 
 function Introduction() {
+    const { t } = useLingui();
     return (
-        <Text variant="bodyLarge" style={styles.introduction}>
-            Deckle’s source code is open, under the MIT licence. It is built on the work below, whose source is published on
-            npm. Tap a name to read its licence.
-        </Text>
+        <Text
+            variant="bodyLarge"
+            style={styles.introduction}
+        >{t`Deckle’s source code is open, under the MIT licence. It is built on the work below, whose source is published on npm. Tap a name to read its licence.`}</Text>
     );
 }
 
 export default function Notices() {
+    const { t } = useLingui();
     const insets = useSafeAreaInsets();
     const [openNotice, setOpenNotice] = useState(null);
     const closeNotice = () => setOpenNotice(null);
@@ -59,7 +62,7 @@ export default function Notices() {
             {openNotice && (
                 <AppDialog
                     title={openNotice.name}
-                    actions={<AppButton mode="tonal" label="Close" onPress={closeNotice} />}
+                    actions={<AppButton mode="tonal" label={t`Close`} onPress={closeNotice} />}
                     onDismiss={closeNotice}
                 >
                     <Text selectable variant="bodyMedium">

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Switch } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -9,9 +11,10 @@ import { selectIsLockEnabled } from '~/store/reducers/privateLock';
 
 import SettingsRow from './SettingsRow';
 
-const TITLE = 'Lock private letters';
+const TITLE = msg`Lock private letters`;
 
 export default function PrivateLockRow() {
+    const { t } = useLingui();
     const isEnabled = useSelector(selectIsLockEnabled);
     const hasPasscode = useHasPasscode();
     const runLockAction = useLockAction();
@@ -19,11 +22,11 @@ export default function PrivateLockRow() {
     return (
         <SettingsRow
             icon="lock-outline"
-            title={TITLE}
-            description={hasPasscode === false ? 'Needs a passcode on this phone' : 'With your phone’s screen lock'}
+            title={t(TITLE)}
+            description={hasPasscode === false ? t`Needs a passcode on this phone` : t`With your phone’s screen lock`}
             control={
                 <Switch
-                    accessibilityLabel={TITLE}
+                    accessibilityLabel={t(TITLE)}
                     value={isEnabled}
                     hitSlop={SPACING.md}
                     onValueChange={shouldEnable => runLockAction(shouldEnable ? enablePrivateLock() : disablePrivateLock())}

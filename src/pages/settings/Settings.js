@@ -1,4 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import Constants from 'expo-constants';
 import { Text, useTheme } from 'react-native-paper';
 
@@ -16,12 +18,13 @@ import SettingsSection from './SettingsSection';
 import StorageUsageRow from './StorageUsageRow';
 
 const ABOUT_ROWS = [
-    { routeName: ROUTES.privacyPolicy, icon: 'shield-lock-outline', title: 'Privacy policy' },
-    { routeName: ROUTES.notices, icon: 'scale-balance', title: 'Open-source notices' },
-    { routeName: ROUTES.logViewer, icon: 'text-box-search-outline', title: 'App log' },
+    { routeName: ROUTES.privacyPolicy, icon: 'shield-lock-outline', title: msg`Privacy policy` },
+    { routeName: ROUTES.notices, icon: 'scale-balance', title: msg`Open-source notices` },
+    { routeName: ROUTES.logViewer, icon: 'text-box-search-outline', title: msg`App log` },
 ];
 
 export default function Settings({ navigation }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { developerScreens } = useServices();
 
@@ -30,29 +33,34 @@ export default function Settings({ navigation }) {
             <AccountSettings />
             <AppearanceSettings />
             <LanguageSettings />
-            <SettingsSection title="On this phone">
+            <SettingsSection title={t`On this phone`}>
                 <PrivateLockRow />
                 <SettingsRow
                     icon="archive-lock-outline"
-                    title="Letter backup"
-                    description="Save or restore your letters"
+                    title={t`Letter backup`}
+                    description={t`Save or restore your letters`}
                     onPress={() => navigation.navigate(ROUTES.letterBackup)}
                 />
                 <SettingsRow
                     icon="delete-clock-outline"
-                    title="Recently Deleted"
-                    description="Restore items, or free their space"
+                    title={t`Recently Deleted`}
+                    description={t`Restore items, or free their space`}
                     onPress={() => navigation.navigate(ROUTES.recentlyDeleted)}
                 />
                 <StorageUsageRow />
             </SettingsSection>
-            <SettingsSection title="About">
+            <SettingsSection title={t`About`}>
                 {ABOUT_ROWS.map(({ routeName, icon, title }) => (
-                    <SettingsRow key={routeName} icon={icon} title={title} onPress={() => navigation.navigate(routeName)} />
+                    <SettingsRow
+                        key={routeName}
+                        icon={icon}
+                        title={t(title)}
+                        onPress={() => navigation.navigate(routeName)}
+                    />
                 ))}
             </SettingsSection>
             {developerScreens.length > 0 && (
-                <SettingsSection title="Developer">
+                <SettingsSection title={t`Developer`}>
                     {developerScreens.map(({ name, options }) => (
                         <SettingsRow
                             key={name}

@@ -1,4 +1,6 @@
 import { useCallback, useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { logError } from '~/global/logger';
@@ -33,28 +35,30 @@ async function measureRecordBytes(keyValueStore) {
 
 async function describeStorageUsage({ mediaStore, cacheStore, keyValueStore }) {
     const quarantinedCount = await countQuarantinedRecords(keyValueStore);
+    const mediaSize = formatSize(await measureFileBytes(mediaStore));
+    const recordSize = formatSize(await measureRecordBytes(keyValueStore));
+    const cacheSize = formatSize(await measureFileBytes(cacheStore));
     return [
-        `Creations: ${formatSize(await measureFileBytes(mediaStore))}`,
-        `Letters and other data: ${formatSize(await measureRecordBytes(keyValueStore))}`,
-        `Temporary files: ${formatSize(await measureFileBytes(cacheStore))}`,
-        quarantinedCount > 0 && `Unreadable items kept: ${quarantinedCount}`,
-    ]
-        .filter(Boolean)
-        .join('\n');
+        msg`Creations: ${mediaSize}`,
+        msg`Letters and other data: ${recordSize}`,
+        msg`Temporary files: ${cacheSize}`,
+        quarantinedCount > 0 && msg`Unreadable items kept: ${quarantinedCount}`,
+    ].filter(Boolean);
 }
 
 export default function StorageUsageRow() {
+    const { t } = useLingui();
     const services = useServices();
-    const [description, setDescription] = useState('Measuring…');
+    const [lines, setLines] = useState([msg`Measuring…`]);
 
     useFocusEffect(
         useCallback(() => {
-            describeStorageUsage(services).then(setDescription, error => {
+            describeStorageUsage(services).then(setLines, error => {
                 logError('describeStorageUsage', error);
-                setDescription('Couldn’t be measured just now');
+                setLines([msg`Couldn’t be measured just now`]);
             });
         }, [services]),
     );
 
-    return <SettingsRow icon="chart-donut" title="Storage used" description={description} />;
+    return <SettingsRow icon="chart-donut" title={t`Storage used`} description={lines.map(line => t(line)).join('\n')} />;
 }

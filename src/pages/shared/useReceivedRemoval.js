@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useDispatch } from 'react-redux';
 
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
@@ -12,14 +14,15 @@ import { isKeptLetter } from '~/store/reducers/receivedLetters';
  * render. That is null unless the disk is too full for Recently Deleted, when it offers a permanent delete.
  */
 export function useReceivedRemoval() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const [letterToConfirm, setLetterToConfirm] = useState(null);
 
     const [startRemoval] = useAsyncAction('removeReceivedLetter', async letter => {
         try {
             const undoWrites = await dispatch(removeReceivedLetter(letter.id));
-            showToast(isKeptLetter(letter) ? 'Moved to Recently Deleted' : 'Link removed from this phone', {
-                label: 'Undo',
+            showToast(isKeptLetter(letter) ? msg`Moved to Recently Deleted` : msg`Link removed from this phone`, {
+                label: msg`Undo`,
                 onPress: () => dispatch(undoReceivedRemoval(undoWrites)).catch(error => reportFailure('undoRemoval', error)),
             });
         } catch (error) {
@@ -33,14 +36,15 @@ export function useReceivedRemoval() {
     async function deletePermanently() {
         await dispatch(deleteReceivedLetterPermanently(letterToConfirm.id));
         setLetterToConfirm(null);
-        showToast('Letter deleted for good');
+        showToast(msg`Letter deleted for good`);
     }
 
+    const title = letterToConfirm?.title;
     const removalDialog = letterToConfirm && (
         <ConfirmDialog
-            title="Delete it for good?"
-            message={`Your phone is out of storage, so “${letterToConfirm.title}” can’t be moved to Recently Deleted.`}
-            confirmLabel="Delete for good"
+            title={t`Delete it for good?`}
+            message={t`Your phone is out of storage, so “${title}” can’t be moved to Recently Deleted.`}
+            confirmLabel={t`Delete for good`}
             onConfirm={deletePermanently}
             onDismiss={() => setLetterToConfirm(null)}
         />

@@ -5,9 +5,7 @@ import { creationCollection } from '~/store/reducers/collections';
 export default function LinkedRecordLoader({ children, ...loaderProps }) {
     return (
         <RecordLoader {...loaderProps}>
-            <RecordLoader collection={creationCollection} itemName="creation">
-                {children}
-            </RecordLoader>
+            <RecordLoader collection={creationCollection}>{children}</RecordLoader>
         </RecordLoader>
     );
 }

@@ -62,7 +62,7 @@ export default function StampCollection() {
     const stamps = useSelector(stampCollection.selectAll);
 
     return (
-        <LinkedRecordLoader collection={stampCollection} itemName="stamp">
+        <LinkedRecordLoader collection={stampCollection}>
             {stamps.length > 0 ? (
                 <AlbumPage stamps={stamps} />
             ) : (

@@ -6,10 +6,8 @@ import LinkedRecordLoader from './LinkedRecordLoader';
 /** Renders `children` once the records that make up events are loaded. */
 export default function TicketLoader({ children }) {
     return (
-        <LinkedRecordLoader collection={ticketStubCollection} itemName="ticket stub">
-            <RecordLoader collection={doorListCollection} itemName="door list">
-                {children}
-            </RecordLoader>
+        <LinkedRecordLoader collection={ticketStubCollection}>
+            <RecordLoader collection={doorListCollection}>{children}</RecordLoader>
         </LinkedRecordLoader>
     );
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { createFileName } from '~/global/fileNames';
 import { decodeDoorList, DOOR_LIST_EXTENSION, DOOR_LIST_MIME_TYPE, encodeDoorList } from '~/storage/doorListFile';
 import { DOOR_LIST_RECORD } from '~/storage/doorListRecord';
@@ -33,7 +35,8 @@ export function exportDoorList(event) {
 /** Opens the share sheet with the door list of `event`. The next launch removes the file. */
 export function shareDoorList(event) {
     return async (dispatch, getState, { cacheStore, sharing }) => {
-        const fileName = createFileName(`${event.title} door list`, DOOR_LIST_EXTENSION);
+        const { title } = event;
+        const fileName = createFileName(t`${title} door list`, DOOR_LIST_EXTENSION);
         await cacheStore.saveFile(fileName, await dispatch(exportDoorList(event)));
         await sharing.shareFile(cacheStore.getFileUri(fileName), DOOR_LIST_MIME_TYPE);
     };

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
 import { PRIVATE_LOCK_ID, PRIVATE_LOCK_RECORD } from '~/storage/privateLockRecord';
@@ -39,7 +41,7 @@ async function authenticateOwner(localAuthentication, promptMessage) {
 export function unlockPrivate() {
     return async (dispatch, getState, { localAuthentication }) => {
         if (selectIsPrivateLocked(getState())) {
-            await authenticateOwner(localAuthentication, 'Unlock your private letters');
+            await authenticateOwner(localAuthentication, t`Unlock your private letters`);
             dispatch(lockStateChanged('unlocked'));
         }
     };
@@ -51,7 +53,7 @@ export function enablePrivateLock() {
         if (!(await localAuthentication.getHasPasscode())) {
             throw new AppError('passcode-not-set', 'the lock needs a device passcode');
         }
-        await localAuthentication.authenticateUser('Turn on the lock for your private letters');
+        await localAuthentication.authenticateUser(t`Turn on the lock for your private letters`);
         await saveLockChoice(keyValueStore, true);
         dispatch(lockStateChanged('locked'));
     };
@@ -60,7 +62,7 @@ export function enablePrivateLock() {
 /** Turns the lock off. It always asks for the phone's unlock, and rejects like unlockPrivate. */
 export function disablePrivateLock() {
     return async (dispatch, getState, { localAuthentication }) => {
-        await authenticateOwner(localAuthentication, 'Turn off the lock for your private letters');
+        await authenticateOwner(localAuthentication, t`Turn off the lock for your private letters`);
         await dispatch(declinePrivateLock());
     };
 }

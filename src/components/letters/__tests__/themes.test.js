@@ -42,24 +42,21 @@ test('unknown theme ids resolve to the defaults, which are free', () => {
     expect(Object.values(theme).filter(({ isPro }) => isPro)).toEqual([]);
 });
 
-describe.each(PALETTES)('the $title palette', ({ id: paletteId, colors }) => {
+describe.each(PALETTES)('the $id palette', ({ id: paletteId, colors }) => {
     test('highlighted text meets WCAG AA', () => {
         expect(getContrastRatio(colors.ink, colors.highlight)).toBeGreaterThanOrEqual(WCAG_AA_CONTRAST_RATIO);
     });
 
-    test.each(STATIONERY)(
-        'title and body meet WCAG AA on every pixel of the text area of $title',
-        ({ id: stationeryId }) => {
-            const contrastRatios = listColorsBehindText({ paletteId, stationeryId }).flatMap(background =>
-                [colors.ink, colors.accent].map(textColor => getContrastRatio(textColor, background)),
-            );
+    test.each(STATIONERY)('title and body meet WCAG AA on every pixel of the text area of $id', ({ id: stationeryId }) => {
+        const contrastRatios = listColorsBehindText({ paletteId, stationeryId }).flatMap(background =>
+            [colors.ink, colors.accent].map(textColor => getContrastRatio(textColor, background)),
+        );
 
-            expect(Math.min(...contrastRatios)).toBeGreaterThanOrEqual(WCAG_AA_CONTRAST_RATIO);
-        },
-    );
+        expect(Math.min(...contrastRatios)).toBeGreaterThanOrEqual(WCAG_AA_CONTRAST_RATIO);
+    });
 });
 
-describe.each(ENVELOPES)('the $title envelope', ({ id: envelopeId }) => {
+describe.each(ENVELOPES)('the $id envelope', ({ id: envelopeId }) => {
     test('has no gap through which the letter would show', () => {
         const alphaValues = renderEnvelope(envelopeId).data.filter((value, index) => index % 4 === 3);
 

@@ -38,7 +38,7 @@ export default function AlbumSource({ toolId, selectedIds, onPress }) {
 
     const gridProps = { creations, selectedIds, onPress: handlePress };
     return (
-        <RecordLoader collection={creationCollection} itemName="creation">
+        <RecordLoader collection={creationCollection}>
             {toolId === STAMP_TOOL_ID ? <StampGrid {...gridProps} /> : <AlbumGrid toolId={toolId} {...gridProps} />}
         </RecordLoader>
     );

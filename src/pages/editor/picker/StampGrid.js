@@ -32,7 +32,7 @@ export default function StampGrid({ creations, ...gridProps }) {
         );
     }
     return (
-        <RecordLoader collection={stampCollection} itemName="stamp">
+        <RecordLoader collection={stampCollection}>
             <CreationGrid creations={creations} getCaption={getCaption} {...gridProps} />
         </RecordLoader>
     );

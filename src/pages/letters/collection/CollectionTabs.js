@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +17,7 @@ import { LETTER_TABS } from './letterTabs';
 const ICON_AREA_HEIGHT = 42;
 const Tab = createBottomTabNavigator();
 
-function createTabOptions({ title, icon }) {
+function createTabOptions(title, icon) {
     return {
         title,
         tabBarAccessibilityLabel: title,
@@ -28,6 +29,7 @@ function createTabOptions({ title, icon }) {
 
 /** The Private, Drafts and Sent tabs. They open on the one that holds the most recent letter. */
 function CollectionTabs() {
+    const { t } = useLingui();
     const { colors, fonts } = useTheme();
     const { haptics } = useServices();
     const insets = useSafeAreaInsets();
@@ -52,7 +54,12 @@ function CollectionTabs() {
             screenListeners={{ tabPress: () => haptics.playSelection() }}
         >
             {Object.entries(LETTER_TABS).map(([status, tab]) => (
-                <Tab.Screen key={status} name={status} component={LetterTab} options={createTabOptions(tab)} />
+                <Tab.Screen
+                    key={status}
+                    name={status}
+                    component={LetterTab}
+                    options={createTabOptions(t(tab.title), tab.icon)}
+                />
             ))}
         </Tab.Navigator>
     );

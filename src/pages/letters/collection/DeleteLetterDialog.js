@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
@@ -9,24 +10,25 @@ import { getDisplayTitle, getSenderName } from '../letterLabels';
 
 /** Asks before a delete that Undo cannot take back: one that ends a link, or with `isPermanent`, one on a full disk. */
 export default function DeleteLetterDialog({ letter, isPermanent, onConfirm, onDismiss }) {
+    const { t } = useLingui();
     const isOwner = useSelector(selectUser)?.uid === letter.ownerId;
     const title = getDisplayTitle(letter);
+    const senderName = getSenderName(letter);
     const linkWarning = isOwner
-        ? 'Its link will stop working too, even if you restore the letter.'
-        : `Its link keeps working until you sign in as ${getSenderName(letter)}.`;
-    const sentences = isPermanent
-        ? [`Your phone is out of storage, so “${title}” can’t be moved to Recently Deleted.`]
+        ? t`Its link will stop working too, even if you restore the letter.`
+        : t`Its link keeps working until you sign in as ${senderName}.`;
+    const paragraphs = isPermanent
+        ? [t`Your phone is out of storage, so “${title}” can’t be moved to Recently Deleted.`]
         : [
-              `“${title}” will be kept in Recently Deleted for ${RETENTION_DAYS} days.`,
-              linkWarning,
-              letter.canKeep && KEPT_COPY_WARNING,
+              t`“${title}” will be kept in Recently Deleted for ${RETENTION_DAYS} days. ${linkWarning}`,
+              letter.canKeep && t(KEPT_COPY_WARNING),
           ];
 
     return (
         <ConfirmDialog
-            title={isPermanent ? 'Delete it for good?' : 'Delete this letter?'}
-            message={sentences.filter(Boolean).join(' ')}
-            confirmLabel={isPermanent ? 'Delete for good' : 'Delete'}
+            title={isPermanent ? t`Delete it for good?` : t`Delete this letter?`}
+            message={paragraphs.filter(Boolean).join('\n\n')}
+            confirmLabel={isPermanent ? t`Delete for good` : t`Delete`}
             onConfirm={onConfirm}
             onDismiss={onDismiss}
         />

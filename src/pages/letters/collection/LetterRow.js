@@ -1,3 +1,6 @@
+import { msg, t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react';
+
 import LetterSummaryRow from '~/components/letters/LetterSummaryRow';
 import { formatDisplayDate } from '~/global/dates';
 import { findSnippet } from '~/letters/search';
@@ -5,11 +8,11 @@ import { findSnippet } from '~/letters/search';
 import { getDisplayTitle, listLinkLabels } from '../letterLabels';
 import { useLinkStatus } from '../useLinkStatus';
 
-const STATUS_LABELS = { private: 'Private', draft: 'Draft', sent: 'Sent' };
+const STATUS_LABELS = { private: msg`Private`, draft: msg`Draft`, sent: msg`Sent` };
 
 function formatDetails(letter, { linkStatus, shouldShowStatus }) {
     return [
-        shouldShowStatus && STATUS_LABELS[letter.status],
+        shouldShowStatus && t(STATUS_LABELS[letter.status]),
         !linkStatus.isScheduled && formatDisplayDate(letter.updatedAt),
         ...(letter.status === 'sent' ? listLinkLabels(letter, linkStatus) : []),
     ]
@@ -20,11 +23,12 @@ function formatDetails(letter, { linkStatus, shouldShowStatus }) {
 // From is the user's own name, so it shows only when it is what a search has found.
 function formatNames({ to, from }, query) {
     const isFromMatched = Boolean(query && from && findSnippet(from, query));
-    return [to && `To ${to}`, isFromMatched && `From ${from}`].filter(Boolean).join(' · ');
+    return [to && t`To ${to}`, isFromMatched && t`From ${from}`].filter(Boolean).join(' · ');
 }
 
 /** One letter in a list. With a search `query` it marks the match, and names the tab that holds the letter. */
 export default function LetterRow({ letter, query, onOpen, onDelete }) {
+    useLingui();
     const linkStatus = useLinkStatus(letter);
     const title = getDisplayTitle(letter);
 
@@ -33,11 +37,11 @@ export default function LetterRow({ letter, query, onOpen, onDelete }) {
             letter={letter}
             title={title}
             names={formatNames(letter, query)}
-            emptyText="Nothing written yet"
+            emptyText={t`Nothing written yet`}
             details={formatDetails(letter, { linkStatus, shouldShowStatus: Boolean(query) })}
             hasWarning={linkStatus.deliveryState === 'revoking'}
             query={query}
-            deleteLabel={`Delete ${title}`}
+            deleteLabel={t`Delete ${title}`}
             onOpen={onOpen}
             onDelete={onDelete}
         />

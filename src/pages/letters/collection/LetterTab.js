@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
@@ -23,6 +24,7 @@ const FLOATING_BUTTON_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
 
 /** The letters whose status is the route's name, or that tab's empty state. */
 export default function LetterTab({ navigation, route: { name: status } }) {
+    const { t } = useLingui();
     const { height, fontScale } = useWindowDimensions();
     const letters = useFocusedSelector(state => selectLettersByStatus(state, status));
     const isLocked = useSelector(selectIsPrivateLocked) && status === 'private';
@@ -38,8 +40,8 @@ export default function LetterTab({ navigation, route: { name: status } }) {
 
     if (isLocked) {
         return (
-            <LockedMessage body="Unlock it to see your private letters.">
-                <AppButton mode="text" icon="feather" label="New letter" onPress={openNewLetter} />
+            <LockedMessage body={t`Unlock it to see your private letters.`}>
+                <AppButton mode="text" icon="feather" label={t`New letter`} onPress={openNewLetter} />
             </LockedMessage>
         );
     }
@@ -50,10 +52,10 @@ export default function LetterTab({ navigation, route: { name: status } }) {
                 {header}
                 <StatusMessage
                     illustration={<StationerySet themeIds={illustration} width={width} />}
-                    title={emptyTitle}
-                    body={emptyBody}
+                    title={t(emptyTitle)}
+                    body={t(emptyBody)}
                 >
-                    <AppButton icon="feather" label="New letter" onPress={openNewLetter} />
+                    <AppButton icon="feather" label={t`New letter`} onPress={openNewLetter} />
                 </StatusMessage>
             </>
         );
@@ -62,7 +64,7 @@ export default function LetterTab({ navigation, route: { name: status } }) {
         <>
             <LetterList letters={letters} header={header} bottomInset={FLOATING_BUTTON_HEIGHT * fontScale + SPACING.lg} />
             <ToastAnchor style={styles.floatingAnchor}>
-                <AppButton icon="feather" label="New letter" onPress={openNewLetter} style={styles.floatingButton} />
+                <AppButton icon="feather" label={t`New letter`} onPress={openNewLetter} style={styles.floatingButton} />
             </ToastAnchor>
         </>
     );

@@ -1,4 +1,6 @@
 import { Platform, StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -10,23 +12,22 @@ import { declinePrivateLock, enablePrivateLock } from '~/store/actions/privateLo
 import { privateLocked, selectLockState } from '~/store/reducers/privateLock';
 
 const OFFER_TEXT = Platform.select({
-    ios: 'Only your Face ID, Touch ID or passcode will open them.',
-    default: 'Only your fingerprint, face or screen lock will open them.',
+    ios: msg`Only your Face ID, Touch ID or passcode will open them.`,
+    default: msg`Only your fingerprint, face or screen lock will open them.`,
 });
 
 function LockOffer() {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const runLockAction = useLockAction();
 
     return (
         <View style={[styles.offer, { backgroundColor: colors.surfaceVariant }]}>
-            <Text variant="titleMedium" role="heading">
-                Lock your private letters?
-            </Text>
-            <Text variant="bodyMedium">{OFFER_TEXT}</Text>
+            <Text variant="titleMedium" role="heading">{t`Lock your private letters?`}</Text>
+            <Text variant="bodyMedium">{t(OFFER_TEXT)}</Text>
             <View style={styles.offerActions}>
-                <AppButton mode="text" label="No, thanks" onPress={() => runLockAction(declinePrivateLock())} />
-                <AppButton label="Turn on lock" onPress={() => runLockAction(enablePrivateLock())} />
+                <AppButton mode="text" label={t`No, thanks`} onPress={() => runLockAction(declinePrivateLock())} />
+                <AppButton label={t`Turn on lock`} onPress={() => runLockAction(enablePrivateLock())} />
             </View>
         </View>
     );
@@ -34,6 +35,7 @@ function LockOffer() {
 
 /** Heads the private letters: the offer of a lock until the user has chosen, and Lock now while they are unlocked. */
 export default function PrivateHeader() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { colors } = useTheme();
     const lockState = useSelector(selectLockState);
@@ -46,10 +48,10 @@ export default function PrivateHeader() {
         <View style={styles.status}>
             <Text variant="bodyMedium" style={[styles.statusText, { color: colors.onSurfaceVariant }]}>
                 {hasPasscode === false
-                    ? 'This phone has no passcode, so anyone can unlock these.'
-                    : 'Unlocked until you leave Deckle'}
+                    ? t`This phone has no passcode, so anyone can unlock these.`
+                    : t`Unlocked until you leave Deckle`}
             </Text>
-            <AppButton mode="text" icon="lock-outline" label="Lock now" onPress={() => dispatch(privateLocked())} />
+            <AppButton mode="text" icon="lock-outline" label={t`Lock now`} onPress={() => dispatch(privateLocked())} />
         </View>
     );
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useLingui } from '@lingui/react/macro';
 import { createSelector } from '@reduxjs/toolkit';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -20,6 +21,7 @@ const selectSearchableLetters = createSelector([selectLetters, selectReceivedLet
 
 /** The matches of `query` in the three tabs, then in Received. The summary is at the top, clear of the keyboard. */
 export default function SearchResults({ query }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const insets = useSafeAreaInsets();
     const isPrivateLocked = useSelector(selectIsPrivateLocked);
@@ -30,6 +32,8 @@ export default function SearchResults({ query }) {
         dispatch(loadReceivedLetters());
     }, [dispatch]);
 
-    const header = <SearchSummary matches={matches} note={isPrivateLocked && 'Private is locked, so it wasn’t searched.'} />;
+    const header = (
+        <SearchSummary matches={matches} note={isPrivateLocked && t`Private is locked, so it wasn’t searched.`} />
+    );
     return <LetterList letters={matches ?? []} query={query} header={header} bottomInset={insets.bottom} />;
 }

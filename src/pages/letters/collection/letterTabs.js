@@ -1,26 +1,27 @@
+import { msg } from '@lingui/core/macro';
 import { CommonActions } from '@react-navigation/native';
 
 /** The collection's tabs by letter status, which is also each tab's route name. */
 export const LETTER_TABS = {
     private: {
-        title: 'Private',
+        title: msg`Private`,
         icon: 'lock',
-        emptyTitle: 'No private letters yet',
-        emptyBody: 'Write something just for you, then tap Keep private. It is never sent.',
+        emptyTitle: msg`No private letters yet`,
+        emptyBody: msg`Write something just for you, then tap Keep private. It is never sent.`,
         illustration: { envelopeId: 'lace', paletteId: 'sage', stationeryId: 'deckle' },
     },
     draft: {
-        title: 'Drafts',
+        title: msg`Drafts`,
         icon: 'pencil',
-        emptyTitle: 'No drafts yet',
-        emptyBody: 'Write a few lines to someone you miss. Your letter waits here until it is ready.',
+        emptyTitle: msg`No drafts yet`,
+        emptyBody: msg`Write a few lines to someone you miss. Your letter waits here until it is ready.`,
         illustration: { envelopeId: 'classic', paletteId: 'ivory', stationeryId: 'deckle' },
     },
     sent: {
-        title: 'Sent',
+        title: msg`Sent`,
         icon: 'send',
-        emptyTitle: 'No sent letters yet',
-        emptyBody: 'Write a letter and send it as a link or QR code. Only someone with the link can read it.',
+        emptyTitle: msg`No sent letters yet`,
+        emptyBody: msg`Write a letter and send it as a link or QR code. Only someone with the link can read it.`,
         illustration: { envelopeId: 'airmail', paletteId: 'sky', stationeryId: 'deckle' },
     },
 };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
@@ -24,7 +25,7 @@ export function useLetterDeletion() {
 
     function showUndoToast(message, letterId) {
         const undoDelete = () => dispatch(restoreLetters([letterId])).catch(error => reportFailure('restoreLetters', error));
-        showToast(message, { label: 'Undo', onPress: undoDelete });
+        showToast(message, { label: msg`Undo`, onPress: undoDelete });
     }
 
     async function endLink(letter) {
@@ -32,10 +33,11 @@ export function useLetterDeletion() {
 
         const state = store.getState();
         if (selectDeliveryState(state, letter) === 'revoking' && !selectLetterById(state, letter.id)) {
+            const senderName = getSenderName(letter);
             const message =
                 selectUser(state)?.uid === letter.ownerId
-                    ? 'Letter deleted. Its link still works until Deckle can connect.'
-                    : `Letter deleted. Its link still works until you sign in as ${getSenderName(letter)}.`;
+                    ? msg`Letter deleted. Its link still works until Deckle can connect.`
+                    : msg`Letter deleted. Its link still works until you sign in as ${senderName}.`;
             showUndoToast(message, letter.id);
         }
     }
@@ -52,9 +54,9 @@ export function useLetterDeletion() {
         }
         setConfirmation(null);
         if (isPermanent) {
-            showToast('Letter deleted for good');
+            showToast(msg`Letter deleted for good`);
         } else {
-            showUndoToast('Moved to Recently Deleted', letter.id);
+            showUndoToast(msg`Moved to Recently Deleted`, letter.id);
         }
         endLink(letter).catch(error => logError('sendDeliveryRequests', error));
     });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -22,19 +23,24 @@ function Banner({ message, isError, children }) {
 
 /** Reports a failed autosave, and offers to undo a page's removal. Unlike toasts, both stay until they are dealt with. */
 export default function EditorBanners({ autosave, pages }) {
-    const failureReason = autosave.failureCode === 'disk-full' ? ' Your phone is out of storage.' : '';
+    const { t } = useLingui();
+    const failureMessage =
+        autosave.failureCode === 'disk-full'
+            ? t`Your latest changes aren’t saved. Your phone is out of storage.`
+            : t`Your latest changes aren’t saved.`;
+    const pageNumber = pages.removedPageIndex + 1;
 
     return (
         <>
             {autosave.failureCode !== null && (
-                <Banner isError message={`Your latest changes aren’t saved.${failureReason}`}>
-                    <AppButton mode="text" label="Retry" onPress={autosave.flushChanges} />
+                <Banner isError message={failureMessage}>
+                    <AppButton mode="text" label={t`Retry`} onPress={autosave.flushChanges} />
                 </Banner>
             )}
             {pages.removedPageIndex !== null && (
-                <Banner message={`Page ${pages.removedPageIndex + 1} moved to Recently Deleted`}>
-                    <AppButton mode="text" label="Undo" onPress={pages.undoRemoval} />
-                    <AppIconButton icon="close" label="Dismiss" onPress={pages.clearRemovals} />
+                <Banner message={t`Page ${pageNumber} moved to Recently Deleted`}>
+                    <AppButton mode="text" label={t`Undo`} onPress={pages.undoRemoval} />
+                    <AppIconButton icon="close" label={t`Dismiss`} onPress={pages.clearRemovals} />
                 </Banner>
             )}
         </>

@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { AppState, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import ToastAnchor from '~/components/overlays/ToastAnchor';
 import { waitForForeground } from '~/global/subscribeToForeground';
 import { MIN_TARGET_SIZE } from '~/global/theme';
 import { showErrorToast } from '~/global/toast';
 
 import PaperEditor from './dom/PaperEditor';
+import { useEditorLabels } from './useEditorLabels';
 
 // The sheet scrolls inside the document, so the web view itself must neither scroll nor inset its content.
 const WEB_VIEW_OPTIONS = {
@@ -21,6 +24,8 @@ const WEB_VIEW_OPTIONS = {
 
 /** Connects the web view to the letter's form and the app's theme. While `isCovered`, it gives up the keyboard. */
 export default function EditorPaper({ letterForm, pages, isCovered }) {
+    const translateText = useTranslateText();
+    const labels = useEditorLabels(pages.currentPage);
     const { canvas, surface, onSurface, outlineVariant, primary, onPrimary, error, onError } = useTheme().colors;
     const { fontScale } = useWindowDimensions();
     const isScreenFocused = useIsFocused();
@@ -42,7 +47,8 @@ export default function EditorPaper({ letterForm, pages, isCovered }) {
                 dom={{ ...WEB_VIEW_OPTIONS, onRenderProcessGone: replaceWebView }}
                 themeIds={letterForm.themeIds}
                 page={pages.currentPage}
-                titleError={letterForm.titleError}
+                labels={labels}
+                titleError={translateText(letterForm.titleError)}
                 submitCount={letterForm.submitCount}
                 colors={{ canvas, surface, onSurface, outlineVariant, primary, onPrimary, error, onError }}
                 // Android's web view applies the system font scale itself.
@@ -51,7 +57,7 @@ export default function EditorPaper({ letterForm, pages, isCovered }) {
                 loadPage={pages.loadPage}
                 onTitleChange={letterForm.setTitle}
                 onPageChange={pages.updatePage}
-                onSizeLimit={() => showErrorToast('That is more than one letter can hold, so it was not added')}
+                onSizeLimit={() => showErrorToast(msg`That is more than one letter can hold, so it was not added`)}
                 onSelectPage={pages.selectPage}
                 onAddPage={pages.addPage}
                 onRemovePage={pages.removePage}

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -32,10 +34,11 @@ import ThemeSheet from './ThemeSheet';
 import { useLetterForm } from './useLetterForm';
 import { usePages } from './usePages';
 
-const TITLES_BY_STATUS = { draft: 'Draft', private: 'Private', sent: 'Sent' };
+const TITLES_BY_STATUS = { draft: msg`Draft`, private: msg`Private`, sent: msg`Sent` };
 
 /** Edits the letter `route.params.letterId`, or a new one, which starts with the optional `names`, `{ to, from }`. */
 export default function LetterEditor({ navigation, route }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { crypto } = useServices();
     const runIfUnlocked = useProGate();
@@ -60,7 +63,7 @@ export default function LetterEditor({ navigation, route }) {
 
     async function saveAsPrivate(values) {
         await dispatch(saveLetter({ letterId, values, shouldKeepPrivate: true }));
-        showToast('Letter kept private');
+        showToast(msg`Letter kept private`);
         returnToTab(navigation, 'private');
     }
 
@@ -104,10 +107,10 @@ export default function LetterEditor({ navigation, route }) {
 
     return (
         <KeyboardScreen>
-            <ScreenHeader title={TITLES_BY_STATUS[status] ?? 'New letter'}>
+            <ScreenHeader title={status ? t(TITLES_BY_STATUS[status]) : t`New letter`}>
                 {!isLocked && (
                     <View style={styles.headerActions}>
-                        <AppButton mode="text" label="Stationery" onPress={() => setIsThemeSheetOpen(true)} />
+                        <AppButton mode="text" label={t`Stationery`} onPress={() => setIsThemeSheetOpen(true)} />
                         <PrintButton onPress={openPrintSheet} />
                     </View>
                 )}
@@ -127,17 +130,17 @@ export default function LetterEditor({ navigation, route }) {
                 />
                 {!isKeyboardVisible && (
                     <ActionBar
-                        secondaryAction={{ icon: 'lock-outline', label: 'Keep private', onPress: keepPrivate }}
-                        primaryAction={{ icon: 'send', label: 'Send', onPress: sendFlow.startSend }}
+                        secondaryAction={{ icon: 'lock-outline', label: t`Keep private`, onPress: keepPrivate }}
+                        primaryAction={{ icon: 'send', label: t`Send`, onPress: sendFlow.startSend }}
                     />
                 )}
             </LockCover>
             {!isLocked && sheets}
             {autosave.isExitBlocked && (
                 <ConfirmDialog
-                    title="Leave without saving?"
-                    message="Your latest changes couldn’t be saved, and will be lost if you leave now."
-                    confirmLabel="Leave"
+                    title={t`Leave without saving?`}
+                    message={t`Your latest changes couldn’t be saved, and will be lost if you leave now.`}
+                    confirmLabel={t`Leave`}
                     onConfirm={autosave.exitWithoutSaving}
                     onDismiss={autosave.cancelExit}
                 />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -7,6 +8,7 @@ import Touchable from '~/components/controls/Touchable';
 import Envelope from '~/components/letters/Envelope';
 import PaperPreview from '~/components/letters/PaperPreview';
 import StationerySet from '~/components/letters/StationerySet';
+import { THEME_TITLES } from '~/components/letters/themeTitles';
 import { RADII, SPACING } from '~/global/theme';
 import { selectIsItemLocked } from '~/store/reducers/account';
 
@@ -15,6 +17,8 @@ const PREVIEWS_BY_FIELD_NAME = { envelopeId: Envelope, paletteId: StationerySet,
 
 /** One choice in a picker, previewed together with the letter's other `themeIds`. */
 export default function ThemeOption({ fieldName, theme, themeIds, width, onPress }) {
+    const { t } = useLingui();
+    const title = t(THEME_TITLES[theme.id]);
     const { colors } = useTheme();
     const isLocked = useSelector(state => selectIsItemLocked(state, theme));
     const isSelected = themeIds[fieldName] === theme.id;
@@ -23,7 +27,7 @@ export default function ThemeOption({ fieldName, theme, themeIds, width, onPress
     return (
         <Touchable
             role="radio"
-            aria-label={getLockableLabel(theme.title, isLocked)}
+            aria-label={getLockableLabel(title, isLocked)}
             aria-checked={isSelected}
             onPress={onPress}
             style={[styles.option, { width, borderColor: isSelected ? colors.primary : 'transparent' }]}
@@ -33,7 +37,7 @@ export default function ThemeOption({ fieldName, theme, themeIds, width, onPress
                 {isLocked && <LockBadge isCompact style={styles.badge} />}
             </View>
             <Text variant="labelMedium" style={styles.title}>
-                {theme.title}
+                {title}
             </Text>
         </Touchable>
     );

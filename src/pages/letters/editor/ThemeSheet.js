@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 
 import SegmentedControl from '~/components/controls/SegmentedControl';
@@ -13,13 +15,14 @@ const COLUMN_COUNT = 3;
 const MAX_OPTION_WIDTH = 150;
 // Each id is the name of the form field that the picker sets.
 const PICKERS = [
-    { id: 'envelopeId', title: 'Envelope', themes: ENVELOPES },
-    { id: 'paletteId', title: 'Palette', themes: PALETTES },
-    { id: 'stationeryId', title: 'Paper', themes: STATIONERY },
+    { id: 'envelopeId', title: msg`Envelope`, themes: ENVELOPES },
+    { id: 'paletteId', title: msg`Palette`, themes: PALETTES },
+    { id: 'stationeryId', title: msg`Paper`, themes: STATIONERY },
 ];
 
 /** The envelope, palette and paper pickers. `onSelect` receives the field's name and the theme. */
 export default function ThemeSheet({ themeIds, onSelect, onDismiss }) {
+    const { t } = useLingui();
     const appTheme = useTheme();
     const { width, fontScale } = useWindowDimensions();
     const [fieldName, setFieldName] = useState(PICKERS[0].id);
@@ -33,11 +36,16 @@ export default function ThemeSheet({ themeIds, onSelect, onDismiss }) {
 
     return (
         <ThemeProvider theme={sheetTheme}>
-            <BottomSheet title="Stationery" onDismiss={onDismiss}>
-                <SegmentedControl label="Stationery part" options={PICKERS} selectedId={fieldName} onSelect={setFieldName} />
+            <BottomSheet title={t`Stationery`} onDismiss={onDismiss}>
+                <SegmentedControl
+                    label={t`Stationery part`}
+                    options={PICKERS}
+                    selectedId={fieldName}
+                    onSelect={setFieldName}
+                />
                 <View
                     role="radiogroup"
-                    aria-label={title}
+                    aria-label={t(title)}
                     onLayout={event => setMinHeight(Math.floor(event.nativeEvent.layout.height))}
                     style={[styles.grid, { minHeight }]}
                 >

@@ -5,12 +5,12 @@ import { useDispatch, useStore } from 'react-redux';
 import { showErrorToast } from '~/global/toast';
 import { createEmptyPage } from '~/letters/document';
 import { DEFAULT_THEME_IDS } from '~/letters/themes';
-import { findPagesError, findTitleError, MAX_TITLE_LENGTH } from '~/letters/validation';
+import { MAX_TITLE_LENGTH } from '~/letters/validation';
 import { saveLetter } from '~/store/actions/letters';
 import { letterCollection } from '~/store/reducers/collections';
 
-import { createResolverResult } from '../createResolverResult';
 import { useAutosave } from './useAutosave';
+import { validateLetterForm } from './validateLetterForm';
 
 const EMPTY_LETTER = { title: '', pages: [createEmptyPage()], ...DEFAULT_THEME_IDS };
 
@@ -19,10 +19,6 @@ function createFormValues(letter) {
     const { title, pages, envelopeId, paletteId, stationeryId } = { ...EMPTY_LETTER, ...letter };
     const keyedPages = pages.map((page, pageIndex) => ({ ...page, key: String(pageIndex) }));
     return { title, pages: keyedPages, envelopeId, paletteId, stationeryId };
-}
-
-function validateFormValues(values) {
-    return createResolverResult(values, { title: findTitleError(values.title), pages: findPagesError(values) });
 }
 
 /** The autosaved form of the letter `letterId`, which need not exist yet. Typing does not render the screen again. */
@@ -35,7 +31,7 @@ export function useLetterForm(letterId, initialNames) {
     }));
     const { control, formState, getValues, handleSubmit, setValue } = useForm({
         defaultValues,
-        resolver: validateFormValues,
+        resolver: validateLetterForm,
     });
     const [envelopeId, paletteId, stationeryId] = useWatch({ control, name: ['envelopeId', 'paletteId', 'stationeryId'] });
     const autosave = useAutosave(() => dispatch(saveLetter({ letterId, values: getValues() })));

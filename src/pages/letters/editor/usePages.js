@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
@@ -22,6 +24,7 @@ function describePage(pages, pageIndex) {
 
 /** The page that is open in a letter's form, and the operations on its pages. */
 export function usePages(letterId, { autosave, getValues, setField }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { crypto } = useServices();
     const [currentPage, setCurrentPage] = useState(() => describePage(getValues('pages'), 0));
@@ -45,7 +48,7 @@ export function usePages(letterId, { autosave, getValues, setField }) {
     function insertPage(page, pageIndex) {
         const pages = getValues('pages');
         if (pages.length === MAX_PAGE_COUNT) {
-            showErrorToast(`A letter can have up to ${MAX_PAGE_COUNT} pages`);
+            showErrorToast(msg`A letter can have up to ${MAX_PAGE_COUNT} pages`);
             return false;
         }
         setField('pages', [...pages.slice(0, pageIndex), page, ...pages.slice(pageIndex)]);
@@ -61,7 +64,8 @@ export function usePages(letterId, { autosave, getValues, setField }) {
             return;
         }
         if (!isPageEmpty(page)) {
-            const title = `Page ${currentPage.index + 1} of “${getDisplayTitle(values)}”`;
+            const [pageNumber, letterTitle] = [currentPage.index + 1, getDisplayTitle(values)];
+            const title = t`Page ${pageNumber} of “${letterTitle}”`;
             const deletedLetterId = await dispatch(saveRemovedPage(letterId, { ...values, title, pages: [page] }));
             setRemoval({ page, pageIndex: currentPage.index, deletedLetterId, previousRemoval: removal });
         }

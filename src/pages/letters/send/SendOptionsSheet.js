@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
@@ -18,6 +19,7 @@ const DEFAULT_OPENING_HOUR = 9;
 const MIN_FIELD_WIDTH = 120;
 
 function OpeningTimeFields({ opensAt, errorMessage, onChange }) {
+    const { t } = useLingui();
     const isoDate = formatDisplayDate(opensAt, 'yyyy-MM-dd');
     const isoTime = formatDisplayDate(opensAt, 'HH:mm');
     const changeOpeningTime = (date, time) => onChange(parseISO(`${date}T${time}`).toISOString());
@@ -25,14 +27,14 @@ function OpeningTimeFields({ opensAt, errorMessage, onChange }) {
     return (
         <View style={styles.fieldRow}>
             <DateField
-                label="Date"
+                label={t`Date`}
                 isoDate={isoDate}
                 errorMessage={errorMessage}
                 onChange={date => changeOpeningTime(date, isoTime)}
                 style={styles.dateField}
             />
             <TimeField
-                label="Time"
+                label={t`Time`}
                 isoTime={isoTime}
                 onChange={time => changeOpeningTime(isoDate, time)}
                 style={styles.field}
@@ -42,6 +44,7 @@ function OpeningTimeFields({ opensAt, errorMessage, onChange }) {
 }
 
 function OpeningOption({ control }) {
+    const { t } = useLingui();
     const { field, fieldState } = useController({ control, name: 'opensAt' });
     const getDefaultTime = () => setHours(startOfTomorrow(), DEFAULT_OPENING_HOUR).toISOString();
 
@@ -49,8 +52,8 @@ function OpeningOption({ control }) {
         <>
             <OptionSwitch
                 icon="calendar-clock-outline"
-                label="Open on a date"
-                description="Until then they see a sealed envelope and a countdown."
+                label={t`Open on a date`}
+                description={t`Until then they see a sealed envelope and a countdown.`}
                 isOn={field.value !== null}
                 onChange={isOn => field.onChange(isOn ? getDefaultTime() : null)}
             />
@@ -67,6 +70,7 @@ function OpeningOption({ control }) {
 
 // The password is not masked, because it is not stored and a typing error would make the letter unreadable.
 function PasswordFields({ control }) {
+    const { t } = useLingui();
     const { errors } = useFormState({ control, name: 'password' });
 
     return (
@@ -74,26 +78,27 @@ function PasswordFields({ control }) {
             <FormTextField
                 control={control}
                 name="password"
-                label="Password"
+                label={t`Password`}
                 autoCapitalize="none"
                 autoComplete="off"
                 autoCorrect={false}
                 autoFocus={Boolean(errors.password)}
             />
-            <FormTextField control={control} name="passwordHint" label="Hint" placeholder="Optional" />
+            <FormTextField control={control} name="passwordHint" label={t`Hint`} placeholder={t`Optional`} />
         </>
     );
 }
 
 function PasswordOption({ control }) {
+    const { t } = useLingui();
     const { field } = useController({ control, name: 'hasPassword' });
 
     return (
         <>
             <OptionSwitch
                 icon="key-outline"
-                label="Ask for a password"
-                description="Tell them yourself, as Deckle doesn’t save it. Your own copy needs none."
+                label={t`Ask for a password`}
+                description={t`Tell them yourself, as Deckle doesn’t save it. Your own copy needs none.`}
                 isOn={field.value}
                 onChange={field.onChange}
             />
@@ -103,13 +108,14 @@ function PasswordOption({ control }) {
 }
 
 function KeepOption({ control }) {
+    const { t } = useLingui();
     const { field } = useController({ control, name: 'canKeep' });
 
     return (
         <OptionSwitch
             icon="bookmark-outline"
-            label="Let them keep a copy"
-            description="A kept copy stays with them, even if you revoke the link."
+            label={t`Let them keep a copy`}
+            description={t`A kept copy stays with them, even if you revoke the link.`}
             isOn={field.value}
             onChange={field.onChange}
         />
@@ -118,20 +124,27 @@ function KeepOption({ control }) {
 
 /** The optional choices of a send: names, an opening date, a password, and whether the recipient can keep a copy. */
 export default function SendOptionsSheet({ control, onDone, onDismiss }) {
-    const nameProps = { control, autoCapitalize: 'words', autoCorrect: false, placeholder: 'Optional', style: styles.field };
+    const { t } = useLingui();
+    const nameProps = {
+        control,
+        autoCapitalize: 'words',
+        autoCorrect: false,
+        placeholder: t`Optional`,
+        style: styles.field,
+    };
 
     return (
-        <BottomSheet title="Send options" onDismiss={onDismiss}>
+        <BottomSheet title={t`Send options`} onDismiss={onDismiss}>
             <View style={styles.fieldRow}>
-                <FormTextField name="to" label="To" {...nameProps} />
-                <FormTextField name="from" label="From" {...nameProps} />
+                <FormTextField name="to" label={t({ message: 'To', context: 'letter' })} {...nameProps} />
+                <FormTextField name="from" label={t({ message: 'From', context: 'letter' })} {...nameProps} />
             </View>
             <OpeningOption control={control} />
             <Divider />
             <PasswordOption control={control} />
             <Divider />
             <KeepOption control={control} />
-            <AppButton label="Done" onPress={onDone} />
+            <AppButton label={t`Done`} onPress={onDone} />
         </BottomSheet>
     );
 }

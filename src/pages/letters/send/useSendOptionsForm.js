@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
@@ -13,9 +14,9 @@ import { createResolverResult } from '../createResolverResult';
 
 function findTextError(text, maxLength) {
     if (countGraphemes(text.trim()) > maxLength) {
-        return `Shorten this to ${maxLength} characters.`;
+        return msg`Shorten this to ${maxLength} characters.`;
     }
-    return isTextTooComplex(text) ? 'This has too many stacked accents.' : null;
+    return isTextTooComplex(text) ? msg`This has too many stacked accents.` : null;
 }
 
 function validateOptions(values) {
@@ -23,8 +24,8 @@ function validateOptions(values) {
     return createResolverResult(values, {
         to: findTextError(to, MAX_NAME_LENGTH),
         from: findTextError(from, MAX_NAME_LENGTH),
-        opensAt: Date.parse(opensAt) <= Date.now() ? 'Choose a time in the future.' : null,
-        password: hasPassword && normalizePassword(password) === '' ? 'Type a password, or turn it off.' : null,
+        opensAt: Date.parse(opensAt) <= Date.now() ? msg`Choose a time in the future.` : null,
+        password: hasPassword && normalizePassword(password) === '' ? msg`Type a password, or turn it off.` : null,
         passwordHint: hasPassword ? findTextError(passwordHint, MAX_PASSWORD_HINT_LENGTH) : null,
     });
 }

@@ -1,9 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import { FONT_FAMILIES } from '~/global/fonts';
+import { translateText } from '~/global/locale';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
@@ -12,31 +15,37 @@ import { createLetterLink } from '~/letters/link';
 import QrCard from './QrCard';
 import { renderQrCard } from './renderQrCard';
 
-const QR_FILE_NAME = 'Letter QR code.png';
+const QR_FILE_NAME = msg`Letter QR code.png`;
 const CARD_WIDTH_PER_SCREEN_HEIGHT = 0.31;
 const MIN_CARD_WIDTH = 220;
 
 async function saveQrCard({ cacheStore, links, photoLibrary }, letter, link) {
-    await cacheStore.saveFile(QR_FILE_NAME, await renderQrCard(letter, link));
+    const fileName = translateText(QR_FILE_NAME);
+    await cacheStore.saveFile(fileName, await renderQrCard(letter, link));
     try {
-        await photoLibrary.saveImage(cacheStore.getFileUri(QR_FILE_NAME));
-        showToast('QR card saved to Photos');
+        await photoLibrary.saveImage(cacheStore.getFileUri(fileName));
+        showToast(msg`QR card saved to Photos`);
     } catch (error) {
         if (error.code !== 'permission-denied') {
             throw error;
         }
-        showToast('Allow Deckle to add photos, then save again.', { label: 'Open Settings', onPress: links.openSettings });
+        showToast(msg`Allow Deckle to add photos, then save again.`, {
+            label: msg`Open Settings`,
+            onPress: links.openSettings,
+        });
     } finally {
         // The picture holds the letter's key.
-        await cacheStore.deleteFile(QR_FILE_NAME);
+        await cacheStore.deleteFile(fileName);
     }
 }
 
 /** The working link of a sent letter, its QR code, and the ways to pass them on. */
 export default function ActiveLink({ letter }) {
+    const { t } = useLingui();
     const services = useServices();
     const { colors } = useTheme();
     const { height } = useWindowDimensions();
+    const { from } = letter;
     const link = createLetterLink({
         readerUrl: services.sharedLetters.readerUrl,
         id: letter.remoteId,
@@ -44,25 +53,31 @@ export default function ActiveLink({ letter }) {
     });
 
     const [shareLink] = useAsyncAction('shareLink', () =>
-        services.sharing.shareText(letter.from ? `A letter from ${letter.from}\n${link}` : link),
+        services.sharing.shareText(from ? [t`A letter from ${from}`, link].join('\n') : link),
     );
     const [saveQr, isSavingQr] = useAsyncAction('saveQrCard', () => saveQrCard(services, letter, link));
     const [copyLink] = useAsyncAction('copyLink', async () => {
         await services.clipboard.copyText(link);
-        showToast('Link copied');
+        showToast(msg`Link copied`);
     });
 
     return (
         <>
             <QrCard letter={letter} link={link} width={Math.max(height * CARD_WIDTH_PER_SCREEN_HEIGHT, MIN_CARD_WIDTH)} />
             <View style={styles.actions}>
-                <AppButton icon="share-variant-outline" label="Share link" onPress={shareLink} />
+                <AppButton icon="share-variant-outline" label={t`Share link`} onPress={shareLink} />
                 <View style={styles.buttonRow}>
-                    <AppButton mode="tonal" icon="content-copy" label="Copy link" onPress={copyLink} style={styles.button} />
+                    <AppButton
+                        mode="tonal"
+                        icon="content-copy"
+                        label={t`Copy link`}
+                        onPress={copyLink}
+                        style={styles.button}
+                    />
                     <AppButton
                         mode="tonal"
                         icon="qrcode"
-                        label="Save QR"
+                        label={t`Save QR`}
                         isBusy={isSavingQr}
                         onPress={saveQr}
                         style={styles.button}
@@ -72,8 +87,8 @@ export default function ActiveLink({ letter }) {
             <View style={styles.linkBlock}>
                 <Text variant="titleSmall">
                     {letter.hasPassword
-                        ? 'Anyone with this link and the password can read the letter'
-                        : 'Anyone with this link can read the letter'}
+                        ? t`Anyone with this link and the password can read the letter`
+                        : t`Anyone with this link can read the letter`}
                 </Text>
                 <Text selectable variant="bodySmall" style={[styles.link, { color: colors.onSurfaceVariant }]}>
                     {link}

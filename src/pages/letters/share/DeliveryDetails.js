@@ -1,24 +1,27 @@
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
+import { formatOpeningTime } from '~/components/letters/formatOpeningTime';
 import { formatDisplayTime } from '~/global/dates';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
 import { formatOpenCount, isExpiryUnconfirmed } from '../letterLabels';
 
-function formatExpiry(letter, linkStatus) {
+function describeExpiry(letter, linkStatus) {
     if (!letter.expiresAt) {
-        return 'Never expires';
+        return msg`Never expires`;
     }
     const expiryTime = formatDisplayTime(letter.expiresAt);
     if (linkStatus.deliveryState === 'expired') {
-        return `Expired ${expiryTime}`;
+        return msg`Expired ${expiryTime}`;
     }
-    return isExpiryUnconfirmed(letter, linkStatus) ? `Was due to expire ${expiryTime}` : `Expires ${expiryTime}`;
+    return isExpiryUnconfirmed(letter, linkStatus) ? msg`Was due to expire ${expiryTime}` : msg`Expires ${expiryTime}`;
 }
 
-function formatPassword({ passwordHint }) {
-    return passwordHint ? `Needs a password. Hint: ${passwordHint}` : 'Needs a password';
+function describePassword({ passwordHint }) {
+    return passwordHint ? msg`Needs a password. Hint: ${passwordHint}` : msg`Needs a password`;
 }
 
 function Detail({ icon, text }) {
@@ -36,16 +39,18 @@ function Detail({ icon, text }) {
 
 /** When a letter was sent, what is known of its opens, and the conditions of its link. */
 export default function DeliveryDetails({ letter, linkStatus }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
+    const sentTime = formatDisplayTime(letter.sentAt ?? letter.updatedAt);
     const openCountText = linkStatus.isScheduled ? null : formatOpenCount(letter.openCount, linkStatus);
 
     return (
         <View style={[styles.details, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-            <Detail icon="send-outline" text={`Sent ${formatDisplayTime(letter.sentAt ?? letter.updatedAt)}`} />
-            {linkStatus.isScheduled && <Detail icon="calendar-clock" text={`Opens ${formatDisplayTime(letter.opensAt)}`} />}
+            <Detail icon="send-outline" text={t`Sent ${sentTime}`} />
+            {linkStatus.isScheduled && <Detail icon="calendar-clock" text={formatOpeningTime(letter.opensAt)} />}
             {openCountText !== null && <Detail icon="email-open-outline" text={openCountText} />}
-            {letter.hasPassword && !letter.revoked && <Detail icon="key-outline" text={formatPassword(letter)} />}
-            {!letter.revoked && <Detail icon="timer-sand" text={formatExpiry(letter, linkStatus)} />}
+            {letter.hasPassword && !letter.revoked && <Detail icon="key-outline" text={t(describePassword(letter))} />}
+            {!letter.revoked && <Detail icon="timer-sand" text={t(describeExpiry(letter, linkStatus))} />}
         </View>
     );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import Envelope from '~/components/letters/Envelope';
 import { SPACING } from '~/global/theme';
 
@@ -8,16 +9,17 @@ const ENVELOPE_WIDTH = 210;
 
 /** Stands in for a link that is no longer offered, and says why. */
 export default function InactiveLink({ letter, title, body }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
 
     return (
         <View aria-live="polite" style={styles.message}>
             <Envelope themeIds={letter} width={ENVELOPE_WIDTH} style={styles.envelope} />
             <Text variant="headlineSmall" role="heading" style={styles.text}>
-                {title}
+                {translateText(title)}
             </Text>
             <Text variant="bodyLarge" style={[styles.text, { color: colors.onSurfaceVariant }]}>
-                {body}
+                {translateText(body)}
             </Text>
         </View>
     );

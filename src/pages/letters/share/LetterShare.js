@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
@@ -16,15 +18,19 @@ import DeliveryDetails from './DeliveryDetails';
 import InactiveLink from './InactiveLink';
 import QueuedRevoke from './QueuedRevoke';
 
-const CLOSED_LINK_BODY = 'Nobody can open its link any more. Your own copy stays in Sent.';
+const CLOSED_LINK_BODY = msg`Nobody can open its link any more. Your own copy stays in Sent.`;
 const MESSAGES_BY_LINK_STATE = {
-    revoked: { title: 'Letter revoked', body: CLOSED_LINK_BODY },
-    expired: { title: 'The link has expired', body: CLOSED_LINK_BODY },
-    notConfigured: { title: 'Delivery is not set up', body: 'This copy of Deckle can’t show or revoke the letter’s link.' },
+    revoked: { title: msg`Letter revoked`, body: CLOSED_LINK_BODY },
+    expired: { title: msg`The link has expired`, body: CLOSED_LINK_BODY },
+    notConfigured: {
+        title: msg`Delivery is not set up`,
+        body: msg`This copy of Deckle can’t show or revoke the letter’s link.`,
+    },
 };
-const REVOKE_MESSAGE = 'Its link and QR code will stop working for everyone, for good. Your own copy stays in Sent.';
+const REVOKE_MESSAGE = msg`Its link and QR code will stop working for everyone, for good. Your own copy stays in Sent.`;
 
 function LetterLink({ letter }) {
+    const { t } = useLingui();
     const { readerUrl } = useServices().sharedLetters;
     const linkStatus = useLinkStatus(letter);
     const [isRevokeDialogOpen, setIsRevokeDialogOpen] = useState(false);
@@ -44,14 +50,14 @@ function LetterLink({ letter }) {
                     mode="text"
                     isDestructive
                     icon="link-variant-off"
-                    label="Revoke"
+                    label={t`Revoke`}
                     onPress={() => setIsRevokeDialogOpen(true)}
                 />
             )}
             {isRevokeDialogOpen && (
                 <RevokeDialog
                     reference={letter}
-                    message={letter.canKeep ? `${REVOKE_MESSAGE}\n\n${KEPT_COPY_WARNING}` : REVOKE_MESSAGE}
+                    message={letter.canKeep ? `${t(REVOKE_MESSAGE)}\n\n${t(KEPT_COPY_WARNING)}` : t(REVOKE_MESSAGE)}
                     onDismiss={() => setIsRevokeDialogOpen(false)}
                 />
             )}

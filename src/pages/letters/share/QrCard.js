@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import QRCode from 'react-native-qrcode-svg';
 
 import AddressLabel from '~/components/letters/AddressLabel';
@@ -18,13 +19,14 @@ const MODULE_AREA_FRACTION = 0.86;
 
 /** The QR code of `link` on a card that stands in the letter's open envelope. */
 export default function QrCard({ letter, link, width }) {
+    const { t } = useLingui();
     const { envelopeId, paletteId } = letter;
     const layers = useMemo(() => createEnvelopeLayers({ envelopeId, paletteId }), [envelopeId, paletteId]);
     const { height, flap, envelope, card, heading, headingFontSize, code } = getQrCardLayout(width);
     const { accent } = resolveLetterTheme({ paletteId }).palette.colors;
 
     return (
-        <View accessible role="img" aria-label="QR code of the link" style={[styles.picture, { width, height }]}>
+        <View accessible role="img" aria-label={t`QR code of the link`} style={[styles.picture, { width, height }]}>
             <View style={getRectStyle(flap)}>
                 <VectorDrawing drawing={layers.openFlap} />
             </View>
@@ -36,7 +38,7 @@ export default function QrCard({ letter, link, width }) {
                 allowFontScaling={false}
                 style={[getRectStyle(heading), styles.heading, { color: accent, fontSize: headingFontSize }]}
             >
-                {QR_CARD_HEADING}
+                {t(QR_CARD_HEADING)}
             </Text>
             <View style={[getRectStyle(code), styles.code]}>
                 <QRCode

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -17,13 +19,15 @@ import InactiveLink from './InactiveLink';
 
 /** Says that a letter's revoke has not reached the server, and offers what it is waiting for. */
 export default function QueuedRevoke({ letter }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const user = useSelector(selectUser);
     const isOwner = user?.uid === letter.ownerId;
+    const senderName = getSenderName(letter);
     const body = isOwner
-        ? 'It will be revoked as soon as Deckle is open and can connect.'
-        : `Sign in as ${getSenderName(letter)} to finish revoking it.`;
+        ? t`It will be revoked as soon as Deckle is open and can connect.`
+        : t`Sign in as ${senderName} to finish revoking it.`;
 
     const [retryRevoke, isRetrying] = useAsyncAction('retryRevoke', async () => {
         try {
@@ -31,7 +35,8 @@ export default function QueuedRevoke({ letter }) {
             dispatch(refreshSentLetters());
         } catch (error) {
             logError('retryRevoke', error);
-            showErrorToast(`${getFailureCause(error)} Deckle will keep trying.`);
+            const cause = getFailureCause(error);
+            showErrorToast(msg`${cause} Deckle will keep trying.`);
         }
     });
 
@@ -42,12 +47,12 @@ export default function QueuedRevoke({ letter }) {
 
     return (
         <>
-            <InactiveLink letter={letter} title="The link still works" body={body} />
+            <InactiveLink letter={letter} title={t`The link still works`} body={body} />
             {isOwner ? (
-                <AppButton label="Try now" isBusy={isRetrying} onPress={retryRevoke} />
+                <AppButton label={t`Try now`} isBusy={isRetrying} onPress={retryRevoke} />
             ) : (
                 <AppButton
-                    label={user ? 'Switch account' : 'Sign in'}
+                    label={user ? t`Switch account` : t`Sign in`}
                     onPress={user ? openSettings : () => navigation.navigate(ROUTES.signIn)}
                 />
             )}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { mixColors } from '~/color/tones';
 import { drawVectorDrawing } from '~/components/letters/drawVectorDrawing';
 import { FONT_FAMILIES } from '~/global/fonts';
@@ -62,7 +64,7 @@ function drawQrCard(canvas, letter, link) {
     const layout = getQrCardLayout(ENVELOPE_WIDTH_PX);
 
     canvas.drawRect(createRect(IMAGE_SIZE), createPaint({ color: mixColors(paper, envelope, BACKGROUND_TINT_FRACTION) }));
-    drawText(canvas, 'Scan with your camera to open it', CAPTION_RECT, {
+    drawText(canvas, t`Scan with your camera to open it`, CAPTION_RECT, {
         fontFamily: FONT_FAMILIES.letter,
         fontSize: CAPTION_FONT_SIZE_PX,
         color: ink,

@@ -1,26 +1,26 @@
 import ControlButton from './ControlButton';
 
 /** Turns, adds and removes pages. `page` is `{ index, count }`. */
-export default function PageBar({ page: { index, count }, onSelectPage, onAddPage, onRemovePage }) {
+export default function PageBar({ page: { index, count }, labels, onSelectPage, onAddPage, onRemovePage }) {
     return (
-        <nav aria-label="Pages" className="control-bar page-bar">
-            <ControlButton icon="removePage" label="Remove page" isDisabled={count === 1} onPress={onRemovePage} />
+        <nav aria-label={labels.pages} className="control-bar page-bar">
+            <ControlButton icon="removePage" label={labels.removePage} isDisabled={count === 1} onPress={onRemovePage} />
             <span className="spacer" />
             <ControlButton
                 icon="previous"
-                label="Previous page"
+                label={labels.previousPage}
                 isDisabled={index === 0}
                 onPress={() => onSelectPage(index - 1)}
             />
-            <span role="status">{`Page ${index + 1} of ${count}`}</span>
+            <span role="status">{labels.pageStatus}</span>
             <ControlButton
                 icon="next"
-                label="Next page"
+                label={labels.nextPage}
                 isDisabled={index === count - 1}
                 onPress={() => onSelectPage(index + 1)}
             />
             <span className="spacer" />
-            <ControlButton icon="addPage" label="Add page" onPress={onAddPage} />
+            <ControlButton icon="addPage" label={labels.addPage} onPress={onAddPage} />
         </nav>
     );
 }

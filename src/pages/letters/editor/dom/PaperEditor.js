@@ -27,6 +27,7 @@ function createColorProperties(colors) {
 export default function PaperEditor({
     themeIds: { paletteId, stationeryId },
     page,
+    labels,
     titleError,
     submitCount,
     colors,
@@ -42,7 +43,7 @@ export default function PaperEditor({
 }) {
     const scrollerRef = useRef(null);
     const sheetRef = useRef(null);
-    const { editor, loadedPage } = usePageEditor({ pageKey: page.key, loadPage, onPageChange, onSizeLimit });
+    const { editor, loadedPage } = usePageEditor({ pageKey: page.key, labels, loadPage, onPageChange, onSizeLimit });
 
     useCaretVisibility(editor, scrollerRef);
 
@@ -67,11 +68,18 @@ export default function PaperEditor({
         <div className="paper-editor" style={createColorProperties(colors)}>
             <style>{FONT_FACE_RULES}</style>
             <div ref={scrollerRef} className="paper-scroller">
-                <PageBar page={page} onSelectPage={onSelectPage} onAddPage={onAddPage} onRemovePage={onRemovePage} />
+                <PageBar
+                    page={page}
+                    labels={labels}
+                    onSelectPage={onSelectPage}
+                    onAddPage={onAddPage}
+                    onRemovePage={onRemovePage}
+                />
                 <div ref={sheetRef} className="letter-sheet" translate="no">
                     <div className="letter-content" hidden={!loadedPage}>
                         {loadedPage?.isFirst && (
                             <TitleInput
+                                label={labels.title}
                                 initialTitle={loadedPage.title}
                                 errorMessage={titleError}
                                 submitCount={submitCount}
@@ -84,7 +92,7 @@ export default function PaperEditor({
                     </div>
                 </div>
             </div>
-            <FormatToolbar editor={editor} />
+            <FormatToolbar editor={editor} labels={labels} />
         </div>
     );
 }

@@ -4,7 +4,7 @@ import { useEffect, useId, useRef, useState } from 'react';
 const MAX_INPUT_LENGTH = 2000;
 
 /** The title on the first page. It wraps like the reader's heading, and Return moves on to the text. */
-export default function TitleInput({ initialTitle, errorMessage, submitCount, onChange, onSizeLimit, onSubmit }) {
+export default function TitleInput({ label, initialTitle, errorMessage, submitCount, onChange, onSizeLimit, onSubmit }) {
     const [title, setTitle] = useState(initialTitle);
     const errorId = useId();
     const errorRef = useRef(null);
@@ -35,8 +35,8 @@ export default function TitleInput({ initialTitle, errorMessage, submitCount, on
                     rows={1}
                     dir="auto"
                     enterKeyHint="next"
-                    placeholder="Title"
-                    aria-label="Title"
+                    placeholder={label}
+                    aria-label={label}
                     aria-invalid={hasError}
                     aria-describedby={hasError ? errorId : undefined}
                     value={title}

@@ -64,8 +64,8 @@ function parsePastedText(text, $position) {
     return Slice.maxOpen(Fragment.from(paragraphs));
 }
 
-/** The TipTap options. The schema is that of a letter page, so a paste keeps only its text and the three marks. */
-export const EDITOR_OPTIONS = {
+// The schema is that of a letter page, so a paste keeps only its text and the three marks.
+const EDITOR_OPTIONS = {
     extensions: [
         Document,
         Paragraph.configure({ HTMLAttributes: { dir: 'auto' } }),
@@ -75,7 +75,7 @@ export const EDITOR_OPTIONS = {
         Italic,
         Highlight,
         UndoRedo,
-        Placeholder.configure({ placeholder: 'Start writing…' }),
+        Placeholder.configure({ placeholder: ({ editor }) => editor.options.editorProps.attributes['aria-placeholder'] }),
         SizeLimit,
     ],
     // These rules would turn typed or pasted *asterisks* into marks.
@@ -85,10 +85,21 @@ export const EDITOR_OPTIONS = {
     injectCSS: false,
     coreExtensionOptions: { clipboardTextSerializer: { blockSeparator: '\n' } },
     editorProps: {
-        attributes: { class: 'letter-body', role: 'textbox', 'aria-label': 'Letter text', 'aria-multiline': 'true' },
         clipboardTextParser: parsePastedText,
         transformPastedHTML: convertPastedHtml,
         scrollMargin: CARET_MARGINS_PX,
         scrollThreshold: CARET_MARGINS_PX,
     },
 };
+
+/** Creates the TipTap options for a text with the accessible name `label`. */
+export function createEditorOptions(label, placeholder) {
+    const attributes = {
+        class: 'letter-body',
+        role: 'textbox',
+        'aria-label': label,
+        'aria-placeholder': placeholder,
+        'aria-multiline': 'true',
+    };
+    return { ...EDITOR_OPTIONS, editorProps: { ...EDITOR_OPTIONS.editorProps, attributes } };
+}

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { EditorState } from '@tiptap/pm/state';
 import { useEditor } from '@tiptap/react';
 
-import { EDITOR_OPTIONS } from './editorOptions';
+import { createEditorOptions } from './editorOptions';
 
 /** Focuses the text, at the optional `position`. iOS opens the keyboard only for a focus that happens during the tap. */
 export function focusEditor(editor, position) {
@@ -14,8 +14,8 @@ export function focusEditor(editor, position) {
  * Keeps one TipTap editor on the page `pageKey` and reports each edit. Returns `{ editor, loadedPage }`, where
  * `loadedPage` is the result of `loadPage`, or null before the first one.
  */
-export function usePageEditor({ pageKey, loadPage, onPageChange, onSizeLimit }) {
-    const editor = useEditor(EDITOR_OPTIONS);
+export function usePageEditor({ pageKey, labels: { body, bodyPlaceholder }, loadPage, onPageChange, onSizeLimit }) {
+    const editor = useEditor(useMemo(() => createEditorOptions(body, bodyPlaceholder), [body, bodyPlaceholder]));
     const [loadedPage, setLoadedPage] = useState(null);
     // Until the next page has loaded, an edit still belongs to the page on screen.
     const shownPageKeyRef = useRef(null);

@@ -56,7 +56,7 @@ export default function YearlyDateControls() {
     const records = useSelector(yearlyDateCollection.selectAll);
 
     return (
-        <RecordLoader collection={yearlyDateCollection} itemName="date">
+        <RecordLoader collection={yearlyDateCollection}>
             <View style={styles.row}>
                 <ControlLabel text="Tap a day to add a birthday or another yearly date." />
                 <AppButton
