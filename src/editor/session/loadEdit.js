@@ -1,6 +1,7 @@
 import { convertCreationToDocument, createDocument } from '~/editor/document/openDocument';
 import { getFileFormat } from '~/graphics/outputFormats';
-import { loadCreationPhotos, loadEditorDraft } from '~/store/actions/editorDrafts';
+import { loadEditorDraft } from '~/store/actions/editorDrafts';
+import { loadCreationPhotos } from '~/store/actions/loadCreationPhotos';
 
 import { loadToolPreset } from './toolPreset';
 

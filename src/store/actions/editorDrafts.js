@@ -1,10 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 
-import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
 import { subscribeToForeground } from '~/global/subscribeToForeground';
-import { importForRedaction } from '~/media/importForRedaction';
-import { CREATION_RECORD, getCaptureDate } from '~/storage/creationRecord';
+import { CREATION_RECORD } from '~/storage/creationRecord';
 import {
     compactDraft,
     EDITOR_DRAFT_RECORD,
@@ -31,8 +29,8 @@ export function getPhotoStore({ cacheStore, mediaStore }, sourceCreation, fileNa
     return sourceCreation?.sourceUris.includes(fileName) ? mediaStore : cacheStore;
 }
 
-// Resolves with a predicate for whether both files of one of `photos` exist.
-async function createAvailabilityCheck(services, sourceCreation, photos) {
+/** Resolves with a predicate for whether both files of one of `photos` exist. */
+export async function createAvailabilityCheck(services, sourceCreation, photos) {
     const fileNames = listPhotoFileNames(photos);
     const flags = await Promise.all(fileNames.map(name => getPhotoStore(services, sourceCreation, name).hasFile(name)));
     const existingFileNames = new Set(fileNames.filter((_, index) => flags[index]));
@@ -96,20 +94,6 @@ export function loadEditorDraft(draftId, sourceCreation) {
         const items = draft.document.items.map(item => ({ ...item, photos: item.photos.filter(isAvailable) }));
         const missingPhotoCount = photos.filter(photo => !isAvailable(photo)).length;
         return { ...draft, document: { ...draft.document, items }, missingPhotoCount };
-    };
-}
-
-/** Resolves with the photos that Edit again opens. A creation without `photos` starts from its output. */
-export function loadCreationPhotos(creation) {
-    return async (dispatch, getState, services) => {
-        if (!creation.photos) {
-            const uri = services.mediaStore.getFileUri(creation.outputUri);
-            return importForRedaction(services, { uri, capturedOn: getCaptureDate(creation) });
-        }
-        if (!creation.photos.every(await createAvailabilityCheck(services, creation, creation.photos))) {
-            throw new AppError('file-missing', `a source photo of creation ${creation.id} does not exist`);
-        }
-        return creation.photos;
     };
 }
 
