@@ -7,12 +7,14 @@ const UNTRANSLATED_TEXT_OPTIONS = {
         '^(Deckle|PRO|PDF|GIF|JPEG|PNG|RGB|A[3-6])$',
         // Numeric date-fns patterns, and those that print one name.
         "^([yMdHms]{1,2}|yyyy|[-.: '])+$",
-        '^(M{3,4}|E{3,6})$',
+        '^([ML]{3,4}|E{3,6})$',
+        // Colour values and exposure values.
+        '^\\s*(RGB|HSL|EV)[\\s°%]*$',
         // Names from standards, and the separator in an ISO timestamp.
         '^(AES-GCM|HMAC|NFK?[CD]|PBKDF2|POST|SHA-256|T|T00:00:00Z)$',
         // CSS values and SVG paths.
         'rgba?\\(|px .*px',
-        '^(?!.*[a-z]{2})[MLHVZ][-\\d\\s.,MLHVCSQTAZmlhvcsqtaz]*$',
+        '^(?!.*[a-z]{2})[MLHVCQZ][-\\d\\s.,MLHVCSQTAZmlhvcsqtaz]*$',
         // HTML, and a number with a unit symbol.
         '^<(!DOCTYPE|meta) ',
         '^ ?[MG]B$',
@@ -24,7 +26,7 @@ const UNTRANSLATED_TEXT_OPTIONS = {
         {
             regex: {
                 pattern:
-                    '(SKSL|[sS]ksl|[fF]ontFamily|className|[sS]hadow|SHADOW|_ALPHABET|_PREFIX|_RANGES|_SOURCE|SIGNATURE)$',
+                    '(SKSL|[sS]ksl|[fF]ontFamily|className|[sS]hadow|SHADOW|englishName|_ALPHABET|_MARKING|_PREFIX|_RANGES|_SOURCE|SIGNATURE)$',
             },
         },
     ],
@@ -60,6 +62,7 @@ const FILES_WITHOUT_USER_TEXT = [
     'src/pages/letters/editor/dom/paste/**',
     'src/services/firebase/**',
     'src/storage/**',
+    'src/tools/solarTermColors/scene/**',
 ];
 
 module.exports = { FILES_WITHOUT_USER_TEXT, TRANSLATION_RULES };

@@ -1,5 +1,5 @@
 import { getSquaredDistance } from './clustering';
-import HEX_BY_NAME from './colorNames.json';
+import { NAMED_COLORS } from './colorNames';
 import { convertToDin99, createCiede2000Metric } from './colorSpaces';
 import { findMaximum } from './findMaximum';
 
@@ -11,7 +11,7 @@ let namedColors;
 
 // Converted on first use, which keeps the work out of app launch.
 function getNamedColors() {
-    namedColors ??= Object.entries(HEX_BY_NAME).map(([name, hex]) => ({ name, hex, ...convertToDin99(hex) }));
+    namedColors ??= NAMED_COLORS.map(({ name, hex }) => ({ name, hex, ...convertToDin99(hex) }));
     return namedColors;
 }
 
@@ -26,7 +26,7 @@ function findNearestName(hex, excludedNames) {
     return findMaximum(candidates, candidate => -getColorDifference(hex, candidate.hex)).name;
 }
 
-/** Returns `{ hex, name }` for each colour: the nearest name that no different, earlier colour has taken. */
+/** Returns `{ hex, name }` for each colour: the message of the nearest name that no different, earlier colour has taken. */
 export function nameColors(hexes) {
     const nameByHex = new Map();
     for (const hex of new Set(hexes)) {

@@ -1,5 +1,3 @@
-import solarTermPalettes from './solarTermPalettes.json';
-
 const FULL_CIRCLE_DEGREES = 360;
 const TERM_SPAN_DEGREES = 15;
 const FIRST_TERM_LONGITUDE_DEGREES = 315;
@@ -10,9 +8,6 @@ const YEAR_LENGTH_DAYS = 365.25;
 const NEW_YEAR_LONGITUDE_DEGREES = 280;
 // The Sun is never this many days away from where a constant speed would put it.
 const SEARCH_MARGIN_DAYS = 7;
-
-/** The 24 terms from Start of Spring. Each has five named colours, in the order sky, distance, foliage, ink, accent. */
-export const SOLAR_TERMS = solarTermPalettes;
 
 // Required on first use, so that the app does not build the library's tables at launch.
 function loadAstronomy() {

@@ -13,3 +13,8 @@ export function loadToolSample(tool) {
     ];
     return { changes: sample.listChanges?.(photos), ...sample, photos: photos.slice(0, photoCount) };
 }
+
+/** Returns `{ tool, styleId }` for each style of `tools`. */
+export function listToolStyles(tools) {
+    return tools.flatMap(tool => (tool.styles ?? [{ id: 'default' }]).map(style => ({ tool, styleId: style.id })));
+}

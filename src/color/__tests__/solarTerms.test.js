@@ -1,4 +1,5 @@
-import { getSolarTermDates, getSolarTermIndex, SOLAR_TERMS } from '../solarTerms';
+import { SOLAR_TERMS } from '../solarTermPalettes';
+import { getSolarTermDates, getSolarTermIndex } from '../solarTerms';
 
 test.each([
     // The 2021 solstice was at 23:59 in UTC+8, and the 2017 solstice at 00:28.
@@ -49,5 +50,5 @@ test('each of the 24 terms has five colours and names of its own', () => {
 
     expect(SOLAR_TERMS.map(term => term.colors.length)).toEqual(Array(24).fill(5));
     expect(new Set(colors.map(color => color.hex)).size).toBe(colors.length);
-    expect(new Set(colors.map(color => color.name)).size).toBe(colors.length);
+    expect(new Set(colors.map(color => color.name.message)).size).toBe(colors.length);
 });

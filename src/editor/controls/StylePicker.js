@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import LockBadge, { getLockableLabel } from '~/components/controls/LockBadge';
 import Touchable from '~/components/controls/Touchable';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { useEditor, useParam } from '~/editor/session/editorContext';
 import { useStyleGate } from '~/editor/session/useStyleGate';
 import { RADII, SPACING } from '~/global/theme';
@@ -22,6 +23,7 @@ const SCROLLING_SIZE_RATIO = 0.84;
 const TITLE_WIDTH = 78;
 
 function StyleOption({ toolStyle, thumbnailUri, thumbnailFit, size, isSelected, onPress }) {
+    const translateText = useTranslateText();
     const { colors } = useTheme();
     const { fontScale } = useWindowDimensions();
     const isLocked = useSelector(state => selectIsItemLocked(state, toolStyle));
@@ -29,7 +31,7 @@ function StyleOption({ toolStyle, thumbnailUri, thumbnailFit, size, isSelected, 
     return (
         <Touchable
             role="radio"
-            aria-label={getLockableLabel(toolStyle.title, isLocked)}
+            aria-label={getLockableLabel(translateText(toolStyle.title), isLocked)}
             aria-checked={isSelected}
             onPress={onPress}
             style={[styles.option, { maxWidth: Math.max(size + SPACING.sm, TITLE_WIDTH * fontScale) }]}
@@ -48,7 +50,7 @@ function StyleOption({ toolStyle, thumbnailUri, thumbnailFit, size, isSelected, 
                 variant="labelMedium"
                 style={[styles.title, { color: isSelected ? colors.primary : colors.onSurfaceVariant }]}
             >
-                {toolStyle.title}
+                {translateText(toolStyle.title)}
             </Text>
         </Touchable>
     );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import { translateText } from '~/global/locale';
 import { logError } from '~/global/logger';
 import { useProGate } from '~/navigation/useProGate';
 import { selectIsItemLocked } from '~/store/reducers/account';
@@ -24,7 +25,7 @@ export function useStyleGate(previewParams) {
 
     const [offerStyle] = useAsyncAction('offerStyle', async toolStyle => {
         const preview = await renderThumbnailUri(editor, PREVIEW_EDGE_PX, { ...previewParams, styleId: toolStyle.id }).then(
-            uri => ({ uri, title: toolStyle.title }),
+            uri => ({ uri, title: translateText(toolStyle.title) }),
             error => logError('renderStylePreview', error),
         );
         if (navigation.isFocused()) {

@@ -1,4 +1,4 @@
-import { loadToolSample } from '../../../test/editor/toolSamples';
+import { listToolStyles, loadToolSample } from '../../../test/editor/toolSamples';
 import { getMeanDifference } from '../../../test/pixels/measurePixels';
 import { createSolidPhoto } from '../../../test/pixels/photoFactories';
 import { renderPixels } from '../../../test/pixels/renderPixels';
@@ -12,15 +12,11 @@ const PHOTO_SIZES = [
 const WIDE_GRAPHEMES = ['W', 'ß', '夏', '👨‍👩‍👧‍👦'];
 const ZERO_WIDTH_SPACE = '\u200b';
 
-function listStyles(tools) {
-    return tools.flatMap(tool => (tool.styles ?? [{ id: 'default' }]).map(style => ({ tool, styleId: style.id })));
-}
-
 function createWideText(graphemeCount) {
     return Array.from({ length: graphemeCount }, (_, index) => WIDE_GRAPHEMES[index % WIDE_GRAPHEMES.length]).join('');
 }
 
-describe.each(listStyles(TOOLS))('$tool.id in style $styleId', ({ tool, styleId }) => {
+describe.each(listToolStyles(TOOLS))('$tool.id in style $styleId', ({ tool, styleId }) => {
     // On a photo this small, any mosaic region would cover all of it.
     const params = { ...loadToolSample(tool).params, styleId, regions: [] };
 
@@ -34,29 +30,32 @@ describe.each(listStyles(TOOLS))('$tool.id in style $styleId', ({ tool, styleId 
     });
 });
 
-describe.each(listStyles(TOOLS.filter(tool => tool.textFields)))('$tool.id text in style $styleId', ({ tool, styleId }) => {
-    const sample = loadToolSample(tool);
-    let blankPixels;
+describe.each(listToolStyles(TOOLS.filter(tool => tool.textFields)))(
+    '$tool.id text in style $styleId',
+    ({ tool, styleId }) => {
+        const sample = loadToolSample(tool);
+        let blankPixels;
 
-    function renderText(getText) {
-        const texts = Object.entries(tool.textFields).map(([name, { maxLength }]) => [name, getText(maxLength)]);
-        const params = { ...sample.params, ...Object.fromEntries(texts), styleId, signatureMode: 'typed' };
-        return renderPixels(tool, { photos: sample.photos, params, animationProgress: 0, maxEdgePx: RENDER_EDGE_PX });
-    }
+        function renderText(getText) {
+            const texts = Object.entries(tool.textFields).map(([name, { maxLength }]) => [name, getText(maxLength)]);
+            const params = { ...sample.params, ...Object.fromEntries(texts), styleId, signatureMode: 'typed' };
+            return renderPixels(tool, { photos: sample.photos, params, animationProgress: 0, maxEdgePx: RENDER_EDGE_PX });
+        }
 
-    beforeAll(() => {
-        blankPixels = renderText(() => '');
-    });
+        beforeAll(() => {
+            blankPixels = renderText(() => '');
+        });
 
-    test('draws whitespace as no text', () => {
-        expect(renderText(() => ' \n\u3000\t')).toEqual(blankPixels);
-    });
+        test('draws whitespace as no text', () => {
+            expect(renderText(() => ' \n\u3000\t')).toEqual(blankPixels);
+        });
 
-    test('draws the maximum length of wide characters', () => {
-        expect(renderText(createWideText)).not.toEqual(blankPixels);
-    });
+        test('draws the maximum length of wide characters', () => {
+            expect(renderText(createWideText)).not.toEqual(blankPixels);
+        });
 
-    test('accepts text without width', () => {
-        expect(() => renderText(() => ZERO_WIDTH_SPACE)).not.toThrow();
-    });
-});
+        test('accepts text without width', () => {
+            expect(() => renderText(() => ZERO_WIDTH_SPACE)).not.toThrow();
+        });
+    },
+);

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { getCroppedSize, getSubjectRect } from '~/graphics/photoTransform';
 import { createSignatureTool } from '~/tools/shared/signatures/createSignatureTool';
 import { getMarkRect } from '~/tools/shared/signatures/placement';
@@ -18,7 +20,7 @@ function getDefaultPlacement(photo) {
 
 export const bubbleStampTool = createSignatureTool({
     id: 'bubbleStamp',
-    title: 'Bubble Stamp',
+    title: msg`Bubble Stamp`,
     getDefaultPlacement,
     getMarkSize: getBubbleSize,
     drawArtwork: drawBubbleStamp,

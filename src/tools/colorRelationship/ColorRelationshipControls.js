@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import { nameColors } from '~/color/names';
 import AppButton from '~/components/controls/AppButton';
 import ControlHint from '~/editor/controls/ControlHint';
@@ -13,6 +16,7 @@ import HexField from './HexField';
 import { getRelationshipLayout } from './relationshipLayout';
 
 function AddPhotoButton() {
+    const { t } = useLingui();
     const { session, pickPhotos } = useEditor();
 
     async function addPhoto() {
@@ -22,10 +26,11 @@ function AddPhotoButton() {
         }
     }
 
-    return <AppButton mode="tonal" icon="eyedropper" label="Pick from a photo" onPress={addPhoto} />;
+    return <AppButton mode="tonal" icon="eyedropper" label={t`Pick from a photo`} onPress={addPhoto} />;
 }
 
 function SuggestedColors() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const palette = useCropPalette(getRelationshipLayout);
     const hexes = listSuggestedHexes(palette);
@@ -33,12 +38,12 @@ function SuggestedColors() {
     return (
         <>
             <SwatchControl
-                label="Colour"
+                label={t`Colour`}
                 options={nameColors(hexes).map(({ hex, name }) => ({ id: hex, title: name, color: hex }))}
                 selectValue={state => hexes.find(hex => hex === getBaseHex(state))}
                 onChange={pickedHex => session.updateDocument({ defaultParams: { pickedHex } })}
             />
-            {palette ? <ControlHint text="Tap or drag on the photo to pick any colour." /> : <AddPhotoButton />}
+            {palette ? <ControlHint text={t`Tap or drag on the photo to pick any colour.`} /> : <AddPhotoButton />}
         </>
     );
 }
@@ -50,9 +55,9 @@ function RelatedColorValues() {
 }
 
 const TABS = [
-    { id: 'pick', title: 'Pick', icon: 'eyedropper', content: <SuggestedColors /> },
-    { id: 'hex', title: 'Hex', icon: 'pound', content: <HexField /> },
-    { id: 'values', title: 'Values', icon: 'content-copy', content: <RelatedColorValues /> },
+    { id: 'pick', title: msg`Pick`, icon: 'eyedropper', content: <SuggestedColors /> },
+    { id: 'hex', title: msg`Hex`, icon: 'pound', content: <HexField /> },
+    { id: 'values', title: msg`Values`, icon: 'content-copy', content: <RelatedColorValues /> },
     CROP_TAB,
     PHOTOS_TAB,
 ];

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useLingui } from '@lingui/react/macro';
 
 import { parseTypedHex } from '~/color/hex';
 import TextField from '~/components/forms/TextField';
@@ -8,6 +9,7 @@ import { getBaseHex } from './harmonySets';
 
 /** An input for the base colour. The card follows a valid value; an invalid one is reported when typing ends. */
 export default function HexField() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const [input, setInput] = useState(() => ({ key: 0, initialHex: getBaseHex(session.getState()) }));
     const [hasError, setHasError] = useState(false);
@@ -57,9 +59,9 @@ export default function HexField() {
     return (
         <TextField
             key={input.key}
-            label="Hex value"
+            label={t`Hex value`}
             initialValue={input.initialHex}
-            errorMessage={hasError ? 'Use 3 or 6 of 0–9 and A–F, like #E07A5F.' : null}
+            errorMessage={hasError ? t`Use 3 or 6 of 0–9 and A–F, like #E07A5F.` : null}
             autoCapitalize="characters"
             autoCorrect={false}
             enterKeyHint="done"

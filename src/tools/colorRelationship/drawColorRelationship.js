@@ -86,7 +86,7 @@ function drawHarmony(canvas, columnRect, { title, description, colors }, baseHex
 /** Draws the base colour, beside its photo if there is one, above its three harmonies. */
 export function drawColorRelationship(canvas, { photos, params }) {
     const { size, photoRect, toneScaleRect, baseRect, harmoniesRect } = getRelationshipLayout({ photos });
-    const { baseColor, harmonies } = getHarmonySets(getBaseHex({ photos, params }));
+    const { baseColor, harmonies } = getHarmonySets(getBaseHex({ photos, params }), params.locale);
 
     drawCardStock(canvas, createRect(size));
     if (photoRect) {

@@ -1,13 +1,17 @@
+import { msg } from '@lingui/core/macro';
+
 import { createHarmony } from '~/color/harmonies';
 import { nameColors } from '~/color/names';
 import { sortPaletteByLightness } from '~/color/palette';
 import { findMostVividColor } from '~/color/tones';
+import { getI18n } from '~/global/locale';
+import { translateColorNames } from '~/tools/shared/colorCards/translateColorNames';
 
 const DEFAULT_HEXES = ['#C0432F', '#E0A93B', '#5B8C5A', '#2F7F9E', '#7B5AA6'];
 const HARMONIES = [
-    { id: 'complementary', title: 'Complementary', description: 'Opposite on the wheel' },
-    { id: 'analogous', title: 'Analogous', description: 'Its nearest neighbours' },
-    { id: 'triadic', title: 'Triadic', description: 'Three, evenly spaced' },
+    { id: 'complementary', title: msg`Complementary`, description: msg`Opposite on the wheel` },
+    { id: 'analogous', title: msg`Analogous`, description: msg`Its nearest neighbours` },
+    { id: 'triadic', title: msg`Triadic`, description: msg`Three, evenly spaced` },
 ];
 
 /** Returns the colours that are offered as a base: the photo's palette, or a default set without a photo. */
@@ -31,10 +35,12 @@ export function listRelatedColors(baseHex) {
 }
 
 /** Returns the named `baseColor` and its three `harmonies`, each `{ title, description, colors }`. */
-export function getHarmonySets(baseHex) {
-    const relatedColors = listRelatedColors(baseHex);
+export function getHarmonySets(baseHex, locale) {
+    const i18n = getI18n(locale);
+    const relatedColors = translateColorNames(listRelatedColors(baseHex), locale);
     const harmonies = HARMONIES.map(harmony => ({
-        ...harmony,
+        title: i18n._(harmony.title),
+        description: i18n._(harmony.description),
         colors: createHarmony(baseHex, harmony.id).map(hex => relatedColors.find(color => color.hex === hex)),
     }));
     return { baseColor: relatedColors[0], harmonies };

@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
@@ -9,14 +12,15 @@ import { SPREAD_RANGE } from './fanLayout';
 import { SPEEDS } from './fanTimeline';
 
 function MotionControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
 
     return (
         <>
-            <ControlHint text="Drag out from the middle to open the fan." />
-            <SliderControl name="spread" label="Spread" {...PERCENT_SLIDER_PROPS} {...SPREAD_RANGE} />
+            <ControlHint text={t`Drag out from the middle to open the fan.`} />
+            <SliderControl name="spread" label={t`Spread`} {...PERCENT_SLIDER_PROPS} {...SPREAD_RANGE} />
             <SliderControl
-                label="Speed"
+                label={t`Speed`}
                 min={0}
                 max={SPEEDS.length - 1}
                 formatValue={speedIndex => `${SPEEDS[speedIndex]}×`}
@@ -28,8 +32,8 @@ function MotionControls() {
 }
 
 const TABS = [
-    { id: 'motion', title: 'Motion', icon: 'motion-play-outline', content: <MotionControls /> },
-    { ...PHOTOS_TAB, title: 'Photos', icon: 'image-multiple-outline' },
+    { id: 'motion', title: msg`Motion`, icon: 'motion-play-outline', content: <MotionControls /> },
+    { ...PHOTOS_TAB, title: msg`Photos`, icon: 'image-multiple-outline' },
     CROP_TAB,
 ];
 

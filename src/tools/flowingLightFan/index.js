@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { defineTool } from '~/editor/defineTool';
 import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
@@ -17,12 +19,12 @@ function getPhotoRequests({ photos, outputFormat }) {
 
 export const flowingLightFanTool = defineTool({
     id: 'flowingLightFan',
-    title: 'Flowing-Light Fan',
+    title: msg`Flowing-Light Fan`,
     groupId: 'colorAndTime',
     isPro: true,
     photoCount: { min: 1, max: 7 },
     outputFormats: ['gif', 'jpeg'],
-    formatTitles: { gif: 'Animation', jpeg: 'Still' },
+    formatTitles: { gif: msg`Animation`, jpeg: msg`Still` },
     posterProgress: POSTER_PROGRESS,
     persistedParamNames: ['spread', 'speed'],
     createDefaultParams: () => ({ spread: 0.85, speed: 1 }),

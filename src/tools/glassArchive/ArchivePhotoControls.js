@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 
 import ControlButton from '~/editor/controls/ControlButton';
 import ControlRow from '~/editor/controls/ControlRow';
-import { formatDisplayDate, formatIsoDate } from '~/global/dates';
+import { DATE_FORMATS, formatDisplayDate, formatIsoDate } from '~/global/dates';
+import { translateText } from '~/global/locale';
 import { useServices } from '~/global/ServicesContext';
 import CaptionedPhotoStrip from '~/tools/shared/calendars/CaptionedPhotoStrip';
 
@@ -11,10 +14,12 @@ import { useArchivePhotos } from './useArchivePhotos';
 
 function createStripItem(photo, position) {
     const { capturedOn } = photo;
+    const photoNumber = position + 1;
+    const date = capturedOn && formatDisplayDate(capturedOn);
     return {
         photo,
-        caption: capturedOn ? formatDisplayDate(capturedOn, 'd MMM') : 'No date',
-        label: `Photo ${position + 1}, ${capturedOn ? formatDisplayDate(capturedOn) : 'no date'}`,
+        caption: capturedOn ? formatDisplayDate(capturedOn, DATE_FORMATS.dayMonth) : translateText(msg`No date`),
+        label: translateText(date ? msg`Photo ${photoNumber}, ${date}` : msg`Photo ${photoNumber}, no date`),
         hasWarning: !capturedOn,
     };
 }
@@ -44,15 +49,17 @@ function DateButton({ icon, label, isoDate, onChange }) {
 
 /** Every photo of the archive in date order, with the actions that date, add and remove photos or choose a cover. */
 export default function ArchivePhotoControls() {
+    const { t } = useLingui();
     const { photos, sortedIndices, selectedIndex, isFull, ...actions } = useArchivePhotos();
     const selectedPhoto = photos[selectedIndex];
     const undatedPhotos = photos.filter(photo => !photo.capturedOn);
+    const undatedCount = undatedPhotos.length;
     const isCover = listArchiveMonths(photos).some(month => month.coverIndex === selectedIndex);
 
     return (
         <>
             <CaptionedPhotoStrip
-                label="Photos"
+                label={t`Photos`}
                 items={sortedIndices.map((photoIndex, position) => createStripItem(photos[photoIndex], position))}
                 selectedIndex={sortedIndices.indexOf(selectedIndex)}
                 onSelect={position => actions.selectPhoto(sortedIndices[position])}
@@ -60,28 +67,28 @@ export default function ArchivePhotoControls() {
             <ControlRow>
                 <DateButton
                     icon="calendar-edit"
-                    label="Set date"
+                    label={t`Set date`}
                     isoDate={selectedPhoto.capturedOn}
                     onChange={isoDate => actions.setCaptureDate([selectedPhoto], isoDate)}
                 />
-                {!selectedPhoto.capturedOn && undatedPhotos.length > 1 ? (
+                {!selectedPhoto.capturedOn && undatedCount > 1 ? (
                     <DateButton
                         icon="calendar-multiple"
-                        label={`Date all ${undatedPhotos.length}`}
+                        label={t`Date all ${undatedCount}`}
                         onChange={isoDate => actions.setCaptureDate(undatedPhotos, isoDate)}
                     />
                 ) : (
                     <ControlButton
                         icon={isCover ? 'star' : 'star-outline'}
-                        label="Cover"
+                        label={t({ message: 'Cover', context: 'first page' })}
                         isDisabled={isCover}
                         onPress={actions.setCover}
                     />
                 )}
-                <ControlButton icon="image-plus-outline" label="Add" isDisabled={isFull} onPress={actions.addPhotos} />
+                <ControlButton icon="image-plus-outline" label={t`Add`} isDisabled={isFull} onPress={actions.addPhotos} />
                 <ControlButton
                     icon="trash-can-outline"
-                    label="Remove"
+                    label={t`Remove`}
                     isDisabled={photos.length === 1}
                     onPress={actions.removePhoto}
                 />

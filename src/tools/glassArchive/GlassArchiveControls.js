@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { msg } from '@lingui/core/macro';
 
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
@@ -10,13 +11,13 @@ import { findPageIndex, listArchiveMonths } from './archiveMonths';
 import ArchivePhotoControls from './ArchivePhotoControls';
 
 const TABS = [
-    { ...PHOTOS_TAB, title: 'Photos', icon: 'image-multiple-outline', content: <ArchivePhotoControls /> },
+    { ...PHOTOS_TAB, title: msg`Photos`, icon: 'image-multiple-outline', content: <ArchivePhotoControls /> },
     CROP_TAB,
     {
         id: 'title',
-        title: 'Title',
+        title: msg`Title`,
         icon: 'format-text',
-        content: <TextControl name="title" placeholder="Shown on every card" />,
+        content: <TextControl name="title" placeholder={msg`Shown on every card`} />,
     },
 ];
 

@@ -1,4 +1,4 @@
-const MONTH_KEY_LENGTH = 'YYYY-MM'.length;
+const MONTH_KEY_LENGTH = 'yyyy-MM'.length;
 // Sorts after every YYYY-MM-DD date.
 const UNDATED_KEY = 'undated';
 

@@ -1,9 +1,10 @@
+import { msg, plural } from '@lingui/core/macro';
 import { getDate } from 'date-fns/getDate';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 import { FONT_FAMILIES } from '~/global/fonts';
-import { formatCount } from '~/global/formatCount';
+import { getI18n } from '~/global/locale';
 import { drawGlass, getGlassMaterial } from '~/graphics/materials/glass';
 import { createPaint } from '~/graphics/paint';
 import { createBlurredPhotoShader } from '~/graphics/photoBlur';
@@ -57,23 +58,24 @@ function drawTimeline(canvas, rect, { monthStart, monthPhotos, color }) {
 }
 
 // The title and the count are separate paragraphs, so that a right-to-left title cannot reorder the count's words.
-function drawCaption(canvas, rect, { title, photoCount, color }) {
-    const countText = formatCount(photoCount, 'photo');
+function drawCaption(canvas, rect, { title, photoCount, locale, color }) {
+    const countText = getI18n(locale)._(msg`${plural(photoCount, { one: '# photo', other: '# photos' })}`);
 
     drawText(canvas, title, { ...rect, width: rect.width - COUNT_WIDTH_PX }, { ...CAPTION_STYLE, color });
     drawText(canvas, countText, rect, { ...CAPTION_STYLE, color, align: title ? 'right' : 'left' });
 }
 
 function drawLettering(canvas, { month, headingRect, captionRect, timelineRect }, { photos, params }, color) {
+    const { locale } = params;
     const monthPhotos = month.photoIndices.map(photoIndex => photos[photoIndex]);
 
-    drawCaption(canvas, captionRect, { title: params.title.trim(), photoCount: monthPhotos.length, color });
+    drawCaption(canvas, captionRect, { title: params.title.trim(), photoCount: monthPhotos.length, locale, color });
     if (month.isoMonth) {
         const monthStart = parseISO(month.isoMonth);
-        drawMonthHeading(canvas, monthStart, headingRect, { fontSize: HEADING_FONT_SIZE_PX, color });
+        drawMonthHeading(canvas, { monthStart, locale }, headingRect, { fontSize: HEADING_FONT_SIZE_PX, color });
         drawTimeline(canvas, timelineRect, { monthStart, monthPhotos, color });
     } else {
-        drawHeading(canvas, 'Undated', headingRect, { fontSize: HEADING_FONT_SIZE_PX, color });
+        drawHeading(canvas, getI18n(locale)._(msg`Undated`), headingRect, { fontSize: HEADING_FONT_SIZE_PX, color });
     }
 }
 

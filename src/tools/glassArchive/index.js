@@ -1,5 +1,7 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { defineTool } from '~/editor/defineTool';
-import { formatDisplayDate } from '~/global/dates';
+import { DATE_FORMATS, formatDisplayDate } from '~/global/dates';
 import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
 import { ARCHIVE_PAGE_SIZE, getArchiveLayout } from './archiveLayout';
@@ -8,17 +10,19 @@ import { drawGlassArchive } from './drawGlassArchive';
 import GlassArchiveControls from './GlassArchiveControls';
 
 function formatMonth({ isoMonth }) {
-    return isoMonth ? formatDisplayDate(isoMonth, 'MMMM yyyy') : 'Undated';
+    return isoMonth ? formatDisplayDate(isoMonth, DATE_FORMATS.monthYear) : t`Undated`;
 }
 
 function getFileTitle({ photos, params, outputFormat, pageIndex }) {
-    const title = params.title.trim() || 'Glass Archive';
+    const title = params.title.trim() || t`Glass Archive`;
     return outputFormat === 'pdf' ? title : `${title} – ${formatMonth(listArchiveMonths(photos)[pageIndex])}`;
 }
 
 function getPageTitle({ photos, pageIndex }) {
     const months = listArchiveMonths(photos);
-    return `${formatMonth(months[pageIndex])} · ${pageIndex + 1} of ${months.length}`;
+    const month = formatMonth(months[pageIndex]);
+    const [pageNumber, pageCount] = [pageIndex + 1, months.length];
+    return t`${month} · ${pageNumber} of ${pageCount}`;
 }
 
 function getPhotoFrame({ photos, selectedPhotoIndex }) {
@@ -28,13 +32,13 @@ function getPhotoFrame({ photos, selectedPhotoIndex }) {
 
 export const glassArchiveTool = defineTool({
     id: 'glassArchive',
-    title: 'Glass Archive',
+    title: msg`Glass Archive`,
     groupId: 'colorAndTime',
     isPro: true,
     photoCount: { min: 1, max: 60 },
     outputFormats: ['jpeg', 'pdf'],
-    formatTitles: { jpeg: 'This month', pdf: 'All months' },
-    textFields: { title: { label: 'Title', maxLength: 40 } },
+    formatTitles: { jpeg: msg`This month`, pdf: msg`All months` },
+    textFields: { title: { label: msg`Title`, maxLength: 40 } },
     createDefaultParams: () => ({ title: '' }),
     getOutputSize: () => ARCHIVE_PAGE_SIZE,
     getPageCount: ({ photos }) => listArchiveMonths(photos).length,

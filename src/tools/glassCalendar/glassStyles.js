@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { convertToFractionRect, createRect, insetRect } from '~/graphics/geometry';
@@ -95,8 +96,8 @@ function createGlassStyle({ id, title, isLandscape, alignment }) {
 }
 
 export const GLASS_STYLES = [
-    { id: 'bottom', title: 'Bottom', isLandscape: false, alignment: 1 },
-    { id: 'top', title: 'Top', isLandscape: false, alignment: 0 },
-    { id: 'left', title: 'Left', isLandscape: true, alignment: 0 },
-    { id: 'right', title: 'Right', isLandscape: true, alignment: 1 },
+    { id: 'bottom', title: msg`Bottom`, isLandscape: false, alignment: 1 },
+    { id: 'top', title: msg`Top`, isLandscape: false, alignment: 0 },
+    { id: 'left', title: msg`Left`, isLandscape: true, alignment: 0 },
+    { id: 'right', title: msg`Right`, isLandscape: true, alignment: 1 },
 ].map(createGlassStyle);

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { getRectCenter, UNIT_RECT } from '~/graphics/geometry';
 import { removeCrop } from '~/graphics/photoTransform';
 import { isLandscapePhoto } from '~/tools/shared/aspectRatio';
@@ -16,7 +18,7 @@ function getDefaultStyleId(photos) {
 
 export const glassCalendarTool = createCalendarTool({
     id: 'glassCalendar',
-    title: 'Glass Calendar',
+    title: msg`Glass Calendar`,
     isPro: true,
     styles: GLASS_STYLES,
     getDefaultStyleId,

@@ -36,7 +36,7 @@ export function drawWidePanel(canvas, page, rect, { color }) {
         drawCoverText(canvas, page, rect, { fontSize: COVER.fontSize, color });
         return;
     }
-    drawMonthHeading(canvas, page.monthStart, { ...rect, height: HEADING.height }, { ...HEADING, color });
+    drawMonthHeading(canvas, page, { ...rect, height: HEADING.height }, { ...HEADING, color });
     drawHairline(canvas, { ...rect, y: rect.y + HEADING.height }, { color, opacity: RULE_OPACITY });
     drawMonthGrid(canvas, page, getGridRect(rect, page), { ...GRID, color });
     drawFooter(canvas, page, rect, { listLayout: LIST_LAYOUT, color });

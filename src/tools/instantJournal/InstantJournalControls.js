@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import TextControl from '~/editor/controls/TextControl';
@@ -5,13 +7,13 @@ import { DATE_TAB } from '~/tools/shared/prints/dateTab';
 
 import BackdropControls from './BackdropControls';
 
-const CAPTION_CONTROL = <TextControl name="caption" placeholder="A few words to remember it by" />;
+const CAPTION_CONTROL = <TextControl name="caption" placeholder={msg`A few words to remember it by`} />;
 
 const TABS = [
     STYLE_TAB,
-    { id: 'caption', title: 'Caption', icon: 'format-text', content: CAPTION_CONTROL },
+    { id: 'caption', title: msg`Caption`, icon: 'format-text', content: CAPTION_CONTROL },
     DATE_TAB,
-    { id: 'backdrop', title: 'Backdrop', icon: 'texture-box', content: <BackdropControls />, shouldFitContent: true },
+    { id: 'backdrop', title: msg`Backdrop`, icon: 'texture-box', content: <BackdropControls />, shouldFitContent: true },
     CROP_TAB,
     PHOTOS_TAB,
 ];

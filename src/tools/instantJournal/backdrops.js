@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { getPixelSize } from '~/graphics/fineDetail';
 import { createRect } from '~/graphics/geometry';
 import { drawLinen, getDyedLinenColor } from '~/graphics/materials/linen';
@@ -42,11 +44,11 @@ export function createLinenBackdrop(tintHex, lightness) {
     return { color: getDyedLinenColor(tintHex, lightness), drawSurface: drawLinen };
 }
 
-export const NO_BACKDROP = { id: 'none', title: 'None', icon: 'cancel', color: '#FFFFFF', drawSurface: () => {} };
-export const PAPER_BACKDROP = { id: 'paper', title: 'Cream paper', color: '#F1ECE1', drawSurface: drawPaperSheet };
+export const NO_BACKDROP = { id: 'none', title: msg`None`, icon: 'cancel', color: '#FFFFFF', drawSurface: () => {} };
+export const PAPER_BACKDROP = { id: 'paper', title: msg`Cream paper`, color: '#F1ECE1', drawSurface: drawPaperSheet };
 export const JOURNAL_BACKDROP = {
     id: 'journal',
-    title: 'Dotted page',
+    title: msg`Dotted page`,
     icon: 'dots-grid',
     color: '#EADFC8',
     drawSurface: drawJournalPage,
@@ -57,12 +59,12 @@ export const STYLE_BACKDROP_ID = 'style';
 
 export const BACKDROPS = [
     NO_BACKDROP,
-    { id: 'white', title: 'White', color: '#FFFFFF', drawSurface: drawSolidColor },
+    { id: 'white', title: msg`White`, color: '#FFFFFF', drawSurface: drawSolidColor },
     PAPER_BACKDROP,
     JOURNAL_BACKDROP,
-    { id: 'kraft', title: 'Kraft paper', color: '#C29F72', drawSurface: drawPaperSheet },
-    { id: 'blush', title: 'Blush linen', color: '#DDB9B0', drawSurface: drawLinen },
-    { id: 'sage', title: 'Sage linen', color: '#A3B299', drawSurface: drawLinen },
-    { id: 'navy', title: 'Navy linen', color: '#2B3A55', drawSurface: drawLinen },
-    { id: 'charcoal', title: 'Charcoal linen', color: '#343230', drawSurface: drawLinen },
+    { id: 'kraft', title: msg`Kraft paper`, color: '#C29F72', drawSurface: drawPaperSheet },
+    { id: 'blush', title: msg`Blush linen`, color: '#DDB9B0', drawSurface: drawLinen },
+    { id: 'sage', title: msg`Sage linen`, color: '#A3B299', drawSurface: drawLinen },
+    { id: 'navy', title: msg`Navy linen`, color: '#2B3A55', drawSurface: drawLinen },
+    { id: 'charcoal', title: msg`Charcoal linen`, color: '#343230', drawSurface: drawLinen },
 ];

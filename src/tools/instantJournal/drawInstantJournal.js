@@ -35,8 +35,15 @@ export function getBackdrop({ backdropId, styleId, tintHex }) {
 export function drawInstantJournal(canvas, { photos, params }) {
     const layout = getJournalLayout({ photos, params });
     const { color: backdropColor, drawSurface } = getBackdrop(params);
-    const { styleId, caption, tintHex } = params;
-    const content = { photo: photos[0], caption: caption.trim(), date: getShownDate(params), tintHex, backdropColor };
+    const { styleId, caption, tintHex, locale } = params;
+    const content = {
+        photo: photos[0],
+        caption: caption.trim(),
+        date: getShownDate(params),
+        locale,
+        tintHex,
+        backdropColor,
+    };
 
     drawScaled(canvas, layout.sceneSize, createRect(layout.outputSize), () => {
         drawSurface(canvas, layout.sceneSize, backdropColor);

@@ -10,6 +10,8 @@ import { drawTextBoxes } from '~/graphics/typography/textBoxes';
 /** Output pixels per millimetre of film. The measurements are those of 35 mm stock. */
 export const PX_PER_MM = 56;
 
+const HALF_FRAME_MARKING = 'A';
+const STOCK_MARKING = 'DECKLE CHROME 400';
 const HOLE_SIZE = { width: 1.98 * PX_PER_MM, height: 2.79 * PX_PER_MM };
 const HOLE_CORNER_RADIUS_PX = 0.5 * PX_PER_MM;
 const HOLE_PITCH_PX = 4.75 * PX_PER_MM;
@@ -68,8 +70,12 @@ export function drawEdgePrint(canvas, stripRect) {
         const isHalfFrame = index % 2 !== 0;
         const textBox = { x, width: MARK_PITCH_PX, height: BAND_HEIGHT_PX, ...EDGE_TEXT_STYLE };
         drawTextBoxes(canvas, [
-            { ...textBox, y: stripRect.y, text: isHalfFrame ? 'DECKLE CHROME 400' : `${frameNumber}` },
-            { ...textBox, y: bottom - BAND_HEIGHT_PX, text: isHalfFrame ? `${frameNumber}A` : `${frameNumber}` },
+            { ...textBox, y: stripRect.y, text: isHalfFrame ? STOCK_MARKING : `${frameNumber}` },
+            {
+                ...textBox,
+                y: bottom - BAND_HEIGHT_PX,
+                text: isHalfFrame ? `${frameNumber}${HALF_FRAME_MARKING}` : `${frameNumber}`,
+            },
         ]);
         canvas.drawPath(createBarcodePath(x + BARCODE.offset, bottom, index), barcodePaint);
     }

@@ -1,8 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { BlendMode } from '@shopify/react-native-skia';
 import { clamp } from 'react-native-reanimated';
 
 import { selectReadableColor } from '~/color/tones';
-import { formatDisplayDate } from '~/global/dates';
+import { formatDate } from '~/global/dates';
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
 import { drawPaper } from '~/graphics/materials/paper';
@@ -26,6 +27,8 @@ const FRAME_CORNER_RADIUS_PX = 16;
 const ADJACENT_FRAME_OPACITY = 0.6;
 const REBATE_HEIGHT_PX = 5.5 * PX_PER_MM;
 const MARGINS_PX = { top: 230, side: 380, bottom: 620 };
+// The message format and the date pattern each escape the apostrophe by doubling it.
+const IMPRINT_FORMAT = msg`{order, select, monthFirst {M d ''''yy} other {d M ''''yy}}`;
 const TILT_DEGREES = -2;
 const CAPTION_INSET_PX = 110;
 const DATE_IMPRINT = { dotPitch: 8.5, inset: 70, color: '#FFA340', glowColor: '#FF4D12' };
@@ -55,9 +58,9 @@ function drawFrame(canvas, rect, photo, opacity) {
     canvas.drawPath(createRectPath(rect, FRAME_CORNER_RADIUS_PX), createPaint({ shader, opacity, blurSigma: 2 }));
 }
 
-function drawDateImprint(canvas, { x, y, width, height }, date) {
+function drawDateImprint(canvas, { x, y, width, height }, { date, locale }) {
     const { dotPitch, inset, color, glowColor } = DATE_IMPRINT;
-    const text = formatDisplayDate(date, "d M ''yy");
+    const text = formatDate(locale, date, IMPRINT_FORMAT);
     const origin = { x: x + width - inset - getDotMatrixWidth(text, dotPitch), y: y + height - 2 * inset };
     const dots = createDotMatrixPath(text, { ...origin, dotPitch });
     canvas.drawPath(dots, createPaint({ color: glowColor, blurSigma: dotPitch / 2, strokeWidth: dotPitch / 2 }));
@@ -70,7 +73,7 @@ function drawLightLeak(canvas, stripRect, photoRect) {
     drawShader(canvas, gradient, stripRect, { blendMode: BlendMode.Screen });
 }
 
-function drawStrip(canvas, photoRect, { photo, date }) {
+function drawStrip(canvas, photoRect, { photo, date, locale }) {
     const stripRect = insetRect(photoRect, -2 * photoRect.x, -REBATE_HEIGHT_PX);
     const framePitch = photoRect.width + FRAME_GAP_PX;
 
@@ -82,7 +85,7 @@ function drawStrip(canvas, photoRect, { photo, date }) {
             drawFrame(canvas, offsetRect(photoRect, offsetX, 0), photo, ADJACENT_FRAME_OPACITY);
         }
         if (date) {
-            drawDateImprint(canvas, photoRect, date);
+            drawDateImprint(canvas, photoRect, { date, locale });
         }
         drawLightLeak(canvas, stripRect, photoRect);
         drawSheen(canvas, stripRect);
@@ -99,7 +102,7 @@ function drawPrint(canvas, { photoRect, captionRect, tiltDegrees }, content) {
 
 export const FILM_STYLE = {
     id: 'film',
-    title: 'Film',
+    title: msg`Film`,
     isPro: true,
     getLayout,
     getBackdrop: () => PAPER_BACKDROP,

@@ -72,7 +72,7 @@ function drawPicture(canvas, photoRect, photo, { emulsion, recessDepth }) {
     });
 }
 
-/** Draws a print on `stock`, tilted around the centre of its picture. `content` is `{ photo, caption, date }`. */
+/** Draws a print on `stock`, tilted around the centre of its picture. `content` is `{ photo, caption, date, locale }`. */
 export function drawInstantPrint(canvas, layout, stock, content) {
     const { cardRect, photoRect, captionRect, tiltDegrees } = layout;
 

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { createLinenBackdrop } from './backdrops';
 import { createPrintLayout, drawInstantPrint } from './instantPrint';
 import { EMBOSSED_STOCK, SCALLOPED_STOCK, SMOOTH_STOCK } from './printStocks';
@@ -15,7 +17,7 @@ function createLinenStyle({ id, title, stock, linenLightness, ...layoutOptions }
 
 export const CLASSIC_STYLE = createLinenStyle({
     id: 'classic',
-    title: 'Classic',
+    title: msg`Classic`,
     stock: EMBOSSED_STOCK,
     linenLightness: 0.74,
     outputSize: { width: 2400, height: 3000 },
@@ -26,7 +28,7 @@ export const CLASSIC_STYLE = createLinenStyle({
 
 export const SQUARE_STYLE = createLinenStyle({
     id: 'square',
-    title: 'Square',
+    title: msg`Square`,
     stock: SCALLOPED_STOCK,
     linenLightness: 0.38,
     outputSize: { width: 2700, height: 2700 },
@@ -37,7 +39,7 @@ export const SQUARE_STYLE = createLinenStyle({
 
 export const WIDE_STYLE = createLinenStyle({
     id: 'wide',
-    title: 'Wide',
+    title: msg`Wide`,
     stock: SMOOTH_STOCK,
     linenLightness: 0.84,
     outputSize: { width: 3000, height: 2500 },

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { limitSize, offsetRect } from '~/graphics/geometry';
 import { MAX_PHOTO_EDGE_PX } from '~/graphics/outputFormats';
 import { getRotatedSize } from '~/graphics/photoTransform';
@@ -6,7 +8,7 @@ import { getOption } from '~/tools/shared/getOption';
 export const MAX_TILT_DEGREES = 10;
 
 export const SCENE_SHAPES = [
-    { id: 'fitted', title: 'Fitted', aspectRatio: null },
+    { id: 'fitted', title: msg`Fitted`, aspectRatio: null },
     { id: 'square', title: '1:1', aspectRatio: 1 },
     { id: 'portrait', title: '4:5', aspectRatio: 4 / 5 },
     { id: 'story', title: '9:16', aspectRatio: 9 / 16 },

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { setLightness } from '~/color/tones';
 import { drawRotated } from '~/graphics/canvasState';
 import { getRectCenter } from '~/graphics/geometry';
@@ -52,7 +54,7 @@ function drawPrint(canvas, layout, content) {
 
 export const TAPED_STYLE = {
     id: 'taped',
-    title: 'Taped',
+    title: msg`Taped`,
     isPro: true,
     getLayout,
     getBackdrop: () => JOURNAL_BACKDROP,

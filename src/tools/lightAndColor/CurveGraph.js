@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -37,6 +38,7 @@ function useCurveShape(curveParamName, graphSize) {
 }
 
 function CurveHandle({ shape, curvePointIndex }) {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { colors } = useTheme();
     const isSelected = useEditorState(state => selectPointIndex(state) === curvePointIndex);
@@ -50,7 +52,7 @@ function CurveHandle({ shape, curvePointIndex }) {
         <Animated.View style={[styles.handlePosition, positionStyle]}>
             <Touchable
                 role="radio"
-                aria-label={CURVE_POINT_TITLES[curvePointIndex]}
+                aria-label={t(CURVE_POINT_TITLES[curvePointIndex])}
                 aria-checked={isSelected}
                 onPress={() => session.updateToolView({ curvePointIndex })}
                 style={styles.target}
@@ -72,7 +74,7 @@ function Curve({ curveParamName, graphSize }) {
                 <AnimatedPath animatedProps={pathProps} fill="none" stroke={colors.primary} strokeWidth={STROKE_WIDTH_PT} />
             </Svg>
             {CURVE_POINT_TITLES.map((title, curvePointIndex) => (
-                <CurveHandle key={title} shape={shape} curvePointIndex={curvePointIndex} />
+                <CurveHandle key={title.id} shape={shape} curvePointIndex={curvePointIndex} />
             ))}
         </>
     );
@@ -80,9 +82,11 @@ function Curve({ curveParamName, graphSize }) {
 
 /** An adjustment's curve from blacks to whites, with draggable points, over the photo's histogram. */
 export default function CurveGraph({ adjustment }) {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { colors } = useTheme();
-    const { curveParamName, title } = adjustment;
+    const { curveParamName } = adjustment;
+    const title = t(adjustment.title);
     const [graphSize, setGraphSize] = useState({ width: 0, height: 0 });
     const gesture = useMemo(
         () => createCurveGesture(session, curveParamName, graphSize),

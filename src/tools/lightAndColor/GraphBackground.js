@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Text, useTheme } from 'react-native-paper';
 import { Line, Path, Svg } from 'react-native-svg';
@@ -19,6 +20,7 @@ const WASH_ALPHA_HEX = '2E';
 
 /** What lies behind a curve: the photo's histogram, the neutral line and the meaning of up and down. */
 export default function GraphBackground({ adjustment: { increase, decrease }, graphSize }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const photo = useEditorState(state => state.photos[0]);
     const pixels = usePhotoSample(SAMPLE_EDGE_PX);
@@ -51,8 +53,8 @@ export default function GraphBackground({ adjustment: { increase, decrease }, gr
                     strokeDasharray={[SPACING.xs, SPACING.xs]}
                 />
             </Svg>
-            <Text variant="labelSmall">{increase.title}</Text>
-            <Text variant="labelSmall">{decrease.title}</Text>
+            <Text variant="labelSmall">{t(increase.title)}</Text>
+            <Text variant="labelSmall">{t(decrease.title)}</Text>
         </LinearGradient>
     );
 }

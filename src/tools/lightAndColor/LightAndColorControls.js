@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
 import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
@@ -40,7 +42,7 @@ function createAdjustmentTab(adjustment) {
         <>
             <CurveGraph adjustment={adjustment} />
             <CurvePointSlider adjustment={adjustment} />
-            <AmountSlider adjustment={adjustment} name={id} label="Overall" />
+            <AmountSlider adjustment={adjustment} name={id} label={msg`Overall`} />
         </>
     );
     return { id, title, icon, content, isTall: true };
@@ -49,14 +51,14 @@ function createAdjustmentTab(adjustment) {
 const PERCENT_RANGE = { min: -MAX_PERCENT, max: MAX_PERCENT, formatValue: formatSigned };
 const ENHANCE_CONTROLS = (
     <>
-        <SwitchControl name="isAuto" label="Auto" />
-        <SliderControl name="contrast" label="Contrast" {...PERCENT_RANGE} />
-        <SliderControl name="saturation" label="Saturation" {...PERCENT_RANGE} />
+        <SwitchControl name="isAuto" label={msg`Auto`} />
+        <SliderControl name="contrast" label={msg`Contrast`} {...PERCENT_RANGE} />
+        <SliderControl name="saturation" label={msg`Saturation`} {...PERCENT_RANGE} />
     </>
 );
 
 const TABS = [
-    { id: 'enhance', title: 'Enhance', icon: 'auto-fix', content: ENHANCE_CONTROLS, shouldFitContent: true },
+    { id: 'enhance', title: msg`Enhance`, icon: 'auto-fix', content: ENHANCE_CONTROLS, shouldFitContent: true },
     ...ADJUSTMENTS.map(createAdjustmentTab),
     CROP_TAB,
     PHOTOS_TAB,

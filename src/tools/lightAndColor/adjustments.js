@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 export const MAX_PERCENT = 100;
 
 /** Formats an amount with its sign, unless it rounds to zero. */
@@ -17,34 +19,34 @@ export const ADJUSTMENTS = [
     {
         id: 'exposure',
         curveParamName: 'exposureCurve',
-        title: 'Exposure',
+        title: msg`Exposure`,
         icon: 'brightness-6',
         maxAmount: 2,
         step: 0.05,
         formatAmount: stops => `${formatSigned(stops, 2)} EV`,
-        increase: { title: 'Brighter', color: '#FFFFFF' },
-        decrease: { title: 'Darker', color: '#000000' },
+        increase: { title: msg`Brighter`, color: '#FFFFFF' },
+        decrease: { title: msg`Darker`, color: '#000000' },
     },
     {
         id: 'temperature',
         curveParamName: 'temperatureCurve',
-        title: 'Temperature',
+        title: msg`Temperature`,
         icon: 'thermometer',
         maxAmount: 100,
         step: 1,
         formatAmount: formatSigned,
-        increase: { title: 'Warmer', color: '#F59E2B' },
-        decrease: { title: 'Cooler', color: '#3B8BEB' },
+        increase: { title: msg`Warmer`, color: '#F59E2B' },
+        decrease: { title: msg`Cooler`, color: '#3B8BEB' },
     },
     {
         id: 'tint',
         curveParamName: 'tintCurve',
-        title: 'Tint',
+        title: msg`Tint`,
         icon: 'invert-colors',
         maxAmount: 100,
         step: 1,
         formatAmount: formatSigned,
-        increase: { title: 'Magenta', color: '#DB4FC4' },
-        decrease: { title: 'Green', color: '#3FB456' },
+        increase: { title: msg`Magenta`, color: '#DB4FC4' },
+        decrease: { title: msg`Green`, color: '#3FB456' },
     },
 ];

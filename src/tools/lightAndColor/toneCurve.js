@@ -1,8 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { clamp } from 'react-native-reanimated';
 
 // A curve is a list of points `{ tone, value }`. Tone runs from 0 (black) to 1 (white), and value from -1 to 1.
 
-export const CURVE_POINT_TITLES = ['Blacks', 'Shadows', 'Midtones', 'Highlights', 'Whites'];
+export const CURVE_POINT_TITLES = [msg`Blacks`, msg`Shadows`, msg`Midtones`, msg`Highlights`, msg`Whites`];
 const CURVE_SEGMENT_COUNT = CURVE_POINT_TITLES.length - 1;
 
 const MIN_TONE_GAP = 0.1;

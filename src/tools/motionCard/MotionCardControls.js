@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import ChoiceControl from '~/editor/controls/ChoiceControl';
 import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
@@ -16,20 +18,26 @@ function formatSpeed(speed) {
 // The styles differ only in motion, so still thumbnails could not tell them apart.
 const MOTION_CONTROLS = (
     <>
-        <ChoiceControl name="styleId" label="Style" options={LOOP_STYLES} />
-        <SliderControl name="speed" label="Speed" min={0} max={STEP_DURATIONS_MS.length - 1} formatValue={formatSpeed} />
+        <ChoiceControl name="styleId" label={msg`Style`} options={LOOP_STYLES} />
+        <SliderControl
+            name="speed"
+            label={msg`Speed`}
+            min={0}
+            max={STEP_DURATIONS_MS.length - 1}
+            formatValue={formatSpeed}
+        />
     </>
 );
 
 const TABS = [
-    { id: 'motion', title: 'Motion', icon: 'motion-play-outline', content: MOTION_CONTROLS },
+    { id: 'motion', title: msg`Motion`, icon: 'motion-play-outline', content: MOTION_CONTROLS },
     {
         id: 'title',
-        title: 'Title',
+        title: msg`Title`,
         icon: 'format-text',
-        content: <TextControl name="title" placeholder="Name the moment" />,
+        content: <TextControl name="title" placeholder={msg`Name the moment`} />,
     },
-    { ...PHOTOS_TAB, title: 'Frames', icon: 'image-multiple-outline' },
+    { ...PHOTOS_TAB, title: msg`Frames`, icon: 'image-multiple-outline' },
     CROP_TAB,
 ];
 

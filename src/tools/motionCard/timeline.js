@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { getOption } from '~/tools/shared/getOption';
 
 import { DISSOLVE, SLIDE } from './transitions';
@@ -14,9 +16,9 @@ const MAX_TRANSITION_FRAME_COUNT = 5;
 const MAX_FLIP_BOOK_STEP_MS = 400;
 
 export const LOOP_STYLES = [
-    { id: 'loop', title: 'Loop', isPro: false, transition: SLIDE },
-    { id: 'bounce', title: 'Bounce', isPro: false, transition: SLIDE },
-    { id: 'crossfade', title: 'Crossfade', isPro: false, transition: DISSOLVE },
+    { id: 'loop', title: msg`Loop`, isPro: false, transition: SLIDE },
+    { id: 'bounce', title: msg`Bounce`, isPro: false, transition: SLIDE },
+    { id: 'crossfade', title: msg`Crossfade`, isPro: false, transition: DISSOLVE },
 ];
 
 function listSteps(photoCount, styleId) {

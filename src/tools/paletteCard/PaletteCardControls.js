@@ -1,6 +1,9 @@
+import { msg } from '@lingui/core/macro';
+
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import TextControl from '~/editor/controls/TextControl';
+import { useParam } from '~/editor/session/editorContext';
 import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
 import { suggestTitle } from './cardContent';
@@ -12,14 +15,14 @@ function PhotoColorValues() {
 }
 
 function TitleControl() {
-    return <TextControl name="title" placeholder={suggestTitle(useCardColors())} />;
+    return <TextControl name="title" placeholder={suggestTitle(useCardColors(), useParam('locale'))} />;
 }
 
 const TABS = [
     STYLE_TAB,
-    { id: 'pick', title: 'Pick', icon: 'eyedropper', content: <SwatchPicker /> },
-    { id: 'values', title: 'Values', icon: 'content-copy', content: <PhotoColorValues /> },
-    { id: 'title', title: 'Title', icon: 'format-text', content: <TitleControl /> },
+    { id: 'pick', title: msg`Pick`, icon: 'eyedropper', content: <SwatchPicker /> },
+    { id: 'values', title: msg`Values`, icon: 'content-copy', content: <PhotoColorValues /> },
+    { id: 'title', title: msg`Title`, icon: 'format-text', content: <TitleControl /> },
     CROP_TAB,
     PHOTOS_TAB,
 ];

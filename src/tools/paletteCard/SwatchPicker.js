@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
+import { useLingui } from '@lingui/react/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import ControlHint from '~/editor/controls/ControlHint';
@@ -10,6 +11,7 @@ import { useCardColors } from './useCardColors';
 
 /** Selects the swatch that the eyedropper replaces. The eyedropper is active while this is mounted. */
 export default function SwatchPicker() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const colors = useCardColors();
     const pickedHex = useEditorState(selectPickedHex);
@@ -24,16 +26,16 @@ export default function SwatchPicker() {
     return (
         <>
             <SwatchControl
-                label="Swatch"
+                label={t`Swatch`}
                 options={colors.map(({ hex, name }, index) => ({ id: index, title: name, color: hex }))}
                 selectValue={() => swatchIndex}
                 onChange={setPressedIndex}
             />
-            <ControlHint text="Tap or drag on the photo to replace this swatch." />
+            <ControlHint text={t`Tap or drag on the photo to replace this swatch.`} />
             <AppButton
                 mode="text"
                 icon="backup-restore"
-                label="Restore swatch"
+                label={t`Restore swatch`}
                 isDisabled={!pickedHex}
                 onPress={() => setPickedHex(session, null)}
             />

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { findMostVividColor, getLightness, setLightness } from '~/color/tones';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect, insetRect } from '~/graphics/geometry';
@@ -75,4 +77,4 @@ function drawCard(canvas, { size, photoRect, bandRects }, { photo, colors, title
 }
 
 /** A dark 2:3 poster with an arched window, in which the photo rests on bands of its colours. */
-export const POSTER_STYLE = { id: 'poster', title: 'Poster', isPro: true, getLayout, drawCard };
+export const POSTER_STYLE = { id: 'poster', title: msg`Poster`, isPro: true, getLayout, drawCard };

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { createRect } from '~/graphics/geometry';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { createColumnAfter, createRowBelow, splitIntoColumns, splitIntoRows } from '~/graphics/rectLayout';
@@ -75,4 +77,4 @@ function drawCard(canvas, { size, photoRect, swatchRects, labelRects, footerRect
 }
 
 /** A gallery print with a strip of colours along the photo's long edge. */
-export const STRIP_STYLE = { id: 'strip', title: 'Strip', isPro: false, getLayout, drawCard };
+export const STRIP_STYLE = { id: 'strip', title: msg`Strip`, isPro: false, getLayout, drawCard };

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { setLightness } from '~/color/tones';
 import { drawRotated } from '~/graphics/canvasState';
 import { createRect, fitRect, getRectCenter, insetRect } from '~/graphics/geometry';
@@ -76,4 +78,4 @@ function drawCard(canvas, { size, captionRect, titleRect, photoRect, chipRects }
 }
 
 /** Paint chips laid over a deckle-edged print. */
-export const SWATCHES_STYLE = { id: 'swatches', title: 'Swatches', isPro: false, getLayout, drawCard };
+export const SWATCHES_STYLE = { id: 'swatches', title: msg`Swatches`, isPro: false, getLayout, drawCard };

@@ -13,8 +13,9 @@ export function useCardColors() {
     const fileName = useEditorState(state => state.photos[0].fileName);
     const palette = useCropPalette(getPaletteCardLayout);
     const pickedColors = useParam('pickedColors');
+    const locale = useParam('locale');
 
-    return listCardColors({ fileName }, { palette, pickedColors });
+    return listCardColors({ fileName }, { palette, pickedColors, locale });
 }
 
 /** Keeps the preview's colours while the crop is dragged, because extracting them takes longer than a frame. */

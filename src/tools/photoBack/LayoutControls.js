@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import ChoiceControl from '~/editor/controls/ChoiceControl';
 import ControlHint from '~/editor/controls/ControlHint';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
@@ -8,19 +11,25 @@ const BACK_PAGE_INDEX = 1;
 const LAYOUTS = [
     {
         id: 'pair',
-        title: 'With front',
+        title: msg`With front`,
         outputFormat: 'jpeg',
         params: { isFrontShown: true },
-        hint: 'Both sides in one picture.',
+        hint: msg`Both sides in one picture.`,
     },
     {
         id: 'back',
-        title: 'Back only',
+        title: msg`Back only`,
         outputFormat: 'jpeg',
         params: { isFrontShown: false },
-        hint: 'The back, in the shape of your photo.',
+        hint: msg`The back, in the shape of your photo.`,
     },
-    { id: 'duplex', title: 'PDF', outputFormat: 'pdf', params: {}, hint: 'Two pages, to print on both sides of one sheet.' },
+    {
+        id: 'duplex',
+        title: 'PDF',
+        outputFormat: 'pdf',
+        params: {},
+        hint: msg`Two pages, to print on both sides of one sheet.`,
+    },
 ];
 
 // The export sheet sets the output format too, so the layout is derived from it and is not a parameter of its own.
@@ -33,6 +42,7 @@ function selectLayoutId({ params, outputFormat }) {
 
 /** Chooses between the back with its front, the back alone and a two-sided PDF. */
 export default function LayoutControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { hint } = getOption(LAYOUTS, useEditorState(selectLayoutId));
 
@@ -44,7 +54,7 @@ export default function LayoutControls() {
 
     return (
         <>
-            <ChoiceControl label="Layout" options={LAYOUTS} selectValue={selectLayoutId} onChange={changeLayout} />
+            <ChoiceControl label={t`Layout`} options={LAYOUTS} selectValue={selectLayoutId} onChange={changeLayout} />
             <ControlHint text={hint} />
         </>
     );

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import TextControl from '~/editor/controls/TextControl';
@@ -5,13 +7,13 @@ import { DATE_TAB } from '~/tools/shared/prints/dateTab';
 
 import LayoutControls from './LayoutControls';
 
-const NOTES_CONTROL = <TextControl name="notes" placeholder="Who, where and what happened" multiline />;
+const NOTES_CONTROL = <TextControl name="notes" placeholder={msg`Who, where and what happened`} multiline />;
 
 const TABS = [
     STYLE_TAB,
-    { id: 'notes', title: 'Notes', icon: 'format-text', content: NOTES_CONTROL },
+    { id: 'notes', title: msg`Notes`, icon: 'format-text', content: NOTES_CONTROL },
     DATE_TAB,
-    { id: 'layout', title: 'Layout', icon: 'view-agenda-outline', content: <LayoutControls /> },
+    { id: 'layout', title: msg`Layout`, icon: 'view-agenda-outline', content: <LayoutControls /> },
     CROP_TAB,
     PHOTOS_TAB,
 ];

@@ -1,5 +1,8 @@
-import { formatDisplayDate } from '~/global/dates';
+import { msg } from '@lingui/core/macro';
+
+import { formatDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { insetRect, listCorners } from '~/graphics/geometry';
 import { drawPaper } from '~/graphics/materials/paper';
 import { perforatePath } from '~/graphics/materials/perforation';
@@ -25,10 +28,10 @@ const SWATCH = { width: 130, height: 70, gap: 14, topMargin: 50 };
 // The seal on the label's corner reaches this far into the form.
 const SEAL_CLEARANCE = 50;
 const FORMATS = [
-    { name: 'Portrait', maxAspectRatio: 0.95 },
-    { name: 'Square', maxAspectRatio: 1.05 },
-    { name: 'Landscape', maxAspectRatio: 2.2 },
-    { name: 'Panorama', maxAspectRatio: Infinity },
+    { name: msg`Portrait`, maxAspectRatio: 0.95 },
+    { name: msg`Square`, maxAspectRatio: 1.05 },
+    { name: msg`Landscape`, maxAspectRatio: 2.2 },
+    { name: msg`Panorama`, maxAspectRatio: Infinity },
 ];
 const COLORS = { label: '#F4ECD8', print: '#A3302A', typing: '#24201E' };
 
@@ -67,16 +70,24 @@ function getFormatName({ width, height }) {
     return FORMATS.find(format => width / height < format.maxAspectRatio).name;
 }
 
-function listFields({ x, y, width }, { photo, date }) {
+function listFields({ x, y, width }, { photo, date, locale }) {
+    const i18n = getI18n(locale);
     const box = { y: y + ROWS.fields, width: 0.54 * width };
     return [
-        { ...box, x, caption: 'DATE', value: date ? formatDisplayDate(date) : '' },
-        { ...box, x: x + box.width, width: width - box.width, caption: 'FORMAT', value: getFormatName(photo) },
+        { ...box, x, caption: i18n._(msg`DATE`), value: date ? formatDate(locale, date) : '' },
+        {
+            ...box,
+            x: x + box.width,
+            width: width - box.width,
+            caption: i18n._(msg`FORMAT`),
+            value: i18n._(getFormatName(photo)),
+        },
     ];
 }
 
 function drawPrintedForm(canvas, formRect, content) {
     const { x, y, width } = formRect;
+    const i18n = getI18n(content.locale);
     const color = COLORS.print;
     const rulePositions = listColumnRulePositions(content.noteColumns);
     const solidPaint = createPaint({ color, strokeWidth: 4 });
@@ -85,9 +96,9 @@ function drawPrintedForm(canvas, formRect, content) {
     [ROWS.headingRule, ROWS.fieldsRule].forEach(offset => canvas.drawLine(x, y + offset, x + width, y + offset, solidPaint));
     rulePositions.forEach(ruleY => canvas.drawLine(x, ruleY, x + width, ruleY, dottedPaint));
     drawTextBoxes(canvas, [
-        { text: 'PHOTOGRAPH ARCHIVE', x, y, width, ...HEADING_STYLE, color },
+        { text: i18n._(msg`PHOTOGRAPH ARCHIVE`), x, y, width, ...HEADING_STYLE, color },
         ...listFields(formRect, content).map(field => ({ ...field, text: field.caption, ...CAPTION_STYLE, color })),
-        { text: 'DESCRIPTION', x, y: y + ROWS.notesLabel, width, ...CAPTION_STYLE, color },
+        { text: i18n._(msg`DESCRIPTION`), x, y: y + ROWS.notesLabel, width, ...CAPTION_STYLE, color },
     ]);
 }
 
@@ -111,11 +122,11 @@ function drawColorPatches(canvas, { x, y, height }, palette) {
 }
 
 /** Draws a gummed label with a printed form, the typewritten `date` and `notes`, and patches of the photo's palette. */
-export function drawLabel(canvas, labelRect, { photo, date, notes }) {
+export function drawLabel(canvas, labelRect, { photo, date, notes, locale }) {
     const outline = createLabelPath(labelRect, 0);
     const formRect = insetRect(labelRect, LABEL.padding);
     const { noteColumns, hasPatches } = layoutNotes(formRect, notes);
-    const content = { photo, date, noteColumns };
+    const content = { photo, date, locale, noteColumns };
 
     drawShadow(canvas, outline, { elevation: 6, opacity: 0.4 });
     drawPaper(canvas, outline, { color: COLORS.label, grainSize: 2.5 });

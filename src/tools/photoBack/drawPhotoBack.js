@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { drawRotated, drawScaled } from '~/graphics/canvasState';
 import { createRect, getLongEdge, getRectCenter, insetRect } from '~/graphics/geometry';
 import { drawLinen, getDyedLinenColor } from '~/graphics/materials/linen';
@@ -16,8 +18,8 @@ export const BACK_STYLES = [LAB_PRINT_STYLE, RULED_STYLE, ARCHIVE_STYLE];
 
 /** In the order of the PDF's pages. */
 export const SIDES = [
-    { title: 'Front', drawSide: drawFront },
-    { title: 'Back', drawSide: drawBack },
+    { title: msg`Front`, drawSide: drawFront },
+    { title: msg({ message: 'Back', context: 'side of a card' }), drawSide: drawBack },
 ];
 
 const TILT_OFFSETS_PX = [-44, 36];
@@ -32,7 +34,7 @@ function drawBack(canvas, rect, { photos, params, bleedRect }) {
         rect: backRect,
         bleedRect: insetRect(backRect, Math.floor((bleedRect.x * backRect.width) / rect.width)),
     };
-    const content = { photo: photos[0], notes: params.notes.trim(), date: getShownDate(params) };
+    const content = { photo: photos[0], notes: params.notes.trim(), date: getShownDate(params), locale: params.locale };
 
     drawScaled(canvas, backRect, rect, () => getOption(BACK_STYLES, params.styleId).drawBack(canvas, sheet, content));
 }

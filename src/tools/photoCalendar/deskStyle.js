@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { createTonalColors, setLightness } from '~/color/tones';
 import { drawClipped } from '~/graphics/canvasState';
 import { insetRect } from '~/graphics/geometry';
@@ -64,7 +66,7 @@ function drawPage(canvas, page, pageSize) {
 
 export const DESK_STYLE = {
     id: 'desk',
-    title: 'Desk',
+    title: msg`Desk`,
     isPro: true,
     isLandscape: true,
     getPhotoFrameRect,

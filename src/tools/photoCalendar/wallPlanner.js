@@ -84,7 +84,7 @@ function drawDayNotes(canvas, { rect, lunarLabel, termName, dateTitles }, colors
 
 /** Fills `rect` with the month. Each day has its number in the corner of a ruled cell, which leaves room to write. */
 export function drawPlanner(canvas, page, rect, colors) {
-    const columns = listWeekdayColumns(page.monthStart, page.firstWeekday);
+    const columns = listWeekdayColumns(page.monthStart, page.firstWeekday, page.locale);
     const cellsRect = getPlannerCellsRect(rect, page);
     const columnRects = splitIntoColumns(cellsRect, columns.length);
     const rowHeight = cellsRect.height / columns[0].days.length;

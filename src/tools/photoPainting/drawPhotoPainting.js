@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { createRect } from '~/graphics/geometry';
 import { getCachedImage } from '~/graphics/passes';
 import { drawPhoto } from '~/graphics/photoPlacement';
@@ -13,9 +15,9 @@ import { createOilShader } from './oil';
 import { createWatercolorShader } from './watercolor';
 
 export const PAINTING_STYLES = [
-    { id: 'oil', title: 'Oil', isPro: false, createShader: createOilShader },
-    { id: 'watercolor', title: 'Watercolour', isPro: false, createShader: createWatercolorShader },
-    { id: 'gouache', title: 'Gouache', isPro: true, createShader: createGouacheShader },
+    { id: 'oil', title: msg`Oil`, isPro: false, createShader: createOilShader },
+    { id: 'watercolor', title: msg`Watercolour`, isPro: false, createShader: createWatercolorShader },
+    { id: 'gouache', title: msg`Gouache`, isPro: true, createShader: createGouacheShader },
 ];
 
 const UNDERPAINTING_RADIUS = 4;

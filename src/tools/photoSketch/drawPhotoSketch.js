@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { createRect } from '~/graphics/geometry';
 import { getCachedImage } from '~/graphics/passes';
@@ -23,10 +25,10 @@ import { INK_SKSL } from './inkSksl';
 import { PENCIL_SKSL } from './pencilSksl';
 
 export const SKETCH_STYLES = [
-    { id: 'pencil', title: 'Pencil', isPro: false, sksl: PENCIL_SKSL },
-    { id: 'ink', title: 'Ink', isPro: false, sksl: INK_SKSL },
-    { id: 'charcoal', title: 'Charcoal', isPro: false, sksl: CHARCOAL_SKSL },
-    { id: 'coloredPencil', title: 'Coloured Pencil', isPro: true, sksl: COLORED_PENCIL_SKSL },
+    { id: 'pencil', title: msg`Pencil`, isPro: false, sksl: PENCIL_SKSL },
+    { id: 'ink', title: msg({ message: 'Ink', context: 'sketch style' }), isPro: false, sksl: INK_SKSL },
+    { id: 'charcoal', title: msg({ message: 'Charcoal', context: 'sketch style' }), isPro: false, sksl: CHARCOAL_SKSL },
+    { id: 'coloredPencil', title: msg`Coloured Pencil`, isPro: true, sksl: COLORED_PENCIL_SKSL },
 ];
 
 const LOCAL_CONTRAST = 0.8;

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useLingui } from '@lingui/react/macro';
 import { FormProvider, useController, useForm, useFormContext } from 'react-hook-form';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
@@ -8,12 +9,14 @@ import DateControl from '~/editor/controls/DateControl';
 import { findTextError } from '~/editor/controls/textLimits';
 import { useTextParam } from '~/editor/controls/useTextParam';
 import { useEditor, useParam } from '~/editor/session/editorContext';
+import { getI18n } from '~/global/locale';
 import { getOption } from '~/tools/shared/getOption';
 
 import { TICKET_STYLES } from './drawPhotoTicket';
 import StartTimeField from './StartTimeField';
 
 function TicketField({ name, ...inputProps }) {
+    const { t } = useLingui();
     const limits = useEditor().tool.textFields[name];
     const { inputKey, value, changeText, endTyping } = useTextParam(name);
     const { setValue, getFieldState } = useFormContext();
@@ -38,7 +41,7 @@ function TicketField({ name, ...inputProps }) {
         <TextField
             key={inputKey}
             ref={ref}
-            label={limits.label}
+            label={t(limits.label)}
             initialValue={value}
             counterText={`${countGraphemes(value)} / ${limits.maxLength}`}
             errorMessage={fieldState.error?.message}
@@ -51,8 +54,10 @@ function TicketField({ name, ...inputProps }) {
 
 /** The title, date, time, venue, seat and banner of a ticket. */
 export default function TicketForm() {
+    const { t } = useLingui();
     const form = useForm({ mode: 'onBlur' });
     const { defaultBanner } = getOption(TICKET_STYLES, useParam('styleId'));
+    const locale = useParam('locale');
     const getNextKeyProps = nextName => ({
         enterKeyHint: 'next',
         submitBehavior: 'submit',
@@ -63,19 +68,19 @@ export default function TicketForm() {
         <FormProvider {...form}>
             <TicketField
                 name="title"
-                placeholder="What is the occasion?"
+                placeholder={t`What is the occasion?`}
                 autoCapitalize="words"
                 {...getNextKeyProps('venue')}
             />
             <ControlRow>
-                <DateControl name="date" label="Date" />
+                <DateControl name="date" label={t`Date`} />
                 <StartTimeField />
             </ControlRow>
             <ControlRow>
-                <TicketField name="venue" placeholder="Optional" autoCapitalize="words" {...getNextKeyProps('seat')} />
-                <TicketField name="seat" placeholder="Optional" autoCorrect={false} enterKeyHint="done" />
+                <TicketField name="venue" placeholder={t`Optional`} autoCapitalize="words" {...getNextKeyProps('seat')} />
+                <TicketField name="seat" placeholder={t`Optional`} autoCorrect={false} enterKeyHint="done" />
             </ControlRow>
-            <TicketField name="banner" placeholder={defaultBanner} enterKeyHint="done" />
+            <TicketField name="banner" placeholder={getI18n(locale)._(defaultBanner)} enterKeyHint="done" />
         </FormProvider>
     );
 }

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
@@ -53,7 +54,7 @@ function drawFoilRules(canvas) {
     canvas.drawLine(SEAT_DIVIDER.x, SEAT_DIVIDER.startY, SEAT_DIVIDER.x, SEAT_DIVIDER.endY, paint);
 }
 
-function listTextBoxes({ banner, title, guest, date, seat, venue, code }) {
+function listTextBoxes({ banner, title, guest, date, seat, venue, code, i18n }) {
     // Text is drawn from its own origin, so its shader starts there too.
     const foilTitle = {
         ...TITLE,
@@ -68,16 +69,32 @@ function listTextBoxes({ banner, title, guest, date, seat, venue, code }) {
             ...foilTitle,
         },
         { text: guest, ...GUEST_RECT, ...GUEST },
-        { text: 'LIVE AT', x: 900, y: 582, width: 670, height: 40, ...LABEL },
+        { text: i18n._(msg`LIVE AT`), x: 900, y: 582, width: 670, height: 40, ...LABEL },
         { text: venue.toUpperCase(), x: 900, y: 616, width: 670, height: 86, ...VALUE },
-        { text: 'DATE', x: 900, y: 754, width: 420, height: 40, ...LABEL },
+        { text: i18n._(msg`DATE`), x: 900, y: 754, width: 420, height: 40, ...LABEL },
         { text: date, x: 900, y: 790, width: 420, height: 86, ...VALUE },
-        { text: 'SEAT', x: 1360, y: 754, width: 210, height: 40, ...LABEL },
+        { text: i18n._(msg`SEAT`), x: 1360, y: 754, width: 210, height: 40, ...LABEL },
         { text: seat.toUpperCase(), x: 1360, y: 790, width: 210, height: 86, ...VALUE },
-        { text: 'ADMIT ONE  •  ADMIT ONE  •  ADMIT ONE', x: 1254, y: 450, width: 920, height: 60, ...HOLOGRAM_TEXT },
-        { text: 'ADMIT ONE', x: 1850, y: 60, width: 510, height: 130, ...foilTitle, fontSize: 100, letterSpacing: 6 },
+        {
+            text: i18n._(msg`ADMIT ONE  •  ADMIT ONE  •  ADMIT ONE`),
+            x: 1254,
+            y: 450,
+            width: 920,
+            height: 60,
+            ...HOLOGRAM_TEXT,
+        },
+        {
+            text: i18n._(msg`ADMIT ONE`),
+            x: 1850,
+            y: 60,
+            width: 510,
+            height: 130,
+            ...foilTitle,
+            fontSize: 100,
+            letterSpacing: 6,
+        },
         { text: code, x: 1850, y: 768, width: 510, height: 64, ...CODE },
-        { text: 'KEEP THIS STUB', x: 1850, y: 842, width: 510, height: 40, ...LABEL },
+        { text: i18n._(msg`KEEP THIS STUB`), x: 1850, y: 842, width: 510, height: 40, ...LABEL },
     ];
 }
 
@@ -98,9 +115,9 @@ function drawFace(canvas, photo, texts) {
 
 export const CONCERT_STYLE = {
     id: 'concert',
-    title: 'Concert',
+    title: msg`Concert`,
     isPro: true,
-    defaultBanner: 'One night only',
+    defaultBanner: msg`One night only`,
     size: SIZE,
     paperColor: COLORS.paper,
     photoRect: PHOTO_RECT,

@@ -1,5 +1,8 @@
-import { formatDisplayDate } from '~/global/dates';
+import { msg } from '@lingui/core/macro';
+
+import { DATE_FORMATS, formatDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect, getLongEdge, getRectCenter, insetRect, offsetRect } from '~/graphics/geometry';
 import { drawGuillocheRosette } from '~/graphics/materials/guilloche';
@@ -25,6 +28,7 @@ export const TICKET_STYLES = [CINEMA_STYLE, BOARDING_PASS_STYLE, CONCERT_STYLE];
 const SHADOW_MARGIN_PX = 44;
 const NOTCH_RADIUS_PX = 40;
 const TEAR_HOLES = { spacing: 26, radius: 6 };
+const TIME_FORMAT = msg`{order, select, monthFirst {h:mm a} other {HH:mm}}`;
 const EMPTY_FIELD_TEXT = '—';
 // The pale core of the card, which outlines a dark ticket on a dark background.
 const CUT_EDGE_PAINT_OPTIONS = { color: '#CFC7B8', opacity: 0.4, strokeWidth: 2 };
@@ -48,13 +52,24 @@ export function getTicketFaceRect(outputSize) {
     return insetRect(createRect(outputSize), SHADOW_MARGIN_PX);
 }
 
-function getPrintedTexts({ title, date, time, guest, seat, venue, banner, identity }, { defaultBanner }) {
-    const dateText = formatDisplayDate(date, 'EEE d MMM yyyy').toUpperCase();
+function formatStart(locale, isoDate, isoTime) {
+    const date = formatDate(locale, isoDate, DATE_FORMATS.mediumWithWeekday);
+    if (!isoTime) {
+        return date;
+    }
+    // A constant day, because the ticket's own can lack the hour at which the clocks change.
+    const time = formatDate(locale, `2000-01-01T${isoTime}`, TIME_FORMAT);
+    return getI18n(locale)._(msg({ message: `${date}, ${time}`, context: 'printed' }));
+}
+
+function getPrintedTexts({ title, date, time, guest, seat, venue, banner, identity, locale }, { defaultBanner }) {
+    const i18n = getI18n(locale);
     return {
-        banner: banner.trim() || defaultBanner,
+        i18n,
+        banner: banner.trim() || i18n._(defaultBanner),
         guest: guest.trim(),
-        title: title.trim() || 'Your title',
-        date: time ? `${dateText}, ${time}` : dateText,
+        title: title.trim() || i18n._(msg`Your title`),
+        date: formatStart(locale, date, time).toUpperCase(),
         seat: seat.trim() || EMPTY_FIELD_TEXT,
         venue: venue.trim() || EMPTY_FIELD_TEXT,
         code: identity ? formatTicketCode(identity.code) : '',
@@ -66,7 +81,7 @@ function createNotchedOutline({ createOutline, tearLine: { start, end } }) {
     return perforatePath(createOutline(), [...notches, ...listCirclesAlongLine(start, end, TEAR_HOLES)]);
 }
 
-function drawCodePanel(canvas, { qrRect, qrPaperColor }, identity) {
+function drawCodePanel(canvas, { qrRect, qrPaperColor }, { identity, locale }) {
     canvas.drawPath(createRectPath(qrRect, 10), createPaint({ color: qrPaperColor }));
     if (identity) {
         drawQrCode(canvas, createTicketPayload(identity), qrRect, { color: QR_INK_COLOR });
@@ -81,7 +96,7 @@ function drawCodePanel(canvas, { qrRect, qrPaperColor }, identity) {
         opacity: 0.3,
         lineWidth: 1.5,
     });
-    drawTextBoxes(canvas, [{ text: 'SPECIMEN', ...rosetteRect, ...SPECIMEN, color: QR_INK_COLOR }]);
+    drawTextBoxes(canvas, [{ text: getI18n(locale)._(msg`SPECIMEN`), ...rosetteRect, ...SPECIMEN, color: QR_INK_COLOR }]);
 }
 
 // The shadow and the paper grain are the same for every guest, and for every frame of the preview.
@@ -102,7 +117,7 @@ export function drawUncutTicket(canvas, photo, params) {
 
     drawPaper(canvas, createRectPath(createRect(style.size)), { color: style.paperColor });
     style.drawFace(canvas, photo, getPrintedTexts(params, style));
-    drawCodePanel(canvas, style, params.identity);
+    drawCodePanel(canvas, style, params);
 }
 
 /** Draws the ticket on a transparent background. Until it is signed, it is a specimen without a code. */
@@ -115,6 +130,6 @@ export function drawPhotoTicket(canvas, { photos, params, outputSize }) {
     canvas.translate(SHADOW_MARGIN_PX, SHADOW_MARGIN_PX);
     drawClipped(canvas, outline, () => style.drawFace(canvas, photos[0], getPrintedTexts(params, style)));
     canvas.drawPath(outline, createPaint(CUT_EDGE_PAINT_OPTIONS));
-    drawCodePanel(canvas, style, params.identity);
+    drawCodePanel(canvas, style, params);
     canvas.restore();
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { logError } from '~/global/logger';
 import { loadDeviceKey } from '~/storage/deviceKey';
 import { readRecord } from '~/storage/records';
@@ -37,7 +39,7 @@ export async function deriveTicketParams({ params, creationId, sourceCreation, s
 export function findSigningError({ params }) {
     return params.identity
         ? null
-        : 'This ticket can’t be signed, because the phone’s secure storage isn’t available. Try again.';
+        : t`This ticket can’t be signed, because the phone’s secure storage isn’t available. Try again.`;
 }
 
 async function readInheritedFields({ params, sourceCreation, services }) {
@@ -74,17 +76,17 @@ export function getTicketReplaceChoice({ items, sourceCreation }) {
     if (items.some(item => isSameTicket(item.params, sourceCreation))) {
         return {
             isReplaceDefault: true,
-            replaceHint: 'The code stays the same, so a ticket you already handed out still works.',
-            keepHint: 'Both pictures carry one code, which admits one guest. For another ticket, add a guest instead.',
+            replaceHint: t`The code stays the same, so a ticket you already handed out still works.`,
+            keepHint: t`Both pictures carry one code, which admits one guest. For another ticket, add a guest instead.`,
         };
     }
     return {
         isReplaceDefault: true,
-        replaceTitle: 'Cancel old ticket',
-        keepTitle: 'Keep both valid',
-        replaceHint: 'This is a new ticket with a new code. The old one will scan as Cancelled.',
-        keepHint: 'This is a new ticket with a new code. The old one still admits a guest too.',
-        failureMessage: 'The new ticket is in your Album, but the old one couldn’t be cancelled.',
+        replaceTitle: t`Cancel old ticket`,
+        keepTitle: t`Keep both valid`,
+        replaceHint: t`This is a new ticket with a new code. The old one will scan as Cancelled.`,
+        keepHint: t`This is a new ticket with a new code. The old one still admits a guest too.`,
+        failureMessage: t`The new ticket is in your Album, but the old one couldn’t be cancelled.`,
         replaceSource: ({ params }) => setTicketCancelled(params.identity.code, true),
     };
 }

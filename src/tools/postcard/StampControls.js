@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+
 import AppButton from '~/components/controls/AppButton';
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlRow from '~/editor/controls/ControlRow';
@@ -5,6 +7,7 @@ import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
 /** Adds a stamp from the user's collection to the back of the card, or removes it. */
 export default function StampControls() {
+    const { t } = useLingui();
     const { session, pickPhotos } = useEditor();
     const [frontPhoto, stamp] = useEditorState(state => state.photos);
 
@@ -18,16 +21,16 @@ export default function StampControls() {
     return (
         <>
             <ControlRow>
-                <AppButton mode="tonal" label={stamp ? 'Change stamp' : 'Choose a stamp'} onPress={chooseStamp} />
+                <AppButton mode="tonal" label={stamp ? t`Change stamp` : t`Choose a stamp`} onPress={chooseStamp} />
                 {stamp && (
                     <AppButton
                         mode="tonal"
-                        label="Remove stamp"
+                        label={t`Remove stamp`}
                         onPress={() => session.updateDocument({ photos: [frontPhoto] })}
                     />
                 )}
             </ControlRow>
-            <ControlHint text="Posting a printed card? Leave the corner free for real postage." />
+            <ControlHint text={t`Posting a printed card? Leave the corner free for real postage.`} />
         </>
     );
 }

@@ -42,7 +42,7 @@ export function getPostcardPhotoFrame(context) {
 function createCard({ photos: [photo, stamp], params, bleedRect }) {
     const rect = getCardRect(params);
     const texts = { caption: params.caption.trim(), message: params.message.trim(), address: params.address };
-    return { rect, bleedRect: insetRect(rect, bleedRect.x), photo, stamp, ...texts };
+    return { rect, bleedRect: insetRect(rect, bleedRect.x), photo, stamp, locale: params.locale, ...texts };
 }
 
 function listSides(canvas, style, card) {

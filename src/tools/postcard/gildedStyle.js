@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { PathOp, StrokeCap } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
@@ -96,7 +97,7 @@ function drawFront(canvas, card) {
 
 export const GILDED_STYLE = {
     id: 'gilded',
-    title: 'Gilded',
+    title: msg`Gilded`,
     isPro: true,
     paperColor: COLORS.paper,
     createOutline: cardRect => createRectPath(cardRect, CORNER_RADIUS_PX),
@@ -106,7 +107,7 @@ export const GILDED_STYLE = {
         paperColor: COLORS.backPaper,
         inkColor: COLORS.bronze,
         penColor: COLORS.paper,
-        heading: { text: 'POST CARD', fontFamily: FONT_FAMILIES.headingLight, fontSize: 82, letterSpacing: 30 },
+        heading: { text: msg`POST CARD`, fontFamily: FONT_FAMILIES.headingLight, fontSize: 82, letterSpacing: 30 },
         drawBorder,
     },
 };

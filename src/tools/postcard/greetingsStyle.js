@@ -1,6 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { drawLayer } from '~/graphics/canvasState';
 import { getRectCenter, insetRect } from '~/graphics/geometry';
 import { NOISE_SKSL } from '~/graphics/noise';
@@ -102,10 +104,10 @@ function drawLargeLetters(canvas, cardRect, { text, rect, fillShader }) {
     });
 }
 
-function drawFront(canvas, { rect, bleedRect, photo, caption }) {
+function drawFront(canvas, { rect, bleedRect, photo, caption, locale }) {
     const { photoRect, greetingRect, lettersRect } = getLayout(rect);
-    const greeting = { text: 'Greetings from', ...greetingRect, ...SCRIPT };
-    const letters = { text: caption.toUpperCase() || 'AFAR', rect: lettersRect };
+    const greeting = { text: getI18n(locale)._(msg`Greetings from`), ...greetingRect, ...SCRIPT };
+    const letters = { text: caption.toUpperCase() || getI18n(locale)._(msg`AFAR`), rect: lettersRect };
 
     if (isPortrait(rect)) {
         const fillShader = createVerticalGradient(lettersRect.y, lettersRect.y + lettersRect.height, SKY_COLORS);
@@ -124,7 +126,7 @@ function drawFront(canvas, { rect, bleedRect, photo, caption }) {
 
 export const GREETINGS_STYLE = {
     id: 'greetings',
-    title: 'Greetings',
+    title: msg`Greetings`,
     isPro: true,
     paperColor: COLORS.paper,
     createOutline: createPlainOutline,
@@ -134,6 +136,6 @@ export const GREETINGS_STYLE = {
         paperColor: COLORS.paper,
         inkColor: COLORS.green,
         penColor: COLORS.navy,
-        heading: { text: 'Post Card', fontFamily: FONT_FAMILIES.script, fontSize: 116, color: COLORS.red },
+        heading: { text: msg`Post Card`, fontFamily: FONT_FAMILIES.script, fontSize: 116, color: COLORS.red },
     },
 };

@@ -1,4 +1,7 @@
+import { msg } from '@lingui/core/macro';
+
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { drawRotated } from '~/graphics/canvasState';
 import { fitRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
@@ -39,28 +42,28 @@ export function getBackLayout(cardRect) {
     };
 }
 
-function drawPrintedForm(canvas, { inkColor: color, heading, subheading = '' }, { headingRect, dividerRect }) {
+function drawPrintedForm(canvas, { inkColor: color, heading, subheading }, { headingRect, dividerRect }, i18n) {
     canvas.drawRect(dividerRect, createPaint({ color }));
     drawTextBoxes(canvas, [
-        { ...headingRect, color, ...heading },
-        { text: subheading, ...headingRect, x: 104, y: 206, height: 56, ...SUBHEADING, color },
+        { ...headingRect, color, ...heading, text: i18n._(heading.text) },
+        { text: subheading ? i18n._(subheading) : '', ...headingRect, x: 104, y: 206, height: 56, ...SUBHEADING, color },
     ]);
 }
 
-function drawAddressRules(canvas, { x, width }, { rulePositions, paragraphs }, color) {
+function drawAddressRules(canvas, { x, width }, { rulePositions, paragraphs }, color, i18n) {
     const paint = createPaint({ color, opacity: 0.6, strokeWidth: 2 });
     rulePositions.forEach(y => canvas.drawLine(x, y, x + width, y, paint));
     if (paragraphs.length === 0) {
         const rect = { x, y: rulePositions.at(-1) + 18, width, height: 32 };
-        drawTextBoxes(canvas, [{ text: 'THIS SPACE FOR THE ADDRESS', ...rect, ...SMALL_PRINT, color }]);
+        drawTextBoxes(canvas, [{ text: i18n._(msg`THIS SPACE FOR THE ADDRESS`), ...rect, ...SMALL_PRINT, color }]);
     }
 }
 
-function drawStampBox(canvas, cardRect, color) {
+function drawStampBox(canvas, cardRect, color, i18n) {
     const rect = { x: cardRect.width - 350, y: 100, width: 250, height: 300 };
     canvas.drawRect(rect, createPaint({ color, strokeWidth: 5, dashIntervals: [0.1, 12.4] }));
     canvas.drawRect(insetRect(rect, 14), createPaint({ color, strokeWidth: 1.5 }));
-    drawTextBoxes(canvas, [{ text: 'PLACE\nSTAMP\nHERE', ...rect, ...SMALL_PRINT, color }]);
+    drawTextBoxes(canvas, [{ text: i18n._(msg`PLACE\nSTAMP\nHERE`), ...rect, ...SMALL_PRINT, color }]);
 }
 
 function drawAffixedStamp(canvas, cardRect, stamp) {
@@ -73,13 +76,14 @@ function drawAffixedStamp(canvas, cardRect, stamp) {
 
 /** Draws the divided back of `card` in the colours and lettering of a style's `back`. */
 export function drawPostcardBack(canvas, back, card) {
+    const i18n = getI18n(card.locale);
     const layout = getBackLayout(card.rect);
     const penStyle = { ...HANDWRITING, color: back.penColor };
     const addressLayout = layoutAddress(card.address, layout.addressRect, penStyle);
 
     drawWithUnevenInk(canvas, { bounds: card.rect, unevenness: 0.2, grainSize: 1.5 }, () => {
-        drawPrintedForm(canvas, back, layout);
-        drawAddressRules(canvas, layout.addressRect, addressLayout, back.inkColor);
+        drawPrintedForm(canvas, back, layout, i18n);
+        drawAddressRules(canvas, layout.addressRect, addressLayout, back.inkColor, i18n);
     });
     back.drawBorder?.(canvas, card);
     for (const { text, rect, style } of layoutColumns(card.message, layout.messageRect, penStyle)) {
@@ -89,6 +93,6 @@ export function drawPostcardBack(canvas, back, card) {
     if (card.stamp) {
         drawAffixedStamp(canvas, card.rect, card.stamp);
     } else {
-        drawStampBox(canvas, card.rect, back.inkColor);
+        drawStampBox(canvas, card.rect, back.inkColor, i18n);
     }
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { createRect, getShortEdge, offsetRect } from '~/graphics/geometry';
 import { PAGE_SIZES } from '~/graphics/outputFormats';
 import { createRectPath } from '~/graphics/paths';
@@ -6,8 +8,8 @@ import { getOption } from '~/tools/shared/getOption';
 /** Edges are in pixels at PRINT_DPI. */
 export const CARD_SIZES = [
     { id: 'a6', title: 'A6', longEdge: PAGE_SIZES.a6.height, shortEdge: PAGE_SIZES.a6.width },
-    { id: '6x4', title: '6 × 4 in', longEdge: PAGE_SIZES.postcard.width, shortEdge: PAGE_SIZES.postcard.height },
-    { id: '7x5', title: '7 × 5 in', longEdge: 2100, shortEdge: 1500 },
+    { id: '6x4', title: msg`6 × 4 in`, longEdge: PAGE_SIZES.postcard.width, shortEdge: PAGE_SIZES.postcard.height },
+    { id: '7x5', title: msg`7 × 5 in`, longEdge: 2100, shortEdge: 1500 },
 ];
 
 // A style draws in its own units. This is the length of the short edge, so no card prints a unit smaller than a pixel.

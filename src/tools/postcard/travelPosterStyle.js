@@ -1,4 +1,7 @@
+import { msg } from '@lingui/core/macro';
+
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { extendIntoBleed } from '~/graphics/formats/printShop';
 import { insetRect } from '~/graphics/geometry';
@@ -42,7 +45,8 @@ function getPhotoRect(cardRect) {
     return { ...innerRect, height: innerRect.height - FRAME.titleHeight };
 }
 
-function drawFront(canvas, { rect, photo, caption }) {
+function drawFront(canvas, { rect, photo, caption, locale }) {
+    const title = caption.toUpperCase() || getI18n(locale)._(msg`SEE THE WORLD`);
     const photoRect = getPhotoRect(rect);
     const titleRect = { ...insetRect(rect, 110), y: photoRect.y + photoRect.height, height: FRAME.titleHeight };
     const inks = createHorizontalGradient(0, 1, INK_COLORS);
@@ -50,7 +54,7 @@ function drawFront(canvas, { rect, photo, caption }) {
 
     canvas.drawRect(insetRect(rect, FRAME.inset), createPaint({ color: COLORS.night }));
     drawShader(canvas, createShader(SCREEN_PRINT_SKSL, { inkCount: INK_COLORS.length }, layers), photoRect);
-    drawTextBoxes(canvas, [{ text: caption.toUpperCase() || 'SEE THE WORLD', ...titleRect, ...TITLE, color: COLORS.paper }]);
+    drawTextBoxes(canvas, [{ text: title, ...titleRect, ...TITLE, color: COLORS.paper }]);
 }
 
 function drawInkBar(canvas, { rect, bleedRect }) {
@@ -63,7 +67,7 @@ function drawInkBar(canvas, { rect, bleedRect }) {
 
 export const TRAVEL_POSTER_STYLE = {
     id: 'travelPoster',
-    title: 'Travel Poster',
+    title: msg`Travel Poster`,
     isPro: true,
     paperColor: COLORS.paper,
     createOutline: createPlainOutline,
@@ -73,7 +77,7 @@ export const TRAVEL_POSTER_STYLE = {
         paperColor: COLORS.paper,
         inkColor: COLORS.night,
         penColor: COLORS.night,
-        heading: { text: 'POSTCARD', fontFamily: FONT_FAMILIES.condensedBold, fontSize: 84, letterSpacing: 30 },
+        heading: { text: msg`POSTCARD`, fontFamily: FONT_FAMILIES.condensedBold, fontSize: 84, letterSpacing: 30 },
         drawBorder: drawInkBar,
     },
 };

@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { msg } from '@lingui/core/macro';
 
 import { FULL_WIDTH_ZOOM, INITIAL_ZOOM } from '~/components/zoom/zoomGeometry';
 import ControlTabs from '~/editor/controls/ControlTabs';
@@ -14,10 +15,15 @@ import FindControls from './suggestions/FindControls';
 import { FIND_TAB_ID } from './suggestions/suggestionSelectors';
 
 const TABS = [
-    { id: FIND_TAB_ID, title: 'Find', icon: 'auto-fix', content: <FindControls /> },
-    { id: DRAW_TAB_ID, title: 'Draw', icon: 'selection-drag', content: <DrawControls /> },
-    { id: ADJUST_TAB_ID, title: 'Adjust', icon: 'arrow-all', content: <AdjustControls /> },
-    { id: 'fill', title: 'Fill', icon: 'checkerboard', content: <FillControls /> },
+    { id: FIND_TAB_ID, title: msg({ message: 'Find', context: 'mosaic' }), icon: 'auto-fix', content: <FindControls /> },
+    {
+        id: DRAW_TAB_ID,
+        title: msg({ message: 'Draw', context: 'mosaic' }),
+        icon: 'selection-drag',
+        content: <DrawControls />,
+    },
+    { id: ADJUST_TAB_ID, title: msg`Adjust`, icon: 'arrow-all', content: <AdjustControls /> },
+    { id: 'fill', title: msg({ message: 'Fill', context: 'mosaic' }), icon: 'checkerboard', content: <FillControls /> },
     CROP_TAB,
     PHOTOS_TAB,
 ];

@@ -1,4 +1,6 @@
-import { SOLAR_TERMS } from '~/color/solarTerms';
+import { msg } from '@lingui/core/macro';
+
+import { SOLAR_TERMS } from '~/color/solarTermPalettes';
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB } from '~/editor/controls/standardTabs';
@@ -16,13 +18,13 @@ function TermColorValues() {
 const TERM_CONTROLS = (
     <>
         <TermPicker />
-        <ControlHint text="Dates are China’s, and can differ by a day elsewhere." />
+        <ControlHint text={msg`Dates are China’s, and can differ by a day elsewhere.`} />
     </>
 );
 
 const TABS = [
-    { id: 'term', title: 'Term', icon: 'sun-angle-outline', content: TERM_CONTROLS, shouldFitContent: true },
-    { id: 'values', title: 'Values', icon: 'content-copy', content: <TermColorValues /> },
+    { id: 'term', title: msg`Term`, icon: 'sun-angle-outline', content: TERM_CONTROLS, shouldFitContent: true },
+    { id: 'values', title: msg`Values`, icon: 'content-copy', content: <TermColorValues /> },
     PHOTOS_TAB,
 ];
 

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
-import { getSolarTermIndex, SOLAR_TERMS } from '~/color/solarTerms';
+import { SOLAR_TERMS } from '~/color/solarTermPalettes';
+import { getSolarTermIndex } from '~/color/solarTerms';
 import Touchable from '~/components/controls/Touchable';
 import OptionScroller from '~/editor/controls/OptionScroller';
 import SelectionRing from '~/editor/controls/SelectionRing';
@@ -11,12 +13,14 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 import { useCenteredSelection } from '~/tools/shared/useCenteredSelection';
 
 function TermOption({ term, isCurrent, isSelected, ...touchableProps }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
+    const termName = t(term.name);
 
     return (
         <Touchable
             role="radio"
-            aria-label={isCurrent ? `${term.englishName}, now` : term.englishName}
+            aria-label={isCurrent ? t`${termName}, now` : termName}
             aria-checked={isSelected}
             {...touchableProps}
         >
@@ -35,12 +39,10 @@ function TermOption({ term, isCurrent, isSelected, ...touchableProps }) {
                             <Text
                                 variant="labelSmall"
                                 style={[styles.badge, { color: colors.onPrimary, backgroundColor: colors.primary }]}
-                            >
-                                Now
-                            </Text>
+                            >{t`Now`}</Text>
                         )}
                     </View>
-                    <Text variant="labelMedium">{term.englishName}</Text>
+                    {termName !== term.chineseName && <Text variant="labelMedium">{termName}</Text>}
                 </View>
             </SelectionRing>
         </Touchable>
@@ -49,13 +51,14 @@ function TermOption({ term, isCurrent, isSelected, ...touchableProps }) {
 
 /** The 24 terms with their colours. Today's term is highlighted, and the list opens on the selected one. */
 export default function TermPicker() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const selectedIndex = useParam('termIndex');
     const currentIndex = getSolarTermIndex(formatIsoDate(new Date()));
     const { scrollViewRef, handleOptionLayout } = useCenteredSelection(selectedIndex);
 
     return (
-        <OptionScroller label="Solar term" scrollViewRef={scrollViewRef}>
+        <OptionScroller label={t`Solar term`} scrollViewRef={scrollViewRef}>
             {SOLAR_TERMS.map((term, termIndex) => (
                 <TermOption
                     key={term.englishName}

@@ -1,7 +1,8 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
-import { SOLAR_TERMS } from '~/color/solarTerms';
+import { SOLAR_TERMS } from '~/color/solarTermPalettes';
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect, insetRect } from '~/graphics/geometry';
 import { createDeckledPath } from '~/graphics/materials/deckledEdge';
@@ -13,10 +14,10 @@ import { drawPhoto } from '~/graphics/photoPlacement';
 import { createRowBelow, splitIntoColumns } from '~/graphics/rectLayout';
 import { drawImage } from '~/graphics/shaders';
 import { drawText } from '~/graphics/typography/text';
-import { getSolarTermName } from '~/tools/shared/calendars/calendarText';
 import { GUTTER_PX } from '~/tools/shared/colorCards/cardLayout';
 import { CARD_COLORS, drawCardStock, drawSwatch } from '~/tools/shared/colorCards/cardStock';
 import { drawCaption, drawColorLabel, TEXT_STYLES } from '~/tools/shared/colorCards/cardText';
+import { translateColorNames } from '~/tools/shared/colorCards/translateColorNames';
 
 import { SCENE_SIZE } from './scene/nodes';
 import { drawTermScene } from './scene/termScenes';
@@ -66,10 +67,11 @@ function drawCartouche(canvas, termIndex, pictureRect) {
 }
 
 function drawHeading(canvas, params, { datesRect, titleRect, noteRect }) {
-    const { pinyin, description } = SOLAR_TERMS[params.termIndex];
+    const { name, note } = SOLAR_TERMS[params.termIndex];
+    const i18n = getI18n(params.locale);
     drawCaption(canvas, getTermCaption(params), datesRect);
-    drawText(canvas, getSolarTermName(params.termIndex), titleRect, TEXT_STYLES.display);
-    drawText(canvas, `${pinyin}. ${description}`, noteRect, TEXT_STYLES.note);
+    drawText(canvas, i18n._(name), titleRect, TEXT_STYLES.display);
+    drawText(canvas, i18n._(note), noteRect, TEXT_STYLES.note);
 }
 
 function drawColors(canvas, colors, { swatchesRect, labelsRect }) {
@@ -94,5 +96,5 @@ export function drawSolarTermColors(canvas, { photos, params }) {
     }
     drawCartouche(canvas, params.termIndex, pictureRect);
     drawHeading(canvas, params, layout);
-    drawColors(canvas, SOLAR_TERMS[params.termIndex].colors, layout);
+    drawColors(canvas, translateColorNames(SOLAR_TERMS[params.termIndex].colors, params.locale), layout);
 }

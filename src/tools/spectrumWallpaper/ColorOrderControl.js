@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -19,6 +20,7 @@ import { arrangeColors, createReorderGesture, moveColor } from './reorderColors'
 
 /** Reorders the wallpaper's colours by a drag, or by selecting one and pressing a button. */
 export default function ColorOrderControl() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { colors } = useTheme();
     const { photoThumbnailSize } = usePanelSizes();
@@ -34,7 +36,7 @@ export default function ColorOrderControl() {
             <GestureDetector gesture={gesture}>
                 <View
                     role="radiogroup"
-                    aria-label="Colour order"
+                    aria-label={t`Colour order`}
                     onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
                     style={styles.row}
                 >
@@ -42,7 +44,7 @@ export default function ColorOrderControl() {
                         <Animated.View key={hex} layout={LinearTransition} style={styles.column}>
                             <Touchable
                                 role="radio"
-                                aria-label={name}
+                                aria-label={t(name)}
                                 aria-checked={index === selectedIndex}
                                 onPress={() => session.updateToolView({ selectedHex: hex })}
                             >
@@ -57,18 +59,18 @@ export default function ColorOrderControl() {
             <ControlRow>
                 <ControlButton
                     icon="arrow-left"
-                    label="Earlier"
+                    label={t`Earlier`}
                     isDisabled={selectedIndex === 0}
                     onPress={() => moveSelectedColor(-1)}
                 />
                 <ControlButton
                     icon="swap-horizontal"
-                    label="Reverse"
+                    label={t`Reverse`}
                     onPress={() => arrangeColors(session, [...hexes].reverse())}
                 />
                 <ControlButton
                     icon="arrow-right"
-                    label="Later"
+                    label={t`Later`}
                     isDisabled={selectedIndex === hexes.length - 1}
                     onPress={() => moveSelectedColor(1)}
                 />

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { NOISE_SKSL } from '~/graphics/noise';
 
@@ -101,8 +103,8 @@ float3 getOklabColor(float2 point) {
 `;
 
 export const WALLPAPER_STYLES = [
-    { id: 'linear', title: 'Linear', isPro: false, sksl: createWallpaperSksl(LINEAR_SKSL) },
-    { id: 'radial', title: 'Radial', isPro: false, sksl: createWallpaperSksl(RADIAL_SKSL) },
-    { id: 'bands', title: 'Bands', isPro: false, sksl: createWallpaperSksl(BANDS_SKSL) },
-    { id: 'mesh', title: 'Mesh', isPro: true, sksl: createWallpaperSksl(MESH_SKSL) },
+    { id: 'linear', title: msg`Linear`, isPro: false, sksl: createWallpaperSksl(LINEAR_SKSL) },
+    { id: 'radial', title: msg`Radial`, isPro: false, sksl: createWallpaperSksl(RADIAL_SKSL) },
+    { id: 'bands', title: msg`Bands`, isPro: false, sksl: createWallpaperSksl(BANDS_SKSL) },
+    { id: 'mesh', title: msg`Mesh`, isPro: true, sksl: createWallpaperSksl(MESH_SKSL) },
 ];

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { clamp } from 'react-native-reanimated';
 
 import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
@@ -14,6 +15,7 @@ import { getPostmarkPosition } from './drawStampStudio';
 
 /** The postmark's place, date and position. While these are shown, a tap or a drag on the stamp moves it. */
 export default function PostmarkControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const isClassic = useParam('styleId') === CLASSIC_STYLE.id;
 
@@ -31,12 +33,12 @@ export default function PostmarkControls() {
     return (
         <>
             <ControlRow>
-                <TextControl name="postmarkPlace" placeholder="Town or city" autoCapitalize="words" />
-                <DateControl name="postmarkDate" label="Date" />
+                <TextControl name="postmarkPlace" placeholder={t`Town or city`} autoCapitalize="words" />
+                <DateControl name="postmarkDate" label={t`Date`} />
             </ControlRow>
-            <SwitchControl name="hasPostmark" label="Show the postmark" />
-            {isClassic && <SwitchControl name="isPostmarkWhite" label="White ink on the photo" />}
-            <ControlHint text="Tap or drag on the stamp to move the postmark." />
+            <SwitchControl name="hasPostmark" label={t`Show the postmark`} />
+            {isClassic && <SwitchControl name="isPostmarkWhite" label={t`White ink on the photo`} />}
+            <ControlHint text={t`Tap or drag on the stamp to move the postmark.`} />
             <NudgeButtons onMove={nudgePostmark} />
         </>
     );

@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+
+import { getI18n } from '~/global/locale';
 import { drawClipped } from '~/graphics/canvasState';
 import { drawPaper } from '~/graphics/materials/paper';
 import { createPaint } from '~/graphics/paint';
@@ -26,9 +29,9 @@ export function getPostmarkPosition({ photos, params }) {
     return { postmarkX: params.postmarkX ?? postmarkX, postmarkY: params.postmarkY ?? postmarkY };
 }
 
-function getPrintedTexts({ inscription, denomination }) {
+function getPrintedTexts({ inscription, denomination, locale }) {
     return {
-        inscription: inscription.trim().toUpperCase() || 'POSTAGE',
+        inscription: inscription.trim().toUpperCase() || getI18n(locale)._(msg`POSTAGE`),
         denomination: denomination.trim(),
     };
 }

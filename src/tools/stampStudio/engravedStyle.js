@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { FONT_FAMILIES } from '~/global/fonts';
 import { drawClipped } from '~/graphics/canvasState';
 import { createRect, createSquare, getRectCenter, insetRect } from '~/graphics/geometry';
@@ -14,11 +16,11 @@ import { drawPostmark, getPostmarkCenter } from './postmark';
 import { createShapePath, getDesignRect } from './stampShapes';
 
 export const ENGRAVING_INKS = [
-    { id: 'blue', title: 'Prussian blue', color: '#1C3A63' },
-    { id: 'carmine', title: 'Carmine', color: '#8E1F2F' },
-    { id: 'green', title: 'Myrtle green', color: '#1D4D3B' },
-    { id: 'violet', title: 'Violet', color: '#4B2C66' },
-    { id: 'sepia', title: 'Sepia', color: '#4A3020' },
+    { id: 'blue', title: msg`Prussian blue`, color: '#1C3A63' },
+    { id: 'carmine', title: msg`Carmine`, color: '#8E1F2F' },
+    { id: 'green', title: msg`Myrtle green`, color: '#1D4D3B' },
+    { id: 'violet', title: msg`Violet`, color: '#4B2C66' },
+    { id: 'sepia', title: msg`Sepia`, color: '#4A3020' },
 ];
 
 const PAPER_COLOR = '#F5EDD8';
@@ -147,7 +149,7 @@ function drawCancellation(canvas, params, shape) {
 
 export const ENGRAVED_STYLE = {
     id: 'engraved',
-    title: 'Engraved',
+    title: msg`Engraved`,
     isPro: true,
     paperColor: PAPER_COLOR,
     getPhotoRect,

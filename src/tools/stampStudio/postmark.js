@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { BlendMode } from '@shopify/react-native-skia';
 
-import { formatDisplayDate } from '~/global/dates';
+import { formatDate } from '~/global/dates';
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { drawClipped } from '~/graphics/canvasState';
 import { createSquare, offsetRect, ORIGIN } from '~/graphics/geometry';
 import { drawWithUnevenInk } from '~/graphics/materials/unevenInk';
@@ -40,6 +42,7 @@ const LETTERING = {
     color: INK_COLOR,
     lineHeight: 1.1,
 };
+const DATE_FORMAT = msg`{order, select, monthFirst {MMM d\nyyyy} other {d MMM\nyyyy}}`;
 const DATE = { ...LETTERING, fontSize: 100, letterSpacing: 6, align: 'center' };
 
 function createCancellationWaves() {
@@ -56,18 +59,16 @@ function createCancellationWaves() {
     });
 }
 
-function drawPostmarkDesign(canvas, { postmarkPlace, postmarkDate }) {
+function drawPostmarkDesign(canvas, { postmarkPlace, postmarkDate, locale }) {
     const linePaint = createPaint({ color: INK_COLOR, strokeWidth: 14 });
     const ring = { center: ORIGIN, radius: (OUTER_RADIUS_PX + INNER_RADIUS_PX) / 2 };
-    const dateText = ['d MMM', 'yyyy']
-        .map(pattern => formatDisplayDate(postmarkDate, pattern))
-        .join('\n')
-        .toUpperCase();
+    const dateText = formatDate(locale, postmarkDate, DATE_FORMAT).toUpperCase();
+    const placeText = postmarkPlace.trim().toUpperCase() || getI18n(locale)._(msg`POSTED`);
 
     canvas.drawCircle(0, 0, OUTER_RADIUS_PX, linePaint);
     canvas.drawCircle(0, 0, INNER_RADIUS_PX, createPaint({ color: INK_COLOR, strokeWidth: 8 }));
     canvas.drawPath(createCancellationWaves(), linePaint);
-    drawArcText(canvas, postmarkPlace.trim().toUpperCase() || 'POSTED', { ...ring, sweepDegrees: 250 }, LETTERING);
+    drawArcText(canvas, placeText, { ...ring, sweepDegrees: 250 }, LETTERING);
     drawArcText(canvas, '• • •', { ...ring, sweepDegrees: 70, isAtBottom: true }, LETTERING);
     drawTextBoxes(canvas, [{ text: dateText, x: -170, y: -124, width: 340, height: 240, ...DATE }]);
 }

@@ -1,13 +1,15 @@
+import { msg } from '@lingui/core/macro';
+
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { listCirclesAlongRect, perforatePath } from '~/graphics/materials/perforation';
 import { createRectPath } from '~/graphics/paths';
 import { getOption } from '~/tools/shared/getOption';
 
 export const STAMP_SHAPES = [
-    { id: 'portrait', title: 'Tall', width: 1680, height: 2048, isRound: false },
-    { id: 'landscape', title: 'Wide', width: 2240, height: 1680, isRound: false },
-    { id: 'square', title: 'Square', width: 2048, height: 2048, isRound: false },
-    { id: 'round', title: 'Round', width: 2048, height: 2048, isRound: true },
+    { id: 'portrait', title: msg`Tall`, width: 1680, height: 2048, isRound: false },
+    { id: 'landscape', title: msg`Wide`, width: 2240, height: 1680, isRound: false },
+    { id: 'square', title: msg`Square`, width: 2048, height: 2048, isRound: false },
+    { id: 'round', title: msg`Round`, width: 2048, height: 2048, isRound: true },
 ];
 
 export const PERFORATION_SIZE_RANGE = { min: 1, max: 10 };

@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import AppButton from '~/components/controls/AppButton';
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlRow from '~/editor/controls/ControlRow';
@@ -11,6 +14,7 @@ import { getRevealLayout } from './revealLayout';
 import { createZigzagStroke } from './scratches';
 
 function PictureControls() {
+    const { t } = useLingui();
     const { session, pickPhotos } = useEditor();
     const hasPhoto = useEditorState(state => state.photos.length > 0);
 
@@ -24,16 +28,17 @@ function PictureControls() {
 
     return (
         <>
-            <ControlHint text={hasPhoto ? 'Hide something else under the foil.' : 'Choose what to hide under the foil.'} />
+            <ControlHint text={hasPhoto ? t`Hide something else under the foil.` : t`Choose what to hide under the foil.`} />
             <ControlRow>
-                <AppButton mode="tonal" label="A saved ticket" onPress={() => choosePicture('photoTicket')} />
-                <AppButton mode="tonal" label="A photo" onPress={() => choosePicture()} />
+                <AppButton mode="tonal" label={t`A saved ticket`} onPress={() => choosePicture('photoTicket')} />
+                <AppButton mode="tonal" label={t`A photo`} onPress={() => choosePicture()} />
             </ControlRow>
         </>
     );
 }
 
 function ScratchControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const foilState = useEditorState(selectFoilState);
 
@@ -44,17 +49,17 @@ function ScratchControls() {
 
     return (
         <>
-            <ControlHint text="Scratch with your finger. The GIF replays it." />
+            <ControlHint text={t`Scratch with your finger. The GIF replays it.`} />
             <ControlRow>
                 <AppButton
                     mode="tonal"
-                    label="Scratch for me"
+                    label={t`Scratch for me`}
                     isDisabled={foilState === 'cleared'}
                     onPress={revealPicture}
                 />
                 <AppButton
                     mode="tonal"
-                    label="Cover again"
+                    label={t`Cover again`}
                     isDisabled={foilState === 'covered'}
                     onPress={() => session.updateParams({ strokes: [] })}
                 />
@@ -64,10 +69,10 @@ function ScratchControls() {
 }
 
 const TABS = [
-    { id: 'surprise', title: 'Surprise', icon: 'gift-outline', content: <PictureControls /> },
-    { id: 'scratch', title: 'Scratch', icon: 'gesture', content: <ScratchControls /> },
-    { ...STYLE_TAB, title: 'Foil' },
-    { id: 'text', title: 'Text', icon: 'format-text', content: <TextControl name="coverText" /> },
+    { id: 'surprise', title: msg`Surprise`, icon: 'gift-outline', content: <PictureControls /> },
+    { id: 'scratch', title: msg`Scratch`, icon: 'gesture', content: <ScratchControls /> },
+    { ...STYLE_TAB, title: msg`Foil` },
+    { id: 'text', title: msg`Text`, icon: 'format-text', content: <TextControl name="coverText" /> },
     CROP_TAB,
 ];
 

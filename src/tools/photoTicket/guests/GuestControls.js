@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useLingui } from '@lingui/react/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import ControlRow from '~/editor/controls/ControlRow';
@@ -11,6 +12,7 @@ import GuestListSheet from './GuestListSheet';
 
 /** The guest and seat of the ticket on screen, and the buttons that add and remove guests. */
 export default function GuestControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const isBatch = useEditorState(state => selectItemCount(state) > 1);
     const freeGuestCount = useEditorState(selectFreeGuestCount);
@@ -23,19 +25,19 @@ export default function GuestControls() {
 
     return (
         <>
-            <TextControl name="guest" placeholder="Optional" autoCapitalize="words" autoCorrect={false} />
+            <TextControl name="guest" placeholder={t`Optional`} autoCapitalize="words" autoCorrect={false} />
             <ControlRow>
                 {isBatch && (
                     <AppButton
                         mode="text"
-                        label="Remove guest"
+                        label={t`Remove guest`}
                         onPress={() => session.spliceItems(session.getState().itemIndex, 1)}
                     />
                 )}
                 <AppButton
                     mode="tonal"
                     icon="account-multiple-plus-outline"
-                    label={isBatch ? 'Add more' : 'Add a guest list'}
+                    label={isBatch ? t`Add more` : t`Add a guest list`}
                     isDisabled={freeGuestCount === 0}
                     onPress={() => setIsSheetOpen(true)}
                 />

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
@@ -12,11 +14,12 @@ import GuestPreview from './GuestPreview';
 import { readNames, readQuantity } from './readGuestInput';
 
 const MODES = [
-    { id: 'names', title: 'By name' },
-    { id: 'quantity', title: 'By quantity' },
+    { id: 'names', title: msg`By name` },
+    { id: 'quantity', title: msg`By quantity` },
 ];
 
 function NamesField({ text, errorMessage, onChangeText }) {
+    const { t } = useLingui();
     const { clipboard } = useServices();
     // A sheet's props arrive one render after its own state, so the remounted input cannot start from `text`.
     const [input, setInput] = useState({ key: 0, initialText: text });
@@ -31,25 +34,26 @@ function NamesField({ text, errorMessage, onChangeText }) {
             <TextField
                 key={input.key}
                 multiline
-                label="Guest list"
-                placeholder={'One guest a line, or spreadsheet columns.\nA seat can follow: Ada Lovelace, F12'}
+                label={t`Guest list`}
+                placeholder={t`One guest a line, or spreadsheet columns.\nA seat can follow: Ada Lovelace, F12`}
                 autoCapitalize="words"
                 autoCorrect={false}
                 initialValue={input.initialText}
                 errorMessage={errorMessage}
                 onChangeText={onChangeText}
             />
-            {text === '' && <AppButton mode="tonal" icon="content-paste" label="Paste" onPress={pasteList} />}
+            {text === '' && <AppButton mode="tonal" icon="content-paste" label={t`Paste`} onPress={pasteList} />}
         </>
     );
 }
 
 function getSubmitLabel(guestCount) {
-    return ['Add tickets', 'Add 1 ticket'][guestCount] ?? `Add ${guestCount} tickets`;
+    return msg`${plural(guestCount, { 0: 'Add tickets', one: 'Add # ticket', other: 'Add # tickets' })}`;
 }
 
 /** Takes a list of names, which it shows as it was read, or a quantity. `onSubmit` receives `[{ name, seat }]`. */
 export default function GuestListSheet({ maxGuestCount, onSubmit, onDismiss }) {
+    const { t } = useLingui();
     const [modeId, setModeId] = useState('names');
     const [listText, setListText] = useState('');
     const [quantityText, setQuantityText] = useState('');
@@ -62,9 +66,9 @@ export default function GuestListSheet({ maxGuestCount, onSubmit, onDismiss }) {
     if (isDiscarding) {
         return (
             <ConfirmDialog
-                title="Discard this list?"
-                message="No tickets have been added for these guests."
-                confirmLabel="Discard"
+                title={t`Discard this list?`}
+                message={t`No tickets have been added for these guests.`}
+                confirmLabel={t`Discard`}
                 onConfirm={onDismiss}
                 onDismiss={() => setIsDiscarding(false)}
             />
@@ -72,25 +76,25 @@ export default function GuestListSheet({ maxGuestCount, onSubmit, onDismiss }) {
     }
     const submitButton = (
         <AppButton
-            label={getSubmitLabel(guests.length)}
+            label={t(getSubmitLabel(guests.length))}
             isDisabled={guests.length === 0 || Boolean(errorMessage)}
             onPress={() => onSubmit(guests)}
         />
     );
     return (
         <BottomSheet
-            title="Add guests"
+            title={t`Add guests`}
             footer={submitButton}
             onDismiss={listText.trim() ? () => setIsDiscarding(true) : onDismiss}
         >
-            <SegmentedControl label="Add guests" options={MODES} selectedId={modeId} onSelect={setModeId} />
+            <SegmentedControl label={t`Add guests`} options={MODES} selectedId={modeId} onSelect={setModeId} />
             {hasNames ? (
                 <NamesField text={listText} errorMessage={errorMessage} onChangeText={setListText} />
             ) : (
                 <TextField
                     autoFocus
-                    label="Number of tickets"
-                    placeholder={`Up to ${maxGuestCount}`}
+                    label={t`Number of tickets`}
+                    placeholder={t`Up to ${maxGuestCount}`}
                     inputMode="numeric"
                     initialValue={quantityText}
                     errorMessage={errorMessage}

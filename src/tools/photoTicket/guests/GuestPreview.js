@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import { SPACING } from '~/global/theme';
@@ -26,11 +27,10 @@ const PreviewRow = memo(function PreviewRow({ number, name, seat }) {
 
 /** Lists `guests` as their tickets will name them. */
 export default function GuestPreview({ guests }) {
+    const { t } = useLingui();
     return (
         <View>
-            <Text variant="titleSmall" role="heading" style={styles.heading}>
-                Check the names and seats
-            </Text>
+            <Text variant="titleSmall" role="heading" style={styles.heading}>{t`Check the names and seats`}</Text>
             {guests.map(({ name, seat }, index) => (
                 <PreviewRow key={index} number={index + 1} name={name} seat={seat} />
             ))}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { findLengthError } from '~/editor/controls/textLimits';
 import { parseGuestList } from '~/tickets/guestList';
 
@@ -11,23 +13,26 @@ function rejectInput(errorMessage) {
 
 function findGuestError({ name, seat }, index) {
     const { guest: guestField, seat: seatField } = TICKET_TEXT_FIELDS;
+    const [maxNameLength, maxSeatLength] = [guestField.maxLength, seatField.maxLength];
+    const guestNumber = index + 1;
     if (findLengthError(name, guestField)) {
-        return `The name of guest ${index + 1} is over ${guestField.maxLength} characters. Put one guest on each line.`;
+        return t`The name of guest ${guestNumber} is over ${maxNameLength} characters. Put one guest on each line.`;
     }
     return (
-        findLengthError(seat ?? '', seatField) && `The seat of guest ${index + 1} is over ${seatField.maxLength} characters.`
+        findLengthError(seat ?? '', seatField) && t`The seat of guest ${guestNumber} is over ${maxSeatLength} characters.`
     );
 }
 
 /** Returns `{ guests, errorMessage }` for a typed or pasted list. The message is undefined for a list that can be used. */
 export function readNames(text, maxGuestCount) {
     if (text.length > MAX_LIST_LENGTH) {
-        return rejectInput('That is too much text for a guest list.');
+        return rejectInput(t`That is too much text for a guest list.`);
     }
     const guests = parseGuestList(text);
-    if (guests.length > maxGuestCount) {
+    const guestCount = guests.length;
+    if (guestCount > maxGuestCount) {
         return rejectInput(
-            `That is ${guests.length} guests, and there is room for ${maxGuestCount}. Add the rest afterwards.`,
+            t`That is ${guestCount} guests, and there is room for ${maxGuestCount}. Add the rest afterwards.`,
         );
     }
     return { guests, errorMessage: guests.map(findGuestError).find(Boolean) };
@@ -38,7 +43,7 @@ export function readQuantity(text, maxGuestCount) {
     const digits = text.normalize('NFKC').trim();
     const quantity = Number(digits);
     if (digits !== '' && !(/^\d+$/.test(digits) && quantity >= 1 && quantity <= maxGuestCount)) {
-        return rejectInput(`Enter a number from 1 to ${maxGuestCount}.`);
+        return rejectInput(t`Enter a number from 1 to ${maxGuestCount}.`);
     }
     return { guests: Array.from({ length: quantity }, () => ({ name: '', seat: null })) };
 }

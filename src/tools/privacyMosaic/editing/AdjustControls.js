@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import ControlHint from '~/editor/controls/ControlHint';
@@ -40,6 +42,7 @@ function SizeSlider({ label, fieldName }) {
 }
 
 function SelectedRegionControls({ shape }) {
+    const { t } = useLingui();
     const { updateSelectedRegion, deleteSelectedRegion } = createRegionActions(useEditor().session);
     const photo = useEditorState(state => state.photos[0]);
     const isSideways = getCrop(photo).quarterTurns % 2 !== 0;
@@ -50,41 +53,46 @@ function SelectedRegionControls({ shape }) {
                 <NudgeButtons
                     onMove={offset => updateSelectedRegion(region => moveRegion(region, getPhotoOffset(photo, offset)))}
                 />
-                <AppIconButton icon="trash-can-outline" label="Delete area" onPress={deleteSelectedRegion} />
+                <AppIconButton icon="trash-can-outline" label={t`Delete area`} onPress={deleteSelectedRegion} />
             </View>
             {shape !== 'brush' && (
                 <>
-                    <SizeSlider label="Width" fieldName={isSideways ? 'height' : 'width'} />
-                    <SizeSlider label="Height" fieldName={isSideways ? 'width' : 'height'} />
+                    <SizeSlider label={t`Width`} fieldName={isSideways ? 'height' : 'width'} />
+                    <SizeSlider label={t`Height`} fieldName={isSideways ? 'width' : 'height'} />
                 </>
             )}
         </>
     );
 }
 
+function describeSelection(regionNumber, regionCount) {
+    return regionNumber === 0 ? msg`Choose an area` : msg`Area ${regionNumber} of ${regionCount}`;
+}
+
 /** Selects, moves, resizes and deletes a region without a drag. */
 export default function AdjustControls() {
+    const { t } = useLingui();
     const { selectRegion } = createRegionActions(useEditor().session);
     const regionCount = useEditorState(state => state.params.regions.length);
     const selectedShape = useEditorState(state => selectSelectedRegion(state)?.shape);
 
     if (regionCount === 0) {
-        return <ControlHint text="Cover an area first, then fine-tune it here." />;
+        return <ControlHint text={t`Cover an area first, then fine-tune it here.`} />;
     }
     return (
         <>
             <StepperControl
-                label="Area"
+                label={t`Area`}
                 min={0}
                 max={regionCount - 1}
-                formatValue={index => (index === -1 ? 'Choose an area' : `Area ${index + 1} of ${regionCount}`)}
+                formatValue={index => t(describeSelection(index + 1, regionCount))}
                 selectValue={selectSelectedIndex}
                 onChange={selectRegion}
             />
             {selectedShape ? (
                 <SelectedRegionControls shape={selectedShape} />
             ) : (
-                <ControlHint text="Drag an area to move it, then a corner to resize it." />
+                <ControlHint text={t`Drag an area to move it, then a corner to resize it.`} />
             )}
         </>
     );

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { clamp } from 'react-native-reanimated';
 
 import ChoiceControl from '~/editor/controls/ChoiceControl';
@@ -33,6 +34,7 @@ function createVisibleRegion(state) {
 
 /** Chooses what a drag draws, and adds a region without a drag. */
 export default function DrawControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { addRegion } = createRegionActions(session);
     const shape = useEditorState(selectShape);
@@ -40,14 +42,14 @@ export default function DrawControls() {
     return (
         <>
             <ChoiceControl
-                label="Shape"
+                label={t`Shape`}
                 options={SHAPES}
                 selectValue={selectShape}
                 onChange={id => session.updateToolView({ shape: id })}
             />
             {shape === 'brush' ? (
                 <SliderControl
-                    label="Brush size"
+                    label={t`Brush size`}
                     min={0.01}
                     max={0.25}
                     step={0.01}
@@ -59,12 +61,12 @@ export default function DrawControls() {
                 <SelectionButtons>
                     <ControlButton
                         icon="plus-box-outline"
-                        label="Add area"
+                        label={t`Add area`}
                         onPress={() => addRegion(createVisibleRegion(session.getState()))}
                     />
                 </SelectionButtons>
             )}
-            <ControlHint text="Drag to cover. Scroll and zoom with two fingers." />
+            <ControlHint text={t`Drag to cover. Scroll and zoom with two fingers.`} />
         </>
     );
 }

@@ -1,9 +1,11 @@
+import { msg } from '@lingui/core/macro';
+
 import { isTall } from '../photoKinds';
 
 export const SHAPES = [
-    { id: 'rectangle', title: 'Box', icon: 'vector-rectangle' },
-    { id: 'oval', title: 'Oval', icon: 'ellipse-outline' },
-    { id: 'brush', title: 'Brush', icon: 'brush' },
+    { id: 'rectangle', title: msg`Box`, icon: 'vector-rectangle' },
+    { id: 'oval', title: msg`Oval`, icon: 'ellipse-outline' },
+    { id: 'brush', title: msg`Brush`, icon: 'brush' },
 ];
 
 export const DRAW_TAB_ID = 'draw';

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
@@ -16,15 +18,25 @@ import { useSuggestionActions } from './useSuggestionActions';
 const APPEARANCES_BY_KIND = {
     faces: {
         icon: 'face-recognition',
-        labels: { searching: 'Finding faces', failed: 'Retry faces', empty: 'No faces found', batch: 'Cover faces' },
-        getCoverLabel: count => (count === 1 ? 'Cover 1 face' : `Cover ${count} faces`),
-        getCoveredLabel: count => (count === 1 ? '1 face covered' : `${count} faces covered`),
+        labels: {
+            searching: msg`Finding faces`,
+            failed: msg`Retry faces`,
+            empty: msg`No faces found`,
+            batch: msg`Cover faces`,
+        },
+        getCoverLabel: count => msg`${plural(count, { one: 'Cover # face', other: 'Cover # faces' })}`,
+        getCoveredLabel: count => msg`${plural(count, { one: '# face covered', other: '# faces covered' })}`,
     },
     lines: {
         icon: 'text-recognition',
-        labels: { searching: 'Finding text', failed: 'Retry text', empty: 'No text found', batch: 'Cover text' },
-        getCoverLabel: count => (count === 1 ? 'Cover 1 line' : `Cover ${count} lines`),
-        getCoveredLabel: count => (count === 1 ? '1 line covered' : `${count} lines covered`),
+        labels: {
+            searching: msg`Finding text`,
+            failed: msg`Retry text`,
+            empty: msg`No text found`,
+            batch: msg({ message: 'Cover text', context: 'mosaic' }),
+        },
+        getCoverLabel: count => msg`${plural(count, { one: 'Cover # line', other: 'Cover # lines' })}`,
+        getCoveredLabel: count => msg`${plural(count, { one: '# line covered', other: '# lines covered' })}`,
     },
 };
 
@@ -39,6 +51,7 @@ function CompactButton(props) {
 
 /** Shows the search for `kind` in the photo on screen, and covers what it found. */
 export function PhotoCoverButton({ kind }) {
+    const { t } = useLingui();
     const { icon, labels, getCoverLabel } = APPEARANCES_BY_KIND[kind];
     const { session } = useEditor();
     const { searchPhoto } = useSuggestionActions();
@@ -53,25 +66,27 @@ export function PhotoCoverButton({ kind }) {
     }
 
     if (search?.error) {
-        return <CompactButton icon="refresh" label={labels.failed} onPress={() => searchPhoto(kind, photo)} />;
+        return <CompactButton icon="refresh" label={t(labels.failed)} onPress={() => searchPhoto(kind, photo)} />;
     }
     if (uncoveredCount > 0) {
-        return <CompactButton icon={icon} label={getCoverLabel(uncoveredCount)} onPress={coverSuggestions} />;
+        return <CompactButton icon={icon} label={t(getCoverLabel(uncoveredCount))} onPress={coverSuggestions} />;
     }
     return search?.isComplete ? (
-        <CompactButton isDisabled label={getOutcomeLabel(kind, search.regions.length)} />
+        <CompactButton isDisabled label={t(getOutcomeLabel(kind, search.regions.length))} />
     ) : (
-        <CompactButton isBusy label={labels.searching} />
+        <CompactButton isBusy label={t(labels.searching)} />
     );
 }
 
 /** Searches every photo of the batch for `kind`, and covers what it finds. */
 export function BatchCoverButton({ kind }) {
+    const { t } = useLingui();
     const { icon, labels } = APPEARANCES_BY_KIND[kind];
     const { coverBatch } = useSuggestionActions();
     const { createSignal, abortTask } = useAbortableTask();
     const itemCount = useEditorState(selectItemCount);
     const [searchedCount, setSearchedCount] = useState(0);
+    const photoNumber = searchedCount + 1;
 
     const [startCovering, isRunning] = useAsyncAction('coverBatch', async () => {
         const signal = createSignal();
@@ -90,11 +105,11 @@ export function BatchCoverButton({ kind }) {
 
     return (
         <>
-            <CompactButton icon={icon} label={labels.batch} onPress={startCovering} />
+            <CompactButton icon={icon} label={t(labels.batch)} onPress={startCovering} />
             {isRunning && (
                 <ProgressSheet
-                    title={labels.searching}
-                    label={`Photo ${searchedCount + 1} of ${itemCount}…`}
+                    title={t(labels.searching)}
+                    label={t`Photo ${photoNumber} of ${itemCount}…`}
                     fraction={searchedCount / itemCount}
                     onCancel={abortTask}
                 />

@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlRow from '~/editor/controls/ControlRow';
 import SwitchControl from '~/editor/controls/SwitchControl';
@@ -10,6 +13,13 @@ import SelectionButtons from '../editing/SelectionButtons';
 import { BatchCoverButton, PhotoCoverButton } from './CoverButtons';
 import { selectOpenSuggestions, selectSearch } from './suggestionSelectors';
 
+const HINTS = {
+    searching: msg`Still looking for smaller faces…`,
+    suggesting: msg`Tap an outline to cover it. Deckle can miss things.`,
+    scrolling: msg`Check for anything missed, and cover it in Draw.`,
+    drawing: msg`Check for anything missed, and drag over it.`,
+};
+
 // By default the parts of a long screenshot are covered together.
 function selectIsBatchWide(state) {
     return selectItemCount(state) > 1 && Boolean(state.toolView.isBatchWide ?? state.photos[0].isPart);
@@ -18,18 +28,17 @@ function selectIsBatchWide(state) {
 function selectHint(state) {
     const faceSearch = selectSearch(state, 'faces');
     if (faceSearch?.regions && !faceSearch.isComplete) {
-        return 'Still looking for smaller faces…';
+        return HINTS.searching;
     }
     if (selectOpenSuggestions(state).length > 0) {
-        return 'Tap an outline to cover it. Deckle can miss things.';
+        return HINTS.suggesting;
     }
-    return selectDragMode(state) === 'scroll'
-        ? 'Check for anything missed, and cover it in Draw.'
-        : 'Check for anything missed, and drag over it.';
+    return selectDragMode(state) === 'scroll' ? HINTS.scrolling : HINTS.drawing;
 }
 
 /** Covers the faces and the lines of text that were found. It never says that they are all that the photo holds. */
 export default function FindControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const itemCount = useEditorState(selectItemCount);
     const hasSelection = useEditorState(state => selectSelectedIndex(state) !== -1);
@@ -44,7 +53,7 @@ export default function FindControls() {
             </ControlRow>
             {itemCount > 1 && (
                 <SwitchControl
-                    label={`In all ${itemCount} photos`}
+                    label={t`In all ${itemCount} photos`}
                     selectValue={selectIsBatchWide}
                     onChange={isBatchWide => session.updateToolView({ isBatchWide })}
                 />

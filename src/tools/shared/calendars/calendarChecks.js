@@ -1,10 +1,13 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { findLengthError } from '~/editor/controls/textLimits';
+import { getAppLocale } from '~/global/locale';
 
 import { formatMonthName } from './calendarText';
 import { listMonthIndices, listSlotPhotos } from './monthPhotos';
 
-export const CAPTION_FIELD = { label: 'Caption', maxLength: 60 };
-export const COVER_TITLE_FIELD = { label: 'Cover title', maxLength: 40 };
+export const CAPTION_FIELD = { label: msg`Caption`, maxLength: 60 };
+export const COVER_TITLE_FIELD = { label: msg`Cover title`, maxLength: 40 };
 
 /** Returns the sentence for too long a cover title, or null. Without a cover the title is hidden, and blocks nothing. */
 export function findCoverError({ params }) {
@@ -16,11 +19,12 @@ export function findMonthError({ photos, params }) {
     const slotPhotos = listSlotPhotos({ photos, params });
     for (const monthIndex of listMonthIndices(params)) {
         const photo = slotPhotos[monthIndex];
+        const month = formatMonthName(getAppLocale(), monthIndex);
         if (!photo) {
-            return `${formatMonthName(monthIndex)} has no photo. Choose one in Photos.`;
+            return t`${month} has no photo. Choose one in Photos.`;
         }
         if (findLengthError(photo.caption ?? '', CAPTION_FIELD)) {
-            return `The caption for ${formatMonthName(monthIndex)} is too long.`;
+            return t`The caption for ${month} is too long.`;
         }
     }
     return null;

@@ -1,4 +1,7 @@
-import { formatMonthAndYear } from './calendarText';
+import { t } from '@lingui/core/macro';
+
+import { DATE_FORMATS, formatDisplayDate } from '~/global/dates';
+
 import { listMonthDays } from './monthDays';
 import { COVER_SLOT_INDEX, listMonthIndices, listSlotPhotoIndices } from './monthPhotos';
 import { GAP_PHOTO } from './photoGap';
@@ -15,7 +18,7 @@ export function listPageSlotIndices(params) {
 
 /** Returns what the page at `pageIndex` shows. The cover has the first month's `monthStart`, and no `days`. */
 export function getCalendarPage({ photos, params, pageIndex = 0 }) {
-    const { year, startMonthIndex, firstWeekday, hasWeekNumbers, hasLunarDates } = params;
+    const { year, startMonthIndex, firstWeekday, hasWeekNumbers, hasLunarDates, locale } = params;
     const slotIndices = listPageSlotIndices(params);
     const slotIndex = slotIndices[Math.min(pageIndex, slotIndices.length - 1)];
     const isCover = slotIndex === COVER_SLOT_INDEX;
@@ -33,6 +36,7 @@ export function getCalendarPage({ photos, params, pageIndex = 0 }) {
         firstWeekday,
         hasWeekNumbers,
         hasLunarDates,
+        locale,
         days: isCover ? [] : listMonthDays(monthStart, params),
         photoIndex,
         photo,
@@ -49,5 +53,5 @@ export function selectShownPage({ photos, params, view }) {
 
 /** Returns the user's name for a page. */
 export function formatPageTitle({ isCover, monthStart }) {
-    return isCover ? 'Cover' : formatMonthAndYear(monthStart);
+    return isCover ? t({ message: 'Cover', context: 'first page' }) : formatDisplayDate(monthStart, DATE_FORMATS.monthYear);
 }

@@ -1,4 +1,7 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { defineTool } from '~/editor/defineTool';
+import { getAppLocale, getFirstWeekday, getPaperSizeId } from '~/global/locale';
 import { createRectTransform, mapRect } from '~/graphics/affineTransform';
 import { drawScaled } from '~/graphics/canvasState';
 import { convertToFractionRect, createRect } from '~/graphics/geometry';
@@ -6,7 +9,7 @@ import { convertToFractionRect, createRect } from '~/graphics/geometry';
 import { createPhotoRequest } from '../photoRequest';
 import { findCoverError, findMonthError } from './calendarChecks';
 import { formatPageTitle, getCalendarPage, getStartDate, listPageSlotIndices } from './calendarPage';
-import { formatMonthAndYear, formatMonthRange, formatYearRange } from './calendarText';
+import { formatMonthRange, formatYearRange } from './calendarText';
 import CalendarControls from './controls/CalendarControls';
 import { addFailedIndices, GAP_INDEX, MONTH_INDICES } from './monthPhotos';
 import { getPageLayout } from './pageLayout';
@@ -14,10 +17,7 @@ import { drawGapMark, renderGapPhoto } from './photoGap';
 import DayTapOverlay from './yearlyDates/DayTapOverlay';
 import { loadYearlyDateParams } from './yearlyDates/storedDates';
 
-const MONDAY = 1;
 const DEFAULT_PARAMS = {
-    firstWeekday: MONDAY,
-    paperSize: 'a4',
     shouldMatchCaptureMonths: true,
     hasCover: false,
     coverTitle: '',
@@ -36,13 +36,16 @@ function getPageTitle(context) {
 }
 
 function getExportSummary(context) {
-    return context.outputFormat === 'pdf' ? formatMonthRange(getStartDate(context.params)) : getPageTitle(context);
+    return context.outputFormat === 'pdf'
+        ? formatMonthRange(getAppLocale(), getStartDate(context.params))
+        : getPageTitle(context);
 }
 
 function getFileTitle(context) {
-    const { isCover, monthStart } = getCalendarPage(context);
+    const { isCover } = getCalendarPage(context);
     const isOneMonth = context.outputFormat !== 'pdf' && !isCover;
-    return `Calendar ${isOneMonth ? formatMonthAndYear(monthStart) : formatYearRange(getStartDate(context.params))}`;
+    const period = isOneMonth ? getPageTitle(context) : formatYearRange(getStartDate(context.params));
+    return t`Calendar ${period}`;
 }
 
 /**
@@ -57,6 +60,8 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         const today = new Date();
         return {
             ...DEFAULT_PARAMS,
+            firstWeekday: getFirstWeekday(),
+            paperSize: getPaperSizeId(),
             styleId: getDefaultStyleId(photos),
             year: today.getFullYear(),
             startMonthIndex: today.getMonth(),
@@ -83,7 +88,7 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         drawScaled(canvas, pageSize, createRect(outputSize), () => {
             if (page.photoIndex === GAP_INDEX) {
                 style.drawPage(canvas, { ...page, photo: renderGapPhoto() }, pageSize, bleedRect);
-                drawGapMark(canvas, style.getPhotoFrameRect(pageSize, page));
+                drawGapMark(canvas, style.getPhotoFrameRect(pageSize, page), page.locale);
             } else {
                 style.drawPage(canvas, page, pageSize, bleedRect);
             }
@@ -95,7 +100,7 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         groupId: 'colorAndTime',
         photoCount: { min: 1, max: MONTH_INDICES.length },
         outputFormats: ['jpeg', 'pdf'],
-        formatTitles: { jpeg: 'This month', pdf: 'Whole year' },
+        formatTitles: { jpeg: msg`This month`, pdf: msg`Whole year` },
         // Stored creations have this name for the index of their page.
         pageParamName: 'monthIndex',
         persistedParamNames: ['styleId', 'firstWeekday', 'paperSize', 'hasWeekNumbers', 'hasLunarDates', 'hasSolarTerms'],

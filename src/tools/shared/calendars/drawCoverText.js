@@ -12,7 +12,7 @@ const RULE = { width: 200, gap: 60 };
 const RANGE = { height: 70, fontSizeRatio: 0.25 };
 
 /** Centres the cover's title over the calendar's months in `rect`. Without a title, the years take its place. */
-export function drawCoverText(canvas, { coverTitle, monthStart }, rect, { fontSize, color, accentColor = color }) {
+export function drawCoverText(canvas, { coverTitle, monthStart, locale }, rect, { fontSize, color, accentColor = color }) {
     const titleBounds = { ...rect, height: rect.height - 2 * RULE.gap - RANGE.height };
     const title = coverTitle || formatYearRange(monthStart);
     const titleStyle = {
@@ -30,7 +30,7 @@ export function drawCoverText(canvas, { coverTitle, monthStart }, rect, { fontSi
     const rangeRect = createRowBelow(titleRect, RANGE.height, 2 * RULE.gap);
 
     drawHairline(canvas, ruleRect, { color: accentColor });
-    drawCapitals(canvas, formatMonthRange(monthStart), rangeRect, {
+    drawCapitals(canvas, formatMonthRange(locale, monthStart), rangeRect, {
         fontSize: fontSize * RANGE.fontSizeRatio,
         color: accentColor,
     });

@@ -1,11 +1,13 @@
+import { msg } from '@lingui/core/macro';
+
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { createSquare, getRectCenter } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { splitIntoColumns } from '~/graphics/rectLayout';
 import { drawText } from '~/graphics/typography/text';
 
-import { getCalendarLabels } from './calendarText';
 import { countWeeks, listDayCells, listWeekdayColumns, listWeekNumbers } from './monthGrid';
 
 const EMPTY_CELL_TEXT = '\u00a0';
@@ -55,7 +57,7 @@ export function drawWeekColumn(canvas, page, { x, y, rowHeight, titleRect }, col
     }
     const { width, fontSize } = WEEK_COLUMN;
     const style = { fontFamily: NOTE_STYLE.fontFamily, fontSize, color, align: 'left' };
-    drawText(canvas, getCalendarLabels().weekNumber, { ...titleRect, x, width }, { ...NOTE_STYLE, ...style });
+    drawText(canvas, getI18n(page.locale)._(msg`Wk`), { ...titleRect, x, width }, { ...NOTE_STYLE, ...style });
     drawDayColumn(canvas, listWeekNumbers(page.monthStart, page.firstWeekday), { x, y, width, rowHeight }, style);
 }
 
@@ -90,7 +92,7 @@ export function drawMonthGrid(canvas, { days = [], ...page }, rect, style) {
     const { titleFontSize, hasNarrowTitles, overhang = 0, color, accentColor = color } = style;
     const { dayScale, dayRise } = page.hasLunarDates ? LUNAR_LABEL : { dayScale: 1, dayRise: 0 };
     const fontSize = style.fontSize * dayScale;
-    const columns = listWeekdayColumns(page.monthStart, page.firstWeekday);
+    const columns = listWeekdayColumns(page.monthStart, page.firstWeekday, page.locale);
     const cellsRect = getGridCellsRect(rect, page);
     const columnRects = splitIntoColumns(cellsRect, columns.length);
     const titleRow = { y: rect.y, height: cellsRect.y - rect.y };

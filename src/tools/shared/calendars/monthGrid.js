@@ -23,7 +23,7 @@ export function countWeeks(monthStart, firstWeekday) {
  * Returns the seven columns of the month that begins on `monthStart`, from `firstWeekday` (0 is Sunday). A column is
  * `{ title, narrowTitle, isWeekend, days }`, and `days` holds one day of the month per week, or null for an empty cell.
  */
-export function listWeekdayColumns(monthStart, firstWeekday) {
+export function listWeekdayColumns(monthStart, firstWeekday, locale) {
     const dayCount = getDaysInMonth(monthStart);
     const leadingCellCount = countLeadingCells(monthStart, firstWeekday);
     const weekCount = countWeeks(monthStart, firstWeekday);
@@ -34,7 +34,7 @@ export function listWeekdayColumns(monthStart, firstWeekday) {
             const day = weekIndex * WEEKDAY_COUNT + columnIndex - leadingCellCount + 1;
             return day >= 1 && day <= dayCount ? day : null;
         });
-        return { ...formatWeekday(weekdayDate), isWeekend: isWeekend(weekdayDate), days };
+        return { ...formatWeekday(locale, weekdayDate), isWeekend: isWeekend(weekdayDate), days };
     });
 }
 

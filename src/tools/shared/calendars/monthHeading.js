@@ -19,8 +19,8 @@ export function drawMonthNumeral(canvas, monthStart, rect, style) {
 }
 
 /** Draws the name of the month in bold, followed by its year in a light weight. */
-export function drawMonthHeading(canvas, monthStart, rect, { fontSize, color, yearColor = color }) {
-    const { width } = drawHeading(canvas, formatMonthName(monthStart.getMonth()), rect, { fontSize, color });
+export function drawMonthHeading(canvas, { monthStart, locale }, rect, { fontSize, color, yearColor = color }) {
+    const { width } = drawHeading(canvas, formatMonthName(locale, monthStart.getMonth()), rect, { fontSize, color });
     const yearOffset = width + fontSize * WORD_SPACING_RATIO;
     const yearRect = { ...rect, x: rect.x + yearOffset, width: rect.width - yearOffset };
     drawHeading(canvas, formatYear(monthStart), yearRect, {

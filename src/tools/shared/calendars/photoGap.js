@@ -1,11 +1,12 @@
+import { msg } from '@lingui/core/macro';
+
 import { FONT_FAMILIES } from '~/global/fonts';
+import { getI18n } from '~/global/locale';
 import { createRectTransform, mapRect } from '~/graphics/affineTransform';
 import { insetRect, UNIT_RECT } from '~/graphics/geometry';
 import { createPaint } from '~/graphics/paint';
 import { renderImage } from '~/graphics/passes';
 import { drawText } from '~/graphics/typography/text';
-
-import { getCalendarLabels } from './calendarText';
 
 const FILL_COLOR = '#E6DFD0';
 const MARK_COLOR = '#62574D';
@@ -20,12 +21,13 @@ export function renderGapPhoto() {
 }
 
 /** Marks the visible part of a photo's `frame` as a gap. */
-export function drawGapMark(canvas, frame) {
+export function drawGapMark(canvas, frame, locale) {
+    const text = getI18n(locale)._(msg`This photo couldn’t be opened.\nChoose another in Photos.`);
     const { inset, fontSize, ...stroke } = MARK;
     const rect = insetRect(mapRect(createRectTransform(frame), frame.uncoveredArea ?? UNIT_RECT), inset);
 
     canvas.drawRect(rect, createPaint({ color: MARK_COLOR, ...stroke }));
-    drawText(canvas, getCalendarLabels().missingPhoto, insetRect(rect, inset), {
+    drawText(canvas, text, insetRect(rect, inset), {
         fontFamily: FONT_FAMILIES.headingLight,
         fontSize,
         color: MARK_COLOR,

@@ -45,7 +45,7 @@ export function drawSidePanel(canvas, page, rect, { color, accentColor = color }
         const numeralStyle = { fontSize: numeralSize, color: accentColor };
         drawMonthNumeral(canvas, page.monthStart, { ...rect, height: numeralSize }, numeralStyle);
     }
-    drawMonthHeading(canvas, page.monthStart, headingRect, { fontSize: HEADING.fontSize, color });
+    drawMonthHeading(canvas, page, headingRect, { fontSize: HEADING.fontSize, color });
     drawHairline(canvas, { ...rect, y: gridRect.y - GRID.topGap }, { color, opacity: RULE_OPACITY });
     drawMonthGrid(canvas, page, gridRect, { ...GRID, color, accentColor });
     drawFooter(canvas, page, rect, { listLayout: LIST_LAYOUT, color });

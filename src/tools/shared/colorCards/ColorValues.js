@@ -1,26 +1,30 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { convertHexToBytes } from '~/color/hex';
 import Touchable from '~/components/controls/Touchable';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import { useTranslateText } from '~/components/hooks/useTranslateText';
 import SwatchControl from '~/editor/controls/SwatchControl';
 import { useServices } from '~/global/ServicesContext';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
 
 function CopyButton({ title, value }) {
+    const { t } = useLingui();
     const { clipboard } = useServices();
     const { colors } = useTheme();
     const [copyValue] = useAsyncAction('copyColorValue', async () => {
         await clipboard.copyText(value);
-        showToast(`Copied ${value}`);
+        showToast(msg`Copied ${value}`);
     });
 
     return (
         <Touchable
-            aria-label={`Copy ${title} ${value}`}
+            aria-label={t`Copy ${title} ${value}`}
             onPress={copyValue}
             style={[styles.button, { backgroundColor: colors.surfaceVariant }]}
         >
@@ -37,6 +41,8 @@ function CopyButton({ title, value }) {
 
 /** Shows the name, hex and RGB value of one of `namedColors`. A tap on a value copies it. */
 export default function ColorValues({ namedColors }) {
+    const { t } = useLingui();
+    const translateText = useTranslateText();
     const [pressedIndex, setPressedIndex] = useState(0);
     const selectedIndex = Math.min(pressedIndex, namedColors.length - 1);
     const { name, hex } = namedColors[selectedIndex];
@@ -44,14 +50,14 @@ export default function ColorValues({ namedColors }) {
     return (
         <>
             <SwatchControl
-                label="Colour"
+                label={t`Colour`}
                 options={namedColors.map((color, index) => ({ id: index, title: color.name, color: color.hex }))}
                 selectValue={() => selectedIndex}
                 onChange={setPressedIndex}
             />
             <View style={styles.buttons}>
-                <CopyButton title="Name" value={name} />
-                <CopyButton title="Hex" value={hex} />
+                <CopyButton title={t`Name`} value={translateText(name)} />
+                <CopyButton title={t`Hex`} value={hex} />
                 <CopyButton title="RGB" value={convertHexToBytes(hex).join(', ')} />
             </View>
         </>

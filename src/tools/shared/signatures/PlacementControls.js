@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+
 import { useCanvasGestures } from '~/editor/canvas/useCanvasGestures';
 import ChoiceControl from '~/editor/controls/ChoiceControl';
 import ControlHint from '~/editor/controls/ControlHint';
@@ -18,6 +20,7 @@ function selectPresetId({ params }) {
 
 /** Places and sizes the mark by tap, drag and pinch on the photo, or by presets and buttons. */
 export default function PlacementControls({ getMarkSize }) {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { nudgeMark, ...gestureHandlers } = usePlacementGestures(getMarkSize);
 
@@ -25,14 +28,14 @@ export default function PlacementControls({ getMarkSize }) {
 
     return (
         <>
-            <ControlHint text="Drag it on the photo, and pinch to resize." />
+            <ControlHint text={t`Drag it on the photo, and pinch to resize.`} />
             <ChoiceControl
-                label="Place"
+                label={t`Place`}
                 options={POSITION_PRESETS}
                 selectValue={selectPresetId}
                 onChange={presetId => session.updateParams(getOption(POSITION_PRESETS, presetId).position)}
             />
-            <SliderControl name="size" label="Size" {...PERCENT_SLIDER_PROPS} {...SIZE_RANGE} />
+            <SliderControl name="size" label={t`Size`} {...PERCENT_SLIDER_PROPS} {...SIZE_RANGE} />
             <NudgeButtons onMove={nudgeMark} />
         </>
     );

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
@@ -13,18 +15,19 @@ import SignaturePad from './SignaturePad';
 import { hasSignature } from './signatureShape';
 
 const MODES = [
-    { id: 'drawn', title: 'Draw', icon: 'draw' },
-    { id: 'typed', title: 'Type', icon: 'keyboard-outline' },
+    { id: 'drawn', title: msg({ message: 'Draw', context: 'signature' }), icon: 'draw' },
+    { id: 'typed', title: msg({ message: 'Type', context: 'signature' }), icon: 'keyboard-outline' },
 ];
 
 function ModeBar({ signatureMode }) {
+    const { t } = useLingui();
     const { session } = useEditor();
     const isSigned = useEditorState(state => hasSignature(state.params));
 
     return (
         <View style={styles.modeBar}>
             <SegmentedControl
-                label="How to sign"
+                label={t`How to sign`}
                 options={MODES}
                 selectedId={signatureMode}
                 onSelect={id => session.updateParams({ signatureMode: id })}
@@ -32,7 +35,7 @@ function ModeBar({ signatureMode }) {
             />
             <AppIconButton
                 icon="eraser"
-                label="Clear signature"
+                label={t`Clear signature`}
                 isDisabled={!isSigned}
                 onPress={() => session.updateParams(signatureMode === 'drawn' ? { strokes: [] } : { signatureText: '' })}
             />
@@ -42,6 +45,7 @@ function ModeBar({ signatureMode }) {
 
 /** Takes a signature from the pad or from the keyboard. Switching between them keeps both. */
 export default function SignatureInput() {
+    const { t } = useLingui();
     const signatureMode = useParam('signatureMode');
     // The keyboard shortens the panel, which then has room for the field and the lettering only.
     const isKeyboardVisible = useIsKeyboardVisible();
@@ -53,8 +57,13 @@ export default function SignatureInput() {
                 <SignaturePad />
             ) : (
                 <View style={styles.typing}>
-                    <TextControl name="signatureText" placeholder="Your name" autoCapitalize="words" autoCorrect={false} />
-                    <ChoiceControl name="fontId" label="Lettering" options={SIGNATURE_FONTS} />
+                    <TextControl
+                        name="signatureText"
+                        placeholder={t`Your name`}
+                        autoCapitalize="words"
+                        autoCorrect={false}
+                    />
+                    <ChoiceControl name="fontId" label={t`Lettering`} options={SIGNATURE_FONTS} />
                 </View>
             )}
         </>

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text, useTheme } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
@@ -54,6 +55,7 @@ function createStrokeGesture(handlers) {
 
 /** The surface on which the user signs with a finger. */
 export default function SignaturePad() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { colors } = useTheme();
     const finishedStrokes = useParam('strokes');
@@ -70,16 +72,17 @@ export default function SignaturePad() {
             <View
                 accessible
                 role="img"
-                aria-label="Signature pad"
-                accessibilityHint="Draw with one finger, or choose Type."
+                aria-label={t`Signature pad`}
+                accessibilityHint={t`Draw with one finger, or choose Type.`}
                 onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
                 style={[styles.pad, { backgroundColor: colors.background, borderColor: colors.outlineVariant }]}
             >
                 <View style={[styles.baseline, { borderColor: colors.outline }]}>
                     {strokes.length === 0 && (
-                        <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-                            Sign here with your finger
-                        </Text>
+                        <Text
+                            variant="bodyMedium"
+                            style={{ color: colors.onSurfaceVariant }}
+                        >{t`Sign here with your finger`}</Text>
                     )}
                 </View>
                 <Svg viewBox={`0 0 ${PAD_SIZE.width} ${PAD_SIZE.height}`} width="100%" height="100%" style={styles.ink}>

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import ControlTabs from '~/editor/controls/ControlTabs';
 import SliderControl from '~/editor/controls/SliderControl';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
@@ -6,9 +8,9 @@ import { MAX_STRENGTH } from './strength';
 
 const STRENGTH_TAB = {
     id: 'strength',
-    title: 'Strength',
+    title: msg`Strength`,
     icon: 'tune-variant',
-    content: <SliderControl name="strength" label="Strength" min={0} max={MAX_STRENGTH} />,
+    content: <SliderControl name="strength" label={msg`Strength`} min={0} max={MAX_STRENGTH} />,
 };
 const TABS = [STYLE_TAB, STRENGTH_TAB, CROP_TAB, PHOTOS_TAB];
 

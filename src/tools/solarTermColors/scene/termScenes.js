@@ -1,4 +1,5 @@
-import { getSolarTermLongitude, SOLAR_TERMS } from '~/color/solarTerms';
+import { SOLAR_TERMS } from '~/color/solarTermPalettes';
+import { getSolarTermLongitude } from '~/color/solarTerms';
 import { getLightness, mixColors, setLightness } from '~/color/tones';
 import { createRandom } from '~/graphics/createRandom';
 import { convertToRadians } from '~/graphics/geometry';

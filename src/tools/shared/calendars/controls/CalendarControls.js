@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import ControlTabs from '~/editor/controls/ControlTabs';
 import { CROP_TAB, PHOTOS_TAB, STYLE_TAB } from '~/editor/controls/standardTabs';
 import { useEditorState } from '~/editor/session/editorContext';
@@ -11,10 +13,10 @@ import MonthPhotoControls from './MonthPhotoControls';
 import PageControls from './PageControls';
 
 const TABS = [
-    { id: 'months', title: 'Months', icon: 'calendar-month-outline', content: <MonthControls />, shouldFitContent: true },
-    { ...PHOTOS_TAB, title: 'Photos', content: <MonthPhotoControls />, shouldFitContent: true },
-    { id: 'dates', title: 'Dates', icon: 'cake-variant-outline', content: <YearlyDateControls /> },
-    { id: 'page', title: 'Page', icon: 'printer-outline', content: <PageControls />, shouldFitContent: true },
+    { id: 'months', title: msg`Months`, icon: 'calendar-month-outline', content: <MonthControls />, shouldFitContent: true },
+    { ...PHOTOS_TAB, title: msg`Photos`, content: <MonthPhotoControls />, shouldFitContent: true },
+    { id: 'dates', title: msg`Dates`, icon: 'cake-variant-outline', content: <YearlyDateControls /> },
+    { id: 'page', title: msg`Page`, icon: 'printer-outline', content: <PageControls />, shouldFitContent: true },
     CROP_TAB,
     STYLE_TAB,
 ];

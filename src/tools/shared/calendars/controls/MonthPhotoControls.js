@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { shallowEqual } from 'react-redux';
 
 import ControlButton from '~/editor/controls/ControlButton';
@@ -5,6 +7,7 @@ import ControlRow from '~/editor/controls/ControlRow';
 import SwitchControl from '~/editor/controls/SwitchControl';
 import TextControl from '~/editor/controls/TextControl';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
+import { getAppLocale, translateText } from '~/global/locale';
 
 import { CAPTION_FIELD } from '../calendarChecks';
 import { listPageSlotIndices, selectShownPage } from '../calendarPage';
@@ -15,10 +18,12 @@ import CoverTitleControl from './CoverTitleControl';
 
 function createStripItem(slotIndex, photo) {
     if (slotIndex === COVER_SLOT_INDEX) {
-        return { photo, caption: 'Cover', label: 'Cover' };
+        const caption = translateText(msg({ message: 'Cover', context: 'first page' }));
+        return { photo, caption, label: caption };
     }
-    const label = photo ? formatMonthName(slotIndex) : `${formatMonthName(slotIndex)}, no photo`;
-    return { photo, caption: formatMonthName(slotIndex, 'LLL'), label, hasWarning: !photo };
+    const month = formatMonthName(getAppLocale(), slotIndex);
+    const label = photo ? month : translateText(msg`${month}, no photo`);
+    return { photo, caption: formatMonthName(getAppLocale(), slotIndex, 'LLL'), label, hasWarning: !photo };
 }
 
 function selectCaption(state) {
@@ -32,6 +37,7 @@ function selectIsOrderAffectedByDates({ photos, params }) {
 }
 
 function CaptionControl() {
+    const { t } = useLingui();
     const { session } = useEditor();
 
     function changeCaption(caption) {
@@ -42,11 +48,14 @@ function CaptionControl() {
         });
     }
 
-    return <TextControl field={CAPTION_FIELD} placeholder="Optional" selectValue={selectCaption} onChange={changeCaption} />;
+    return (
+        <TextControl field={CAPTION_FIELD} placeholder={t`Optional`} selectValue={selectCaption} onChange={changeCaption} />
+    );
 }
 
 /** The pages with their photos, the actions that move or replace those, and the text of the page on screen. */
 export default function MonthPhotoControls() {
+    const { t } = useLingui();
     const { session, pickPhotos, selectPageIndex } = useEditor();
     const pageIndex = useEditorState(selectPageIndex);
     const slotIndices = useEditorState(({ params }) => listPageSlotIndices(params), shallowEqual);
@@ -86,24 +95,24 @@ export default function MonthPhotoControls() {
     return (
         <>
             <CaptionedPhotoStrip
-                label="Pages"
+                label={t`Pages`}
                 items={slotIndices.map(index => createStripItem(index, slotPhotos[index]))}
                 selectedIndex={pageIndex}
                 onSelect={index => session.updateView({ pageIndex: index })}
             />
             <ControlRow>
-                <ControlButton icon="arrow-left" label="Earlier" {...getSwapProps(pageIndex - 1)} />
-                <ControlButton icon="arrow-right" label="Later" {...getSwapProps(pageIndex + 1)} />
+                <ControlButton icon="arrow-left" label={t`Earlier`} {...getSwapProps(pageIndex - 1)} />
+                <ControlButton icon="arrow-right" label={t`Later`} {...getSwapProps(pageIndex + 1)} />
                 <ControlButton
                     icon="image-refresh-outline"
-                    label={slotPhotos[slotIndex] ? 'Replace' : 'Choose'}
+                    label={slotPhotos[slotIndex] ? t`Replace` : t`Choose`}
                     onPress={replacePhoto}
                 />
-                <ControlButton icon="image-multiple-outline" label="Replace all" onPress={replaceAllPhotos} />
+                <ControlButton icon="image-multiple-outline" label={t`Replace all`} onPress={replaceAllPhotos} />
             </ControlRow>
             {slotIndex === COVER_SLOT_INDEX ? <CoverTitleControl /> : slotPhotos[slotIndex] && <CaptionControl />}
             {isOrderAffectedByDates && (
-                <SwitchControl name="shouldMatchCaptureMonths" label="Put photos in the month they were taken" />
+                <SwitchControl name="shouldMatchCaptureMonths" label={t`Put photos in the month they were taken`} />
             )}
         </>
     );

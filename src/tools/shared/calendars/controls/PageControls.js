@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useTheme } from 'react-native-paper';
 
 import ChoiceControl from '~/editor/controls/ChoiceControl';
@@ -12,17 +14,18 @@ import CoverTitleControl from './CoverTitleControl';
 const PAPER_SIZES = [
     { id: 'a4', title: 'A4' },
     { id: 'a3', title: 'A3' },
-    { id: 'letter', title: 'US Letter' },
+    { id: 'letter', title: msg`US Letter` },
 ];
 const SWITCHES = [
-    { name: 'hasCover', label: 'Cover' },
-    { name: 'hasWeekNumbers', label: 'Week numbers' },
-    { name: 'hasLunarDates', label: 'Lunar dates' },
-    { name: 'hasSolarTerms', label: 'Solar terms' },
+    { name: 'hasCover', label: msg({ message: 'Cover', context: 'first page' }) },
+    { name: 'hasWeekNumbers', label: msg`Week numbers` },
+    { name: 'hasLunarDates', label: msg`Lunar dates` },
+    { name: 'hasSolarTerms', label: msg`Solar terms` },
 ];
 
 /** Chooses the paper and the optional parts of the calendar. */
 export default function PageControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { colors } = useTheme();
     const hasCover = useParam('hasCover');
@@ -36,7 +39,7 @@ export default function PageControls() {
 
     return (
         <>
-            <ChoiceControl name="paperSize" label="Paper" options={PAPER_SIZES} />
+            <ChoiceControl name="paperSize" label={t`Paper`} options={PAPER_SIZES} />
             <View style={styles.switches}>
                 {SWITCHES.map(({ name, label }) => (
                     <View key={name} style={[styles.switchTile, { borderColor: colors.outlineVariant }]}>
@@ -44,7 +47,7 @@ export default function PageControls() {
                     </View>
                 ))}
             </View>
-            {hasChineseDates && <ControlHint text="Lunar dates and solar terms are China’s." />}
+            {hasChineseDates && <ControlHint text={t`Lunar dates and solar terms are China’s.`} />}
             {hasCover && <CoverTitleControl />}
         </>
     );

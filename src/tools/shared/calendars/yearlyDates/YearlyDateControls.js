@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -18,9 +19,11 @@ import { listOfferedDates } from './storedDates';
 import { useYearlyDateActions } from './useYearlyDateActions';
 
 function YearlyDateRow({ yearlyDate, isIncluded, isStored }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { openDate, setDateIncluded } = useYearlyDateActions();
-    const details = [describeRecurrence(yearlyDate), ...(isStored ? [] : ['This calendar only'])];
+    const { title } = yearlyDate;
+    const details = [describeRecurrence(yearlyDate), ...(isStored ? [] : [t`This calendar only`])];
 
     return (
         <View style={styles.row}>
@@ -37,19 +40,20 @@ function YearlyDateRow({ yearlyDate, isIncluded, isStored }) {
                     color={isIncluded ? colors.primary : colors.onSurfaceVariant}
                 />
                 <View style={styles.fill}>
-                    <Text variant="titleSmall">{yearlyDate.title}</Text>
+                    <Text variant="titleSmall">{title}</Text>
                     <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
                         {details.join(' · ')}
                     </Text>
                 </View>
             </Touchable>
-            <AppIconButton icon="pencil-outline" label={`Edit ${yearlyDate.title}`} onPress={() => openDate(yearlyDate)} />
+            <AppIconButton icon="pencil-outline" label={t`Edit ${title}`} onPress={() => openDate(yearlyDate)} />
         </View>
     );
 }
 
 /** Lists the yearly dates, each with a tick that puts it on this calendar. */
 export default function YearlyDateControls() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { openNewDate } = useYearlyDateActions();
     const params = useEditorState(state => state.params);
@@ -58,11 +62,11 @@ export default function YearlyDateControls() {
     return (
         <RecordLoader collection={yearlyDateCollection}>
             <View style={styles.row}>
-                <ControlLabel text="Tap a day to add a birthday or another yearly date." />
+                <ControlLabel text={t`Tap a day to add a birthday or another yearly date.`} />
                 <AppButton
                     mode="tonal"
                     icon="plus"
-                    label="Add date"
+                    label={t`Add date`}
                     onPress={() => openNewDate(formatIsoDate(selectShownPage(session.getState()).monthStart))}
                 />
             </View>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useController, useForm } from 'react-hook-form';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as v from 'valibot';
@@ -22,8 +24,8 @@ const FORM_SCHEMA = v.looseObject({
     title: v.pipe(
         v.string(),
         v.trim(),
-        v.nonEmpty('Give this date a name.'),
-        v.check(title => countGraphemes(title) <= MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`),
+        v.nonEmpty(msg`Give this date a name.`),
+        v.check(title => countGraphemes(title) <= MAX_TITLE_LENGTH, msg`Use ${MAX_TITLE_LENGTH} characters or fewer.`),
     ),
 });
 
@@ -32,8 +34,13 @@ function listDatesOnSameDay(recurrence, yearlyDates, startDate) {
     return yearlyDates.filter(other => listCalendarOccurrences(other, startDate).includes(isoDate));
 }
 
+function getEditLabel({ title }) {
+    return msg`Edit ${title}`;
+}
+
 /** Edits or removes `yearlyDate`. One without an `id` is new, and the sheet then also offers the dates that its day has. */
 export default function YearlyDateSheet({ yearlyDate: { id, title, ...recurrence } }) {
+    const { t } = useLingui();
     const { openDate, closeDate, saveDate, removeDate } = useYearlyDateActions();
     const params = useEditorState(state => state.params);
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -56,28 +63,28 @@ export default function YearlyDateSheet({ yearlyDate: { id, title, ...recurrence
 
     const footer = (
         <ControlRow>
-            {id && <AppButton mode="text" isDestructive label="Remove" onPress={removeAndClose} />}
-            <AppButton label="Save" isBusy={isSaving} onPress={submitForm} />
+            {id && <AppButton mode="text" isDestructive label={t`Remove`} onPress={removeAndClose} />}
+            <AppButton label={t`Save`} isBusy={isSaving} onPress={submitForm} />
         </ControlRow>
     );
 
     return (
         <>
-            <BottomSheet title={id ? 'Edit yearly date' : 'Add a yearly date'} footer={footer} onDismiss={requestClose}>
+            <BottomSheet title={id ? t`Edit yearly date` : t`Add a yearly date`} footer={footer} onDismiss={requestClose}>
                 {existingDates.map(other => (
                     <AppButton
                         key={other.id}
                         mode="tonal"
                         icon="pencil-outline"
-                        label={`Edit ${other.title}`}
+                        label={t(getEditLabel(other))}
                         onPress={() => openDate(other)}
                     />
                 ))}
                 <FormTextField
                     control={control}
                     name="title"
-                    label="Name"
-                    placeholder="Mum’s birthday"
+                    label={t`Name`}
+                    placeholder={t`Mum’s birthday`}
                     autoFocus={!id && existingDates.length === 0}
                     enterKeyHint="done"
                 />
@@ -89,9 +96,9 @@ export default function YearlyDateSheet({ yearlyDate: { id, title, ...recurrence
             </BottomSheet>
             {isConfirmingDiscard && (
                 <ConfirmDialog
-                    title="Discard what you typed?"
-                    message="It hasn’t been saved."
-                    confirmLabel="Discard"
+                    title={t`Discard what you typed?`}
+                    message={t`It hasn’t been saved.`}
+                    confirmLabel={t`Discard`}
                     onConfirm={closeDate}
                     onDismiss={() => setIsConfirmingDiscard(false)}
                 />

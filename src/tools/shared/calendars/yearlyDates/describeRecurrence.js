@@ -1,9 +1,13 @@
-import { formatMonthName } from '../calendarText';
+import { t } from '@lingui/core/macro';
+
+import { getAppLocale } from '~/global/locale';
+
+import { formatDayAndMonth } from '../calendarText';
 
 /** Describes when a yearly date falls, as in "14 March" or "Lunar month 8, day 15". */
 export function describeRecurrence({ calendarSystem, month, day, isLeapMonth }) {
     if (calendarSystem === 'solar') {
-        return `${day} ${formatMonthName(month - 1)}`;
+        return formatDayAndMonth(getAppLocale(), month - 1, day);
     }
-    return isLeapMonth ? `Lunar leap month ${month}, day ${day}` : `Lunar month ${month}, day ${day}`;
+    return isLeapMonth ? t`Lunar leap month ${month}, day ${day}` : t`Lunar month ${month}, day ${day}`;
 }

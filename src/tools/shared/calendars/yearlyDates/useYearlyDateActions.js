@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useDispatch } from 'react-redux';
 
 import { reportFailure } from '~/components/hooks/useAsyncAction';
@@ -47,8 +48,8 @@ export function useYearlyDateActions() {
                 await dispatch(saveYearlyDate(record));
             }
         }
-        showToast('Date removed', {
-            label: 'Undo',
+        showToast(msg`Date removed`, {
+            label: msg`Undo`,
             onPress: () => restoreDate().catch(error => reportFailure('restoreYearlyDate', error)),
         });
     }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getSolarTermIndex, SOLAR_TERMS } from '~/color/solarTerms';
+import { SOLAR_TERMS } from '~/color/solarTermPalettes';
+import { getSolarTermIndex } from '~/color/solarTerms';
 import { formatIsoDate } from '~/global/dates';
 import { colorRelationshipTool } from '~/tools/colorRelationship';
 import { paletteCardTool } from '~/tools/paletteCard';

@@ -1,5 +1,5 @@
 import { convertHexToBytes } from '~/color/hex';
-import { SOLAR_TERMS } from '~/color/solarTerms';
+import { SOLAR_TERMS } from '~/color/solarTermPalettes';
 import { getContrastRatio } from '~/color/tones';
 import { getLongEdge } from '~/graphics/geometry';
 import { colorRelationshipTool } from '~/tools/colorRelationship';
