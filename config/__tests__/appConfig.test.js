@@ -28,7 +28,7 @@ describe('build settings', () => {
         expect(() => assertReleaseSettings({ EAS_BUILD_PROFILE: 'development' })).not.toThrow();
     });
 
-    test.each(['letters.example.com', 'http://letters.example.com'])('the reader URL %s is refused', readerUrl => {
+    test.each(['letters.example.com', 'http://letters.example.com'])('the reader URL %s is rejected', readerUrl => {
         expect(() => getLetterLinkLocation(readerUrl)).toThrow('EXPO_PUBLIC_READER_URL must be an https URL');
     });
 
@@ -134,7 +134,7 @@ describe('native projects', () => {
         expect(filter.data).toEqual([{ $: { 'android:mimeType': 'image/*' } }]);
     });
 
-    test('iOS has the app group through which its share extension hands photos over', () => {
+    test('iOS has the app group through which its share extension transfers photos', () => {
         expect(ios.entitlements['com.apple.security.application-groups']).toEqual(['group.app.deckle']);
     });
 
@@ -142,7 +142,7 @@ describe('native projects', () => {
         expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
     });
 
-    test("Android uses the app's backup rules, not the secure store's, which leave the records out", () => {
+    test("Android uses the app's backup rules, not the secure store's, which exclude the records", () => {
         expect(android.manifest.manifest.application[0].$).toMatchObject({
             'android:allowBackup': 'true',
             'android:fullBackupContent': '@xml/backup_rules',

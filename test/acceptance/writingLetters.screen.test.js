@@ -53,7 +53,7 @@ test('acceptance check 4: Keep private moves a draft to the Private tab', async 
     expect(await listLetterTitles(user, 'Drafts')).toEqual([]);
 });
 
-test('acceptance check 5: a sent letter shows a link and a QR code, and the server holds only ciphertext', async () => {
+test('acceptance check 5: a sent letter shows a link and a QR code, and the server contains only ciphertext', async () => {
     const { user } = await renderLetters({ services: createEmulatorTestServices(), letters: [createTestLetter()] });
     await pressControl(user, 'Spring');
 
@@ -96,7 +96,7 @@ test('acceptance check 9: Send without a connection keeps the draft, and a toast
     expect(await listLetterTitles(user, 'Drafts')).toEqual(['Spring']);
 });
 
-test('acceptance check 12: a search for "garden" lists the letter whose body holds "Garden"', async () => {
+test('acceptance check 12: a search for "garden" lists the letter whose body contains "Garden"', async () => {
     const letters = [
         createTestLetter({ pages: [createPage('Meet me in the Garden.')] }),
         createTestLetter({ title: 'Winter', pages: [createPage('It has snowed.')] }),

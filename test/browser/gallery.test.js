@@ -75,7 +75,7 @@ test('the gallery command writes a file per style and a contact sheet', async ()
     ]);
 });
 
-test('the gallery command exits 1 with the user’s message for a refused photo', async () => {
+test('the gallery command exits 1 with the user’s message for a rejected photo', async () => {
     const emptyPath = path.join(directory, 'empty.jpg');
     await writeFile(emptyPath, '');
 

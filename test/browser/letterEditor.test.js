@@ -139,7 +139,7 @@ test("the editor's own copy pastes with its spaces and blank lines", async () =>
     expect(await listParagraphs(body)).toEqual(lines);
 });
 
-test('the letter font leaves emoji to the system, although its file has glyphs for them', async () => {
+test('emoji use the system font, although the letter font has glyphs for them', async () => {
     await startLetter('Emoji');
 
     const faceCounts = await page.evaluate(() =>
@@ -158,7 +158,7 @@ test('pasted plain text keeps its blank lines, asterisks and tags', async () => 
     expect(await listParagraphs(body)).toEqual(lines);
 });
 
-test('a paste that takes the whole letter past its size limit is refused with a message', async () => {
+test('a paste that takes the whole letter past its size limit is rejected with a message', async () => {
     const longText = 'long '.repeat(45_000);
     await startLetter('Large paste');
     await pasteData({ 'text/plain': longText });
@@ -171,7 +171,7 @@ test('a paste that takes the whole letter past its size limit is refused with a 
     expect(await listParagraphs(body)).toEqual(['Kept']);
 });
 
-test('a paste of 1,000 stacked marks is refused', async () => {
+test('a paste of 1,000 stacked marks is rejected', async () => {
     await startLetter('Stacked marks');
     await page.keyboard.insertText('Kept');
 
@@ -233,7 +233,7 @@ test('a letter in several scripts looks the same in the editor and in a second b
     expect(JSON.stringify(requests)).not.toMatch(new RegExp(`Many scripts|wisteria|${link.split('#k=')[1]}`));
 });
 
-test('a second refused Keep private scrolls the title error back into view', async () => {
+test('a second rejected Keep private scrolls the title error back into view', async () => {
     const waitForErrorInView = () =>
         page.waitForFunction(() => document.querySelector('.title-error')?.getBoundingClientRect().top > 0);
     await startLetter('');

@@ -47,6 +47,11 @@ export async function openEnvelope(page, activateEnvelope = () => pressControl(p
     await page.getByRole('article').waitFor();
 }
 
+/** Returns the text of the page's heading. */
+export function getHeading(page) {
+    return page.getByRole('heading').textContent();
+}
+
 /** Returns the accessibility violations that axe finds on `page`. */
 export async function listAxeViolations(page) {
     await page.evaluate(axe.source);

@@ -73,7 +73,7 @@ describe('/delete-account', () => {
         await expect(auth.getUserByEmail(account.email)).resolves.toMatchObject({ email: account.email });
     });
 
-    test('an unanswered deletion is not reported as done, and can be repeated', async () => {
+    test('a deletion without a response is not reported as complete, and can be repeated', async () => {
         await page.route(/\/deleteAccount$/, route => route.abort());
 
         await submitDeletion(account.password);

@@ -73,7 +73,7 @@ test('Show unmasks the password', async () => {
     expect(await getPasswordInput().getAttribute('type')).toBe('text');
 });
 
-test('no request holds the password', async () => {
+test('no request contains the password', async () => {
     const requests = [];
     page.on('request', request => requests.push([request.url(), request.postData()]));
 

@@ -38,7 +38,7 @@ test("the page shows the opening time in the reader's time zone, and no button t
     expect(await page.getByRole('button').count()).toBe(0);
 });
 
-test.each([-1000, 1000])('the countdown is right on a clock that is wrong by %i hours', async hourCount => {
+test.each([-1000, 1000])('the countdown is correct on a clock that is offset by %i hours', async hourCount => {
     await page.clock.install({ time: Date.now() + hourCount * HOUR_MS });
 
     await visitScheduledLetter(new Date(Date.now() + 49.5 * HOUR_MS));
@@ -67,7 +67,7 @@ test('at the opening time the envelope opens without a reload, and only the tap 
     expect({ loadCount, openCount: await getOpenCount() }).toEqual({ loadCount: 1, openCount: 1 });
 });
 
-test('a letter that was revoked during the countdown says so', async () => {
+test('a letter that was revoked during the countdown shows the revoked error', async () => {
     await waitThroughCountdown({ revoked: true, ciphertext: '' });
 
     await page.getByText('The sender took it back.').waitFor();
@@ -75,7 +75,7 @@ test('a letter that was revoked during the countdown says so', async () => {
     expect(await page.getByRole('timer').count()).toBe(0);
 });
 
-test('without a connection at the opening time, the page says so and retries', async () => {
+test('without a connection at the opening time, the page shows a notice and retries', async () => {
     await page.route(/\/data$/, route => route.abort());
     await waitThroughCountdown({ opensAt: new Date(0) });
     await page.getByText('Deckle can’t be reached. Trying again…').waitFor();

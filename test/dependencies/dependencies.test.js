@@ -162,7 +162,7 @@ test('Redux Toolkit runs a thunk and a slice reducer', async () => {
     expect(store.getState().count).toBe(1);
 });
 
-test('Firebase Auth reports a refused password', async () => {
+test('Firebase Auth reports a rejected password', async () => {
     const { sdk, app } = await loadFirebase('firebase/auth', { error: { message: 'INVALID_LOGIN_CREDENTIALS' } }, 400);
     const storage = { getItem: async () => null, setItem: async () => {}, removeItem: async () => {} };
     const auth = sdk.initializeAuth(app, { persistence: sdk.getReactNativePersistence(storage) });

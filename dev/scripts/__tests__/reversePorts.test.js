@@ -62,7 +62,7 @@ test('fails without a ready device', () => {
     expect(runScript()).toMatchObject({ status: 1, stderr: expect.stringContaining('No Android device is ready') });
 });
 
-test("fails with adb's message when a command is refused", () => {
+test("fails with adb's message when a command is rejected", () => {
     createFakeAdb(['emulator-5554\tdevice'], 'echo "cannot bind listener" >&2; exit 1');
 
     expect(runScript()).toMatchObject({ status: 1, stderr: expect.stringContaining('failed: cannot bind listener') });

@@ -104,7 +104,7 @@ test('a sign-in older than five minutes deletes nothing', async () => {
     expect(await readAccountState(uid)).toEqual(expectedState);
 });
 
-test('a signed-out call is refused', async () => {
+test('a signed-out call is rejected', async () => {
     await expect(handleDeleteAccount({})).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
@@ -148,7 +148,7 @@ describe('a call with a requestId', () => {
 });
 
 test.each([['text'], [{ userId: 'a/b', requestId: randomUUID() }], [{ userId: 'a', requestId: '1' }]])(
-    'invalid data at index %# is refused',
+    'invalid data at index %# is rejected',
     async data => {
         await expect(deleteAccount('a', { data })).rejects.toMatchObject({ code: 'invalid-argument' });
     },

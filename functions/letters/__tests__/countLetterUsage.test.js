@@ -74,7 +74,7 @@ describe('the handler', () => {
     test.each([
         ['letters', { letterCount: 2 * MAX_DAILY_LETTER_COUNT - 2 }],
         ['bytes', { sizeBytes: 2 * MAX_DAILY_SIZE_BYTES - 2 * CIPHERTEXT.length }],
-    ])('deletes what a concurrent burst puts past twice the limit of %s', async (description, usage) => {
+    ])('deletes the letters of a concurrent burst that exceed twice the limit of %s', async (description, usage) => {
         await setUsage(usage);
 
         await Promise.all(Array.from({ length: 4 }, sendLetter));

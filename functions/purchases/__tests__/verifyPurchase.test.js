@@ -62,7 +62,7 @@ describe('a new purchase', () => {
         expect(await account.readIsPro()).toBe(true);
     });
 
-    test('in the sandbox unlocks PRO before the first release, when production answers 401', async () => {
+    test('in the sandbox unlocks PRO before the first release, when production returns 401', async () => {
         const account = await createAccount();
         appStore.setProductionReply({ status: 401, body: '' });
 
@@ -89,7 +89,7 @@ describe('a new purchase', () => {
         ['another app', { bundleId: 'app.other' }, 'purchase-not-found'],
         ['another product', { productId: 'app.deckle.other' }, 'purchase-not-found'],
         ['no account', { appAccountToken: undefined }, 'purchase-claimed'],
-    ])('for %s is refused', async (description, fields, expectedReason) => {
+    ])('for %s is rejected', async (description, fields, expectedReason) => {
         const account = await createAccount();
 
         await expect(account.verifyPurchase(await account.buyProduct(fields))).rejects.toMatchObject({
@@ -99,7 +99,7 @@ describe('a new purchase', () => {
     });
 
     test.each(['1', 'fake_00000000-0000-8000-8000-000000000000_1'])(
-        'with the unknown id %s is refused',
+        'with the unknown id %s is rejected',
         async transactionId => {
             const account = await createAccount();
 
@@ -183,7 +183,7 @@ describe('a call without a transaction', () => {
         [401, 'Unauthenticated', undefined],
         [429, '{"errorCode":4290000}', 4290000],
         [500, '{"errorCode":5000001}', 5000001],
-    ])('keeps PRO and logs only the status when Apple answers %i', async (status, body, errorCode) => {
+    ])('keeps PRO and logs only the status when Apple returns %i', async (status, body, errorCode) => {
         const account = await createProAccount();
         appStore.setProductionReply({ status, body });
 
@@ -220,12 +220,12 @@ test("a deleted account's token gets no appAccountToken to pay with", async () =
     await expect(account.verifyPurchase()).rejects.toMatchObject({ details: { reason: 'account-deleted' } });
 });
 
-test('a signed-out call is refused', async () => {
+test('a signed-out call is rejected', async () => {
     await expect(handleVerifyPurchase({ data: {} })).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test.each([['text'], [{ transactionId: 1 }], [{ transactionId: '' }], [{ transactionId: '../history/1' }], [{ pro: true }]])(
-    'the data %j is refused',
+    'the data %j is rejected',
     async data => {
         await expect(handleVerifyPurchase({ auth: { uid: 'uid' }, data })).rejects.toMatchObject({
             code: 'invalid-argument',

@@ -102,7 +102,7 @@ describe('the page', () => {
     test.each([
         ['the largest ciphertext', randomBytes(393_216).toString('base64')],
         ['a ciphertext that holds markup', '</script><script>alert(1)</script>'],
-    ])('carries %s intact', async (description, ciphertext) => {
+    ])('transmits %s unchanged', async (description, ciphertext) => {
         const { link } = await server.publishLetter({ ciphertext });
 
         expect(await readPageData(await fetch(link))).toMatchObject({ ciphertext });
@@ -164,7 +164,7 @@ describe.each([
     });
 });
 
-test('readLetter rejects within 15 s when Firestore never answers', async () => {
+test('readLetter rejects within 15 s when Firestore never responds', async () => {
     jest.useFakeTimers();
     const unresponsiveFirestore = { collection: () => ({ doc: () => ({ get: () => new Promise(() => {}) }) }) };
 
@@ -230,7 +230,7 @@ describe('other paths', () => {
         expect((await fetchPath('/l/fonts/missing.woff2')).status).toBe(404);
     });
 
-    test('apple-app-site-association gives letter links to the app', async () => {
+    test('apple-app-site-association assigns letter links to the app', async () => {
         const response = await fetchPath('/.well-known/apple-app-site-association');
 
         expect((await response.json()).applinks.details).toEqual([

@@ -55,7 +55,7 @@ test('a single vivid pixel is treated as noise', () => {
     expect(listHexes(palette)).not.toContain('#D22832');
 });
 
-test('a grey photo gives five greys that are well apart', () => {
+test('a grey photo gives five clearly distinct greys', () => {
     const hexes = listHexes(extractFiveColors(createGradientPixels('#000000', '#FFFFFF', 1024))).sort();
 
     const levels = hexes.map(hex => convertHexToBytes(hex)[0]);

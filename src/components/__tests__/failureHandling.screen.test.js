@@ -26,7 +26,7 @@ test('two calls before an action ends run it once', async () => {
     expect(action).toHaveBeenCalledTimes(1);
 });
 
-test("a failure is shown in the user's words", async () => {
+test('a failure shows the user message of its error code', async () => {
     renderWithServices(<ToastHost />);
 
     act(() => reportFailure('save', new AppError('disk-full', 'ENOSPC')));

@@ -48,7 +48,7 @@ describe('a batch', () => {
         expect(listValues(session, 'backdrop')).toEqual(Array(3).fill('2001-01-01'));
     });
 
-    test('keeps the edits of a detached item to itself, until it is attached again', () => {
+    test('isolates the edits of a detached item until it is attached again', () => {
         const session = createBatchSession(2001, 2002);
         session.setItemDetached(true);
 

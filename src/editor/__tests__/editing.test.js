@@ -44,7 +44,7 @@ describe('history', () => {
         expect(session.getState().params).toEqual({ size: 1 });
     });
 
-    test('a change between two runs of a step stays a step of its own', () => {
+    test('a change between two runs of a step is a separate step', () => {
         const session = createTestSession(TOOL);
         const step = session.createStep();
         step.run(() => session.updateParams({ size: 2 }));
@@ -75,6 +75,14 @@ describe('history', () => {
         expect(session.getState().undoStack[0].document.params).toEqual({ size: 10 });
     });
 
+    test('reset restores the default parameters', () => {
+        const session = createTestSession(TOOL, { params: { size: 2 } });
+
+        session.resetDocument();
+
+        expect(session.getState().params).toEqual({ size: 1 });
+    });
+
     test('reset keeps the photos and removes their crops', () => {
         const session = createTestSession(TOOL, { photos: [{ fileName: 'a.jpg', crop: { zoom: 2 } }] });
 
@@ -93,7 +101,7 @@ describe('history', () => {
         expect(session.getState().params).toEqual({ size: 2 });
     });
 
-    test('removing a view override leaves the other one in force', () => {
+    test('removing a view override leaves the other one active', () => {
         const session = createTestSession(TOOL);
         const removeFirstOverride = session.overrideView('animationProgress', 0);
         session.overrideView('animationProgress', 0.5);

@@ -85,7 +85,7 @@ test('a disk that fills during a batch loses no item', async () => {
 });
 
 // The first write is that of the draft, before which there is no work to resume.
-test('after a kill at any later write, the draft holds exactly the items that have no creation', async () => {
+test('after a kill at any later write, the draft contains exactly the items that have no creation', async () => {
     let killIndex = 1;
     for (let isKilled = true; isKilled; killIndex++) {
         const services = createTestServices();
@@ -103,7 +103,7 @@ test('after a kill at any later write, the draft holds exactly the items that ha
     expect(killIndex).toBeGreaterThan(PHOTOS.length * 4);
 });
 
-test('a PRO style is refused without PRO, and nothing is stored', async () => {
+test('a PRO style is rejected without PRO, and nothing is stored', async () => {
     const { services, session, exportAll } = await openBatch();
     session.updateParams({ styleId: 'gold' });
 

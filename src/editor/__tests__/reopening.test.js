@@ -70,7 +70,7 @@ describe('Edit again', () => {
 });
 
 describe('the preset', () => {
-    test('holds the style of the last export, but not its text or its date', async () => {
+    test('contains the style of the last export, but not its text or its date', async () => {
         await exportWork({ params: { styleId: 'wide', caption: 'Hello', date: '1999-01-01' } });
 
         expect(await getInitialParams()).toMatchObject({ styleId: 'wide', caption: '', date: '2001-01-01' });

@@ -21,7 +21,7 @@ test('continuous edits are saved every 500 ms', async () => {
     expect(save).toHaveBeenCalledTimes(2);
 });
 
-test('leaving the foreground saves at once', () => {
+test('leaving the foreground saves immediately', () => {
     autosave.startSaving();
     autosave.scheduleSave();
 

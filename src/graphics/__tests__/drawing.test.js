@@ -52,7 +52,7 @@ describe('resource scope', () => {
         expect(await countUndisposedObjects(() => runInResourceScope(() => Skia.Paint()))).toBe(1);
     });
 
-    test('refuses to track an object outside a scope', () => {
+    test('rejects to track an object outside a scope', () => {
         expect(() => createPaint()).toThrow('outside runInResourceScope');
     });
 });
@@ -126,7 +126,7 @@ describe('images', () => {
         expect(new Set(listPixels(sample).map(([red]) => red))).toEqual(new Set([0, 255]));
     });
 
-    test('decodeImage refuses bytes that are not an image', () => {
+    test('decodeImage rejects bytes that are not an image', () => {
         expect(() => runInResourceScope(() => decodeImage(Uint8Array.of(1, 2, 3)))).toThrow(
             expect.objectContaining({ code: 'image-unreadable' }),
         );
@@ -196,7 +196,7 @@ describe('text', () => {
     const renderText = (text, style) => drawPixels(PAGE_SIZE, canvas => drawText(canvas, text, BOX, { ...STYLE, ...style }));
     const getMetrics = (text, style) => runInResourceScope(() => layoutText(text, BOX, { ...STYLE, ...style }));
 
-    test('wraps at full size while the box has room', () => {
+    test('wraps at full size while the text fits the box', () => {
         expect(getMetrics('The tide was out and the light was gold')).toMatchObject({
             fontSize: 20,
             baselines: { length: 2 },

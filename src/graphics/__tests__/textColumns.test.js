@@ -26,7 +26,7 @@ test('more lines fill two columns in order', () => {
     expect(listColumnTexts(lines)).toEqual([lines.slice(0, 10).join('\n'), lines.slice(10).join('\n')]);
 });
 
-test('lines that overfill four columns run on', () => {
+test('lines that exceed four columns are joined', () => {
     const lines = createLines(80);
 
     expect(listColumnTexts(lines)).toEqual([lines.join(' · ')]);

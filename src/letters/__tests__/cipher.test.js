@@ -142,7 +142,7 @@ describe('decryptLetter', () => {
         ['to', STACKED_MARKS],
         ['from', STACKED_MARKS],
         ['pages', [createPage(STACKED_MARKS)]],
-    ])('rejects text past the limits in %s', async (fieldName, value) => {
+    ])('rejects text over the limits in %s', async (fieldName, value) => {
         const sharedLetter = encryptRawPlaintext(JSON.stringify({ ...VECTOR_CONTENT, [fieldName]: value }));
 
         await expect(decryptLetter(crypto, sharedLetter, VECTOR_LINK_KEY)).rejects.toMatchObject({

@@ -35,7 +35,7 @@ test('asks the server for the time after the device clock is set', async () => {
     expect(onTick.mock.calls.flat()).toEqual([600_000, 599_000]);
 });
 
-test('ticks with null and retries while the server does not answer', async () => {
+test('ticks with null and retries while the server does not respond', async () => {
     const { result, fetchData, onTick } = startPolling(1000);
     fetchData.mockResolvedValueOnce(null).mockResolvedValueOnce(null);
 

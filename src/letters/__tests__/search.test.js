@@ -53,7 +53,7 @@ describe('createLetterSearch', () => {
         expect(isMatch('springhello', 'Hello', 'Spring')).toBe(false);
     });
 
-    test('needs every word', () => {
+    test('requires every word', () => {
         expect(isMatch('anna london', BIRTHDAY_TEXT)).toBe(false);
     });
 

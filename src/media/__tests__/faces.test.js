@@ -43,7 +43,7 @@ function queueFaceLogits(...faceLogits) {
     };
 }
 
-test('every face of 48 px or more lies whole in a tile that is at most 11 times as wide', () => {
+test('every face of 48 px or more is contained in a tile that is at most 11 times as wide', () => {
     const edgeArbitrary = fc.integer({ min: 600, max: 4096 });
     const fractionArbitrary = fc.double({ min: 0, max: 1, noNaN: true });
 
@@ -87,7 +87,7 @@ test('a head extends above the brow and below the chin', async () => {
 test.each([
     ['keeps', [-0.5, 1, 1], 1],
     ['drops', [0.5, -2, -2], 0],
-])('%s a doubtful face, given the logits %j of its three views', async (_, faceLogits, expectedCount) => {
+])('%s a low-confidence face, given the logits %j of its three views', async (_, faceLogits, expectedCount) => {
     queueFaceLogits(...faceLogits);
 
     const heads = await findHeadRects([createSquare({ x: 200, y: 250 }, 60)], { minTileEdgePx: SIZE.width });
@@ -98,7 +98,7 @@ test.each([
 test.each([
     ['keeps', 'beside', { x: 600, y: 100 }, 2],
     ['drops', 'far below', { x: 600, y: 400 }, 1],
-])('%s a doubtful face %s a certain one', async (verb, position, center, expectedCount) => {
+])('%s a low-confidence face %s a high-confidence one', async (verb, position, center, expectedCount) => {
     const { runModel } = services.faceModel;
     const isOnLeft = anchorIndex => anchorIndex % ANCHORS_PER_EDGE < ANCHORS_PER_EDGE / 4;
     services.faceModel.runModel = async input => {

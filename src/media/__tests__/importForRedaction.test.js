@@ -63,7 +63,7 @@ describe('a long screenshot', () => {
         expect(services.cacheStore.files.size).toBe(0);
     });
 
-    test('that would not fit in memory is refused before it is decoded', async () => {
+    test('that would not fit in memory is rejected before it is decoded', async () => {
         await expect(importFile(createPngHeader({ width: 1440, height: 50_000 }))).rejects.toMatchObject({
             code: 'photo-too-long',
         });

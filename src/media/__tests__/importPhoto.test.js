@@ -177,11 +177,11 @@ describe.each([
         'up to 250 megapixels',
     ],
 ])('%s', (description, bytes, expectedCause) => {
-    test('is refused with its cause', async () => {
+    test('is rejected with its cause', async () => {
         expect(await importFile(bytes).catch(getPhotoErrorMessage)).toContain(expectedCause);
     });
 
-    test('leaves no file behind', async () => {
+    test('leaves no file', async () => {
         await expect(importFile(bytes)).rejects.toThrow();
 
         expect([services.cacheStore.files.size, services.fileSystem.externalFiles.size]).toEqual([0, 0]);

@@ -52,7 +52,7 @@ describe.each(['pairedMovie', 'motionPhoto'])('the movie of format %s', format =
         expect(duration / timescale).toBe(2.5);
     });
 
-    test('holds every frame of the segment and no other', async () => {
+    test('contains every frame of the segment and no other', async () => {
         const { movie } = await createFiles(format);
 
         expect(listStoredFrameIndexes(movie.bytes)).toEqual(listExpectedFrameIndexes(SEGMENT));

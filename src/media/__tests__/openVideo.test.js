@@ -33,14 +33,14 @@ test.each([
     ['20,000 sync frames', 'video-unsupported', () => createDenseClip({ trackIndex: 0, packetCount: 20_000 })],
     ['10 million frames', 'video-unsupported', () => createDenseClip({ trackIndex: 0, packetCount: 10_000_000 })],
     ['10 million audio packets', 'video-unsupported', () => createDenseClip({ trackIndex: 1, packetCount: 10_000_000 })],
-])('refuses %s with %s and deletes its copy', async (_, code, createBytes) => {
+])('rejects %s with %s and deletes its copy', async (_, code, createBytes) => {
     const asset = await pickVideo(await createBytes());
 
     await expect(openVideo(services, asset)).rejects.toMatchObject({ code });
     expect(services.fileSystem.externalFiles.size).toBe(0);
 });
 
-test('refuses a video over 1 GB without reading it', async () => {
+test('rejects a video over 1 GB without reading it', async () => {
     const asset = await pickVideo(await createTestClip(), { sizeBytes: 1e9 + 1 });
 
     await expect(openVideo(services, asset)).rejects.toMatchObject({ code: 'video-too-large' });
@@ -53,7 +53,7 @@ test('accepts 30 s of sync frames at 240 fps', async () => {
     expect((await openVideo(services, asset)).timeline.startTimes).toHaveLength(29 * 240 + 1);
 });
 
-test('refuses ten minutes at 30 fps as too long, not for its frame count', async () => {
+test('rejects ten minutes at 30 fps as too long, not for its frame count', async () => {
     const asset = await pickVideo(await createDenseClip({ trackIndex: 0, packetCount: 18_000, seconds: 600 }));
 
     await expect(openVideo(services, asset)).rejects.toMatchObject({ code: 'video-too-long' });

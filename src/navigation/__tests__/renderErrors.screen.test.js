@@ -39,7 +39,7 @@ test.each([
     expect(await screen.findByRole('button', { name: 'App log' })).toBeOnTheScreen();
 });
 
-test('a stored mode that fails at every launch can still be left', async () => {
+test('a stored mode that fails at every launch can be changed', async () => {
     const firstRun = await renderApp();
     await pressControl(firstRun.user, 'Letters', 'radio');
     const { user } = await restartApp(firstRun.services);

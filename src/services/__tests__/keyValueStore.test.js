@@ -112,7 +112,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
         expect(Math.max(...multiGet.mock.calls.map(([keys]) => keys.length))).toBe(200);
     });
 
-    test('a value over 2 MB in UTF-8 is refused', async () => {
+    test('a value over 2 MB in UTF-8 is rejected', async () => {
         await expect(store.setItems([['long', '好'.repeat(700_000)]])).rejects.toMatchObject({ code: 'record-too-large' });
     });
 
@@ -155,7 +155,7 @@ describe('a journal that version 1 left on iOS', () => {
         expect(await readAllItems(await phone.restartApp())).toMatchObject({ long: OLD_ITEMS.long });
     });
 
-    test('does not undo a later save when its rollback met a full disk', async () => {
+    test('does not undo a later save when its rollback failed on a full disk', async () => {
         phone.setDiskFull(true);
         await phone.restartApp();
         phone.setDiskFull(false);

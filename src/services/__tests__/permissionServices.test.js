@@ -142,7 +142,7 @@ describe('camera', () => {
         expect(await createCamera().getPermission()).toBe('undetermined');
     });
 
-    test('a prompt that the user has just refused stays denied', async () => {
+    test('a permission that the user has just denied remains denied', async () => {
         Camera.getCameraPermissionsAsync.mockResolvedValue(ASKABLE_DENIAL);
         Camera.requestCameraPermissionsAsync.mockResolvedValue(ASKABLE_DENIAL);
         const camera = createCamera();

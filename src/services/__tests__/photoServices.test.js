@@ -234,7 +234,7 @@ describe('photo decoder', () => {
     test.each([
         ['photo-not-image', 'plain text'],
         ['photo-undecodable', OVERSIZED_PNG],
-    ])('a refusal by the system decoder is reported as %s', async (code, contents) => {
+    ])('a rejection by the system decoder is reported as %s', async (code, contents) => {
         Image.loadAsync.mockRejectedValue(new Error('Failed to load an image'));
 
         await expect(decodeFile(contents)).rejects.toMatchObject({ code });

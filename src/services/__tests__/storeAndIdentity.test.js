@@ -39,7 +39,7 @@ describe('billing', () => {
         await expect(billing.buyProduct('token')).rejects.toMatchObject({ code: 'store-failed' });
     });
 
-    test('passes on the id of an updated transaction', () => {
+    test('forwards the id of an updated transaction', () => {
         const addListener = jest.fn();
         const listener = jest.fn();
         createBillingOnModule({ addListener }).subscribeToTransactions(listener);

@@ -32,7 +32,7 @@ test('lines that span several batches are all decoded', async () => {
     expect((await encodeAndDecode({ letter: letters })).letter.map(({ id }) => id)).toEqual(letters.map(({ id }) => id));
 });
 
-test('an unconfirmed upload is left out', async () => {
+test('an unconfirmed upload is omitted', async () => {
     const recordsByKind = await encodeAndDecode({ letter: [{ ...letter, pendingSend: { remoteId: 'upload' } }] });
 
     expect(recordsByKind.letter[0]).not.toHaveProperty('pendingSend');

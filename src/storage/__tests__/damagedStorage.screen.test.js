@@ -12,7 +12,7 @@ function createServicesWithDamagedRecord(key) {
     return services;
 }
 
-test('a damaged letter is reported, and the others are listed', async () => {
+test('a corrupt letter is reported, and the others are listed', async () => {
     const services = createServicesWithDamagedRecord('letter:damaged');
 
     const { user } = await renderLetters({ services, letters: [createTestLetter()] });
@@ -21,7 +21,7 @@ test('a damaged letter is reported, and the others are listed', async () => {
     expect(await listLetterTitles(user, 'Drafts')).toEqual(['Spring']);
 });
 
-test('after a damaged request queue, Sent warns that links may still work', async () => {
+test('after a corrupt request queue, Sent warns that links may still work', async () => {
     const { user } = await renderLetters({ services: createServicesWithDamagedRecord('requestQueue:letters') });
 
     await openTab(user, 'Sent');

@@ -45,7 +45,7 @@ test('a secure store that throws keeps its key', async () => {
     expect(await loadDeviceKey(services)).toEqual(expectedKey);
 });
 
-test('a damaged key is replaced', async () => {
+test('a corrupt key is replaced', async () => {
     const services = createServices();
     await services.secureStore.setSecret('deviceKey', 'truncated:AAAA');
 

@@ -88,14 +88,14 @@ describe('tickets', () => {
 });
 
 describe('a creation', () => {
-    test('without its file says so', async () => {
+    test('without its file shows an error', async () => {
         await openCreation();
 
         expect(await screen.findByText('This file is missing')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
     });
 
-    test('without its file explains why it cannot be edited again', async () => {
+    test('without its file shows an error on Edit again', async () => {
         await pressControl(await openCreation(), 'Edit again');
 
         expect(await screen.findByText('This can’t be edited again')).toBeOnTheScreen();

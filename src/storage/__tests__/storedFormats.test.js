@@ -124,7 +124,7 @@ test('every tool has a creation fixture', () => {
 });
 
 describe.each(CREATIONS.map(({ tool }) => tool).filter(toolId => toolId !== 'livePhoto'))('a %s creation', toolId => {
-    test('holds only parameters and a style that its tool still has', async () => {
+    test('contains only parameters and a style that its tool still has', async () => {
         const { params } = await readCreation(toolId);
         const { tool, photos } = (await editAgain(toolId)).artwork;
 
@@ -151,7 +151,7 @@ test('a live photo has its still, its video and its times', async () => {
     expect(creation.params).toEqual({ startTime: 1, endTime: 3.5, stillTime: 2 });
 });
 
-test('an unfinished mosaic resumes with its regions', async () => {
+test('a mosaic draft resumes with its regions', async () => {
     await services.cacheStore.saveFile('photo-1.png', PHOTO_BYTES);
     await services.cacheStore.saveFile('photo-1-preview.png', PHOTO_BYTES);
     const { artwork, readFile } = await openEditor(
@@ -165,7 +165,7 @@ test('an unfinished mosaic resumes with its regions', async () => {
     expect(decodePixels(bytes)).not.toEqual(decodePixels(PHOTO_BYTES));
 });
 
-test('an unfinished print resumes with its style, caption and crop, and the date of its photo', async () => {
+test('a print draft resumes with its style, caption and crop, and the date of its photo', async () => {
     const { photos } = editorRecords['unfinishedWork:instantJournal'];
     await storeWorkingPhotos(services, photos);
 
@@ -236,7 +236,7 @@ test('a ticket payload is valid for its stub', async () => {
     expect(verifyTicketPayload(services.crypto, ticket.payload, stubs).status).toBe('valid');
 });
 
-test('a check-in of a version 1 stub still refuses its ticket', async () => {
+test('a check-in of a version 1 stub still rejects its ticket', async () => {
     const result = await store.dispatch(verifyTicket({ text: ticket.payload }));
 
     expect(result).toMatchObject({ status: 'used', usedAt: '2027-01-07T23:46:52.968Z' });

@@ -27,7 +27,7 @@ async function revokeOffline({ dispatch, services }, sentLetter) {
 afterEach(() => jest.useRealTimers());
 
 describe('a revoke', () => {
-    test('of a document that is already gone completes', async () => {
+    test('of an already deleted document completes', async () => {
         const { dispatch, listLetters, listRequests, server } = await startLetterDevice([letter]);
         server.letters.clear();
 
@@ -96,7 +96,7 @@ describe('the delete of a sent letter', () => {
         expect(device.listRequests()).toMatchObject([{ type: 'delete' }]);
     });
 
-    test('still ends its link after Undo, and the letter comes back as revoked', async () => {
+    test('still invalidates its link after Undo, and the letter is restored as revoked', async () => {
         const { dispatch, listLetters, server } = await startLetterDevice([letter]);
         await dispatch(deleteLetter(letter.id));
 
@@ -107,7 +107,7 @@ describe('the delete of a sent letter', () => {
         expect(server.letters.size).toBe(0);
     });
 
-    test('still ends its link after the letter is restored from a backup', async () => {
+    test('still invalidates its link after the letter is restored from a backup', async () => {
         const { dispatch, listLetters, server, services } = await startLetterDevice([letter]);
         const passphrase = 'four quiet paper boats';
         const bytes = await encryptBackup(services.crypto, { letter: [letter] }, passphrase);
@@ -162,7 +162,7 @@ describe('the request queues of version 1', () => {
         expect(listRequests()).toMatchObject([{ ownerId: 'other-user' }]);
     });
 
-    test('leave a damaged queue as an unreadable request', async () => {
+    test('leave a corrupt queue as an unreadable request', async () => {
         const { getState } = await startLetterStore(createVersion1Services({ isOnline: true }));
 
         expect(deliveryRequestCollection.selectUnreadableCount(getState())).toBe(1);

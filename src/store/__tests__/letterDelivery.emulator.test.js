@@ -71,7 +71,7 @@ describe('through a faulty connection', () => {
         expect(await device.services.sharedLetters.getSharedLetter(letter.pendingSend.remoteId)).toBeNull();
     });
 
-    test('a second send after a lost reply adopts the stored document, and its key opens it', async () => {
+    test('a second send after a lost response reuses the stored document, and its key decrypts it', async () => {
         const { crypto, sharedLetters } = device.services;
         proxy.setFault('lostCommitReply');
         await expect(sendDraft()).rejects.toMatchObject({ code: 'offline' });
@@ -91,7 +91,7 @@ describe('through a faulty connection', () => {
     test.each([
         ['a send', () => sendDraft()],
         ['a read', () => device.services.sharedLetters.getSharedLetter('A'.repeat(22))],
-    ])('%s gives up within 15 s when the server never answers', async (_, sendRequest) => {
+    ])('%s times out within 15 s when the server never responds', async (_, sendRequest) => {
         jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
         proxy.setFault('noReply');
         const handleError = jest.fn();
@@ -118,7 +118,7 @@ describe('through a faulty connection', () => {
     });
 });
 
-test('a send past the quota rejects with the time at which it resets', async () => {
+test('a send over the quota rejects with the time at which it resets', async () => {
     await exhaustQuota();
 
     await expect(sendDraft()).rejects.toMatchObject({ code: 'quota-exceeded', quotaResetsAt: FUTURE_TIME });

@@ -67,7 +67,7 @@ describe('an upload whose reply was lost', () => {
         expect(device.listLetters()[0].pendingSend).toEqual(upload);
     });
 
-    test('is adopted by a prompt send with the same options', async () => {
+    test('is reused by an immediate send with the same options', async () => {
         const upload = await startUpload(ONE_DAY_OPTIONS);
 
         await sendDraft(ONE_DAY_OPTIONS);
@@ -112,7 +112,7 @@ describe('an upload whose reply was lost', () => {
         expect(getLifetimeHours()).toBe(24);
     });
 
-    test('is not adopted while its delete is queued', async () => {
+    test('is not reused while its delete is queued', async () => {
         const upload = await startUpload();
 
         await device.dispatch(queueDeliveryRequest(createDeliveryRequest('delete', upload)));

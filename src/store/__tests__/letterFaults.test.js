@@ -82,7 +82,7 @@ describe.each(FAULT_CASES)('on $platform, a $fault at any step', faultCase => {
         });
     });
 
-    test('of a revoke leaves the letter, and never claims that a working link has ended', async () => {
+    test('of a revoke keeps the letter, and never marks an active link as revoked', async () => {
         const letter = createSentLetter({ id: letterId });
         // On a full disk the request is sent without a record, and the next listing corrects the letter.
         const unrecordedStates = faultCase.fault === 'full disk' ? ['active Spring, revoked link'] : [];
@@ -98,7 +98,7 @@ describe.each(FAULT_CASES)('on $platform, a $fault at any step', faultCase => {
         });
     });
 
-    test('of a delete keeps the letter, and leaves no working link once it is in Recently Deleted', async () => {
+    test('of a delete keeps the letter, and leaves no active link once it is in Recently Deleted', async () => {
         async function runTask({ dispatch }) {
             await dispatch(deleteLetter(letterId));
             await dispatch(sendDeliveryRequests());

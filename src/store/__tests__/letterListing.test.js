@@ -109,7 +109,7 @@ test('a refresh that finds no change writes nothing', async () => {
     expect(writeSpy).not.toHaveBeenCalled();
 });
 
-test('the unmatched links are the working ones without a letter, an upload or a queued delete', async () => {
+test('the unmatched links are the active ones without a letter, an upload or a queued delete', async () => {
     const letters = [createSentLetter(), createSentLetter({ id: 'deleted' }), createTestLetter({ id: 'draft' })];
     const device = await startLetterDevice(letters);
     await sendWithLostReply(device, { letterId: 'draft' });

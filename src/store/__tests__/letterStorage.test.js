@@ -28,7 +28,7 @@ describe('saveLetter', () => {
         expect(letters).toMatchObject([{ title: '', status: 'draft', plainText: 'The garden is in bloom.' }]);
     });
 
-    test('stores no new letter that holds only white space', async () => {
+    test('stores no new letter that contains only white space', async () => {
         const values = createLetterContent({ title: ' ', pages: [createPage(' '), createPage('')] });
 
         expect(await saveAndRestart([], { letterId, values })).toEqual([]);

@@ -53,7 +53,7 @@ test('an undo overrides an older copy of its check-in', () => {
     expect(getMergedState(undoEntries(checkIns), checkIns)).toBe('expected');
 });
 
-test('an undo leaves a check-in that its phone has not seen', () => {
+test('an undo keeps a check-in that its device has not received', () => {
     expect(getMergedState(undoEntries(addEntry([], 2000)), addEntry([], 1000))).toBe('checkedIn');
 });
 

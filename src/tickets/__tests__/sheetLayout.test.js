@@ -7,7 +7,7 @@ const MIN_MARGIN_PT = 34;
 describe.each(['a4', 'letter'])('on %s paper', paperId => {
     const sheets = layOutSheets([...Array(7).fill(TALL_TICKET), ...Array(6).fill(WIDE_TICKET)], paperId);
 
-    test('a page holds six tickets of one size', () => {
+    test('a page contains six tickets of one size', () => {
         expect(sheets.map(sheet => sheet.cells.length)).toEqual([6, 1, 6]);
     });
 

@@ -72,7 +72,7 @@ describe('signature', () => {
 });
 
 describe('payload', () => {
-    test('it holds the id, the code and the signature in base64url', () => {
+    test('it contains the id, the code and the signature in base64url', () => {
         expect(createTicketPayload(STUB)).toBe(PAYLOAD);
     });
 

@@ -19,7 +19,7 @@ async function openSettingsRow(rowName, services = createTestServices()) {
 }
 
 describe('Sign in', () => {
-    test('accepts an address with surrounding spaces and returns to the asking screen', async () => {
+    test('accepts an address with surrounding spaces and returns to the calling screen', async () => {
         const { user } = await openSettingsRow('Sign in');
 
         await signInThroughForm(user, { ...TEST_ACCOUNT, email: ` ${TEST_ACCOUNT.email} ` });
@@ -27,7 +27,7 @@ describe('Sign in', () => {
         expect(await screen.findByText(TEST_ACCOUNT.email)).toBeOnTheScreen();
     });
 
-    test('names each field that is missing', async () => {
+    test('shows an error for each empty field', async () => {
         const { user } = await openSettingsRow('Sign in');
 
         await pressControl(user, 'Sign in');
@@ -36,7 +36,7 @@ describe('Sign in', () => {
         expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
     });
 
-    test('lets a wrong password be corrected in place', async () => {
+    test('accepts a corrected password after a wrong one', async () => {
         const { user } = await openSettingsRow('Sign in');
         await signInThroughForm(user, { ...TEST_ACCOUNT, password: 'wrong-password' });
         await screen.findByText('That email and password don’t match.');
@@ -50,7 +50,7 @@ describe('Sign in', () => {
         ['offline', /^No connection/],
         ['account-disabled', /has been disabled/],
         ['not-configured', /not set up/],
-    ])('returns to the asking screen with an error on %s', async (failureCode, expectedMessage) => {
+    ])('returns to the calling screen with an error on %s', async (failureCode, expectedMessage) => {
         const { user, services } = await openSettingsRow('Sign in');
         services.server.setFailureCode(failureCode);
 
@@ -117,7 +117,7 @@ describe('Support', () => {
         ['cancelled', async () => ({ outcome: 'cancelled' }), /haven’t been charged/],
         ['pending', async () => ({ outcome: 'pending' }), /waiting for approval/],
         ['failed', () => Promise.reject(new AppError('store-failed', 'declined')), /store couldn’t complete/],
-    ])('explains a %s purchase and leaves PRO locked', async (outcomeName, buyProduct, expectedMessage) => {
+    ])('shows a message for a %s purchase and leaves PRO locked', async (outcomeName, buyProduct, expectedMessage) => {
         const { user, services } = await openSupport();
         services.billing.buyProduct = buyProduct;
 
@@ -127,7 +127,7 @@ describe('Support', () => {
         expect(screen.getByRole('button', { name: BUY_BUTTON_NAME })).toBeOnTheScreen();
     });
 
-    test('says that buying needs a connection', async () => {
+    test('shows an offline error for a purchase', async () => {
         const { user, services } = await openSupport();
         services.connectivity.setOnline(false);
 
@@ -147,7 +147,7 @@ describe('Support', () => {
         await waitFor(() => expect(buyMock).toHaveBeenCalledTimes(1));
     });
 
-    test('tells an owner who signs in to buy that there is nothing to pay', async () => {
+    test('shows that PRO is already owned after its owner signs in to buy', async () => {
         const { user } = await openSettingsRow(FREE_ROW_NAME, createTestServices({ isPro: true, isSignedIn: false }));
 
         await pressControl(user, BUY_BUTTON_NAME);
@@ -208,7 +208,7 @@ describe('Support', () => {
         expect(await screen.findByRole('heading', { name: 'PRO is yours' })).toBeOnTheScreen();
     });
 
-    test('says when there is nothing to restore', async () => {
+    test('shows a message when there is no purchase to restore', async () => {
         const { user } = await openSupport();
 
         await pressControl(user, 'Restore purchase');

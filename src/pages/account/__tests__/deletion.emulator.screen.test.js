@@ -10,7 +10,7 @@ import { createEmulatorAccount } from '../../../../test/services/createEmulatorA
 import { createEmulatorTestServices } from '../../../../test/services/createEmulatorTestServices';
 import { openDeleteAccount, selectDeleteLocal, submitPassword, waitUntilDeleted } from './deletionActions';
 
-test('a deletion whose reply was lost is finished at the next launch', async () => {
+test('a deletion whose response was lost is finished at the next launch', async () => {
     const services = createEmulatorTestServices();
     await services.auth.signIn(await createEmulatorAccount());
     const { deleteAccount } = services.accountFunctions;

@@ -44,7 +44,7 @@ test("lists received letters under What goes, and another account's under What s
     expect(matches).toEqual(['What goes', 'received', 'What stays', 'another account']);
 });
 
-test('a wrong password deletes nothing, also after a refused deletion', async () => {
+test('a wrong password deletes nothing, also after a rejected deletion', async () => {
     const { user, services } = await openDeleteAccount();
     rejectNextDeletion(services, 'recent-sign-in-required');
     await submitPassword(user);

@@ -91,7 +91,7 @@ test('PRO works offline after a restart, without a request', async () => {
     expect(fetchSpy).not.toHaveBeenCalled();
 });
 
-test('a cancelled sign-in does not continue the send when its reply arrives', async () => {
+test('a cancelled sign-in does not continue the send when its response arrives', async () => {
     const account = await createEmulatorAccount();
     const { user, services } = await openDraft();
     const signInSpy = jest.spyOn(services.auth, 'signIn');

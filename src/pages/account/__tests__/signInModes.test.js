@@ -9,7 +9,7 @@ function isAccepted(modeId, changes) {
 }
 
 test.each([{ email: 'name@gmail' }, { email: 'name@gmail.c' }, { password: ' '.repeat(8) }, { password: '   a    ' }])(
-    '%j is refused for a new account, and accepted for an existing one',
+    '%j is rejected for a new account, and accepted for an existing one',
     changes => {
         expect([isAccepted('signUp', changes), isAccepted('signIn', changes)]).toEqual([false, true]);
     },

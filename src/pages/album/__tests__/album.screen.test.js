@@ -52,7 +52,7 @@ function getViewerImageProps() {
 }
 
 describe('grid', () => {
-    test('the empty Album leads to the tools', async () => {
+    test('the empty Album navigates to the tools', async () => {
         const { user } = await openAlbum([]);
 
         await pressControl(user, 'Make something');
@@ -116,7 +116,7 @@ describe('selection', () => {
         expect(services.sharing.sharedFileGroups).toEqual([[expect.stringMatching(/pdf$/), expect.stringMatching(/png$/)]]);
     });
 
-    test('Save adds the selected images to Photos, and explains a PDF', async () => {
+    test('Save adds the selected images to Photos, and reports a skipped PDF', async () => {
         const { user, services } = await selectAll([{}, { outputUri: 'year.pdf' }, {}]);
 
         await pressControl(user, 'Save selected to Photos');
@@ -125,7 +125,7 @@ describe('selection', () => {
         expect(services.photoLibrary.savedImages).toHaveLength(2);
     });
 
-    test('a delete spares the creations that the filter hides', async () => {
+    test('a delete skips the creations that the filter hides', async () => {
         const { user } = await openAlbum([{ tool: 'privacyMosaic' }, { tool: 'postcard' }, { tool: 'postcard' }]);
         await pressControl(user, 'Postcard', 'radio');
 
@@ -135,7 +135,7 @@ describe('selection', () => {
         expect(await listTileTitles()).toEqual(['Privacy Mosaic']);
     });
 
-    test('a delete names the stub and the stamp that go with it', async () => {
+    test('a delete confirmation names the linked stub and stamp', async () => {
         const stub = {
             id: 'ticket',
             creationId: 'ticket',
@@ -163,7 +163,7 @@ describe('selection', () => {
         expect(await screen.findByText(/1 ticket stub went too.*1 stamp left/)).toBeOnTheScreen();
     });
 
-    test('Undo brings a deleted creation back', async () => {
+    test('Undo restores a deleted creation', async () => {
         const { user } = await openAlbum([{}]);
 
         await requestDeleteOfAll(user);
@@ -238,7 +238,7 @@ describe('viewer', () => {
         expect(getViewerImageProps().source).toMatch(/card\.gif$/);
     });
 
-    test('a creation whose file is missing says so, and can be deleted', async () => {
+    test('a creation whose file is missing shows an error, and can be deleted', async () => {
         const { user, services } = await openAlbum([{}]);
         services.mediaStore.files.clear();
 
@@ -249,7 +249,7 @@ describe('viewer', () => {
         expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
     });
 
-    test('Edit again says when the source photos are missing', async () => {
+    test('Edit again shows an error when the source photos are missing', async () => {
         const { user } = await openViewer({
             tool: 'postcard',
             photos: [{ fileName: 'a.jpg', previewFileName: 'b.jpg', width: 4, height: 3 }],

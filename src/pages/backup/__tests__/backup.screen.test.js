@@ -75,13 +75,20 @@ test('after a restore on a second device, a sent letter opens and its link can b
     await waitFor(() => expect(server.letters.get(letter.remoteId).revoked).toBe(true));
 });
 
-test('a finished backup is confirmed, and the next form is empty', async () => {
+test('a finished backup is confirmed with its letter count', async () => {
     const { user } = await openBackupScreen({ letters: [createTestLetter()] });
 
     await createBackup(user, PASSPHRASE);
 
     expect(await screen.findByText(/^Backup created with 1 letter\./)).toBeOnTheScreen();
+});
+
+test('the form of the next backup is empty', async () => {
+    const { user } = await openBackupScreen({ letters: [createTestLetter()] });
+    await createBackup(user, PASSPHRASE);
+
     await pressControl(user, 'Make a new backup');
+
     expect(screen.getByLabelText('New passphrase')).toHaveDisplayValue('');
 });
 
@@ -111,7 +118,7 @@ test('a wrong passphrase changes nothing, and can be corrected', async () => {
     expect(await screen.findByText('1 letter restored')).toBeOnTheScreen();
 });
 
-test('a truncated file is refused before the passphrase is asked for', async () => {
+test('a truncated file is rejected before the passphrase prompt', async () => {
     const app = await openBackupScreen();
     const bytes = await encryptBackup(app.services.crypto, { letter: [createTestLetter()] }, PASSPHRASE);
 
@@ -121,7 +128,7 @@ test('a truncated file is refused before the passphrase is asked for', async () 
     expect(screen.queryByLabelText('Passphrase')).not.toBeOnTheScreen();
 });
 
-test('Cancel during a backup frees the form at once and opens no share sheet', async () => {
+test('Cancel during a backup enables the form immediately and opens no share sheet', async () => {
     const { user, services } = await openBackupScreen({ letters: [createTestLetter()] });
     const finishKeyDerivation = pauseKeyDerivation(services);
     await createBackup(user, PASSPHRASE);

@@ -15,7 +15,7 @@ test.each([
     'Password123!',
     'decklebackup',
     '好'.repeat(12),
-])('the guessable passphrase at index %# is refused', passphrase => {
+])('the guessable passphrase at index %# is rejected', passphrase => {
     expect(isAccepted(passphrase)).toBe(false);
 });
 

@@ -101,7 +101,7 @@ describe('after a failure that names its photo', () => {
         return services;
     }
 
-    test('Share passes on the files of both runs', async () => {
+    test('Share includes the files of both runs', async () => {
         const { sharing } = await retryWithReplacedPhoto('Share');
 
         await waitFor(() => expect(sharing.sharedFileGroups.map(fileUris => fileUris.length)).toEqual([3]));
@@ -115,7 +115,7 @@ describe('after a failure that names its photo', () => {
     });
 });
 
-test('a refused photo library permission keeps the whole batch in the Album', async () => {
+test('a denied photo library permission keeps the whole batch in the Album', async () => {
     const { user, services } = await openBatch('Instant Journal', 2);
     services.photoLibrary.setPermission('denied');
 

@@ -187,7 +187,7 @@ describe('canvas', () => {
     });
 });
 
-test('the keyboard takes the space of the tabs and the toolbar, not of the canvas', async () => {
+test('the keyboard hides the tabs and the toolbar, not the canvas', async () => {
     await openTool(tool);
     const keyboardEvent = { endCoordinates: { screenY: 500, height: 300 } };
 

@@ -56,7 +56,7 @@ test('photos that start the app open as a batch, and no shared copy remains', as
     expect(services.fileSystem.externalFiles.size).toBe(0);
 });
 
-test('a tool for one photo gets the first that is still ticked', async () => {
+test('a tool for one photo receives the first selected one', async () => {
     const { user } = await launchWithShare(SHARED_FILES);
 
     await pressControl(user, 'Photo 1', 'checkbox');
@@ -103,7 +103,7 @@ describe('a share to the tool whose editor is open', () => {
         expect(await services.keyValueStore.listKeys()).toContain('unfinishedWork:instantJournal');
     });
 
-    test('replaces untouched work and its working copies without a question', async () => {
+    test('replaces an unedited document and its working copies without a confirmation', async () => {
         const { services } = await shareOverEditor([SHARED_FILES[0]]);
 
         await waitForNewEditor();

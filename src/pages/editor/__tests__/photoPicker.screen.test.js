@@ -25,7 +25,7 @@ async function openPicker(prepareServices) {
     return { user, services };
 }
 
-test('it asks for permission, and then shows the library', async () => {
+test('it requests permission, and then shows the library', async () => {
     await openPicker(services => {
         services.photoLibrary.setPermission('undetermined');
         addLibraryPhotos(services, PHOTOS);
@@ -34,7 +34,7 @@ test('it asks for permission, and then shows the library', async () => {
     expect(await screen.findAllByLabelText(/^Library photo/)).toHaveLength(PHOTOS.length);
 });
 
-test('denied access is explained, with a way to Settings', async () => {
+test('denied access shows a message and a link to Settings', async () => {
     const { user, services } = await openPicker(({ photoLibrary }) => photoLibrary.setPermission('denied'));
     const openSettingsSpy = jest.spyOn(services.links, 'openSettings');
 
@@ -92,7 +92,7 @@ test('photos open in the order of their selection, up to the tool’s limit', as
     expect(getEditorState().photos.map(photo => photo.capturedOn)).toEqual(['2026-03-03', '2026-03-01', '2026-03-02']);
 });
 
-test('a file that is not an image is explained, and nothing is saved', async () => {
+test('a file that is not an image shows an error, and nothing is saved', async () => {
     const { user, services } = await openPicker(({ mediaPicker }) => mediaPicker.queuePhotos([TEXT_FILE]));
 
     await pressControl(user, 'Browse');
@@ -101,7 +101,7 @@ test('a file that is not an image is explained, and nothing is saved', async () 
     expect(services.cacheStore.files.size).toBe(0);
 });
 
-test('one bad file is named until the user continues with the rest of the selection', async () => {
+test('one unreadable file is named until the user continues with the rest of the selection', async () => {
     const files = [createPhotoFile(0), { ...TEXT_FILE, fileName: 'notes.jpg' }, createPhotoFile(1)];
     const { user } = await openPicker(({ mediaPicker }) => mediaPicker.queuePhotos(files));
 
@@ -113,7 +113,7 @@ test('one bad file is named until the user continues with the rest of the select
     expect(getEditorState().photos).toHaveLength(2);
 });
 
-test('the tool learns the index of a photo that the system did not deliver', async () => {
+test('the tool receives the index of a photo that the system did not deliver', async () => {
     const mapPickedPhotosSpy = jest.spyOn(TOOLS[0], 'mapPickedPhotos');
     const files = [createPhotoFile(0), { ...createPhotoFile(1), isUnavailable: true }, createPhotoFile(2)];
     const { user } = await openPicker(({ mediaPicker }) => mediaPicker.queuePhotos(files));
@@ -125,7 +125,7 @@ test('the tool learns the index of a photo that the system did not deliver', asy
     expect(mapPickedPhotosSpy).toHaveBeenLastCalledWith(expect.objectContaining({ failedIndices: [1] }));
 });
 
-test('Browse adds to the photos that are ticked, up to the tool’s limit', async () => {
+test('Browse adds to the selected photos, up to the tool’s limit', async () => {
     const { user, services } = await openPicker(testServices => addLibraryPhotos(testServices, PHOTOS));
     services.mediaPicker.queuePhotos([0, 1, 2].map(createPhotoFile));
     await pressControl(user, 'Library photo, 4 Mar 2026', 'checkbox');
@@ -136,7 +136,7 @@ test('Browse adds to the photos that are ticked, up to the tool’s limit', asyn
     expect(getEditorState().photos.map(photo => photo.capturedOn)).toEqual(['2026-03-04', '2026-03-01', '2026-03-02']);
 });
 
-test('cancelling Browse leaves the ticked photos in the picker', async () => {
+test('cancelling Browse keeps the selection in the picker', async () => {
     const { user } = await openPicker(services => addLibraryPhotos(services, PHOTOS));
     await pressControl(user, 'Library photo, 4 Mar 2026', 'checkbox');
 

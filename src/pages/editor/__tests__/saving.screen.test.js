@@ -63,7 +63,7 @@ describe('export', () => {
         expect(countCreations(services)).toBe(1);
     });
 
-    test('the creation holds the parameters derived from the last edit', async () => {
+    test('the creation contains the parameters derived from the last edit', async () => {
         const { user, services } = await openTool(tool);
         await user.type(screen.getByLabelText('Caption'), 'hi');
 
@@ -81,7 +81,7 @@ describe('export', () => {
         expect(services.photoLibrary.savedImages).toHaveLength(1);
     });
 
-    test('a refused photo library permission keeps the creation in the Album', async () => {
+    test('a denied photo library permission keeps the creation in the Album', async () => {
         const { user, services } = await openTool(tool);
         services.photoLibrary.setPermission('denied');
 
@@ -131,7 +131,7 @@ describe('export', () => {
         expect(screen.queryByLabelText('Share')).toBeNull();
     });
 
-    test('a PRO style in restored work leads a free user to Support', async () => {
+    test('a PRO style in a restored draft opens Support for a free user', async () => {
         const record = createTestDraft({ id: tool.id, params: { styleId: 'gold' } });
         const { user, services } = await renderApp({ records: [{ recordType: EDITOR_DRAFT_RECORD, record }] });
         addLibraryPhotos(services, [createScenePhoto()]);
@@ -197,7 +197,7 @@ describe('a draft', () => {
         expect(getEditorState().params.tint).toBe(40);
     });
 
-    test('is written at once when the app goes to the background', async () => {
+    test('is written immediately when the app enters the background', async () => {
         const { services } = await openTool(tool);
         await dragSlider('Tint', 40);
 
@@ -242,7 +242,7 @@ describe('a draft', () => {
         expect(services.cacheStore.files.size).toBe(0);
     });
 
-    test('untouched work is discarded without a question', async () => {
+    test('an unedited document is discarded without a confirmation', async () => {
         const { user, services } = await openTool(tool);
 
         await pressControl(user, 'Back');
@@ -251,7 +251,7 @@ describe('a draft', () => {
         expect([...services.cacheStore.files.keys(), ...services.keyValueStore.items.keys()]).toEqual([]);
     });
 
-    test('a failed autosave tells the user', async () => {
+    test('a failed autosave shows an error', async () => {
         const { services } = await openTool(tool);
         services.keyValueStore.setDiskFull(true);
 

@@ -15,7 +15,7 @@ test('a fresh install shows the four tool groups', async () => {
     }
 });
 
-test('each tile says what it makes', async () => {
+test('each tile shows its description', async () => {
     await renderApp();
 
     for (const { id } of TILE_GROUPS.flatMap(group => group.tiles)) {
@@ -23,7 +23,7 @@ test('each tile says what it makes', async () => {
     }
 });
 
-test('the mode is remembered after a restart', async () => {
+test('the mode persists across a restart', async () => {
     const { user, services } = await renderApp();
     await pressControl(user, 'Letters', 'radio');
 
@@ -40,7 +40,7 @@ test('a tap plays haptic feedback', async () => {
     expect(services.haptics.playedEffects).toHaveLength(1);
 });
 
-test('damaged settings start the app with the defaults', async () => {
+test('corrupt settings start the app with the defaults', async () => {
     const services = createTestServices();
     await services.keyValueStore.setItems([['settings:app', '{"homeMode":']]);
 

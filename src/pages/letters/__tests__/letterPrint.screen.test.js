@@ -46,7 +46,7 @@ test('closing the sheet while the PDF is rendered opens no print screen', async 
     expect(screen.queryByText(/Something went wrong/)).toBeNull();
 });
 
-test('the editor prints text that was typed a moment ago', async () => {
+test('the editor prints text that is not saved yet', async () => {
     const { user, services } = await renderLetters();
     await pressControl(user, 'New letter');
     await fillField(user, 'Letter text', 'Wisteria');

@@ -17,7 +17,7 @@ import { pressControl } from '../../../../test/renderApp';
 jest.mock('../editor/dom/PaperEditor', () => require('../../../../test/letters/FakePaperEditor'));
 
 describe('the collection', () => {
-    test('sent rows say whether a letter was opened, revoked or has expired', async () => {
+    test('sent rows show whether a letter was opened, revoked or has expired', async () => {
         const overrides = [{}, { openCount: 2 }, { revoked: true }, { expiresAt: '2026-03-15T12:00:00.000Z' }];
         await renderLetters({ letters: overrides.map(createSentLetter) });
 
@@ -47,7 +47,7 @@ describe('the collection', () => {
         expect((await screen.findAllByText('Spring')).length).toBeLessThan(30);
     });
 
-    test('deleting a sent letter asks first, then removes it from the server too', async () => {
+    test('deleting a sent letter requires a confirmation, then removes it from the server too', async () => {
         const { user, services } = await renderLetters({ letters: [createSentLetter()] });
 
         await pressControl(user, 'Delete Spring');
@@ -58,7 +58,7 @@ describe('the collection', () => {
         await waitFor(() => expect(services.server.letters.size).toBe(0));
     });
 
-    test('deleting a sent letter offline says that its link still works, until the connection returns', async () => {
+    test('deleting a sent letter offline warns that its link is active, until the connection returns', async () => {
         const { user, services } = await renderLetters({ letters: [createSentLetter()] });
         services.connectivity.setOnline(false);
         await pressControl(user, 'Delete Spring');
@@ -92,7 +92,7 @@ describe('autosave', () => {
         expect(readStoredLetters(services)).toMatchObject([{ plainText: 'Lilac' }]);
     });
 
-    test('saves a word on its own page when the page is turned at once', async () => {
+    test('saves a word on its own page when the page is turned immediately', async () => {
         const { user, services } = await openLetter(createTestLetter({ pages: [createPage('One'), createPage('Two')] }));
 
         await fillField(user, 'Letter text', 'Lilac');
@@ -125,7 +125,7 @@ describe('autosave', () => {
         expect(readStoredLetters(services)).toMatchObject([{ plainText: 'Lilac' }]);
     });
 
-    test('asks before leaving with text that could not be saved', async () => {
+    test('requires a confirmation before leaving with text that could not be saved', async () => {
         const { user, services } = await openLetter();
         services.keyValueStore.setDiskFull(true);
         await fillField(user, 'Letter text', 'Lilac');
@@ -139,7 +139,7 @@ describe('autosave', () => {
 });
 
 describe('the editor', () => {
-    test('Undo puts a removed page back where it was', async () => {
+    test('Undo restores a removed page at its index', async () => {
         const pages = [createPage('One'), createPage('Two'), createPage('Three')];
         const { user, services } = await openLetter(createTestLetter({ pages }));
         await pressControl(user, 'Next page');
@@ -161,7 +161,7 @@ describe('the editor', () => {
         expect(await screen.findByRole('button', { name: 'Page 1 of “Spring”' })).toHaveTextContent(/One/);
     });
 
-    test('refuses a 21st page', async () => {
+    test('rejects a 21st page', async () => {
         const { user } = await openLetter(createTestLetter({ pages: Array(20).fill(createPage('Page')) }));
 
         await pressControl(user, 'Add page');
@@ -173,7 +173,7 @@ describe('the editor', () => {
     test.each([
         ['Send', { title: '' }, 'Give your letter a title.'],
         ['Keep private', { pages: [createPage(' ')] }, 'Write something on at least one page'],
-    ])('%s says what to fix in an incomplete letter', async (buttonName, overrides, expectedMessage) => {
+    ])('%s shows the validation errors of an incomplete letter', async (buttonName, overrides, expectedMessage) => {
         const { user, services } = await openLetter(createTestLetter(overrides));
 
         await pressControl(user, buttonName);

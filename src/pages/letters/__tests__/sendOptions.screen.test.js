@@ -27,32 +27,54 @@ async function pickValue(user, fieldName, inputLabel, value) {
     await pressControl(user, 'OK');
 }
 
-test('an addressed, timed and locked letter shows its options on Share and in Sent, and opens for its sender', async () => {
-    const { user, services } = await renderSendSheet();
-    await pressControl(user, 'Names, date and password');
-    await fillField(user, 'To', ' Grandma ');
-    await fillField(user, 'From', 'Your grandson');
-    await setSwitch('Open on a date', true);
-    await pickValue(user, /^Date, /, 'Selected date', '2100-03-01');
-    await pickValue(user, /^Time, /, 'Selected time', '18:30');
-    await setSwitch('Ask for a password', true);
-    await fillField(user, 'Password', 'blue door');
-    await pressControl(user, 'Done');
+describe('a letter with names, an opening time and a password', () => {
+    async function sendWithOptions() {
+        const { user, services } = await renderSendSheet();
+        await pressControl(user, 'Names, date and password');
+        await fillField(user, 'To', ' Grandma ');
+        await fillField(user, 'From', 'Your grandson');
+        await setSwitch('Open on a date', true);
+        await pickValue(user, /^Date, /, 'Selected date', '2100-03-01');
+        await pickValue(user, /^Time, /, 'Selected time', '18:30');
+        await setSwitch('Ask for a password', true);
+        await fillField(user, 'Password', 'blue door');
+        await pressControl(user, 'Done');
+        await pressControl(user, 'Seal and send');
+        return { user, services, link: await findShownLink() };
+    }
 
-    await pressControl(user, 'Seal and send');
+    test('is shared with the name of its sender', async () => {
+        const { user, services, link } = await sendWithOptions();
 
-    await pressControl(user, 'Share link');
-    expect(services.sharing.sharedTexts).toEqual([`A letter from Your grandson\n${await findShownLink()}`]);
-    expect([...services.server.letters.values()]).toMatchObject([{ opensAt: new Date(2100, 2, 1, 18, 30).toISOString() }]);
-    await pressControl(user, 'Back');
-    expect(await screen.findByText(/Opens 1 Mar 2100 at 18:30 · Password$/)).toBeOnTheScreen();
-    expect(screen.getByText('To Grandma')).toBeOnTheScreen();
-    await pressControl(user, 'Spring');
-    await screen.findByRole('button', { name: 'Edit a copy' });
-    expect(await screen.findByText('The garden is in bloom.')).toBeOnTheScreen();
+        await pressControl(user, 'Share link');
+
+        expect(services.sharing.sharedTexts).toEqual([`A letter from Your grandson\n${link}`]);
+    });
+
+    test('is listed in Sent with the options that the server stored', async () => {
+        const { user, services } = await sendWithOptions();
+
+        await pressControl(user, 'Back');
+
+        expect(await screen.findByText(/Opens 1 Mar 2100 at 18:30 · Password$/)).toBeOnTheScreen();
+        expect(screen.getByText('To Grandma')).toBeOnTheScreen();
+        expect([...services.server.letters.values()]).toMatchObject([
+            { opensAt: new Date(2100, 2, 1, 18, 30).toISOString() },
+        ]);
+    });
+
+    test('opens for its sender without the password', async () => {
+        const { user } = await sendWithOptions();
+        await pressControl(user, 'Back');
+
+        await pressControl(user, 'Spring');
+
+        await screen.findByRole('button', { name: 'Edit a copy' });
+        expect(await screen.findByText('The garden is in bloom.')).toBeOnTheScreen();
+    });
 });
 
-test('a plain send has the From of the last letter, and Revoke says that a kept copy stays', async () => {
+test('a send without options has the From of the last letter', async () => {
     const earlierLetter = createSentLetter({ title: 'Winter', from: 'Dad', updatedAt: '2026-01-01T12:00:00.000Z' });
     const { user } = await renderSendSheet([createTestLetter(), earlierLetter]);
 
@@ -60,7 +82,14 @@ test('a plain send has the From of the last letter, and Revoke says that a kept 
 
     await findShownLink();
     expect(screen.getByText('From Dad')).toBeOnTheScreen();
+});
+
+test('Revoke warns that a kept copy remains', async () => {
+    const { user } = await renderSendSheet();
+    await pressControl(user, 'Seal and send');
+
     await pressControl(user, 'Revoke');
+
     expect(await screen.findByText(/that copy stays with them/)).toBeOnTheScreen();
 });
 

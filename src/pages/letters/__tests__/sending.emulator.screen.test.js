@@ -7,7 +7,7 @@ import { pressControl } from '../../../../test/renderApp';
 
 jest.mock('../editor/dom/PaperEditor', () => require('../../../../test/letters/FakePaperEditor'));
 
-test('no request of a send and a read holds the key, the title or the body', async () => {
+test('no request of a send and a read contains the key, the title or the body', async () => {
     const fetchSpy = jest.spyOn(global, 'fetch');
     const { link } = await sendThroughEmulators();
     const { user } = await openOnSecondDevice(link);

@@ -34,7 +34,7 @@ describe('sending', () => {
         expect((Date.parse(createSpy.mock.calls[0][1].expiresAt) - Date.now()) / 86_400_000).toBeCloseTo(7, 0);
     });
 
-    test('a server that does not answer leaves a private letter private', async () => {
+    test('a server that does not respond leaves a private letter private', async () => {
         const { user, services } = await openLetter(createTestLetter({ status: 'private' }));
         services.server.setFailureCode('timeout');
 
@@ -45,7 +45,7 @@ describe('sending', () => {
         expect(readStoredLetters(services)).toMatchObject([{ status: 'private' }]);
     });
 
-    test('closing the sheet during the upload says that the send was cancelled', async () => {
+    test('closing the sheet during the upload reports the cancelled send', async () => {
         const { user, services } = await openLetter();
         services.sharedLetters.createSharedLetter = () => new Promise(() => {});
         await pressControl(user, 'Send');
@@ -57,7 +57,7 @@ describe('sending', () => {
         expect(await screen.findByText('Sending cancelled, letter kept as draft')).toBeOnTheScreen();
     });
 
-    test('past the quota, says when the next letter can be sent', async () => {
+    test('over the quota, shows when the next letter can be sent', async () => {
         const { user, services } = await openLetter();
         const resetsAt = new Date(2100, 2, 1, 1, 0).toISOString();
         services.server.usage.set(TEST_ACCOUNT.uid, { letterCount: 200, byteCount: 0, resetsAt });
@@ -68,7 +68,7 @@ describe('sending', () => {
         expect(await screen.findByText(/You can send again on 1 Mar 2100 at 01:00/)).toBeOnTheScreen();
     });
 
-    test('says that delivery is not set up when the build has no settings', async () => {
+    test('shows a configuration error when the build has no settings', async () => {
         const services = createTestServices();
         services.sharedLetters.readerUrl = null;
         const { user } = await openLetter(createTestLetter(), services);
@@ -121,7 +121,7 @@ describe('the Share screen', () => {
         expect(await services.cacheStore.listFiles()).toEqual([]);
     });
 
-    test('a revoke made offline is not claimed, and completes at the next launch', async () => {
+    test('an offline revoke is shown as pending, and completes at the next launch', async () => {
         const letter = createSentLetter();
         const { user, services } = await openShare(letter);
         services.connectivity.setOnline(false);
@@ -147,7 +147,7 @@ describe('the Share screen', () => {
         expect(await screen.findByRole('heading', { name: 'Letter revoked' })).toBeOnTheScreen();
     });
 
-    test('a revoke under another account asks for the one that sent the letter', async () => {
+    test('a revoke under another account requires the account that sent the letter', async () => {
         const { user } = await openShare(createSentLetter({ ownerId: 'other-user', ownerEmail: 'other@example.com' }));
 
         await revokeShownLetter(user);

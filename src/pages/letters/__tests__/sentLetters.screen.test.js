@@ -17,7 +17,7 @@ test('Sent refreshes on return to the foreground', async () => {
     expect(await screen.findByText(/· Opened$/)).toBeOnTheScreen();
 });
 
-test('Sent names the cause of a failed refresh, and does not claim that a letter is unopened', async () => {
+test('Sent shows the cause of a failed refresh, and does not mark a letter as unopened', async () => {
     const services = createTestServices({ isSignedIn: true });
     services.server.setFailureCode('server-error');
 
@@ -55,7 +55,7 @@ test('a link that was made on another phone is listed and can be revoked', async
     expect(services.server.letters.get('remote').revoked).toBe(true);
 });
 
-test('Undo brings a deleted sent letter back as revoked', async () => {
+test('Undo restores a deleted sent letter as revoked', async () => {
     const { user, services } = await renderLetters({ letters: [createSentLetter()] });
     await pressControl(user, 'Delete Spring');
     await pressControl(user, 'Delete');
@@ -66,7 +66,7 @@ test('Undo brings a deleted sent letter back as revoked', async () => {
     expect(services.server.letters.size).toBe(0);
 });
 
-test('on a full disk, Delete ends the link and offers to delete the letter for good', async () => {
+test('on a full disk, Delete invalidates the link and offers a permanent delete', async () => {
     const { user, services } = await renderLetters({ letters: [createSentLetter()] });
     services.keyValueStore.setDiskFull(true);
     await pressControl(user, 'Delete Spring');

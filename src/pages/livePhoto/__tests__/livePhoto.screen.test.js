@@ -60,13 +60,13 @@ test.each([
     ['That video is too short', async () => ({ bytes: await createTestClip({ seconds: 0.5 }) })],
     ['That video is too large', async () => ({ bytes: await createTestClip(), sizeBytes: 2e9 })],
     ['That video can’t be read', async () => ({ bytes: new Uint8Array(100) })],
-])('a refusal says "%s"', async (expectedTitle, createAsset) => {
+])('a rejected video shows "%s"', async (expectedTitle, createAsset) => {
     await chooseVideo(await createAsset());
 
     expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
-test('a video with sparse sync frames explains why its start jumps', async () => {
+test('a video with sparse sync frames shows a notice about its start times', async () => {
     const { user } = await chooseVideo({ bytes: await createTestClip({ seconds: CLIP_SECONDS, syncIntervalSeconds: 8 }) });
 
     await pressControl(user, 'Start later');
@@ -75,7 +75,7 @@ test('a video with sparse sync frames explains why its start jumps', async () =>
     expect(screen.getByText(/can only start at a mark/)).toBeOnTheScreen();
 });
 
-test('a refused second video keeps the first one open', async () => {
+test('a rejected second video keeps the first one open', async () => {
     const app = await openEditor();
     app.services.mediaPicker.queueVideo({ bytes: new Uint8Array(100) });
 
@@ -187,7 +187,7 @@ describe('a saved live photo', () => {
         await expectPlayerProps({ uri: expect.stringMatching(/\/media\/.+-video\./), pausedTime: null });
     });
 
-    test('can be saved again after the photo library refused it', async () => {
+    test('can be saved again after the photo library rejected it', async () => {
         const { user, services } = await openEditor();
         services.photoLibrary.setPermission('denied');
         await pressControl(user, 'Save live photo');

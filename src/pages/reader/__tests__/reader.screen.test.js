@@ -60,19 +60,31 @@ describe('the reader', () => {
         expect(await screen.findByText('The garden is in bloom.')).toBeOnTheScreen();
     });
 
-    test('turns pages in both directions and stops at the last', async () => {
-        const { user } = await readLetter(
-            createLetterContent({ pages: ['One', 'Two', 'Three'].map(text => createPage(text)) }),
-        );
+    describe('on the last of three pages', () => {
+        async function openLastPage() {
+            const { user } = await readLetter(
+                createLetterContent({ pages: ['One', 'Two', 'Three'].map(text => createPage(text)) }),
+            );
+            await pressControl(user, 'Next page');
+            await pressControl(user, 'Next page');
+            await screen.findByText('Three');
+            return user;
+        }
 
-        await pressControl(user, 'Next page');
-        await pressControl(user, 'Next page');
-        expect(await screen.findByText('Three')).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
-        await pressControl(user, 'Previous page');
+        test('disables Next page', async () => {
+            await openLastPage();
 
-        expect(await screen.findByText('Page 2 of 3')).toBeOnTheScreen();
-        expect(screen.queryByText(/^(One|Three)$/)).toBeNull();
+            expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
+        });
+
+        test('Previous page shows the second page alone', async () => {
+            const user = await openLastPage();
+
+            await pressControl(user, 'Previous page');
+
+            expect(await screen.findByText('Page 2 of 3')).toBeOnTheScreen();
+            expect(screen.queryByText(/^(One|Three)$/)).toBeNull();
+        });
     });
 
     test('shows markup in the title and body as text', async () => {
@@ -116,7 +128,7 @@ describe('the reader', () => {
             /whole link/,
         ],
         ['an altered ciphertext', { ciphertext: 'A'.repeat(64) }, 'This letter can’t be decrypted', /key doesn’t match/],
-    ])('explains %s and offers no Retry', async (description, options, expectedHeading, expectedText) => {
+    ])('shows the error for %s without Retry', async (description, options, expectedHeading, expectedText) => {
         await launchFromLink(options);
 
         expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
@@ -127,7 +139,7 @@ describe('the reader', () => {
     test.each([
         ['This letter needs a newer Deckle', { version: 3 }],
         ['This letter can’t be shown', createLetterContent({ pages: [createPage(`a${'\u0301'.repeat(1000)}`)] })],
-    ])('shows "%s" for a plaintext that it refuses', async (expectedHeading, plaintext) => {
+    ])('shows "%s" for a plaintext that it rejects', async (expectedHeading, plaintext) => {
         const { services } = await renderApp();
         const { id, link } = await publishLetter(services);
         const keyBytes = services.crypto.decodeBase64Url(parseLetterLink(link).key);

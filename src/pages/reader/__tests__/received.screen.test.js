@@ -43,7 +43,7 @@ describe('Paste link', () => {
         expect(await findEnvelope()).toBeOnTheScreen();
     });
 
-    test('offers a field when no link is copied, where other text gets an error', async () => {
+    test('shows a field when no link is copied, and an error for other text', async () => {
         const { user } = await showReceived();
         await pressControl(user, 'Paste link');
 
@@ -63,7 +63,7 @@ describe('a letter that is not kept', () => {
         expect(await findEnvelope()).toBeOnTheScreen();
     });
 
-    test('is removed at once, and Undo brings it back', async () => {
+    test('is removed immediately, and Undo brings it back', async () => {
         const { user } = await readLetterAndShowReceived();
 
         await pressControl(user, 'Remove the letter from Dad');

@@ -17,7 +17,7 @@ function countErrorHaptics({ haptics }) {
     return haptics.playedEffects.filter(effect => effect === 'error').length;
 }
 
-test("asks for the camera and opens a letter's code", async () => {
+test("requests camera permission and opens a letter's code", async () => {
     const services = createTestServices();
     services.camera.setPermission('undetermined');
     const { link } = await showScanner(services);
@@ -27,7 +27,7 @@ test("asks for the camera and opens a letter's code", async () => {
     expect(await findEnvelope()).toBeOnTheScreen();
 });
 
-test('reports another code once while it stays in view, and again after it was away', async () => {
+test('reports another code once while it is visible, and again after it reappears', async () => {
     const { services } = await showScanner();
     function emitCodeAt(timeMs) {
         const clock = jest.spyOn(Date, 'now').mockReturnValue(timeMs);

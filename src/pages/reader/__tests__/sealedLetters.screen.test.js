@@ -35,7 +35,7 @@ describe('a letter with an opening time', () => {
         expect(screen.queryByRole('button', { name: 'Open the letter' })).toBeNull();
     });
 
-    test('can be opened without a reload when the time comes', async () => {
+    test('can be opened without a reload at the opening time', async () => {
         const { services } = await launchBeforeOpening(200);
         await screen.findByRole('timer');
 
@@ -91,7 +91,7 @@ describe('a letter with a password', () => {
         await pressControl(user, 'Unlock');
     }
 
-    test('shows the hint, and a press on the envelope asks for the password', async () => {
+    test('shows the hint, and a press on the envelope prompts for the password', async () => {
         const { user } = await launchFromLink({ encryptionOptions });
 
         await pressControl(user, 'Open the letter');
@@ -113,7 +113,7 @@ describe('a letter with a password', () => {
     });
 });
 
-test("the writer's preview passes through the countdown, the names, the hint and the pages", async () => {
+test("the writer's preview shows the countdown, the names, the hint and the pages in order", async () => {
     const options = { to: 'Grandma', opensAt, hasPassword: true, passwordHint: 'Our first house', canKeep: false };
     const { user } = await openLetter(createTestLetter(options));
     await pressControl(user, 'Send');

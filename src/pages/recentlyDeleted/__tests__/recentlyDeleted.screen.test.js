@@ -72,7 +72,7 @@ test('Delete now removes a ticket with its stub and files, on a full disk too', 
 });
 
 describe('Delete on a full disk', () => {
-    test('frees the space after a question', async () => {
+    test('frees the space after a confirmation', async () => {
         const { user, services } = await deleteTicket({ isDiskFull: true });
 
         await pressControl(user, 'Delete for good');
@@ -108,7 +108,7 @@ test('Restore returns one letter to its tab', async () => {
     expect(await listLetterTitles(user, 'Drafts')).toEqual(['Winter']);
 });
 
-test('Delete all empties the list after a question', async () => {
+test('Delete all empties the list after a confirmation', async () => {
     const { user } = await openWithDeletedLetters({ Winter: 1, Spring: 0 });
 
     await pressControl(user, 'Delete all');

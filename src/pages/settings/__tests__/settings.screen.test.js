@@ -14,7 +14,7 @@ async function openSettings(options) {
     return { user, services };
 }
 
-test('the theme and the accent colour are remembered after a restart', async () => {
+test('the theme and the accent colour persist across a restart', async () => {
     const { user, services } = await openSettings();
     await pressControl(user, 'Dark', 'radio');
     await pressControl(user, 'Moss', 'radio');
@@ -26,7 +26,7 @@ test('the theme and the accent colour are remembered after a restart', async () 
     expect(screen.getByRole('radio', { name: 'Moss' })).toBeChecked();
 });
 
-test('storage used adds up the stored files', async () => {
+test('storage used is the total size of the stored files', async () => {
     const { user, services } = await renderApp();
     await services.mediaStore.saveFile('first.jpg', new Uint8Array(1_000_000));
     await services.mediaStore.saveFile('second.jpg', new Uint8Array(500_000));
@@ -86,7 +86,7 @@ test("the notices show a package's copyright and licence", async () => {
     expect(await screen.findByText(/^Copyright .*Permission is hereby granted/)).toBeOnTheScreen();
 });
 
-test('the copied log holds the error without its link', async () => {
+test('the copied log contains the error without its link', async () => {
     const { user, services } = await openSettings();
     logError('openLetter', new AppError('offline', 'no reply from https://letters.example.com/l/id#k=key'));
     await pressControl(user, 'App log');

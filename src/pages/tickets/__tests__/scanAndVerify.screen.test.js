@@ -72,7 +72,7 @@ test('a checked-in ticket is Already used after a restart, in red, with its time
     expect(screen.queryByRole('button', { name: 'Check in' })).not.toBeOnTheScreen();
 });
 
-test('a check-in that cannot be saved says so and stays on offer', async () => {
+test('a check-in that cannot be saved shows an error and keeps the button enabled', async () => {
     const { user, services, payload } = await renderScannerWithTicket();
     await scanCode(services, payload);
     services.keyValueStore.setDiskFull(true);
@@ -113,7 +113,7 @@ test('a mistyped code suggests a typo, and stays in its field', async () => {
     expect(screen.getByLabelText('Ticket code')).toHaveDisplayValue('AAAA-AAAA-AAAA');
 });
 
-test('with Check in on scan, one guest after another is checked in without a tap', async () => {
+test('with Check in on scan, consecutive guests are checked in without a tap', async () => {
     const { services, payload, otherStub } = await renderScannerWithTicket();
     await act(async () => fireEvent(screen.getByLabelText('Check in on scan'), 'valueChange', true));
 
@@ -135,7 +135,7 @@ test('a ticket for another day shows its date, without the success haptic', asyn
     expect(services.haptics.playedEffects.at(-1)).toBe('error');
 });
 
-test('an incomplete typed code gets an error beside its field', async () => {
+test('an incomplete typed code shows an error beside its field', async () => {
     const user = await renderScanner(createTestServices());
 
     await submitTypedCode(user, 'ABCD-EFGH');
@@ -165,7 +165,7 @@ test("a letter's QR code opens the reader", async () => {
     expect(await screen.findByRole('button', { name: 'Open the letter' })).toBeOnTheScreen();
 });
 
-test('a ticket whose creation record is damaged is still Valid', async () => {
+test('a ticket whose creation record is corrupt is still Valid', async () => {
     const services = createTestServices();
     const stub = await storeTestTicket(services);
     await services.keyValueStore.setItems([[`creation:${stub.creationId}`, '{"truncated']]);

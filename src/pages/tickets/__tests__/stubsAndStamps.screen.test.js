@@ -103,7 +103,7 @@ test("a renamed stub's printed ticket is still Valid", async () => {
     expect(screen.getByRole('heading', { name: 'The best night' })).toBeOnTheScreen();
 });
 
-test('a name of 41 characters is refused beside its field', async () => {
+test('a name of 41 characters is rejected beside its field', async () => {
     const { user } = await openRecord(STUBS);
 
     await submitName(user, 'x'.repeat(41));

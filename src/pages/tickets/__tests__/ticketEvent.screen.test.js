@@ -49,7 +49,7 @@ test('a ticket is marked as shared unless the share sheet is dismissed', async (
     expect(screen.queryByRole('button', { name: /^Ada, .*Shared$/ })).not.toBeOnTheScreen();
 });
 
-test('an oversized door list is refused with a message', async () => {
+test('an oversized door list is rejected with a message', async () => {
     const { user, services } = await openEvent();
     services.documentPicker.queueDocument({ fileName: 'film.mp4', bytes: new Uint8Array(MAX_DOOR_LIST_BYTES + 1) });
 
@@ -59,7 +59,7 @@ test('an oversized door list is refused with a message', async () => {
     expect(await screen.findByText(/too large for a door list/)).toBeOnTheScreen();
 });
 
-test('a deleted event is one item in Recently Deleted, and is restored whole', async () => {
+test('a deleted event is one item in Recently Deleted, and is fully restored', async () => {
     const { user } = await openEvent();
     await pressControl(user, 'Delete event');
     await screen.findByRole('heading', { name: 'Your wallet is empty' });

@@ -90,7 +90,7 @@ describe('launch', () => {
         expect(await stores.keyValueStore.listKeys()).toEqual(['signedInUser']);
     });
 
-    test('on a locked phone refuses a server call and keeps the session', async () => {
+    test('on a locked phone rejects a server call and keeps the session', async () => {
         const { account, stores } = await createSignedInDevice();
         const { accountFunctions } = createDevice(stores);
         stores.secureStore.setLocked(true);
@@ -149,7 +149,7 @@ describe('sign-in', () => {
         await expect(createDevice().auth.signIn(account)).rejects.toMatchObject({ code: 'offline' });
     });
 
-    test('that is aborted before its reply starts no session', async () => {
+    test('that is aborted before its response starts no session', async () => {
         const { auth, stores } = createDevice();
         const abortController = new AbortController();
         const request = auth.signIn(await createEmulatorAccount(), abortController.signal);

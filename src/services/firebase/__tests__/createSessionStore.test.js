@@ -85,7 +85,7 @@ describe('on a locked phone', () => {
         expect(await loadSession()).toContain(refreshToken);
     });
 
-    test('a sign-out holds, and the next launch deletes the secret', async () => {
+    test('a sign-out persists, and the next launch deletes the secret', async () => {
         const stores = await createSignedInStores();
         stores.secureStore.setLocked(true);
         await (await launchApp(stores)).setUser(null);

@@ -87,7 +87,7 @@ test('a read over a reset connection rejects with offline', async () => {
     await expect(recipient.getSharedLetter(id)).rejects.toMatchObject({ code: 'offline' });
 });
 
-test('a read from a server that never answers rejects with timeout within 15 s', async () => {
+test('a read from a server that never responds rejects with timeout within 15 s', async () => {
     const { id } = await createLetter();
     await recipient.getSharedLetter(id);
     jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));

@@ -67,7 +67,7 @@ describe('an unconfirmed deletion', () => {
         expect(listTitles(await launchApp(services))).toEqual(['New', 'Other']);
     });
 
-    test('is refused under another account, and deletes nothing', async () => {
+    test('is rejected under another account, and deletes nothing', async () => {
         const { server, services } = await startUnconfirmedDeletion();
         server.addAccount(OTHER_ACCOUNT);
         await services.auth.signIn(OTHER_ACCOUNT);
@@ -80,7 +80,7 @@ describe('an unconfirmed deletion', () => {
 });
 
 test.each(FAULT_CASES)(
-    'after a $fault on $platform at any step, a deletion is whole or has not started',
+    'after a $fault on $platform at any step, a deletion is complete or has not started',
     async faultCase => {
         await injectFaultAtEachStep(faultCase, {
             setUp: services => startLetterDevice(LETTERS, services),

@@ -20,7 +20,7 @@ test('of two simultaneous scans of one ticket, only the first admits', async () 
     expect(results.map(result => result.status)).toEqual(['valid', 'used']);
 });
 
-test('a cancelled ticket is refused until it is made valid again', async () => {
+test('a cancelled ticket is rejected until it is made valid again', async () => {
     await phone.dispatch(setTicketCancelled(stub.code, true));
     expect((await phone.scanTicket(stub, WITH_CHECK_IN)).status).toBe('cancelled');
 

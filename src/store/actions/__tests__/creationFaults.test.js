@@ -74,7 +74,7 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
     }
 
     describe.each(FAULT_CASES)('and a $fault on $platform', faultCase => {
-        test('is exported whole, or not at all with its working photo kept', () =>
+        test('is exported atomically, and a failure keeps its working photo', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeWorkingPhoto,
                 runTask: services => exportCreation(services, linkedCase),
@@ -110,7 +110,7 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
                 verify: services => expectNothingLost(services),
             }));
 
-        test('is purged whole or not at all, and never fails to be', () =>
+        test('is purged atomically, and the purge never rejects', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeDeletedCreation,
                 runTask: services => changeDeletedItems(services, purgeItems),

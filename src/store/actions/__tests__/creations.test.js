@@ -91,7 +91,7 @@ describe('export', () => {
         });
     });
 
-    test('a kill at any write leaves the unfinished work or the whole creation', async () => {
+    test('a kill at any write leaves the draft or the complete creation', async () => {
         const expectedStates = [await createServicesWithDraft(), await createServicesWithCreation()].map(listStoredNames);
 
         expect(await listStatesAfterKills(createServicesWithDraft, exportDraft)).toEqual(expectedStates);
@@ -111,7 +111,7 @@ describe('export', () => {
         expect(mediaFileNames).toEqual([]);
     });
 
-    test('works when the pendingCleanup record is damaged', async () => {
+    test('works when the pendingCleanup record is corrupt', async () => {
         const services = await createServicesWithDraft();
         services.keyValueStore.items.set('pendingCleanup:media', '{');
 
@@ -144,7 +144,7 @@ describe('delete', () => {
     const EMPTY_STATE = { keys: [], mediaFileNames: [], cacheFileNames: [] };
     const deleteFirstCreation = services => runThunk(services, deleteCreations(['first']));
 
-    test('a kill at any write leaves the whole creation or nothing', async () => {
+    test('a kill at any write leaves the complete creation or nothing', async () => {
         const expectedStates = [listStoredNames(await createServicesWithCreation()), EMPTY_STATE];
 
         expect(await listStatesAfterKills(createServicesWithCreation, deleteFirstCreation)).toEqual(expectedStates);
@@ -193,7 +193,7 @@ describe('launch cleanup', () => {
         expect(listStoredNames(services)).toMatchObject({ mediaFileNames, cacheFileNames });
     });
 
-    test('deletes the working copies of exported work although other work cannot be read', async () => {
+    test('deletes the working copies of an exported draft although another draft cannot be read', async () => {
         const services = await createServicesWithDraft();
         await saveStamp(services, 'first');
         services.keyValueStore.items.set('unfinishedWork:postcard', '{');
@@ -221,7 +221,7 @@ describe('launch cleanup', () => {
         expect(listStoredNames(services).mediaFileNames).toEqual(expectedFileNames);
     });
 
-    test('gives an output whose record was lost a new one, and deletes the interrupted export', async () => {
+    test('creates a record for an output that has none, and deletes the interrupted export', async () => {
         const services = await createServicesWithCreation();
         const lostCreation = await readRecord(services.keyValueStore, CREATION_RECORD, 'first');
         services.keyValueStore.items.clear();
@@ -263,7 +263,7 @@ describe('an editor draft', () => {
         expect(await runThunk(services, loadEditorDraft(DRAFT_ID))).toBeNull();
     });
 
-    test('does not block its tool when it is damaged', async () => {
+    test('does not block its tool when it is corrupt', async () => {
         const services = createMemoryDeviceServices();
         services.keyValueStore.items.set(`unfinishedWork:${DRAFT_ID}`, '{');
 

@@ -57,7 +57,7 @@ describe('verification', () => {
         });
     });
 
-    test('the file holds no id, code or signature', async () => {
+    test('the file contains no id, code or signature', async () => {
         const { stubs, firstList } = await startPhones();
         const secrets = stubs.flatMap(stub => [stub.signature, ...createTicketPayload(stub).split('.').slice(1)]);
         const text = new TextDecoder().decode(firstList);
@@ -67,7 +67,7 @@ describe('verification', () => {
 });
 
 describe('merge', () => {
-    test('it carries a check-in and a cancellation in both directions', async () => {
+    test('it transfers a check-in and a cancellation in both directions', async () => {
         const { host, door, stubs } = await startPhones();
         await door.scanTicket(stubs[0], WITH_CHECK_IN);
         await host.dispatch(setTicketCancelled(stubs[1].code, true));
@@ -79,7 +79,7 @@ describe('merge', () => {
         expect(await door.exportList()).toEqual(await host.exportList());
     });
 
-    test('it carries an undone check-in, which an older list does not bring back', async () => {
+    test('it transfers an undone check-in, which an older list does not restore', async () => {
         const { host, door, stubs } = await startPhones();
         await door.scanTicket(stubs[0], WITH_CHECK_IN);
         const olderList = await door.exportList();
@@ -92,7 +92,7 @@ describe('merge', () => {
         expect((await door.scanTicket(stubs[0])).status).toBe('valid');
     });
 
-    test('it carries the cancellation of a ticket in Recently Deleted', async () => {
+    test('it transfers the cancellation of a ticket in Recently Deleted', async () => {
         const { host, door, stubs } = await startPhones();
         await host.dispatch(setTicketCancelled(stubs[0].code, true));
         await host.dispatch(softDeleteCreations([stubs[0].id]));

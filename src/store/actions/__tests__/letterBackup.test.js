@@ -61,7 +61,7 @@ test('a queued revoke is sent by the device that restores the backup', async () 
     expect(oldDevice.server.letters.get(letter.remoteId).revoked).toBe(true);
 });
 
-test('a backup leaves out a letter in Recently Deleted, but not the queued delete of its link', async () => {
+test('a backup omits a letter in Recently Deleted, but not the queued delete of its link', async () => {
     const letter = createSentLetter();
     const oldDevice = await startLetterDevice([letter, createDraft('draft', 'Kept')], createOfflineServices());
     await oldDevice.dispatch(deleteLetter(letter.id));

@@ -25,7 +25,7 @@ async function readLockStateAtLaunch(services) {
     return selectLockState(getState());
 }
 
-test('the selectors leave out a private letter until the unlock', async () => {
+test('the selectors omit a private letter until the unlock', async () => {
     const { dispatch, getState, listLetters } = await startLockedDevice();
     expect([listLetters().length, selectLetterById(getState(), 'private')]).toEqual([1, undefined]);
 
@@ -41,7 +41,7 @@ test('a launch starts locked', async () => {
     expect(await readLockStateAtLaunch(services)).toBe('locked');
 });
 
-test("a launch starts locked when the lock's record is damaged", async () => {
+test("a launch starts locked when the lock's record is corrupt", async () => {
     const { services } = await startLockedDevice();
     await services.keyValueStore.setItems([['privateLock:app', '{"isEnab']]);
 
@@ -77,7 +77,7 @@ test('turning the lock off prompts even while it is unlocked', async () => {
     expect(await readLockStateAtLaunch(services)).toBe('off');
 });
 
-test('a backup that starts while locked holds the private letters', async () => {
+test('a backup that starts while locked contains the private letters', async () => {
     const { dispatch } = await startLockedDevice();
 
     expect(await dispatch(createBackup)).toMatchObject({ letterCount: 2 });

@@ -184,7 +184,7 @@ describe('a backup', () => {
         expect([firstResult, secondResult]).toMatchObject([{ restoredCount: 1 }, { restoredCount: 0 }]);
     });
 
-    test('takes a kept letter out of Recently Deleted', async () => {
+    test('restores a kept letter from Recently Deleted', async () => {
         const id = await receiveAndKeepLetter(device);
         const bytes = await createBackupBytes();
         await device.dispatch(removeReceivedLetter(id));

@@ -55,7 +55,7 @@ test('a restored stub is unchanged', async () => {
     expect(await runThunk(listRecords(ticketStubCollection))).toEqual([{ ...stub, schemaVersion: 2 }]);
 });
 
-test('a purge skips an item that was restored before its turn', async () => {
+test('a purge skips an item that was restored while the purge was queued', async () => {
     const { dispatch } = createStore(services);
     const items = await dispatch(loadDeletedItems());
 
@@ -73,7 +73,7 @@ test('a restore after a purge writes no record', async () => {
     expect([...services.keyValueStore.items.keys()]).toEqual(['purgeSchedule:app']);
 });
 
-test('recovery does not take the file of a deleted creation for a lost one', async () => {
+test('recovery does not treat the file of a deleted creation as orphaned', async () => {
     await runThunk(recoverLostCreations());
 
     expect(await runThunk(listRecords(creationCollection))).toEqual([]);
@@ -97,7 +97,7 @@ describe('the purge at launch', () => {
         expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual([]);
     });
 
-    test('gives each item its own 30 days', async () => {
+    test('expires each item 30 days after its own deletion', async () => {
         setClockToDay(10);
         await deleteNewLetter();
 
@@ -105,18 +105,21 @@ describe('the purge at launch', () => {
         expect(await countItemsAfterLaunch(40)).toBe(0);
     });
 
-    test('works when its schedule is damaged', async () => {
+    test('works when its schedule is corrupt', async () => {
         services.keyValueStore.items.set('purgeSchedule:app', '{');
 
         expect(await countItemsAfterLaunch(1)).toBe(1);
         expect(await countItemsAfterLaunch(30)).toBe(0);
     });
 
-    test.each([365, -20])('keeps to the 30 days when the clock is off by %i days and is corrected', async dayOffset => {
-        expect(await countItemsAfterLaunch(dayOffset)).toBe(1);
-        expect(await countItemsAfterLaunch(29)).toBe(1);
-        expect(await countItemsAfterLaunch(30)).toBe(0);
-    });
+    test.each([365, -20])(
+        'retains an item for 30 days when the clock is offset by %i days and is corrected',
+        async dayOffset => {
+            expect(await countItemsAfterLaunch(dayOffset)).toBe(1);
+            expect(await countItemsAfterLaunch(29)).toBe(1);
+            expect(await countItemsAfterLaunch(30)).toBe(0);
+        },
+    );
 
     test('keeps an item that was deleted while the clock was years behind', async () => {
         setClockToDay(-10_000);

@@ -16,7 +16,7 @@ function dragFromMiddle() {
     return dragOnCanvas(...[0.5, 0.6, 0.7].map(x => ({ x, y: 0.4 })));
 }
 
-test('a drag opens the fan as far as the finger goes, then lets it play again', async () => {
+test("a drag sets the fan's angle, and playback resumes when it ends", async () => {
     await openFan();
 
     await dragFromMiddle();

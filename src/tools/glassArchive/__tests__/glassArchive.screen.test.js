@@ -30,9 +30,14 @@ function listCaptureDates() {
     return getEditorState().photos.map(photo => photo.capturedOn);
 }
 
-test('the archive opens on a photo without a date, and dating it moves it to its month', async () => {
-    const { user } = await openArchive(['2026-06-14', null, '2026-07-02']);
+test('the archive opens on a photo without a date', async () => {
+    await openArchive(['2026-06-14', null, '2026-07-02']);
+
     expect(screen.getByText('Undated · 3 of 3')).toBeOnTheScreen();
+});
+
+test('setting the date of a photo moves it to that month', async () => {
+    const { user } = await openArchive(['2026-06-14', null, '2026-07-02']);
 
     await pickDate(user, 'Set date', '2026-06-03');
 

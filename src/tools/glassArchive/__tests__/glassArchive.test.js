@@ -69,7 +69,7 @@ describe('a month of 1 to 60 photos of any shape', () => {
         });
     });
 
-    test('has room for its heading and no tiny tile', () => {
+    test('has space for its heading and no tile under the minimum size', () => {
         expectOfEveryLayout(({ tiles, headingRect }) => {
             expect(headingRect.width).toBeGreaterThanOrEqual(1400);
             expect(Math.min(...tiles.map(tile => getLongEdge(tile.rect)))).toBeGreaterThan(120);
@@ -77,7 +77,7 @@ describe('a month of 1 to 60 photos of any shape', () => {
     });
 });
 
-test('of three upright photos, the cover stands beside the other two', () => {
+test('of three portrait photos, the cover is beside the other two', () => {
     const photos = Array(3).fill({ width: 3024, height: 4032, capturedOn: '2026-06-14' });
 
     const [cover, second, third] = getArchiveLayout({ photos, pageIndex: 0 }).tiles.map(tile => tile.rect);

@@ -49,7 +49,7 @@ describe('Auto', () => {
         expect([levels[0], levels.at(-1)]).toEqual([0, 255]);
     });
 
-    test('hardly changes a photo that has every tone', async () => {
+    test('barely changes a photo with a full tonal range', async () => {
         const levels = listLevels(await renderWithAuto(createGrayPhoto(RAMP_SIZE, x => 2 * x)));
 
         expect(Math.max(...levels.map((level, x) => Math.abs(level - 2 * x)))).toBeLessThan(5);

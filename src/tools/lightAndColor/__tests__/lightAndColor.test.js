@@ -79,7 +79,7 @@ describe('curves', () => {
     });
 
     test.each(['exposureCurve', 'temperatureCurve', 'tintCurve'])(
-        'a shadow point of %s leaves the highlights alone',
+        'a shadow point of %s does not change the highlights',
         name => {
             const [colors, neutralColors] = [adjustGrayRamp({ [name]: liftedShadows }), adjustGrayRamp({})];
 

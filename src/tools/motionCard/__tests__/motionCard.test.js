@@ -41,7 +41,7 @@ test.each([
     expect(loopCount).toBe(0);
 });
 
-test('a photo at rest is one long frame, followed by the short frames of its transition', async () => {
+test('a static photo is one long frame, followed by the short frames of its transition', async () => {
     const stepDelaysMs = [1000, 40, 40, 40, 40, 40];
 
     const { frames } = await exportGif({ styleId: 'loop' });
@@ -83,7 +83,7 @@ test.each(LOOP_STYLES)('$id has at most 30 frames and exact timing for every pho
     }
 });
 
-test('the card takes the hue of the photo on show', async () => {
+test('the card has the hue of the current photo', async () => {
     const restFrames = (await exportGif({})).frames.filter(frame => frame.delayMs > 100);
 
     expect(restFrames.map(frame => getDominantChannel(frame, 0))).toEqual(CHANNEL_NAMES);
@@ -127,7 +127,7 @@ test('reordering the photos keeps the shape of the card', () => {
     expect(getCardSize(photos.toReversed())).toEqual(getCardSize(photos));
 });
 
-test('cropping holds the animation on the selected photo', () => {
+test('cropping pauses the animation on the selected photo', () => {
     const artwork = createTestArtwork(motionCardTool, { photos: RGB_PHOTOS, params: { styleId: 'bounce' } });
 
     const { animationProgress } = motionCardTool.getPhotoFrame({ ...artwork, selectedPhotoIndex: 2 });

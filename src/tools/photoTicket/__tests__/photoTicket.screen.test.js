@@ -16,7 +16,7 @@ async function saveTicket(user, services) {
     return readRecord(services.keyValueStore, TICKET_STUB_RECORD, creation.id);
 }
 
-test('the stub holds the trimmed fields, signed with the device key', async () => {
+test('the stub contains the trimmed fields, signed with the device key', async () => {
     const { user, services } = await openTool(photoTicketTool);
     fillField('Title', ' Midsummer ');
     fillField('Seat', 'F12 ');

@@ -60,7 +60,7 @@ describe('Edit again', () => {
         expect(await listTickets()).toMatchObject([{ guest: 'Ada', seat: 'B2' }]);
     });
 
-    test('keeps a check-in after the old version is deleted for good', async () => {
+    test('keeps a check-in after the old version is permanently deleted', async () => {
         await scanCreation(sourceCreation, { shouldCheckIn: true });
         await editAgain(session => session.updateParams({ seat: 'B2' }));
 

@@ -52,7 +52,7 @@ test('Remove stamp keeps the front photo', async () => {
     expect(getEditorState().photos).toEqual(expectedPhotos);
 });
 
-test('Make a stamp returns to the waiting postcard, which can then take it', async () => {
+test('Make a stamp returns to the open postcard, which can then use it', async () => {
     const { user } = await openTool(postcardTool);
     await openTab(user, 'Stamp');
     await pressControl(user, 'Choose a stamp');
@@ -76,7 +76,7 @@ describe('the export sheet of a PDF', () => {
         return { user, services };
     }
 
-    test('says that a small photo prints below 150 dpi', async () => {
+    test('warns that a small photo prints below 150 dpi', async () => {
         await openPdfSheet();
 
         expect(screen.getByText(/^A photo on page 1 will print at \d+ dpi/)).toBeOnTheScreen();

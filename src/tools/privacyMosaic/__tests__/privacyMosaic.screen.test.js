@@ -39,7 +39,7 @@ async function openWithRectangle(options) {
 }
 
 describe('regions', () => {
-    test('a drag on a zoomed canvas draws a rectangle where the finger went', async () => {
+    test('a drag on a zoomed canvas draws a rectangle at the touch positions', async () => {
         await openTool(privacyMosaicTool);
         await pinchCanvas(2, TOP_LEFT);
 

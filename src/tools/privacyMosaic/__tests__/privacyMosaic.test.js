@@ -299,7 +299,7 @@ test('Classic fills a block with the mean of its pixels', () => {
     expect(getLumaDeviation(cropPixels(pixels, blockRect))).toBeCloseTo(0);
 });
 
-test('the export of a photo with a location holds no EXIF segment', async () => {
+test('the export of a photo with a location contains no EXIF segment', async () => {
     const jpegBytes = createGradientPhoto(SIZE).image.encodeToBytes(ImageFormat.JPEG, 90);
     const gpsPointerDirectory = '0001 8825 0004 00000001 0000001a 00000000';
     const gpsDirectory = '0001 0001 0002 00000002 4e000000 00000000';

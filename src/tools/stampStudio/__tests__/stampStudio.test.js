@@ -50,7 +50,7 @@ describe('perforation', () => {
         expect(countTopHoles(renderStamp({ styleId: id }))).toBe(17);
     });
 
-    test('larger holes are fewer', () => {
+    test('the hole count decreases as the hole size increases', () => {
         expect(countTopHoles(renderStamp({ perforationSize: 10 }))).toBe(10);
     });
 
@@ -79,7 +79,7 @@ describe('postmark', () => {
         expect(findInkTop(0.5) - findInkTop(0.25)).toBeCloseTo(40, -1);
     });
 
-    test.each(['#080808', '#F0F0F0'])('it stands out on a photo of %s by default', photoColor => {
+    test.each(['#080808', '#F0F0F0'])('it contrasts with a photo of %s by default', photoColor => {
         const lumas = listLumas(cropPixels(renderStamp({ postmarkX: 0.5, postmarkY: 0.5 }, photoColor), MIDDLE_RECT));
 
         expect(Math.max(...lumas) - Math.min(...lumas)).toBeGreaterThan(150);
@@ -88,7 +88,7 @@ describe('postmark', () => {
     test.each([
         ['white', true],
         ['black', false],
-    ])('its date stands out where the photo is as %s as its ink', (photoColor, isPostmarkWhite) => {
+    ])('its date has contrast where the photo is as %s as its ink', (photoColor, isPostmarkWhite) => {
         const pixels = renderStamp({ postmarkX: 0.5, postmarkY: 0.5, isPostmarkWhite }, photoColor);
 
         const lumas = listLumas(cropPixels(pixels, insetRect(MIDDLE_RECT, 13)));

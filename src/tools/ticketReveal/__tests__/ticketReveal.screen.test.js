@@ -15,7 +15,7 @@ function expectPreviewProgress(expectedProgress) {
     return waitFor(() => expect(getEditorState().view.animationProgress).toBeCloseTo(expectedProgress));
 }
 
-test('a short drag scratches under the finger with haptics, and the preview holds there', async () => {
+test('a short drag scratches along its path with haptics, and the preview pauses there', async () => {
     const { services } = await openTool(ticketRevealTool);
     await expectPreviewProgress(0);
 
@@ -26,14 +26,22 @@ test('a short drag scratches under the finger with haptics, and the preview hold
     expect(services.haptics.playedEffects.at(-1)).toBe('selection');
 });
 
-test('a drag over most of the foil clears it with one success haptic, and one Undo covers it again', async () => {
+test('a drag over most of the foil clears it with one success haptic', async () => {
     const { user, services } = await openTool(ticketRevealTool);
 
     await dragOnCanvas(...WHOLE_CARD_ZIGZAG);
 
     await expectPreviewProgress(CLEARED_PROGRESS);
     expect(services.haptics.playedEffects.filter(effect => effect === 'success')).toHaveLength(1);
+});
+
+test('one Undo restores the foil that a drag cleared', async () => {
+    const { user } = await openTool(ticketRevealTool);
+    await dragOnCanvas(...WHOLE_CARD_ZIGZAG);
+    await expectPreviewProgress(CLEARED_PROGRESS);
+
     await pressControl(user, 'Undo');
+
     await expectPreviewProgress(0);
 });
 
@@ -48,7 +56,7 @@ test('buttons uncover and cover the picture without a drag', async () => {
     await expectPreviewProgress(0);
 });
 
-test('Export asks for something to hide first', async () => {
+test('Export requires a hidden picture', async () => {
     const { user } = await openTool(ticketRevealTool);
 
     await pressControl(user, 'Export');
@@ -56,7 +64,7 @@ test('Export asks for something to hide first', async () => {
     expect(await screen.findByText('Choose a ticket or a photo to hide first.')).toBeOnTheScreen();
 });
 
-test('a saved ticket exports as a GIF that rests on the cover and on the ticket', async () => {
+test('a saved ticket exports as a GIF with long first and last frames', async () => {
     const services = createTestServices();
     await storeTestTicket(services);
     const { user } = await openTool(ticketRevealTool, { services, maxRenderEdgePx: 64 });

@@ -35,7 +35,7 @@ test('photos go to the months in which they were taken, whichever month is first
     expect(formatPages(photos, { startMonthIndex: 8 })).toBe('ijklabcdefgh');
 });
 
-test('a photo whose month is taken fills the first free month', () => {
+test('a photo whose month is assigned fills the first unassigned month', () => {
     expect(formatPages(createPhotos('abcdefghijkl', [3, 3, 1]))).toBe('cbadefghijkl');
 });
 

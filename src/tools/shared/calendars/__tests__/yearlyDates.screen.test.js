@@ -68,7 +68,7 @@ test('Undo restores a removed date', async () => {
     await expectDates(services, [{ title: 'Birthday', month: 1, day: 13 }]);
 });
 
-test('an unticked date leaves the calendar and stays in the list', async () => {
+test('a deselected date is removed from the calendar and remains in the list', async () => {
     const { user } = await addBirthday();
 
     await pressControl(user, 'Birthday, 13 January', 'checkbox');
@@ -100,7 +100,7 @@ test('a save that fails on a full disk can be repeated', async () => {
     await expectDates(services, [{ title: 'Birthday' }]);
 });
 
-test('Close asks before it discards a typed name', async () => {
+test('Close requires a confirmation before it discards a typed name', async () => {
     const { user } = await startBirthday();
 
     await pressControl(user, 'Close');

@@ -50,7 +50,7 @@ test('a finger that leaves the pad draws along its edge', async () => {
     expect(getEditorState().params.strokes[0].at(-1)).toEqual([600, 0, expect.any(Number)]);
 });
 
-test('Export asks for a signature once the pad is cleared', async () => {
+test('Export requires a signature once the pad is cleared', async () => {
     const { user } = await openTool(customSignatureTool);
     await drawLine(40);
 
@@ -102,7 +102,7 @@ test('the export of an old creation keeps the newer saved signature', async () =
     expect(services.keyValueStore.items.get('signature:last')).toBe(expectedJson);
 });
 
-test('a damaged stored signature opens an empty pad', async () => {
+test('a corrupt stored signature opens an empty pad', async () => {
     const services = createTestServices();
     await services.keyValueStore.setItems([['signature:last', '{"strokes":']]);
 

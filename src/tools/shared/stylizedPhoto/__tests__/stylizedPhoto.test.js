@@ -52,7 +52,7 @@ describe.each(['pencil', 'oil'])('%s strength', styleId => {
         expect(renderStyle(styleId, photo, 0)).toEqual(readPixels(photo));
     });
 
-    test('moves further from the photo as it rises', () => {
+    test('increases the difference from the photo monotonically', () => {
         const [low, middle, high] = [10, 50, 100].map(strength =>
             getMeanDifference(renderStyle(styleId, photo, strength), readPixels(photo)),
         );
