@@ -51,6 +51,10 @@ const DEVICE_IMPORTS = {
     ],
     message: 'Only src/services imports device modules and Firebase.',
 };
+const EMULATOR_IMPORTS = {
+    regex: '/(createEmulator|emulatorDelivery|createAdminClients)',
+    message: '`npm test` starts the emulators only for a file with ".emulator." in its name.',
+};
 const PAGE_IMPORTS = { group: ['~/pages/*'], message: 'Only pages and navigation import pages.' };
 const TOOL_IMPORTS = { group: ['~/tools/*'], message: 'This layer is below tools, and knows no tool by name.' };
 const EDITOR_IMPORTS = { group: ['~/editor/*'], message: 'This layer is below the editor.' };
@@ -145,5 +149,10 @@ module.exports = defineConfig([
         rules: {
             'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assertFails', 'assertSucceeds'] }],
         },
+    },
+    {
+        files: ['{src,dev}/**/*.test.js'],
+        ignores: ['**/*.emulator.*'],
+        rules: { 'no-restricted-imports': ['error', { patterns: [EMULATOR_IMPORTS] }] },
     },
 ]);

@@ -1,5 +1,4 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
 
 import { openPreview, runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
@@ -14,12 +13,13 @@ const jestArguments = process.argv.slice(2);
 const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 function listTestPaths() {
-    const { stdout, stderr } = spawnSync('jest', ['--listTests', ...jestArguments], { encoding: 'utf8' });
-    const testPaths = stdout.split('\n').filter(line => path.isAbsolute(line));
-    if (testPaths.length === 0) {
-        throw new CommandError(stderr || `No test file matches ${jestArguments.join(' ')}.`);
+    const { status, stdout, stderr } = spawnSync('jest', ['--listTests', '--json=true', ...jestArguments], {
+        encoding: 'utf8',
+    });
+    if (status !== 0) {
+        throw new CommandError(stderr);
     }
-    return testPaths;
+    return JSON.parse(stdout);
 }
 
 function runTestStage(stageName) {

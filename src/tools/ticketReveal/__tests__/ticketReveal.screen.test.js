@@ -27,7 +27,7 @@ test('a short drag scratches along its path with haptics, and the preview pauses
 });
 
 test('a drag over most of the foil clears it with one success haptic', async () => {
-    const { user, services } = await openTool(ticketRevealTool);
+    const { services } = await openTool(ticketRevealTool);
 
     await dragOnCanvas(...WHOLE_CARD_ZIGZAG);
 
