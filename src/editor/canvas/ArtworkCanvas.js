@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 
 import { useTranslateText } from '~/components/hooks/useTranslateText';
 import LoadingIndicator from '~/components/status/LoadingIndicator';
@@ -34,6 +35,7 @@ function Overlays({ artworkRect }) {
 
 /** The zoomable preview of the artwork, under the tool's Overlay. */
 export default function ArtworkCanvas() {
+    const { t } = useLingui();
     const translateText = useTranslateText();
     const editor = useEditor();
     const { session, tool } = editor;
@@ -66,7 +68,7 @@ export default function ArtworkCanvas() {
                     {error ? (
                         <Notice
                             icon="alert-circle-outline"
-                            message="The preview couldn’t be drawn. Undo your last change, or replace the photo."
+                            message={t`The preview couldn’t be drawn. Undo your last change, or replace the photo.`}
                         />
                     ) : (
                         <LoadingIndicator />

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
 import ToastAnchor from '~/components/overlays/ToastAnchor';
 import StepperControl from '~/editor/controls/StepperControl';
+import { formatPagePosition } from '~/editor/controls/valueFormats';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { RADII, SPACING } from '~/global/theme';
 import { getPageCount } from '~/graphics/artwork';
@@ -12,6 +14,7 @@ import ArtworkCanvas from './ArtworkCanvas';
 import CanvasToolbar from './CanvasToolbar';
 
 function PageStepper({ pageCount }) {
+    const { t } = useLingui();
     const { tool, session, selectArtwork, selectPageIndex } = useEditor();
     const pageTitle = useEditorState(state =>
         tool.getPageTitle?.({ ...selectArtwork(state), pageIndex: selectPageIndex(state) }),
@@ -20,10 +23,10 @@ function PageStepper({ pageCount }) {
     return (
         <View style={styles.pageStepper}>
             <StepperControl
-                label="Page"
+                label={t`Page`}
                 min={0}
                 max={pageCount - 1}
-                formatValue={pageIndex => pageTitle ?? `Page ${pageIndex + 1} of ${pageCount}`}
+                formatValue={pageIndex => pageTitle ?? formatPagePosition(pageIndex, pageCount)}
                 selectValue={selectPageIndex}
                 onChange={pageIndex => session.updateView({ pageIndex })}
             />
@@ -32,6 +35,7 @@ function PageStepper({ pageCount }) {
 }
 
 function OriginalBadge() {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const isComparing = useEditorState(state => state.view.isComparing);
 
@@ -43,7 +47,7 @@ function OriginalBadge() {
             variant="labelMedium"
             style={[styles.badge, { backgroundColor: colors.inverseSurface, color: colors.inverseOnSurface }]}
         >
-            Original
+            {t({ message: 'Original', context: 'unedited photo' })}
         </Text>
     );
 }

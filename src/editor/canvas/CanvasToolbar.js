@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -25,6 +26,7 @@ function PreviewPlayback() {
 }
 
 function ZoomButton() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const isZoomed = useEditorState(state => state.view.zoom.scale > 1);
 
@@ -35,13 +37,14 @@ function ZoomButton() {
     return (
         <AppIconButton
             icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-            label={isZoomed ? 'Zoom out' : 'Zoom in'}
+            label={isZoomed ? t`Zoom out` : t`Zoom in`}
             onPress={toggleZoom}
         />
     );
 }
 
 function CompareButton() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const showOriginal = () => session.updateView({ isComparing: true });
     const showArtwork = () => session.updateView({ isComparing: false });
@@ -49,7 +52,7 @@ function CompareButton() {
     return (
         <AppIconButton
             icon="compare"
-            label="Hold to compare"
+            label={t`Hold to compare`}
             onPressIn={showOriginal}
             onPressOut={showArtwork}
             onPress={showArtwork}
@@ -59,6 +62,7 @@ function CompareButton() {
 
 /** History on the left, and ways to look at the artwork on the right. The Crop tab has its own Reset instead. */
 export default function CanvasToolbar() {
+    const { t } = useLingui();
     const editor = useEditor();
     const { session } = editor;
     const hasUndoStep = useEditorState(state => state.undoStack.length > 0);
@@ -70,10 +74,10 @@ export default function CanvasToolbar() {
 
     return (
         <View style={styles.toolbar}>
-            <AppIconButton icon="undo" label="Undo" isDisabled={!hasUndoStep} onPress={session.undo} />
-            <AppIconButton icon="redo" label="Redo" isDisabled={!hasRedoStep} onPress={session.redo} />
+            <AppIconButton icon="undo" label={t`Undo`} isDisabled={!hasUndoStep} onPress={session.undo} />
+            <AppIconButton icon="redo" label={t`Redo`} isDisabled={!hasRedoStep} onPress={session.redo} />
             {!isCropping && (
-                <AppIconButton icon="restore" label="Reset" isDisabled={!isEdited} onPress={session.resetDocument} />
+                <AppIconButton icon="restore" label={t`Reset`} isDisabled={!isEdited} onPress={session.resetDocument} />
             )}
             <View style={styles.spacer} />
             {isAnimated && <PreviewPlayback />}

@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+
 import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
@@ -28,6 +30,7 @@ export function useAddItems() {
 
 /** Adds photos to a batch, and replaces, removes or detaches the one on screen. */
 export default function BatchPhotoControls({ onReplace }) {
+    const { t } = useLingui();
     const { tool, session } = useEditor();
     const isFull = useEditorState(state => selectItemCount(state) === tool.maxItemCount);
     const addItems = useAddItems();
@@ -35,16 +38,16 @@ export default function BatchPhotoControls({ onReplace }) {
     return (
         <>
             <ControlRow>
-                <ControlButton icon="image-plus-outline" label="Add more" isDisabled={isFull} onPress={addItems} />
-                <ControlButton icon="image-refresh-outline" label="Replace" onPress={onReplace} />
+                <ControlButton icon="image-plus-outline" label={t`Add more`} isDisabled={isFull} onPress={addItems} />
+                <ControlButton icon="image-refresh-outline" label={t`Replace`} onPress={onReplace} />
                 <ControlButton
                     icon="trash-can-outline"
-                    label="Remove"
+                    label={t`Remove`}
                     onPress={() => session.spliceItems(session.getState().itemIndex, 1)}
                 />
             </ControlRow>
             <SwitchControl
-                label="Style this photo separately"
+                label={t`Style this photo separately`}
                 selectValue={selectIsDetached}
                 onChange={session.setItemDetached}
             />

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
@@ -15,6 +16,7 @@ import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 import ChoiceChip from './ChoiceChip';
 import SelectionRing from './SelectionRing';
 import { usePanelSizes } from './usePanelSizes';
+import { formatPhotoNumber } from './valueFormats';
 
 const THUMBNAIL_SIZE = 40;
 const STRIP_HEIGHT = THUMBNAIL_SIZE + SPACING.sm;
@@ -22,13 +24,14 @@ const STRIP_HEIGHT = THUMBNAIL_SIZE + SPACING.sm;
 // The list renders a removed item's cell once more, so the selectors of both kinds of option accept a missing item.
 
 function PhotoOption({ itemIndex, isSelected, onPress }) {
+    const { t } = useLingui();
     const { getPhotoUri } = useEditor();
     const { colors } = useTheme();
     const previewFileName = useEditorState(state => state.document.items[itemIndex]?.photos[0].previewFileName);
     const hasOwnParams = useEditorState(state => Object.keys(state.document.items[itemIndex]?.params ?? {}).length > 0);
 
     return (
-        <Touchable role="radio" aria-label={`Photo ${itemIndex + 1}`} aria-checked={isSelected} onPress={onPress}>
+        <Touchable role="radio" aria-label={formatPhotoNumber(itemIndex)} aria-checked={isSelected} onPress={onPress}>
             <SelectionRing isSelected={isSelected} borderRadius={RADII.sm}>
                 <Image
                     source={previewFileName && getPhotoUri({ previewFileName })}
@@ -69,10 +72,12 @@ function ItemOption({ itemIndex }) {
 }
 
 function ItemList() {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const listRef = useRef(null);
     const itemIds = useEditorState(state => state.document.items.map(item => item.id), shallowEqual);
     const itemIndex = useEditorState(state => state.itemIndex);
+    const [itemNumber, itemCount] = [itemIndex + 1, itemIds.length];
 
     useEffect(() => {
         listRef.current.scrollToIndex({ index: itemIndex, viewPosition: 0.5, animated: true });
@@ -85,9 +90,9 @@ function ItemList() {
                 maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
                 style={[styles.counter, { color: colors.onSurfaceVariant }]}
             >
-                {`${itemIndex + 1} of ${itemIds.length}`}
+                {t`${itemNumber} of ${itemCount}`}
             </Text>
-            <View role="radiogroup" aria-label="Batch" style={styles.list}>
+            <View role="radiogroup" aria-label={t`Batch`} style={styles.list}>
                 <FlashList
                     ref={listRef}
                     horizontal

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import { useTheme } from 'react-native-paper';
 
@@ -18,6 +19,7 @@ import ControlRow from './ControlRow';
 import OptionScroller from './OptionScroller';
 import SelectionRing from './SelectionRing';
 import { usePanelSizes } from './usePanelSizes';
+import { formatPhotoNumber } from './valueFormats';
 
 function splicePhotos(photos, index, removedCount, addedPhotos = []) {
     return [...photos.slice(0, index), ...addedPhotos, ...photos.slice(index + removedCount)];
@@ -76,20 +78,22 @@ function PhotoThumbnail({ photo, isSelected }) {
 }
 
 function SinglePhoto({ strip: { photos, replacePhoto, removePhoto }, isOptional }) {
+    const { t } = useLingui();
     const { tool } = useEditor();
     const addItems = useAddItems();
 
     return (
         <View style={styles.singlePhoto}>
             <PhotoThumbnail photo={photos[0]} />
-            <AppButton mode="tonal" icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
-            {isOptional && <AppButton mode="tonal" label="Remove" onPress={removePhoto} />}
-            {isPhotoBatchTool(tool) && <AppButton mode="tonal" label="Add more" onPress={addItems} />}
+            <AppButton mode="tonal" icon="image-refresh-outline" label={t`Replace`} onPress={replacePhoto} />
+            {isOptional && <AppButton mode="tonal" label={t`Remove`} onPress={removePhoto} />}
+            {isPhotoBatchTool(tool) && <AppButton mode="tonal" label={t`Add more`} onPress={addItems} />}
         </View>
     );
 }
 
 function PhotoSequence({ strip, min, max }) {
+    const { t } = useLingui();
     const { photos, selectedIndex, selectPhoto, moveSelectedPhoto, addPhotos, replacePhoto, removePhoto } = strip;
     const { colors } = useTheme();
     const size = usePanelSizes().photoThumbnailSize;
@@ -97,12 +101,12 @@ function PhotoSequence({ strip, min, max }) {
 
     return (
         <>
-            <OptionScroller label="Photos">
+            <OptionScroller label={t`Photos`}>
                 {photos.map((photo, index) => (
                     <Touchable
                         key={photo.fileName}
                         role="radio"
-                        aria-label={`Photo ${index + 1}`}
+                        aria-label={formatPhotoNumber(index)}
                         aria-checked={index === selectedIndex}
                         onPress={() => selectPhoto(index)}
                     >
@@ -110,26 +114,26 @@ function PhotoSequence({ strip, min, max }) {
                     </Touchable>
                 ))}
                 {photos.length < max && (
-                    <AppIconButton icon="plus" label="Add photos" onPress={addPhotos} style={addButtonStyle} />
+                    <AppIconButton icon="plus" label={t`Add photos`} onPress={addPhotos} style={addButtonStyle} />
                 )}
             </OptionScroller>
             <ControlRow>
                 <ControlButton
                     icon="arrow-left"
-                    label="Earlier"
+                    label={t({ message: 'Earlier', context: 'photo order' })}
                     isDisabled={selectedIndex === 0}
                     onPress={() => moveSelectedPhoto(-1)}
                 />
                 <ControlButton
                     icon="arrow-right"
-                    label="Later"
+                    label={t({ message: 'Later', context: 'photo order' })}
                     isDisabled={selectedIndex === photos.length - 1}
                     onPress={() => moveSelectedPhoto(1)}
                 />
-                <ControlButton icon="image-refresh-outline" label="Replace" onPress={replacePhoto} />
+                <ControlButton icon="image-refresh-outline" label={t`Replace`} onPress={replacePhoto} />
                 <ControlButton
                     icon="trash-can-outline"
-                    label="Remove"
+                    label={t`Remove`}
                     isDisabled={photos.length <= min}
                     onPress={removePhoto}
                 />
@@ -140,6 +144,7 @@ function PhotoSequence({ strip, min, max }) {
 
 /** The work's photos, with the actions that the tool's `photoCount` allows: add, replace, remove and reorder. */
 export default function PhotoStrip() {
+    const { t } = useLingui();
     const { tool } = useEditor();
     const { min, max } = tool.photoCount;
     const strip = usePhotoStrip();
@@ -149,7 +154,7 @@ export default function PhotoStrip() {
         return <BatchPhotoControls onReplace={strip.replacePhoto} />;
     }
     if (strip.photos.length === 0) {
-        return <AppButton mode="tonal" icon="image-plus-outline" label="Add a photo" onPress={strip.addPhotos} />;
+        return <AppButton mode="tonal" icon="image-plus-outline" label={t`Add a photo`} onPress={strip.addPhotos} />;
     }
     return max === 1 ? (
         <SinglePhoto strip={strip} isOptional={min === 0} />

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import Slider from '@react-native-community/slider';
 import { Text, useTheme } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
@@ -74,6 +75,7 @@ function SliderTrack({ label, min, max, step, selectValue, formatValue, isDisabl
 
 /** A slider with its value and with buttons that do the same without a drag. A drag is one undo step. */
 export default function SliderControl({ label, min, max, step = 1, formatValue = String, isDisabled, ...bindingProps }) {
+    const { t } = useLingui();
     const translateText = useTranslateText();
     const { session } = useEditor();
     const { colors } = useTheme();
@@ -101,7 +103,7 @@ export default function SliderControl({ label, min, max, step = 1, formatValue =
             </View>
             <AppIconButton
                 icon="minus"
-                label={`Decrease ${noun}`}
+                label={t`Decrease ${noun}`}
                 color={colors.onSurfaceVariant}
                 isDisabled={isDisabled}
                 onPress={() => incrementValue(-1)}
@@ -118,7 +120,7 @@ export default function SliderControl({ label, min, max, step = 1, formatValue =
             />
             <AppIconButton
                 icon="plus"
-                label={`Increase ${noun}`}
+                label={t`Increase ${noun}`}
                 color={colors.onSurfaceVariant}
                 isDisabled={isDisabled}
                 onPress={() => incrementValue(1)}

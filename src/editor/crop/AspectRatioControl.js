@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import ChoiceControl from '~/editor/controls/ChoiceControl';
 import { getCrop } from '~/graphics/photoTransform';
 
@@ -5,8 +8,8 @@ import { reframeCrop } from './cropGeometry';
 import { useCrop } from './useCrop';
 
 const RATIO_TOLERANCE = 1e-6;
-const FREE_OPTION = { id: 'free', title: 'Free' };
-const ORIGINAL_OPTION = { id: 'original', title: 'Original', aspectRatio: null };
+const FREE_OPTION = { id: 'free', title: msg({ message: 'Free', context: 'aspect ratio' }) };
+const ORIGINAL_OPTION = { id: 'original', title: msg({ message: 'Original', context: 'aspect ratio' }), aspectRatio: null };
 const FIXED_OPTIONS = ['1:1', '4:5', '3:2', '16:9', '9:16', '2:3', '4:3', '3:4', '5:4'].map(id => {
     const [width, height] = id.split(':').map(Number);
     return { id, title: id, aspectRatio: width / height };
@@ -33,11 +36,12 @@ function applyOption(photo, frame, optionId) {
 
 /** Gives the crop box an aspect ratio that its handles then keep, or frees it. */
 export default function AspectRatioControl() {
+    const { t } = useLingui();
     const { selectPhoto, updateCrop } = useCrop();
 
     return (
         <ChoiceControl
-            label="Shape"
+            label={t`Shape`}
             options={OPTIONS}
             selectValue={state => findOption(selectPhoto(state)?.crop).id}
             onChange={optionId => updateCrop(applyOption, optionId)}

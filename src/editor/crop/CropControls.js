@@ -1,5 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 
 import { INITIAL_ZOOM } from '~/components/zoom/zoomGeometry';
 import ControlButton from '~/editor/controls/ControlButton';
@@ -18,8 +20,13 @@ import { flipCrop, moveCrop, reframeCrop, rotateCrop, zoomCrop } from './cropGeo
 import StraightenDial from './StraightenDial';
 import { useCrop } from './useCrop';
 
+function describePhotoPosition(photoNumber, photoCount) {
+    return msg`Photo ${photoNumber} of ${photoCount}`;
+}
+
 // Some tools crop the selected photo. Others, such as a calendar, choose the photo by the page.
 function FrameHeading() {
+    const { t } = useLingui();
     const { session, selectPhotoFrame } = useEditor();
     const photoCount = useEditorState(selectStripPhotoCount);
     const isSelectionCropped = useEditorState(
@@ -31,16 +38,16 @@ function FrameHeading() {
     if (!isSelectionCropped) {
         return (
             <View style={styles.hint}>
-                <ControlHint text="Drag and pinch the photo to frame it." />
+                <ControlHint text={t`Drag and pinch the photo to frame it.`} />
             </View>
         );
     }
     return (
         <StepperControl
-            label="Photo"
+            label={t`Photo`}
             min={0}
             max={photoCount - 1}
-            formatValue={photoIndex => `Photo ${photoIndex + 1} of ${photoCount}`}
+            formatValue={photoIndex => t(describePhotoPosition(photoIndex + 1, photoCount))}
             selectValue={selectSelectedPhotoIndex}
             onChange={selectedPhotoIndex => session.updateView({ selectedPhotoIndex })}
         />
@@ -73,19 +80,21 @@ function CropNudgeButtons() {
 }
 
 function FitButton() {
+    const { t } = useLingui();
     const { selectPhoto, updateCrop } = useCrop();
     const isWhole = useEditorState(state => selectPhoto(state)?.crop?.fit === 'whole');
 
     return (
         <ControlButton
             icon={isWhole ? 'arrow-expand-all' : 'fit-to-screen-outline'}
-            label={isWhole ? 'Fill frame' : 'Fit whole'}
+            label={isWhole ? t`Fill frame` : t`Fit whole`}
             onPress={() => updateCrop(reframeCrop, { fit: isWhole ? 'fill' : 'whole' })}
         />
     );
 }
 
 function PhotoCropControls() {
+    const { t } = useLingui();
     const { tool } = useEditor();
     const { hasBox, selectFrame, selectPhoto, updateCrop } = useCrop();
     const animationProgress = useEditorState(state => selectFrame(state)?.animationProgress);
@@ -101,18 +110,18 @@ function PhotoCropControls() {
             {hasBox ? <AspectRatioControl /> : <FrameHeading />}
             {isNudging ? <CropNudgeButtons /> : <StraightenDial />}
             <View style={styles.actions}>
-                <ControlButton icon="rotate-right-variant" label="Rotate" onPress={() => updateCrop(rotateCrop)} />
-                <ControlButton icon="flip-horizontal" label="Flip" onPress={() => updateCrop(flipCrop)} />
+                <ControlButton icon="rotate-right-variant" label={t`Rotate`} onPress={() => updateCrop(rotateCrop)} />
+                <ControlButton icon="flip-horizontal" label={t`Flip`} onPress={() => updateCrop(flipCrop)} />
                 {!hasBox && <FitButton />}
                 <ControlButton
                     icon="arrow-all"
-                    label="Nudge"
+                    label={t`Nudge`}
                     isExpanded={isNudging}
                     onPress={() => setIsNudging(!isNudging)}
                 />
                 <ControlButton
                     icon="backup-restore"
-                    label="Reset crop"
+                    label={t`Reset crop`}
                     isDisabled={!isCropped}
                     onPress={() => updateCrop(() => null)}
                 />
@@ -123,10 +132,11 @@ function PhotoCropControls() {
 
 /** Crops, turns, straightens and flips a photo: in the frame of the tool's `getPhotoFrame`, or else with a box. */
 export default function CropControls() {
+    const { t } = useLingui();
     const { selectFrame } = useCrop();
     const hasFrame = useEditorState(state => selectFrame(state) !== null);
 
-    return hasFrame ? <PhotoCropControls /> : <ControlHint text="There is no photo to crop here." />;
+    return hasFrame ? <PhotoCropControls /> : <ControlHint text={t`There is no photo to crop here.`} />;
 }
 
 const styles = StyleSheet.create({

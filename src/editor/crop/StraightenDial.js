@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text, useTheme } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
@@ -50,6 +51,7 @@ function configureDrag(panGesture, { session, getDegrees, changeDegrees }) {
 
 /** A ruler that slides under a needle to turn the photo by small angles, with buttons that do the same. */
 export default function StraightenDial() {
+    const { t } = useLingui();
     const { session } = useEditor();
     const { haptics } = useServices();
     const { colors } = useTheme();
@@ -75,7 +77,7 @@ export default function StraightenDial() {
             <AppIconButton
                 icon="minus"
                 aria-valuetext={valueText}
-                label="Straighten anticlockwise"
+                label={t`Straighten anticlockwise`}
                 color={colors.onSurfaceVariant}
                 onPress={() => changeDegrees(degrees - BUTTON_STEP_DEGREES)}
             />
@@ -86,7 +88,7 @@ export default function StraightenDial() {
                         maxFontSizeMultiplier={MAX_FONT_SCALES.header}
                         style={[styles.value, { color: degrees === 0 ? colors.onSurfaceVariant : colors.primary }]}
                     >
-                        {degrees === 0 ? 'Straighten' : valueText}
+                        {degrees === 0 ? t`Straighten` : valueText}
                     </Text>
                     <View style={{ transform: [{ translateX: -degrees * PT_PER_DEGREE }] }}>
                         <Svg {...RULER_SIZE}>
@@ -100,7 +102,7 @@ export default function StraightenDial() {
             <AppIconButton
                 icon="plus"
                 aria-valuetext={valueText}
-                label="Straighten clockwise"
+                label={t`Straighten clockwise`}
                 color={colors.onSurfaceVariant}
                 onPress={() => changeDegrees(degrees + BUTTON_STEP_DEGREES)}
             />

@@ -1,21 +1,23 @@
+import { msg } from '@lingui/core/macro';
+
 import { deleteCreations } from '~/store/actions/creations';
 import { softDeleteCreations } from '~/store/actions/recentlyDeleted';
 
 const DEFAULT_CHOICE = {
     isReplaceDefault: false,
-    keepTitle: 'Keep both',
-    replaceTitle: 'Replace old version',
-    keepHint: 'The old version stays in your Album.',
-    replaceHint: 'The old version moves to Recently Deleted.',
-    failureMessage: 'The new version is in your Album, but the old one couldn’t be deleted.',
+    keepTitle: msg`Keep both`,
+    replaceTitle: msg`Replace old version`,
+    keepHint: msg`The old version stays in your Album.`,
+    replaceHint: msg`The old version moves to Recently Deleted.`,
+    failureMessage: msg`The new version is in your Album, but the old one couldn’t be deleted.`,
     replaceSource: sourceCreation => softDeleteCreations([sourceCreation.id]),
 };
 
 // The old version of a redacted photo still shows what this edit covers, so it skips Recently Deleted.
 const REDACTION_CHOICE = {
     isReplaceDefault: true,
-    keepHint: 'The old version stays in your Album, without your new covers.',
-    replaceHint: 'The old version is deleted for good. A copy in Photos stays there.',
+    keepHint: msg`The old version stays in your Album, without your new covers.`,
+    replaceHint: msg`The old version is deleted for good. A copy in Photos stays there.`,
     replaceSource: sourceCreation => deleteCreations([sourceCreation.id]),
 };
 

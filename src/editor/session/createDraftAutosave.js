@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import { createAutosave } from '~/global/createAutosave';
 import { logError } from '~/global/logger';
 import { showErrorToast } from '~/global/toast';
@@ -20,7 +22,7 @@ export function createDraftAutosave({ editor: { tool, session }, draftId, dispat
 
     function reportFirstFailure(error) {
         if (error) {
-            hideFailureToast ??= showErrorToast('Your changes can’t be kept for later. Check your phone’s storage.');
+            hideFailureToast ??= showErrorToast(msg`Your changes can’t be kept for later. Check your phone’s storage.`);
         } else {
             hideFailureToast?.();
             hideFailureToast = null;

@@ -1,7 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 
 import Stepper from '~/components/controls/Stepper';
+import { formatPagePosition } from '~/editor/controls/valueFormats';
 import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
@@ -26,6 +28,7 @@ function usePdfPages(fileName) {
 
 /** The pages of a PDF creation at their print resolution. The thumbnail stands in until the file has been read. */
 export default function PdfPages({ creation }) {
+    const { t } = useLingui();
     const { crypto, mediaStore } = useServices();
     const [pageIndex, setPageIndex] = useState(0);
     const pages = usePdfPages(creation.outputUri);
@@ -43,11 +46,11 @@ export default function PdfPages({ creation }) {
             />
             {pageCount > 1 && (
                 <Stepper
-                    label="Page"
+                    label={t`Page`}
                     value={pageIndex}
                     min={0}
                     max={pages.length - 1}
-                    formatValue={index => `Page ${index + 1} of ${pageCount}`}
+                    formatValue={index => formatPagePosition(index, pageCount)}
                     onChange={setPageIndex}
                     style={styles.stepper}
                 />

@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import AppButton from '~/components/controls/AppButton';
 import { useToastScope } from '~/components/hooks/useToastScope';
 import BottomBar from '~/components/layout/BottomBar';
@@ -16,14 +19,23 @@ import { useSelectionSave } from './useSelectionSave';
 // Android passes every URI twice in one Binder transaction, whose buffer is 1 MB.
 const MAX_SHARED_FILE_COUNT = 200;
 
+function SaveProgress({ index, count, onCancel }) {
+    const { t } = useLingui();
+    const itemNumber = index + 1;
+    const label = t`Saving ${itemNumber} of ${count}…`;
+    return <ProgressSheet title={t`Save to Photos`} label={label} fraction={index / count} onCancel={onCancel} />;
+}
+
 /** The header and the actions of the Album while `creations` are selected. */
 export default function SelectionActions({ creations, onSelectAll, onEnd }) {
+    const { t } = useLingui();
     const { shareCreations } = useCreationActions();
     const { saveCreations, cancelSave, progress } = useSelectionSave();
     const creationIds = creations.map(({ id }) => id);
     const { startDelete, deleteDialog } = useCreationDeletion(creationIds, onEnd);
-    const bindToast = useToastScope(creations.length);
-    const isEmpty = creations.length === 0;
+    const selectedCount = creations.length;
+    const bindToast = useToastScope(selectedCount);
+    const isEmpty = selectedCount === 0;
 
     useBackListener(event => {
         event.preventDefault();
@@ -31,8 +43,8 @@ export default function SelectionActions({ creations, onSelectAll, onEnd }) {
     });
 
     function shareSelection() {
-        if (creations.length > MAX_SHARED_FILE_COUNT) {
-            bindToast(showErrorToast(`You can share up to ${MAX_SHARED_FILE_COUNT} at a time.`));
+        if (selectedCount > MAX_SHARED_FILE_COUNT) {
+            bindToast(showErrorToast(msg`You can share up to ${MAX_SHARED_FILE_COUNT} at a time.`));
         } else {
             shareCreations(creations);
         }
@@ -40,42 +52,35 @@ export default function SelectionActions({ creations, onSelectAll, onEnd }) {
 
     return (
         <BottomBar>
-            <ScreenHeader title={`${creations.length} selected`}>
-                <AppButton isInHeader mode="text" label="Done" onPress={onEnd} />
+            <ScreenHeader title={t`${selectedCount} selected`}>
+                <AppButton isInHeader mode="text" label={t`Done`} onPress={onEnd} />
             </ScreenHeader>
             <ControlRow>
-                <ControlButton icon="checkbox-multiple-marked-outline" label="Select all" onPress={onSelectAll} />
+                <ControlButton icon="checkbox-multiple-marked-outline" label={t`Select all`} onPress={onSelectAll} />
                 <ControlButton
                     icon="export-variant"
-                    label="Share"
-                    aria-label="Share selected"
+                    label={t`Share`}
+                    aria-label={t`Share selected`}
                     isDisabled={isEmpty}
                     onPress={shareSelection}
                 />
                 <ControlButton
                     icon="tray-arrow-down"
-                    label="Save"
-                    aria-label="Save selected to Photos"
+                    label={t`Save`}
+                    aria-label={t`Save selected to Photos`}
                     isDisabled={isEmpty}
                     onPress={() => saveCreations(creations)}
                 />
                 <ControlButton
                     icon="trash-can-outline"
-                    label="Delete"
-                    aria-label="Delete selected"
+                    label={t`Delete`}
+                    aria-label={t`Delete selected`}
                     isDisabled={isEmpty}
                     onPress={startDelete}
                 />
             </ControlRow>
             <ContinueButton creations={creations} />
-            {progress && (
-                <ProgressSheet
-                    title="Save to Photos"
-                    label={`Saving ${progress.index + 1} of ${progress.count}…`}
-                    fraction={progress.index / progress.count}
-                    onCancel={cancelSave}
-                />
-            )}
+            {progress && <SaveProgress {...progress} onCancel={cancelSave} />}
             {deleteDialog}
         </BottomBar>
     );

@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 
@@ -8,12 +10,12 @@ import AppDialog from '~/components/overlays/AppDialog';
 import { useEditor } from '~/editor/session/editorContext';
 import { useBackListener } from '~/navigation/useBackListener';
 
-const KEEP_MESSAGE = 'It isn’t in your Album yet. Keep it, and you can carry on next time.';
-const SENSITIVE_KEEP_MESSAGE =
-    'It isn’t in your Album yet. It holds an uncovered copy of your photo, so Deckle keeps it for one day and then deletes it.';
+const KEEP_MESSAGE = msg`It isn’t in your Album yet. Keep it, and you can carry on next time.`;
+const SENSITIVE_KEEP_MESSAGE = msg`It isn’t in your Album yet. It holds an uncovered copy of your photo, so Deckle keeps it for one day and then deletes it.`;
 
 /** Asks whether to keep edited work when the user goes back. Untouched new work is discarded without a question. */
 export default function LeaveGuard({ autosave, isResumed }) {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const { tool, session } = useEditor();
     const [blockedAction, setBlockedAction] = useState(null);
@@ -49,13 +51,13 @@ export default function LeaveGuard({ autosave, isResumed }) {
     }
     const actions = (
         <>
-            <AppButton isDestructive mode="text" label="Discard" onPress={() => leaveEditor(autosave.discardDraft)} />
-            <AppButton label="Keep for later" onPress={() => leaveEditor(autosave.keepDraft)} />
+            <AppButton isDestructive mode="text" label={t`Discard`} onPress={() => leaveEditor(autosave.discardDraft)} />
+            <AppButton label={t`Keep for later`} onPress={() => leaveEditor(autosave.keepDraft)} />
         </>
     );
     return (
-        <AppDialog title="Keep this edit?" actions={actions} onDismiss={() => setBlockedAction(null)}>
-            <Text variant="bodyLarge">{tool.shouldDiscardSources ? SENSITIVE_KEEP_MESSAGE : KEEP_MESSAGE}</Text>
+        <AppDialog title={t`Keep this edit?`} actions={actions} onDismiss={() => setBlockedAction(null)}>
+            <Text variant="bodyLarge">{t(tool.shouldDiscardSources ? SENSITIVE_KEEP_MESSAGE : KEEP_MESSAGE)}</Text>
         </AppDialog>
     );
 }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useLingui } from '@lingui/react/macro';
 import { useStore } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
@@ -17,22 +18,23 @@ import { useEdit } from './useEdit';
 import Workspace from './Workspace';
 
 function LoadFailure({ error, onRetry }) {
+    const { t } = useLingui();
     if (error.code === 'file-missing') {
         return (
             <StatusMessage
                 icon="image-off-outline"
-                title="This can’t be edited again"
-                body="The photos it was made from are no longer on this phone."
+                title={t`This can’t be edited again`}
+                body={t`The photos it was made from are no longer on this phone.`}
             />
         );
     }
     return (
         <StatusMessage
             icon="alert-circle-outline"
-            title="The editor didn’t open"
-            body="Nothing has been deleted. Check your phone’s storage and try again."
+            title={t`The editor didn’t open`}
+            body={t`Nothing has been deleted. Check your phone’s storage and try again.`}
         >
-            <AppButton label="Retry" onPress={onRetry} />
+            <AppButton label={t`Retry`} onPress={onRetry} />
         </StatusMessage>
     );
 }

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Text, useTheme } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
@@ -25,20 +27,23 @@ const COLLAPSED_ROW_COUNT = 2;
 
 function getDraftTitle({ tool, edit: { document, sourceCreation } }) {
     const toolTitle = translateText(tool.title);
-    if (document.items.length > 1) {
-        return `${toolTitle}, batch of ${document.items.length}`;
+    const itemCount = document.items.length;
+    if (itemCount > 1) {
+        return msg`${toolTitle}, batch of ${itemCount}`;
     }
-    return sourceCreation ? `${toolTitle}, new version` : toolTitle;
+    return sourceCreation ? msg`${toolTitle}, new version` : toolTitle;
 }
 
 function DraftRow({ entry, onDiscard }) {
+    const { t } = useLingui();
     const { tool, edit } = entry;
     const { updatedAt, expiresAt } = edit.draft;
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const runIfUnlocked = useProGate();
     const { colors } = useTheme();
-    const title = getDraftTitle(entry);
+    const title = translateText(getDraftTitle(entry));
+    const time = formatDisplayTime(expiresAt ?? updatedAt);
 
     const [resumeDraft] = useAsyncAction('resumeDraft', async () => {
         // The editor takes the creation that it edits again from the store.
@@ -51,7 +56,7 @@ function DraftRow({ entry, onDiscard }) {
     return (
         <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
             <Touchable
-                aria-label={`Carry on with ${title}`}
+                aria-label={t`Carry on with ${title}`}
                 onPress={() => runIfUnlocked(tool, resumeDraft)}
                 style={styles.row}
             >
@@ -59,13 +64,13 @@ function DraftRow({ entry, onDiscard }) {
                 <View aria-hidden style={styles.fill}>
                     <Text variant="titleSmall">{title}</Text>
                     <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-                        {expiresAt ? `Kept until ${formatDisplayTime(expiresAt)}` : formatDisplayTime(updatedAt)}
+                        {expiresAt ? t`Kept until ${time}` : time}
                     </Text>
                 </View>
             </Touchable>
             <AppIconButton
                 icon="trash-can-outline"
-                label={`Discard ${title}`}
+                label={t`Discard ${title}`}
                 color={colors.onSurfaceVariant}
                 onPress={onDiscard}
             />
@@ -75,28 +80,30 @@ function DraftRow({ entry, onDiscard }) {
 
 /** The unfinished edits. It renders nothing until they are read, so Home's first frame does not wait for them. */
 export default function DraftList() {
+    const { t } = useLingui();
     const { entries, discardEntry } = useDraftEdits();
     const [isExpanded, setIsExpanded] = useState(false);
     const [entryToDiscard, setEntryToDiscard] = useState(null);
+    const draftCount = entries.length;
 
     async function confirmDiscard() {
         await discardEntry(entryToDiscard);
         setEntryToDiscard(null);
     }
 
-    if (entries.length === 0) {
+    if (draftCount === 0) {
         return null;
     }
     return (
         <View style={styles.list}>
             <View style={styles.header}>
                 <Text variant="titleLarge" role="heading" style={styles.fill}>
-                    Unfinished
+                    {t`Unfinished`}
                 </Text>
-                {entries.length > COLLAPSED_ROW_COUNT && (
+                {draftCount > COLLAPSED_ROW_COUNT && (
                     <AppButton
                         mode="text"
-                        label={isExpanded ? 'Show fewer' : `Show all ${entries.length}`}
+                        label={isExpanded ? t`Show fewer` : t`Show all ${draftCount}`}
                         onPress={() => setIsExpanded(!isExpanded)}
                     />
                 )}

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,12 +19,13 @@ import { selectSettings } from '~/store/reducers/settings';
 import ToolGrid from './ToolGrid';
 
 const HOME_MODES = [
-    { id: 'creative', title: 'Creative', icon: 'palette-outline' },
-    { id: 'letters', title: 'Letters', icon: 'email-outline' },
+    { id: 'creative', title: msg`Creative`, icon: 'palette-outline' },
+    { id: 'letters', title: msg`Letters`, icon: 'email-outline' },
 ];
 
 /** The mode switch over the tool grid or over `LettersMode`, the component that the letters area supplies. */
 export default function Home({ navigation, LettersMode }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
@@ -45,13 +48,13 @@ export default function Home({ navigation, LettersMode }) {
                     {homeMode === 'letters' && <RecentlyDeletedButton />}
                     <AppIconButton
                         icon="image-multiple-outline"
-                        label="Your creations"
+                        label={t`Your creations`}
                         onPress={() => navigation.navigate(ROUTES.album)}
                     />
-                    <AppIconButton icon="cog-outline" label="Settings" onPress={openSettings} />
+                    <AppIconButton icon="cog-outline" label={t`Settings`} onPress={openSettings} />
                 </View>
                 <SegmentedControl
-                    label="Mode"
+                    label={t`Mode`}
                     options={HOME_MODES}
                     selectedId={homeMode}
                     onSelect={selectMode}

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 
@@ -23,6 +24,7 @@ function getTileWidth({ width, fontScale }) {
 }
 
 export default function ToolGrid() {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const runIfUnlocked = useProGate();
     const tileWidth = getTileWidth(useWindowDimensions());
@@ -37,7 +39,7 @@ export default function ToolGrid() {
             {TILE_GROUPS.map(group => (
                 <View key={group.id} style={styles.group}>
                     <Text variant="titleLarge" role="heading">
-                        {group.title}
+                        {t(group.title)}
                     </Text>
                     <View style={styles.tiles}>
                         {group.tiles.map(tile => (

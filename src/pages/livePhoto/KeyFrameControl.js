@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import Slider from '@react-native-community/slider';
 import { Text, useTheme } from 'react-native-paper';
 
@@ -7,27 +8,29 @@ import { MIN_TARGET_SIZE } from '~/global/theme';
 
 /** Chooses `stillTime` among a segment's `frameTimes`, by slider or frame by frame. */
 export default function KeyFrameControl({ frameTimes, stillTime, onChange }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const frameNumber = frameTimes.indexOf(stillTime) + 1;
+    const frameCount = frameTimes.length;
     const selectFrame = number => onChange(frameTimes[Math.round(number) - 1]);
 
     return (
         <View style={styles.row}>
             <Text aria-hidden variant="labelMedium" style={[styles.label, { color: colors.onSurfaceVariant }]}>
-                Key frame
+                {t`Key frame`}
             </Text>
             <AppIconButton
                 icon="chevron-left"
-                label="Previous frame"
+                label={t`Previous frame`}
                 isDisabled={frameNumber === 1}
                 onPress={() => selectFrame(frameNumber - 1)}
             />
             <Slider
                 tapToSeek
-                accessibilityLabel="Key frame"
-                accessibilityValue={{ text: `${frameNumber} of ${frameTimes.length}` }}
+                accessibilityLabel={t`Key frame`}
+                accessibilityValue={{ text: t`${frameNumber} of ${frameCount}` }}
                 minimumValue={1}
-                maximumValue={frameTimes.length}
+                maximumValue={frameCount}
                 step={1}
                 value={frameNumber}
                 minimumTrackTintColor={colors.outline}
@@ -38,8 +41,8 @@ export default function KeyFrameControl({ frameTimes, stillTime, onChange }) {
             />
             <AppIconButton
                 icon="chevron-right"
-                label="Next frame"
-                isDisabled={frameNumber === frameTimes.length}
+                label={t`Next frame`}
+                isDisabled={frameNumber === frameCount}
                 onPress={() => selectFrame(frameNumber + 1)}
             />
         </View>

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import AppIconButton from '~/components/controls/AppIconButton';
@@ -13,29 +15,32 @@ import { usePickedVideo } from './usePickedVideo';
 
 const INTRODUCTION = {
     illustration: <FrameStack />,
-    title: 'Make a photo that moves',
-    body: `Choose a video of up to ${MAX_VIDEO_SECONDS} seconds and keep its best moment, with its sound and without its location.`,
+    title: msg`Make a photo that moves`,
+    body: msg`Choose a video of up to ${MAX_VIDEO_SECONDS} seconds and keep its best moment, with its sound and without its location.`,
 };
 
 export default function LivePhoto() {
+    const { t } = useLingui();
     const [errorMessage, setErrorMessage] = useState(null);
     const { video, isPicking, pickVideo } = usePickedVideo(showError);
+    const status = errorMessage ?? INTRODUCTION;
 
-    function showError({ title, body }) {
+    function showError(message) {
         if (video) {
-            showErrorToast(`${title}. ${body}`);
+            const [title, body] = [t(message.title), t(message.body)];
+            showErrorToast(msg`${title}. ${body}`);
         } else {
-            setErrorMessage({ icon: 'video-off-outline', title, body });
+            setErrorMessage({ icon: 'video-off-outline', ...message });
         }
     }
 
     return (
         <>
-            <ScreenHeader title="Live Photo">
+            <ScreenHeader title={t`Live Photo`}>
                 {video && (
                     <AppIconButton
                         icon="movie-open-plus-outline"
-                        label="Choose another video"
+                        label={t`Choose another video`}
                         isBusy={isPicking}
                         onPress={pickVideo}
                     />
@@ -44,10 +49,10 @@ export default function LivePhoto() {
             {video ? (
                 <LivePhotoEditor key={video.asset.uri} video={video} />
             ) : (
-                <StatusMessage {...(errorMessage ?? INTRODUCTION)}>
+                <StatusMessage {...status} title={t(status.title)} body={t(status.body)}>
                     <AppButton
                         icon="movie-open-outline"
-                        label={errorMessage ? 'Choose another video' : 'Choose a video'}
+                        label={errorMessage ? t`Choose another video` : t`Choose a video`}
                         isBusy={isPicking}
                         onPress={pickVideo}
                     />

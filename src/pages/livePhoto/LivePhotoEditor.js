@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
@@ -22,18 +24,24 @@ import SegmentControls from './SegmentControls';
 import { useLivePhotoSave } from './useLivePhotoSave';
 
 function SaveButton({ selection }) {
+    const { t } = useLingui();
     const { startSave, cancelSave, isSaving, progress } = useLivePhotoSave();
 
     return (
         <>
             <AppButton
                 icon="tray-arrow-down"
-                label="Save live photo"
+                label={t`Save live photo`}
                 isBusy={isSaving}
                 onPress={() => startSave(selection)}
             />
             {isSaving && (
-                <ProgressSheet title="Saving" label="Making your live photo…" fraction={progress} onCancel={cancelSave} />
+                <ProgressSheet
+                    title={t`Saving`}
+                    label={t`Making your live photo…`}
+                    fraction={progress}
+                    onCancel={cancelSave}
+                />
             )}
         </>
     );
@@ -42,14 +50,15 @@ function SaveButton({ selection }) {
 // During a drag the preview shows the frame at the dragged handle.
 function getPausedFrame(draggedHandle, frameTimes, stillTime) {
     const framesByHandle = {
-        startTime: { time: frameTimes[0], caption: 'First frame' },
-        endTime: { time: frameTimes.at(-1), caption: 'Last frame' },
+        startTime: { time: frameTimes[0], caption: msg`First frame` },
+        endTime: { time: frameTimes.at(-1), caption: msg`Last frame` },
     };
     return framesByHandle[draggedHandle] ?? { time: stillTime };
 }
 
 /** Lets the user choose a segment and a key frame of an open video, and save them. */
 export default function LivePhotoEditor({ video }) {
+    const { t } = useLingui();
     const { timeline } = video;
     const { colors } = useTheme();
     const { haptics } = useServices();
@@ -89,7 +98,7 @@ export default function LivePhotoEditor({ video }) {
                 segment={segment}
                 isPaused={!isPlaying}
                 pausedTime={pausedFrame.time}
-                pausedCaption={pausedFrame.caption}
+                pausedCaption={pausedFrame.caption && t(pausedFrame.caption)}
                 onPausedChange={setIsPaused}
                 onTimeUpdate={time => isPlaying && playheadTime.set(time)}
             />
@@ -104,7 +113,7 @@ export default function LivePhotoEditor({ video }) {
                 />
                 {hasSparseStartTimes(timeline) && (
                     <Text variant="bodySmall" style={[styles.note, { color: colors.onSurfaceVariant }]}>
-                        Because of how this video is compressed, a live photo can only start at a mark.
+                        {t`Because of how this video is compressed, a live photo can only start at a mark.`}
                     </Text>
                 )}
                 <SegmentControls timeline={timeline} segment={segment} onChange={setSegment} />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppIconButton from '~/components/controls/AppIconButton';
@@ -10,8 +11,10 @@ import { listSegmentEndTimes, moveSegment } from '~/media/video/timeline';
 const MIN_STEP_SECONDS = 0.19;
 
 function TimeStepper({ label, seconds, time, times, previousButton, nextButton, onChange }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
-    const valueText = `${seconds.toFixed(1)} s`;
+    const roundedSeconds = seconds.toFixed(1);
+    const valueText = t`${roundedSeconds} s`;
     const previousTime = times.findLast(candidate => candidate <= time - MIN_STEP_SECONDS) ?? times[0];
     const nextTime = times.find(candidate => candidate >= time + MIN_STEP_SECONDS) ?? times.at(-1);
     useAnnouncement(`${label} ${valueText}`);
@@ -34,26 +37,27 @@ function TimeStepper({ label, seconds, time, times, previousButton, nextButton, 
 
 /** Shows a segment's start and length, with buttons that step through their valid values. */
 export default function SegmentControls({ timeline, segment, onChange }) {
+    const { t } = useLingui();
     const { startTime, endTime } = segment;
 
     return (
         <View style={styles.row}>
             <TimeStepper
-                label="Start"
+                label={t({ message: 'Start', context: 'video segment' })}
                 seconds={startTime}
                 time={startTime}
                 times={timeline.startTimes}
-                previousButton={{ icon: 'chevron-left', label: 'Start earlier' }}
-                nextButton={{ icon: 'chevron-right', label: 'Start later' }}
+                previousButton={{ icon: 'chevron-left', label: t`Start earlier` }}
+                nextButton={{ icon: 'chevron-right', label: t`Start later` }}
                 onChange={time => onChange(moveSegment(timeline, segment, time))}
             />
             <TimeStepper
-                label="Length"
+                label={t({ message: 'Length', context: 'video segment' })}
                 seconds={endTime - startTime}
                 time={endTime}
                 times={listSegmentEndTimes(timeline, startTime)}
-                previousButton={{ icon: 'minus', label: 'Shorter' }}
-                nextButton={{ icon: 'plus', label: 'Longer' }}
+                previousButton={{ icon: 'minus', label: t`Shorter` }}
+                nextButton={{ icon: 'plus', label: t`Longer` }}
                 onChange={time => onChange({ startTime, endTime: time })}
             />
         </View>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -10,8 +11,8 @@ import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { saveLivePhoto } from '~/store/actions/livePhotos';
 
 const MESSAGES_BY_CODE = {
-    'file-missing': 'That video is no longer on this phone. Choose it again.',
-    'video-unreadable': 'That part of the video can’t be read. Try another part, or another video.',
+    'file-missing': msg`That video is no longer on this phone. Choose it again.`,
+    'video-unreadable': msg`That part of the video can’t be read. Try another part, or another video.`,
 };
 
 /**

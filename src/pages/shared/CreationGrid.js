@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,8 +15,9 @@ const MIN_COLUMN_WIDTH = 120;
 const BADGES_BY_FORMAT = { gif: 'GIF', pdf: 'PDF' };
 
 function CreationTile({ creation, getCaption, selectedIds, onPress, onLongPress }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
-    const badgeText = getVideoFileName(creation) ? 'LIVE' : BADGES_BY_FORMAT[getCreationFormat(creation)];
+    const badgeText = getVideoFileName(creation) ? t`LIVE` : BADGES_BY_FORMAT[getCreationFormat(creation)];
     const isSelected = selectedIds?.includes(creation.id);
     const caption = getCaption?.(creation);
 

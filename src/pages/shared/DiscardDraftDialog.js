@@ -1,12 +1,15 @@
+import { useLingui } from '@lingui/react/macro';
+
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 
 /** Asks before an unfinished edit is discarded. */
 export default function DiscardDraftDialog({ onConfirm, onDismiss }) {
+    const { t } = useLingui();
     return (
         <ConfirmDialog
-            title="Discard this edit?"
-            message="Your changes will be lost. This can’t be undone."
-            confirmLabel="Discard"
+            title={t`Discard this edit?`}
+            message={t`Your changes will be lost. This can’t be undone.`}
+            confirmLabel={t`Discard`}
             onConfirm={onConfirm}
             onDismiss={onDismiss}
         />

@@ -1,3 +1,5 @@
+import { msg, plural } from '@lingui/core/macro';
+
 import { getFailureMessage } from '~/components/hooks/useAsyncAction';
 import { AppError } from '~/errors/AppError';
 import { logError } from '~/global/logger';
@@ -6,7 +8,7 @@ import { showErrorToast, showToast } from '~/global/toast';
 import { getCreationFormat, getVideoFileName } from './creationDetails';
 import { createNamedFileCopier } from './namedFiles';
 
-const MESSAGES_BY_CODE = { 'unsupported-format': 'Photos can’t hold a PDF. Use Share for that.' };
+const MESSAGES_BY_CODE = { 'unsupported-format': msg`Photos can’t hold a PDF. Use Share for that.` };
 
 async function addToPhotoLibrary({ mediaStore, photoLibrary }, creation, copyNamedFile) {
     if (getCreationFormat(creation) === 'pdf') {
@@ -54,19 +56,16 @@ export function createLibraryWriter(services, savedIds = new Set()) {
     function reportOutcome() {
         const [savedCount, attemptCount] = [savedIds.size, attemptedIds.size];
         if (!lastError) {
-            showToast(savedCount === 1 ? 'Saved to Photos' : `${savedCount} saved to Photos`);
+            showToast(savedCount === 1 ? msg`Saved to Photos` : msg`${savedCount} saved to Photos`);
         } else if (lastError.code === 'permission-denied') {
-            const message =
-                attemptCount === 1
-                    ? 'It’s in your Album, but Deckle isn’t allowed to add to Photos.'
-                    : 'They’re in your Album, but Deckle isn’t allowed to add to Photos.';
-            showToast(message, { label: 'Settings', onPress: () => services.links.openSettings() });
-        } else if (attemptCount === 1) {
-            showErrorToast(getFailureMessage(lastError, MESSAGES_BY_CODE));
+            const message = msg`${plural(attemptCount, {
+                one: 'It’s in your Album, but Deckle isn’t allowed to add to Photos.',
+                other: 'They’re in your Album, but Deckle isn’t allowed to add to Photos.',
+            })}`;
+            showToast(message, { label: msg`Settings`, onPress: () => services.links.openSettings() });
         } else {
-            showErrorToast(
-                `${savedCount} of ${attemptCount} saved to Photos. ${getFailureMessage(lastError, MESSAGES_BY_CODE)}`,
-            );
+            const reason = getFailureMessage(lastError, MESSAGES_BY_CODE);
+            showErrorToast(attemptCount === 1 ? reason : msg`${savedCount} of ${attemptCount} saved to Photos. ${reason}`);
         }
     }
 

@@ -1,16 +1,19 @@
+import { msg, plural, t } from '@lingui/core/macro';
+
 import { formatDisplayDate } from '~/global/dates';
-import { formatCount } from '~/global/formatCount';
 import { translateText } from '~/global/locale';
 import { getFileFormat } from '~/graphics/outputFormats';
 import { getCaptureDate } from '~/storage/creationRecord';
 import { findTool } from '~/tools/registry';
 
+import { joinDetails } from './recordDescriptions';
+
 // Values of a creation's `tool` that are not in the registry.
-const PAGE_TITLES = { livePhoto: 'Live Photo', recovered: 'Recovered' };
+const PAGE_TITLES = { livePhoto: msg`Live Photo`, recovered: msg`Recovered` };
 
 /** Returns the user's name for the tool or page `toolId` that made a creation. */
 export function getToolTitle(toolId) {
-    return translateText(findTool(toolId)?.title) ?? PAGE_TITLES[toolId] ?? 'Creation';
+    return translateText(findTool(toolId)?.title ?? PAGE_TITLES[toolId] ?? msg`Creation`);
 }
 
 /** Returns the screen-reader name of a creation. */
@@ -44,11 +47,12 @@ export function getVideoFileName({ extraUris }) {
     return extraUris?.video;
 }
 
+export function describePageCount(pageCount) {
+    return t`${plural(pageCount, { one: '# page', other: '# pages' })}`;
+}
+
 /** Describes a file, as in "JPEG · 2048 × 1536 px" or "PDF · 12 pages". */
 export function describeOutput({ format, width, height, pageCount }) {
-    if (format === 'pdf' && !pageCount) {
-        return 'PDF';
-    }
-    const pageText = formatCount(pageCount, 'page');
-    return `${format.toUpperCase()} · ${format === 'pdf' ? pageText : `${width} × ${height} px`}`;
+    const sizeText = format === 'pdf' ? pageCount && describePageCount(pageCount) : t`${width} × ${height} px`;
+    return joinDetails([format.toUpperCase(), sizeText]);
 }

@@ -1,4 +1,9 @@
+import { t } from '@lingui/core/macro';
+
 import { formatDisplayDate } from '~/global/dates';
+
+// Three Latin letters, or one Han character.
+const WORD_PATTERN = /[a-z]{3}|[\u4E00-\u9FFF]/i;
 
 /** Returns those of `details` that are present, on one line. */
 export function joinDetails(details) {
@@ -17,7 +22,7 @@ export function describeEvent({ date, time, venue }) {
 
 /** Returns a ticket's seat. A bare number such as F12 is labelled, and words such as "Table 4" stand alone. */
 export function describeSeat({ seat }) {
-    return seat && !/[a-z]{3}/i.test(seat) ? `Seat\u00A0${seat}` : seat;
+    return seat && !WORD_PATTERN.test(seat) ? t`Seat\u00A0${seat}` : seat;
 }
 
 /** Returns a ticket's date, time, venue and seat on one line. */
@@ -27,7 +32,7 @@ export function describeStub(stub) {
 
 /** Returns the name under which a stamp is listed. */
 export function getStampName({ displayName }) {
-    return displayName ?? 'Untitled stamp';
+    return displayName ?? t`Untitled stamp`;
 }
 
 /** Returns a stamp's value and date on one line. */

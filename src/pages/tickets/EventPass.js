@@ -1,7 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react';
 import { Text, useTheme } from 'react-native-paper';
 
-import { formatDisplayDate } from '~/global/dates';
+import { DATE_FORMATS, formatDisplayDate } from '~/global/dates';
+import { translateText } from '~/global/locale';
 import { LARGE_FONT_SCALE, MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 import { describeSeat, joinDetails } from '~/pages/shared/recordDescriptions';
 
@@ -11,7 +14,7 @@ import { describeArrivals, getEventName } from './ticketDescriptions';
 const ARTWORK_WIDTH_RATIO = 0.33;
 const MAX_ARTWORK_WIDTH = 160;
 const NOTCH_SIZE = 16;
-const STATE_LABELS = { checkedIn: 'Checked in', cancelled: 'Cancelled' };
+const STATE_LABELS = { checkedIn: msg`Checked in`, cancelled: msg({ message: 'Cancelled', context: 'ticket' }) };
 
 function Arrivals({ event }) {
     const { colors } = useTheme();
@@ -33,18 +36,19 @@ function SingleTicketStatus({ ticket }) {
 
     return (
         <Text variant="labelLarge" numberOfLines={2} style={{ color }}>
-            {joinDetails([STATE_LABELS[ticket.state], (ticket.stub ?? ticket).guest, describeSeat(ticket)])}
+            {joinDetails([translateText(STATE_LABELS[ticket.state]), (ticket.stub ?? ticket).guest, describeSeat(ticket)])}
         </Text>
     );
 }
 
 /** Returns what a screen reader says of the state of an event, or undefined. */
 export function describeEventStatus(event) {
-    return event.tickets.length > 1 ? describeArrivals(event) : STATE_LABELS[event.tickets[0].state];
+    return event.tickets.length > 1 ? describeArrivals(event) : translateText(STATE_LABELS[event.tickets[0].state]);
 }
 
 /** An event as a notched pass, at least `height` points high: its tickets beside its date, name and arrivals. */
 export default function EventPass({ event, height }) {
+    useLingui();
     const { colors } = useTheme();
     const { width, fontScale } = useWindowDimensions();
     const artworkWidth = Math.min(MAX_ARTWORK_WIDTH, (width * ARTWORK_WIDTH_RATIO) / (fontScale > LARGE_FONT_SCALE ? 2 : 1));
@@ -60,7 +64,7 @@ export default function EventPass({ event, height }) {
             <TicketArtwork stub={event.latestStub} isStack={hasManyTickets} width={artworkWidth} height={height} />
             <View style={[styles.texts, { backgroundColor: colors.surface, borderColor }]}>
                 <Text variant="labelMedium" style={{ color: colors.onSurfaceVariant }}>
-                    {joinDetails([formatDisplayDate(event.date, 'EEE d MMM yyyy'), event.time])}
+                    {joinDetails([formatDisplayDate(event.date, DATE_FORMATS.mediumWithWeekday), event.time])}
                 </Text>
                 <Text
                     variant="titleLarge"

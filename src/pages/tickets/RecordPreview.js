@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useTheme } from 'react-native-paper';
 
 import { RADII, SPACING } from '~/global/theme';
@@ -10,6 +11,7 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.36;
 
 /** The whole picture of a ticket stub or a stamp, small enough to leave room for a sheet's buttons. */
 export default function RecordPreview({ record, name }) {
+    const { t } = useLingui();
     const creation = useLinkedCreation(record);
     const { colors } = useTheme();
     const windowSize = useWindowDimensions();
@@ -25,7 +27,7 @@ export default function RecordPreview({ record, name }) {
         <View
             accessible
             role="img"
-            aria-label={`Picture of ${name}`}
+            aria-label={t`Picture of ${name}`}
             style={[styles.backdrop, { height, backgroundColor: colors.canvas }]}
         >
             <CreationThumbnail creation={creation} style={styles.picture} />

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useDispatch } from 'react-redux';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
@@ -16,7 +18,7 @@ import { useLinkedCreation } from './useLinkedCreation';
 const MAX_NAME_LENGTH = 40;
 const NAME_RULE = {
     isValid: name => countGraphemes(name.trim()) <= MAX_NAME_LENGTH,
-    errorMessage: `Shorten the name to ${MAX_NAME_LENGTH} characters.`,
+    errorMessage: msg`Shorten the name to ${MAX_NAME_LENGTH} characters.`,
 };
 
 /** Shows a ticket stub or a stamp of `collection`, with rename, share, save and delete. `children` are its details. */
@@ -29,6 +31,7 @@ export default function RecordSheet({
     onDismiss,
     children,
 }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const creation = useLinkedCreation(record);
     const namedCreation = creation && { ...creation, fileTitle: record.displayName ?? creation.fileTitle };
@@ -45,9 +48,9 @@ export default function RecordSheet({
     if (isRenaming) {
         return (
             <TextPromptDialog
-                title="Rename"
-                label="Name"
-                submitLabel="Save name"
+                title={t`Rename`}
+                label={t({ message: 'Name', context: 'of a stub or stamp' })}
+                submitLabel={t`Save name`}
                 initialText={name}
                 selectTextOnFocus
                 rule={NAME_RULE}
@@ -64,21 +67,26 @@ export default function RecordSheet({
             <RecordPreview record={record} name={name} />
             {children}
             <ControlRow>
-                <ControlButton icon="pencil-outline" label="Rename" onPress={() => setIsRenaming(true)} />
+                <ControlButton icon="pencil-outline" label={t`Rename`} onPress={() => setIsRenaming(true)} />
                 <ControlButton
                     icon="export-variant"
-                    label="Share"
+                    label={t`Share`}
                     isDisabled={!creation}
                     onPress={onShare ?? (() => shareCreation(namedCreation))}
                 />
                 <ControlButton
                     icon="tray-arrow-down"
-                    label="Save"
-                    aria-label="Save to Photos"
+                    label={t`Save`}
+                    aria-label={t`Save to Photos`}
                     isDisabled={!creation}
                     onPress={() => saveToPhotos(namedCreation)}
                 />
-                <ControlButton icon="trash-can-outline" label="Delete" aria-label={`Delete ${name}`} onPress={startDelete} />
+                <ControlButton
+                    icon="trash-can-outline"
+                    label={t`Delete`}
+                    aria-label={t`Delete ${name}`}
+                    onPress={startDelete}
+                />
             </ControlRow>
         </BottomSheet>
     );

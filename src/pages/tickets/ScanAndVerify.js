@@ -1,5 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Switch, Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
@@ -23,10 +25,11 @@ import VerificationResult from './VerificationResult';
 
 const CODE_RULE = {
     isValid: typedText => parseTypedCode(typedText) !== null,
-    errorMessage: 'Check the code. It is the 12 letters and digits beside the QR code.',
+    errorMessage: msg`Check the code. It is the 12 letters and digits beside the QR code.`,
 };
 
 function CheckInSwitch({ isOn }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const [saveSetting] = useAsyncAction('updateSettings', shouldCheckInOnScan =>
         dispatch(updateSettings({ shouldCheckInOnScan })),
@@ -34,15 +37,16 @@ function CheckInSwitch({ isOn }) {
 
     return (
         <View style={styles.switchRow}>
-            <Switch accessibilityLabel="Check in on scan" value={isOn} hitSlop={SPACING.md} onValueChange={saveSetting} />
+            <Switch accessibilityLabel={t`Check in on scan`} value={isOn} hitSlop={SPACING.md} onValueChange={saveSetting} />
             <Text aria-hidden variant="labelLarge" style={styles.switchLabel}>
-                Check in on scan
+                {t`Check in on scan`}
             </Text>
         </View>
     );
 }
 
 export default function ScanAndVerify() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { haptics } = useServices();
@@ -65,7 +69,7 @@ export default function ScanAndVerify() {
         if (verification.status === 'codeNotFound') {
             setResult(null);
             haptics.playError();
-            return 'No ticket has this code. Check it for a typo.';
+            return t`No ticket has this code. Check it for a typo.`;
         }
         showResult(verification);
         return null;
@@ -84,7 +88,7 @@ export default function ScanAndVerify() {
     return (
         <TicketLoader>
             <CodeScanner
-                hint={result ? null : 'Point the camera at a ticket’s QR code.'}
+                hint={result ? null : t`Point the camera at a ticket’s QR code.`}
                 isPaused={isTyping}
                 onCodeScanned={handleScannedText}
             >
@@ -93,14 +97,15 @@ export default function ScanAndVerify() {
                 )}
                 <View style={styles.options}>
                     <CheckInSwitch isOn={shouldCheckIn} />
-                    <AppButton mode="tonal" label="Type the code" onPress={() => setIsTyping(true)} />
+                    <AppButton mode="tonal" label={t`Type the code`} onPress={() => setIsTyping(true)} />
                 </View>
             </CodeScanner>
             {isTyping && (
                 <TextPromptDialog
-                    title="Type the code"
-                    label="Ticket code"
-                    submitLabel="Check code"
+                    title={t`Type the code`}
+                    label={t`Ticket code`}
+                    submitLabel={t`Check code`}
+                    // eslint-disable-next-line lingui/no-unlocalized-strings -- A ticket code is the same in every language.
                     placeholder="ABCD-EFGH-2345"
                     autoCapitalize="characters"
                     autoCorrect={false}

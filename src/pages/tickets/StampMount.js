@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react';
 import { Text, useTheme } from 'react-native-paper';
 
 import Touchable from '~/components/controls/Touchable';
@@ -11,6 +12,7 @@ import { useLinkedCreation } from './useLinkedCreation';
 
 /** A stamp on the album page. Its mount is dark in both colour schemes, so that the perforations show. */
 export default function StampMount({ stamp, onPress }) {
+    useLingui();
     const { colors, dark } = useTheme();
     const creation = useLinkedCreation(stamp);
 

@@ -1,4 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useLingui } from '@lingui/react/macro';
 import { useForm } from 'react-hook-form';
 import { check, object, pipe, string } from 'valibot';
 
@@ -20,6 +21,7 @@ export default function TextPromptDialog({
     onDismiss,
     ...fieldProps
 }) {
+    const { t } = useLingui();
     const schema = object({ text: pipe(string(), check(rule.isValid, rule.errorMessage)) });
     const { control, handleSubmit, setError } = useForm({
         defaultValues: { text: initialText },
@@ -37,7 +39,7 @@ export default function TextPromptDialog({
 
     const actions = (
         <>
-            <AppButton mode="tonal" label="Cancel" onPress={onDismiss} />
+            <AppButton mode="tonal" label={t`Cancel`} onPress={onDismiss} />
             <AppButton label={submitLabel} isBusy={isSubmitting} onPress={submitText} />
         </>
     );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -18,14 +19,15 @@ import { useAdmission } from './useAdmission';
 import { useTicketSharing } from './useTicketSharing';
 
 function AdmissionControls({ ticket }) {
+    const { t } = useLingui();
     const { setCheckedIn, setCancelled } = useAdmission(ticket.id);
     const checkInTimes = listActiveTimes(ticket.checkIns);
 
     if (ticket.state === 'cancelled') {
         return (
             <>
-                <Notice icon="cancel" message="Cancelled. Another phone refuses it only after opening a new door list." />
-                <AppButton mode="tonal" label="Make valid again" onPress={() => setCancelled(false)} />
+                <Notice icon="cancel" message={t`Cancelled. Another phone refuses it only after opening a new door list.`} />
+                <AppButton mode="tonal" label={t`Make valid again`} onPress={() => setCancelled(false)} />
             </>
         );
     }
@@ -35,11 +37,11 @@ function AdmissionControls({ ticket }) {
                 <Notice icon="check-decagram" message={checkInTimes.map(describeCheckIn).join('\n')} />
             )}
             <ControlRow>
-                <AppButton mode="text" isDestructive label="Cancel ticket" onPress={() => setCancelled(true)} />
+                <AppButton mode="text" isDestructive label={t`Cancel ticket`} onPress={() => setCancelled(true)} />
                 {ticket.state === 'checkedIn' ? (
-                    <AppButton mode="tonal" label="Undo check-in" onPress={() => setCheckedIn(false)} />
+                    <AppButton mode="tonal" label={t`Undo check-in`} onPress={() => setCheckedIn(false)} />
                 ) : (
-                    <AppButton label="Check in" onPress={() => setCheckedIn(true)} />
+                    <AppButton label={t`Check in`} onPress={() => setCheckedIn(true)} />
                 )}
             </ControlRow>
         </>

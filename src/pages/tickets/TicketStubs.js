@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Text, useTheme } from 'react-native-paper';
 
@@ -30,21 +32,22 @@ function listRows(events) {
     const today = formatIsoDate(new Date());
     const otherEvents = events.filter(event => !isEventDay(event.date));
     const sections = [
-        { heading: 'Today', events: events.filter(event => isEventDay(event.date)) },
-        { heading: 'Upcoming', events: otherEvents.filter(event => event.date > today) },
-        { heading: 'Past', events: otherEvents.filter(event => event.date < today).reverse() },
+        { heading: msg`Today`, events: events.filter(event => isEventDay(event.date)) },
+        { heading: msg`Upcoming`, events: otherEvents.filter(event => event.date > today) },
+        { heading: msg`Past`, events: otherEvents.filter(event => event.date < today).reverse() },
     ];
     return sections
         .filter(section => section.events.length > 0)
-        .flatMap(section => [{ id: section.heading, heading: section.heading }, ...section.events]);
+        .flatMap(section => [{ id: section.heading.id, heading: section.heading }, ...section.events]);
 }
 
 function SectionHeading({ text }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
 
     return (
         <Text variant="titleSmall" role="heading" style={[styles.heading, { color: colors.onSurfaceVariant }]}>
-            {text}
+            {t(text)}
         </Text>
     );
 }
@@ -61,12 +64,14 @@ function EventRow({ event, onPress }) {
 }
 
 function OpenDoorListButton() {
+    const { t } = useLingui();
     const [openDoorList, isOpening] = useDoorListImport();
 
-    return <AppButton mode="tonal" label="Open a door list" isBusy={isOpening} onPress={openDoorList} />;
+    return <AppButton mode="tonal" label={t`Open a door list`} isBusy={isOpening} onPress={openDoorList} />;
 }
 
 function Wallet({ events }) {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const [openTicketId, setOpenTicketId] = useState(null);
     const openTicket = events.map(event => event.tickets[0]).find(ticket => ticket.id === openTicketId);
@@ -100,12 +105,16 @@ function Wallet({ events }) {
             <BottomBar>
                 <ControlRow>
                     <OpenDoorListButton />
-                    <AppButton icon="qrcode-scan" label="Scan" onPress={() => navigation.navigate(ROUTES.scanAndVerify)} />
+                    <AppButton
+                        icon="qrcode-scan"
+                        label={t`Scan`}
+                        onPress={() => navigation.navigate(ROUTES.scanAndVerify)}
+                    />
                 </ControlRow>
             </BottomBar>
             {openTicket && (
                 <TicketSheet ticket={openTicket} onDismiss={() => setOpenTicketId(null)}>
-                    <AppButton mode="tonal" label="Add guests or print" onPress={() => showEvent(openTicket.eventId)} />
+                    <AppButton mode="tonal" label={t`Add guests or print`} onPress={() => showEvent(openTicket.eventId)} />
                 </TicketSheet>
             )}
         </>
@@ -113,6 +122,7 @@ function Wallet({ events }) {
 }
 
 export default function TicketStubs() {
+    const { t } = useLingui();
     const events = useFocusedSelector(selectEvents);
 
     return (
@@ -122,10 +132,10 @@ export default function TicketStubs() {
             ) : (
                 <StatusMessage
                     icon="ticket-outline"
-                    title="Your wallet is empty"
-                    body="Each ticket you make leaves its stub here. Helping at someone else’s door? Open the door list they sent you."
+                    title={t`Your wallet is empty`}
+                    body={t`Each ticket you make leaves its stub here. Helping at someone else’s door? Open the door list they sent you.`}
                 >
-                    <NewCreationButton toolId="photoTicket" label="Make a ticket" />
+                    <NewCreationButton toolId="photoTicket" label={t`Make a ticket`} />
                     <OpenDoorListButton />
                 </StatusMessage>
             )}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -21,6 +22,7 @@ const CHECKED_IN_DISPLAY_MS = 5000;
 const PREVIEW_SIZE = 76;
 
 function StatusBanner({ description: { title, caveat, body, icon, colors }, onDismiss }) {
+    const { t } = useLingui();
     const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALES.header, style: { color: colors.foreground } };
 
     return (
@@ -41,12 +43,13 @@ function StatusBanner({ description: { title, caveat, body, icon, colors }, onDi
                     </Text>
                 )}
             </View>
-            <AppIconButton icon="close" label="Check another ticket" color={colors.foreground} onPress={onDismiss} />
+            <AppIconButton icon="close" label={t`Check another ticket`} color={colors.foreground} onPress={onDismiss} />
         </View>
     );
 }
 
 function TicketSummary({ ticket }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const name = getTicketName(ticket);
     const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALES.header, numberOfLines: 2 };
@@ -54,7 +57,7 @@ function TicketSummary({ ticket }) {
     return (
         <View style={styles.summary}>
             {ticket.stub && (
-                <View accessible role="img" aria-label={`Picture of ${name}`} style={styles.preview}>
+                <View accessible role="img" aria-label={t`Picture of ${name}`} style={styles.preview}>
                     <TicketArtwork stub={ticket.stub} width={PREVIEW_SIZE} height={PREVIEW_SIZE} />
                 </View>
             )}
@@ -96,11 +99,16 @@ function CheckInConfirmation({ ticket, onTimeout }) {
 
 // It is not in the accent colour, which can be red.
 function CheckInButton({ ticket }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { setCheckedIn } = useAdmission(ticket.id);
 
     return (
-        <AppButton label="Check in" onPress={() => setCheckedIn(true)} style={{ backgroundColor: colors.inverseSurface }} />
+        <AppButton
+            label={t`Check in`}
+            onPress={() => setCheckedIn(true)}
+            style={{ backgroundColor: colors.inverseSurface }}
+        />
     );
 }
 

@@ -1,4 +1,6 @@
-import { formatDisplayDate } from '~/global/dates';
+import { msg, t } from '@lingui/core/macro';
+
+import { DATE_FORMATS, formatDisplayDate } from '~/global/dates';
 import { SIGNAL_COLORS } from '~/global/theme';
 
 import { describeCheckIn } from './ticketDescriptions';
@@ -8,33 +10,50 @@ const DOUBTFUL = { colors: SIGNAL_COLORS.warning, hapticName: 'playError' };
 const REJECTED = { colors: SIGNAL_COLORS.error, hapticName: 'playAlarm' };
 
 const DESCRIPTIONS_BY_STATUS = {
-    valid: { ...ACCEPTED, title: 'Valid', icon: 'check-bold' },
-    codeMatches: { ...ACCEPTED, title: 'Code matches', icon: 'check', body: 'Scan the QR code to check its signature too.' },
-    used: { ...REJECTED, title: 'Already used', icon: 'hand-back-left' },
-    cancelled: { ...REJECTED, title: 'Cancelled', icon: 'cancel', body: 'This ticket no longer admits anyone.' },
+    valid: { ...ACCEPTED, title: msg`Valid`, icon: 'check-bold' },
+    codeMatches: {
+        ...ACCEPTED,
+        title: msg`Code matches`,
+        icon: 'check',
+        body: msg`Scan the QR code to check its signature too.`,
+    },
+    used: { ...REJECTED, title: msg`Already used`, icon: 'hand-back-left' },
+    cancelled: {
+        ...REJECTED,
+        title: msg({ message: 'Cancelled', context: 'ticket' }),
+        icon: 'cancel',
+        body: msg`This ticket no longer admits anyone.`,
+    },
     invalid: {
         ...REJECTED,
-        title: 'Invalid',
+        title: msg`Invalid`,
         icon: 'close-octagon',
-        body: 'This isn’t a Deckle ticket, or it has been altered.',
+        body: msg`This isn’t a Deckle ticket, or it has been altered.`,
     },
     unknown: {
         ...DOUBTFUL,
-        title: 'Unknown',
+        title: msg`Unknown`,
         icon: 'help-circle',
-        body: 'Its stub isn’t on this phone. If another phone made it, open that phone’s door list in Ticket Stubs.',
+        body: msg`Its stub isn’t on this phone. If another phone made it, open that phone’s door list in Ticket Stubs.`,
     },
 };
 
 /** Returns `{ title, icon, colors, hapticName }` for a result of verifyTicket, with an optional `caveat` and `body`. */
 export function describeVerification({ status, usedAt, otherDate, checkInError }) {
-    const description = DESCRIPTIONS_BY_STATUS[status];
+    const { title, body, ...signal } = DESCRIPTIONS_BY_STATUS[status];
+    const description = { ...signal, title: t(title), body: body && t(body) };
     if (usedAt) {
         return { ...description, body: describeCheckIn(usedAt) };
     }
     if (otherDate) {
-        const body = `It is for ${formatDisplayDate(otherDate, 'EEEE d MMMM yyyy')}.`;
-        return { ...description, ...DOUBTFUL, icon: 'calendar-alert', caveat: 'Not for today', body };
+        const date = formatDisplayDate(otherDate, DATE_FORMATS.longWithWeekday);
+        return {
+            ...description,
+            ...DOUBTFUL,
+            icon: 'calendar-alert',
+            caveat: t`Not for today`,
+            body: t`It is for ${date}.`,
+        };
     }
-    return checkInError ? { ...description, ...DOUBTFUL, icon: 'alert', caveat: 'Check-in not saved' } : description;
+    return checkInError ? { ...description, ...DOUBTFUL, icon: 'alert', caveat: t`Check-in not saved` } : description;
 }

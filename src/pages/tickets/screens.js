@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { ROUTES } from '~/navigation/routes';
 
 import NewCreationButton from './NewCreationButton';
@@ -6,26 +8,26 @@ export const TICKET_SCREENS = [
     {
         name: ROUTES.scanAndVerify,
         getComponent: () => require('./ScanAndVerify').default,
-        options: { title: 'Scan & Verify' },
+        options: { title: msg`Scan & Verify` },
     },
     {
         name: ROUTES.ticketStubs,
         getComponent: () => require('./TicketStubs').default,
         options: {
-            title: 'Ticket Stubs',
+            title: msg`Ticket Stubs`,
             headerRight: () => (
-                <NewCreationButton isInHeader mode="text" toolId="photoTicket" label="New" aria-label="New ticket" />
+                <NewCreationButton isInHeader mode="text" toolId="photoTicket" label={t`New`} aria-label={t`New ticket`} />
             ),
         },
     },
-    { name: ROUTES.ticketEvent, getComponent: () => require('./event/TicketEvent').default, options: { title: 'Event' } },
+    { name: ROUTES.ticketEvent, getComponent: () => require('./event/TicketEvent').default, options: { title: msg`Event` } },
     {
         name: ROUTES.stampCollection,
         getComponent: () => require('./StampCollection').default,
         options: {
-            title: 'Stamp Collection',
+            title: msg`Stamp Collection`,
             headerRight: () => (
-                <NewCreationButton isInHeader mode="text" toolId="stampStudio" label="New" aria-label="New stamp" />
+                <NewCreationButton isInHeader mode="text" toolId="stampStudio" label={t`New`} aria-label={t`New stamp`} />
             ),
         },
     },

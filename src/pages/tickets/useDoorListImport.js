@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -9,10 +10,10 @@ import { MAX_DOOR_LIST_BYTES } from '~/storage/doorListFile';
 import { importDoorList } from '~/store/actions/doorLists';
 
 const MESSAGES_BY_CODE = {
-    'not-a-door-list': 'That file isn’t a Deckle door list. Nothing was changed.',
-    'file-damaged': 'That door list is damaged. Ask for it again. Nothing was changed.',
-    'file-too-large': 'That file is too large for a door list. Nothing was changed.',
-    'unsupported-version': 'That door list needs a newer version of Deckle. Nothing was changed.',
+    'not-a-door-list': msg`That file isn’t a Deckle door list. Nothing was changed.`,
+    'file-damaged': msg`That door list is damaged. Ask for it again. Nothing was changed.`,
+    'file-too-large': msg`That file is too large for a door list. Nothing was changed.`,
+    'unsupported-version': msg`That door list needs a newer version of Deckle. Nothing was changed.`,
 };
 
 /** Returns `[openDoorList, isOpening]`. The action lets the user pick a door list, merges it and shows its event. */
@@ -27,7 +28,7 @@ export function useDoorListImport(onImported) {
             const eventId = await dispatch(importDoorList(file.bytes));
             onImported?.();
             navigation.navigate(ROUTES.ticketEvent, { eventId });
-            showToast('Door list opened, with its check-ins');
+            showToast(msg`Door list opened, with its check-ins`);
         }
     }
 

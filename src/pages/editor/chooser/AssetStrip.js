@@ -1,9 +1,11 @@
 import { FlatList, StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import { useTheme } from 'react-native-paper';
 
 import SelectionMark from '~/components/controls/SelectionMark';
 import Touchable from '~/components/controls/Touchable';
+import { formatPhotoNumber } from '~/editor/controls/valueFormats';
 import { RADII, SPACING } from '~/global/theme';
 
 const THUMBNAIL_SIZE = 96;
@@ -15,17 +17,18 @@ function AssetImage({ asset, ...imageProps }) {
 
 /** The photos that a tool is about to get. Of several, each is a checkbox with its position in `selectedIds`. */
 export default function AssetStrip({ assets, selectedIds, onToggle }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
 
     function renderAsset({ item: asset, index }) {
         const selectionNumber = selectedIds.indexOf(asset.id) + 1;
         if (assets.length === 1) {
-            return <AssetImage asset={asset} alt="Your picture" contentFit="contain" style={styles.single} />;
+            return <AssetImage asset={asset} alt={t`Your picture`} contentFit="contain" style={styles.single} />;
         }
         return (
             <Touchable
                 role="checkbox"
-                aria-label={`Photo ${index + 1}`}
+                aria-label={formatPhotoNumber(index)}
                 aria-checked={selectionNumber > 0}
                 onPress={() => onToggle(asset)}
             >

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -27,9 +29,9 @@ const PICTURE_SIZE = 56;
 
 function getSectionTitle(usedCount, selectedCount) {
     if (usedCount === selectedCount) {
-        return { 1: 'Choose a tool', 2: 'With both photos' }[selectedCount] ?? `With all ${selectedCount} photos`;
+        return { 1: msg`Choose a tool`, 2: msg`With both photos` }[selectedCount] ?? msg`With all ${selectedCount} photos`;
     }
-    return usedCount === 1 ? 'With the first photo' : `With the first ${usedCount} photos`;
+    return usedCount === 1 ? msg`With the first photo` : msg`With the first ${usedCount} photos`;
 }
 
 // Groups the tools by how many of the selected photos they take, most first.
@@ -38,6 +40,7 @@ function listSections(selectedCount) {
     return [...new Set(TOOLS.map(getUsedCount))]
         .sort((first, second) => second - first)
         .map(usedCount => ({
+            usedCount,
             title: getSectionTitle(usedCount, selectedCount),
             tools: TOOLS.filter(tool => getUsedCount(tool) === usedCount),
         }));
@@ -69,6 +72,7 @@ function ToolRow({ tool, onPress }) {
 
 /** Opens `assets` in the tool that the user chooses. The copies of an incoming share are deleted when the screen closes. */
 export default function ToolChooser({ route }) {
+    const { t } = useLingui();
     const { assets, isIncomingShare } = route.params;
     const { incomingShares } = useServices();
     const runIfUnlocked = useProGate();
@@ -93,13 +97,13 @@ export default function ToolChooser({ route }) {
 
     return (
         <>
-            <ScreenHeader title={isIncomingShare ? 'Shared to Deckle' : 'Continue in…'} />
+            <ScreenHeader title={isIncomingShare ? t`Shared to Deckle` : t`Continue in…`} />
             <AssetStrip assets={assets} selectedIds={selectedIds} onToggle={toggleAsset} />
             <ScrollScreen>
-                {listSections(selectedIds.length).map(({ title, tools }) => (
-                    <View key={title} style={styles.section}>
+                {listSections(selectedIds.length).map(({ usedCount, title, tools }) => (
+                    <View key={usedCount} style={styles.section}>
                         <Text variant="titleLarge" role="heading">
-                            {title}
+                            {t(title)}
                         </Text>
                         {tools.map(tool => (
                             <ToolRow key={tool.id} tool={tool} onPress={() => runIfUnlocked(tool, () => launchTool(tool))} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
@@ -29,6 +30,7 @@ function showErrorUntilEdit(session, errorMessage) {
 
 /** The editor's header with its Export button, which is Done while the keyboard is open, and the sheet that it opens. */
 export default function ExportHeader({ autosave, isHidden }) {
+    const { t } = useLingui();
     const translateText = useTranslateText();
     const { tool, session, listExportRequests } = useEditor();
     const services = useServices();
@@ -59,9 +61,9 @@ export default function ExportHeader({ autosave, isHidden }) {
         <>
             <ScreenHeader title={translateText(tool.title)}>
                 {isKeyboardVisible ? (
-                    <AppButton isInHeader mode="tonal" label="Done" onPress={Keyboard.dismiss} />
+                    <AppButton isInHeader mode="tonal" label={t`Done`} onPress={Keyboard.dismiss} />
                 ) : (
-                    <AppButton isInHeader label={isBatch ? 'Export all' : 'Export'} onPress={openSheet} />
+                    <AppButton isInHeader label={isBatch ? t`Export all` : t`Export`} onPress={openSheet} />
                 )}
             </ScreenHeader>
             {isSheetOpen && !failure && <ExportSheet {...exportTask} onDismiss={() => setIsSheetOpen(false)} />}

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { msg } from '@lingui/core/macro';
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -17,8 +18,8 @@ import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { useToolChooser } from '~/pages/shared/useToolChooser';
 
 export const EXPORT_MESSAGES_BY_CODE = {
-    'file-missing': 'A photo in this edit is no longer on this phone. Replace it and try again.',
-    'out-of-memory': 'Your phone ran out of memory. Close some other apps and try again.',
+    'file-missing': msg`A photo in this edit is no longer on this phone. Replace it and try again.`,
+    'out-of-memory': msg`Your phone ran out of memory. Close some other apps and try again.`,
 };
 
 function showCreations(navigation, tool, creations) {
@@ -86,7 +87,7 @@ export function useExport(autosave) {
         } else if (destination === 'photos') {
             libraryWriter.reportOutcome();
         } else if (destination !== 'share') {
-            showToast('Saved to your Album');
+            showToast(msg`Saved to your Album`);
         }
         if (destination === 'share') {
             await shareCreations(creations);
@@ -114,7 +115,7 @@ export function useExport(autosave) {
             setProgress(null);
             if (error.code === 'cancelled') {
                 if (exportedCount > 0) {
-                    showToast(`${exportedCount} of ${itemCount} saved to your Album. The rest are still here.`);
+                    showToast(msg`${exportedCount} of ${itemCount} saved to your Album. The rest are still here.`);
                 }
             } else if (itemCount > 1) {
                 logError('exportBatch', error);

@@ -1,14 +1,16 @@
 import { View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
 import AppDialog from '~/components/overlays/AppDialog';
+import { formatPhotoNumber } from '~/editor/controls/valueFormats';
 import { formatDisplayDate } from '~/global/dates';
 import { getPhotoErrorMessage } from '~/media/photoErrors';
 
 // The system's picker on iOS gives no file name, so the position and the date identify the photo too.
 function getAssetLabel({ index, asset: { fileName, capturedOn } }, assetCount) {
-    const parts = [assetCount > 1 && `Photo ${index + 1}`, fileName, capturedOn && formatDisplayDate(capturedOn)];
+    const parts = [assetCount > 1 && formatPhotoNumber(index), fileName, capturedOn && formatDisplayDate(capturedOn)];
     return parts.filter(Boolean).join(' · ');
 }
 
@@ -23,8 +25,10 @@ function FailureRow({ label, error }) {
 
 /** Names each of the `failures` of importAssets, with its reason. */
 export default function ImportFailureDialog({ failures, assetCount, canContinue, onAnswer }) {
-    const title = assetCount === 1 ? 'That didn’t open' : `${failures.length} of ${assetCount} photos didn’t open`;
-    const actions = <AppButton label={canContinue ? 'Continue with the rest' : 'OK'} onPress={onAnswer} />;
+    const { t } = useLingui();
+    const failureCount = failures.length;
+    const title = assetCount === 1 ? t`That didn’t open` : t`${failureCount} of ${assetCount} photos didn’t open`;
+    const actions = <AppButton label={canContinue ? t`Continue with the rest` : t`OK`} onPress={onAnswer} />;
 
     return (
         <AppDialog title={title} actions={actions} onDismiss={onAnswer}>

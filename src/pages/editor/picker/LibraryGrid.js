@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,13 +20,15 @@ import { useLibraryPhotos } from './useLibraryPhotos';
 const MIN_COLUMN_WIDTH = 105;
 
 function PhotoTile({ asset, selectedIds, onPress }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const selectionNumber = selectedIds ? selectedIds.indexOf(asset.id) + 1 : 0;
+    const date = asset.capturedOn && formatDisplayDate(asset.capturedOn);
 
     return (
         <Touchable
             role={selectedIds ? 'checkbox' : 'button'}
-            aria-label={asset.capturedOn ? `Library photo, ${formatDisplayDate(asset.capturedOn)}` : 'Library photo'}
+            aria-label={date ? t`Library photo, ${date}` : t`Library photo`}
             aria-checked={selectedIds ? selectionNumber > 0 : undefined}
             onPress={() => onPress(asset)}
             style={[styles.tile, { backgroundColor: colors.surfaceVariant }]}
@@ -38,6 +41,7 @@ function PhotoTile({ asset, selectedIds, onPress }) {
 }
 
 function LimitedAccessBar({ onSelectionChanged }) {
+    const { t } = useLingui();
     const { photoLibrary } = useServices();
     const { colors } = useTheme();
     const [selectMorePhotos] = useAsyncAction('selectMorePhotos', async () => {
@@ -48,15 +52,16 @@ function LimitedAccessBar({ onSelectionChanged }) {
     return (
         <View style={styles.limitedBar}>
             <Text variant="bodySmall" style={[styles.fill, { color: colors.onSurfaceVariant }]}>
-                Deckle sees only the photos you’ve allowed.
+                {t`Deckle sees only the photos you’ve allowed.`}
             </Text>
-            <AppButton mode="text" label="Select more photos" onPress={selectMorePhotos} style={styles.limitedButton} />
+            <AppButton mode="text" label={t`Select more photos`} onPress={selectMorePhotos} style={styles.limitedButton} />
         </View>
     );
 }
 
 /** The photos that the app may see, newest first. With `selectedIds`, its tiles are numbered checkboxes. */
 export default function LibraryGrid({ isLimited, browseButton, ...tileProps }) {
+    const { t } = useLingui();
     const insets = useSafeAreaInsets();
     const columnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
     const { assets, error, loadMore, reloadPhotos } = useLibraryPhotos();
@@ -66,8 +71,12 @@ export default function LibraryGrid({ isLimited, browseButton, ...tileProps }) {
     }
     if (error && assets.length === 0) {
         return (
-            <StatusMessage icon="alert-circle-outline" title="Your photos didn’t load" body="Try again, or browse for one.">
-                <AppButton label="Retry" onPress={reloadPhotos} />
+            <StatusMessage
+                icon="alert-circle-outline"
+                title={t`Your photos didn’t load`}
+                body={t`Try again, or browse for one.`}
+            >
+                <AppButton label={t`Retry`} onPress={reloadPhotos} />
                 {browseButton}
             </StatusMessage>
         );
@@ -76,7 +85,11 @@ export default function LibraryGrid({ isLimited, browseButton, ...tileProps }) {
         <>
             {isLimited && <LimitedAccessBar onSelectionChanged={reloadPhotos} />}
             {assets.length === 0 ? (
-                <StatusMessage icon="image-outline" title="No photos to show" body="Photos that Deckle can see appear here.">
+                <StatusMessage
+                    icon="image-outline"
+                    title={t`No photos to show`}
+                    body={t`Photos that Deckle can see appear here.`}
+                >
                     {browseButton}
                 </StatusMessage>
             ) : (

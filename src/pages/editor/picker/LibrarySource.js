@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+
 import AppButton from '~/components/controls/AppButton';
 import { usePermission } from '~/components/hooks/usePermission';
 import StatusMessage from '~/components/status/StatusMessage';
@@ -7,9 +9,10 @@ import LibraryGrid from './LibraryGrid';
 
 /** Asks for access to the photo library and shows its grid. The system's picker works without that access. */
 export default function LibrarySource({ onBrowse, ...gridProps }) {
+    const { t } = useLingui();
     const { links, photoLibrary } = useServices();
     const permission = usePermission(photoLibrary);
-    const browseButton = <AppButton mode="tonal" label="Browse for a photo" onPress={onBrowse} />;
+    const browseButton = <AppButton mode="tonal" label={t`Browse for a photo`} onPress={onBrowse} />;
 
     if (permission === null) {
         return null;
@@ -18,8 +21,8 @@ export default function LibrarySource({ onBrowse, ...gridProps }) {
         return (
             <StatusMessage
                 icon="image-lock-outline"
-                title="Allow access to your photos"
-                body="Deckle shows them here for you to choose from. They never leave this phone."
+                title={t`Allow access to your photos`}
+                body={t`Deckle shows them here for you to choose from. They never leave this phone.`}
             >
                 {browseButton}
             </StatusMessage>
@@ -29,10 +32,10 @@ export default function LibrarySource({ onBrowse, ...gridProps }) {
         return (
             <StatusMessage
                 icon="image-lock-outline"
-                title="Deckle can’t see your photos"
-                body="Allow access in Settings to choose from them here, or browse for one without it. Your photos never leave this phone."
+                title={t`Deckle can’t see your photos`}
+                body={t`Allow access in Settings to choose from them here, or browse for one without it. Your photos never leave this phone.`}
             >
-                <AppButton label="Open Settings" onPress={() => links.openSettings()} />
+                <AppButton label={t`Open Settings`} onPress={() => links.openSettings()} />
                 {browseButton}
             </StatusMessage>
         );

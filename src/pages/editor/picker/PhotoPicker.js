@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -21,15 +23,15 @@ import LibrarySource from './LibrarySource';
 import { usePhotoImport } from './usePhotoImport';
 
 const SOURCES = [
-    { id: 'library', title: 'Photos', icon: 'image-outline' },
-    { id: 'album', title: 'From Album', icon: 'image-multiple-outline' },
+    { id: 'library', title: msg({ message: 'Photos', context: 'photo library' }), icon: 'image-outline' },
+    { id: 'album', title: msg`From Album`, icon: 'image-multiple-outline' },
 ];
 
 function getTitle({ maxCount, albumToolId }) {
     if (albumToolId) {
-        return 'From your Album';
+        return msg`From your Album`;
     }
-    return maxCount > 1 ? 'Choose photos' : 'Choose a photo';
+    return maxCount > 1 ? msg`Choose photos` : msg`Choose a photo`;
 }
 
 function reportBrowseError(error) {
@@ -38,11 +40,12 @@ function reportBrowseError(error) {
 }
 
 function ConfirmBar({ selectedCount, minCount, maxCount, onConfirm }) {
-    const label = { 0: 'Use photos', 1: 'Use 1 photo' }[selectedCount] ?? `Use ${selectedCount} photos`;
+    const { t } = useLingui();
+    const label = t`${plural(selectedCount, { 0: 'Use photos', one: 'Use # photo', other: 'Use # photos' })}`;
 
     return (
         <BottomBar>
-            <ControlHint text={`Choose ${minCount} to ${maxCount} photos.`} />
+            <ControlHint text={t`Choose ${minCount} to ${maxCount} photos.`} />
             <AppButton label={label} isDisabled={selectedCount < minCount} onPress={onConfirm} />
         </BottomBar>
     );
@@ -63,6 +66,7 @@ export default function PhotoPicker({
     maxImportCount = maxCount,
     onPick,
 }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { mediaPicker } = useServices();
     const [sourceId, setSourceId] = useState(albumToolId ? 'album' : 'library');
@@ -73,7 +77,7 @@ export default function PhotoPicker({
     const remainingCount = selectableCount - (selectedIds?.length ?? 0);
     const { importPhotos, importOverlay } = usePhotoImport();
     const bindToast = useToastScope(selectedItems);
-    const reportLimit = () => bindToast(showToast(`You can choose up to ${maxCount} photos.`));
+    const reportLimit = () => bindToast(showToast(msg`You can choose up to ${maxCount} photos.`));
 
     const [pickAssets] = useAsyncAction('pickAssets', async assets => {
         const options = { minCount, maxImportCount, shouldKeepTransparency: Boolean(albumToolId) };
@@ -92,7 +96,7 @@ export default function PhotoPicker({
         if (assets.length >= minCount) {
             await pickAssets(assets);
         } else {
-            bindToast(showErrorToast(`Choose at least ${minCount} photos.`));
+            bindToast(showErrorToast(msg`Choose at least ${minCount} photos.`));
             await Promise.all(browsedAssets.map(asset => mediaPicker.releaseAsset(asset)));
         }
     }
@@ -117,12 +121,12 @@ export default function PhotoPicker({
 
     return (
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
-            <ScreenHeader title={getTitle({ maxCount: selectableCount, albumToolId })}>
-                {!albumToolId && <AppButton isInHeader mode="text" label="Browse" onPress={browsePhotos} />}
+            <ScreenHeader title={t(getTitle({ maxCount: selectableCount, albumToolId }))}>
+                {!albumToolId && <AppButton isInHeader mode="text" label={t`Browse`} onPress={browsePhotos} />}
             </ScreenHeader>
             {!albumToolId && (
                 <SegmentedControl
-                    label="Source"
+                    label={t`Source`}
                     options={SOURCES}
                     selectedId={sourceId}
                     onSelect={setSourceId}
@@ -149,7 +153,7 @@ export default function PhotoPicker({
                     <AppButton
                         mode="tonal"
                         icon="checkbox-multiple-marked-outline"
-                        label="Select several"
+                        label={t`Select several`}
                         onPress={() => setSelectedItems([])}
                     />
                 </BottomBar>

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
@@ -5,18 +6,18 @@ import AppDialog from '~/components/overlays/AppDialog';
 
 /** Offers to split a long screenshot. `onAnswer` receives whether to do so. */
 export default function SplitDialog({ onAnswer, onCancel }) {
+    const { t } = useLingui();
     const actions = (
         <>
-            <AppButton mode="tonal" label="Shrink it" onPress={() => onAnswer(false)} />
-            <AppButton label="Split into parts" onPress={() => onAnswer(true)} />
+            <AppButton mode="tonal" label={t`Shrink it`} onPress={() => onAnswer(false)} />
+            <AppButton label={t`Split into parts`} onPress={() => onAnswer(true)} />
         </>
     );
 
     return (
-        <AppDialog title="That’s a long screenshot" actions={actions} onDismiss={onCancel}>
+        <AppDialog title={t`That’s a long screenshot`} actions={actions} onDismiss={onCancel}>
             <Text variant="bodyLarge">
-                Split between its lines of text, it stays as sharp as it is now. As one picture it has to shrink, and may be
-                hard to read.
+                {t`Split between its lines of text, it stays as sharp as it is now. As one picture it has to shrink, and may be hard to read.`}
             </Text>
         </AppDialog>
     );

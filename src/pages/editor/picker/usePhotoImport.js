@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useLingui } from '@lingui/react/macro';
 import { useDispatch } from 'react-redux';
 
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
@@ -11,9 +12,11 @@ import ImportFailureDialog from './ImportFailureDialog';
 import SplitDialog from './SplitDialog';
 
 function ImportProgress({ index, count, fraction, onCancel }) {
-    const label = count === 1 ? 'Opening your photo…' : `Opening photo ${index + 1} of ${count}…`;
+    const { t } = useLingui();
+    const photoNumber = index + 1;
+    const label = count === 1 ? t`Opening your photo…` : t`Opening photo ${photoNumber} of ${count}…`;
 
-    return <ProgressSheet title="One moment" label={label} fraction={fraction} onCancel={onCancel} />;
+    return <ProgressSheet title={t`One moment`} label={label} fraction={fraction} onCancel={onCancel} />;
 }
 
 /**

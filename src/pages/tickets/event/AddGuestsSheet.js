@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
@@ -13,13 +15,14 @@ import GuestListSheet from '~/tools/photoTicket/guests/GuestListSheet';
 import { MAX_GUEST_COUNT } from '~/tools/photoTicket/ticketFields';
 
 const MESSAGES_BY_CODE = {
-    'pro-required': 'This ticket’s style needs PRO. Sign in or restore your purchase, then try again.',
-    'file-missing': 'This ticket’s photo is no longer on this phone.',
-    'export-blocked': 'These tickets can’t be signed, because the phone’s secure storage isn’t available. Try again.',
+    'pro-required': msg`This ticket’s style needs PRO. Sign in or restore your purchase, then try again.`,
+    'file-missing': msg`This ticket’s photo is no longer on this phone.`,
+    'export-blocked': msg`These tickets can’t be signed, because the phone’s secure storage isn’t available. Try again.`,
 };
 
 /** Makes tickets for further guests in the design of `templateCreation`. After an interruption it offers the rest. */
 export default function AddGuestsSheet({ templateCreation, onDismiss }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const { createSignal, abortTask } = useAbortableTask();
     const [guests, setGuests] = useState(null);
@@ -29,7 +32,8 @@ export default function AddGuestsSheet({ templateCreation, onDismiss }) {
         setGuests(allGuests);
         const options = { signal: createSignal(), onCreation: () => setMadeCount(count => count + 1) };
         await dispatch(addGuestTickets(templateCreation, allGuests.slice(madeCount), options));
-        showToast(allGuests.length === 1 ? '1 ticket added' : `${allGuests.length} tickets added`);
+        const ticketCount = allGuests.length;
+        showToast(msg`${plural(ticketCount, { one: '# ticket added', other: '# tickets added' })}`);
         onDismiss();
     }
 
@@ -38,19 +42,21 @@ export default function AddGuestsSheet({ templateCreation, onDismiss }) {
     if (!guests) {
         return <GuestListSheet maxGuestCount={MAX_GUEST_COUNT} onSubmit={startMaking} onDismiss={onDismiss} />;
     }
+    const guestCount = guests.length;
     if (isMaking) {
-        const label = `Making ticket ${Math.min(madeCount + 1, guests.length)} of ${guests.length}…`;
-        return <ProgressSheet title="Add guests" label={label} fraction={madeCount / guests.length} onCancel={abortTask} />;
+        const ticketNumber = Math.min(madeCount + 1, guestCount);
+        const label = t`Making ticket ${ticketNumber} of ${guestCount}…`;
+        return <ProgressSheet title={t`Add guests`} label={label} fraction={madeCount / guestCount} onCancel={abortTask} />;
     }
     const actions = (
         <>
-            <AppButton mode="tonal" label="Stop here" onPress={onDismiss} />
-            <AppButton label="Make the rest" onPress={() => startMaking(guests)} />
+            <AppButton mode="tonal" label={t`Stop here`} onPress={onDismiss} />
+            <AppButton label={t`Make the rest`} onPress={() => startMaking(guests)} />
         </>
     );
     return (
-        <AppDialog title="Not all tickets are made" actions={actions} onDismiss={onDismiss}>
-            <Text variant="bodyLarge">{`Made so far: ${madeCount} of ${guests.length}.`}</Text>
+        <AppDialog title={t`Not all tickets are made`} actions={actions} onDismiss={onDismiss}>
+            <Text variant="bodyLarge">{t`Made so far: ${madeCount} of ${guestCount}.`}</Text>
         </AppDialog>
     );
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
@@ -9,36 +11,37 @@ import { shareDoorList } from '~/store/actions/doorLists';
 
 import { useDoorListImport } from '../useDoorListImport';
 
-const MESSAGES_BY_CODE = { 'file-too-large': 'This event has too many tickets for one door list.' };
+const MESSAGES_BY_CODE = { 'file-too-large': msg`This event has too many tickets for one door list.` };
 
 /** Says that phones share check-ins only through door lists. */
 export function SyncNotice() {
+    const { t } = useLingui();
     return (
         <Notice
             icon="sync-off"
-            message="Two phones don’t see each other’s check-ins until one opens the other’s latest door list."
+            message={t`Two phones don’t see each other’s check-ins until one opens the other’s latest door list.`}
         />
     );
 }
 
 /** Shares the door list of `event`, or merges one from another phone. */
 export default function DoorListSheet({ event, onDismiss }) {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const [shareList, isSharing] = useAsyncAction('shareDoorList', () => dispatch(shareDoorList(event)), MESSAGES_BY_CODE);
     const [openDoorList, isOpening] = useDoorListImport(onDismiss);
 
     return (
-        <BottomSheet title="A second phone at the door" onDismiss={onDismiss}>
+        <BottomSheet title={t`A second phone at the door`} onDismiss={onDismiss}>
             <Text variant="bodyLarge">
-                Send your helper the door list. They save the file, open it in Deckle’s Ticket Stubs, and can then check
-                guests in offline. It shows names and seats, and can’t be used to make a ticket.
+                {t`Send your helper the door list. They save the file, open it in Deckle’s Ticket Stubs, and can then check guests in offline. It shows names and seats, and can’t be used to make a ticket.`}
             </Text>
             <SyncNotice />
-            <AppButton icon="export-variant" label="Share door list" isBusy={isSharing} onPress={shareList} />
+            <AppButton icon="export-variant" label={t`Share door list`} isBusy={isSharing} onPress={shareList} />
             <AppButton
                 mode="tonal"
                 icon="call-merge"
-                label="Open the other phone’s list"
+                label={t`Open the other phone’s list`}
                 isBusy={isOpening}
                 onPress={openDoorList}
             />

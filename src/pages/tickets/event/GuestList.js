@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 
 import AppList from '~/components/layout/AppList';
@@ -11,13 +13,14 @@ import { filterTickets } from '~/tickets/guestSearch';
 import GuestRow from './GuestRow';
 
 const FILTERS = [
-    { id: 'all', getTitle: count => `All ${count}`, isIncluded: () => true },
-    { id: 'expected', getTitle: count => `To come ${count}`, isIncluded: ticket => ticket.state === 'expected' },
-    { id: 'checkedIn', getTitle: count => `Arrived ${count}`, isIncluded: ticket => ticket.state === 'checkedIn' },
+    { id: 'all', getTitle: count => msg`All ${count}`, isIncluded: () => true },
+    { id: 'expected', getTitle: count => msg`To come ${count}`, isIncluded: ticket => ticket.state === 'expected' },
+    { id: 'checkedIn', getTitle: count => msg`Arrived ${count}`, isIncluded: ticket => ticket.state === 'checkedIn' },
 ];
 
 /** The tickets of an event, with search and filters. `header` is hidden during a search, so results clear the keyboard. */
 export default function GuestList({ tickets, header, onOpenTicket }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const [query, setQuery] = useState('');
     const [selectedFilter, setSelectedFilter] = useState(FILTERS[0]);
@@ -26,12 +29,12 @@ export default function GuestList({ tickets, header, onOpenTicket }) {
     const listHeader = (
         <View>
             {!isSearching && header}
-            <SearchField label="Search guests" hasText={isSearching} onChangeText={setQuery} style={styles.search} />
+            <SearchField label={t`Search guests`} hasText={isSearching} onChangeText={setQuery} style={styles.search} />
             {!isSearching && (
                 <ScrollView
                     horizontal
                     role="radiogroup"
-                    accessibilityLabel="Show"
+                    accessibilityLabel={t`Show`}
                     showsHorizontalScrollIndicator={false}
                     contentContainerStyle={styles.filters}
                 >
@@ -55,7 +58,7 @@ export default function GuestList({ tickets, header, onOpenTicket }) {
             ListHeaderComponent={listHeader}
             ListEmptyComponent={
                 <Text variant="bodyLarge" style={[styles.emptyText, { color: colors.onSurfaceVariant }]}>
-                    {isSearching ? 'No guest matches. Try part of a name or a seat.' : 'Nobody here.'}
+                    {isSearching ? t`No guest matches. Try part of a name or a seat.` : t`Nobody here.`}
                 </Text>
             }
             keyboardShouldPersistTaps="handled"

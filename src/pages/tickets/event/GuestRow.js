@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import Touchable from '~/components/controls/Touchable';
+import { translateText } from '~/global/locale';
 import { SPACING } from '~/global/theme';
 import { describeSeat, joinDetails } from '~/pages/shared/recordDescriptions';
 import { listActiveTimes } from '~/tickets/admission';
@@ -21,17 +24,19 @@ const CHECKBOXES_BY_STATE = {
 
 function describeStatus({ state, checkIns, stub }) {
     if (state === 'cancelled') {
-        return 'Cancelled';
+        return msg({ message: 'Cancelled', context: 'ticket' });
     }
     if (state === 'expected') {
-        return stub?.sharedAt && 'Shared';
+        return stub?.sharedAt && msg`Shared`;
     }
     const checkInTimes = listActiveTimes(checkIns);
-    return checkInTimes.length > 1 ? `Checked in on ${checkInTimes.length} phones` : describeCheckIn(checkInTimes[0]);
+    const phoneCount = checkInTimes.length;
+    return phoneCount > 1 ? msg`Checked in on ${phoneCount} phones` : describeCheckIn(checkInTimes[0]);
 }
 
 /** A guest: a checkbox that checks them in, their name, which opens the ticket, and a button that shares it. */
 export default function GuestRow({ ticket, onPress }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { setCheckedIn } = useAdmission(ticket.id);
     const shareTicket = useTicketSharing(ticket);
@@ -41,14 +46,14 @@ export default function GuestRow({ ticket, onPress }) {
     const details = joinDetails([
         !guest && stub && formatTicketCode(stub.code),
         describeSeat(ticket),
-        describeStatus(ticket),
+        translateText(describeStatus(ticket)),
     ]);
 
     return (
         <View style={styles.row}>
             <Touchable
                 role="checkbox"
-                aria-label={`Check in ${name}`}
+                aria-label={t`Check in ${name}`}
                 aria-checked={state === 'checkedIn'}
                 isDisabled={state === 'cancelled'}
                 onPress={() => setCheckedIn(state !== 'checkedIn')}
@@ -70,7 +75,7 @@ export default function GuestRow({ ticket, onPress }) {
                 {shareTicket && state === 'expected' && (
                     <AppIconButton
                         icon={stub.sharedAt ? 'send-check-outline' : 'export-variant'}
-                        label={`Share the ticket of ${name}`}
+                        label={t`Share the ticket of ${name}`}
                         color={stub.sharedAt ? colors.success : colors.onSurfaceVariant}
                         onPress={shareTicket}
                     />

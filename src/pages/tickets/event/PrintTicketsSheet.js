@@ -1,4 +1,6 @@
 import { useMemo, useState } from 'react';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
@@ -9,10 +11,11 @@ import BottomSheet from '~/components/overlays/BottomSheet';
 import ProgressSheet from '~/components/overlays/ProgressSheet';
 import ControlHint from '~/editor/controls/ControlHint';
 import { createFileName } from '~/global/fileNames';
-import { formatCount } from '~/global/formatCount';
+import { getPaperSizeId } from '~/global/locale';
 import { useServices } from '~/global/ServicesContext';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { OUTPUT_FORMATS } from '~/graphics/outputFormats';
+import { describePageCount } from '~/pages/shared/creationDetails';
 import PrintOptions from '~/pages/shared/PrintOptions';
 import { joinDetails } from '~/pages/shared/recordDescriptions';
 import { creationCollection } from '~/store/reducers/collections';
@@ -21,19 +24,20 @@ import { encodeTicketSheets, layOutTickets } from '~/tools/photoTicket/encodeTic
 
 const PAPER_OPTIONS = [
     { id: 'a4', title: 'A4' },
-    { id: 'letter', title: 'US Letter' },
+    { id: 'letter', title: msg`US Letter` },
 ];
 const SCOPE_OPTIONS = [
-    { id: 'all', title: 'All' },
-    { id: 'unshared', title: 'Not yet shared' },
+    { id: 'all', title: msg`All` },
+    { id: 'unshared', title: msg`Not yet shared` },
 ];
-const MESSAGES_BY_CODE = { 'file-missing': 'The picture of a ticket is no longer on this phone.' };
+const MESSAGES_BY_CODE = { 'file-missing': msg`The picture of a ticket is no longer on this phone.` };
 
 /** Prints `tickets` or shares them as a PDF: several to a page, or one to a page for a print shop. */
 export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
+    const { t } = useLingui();
     const { cacheStore, mediaStore, printer, sharing } = useServices();
     const { createSignal, abortTask } = useAbortableTask();
-    const [paperId, setPaperId] = useState('a4');
+    const [paperId, setPaperId] = useState(getPaperSizeId);
     const [scopeId, setScopeId] = useState('all');
     const [isPrintShop, setIsPrintShop] = useState(false);
     const [fraction, setFraction] = useState(0);
@@ -47,7 +51,7 @@ export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
     const shopArtwork = useMemo(() => createPrintShopArtwork(creations, isPrintShop), [creations, isPrintShop]);
 
     async function exportSheets(sendFile) {
-        const fileName = createFileName(`${title} tickets`, '.pdf');
+        const fileName = createFileName(t`${title} tickets`, '.pdf');
         const options = { paperId, readFile: mediaStore.readFile, onProgress: setFraction, signal: createSignal() };
         const bytes = isPrintShop
             ? (await exportArtwork(shopArtwork, options)).bytes
@@ -59,39 +63,45 @@ export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
 
     const [startExport, isExporting] = useAsyncAction('exportTicketSheets', exportSheets, MESSAGES_BY_CODE);
     const sharePdf = fileUri => sharing.shareFile(fileUri, OUTPUT_FORMATS.pdf.mimeType);
-    const pageCount = isPrintShop ? creations.length : layOutTickets(creations, paperId).length;
+    const ticketCount = creations.length;
+    const pageCount = isPrintShop ? ticketCount : layOutTickets(creations, paperId).length;
 
     if (isExporting) {
         return (
-            <ProgressSheet title="Print tickets" label="Laying out the pages…" fraction={fraction} onCancel={abortTask} />
+            <ProgressSheet
+                title={t`Print tickets`}
+                label={t`Laying out the pages…`}
+                fraction={fraction}
+                onCancel={abortTask}
+            />
         );
     }
     return (
-        <BottomSheet title="Print tickets" onDismiss={onDismiss}>
+        <BottomSheet title={t`Print tickets`} onDismiss={onDismiss}>
             {!isPrintShop && (
-                <SegmentedControl label="Paper" options={PAPER_OPTIONS} selectedId={paperId} onSelect={setPaperId} />
+                <SegmentedControl label={t`Paper`} options={PAPER_OPTIONS} selectedId={paperId} onSelect={setPaperId} />
             )}
             {unsharedTickets.length > 0 && unsharedTickets.length < tickets.length && (
-                <SegmentedControl label="Tickets" options={SCOPE_OPTIONS} selectedId={scopeId} onSelect={setScopeId} />
+                <SegmentedControl label={t`Tickets`} options={SCOPE_OPTIONS} selectedId={scopeId} onSelect={setScopeId} />
             )}
             <PrintOptions artwork={shopArtwork} onChange={changes => setIsPrintShop(changes.isPrintShop)} />
             <ControlHint
                 text={joinDetails([
-                    formatCount(creations.length, 'ticket'),
-                    formatCount(pageCount, 'page'),
-                    'With cut marks',
+                    t`${plural(ticketCount, { one: '# ticket', other: '# tickets' })}`,
+                    describePageCount(pageCount),
+                    t`With cut marks`,
                 ])}
             />
             <AppButton
                 icon="printer-outline"
-                label="Print"
+                label={t`Print`}
                 isDisabled={pageCount === 0}
                 onPress={() => startExport(printer.printFile)}
             />
             <AppButton
                 mode="tonal"
                 icon="export-variant"
-                label="Share PDF"
+                label={t`Share PDF`}
                 isDisabled={pageCount === 0}
                 onPress={() => startExport(sharePdf)}
             />

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import AppButton from '~/components/controls/AppButton';
@@ -24,6 +25,7 @@ import { useEventDeletion } from './useEventDeletion';
 const PASS_HEIGHT = 148;
 
 function EventDetails({ event }) {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const latestCreation = useLinkedCreation(event.latestStub ?? {});
     const { deleteEvent, deleteDialog } = useEventDeletion(event);
@@ -38,13 +40,22 @@ function EventDetails({ event }) {
             <EventPass event={event} height={PASS_HEIGHT} />
             <ControlRow>
                 {latestCreation?.photos && (
-                    <ControlButton icon="account-plus-outline" label="Add guests" onPress={() => setSheetName('guests')} />
+                    <ControlButton
+                        icon="account-plus-outline"
+                        label={t`Add guests`}
+                        onPress={() => setSheetName('guests')}
+                    />
                 )}
                 {printableTickets.length > 0 && (
-                    <ControlButton icon="printer-outline" label="Print" onPress={() => setSheetName('print')} />
+                    <ControlButton icon="printer-outline" label={t`Print`} onPress={() => setSheetName('print')} />
                 )}
-                <ControlButton icon="cellphone-link" label="Door list" onPress={() => setSheetName('doorList')} />
-                <ControlButton icon="trash-can-outline" label="Delete" aria-label="Delete event" onPress={deleteEvent} />
+                <ControlButton icon="cellphone-link" label={t`Door list`} onPress={() => setSheetName('doorList')} />
+                <ControlButton
+                    icon="trash-can-outline"
+                    label={t`Delete`}
+                    aria-label={t`Delete event`}
+                    onPress={deleteEvent}
+                />
             </ControlRow>
             {event.tickets.some(ticket => ticket.doorListId) && <SyncNotice />}
         </View>
@@ -56,7 +67,7 @@ function EventDetails({ event }) {
             <BottomBar>
                 <AppButton
                     icon="qrcode-scan"
-                    label="Scan tickets"
+                    label={t`Scan tickets`}
                     onPress={() => navigation.navigate(ROUTES.scanAndVerify)}
                 />
             </BottomBar>

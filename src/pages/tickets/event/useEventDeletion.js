@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useDispatch } from 'react-redux';
 
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
@@ -20,7 +21,7 @@ export function useEventDeletion({ tickets }) {
         await dispatch(setDoorListDeleted(doorListId, true));
         const undoDelete = () =>
             dispatch(setDoorListDeleted(doorListId, false)).catch(error => reportFailure('restoreDoorList', error));
-        showToast('Door list moved to Recently Deleted', { label: 'Undo', onPress: undoDelete });
+        showToast(msg`Door list moved to Recently Deleted`, { label: msg`Undo`, onPress: undoDelete });
     });
 
     return { deleteEvent: doorListId ? deleteDoorList : startDelete, deleteDialog };
