@@ -1,18 +1,24 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
 import OptionSwitch from '~/components/controls/OptionSwitch';
 import Notice from '~/components/status/Notice';
 import { listLowResolutionPhotos, MIN_SHARP_DPI } from '~/graphics/formats/printResolution';
 import { BLEED_MM } from '~/graphics/formats/printShop';
 
-function describePhotos([{ dpi, pageIndex }, ...otherPhotos]) {
-    return otherPhotos.length === 0
-        ? `A photo on page ${pageIndex + 1} will print at ${dpi} dpi. Below ${MIN_SHARP_DPI} dpi it can look blurred, so try a larger photo or less zoom.`
-        : `${otherPhotos.length + 1} photos will print below ${MIN_SHARP_DPI} dpi and can look blurred. The lowest is on page ${pageIndex + 1}, at ${dpi} dpi.`;
+function describePhotos(photos) {
+    const [{ dpi, pageIndex }] = photos;
+    const [photoCount, pageNumber] = [photos.length, pageIndex + 1];
+    return photoCount === 1
+        ? msg`A photo on page ${pageNumber} will print at ${dpi} dpi. Below ${MIN_SHARP_DPI} dpi it can look blurred, so try a larger photo or less zoom.`
+        : msg`${photoCount} photos will print below ${MIN_SHARP_DPI} dpi and can look blurred. The lowest is on page ${pageNumber}, at ${dpi} dpi.`;
 }
 
 function describeFiles(fileNumbers) {
+    const photoNumbers = fileNumbers.join(', ');
     return fileNumbers.length === 1
-        ? `Photo ${fileNumbers[0]} will print below ${MIN_SHARP_DPI} dpi and can look blurred.`
-        : `Photos ${fileNumbers.join(', ')} will print below ${MIN_SHARP_DPI} dpi and can look blurred.`;
+        ? msg`Photo ${photoNumbers} will print below ${MIN_SHARP_DPI} dpi and can look blurred.`
+        : msg`Photos ${photoNumbers} will print below ${MIN_SHARP_DPI} dpi and can look blurred.`;
 }
 
 function findResolutionMessage(artworks) {
@@ -29,18 +35,19 @@ function findResolutionMessage(artworks) {
  * `onChange` receives the changed parameters.
  */
 export default function PrintOptions({ artwork, batchArtworks = [artwork], onChange }) {
+    const { t } = useLingui();
     const resolutionMessage = findResolutionMessage(batchArtworks);
 
     return (
         <>
             <OptionSwitch
                 icon="crop-free"
-                label="For a print shop"
-                description={`Adds ${BLEED_MM} mm of bleed and crop marks.`}
+                label={t`For a print shop`}
+                description={t`Adds ${BLEED_MM} mm of bleed and crop marks.`}
                 isOn={Boolean(artwork.params.isPrintShop)}
                 onChange={isPrintShop => onChange({ isPrintShop })}
             />
-            {resolutionMessage && <Notice icon="alert-outline" message={resolutionMessage} />}
+            {resolutionMessage && <Notice icon="alert-outline" message={t(resolutionMessage)} />}
         </>
     );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useRoute } from '@react-navigation/native';
 import { Text, useTheme } from 'react-native-paper';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -23,6 +24,7 @@ import { selectIsItemLocked } from '~/store/reducers/account';
 import ReplaceChoice from './ReplaceChoice';
 
 function FormatPicker({ artwork, pageIndex, itemCount, onSelect }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const { tool, outputFormat } = artwork;
     const options = tool.outputFormats.map(id => ({ id, title: tool.formatTitles?.[id] ?? id.toUpperCase() }));
@@ -36,7 +38,7 @@ function FormatPicker({ artwork, pageIndex, itemCount, onSelect }) {
     return (
         <>
             {options.length > 1 && (
-                <SegmentedControl label="Format" options={options} selectedId={outputFormat} onSelect={onSelect} />
+                <SegmentedControl label={t`Format`} options={options} selectedId={outputFormat} onSelect={onSelect} />
             )}
             {summary && (
                 <Text variant="titleMedium" style={styles.details}>
@@ -44,20 +46,23 @@ function FormatPicker({ artwork, pageIndex, itemCount, onSelect }) {
                 </Text>
             )}
             <Text variant="bodyMedium" style={[styles.details, { color: colors.onSurfaceVariant }]}>
-                {itemCount === 1 ? outputText : `${itemCount} files`}
+                {itemCount === 1 ? outputText : t`${itemCount} files`}
             </Text>
         </>
     );
 }
 
 function ExportProgress({ progress: { itemIndex, itemCount, fraction }, onCancel }) {
-    const label = itemCount === 1 ? 'Making your file…' : `Making file ${itemIndex + 1} of ${itemCount}…`;
+    const { t } = useLingui();
+    const fileNumber = itemIndex + 1;
+    const label = itemCount === 1 ? t`Making your file…` : t`Making file ${fileNumber} of ${itemCount}…`;
 
     return <TaskProgress label={label} fraction={fraction} onCancel={onCancel} />;
 }
 
 /** Chooses the format and the destination, then shows the export's progress. Every export is also saved to the Album. */
 export default function ExportSheet({ startExport, cancelExport, progress, onDismiss }) {
+    const { t } = useLingui();
     const editor = useEditor();
     const { shouldReturn } = useRoute().params;
     const { tool, session, sourceCreation, selectArtwork, selectPageIndex, listExportRequests } = editor;
@@ -73,7 +78,7 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
     const isPdf = artwork.outputFormat === 'pdf';
     // A batch with its own screen is handed out from there, and would only fill the photo library.
     const isAlbumOnly = isPdf || (itemCount > 1 && Boolean(tool.getBatchRoute));
-    const title = itemCount === 1 ? 'Export' : `Export all ${itemCount}`;
+    const title = itemCount === 1 ? t`Export` : t`Export all ${itemCount}`;
 
     useViewOverride('isCovered', true);
 
@@ -106,20 +111,22 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
                     onChange={setShouldReplaceSource}
                 />
             )}
-            {isLocked && <Notice icon="lock-outline" message="This edit uses a PRO feature, so exporting it needs PRO." />}
+            {isLocked && (
+                <Notice icon="lock-outline" message={t`This edit uses a PRO feature, so exporting it needs PRO.`} />
+            )}
             <AppButton
                 icon="tray-arrow-down"
-                label={isAlbumOnly ? 'Save to Album' : 'Save to Photos and Album'}
+                label={isAlbumOnly ? t`Save to Album` : t`Save to Photos and Album`}
                 onPress={() => requestExport(isAlbumOnly ? 'album' : 'photos')}
             />
             <AppButton
                 mode="tonal"
                 icon="export-variant"
-                label={isPdf ? 'Share or print' : 'Share'}
+                label={isPdf ? t`Share or print` : t`Share`}
                 onPress={() => requestExport('share')}
             />
             {!isPdf && !shouldReturn && (
-                <AppButton mode="tonal" icon="arrow-right" label="Continue in…" onPress={() => requestExport('tool')} />
+                <AppButton mode="tonal" icon="arrow-right" label={t`Continue in…`} onPress={() => requestExport('tool')} />
             )}
         </BottomSheet>
     );
