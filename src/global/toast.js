@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
+import { msg } from '@lingui/core/macro';
 import Toast from 'react-native-toast-message';
 
 import { translateText } from './locale';
@@ -9,31 +10,50 @@ const ACTION_DURATION_MS = 8000;
 // A cause can navigate some time after its toast, such as when a screen saves before it closes.
 const MIN_DURATION_MS = 2000;
 
+const interruptedToasts = [];
 let currentToast = null;
 let getScopeId = () => undefined;
 
+function handleToastEnd(toast) {
+    if (currentToast !== toast) {
+        return;
+    }
+    currentToast = null;
+    const interruptedToast = interruptedToasts.pop();
+    if (interruptedToast) {
+        showToast(interruptedToast.message, interruptedToast.action);
+    }
+}
+
 function hideToast(toast) {
     if (currentToast === toast) {
-        currentToast = null;
         Toast.hide();
+        // The library calls onHide only once the toast has rendered.
+        handleToastEnd(toast);
     }
 }
 
 // `message` and the label of `action` are each a `msg` descriptor or a string.
 function presentToast(type, message, durationMs, action) {
-    const toast = { hasAction: Boolean(action), startTime: Date.now() };
+    const toast = { message, action, startTime: Date.now() };
+    if (currentToast?.action?.shouldResume) {
+        interruptedToasts.push(currentToast);
+    }
     currentToast = toast;
     // The scope is read after the caller returns, so that a toast belongs to the screen to which its cause navigates.
     queueMicrotask(() => {
         toast.scopeId = getScopeId();
     });
-    Toast.show({ type, text1: message, visibilityTime: durationMs, props: { action } });
+    Toast.show({ type, text1: message, visibilityTime: durationMs, props: { action }, onHide: () => handleToastEnd(toast) });
     AccessibilityInfo.announceForAccessibility(translateText(message));
 
     return () => hideToast(toast);
 }
 
-/** Shows a confirmation, and returns the function that hides it. `action`, `{ label, onPress }`, adds a button such as Undo. */
+/**
+ * Shows a confirmation, and returns the function that hides it. `action`, `{ label, onPress, shouldResume }`, adds a button.
+ * Set `shouldResume` for an Undo with no alternative: a toast that a newer one replaces then shows again after it.
+ */
 export function showToast(message, action) {
     return presentToast('info', message, action ? ACTION_DURATION_MS : INFO_DURATION_MS, action);
 }
@@ -45,7 +65,7 @@ export function showErrorToast(message) {
 
 /** Hides the toast because the user has moved on. One with an action stays, so that Undo remains reachable. */
 export function dismissToast() {
-    if (currentToast && !currentToast.hasAction) {
+    if (currentToast && !currentToast.action) {
         hideToast(currentToast);
     }
 }
@@ -57,7 +77,7 @@ export function bindToastsToScreens(navigationRef) {
 
     const unsubscribe = navigationRef.addListener('state', () => {
         const toast = currentToast;
-        if (toast?.scopeId && toast.scopeId !== getScopeId() && !toast.hasAction) {
+        if (toast?.scopeId && toast.scopeId !== getScopeId() && !toast.action) {
             clearTimeout(dismissTimer);
             dismissTimer = setTimeout(hideToast, Math.max(0, toast.startTime + MIN_DURATION_MS - Date.now()), toast);
         }
@@ -65,5 +85,7 @@ export function bindToastsToScreens(navigationRef) {
     return () => {
         clearTimeout(dismissTimer);
         unsubscribe();
+        currentToast = null;
+        interruptedToasts.length = 0;
     };
 }

@@ -89,3 +89,34 @@ test('the reason that blocks an export ends with the next edit', async () => {
 
     expect(screen.queryByText(errorMessage)).toBeNull();
 });
+
+describe('an action with shouldResume', () => {
+    async function showUndoToast(message) {
+        const onPress = jest.fn();
+        await act(async () => showToast(message, { label: 'Undo', onPress, shouldResume: true }));
+        return onPress;
+    }
+
+    test('shows again when the toast that replaced it ends', async () => {
+        renderWithLocale(<ToastHost />);
+        const onPress = await showUndoToast('Removed');
+        const hideNewerToast = await act(async () => showErrorToast('That failed'));
+
+        act(hideNewerToast);
+        fireEvent.press(screen.getByText('Undo'));
+
+        expect(onPress).toHaveBeenCalledTimes(1);
+    });
+
+    test('is offered once for each of two removals, latest first', async () => {
+        renderWithLocale(<ToastHost />);
+        await showUndoToast('First removed');
+        await showUndoToast('Second removed');
+
+        fireEvent.press(screen.getByText('Undo'));
+        expect(screen.getByText('First removed')).toBeOnTheScreen();
+        fireEvent.press(screen.getByText('Undo'));
+
+        expect(screen.queryByText('Undo')).toBeNull();
+    });
+});

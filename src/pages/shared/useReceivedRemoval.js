@@ -23,6 +23,7 @@ export function useReceivedRemoval() {
             const undoWrites = await dispatch(removeReceivedLetter(letter.id));
             showToast(isKeptLetter(letter) ? msg`Moved to Recently Deleted` : msg`Link removed from this phone`, {
                 label: msg`Undo`,
+                shouldResume: !isKeptLetter(letter),
                 onPress: () => dispatch(undoReceivedRemoval(undoWrites)).catch(error => reportFailure('undoRemoval', error)),
             });
         } catch (error) {

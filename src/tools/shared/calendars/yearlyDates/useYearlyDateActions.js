@@ -50,6 +50,7 @@ export function useYearlyDateActions() {
         }
         showToast(msg`Date removed`, {
             label: msg`Undo`,
+            shouldResume: true,
             onPress: () => restoreDate().catch(error => reportFailure('restoreYearlyDate', error)),
         });
     }
