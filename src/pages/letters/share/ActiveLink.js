@@ -5,13 +5,13 @@ import { Text, useTheme } from 'react-native-paper';
 
 import AppButton from '~/components/controls/AppButton';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
-import { FONT_FAMILIES } from '~/global/fonts';
 import { translateText } from '~/global/locale';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
 import { createLetterLink } from '~/letters/link';
 
+import LinkField from './LinkField';
 import QrCard from './QrCard';
 import { renderQrCard } from './renderQrCard';
 
@@ -65,6 +65,7 @@ export default function ActiveLink({ letter }) {
         <>
             <QrCard letter={letter} link={link} width={Math.max(height * CARD_WIDTH_PER_SCREEN_HEIGHT, MIN_CARD_WIDTH)} />
             <View style={styles.actions}>
+                <LinkField link={link} />
                 <AppButton icon="share-variant-outline" label={t`Share link`} onPress={shareLink} />
                 <View style={styles.buttonRow}>
                     <AppButton
@@ -83,15 +84,10 @@ export default function ActiveLink({ letter }) {
                         style={styles.button}
                     />
                 </View>
-            </View>
-            <View style={styles.linkBlock}>
-                <Text variant="titleSmall">
+                <Text variant="bodyMedium" style={[styles.note, { color: colors.onSurfaceVariant }]}>
                     {letter.hasPassword
                         ? t`Anyone with this link and the password can read the letter`
                         : t`Anyone with this link can read the letter`}
-                </Text>
-                <Text selectable variant="bodySmall" style={[styles.link, { color: colors.onSurfaceVariant }]}>
-                    {link}
                 </Text>
             </View>
         </>
@@ -102,6 +98,5 @@ const styles = StyleSheet.create({
     actions: { gap: SPACING.sm, marginTop: SPACING.sm },
     buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     button: { flexGrow: 1, minWidth: '40%' },
-    linkBlock: { gap: SPACING.xs },
-    link: { fontFamily: FONT_FAMILIES.printed, letterSpacing: 0 },
+    note: { textAlign: 'center' },
 });
