@@ -54,14 +54,16 @@ const TRANSLATION_RULES = {
 // These hold identifiers, file formats, style sheets and programmers' errors.
 const FILES_WITHOUT_USER_TEXT = [
     'src/{errors,locales}/**',
+    'src/editor/defineTool.js',
     'src/global/fonts.js',
     'src/letters/{calendarEvent,fontRuns}.js',
     'src/media/letterPrint/printStyles.js',
-    'src/media/livePhoto/**',
+    'src/media/{jpeg,livePhoto}/**',
     'src/navigation/{routes,useBackListener}.js',
     'src/pages/letters/editor/dom/paste/**',
     'src/services/firebase/**',
     'src/storage/**',
+    'src/tickets/code.js',
     'src/tools/solarTermColors/scene/**',
 ];
 

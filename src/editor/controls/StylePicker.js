@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -61,6 +62,7 @@ function StyleOption({ toolStyle, thumbnailUri, thumbnailFit, size, isSelected, 
  * style opens Support and applies after a purchase.
  */
 export default function StylePicker({ thumbnailParams, thumbnailFit = 'cover' }) {
+    const { t } = useLingui();
     const { tool } = useEditor();
     const styleId = useParam('styleId');
     const thumbnailUris = useStyleThumbnails(thumbnailParams);
@@ -69,7 +71,7 @@ export default function StylePicker({ thumbnailParams, thumbnailFit = 'cover' })
     const size = Math.round(usePanelSizes().styleThumbnailSize * sizeRatio);
 
     return (
-        <OptionScroller label="Style">
+        <OptionScroller label={t`Style`}>
             {tool.styles.map(toolStyle => (
                 <StyleOption
                     key={toolStyle.id}

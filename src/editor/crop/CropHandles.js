@@ -12,7 +12,7 @@ const HANDLE_WIDTH_PT = 4;
 const SCRIM_OPACITY = 0.72;
 
 function formatRectPath({ x, y, width, height }) {
-    return `M${x} ${y}h${width}v${height}h${-width}z`;
+    return `M${x} ${y} h${width} v${height} h${-width} z`;
 }
 
 function formatHandlesPath(rect) {

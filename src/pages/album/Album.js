@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -20,6 +21,7 @@ import SelectionActions from './SelectionActions';
 import ToolFilter from './ToolFilter';
 
 function CreationBrowser({ creations }) {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const [filterToolId, setFilterToolId] = useState(null);
     const { selectedItems, selectedIds, toggleItem, setSelectedItems } = useSelection(null);
@@ -61,10 +63,10 @@ function CreationBrowser({ creations }) {
                     onEnd={() => setSelectedItems(null)}
                 />
             ) : (
-                <ScreenHeader title="Album">
+                <ScreenHeader title={t`Album`}>
                     <View style={styles.headerActions}>
                         <RecentlyDeletedButton />
-                        <AppButton isInHeader mode="text" label="Select" onPress={() => setSelectedItems([])} />
+                        <AppButton isInHeader mode="text" label={t`Select`} onPress={() => setSelectedItems([])} />
                     </View>
                 </ScreenHeader>
             )}
@@ -73,6 +75,7 @@ function CreationBrowser({ creations }) {
 }
 
 function EmptyAlbum() {
+    const { t } = useLingui();
     const dispatch = useDispatch();
     const navigation = useNavigation();
 
@@ -84,13 +87,13 @@ function EmptyAlbum() {
     return (
         <StatusMessage
             icon="image-multiple-outline"
-            title="Nothing here yet"
-            body="Everything you make is kept here, on this phone."
+            title={t`Nothing here yet`}
+            body={t`Everything you make is kept here, on this phone.`}
         >
-            <ScreenHeader title="Album">
+            <ScreenHeader title={t`Album`}>
                 <RecentlyDeletedButton />
             </ScreenHeader>
-            <AppButton label="Make something" onPress={openTools} />
+            <AppButton label={t`Make something`} onPress={openTools} />
         </StatusMessage>
     );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -48,6 +49,7 @@ function useIsFileMissing(fileName) {
 }
 
 function ShareButton({ creation, isDisabled }) {
+    const { t } = useLingui();
     const { shareCreation, shareVideo } = useCreationActions();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -55,7 +57,7 @@ function ShareButton({ creation, isDisabled }) {
         <>
             <ControlButton
                 icon="export-variant"
-                label="Share"
+                label={t`Share`}
                 isDisabled={isDisabled}
                 onPress={() => (getVideoFileName(creation) ? setIsSheetOpen(true) : shareCreation(creation))}
             />
@@ -71,6 +73,7 @@ function ShareButton({ creation, isDisabled }) {
 }
 
 function CreationActions({ creation, isFileMissing }) {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const runIfUnlocked = useProGate();
     const { saveToPhotos } = useCreationActions();
@@ -88,14 +91,19 @@ function CreationActions({ creation, isFileMissing }) {
                 {getCreationFormat(creation) !== 'pdf' && (
                     <ControlButton
                         icon="tray-arrow-down"
-                        label="Save"
-                        aria-label="Save to Photos"
+                        label={t`Save`}
+                        aria-label={t`Save to Photos`}
                         isDisabled={isFileMissing}
                         onPress={() => saveToPhotos(creation)}
                     />
                 )}
-                {tool && <ControlButton icon="pencil-outline" label="Edit again" onPress={editAgain} />}
-                <ControlButton icon="trash-can-outline" label="Delete" aria-label="Delete creation" onPress={startDelete} />
+                {tool && <ControlButton icon="pencil-outline" label={t`Edit again`} onPress={editAgain} />}
+                <ControlButton
+                    icon="trash-can-outline"
+                    label={t`Delete`}
+                    aria-label={t`Delete creation`}
+                    onPress={startDelete}
+                />
             </ControlRow>
             {isImageCreation(creation) && !isFileMissing && <ContinueButton creations={[creation]} />}
             {deleteDialog}
@@ -104,6 +112,7 @@ function CreationActions({ creation, isFileMissing }) {
 }
 
 function CreationPage({ creation }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const isFileMissing = useIsFileMissing(getVideoFileName(creation) ?? creation.outputUri);
     const OutputView = getVideoFileName(creation) ? LivePhotoView : CreationImage;
@@ -115,8 +124,8 @@ function CreationPage({ creation }) {
             {isFileMissing ? (
                 <StatusMessage
                     icon="image-off-outline"
-                    title="This file is missing"
-                    body="It isn’t on this phone. That can happen after a restore from a backup that leaves pictures out."
+                    title={t`This file is missing`}
+                    body={t`It isn’t on this phone. That can happen after a restore from a backup that leaves pictures out.`}
                 />
             ) : (
                 <OutputView creation={creation} />

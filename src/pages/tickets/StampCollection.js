@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -59,6 +60,7 @@ function AlbumPage({ stamps }) {
 }
 
 export default function StampCollection() {
+    const { t } = useLingui();
     const stamps = useSelector(stampCollection.selectAll);
 
     return (
@@ -68,10 +70,10 @@ export default function StampCollection() {
             ) : (
                 <StatusMessage
                     icon="postage-stamp"
-                    title="No stamps yet"
-                    body="The stamps you make are mounted here, ready to go on a postcard."
+                    title={t`No stamps yet`}
+                    body={t`The stamps you make are mounted here, ready to go on a postcard.`}
                 >
-                    <NewCreationButton toolId="stampStudio" label="Make a stamp" />
+                    <NewCreationButton toolId="stampStudio" label={t`Make a stamp`} />
                 </StatusMessage>
             )}
         </LinkedRecordLoader>

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useLingui } from '@lingui/react/macro';
 import { useSelector } from 'react-redux';
 
 import RecordLoader from '~/components/status/RecordLoader';
@@ -11,12 +12,14 @@ import { creationCollection } from '~/store/reducers/collections';
 import StampGrid, { STAMP_TOOL_ID } from './StampGrid';
 
 function AlbumGrid({ toolId, creations, ...gridProps }) {
+    const { t } = useLingui();
     if (creations.length === 0) {
+        const toolTitle = getToolTitle(toolId);
         return (
             <StatusMessage
                 icon="image-multiple-outline"
-                title="Nothing to choose yet"
-                body={`What you make with ${toolId ? getToolTitle(toolId) : 'Deckle'} appears here.`}
+                title={t`Nothing to choose yet`}
+                body={toolId ? t`What you make with ${toolTitle} appears here.` : t`What you make with Deckle appears here.`}
             />
         );
     }

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
@@ -13,6 +14,7 @@ export const STAMP_TOOL_ID = 'stampStudio';
 
 /** A CreationGrid of stamps, each over its name in the collection. When there is none, it offers to make one. */
 export default function StampGrid({ creations, ...gridProps }) {
+    const { t } = useLingui();
     const navigation = useNavigation();
     const stamps = useSelector(stampCollection.selectAll);
     const getCaption = creation => getStampName(stamps.find(stamp => stamp.creationId === creation.id) ?? {});
@@ -24,10 +26,10 @@ export default function StampGrid({ creations, ...gridProps }) {
         return (
             <StatusMessage
                 icon="postage-stamp"
-                title="No stamps yet"
-                body="Make one from a photo. Your postcard will wait here."
+                title={t`No stamps yet`}
+                body={t`Make one from a photo. Your postcard will wait here.`}
             >
-                <AppButton label="Make a stamp" onPress={openStampStudio} />
+                <AppButton label={t`Make a stamp`} onPress={openStampStudio} />
             </StatusMessage>
         );
     }
