@@ -1,3 +1,5 @@
+import { NUMBER_PLATE_POINTS } from './scenes/towns.mjs';
+
 /*
  * A tile is a stack of layers, each a tool's output: `{ toolId, photos, params, outputFormat, placement }`. `toolId`
  * defaults to the tile's id. A placement gives the layer's size and offset in percent of the tile, and its rotation.
@@ -6,7 +8,6 @@
  */
 
 const BACKGROUNDS = { sand: '#DCC9A8', sage: '#A9BBA0', clay: '#D6A08A', slate: '#8FA3B8', ink: '#2A2F3D', pine: '#27403A' };
-const LANDSCAPES = ['dusk', 'noon', 'autumn', 'night'];
 const SCRATCH_STROKE = Array.from({ length: 12 }, (_, index) => ({ x: 0.12 + 0.07 * index, y: index % 2 ? 0.3 : 0.8 }));
 
 function createCoverTile(photos, params, proStyleId) {
@@ -25,90 +26,85 @@ export const TILE_LAYOUTS = {
     motionCard: {
         background: BACKGROUNDS.sand,
         layers: [
-            { photos: ['noon'], placement: { size: 70, x: -15, degrees: -10 } },
-            { photos: ['autumn'], placement: { size: 70, x: 15, degrees: 10 } },
-            { photos: ['dusk'], placement: { size: 78 } },
+            { photos: ['lemons'], placement: { size: 70, x: -15, degrees: -10 } },
+            { photos: ['dunes'], placement: { size: 70, x: 15, degrees: 10 } },
+            { photos: ['balloons'], placement: { size: 78 } },
         ],
     },
     instantJournal: createCoverTile(['cat'], { styleId: 'square', caption: 'Sunday morning' }, 'taped'),
     bubbleStamp: createCoverTile(['dusk'], { size: 0.66, positionX: 0.5, positionY: 0.5 }),
-    customSignature: createCoverTile(['night'], { size: 0.75, positionX: 0.5, positionY: 0.8 }),
+    customSignature: createCoverTile(['aurora'], { size: 0.75, positionX: 0.5, positionY: 0.8 }),
     spectrumWallpaper: {
         background: BACKGROUNDS.ink,
         layers: [
-            { photos: ['noon'], params: { styleId: 'linear' }, placement: { size: 66, x: -27 } },
-            { photos: ['autumn'], params: { styleId: 'radial' }, placement: { size: 66, x: 27 } },
+            { photos: ['aurora'], params: { styleId: 'linear' }, placement: { size: 66, x: -27 } },
+            { photos: ['blossom'], params: { styleId: 'radial' }, placement: { size: 66, x: 27 } },
             { photos: ['dusk'], params: { styleId: 'bands' }, placement: { size: 82 } },
         ],
         proStyleId: 'mesh',
     },
-    privacyMosaic: createCoverTile(['cat'], {
-        blockSizePx: 20,
-        regions: [
-            {
-                shape: 'rectangle',
-                points: [
-                    { x: 0.27, y: 0.27 },
-                    { x: 0.79, y: 0.59 },
-                ],
-            },
-        ],
+    privacyMosaic: createCoverTile(['camperVan'], {
+        styleId: 'classic',
+        blockSizePx: 48,
+        regions: [{ shape: 'rectangle', points: NUMBER_PLATE_POINTS }],
     }),
     photoSketch: createCoverTile(['coffee'], { styleId: 'pencil' }, 'coloredPencil'),
-    photoPainting: createCoverTile(['coffee'], { styleId: 'watercolor', strength: 100 }, 'gouache'),
+    photoPainting: createCoverTile(['sunflowers'], { styleId: 'watercolor', strength: 100 }, 'gouache'),
     photoBack: createObjectTile(
         'slate',
-        { photos: ['autumn'], params: { styleId: 'ruled' }, placement: { size: 92, degrees: -4 } },
+        { photos: ['lighthouse'], params: { styleId: 'ruled' }, placement: { size: 92, degrees: -4 } },
         'archive',
     ),
     lightAndColor: {
         layers: [
-            { photos: ['noon'], params: { exposure: -0.9, temperature: -50 } },
-            { photos: ['noon'], params: { exposure: 0.2, temperature: 60 }, isRightHalf: true },
+            { photos: ['dunes'], params: { exposure: -0.9, temperature: -70 } },
+            { photos: ['dunes'], params: { exposure: 0.1, temperature: 10 }, isRightHalf: true },
         ],
     },
-    glassArchive: { layers: [{ photos: ['dusk', 'coffee', 'cat', 'noon', 'autumn'], coverPosition: 'top' }] },
-    paletteCard: createObjectTile('clay', { photos: ['dusk'], params: { styleId: 'strip' } }, 'poster'),
-    glassCalendar: { layers: [{ photos: ['autumn'], coverPosition: 'left' }] },
-    photoCalendar: createObjectTile('sage', { photos: ['noon'], params: { styleId: 'wall' } }, 'desk'),
-    flowingLightFan: { layers: [{ photos: [...LANDSCAPES, 'cat'], outputFormat: 'jpeg' }] },
+    glassArchive: { layers: [{ photos: ['harbor', 'coffee', 'sunflowers', 'cat', 'lighthouse'], coverPosition: 'top' }] },
+    paletteCard: createObjectTile('clay', { photos: ['lemons'], params: { styleId: 'strip' } }, 'poster'),
+    glassCalendar: { layers: [{ photos: ['blossom'], coverPosition: 'left' }] },
+    photoCalendar: createObjectTile('sage', { photos: ['balloons'], params: { styleId: 'wall' } }, 'desk'),
+    flowingLightFan: {
+        layers: [{ photos: ['dunes', 'blossom', 'sunflowers', 'lighthouse', 'aurora'], outputFormat: 'jpeg' }],
+    },
     colorRelationship: createObjectTile('slate', { photos: ['autumn'] }),
     solarTermColors: createObjectTile('sand', { photos: [] }),
     photoTicket: createObjectTile(
         'pine',
-        { photos: ['dusk'], params: { styleId: 'cinema' }, placement: { size: 100, degrees: 14 } },
+        { photos: ['fireworks'], params: { styleId: 'cinema' }, placement: { size: 100, degrees: 14 } },
         'concert',
     ),
     ticketReveal: createObjectTile(
         'slate',
-        { photos: ['dusk'], params: { strokes: [SCRATCH_STROKE] }, placement: { size: 94, degrees: -6 } },
+        { photos: ['sunflowers'], params: { strokes: [SCRATCH_STROKE] }, placement: { size: 94, degrees: -6 } },
         'gold',
     ),
     stampStudio: createObjectTile(
         'clay',
-        { photos: ['noon'], params: { styleId: 'classic' }, placement: { size: 88, degrees: -5 } },
+        { photos: ['lighthouse'], params: { styleId: 'classic' }, placement: { size: 88, degrees: -5 } },
         'engraved',
     ),
     postcard: {
-        layers: [{ photos: ['autumn'], params: { styleId: 'airMail', caption: 'The Lakes' }, coverPosition: 'top' }],
+        layers: [{ photos: ['harbor'], params: { styleId: 'airMail', caption: 'Old Quay' }, coverPosition: 'top' }],
         proStyleId: 'greetings',
     },
     scanAndVerify: {
         background: BACKGROUNDS.ink,
-        layers: [createLayer('photoTicket', 'dusk', { styleId: 'cinema' }, { size: 150, y: -42 })],
+        layers: [createLayer('photoTicket', 'fireworks', { styleId: 'cinema' }, { size: 150, y: -42 })],
         symbol: 'viewfinder',
     },
     ticketStubs: {
         background: BACKGROUNDS.sand,
         layers: [
-            createLayer('photoTicket', 'night', { styleId: 'concert' }, { size: 92, y: -20, degrees: -7 }),
-            createLayer('photoTicket', 'noon', { styleId: 'boardingPass' }, { size: 92, y: 18, degrees: 5 }),
+            createLayer('photoTicket', 'aurora', { styleId: 'concert' }, { size: 92, y: -20, degrees: -7 }),
+            createLayer('photoTicket', 'dunes', { styleId: 'boardingPass' }, { size: 92, y: 18, degrees: 5 }),
         ],
     },
     stampCollection: {
         background: BACKGROUNDS.ink,
         layers: [
-            createLayer('stampStudio', 'dusk', { hasPostmark: false }, { size: 46, x: -22, y: -23 }),
+            createLayer('stampStudio', 'blossom', { hasPostmark: false }, { size: 46, x: -22, y: -23 }),
             createLayer('stampStudio', 'cat', { styleId: 'engraved', hasPostmark: false }, { size: 46, x: 22, y: -23 }),
             createLayer(
                 'stampStudio',
@@ -116,16 +112,16 @@ export const TILE_LAYOUTS = {
                 { styleId: 'engraved', inkId: 'carmine', hasPostmark: false },
                 { size: 46, x: -22, y: 23 },
             ),
-            createLayer('stampStudio', 'noon', { shapeId: 'round', hasPostmark: false }, { size: 42, x: 22, y: 23 }),
+            createLayer('stampStudio', 'lemons', { shapeId: 'round', hasPostmark: false }, { size: 42, x: 22, y: 23 }),
         ],
     },
     album: {
         background: BACKGROUNDS.sage,
         layers: [
-            createLayer('paletteCard', 'autumn', { styleId: 'strip' }, { size: 58, x: 18, y: -14, degrees: 8 }),
+            createLayer('paletteCard', 'dunes', { styleId: 'strip' }, { size: 58, x: 18, y: -14, degrees: 8 }),
             createLayer('photoSketch', 'cat', { styleId: 'pencil' }, { size: 60, x: -15, y: -14, degrees: -9 }),
-            createLayer('photoPainting', 'dusk', { styleId: 'watercolor' }, { size: 64, y: 19, degrees: -2 }),
+            createLayer('photoPainting', 'balloons', { styleId: 'watercolor' }, { size: 64, y: 19, degrees: -2 }),
         ],
     },
-    livePhoto: { layers: [createLayer('lightAndColor', 'dusk')], symbol: 'live' },
+    livePhoto: { layers: [createLayer('lightAndColor', 'fireworks')], symbol: 'live' },
 };

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { drawPhotos, LANDSCAPE_NAMES } from '../screenshots/drawnPhotos.mjs';
 import { openGallery } from '../scripts/lib/galleryPage.mjs';
+import { drawScenes } from './scenes/drawScenes.mjs';
 import { TILE_LAYOUTS } from './tileLayouts.mjs';
 
 const TILE_SIZE_PX = 420;
@@ -11,7 +12,8 @@ const SAMPLE_PHOTO_FILES = { cat: 'chelsea.png', coffee: 'coffee.png' };
 
 const SYMBOLS = {
     viewfinder: '<path d="M8 50V36h14M78 36h14v14M92 78v14H78M22 92H8V78"/>',
-    live: '<circle cx="50" cy="50" r="7"/><circle cx="50" cy="50" r="17"/><circle cx="50" cy="50" r="27" pathLength="24" stroke-dasharray="0 1"/>',
+    live: `<g transform="translate(50 75)" stroke-width="2"><circle r="19" fill="#0009" stroke="none"/>
+        <circle r="3.5"/><circle r="9"/><circle r="14" pathLength="20" stroke-dasharray="0 1"/></g>`,
 };
 
 function listTiles() {
@@ -25,6 +27,7 @@ function listTiles() {
 
 async function importPhotos(browser, callGallery, sampleDirectory) {
     const files = (await drawPhotos(browser)).map((bytes, index) => [LANDSCAPE_NAMES[index], bytes]);
+    files.push(...(await drawScenes(browser)));
     for (const [name, fileName] of Object.entries(SAMPLE_PHOTO_FILES)) {
         files.push([name, await readFile(path.join(sampleDirectory, fileName))]);
     }
