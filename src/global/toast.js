@@ -1,5 +1,4 @@
 import { AccessibilityInfo } from 'react-native';
-import { msg } from '@lingui/core/macro';
 import Toast from 'react-native-toast-message';
 
 import { translateText } from './locale';

@@ -3,6 +3,8 @@ const CODE_LENGTH = 12;
 // RFC 4648 leaves these digits out because people read them for letters.
 const LETTERS_BY_SIMILAR_DIGIT = { 0: 'O', 1: 'I', 8: 'B' };
 
+export const EXAMPLE_CODE = 'ABCD-EFGH-2345';
+
 export const CODE_PATTERN_SOURCE = `[${BASE32_ALPHABET}]{${CODE_LENGTH}}`;
 const CODE_PATTERN = new RegExp(`^${CODE_PATTERN_SOURCE}$`);
 

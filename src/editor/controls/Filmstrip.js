@@ -24,7 +24,6 @@ const STRIP_HEIGHT = THUMBNAIL_SIZE + SPACING.sm;
 // The list renders a removed item's cell once more, so the selectors of both kinds of option accept a missing item.
 
 function PhotoOption({ itemIndex, isSelected, onPress }) {
-    const { t } = useLingui();
     const { getPhotoUri } = useEditor();
     const { colors } = useTheme();
     const previewFileName = useEditorState(state => state.document.items[itemIndex]?.photos[0].previewFileName);

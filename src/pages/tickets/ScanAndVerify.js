@@ -16,7 +16,7 @@ import { ROUTES } from '~/navigation/routes';
 import { verifyTicket } from '~/store/actions/admissions';
 import { updateSettings } from '~/store/actions/settings';
 import { selectSettings } from '~/store/reducers/settings';
-import { parseTypedCode } from '~/tickets/code';
+import { EXAMPLE_CODE, parseTypedCode } from '~/tickets/code';
 
 import { describeVerification } from './describeVerification';
 import TextPromptDialog from './TextPromptDialog';
@@ -105,8 +105,7 @@ export default function ScanAndVerify() {
                     title={t`Type the code`}
                     label={t`Ticket code`}
                     submitLabel={t`Check code`}
-                    // eslint-disable-next-line lingui/no-unlocalized-strings -- A ticket code is the same in every language.
-                    placeholder="ABCD-EFGH-2345"
+                    placeholder={EXAMPLE_CODE}
                     autoCapitalize="characters"
                     autoCorrect={false}
                     rule={CODE_RULE}
