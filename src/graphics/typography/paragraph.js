@@ -1,6 +1,6 @@
 import { FontWeight, Skia, TextAlign, TextDirection } from '@shopify/react-native-skia';
 
-import { CHINESE_HANDWRITING_FAMILY } from '~/global/fonts';
+import { CHINESE_HANDWRITING_FAMILY, FONT_FAMILIES } from '~/global/fonts';
 
 import { getGraphicsService } from '../graphicsService';
 import { trackResource } from '../resourceScope';
@@ -78,7 +78,8 @@ function layoutChineseRuns(text, style) {
         strutStyle: {
             strutEnabled: true,
             forceStrutHeight: true,
-            fontFamilies: [fontFamily],
+            // Native Skia ignores this and uses the system's font, whose baseline is near Caveat's.
+            fontFamilies: [FONT_FAMILIES.handwriting],
             fontSize,
             heightMultiplier: Math.max(lineHeight, MIN_CHINESE_LINE_HEIGHT_EM * face.scale),
             halfLeading: true,

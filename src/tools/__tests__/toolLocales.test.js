@@ -8,6 +8,7 @@ import { BRITISH_PREFERENCES } from '../../../test/services/createFakeLocalizati
 import { photoCalendarTool } from '../photoCalendar';
 import { photoTicketTool } from '../photoTicket';
 import { TOOLS } from '../registry';
+import { stampStudioTool } from '../stampStudio';
 
 const RENDER_EDGE_PX = 16;
 // Names, codes, the French of every air mail label, and the Latin words of the Chinese samples.
@@ -37,6 +38,13 @@ test.each([
     activateLocale(BRITISH_PREFERENCES, 'zh-Hans');
 
     expect(readDrawnText(photoTicketTool, { time: '19:30', locale })).toContain(expectedText);
+});
+
+test.each([
+    ['en-GB', '19 JUN\n2027'],
+    ['zh-Hans-CN', '2027\n06.19'],
+])('a postmark in %s has its date on two lines', (locale, expectedText) => {
+    expect(readDrawnText(stampStudioTool, { locale })).toContain(expectedText);
 });
 
 test('a Chinese calendar names its lunar days, lunar months and solar terms', () => {

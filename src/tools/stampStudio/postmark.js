@@ -42,7 +42,8 @@ const LETTERING = {
     color: INK_COLOR,
     lineHeight: 1.1,
 };
-const DATE_FORMAT = msg`{order, select, monthFirst {MMM d\nyyyy} other {d MMM\nyyyy}}`;
+// The slash stands for a line break, which date-fns drops from a pattern.
+const DATE_FORMAT = msg`{order, select, monthFirst {MMM d/yyyy} other {d MMM/yyyy}}`;
 const DATE = { ...LETTERING, fontSize: 100, letterSpacing: 6, align: 'center' };
 
 function createCancellationWaves() {
@@ -62,7 +63,7 @@ function createCancellationWaves() {
 function drawPostmarkDesign(canvas, { postmarkPlace, postmarkDate, locale }) {
     const linePaint = createPaint({ color: INK_COLOR, strokeWidth: 14 });
     const ring = { center: ORIGIN, radius: (OUTER_RADIUS_PX + INNER_RADIUS_PX) / 2 };
-    const dateText = formatDate(locale, postmarkDate, DATE_FORMAT).toUpperCase();
+    const dateText = formatDate(locale, postmarkDate, DATE_FORMAT).replace('/', '\n').toUpperCase();
     const placeText = postmarkPlace.trim().toUpperCase() || getI18n(locale)._(msg`POSTED`);
 
     canvas.drawCircle(0, 0, OUTER_RADIUS_PX, linePaint);
