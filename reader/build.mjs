@@ -7,6 +7,7 @@ import escapeHtml from 'escape-html';
 import { minify } from 'terser';
 
 import { readPolicyBlocks } from '../config/privacyPolicy.js';
+import { readCatalogs } from './readCatalogs.mjs';
 
 const require = createRequire(import.meta.url);
 
@@ -16,11 +17,32 @@ const FONT_VERSIONS = ['eb-garamond', 'caveat', 'ma-shan-zheng'].map(
     name => require(`@fontsource/${name}/package.json`).version,
 );
 const BROWSER_TARGETS = ['chrome100', 'firefox100', 'safari15'];
+const RIGHT_TO_LEFT_LANGUAGE_IDS = ['ar'];
+const LETTER_PAGE = { entryPoint: 'pages/letter.js', markupPath: 'pages/letter.html', catalogName: 'letter' };
+// A page's script gets only the `groupNames` of its catalogue.
 const PAGES = [
-    { name: 'letter', entryPoint: 'pages/letter.js', markupPath: 'pages/letter.html' },
-    { name: 'scheduledLetter', entryPoint: 'pages/scheduledLetter.js', markupPath: 'pages/letter.html' },
-    { name: 'deleteAccount', entryPoint: 'pages/deleteAccount.js', markupPath: 'pages/deleteAccount.html' },
-    { name: 'privacy', entryPoint: 'styles/document.css', markupPath: 'pages/privacy.html' },
+    { ...LETTER_PAGE, name: 'letter', groupNames: ['letter', 'linkErrors'] },
+    { ...LETTER_PAGE, name: 'unavailableLetter', groupNames: ['linkErrors', 'serverErrors'] },
+    {
+        ...LETTER_PAGE,
+        name: 'scheduledLetter',
+        entryPoint: 'pages/scheduledLetter.js',
+        groupNames: ['letter', 'linkErrors', 'serverErrors', 'schedule'],
+    },
+    {
+        name: 'deleteAccount',
+        entryPoint: 'pages/deleteAccount.js',
+        markupPath: 'pages/deleteAccount.html',
+        catalogName: 'site',
+        groupNames: ['deletion'],
+    },
+    {
+        name: 'privacy',
+        entryPoint: 'styles/document.css',
+        markupPath: 'pages/privacy.html',
+        catalogName: 'site',
+        groupNames: [],
+    },
 ];
 const TAGS_BY_BLOCK_TYPE = { heading: 'h2', listItem: 'li', paragraph: 'p' };
 
@@ -64,8 +86,8 @@ function createContentSecurityPolicy({ script, style }) {
     ].join('; ');
 }
 
-function formatPolicy() {
-    const elements = readPolicyBlocks().map(
+function formatPolicy(languageId) {
+    const elements = readPolicyBlocks(languageId).map(
         ({ type, text }) => `<${TAGS_BY_BLOCK_TYPE[type]}>${escapeHtml(text)}</${TAGS_BY_BLOCK_TYPE[type]}>`,
     );
     return elements.join('').replace(/(<li>.*?<\/li>)+/g, '<ul>$&</ul>');
@@ -80,19 +102,43 @@ function fillSlots(markup, slots) {
     return markup.replace(/<!-- (\w+) -->/g, (comment, name) => slots[name]);
 }
 
-async function buildPage({ name, entryPoint, markupPath }) {
-    const { script, style, fontFiles } = await bundleEntryPoint(entryPoint);
-    const [head, body] = (await readMarkup(markupPath)).split('<!-- body -->');
-    const [beforeScripts, afterScripts] = (await readMarkup('layout.html')).split('<!-- scripts -->');
-    const slots = { head, style: `<style>${style}</style>`, body: fillSlots(body, { policy: formatPolicy() }) };
-    const template = {
+/** Replaces each `{name}` in `markup` with the escaped `texts[name]`. serveReader fills in the publisher. */
+function fillTexts(markup, texts) {
+    return markup.replace(/\{(\w+)\}/g, (placeholder, name) =>
+        escapeHtml(texts[name].replace('{publisherName}', '{publisher.name}')),
+    );
+}
+
+async function createTemplate(page, { script, style }, languageId, catalog) {
+    const messages = Object.assign({}, ...page.groupNames.map(groupName => catalog[groupName]));
+    const direction = RIGHT_TO_LEFT_LANGUAGE_IDS.includes(languageId) ? 'rtl' : 'ltr';
+    const texts = { ...catalog.markup, ...messages, languageId, direction };
+    const [head, body] = fillTexts(await readMarkup(page.markupPath), texts).split('<!-- body -->');
+    const [beforeScripts, afterScripts] = fillTexts(await readMarkup('layout.html'), texts).split('<!-- scripts -->');
+    const slots = {
+        head,
+        style: `<style>${style}</style>`,
+        body: body.replace('<!-- policy -->', () => formatPolicy(languageId)),
+    };
+    const messageScript = `<script id="messages" type="application/json">${JSON.stringify(messages)}</script>`;
+
+    return {
         htmlBeforeData: `${fillSlots(beforeScripts, slots)}<script id="page-data" type="application/json">`,
-        htmlAfterData: `</script><script>${script}</script>${afterScripts}`,
+        htmlAfterData: `</script>${messageScript}<script>${script}</script>${afterScripts}`,
         contentSecurityPolicy: createContentSecurityPolicy({ script, style }),
     };
+}
 
-    await Promise.all(fontFiles.map(file => writeFile(file.path, file.contents)));
-    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.json`), JSON.stringify(template));
+async function buildPage(page) {
+    const bundle = await bundleEntryPoint(page.entryPoint);
+    const pageDirectory = path.join(OUTPUT_DIRECTORY, page.name);
+
+    await Promise.all(bundle.fontFiles.map(file => writeFile(file.path, file.contents)));
+    await mkdir(pageDirectory, { recursive: true });
+    for (const [languageId, catalog] of Object.entries(await readCatalogs(page.catalogName))) {
+        const template = await createTemplate(page, bundle, languageId, catalog);
+        await writeFile(path.join(pageDirectory, `${languageId}.json`), JSON.stringify(template));
+    }
 }
 
 await mkdir(path.join(OUTPUT_DIRECTORY, 'fonts'), { recursive: true });

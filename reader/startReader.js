@@ -1,6 +1,5 @@
 import { decryptLetter, decryptProtectedLetter, isPasswordProtected } from '~/letters/cipher';
 import { parseLetterLink } from '~/letters/link';
-import { READER_ERRORS } from '~/letters/readerErrors';
 
 import { browserCrypto } from './browserCrypto';
 import { createElement } from './createElement';
@@ -45,7 +44,7 @@ async function showLetter(sharedLetter, link) {
 }
 
 function showError(errorCode) {
-    showView(createErrorView(READER_ERRORS[errorCode]));
+    showView(createErrorView(MESSAGES[errorCode]));
 }
 
 /**
@@ -61,7 +60,7 @@ export async function startReader(loadLetter) {
         return showError('incomplete-link');
     }
     if (!browserCrypto.subtle) {
-        return showView(createErrorView(MESSAGES.insecureContext));
+        return showError('insecure-context');
     }
     const sharedLetter = await loadLetter(readPageData(), { letterUrl: getLetterUrl(link.id), key: link.key });
     if (sharedLetter.errorCode) {

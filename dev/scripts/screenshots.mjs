@@ -94,7 +94,7 @@ async function runFlow(flowName, { browser, locale, photos, outputDirectory, con
     }
 
     try {
-        await captureFlow({ page, photos, captureScreen, browser, contextOptions });
+        await captureFlow({ page, photos, captureScreen, browser, contextOptions, locale });
         console.log(`${flowName}: captured`);
     } catch (error) {
         await captureScreen('failure');

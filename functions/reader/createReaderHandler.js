@@ -23,6 +23,13 @@ const COMMON_HEADERS = {
 };
 const STATUS_BY_ERROR_CODE = { 'incomplete-link': 404, 'not-found': 404, revoked: 410, expired: 410, 'server-error': 503 };
 
+function getLetterPageName({ errorCode, opensAt }) {
+    if (opensAt) {
+        return 'scheduledLetter';
+    }
+    return errorCode ? 'unavailableLetter' : 'letter';
+}
+
 /**
  * Returns the HTTP handler that serves the web reader, the privacy policy, the account deletion page and the app link
  * files, and counts opens. `getSiteSettings()` returns `{ publisher: { name, email }, authUrl, apiKey, deleteAccountUrl }`.
@@ -47,7 +54,7 @@ function createReaderHandler({ firestore, getAppLinkSettings, getSiteSettings })
         if (DATA_PATH_PATTERN.test(request.path)) {
             response.json(pageData);
         } else {
-            await sendPage(request, response, { pageName: pageData.opensAt ? 'scheduledLetter' : 'letter', pageData });
+            await sendPage(request, response, { pageName: getLetterPageName(pageData), pageData });
         }
     }
 

@@ -1,7 +1,9 @@
-const { readFile } = require('node:fs/promises');
+const { readdir, readFile } = require('node:fs/promises');
 const path = require('node:path');
 const zlib = require('node:zlib');
 const escapeHtml = require('escape-html');
+
+const { chooseLanguage } = require('./chooseLanguage');
 
 // `npm run build:reader` writes this directory.
 const GENERATED_DIRECTORY = path.join(__dirname, '..', 'generated');
@@ -22,8 +24,10 @@ const COMPRESSORS = {
     gzip: body => zlib.gzipSync(body, GZIP_OPTIONS),
 };
 
-async function readPageTemplate(pageName) {
-    return JSON.parse(await readFile(path.join(GENERATED_DIRECTORY, `${pageName}.json`), 'utf8'));
+async function readPageTemplate(pageName, acceptedTags) {
+    const pageDirectory = path.join(GENERATED_DIRECTORY, pageName);
+    const languageIds = (await readdir(pageDirectory)).map(fileName => path.basename(fileName, '.json'));
+    return JSON.parse(await readFile(path.join(pageDirectory, `${chooseLanguage(acceptedTags, languageIds)}.json`), 'utf8'));
 }
 
 function fillPublisher(html, publisher) {
@@ -31,18 +35,21 @@ function fillPublisher(html, publisher) {
 }
 
 /**
- * Sends a page of reader/build.mjs with `pageData` inlined and its `{publisher.…}` placeholders filled. Its script can
- * connect only to `connectSources`. Cloud Functions does not compress responses, so this does.
+ * Sends a page of reader/build.mjs in the browser's language, with `pageData` inlined and its `{publisher.…}` placeholders
+ * filled. Its script can connect only to `connectSources`. Cloud Functions does not compress responses, so this does.
  */
 async function sendPage(request, response, { pageName, pageData = null, publisher, connectSources = ["'self'"] }) {
-    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = await readPageTemplate(pageName);
+    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = await readPageTemplate(
+        pageName,
+        request.acceptsLanguages(),
+    );
     // An escaped "<" cannot close the script element that holds the JSON.
     const json = JSON.stringify(pageData).replaceAll('<', '\\u003c');
     // Joined as strings, a large ciphertext would be copied at two bytes per character.
     const html = Buffer.concat(
         [fillPublisher(htmlBeforeData, publisher), json, htmlAfterData].map(text => Buffer.from(text)),
     );
-    response.type('html').vary('Accept-Encoding');
+    response.type('html').vary('Accept-Encoding, Accept-Language');
     response.set('Content-Security-Policy', `${contentSecurityPolicy}; connect-src ${connectSources.join(' ')}`);
 
     const encoding = Object.keys(COMPRESSORS).find(name => request.acceptsEncodings(name));

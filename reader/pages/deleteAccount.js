@@ -3,17 +3,17 @@ import '../styles/document.css';
 import { AppError } from '~/errors/AppError';
 import { runWithTimeout } from '~/errors/runWithTimeout';
 
-import { DELETION_MESSAGES } from '../messages';
+import { MESSAGES } from '../messages';
 import { readPageData, showView } from '../page';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 // The error codes of Firebase Auth's REST API. An unknown address gets the same sentence as a wrong password.
 const MESSAGES_BY_ERROR_CODE = {
-    EMAIL_NOT_FOUND: DELETION_MESSAGES.wrongCredentials,
-    INVALID_EMAIL: DELETION_MESSAGES.wrongCredentials,
-    INVALID_LOGIN_CREDENTIALS: DELETION_MESSAGES.wrongCredentials,
-    INVALID_PASSWORD: DELETION_MESSAGES.wrongCredentials,
-    TOO_MANY_ATTEMPTS_TRY_LATER: DELETION_MESSAGES.tooManyAttempts,
+    EMAIL_NOT_FOUND: MESSAGES.wrongCredentials,
+    INVALID_EMAIL: MESSAGES.wrongCredentials,
+    INVALID_LOGIN_CREDENTIALS: MESSAGES.wrongCredentials,
+    INVALID_PASSWORD: MESSAGES.wrongCredentials,
+    TOO_MANY_ATTEMPTS_TRY_LATER: MESSAGES.tooManyAttempts,
 };
 
 const { authUrl, apiKey, deleteAccountUrl } = readPageData();
@@ -44,7 +44,7 @@ function callAuth(methodName, fields) {
 
 function setDeletionState({ isPending, errorMessage = '' }) {
     deleteButton.disabled = isPending;
-    deleteButton.textContent = isPending ? DELETION_MESSAGES.deleting : DELETION_MESSAGES.deleteAccount;
+    deleteButton.textContent = isPending ? MESSAGES.deleting : MESSAGES.deleteAccount;
     document.getElementById('deletion-error').textContent = errorMessage;
 }
 
@@ -59,25 +59,21 @@ async function deleteAccount(event) {
         showView(document.querySelector('template').content);
         document.querySelector('h1').focus();
     } catch (error) {
-        const errorMessage = idToken
-            ? DELETION_MESSAGES.unconfirmed
-            : (MESSAGES_BY_ERROR_CODE[error.code] ?? DELETION_MESSAGES.unreachable);
+        const errorMessage = idToken ? MESSAGES.unconfirmed : (MESSAGES_BY_ERROR_CODE[error.code] ?? MESSAGES.unreachable);
         setDeletionState({ isPending: false, errorMessage });
     }
 }
 
 // The result must not reveal whether the address has an account.
 function getResetErrorMessage({ code }) {
-    return code === 'EMAIL_NOT_FOUND'
-        ? DELETION_MESSAGES.resetLinkSent
-        : (MESSAGES_BY_ERROR_CODE[code] ?? DELETION_MESSAGES.unreachable);
+    return code === 'EMAIL_NOT_FOUND' ? MESSAGES.resetLinkSent : (MESSAGES_BY_ERROR_CODE[code] ?? MESSAGES.unreachable);
 }
 
 async function sendResetLink() {
     if (emailInput.reportValidity()) {
         resetButton.disabled = true;
         const request = callAuth('sendOobCode', { requestType: 'PASSWORD_RESET' });
-        const message = await request.then(() => DELETION_MESSAGES.resetLinkSent, getResetErrorMessage);
+        const message = await request.then(() => MESSAGES.resetLinkSent, getResetErrorMessage);
         document.getElementById('reset-status').textContent = message;
         resetButton.disabled = false;
     }

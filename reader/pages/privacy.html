@@ -1,9 +1,9 @@
-<title>Privacy policy · Deckle</title>
+<title>{privacyTitle} · Deckle</title>
 <!-- body -->
 <main>
     <article>
-        <h1>Deckle’s privacy policy</h1>
+        <h1>{privacyHeading}</h1>
         <!-- policy -->
     </article>
 </main>
-<footer><a href="delete-account">Delete your account</a></footer>
+<footer><a href="delete-account">{deletionTitle}</a></footer>

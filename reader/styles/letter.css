@@ -39,7 +39,7 @@
 .toolbar nav {
     display: flex;
     align-items: center;
-    border-right: 1px solid var(--background);
+    border-inline-end: 1px solid var(--background);
     text-align: center;
 }
 
@@ -52,7 +52,8 @@
     transform: translateX(-2px) rotate(45deg);
 }
 
-.page-button[data-step='-1'] {
+[dir='ltr'] .page-button[data-step='-1'],
+[dir='rtl'] .page-button[data-step='1'] {
     transform: scaleX(-1);
 }
 

@@ -37,6 +37,11 @@ body {
         serif;
 }
 
+/* By default a Korean line can break inside a word. */
+:is(.notice, .envelope-view):lang(ko) {
+    word-break: keep-all;
+}
+
 main {
     display: grid;
     flex: 1;

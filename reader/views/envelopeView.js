@@ -6,7 +6,7 @@ import { createSvgElement } from '~/letters/dom/createSvgElement';
 import { OPENING_GEOMETRY, OPENING_STEPS } from '~/letters/openingAnimation';
 
 import { createButton, createElement } from '../createElement';
-import { MESSAGES } from '../messages';
+import { formatMessage, MESSAGES } from '../messages';
 
 function createLayer(className, drawing) {
     return createElement('span', { class: `layer ${className}` }, [createSvgElement(drawing)]);
@@ -43,8 +43,10 @@ export function createEnvelopeView(letter, { caption, onClick }) {
         createLayer('closed-flap', layers.closedFlap),
         createLayer('seal', layers.seal),
     ]);
+    const toLine = letter.to && formatMessage(MESSAGES.to, { name: letter.to });
+    const fromLine = letter.from && formatMessage(MESSAGES.from, { name: letter.from });
     // The label is laid out for an envelope 1 wide, and envelope.css multiplies its lengths by the real width.
-    const label = createAddressLabel(letter, 1);
+    const label = createAddressLabel({ toLine, fromLine, paletteId: letter.paletteId }, 1);
     if (label) {
         envelope.append(createLayer('address', label.drawing), ...label.lines.map(createAddressLine));
     }

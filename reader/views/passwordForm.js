@@ -1,5 +1,5 @@
 import { createButton, createElement } from '../createElement';
-import { MESSAGES } from '../messages';
+import { formatMessage, MESSAGES } from '../messages';
 
 // A masked input also turns input methods off, so a Chinese password can be typed only while it is shown.
 function createVisibilityButton(input) {
@@ -28,7 +28,11 @@ export function createPasswordForm(passwordHint, { onSubmit, onError }) {
     const submitButton = createElement('button', { type: 'submit', class: 'text-button' }, [MESSAGES.unlock]);
     const form = createElement('form', {}, [
         createElement('label', { for: 'password' }, [MESSAGES.passwordLabel]),
-        createElement('p', { translate: 'no' }, passwordHint ? [MESSAGES.formatPasswordHint(passwordHint)] : []),
+        createElement(
+            'p',
+            { translate: 'no' },
+            passwordHint ? [formatMessage(MESSAGES.passwordHint, { hint: passwordHint })] : [],
+        ),
         createElement('div', { class: 'field' }, [input, createVisibilityButton(input)]),
         errorText,
         submitButton,

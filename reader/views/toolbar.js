@@ -1,7 +1,7 @@
 import { TEXT_SCALES } from '~/letters/textScales';
 
 import { createButton, createElement } from '../createElement';
-import { MESSAGES } from '../messages';
+import { formatMessage, MESSAGES } from '../messages';
 
 /** Returns two buttons that step an index below `count` down and up from `initialIndex`, and call `onChange(index, step)`. */
 function createStepButtons({ className, labels, count, initialIndex, onChange }) {
@@ -27,7 +27,7 @@ function createPager(sheets) {
 
     function showPage(pageIndex) {
         sheets.forEach((sheet, index) => sheet.toggleAttribute('hidden', index !== pageIndex));
-        status.textContent = MESSAGES.formatPageStatus(pageIndex + 1, sheets.length);
+        status.textContent = formatMessage(MESSAGES.pageStatus, { pageNumber: pageIndex + 1, pageCount: sheets.length });
     }
 
     function turnPage(pageIndex, step) {
@@ -44,7 +44,10 @@ function createPager(sheets) {
         initialIndex: 0,
         onChange: turnPage,
     });
-    const buttonsByKey = { ArrowLeft: previousButton, ArrowRight: nextButton };
+    const buttonsByKey =
+        document.dir === 'rtl'
+            ? { ArrowLeft: nextButton, ArrowRight: previousButton }
+            : { ArrowLeft: previousButton, ArrowRight: nextButton };
     addEventListener('keydown', event => {
         // With a modifier, the arrow keys extend a selection or move through the history.
         if (!(event.altKey || event.ctrlKey || event.metaKey || event.shiftKey)) {

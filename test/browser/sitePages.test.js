@@ -13,7 +13,7 @@ let page;
 setUpWebReader(context => ({ page } = context));
 
 test('/privacy shows every block of PRIVACY_POLICY.md, with the publisher', async () => {
-    const expectedTexts = readPolicyBlocks().map(({ text }) =>
+    const expectedTexts = readPolicyBlocks('en').map(({ text }) =>
         text.replace('{publisher.name}', publisher.name).replace('{publisher.email}', publisher.email),
     );
 

@@ -1,7 +1,7 @@
 import { createAdminClients } from '../../../test/services/createAdminClients.js';
 import { getReaderUrl, PROJECT_ID } from '../../localConfig.js';
+import { createPhonePage } from '../../scripts/lib/browser.mjs';
 import { importSource } from '../../scripts/lib/importSource.mjs';
-import { pressControl } from '../previewActions.mjs';
 
 const { default: SAMPLE_LETTER } = await importSource('dev/samples/letter.json');
 const { prepareSharedLetter } = await importSource('test/letters/publishLetter.js');
@@ -28,20 +28,28 @@ async function storeLetter({ encryptionOptions, ...fields }) {
     return link;
 }
 
-export async function captureFlow({ page, captureScreen }) {
+// A page has one language, so its controls are found by what is the same in all of them.
+async function capturePages(page, captureScreen) {
+    await page.goto(await storeLetter({}));
+    await page.getByRole('button').waitFor();
+    await captureScreen('sealed');
+
+    await page.goto(await storeLetter({ expiresAt: new Date(0) }));
+    await captureScreen('expired');
+
     await page.goto(await storeLetter({ opensAt: new Date(Date.now() + OPENING_DELAY_MS) }));
     await page.getByRole('timer').waitFor();
     await captureScreen('scheduled');
 
     await page.goto(await storeLetter({ encryptionOptions: { password: 'tulip', passwordHint: 'Your favourite flower' } }));
-    await page.getByLabel('password').fill('daisy');
-    await pressControl(page, 'Unlock');
-    await page.getByText('That is not the password').waitFor();
+    await page.locator('#password').fill('daisy');
+    await page.keyboard.press('Enter');
+    await page.getByRole('alert').filter({ hasText: /./ }).waitFor();
     await captureScreen('wrong-password');
 
-    await page.getByLabel('password').fill('tulip');
-    await pressControl(page, 'Unlock');
-    await pressControl(page, 'Larger text');
+    await page.locator('#password').fill('tulip');
+    await page.keyboard.press('Enter');
+    await page.locator('.size-button').last().click();
     await captureScreen('larger-text');
     await page.getByRole('contentinfo').scrollIntoViewIfNeeded();
     await captureScreen('actions');
@@ -50,4 +58,10 @@ export async function captureFlow({ page, captureScreen }) {
     await captureScreen('privacy');
     await page.goto(`${getReaderUrl()}/delete-account`);
     await captureScreen('delete-account');
+}
+
+export async function captureFlow({ browser, contextOptions, locale, captureScreen }) {
+    const page = await createPhonePage(browser, { ...contextOptions, locale });
+    await capturePages(page, stateName => captureScreen(stateName, page));
+    await page.close();
 }

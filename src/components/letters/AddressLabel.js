@@ -1,16 +1,20 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLingui } from '@lingui/react';
 
 import { createAddressLabel } from '~/letters/artwork/addressLabel';
 
+import { formatAddress } from './formatAddress';
 import HandwrittenText from './HandwrittenText';
 import VectorDrawing from './VectorDrawing';
 
 /** The handwritten To and From of `letter`, over a parent that is its envelope of `width`. Empty without names. */
-export default function AddressLabel({ letter: { to, from, paletteId }, width: envelopeWidth }) {
+export default function AddressLabel({ letter, width: envelopeWidth }) {
+    useLingui();
+    const { toLine, fromLine, paletteId } = formatAddress(letter);
     const label = useMemo(
-        () => createAddressLabel({ to, from, paletteId }, envelopeWidth),
-        [to, from, paletteId, envelopeWidth],
+        () => createAddressLabel({ toLine, fromLine, paletteId }, envelopeWidth),
+        [toLine, fromLine, paletteId, envelopeWidth],
     );
 
     if (!label) {

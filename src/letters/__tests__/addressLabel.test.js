@@ -5,13 +5,13 @@ const ENVELOPE_WIDTH = 300;
 const ENVELOPE_HEIGHT = 200;
 
 test('a letter without names has no label', () => {
-    expect(createAddressLabel({ to: '' }, ENVELOPE_WIDTH)).toBeNull();
+    expect(createAddressLabel({ toLine: '' }, ENVELOPE_WIDTH)).toBeNull();
 });
 
 test.each([
-    [{ to: 'Anna', from: 'Ben' }, ['To Anna', 'From Ben']],
-    [{ to: 'Anna' }, ['To Anna']],
-    [{ from: 'Ben' }, ['From Ben']],
+    [{ toLine: 'To Anna', fromLine: 'From Ben' }, ['To Anna', 'From Ben']],
+    [{ toLine: 'To Anna' }, ['To Anna']],
+    [{ fromLine: 'From Ben' }, ['From Ben']],
 ])('%j gives the lines %j', (letter, expectedTexts) => {
     expect(createAddressLabel(letter, ENVELOPE_WIDTH).lines.map(line => line.text)).toEqual(expectedTexts);
 });
@@ -19,7 +19,7 @@ test.each([
 test('the lines of the longest names are inside the envelope and do not overlap', () => {
     const name = 'W'.repeat(MAX_NAME_LENGTH);
 
-    const [toLine, fromLine] = createAddressLabel({ to: name, from: name }, ENVELOPE_WIDTH).lines;
+    const [toLine, fromLine] = createAddressLabel({ toLine: name, fromLine: name }, ENVELOPE_WIDTH).lines;
 
     expect(toLine.x).toBeGreaterThan(0);
     expect(toLine.x + toLine.width).toBeLessThan(ENVELOPE_WIDTH);
@@ -28,7 +28,7 @@ test('the lines of the longest names are inside the envelope and do not overlap'
 });
 
 test('the font shrinks until a name of square glyphs fits its line', () => {
-    const [line] = createAddressLabel({ to: '好'.repeat(MAX_NAME_LENGTH) }, ENVELOPE_WIDTH).lines;
+    const [line] = createAddressLabel({ toLine: '好'.repeat(MAX_NAME_LENGTH) }, ENVELOPE_WIDTH).lines;
 
     expect(line.fontSize * MAX_NAME_LENGTH).toBeLessThan(line.width);
 });

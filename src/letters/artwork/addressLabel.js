@@ -21,20 +21,19 @@ function estimateWidthEm(text) {
 }
 
 /**
- * Returns the paper label that carries the `to` and `from` of `letter` on an envelope `envelopeWidth` wide, or null when
+ * Returns the paper label that carries `toLine` and `fromLine` on an envelope `envelopeWidth` wide, or null when
  * it has neither. `drawing` has the envelope's size and goes over all its layers. Each of `lines` is
  * `{ text, x, y, width, height, fontSize, color }`: one line of Caveat, centred in that rectangle of the envelope.
  */
-export function createAddressLabel(letter, envelopeWidth) {
-    const rows = [
-        letter.to && { text: `To ${letter.to}`, height: 25 },
-        letter.from && { text: `From ${letter.from}`, height: letter.to ? 17 : 23 },
-    ].filter(Boolean);
+export function createAddressLabel({ toLine, fromLine, paletteId }, envelopeWidth) {
+    const rows = [toLine && { text: toLine, height: 25 }, fromLine && { text: fromLine, height: toLine ? 17 : 23 }].filter(
+        Boolean,
+    );
     if (rows.length === 0) {
         return null;
     }
 
-    const { paper, ink, accent } = resolveLetterTheme(letter).palette.colors;
+    const { paper, ink, accent } = resolveLetterTheme({ paletteId }).palette.colors;
     const naturalWidths = rows.map(({ text, height }) => estimateWidthEm(text) * height);
     const textWidth = Math.min(MAX_TEXT_WIDTH, Math.max(MIN_TEXT_WIDTH, ...naturalWidths));
     const textHeight = rows.reduce((sum, row) => sum + row.height, 0);

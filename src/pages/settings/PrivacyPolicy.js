@@ -1,21 +1,24 @@
 import { StyleSheet, View } from 'react-native';
+import { useLingui } from '@lingui/react';
 import { Text } from 'react-native-paper';
 
 import ScrollScreen from '~/components/layout/ScrollScreen';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 
-// Generated from PRIVACY_POLICY.md by `npm run build:notices`.
-import POLICY_BLOCKS from './generated/privacyPolicy.json';
+// Generated from PRIVACY_POLICY.md and its translations by `npm run build:notices`.
+import BLOCKS_BY_LANGUAGE_ID from './generated/privacyPolicy.json';
 
 const PUBLISHER_PATTERN = /\{publisher\.(name|email)\}/g;
 
 // Only a release build must have a publisher. Without one, the paragraph that names it is left out.
-function listPolicyBlocks(publisher) {
-    return POLICY_BLOCKS.filter(({ text }) => publisher || !text.match(PUBLISHER_PATTERN)).map(({ type, text }) => ({
-        type,
-        text: text.replace(PUBLISHER_PATTERN, (placeholder, fieldName) => publisher[fieldName]),
-    }));
+function listPolicyBlocks(languageId, publisher) {
+    return BLOCKS_BY_LANGUAGE_ID[languageId]
+        .filter(({ text }) => publisher || !text.match(PUBLISHER_PATTERN))
+        .map(({ type, text }) => ({
+            type,
+            text: text.replace(PUBLISHER_PATTERN, (placeholder, fieldName) => publisher[fieldName]),
+        }));
 }
 
 function ListItem({ text }) {
@@ -49,11 +52,12 @@ function PolicyBlock({ type, text }) {
 }
 
 export default function PrivacyPolicy() {
+    const { i18n } = useLingui();
     const { publisher } = useServices();
 
     return (
         <ScrollScreen contentStyle={styles.content}>
-            {listPolicyBlocks(publisher).map(block => (
+            {listPolicyBlocks(i18n.locale, publisher).map(block => (
                 <PolicyBlock key={block.text} {...block} />
             ))}
         </ScrollScreen>

@@ -1,10 +1,12 @@
+import { msg } from '@lingui/core/macro';
+
 import { ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
 
 const ENVELOPE_TOP = 0.72;
 const ENVELOPE_HEIGHT = 1 / ENVELOPE_ASPECT_RATIO;
 
 /** The card has the names but nothing of the letter's text, because the picture outlives a revoke. */
-export const QR_CARD_HEADING = 'A letter for you';
+export const QR_CARD_HEADING = msg`A letter for you`;
 
 /** Scanners need dark modules on a light ground, whatever the palette. */
 export const QR_COLORS = { modules: '#1C1714', background: '#FFFFFF' };

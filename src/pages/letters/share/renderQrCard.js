@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { mixColors } from '~/color/tones';
 import { drawVectorDrawing } from '~/components/letters/drawVectorDrawing';
+import { formatAddress } from '~/components/letters/formatAddress';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { createRect, insetRect } from '~/graphics/geometry';
 import { ensureFontsLoaded } from '~/graphics/graphicsService';
@@ -33,7 +34,7 @@ function drawCard(canvas, { card, heading, headingFontSize, code }, { link, pale
     // The shadow starts under the sheet, so that it leaves no gap beside the deckled edge.
     drawShadow(canvas, createRectPath(insetRect(card, ELEVATION_PX)), { elevation: ELEVATION_PX });
     drawVectorDrawing(canvas, createPaperDrawing({ paletteId: palette.id }, card.width / card.height), card);
-    drawText(canvas, QR_CARD_HEADING, heading, {
+    drawText(canvas, t(QR_CARD_HEADING), heading, {
         fontFamily: FONT_FAMILIES.letterItalic,
         fontSize: headingFontSize,
         color: palette.colors.accent,
@@ -44,7 +45,7 @@ function drawCard(canvas, { card, heading, headingFontSize, code }, { link, pale
 }
 
 function drawAddressLabel(canvas, letter, envelopeRect) {
-    const label = createAddressLabel(letter, envelopeRect.width);
+    const label = createAddressLabel(formatAddress(letter), envelopeRect.width);
     if (!label) {
         return;
     }
@@ -82,7 +83,7 @@ function drawQrCard(canvas, letter, link) {
 
 /** Returns a PNG of the QR code of `link` on a card in the envelope of `letter`. */
 export async function renderQrCard(letter, link) {
-    const addressLines = createAddressLabel(letter, ENVELOPE_WIDTH_PX)?.lines ?? [];
+    const addressLines = createAddressLabel(formatAddress(letter), ENVELOPE_WIDTH_PX)?.lines ?? [];
     await ensureFontsLoaded({ hasChinese: addressLines.some(line => hasChineseLetters(line.text)) });
     return runInResourceScope(() =>
         encodeImage(
