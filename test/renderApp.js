@@ -14,7 +14,7 @@ export async function renderApp({ services = createTestServices(), records = [] 
         await writeRecords(services.keyValueStore, records);
     }
     render(<App services={services} />);
-    await screen.findByLabelText('Mode', { includeHiddenElements: true });
+    await screen.findByLabelText(/^(Mode|模式)$/, { includeHiddenElements: true });
     return { user: userEvent.setup(), services };
 }
 

@@ -1,6 +1,7 @@
 import { CRYPTO_CHECKS } from './groups/cryptoChecks';
 import { FACE_CHECKS } from './groups/faceChecks';
 import { INTERACTIVE_CHECKS } from './groups/interactiveChecks';
+import { LOCALE_CHECKS } from './groups/localeChecks';
 import { NETWORK_CHECKS } from './groups/networkChecks';
 import { PHOTO_CHECKS } from './groups/photoChecks';
 import { STORAGE_CHECKS } from './groups/storageChecks';
@@ -17,6 +18,7 @@ export const CHECK_GROUPS = [
     { title: 'Photo import', checks: PHOTO_CHECKS },
     { title: 'Face detection', checks: FACE_CHECKS },
     { title: 'Video', checks: VIDEO_CHECKS },
+    { title: 'Language', checks: LOCALE_CHECKS },
     { title: 'Network', checks: NETWORK_CHECKS },
     { title: 'Export at 12 MP', checks: TOOL_CHECKS },
     { title: 'Interactive', checks: INTERACTIVE_CHECKS, isInteractive: true },

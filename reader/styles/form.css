@@ -26,6 +26,7 @@ form {
 
 [role='alert'] {
     color: var(--error-text);
+    text-wrap: balance;
 }
 
 [type='submit'] {

@@ -37,7 +37,11 @@ body {
         serif;
 }
 
-/* By default a Korean line can break inside a word. */
+/* By default a Japanese or Korean line can break inside a word. */
+:is(.notice, .envelope-view):lang(ja) {
+    word-break: auto-phrase;
+}
+
 :is(.notice, .envelope-view):lang(ko) {
     word-break: keep-all;
 }
@@ -55,6 +59,7 @@ footer {
     color: var(--muted-text);
     font-size: 0.9375rem;
     text-align: center;
+    text-wrap: balance;
 }
 
 h1 {

@@ -1,3 +1,4 @@
+import { activateLocale } from '~/global/locale';
 import { initializeGraphics } from '~/graphics/graphicsService';
 
 import {
@@ -7,6 +8,7 @@ import {
     createText,
     MARKUP_TEXTS,
 } from '../../../test/letters/contentFactories';
+import { AMERICAN_PREFERENCES } from '../../../test/services/createFakeLocalization';
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
 import { createTestGraphics } from '../../../test/services/createTestGraphics';
 import { createPrintDocument } from '../letterPrint/createPrintDocument';
@@ -94,4 +96,12 @@ describe('createPrintDocument', () => {
 
         await expect(createPrintDocument(printer, letter)).rejects.toMatchObject({ code: 'letter-empty' });
     });
+});
+
+test('a phone in the United States prints on US Letter', async () => {
+    activateLocale(AMERICAN_PREFERENCES);
+
+    const printDocument = await createPrintDocument(printer, createLetterContent());
+
+    expect(printDocument).toMatchObject({ width: 612, height: 792, html: expect.stringContaining('size: 612pt 792pt') });
 });

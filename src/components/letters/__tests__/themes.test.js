@@ -7,6 +7,7 @@ import { DEFAULT_THEME_IDS, ENVELOPES, PALETTES, resolveLetterTheme, STATIONERY 
 import { cropPixels, getMeanDifference } from '../../../../test/pixels/measurePixels';
 import { drawPixels } from '../../../../test/pixels/renderPixels';
 import { drawVectorDrawing } from '../drawVectorDrawing';
+import { THEME_TITLES } from '../themeTitles';
 
 const WCAG_AA_CONTRAST_RATIO = 4.5;
 const ENVELOPE_SIZE = { width: 96, height: 64 };
@@ -86,4 +87,8 @@ test('no two papers are the same', () => {
     const sheets = STATIONERY.map(({ id }) => renderDrawings(SHEET_SIZE, createPaperDrawing({ stationeryId: id }, 1)));
 
     expect(getMinPairDifference(sheets)).toBeGreaterThan(0.1);
+});
+
+test('every theme has its own title', () => {
+    expect(Object.keys(THEME_TITLES)).toEqual([...ENVELOPES, ...STATIONERY, ...PALETTES].map(theme => theme.id));
 });
