@@ -1,10 +1,10 @@
+import { drawBlurredPath } from '~/graphics/cachedLayers';
 import { drawClipped, drawRotated } from '~/graphics/canvasState';
 import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
 import { isPatternResolved } from '~/graphics/fineDetail';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { createPaperShader } from '~/graphics/materials/paper';
 import { drawRaisedCard } from '~/graphics/materials/shadows';
-import { createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { createRowBelow } from '~/graphics/rectLayout';
 import { createShader, drawShader } from '~/graphics/shaders';
@@ -62,13 +62,12 @@ function createFrameShader({ captionRect }, { paperColor, roughness, embossDepth
 
 function drawPicture(canvas, photoRect, photo, { emulsion, recessDepth }) {
     const windowPath = createRectPath(photoRect, WINDOW_CORNER_RADIUS_PX);
-    const shadowPaint = createPaint({ opacity: 0.5, strokeWidth: 2 * recessDepth, blurSigma: recessDepth });
 
     drawClipped(canvas, windowPath, () => {
         drawShader(canvas, createEmulsionShader(photo, photoRect, emulsion), photoRect);
         drawSheen(canvas, photoRect);
         canvas.translate(recessDepth / 2, recessDepth);
-        canvas.drawPath(windowPath, shadowPaint);
+        drawBlurredPath(canvas, windowPath, [{ opacity: 0.5, strokeWidth: 2 * recessDepth, blurSigma: recessDepth }]);
     });
 }
 

@@ -1,9 +1,9 @@
 import { msg } from '@lingui/core/macro';
 
 import { getI18n } from '~/global/locale';
+import { drawBlurredPath } from '~/graphics/cachedLayers';
 import { drawClipped } from '~/graphics/canvasState';
-import { drawPaper } from '~/graphics/materials/paper';
-import { createPaint } from '~/graphics/paint';
+import { drawCachedPaper } from '~/graphics/materials/paper';
 import { getSubjectRect } from '~/graphics/photoTransform';
 import { getOption } from '~/tools/shared/getOption';
 
@@ -42,10 +42,10 @@ export function drawStampStudio(canvas, { photos, params }) {
     const shape = getStampShape(params);
     const outline = createStampOutline(shape, params.perforationSize);
 
-    drawPaper(canvas, outline, { color: style.paperColor, grainSize: 4 });
+    drawCachedPaper(canvas, outline, { color: style.paperColor, grainSize: 4 });
     style.drawDesign(canvas, { photo: photos[0], shape, texts: getPrintedTexts(params), inkId: params.inkId });
     drawClipped(canvas, outline, () => {
-        canvas.drawPath(outline, createPaint(RIM_PAINT_OPTIONS));
+        drawBlurredPath(canvas, outline, [RIM_PAINT_OPTIONS]);
         if (params.hasPostmark) {
             style.drawCancellation(canvas, { ...params, ...getPostmarkPosition({ photos, params }) }, shape);
         }

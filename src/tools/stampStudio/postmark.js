@@ -22,6 +22,8 @@ const INNER_RADIUS_PX = 216;
 const WAVE = { count: 4, gap: 30, spacing: 84, halfLength: 150, amplitude: 56, halfCount: 3 };
 // Where the waves lie, from the centre of the scaled and tilted postmark.
 const WAVES_RECT = { x: -730, y: 0, width: 430, height: 360 };
+// Holds all of its ink, in the same coordinates.
+const INK_RECT = { x: -780, y: -340, width: 1120, height: 760 };
 
 // At this height the waves pass below a portrait's chin and above the lettering.
 const BOTTOM_DISTANCE_PX = 695;
@@ -121,7 +123,8 @@ export function drawPostmark(canvas, params, { bounds, picturePath, isWhite = fa
         const paintOptions = isWhite ? BACKDROP_PAINTS.whiteInk : BACKDROP_PAINTS.darkInk;
         drawClipped(canvas, picturePath, () => drawAtPostmark(canvas, center, () => drawBackdrop(canvas, paintOptions)));
     }
-    drawWithUnevenInk(canvas, { bounds, unevenness: 0.65, grainSize: 4 }, () => {
+    const inkRect = offsetRect(INK_RECT, center.x, center.y);
+    drawWithUnevenInk(canvas, { bounds: inkRect, unevenness: 0.65, grainSize: 4, isDraggable: true }, () => {
         drawAtPostmark(canvas, center, () => drawPostmarkDesign(canvas, params));
         if (isWhite) {
             canvas.drawPath(picturePath, createPaint({ color: WHITE_INK_COLOR, blendMode: BlendMode.SrcATop }));
