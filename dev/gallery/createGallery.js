@@ -38,10 +38,10 @@ export function createGallery() {
     const exporter = createEntryExporter(services);
 
     /** Resolves with `{ photo }`, or with the `{ errorMessage }` that the app would show. */
-    async function importPhotoFile(bytes, serviceOverrides) {
+    async function importPhotoFile(bytes) {
         const asset = { uri: browserFileSystem.addFile(bytes), capturedOn: SAMPLE_CAPTURE_DATE };
         try {
-            return { photo: await importPhoto({ ...services, ...serviceOverrides }, asset) };
+            return { photo: await importPhoto(services, asset) };
         } catch (error) {
             return { errorMessage: getPhotoErrorMessage(error) };
         }
