@@ -26,7 +26,7 @@ const UNTRANSLATED_TEXT_OPTIONS = {
         {
             regex: {
                 pattern:
-                    '(SKSL|[sS]ksl|[fF]ontFamily|className|[sS]hadow|SHADOW|englishName|_ALPHABET|_MARKING|_PREFIX|_RANGES|_SOURCE|SIGNATURE)$',
+                    '(SKSL|[sS]ksl|[fF]ontFamily|className|[sS]hadow|SHADOW|englishName|_ALPHABET|_MARKING|_PREFIX|_SUFFIX|_RANGES|_SOURCE|SIGNATURE)$',
             },
         },
     ],

@@ -125,3 +125,27 @@ export const TILE_LAYOUTS = {
     },
     livePhoto: { layers: [createLayer('lightAndColor', 'fireworks')], symbol: 'live' },
 };
+
+export const TILE_IDS_WITH_TEXT = [
+    'colorRelationship',
+    'glassArchive',
+    'glassCalendar',
+    'instantJournal',
+    'motionCard',
+    'paletteCard',
+    'photoBack',
+    'photoCalendar',
+    'photoTicket',
+    'postcard',
+    'scanAndVerify',
+    'solarTermColors',
+    'stampCollection',
+    'stampStudio',
+    'ticketReveal',
+    'ticketStubs',
+];
+
+/** Replacements for the texts of TILE_LAYOUTS, by language id and tile id. */
+export const TRANSLATED_PARAMS = {
+    'zh-Hans': { instantJournal: { caption: '星期天的早晨' }, postcard: { caption: '老码头' } },
+};

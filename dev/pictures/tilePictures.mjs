@@ -4,7 +4,7 @@ import path from 'node:path';
 import { drawPhotos, LANDSCAPE_NAMES } from '../screenshots/drawnPhotos.mjs';
 import { openGallery } from '../scripts/lib/galleryPage.mjs';
 import { drawScenes } from './scenes/drawScenes.mjs';
-import { TILE_LAYOUTS } from './tileLayouts.mjs';
+import { TILE_IDS_WITH_TEXT, TILE_LAYOUTS, TRANSLATED_PARAMS } from './tileLayouts.mjs';
 
 const TILE_SIZE_PX = 420;
 const LAYER_EDGE_PX = 840;
@@ -16,9 +16,15 @@ const SYMBOLS = {
         <circle r="3.5"/><circle r="9"/><circle r="14" pathLength="20" stroke-dasharray="0 1"/></g>`,
 };
 
-function listTiles() {
-    return Object.entries(TILE_LAYOUTS).flatMap(([id, layout]) => {
-        const layers = layout.layers.map(layer => ({ toolId: id, ...layer }));
+function listTiles(languageId) {
+    return (languageId ? TILE_IDS_WITH_TEXT : Object.keys(TILE_LAYOUTS)).flatMap(id => {
+        const layout = TILE_LAYOUTS[id];
+        const translatedParams = TRANSLATED_PARAMS[languageId]?.[id];
+        const layers = layout.layers.map(layer => ({
+            toolId: id,
+            ...layer,
+            params: { ...layer.params, ...translatedParams },
+        }));
         const tile = { ...layout, id, layers };
         const proLayers = layers.map(layer => ({ ...layer, params: { ...layer.params, styleId: layout.proStyleId } }));
         return layout.proStyleId ? [tile, { ...tile, id: `${id}Pro`, layers: proLayers }] : [tile];
@@ -64,18 +70,21 @@ function createTileHtml({ background = 'white', symbol }, layersHtml) {
         </body>`;
 }
 
-/** Renders the pictures of Home and Support with the tools themselves. `tileIds` limits the run to those pictures. */
-export async function buildTilePictures(browser, { sampleDirectory, outputDirectory, tileIds }) {
-    const { callGallery } = await openGallery(browser);
+/**
+ * Renders the pictures of Home and Support with the tools themselves. `tileIds` limits the run to those pictures.
+ * With a `languageId`, the pictures that have words go to a directory of that name.
+ */
+export async function buildTilePictures(browser, { sampleDirectory, outputDirectory, tileIds, languageId }) {
+    const { callGallery } = await openGallery(browser, 'gallery', languageId && { locale: languageId });
     const photosByName = await importPhotos(browser, callGallery, sampleDirectory);
     const page = await browser.newPage({ viewport: { width: TILE_SIZE_PX, height: TILE_SIZE_PX } });
 
-    for (const tile of listTiles().filter(({ id }) => tileIds?.includes(id) ?? true)) {
+    for (const tile of listTiles(languageId).filter(({ id }) => tileIds?.includes(id) ?? true)) {
         let layersHtml = '';
         for (const layer of tile.layers) {
             layersHtml += await renderLayerHtml(callGallery, photosByName, layer);
         }
         await page.setContent(createTileHtml(tile, layersHtml));
-        await page.screenshot({ path: path.join(outputDirectory, `${tile.id}.jpg`), quality: 82 });
+        await page.screenshot({ path: path.join(outputDirectory, languageId ?? '', `${tile.id}.jpg`), quality: 82 });
     }
 }

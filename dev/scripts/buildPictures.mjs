@@ -9,7 +9,11 @@ import { ensurePreview } from './lib/metro.mjs';
 import { REPOSITORY_DIRECTORY, runWithProcessCleanup } from './lib/processes.mjs';
 
 const ASSET_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'assets');
-const OPTIONS = { 'sample-directory': { type: 'string' }, tile: { type: 'string', multiple: true } };
+const OPTIONS = {
+    'sample-directory': { type: 'string' },
+    tile: { type: 'string', multiple: true },
+    language: { type: 'string' },
+};
 
 async function buildPictures() {
     const { values } = parseArgs({ options: OPTIONS });
@@ -26,6 +30,7 @@ async function buildPictures() {
             sampleDirectory: values['sample-directory'],
             outputDirectory: path.join(ASSET_DIRECTORY, 'tiles'),
             tileIds: values.tile,
+            languageId: values.language,
         });
     });
 }

@@ -11,7 +11,7 @@ import { THEME_TITLES } from '~/components/letters/themeTitles';
 import { LARGE_FONT_SCALE, RADII, SPACING } from '~/global/theme';
 import { ENVELOPES, PALETTES, STATIONERY } from '~/letters/themes';
 import { TOOLS } from '~/tools/registry';
-import { PRO_STYLE_PICTURES, TILE_PICTURES } from '~/tools/tilePictures';
+import { getProStylePicture, getTilePicture } from '~/tools/tilePictures';
 
 const listProItems = (items = []) => items.filter(item => item.isPro);
 const listProThemes = themes => listProItems(themes).map(({ id }) => ({ id, title: THEME_TITLES[id] }));
@@ -30,11 +30,11 @@ const TOOLS_WITH_PRO_STYLES = TOOLS.map(tool => ({
 const getProPaletteId = sampleIndex => PRO_PALETTES[sampleIndex % PRO_PALETTES.length].id;
 
 function ToolSample({ id, width }) {
-    return <Image source={TILE_PICTURES[id]} style={[styles.picture, { width }]} />;
+    return <Image source={getTilePicture(id)} style={[styles.picture, { width }]} />;
 }
 
 function StyleSample({ id, width }) {
-    return <Image source={PRO_STYLE_PICTURES[id]} style={[styles.picture, { width }]} />;
+    return <Image source={getProStylePicture(id)} style={[styles.picture, { width }]} />;
 }
 
 function EnvelopeSample({ id, index, width }) {

@@ -6,7 +6,7 @@ import { useTheme } from 'react-native-paper';
 import Envelope from '~/components/letters/Envelope';
 import { getPaperShadow } from '~/components/letters/shadows';
 import { PALETTES } from '~/letters/themes';
-import { TILE_PICTURES } from '~/tools/tilePictures';
+import { getTilePicture } from '~/tools/tilePictures';
 
 const ENVELOPE_THEME_IDS = { envelopeId: 'starlight', paletteId: 'midnight' };
 const PRINT_BORDER_COLOR = PALETTES[0].colors.paper;
@@ -45,7 +45,7 @@ export default function SupportCollage({ width }) {
             <LinearGradient colors={[colors.primaryContainer, colors.background]} style={StyleSheet.absoluteFill} />
             {PRINT_PLACEMENTS.map(placement => (
                 <View key={placement.toolId} style={[getPlacementStyle(placement, width), printStyle]}>
-                    <Image source={TILE_PICTURES[placement.toolId]} style={styles.picture} />
+                    <Image source={getTilePicture(placement.toolId)} style={styles.picture} />
                 </View>
             ))}
             <Envelope

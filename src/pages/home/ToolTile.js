@@ -9,7 +9,7 @@ import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { RADII, SPACING } from '~/global/theme';
 import { selectIsItemLocked } from '~/store/reducers/account';
 import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
-import { TILE_PICTURES } from '~/tools/tilePictures';
+import { getTilePicture } from '~/tools/tilePictures';
 
 export default function ToolTile({ tile, width, onPress }) {
     const translateText = useTranslateText();
@@ -23,7 +23,7 @@ export default function ToolTile({ tile, width, onPress }) {
             onPress={onPress}
             style={[styles.tile, { width }]}
         >
-            <Image source={TILE_PICTURES[tile.id]} style={[styles.picture, { backgroundColor: colors.surfaceVariant }]} />
+            <Image source={getTilePicture(tile.id)} style={[styles.picture, { backgroundColor: colors.surfaceVariant }]} />
             <View>
                 <Text variant="labelLarge">{translateText(tile.title)}</Text>
                 <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useTheme } from 'react-native-paper';
 
 import { RADII, SPACING } from '~/global/theme';
-import { TILE_PICTURES } from '~/tools/tilePictures';
+import { getTilePicture } from '~/tools/tilePictures';
 
 const SCREEN_HEIGHT_FRACTION = 0.26;
 const FRAME_ASPECT_RATIO = 0.8;
@@ -28,7 +28,7 @@ export default function FrameStack() {
                 style={[StyleSheet.absoluteFill, styles.frame, { transform, backgroundColor: colors.background }]}
             >
                 <Image
-                    source={TILE_PICTURES.livePhoto}
+                    source={getTilePicture('livePhoto')}
                     alt=""
                     style={[styles.picture, { opacity: 1 - Math.abs(offset) * CHANGE_PER_OFFSET.opacity }]}
                 />

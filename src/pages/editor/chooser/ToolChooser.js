@@ -20,7 +20,7 @@ import { useProGate } from '~/navigation/useProGate';
 import { selectIsItemLocked } from '~/store/reducers/account';
 import { TOOLS } from '~/tools/registry';
 import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
-import { TILE_PICTURES } from '~/tools/tilePictures';
+import { getTilePicture } from '~/tools/tilePictures';
 
 import AssetStrip from './AssetStrip';
 import { useToolLaunch } from './useToolLaunch';
@@ -58,7 +58,7 @@ function ToolRow({ tool, onPress }) {
             onPress={onPress}
             style={styles.row}
         >
-            <Image source={TILE_PICTURES[tool.id]} alt="" style={styles.picture} />
+            <Image source={getTilePicture(tool.id)} alt="" style={styles.picture} />
             <View style={styles.text}>
                 <Text variant="titleSmall">{translateText(tool.title)}</Text>
                 <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
