@@ -18,6 +18,8 @@ async function captureFaces({ page, captureScreen }) {
     await captureScreen('faces-covered');
     await pressControl(page, 'Adjust area');
     await captureScreen('adjust');
+    await pressControl(page, 'Resize');
+    await captureScreen('resize');
     await pressControl(page, 'Fill', 'tab');
     await pressControl(page, 'Emoji', 'radio');
     await captureScreen('emoji');

@@ -7,7 +7,6 @@ import { privacyMosaicTool } from '..';
 import {
     choosePhotos,
     dragOnCanvas,
-    dragSlider,
     getEditorState,
     openTab,
     openTool,
@@ -109,9 +108,11 @@ describe('regions', () => {
         await pressControl(user, 'Add area');
         await openTab(user, 'Adjust');
         await pressControl(user, 'Move left');
-        await dragSlider('Height', 0.9);
+        await pressControl(user, 'Resize');
+        await pressControl(user, 'Make taller');
+        await pressControl(user, 'Make taller');
 
-        expect(listRegionBounds()).toEqual([[0.38, 0.05, 0.23, 0.9]]);
+        expect(listRegionBounds()).toEqual([[0.38, 0.32, 0.23, 0.36]]);
     });
 
     test('the first finger of a pinch draws nothing', async () => {

@@ -1,13 +1,14 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 
-import AppIconButton from '~/components/controls/AppIconButton';
+import ControlButton from '~/editor/controls/ControlButton';
 import ControlHint from '~/editor/controls/ControlHint';
+import IconButtonGroup from '~/editor/controls/IconButtonGroup';
 import NudgeButtons from '~/editor/controls/NudgeButtons';
-import SliderControl from '~/editor/controls/SliderControl';
 import StepperControl from '~/editor/controls/StepperControl';
-import { formatPercent } from '~/editor/controls/valueFormats';
+import { usePanelSizes } from '~/editor/controls/usePanelSizes';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { ORIGIN } from '~/graphics/geometry';
 import { getCrop, getCroppedAspectRatio } from '~/graphics/photoTransform';
@@ -18,6 +19,13 @@ import { createRegionActions, selectSelectedIndex, selectSelectedRegion } from '
 
 // A cover needs finer steps than a crop does.
 const NUDGE_SCALE = 0.25;
+const RESIZE_FACTOR = 1.1;
+const RESIZE_BUTTONS = [
+    { icon: 'arrow-collapse-horizontal', label: msg`Make narrower`, value: { x: 1 / RESIZE_FACTOR, y: 1 } },
+    { icon: 'arrow-expand-horizontal', label: msg`Make wider`, value: { x: RESIZE_FACTOR, y: 1 } },
+    { icon: 'arrow-collapse-vertical', label: msg`Make shorter`, value: { x: 1, y: 1 / RESIZE_FACTOR } },
+    { icon: 'arrow-expand-vertical', label: msg`Make taller`, value: { x: 1, y: RESIZE_FACTOR } },
+];
 
 function getPhotoOffset(photo, { x, y }) {
     const start = convertToPhotoPoint(photo, ORIGIN);
@@ -25,43 +33,47 @@ function getPhotoOffset(photo, { x, y }) {
     return { x: end.x - start.x, y: end.y - start.y };
 }
 
-function SizeSlider({ label, fieldName }) {
-    const { updateSelectedRegion } = createRegionActions(useEditor().session);
-
-    return (
-        <SliderControl
-            label={label}
-            min={0.01}
-            max={1}
-            step={0.01}
-            formatValue={formatPercent}
-            selectValue={state => getPointBounds(selectSelectedRegion(state))[fieldName]}
-            onChange={value => updateSelectedRegion(region => resizeRegion(region, { [fieldName]: value }))}
-        />
-    );
+// The factors apply along the axes of the screen, which a quarter turn of the crop swaps.
+function scaleRegion(region, photo, { x, y }) {
+    const [widthFactor, heightFactor] = getCrop(photo).quarterTurns % 2 === 0 ? [x, y] : [y, x];
+    const { width, height } = getPointBounds(region);
+    return resizeRegion(region, { width: Math.min(1, width * widthFactor), height: Math.min(1, height * heightFactor) });
 }
 
 function SelectedRegionControls({ shape }) {
     const { t } = useLingui();
     const { updateSelectedRegion, deleteSelectedRegion } = createRegionActions(useEditor().session);
     const photo = useEditorState(state => state.photos[0]);
-    const isSideways = getCrop(photo).quarterTurns % 2 !== 0;
+    const [isResizing, setIsResizing] = useState(false);
+    const canResize = shape !== 'brush';
 
     return (
-        <>
-            <View style={styles.buttons}>
+        <View style={styles.buttons}>
+            {canResize && isResizing ? (
+                <IconButtonGroup
+                    buttons={RESIZE_BUTTONS}
+                    onPress={factors => updateSelectedRegion(region => scaleRegion(region, photo, factors))}
+                />
+            ) : (
                 <NudgeButtons
                     onMove={offset => updateSelectedRegion(region => moveRegion(region, getPhotoOffset(photo, offset)))}
                 />
-                <AppIconButton icon="trash-can-outline" label={t`Delete area`} onPress={deleteSelectedRegion} />
-            </View>
-            {shape !== 'brush' && (
-                <>
-                    <SizeSlider label={t`Width`} fieldName={isSideways ? 'height' : 'width'} />
-                    <SizeSlider label={t`Height`} fieldName={isSideways ? 'width' : 'height'} />
-                </>
             )}
-        </>
+            {canResize && (
+                <ControlButton
+                    icon="resize"
+                    label={t`Resize`}
+                    isExpanded={isResizing}
+                    onPress={() => setIsResizing(!isResizing)}
+                />
+            )}
+            <ControlButton
+                icon="trash-can-outline"
+                label={t`Delete`}
+                aria-label={t`Delete area`}
+                onPress={deleteSelectedRegion}
+            />
+        </View>
     );
 }
 
@@ -73,6 +85,7 @@ function describeSelection(regionNumber, regionCount) {
 export default function AdjustControls() {
     const { t } = useLingui();
     const { selectRegion } = createRegionActions(useEditor().session);
+    const { isShortScreen } = usePanelSizes();
     const regionCount = useEditorState(state => state.params.regions.length);
     const selectedShape = useEditorState(state => selectSelectedRegion(state)?.shape);
 
@@ -89,9 +102,8 @@ export default function AdjustControls() {
                 selectValue={selectSelectedIndex}
                 onChange={selectRegion}
             />
-            {selectedShape ? (
-                <SelectedRegionControls shape={selectedShape} />
-            ) : (
+            {selectedShape && <SelectedRegionControls shape={selectedShape} />}
+            {!(selectedShape && isShortScreen) && (
                 <ControlHint text={t`Drag an area to move it, then a corner to resize it.`} />
             )}
         </>
@@ -99,5 +111,5 @@ export default function AdjustControls() {
 }
 
 const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', justifyContent: 'space-evenly' },
+    buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
 });
