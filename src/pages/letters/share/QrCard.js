@@ -10,9 +10,8 @@ import VectorDrawing from '~/components/letters/VectorDrawing';
 import { getRectStyle } from '~/editor/canvas/canvasGeometry';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { createEnvelopeLayers } from '~/letters/artwork/envelope';
-import { resolveLetterTheme } from '~/letters/themes';
 
-import { getQrCardLayout, QR_CARD_HEADING, QR_COLORS } from './qrCardLayout';
+import { getQrCardLayout, getQrCardTheme, QR_CARD_HEADING } from './qrCardLayout';
 
 // The rest of the square is the quiet zone.
 const MODULE_AREA_FRACTION = 0.86;
@@ -23,7 +22,7 @@ export default function QrCard({ letter, link, width }) {
     const { envelopeId, paletteId } = letter;
     const layers = useMemo(() => createEnvelopeLayers({ envelopeId, paletteId }), [envelopeId, paletteId]);
     const { height, flap, envelope, card, heading, headingFontSize, code } = getQrCardLayout(width);
-    const { accent } = resolveLetterTheme({ paletteId }).palette.colors;
+    const cardTheme = getQrCardTheme(letter);
 
     return (
         <View accessible role="img" aria-label={t`QR code of the link`} style={[styles.picture, { width, height }]}>
@@ -33,10 +32,10 @@ export default function QrCard({ letter, link, width }) {
             <View style={[getRectStyle(envelope), { boxShadow: getPaperShadow(width) }]}>
                 <VectorDrawing drawing={layers.interior} />
             </View>
-            <Paper themeIds={{ paletteId }} width={card.width} style={getRectStyle(card)} />
+            <Paper themeIds={{ paletteId: cardTheme.paletteId }} width={card.width} style={getRectStyle(card)} />
             <Text
                 allowFontScaling={false}
-                style={[getRectStyle(heading), styles.heading, { color: accent, fontSize: headingFontSize }]}
+                style={[getRectStyle(heading), styles.heading, { color: cardTheme.headingColor, fontSize: headingFontSize }]}
             >
                 {t(QR_CARD_HEADING)}
             </Text>
@@ -44,8 +43,8 @@ export default function QrCard({ letter, link, width }) {
                 <QRCode
                     value={link}
                     size={code.width * MODULE_AREA_FRACTION}
-                    color={QR_COLORS.modules}
-                    backgroundColor={QR_COLORS.background}
+                    color={cardTheme.codeColor}
+                    backgroundColor="transparent"
                 />
             </View>
             <View style={getRectStyle(envelope)}>
@@ -59,5 +58,5 @@ export default function QrCard({ letter, link, width }) {
 const styles = StyleSheet.create({
     picture: { alignSelf: 'center' },
     heading: { fontFamily: FONT_FAMILIES.letterItalic, textAlign: 'center' },
-    code: { alignItems: 'center', justifyContent: 'center', backgroundColor: QR_COLORS.background },
+    code: { alignItems: 'center', justifyContent: 'center' },
 });

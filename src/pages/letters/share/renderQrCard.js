@@ -20,7 +20,7 @@ import { createEnvelopeLayers } from '~/letters/artwork/envelope';
 import { createPaperDrawing } from '~/letters/artwork/paper';
 import { resolveLetterTheme } from '~/letters/themes';
 
-import { getQrCardLayout, QR_CARD_HEADING, QR_COLORS } from './qrCardLayout';
+import { getQrCardLayout, getQrCardTheme, QR_CARD_HEADING } from './qrCardLayout';
 
 const IMAGE_SIZE = { width: 1638, height: 2048 };
 const ENVELOPE_WIDTH_PX = 1200;
@@ -30,18 +30,17 @@ const CAPTION_FONT_SIZE_PX = 54;
 const ELEVATION_PX = 22;
 const BACKGROUND_TINT_FRACTION = 0.45;
 
-function drawCard(canvas, { card, heading, headingFontSize, code }, { link, palette }) {
+function drawCard(canvas, { card, heading, headingFontSize, code }, { link, paletteId, codeColor, headingColor }) {
     // The shadow starts under the sheet, so that it leaves no gap beside the deckled edge.
     drawShadow(canvas, createRectPath(insetRect(card, ELEVATION_PX)), { elevation: ELEVATION_PX });
-    drawVectorDrawing(canvas, createPaperDrawing({ paletteId: palette.id }, card.width / card.height), card);
+    drawVectorDrawing(canvas, createPaperDrawing({ paletteId }, card.width / card.height), card);
     drawText(canvas, t(QR_CARD_HEADING), heading, {
         fontFamily: FONT_FAMILIES.letterItalic,
         fontSize: headingFontSize,
-        color: palette.colors.accent,
+        color: headingColor,
         align: 'center',
     });
-    canvas.drawRect(code, createPaint({ color: QR_COLORS.background }));
-    drawQrCode(canvas, link, code, { color: QR_COLORS.modules });
+    drawQrCode(canvas, link, code, { color: codeColor });
 }
 
 function drawAddressLabel(canvas, letter, envelopeRect) {
@@ -76,7 +75,7 @@ function drawQrCard(canvas, letter, link) {
     drawShadow(canvas, createRectPath(layout.envelope), { elevation: ELEVATION_PX });
     drawVectorDrawing(canvas, layers.openFlap, layout.flap);
     drawVectorDrawing(canvas, layers.interior, layout.envelope);
-    drawCard(canvas, layout, { link, palette });
+    drawCard(canvas, layout, { link, ...getQrCardTheme(letter) });
     drawVectorDrawing(canvas, layers.plainPocket, layout.envelope);
     drawAddressLabel(canvas, letter, layout.envelope);
 }
