@@ -31,6 +31,7 @@ export const EDITOR_DRAFT_RECORD = {
             outputFormat: v.nullable(v.string()),
             items: v.tupleWithRest([ITEM_SCHEMA], v.partial(ITEM_SCHEMA, ['photos'])),
         }),
+        sharedDefaultNames: v.optional(v.array(v.string())),
         pageIndex: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0))),
         isSensitive: v.optional(v.boolean()),
         expiresAt: v.optional(TIMESTAMP_SCHEMA),
@@ -45,24 +46,26 @@ function mapLaterItems(draft, convertItem) {
     return { ...draft, document: { ...draft.document, items } };
 }
 
-/** Returns `draft` as it is stored: its later items omit the photos and the defaults that they share with the first. */
+/** Returns `draft` as it is stored: later items omit the first item's photos, and the defaults that all items share. */
 export function compactDraft(draft) {
-    return mapLaterItems(draft, (item, firstItem) => {
-        const ownEntries = Object.entries(item.defaultParams).filter(
-            ([name, value]) => value !== firstItem.defaultParams[name],
-        );
+    const { items } = draft.document;
+    const sharedDefaultNames = Object.keys(items[0].defaultParams).filter(name =>
+        items.every(item => item.defaultParams[name] === items[0].defaultParams[name]),
+    );
+    return mapLaterItems({ ...draft, sharedDefaultNames }, (item, firstItem) => {
+        const ownEntries = Object.entries(item.defaultParams).filter(([name]) => !sharedDefaultNames.includes(name));
         const photos = shallowEqual(item.photos, firstItem.photos) ? undefined : item.photos;
         return { ...item, photos, defaultParams: Object.fromEntries(ownEntries) };
     });
 }
 
 /** The inverse of compactDraft. */
-export function expandDraft(record) {
-    return mapLaterItems(record, (item, firstItem) => ({
-        ...item,
-        photos: item.photos ?? firstItem.photos,
-        defaultParams: { ...firstItem.defaultParams, ...item.defaultParams },
-    }));
+export function expandDraft({ sharedDefaultNames = [], ...draft }) {
+    return mapLaterItems(draft, (item, firstItem) => {
+        const sharedEntries = sharedDefaultNames.map(name => [name, firstItem.defaultParams[name]]);
+        const defaultParams = { ...Object.fromEntries(sharedEntries), ...item.defaultParams };
+        return { ...item, photos: item.photos ?? firstItem.photos, defaultParams };
+    });
 }
 
 /** Returns the photos of every item of `document`. */

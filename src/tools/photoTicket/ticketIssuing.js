@@ -81,7 +81,8 @@ export function getTicketReplaceChoice({ items, sourceCreation }) {
         };
     }
     return {
-        isReplaceDefault: true,
+        // Added guests have no identity yet, and do not replace the source.
+        isReplaceDefault: items.some(item => item.params.identity),
         replaceTitle: t`Cancel old ticket`,
         keepTitle: t`Keep both valid`,
         replaceHint: t`This is a new ticket with a new code. The old one will scan as Cancelled.`,

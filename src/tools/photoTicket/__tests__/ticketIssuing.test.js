@@ -1,4 +1,4 @@
-import { replaceSourceCreation } from '~/editor/export/replaceChoice';
+import { getReplaceChoice, replaceSourceCreation } from '~/editor/export/replaceChoice';
 import { exportArtwork } from '~/graphics/exportArtwork';
 import { deleteCreations } from '~/store/actions/creations';
 
@@ -35,11 +35,12 @@ beforeEach(async () => {
     [sourceCreation] = await exportAll();
 });
 
+function openSourceCreation() {
+    return openTestEditor(phone.services, photoTicketTool, { sourceCreation, store: phone.store });
+}
+
 async function editAgain(applyEdit) {
-    const { editor, exportAll } = await openTestEditor(phone.services, photoTicketTool, {
-        sourceCreation,
-        store: phone.store,
-    });
+    const { editor, exportAll } = await openSourceCreation();
     applyEdit(editor.session);
     return { editor, creations: await exportAll() };
 }
@@ -84,6 +85,27 @@ describe('Edit again', () => {
         await editAgain(session => addGuestItems(session, GUESTS));
 
         expect((await listTickets()).map(ticket => ticket.guest)).toEqual(['Ada', 'Grace', 'Alan']);
+    });
+
+    test('gives added guests their own codes after their draft is resumed', async () => {
+        const { session, keepDraft } = await openSourceCreation();
+        addGuestItems(session, GUESTS);
+        await keepDraft();
+
+        const creations = await (await openSourceCreation()).exportAll();
+
+        expect(new Set(creations.map(({ params }) => params.identity.code)).size).toBe(3);
+    });
+
+    test('does not cancel the ticket by default when an interrupted export has left only added guests', async () => {
+        const { editor, session, exportAll } = await openSourceCreation();
+        const controller = new AbortController();
+        addGuestItems(session, GUESTS);
+
+        const exportPromise = exportAll({ signal: controller.signal, onCreation: () => controller.abort() });
+
+        await expect(exportPromise).rejects.toMatchObject({ code: 'cancelled' });
+        expect(getReplaceChoice(editor).isReplaceDefault).toBe(false);
     });
 });
 
