@@ -23,6 +23,14 @@ test.each([
     ['one CSV column', 'Name\nAda Lovelace\n"Hopper, Grace"\n李明\n'],
     ['semicolons on one line', 'Ada Lovelace; Hopper, Grace; 李明'],
     ['a column of email addresses', 'Ada Lovelace\ta@example.com\nHopper, Grace\tg@example.com\n李明\t'],
+    ['telephone numbers and replies', 'Ada Lovelace\t07700 900123\nHopper, Grace\t+44 7700 900456\tYes\n李明\tYes'],
+    ['the recipients of an email', 'Ada Lovelace <a@example.com>, "Hopper, Grace" <g@example.com>; 李明 <l@example.com>'],
+    ['CSV email addresses', 'Ada Lovelace,a@example.com\n"Hopper, Grace",g@example.com\n李明,'],
+    ['typed email addresses', 'Ada Lovelace, a@example.com\nHopper, Grace (g@example.com)\n李明 l@example.com'],
+    ['a heading and nested markers from a word processor', 'Friends:\n1.\tAda Lovelace\na.\tHopper, Grace\no\t李明'],
+    ['semicolons on several lines', 'Ada Lovelace; Hopper, Grace;\n李明'],
+    ['one spreadsheet row', 'Ada Lovelace\tHopper, Grace\t李明'],
+    ['numbers only under a later heading', 'Ada Lovelace\nChildren:\n1. Hopper, Grace\n2. 李明'],
 ])('a list with %s gives its names without seats', (_, text) => {
     expect(parseGuestList(text)).toEqual(NAMES.map(name => ({ name, seat: null })));
 });
@@ -39,6 +47,10 @@ test.each([
     ['semicolons', 'Ada Lovelace;A1\nHopper, Grace;\n李明;12'],
     ['a Markdown table', '| Name | Seat |\n| --- | --- |\n| Ada Lovelace | A1 |\n| Hopper, Grace | |\n| 李明 | 12 |'],
     ['typed seats', '1. Ada Lovelace - A1\n2. Hopper, Grace\n3. 李明，12'],
+    ['seats after email addresses', 'Ada Lovelace\ta@example.com\tA1\nHopper, Grace\tg@example.com\t\n李明\t\t12'],
+    ['CSV without a header', '1,Ada Lovelace,A1\n2,"Hopper, Grace",\n3,李明,12'],
+    ['typed seats after bullets and tabs', '•\tAda Lovelace, A1\n•\tHopper, Grace\n•\t李明 (12)'],
+    ['a typed header and an unquoted comma', 'Name, Seat\nAda Lovelace, A1\nHopper, Grace,\n李明, 12'],
 ])('a list with %s gives its names and seats', (_, text) => {
     expect(parseGuestList(text)).toEqual(SEATED_GUESTS);
 });
@@ -49,6 +61,7 @@ test.each([
     'Jean-Luc O’Neill',
     '50 Cent',
     'Sam +1',
+    'sam@example.com',
     'Henry Ford, III',
     '<b>=1+1</b>',
 ])('the name %s is unchanged', name => {
@@ -58,12 +71,42 @@ test.each([
 test.each([
     ['Last name\tFirst name\nLovelace\tAda', 'Ada Lovelace'],
     ['姓\t名\n李\t明', '李明'],
+    ['Ada\tLovelace\tA1', 'Ada Lovelace'],
 ])('the name columns of %j are joined', (text, expectedName) => {
     expect(listNames(text)).toEqual([expectedName]);
 });
 
 test('a line with more commas than a name holds is a list', () => {
     expect(listNames('Ann, Bob, Cat, Dan, Eve')).toEqual(['Ann', 'Bob', 'Cat', 'Dan', 'Eve']);
+});
+
+test.each([
+    ['Ann, Bob, Cat', ['Ann', 'Bob', 'Cat']],
+    ['Ann Lee, Bob Ray and Cat Wu', ['Ann Lee', 'Bob Ray', 'Cat Wu']],
+    ['张三,李四', ['张三', '李四']],
+    ['Hopper, Grace', ['Hopper, Grace']],
+    ['King, Martin Luther, Jr.', ['King, Martin Luther, Jr.']],
+])('the only line %j has the names %j', (text, expectedNames) => {
+    expect(listNames(text)).toEqual(expectedNames);
+});
+
+test.each([
+    ['Ann\tA1\nGuest\tA2\nBob\tA3', ['Ann', 'Guest', 'Bob']],
+    ['Ann\tGuest\nBob\tHost\nCat\tGuest', ['Ann', 'Bob', 'Cat']],
+])('the word Guest in %j is not a header', (text, expectedNames) => {
+    expect(listNames(text)).toEqual(expectedNames);
+});
+
+test.each(['A1\tAda', 'Ada A1', 'Student name\tClass\tSeat\nAda\t4B\tA1'])('%j is Ada in seat A1', text => {
+    expect(parseGuestList(text)).toEqual([{ name: 'Ada', seat: 'A1' }]);
+});
+
+test('a table heading is the seat of the guests under it', () => {
+    expect(parseGuestList('Table 1\nAnn\nBob\n\nTable 2:\n1. Cat')).toEqual([
+        { name: 'Ann', seat: 'Table 1' },
+        { name: 'Bob', seat: 'Table 1' },
+        { name: 'Cat', seat: 'Table 2' },
+    ]);
 });
 
 test('a Chinese seat can follow a space', () => {
