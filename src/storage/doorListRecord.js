@@ -10,7 +10,14 @@ export const DOOR_LIST_SCHEMAS = {
     title: v.string(),
     date: DATE_SCHEMA,
     tickets: v.pipe(
-        v.array(v.object({ ...TICKET_DETAIL_SCHEMAS, payloadHash: HASH_SCHEMA, codeHash: HASH_SCHEMA })),
+        v.array(
+            v.object({
+                ...TICKET_DETAIL_SCHEMAS,
+                payloadHash: HASH_SCHEMA,
+                codeHash: HASH_SCHEMA,
+                isDeleted: v.optional(v.boolean()),
+            }),
+        ),
         v.nonEmpty(),
     ),
 };

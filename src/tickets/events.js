@@ -27,19 +27,25 @@ export function sortItems(items, getKey) {
     return [...items].sort((first, second) => (getKey(first) > getKey(second)) - (getKey(first) < getKey(second)));
 }
 
-// Edit again adds a stub with the same code. The newest describes the ticket, and each can hold part of its admission.
+/** Returns the newest of one ticket's `stubs` that is not deleted, or undefined. Edit again adds a stub with the same code. */
+export function findCurrentStub(stubs) {
+    return sortItems(stubs, ({ createdAt }) => createdAt).findLast(({ deletedAt }) => !deletedAt);
+}
+
+// Each stub, deleted or not, can hold part of the ticket's admission.
 function convertStubsToTicket(stubs) {
-    const liveStubs = stubs.filter(({ deletedAt }) => !deletedAt);
-    const stub = sortItems(liveStubs, ({ createdAt }) => createdAt).at(-1);
+    const stub = findCurrentStub(stubs);
     if (!stub) {
         return [];
     }
-    const creationIds = liveStubs.map(({ creationId }) => creationId);
+    const creationIds = stubs.filter(({ deletedAt }) => !deletedAt).map(({ creationId }) => creationId);
     return { ...stub, ...mergeAdmissions(stubs), id: stub.code, guest: stub.displayName ?? stub.guest, stub, creationIds };
 }
 
 function listImportedTickets({ id: doorListId, title, date, tickets }) {
-    return tickets.map(entry => ({ ...entry, id: entry.payloadHash, title, date, doorListId }));
+    return tickets
+        .filter(entry => !entry.isDeleted || getAdmissionState(entry) === 'cancelled')
+        .map(entry => ({ ...entry, id: entry.payloadHash, title, date, doorListId }));
 }
 
 function createEvent(unsortedTickets) {

@@ -5,9 +5,9 @@ import { decodeDoorList, DOOR_LIST_EXTENSION, DOOR_LIST_MIME_TYPE, encodeDoorLis
 import { DOOR_LIST_RECORD } from '~/storage/doorListRecord';
 import { TICKET_STUB_RECORD } from '~/storage/ticketStubRecord';
 import { doorListCollection, ticketStubCollection } from '~/store/reducers/collections';
-import { getAdmissionState, mergeAdmissions } from '~/tickets/admission';
-import { createDoorListEntry, mergeDoorListEntries } from '~/tickets/doorList';
-import { getEventId } from '~/tickets/events';
+import { mergeAdmissions } from '~/tickets/admission';
+import { createDoorListEntry, hashTicketPayload, mergeDoorListEntries } from '~/tickets/doorList';
+import { getEventId, groupItems } from '~/tickets/events';
 
 import { runWithTicketLock } from './admissions';
 import { saveRecords, updateRecords } from './collections';
@@ -24,9 +24,8 @@ function selectStoredRecords(state, event) {
 export function exportDoorList(event) {
     return runWithTicketLock(async (dispatch, getState, { crypto }) => {
         const { stubs, doorList } = selectStoredRecords(getState(), event);
-        // A ticket that was cancelled and then deleted must still be refused by the other phone.
-        const listedStubs = stubs.filter(stub => !stub.deletedAt || getAdmissionState(stub) === 'cancelled');
-        const issuedEntries = await Promise.all(listedStubs.map(stub => createDoorListEntry(crypto, stub)));
+        const stubGroups = groupItems(stubs, stub => stub.code);
+        const issuedEntries = await Promise.all(stubGroups.map(stubGroup => createDoorListEntry(crypto, stubGroup)));
         const importedEntries = doorList && !doorList.deletedAt ? doorList.tickets : [];
         return encodeDoorList(crypto, { ...event, tickets: mergeDoorListEntries([...issuedEntries, ...importedEntries]) });
     });
@@ -58,9 +57,7 @@ export function importDoorList(bytes) {
         const { stubs, doorList } = selectStoredRecords(getState(), { title, date });
         const entries = mergeDoorListEntries([...tickets, ...(doorList?.tickets ?? [])]);
         const entriesByHash = new Map(entries.map(entry => [entry.payloadHash, entry]));
-        const issuedHashes = await Promise.all(
-            stubs.map(async stub => (await createDoorListEntry(crypto, stub)).payloadHash),
-        );
+        const issuedHashes = await Promise.all(stubs.map(stub => hashTicketPayload(crypto, stub)));
         const importedEntries = entries.filter(entry => !issuedHashes.includes(entry.payloadHash));
         const writes = stubs.flatMap((stub, index) => listStubWrites(stub, entriesByHash.get(issuedHashes[index])));
 

@@ -51,7 +51,9 @@ function changeItems(items, createThunk) {
 }
 
 function restoreRecords(collection, ids) {
-    return updateRecords(collection, ids, { deletedAt: undefined });
+    // In a door list, a later updatedAt supersedes the deletion.
+    const stubChanges = collection === ticketStubCollection && { updatedAt: new Date().toISOString() };
+    return updateRecords(collection, ids, { deletedAt: undefined, ...stubChanges });
 }
 
 function purgeRecords(collection, ids) {

@@ -29,6 +29,12 @@ function editFile(bytes, editText) {
     return new TextEncoder().encode(editText(new TextDecoder().decode(bytes)));
 }
 
+function advanceClock() {
+    jest.useFakeTimers({ now: Date.now() + 1000, advanceTimers: true });
+}
+
+afterEach(() => jest.useRealTimers());
+
 describe('verification', () => {
     test('a door list verifies a scanned ticket and its typed code', async () => {
         const { door, stubs } = await startPhones();
@@ -100,6 +106,28 @@ describe('merge', () => {
         await door.importList(await host.exportList());
 
         expect((await door.scanTicket(stubs[0])).status).toBe('cancelled');
+    });
+
+    test('it transfers a deletion, which an older list does not undo', async () => {
+        const { host, door, stubs, firstList } = await startPhones();
+        await host.dispatch(softDeleteCreations([stubs[0].id]));
+
+        await door.importList(await host.exportList());
+        await door.importList(firstList);
+
+        expect((await door.scanTicket(stubs[0])).status).toBe('unknown');
+    });
+
+    test('it transfers the restoration of a deleted ticket', async () => {
+        const { host, door, stubs } = await startPhones();
+        const deletedItems = await host.dispatch(softDeleteCreations([stubs[0].id]));
+        await door.importList(await host.exportList());
+        advanceClock();
+        await host.dispatch(restoreItems(deletedItems));
+
+        await door.importList(await host.exportList());
+
+        expect((await door.scanTicket(stubs[0])).status).toBe('valid');
     });
 
     test('it leaves a stub in Recently Deleted there', async () => {

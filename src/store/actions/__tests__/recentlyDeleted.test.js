@@ -49,10 +49,12 @@ test('a deleted ticket and its stub are one item, and in no list', async () => {
     expect(await runThunk(listRecords(ticketStubCollection))).toEqual([]);
 });
 
-test('a restored stub is unchanged', async () => {
+test('a restored stub differs only in updatedAt', async () => {
     await runThunk(async dispatch => dispatch(restoreItems(await dispatch(loadDeletedItems()))));
 
-    expect(await runThunk(listRecords(ticketStubCollection))).toEqual([{ ...stub, schemaVersion: 2 }]);
+    expect(await runThunk(listRecords(ticketStubCollection))).toEqual([
+        { ...stub, schemaVersion: 2, updatedAt: '2027-03-01T00:00:00.000Z' },
+    ]);
 });
 
 test('a purge skips an item that was restored while the purge was queued', async () => {
