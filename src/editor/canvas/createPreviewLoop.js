@@ -42,7 +42,7 @@ function getPlaybackProgress(delaysMs, elapsedMs) {
 
 async function recordFrame(editor, { photoTool, photo, previewParams, animationProgress }) {
     const { artwork, pageIndex } = photoTool
-        ? { artwork: { tool: photoTool, photos: [photo] } }
+        ? { artwork: { tool: photoTool, photos: [photo], params: {} } }
         : await editor.resolveArtwork(previewParams);
     return editor.renderer.recordPreview(artwork, { maxEdgePx: PREVIEW_EDGE_PX, pageIndex, animationProgress });
 }
