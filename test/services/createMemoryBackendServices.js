@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { AppError } from '~/errors/AppError';
 
 import { createFakeBilling } from '../../dev/billing/createFakeBilling';
+import { TEST_LOGIN } from '../../dev/localConfig';
 import { createEmitter } from './createEmitter';
 import { createMemoryLetterRequests } from './createMemoryLetterRequests';
 import { createMemoryServer } from './createMemoryServer';
 
-export const TEST_ACCOUNT = { uid: 'test-user', email: 'writer@example.com', password: 'correct-password' };
+export const TEST_ACCOUNT = { uid: 'test-user', ...TEST_LOGIN };
 
 const READER_URL = 'https://letters.example.com';
 
