@@ -1,5 +1,6 @@
 import { CRYPTO_CHECKS } from './groups/cryptoChecks';
 import { FACE_CHECKS } from './groups/faceChecks';
+import { FONT_CHECKS } from './groups/fontChecks';
 import { INTERACTIVE_CHECKS } from './groups/interactiveChecks';
 import { LOCALE_CHECKS } from './groups/localeChecks';
 import { NETWORK_CHECKS } from './groups/networkChecks';
@@ -19,6 +20,7 @@ export const CHECK_GROUPS = [
     { title: 'Face detection', checks: FACE_CHECKS },
     { title: 'Video', checks: VIDEO_CHECKS },
     { title: 'Language', checks: LOCALE_CHECKS },
+    { title: 'System fonts', checks: FONT_CHECKS },
     { title: 'Network', checks: NETWORK_CHECKS },
     { title: 'Export at 12 MP', checks: TOOL_CHECKS },
     { title: 'Interactive', checks: INTERACTIVE_CHECKS, isInteractive: true },

@@ -1,11 +1,11 @@
-import { readImagePixels } from '~/graphics/images';
+import { decodeImage, readImagePixels } from '~/graphics/images';
 import { decodePhotoFile } from '~/graphics/photoLoading';
 import { runInResourceScope } from '~/graphics/resourceScope';
 
 import { assertClose, assertEqual, assertRejects } from '../assertions';
 // The files are stored as base64, because Android's build recompresses image assets.
 import PHOTO_FILES from '../fixtures/photos.json';
-import { runWithPhotoBytes } from '../temporaryFiles';
+import { runWithFile, runWithPhotoBytes } from '../temporaryFiles';
 
 const CHANNEL_TOLERANCE = 3;
 const BLACK = [0, 0, 0];
@@ -34,6 +34,17 @@ function createRefusalCheck(text, expectedCode) {
             runWithPhotoBytes(services, new TextEncoder().encode(text), () => {}),
             expectedCode,
         );
+}
+
+function checkRegionDecoder(services) {
+    return runWithFile(services, services.crypto.decodeBase64(PHOTO_FILES.oversizedPng), async uri => {
+        const { decodeRegion, releaseImage } = await services.photoDecoder.openRegionDecoder({ uri });
+        const bytes = await decodeRegion({ x: 8150, y: 0, width: 10, height: 4 }).finally(releaseImage);
+        const { data, width, height } = runInResourceScope(() => readImagePixels(decodeImage(bytes)));
+
+        assertEqual('size', [width, height], [10, 4]);
+        assertClose('top-left colour', [...data.subarray(0, 3)], WHITE, CHANNEL_TOLERANCE);
+    });
 }
 
 export const PHOTO_CHECKS = [
@@ -69,6 +80,7 @@ export const PHOTO_CHECKS = [
         title: '8160 px becomes 4096 px',
         run: createImportCheck(PHOTO_FILES.oversizedPng, { size: [4096, 8], topLeftColor: BLACK, topRightColor: WHITE }),
     },
+    { title: 'A region decodes at full resolution', run: checkRegionDecoder },
     { title: 'An empty file is refused', run: createRefusalCheck('', 'photo-empty') },
     { title: 'A text file is refused', run: createRefusalCheck('Shopping list', 'photo-not-image') },
 ];

@@ -6,8 +6,8 @@ import { assertClose, assertEqual } from '../assertions';
 import VIDEO_FILES from '../fixtures/videos.json';
 import { runWithFile, runWithVideo } from '../temporaryFiles';
 
-// The clip is 6 s of H.264 at 10 fps with a 90° rotation. Upright, the bottom half is white, and the grey level of the
-// top half rises by GREY_STEP with each frame, from 0 at every whole second.
+// Each clip is 6 s of H.264 or HEVC at 10 fps with a 90° rotation. Upright, the bottom half is white, and the grey
+// level of the top half rises by GREY_STEP with each frame, from 0 at every whole second.
 const GREY_STEP = 25;
 const UPRIGHT_SIZE = [240, 320];
 const SELECTION = { segment: { startTime: 2, endTime: 4 }, stillTime: 2.3 };
@@ -43,4 +43,5 @@ export const VIDEO_CHECKS = [
         title: 'The system decodes the trimmed movie',
         run: createClipCheck(VIDEO_FILES.regularSyncFrames, checkTrimmedMovie),
     },
+    { title: 'The system decodes trimmed HEVC', run: createClipCheck(VIDEO_FILES.hevc, checkTrimmedMovie) },
 ];
