@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
+/** Model-labelled names that cover sRGB. */
 export const NAMED_COLORS = [
     { hex: '#000000', name: msg({ message: 'Black', context: 'colour' }) },
     { hex: '#0E0E10', name: msg({ message: 'Jet', context: 'colour' }) },

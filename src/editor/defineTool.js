@@ -18,11 +18,13 @@ const TEXT_FIELD_SCHEMA = v.strictObject({
     isRequired: v.optional(v.boolean()),
 });
 
+// An optional function whose arguments are not given here receives `{ photos, params, outputFormat, pageIndex, screenSize }`.
 const TOOL_SCHEMA = v.strictObject({
     id: v.string(),
     title: TEXT_SCHEMA,
     groupId: v.string(),
     isPro: v.boolean(),
+    // With a `min` of 0, the editor opens without the picker.
     photoCount: v.pipe(
         v.strictObject({ min: COUNT_SCHEMA, max: COUNT_SCHEMA }),
         v.check(({ min, max }) => min <= max, 'min exceeds max'),
@@ -33,36 +35,67 @@ const TOOL_SCHEMA = v.strictObject({
     drawArtwork: v.function(),
     Controls: v.function(),
 
+    // The chosen one is `params.styleId`.
     styles: v.optional(v.pipe(v.array(STYLE_SCHEMA), v.nonEmpty())),
+    // By parameter name. `maxLength` counts graphemes, and a violation blocks the export.
     textFields: v.optional(v.record(v.string(), TEXT_FIELD_SCHEMA)),
+    // The export sheet's name for each of `outputFormats`.
     formatTitles: v.optional(v.record(FORMAT_SCHEMA, TEXT_SCHEMA)),
+    // The `animationProgress` at which a still is drawn.
     posterProgress: v.optional(v.number()),
+    // Photos are imported for redaction, the creation keeps none, and Edit again starts from the output.
     shouldDiscardSources: v.optional(v.boolean()),
+    // Above 1, each picked photo becomes an item, and the editor shows a filmstrip.
     maxItemCount: v.optional(COUNT_SCHEMA),
+    // The parameters that each item has for itself. A detached item has all of them.
     itemParamNames: v.optional(v.array(v.string())),
+    // The parameters that new work takes from the last export, if the user set them.
     persistedParamNames: v.optional(v.array(v.string())),
+    // Values for the parameters that a stored creation or draft lacks, so that it draws as before.
     legacyParams: v.optional(v.object({})),
+    // The defaults that a batch takes from its first photo, so that its items match.
     uniformParamNames: v.optional(v.array(v.string())),
+    // The items share their photos and crop, and the tool's controls add the items.
     hasSharedPhotos: v.optional(v.boolean()),
+    // Another tool's output, continued in this one, keeps its transparency and gets these photo fields.
     cutoutFieldsByToolId: v.optional(v.record(v.string(), v.object({}))),
+    // The parameter that holds the index of the page on screen. Changing it is not an edit.
     pageParamName: v.optional(v.string()),
+    // `({ params, itemIndex })` returns the item's title in the filmstrip.
     getItemTitle: OPTIONAL_FUNCTION_SCHEMA,
+    // `(creation)` returns the `{ name, params }` of the screen that a batch opens. Such a batch is not saved to Photos.
     getBatchRoute: OPTIONAL_FUNCTION_SCHEMA,
+    // `({ items, sourceCreation })` returns overrides of the choice in export/replaceChoice.js.
     getReplaceChoice: OPTIONAL_FUNCTION_SCHEMA,
+    // `({ photos, params })` returns the format until the user chooses one. The default is the first of `outputFormats`.
     getDefaultOutputFormat: OPTIONAL_FUNCTION_SCHEMA,
+    // `({ services })` resolves with stored values that replace the defaults.
     loadInitialParams: OPTIONAL_FUNCTION_SCHEMA,
+    // `({ photos, params, creationId, sourceCreation, services, readFile })` resolves with parameters for every draw.
     deriveParams: OPTIONAL_FUNCTION_SCHEMA,
+    // `({ photos, params })` returns the message that blocks the export, or null.
     findExportError: OPTIONAL_FUNCTION_SCHEMA,
+    // `(items)` returns the message that blocks the export of the whole batch, or null.
     findBatchError: OPTIONAL_FUNCTION_SCHEMA,
+    // `({ creation, params, sourceCreation, services })` resolves with `[{ recordType, record }]` to store first.
     createRecords: OPTIONAL_FUNCTION_SCHEMA,
+    // Returns the text that a shared or saved file is named after, or null.
     getFileTitle: OPTIONAL_FUNCTION_SCHEMA,
+    // A PDF holds every page, and any other format holds the page on screen.
     getPageCount: OPTIONAL_FUNCTION_SCHEMA,
     getPageTitle: OPTIONAL_FUNCTION_SCHEMA,
+    // Returns one delay per GIF frame.
     getFrameDelaysMs: OPTIONAL_FUNCTION_SCHEMA,
+    // Returns a line for the export sheet.
     getExportSummary: OPTIONAL_FUNCTION_SCHEMA,
+    // `({ photos, failedIndices })` returns the photos of a pick. `failedIndices` are those of the files that failed to import.
     mapPickedPhotos: OPTIONAL_FUNCTION_SCHEMA,
+    // Returns the `[{ photoIndex, maxEdgePx, isFullSizeOnScreen }]` that a page decodes. The default is all, at full size.
     getPhotoRequests: OPTIONAL_FUNCTION_SCHEMA,
+    // Also receives `outputSize` and `selectedPhotoIndex`. Returns the frame to crop in, as
+    // `{ photoIndex, rect, rotationDegrees, animationProgress }`, or null. A tool without it gets a crop box.
     getPhotoFrame: OPTIONAL_FUNCTION_SCHEMA,
+    // A component over the canvas, except in Crop. Its `artworkRect` is the zoomed artwork's rectangle in points.
     Overlay: OPTIONAL_FUNCTION_SCHEMA,
 });
 
@@ -83,7 +116,7 @@ function listViolations(tool) {
     ].filter(Boolean);
 }
 
-/** Returns `tool`, whose fields docs/tools.md describes. Throws a TypeError for a missing, mistyped or unknown field. */
+/** Returns `tool`, whose fields TOOL_SCHEMA describes. Throws a TypeError for a missing, mistyped or unknown field. */
 export function defineTool(tool) {
     const violations = listViolations(tool);
     if (violations.length > 0) {

@@ -5,7 +5,10 @@ function formatTime(date) {
     return date.toISOString().replace(/[-:]|\.\d+/g, '');
 }
 
-/** Returns an iCalendar file with one event and its alarm at the ISO time `opensAt`. The event holds the whole `link`. */
+/**
+ * Returns an iCalendar file with one event and its alarm at the ISO time `opensAt`. The event holds the whole `link`.
+ * Opening a file needs no permission, whereas expo-calendar's event dialog needs full calendar access on iOS 16.
+ */
 export function createCalendarEvent({ title, opensAt, link }) {
     const summary = title.replace(/[\\;,]/g, '\\$&');
     const lines = [

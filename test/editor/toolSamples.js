@@ -2,7 +2,10 @@ import { createGradientPhoto, createScenePhoto, createSolidPhoto } from '../pixe
 
 const DEFAULT_PHOTO_SIZE = { width: 192, height: 144 };
 
-/** Returns a tool's sample from dev/samples, with one to three different `photos`. */
+/**
+ * Returns a tool's sample from dev/samples, with one to three different `photos`. Each of its `changes` is `{ params }`, with
+ * an optional `given` state in which they have an effect. `listChanges(photos)` replaces changes that depend on a photo.
+ */
 export function loadToolSample(tool) {
     const sample = jest.requireActual(`../../dev/samples/${tool.id}`).default;
     const photoCount = Math.max(1, sample.testPhotoCount ?? sample.photoCount ?? tool.photoCount.min);

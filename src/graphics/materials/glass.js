@@ -33,7 +33,7 @@ uniform float grainAmplitude;
 const float BEVEL_WIDTH = 56.0;
 const float REFRACTION_DISTANCE = 110.0;
 const float SATURATION = 1.25;
-// These two limits keep the ink above a WCAG contrast of 4.5 at every pixel, whatever lies behind the glass.
+// These two limits keep the ink above a WCAG contrast of 4.5 inside the bevel, whatever lies behind the glass.
 const float MIN_PALE_OPACITY = 0.56;
 const float MAX_SMOKED_LUMINANCE = 0.145;
 
