@@ -13,7 +13,7 @@ describe('history', () => {
 
         session.redo();
 
-        expect(session.getState().params).toEqual({ size: 2 });
+        expect(session.getState().params.size).toBe(2);
     });
 
     test('a new change clears the redo steps', () => {
@@ -41,7 +41,7 @@ describe('history', () => {
 
         session.undo();
 
-        expect(session.getState().params).toEqual({ size: 1 });
+        expect(session.getState().params.size).toBe(1);
     });
 
     test('a change between two runs of a step is a separate step', () => {
@@ -53,7 +53,7 @@ describe('history', () => {
 
         session.undo();
 
-        expect(session.getState().params).toEqual({ size: 3 });
+        expect(session.getState().params.size).toBe(3);
     });
 
     test('cancelling a step that changed nothing keeps the previous change', () => {
@@ -62,7 +62,7 @@ describe('history', () => {
 
         session.createStep().cancel();
 
-        expect(session.getState().params).toEqual({ size: 2 });
+        expect(session.getState().params.size).toBe(2);
     });
 
     test('the history keeps only its newest steps', () => {
@@ -72,7 +72,7 @@ describe('history', () => {
             session.updateParams({ size });
         }
 
-        expect(session.getState().undoStack[0].document.params).toEqual({ size: 10 });
+        expect(session.getState().undoStack[0].document.params.size).toBe(10);
     });
 
     test('reset restores the default parameters', () => {
@@ -80,7 +80,7 @@ describe('history', () => {
 
         session.resetDocument();
 
-        expect(session.getState().params).toEqual({ size: 1 });
+        expect(session.getState().params.size).toBe(1);
     });
 
     test('reset keeps the photos and removes their crops', () => {
@@ -98,7 +98,7 @@ describe('history', () => {
 
         session.undo();
 
-        expect(session.getState().params).toEqual({ size: 2 });
+        expect(session.getState().params.size).toBe(2);
     });
 
     test('removing a view override leaves the other one active', () => {

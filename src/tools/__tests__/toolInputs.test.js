@@ -1,7 +1,10 @@
+import { getOutputSize } from '~/graphics/artwork';
+
 import { listToolStyles, loadToolSample } from '../../../test/editor/toolSamples';
+import { listDrawnTexts } from '../../../test/pixels/listDrawnTexts';
 import { getMeanDifference } from '../../../test/pixels/measurePixels';
 import { createSolidPhoto } from '../../../test/pixels/photoFactories';
-import { renderPixels } from '../../../test/pixels/renderPixels';
+import { createTestArtwork, renderPixels } from '../../../test/pixels/renderPixels';
 import { TOOLS } from '../registry';
 
 const RENDER_EDGE_PX = 24;
@@ -11,9 +14,16 @@ const PHOTO_SIZES = [
 ];
 const WIDE_GRAPHEMES = ['W', 'ß', '夏', '👨‍👩‍👧‍👦'];
 const ZERO_WIDTH_SPACE = '\u200b';
+// Skia rounds the height of each line to whole pixels.
+const MAX_BOX_FILL_RATIO = 1.02;
+// The font size as a fraction of the artwork's long edge.
+const MIN_FONT_SIZE_RATIO = 0.004;
+const TEXT_TOOLS = TOOLS.filter(tool => tool.textFields);
 
-function createWideText(graphemeCount) {
-    return Array.from({ length: graphemeCount }, (_, index) => WIDE_GRAPHEMES[index % WIDE_GRAPHEMES.length]).join('');
+// The final digit distinguishes the fields, so that one field's text cannot match inside another's.
+function createWideText(graphemeCount, fieldIndex) {
+    const graphemes = Array.from({ length: graphemeCount - 1 }, (_, index) => WIDE_GRAPHEMES[index % WIDE_GRAPHEMES.length]);
+    return graphemes.join('') + fieldIndex;
 }
 
 describe.each(listToolStyles(TOOLS))('$tool.id in style $styleId', ({ tool, styleId }) => {
@@ -30,32 +40,48 @@ describe.each(listToolStyles(TOOLS))('$tool.id in style $styleId', ({ tool, styl
     });
 });
 
-describe.each(listToolStyles(TOOLS.filter(tool => tool.textFields)))(
-    '$tool.id text in style $styleId',
-    ({ tool, styleId }) => {
-        const sample = loadToolSample(tool);
-        let blankPixels;
+describe.each(listToolStyles(TEXT_TOOLS))('$tool.id text in style $styleId', ({ tool, styleId }) => {
+    const sample = loadToolSample(tool);
+    const fields = Object.entries(tool.textFields).map(([name, { maxLength }], index) => ({
+        name,
+        wideText: createWideText(maxLength, index),
+    }));
 
-        function renderText(getText) {
-            const texts = Object.entries(tool.textFields).map(([name, { maxLength }]) => [name, getText(maxLength)]);
-            const params = { ...sample.params, ...Object.fromEntries(texts), styleId, signatureMode: 'typed' };
-            return renderPixels(tool, { photos: sample.photos, params, animationProgress: 0, maxEdgePx: RENDER_EDGE_PX });
-        }
+    function createArtwork(getText) {
+        const texts = Object.fromEntries(fields.map(field => [field.name, getText(field)]));
+        return createTestArtwork(tool, {
+            photos: sample.photos,
+            params: { ...sample.params, ...texts, styleId, signatureMode: 'typed' },
+        });
+    }
+
+    function renderArtwork(artwork) {
+        return renderPixels(tool, { ...artwork, animationProgress: 0, maxEdgePx: RENDER_EDGE_PX });
+    }
+
+    test('draws whitespace as no text', () => {
+        expect(renderArtwork(createArtwork(() => ' \n\u3000\t'))).toEqual(renderArtwork(createArtwork(() => '')));
+    });
+
+    test('accepts text without width', () => {
+        expect(() => renderArtwork(createArtwork(() => ZERO_WIDTH_SPACE))).not.toThrow();
+    });
+
+    describe('at the maximum length of wide characters', () => {
+        const artwork = createArtwork(field => field.wideText);
+        let drawnTexts;
 
         beforeAll(() => {
-            blankPixels = renderText(() => '');
+            drawnTexts = listDrawnTexts(() => renderArtwork(artwork));
         });
 
-        test('draws whitespace as no text', () => {
-            expect(renderText(() => ' \n\u3000\t')).toEqual(blankPixels);
-        });
+        test.each(fields)('draws all of $name legibly inside its box', ({ wideText }) => {
+            const { width, height } = getOutputSize(artwork);
 
-        test('draws the maximum length of wide characters', () => {
-            expect(renderText(createWideText)).not.toEqual(blankPixels);
-        });
+            const drawnText = drawnTexts.find(({ text }) => text.toUpperCase().includes(wideText.toUpperCase()));
 
-        test('accepts text without width', () => {
-            expect(() => renderText(() => ZERO_WIDTH_SPACE)).not.toThrow();
+            expect(drawnText?.boxFillRatio).toBeLessThan(MAX_BOX_FILL_RATIO);
+            expect(drawnText.fontSize / Math.max(width, height)).toBeGreaterThan(MIN_FONT_SIZE_RATIO);
         });
-    },
-);
+    });
+});
