@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -30,6 +31,8 @@ const PLATFORM_SCREEN_TESTS = [
     'privateLock',
 ];
 
+const CORE_COUNT = availableParallelism();
+const EXTRA_WORKER_COUNT = Math.min(2, CORE_COUNT - 1);
 const PURE_DIRECTORIES = ['color', 'letters', 'tickets'];
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const SOURCE_ALIAS = { '^~/(.*)$': '<rootDir>/src/$1' };
@@ -55,6 +58,8 @@ function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatter
         testPathIgnorePatterns: ['/node_modules/', ...testPathIgnorePatterns],
         testEnvironment: '<rootDir>/test/setup/PhoneEnvironment.js',
         testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+        // A global is slow to look up from Jest's sandbox, and pixel loops use this one.
+        sandboxInjectedGlobals: ['Math'],
         resolver: 'react-native-worklets/jest/resolver.js',
         haste: preset.haste,
         moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
@@ -80,8 +85,8 @@ function createScreenProject(displayName, preset, testMatch) {
 }
 
 module.exports = {
-    // Jest's default leaves one core idle.
-    maxWorkers: '100%',
+    // A screen test is idle for the 130 ms of each press, so extra workers fill the cores. Chromium fills them itself.
+    maxWorkers: CORE_COUNT + (process.env.TEST_STAGE === 'standalone' ? EXTRA_WORKER_COUNT : 0),
     testTimeout: 180_000,
     testSequencer: '<rootDir>/test/setup/LongestFirstSequencer.js',
     projects: [

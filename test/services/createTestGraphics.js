@@ -6,8 +6,6 @@ import { createPixelShader } from '~/graphics/shaders';
 
 import { createCanvasKitFonts } from '../../dev/preview/services/createCanvasKitFonts';
 
-import '../setup/canvasKitRealm';
-
 // Jest replaces a required asset with a number, so the font files are read by path.
 const FONT_PATHS = {
     [FONT_FAMILIES.heading]: 'fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
@@ -38,20 +36,34 @@ function readFont(fontFamily) {
 let sharedFonts;
 
 function registerFonts(fontFamilies) {
+    const { getTypeface, registerFont } = getSharedFonts();
     fontFamilies
-        .filter(fontFamily => !sharedFonts.getTypeface(fontFamily))
-        .forEach(fontFamily => sharedFonts.registerFont(fontFamily, readFont(fontFamily)));
+        .filter(fontFamily => !getTypeface(fontFamily))
+        .forEach(fontFamily => registerFont(fontFamily, readFont(fontFamily)));
 }
 
-/** Creates a graphics service on CanvasKit's CPU surfaces. Its Latin fonts are ready at once, for synchronous draws. */
+function getSharedFonts() {
+    if (!sharedFonts) {
+        sharedFonts = createCanvasKitFonts(readFont);
+        registerFonts(Object.values(FONT_FAMILIES));
+    }
+    return sharedFonts;
+}
+
+/**
+ * Creates a graphics service on CanvasKit's CPU surfaces. Skia and the Latin fonts load synchronously at the first draw, so
+ * a test that draws nothing loads neither.
+ */
 export function createTestGraphics() {
-    sharedFonts ??= createCanvasKitFonts(readFont);
-    registerFonts(Object.values(FONT_FAMILIES));
-    const { registerFont, ...fonts } = sharedFonts;
     return {
         createSurface: (width, height) => Skia.Surface.Make(width, height),
-        createSrgbShader: createPixelShader,
-        ...fonts,
+        createSrgbShader: (...args) => createPixelShader(...args),
+        get fontProvider() {
+            return getSharedFonts().fontProvider;
+        },
+        getTypeface: fontFamily => getSharedFonts().getTypeface(fontFamily),
+        resolveFontFamilies: (...args) => getSharedFonts().resolveFontFamilies(...args),
+        resolveChineseFontFamily: (...args) => getSharedFonts().resolveChineseFontFamily(...args),
         loadFonts: async fontAssets => registerFonts(Object.keys(fontAssets)),
         waitUntilGpuAvailable: async () => {},
     };

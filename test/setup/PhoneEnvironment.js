@@ -7,6 +7,18 @@ let compiledModule;
 // CanvasKit never frees what a test leaves undisposed, so only an instance that no file has used passes to the next file.
 let unusedCanvasKit;
 
+async function createCanvasKit() {
+    compiledModule ??= await WebAssembly.compile(readFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')));
+    const canvasKit = await initializeCanvasKit();
+    // CanvasKit checks gradient colours with `instanceof Array`, which is false for an array from Jest's sandbox.
+    for (const name of Object.keys(canvasKit.Shader).filter(key => key.endsWith('Gradient'))) {
+        const createGradient = canvasKit.Shader[name];
+        canvasKit.Shader[name] = (...args) =>
+            createGradient(...args.map(value => (Array.isArray(value) ? [...value] : value)));
+    }
+    return canvasKit;
+}
+
 /** Jest's Node environment with CanvasKit, on which Skia's mock draws. As in jsdom, a file's timers end with the file. */
 class PhoneEnvironment extends TestEnvironment {
     timers = [];
@@ -24,10 +36,7 @@ class PhoneEnvironment extends TestEnvironment {
     }
 
     async provideCanvasKit() {
-        compiledModule ??= await WebAssembly.compile(
-            readFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')),
-        );
-        const canvasKit = (unusedCanvasKit ??= await initializeCanvasKit());
+        const canvasKit = (unusedCanvasKit ??= await createCanvasKit());
         Object.defineProperty(this.global, 'CanvasKit', {
             get() {
                 unusedCanvasKit = undefined;
