@@ -48,14 +48,22 @@ describe('a batch', () => {
         expect(listValues(session, 'backdrop')).toEqual(Array(3).fill('2001-01-01'));
     });
 
-    test('isolates the edits of a detached item until it is attached again', () => {
+    test('isolates the edits of a detached item', () => {
         const session = createBatchSession(2001, 2002);
         session.setItemDetached(true);
 
         session.updateParams({ styleId: 'wide' });
+
         expect(listValues(session, 'styleId')).toEqual(['wide', 'plain']);
+    });
+
+    test('discards the edits of an item that is attached again', () => {
+        const session = createBatchSession(2001, 2002);
+        session.setItemDetached(true);
+        session.updateParams({ styleId: 'wide' });
 
         session.setItemDetached(false);
+
         expect(listValues(session, 'styleId')).toEqual(['plain', 'plain']);
     });
 

@@ -163,16 +163,31 @@ describe('canvas', () => {
         await expectPreviewColor(WHITE);
     });
 
-    test('with Reduce Motion an animation waits for Play', async () => {
-        const { user } = await openWithColors('blue');
-        await runWithPreviewFrame(() => fireEvent(screen.getByLabelText('Animate'), 'valueChange', true));
-        await expectPreviewColor(BLUE);
+    describe('an animation with Reduce Motion', () => {
+        async function openAnimation() {
+            const { user } = await openWithColors('blue');
+            await runWithPreviewFrame(() => fireEvent(screen.getByLabelText('Animate'), 'valueChange', true));
+            await expectPreviewColor(BLUE);
+            return user;
+        }
 
-        await pressControl(user, 'Play');
+        test('starts at Play', async () => {
+            const user = await openAnimation();
 
-        await expectPreviewColor(RED);
-        await pressControl(user, 'Pause');
-        await expectPreviewColor(BLUE);
+            await pressControl(user, 'Play');
+
+            await expectPreviewColor(RED);
+        });
+
+        test('returns to its poster frame at Pause', async () => {
+            const user = await openAnimation();
+            await pressControl(user, 'Play');
+            await expectPreviewColor(RED);
+
+            await pressControl(user, 'Pause');
+
+            await expectPreviewColor(BLUE);
+        });
     });
 
     test('in Crop, a pinch and a drag move the photo instead of the canvas', async () => {

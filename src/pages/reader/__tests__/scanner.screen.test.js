@@ -27,19 +27,19 @@ test("requests camera permission and opens a letter's code", async () => {
     expect(await findEnvelope()).toBeOnTheScreen();
 });
 
-test('reports another code once while it is visible, and again after it reappears', async () => {
+test.each([
+    ['once while it is visible', [0, 1000, 2000, 3000, 4000, 5000], 1],
+    ['again after it reappears', [0, 3000], 2],
+])('reports another code %s', async (_, timesMs, expectedCount) => {
     const { services } = await showScanner();
-    function emitCodeAt(timeMs) {
+
+    for (const timeMs of timesMs) {
         const clock = jest.spyOn(Date, 'now').mockReturnValue(timeMs);
         services.camera.emitCode('https://example.com');
         clock.mockRestore();
     }
 
-    [0, 1000, 2000, 3000, 4000, 5000].forEach(emitCodeAt);
-    expect(countErrorHaptics(services)).toBe(1);
-    emitCodeAt(8000);
-
-    expect(countErrorHaptics(services)).toBe(2);
+    expect(countErrorHaptics(services)).toBe(expectedCount);
     expect(await screen.findByText('That code isn’t a Deckle letter')).toBeOnTheScreen();
 });
 

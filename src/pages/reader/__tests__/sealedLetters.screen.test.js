@@ -113,18 +113,32 @@ describe('a letter with a password', () => {
     });
 });
 
-test("the writer's preview shows the countdown, the names, the hint and the pages in order", async () => {
-    const options = { to: 'Grandma', opensAt, hasPassword: true, passwordHint: 'Our first house', canKeep: false };
-    const { user } = await openLetter(createTestLetter(options));
-    await pressControl(user, 'Send');
+describe("the writer's preview", () => {
+    async function openPreview(...buttonNames) {
+        const options = { to: 'Grandma', opensAt, hasPassword: true, passwordHint: 'Our first house', canKeep: false };
+        const { user } = await openLetter(createTestLetter(options));
+        for (const name of ['Send', 'Preview', ...buttonNames]) {
+            await pressControl(user, name);
+        }
+    }
 
-    await pressControl(user, 'Preview');
-    expect(await screen.findByText(/1 March 2100 at 18:30/)).toBeOnTheScreen();
-    await pressControl(user, 'Skip the wait');
-    expect(await screen.findByHintText(/^To Grandma\. Classic/)).toBeOnTheScreen();
-    expect(screen.getByText('Hint: Our first house')).toBeOnTheScreen();
-    await pressControl(user, 'Unlock');
+    test('starts with the countdown', async () => {
+        await openPreview();
 
-    expect(await screen.findByText(/not keep a copy/)).toBeOnTheScreen();
-    expect(screen.getByText('The garden is in bloom.')).toBeOnTheScreen();
+        expect(await screen.findByText(/1 March 2100 at 18:30/)).toBeOnTheScreen();
+    });
+
+    test('shows the names and the hint after Skip the wait', async () => {
+        await openPreview('Skip the wait');
+
+        expect(await screen.findByHintText(/^To Grandma\. Classic/)).toBeOnTheScreen();
+        expect(screen.getByText('Hint: Our first house')).toBeOnTheScreen();
+    });
+
+    test('shows the pages after Unlock', async () => {
+        await openPreview('Skip the wait', 'Unlock');
+
+        expect(await screen.findByText(/not keep a copy/)).toBeOnTheScreen();
+        expect(screen.getByText('The garden is in bloom.')).toBeOnTheScreen();
+    });
 });

@@ -20,11 +20,18 @@ test('of two simultaneous scans of one ticket, only the first admits', async () 
     expect(results.map(result => result.status)).toEqual(['valid', 'used']);
 });
 
-test('a cancelled ticket is rejected until it is made valid again', async () => {
+test('a cancelled ticket scans as cancelled', async () => {
     await phone.dispatch(setTicketCancelled(stub.code, true));
+
     expect((await phone.scanTicket(stub, WITH_CHECK_IN)).status).toBe('cancelled');
+});
+
+test('a ticket that was scanned while cancelled is valid once the cancellation is undone', async () => {
+    await phone.dispatch(setTicketCancelled(stub.code, true));
+    await phone.scanTicket(stub, WITH_CHECK_IN);
 
     await phone.dispatch(setTicketCancelled(stub.code, false));
+
     expect((await phone.scanTicket(stub)).status).toBe('valid');
 });
 
