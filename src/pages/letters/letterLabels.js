@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 
 import { formatOpeningTime } from '~/components/letters/formatOpeningTime';
+import { translateText } from '~/global/locale';
 
 // The server stops counting here.
 const MAX_OPEN_COUNT = 1000;
@@ -42,7 +43,7 @@ export function listLinkLabels(letter, linkStatus) {
         linkStatus.isScheduled ? formatOpeningTime(letter.opensAt) : openLabel,
         linkStatus.deliveryState === 'active' && letter.hasPassword && t`Password`,
         isExpiryUnconfirmed(letter, linkStatus) && t`Past its expiry date`,
-        DELIVERY_STATE_LABELS[linkStatus.deliveryState],
+        translateText(DELIVERY_STATE_LABELS[linkStatus.deliveryState]),
     ].filter(Boolean);
 }
 
