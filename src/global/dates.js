@@ -11,6 +11,7 @@ export const DATE_FORMATS = {
     dayMonth: msg`{order, select, monthFirst {MMM d} other {d MMM}}`,
     longDayMonth: msg`{order, select, monthFirst {MMMM d} other {d MMMM}}`,
     medium: msg`{order, select, monthFirst {MMM d, yyyy} other {d MMM yyyy}}`,
+    compact: msg({ message: '{order, select, monthFirst {MMM d, yyyy} other {d MMM yyyy}}', context: 'narrow field' }),
     long: msg`{order, select, monthFirst {MMMM d, yyyy} other {d MMMM yyyy}}`,
     mediumWithWeekday: msg`{order, select, monthFirst {EEE, MMM d, yyyy} other {EEE d MMM yyyy}}`,
     longWithWeekday: msg`{order, select, monthFirst {EEEE, MMMM d, yyyy} other {EEEE d MMMM yyyy}}`,

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { formatDisplayDate, formatIsoDate } from '~/global/dates';
+import { DATE_FORMATS, formatDisplayDate, formatIsoDate } from '~/global/dates';
 import { useServices } from '~/global/ServicesContext';
 
 import PickerField from './PickerField';
@@ -13,7 +13,7 @@ export default function DateField({ isoDate, ...fieldProps }) {
     return (
         <PickerField
             icon="calendar-blank-outline"
-            valueText={isoDate ? formatDisplayDate(isoDate) : t`Choose a date`}
+            valueText={isoDate ? formatDisplayDate(isoDate, DATE_FORMATS.compact) : t`Choose a date`}
             renderDialog={dialogProps => (
                 <DatePickerDialog isoDate={isoDate ?? formatIsoDate(new Date())} {...dialogProps} />
             )}

@@ -39,6 +39,7 @@ export default function ArtworkCanvas() {
     const translateText = useTranslateText();
     const editor = useEditor();
     const { session, tool } = editor;
+    const toolTitle = translateText(tool.title);
     const interaction = useCanvasInteraction(session);
     const { outputSize, error, ...sharedFrame } = usePreview(editor);
     const zoom = useEditorState(state => state.view.zoom);
@@ -46,7 +47,7 @@ export default function ArtworkCanvas() {
 
     function renderArtwork(area) {
         return (
-            <View accessible role="img" aria-label={`${translateText(tool.title)} preview`} style={styles.fill}>
+            <View accessible role="img" aria-label={t`${toolTitle} preview`} style={styles.fill}>
                 <PictureView {...sharedFrame} {...area} />
             </View>
         );

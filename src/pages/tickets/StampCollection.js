@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,6 @@ import { useSelector } from 'react-redux';
 
 import AppList from '~/components/layout/AppList';
 import StatusMessage from '~/components/status/StatusMessage';
-import { formatCount } from '~/global/formatCount';
 import { SPACING } from '~/global/theme';
 import { describeStamp, getStampName } from '~/pages/shared/recordDescriptions';
 import { stampCollection } from '~/store/reducers/collections';
@@ -20,15 +20,17 @@ import StampMount from './StampMount';
 const COLUMN_COUNT = 2;
 
 function AlbumPage({ stamps }) {
+    const { t } = useLingui();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const [openStampId, setOpenStampId] = useState(null);
     const openStamp = stamps.find(stamp => stamp.id === openStampId);
+    const stampCount = stamps.length;
     const ruleStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
 
     const heading = (
         <Text variant="titleLarge" role="heading" style={styles.heading}>
-            {formatCount(stamps.length, 'stamp')}
+            {t`${plural(stampCount, { one: '# stamp', other: '# stamps' })}`}
         </Text>
     );
 

@@ -101,7 +101,7 @@ export default function CurveGraph({ adjustment }) {
         <GestureDetector gesture={gesture}>
             <View
                 role="radiogroup"
-                aria-label={`${title} curve`}
+                aria-label={t`${title} curve`}
                 onLayout={handleLayout}
                 style={[styles.graph, { backgroundColor: colors.surfaceVariant }]}
             >

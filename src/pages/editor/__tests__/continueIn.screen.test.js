@@ -75,7 +75,7 @@ test('a PDF cannot be continued', async () => {
     const { user } = await openSmallTool(postcardTool);
     await pressControl(user, 'Export');
 
-    await pressControl(user, postcardTool.formatTitles.pdf, 'radio');
+    await pressControl(user, 'PDF to print', 'radio');
 
     expect(screen.queryByLabelText('Continue in…')).toBeNull();
 });
