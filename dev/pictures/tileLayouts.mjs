@@ -4,7 +4,7 @@ import { NUMBER_PLATE_POINTS } from './scenes/towns.mjs';
  * A tile is a stack of layers, each a tool's output: `{ toolId, photos, params, outputFormat, placement }`. `toolId`
  * defaults to the tile's id. A placement gives the layer's size and offset in percent of the tile, and its rotation.
  * Without one, the layer covers the tile from its `coverPosition`. `proStyleId` adds the picture `<id>Pro`, which the
- * Support screen shows.
+ * Support screen shows, and `proPhotos` replaces its photos.
  */
 
 const BACKGROUNDS = { sand: '#DCC9A8', sage: '#A9BBA0', clay: '#D6A08A', slate: '#8FA3B8', ink: '#2A2F3D', pine: '#27403A' };
@@ -57,8 +57,8 @@ export const TILE_LAYOUTS = {
     ),
     lightAndColor: {
         layers: [
-            { photos: ['dunes'], params: { exposure: -0.9, temperature: -70 } },
-            { photos: ['dunes'], params: { exposure: 0.1, temperature: 10 }, isRightHalf: true },
+            { photos: ['dunes'], params: { temperature: -60, tint: 30 }, coverPosition: 'left' },
+            { photos: ['dunes'], params: { exposure: 0.1, temperature: 30 }, coverPosition: 'left', isRightHalf: true },
         ],
     },
     glassArchive: { layers: [{ photos: ['harbor', 'coffee', 'sunflowers', 'cat', 'lighthouse'], coverPosition: 'top' }] },
@@ -88,6 +88,7 @@ export const TILE_LAYOUTS = {
     postcard: {
         layers: [{ photos: ['harbor'], params: { styleId: 'airMail', caption: 'Old Quay' }, coverPosition: 'top' }],
         proStyleId: 'greetings',
+        proPhotos: ['dusk'],
     },
     scanAndVerify: {
         background: BACKGROUNDS.ink,

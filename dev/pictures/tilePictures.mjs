@@ -26,7 +26,11 @@ function listTiles(languageId) {
             params: { ...layer.params, ...translatedParams },
         }));
         const tile = { ...layout, id, layers };
-        const proLayers = layers.map(layer => ({ ...layer, params: { ...layer.params, styleId: layout.proStyleId } }));
+        const proLayers = layers.map(layer => ({
+            ...layer,
+            photos: layout.proPhotos ?? layer.photos,
+            params: { ...layer.params, styleId: layout.proStyleId },
+        }));
         return layout.proStyleId ? [tile, { ...tile, id: `${id}Pro`, layers: proLayers }] : [tile];
     });
 }
