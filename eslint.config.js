@@ -6,8 +6,7 @@ const linguiPlugin = require('eslint-plugin-lingui');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const { PHONE_RESTRICTIONS } = require('./config/phoneRestrictions');
-const { FILES_WITHOUT_USER_TEXT, TRANSLATION_RULES } = require('./config/translationRules');
-const UNTRANSLATED_DIRECTORIES = require('./config/untranslatedDirectories.json');
+const { FILES_WITHOUT_USER_TEXT, LOWER_CASE_TEXT_RESTRICTIONS, TRANSLATION_RULES } = require('./config/translationRules');
 
 const NODE_GLOBALS = { __dirname: 'readonly', Buffer: 'readonly' };
 
@@ -118,14 +117,14 @@ module.exports = defineConfig([
     },
     {
         files: ['App.js', 'src/**'],
-        ignores: [
-            '**/__tests__/**',
-            ...FILES_WITHOUT_USER_TEXT,
-            ...UNTRANSLATED_DIRECTORIES.map(directory => `${directory}/**`),
-            ...UNTRANSLATED_DIRECTORIES,
-        ],
+        ignores: ['**/__tests__/**', ...FILES_WITHOUT_USER_TEXT],
         plugins: { lingui: linguiPlugin },
         rules: TRANSLATION_RULES,
+    },
+    {
+        files: ['src/**'],
+        ignores: ['**/__tests__/**', '**/dom/**', ...FILES_WITHOUT_USER_TEXT],
+        rules: { 'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS.syntax, ...LOWER_CASE_TEXT_RESTRICTIONS] },
     },
     restrictImports(['index.js', 'src/services/**', 'functions/**'], [DEVELOPMENT_IMPORTS]),
     restrictImports(['reader/**'], [DEVELOPMENT_IMPORTS, PAGE_IMPORTS, INTERFACE_IMPORTS]),

@@ -51,6 +51,12 @@ const TRANSLATION_RULES = {
     'lingui/t-call-in-function': 'error',
 };
 
+// Lingui's rule takes one lower-case word for an id, also in these positions.
+const LOWER_CASE_TEXT_RESTRICTIONS = [
+    'JSXText[value=/^\\s*[a-z]\\S*\\s*$/]',
+    ':not(TaggedTemplateExpression, NewExpression, Property[key.name=/^(message|one|other)$/]) > TemplateLiteral > TemplateElement[value.raw=/^ [a-z]{3,}$/]',
+].map(selector => ({ selector, message: 'String not marked for translation. Wrap it with t or msg.' }));
+
 // These hold identifiers, file formats, style sheets and programmers' errors.
 const FILES_WITHOUT_USER_TEXT = [
     'src/{errors,locales}/**',
@@ -67,4 +73,4 @@ const FILES_WITHOUT_USER_TEXT = [
     'src/tools/solarTermColors/scene/**',
 ];
 
-module.exports = { FILES_WITHOUT_USER_TEXT, TRANSLATION_RULES };
+module.exports = { FILES_WITHOUT_USER_TEXT, LOWER_CASE_TEXT_RESTRICTIONS, TRANSLATION_RULES };

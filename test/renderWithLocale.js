@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { render } from '@testing-library/react-native';
 
-function LocaleProvider({ children }) {
+export function LocaleProvider({ children }) {
     return <I18nProvider i18n={i18n}>{children}</I18nProvider>;
 }
 

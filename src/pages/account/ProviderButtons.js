@@ -19,9 +19,7 @@ export default function ProviderButtons({ isDisabled, onSelect }) {
         <View style={styles.container}>
             <View aria-hidden style={styles.separator}>
                 <Divider style={styles.line} />
-                <Text variant="labelMedium" style={{ color: colors.onSurfaceVariant }}>
-                    or
-                </Text>
+                <Text variant="labelMedium" style={{ color: colors.onSurfaceVariant }}>{t`or`}</Text>
                 <Divider style={styles.line} />
             </View>
             {providerIds.includes('apple.com') && (

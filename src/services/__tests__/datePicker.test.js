@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import OverlayHost from '~/components/overlays/OverlayHost';
 import { ServicesContext } from '~/global/ServicesContext';
 
+import { LocaleProvider } from '../../../test/renderWithLocale';
 import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
 import { createDatePicker } from '../createDatePicker';
 
@@ -21,7 +22,9 @@ function DialogProviders({ children }) {
     return (
         <ServicesContext value={{ haptics: createFakeHaptics() }}>
             <PaperProvider>
-                <OverlayHost>{children}</OverlayHost>
+                <LocaleProvider>
+                    <OverlayHost>{children}</OverlayHost>
+                </LocaleProvider>
             </PaperProvider>
         </ServicesContext>
     );
