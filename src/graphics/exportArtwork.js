@@ -10,7 +10,6 @@ import {
     getPosterProgress,
 } from './artwork';
 import { createImageCache } from './createImageCache';
-import { createGifEncoder } from './formats/createGifEncoder';
 import { encodePdf } from './formats/encodePdf';
 import { encodeImage, resizeImage, trimImage } from './images';
 import { runWithRenderTarget } from './passes';
@@ -33,6 +32,8 @@ function planStill(artwork, pageIndex) {
 }
 
 function planGif(artwork, pageIndex) {
+    // Required here, so that the app does not evaluate gifenc at launch.
+    const { createGifEncoder } = require('./formats/createGifEncoder');
     const encoder = createGifEncoder();
     const delaysMs = getFrameDelaysMs(artwork);
     const posterIndex = Math.min(Math.round(getPosterProgress(artwork) * delaysMs.length), delaysMs.length - 1);

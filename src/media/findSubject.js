@@ -1,5 +1,3 @@
-import smartcrop from 'smartcrop';
-
 import { getShortEdge } from '~/graphics/geometry';
 
 export const SUBJECT_SAMPLE_EDGE_PX = 96;
@@ -71,6 +69,8 @@ function listBoosts(pixels) {
 export async function findSubject(pixels) {
     const edgePx = SUBJECT_EDGE_RATIO * getShortEdge(pixels);
     const options = { ...SMARTCROP_OPTIONS, cropWidth: edgePx, cropHeight: edgePx, boost: listBoosts(pixels) };
+    // Required here, so that the app does not evaluate this library at launch.
+    const smartcrop = require('smartcrop');
     const { topCrop } = await smartcrop.crop(pixels, options);
     // smartcrop scores a cell at its top left corner. The vertical part of that offset is kept as headroom.
     const x = Math.min(topCrop.x + CELL_EDGE_PX / 2, pixels.width - edgePx);

@@ -1,5 +1,3 @@
-import { parse as parseDelimitedText } from 'papaparse';
-
 /** How many lines of a title can stand above a header or a numbered list. */
 export const MAX_TITLE_ROW_COUNT = 5;
 
@@ -28,6 +26,8 @@ function cleanCell(text) {
 
 /** Returns the rows of `text` that hold more than a rule, as lists of trimmed cells. */
 export function parseRows(text, delimiter) {
+    // Required here, so that the app does not evaluate this library at launch.
+    const { parse: parseDelimitedText } = require('papaparse');
     const { data, errors } = parseDelimitedText(text, { delimiter, newline: '\n' });
     // A quotation mark that is not CSV quoting, as in "Bud" Smith, would join the lines after it.
     const rows = errors.length > 0 ? parseDelimitedText(text, { delimiter, newline: '\n', fastMode: true }).data : data;
