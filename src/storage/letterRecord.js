@@ -45,6 +45,7 @@ export const LETTER_RECORD = {
         createRecordSchema({
             ...LETTER_CONTENT_SCHEMAS,
             status: v.picklist(['draft', 'private', 'sent']),
+            sourceLetterId: v.optional(v.string()),
             revoked: v.boolean(),
             createdAt: TIMESTAMP_SCHEMA,
             updatedAt: TIMESTAMP_SCHEMA,

@@ -1,3 +1,4 @@
+import { restoreLetters } from '~/store/actions/letterDeletion';
 import { sendLetter } from '~/store/actions/letterDelivery';
 import { saveLetter, saveRemovedPage, saveSendOptions } from '~/store/actions/letters';
 
@@ -105,4 +106,27 @@ test('a page that is removed from a private letter stays private in Recently Del
     await dispatch(saveRemovedPage(letterId, createLetterContent({ pages: [createPage('Two')] })));
 
     expect(listDeletedLetters()).toMatchObject([{ status: 'private', plainText: 'Two' }]);
+});
+
+describe('Keep private on a draft', () => {
+    const removePage = saveRemovedPage(letterId, createLetterContent({ title: 'Page 2' }));
+    const keepPrivate = saveLetter({ ...EDIT, shouldKeepPrivate: true });
+
+    test('makes its removed pages in Recently Deleted private', async () => {
+        const { dispatch, listDeletedLetters } = await startLetterDevice([createTestLetter({ id: letterId })]);
+        await dispatch(removePage);
+
+        await dispatch(keepPrivate);
+
+        expect(listDeletedLetters()).toMatchObject([{ status: 'private' }]);
+    });
+
+    test('leaves a removed page that was restored in Drafts', async () => {
+        const { dispatch, listLetters } = await startLetterDevice([createTestLetter({ id: letterId })]);
+        await dispatch(restoreLetters([await dispatch(removePage)]));
+
+        await dispatch(keepPrivate);
+
+        expect(listLetters().find(letter => letter.title === 'Page 2').status).toBe('draft');
+    });
 });

@@ -3,7 +3,7 @@ import { getPlainText, parseLetterContent } from '~/letters/document';
 import { pickSendOptions } from '~/letters/sendOptions';
 import { letterCollection } from '~/store/reducers/collections';
 
-import { runWithLetterLock, saveLetters } from './letterChanges';
+import { listStoredLetters, runWithLetterLock, saveLetters } from './letterChanges';
 
 function createDraft(id, content) {
     const now = new Date().toISOString();
@@ -19,6 +19,17 @@ function applyEdits(letter, edits) {
     return { ...editedLetter, plainText: getPlainText(editedLetter.pages), updatedAt: new Date().toISOString() };
 }
 
+// The lock on Private would otherwise leave them readable in Recently Deleted.
+function markRemovedPagesPrivate(letterId) {
+    return async dispatch => {
+        const storedLetters = await dispatch(listStoredLetters());
+        const removedPages = storedLetters.filter(
+            letter => letter.deletedAt && letter.status === 'draft' && letter.sourceLetterId === letterId,
+        );
+        await dispatch(saveLetters(removedPages.map(letter => ({ ...letter, status: 'private' }))));
+    };
+}
+
 /**
  * Stores the editor's `values` without validating them. The status changes only with `shouldKeepPrivate`. A new letter
  * starts with the optional `values.initialNames`, and is not stored without text. A sent letter is never changed.
@@ -29,6 +40,10 @@ export function saveLetter({ letterId, values, shouldKeepPrivate = false }) {
         if (storedLetter?.status === 'sent') {
             return;
         }
+        if (shouldKeepPrivate) {
+            await dispatch(markRemovedPagesPrivate(letterId));
+        }
+
         const content = parseLetterContent({ ...values, title: values.title.trim() });
         const editedLetter = storedLetter
             ? applyEdits(storedLetter, content)
@@ -72,7 +87,8 @@ export function saveRemovedPage(letterId, content) {
     return runWithLetterLock(async (dispatch, getState, { crypto }) => {
         const isPrivate = letterCollection.selectStoredById(getState(), letterId)?.status === 'private';
         const draft = createDraft(crypto.createUuid(), parseLetterContent(content));
-        await dispatch(saveLetters([{ ...draft, status: isPrivate ? 'private' : 'draft', deletedAt: draft.createdAt }]));
+        const status = isPrivate ? 'private' : 'draft';
+        await dispatch(saveLetters([{ ...draft, status, sourceLetterId: letterId, deletedAt: draft.createdAt }]));
         return draft.id;
     });
 }
