@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
-import { moveFile } from '@dr.pogodin/react-native-fs';
+import { mkdir, moveFile } from '@dr.pogodin/react-native-fs';
 import { Asset } from 'expo-asset';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { fromByteArray } from 'react-native-quick-base64';
+import { randomUUID } from 'react-native-quick-crypto';
 
 import { FONT_ASSETS } from '~/global/fonts';
 import { waitForForeground } from '~/global/subscribeToForeground';
@@ -16,25 +17,19 @@ async function getFontUrl(fontFamily) {
     return `data:font/ttf;base64,${fromByteArray(await readBytes(convertUriToPath(localUri)))}`;
 }
 
-async function writePdf({ html, width, height }, path) {
+async function createPdf({ html, width, height, fileName }) {
+    // Two PDFs of one name can be in use at once.
+    const directory = `${PRINT_DIRECTORY}/${randomUUID()}`;
     try {
         // Without textZoom, Android applies the system's font scale.
         const { uri } = await printToFileAsync({ html, width, height, textZoom: 100 });
-        await moveFile(convertUriToPath(uri), path);
+        await mkdir(directory);
+        await moveFile(convertUriToPath(uri), `${directory}/${fileName}`);
     } catch (error) {
         // Android leaves a partial file and does not report its name.
         throw await classifyWriteError(error).finally(() => deletePath(PRINT_DIRECTORY));
     }
-}
-
-async function runWithPdf(printDocument, task) {
-    const path = `${PRINT_DIRECTORY}/${printDocument.fileName}`;
-    await writePdf(printDocument, path);
-    try {
-        return await task(convertPathToUri(path));
-    } finally {
-        await deletePath(path);
-    }
+    return convertPathToUri(`${directory}/${fileName}`);
 }
 
 async function printFile(uri) {
@@ -50,9 +45,9 @@ async function printFile(uri) {
 }
 
 /**
- * Creates the print service. `runWithPdf({ html, width, height, fileName }, task)` renders a PDF, runs `task(fileUri)` and
- * deletes the file. `printFile` resolves when the system's print screen has closed, whether or not it printed.
+ * Creates the print service. `createPdf({ html, width, height, fileName })` resolves to the URI of a file that lasts until
+ * `deletePdf` or the next launch. `printFile` resolves when the system's print screen has closed, whether or not it printed.
  */
 export function createPrinter() {
-    return { getFontUrl, runWithPdf, printFile };
+    return { getFontUrl, createPdf, deletePdf: uri => deletePath(convertUriToPath(uri)), printFile };
 }

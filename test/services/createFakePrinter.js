@@ -4,14 +4,11 @@ export function createFakePrinter(cacheStore, fileSystem) {
 
     return {
         getFontUrl: async fontFamily => `${fontFamily}.ttf`,
-        async runWithPdf({ html, fileName }, task) {
+        async createPdf({ html, fileName }) {
             await cacheStore.saveFile(fileName, new TextEncoder().encode(html));
-            try {
-                return await task(cacheStore.getFileUri(fileName));
-            } finally {
-                await cacheStore.deleteFile(fileName);
-            }
+            return cacheStore.getFileUri(fileName);
         },
+        deletePdf: fileUri => cacheStore.deleteFile(fileUri.split('/').at(-1)),
         async printFile(fileUri) {
             printedFiles.push(await fileSystem.readFile(fileUri));
         },

@@ -98,7 +98,7 @@ async function checkTextSharing({ sharing }, showDialog) {
 }
 
 async function checkPrinting({ printer }, showDialog) {
-    await printer.runWithPdf(await createPrintDocument(printer, SAMPLE_LETTER), printer.printFile);
+    await printer.printFile(await printer.createPdf(await createPrintDocument(printer, SAMPLE_LETTER)));
     return confirmWithTester(showDialog, 'Did the preview show one whole sheet of stationery, with text, on each page?');
 }
 

@@ -13,7 +13,8 @@ async function getFontUrl(fontFamily) {
 export function createBrowserPrinter() {
     return {
         getFontUrl,
-        runWithPdf: ({ html, fileName }, task) => task(createNamedFileUri(new File([html], `${fileName}.html`))),
+        createPdf: async ({ html, fileName }) => createNamedFileUri(new File([html], `${fileName}.html`)),
+        deletePdf: async () => {},
         printFile: async fileUri => downloadFile(fileUri),
     };
 }

@@ -36,17 +36,17 @@ test('a font is a data URL', async () => {
     expect(await printer.getFontUrl(FONT_FAMILIES.letter)).toBe('data:font/ttf;base64,Zm9udA==');
 });
 
-test("the PDF has the document's file name during the task, and is then deleted", async () => {
-    const paths = await printer.runWithPdf(PRINT_DOCUMENT, () => [...disk.files.keys()]);
-
-    expect(paths).toEqual([`${CachesDirectoryPath}/Print/Dear Anna.pdf`]);
-    expect(disk.files.size).toBe(0);
+test("a PDF has the document's file name", async () => {
+    expect(await printer.createPdf(PRINT_DOCUMENT)).toMatch(/\/Dear%20Anna\.pdf$/);
 });
 
-test('a task that fails leaves no file', async () => {
-    await expect(printer.runWithPdf(PRINT_DOCUMENT, () => Promise.reject(new Error('failed')))).rejects.toThrow('failed');
+test('deleting a PDF leaves another of the same name', async () => {
+    const firstUri = await printer.createPdf(PRINT_DOCUMENT);
+    await printer.createPdf(PRINT_DOCUMENT);
 
-    expect(disk.files.size).toBe(0);
+    await printer.deletePdf(firstUri);
+
+    expect(disk.files.size).toBe(1);
 });
 
 test('a disk that fills is reported and leaves no partial file', async () => {
@@ -56,12 +56,12 @@ test('a disk that fills is reported and leaves no partial file', async () => {
         throw new Error('An error occured while writing the PDF data');
     });
 
-    await expect(printer.runWithPdf(PRINT_DOCUMENT, () => {})).rejects.toMatchObject({ code: 'disk-full' });
+    await expect(printer.createPdf(PRINT_DOCUMENT)).rejects.toMatchObject({ code: 'disk-full' });
     expect(disk.files.size).toBe(0);
 });
 
-test('the next launch deletes the PDF of a killed process', async () => {
-    await writePdf(PRINT_DOCUMENT);
+test('the next launch deletes a PDF', async () => {
+    await printer.createPdf(PRINT_DOCUMENT);
 
     await deleteTemporaryCopies();
 
@@ -74,15 +74,16 @@ test("closing iOS's print sheet is not a failure", async () => {
     await expect(printer.printFile('file:///letter.pdf')).resolves.toBeUndefined();
 });
 
-test("the PDF exists until the user returns from Android's print screen", async () => {
+test("printFile resolves when the user returns from Android's print screen", async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     printAsync.mockResolvedValue();
+    const handleResolve = jest.fn();
 
-    const job = printer.runWithPdf(PRINT_DOCUMENT, printer.printFile);
+    const job = printer.printFile('file:///letter.pdf').then(handleResolve);
     await new Promise(setImmediate);
-    const fileCountWhilePrinting = disk.files.size;
+    expect(handleResolve).not.toHaveBeenCalled();
     emitAppState('active');
     await job;
 
-    expect([fileCountWhilePrinting, disk.files.size]).toEqual([1, 0]);
+    expect(handleResolve).toHaveBeenCalled();
 });

@@ -18,7 +18,7 @@ function waitForSheetToClose() {
     return waitFor(() => expect(screen.queryByRole('button', { name: 'Save as PDF' })).toBeNull());
 }
 
-test('a sent letter is shared as a PDF, and no file remains', async () => {
+test('a sent letter is shared as a PDF, which the receiving app can still read after the share sheet', async () => {
     const { user, services } = await openSentLetterPrintSheet();
 
     await pressControl(user, 'Save as PDF');
@@ -27,12 +27,12 @@ test('a sent letter is shared as a PDF, and no file remains', async () => {
     expect(services.sharing.sharedFiles).toMatchObject([
         { fileUri: expect.stringMatching(/Spring\.pdf$/), mimeType: 'application/pdf' },
     ]);
-    expect(services.cacheStore.files.size).toBe(0);
+    expect(await services.cacheStore.hasFile('Spring.pdf')).toBe(true);
 });
 
 test('closing the sheet while the PDF is rendered opens no print screen', async () => {
     const { user, services } = await openSentLetterPrintSheet();
-    const runWithPdf = jest.spyOn(services.printer, 'runWithPdf');
+    const deletePdf = jest.spyOn(services.printer, 'deletePdf');
     let resolveFontUrl;
     const fontUrl = new Promise(resolve => (resolveFontUrl = resolve));
     services.printer.getFontUrl = () => fontUrl;
@@ -41,12 +41,12 @@ test('closing the sheet while the PDF is rendered opens no print screen', async 
     await pressControl(user, 'Close');
     resolveFontUrl('font.ttf');
 
-    await waitFor(() => expect(runWithPdf.mock.results[0].value).rejects.toMatchObject({ code: 'cancelled' }));
+    await waitFor(() => expect(deletePdf).toHaveBeenCalled());
     expect(services.printer.printedFiles).toEqual([]);
     expect(screen.queryByText(/Something went wrong/)).toBeNull();
 });
 
-test('the editor prints text that is not saved yet', async () => {
+test('the editor prints text that is not saved yet, and no file remains', async () => {
     const { user, services } = await renderLetters();
     await pressControl(user, 'New letter');
     await fillField(user, 'Letter text', 'Wisteria');
@@ -56,6 +56,7 @@ test('the editor prints text that is not saved yet', async () => {
     await waitForSheetToClose();
 
     expect(String(Buffer.from(services.printer.printedFiles[0]))).toContain('Wisteria');
+    expect(services.cacheStore.files.size).toBe(0);
 });
 
 test('a draft on PRO stationery opens Support for a free user', async () => {
