@@ -18,11 +18,11 @@ import { SPACING } from '~/global/theme';
 import { showToast } from '~/global/toast';
 import { getRemainingDayCount, RETENTION_DAYS } from '~/storage/purgeScheduleRecord';
 import { purgeItems, restoreItems } from '~/store/actions/recentlyDeleted';
-import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
 import {
     purgeScheduleCollection,
     RECOVERABLE_COLLECTIONS,
     selectDeletedItems,
+    selectHasLockedItems,
     selectPurgeSchedule,
 } from '~/store/reducers/recentlyDeleted';
 
@@ -127,21 +127,19 @@ function DeletedItemList({ items }) {
 
 function VisibleItems() {
     const { t } = useLingui();
-    const allItems = useSelector(selectDeletedItems);
-    const isLocked = useSelector(selectIsPrivateLocked);
-    const items = isLocked ? allItems.filter(item => item.recordsByKind.letter?.status !== 'private') : allItems;
-    const hasHiddenItems = items.length < allItems.length;
+    const items = useSelector(selectDeletedItems);
+    const hasLockedItems = useSelector(selectHasLockedItems);
 
     if (items.length > 0) {
         return (
             <>
-                {hasHiddenItems && <LockedItemsNotice />}
+                {hasLockedItems && <LockedItemsNotice />}
                 {/* Locking closes an open dialog, which could include a letter that is now hidden. */}
-                <DeletedItemList key={isLocked} items={groupEventItems(items)} />
+                <DeletedItemList key={hasLockedItems} items={groupEventItems(items)} />
             </>
         );
     }
-    if (hasHiddenItems) {
+    if (hasLockedItems) {
         return <LockedMessage body={t`Unlock to see the private letters that you deleted.`} />;
     }
     return (

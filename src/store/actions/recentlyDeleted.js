@@ -10,7 +10,7 @@ import {
     RETENTION_MS,
 } from '~/storage/purgeScheduleRecord';
 import { creationCollection, letterCollection, stampCollection, ticketStubCollection } from '~/store/reducers/collections';
-import { RECOVERABLE_COLLECTIONS, selectDeletedItems } from '~/store/reducers/recentlyDeleted';
+import { RECOVERABLE_COLLECTIONS, selectStoredDeletedItems } from '~/store/reducers/recentlyDeleted';
 
 import { deleteRecords, listRecords, saveRecords, updateRecords } from './collections';
 import { deleteCreations } from './creations';
@@ -28,7 +28,7 @@ export function softDeleteCreations(creationIds) {
             await dispatch(updateRecords(collection, creationIds, { deletedAt }));
         }
         const idSet = new Set(creationIds);
-        return selectDeletedItems(getState()).filter(item => idSet.has(item.recordsByKind.creation?.id));
+        return selectStoredDeletedItems(getState()).filter(item => idSet.has(item.recordsByKind.creation?.id));
     });
 }
 
@@ -74,7 +74,7 @@ export function purgeItems(items) {
 // The letter lock keeps a letter's delete from relying on the schedule while it is being removed.
 function scheduleNextPurge() {
     return runWithLetterLock((dispatch, getState) => {
-        const items = selectDeletedItems(getState());
+        const items = selectStoredDeletedItems(getState());
         if (items.length === 0) {
             return dispatch(deleteRecords([{ recordType: PURGE_SCHEDULE_RECORD, id: PURGE_SCHEDULE_ID }]));
         }
@@ -104,7 +104,7 @@ export function purgeExpiredItems() {
         }
 
         await Promise.all(RECOVERABLE_COLLECTIONS.map(collection => dispatch(listRecords(collection))));
-        const expiredItems = selectDeletedItems(getState()).filter(item => getPurgeTimeMs(item) <= nowMs);
+        const expiredItems = selectStoredDeletedItems(getState()).filter(item => getPurgeTimeMs(item) <= nowMs);
         await dispatch(changeItems(expiredItems, purgeRecords));
         await dispatch(scheduleNextPurge());
     });

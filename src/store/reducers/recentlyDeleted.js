@@ -10,6 +10,7 @@ import {
     stampCollection,
     ticketStubCollection,
 } from './collections';
+import { selectIsPrivateLocked } from './privateLock';
 import { createCollection } from './records';
 
 /** The collections that Recently Deleted covers. Each comes after the ones that its records refer to. */
@@ -42,7 +43,17 @@ function groupDeletedRecords(...recordLists) {
  * Returns the items of Recently Deleted, newest first, as `{ id, kind, deletedAt, recordsByKind }`. A creation and its stub
  * or stamp are one item, whose `kind` is that of the stub or stamp.
  */
-export const selectDeletedItems = createSelector(
+export const selectStoredDeletedItems = createSelector(
     RECOVERABLE_COLLECTIONS.map(collection => collection.selectDeleted),
     groupDeletedRecords,
 );
+
+/** Returns the items that a screen may show, without the private letters while Private is locked. */
+export const selectDeletedItems = createSelector([selectStoredDeletedItems, selectIsPrivateLocked], (items, isLocked) =>
+    isLocked ? items.filter(item => item.recordsByKind.letter?.status !== 'private') : items,
+);
+
+/** Returns whether selectDeletedItems leaves an item out. */
+export function selectHasLockedItems(state) {
+    return selectDeletedItems(state).length < selectStoredDeletedItems(state).length;
+}

@@ -2,6 +2,7 @@ import { LETTER_RECORD } from '~/storage/letterRecord';
 import { getRemainingDayCount, readPurgeSchedule } from '~/storage/purgeScheduleRecord';
 import { createStore } from '~/store/createStore';
 import { creationCollection, ticketStubCollection } from '~/store/reducers/collections';
+import { lockStateChanged } from '~/store/reducers/privateLock';
 
 import { createTestLetter } from '../../../../test/letters/letterFactories';
 import { loadDeletedItems } from '../../../../test/loadDeletedItems';
@@ -28,8 +29,8 @@ async function countItemsAfterLaunch(dayIndex) {
     return (await runThunk(loadDeletedItems())).length;
 }
 
-function deleteNewLetter() {
-    const record = createTestLetter({ deletedAt: new Date().toISOString() });
+function deleteNewLetter(fields) {
+    const record = createTestLetter({ ...fields, deletedAt: new Date().toISOString() });
     return runThunk(saveRecords([{ recordType: LETTER_RECORD, record }]));
 }
 
@@ -141,5 +142,27 @@ describe('the purge at launch', () => {
         const [item] = await runThunk(loadDeletedItems());
 
         expect(getRemainingDayCount(item, await readPurgeSchedule(services.keyValueStore))).toBe(20);
+    });
+});
+
+describe('while Private is locked, a deleted private letter', () => {
+    let dispatch;
+
+    beforeEach(async () => {
+        await deleteNewLetter({ status: 'private' });
+        ({ dispatch } = createStore(services));
+        dispatch(lockStateChanged('locked'));
+    });
+
+    test('is not an item', async () => {
+        expect(await dispatch(loadDeletedItems())).toMatchObject([{ kind: 'ticketStub' }]);
+    });
+
+    test('is purged when it expires', async () => {
+        setClockToDay(30);
+
+        await dispatch(purgeExpiredItems());
+
+        expect(await runThunk(loadDeletedItems())).toEqual([]);
     });
 });
