@@ -1,5 +1,5 @@
-// Version 1 of the app named its copies '-unsent' and '-restored'.
-const COPY_SUFFIX_PATTERN = /-(copy\d+|unsent|restored)$/;
+// Version 1 of the app appended '-unsent' and '-restored' to the ids of its copies, also repeatedly.
+const COPY_SUFFIX_PATTERN = /-(copy\d+|unsent|restored)(-.*)?$/;
 
 function getOriginalId(letter) {
     return letter.id.replace(COPY_SUFFIX_PATTERN, '');

@@ -21,6 +21,10 @@ test('adds a letter that is missing', () => {
     expect(mergeLetters([], [draft])).toEqual([draft]);
 });
 
+test.each(['letter-unsent', 'letter-restored', 'letter-restored-unsent'])('matches the version 1 copy %s', copyId => {
+    expect(mergeLetters([sentLetter, { ...editedDraft, id: copyId }], [editedDraft])).toEqual([]);
+});
+
 test('adds a separate letter that has the same text', () => {
     const otherDraft = { ...draft, id: 'other' };
 
