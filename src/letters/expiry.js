@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 
-/** Returns the ISO time at which a link sent now expires, or null without `expiryDays`. It counts from a future `opensAt`. */
-export function getExpiryTime({ expiryDays, opensAt }) {
-    const startMs = Math.max(Date.now(), opensAt ? Date.parse(opensAt) : 0);
+/** Returns the ISO time `expiryDays` after the later of `sentAt` and the optional `opensAt`, or null without `expiryDays`. */
+export function getExpiryTime({ expiryDays, opensAt }, sentAt) {
+    const startMs = Math.max(Date.parse(sentAt), Date.parse(opensAt ?? sentAt));
     return expiryDays ? addHours(startMs, 24 * expiryDays).toISOString() : null;
 }

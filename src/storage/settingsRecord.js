@@ -12,6 +12,7 @@ export const SETTINGS_RECORD = {
         accentId: v.string(),
         languageId: v.nullish(v.string()),
         shouldCheckInOnScan: v.optional(v.boolean()),
+        lastFrom: v.optional(v.string()),
         letterTextScale: v.optional(v.picklist(TEXT_SCALES)),
     }),
     migrations: [],

@@ -55,7 +55,11 @@ export function createMemoryLetterRequests(server, session) {
     }
 
     function createSharedLetter(id, { expiresAt = null, opensAt = null, ...fields }) {
-        if (getSharedLetter(id)) {
+        const storedLetter = getSharedLetter(id);
+        if (storedLetter?.revoked) {
+            throw new AppError('revoked', 'the stored document has revoked true');
+        }
+        if (storedLetter) {
             return;
         }
         const { ownerId, ciphertext } = fields;

@@ -14,7 +14,7 @@ const CAUSES_BY_CODE = {
     'not-configured': msg`Delivery is not set up in this copy of Deckle.`,
     'session-expired': msg`Your sign-in has expired. Sign in again from Settings.`,
     'permission-denied': msg`Deckle’s server refused this account. It may have been deleted.`,
-    'clock-behind': msg`Your phone’s clock is behind. Correct its date and time, then send again.`,
+    'clock-skew': msg`Your phone’s clock is wrong. Correct its date, time and time zone, then send again.`,
     'letter-too-large': msg`This letter is too long to send with a password. Shorten it, or split it into two.`,
     'disk-full': msg`Your phone is out of storage.`,
 };

@@ -38,10 +38,14 @@ function createDocumentData({ ownerId, ciphertext, nonce, envelopeId, paletteId,
 export function createSharedLetters({ firestore, functions, readerUrl }) {
     const getReference = id => doc(firestore, COLLECTION_NAME, id);
 
-    /** Creates the document, unless an earlier attempt has stored it. */
+    /** Creates the document, unless an earlier attempt has stored it. Rejects with 'revoked' when that one is revoked. */
     function createSharedLetter(id, sharedLetter) {
         async function createIfMissing(transaction, abortSignal) {
-            if ((await transaction.get(getReference(id))).exists()) {
+            const snapshot = await transaction.get(getReference(id));
+            if (snapshot.get('revoked')) {
+                throw new AppError('revoked', 'the stored document has revoked true');
+            }
+            if (snapshot.exists()) {
                 return;
             }
             // A read that returns after the timeout must not lead to a commit: the caller was told that it failed.

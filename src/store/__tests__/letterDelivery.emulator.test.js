@@ -124,10 +124,12 @@ test('a send over the quota rejects with the time at which it resets', async () 
     await expect(sendDraft()).rejects.toMatchObject({ code: 'quota-exceeded', quotaResetsAt: FUTURE_TIME });
 });
 
-test('a send from a phone whose clock is two days behind rejects with clock-behind', async () => {
+test("a 1-day link from a phone whose clock is two days behind expires a day after the server's time", async () => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 2 * DAY_MS);
 
-    await expect(sendDraft({ expiryDays: 1 })).rejects.toMatchObject({ code: 'clock-behind' });
+    await sendDraft({ expiryDays: 1 });
+
+    expect((Date.parse(device.listLetters()[0].expiresAt) - Date.now()) / DAY_MS).toBeCloseTo(3);
 });
 
 test('a letter that was read and then revoked has its final open count', async () => {

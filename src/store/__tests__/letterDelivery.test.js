@@ -4,9 +4,10 @@ import { decryptLetter, decryptProtectedLetter } from '~/letters/cipher';
 import { convertToBase64Url } from '~/letters/link';
 import { createDeliveryRequest } from '~/storage/deliveryRequestRecord';
 import { queueDeliveryRequest, sendDeliveryRequests } from '~/store/actions/deliveryRequests';
-import { deleteLetter } from '~/store/actions/letterDeletion';
+import { deleteLetter, deleteLetterPermanently } from '~/store/actions/letterDeletion';
 import { sendLetter } from '~/store/actions/letterDelivery';
 import { copyLetterToDraft, saveLetter } from '~/store/actions/letters';
+import { selectSettings } from '~/store/reducers/settings';
 
 import { createLetterContent } from '../../../test/letters/contentFactories';
 import { createSentLetter, createTestLetter } from '../../../test/letters/letterFactories';
@@ -41,7 +42,7 @@ function getServerDocument() {
 }
 
 function getLifetimeHours() {
-    return Math.round((Date.parse(getServerDocument().expiresAt) - Date.now()) / HOUR_MS);
+    return Math.round((Date.parse(getServerDocument().expiresAt) - device.server.getTimeMs()) / HOUR_MS);
 }
 
 function decryptServerDocument() {
@@ -119,6 +120,30 @@ describe('an upload whose reply was lost', () => {
 
         await expectReplacement(upload);
     });
+
+    test('is replaced when another phone has revoked it', async () => {
+        const upload = await startUpload();
+
+        await device.services.sharedLetters.revokeSharedLetter(upload.remoteId);
+
+        await expectReplacement(upload);
+    });
+});
+
+test.each([-168, 168])("a 1-day link lasts 24 hours when the phone's clock is wrong by %i hours", async hourCount => {
+    device.server.setClockOffset(hourCount * HOUR_MS);
+
+    await sendDraft(ONE_DAY_OPTIONS);
+
+    expect(getLifetimeHours()).toBe(24);
+});
+
+test('a send without an expiry or an opening time does not ask for the time', async () => {
+    const listSpy = jest.spyOn(device.services.sharedLetters, 'listSharedLetters');
+
+    await sendDraft();
+
+    expect(listSpy).not.toHaveBeenCalled();
 });
 
 test('two concurrent sends make one server document', async () => {
@@ -181,10 +206,10 @@ describe('a refused send names its cause:', () => {
         await expect(sendDraft()).rejects.toMatchObject({ code: 'quota-exceeded', quotaResetsAt: resetsAt });
     });
 
-    test('a phone clock that is behind by more than the expiry', async () => {
-        device.server.setClockOffset(25 * HOUR_MS);
+    test.each([-HOUR_MS, HOUR_MS])('an opening time on a phone whose clock is wrong by %i ms', async offsetMs => {
+        device.server.setClockOffset(offsetMs);
 
-        await expect(sendDraft(ONE_DAY_OPTIONS)).rejects.toMatchObject({ code: 'clock-behind' });
+        await expect(sendDraft({ opensAt: '2100-01-10T09:00:00.000Z' })).rejects.toMatchObject({ code: 'clock-skew' });
     });
 
     test('a session that has ended', async () => {
@@ -223,6 +248,14 @@ describe('send options', () => {
 
         expect(await decryptServerDocument()).toEqual(createLetterContent(options));
         expect(JSON.stringify(getServerDocument())).not.toMatch(/Grandma|grandson|canKeep/);
+    });
+
+    test('From is remembered after its letter is permanently deleted', async () => {
+        await sendDraft({ from: ' Dad ' });
+
+        await device.dispatch(deleteLetterPermanently(letterId));
+
+        expect(selectSettings(device.getState()).lastFrom).toBe('Dad');
     });
 
     test('the password opens the letter, and is not stored on the phone', async () => {

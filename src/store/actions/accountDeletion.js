@@ -12,6 +12,7 @@ import { deleteAllLetters, markAccountLettersRevoked } from './letterDeletion';
 import { unlockPrivate } from './privateLock';
 import { deleteAllReceivedLetters } from './receivedLetters';
 import { runExclusively } from './runExclusively';
+import { saveLastFrom } from './settings';
 
 // The server has not accepted the request, and repeating it would not change that.
 const REFUSAL_CODES = ['recent-sign-in-required', 'session-expired', 'wrong-account'];
@@ -32,6 +33,7 @@ function deleteLocalLetters({ id: userId, requestedAt }) {
     return async dispatch => {
         await dispatch(deleteAllLetters(userId, requestedAt));
         await dispatch(deleteAllReceivedLetters(requestedAt));
+        await dispatch(saveLastFrom(undefined)).catch(error => logError('saveLastFrom', error));
     };
 }
 

@@ -1,4 +1,5 @@
 import { AppError } from '~/errors/AppError';
+import { rejectOnAbort } from '~/errors/rejectOnAbort';
 import { logError } from '~/global/logger';
 import { encryptLetter } from '~/letters/cipher';
 import { abandonUpload, confirmUpload, getDocumentReference, isUploadReusable, startUpload } from '~/letters/delivery';
@@ -17,11 +18,28 @@ import {
 } from './deliveryRequests';
 import { runWithLetterLock, saveLetters } from './letterChanges';
 import { saveSendOptions } from './letters';
+import { saveLastFrom } from './settings';
 
-function prepareUpload(letterId, { ownerId, password }) {
+// The smallest difference between two time zones.
+const MAX_CLOCK_SKEW_MS = 15 * 60_000;
+
+// An expiry counts from the server's time. `opensAt` was chosen by the phone's clock, so that clock has to be right.
+async function fetchExpiryTime(sharedLetters, letter) {
+    if (!letter.expiryDays && !letter.opensAt) {
+        return null;
+    }
+
+    const { serverTime } = await sharedLetters.listSharedLetters({ pageSize: 1 });
+    const skewMs = Math.abs(Date.now() - Date.parse(serverTime));
+    if (letter.opensAt && skewMs >= MAX_CLOCK_SKEW_MS) {
+        throw new AppError('clock-skew', `skewMs ${skewMs} reaches MAX_CLOCK_SKEW_MS ${MAX_CLOCK_SKEW_MS}`);
+    }
+    return getExpiryTime(letter, serverTime);
+}
+
+function prepareUpload(letterId, { ownerId, expiresAt, password }) {
     return runWithLetterLock(async (dispatch, getState, { crypto }) => {
         const letter = letterCollection.selectStoredById(getState(), letterId);
-        const expiresAt = getExpiryTime(letter);
         const isUploading = selectDeliveryState(getState(), letter) === 'uploading';
         if (letter.status === 'sent' || (isUploading && isUploadReusable(letter, { ownerId, expiresAt }))) {
             return letter;
@@ -62,16 +80,12 @@ function deleteAbandonedUploads({ id: letterId, pendingSend }) {
     };
 }
 
-// The rules give no reason for a denied create, but the listing has the server's time and the state of the quota.
-async function findDenialCause(sharedLetters, expiresAt) {
-    const { serverTime, quotaResetsAt } = await sharedLetters.listSharedLetters({ pageSize: 1 });
+// The rules give no reason for a denied create, but the listing has the state of the quota.
+async function assertWithinQuota(sharedLetters) {
+    const { quotaResetsAt } = await sharedLetters.listSharedLetters({ pageSize: 1 });
     if (quotaResetsAt) {
-        return Object.assign(new AppError('quota-exceeded', `quotaResetsAt is ${quotaResetsAt}`), { quotaResetsAt });
+        throw Object.assign(new AppError('quota-exceeded', `quotaResetsAt is ${quotaResetsAt}`), { quotaResetsAt });
     }
-    if (Date.parse(expiresAt) <= Date.parse(serverTime)) {
-        return new AppError('clock-behind', `expiresAt ${expiresAt} is not after serverTime ${serverTime}`);
-    }
-    return null;
 }
 
 async function createServerDocument(sharedLetters, { pendingSend, envelopeId, paletteId, opensAt }) {
@@ -80,8 +94,10 @@ async function createServerDocument(sharedLetters, { pendingSend, envelopeId, pa
     try {
         await sharedLetters.createSharedLetter(remoteId, sharedLetter);
     } catch (error) {
-        const cause = error.code === 'permission-denied' ? await findDenialCause(sharedLetters, expiresAt) : null;
-        throw cause ?? error;
+        if (error.code === 'permission-denied') {
+            await assertWithinQuota(sharedLetters);
+        }
+        throw error;
     }
 }
 
@@ -91,6 +107,12 @@ function uploadLetter(letter, { ownerEmail, signal }) {
             await createServerDocument(sharedLetters, letter);
             const confirmLetter = stored => confirmUpload(stored, { ownerEmail, sentAt: new Date().toISOString() });
             await dispatch(endUpload(letter, signal?.aborted ? abandonUpload : confirmLetter));
+        } catch (error) {
+            // Another phone lists an unconfirmed upload as a link, and can revoke it.
+            if (error.code === 'revoked') {
+                await dispatch(endUpload(letter, abandonUpload));
+            }
+            throw error;
         } finally {
             dispatch(deleteAbandonedUploads(letter)).catch(error => logError('deleteAbandonedUploads', error));
         }
@@ -99,6 +121,32 @@ function uploadLetter(letter, { ownerEmail, signal }) {
 
 function waitForAbort(signal) {
     return new Promise(resolve => signal?.addEventListener('abort', resolve));
+}
+
+function attemptSend({ letterId, password, signal }) {
+    return async (dispatch, getState, { sharedLetters }) => {
+        const getStoredLetter = () => letterCollection.selectStoredById(getState(), letterId);
+        const user = selectUser(getState());
+        if (!user) {
+            throw new AppError('session-expired', 'no user is signed in');
+        }
+
+        const expiresAt = await rejectOnAbort(fetchExpiryTime(sharedLetters, getStoredLetter()), signal);
+        const letter = await dispatch(prepareUpload(letterId, { ownerId: user.uid, expiresAt, password }));
+        if (letter.status === 'sent') {
+            return;
+        }
+
+        if (!signal?.aborted) {
+            await Promise.race([dispatch(uploadLetter(letter, { ownerEmail: user.email, signal })), waitForAbort(signal)]);
+        }
+        if (signal?.aborted) {
+            await dispatch(endUpload(letter, abandonUpload));
+        }
+        if (getStoredLetter()?.status !== 'sent') {
+            throw new AppError('cancelled', 'the upload was abandoned before it was confirmed');
+        }
+    };
 }
 
 /**
@@ -110,24 +158,11 @@ export function sendLetter({ letterId, options = {}, signal }) {
     return async (dispatch, getState) => {
         await dispatch(saveSendOptions(letterId, options));
         await dispatch(assertDeliveryAvailable());
-        const user = selectUser(getState());
-        if (!user) {
-            throw new AppError('session-expired', 'no user is signed in');
-        }
-        const letter = await dispatch(prepareUpload(letterId, { ownerId: user.uid, password: options.password }));
-        if (letter.status === 'sent') {
-            return;
-        }
 
-        if (!signal?.aborted) {
-            await Promise.race([dispatch(uploadLetter(letter, { ownerEmail: user.email, signal })), waitForAbort(signal)]);
-        }
-        if (signal?.aborted) {
-            await dispatch(endUpload(letter, abandonUpload));
-        }
-        if (letterCollection.selectStoredById(getState(), letterId)?.status !== 'sent') {
-            throw new AppError('cancelled', 'the upload was abandoned before it was confirmed');
-        }
+        const { from } = letterCollection.selectStoredById(getState(), letterId);
+        const runAttempt = () => dispatch(attemptSend({ letterId, password: options.password, signal }));
+        await runAttempt().catch(error => (error.code === 'revoked' ? runAttempt() : Promise.reject(error)));
+        await dispatch(saveLastFrom(from)).catch(error => logError('saveLastFrom', error));
     };
 }
 

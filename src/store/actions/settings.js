@@ -39,3 +39,12 @@ export function updateSettings(changes) {
         await writeRecords(keyValueStore, [{ recordType: SETTINGS_RECORD, record }]);
     };
 }
+
+/** Stores the From with which the next letter starts. Undefined removes it. */
+export function saveLastFrom(lastFrom) {
+    return async (dispatch, getState) => {
+        if (lastFrom !== selectSettings(getState()).lastFrom) {
+            await dispatch(updateSettings({ lastFrom }));
+        }
+    };
+}

@@ -26,12 +26,6 @@ export const selectLettersByStatus = createSelector([selectLetters, (state, stat
     letters.filter(letter => letter.status === status),
 );
 
-/** Returns the From of the most recently sent letter, which the next letter starts with. */
-export function selectLastFrom(state) {
-    const sentLetters = letterCollection.selectAllStored(state).filter(letter => letter.status === 'sent');
-    return sentLetters.reduce((latest, letter) => (latest?.sentAt > letter.sentAt ? latest : letter), null)?.from;
-}
-
 /** Returns the revokes and deletes that the server has not confirmed. */
 export const selectDeliveryRequests = deliveryRequestCollection.selectAllStored;
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
-import { fillField, findShownLink, renderLetters } from '../../../../test/letters/letterScreens';
+import { createTestLetter } from '../../../../test/letters/letterFactories';
+import { fillField, findShownLink, openTab, renderLetters } from '../../../../test/letters/letterScreens';
 import { pressControl, restartApp } from '../../../../test/renderApp';
 
 jest.mock('../editor/dom/PaperEditor', () => require('../../../../test/letters/FakePaperEditor'));
@@ -75,8 +75,13 @@ describe('a letter with names, an opening time and a password', () => {
 });
 
 test('a send without options has the From of the last letter', async () => {
-    const earlierLetter = createSentLetter({ title: 'Winter', from: 'Dad', updatedAt: '2026-01-01T12:00:00.000Z' });
-    const { user } = await renderSendSheet([createTestLetter(), earlierLetter]);
+    const { user } = await renderSendSheet([createTestLetter({ from: 'Dad' }), createTestLetter({ title: 'Winter' })]);
+    await pressControl(user, 'Seal and send');
+    await findShownLink();
+    await pressControl(user, 'Back');
+    await openTab(user, 'Drafts');
+    await pressControl(user, 'Winter');
+    await pressControl(user, 'Send');
 
     await pressControl(user, 'Seal and send');
 

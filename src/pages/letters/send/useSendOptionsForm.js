@@ -8,7 +8,7 @@ import { getSendOptions } from '~/letters/sendOptions';
 import { isTextTooComplex } from '~/letters/textLimits';
 import { MAX_NAME_LENGTH, MAX_PASSWORD_HINT_LENGTH } from '~/letters/validation';
 import { letterCollection } from '~/store/reducers/collections';
-import { selectLastFrom } from '~/store/reducers/letters';
+import { selectSettings } from '~/store/reducers/settings';
 
 import { createResolverResult } from '../createResolverResult';
 
@@ -38,7 +38,7 @@ export function useSendOptionsForm(letterId) {
     /** Fills the form from the stored letter, unless it holds the choices of an earlier attempt. */
     function loadOptions() {
         const state = store.getState();
-        const storedOptions = getSendOptions(letterCollection.selectById(state, letterId), selectLastFrom(state));
+        const storedOptions = getSendOptions(letterCollection.selectById(state, letterId), selectSettings(state).lastFrom);
         reset({ ...storedOptions, password: '', ...getValues() });
     }
 

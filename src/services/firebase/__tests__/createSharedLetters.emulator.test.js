@@ -53,6 +53,13 @@ test('a repeated create leaves the stored document unchanged', async () => {
     expect(await recipient.getSharedLetter(id)).toMatchObject({ expiresAt: EXPIRES_AT });
 });
 
+test('a repeated create of a revoked document rejects', async () => {
+    const { id, sharedLetter } = await createLetter();
+    await owner.revokeSharedLetter(id);
+
+    await expect(owner.createSharedLetter(id, sharedLetter)).rejects.toMatchObject({ code: 'revoked' });
+});
+
 test('revoking empties the ciphertext', async () => {
     const { id } = await createLetter();
 

@@ -1,5 +1,6 @@
 import { AppError } from '~/errors/AppError';
 import { selectDeletionOutcome, selectIsDeletionUnconfirmed, selectUser, userChanged } from '~/store/reducers/account';
+import { selectSettings } from '~/store/reducers/settings';
 
 import { createLetterContent } from '../../../../test/letters/contentFactories';
 import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
@@ -8,6 +9,7 @@ import { FAULT_CASES, injectFaultAtEachStep } from '../../../../test/phone/injec
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
 import { deleteAccount, finishAccountDeletions } from '../accountDeletion';
 import { saveLetter } from '../letters';
+import { updateSettings } from '../settings';
 
 const OTHER_ACCOUNT = { uid: 'other-user', email: 'other@example.com', password: 'other-password' };
 const OTHER_LETTER = createSentLetter({ title: 'Other', ownerId: OTHER_ACCOUNT.uid });
@@ -39,6 +41,15 @@ test("deleting local letters leaves another account's letter, and its link after
 
     expect((await launchApp(services)).listLetters()).toMatchObject([OTHER_LETTER]);
     expect([...server.letters.keys()]).toEqual([OTHER_LETTER.remoteId]);
+});
+
+test('deleting local letters removes the remembered From', async () => {
+    const { dispatch, getState } = await startLetterDevice(LETTERS);
+    await dispatch(updateSettings({ lastFrom: 'Dad' }));
+
+    await dispatch(deleteWithLocalLetters);
+
+    expect(selectSettings(getState()).lastFrom).toBeUndefined();
 });
 
 describe('an unconfirmed deletion', () => {
