@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import { logError } from '~/global/logger';
 import { loadCollection } from '~/store/actions/collections';
 
 import LoadingIndicator from './LoadingIndicator';
@@ -17,7 +18,10 @@ export default function CollectionLoader({ collections, failureTitle, children }
         shallowEqual,
     );
     const loadCollections = useCallback(
-        () => collections.forEach(collection => dispatch(loadCollection(collection))),
+        () =>
+            collections.forEach(collection =>
+                dispatch(loadCollection(collection)).catch(error => logError('loadCollection', error)),
+            ),
         [dispatch, collections],
     );
 

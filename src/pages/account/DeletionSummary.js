@@ -5,6 +5,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { logError } from '~/global/logger';
 import { ICON_SIZES, SPACING } from '~/global/theme';
 import { isOwnedByOtherAccount } from '~/letters/delivery';
 import { loadCollection } from '~/store/actions/collections';
@@ -42,7 +43,7 @@ export default function DeletionSummary({ user: { uid, email }, shouldDeleteLoca
     );
 
     useEffect(() => {
-        dispatch(loadCollection(letterCollection));
+        dispatch(loadCollection(letterCollection)).catch(error => logError('loadCollection', error));
     }, [dispatch]);
 
     const localLetterTexts = LOCAL_LETTER_TEXTS.map(text => t(text));

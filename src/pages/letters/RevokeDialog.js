@@ -24,7 +24,7 @@ export default function RevokeDialog({ reference, message, onDismiss }) {
         try {
             await dispatch(revokeLink(reference));
             // The listing has the final open count.
-            dispatch(refreshSentLetters());
+            dispatch(refreshSentLetters()).catch(error => logError('refreshSentLetters', error));
         } catch (error) {
             logError('revokeLink', error);
             const cause = getFailureCause(error);

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { subscribeToForeground } from '~/global/subscribeToForeground';
 import { refreshSentLetters } from '~/store/actions/letterListing';
@@ -18,7 +19,8 @@ export function useLinkRefresh() {
             if (!userId) {
                 return undefined;
             }
-            const refreshLetters = () => dispatch(refreshSentLetters());
+            const refreshLetters = () =>
+                dispatch(refreshSentLetters()).catch(error => logError('refreshSentLetters', error));
             const unsubscribeFunctions = [
                 subscribeToForeground(refreshLetters),
                 connectivity.subscribeToConnectivity(isOnline => isOnline && refreshLetters()),

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import LoadingIndicator from '~/components/status/LoadingIndicator';
+import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { decryptProtectedLetter, isPasswordProtected } from '~/letters/cipher';
 import { parseLetterLink } from '~/letters/link';
@@ -22,13 +23,14 @@ function LinkedLetter({ link, onRetry }) {
     const dispatch = useDispatch();
     const { crypto } = useServices();
     const loadLetter = useCallback(() => dispatch(fetchReceivedLetter(link)), [dispatch, link]);
-    const { letter, schedule, remainingMs, error } = useLetterLoader(loadLetter);
+    const { letter, schedule, remainingMs, error: loadError } = useLetterLoader(loadLetter);
     const [unlockError, setUnlockError] = useState(null);
     const [content, setContent] = useState(null);
     const letterId = parseLetterLink(link)?.id;
+    const recordOpen = () => dispatch(recordReceivedLetterOpen(link)).catch(error => logError('recordLetterOpen', error));
 
-    if (error || unlockError) {
-        return <ReaderError error={error ?? unlockError} letterId={letterId} onRetry={onRetry} />;
+    if (loadError || unlockError) {
+        return <ReaderError error={loadError ?? unlockError} letterId={letterId} onRetry={onRetry} />;
     }
     if (schedule) {
         return <ScheduledLetter schedule={schedule} remainingMs={remainingMs} link={link} />;
@@ -43,7 +45,7 @@ function LinkedLetter({ link, onRetry }) {
                 letter={letter}
                 unlockLetter={hasPassword ? password => decryptProtectedLetter(crypto, letter, password) : null}
                 onUnlockError={setUnlockError}
-                onOpenStart={() => dispatch(recordReceivedLetterOpen(link))}
+                onOpenStart={recordOpen}
                 onOpenEnd={setContent}
             />
         );
@@ -59,7 +61,7 @@ export default function LetterReader({ route }) {
     const [retryCount, setRetryCount] = useState(0);
 
     useEffect(() => {
-        dispatch(loadReceivedLetters());
+        dispatch(loadReceivedLetters()).catch(error => logError('loadReceivedLetters', error));
     }, [dispatch]);
 
     // A new key starts over, so that neither the header nor a late response of an earlier link is shown.

@@ -8,6 +8,7 @@ import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import ActionBar from '~/components/letters/ActionBar';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import RecordLoader from '~/components/status/RecordLoader';
+import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { parseLetterLink } from '~/letters/link';
 import { ROUTES } from '~/navigation/routes';
@@ -25,7 +26,7 @@ export default function Received({ navigation }) {
     const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
 
     useEffect(() => {
-        dispatch(checkReceivedLinks());
+        dispatch(checkReceivedLinks()).catch(error => logError('checkReceivedLinks', error));
     }, [dispatch]);
 
     function openLink(link) {

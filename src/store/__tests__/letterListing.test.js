@@ -51,7 +51,10 @@ describe('the open count', () => {
         await device.dispatch(refreshSentLetters());
         device.server.setFailureCode('server-error');
 
-        expect(await refreshLinkStatus(device)).toMatchObject({ deliveryState: 'active', isOpenCountKnown: false });
+        await expect(device.dispatch(refreshSentLetters())).rejects.toMatchObject({ code: 'server-error' });
+
+        const linkStatus = selectLinkStatus(device.getState(), device.listLetters()[0]);
+        expect(linkStatus).toMatchObject({ deliveryState: 'active', isOpenCountKnown: false });
         expect(selectListingErrorCode(device.getState())).toBe('server-error');
     });
 });

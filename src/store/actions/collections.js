@@ -1,5 +1,4 @@
-import { AppError } from '~/errors/AppError';
-import { logError, logWarning } from '~/global/logger';
+import { logWarning } from '~/global/logger';
 import { addScheduleWrite } from '~/storage/purgeScheduleRecord';
 import {
     getRecordKey,
@@ -17,7 +16,7 @@ import {
     recordsSaved,
 } from '~/store/reducers/records';
 
-/** Reads a collection into the store unless it is there. A failure sets its load status to 'failed'. */
+/** Reads a collection into the store unless it is there. A failure also sets its load status to 'failed'. */
 export function loadCollection(collection) {
     return async (dispatch, getState, { keyValueStore }) => {
         if (collection.selectLoadStatus(getState()) === 'loaded') {
@@ -31,19 +30,16 @@ export function loadCollection(collection) {
             }
             dispatch(collectionLoaded({ kind, records, unreadableCount }));
         } catch (error) {
-            logError('loadCollection', error);
             dispatch(collectionLoadFailed({ kind }));
+            throw error;
         }
     };
 }
 
-/** Resolves with the result of a collection's `selectAll`, loading it first. Rejects when the load fails. */
+/** Resolves with the result of a collection's `selectAll`, loading it first. */
 export function listRecords(collection) {
     return async (dispatch, getState) => {
         await dispatch(loadCollection(collection));
-        if (collection.selectLoadStatus(getState()) !== 'loaded') {
-            throw new AppError('load-failed', `records of kind ${collection.recordType.kind} could not be loaded`);
-        }
         return collection.selectAll(getState());
     };
 }

@@ -1,6 +1,10 @@
+import { t } from '@lingui/core/macro';
+
 import { assertNotAborted } from '~/errors/assertNotAborted';
 import { rejectOnAbort } from '~/errors/rejectOnAbort';
 import { formatIsoDate } from '~/global/dates';
+import { createFileName } from '~/global/fileNames';
+import { logError } from '~/global/logger';
 import { decryptBackup, encryptBackup, MAX_BACKUP_SIZE_BYTES, verifyBackup } from '~/storage/letterBackup';
 import { LETTER_RECORD } from '~/storage/letterRecord';
 import { mergeLetters } from '~/storage/mergeLetters';
@@ -14,6 +18,7 @@ import { refreshSentLetters } from './letterListing';
 import { unlockPrivate } from './privateLock';
 import { restoreKeptLetters } from './receivedLetters';
 
+const BACKUP_EXTENSION = '.deckle';
 const BACKUP_MIME_TYPE = 'application/octet-stream';
 
 // Letters in Recently Deleted are left out, and the requests that end their links are not.
@@ -36,7 +41,8 @@ export function createLetterBackup({ passphrase, signal }) {
         const recordsByKind = await dispatch(runWithLetterLock(listBackupRecords));
         const bytes = await rejectOnAbort(encryptBackup(crypto, recordsByKind, passphrase, signal), signal);
 
-        const fileName = `deckle-letters-${formatIsoDate(new Date())}.deckle`;
+        const date = formatIsoDate(new Date());
+        const fileName = createFileName(t`Deckle Letters ${date}`, BACKUP_EXTENSION);
         await cacheStore.saveFile(fileName, bytes);
         assertNotAborted(signal);
         return { fileName, letterCount: recordsByKind.letter.length + recordsByKind.keptLetter.length };
@@ -86,7 +92,7 @@ export function restoreLetterBackup({ bytes, passphrase, signal }) {
         const { recordsByKind, skippedCount } = await decryptBackup(crypto, bytes, passphrase, signal);
         const { restoredCount, copyCount } = await dispatch(storeBackupRecords(recordsByKind));
         const keptCount = await dispatch(restoreKeptLetters(recordsByKind.keptLetter));
-        dispatch(refreshSentLetters());
+        dispatch(refreshSentLetters()).catch(error => logError('refreshSentLetters', error));
         return { restoredCount: restoredCount + keptCount, copyCount, skippedCount };
     };
 }

@@ -37,17 +37,13 @@ function refreshAccountLetters(ownerId) {
         await dispatch(assertDeliveryAvailable());
         await dispatch(sendDeliveryRequests());
         // A letter that is sent after this point can be missing from the listing although its link works.
-        const letters = (await dispatch(listStoredLetters())).filter(letter => letter.ownerId === ownerId);
+        const letters = await dispatch(listStoredLetters());
+        const letterIds = letters.filter(letter => letter.ownerId === ownerId).map(letter => letter.id);
         const listing = await fetchListing(sharedLetters);
 
         // After a change of account, the pages can be the other account's.
         if (ownerId === selectUser(getState())?.uid) {
-            await dispatch(
-                applyListing(
-                    letters.map(letter => letter.id),
-                    listing,
-                ),
-            );
+            await dispatch(applyListing(letterIds, listing));
             dispatch(listingReceived({ ownerId, linksById: listing.linksById }));
         }
     };
@@ -55,7 +51,7 @@ function refreshAccountLetters(ownerId) {
 
 /**
  * Sends the signed-in account's stored requests, then reads the state and open count of each of its links from the
- * server. A failure is kept in the store, where Sent shows it, so the thunk does not reject.
+ * server. The code of a failure is also kept in the store, where Sent shows it.
  */
 export function refreshSentLetters() {
     return runExclusively('letterListing', async (dispatch, getState) => {
@@ -66,8 +62,8 @@ export function refreshSentLetters() {
         try {
             await dispatch(refreshAccountLetters(user.uid));
         } catch (error) {
-            logError('refreshSentLetters', error);
             dispatch(listingFailed(error.code ?? 'unknown'));
+            throw error;
         }
     });
 }

@@ -48,20 +48,23 @@ export function fetchReceivedLetter(link) {
             throw new AppError('offline', 'the device has no connection');
         }
 
+        // A letter is readable without its link record, as on a full disk.
+        const logWriteError = error => logError('saveLinkRecord', error);
         const data = await readSharedLetter(sharedLetters, id).catch(async error => {
-            await dispatch(markLinkEnded(id, error));
+            await dispatch(markLinkEnded(id, error)).catch(logWriteError);
             throw error;
         });
         const letter = data.opensAt ? data : await decryptLetter(crypto, data, key);
-        await dispatch(saveReceivedLink({ id, link: createCanonicalLink(sharedLetters, link), letter }));
+        await dispatch(saveReceivedLink({ id, link: createCanonicalLink(sharedLetters, link), letter })).catch(
+            logWriteError,
+        );
         return letter;
     };
 }
 
-/** Counts an open of the letter at `link` on the server. A failure is only logged. */
+/** Counts an open of the letter at `link` on the server. */
 export function recordReceivedLetterOpen(link) {
-    return (dispatch, getState, { sharedLetters }) =>
-        sharedLetters.recordLetterOpen(parseLetterLink(link).id).catch(error => logError('recordLetterOpen', error));
+    return (dispatch, getState, { sharedLetters }) => sharedLetters.recordLetterOpen(parseLetterLink(link).id);
 }
 
 /** Opens an event at `opensAt` that holds `link`, for the user to add to a calendar. It needs no permission. */

@@ -1,5 +1,4 @@
 import { AppError } from '~/errors/AppError';
-import { logError } from '~/global/logger';
 import { getPlainText, parseLetterContent } from '~/letters/document';
 import { resolveLetterTheme } from '~/letters/themes';
 import { KEPT_LETTER_RECORD } from '~/storage/keptLetterRecord';
@@ -26,14 +25,9 @@ function runWithReceivedLock(thunk) {
     });
 }
 
-// A letter is readable without its link record, so a failure is only logged.
-function changeLinkRecord(thunk) {
-    return dispatch => dispatch(runWithReceivedLock(thunk)).catch(error => logError('changeLinkRecord', error));
-}
-
-/** Lists `link` in Received with the envelope, From and `opensAt` of `letter`. It never rejects. */
+/** Lists `link` in Received with the envelope, From and `opensAt` of `letter`. */
 export function saveReceivedLink({ id, link, letter }) {
-    return changeLinkRecord((dispatch, getState) => {
+    return runWithReceivedLock((dispatch, getState) => {
         const { envelope, palette } = resolveLetterTheme(letter);
         const { from, opensAt } = letter;
         const openedAt = selectOpenedAt(getState(), id);
@@ -46,10 +40,10 @@ function selectOpenedAt(state, id) {
     return openedLetterCollection.selectById(state, id)?.openedAt ?? new Date().toISOString();
 }
 
-/** Marks the listed link `id` as ended if that is what `error` reports. It never rejects. */
+/** Marks the listed link `id` as ended if that is what `error` reports. */
 export function markLinkEnded(id, error) {
     const ids = LINK_END_REASONS.includes(error.code) ? [id] : [];
-    return changeLinkRecord(updateRecords(openedLetterCollection, ids, { endReason: error.code }));
+    return runWithReceivedLock(updateRecords(openedLetterCollection, ids, { endReason: error.code }));
 }
 
 function checkLink({ id, opensAt }) {
@@ -57,7 +51,7 @@ function checkLink({ id, opensAt }) {
         try {
             const data = await sharedLetters.getReaderData(id);
             if (data.opensAt !== opensAt) {
-                await dispatch(changeLinkRecord(updateRecords(openedLetterCollection, [id], { opensAt: data.opensAt })));
+                await dispatch(runWithReceivedLock(updateRecords(openedLetterCollection, [id], { opensAt: data.opensAt })));
             }
         } catch (error) {
             await dispatch(markLinkEnded(id, error));

@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
 import { useLetterSearch } from '~/components/hooks/useLetterSearch';
 import SearchSummary from '~/components/letters/SearchSummary';
+import { logError } from '~/global/logger';
 import { loadReceivedLetters } from '~/store/actions/receivedLetters';
 import { selectLetters } from '~/store/reducers/letters';
 import { selectIsPrivateLocked } from '~/store/reducers/privateLock';
@@ -29,7 +30,7 @@ export default function SearchResults({ query }) {
     const matches = useLetterSearch(letters)?.(query);
 
     useEffect(() => {
-        dispatch(loadReceivedLetters());
+        dispatch(loadReceivedLetters()).catch(error => logError('loadReceivedLetters', error));
     }, [dispatch]);
 
     const header = (

@@ -32,7 +32,7 @@ export default function QueuedRevoke({ letter }) {
     const [retryRevoke, isRetrying] = useAsyncAction('retryRevoke', async () => {
         try {
             await dispatch(revokeLink(letter));
-            dispatch(refreshSentLetters());
+            dispatch(refreshSentLetters()).catch(error => logError('refreshSentLetters', error));
         } catch (error) {
             logError('retryRevoke', error);
             const cause = getFailureCause(error);

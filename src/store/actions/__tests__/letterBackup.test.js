@@ -36,6 +36,14 @@ function describeLetters({ getState, listLetters }) {
         .sort();
 }
 
+test('a backup file is named after the app and the date', async () => {
+    const { dispatch } = await startLetterDevice([createTestLetter()]);
+
+    const { fileName } = await dispatch(createLetterBackup({ passphrase }));
+
+    expect(fileName).toMatch(/^Deckle Letters \d{4}-\d\d-\d\d\.deckle$/);
+});
+
 test('a restore keeps both versions of a letter, and a second restore adds nothing', async () => {
     const bytes = await createBackupBytes(await startLetterDevice([createDraft('letter', 'Erased')]));
     const device = await startLetterDevice([createDraft('letter', 'Current')]);
