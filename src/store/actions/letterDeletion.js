@@ -4,9 +4,9 @@ import { LETTER_RECORD } from '~/storage/letterRecord';
 import { letterCollection } from '~/store/reducers/collections';
 import { selectDeliveryRequests } from '~/store/reducers/letters';
 
-import { deleteAllRecords, deleteRecords, updateRecords } from './collections';
+import { deleteAllRecords, deleteRecords, saveRecords, updateRecords } from './collections';
 import { queueDeliveryRequest } from './deliveryRequests';
-import { listStoredLetters, runWithLetterLock, saveLetters, saveServerChanges } from './letterChanges';
+import { listStoredLetters, runWithLetterLock, saveLetters } from './letterChanges';
 
 /** Takes letters out of Recently Deleted. The link of a sent one stays ended. */
 export function restoreLetters(letterIds) {
@@ -69,6 +69,9 @@ export function markAccountLettersRevoked(ownerId) {
 
         const storedLetters = await dispatch(listStoredLetters());
         const letters = storedLetters.filter(letter => getDocumentReference(letter)?.ownerId === ownerId);
-        await dispatch(saveServerChanges(letters.map(detachFromAccount)));
+        // The store changes only after the disk, so a retry after a failed write finds these letters again.
+        await dispatch(
+            saveRecords(letters.map(letter => ({ recordType: LETTER_RECORD, record: detachFromAccount(letter) }))),
+        );
     });
 }

@@ -52,6 +52,20 @@ test('deleting local letters removes the remembered From', async () => {
     expect(selectSettings(getState()).lastFrom).toBeUndefined();
 });
 
+test('a deletion that was retried on a full disk marks its letters as revoked once there is space', async () => {
+    const { dispatch, services } = await startLetterDevice([createSentLetter()]);
+    const { accountFunctions, keyValueStore } = services;
+    const sendDeletion = accountFunctions.deleteAccount;
+    accountFunctions.deleteAccount = request => sendDeletion(request).then(() => keyValueStore.setDiskFull(true));
+    await expect(dispatch(deleteAccount({ credential: TEST_ACCOUNT, shouldDeleteLocalLetters: false }))).rejects.toThrow();
+    await dispatch(finishAccountDeletions()).catch(() => {});
+
+    accountFunctions.deleteAccount = sendDeletion;
+    keyValueStore.setDiskFull(false);
+
+    expect((await launchApp(services)).listLetters()).toMatchObject([{ revoked: true }]);
+});
+
 describe('an unconfirmed deletion', () => {
     test('deletes no local letter', async () => {
         const device = await startUnconfirmedDeletion();
