@@ -42,6 +42,16 @@ test('Share offers Revoke for a link whose expiry has passed by the phone’s cl
     expect(screen.getByRole('button', { name: 'Revoke' })).toBeOnTheScreen();
 });
 
+test('Share shows that the link of another account has not been checked', async () => {
+    const letter = createSentLetter({ ownerId: 'other-user', ownerEmail: 'other@example.com' });
+    const { user } = await renderLetters({ letters: [letter] });
+
+    await pressControl(user, 'Spring');
+    await pressControl(user, 'Share');
+
+    expect(await screen.findByText('Sign in as other@example.com to check that this link still works')).toBeOnTheScreen();
+});
+
 test('a link that was made on another phone is listed and can be revoked', async () => {
     const { user, services } = await renderLetters();
     services.server.letters.set('remote', createServerDocument(createSentLetter({ openCount: 2 })));

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Icon, Text, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 
 import { formatOpeningTime } from '~/components/letters/formatOpeningTime';
 import { formatDisplayTime } from '~/global/dates';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
+import { selectUser } from '~/store/reducers/account';
 
-import { formatOpenCount, isExpiryUnconfirmed } from '../letterLabels';
+import { formatOpenCount, getSenderName, isExpiryUnconfirmed } from '../letterLabels';
 
 function describeExpiry(letter, linkStatus) {
     if (!letter.expiresAt) {
@@ -41,12 +43,20 @@ function Detail({ icon, text }) {
 export default function DeliveryDetails({ letter, linkStatus }) {
     const { t } = useLingui();
     const { colors } = useTheme();
+    const isOwner = useSelector(selectUser)?.uid === letter.ownerId;
+    const senderName = getSenderName(letter);
     const sentTime = formatDisplayTime(letter.sentAt ?? letter.updatedAt);
     const openCountText = linkStatus.isScheduled ? null : formatOpenCount(letter.openCount, linkStatus);
 
     return (
         <View style={[styles.details, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
             <Detail icon="send-outline" text={t`Sent ${sentTime}`} />
+            {!isOwner && linkStatus.deliveryState === 'active' && (
+                <Detail
+                    icon="account-question-outline"
+                    text={t`Sign in as ${senderName} to check that this link still works`}
+                />
+            )}
             {linkStatus.isScheduled && <Detail icon="calendar-clock" text={formatOpeningTime(letter.opensAt)} />}
             {openCountText !== null && <Detail icon="email-open-outline" text={openCountText} />}
             {letter.hasPassword && !letter.revoked && <Detail icon="key-outline" text={t(describePassword(letter))} />}
