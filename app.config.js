@@ -113,5 +113,6 @@ module.exports = {
         [require.resolve('./config/withAndroidAccentColor'), { light: COLORS.accent, dark: COLORS.darkAccent }],
         require.resolve('./config/withAndroidPhotoPermission'),
         require.resolve('./config/withAndroidStorage'),
+        require.resolve('./config/withShareExtensionName'),
     ].filter(Boolean),
 };
