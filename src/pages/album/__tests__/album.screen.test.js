@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { SPACING } from '~/global/theme';
 import { encodePdf } from '~/graphics/formats/encodePdf';
 import { CREATION_RECORD } from '~/storage/creationRecord';
 import { STAMP_RECORD } from '~/storage/stampRecord';
@@ -199,16 +200,31 @@ describe('viewer', () => {
         expect(services.mediaStore.namedCopies.size).toBe(0);
     });
 
-    test('a double tap zooms in', async () => {
-        await openViewer({});
-        const viewer = within(screen.getByTestId('creation-image'));
-        const gestures = viewer.UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
-
+    async function openZoomedViewer() {
+        const { user } = await openViewer({});
+        const imageArea = screen.getByTestId('creation-image');
+        fireEvent(imageArea, 'layout', {
+            nativeEvent: { layout: { x: 0, y: 0, width: 300 + 2 * SPACING.md, height: 600 } },
+        });
+        const gestures = within(imageArea).UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
         fireGestureHandler(gestures.find(({ config }) => config.numberOfTaps === 2));
+        return { user, getTransform: () => getAnimatedStyle(screen.getByTestId('zoomable')).transform };
+    }
 
-        await waitFor(() =>
-            expect(getAnimatedStyle(viewer.getByTestId('zoomable')).transform).toContainEqual({ scale: 2.5 }),
-        );
+    test('a double tap zooms in', async () => {
+        const { getTransform } = await openZoomedViewer();
+
+        await waitFor(() => expect(getTransform()).toContainEqual({ scale: 2.5 }));
+    });
+
+    test('a button pans a zoomed picture by a third of the view', async () => {
+        const { user, getTransform } = await openZoomedViewer();
+        await waitFor(() => expect(getTransform()).toContainEqual({ scale: 2.5 }));
+
+        await pressControl(user, 'Look left');
+
+        await waitFor(() => expect(getTransform()).toContainEqual({ translateX: expect.closeTo(100) }));
+        expect(getTransform()).toContainEqual({ scale: 2.5 });
     });
 
     test('a PDF can be shared but not saved to Photos', async () => {
