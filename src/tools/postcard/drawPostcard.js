@@ -26,6 +26,12 @@ export const POSTCARD_STYLES = [
 
 const BACKDROP_COLOR = '#CFC6B6';
 
+// In version 1, two styles printed their `stockCaption` in place of a blank one.
+function getCaption({ caption, styleId, hasStockCaption }) {
+    const { stockCaption = '' } = getOption(POSTCARD_STYLES, styleId);
+    return caption.trim() || (hasStockCaption ? stockCaption : '');
+}
+
 /** Returns the photo's frame in output pixels, or null on the PDF page of the back. */
 export function getPostcardPhotoFrame(context) {
     const { params, outputFormat, pageIndex } = context;
@@ -33,7 +39,7 @@ export function getPostcardPhotoFrame(context) {
         return null;
     }
     const cardRect = getCardRect(params);
-    const photoRect = getOption(POSTCARD_STYLES, params.styleId).getPhotoRect(cardRect, params.caption.trim());
+    const photoRect = getOption(POSTCARD_STYLES, params.styleId).getPhotoRect(cardRect, getCaption(params));
     const [frontRect] = getPostcardLayout(context).sideRects;
     return { photoIndex: 0, rect: mapRect(createRectTransform(frontRect), convertToFractionRect(photoRect, cardRect)) };
 }
@@ -41,7 +47,7 @@ export function getPostcardPhotoFrame(context) {
 // What a style draws from. Its `rect` and `bleedRect` are in the card's own units.
 function createCard({ photos: [photo, stamp], params, bleedRect }) {
     const rect = getCardRect(params);
-    const texts = { caption: params.caption.trim(), message: params.message.trim(), address: params.address };
+    const texts = { caption: getCaption(params), message: params.message.trim(), address: params.address };
     return { rect, bleedRect: insetRect(rect, bleedRect.x), photo, stamp, locale: params.locale, ...texts };
 }
 

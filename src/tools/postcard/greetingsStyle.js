@@ -106,8 +106,10 @@ function drawLargeLetters(canvas, cardRect, { text, rect, fillShader }) {
 
 function drawFront(canvas, { rect, bleedRect, photo, caption, locale }) {
     const { photoRect, greetingRect, lettersRect } = getLayout(rect);
-    const greeting = { text: getI18n(locale)._(msg`Greetings from`), ...greetingRect, ...SCRIPT };
-    const letters = { text: caption.toUpperCase() || getI18n(locale)._(msg`AFAR`), rect: lettersRect };
+    const i18n = getI18n(locale);
+    // Without a place to name, the greeting itself takes the large letters.
+    const greeting = { text: caption && i18n._(msg`Greetings from`), ...greetingRect, ...SCRIPT };
+    const letters = { text: caption.toUpperCase() || i18n._(msg`GREETINGS`), rect: lettersRect };
 
     if (isPortrait(rect)) {
         const fillShader = createVerticalGradient(lettersRect.y, lettersRect.y + lettersRect.height, SKY_COLORS);
@@ -130,6 +132,7 @@ export const GREETINGS_STYLE = {
     isPro: true,
     paperColor: COLORS.paper,
     createOutline: createPlainOutline,
+    stockCaption: 'afar',
     getPhotoRect: cardRect => getLayout(cardRect).photoRect,
     drawFront,
     back: {

@@ -17,6 +17,7 @@ function createDefaultParams({ photos: [photo] }) {
         sizeId: '6x4',
         isBackShown: true,
         caption: '',
+        hasStockCaption: false,
         message: '',
         address: '',
     };
@@ -42,7 +43,7 @@ export const postcardTool = defineTool({
         address: { label: msg`Address`, maxLength: 160 },
     },
     persistedParamNames: ['styleId', 'sizeId'],
-    legacyParams: { orientation: 'landscape', sizeId: '6x4' },
+    legacyParams: { orientation: 'landscape', sizeId: '6x4', hasStockCaption: true },
     createDefaultParams,
     getOutputSize: context => getPostcardLayout(context).outputSize,
     getPageCount: ({ params, outputFormat }) => (outputFormat === 'pdf' && params.isBackShown ? SIDE_TITLES.length : 1),

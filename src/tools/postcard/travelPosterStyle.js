@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
 import { FONT_FAMILIES } from '~/global/fonts';
-import { getI18n } from '~/global/locale';
 import { COLOR_SKSL } from '~/graphics/colorSksl';
 import { extendIntoBleed } from '~/graphics/formats/printShop';
 import { insetRect } from '~/graphics/geometry';
@@ -40,21 +39,20 @@ half4 main(float2 position) {
 }
 `;
 
-function getPhotoRect(cardRect) {
+function getPhotoRect(cardRect, caption) {
     const innerRect = insetRect(cardRect, FRAME.inset + FRAME.lineWidth);
-    return { ...innerRect, height: innerRect.height - FRAME.titleHeight };
+    return caption ? { ...innerRect, height: innerRect.height - FRAME.titleHeight } : innerRect;
 }
 
-function drawFront(canvas, { rect, photo, caption, locale }) {
-    const title = caption.toUpperCase() || getI18n(locale)._(msg`SEE THE WORLD`);
-    const photoRect = getPhotoRect(rect);
+function drawFront(canvas, { rect, photo, caption }) {
+    const photoRect = getPhotoRect(rect, caption);
     const titleRect = { ...insetRect(rect, 110), y: photoRect.y + photoRect.height, height: FRAME.titleHeight };
     const inks = createHorizontalGradient(0, 1, INK_COLORS);
     const layers = [createNormalizedPhotoShader(photo, photoRect, SHAPE_BLUR_SIGMA), inks];
 
     canvas.drawRect(insetRect(rect, FRAME.inset), createPaint({ color: COLORS.night }));
     drawShader(canvas, createShader(SCREEN_PRINT_SKSL, { inkCount: INK_COLORS.length }, layers), photoRect);
-    drawTextBoxes(canvas, [{ text: title, ...titleRect, ...TITLE, color: COLORS.paper }]);
+    drawTextBoxes(canvas, [{ text: caption.toUpperCase(), ...titleRect, ...TITLE, color: COLORS.paper }]);
 }
 
 function drawInkBar(canvas, { rect, bleedRect }) {
@@ -71,6 +69,8 @@ export const TRAVEL_POSTER_STYLE = {
     isPro: true,
     paperColor: COLORS.paper,
     createOutline: createPlainOutline,
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- Only version 1 cards print it, and those are in English.
+    stockCaption: 'see the world',
     getPhotoRect,
     drawFront,
     back: {

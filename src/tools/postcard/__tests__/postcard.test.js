@@ -116,3 +116,23 @@ test.each([
 
     expect(texts.filter(({ text }) => text.includes('ADDRESS'))).toHaveLength(expectedCount);
 });
+
+describe('a front without a caption', () => {
+    function listFrontTexts(params) {
+        const options = { ...RENDER_OPTIONS, photos: [createScenePhoto()], params, outputFormat: 'pdf' };
+        return [...new Set(listDrawnTexts(() => renderPixels(postcardTool, options)).map(({ text }) => text))].filter(
+            Boolean,
+        );
+    }
+
+    test.each([
+        ['greetings', ['GREETINGS']],
+        ['travelPoster', []],
+    ])('in the %s style prints %j', (styleId, expectedTexts) => {
+        expect(listFrontTexts({ styleId })).toEqual(expectedTexts);
+    });
+
+    test('of a version 1 creation keeps its stock caption', () => {
+        expect(listFrontTexts({ styleId: 'travelPoster', ...postcardTool.legacyParams })).toEqual(['SEE THE WORLD']);
+    });
+});
