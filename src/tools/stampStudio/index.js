@@ -3,7 +3,9 @@ import { msg, t } from '@lingui/core/macro';
 import { defineTool } from '~/editor/defineTool';
 import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
 import { formatIsoDate } from '~/global/dates';
+import { logError } from '~/global/logger';
 import { getPhotoLightness } from '~/graphics/photoColors';
+import { readRecord } from '~/storage/records';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 
 import { drawStampStudio, getStampPhotoFrame, STAMP_STYLES } from './drawStampStudio';
@@ -17,13 +19,26 @@ function getStampTitle({ params }) {
     return params.inscription.trim() || params.postmarkPlace.trim() || null;
 }
 
-function createStampRecords({ creation, params }) {
+// A stamp that is edited again keeps its name, which the user can have changed, unless its title changes.
+async function loadStampName({ params, sourceCreation, services }) {
+    const title = getStampTitle({ params });
+    if (!sourceCreation || getStampTitle(sourceCreation) !== title) {
+        return title;
+    }
+    const sourceStamp = await readRecord(services.keyValueStore, STAMP_RECORD, sourceCreation.id).catch(error =>
+        logError('loadStampName', error),
+    );
+    return sourceStamp?.displayName ?? title;
+}
+
+async function createStampRecords(context) {
+    const { creation, params } = context;
     const record = {
         id: creation.id,
         creationId: creation.id,
         denomination: params.denomination.trim(),
         postmarkDate: params.postmarkDate,
-        displayName: getStampTitle({ params }),
+        displayName: await loadStampName(context),
         createdAt: creation.createdAt,
     };
     return [{ recordType: STAMP_RECORD, record }];

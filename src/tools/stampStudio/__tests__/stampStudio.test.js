@@ -116,12 +116,12 @@ describe('engraving', () => {
     });
 });
 
-test('the collection gets the value and postmark date, named after the inscription', () => {
+test('the collection gets the value and postmark date, named after the inscription', async () => {
     const { params } = createTestArtwork(stampStudioTool, {
         params: { inscription: ' Tulips ', denomination: '85p ', postmarkDate: '2027-03-01' },
     });
 
-    const writes = stampStudioTool.createRecords({
+    const writes = await stampStudioTool.createRecords({
         creation: { id: 'creation-1', createdAt: '2027-03-02T10:00:00.000Z' },
         params,
     });
