@@ -21,7 +21,9 @@ const MAX_SPLIT_HEIGHT_PX = 60_000;
 const CUT_SEARCH_HEIGHT_PX = 768;
 const MIN_LAST_PART_HEIGHT_PX = 1024;
 // A subject would centre the crop on what the covers hide, and so make the output depend on it.
-const STORE_OPTIONS = { shouldKeepTransparency: true, shouldFindSubject: false };
+function getStoreOptions(asset, header) {
+    return { capturedOn: asset.capturedOn ?? header.capturedOn, shouldKeepTransparency: true, shouldFindSubject: false };
+}
 
 function isUpright(header) {
     return (header.orientation ?? UPRIGHT_ORIENTATION) === UPRIGHT_ORIENTATION;
@@ -55,6 +57,7 @@ async function importParts(services, asset, header, { maxPartCount = Infinity, o
         throw new AppError('photo-too-long', `${width} x ${height} exceeds MAX_SPLIT_PIXEL_COUNT or MAX_SPLIT_HEIGHT_PX`);
     }
     const { decodeRegion, releaseImage } = await services.photoDecoder.openRegionDecoder(asset);
+    const screenshotId = services.crypto.createUuid();
     const parts = [];
     try {
         for (let top = 0; top < height; top += parts.at(-1).height) {
@@ -69,8 +72,8 @@ async function importParts(services, asset, header, { maxPartCount = Infinity, o
                 width,
                 height: await findPartHeight(decodeRegion, header, top),
             });
-            const photo = await storePhoto(services, asset, bytes, STORE_OPTIONS);
-            parts.push({ ...photo, isPart: true, isCopyOfJpeg: header.type === 'jpg' });
+            const photo = await storePhoto(services, bytes, getStoreOptions(asset, header));
+            parts.push({ ...photo, screenshotId, isCopyOfJpeg: header.type === 'jpg' });
         }
         return parts;
     } catch (error) {
@@ -83,8 +86,8 @@ async function importParts(services, asset, header, { maxPartCount = Infinity, o
 
 /**
  * Imports an asset as importPhoto does, but with its transparency, and resolves with a list of photos. A long screenshot
- * becomes several full-width photos with `isPart` if `confirmSplit()` resolves with true. `isCopyOfJpeg` marks a photo
- * with exactly the pixels of an upright JPEG.
+ * becomes several full-width photos with one `screenshotId` if `confirmSplit()` resolves with true. `isCopyOfJpeg` marks
+ * a photo with exactly the pixels of an upright JPEG.
  */
 export function importForRedaction(services, asset, { confirmSplit, ...splitOptions } = {}) {
     return runWithAsset(services, asset, async () => {
@@ -94,7 +97,7 @@ export function importForRedaction(services, asset, { confirmSplit, ...splitOpti
         }
         assertNotAborted(splitOptions.signal);
         const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
-        const photo = await storePhoto(services, asset, bytes, STORE_OPTIONS);
+        const photo = await storePhoto(services, bytes, getStoreOptions(asset, header));
         return [{ ...photo, isCopyOfJpeg: isJpegScreenshot(header, bytes) }];
     });
 }

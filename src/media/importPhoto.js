@@ -87,8 +87,8 @@ async function savePhotoFiles({ cacheStore, crypto }, { format, bytes, previewBy
     return { fileName, previewFileName };
 }
 
-/** Normalises the decoded `bytes` of `asset`, writes the photo's two files to `cacheStore` and resolves with the photo. */
-export async function storePhoto(services, asset, bytes, { shouldFindSubject = true, ...options }) {
+/** Normalises an asset's decoded `bytes`, writes the photo's two files to `cacheStore` and resolves with the photo. */
+export async function storePhoto(services, bytes, { capturedOn = null, shouldFindSubject = true, ...options }) {
     await getGraphicsService().waitUntilGpuAvailable();
     const { size, hasColorProfile, palette, previewImage, ...files } = normalizePhoto(bytes, options);
     try {
@@ -97,7 +97,7 @@ export async function storePhoto(services, asset, bytes, { shouldFindSubject = t
             ...(await savePhotoFiles(services, files)),
             ...size,
             hasColorProfile,
-            capturedOn: asset.capturedOn ?? null,
+            capturedOn,
             palette,
             subject,
         };
@@ -126,7 +126,8 @@ export async function runWithAsset({ mediaPicker }, asset, task) {
  */
 export function importPhoto(services, asset, { shouldKeepTransparency = false } = {}) {
     return runWithAsset(services, asset, async () => {
+        const capturedOn = asset.capturedOn ?? (await services.photoDecoder.readHeader(asset))?.capturedOn;
         const { bytes } = await services.photoDecoder.decodePhoto(asset, { maxEdgePx: MAX_PHOTO_EDGE_PX });
-        return storePhoto(services, asset, bytes, { shouldKeepTransparency });
+        return storePhoto(services, bytes, { capturedOn, shouldKeepTransparency });
     });
 }

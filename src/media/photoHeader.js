@@ -2,6 +2,7 @@ import { imageSize } from 'image-size';
 
 import { AppError } from '~/errors/AppError';
 
+import { readExifCaptureDate } from './jpeg/readExif';
 import { readGifFrameExtent } from './readGifFrameExtent';
 
 export const MAX_PHOTO_MEGAPIXELS = 250;
@@ -32,8 +33,8 @@ function expandGifHeader(header, bytes) {
 }
 
 /**
- * Returns the `{ type, width, height }` that a file would decode to, or null when it has no image header.
- * Throws for an empty file and for a photo that is too large to decode.
+ * Returns the `{ type, width, height }` that a file would decode to, with its `capturedOn` if it has one, or null when it has
+ * no image header. Throws for an empty file and for a photo that is too large to decode.
  */
 export function readPhotoHeader(bytes) {
     if (bytes.length === 0) {
@@ -41,10 +42,11 @@ export function readPhotoHeader(bytes) {
     }
     const declaredHeader = parsePhotoHeader(bytes);
     const header = declaredHeader?.type === 'gif' ? expandGifHeader(declaredHeader, bytes) : declaredHeader;
-    if (header) {
-        assertPhotoSize(header);
+    if (!header) {
+        return null;
     }
-    return header;
+    assertPhotoSize(header);
+    return { ...header, capturedOn: readExifCaptureDate(bytes) };
 }
 
 /** Creates the error for a file that a decoder refused. Its `header` tells a damaged photo from another kind of file. */

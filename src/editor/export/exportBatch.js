@@ -7,14 +7,18 @@ import { exportCreation, resolveArtwork } from './exportCreation';
 
 /** Resolves with `{ itemIndex, errorMessage }` for the first of `requests` that cannot be exported yet, or with null. */
 export async function findBlockedItem(requests, services) {
+    const items = requests.map(request => request.item);
+
     for (const [itemIndex, request] of requests.entries()) {
-        const errorMessage = findExportError((await resolveArtwork(request, services)).artwork);
+        const { tool, item } = request;
+        // Deriving can analyse each photo, and only a tool's own check reads the result.
+        const artwork = tool.findExportError ? (await resolveArtwork(request, services)).artwork : { tool, ...item };
+        const errorMessage = findExportError(artwork) ?? tool.findBatchError?.(item, items);
         if (errorMessage) {
             return { itemIndex, errorMessage };
         }
     }
-    const errorMessage = requests[0].tool.findBatchError?.(requests.map(request => request.item));
-    return errorMessage ? { itemIndex: 0, errorMessage } : null;
+    return null;
 }
 
 /**

@@ -15,7 +15,6 @@ const DEFAULT_CHOICE = {
 
 // The old version of a redacted photo still shows what this edit covers, so it skips Recently Deleted.
 const REDACTION_CHOICE = {
-    isReplaceDefault: true,
     keepHint: msg`The old version stays in your Album, without your new covers.`,
     replaceHint: msg`The old version is deleted for good. A copy in Photos stays there.`,
     replaceSource: sourceCreation => deleteCreations([sourceCreation.id]),
@@ -23,10 +22,13 @@ const REDACTION_CHOICE = {
 
 /** Returns the texts, the default and the `replaceSource(sourceCreation)` thunk of Edit again's choice in `editor`. */
 export function getReplaceChoice({ tool, sourceCreation, listExportRequests }) {
+    const items = listExportRequests().map(request => request.item);
+    const hasSourceOutput = items.some(item => item.photos.some(photo => photo.isSourceOutput));
+
     return {
         ...DEFAULT_CHOICE,
-        ...(tool.shouldDiscardSources && REDACTION_CHOICE),
-        ...tool.getReplaceChoice?.({ items: listExportRequests().map(request => request.item), sourceCreation }),
+        ...(tool.shouldDiscardSources && { ...REDACTION_CHOICE, isReplaceDefault: hasSourceOutput }),
+        ...tool.getReplaceChoice?.({ items, sourceCreation }),
     };
 }
 

@@ -19,7 +19,8 @@ export async function renderDraftThumbnail({ tool, edit, services, screenSize, m
             .listExportRequests()
             .findIndex(
                 ({ item }) =>
-                    !tool.shouldDiscardSources || !(findExportError({ tool, ...item }) ?? tool.findBatchError?.([item])),
+                    !tool.shouldDiscardSources ||
+                    !(findExportError({ tool, ...item }) ?? tool.findBatchError?.(item, [item])),
             );
         if (itemIndex === -1) {
             return null;

@@ -11,7 +11,9 @@ import { findPixelBounds, getPixel } from '../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
 import { decodePixels, readPixels } from '../../../test/pixels/renderPixels';
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
+import { encodeInt16, encodeInt32, joinFields } from '../binaryFields';
 import { importPhoto } from '../importPhoto';
+import { insertApp1Segments } from '../jpeg/jpegMetadata';
 import { getPhotoErrorMessage } from '../photoErrors';
 
 const SCENE_PHOTO = createScenePhoto();
@@ -46,6 +48,30 @@ test('a photo has its size, capture date and palette', async () => {
         height: 30,
         capturedOn: '2021-03-01',
         palette: [{ hex: '#C8503C', weight: 1 }],
+    });
+});
+
+describe('the Exif capture date', () => {
+    function createDatedJpeg(dateTimeText) {
+        const firstDirectory = [...encodeInt16(1, 0x8769, 4), ...encodeInt32(1, 26, 0)];
+        const exifDirectory = [...encodeInt16(1, 0x9003, 2), ...encodeInt32(20, 44, 0)];
+        const exif = joinFields('Exif\0\0MM\0*', encodeInt32(8), firstDirectory, exifDirectory, `${dateTimeText}\0`);
+        return insertApp1Segments(SCENE_JPEG, [exif]);
+    }
+
+    test.each([
+        ['2019:07:04 23:59:01', '2019-07-04'],
+        ['0000:00:00 00:00:00', null],
+        ['2019:02:31 10:00:00', null],
+        ['    :  :     :  :  ', null],
+    ])('%j of an asset without a date gives %s', async (dateTimeText, expectedDate) => {
+        expect((await importFile(createDatedJpeg(dateTimeText))).capturedOn).toBe(expectedDate);
+    });
+
+    test("does not replace the library's date, which the user can have corrected", async () => {
+        const photo = await importFile(createDatedJpeg('2019:07:04 12:00:00'), { capturedOn: '1984-05-06' });
+
+        expect(photo.capturedOn).toBe('1984-05-06');
     });
 });
 

@@ -9,7 +9,13 @@ const TIFF_HEADER_BYTES = 8;
 // The entry count, one entry and the offset of the next directory.
 const DIRECTORY_BYTES = 2 + 12 + 4;
 const TIFF_TYPES = { ascii: 2, short: 3, long: 4, undefined: 7 };
-export const TAGS = { orientation: 0x0112, exifDirectory: 0x8769, makerNote: 0x927c, appleContentIdentifier: 0x0011 };
+export const TAGS = {
+    orientation: 0x0112,
+    exifDirectory: 0x8769,
+    dateTimeOriginal: 0x9003,
+    makerNote: 0x927c,
+    appleContentIdentifier: 0x0011,
+};
 export const UPRIGHT_ORIENTATION = 1;
 // The signature, version 1 and big-endian byte order.
 const APPLE_MAKER_NOTE_HEADER = 'Apple iOS\0\0\x01MM';

@@ -1,7 +1,7 @@
 import { concatenateBytes } from '~/global/concatenateBytes';
 
 import { createMinimalExif, insertApp1Segments, LENGTH_BYTES, MARKER_BYTES, UPRIGHT_ORIENTATION } from './jpegMetadata';
-import { readExifOrientation } from './readExifOrientation';
+import { readExifOrientation } from './readExif';
 
 const MARKER_PREFIX = 0xff;
 const MARKERS = {

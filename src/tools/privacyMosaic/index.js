@@ -20,13 +20,17 @@ function createDefaultParams({ photos }) {
     return { styleId: 'secure', emojiId: EMOJI_OPTIONS[0].id, blockSizePx, regions: [] };
 }
 
-function findBatchError(items) {
+function findCoverError(items) {
     return items.some(item => item.params.regions.length > 0) ? null : t`Cover what you want to hide first.`;
 }
 
-// Some parts of a long screenshot have nothing to hide.
+// Some parts of a long screenshot have nothing to hide, so findBatchError checks them together.
 function findExportError(item) {
-    return item.photos[0].isPart ? null : findBatchError([item]);
+    return item.photos[0].screenshotId ? null : findCoverError([item]);
+}
+
+function findBatchError({ photos: [photo] }, items) {
+    return findCoverError(items.filter(item => item.photos[0].screenshotId === photo.screenshotId));
 }
 
 export const privacyMosaicTool = defineTool({

@@ -22,7 +22,7 @@ const HINTS = {
 
 // By default the parts of a long screenshot are covered together.
 function selectIsBatchWide(state) {
-    return selectItemCount(state) > 1 && Boolean(state.toolView.isBatchWide ?? state.photos[0].isPart);
+    return selectItemCount(state) > 1 && Boolean(state.toolView.isBatchWide ?? state.photos[0].screenshotId);
 }
 
 function selectHint(state) {
