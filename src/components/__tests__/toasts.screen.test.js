@@ -98,7 +98,7 @@ describe('an action with shouldResume', () => {
     }
 
     test('shows again when the toast that replaced it ends', async () => {
-        renderWithLocale(<ToastHost />);
+        await renderApp();
         const onPress = await showUndoToast('Removed');
         const hideNewerToast = await act(async () => showErrorToast('That failed'));
 
@@ -109,7 +109,7 @@ describe('an action with shouldResume', () => {
     });
 
     test('is offered once for each of two removals, latest first', async () => {
-        renderWithLocale(<ToastHost />);
+        await renderApp();
         await showUndoToast('First removed');
         await showUndoToast('Second removed');
 
