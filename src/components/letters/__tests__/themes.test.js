@@ -79,7 +79,7 @@ describe.each(ENVELOPES)('the $id envelope', ({ id: envelopeId }) => {
     });
 });
 
-test('no two envelopes look alike at thumbnail size', () => {
+test('no two envelopes are similar at thumbnail size', () => {
     expect(getMinPairDifference(ENVELOPES.map(({ id }) => renderEnvelope(id)))).toBeGreaterThan(1.5);
 });
 

@@ -95,7 +95,7 @@ describe('Colour Relationship', () => {
         expect(getEditorState().undoStack).toHaveLength(1);
     });
 
-    test('a colour from the photo gives way to that of a replacement', async () => {
+    test('a colour from the photo is recomputed when the photo is replaced', async () => {
         const user = await openWithPhoto();
         await tapCanvas(TEAL_POINT);
         await openTab(user, 'Photo');
@@ -112,7 +112,7 @@ describe('Colour Relationship', () => {
         expect(getEditorState().params.pickedHex).toBe('#1E5AC8');
     });
 
-    test('an invalid value gets an error and keeps the colour', async () => {
+    test('an invalid value shows an error and keeps the colour', async () => {
         await typeHexValue('#123x');
 
         expect(screen.getByText(/^Use 3 or 6/)).toBeOnTheScreen();
