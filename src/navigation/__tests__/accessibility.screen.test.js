@@ -6,7 +6,13 @@ import { addLibraryPhotos } from '../../../test/editor/editorActions';
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import { expectAccessibleControls } from '../../../test/expectAccessibleControls';
 import { createLetterContent, createPage } from '../../../test/letters/contentFactories';
-import { createSentLetter, createTestLetter, storeKeptLetter, storeLetters } from '../../../test/letters/letterFactories';
+import {
+    createSentLetter,
+    createServerDocument,
+    createTestLetter,
+    storeKeptLetter,
+    storeLetters,
+} from '../../../test/letters/letterFactories';
 import { publishLetter } from '../../../test/letters/publishLetter';
 import { createScenePhoto } from '../../../test/pixels/photoFactories';
 import { renderApp } from '../../../test/renderApp';
@@ -35,6 +41,7 @@ const PATHS_BY_ROUTE = {
     letterEditor: ['Letters', 'Drafts', 'Spring', 'Stationery', 'Close', 'Send', 'Seal and send'],
     sentLetter: ['Letters', 'Sent', 'Autumn', 'Edit a copy'],
     letterShare: ['Letters', 'Sent', 'Autumn', 'Share', 'Copy link'],
+    unmatchedLinks: ['Letters', 'Sent', /links? from/, /^Revoke/],
     letterPreview: ['Letters', 'Drafts', 'Spring', 'Send', 'Preview', 'Open the letter', 'Larger text'],
     letterReader: ['Letters', 'Received', 'Paste link', 'Open the letter', 'Next page'],
     received: ['Letters', 'Received', 'Delete Winter'],
@@ -57,6 +64,7 @@ async function createPopulatedServices() {
     const content = createLetterContent({ pages: [createPage('One'), createPage('Two')] });
     await services.clipboard.copyText((await publishLetter(services, { content })).link);
     await storeLetters(services, [createTestLetter({ title: 'Spring' }), createSentLetter({ title: 'Autumn' })]);
+    services.server.letters.set('unmatched', createServerDocument(createSentLetter()));
     await storeKeptLetter(services, { title: 'Winter' });
     await storeTestTicket(services);
     await storeTestStamp(services);

@@ -30,7 +30,7 @@ describe('a letter with an opening time', () => {
     test("shows that time in the phone's time zone, and counts down by the server's clock", async () => {
         await launchBeforeOpening(49.5 * HOUR_MS);
 
-        expect(await screen.findByText(/Monday, 1 March 2100 at 18:30/)).toBeOnTheScreen();
+        expect(await screen.findByText(/Monday 1 March 2100 at 18:30/)).toBeOnTheScreen();
         expect(screen.getByRole('timer')).toHaveTextContent(/^2days1hour/);
         expect(screen.queryByRole('button', { name: 'Open the letter' })).toBeNull();
     });
