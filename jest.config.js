@@ -47,9 +47,9 @@ function createNodeProject(displayName, testMatch) {
     };
 }
 
-function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatterns = []) {
+function createPhoneProject(displayName, preset, testMatch, { testPathIgnorePatterns = [], hasLazyImports = false } = {}) {
     const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
-    const transformer = ['<rootDir>/test/setup/babelTransformer.js', babelOptions];
+    const transformer = ['<rootDir>/test/setup/babelTransformer.js', { ...babelOptions, hasLazyImports }];
     return {
         // Projects with one id share their caches, so Babel compiles each file once per platform.
         id: `deckle-${preset.haste.defaultPlatform}`,
@@ -91,12 +91,14 @@ module.exports = {
     testSequencer: '<rootDir>/test/setup/LongestFirstSequencer.js',
     projects: [
         createNodeProject('pure', [`<rootDir>/src/{${PURE_DIRECTORIES}}/**/*.test.js`, '<rootDir>/config/**/*.test.js']),
-        createPhoneProject(
-            'logic',
-            iosPreset,
-            ['<rootDir>/{src,dev,test}/**/*.test.js'],
-            ['\\.screen\\.test\\.js$', `<rootDir>/src/(${PURE_DIRECTORIES.join('|')})/`, '<rootDir>/test/(rules|browser)/'],
-        ),
+        createPhoneProject('logic', iosPreset, ['<rootDir>/{src,dev,test}/**/*.test.js'], {
+            testPathIgnorePatterns: [
+                '\\.screen\\.test\\.js$',
+                `<rootDir>/src/(${PURE_DIRECTORIES.join('|')})/`,
+                '<rootDir>/test/(rules|browser)/',
+            ],
+            hasLazyImports: true,
+        }),
         createScreenProject('ios', iosPreset, ['<rootDir>/{src,dev,test}/**/*.screen.test.js']),
         createScreenProject('android', androidPreset, [
             '<rootDir>/test/acceptance/*.screen.test.js',

@@ -19,15 +19,21 @@ async function createCanvasKit() {
     return canvasKit;
 }
 
-/** Jest's Node environment with CanvasKit, on which Skia's mock draws. As in jsdom, a file's timers end with the file. */
+/** Jest's Node environment with CanvasKit, on which Skia's mock draws. A file's timers and requests end with it. */
 class PhoneEnvironment extends TestEnvironment {
     timers = [];
+    isFinished = false;
 
     async setup() {
         await super.setup();
         await this.provideCanvasKit();
         this.trackTimers('setTimeout');
         this.trackTimers('setInterval');
+        this.dropLateResponses();
+    }
+
+    handleTestEvent({ name }) {
+        this.isFinished ||= name === 'run_finish';
     }
 
     async teardown() {
@@ -43,6 +49,11 @@ class PhoneEnvironment extends TestEnvironment {
                 return canvasKit;
             },
         });
+    }
+
+    // A background request that settled after the last test would run the app's code in a closed sandbox.
+    dropLateResponses() {
+        this.global.fetch = (...args) => fetch(...args).finally(() => this.isFinished && new Promise(() => {}));
     }
 
     trackTimers(functionName) {

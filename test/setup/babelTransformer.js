@@ -4,15 +4,15 @@ const babelJest = require('babel-jest');
 // Test files and services keep their import order, because a library's mock can install a native module when it loads.
 const LAZY_FILE_PATTERN = /^(src\/(?!services\/|.*__tests__)|test\/services\/)/;
 
-// A module loads at its first use, so a test loads only the screens, tools and libraries that it runs.
+// A module loads at its first use, so a test loads only the tools and libraries that it runs.
 const LAZY_IMPORTS = {
     test: filePath => LAZY_FILE_PATTERN.test(path.relative(process.cwd(), filePath)),
     presets: [['babel-preset-expo', { lazyImports: () => true }]],
 };
 
-/** Creates babel-jest with lazy imports, and with a cache key that omits the project's settings, so projects share it. */
-function createTransformer(babelOptions) {
-    const transformer = babelJest.createTransformer({ ...babelOptions, overrides: [LAZY_IMPORTS] });
+/** Creates babel-jest with a cache key that omits the project's settings, so that projects share compiled files. */
+function createTransformer({ hasLazyImports, ...babelOptions }) {
+    const transformer = babelJest.createTransformer({ ...babelOptions, overrides: hasLazyImports ? [LAZY_IMPORTS] : [] });
     return {
         ...transformer,
         getCacheKey: (source, filePath, options) =>
