@@ -42,6 +42,7 @@ function createNodeProject(displayName, testMatch) {
         displayName,
         testMatch,
         testEnvironment: 'node',
+        setupFiles: ['<rootDir>/test/setup/disableKeepAlive.js'],
         moduleNameMapper: SOURCE_ALIAS,
         transform: { '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
     };
@@ -71,6 +72,7 @@ function createPhoneProject(displayName, preset, testMatch, { testPathIgnorePatt
         ],
         setupFiles: [
             '<rootDir>/test/setup/environment.js',
+            '<rootDir>/test/setup/disableKeepAlive.js',
             ...preset.setupFiles,
             '@shopify/react-native-skia/jestSetup.js',
             'react-native-gesture-handler/jestSetup.js',
