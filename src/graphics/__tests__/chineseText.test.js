@@ -118,6 +118,10 @@ test.each([HANDWRITING, HEADING])('no line of $fontFamily starts with a closing 
     expect(lineStarts.join('')).toMatch(/^[\p{L}“（《]+$/u);
 });
 
+test('empty text has the height of one line', () => {
+    expect(measureText('', 1000, HEADING).height).toBe(measureText('A', 1000, HEADING).height);
+});
+
 test('legacy typography leaves Chinese at the full font size', () => {
     const { width } = runWithTypography({ isLegacy: true }, () => measureText('你好', 1000, HANDWRITING));
 

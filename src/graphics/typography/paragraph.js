@@ -103,10 +103,10 @@ export function buildParagraph(text, { align = 'start', paint, ...style }) {
     };
 
     const builder = trackResource(Skia.ParagraphBuilder.Make(paragraphStyle, getGraphicsService().fontProvider));
+    // A style replaces the previous one. Without a pop, empty text still has the height of its font.
     for (const run of runs) {
         builder.pushStyle(run.textStyle, ...(paint ? [paint] : []));
         builder.addText(run.text);
-        builder.pop();
     }
     return { paragraph: trackResource(builder.build()), shapedText: runs.map(run => run.text).join(''), isChinese };
 }
