@@ -37,5 +37,5 @@ export default function LinkField({ link }) {
 
 const styles = StyleSheet.create({
     field: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, borderWidth: 1, borderRadius: RADII.md },
-    link: { flex: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.sm },
+    link: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm, paddingLeft: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import ControlHint from '~/editor/controls/ControlHint';
 import ControlRow from '~/editor/controls/ControlRow';
 import SwitchControl from '~/editor/controls/SwitchControl';
+import { usePanelSizes } from '~/editor/controls/usePanelSizes';
 import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 
@@ -44,6 +45,9 @@ export default function FindControls() {
     const hasSelection = useEditorState(state => selectSelectedIndex(state) !== -1);
     const hint = useEditorState(selectHint);
     const CoverButton = useEditorState(selectIsBatchWide) ? BatchCoverButton : PhotoCoverButton;
+    const { isShortScreen } = usePanelSizes();
+    // A short panel holds two rows. The Draw tab has the selection's buttons too.
+    const hasFreeRow = itemCount === 1 || !isShortScreen;
 
     return (
         <>
@@ -58,7 +62,7 @@ export default function FindControls() {
                     onChange={isBatchWide => session.updateToolView({ isBatchWide })}
                 />
             )}
-            {hasSelection && <SelectionButtons />}
+            {hasSelection && hasFreeRow && <SelectionButtons />}
             <ControlHint text={hint} />
         </>
     );
