@@ -33,7 +33,7 @@ export function renderContactSheet(cells) {
     const rowCount = Math.ceil(cells.length / columnCount);
     const size = { width: columnCount * CELL_SIZE.width + GAP_PX, height: rowCount * CELL_SIZE.height + GAP_PX };
 
-    function drawSheet(canvas) {
+    function drawCells(canvas) {
         canvas.drawColor(Skia.Color(BACKGROUND_COLOR));
         cells.forEach((cell, index) => {
             const x = GAP_PX + (index % columnCount) * CELL_SIZE.width;
@@ -42,5 +42,5 @@ export function renderContactSheet(cells) {
         });
     }
 
-    return runInResourceScope(() => encodeImage(renderImage(size, drawSheet), 'png'));
+    return runInResourceScope(() => encodeImage(renderImage(size, drawCells), 'png'));
 }

@@ -17,7 +17,7 @@ const DEFINITIONS = `<defs>
     <linearGradient id="rim" x2="0.7" y2="1"><stop stop-color="#7C1C17"/><stop offset="1" stop-color="#E46F5D"/></linearGradient>
 </defs>`;
 
-const SHEET = 'x="192" y="192" width="640" height="640"';
+const PAPER_RECT = 'x="192" y="192" width="640" height="640"';
 const FAR_RIDGE = 'M430 768 L640 548 L768 676 V768 Z';
 const NEAR_RIDGE = 'M256 768 V628 L414 462 L706 768 Z';
 const SEAL_CENTER = { x: 628, y: 384 };
@@ -32,9 +32,9 @@ function createSealPath() {
     return `M${points.join(' L')} Z`;
 }
 
-// A deckled sheet with a landscape whose sun is a wax seal: a photo and a letter in one.
+// Deckled paper with a landscape whose sun is a wax seal: a photo and a letter in one.
 const COLOR_MARK = `
-    <g filter="url(#shadow)"><rect ${SHEET} fill="#FBF4E4" filter="url(#deckle)"/></g>
+    <g filter="url(#shadow)"><rect ${PAPER_RECT} fill="#FBF4E4" filter="url(#deckle)"/></g>
     <path d="${FAR_RIDGE}" fill="#C9A77C"/>
     <path d="${NEAR_RIDGE}" fill="#33282A"/>
     <path d="${createSealPath()}" fill="url(#wax)"/>
@@ -45,7 +45,7 @@ const MONOCHROME_MARK = `
         <rect width="${ICON_SIZE_PX}" height="${ICON_SIZE_PX}" fill="white"/>
         <path d="${FAR_RIDGE}"/><path d="${NEAR_RIDGE}"/><path d="${createSealPath()}"/>
     </mask>
-    <g mask="url(#cutouts)"><rect ${SHEET} fill="white" filter="url(#deckle)"/></g>`;
+    <g mask="url(#cutouts)"><rect ${PAPER_RECT} fill="white" filter="url(#deckle)"/></g>`;
 
 // Android crops an adaptive icon to a circle of 61 % of its width.
 const ICONS = [

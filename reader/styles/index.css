@@ -3,7 +3,7 @@
 @import '@fontsource/eb-garamond/700.css';
 @import '@fontsource/eb-garamond/700-italic.css';
 @import './handwriting.css';
-@import '../../src/letters/dom/sheet.css';
+@import '../../src/letters/dom/letterPage.css';
 @import './page.css';
 @import './form.css';
 @import './envelope.css';

@@ -1,12 +1,12 @@
 .letter-view {
-    --sheet-width: min(100vw - 1.5rem, 44rem);
+    --page-width: min(100vw - 1.5rem, 44rem);
     width: min(100% - 1.5rem, 44rem);
     padding: clamp(0.75rem, 4vw, 3rem) 0 0.5rem;
 }
 
-.letter-view .letter-sheet {
+.letter-view .letter-page {
     --letter-line-height: calc(1.875rem * var(--text-scale, 1));
-    min-height: calc(var(--sheet-width) * 1.414);
+    min-height: calc(var(--page-width) * 1.414);
     font-size: calc(1.1875rem * var(--text-scale, 1));
 }
 
@@ -15,9 +15,9 @@
 }
 
 @media screen and (min-width: 40rem) {
-    .letter-view .letter-sheet {
+    .letter-view .letter-page {
         --letter-line-height: calc(2.25rem * var(--text-scale, 1));
-        min-height: clamp(28rem, 100vh - 12rem, var(--sheet-width) * 1.414);
+        min-height: clamp(28rem, 100vh - 12rem, var(--page-width) * 1.414);
         font-size: calc(1.375rem * var(--text-scale, 1));
     }
 }
@@ -83,10 +83,10 @@
 }
 
 @media screen and (prefers-reduced-motion: no-preference) {
-    .letter-view .letter-sheet {
+    .letter-view .letter-page {
         --entry-transform: translateY(2rem) scale(0.9);
         transform-origin: 50% 40vh;
-        animation: enter-sheet 500ms cubic-bezier(0.2, 0.8, 0.2, 1);
+        animation: enter-page 500ms cubic-bezier(0.2, 0.8, 0.2, 1);
     }
 
     .letter-view [data-turn='forward'] {
@@ -98,7 +98,7 @@
     }
 }
 
-@keyframes enter-sheet {
+@keyframes enter-page {
     from {
         opacity: 0;
         transform: var(--entry-transform);

@@ -2,7 +2,7 @@
     margin: 22mm;
 }
 
-/* The printer supplies the paper, so every palette prints as dark text on white, one letter page per sheet. */
+/* The printer supplies the paper, so every palette prints as dark text on white, with a break after each page. */
 @media print {
     html,
     body,
@@ -28,7 +28,7 @@
         padding: 0;
     }
 
-    .letter-view .letter-sheet {
+    .letter-view .letter-page {
         --letter-line-height: 21pt;
         display: block;
         min-height: 0;
@@ -36,7 +36,7 @@
         font-size: 13pt;
     }
 
-    .letter-sheet + .letter-sheet {
+    .letter-page + .letter-page {
         break-before: page;
     }
 

@@ -41,7 +41,7 @@ function createParagraph({ content = [] }) {
     return paragraph;
 }
 
-function createSheet(letter, pageIndex) {
+function createPageElement(letter, pageIndex) {
     const content = createElement('div', { class: 'letter-content' }, [
         createElement('div', { class: 'letter-body' }, letter.pages[pageIndex].content.map(createParagraph)),
     ]);
@@ -50,9 +50,9 @@ function createSheet(letter, pageIndex) {
     content.prepend(createElement('h1', { class: titleClass, dir: 'auto', tabindex: -1 }, [letter.title]));
 
     // Automatic translation would upload the decrypted text to the browser's vendor.
-    const sheet = createElement('article', { class: 'letter-sheet', translate: 'no' }, [content]);
-    attachPaper(sheet, letter);
-    return sheet;
+    const pageElement = createElement('article', { class: 'letter-page', translate: 'no' }, [content]);
+    attachPaper(pageElement, letter);
+    return pageElement;
 }
 
 function createActions({ canKeep }, { id, key }) {
@@ -70,6 +70,10 @@ function createActions({ canKeep }, { id, key }) {
 
 /** Returns the pages of `letter` on their paper, one at a time. All of them are in the document, so that all print. */
 export function createLetterView(letter, link) {
-    const sheets = letter.pages.map((_, pageIndex) => createSheet(letter, pageIndex));
-    return createElement('div', { class: 'letter-view' }, [...sheets, createToolbar(sheets), createActions(letter, link)]);
+    const pageElements = letter.pages.map((_, pageIndex) => createPageElement(letter, pageIndex));
+    return createElement('div', { class: 'letter-view' }, [
+        ...pageElements,
+        createToolbar(pageElements),
+        createActions(letter, link),
+    ]);
 }

@@ -22,25 +22,28 @@ function createStepButtons({ className, labels, count, initialIndex, onChange })
     return buttons;
 }
 
-function createPager(sheets) {
+function createPager(pageElements) {
     const status = createElement('span', { role: 'status' });
 
     function showPage(pageIndex) {
-        sheets.forEach((sheet, index) => sheet.toggleAttribute('hidden', index !== pageIndex));
-        status.textContent = formatMessage(MESSAGES.pageStatus, { pageNumber: pageIndex + 1, pageCount: sheets.length });
+        pageElements.forEach((pageElement, index) => pageElement.toggleAttribute('hidden', index !== pageIndex));
+        status.textContent = formatMessage(MESSAGES.pageStatus, {
+            pageNumber: pageIndex + 1,
+            pageCount: pageElements.length,
+        });
     }
 
     function turnPage(pageIndex, step) {
-        sheets[pageIndex].dataset.turn = step > 0 ? 'forward' : 'back';
+        pageElements[pageIndex].dataset.turn = step > 0 ? 'forward' : 'back';
         showPage(pageIndex);
         scrollTo(0, 0);
-        sheets[pageIndex].querySelector('h1').focus({ preventScroll: true });
+        pageElements[pageIndex].querySelector('h1').focus({ preventScroll: true });
     }
 
     const [previousButton, nextButton] = createStepButtons({
         className: 'page-button',
         labels: [MESSAGES.previousPage, MESSAGES.nextPage],
-        count: sheets.length,
+        count: pageElements.length,
         initialIndex: 0,
         onChange: turnPage,
     });
@@ -58,8 +61,8 @@ function createPager(sheets) {
     return createElement('nav', { 'aria-label': MESSAGES.pages }, [previousButton, status, nextButton]);
 }
 
-/** Returns the controls that turn `sheets` and change their text size. */
-export function createToolbar(sheets) {
+/** Returns the controls that turn `pageElements` and change their text size. */
+export function createToolbar(pageElements) {
     const sizeButtons = createStepButtons({
         className: 'size-button',
         labels: [MESSAGES.smallerText, MESSAGES.largerText],
@@ -70,6 +73,6 @@ export function createToolbar(sheets) {
     return createElement(
         'div',
         { class: 'toolbar' },
-        sheets.length > 1 ? [createPager(sheets), ...sizeButtons] : sizeButtons,
+        pageElements.length > 1 ? [createPager(pageElements), ...sizeButtons] : sizeButtons,
     );
 }

@@ -180,7 +180,7 @@ test('a paste of 1,000 stacked marks is rejected', async () => {
     expect(await listParagraphs(body)).toEqual(['Kept']);
 });
 
-test('a long page prints as A4 sheets that hold all of its text, as text', async () => {
+test('a long page prints as A4 pages that hold all of its text, as text', async () => {
     const lines = Array.from({ length: 70 }, (_, index) => `<b>Line ${index + 1}</b> of the first draft`);
     await startLetter('To print');
     await pasteData({ 'text/plain': lines.join('\n') });

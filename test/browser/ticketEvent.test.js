@@ -3,7 +3,7 @@ import { openTool } from '../../dev/screenshots/editorActions.mjs';
 import { addLibraryPhotos, chooseFiles, pressControl } from '../../dev/screenshots/previewActions.mjs';
 import { downloadFile, emitScannedCode, exportTickets, pasteGuestList } from '../../dev/screenshots/ticketActions.mjs';
 import { launchBrowser, openPreview } from '../../dev/scripts/lib/browser.mjs';
-import { layOutSheets } from '../../src/tickets/sheetLayout';
+import { layoutTicketPages } from '../../src/tickets/pageLayout';
 import { rasterizePdfRect } from '../pixels/rasterizePdf';
 import { readQrCode } from '../pixels/readQrCode';
 
@@ -34,7 +34,7 @@ async function makeTickets(page) {
 async function readPrintedPayloads(page) {
     await pressControl(page, 'Print');
     const filePath = await downloadFile(page, 'Share PDF');
-    return layOutSheets(Array(GUEST_COUNT).fill(CINEMA_TICKET_SIZE), 'a4').flatMap(({ cells }, pageIndex) =>
+    return layoutTicketPages(Array(GUEST_COUNT).fill(CINEMA_TICKET_SIZE), 'a4').flatMap(({ cells }, pageIndex) =>
         cells.map(({ rect }) => readQrCode(rasterizePdfRect(filePath, { pageIndex, rect, dpi: 150 }))),
     );
 }

@@ -156,7 +156,7 @@ describe('the letter', () => {
         const [textLine, blankLine] = await page.locator('article p').all();
 
         expect(await getStyle(blankLine, 'height')).toBe(await getStyle(textLine, 'height'));
-        expect(await page.getByRole('article').evaluate(sheet => sheet.scrollWidth - sheet.clientWidth)).toBe(0);
+        expect(await page.getByRole('article').evaluate(article => article.scrollWidth - article.clientWidth)).toBe(0);
     });
 
     test.each([
@@ -211,7 +211,7 @@ describe('the letter', () => {
 
         expect(await getStyle(page.getByRole('article'), 'fontSize')).toBe('33.25px');
         expect(await page.getByRole('button', { name: 'Larger text' }).isDisabled()).toBe(true);
-        expect(await page.getByRole('article').evaluate(sheet => sheet.scrollWidth - sheet.clientWidth)).toBe(0);
+        expect(await page.getByRole('article').evaluate(article => article.scrollWidth - article.clientWidth)).toBe(0);
     });
 
     test('Open in Deckle passes the id and the key to the app', async () => {

@@ -67,9 +67,9 @@ export function createIosStorageModule(disk, storage) {
             errors.push({ message: `Failed to write value.${NO_SPACE_DESCRIPTION}`, key });
             return false;
         }
-        const hadFile = manifest.get(key) === null;
+        const isStoredInFile = manifest.get(key) === null;
         manifest.set(key, null);
-        return !hadFile;
+        return !isStoredInFile;
     }
 
     return {

@@ -16,10 +16,10 @@ import AppIconButton from '~/components/controls/AppIconButton';
 import { RADII, SPACING } from '~/global/theme';
 import { selectLetterTextScale } from '~/store/reducers/settings';
 
-import LetterSheet from './LetterSheet';
+import LetterPage from './LetterPage';
 import TextSizeButtons from './TextSizeButtons';
 
-const MAX_SHEET_WIDTH = 640;
+const MAX_PAGE_WIDTH = 640;
 const TURN_TILT_DEGREES = 3;
 const TURN_SHRINK_FRACTION = 0.12;
 
@@ -53,7 +53,7 @@ export default function LetterPages({ letter }) {
     const scrollPosition = useSharedValue(0);
     const [currentIndex, setCurrentIndex] = useState(0);
     const pageCount = letter.pages.length;
-    const sheetWidth = Math.min(width - 2 * SPACING.md, MAX_SHEET_WIDTH);
+    const pageWidth = Math.min(width - 2 * SPACING.md, MAX_PAGE_WIDTH);
     const formatPageLabel = pageNumber => t`Page ${pageNumber} of ${pageCount}`;
 
     const handleScroll = useAnimatedScrollHandler(event => {
@@ -90,7 +90,7 @@ export default function LetterPages({ letter }) {
                         isCurrent={pageIndex === currentIndex}
                     >
                         {Math.abs(pageIndex - currentIndex) <= 1 && (
-                            <LetterSheet letter={letter} pageIndex={pageIndex} width={sheetWidth} textScale={textScale} />
+                            <LetterPage letter={letter} pageIndex={pageIndex} width={pageWidth} textScale={textScale} />
                         )}
                     </TurningPage>
                 ))}

@@ -7,11 +7,11 @@ import { resolveLetterTheme } from '~/letters/themes';
 import { getPaperShadow } from './shadows';
 import VectorDrawing from './VectorDrawing';
 
-// The shadow starts under the sheet, so that it leaves no gap beside a deckled edge.
+// The shadow starts under the paper, so that it leaves no gap beside a deckled edge.
 const SHADOW_INSET_FRACTION = 0.025;
 const SHADOW_SPREAD_FRACTION = 0.018;
 
-/** A sheet of stationery behind `children`. `themeIds` is `{ paletteId, stationeryId }`; `style` sets the height. */
+/** The stationery behind `children`. `themeIds` is `{ paletteId, stationeryId }`; `style` sets the height. */
 export default function Paper({ themeIds: { paletteId, stationeryId }, width, style, children }) {
     const [height, setHeight] = useState(0);
     const drawing = useMemo(

@@ -12,7 +12,7 @@ const PREVIEW_ASPECT_RATIO = 0.8;
 const FONT_SIZE_FRACTION = 0.26;
 const RULE_SPACING_FRACTION = 0.15;
 
-/** A decorative sample of a sheet for theme pickers. `themeIds` is `{ paletteId, stationeryId }`. */
+/** A decorative sample of the paper for theme pickers. `themeIds` is `{ paletteId, stationeryId }`. */
 export default function PaperPreview({ themeIds, width, height = width / PREVIEW_ASPECT_RATIO }) {
     const { t } = useLingui();
     const { colors } = resolveLetterTheme(themeIds).palette;

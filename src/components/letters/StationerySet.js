@@ -7,7 +7,7 @@ const HEIGHT_FRACTION = 0.72;
 const PAPER_WIDTH_FRACTION = 0.52;
 const ENVELOPE_WIDTH_FRACTION = 0.56;
 
-/** A decorative sheet of paper with its envelope lying across it. */
+/** A decorative page with its envelope lying across it. */
 export default function StationerySet({ themeIds, width }) {
     return (
         <View aria-hidden style={{ width, height: width * HEIGHT_FRACTION }}>

@@ -142,7 +142,7 @@ describe('photo placement', () => {
 });
 
 describe('paper', () => {
-    const SHEET_RECT = { x: 12, y: 12, width: 40, height: 40 };
+    const PAPER_RECT = { x: 12, y: 12, width: 40, height: 40 };
 
     test('has grain around its colour', () => {
         const pixels = drawPixels(SIZE, canvas => drawPaper(canvas, createRectPath(createRect(SIZE)), { color: '#e0d0c0' }));
@@ -151,29 +151,29 @@ describe('paper', () => {
         expect(getLumaDeviation(pixels)).toBeGreaterThan(1);
     });
 
-    test('a shadow is darker below the sheet than above it', () => {
-        const pixels = drawPixels(SIZE, canvas => drawShadow(canvas, createRectPath(SHEET_RECT), { elevation: 4 }));
+    test('a shadow is darker below the paper than above it', () => {
+        const pixels = drawPixels(SIZE, canvas => drawShadow(canvas, createRectPath(PAPER_RECT), { elevation: 4 }));
 
         expect(getPixel(pixels, 32, 55)[3]).toBeGreaterThan(2 * getPixel(pixels, 32, 8)[3]);
     });
 
-    function drawDeckledSheet(seed) {
-        return drawPixels(SIZE, canvas => canvas.drawPath(createDeckledPath(SHEET_RECT, { depth: 4, seed }), createPaint()));
+    function drawDeckledPaper(seed) {
+        return drawPixels(SIZE, canvas => canvas.drawPath(createDeckledPath(PAPER_RECT, { depth: 4, seed }), createPaint()));
     }
 
     test('a deckled edge stays within its depth of the rectangle', () => {
         const overflow = drawPixels(SIZE, canvas => {
-            const sheetPath = createDeckledPath(SHEET_RECT, { depth: 4, seed: 1 });
-            canvas.drawPath(combinePaths(sheetPath, createRectPath(SHEET_RECT), PathOp.Difference), createPaint());
+            const paperPath = createDeckledPath(PAPER_RECT, { depth: 4, seed: 1 });
+            canvas.drawPath(combinePaths(paperPath, createRectPath(PAPER_RECT), PathOp.Difference), createPaint());
         });
 
         expect(findPixelBounds(overflow, isVisible)).toBeNull();
-        expect(getMeanColor(cropPixels(drawDeckledSheet(1), { x: 16, y: 16, width: 32, height: 32 }))[3]).toBe(255);
+        expect(getMeanColor(cropPixels(drawDeckledPaper(1), { x: 16, y: 16, width: 32, height: 32 }))[3]).toBe(255);
     });
 
     test('a deckled edge depends only on its seed', () => {
-        expect(drawDeckledSheet('spring')).toEqual(drawDeckledSheet('spring'));
-        expect(drawDeckledSheet('spring')).not.toEqual(drawDeckledSheet('autumn'));
+        expect(drawDeckledPaper('spring')).toEqual(drawDeckledPaper('spring'));
+        expect(drawDeckledPaper('spring')).not.toEqual(drawDeckledPaper('autumn'));
     });
 });
 

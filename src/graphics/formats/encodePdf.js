@@ -14,7 +14,7 @@ const A_SERIES_POINTS_BY_PIXELS = {
 };
 // Distances from the trim, in points. The marks start outside the bleed.
 const CROP_MARK = { start: (BLEED_MM + 1) * POINTS_PER_MM, end: (BLEED_MM + 6) * POINTS_PER_MM, thickness: 0.25 };
-const SHEET_MARGIN_PT = (BLEED_MM + 7) * POINTS_PER_MM;
+const PRINT_SHOP_MARGIN_PT = (BLEED_MM + 7) * POINTS_PER_MM;
 
 function convertToPoints(lengthPx) {
     return A_SERIES_POINTS_BY_PIXELS[lengthPx] ?? (lengthPx * POINTS_PER_INCH) / PRINT_DPI;
@@ -47,7 +47,7 @@ export async function encodePdf(jpegPages, bleedPx = 0) {
     // Required here, so that the app does not evaluate this large library at launch.
     const { cmyk, PDFDocument } = require('@cantoo/pdf-lib');
     const document = await PDFDocument.create({ updateMetadata: false });
-    const marginPt = bleedPx > 0 ? SHEET_MARGIN_PT : 0;
+    const marginPt = bleedPx > 0 ? PRINT_SHOP_MARGIN_PT : 0;
     const registrationColor = cmyk(1, 1, 1, 1);
 
     for (const jpegBytes of jpegPages) {

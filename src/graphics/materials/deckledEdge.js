@@ -7,7 +7,7 @@ const DECKLE_VERTICES_PER_DEPTH = 1.5;
 const DECKLE_CORRELATION = 0.9;
 const DECKLE_STEP_RATIO = 0.4;
 
-/** Creates the outline of a sheet whose irregular edge lies up to `depth` pixels inside `rect`. */
+/** Creates the outline of paper whose irregular edge lies up to `depth` pixels inside `rect`. */
 export function createDeckledPath(rect, { depth, seed = 0 }) {
     const getRandom = createRandom(seed);
     const corners = listCorners(insetRect(rect, depth / 2));

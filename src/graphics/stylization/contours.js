@@ -1,5 +1,5 @@
+import { ARTBOARD_SKSL, createArtboardShader, renderLayer } from './artboard';
 import { FLOW_SKSL } from './flow';
-import { createSheetShader, renderLayer, SHEET_SKSL } from './sheet';
 
 /** SkSL that reads a texel of the contour layer. */
 export const CONTOUR_SKSL = `
@@ -15,7 +15,7 @@ float decodeStreak(half4 contour) {
 `;
 
 // A difference of Gaussians across the flow, at two scales.
-const EDGE_SKSL = `${SHEET_SKSL}${FLOW_SKSL}
+const EDGE_SKSL = `${ARTBOARD_SKSL}${FLOW_SKSL}
 uniform shader photoLayer;
 uniform shader flowLayer;
 
@@ -44,7 +44,7 @@ half4 main(float2 position) {
 `;
 
 // A line integral convolution, which joins the responses into strokes and averages noise away.
-const SMOOTHING_SKSL = `${SHEET_SKSL}${FLOW_SKSL}
+const SMOOTHING_SKSL = `${ARTBOARD_SKSL}${FLOW_SKSL}
 uniform shader edgeLayer;
 uniform shader flowLayer;
 
@@ -75,7 +75,7 @@ half4 main(float2 position) {
 `;
 
 /** Renders flow-guided edge responses. A style thresholds them at the output resolution, so its lines stay sharp. */
-export function renderContours(sheet, photoLayer, flowLayer) {
-    const edgeLayer = renderLayer(sheet, createSheetShader(sheet, EDGE_SKSL, [photoLayer, flowLayer]));
-    return renderLayer(sheet, createSheetShader(sheet, SMOOTHING_SKSL, [edgeLayer, flowLayer]));
+export function renderContours(artboard, photoLayer, flowLayer) {
+    const edgeLayer = renderLayer(artboard, createArtboardShader(artboard, EDGE_SKSL, [photoLayer, flowLayer]));
+    return renderLayer(artboard, createArtboardShader(artboard, SMOOTHING_SKSL, [edgeLayer, flowLayer]));
 }

@@ -1,11 +1,11 @@
 import { renderShaderImage } from '../passes';
-import { blurLayer, createLayer, createSheetShader, renderLayer, SHEET_SKSL } from './sheet';
+import { ARTBOARD_SKSL, blurLayer, createArtboardShader, createLayer, renderLayer } from './artboard';
 
 const LEVELS_BLUR_SIGMA = 8;
 const SURROUND_BLUR_SIGMA = 22;
 
 // Outputs the photo's minimum, mean and maximum luma.
-const LEVELS_SKSL = `${SHEET_SKSL}
+const LEVELS_SKSL = `${ARTBOARD_SKSL}
 uniform shader photoLayer;
 
 const int GRID_SIZE = 20;
@@ -14,7 +14,7 @@ half4 main(float2 position) {
     float3 levels = float3(1.0, 0.0, 0.0);
     for (int row = 0; row < GRID_SIZE; row++) {
         for (int column = 0; column < GRID_SIZE; column++) {
-            float luma = getLuma(photoLayer.eval((float2(column, row) + 0.5) / float(GRID_SIZE) * sheetSize).rgb);
+            float luma = getLuma(photoLayer.eval((float2(column, row) + 0.5) / float(GRID_SIZE) * artboardSize).rgb);
             levels = float3(min(levels.x, luma), levels.y + luma / float(GRID_SIZE * GRID_SIZE), max(levels.z, luma));
         }
     }
@@ -22,7 +22,7 @@ half4 main(float2 position) {
 }
 `;
 
-const EXPOSURE_SKSL = `${SHEET_SKSL}
+const EXPOSURE_SKSL = `${ARTBOARD_SKSL}
 uniform shader photoLayer;
 uniform shader surroundLayer;
 uniform shader levelsLayer;
@@ -53,9 +53,9 @@ half4 main(float2 position) {
 `;
 
 /** Spreads the photo over the full tonal range and raises local contrast, so that dark and flat photos keep their forms. */
-export function normalizeExposure(sheet, photoLayer, { localContrast }) {
-    const levelsShader = createSheetShader(sheet, LEVELS_SKSL, [blurLayer(sheet, photoLayer, LEVELS_BLUR_SIGMA)]);
-    const levelsLayer = createLayer(sheet, renderShaderImage({ width: 1, height: 1 }, levelsShader));
-    const layers = [photoLayer, blurLayer(sheet, photoLayer, SURROUND_BLUR_SIGMA), levelsLayer];
-    return renderLayer(sheet, createSheetShader(sheet, EXPOSURE_SKSL, layers, { localContrast }));
+export function normalizeExposure(artboard, photoLayer, { localContrast }) {
+    const levelsShader = createArtboardShader(artboard, LEVELS_SKSL, [blurLayer(artboard, photoLayer, LEVELS_BLUR_SIGMA)]);
+    const levelsLayer = createLayer(artboard, renderShaderImage({ width: 1, height: 1 }, levelsShader));
+    const layers = [photoLayer, blurLayer(artboard, photoLayer, SURROUND_BLUR_SIGMA), levelsLayer];
+    return renderLayer(artboard, createArtboardShader(artboard, EXPOSURE_SKSL, layers, { localContrast }));
 }

@@ -1,4 +1,4 @@
-import { blurLayer, createSheetShader, renderLayer, SHEET_SKSL } from './sheet';
+import { ARTBOARD_SKSL, blurLayer, createArtboardShader, renderLayer } from './artboard';
 
 const FLOW_RESOLUTION = { maxPixelsPerUnit: 0.5 };
 const FINE_BLUR_SIGMA = 3.5;
@@ -31,7 +31,7 @@ float2 alignDirection(float2 direction, float2 reference) {
 
 // The structure tensor is stored as the gradient with its angle doubled, so that opposite gradients add up in a blur.
 // Surfaces have 8 bits a channel, so its length is compressed.
-const TENSOR_SKSL = `${SHEET_SKSL}
+const TENSOR_SKSL = `${ARTBOARD_SKSL}
 uniform shader photoLayer;
 
 half4 main(float2 position) {
@@ -47,7 +47,7 @@ half4 main(float2 position) {
 }
 `;
 
-const ORIENTATION_SKSL = `${SHEET_SKSL}
+const ORIENTATION_SKSL = `${ARTBOARD_SKSL}
 uniform shader fineTensorLayer;
 uniform shader coarseTensorLayer;
 
@@ -66,9 +66,9 @@ half4 main(float2 position) {
 `;
 
 /** Renders the edge tangent flow of a layer: the direction in which an artist's strokes would run. */
-export function renderFlow(sheet, photoLayer) {
-    const tensorShader = createSheetShader(sheet, TENSOR_SKSL, [photoLayer]);
-    const fineTensorLayer = renderLayer(sheet, tensorShader, { ...FLOW_RESOLUTION, blurSigma: FINE_BLUR_SIGMA });
-    const layers = [fineTensorLayer, blurLayer(sheet, fineTensorLayer, COARSE_BLUR_SIGMA)];
-    return renderLayer(sheet, createSheetShader(sheet, ORIENTATION_SKSL, layers), FLOW_RESOLUTION);
+export function renderFlow(artboard, photoLayer) {
+    const tensorShader = createArtboardShader(artboard, TENSOR_SKSL, [photoLayer]);
+    const fineTensorLayer = renderLayer(artboard, tensorShader, { ...FLOW_RESOLUTION, blurSigma: FINE_BLUR_SIGMA });
+    const layers = [fineTensorLayer, blurLayer(artboard, fineTensorLayer, COARSE_BLUR_SIGMA)];
+    return renderLayer(artboard, createArtboardShader(artboard, ORIENTATION_SKSL, layers), FLOW_RESOLUTION);
 }

@@ -1,8 +1,8 @@
 import { getCachedImage } from '../passes';
 import { createPhotoShader } from '../photoPlacement';
 import { getDrawnPhotoSize, removeCrop } from '../photoTransform';
+import { createArtboard, renderArtboardImage, renderPhotoLayer } from './artboard';
 import { normalizeExposure } from './exposure';
-import { createSheet, renderPhotoLayer, renderSheetImage } from './sheet';
 
 const LOCAL_CONTRAST = 0.8;
 
@@ -12,10 +12,10 @@ const LOCAL_CONTRAST = 0.8;
  */
 export function createNormalizedPhotoShader(photo, frameRect, blurSigma) {
     const wholePhoto = removeCrop(photo);
-    const sheet = createSheet(getDrawnPhotoSize(wholePhoto, frameRect));
-    const image = getCachedImage(['normalizedPhoto', wholePhoto, sheet, blurSigma], () => {
-        const layer = normalizeExposure(sheet, renderPhotoLayer(sheet, wholePhoto), { localContrast: LOCAL_CONTRAST });
-        return renderSheetImage(sheet, layer, { maxPixelsPerUnit: 1, blurSigma });
+    const artboard = createArtboard(getDrawnPhotoSize(wholePhoto, frameRect));
+    const image = getCachedImage(['normalizedPhoto', wholePhoto, artboard, blurSigma], () => {
+        const layer = normalizeExposure(artboard, renderPhotoLayer(artboard, wholePhoto), { localContrast: LOCAL_CONTRAST });
+        return renderArtboardImage(artboard, layer, { maxPixelsPerUnit: 1, blurSigma });
     });
     return createPhotoShader(photo, frameRect, image);
 }

@@ -3,20 +3,20 @@ import { createGoldFoil, createGrain, createShadow, LIGHT } from './materials';
 import { createPolylinePath, createRectanglePath, createStarPath, formatPath, getEdgeNoise, repeatPath } from './paths';
 import { createBerrySprig, createDaisy, createLeafSprig } from './plants';
 
-// Paper is drawn at this width and scaled to the sheet, so that a thumbnail and a desktop page look alike.
+// Paper is drawn at this width and scaled to the page, so that a thumbnail and a desktop page look alike.
 const PAPER_WIDTH = 360;
 const DECKLE_SAMPLE_STEP = 2;
 const MAX_DECKLE_SAMPLE_COUNT = 2000;
 
-function createSheet(d, { size, colors, grainStrength }) {
+function createPaperShapes(d, { size, colors, grainStrength }) {
     return [
         { d, fill: colors.paper },
         { d, fill: createGrain(grainStrength), isGrain: true },
     ];
 }
 
-function createCutSheet(size, colors) {
-    return createSheet(createRectanglePath(size), { size, colors, grainStrength: 1.1 });
+function createPlainPaper(size, colors) {
+    return createPaperShapes(createRectanglePath(size), { size, colors, grainStrength: 1.1 });
 }
 
 function createDecklePath({ width, height }, { inset, seed }) {
@@ -43,13 +43,13 @@ function createDecklePaper(size, colors) {
         createShadow(fringe, { elevation: 0.5, opacity: 0.3 }),
         { d: fringe, fill: colors.paper },
         { d: fringe, fill: LIGHT, opacity: 0.3 },
-        ...createSheet(createDecklePath(size, { inset: 3, seed: 5 }), { size, colors, grainStrength: 1.6 }),
+        ...createPaperShapes(createDecklePath(size, { inset: 3, seed: 5 }), { size, colors, grainStrength: 1.6 }),
     ];
 }
 
 function createRuledPaper(size, colors) {
     const marginLines = formatPath`M30 0V${size.height}M32.5 0V${size.height}`;
-    return [...createCutSheet(size, colors), { d: marginLines, stroke: colors.accent, strokeWidth: 0.5, opacity: 0.5 }];
+    return [...createPlainPaper(size, colors), { d: marginLines, stroke: colors.accent, strokeWidth: 0.5, opacity: 0.5 }];
 }
 
 function createLaidPaper(size, colors) {
@@ -67,7 +67,7 @@ function createLaidPaper(size, colors) {
         { d: createStarPath([0, 0], { pointCount: 4, outerRadius: 6.5, innerRadius: 2.3 }), fill: colors.accent },
     ];
     return [
-        ...createCutSheet(size, colors),
+        ...createPlainPaper(size, colors),
         { d: createRectanglePath(size), fill: { type: 'pattern', tileSize: 48, shapes: wireShapes } },
         ...[26, size.height - 26].map(y => ({ offset: [size.width / 2, y], shapes: ornament })),
     ];
@@ -90,7 +90,7 @@ function createCornerSpray(corner, turns, colors) {
 
 function createBotanicalPaper(size, colors) {
     return [
-        ...createCutSheet(size, colors),
+        ...createPlainPaper(size, colors),
         ...createCornerSpray([20, 22], 0, colors),
         ...createCornerSpray([size.width - 20, size.height - 22], 0.5, colors),
     ];
@@ -105,7 +105,7 @@ function createGildedPaper(size, colors) {
     const corners = [18, width - 18].flatMap(x => [18, height - 18].map(y => [x, y]));
     const stars = corners.map(corner => createStarPath(corner, { pointCount: 4, outerRadius: 5, innerRadius: 1.7 }));
     return [
-        ...createCutSheet(size, colors),
+        ...createPlainPaper(size, colors),
         { d: createRectanglePath(size, 10), stroke: foil, strokeWidth: 2.2 },
         { d: notchedFrame, stroke: foil, strokeWidth: 0.8 },
         { d: stars.join(''), fill: foil },
@@ -114,14 +114,14 @@ function createGildedPaper(size, colors) {
 
 const PAPER_DESIGNS = {
     deckle: { createShapes: createDecklePaper, marginX: 32, marginY: 34 },
-    plain: { createShapes: createCutSheet, marginX: 28, marginY: 30 },
+    plain: { createShapes: createPlainPaper, marginX: 28, marginY: 30 },
     ruled: { createShapes: createRuledPaper, marginX: 40, marginY: 30, isRuled: true },
     laid: { createShapes: createLaidPaper, marginX: 30, marginY: 48 },
     botanical: { createShapes: createBotanicalPaper, marginX: 40, marginY: 58 },
     gilded: { createShapes: createGildedPaper, marginX: 36, marginY: 40 },
 };
 
-/** Returns the drawing of a sheet for `{ paletteId, stationeryId }`. `aspectRatio` is its width over its height. */
+/** Returns the drawing of a page for `{ paletteId, stationeryId }`. `aspectRatio` is its width over its height. */
 export function createPaperDrawing(themeIds, aspectRatio) {
     const { palette, stationery } = resolveLetterTheme(themeIds);
     const size = { width: PAPER_WIDTH, height: Math.round(PAPER_WIDTH / aspectRatio) };
@@ -129,7 +129,7 @@ export function createPaperDrawing(themeIds, aspectRatio) {
 }
 
 /**
- * Returns how text sits on the paper: its margins as fractions of the sheet's width, and whether lines are ruled. The
+ * Returns how text sits on the paper: its margins as fractions of the page's width, and whether lines are ruled. The
  * text renderer draws the rules, because they follow its line height.
  */
 export function getPaperLayout(themeIds) {

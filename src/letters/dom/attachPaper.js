@@ -11,18 +11,18 @@ export function setPaletteProperties(element, themeIds) {
 }
 
 /**
- * Draws the paper of `themeIds` behind the content of `sheet`, an element of the class letter-sheet (sheet.css), and
+ * Draws the paper of `themeIds` behind the content of `pageElement`, which has the class letter-page (letterPage.css), and
  * redraws it when the element is resized. Returns a function that removes the paper.
  */
-export function attachPaper(sheet, themeIds) {
+export function attachPaper(pageElement, themeIds) {
     const { marginXFraction, marginYFraction, isRuled } = getPaperLayout(themeIds);
-    setPaletteProperties(sheet, themeIds);
-    sheet.style.setProperty('--letter-margin', `${100 * marginYFraction}% ${100 * marginXFraction}%`);
-    sheet.toggleAttribute('data-ruled', isRuled);
+    setPaletteProperties(pageElement, themeIds);
+    pageElement.style.setProperty('--letter-margin', `${100 * marginYFraction}% ${100 * marginXFraction}%`);
+    pageElement.toggleAttribute('data-ruled', isRuled);
 
     const paper = document.createElement('div');
     paper.className = 'letter-paper';
-    sheet.append(paper);
+    pageElement.append(paper);
 
     const resizeObserver = new ResizeObserver(([{ contentRect }]) => {
         if (contentRect.width > 0 && contentRect.height > 0) {

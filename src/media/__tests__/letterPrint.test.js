@@ -1,5 +1,6 @@
 import { activateLocale } from '~/global/locale';
 import { initializeGraphics } from '~/graphics/graphicsService';
+import { layoutPrintedPages } from '~/media/letterPrint/layoutPrintedPages';
 
 import {
     createLetterContent,
@@ -12,33 +13,32 @@ import { AMERICAN_PREFERENCES } from '../../../test/services/createFakeLocalizat
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
 import { createTestGraphics } from '../../../test/services/createTestGraphics';
 import { createPrintDocument } from '../letterPrint/createPrintDocument';
-import { layoutSheets } from '../letterPrint/layoutSheets';
 
-const LINES_PER_SHEET = 30;
+const LINES_PER_PAGE = 30;
 const HARD_BREAK = { type: 'hardBreak' };
 const { printer } = createMemoryDeviceServices();
 
 function layoutTexts(...pages) {
-    const sheets = layoutSheets(createLetterContent({ title: '', pages }));
-    return sheets.map(lines => lines.map(({ runs }) => runs.map(run => run.text).join('')));
+    const printedPages = layoutPrintedPages(createLetterContent({ title: '', pages }));
+    return printedPages.map(lines => lines.map(({ runs }) => runs.map(run => run.text).join('')));
 }
 
 beforeAll(() => initializeGraphics(createTestGraphics()));
 
-describe('layoutSheets', () => {
+describe('layoutPrintedPages', () => {
     test.each([
         ['English', 'The wisteria is in bloom. '],
         ['Chinese', '祝你生日快乐，'],
         ['Arabic', 'مرحبا بالعالم '],
         ['emoji', '👨‍👩‍👧 🇬🇧 👍 '],
         ['one long word', 'wwwww'],
-    ])('a long page of %s continues on further sheets and loses no character', (_, phrase) => {
+    ])('a long page of %s continues on further printed pages and loses no character', (_, phrase) => {
         const text = phrase.repeat(300);
 
-        const sheets = layoutTexts(createPage(createParagraph(createText(phrase, 'bold'), text)));
+        const printedPages = layoutTexts(createPage(createParagraph(createText(phrase, 'bold'), text)));
 
-        expect(sheets.length).toBeGreaterThan(1);
-        expect(sheets.flat().join('')).toBe(phrase + text);
+        expect(printedPages.length).toBeGreaterThan(1);
+        expect(printedPages.flat().join('')).toBe(phrase + text);
     });
 
     test('lines break between words, also after characters outside the BMP', () => {
@@ -47,7 +47,7 @@ describe('layoutSheets', () => {
         expect(lines.filter(line => /[a-z]$/.test(line))).toEqual([]);
     });
 
-    test('each page with text starts a sheet', () => {
+    test('each page with text starts a printed page', () => {
         expect(layoutTexts(createPage('One'), createPage(''), createPage('Two'))).toEqual([['One'], ['Two']]);
     });
 
@@ -57,21 +57,21 @@ describe('layoutSheets', () => {
         expect(lines.map(line => line.trim())).toEqual(['a', '', 'b', '', '', 'c']);
     });
 
-    test('blank lines start no sheet', () => {
-        const fullSheet = Array(LINES_PER_SHEET).fill('Line');
+    test('blank lines start no printed page', () => {
+        const fullPage = Array(LINES_PER_PAGE).fill('Line');
 
-        expect(layoutTexts(createPage(...fullSheet, '', '', 'End', ...Array(40).fill('')))).toEqual([fullSheet, ['End']]);
+        expect(layoutTexts(createPage(...fullPage, '', '', 'End', ...Array(40).fill('')))).toEqual([fullPage, ['End']]);
     });
 
     test.each([
-        ['first', LINES_PER_SHEET - 1, [LINES_PER_SHEET - 1, 4]],
-        ['last', LINES_PER_SHEET - 3, [LINES_PER_SHEET - 1, 2]],
-    ])("a paragraph's %s line is not alone on a sheet", (_, precedingLineCount, expectedLineCounts) => {
+        ['first', LINES_PER_PAGE - 1, [LINES_PER_PAGE - 1, 4]],
+        ['last', LINES_PER_PAGE - 3, [LINES_PER_PAGE - 1, 2]],
+    ])("a paragraph's %s line is not alone on a printed page", (_, precedingLineCount, expectedLineCounts) => {
         const paragraph = createParagraph('a', HARD_BREAK, 'b', HARD_BREAK, 'c', HARD_BREAK, 'd');
 
-        const sheets = layoutTexts(createPage(...Array(precedingLineCount).fill('Line'), paragraph));
+        const printedPages = layoutTexts(createPage(...Array(precedingLineCount).fill('Line'), paragraph));
 
-        expect(sheets.map(lines => lines.length)).toEqual(expectedLineCounts);
+        expect(printedPages.map(lines => lines.length)).toEqual(expectedLineCounts);
     });
 });
 

@@ -6,7 +6,7 @@ import { ensureFontsLoaded } from '~/graphics/graphicsService';
 import { createPaperDrawing, getPaperLayout } from '~/letters/artwork/paper';
 import { createSvgTree } from '~/letters/artwork/svgTree';
 
-import { getSheetSize, getTextArea, layoutSheets, TEXT_STYLES } from './layoutSheets';
+import { getPaperSize, getTextArea, layoutPrintedPages, TEXT_STYLES } from './layoutPrintedPages';
 import { createPrintStyles } from './printStyles';
 import { serializeNode } from './serializeNode';
 
@@ -28,8 +28,8 @@ function createLineNode({ runs, styleName, direction }) {
     return { tag: 'p', attributes: { class: styleName, dir: direction }, children: runs.map(createRunNode) };
 }
 
-// Blank lines fill the sheet, because each line draws its own rule.
-function createSheetNode(lines, themeIds) {
+// Blank lines fill the printed page, because each line draws its own rule.
+function createPageNode(lines, themeIds) {
     const freeHeight = lines.reduce((height, line) => height - line.height, getTextArea(themeIds).height);
     const blankLines = Array(Math.floor(freeHeight / TEXT_STYLES.body.lineHeight)).fill(BLANK_LINE);
     return {
@@ -39,9 +39,9 @@ function createSheetNode(lines, themeIds) {
     };
 }
 
-// The paper is defined once, and each sheet refers to it. Its grain is left out, because it adds 220 kB to each page.
+// The paper is defined once, and each page refers to it. Its grain is left out, because it adds 220 kB to each page.
 function createPaperDefinition(themeIds) {
-    const { width, height } = getSheetSize();
+    const { width, height } = getPaperSize();
     const drawing = createPaperDrawing(themeIds, width / height);
     const shapes = drawing.shapes.filter(shape => !shape.isGrain);
     const { attributes, children } = createSvgTree({ ...drawing, shapes }, PAPER_ID);
@@ -51,25 +51,25 @@ function createPaperDefinition(themeIds) {
 
 /**
  * Returns `letter` on its stationery as the `{ html, width, height, fileName }` that `printer` turns into a PDF. Rejects
- * with 'letter-empty'. The lines and sheets are laid out here, because WebKit repeats no background on a printed page,
+ * with 'letter-empty'. The lines and pages are laid out here, because WebKit repeats no background on a printed page,
  * and Android's print view runs no script that could measure the text.
  */
 export async function createPrintDocument(printer, letter) {
     await ensureFontsLoaded();
-    const sheets = layoutSheets(letter);
-    if (sheets.length === 0) {
+    const printedPages = layoutPrintedPages(letter);
+    if (printedPages.length === 0) {
         throw new AppError('letter-empty', 'title and pages hold no text');
     }
     const head = `<meta charset="utf-8">${serializeNode({ tag: 'title', children: [letter.title] })}`;
     const styles = await createPrintStyles(letter, printer.getFontUrl);
     const body = {
         tag: 'body',
-        children: [createPaperDefinition(letter), ...sheets.map(lines => createSheetNode(lines, letter))],
+        children: [createPaperDefinition(letter), ...printedPages.map(lines => createPageNode(lines, letter))],
     };
 
     return {
         html: `<!DOCTYPE html><html><head>${head}<style>${styles}</style></head>${serializeNode(body)}</html>`,
-        ...getSheetSize(),
+        ...getPaperSize(),
         fileName: createFileName(letter.title, '.pdf', t`Letter`),
     };
 }

@@ -2,7 +2,7 @@ import { getLetterFontFamily } from '~/global/fonts';
 import { formatFontFaceRule } from '~/letters/fontRuns';
 import { resolveLetterTheme } from '~/letters/themes';
 
-import { getSheetSize, getTextArea, TEXT_STYLES, TITLE_SPACING } from './layoutSheets';
+import { getPaperSize, getTextArea, TEXT_STYLES, TITLE_SPACING } from './layoutPrintedPages';
 
 const FONT_FACES = [{}, { isBold: true }, { isItalic: true }, { isBold: true, isItalic: true }];
 
@@ -13,13 +13,13 @@ function formatTextRule([styleName, { fontSize, lineHeight }]) {
 /** Returns the CSS of a printed letter. `getFontUrl(fontFamily)` resolves to the URL of a bundled font. */
 export async function createPrintStyles(themeIds, getFontUrl) {
     const { colors } = resolveLetterTheme(themeIds).palette;
-    const { width, height } = getSheetSize();
+    const { width, height } = getPaperSize();
     const { x, y } = getTextArea(themeIds);
     const fontFaceRules = await Promise.all(
         FONT_FACES.map(async face => formatFontFaceRule({ ...face, url: await getFontUrl(getLetterFontFamily(face)) })),
     );
 
-    // A sheet is 1 pt shorter than the page, because a rounding error would otherwise add an empty page after each.
+    // A section is 1 pt shorter than the page, because a rounding error would otherwise add an empty page after each.
     // Ligatures are off, because a PDF writer may not map their glyphs back to text.
     return `${fontFaceRules.join('')}
         ${Object.entries(TEXT_STYLES).map(formatTextRule).join('')}

@@ -31,8 +31,8 @@ function isAdjacentWord(mainBox, box) {
     const minHeight = Math.min(getHeight(mainBox), getHeight(box));
     const maxHeight = Math.max(getHeight(mainBox), getHeight(box));
     const centerOffset = Math.abs(mainBox.top + mainBox.bottom - box.top - box.bottom) / 2;
-    const mayBeIcon = maxHeight > 1.35 * minHeight && !isElongated(getHeight(box) === maxHeight ? box : mainBox);
-    const maxGap = mayBeIcon ? 0.7 * minHeight : 1.1 * maxHeight;
+    const isIconCandidate = maxHeight > 1.35 * minHeight && !isElongated(getHeight(box) === maxHeight ? box : mainBox);
+    const maxGap = isIconCandidate ? 0.7 * minHeight : 1.1 * maxHeight;
     return getGapX(mainBox, box) <= maxGap && centerOffset <= 0.29 * maxHeight && maxHeight <= 2 * minHeight;
 }
 

@@ -41,15 +41,15 @@ describe.each(PAGES)('PDF page $pageIndex of $toolId in style $styleId', ({ artw
     let printShopPixels;
 
     // The surface stays transparent wherever the tool draws nothing.
-    function renderSheet(isPrintShop) {
-        const sheetArtwork = { ...artwork, params: { ...artwork.params, isPrintShop } };
+    function renderPrintedPage(isPrintShop) {
+        const printedArtwork = { ...artwork, params: { ...artwork.params, isPrintShop } };
         return drawPixels(insetRect(trimRect, -BLEED_SAMPLE_COUNT), canvas =>
-            drawScaled(canvas, outputSize, trimRect, () => drawPage(canvas, sheetArtwork, { pageIndex })),
+            drawScaled(canvas, outputSize, trimRect, () => drawPage(canvas, printedArtwork, { pageIndex })),
         );
     }
 
     beforeAll(() => {
-        printShopPixels = renderSheet(true);
+        printShopPixels = renderPrintedPage(true);
     });
 
     afterEach(() => jest.restoreAllMocks());
@@ -69,7 +69,7 @@ describe.each(PAGES)('PDF page $pageIndex of $toolId in style $styleId', ({ artw
     });
 
     test('is the ordinary page once trimmed', () => {
-        const expectedPixels = cropPixels(renderSheet(false), trimRect);
+        const expectedPixels = cropPixels(renderPrintedPage(false), trimRect);
 
         expect(getMeanDifference(cropPixels(printShopPixels, trimRect), expectedPixels)).toBeLessThan(0.5);
     });
@@ -78,7 +78,7 @@ describe.each(PAGES)('PDF page $pageIndex of $toolId in style $styleId', ({ artw
         hideText();
         const safeRect = insetRect(trimRect, Math.floor(SAFE_MARGIN_PX * SCALE));
 
-        const { x, y, width, height } = findChangedBounds(printShopPixels, renderSheet(true)) ?? safeRect;
+        const { x, y, width, height } = findChangedBounds(printShopPixels, renderPrintedPage(true)) ?? safeRect;
 
         expect(Math.min(x, y)).toBeGreaterThanOrEqual(safeRect.x);
         expect(x + width).toBeLessThanOrEqual(safeRect.x + safeRect.width);

@@ -31,7 +31,7 @@ function drawJournalPage(canvas, size, color) {
     drawShader(canvas, createShader(JOURNAL_PAGE_SKSL, { pixelSize: getPixelSize() }, [paper]), createRect(size));
 }
 
-function drawPaperSheet(canvas, size, color) {
+function drawPaperBackdrop(canvas, size, color) {
     drawShader(canvas, createPaperShader({ color, grainSize: 3, roughness: 1.2 }), createRect(size));
 }
 
@@ -45,7 +45,7 @@ export function createLinenBackdrop(tintHex, lightness) {
 }
 
 export const NO_BACKDROP = { id: 'none', title: msg`None`, icon: 'cancel', color: '#FFFFFF', drawSurface: () => {} };
-export const PAPER_BACKDROP = { id: 'paper', title: msg`Cream paper`, color: '#F1ECE1', drawSurface: drawPaperSheet };
+export const PAPER_BACKDROP = { id: 'paper', title: msg`Cream paper`, color: '#F1ECE1', drawSurface: drawPaperBackdrop };
 export const JOURNAL_BACKDROP = {
     id: 'journal',
     title: msg`Dotted page`,
@@ -62,7 +62,7 @@ export const BACKDROPS = [
     { id: 'white', title: msg`White`, color: '#FFFFFF', drawSurface: drawSolidColor },
     PAPER_BACKDROP,
     JOURNAL_BACKDROP,
-    { id: 'kraft', title: msg`Kraft paper`, color: '#C29F72', drawSurface: drawPaperSheet },
+    { id: 'kraft', title: msg`Kraft paper`, color: '#C29F72', drawSurface: drawPaperBackdrop },
     { id: 'blush', title: msg`Blush linen`, color: '#DDB9B0', drawSurface: drawLinen },
     { id: 'sage', title: msg`Sage linen`, color: '#A3B299', drawSurface: drawLinen },
     { id: 'navy', title: msg`Navy linen`, color: '#2B3A55', drawSurface: drawLinen },

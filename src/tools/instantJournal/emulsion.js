@@ -50,7 +50,7 @@ uniform float4 bounds;
 
 half4 main(float2 position) {
     float2 point = (position - bounds.xy) / bounds.zw;
-    // The sheet is never quite flat, so the reflection of the window bends.
+    // The print is never quite flat, so the reflection of the window bends.
     float diagonal = point.x + 0.7 * point.y + 0.09 * sampleNoise(point * 2.2);
     float widePane = smoothstep(-0.3, 0.36, diagonal) * (1.0 - smoothstep(0.38, 0.46, diagonal));
     float narrowPane = smoothstep(0.46, 0.53, diagonal) * (1.0 - smoothstep(0.53, 0.85, diagonal));

@@ -27,7 +27,7 @@ half4 main(float2 position) {
 }
 `;
 
-/** Fills a sheet, whose `rect` lies at the origin, to its `bleedRect` with paper aged by `age`, from 0 to 1. */
+/** Fills a page, whose `rect` lies at the origin, to its `bleedRect` with paper aged by `age`, from 0 to 1. */
 export function drawAgedPaper(canvas, { rect, bleedRect }, { age, ...paperOptions }) {
     const shader = createShader(AGING_SKSL, { size: [rect.width, rect.height], age }, [createPaperShader(paperOptions)]);
     drawShader(canvas, getCachedShader(['agedPaper', age, paperOptions], bleedRect, shader), bleedRect);

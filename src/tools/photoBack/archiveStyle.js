@@ -37,12 +37,12 @@ function drawSeal(canvas, center, { date, locale }) {
     );
 }
 
-function drawBack(canvas, sheet, content) {
-    const { rect } = sheet;
+function drawBack(canvas, page, content) {
+    const { rect } = page;
     const labelRect = getLabelRect(rect);
     const [, , bottomRightCorner] = listCorners(insetRect(labelRect, SEAL.inset));
 
-    drawAgedPaper(canvas, sheet, { color: COLORS.board, grainSize: 3, roughness: 2, age: 1 });
+    drawAgedPaper(canvas, page, { color: COLORS.board, grainSize: 3, roughness: 2, age: 1 });
     drawRotated(canvas, LABEL_TILT_DEGREES, getRectCenter(rect), () => drawLabel(canvas, labelRect, content));
     drawSeal(canvas, bottomRightCorner, content);
 }

@@ -30,13 +30,13 @@ function drawFront(canvas, rect, { photos, bleedRect }) {
 
 function drawBack(canvas, rect, { photos, params, bleedRect }) {
     const backRect = getBackRect(rect);
-    const sheet = {
+    const page = {
         rect: backRect,
         bleedRect: insetRect(backRect, Math.floor((bleedRect.x * backRect.width) / rect.width)),
     };
     const content = { photo: photos[0], notes: params.notes.trim(), date: getShownDate(params), locale: params.locale };
 
-    drawScaled(canvas, backRect, rect, () => getOption(BACK_STYLES, params.styleId).drawBack(canvas, sheet, content));
+    drawScaled(canvas, backRect, rect, () => getOption(BACK_STYLES, params.styleId).drawBack(canvas, page, content));
 }
 
 function drawPair(canvas, context) {

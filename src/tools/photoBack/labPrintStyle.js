@@ -115,12 +115,12 @@ function drawDateStamp(canvas, rect, { date, locale }) {
     );
 }
 
-function drawBack(canvas, sheet, { notes, date, locale }) {
-    const { rect, bleedRect } = sheet;
+function drawBack(canvas, page, { notes, date, locale }) {
+    const { rect, bleedRect } = page;
     const notesRect = insetRect(rect, NOTES_INSET.x, NOTES_INSET.y);
     const tiltDegrees = getTiltDegrees(NOTES_TILT_OFFSET, getLongEdge(notesRect));
 
-    drawAgedPaper(canvas, sheet, { color: COLORS.paper, roughness: 0.6, age: 0.3 });
+    drawAgedPaper(canvas, page, { color: COLORS.paper, roughness: 0.6, age: 0.3 });
     drawWatermark(canvas, bleedRect, locale);
     drawBackprint(canvas, rect, { date, locale });
     if (date) {

@@ -33,8 +33,8 @@ function drawRule(canvas, rect, y, color) {
     canvas.drawLine(rect.x, y, rect.x + rect.width, y, createPaint({ color, strokeWidth: 5 }));
 }
 
-function drawBack(canvas, sheet, { notes, date, locale }) {
-    const { rect, bleedRect } = sheet;
+function drawBack(canvas, page, { notes, date, locale }) {
+    const { rect, bleedRect } = page;
     const notesTop = HEADER_HEIGHT + NOTES_PADDING.top;
     const notesRect = {
         x: MARGIN,
@@ -44,7 +44,7 @@ function drawBack(canvas, sheet, { notes, date, locale }) {
     };
     const columns = layoutColumns(notes, notesRect, { ...WRITING_STYLE, minFontSize: MIN_NOTES_FONT_SIZE });
 
-    drawAgedPaper(canvas, sheet, { color: COLORS.paper, grainSize: 2.5, roughness: 1.2, age: 0.35 });
+    drawAgedPaper(canvas, page, { color: COLORS.paper, grainSize: 2.5, roughness: 1.2, age: 0.35 });
     drawWithUnevenInk(canvas, { bounds: bleedRect, unevenness: 0.35, grainSize: 3 }, () => {
         [HEADER_HEIGHT, HEADER_HEIGHT + HEADER_RULE_GAP].forEach(y => drawRule(canvas, bleedRect, y, COLORS.headerRule));
         listColumnRulePositions(columns).forEach(y => drawRule(canvas, bleedRect, y, COLORS.rule));

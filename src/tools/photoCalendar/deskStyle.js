@@ -17,7 +17,7 @@ import { getMonthTint } from './monthTint';
 
 const PANEL = { width: 1160, paddingX: 100, paddingY: 80 };
 const CORNER_RADIUS_PX = 36;
-// The sheet's torn edge overlaps the photo, and shows the paper's undyed core beyond the dyed surface.
+// The panel's torn edge overlaps the photo, and shows the paper's undyed core beyond the dyed surface.
 const CORE_EDGE = { overlap: 58, depth: 30 };
 const SURFACE_EDGE = { overlap: 32, depth: 22 };
 const TONES = {
@@ -45,7 +45,7 @@ function getDayCellsRect(pageSize, page) {
     return getSidePanelCellsRect(getContentRect(pageSize), page);
 }
 
-function drawTornSheet(canvas, rect, { colors, seed }) {
+function drawTornPanel(canvas, rect, { colors, seed }) {
     const createEdgePath = ({ overlap, depth }) => createDeckledPath(insetRect(rect, -overlap), { depth, seed });
     canvas.drawPath(createEdgePath(CORE_EDGE), createPaint({ color: colors.core }));
     drawPaper(canvas, createEdgePath(SURFACE_EDGE), { color: colors.surface, grainSize: 3 });
@@ -56,7 +56,7 @@ function drawPage(canvas, page, pageSize) {
 
     drawClipped(canvas, createRectPath(getPrintableRect(pageSize), CORNER_RADIUS_PX), () => {
         drawPhoto(canvas, page.photo, getPhotoFrameRect(pageSize));
-        drawTornSheet(canvas, getPanelRect(pageSize), { colors, seed: page.slotIndex });
+        drawTornPanel(canvas, getPanelRect(pageSize), { colors, seed: page.slotIndex });
     });
     drawSidePanel(canvas, page, getContentRect(pageSize), {
         color: colors.ink,

@@ -1,10 +1,10 @@
+import { ARTBOARD_SKSL, createArtboardShader, renderLayer } from '~/graphics/stylization/artboard';
 import { FLOW_SKSL } from '~/graphics/stylization/flow';
-import { createSheetShader, renderLayer, SHEET_SKSL } from '~/graphics/stylization/sheet';
 
 const STROKE_RESOLUTION = { maxPixelsPerUnit: 1.6 };
 
 // One coat of paint. It stacks offset grids with one stroke per cell, so a pixel tests one stroke per grid.
-const COAT_SKSL = `${SHEET_SKSL}${FLOW_SKSL}
+const COAT_SKSL = `${ARTBOARD_SKSL}${FLOW_SKSL}
 uniform shader paintLayer;
 uniform shader referenceLayer;
 uniform shader flowLayer;
@@ -90,9 +90,9 @@ half4 main(float2 position) {
  * Paints over `referenceLayer` in its own colours, one coat per brush, and returns the layer. A brush holds the
  * uniforms of COAT_SKSL, and paints only where the flow's detail reaches its `minDetail`.
  */
-export function renderBrushStrokes(sheet, referenceLayer, flowLayer, brushes) {
+export function renderBrushStrokes(artboard, referenceLayer, flowLayer, brushes) {
     return brushes.reduce((paintLayer, brush) => {
-        const coatShader = createSheetShader(sheet, COAT_SKSL, [paintLayer, referenceLayer, flowLayer], brush);
-        return renderLayer(sheet, coatShader, STROKE_RESOLUTION);
+        const coatShader = createArtboardShader(artboard, COAT_SKSL, [paintLayer, referenceLayer, flowLayer], brush);
+        return renderLayer(artboard, coatShader, STROKE_RESOLUTION);
     }, referenceLayer);
 }

@@ -4,8 +4,8 @@ import { createRect } from '~/graphics/geometry';
 import { getCachedImage } from '~/graphics/passes';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { drawImage } from '~/graphics/shaders';
+import { createArtboard, createLayer, renderArtboardImage, renderPhotoLayer } from '~/graphics/stylization/artboard';
 import { renderFlow } from '~/graphics/stylization/flow';
-import { createLayer, createSheet, renderPhotoLayer, renderSheetImage } from '~/graphics/stylization/sheet';
 import { getOption } from '~/tools/shared/getOption';
 import { MAX_STRENGTH } from '~/tools/shared/stylizedPhoto/strength';
 
@@ -24,15 +24,18 @@ const UNDERPAINTING_RADIUS = 4;
 // From this strength up no photographic detail is left, and the slider sets only how bold the brushwork is.
 const FULL_UNDERPAINTING_STRENGTH = 40;
 
-function renderUnderpainting(sheet, photo) {
-    const photoLayer = renderPhotoLayer(sheet, photo);
-    const shader = createKuwaharaShader(sheet, photoLayer, renderFlow(sheet, photoLayer), UNDERPAINTING_RADIUS);
-    return renderSheetImage(sheet, shader, { maxPixelsPerUnit: 1.5 });
+function renderUnderpainting(artboard, photo) {
+    const photoLayer = renderPhotoLayer(artboard, photo);
+    const shader = createKuwaharaShader(artboard, photoLayer, renderFlow(artboard, photoLayer), UNDERPAINTING_RADIUS);
+    return renderArtboardImage(artboard, shader, { maxPixelsPerUnit: 1.5 });
 }
 
-function renderPainting(sheet, underpainting, styleId) {
-    const layer = createLayer(sheet, underpainting);
-    return renderSheetImage(sheet, getOption(PAINTING_STYLES, styleId).createShader(sheet, layer, renderFlow(sheet, layer)));
+function renderPainting(artboard, underpainting, styleId) {
+    const layer = createLayer(artboard, underpainting);
+    return renderArtboardImage(
+        artboard,
+        getOption(PAINTING_STYLES, styleId).createShader(artboard, layer, renderFlow(artboard, layer)),
+    );
 }
 
 /** Draws the photo as a painting. Its passes are cached per photo and style, so a change of strength only blends them. */
@@ -42,9 +45,9 @@ export function drawPhotoPainting(canvas, { photos: [photo], params: { styleId, 
     if (strength === 0) {
         return;
     }
-    const sheet = createSheet(outputSize);
-    const underpainting = getCachedImage(['underpainting', photo], () => renderUnderpainting(sheet, photo));
-    const painting = getCachedImage(['painting', photo, styleId], () => renderPainting(sheet, underpainting, styleId));
+    const artboard = createArtboard(outputSize);
+    const underpainting = getCachedImage(['underpainting', photo], () => renderUnderpainting(artboard, photo));
+    const painting = getCachedImage(['painting', photo, styleId], () => renderPainting(artboard, underpainting, styleId));
     drawImage(canvas, underpainting, rect, { opacity: Math.min(1, strength / FULL_UNDERPAINTING_STRENGTH) });
     drawImage(canvas, painting, rect, { opacity: strength / MAX_STRENGTH });
 }

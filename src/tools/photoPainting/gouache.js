@@ -1,5 +1,5 @@
+import { ARTBOARD_SKSL, createArtboardShader, renderLayer } from '~/graphics/stylization/artboard';
 import { normalizeExposure } from '~/graphics/stylization/exposure';
-import { createSheetShader, renderLayer, SHEET_SKSL } from '~/graphics/stylization/sheet';
 
 import { renderBrushStrokes } from './brushStrokes';
 import { createKuwaharaShader } from './kuwahara';
@@ -13,7 +13,7 @@ const BRUSHES = [
 ];
 
 // Pulls every colour towards one of a few mixed tones, with cool shadows and warm lights.
-const PALETTE_SKSL = `${SHEET_SKSL}
+const PALETTE_SKSL = `${ARTBOARD_SKSL}
 uniform shader photoLayer;
 
 const float TONE_COUNT = 6.0;
@@ -31,7 +31,7 @@ half4 main(float2 position) {
 }
 `;
 
-const PAPER_SKSL = `${SHEET_SKSL}
+const PAPER_SKSL = `${ARTBOARD_SKSL}
 uniform shader paintLayer;
 
 const float3 PAPER_COLOR = float3(0.975, 0.96, 0.925);
@@ -46,9 +46,9 @@ half4 main(float2 position) {
 `;
 
 /** Creates the shader of a gouache: flat, matt shapes in a few tones, laid with a wide brush inside a taped margin. */
-export function createGouacheShader(sheet, underpaintingLayer, flowLayer) {
-    const exposedLayer = normalizeExposure(sheet, underpaintingLayer, { localContrast: LOCAL_CONTRAST });
-    const paletteLayer = renderLayer(sheet, createSheetShader(sheet, PALETTE_SKSL, [exposedLayer]));
-    const shapeLayer = renderLayer(sheet, createKuwaharaShader(sheet, paletteLayer, flowLayer, SHAPE_RADIUS));
-    return createSheetShader(sheet, PAPER_SKSL, [renderBrushStrokes(sheet, shapeLayer, flowLayer, BRUSHES)]);
+export function createGouacheShader(artboard, underpaintingLayer, flowLayer) {
+    const exposedLayer = normalizeExposure(artboard, underpaintingLayer, { localContrast: LOCAL_CONTRAST });
+    const paletteLayer = renderLayer(artboard, createArtboardShader(artboard, PALETTE_SKSL, [exposedLayer]));
+    const shapeLayer = renderLayer(artboard, createKuwaharaShader(artboard, paletteLayer, flowLayer, SHAPE_RADIUS));
+    return createArtboardShader(artboard, PAPER_SKSL, [renderBrushStrokes(artboard, shapeLayer, flowLayer, BRUSHES)]);
 }

@@ -1,9 +1,9 @@
+import { ARTBOARD_SKSL, createArtboardShader } from '~/graphics/stylization/artboard';
 import { FLOW_SKSL } from '~/graphics/stylization/flow';
-import { createSheetShader, SHEET_SKSL } from '~/graphics/stylization/sheet';
 
 // An anisotropic Kuwahara filter. Samples lie on spokes, and a sector is three neighbouring spokes with the middle one
 // weighted most, so the sectors overlap softly and a pixel takes only 33 samples.
-const KUWAHARA_SKSL = `${SHEET_SKSL}${FLOW_SKSL}
+const KUWAHARA_SKSL = `${ARTBOARD_SKSL}${FLOW_SKSL}
 uniform shader photoLayer;
 uniform shader flowLayer;
 uniform float radius;
@@ -52,6 +52,6 @@ half4 main(float2 position) {
 `;
 
 /** Creates a shader that flattens a layer into patches of colour about `radius` units wide, with sharp edges. */
-export function createKuwaharaShader(sheet, layer, flowLayer, radius) {
-    return createSheetShader(sheet, KUWAHARA_SKSL, [layer, flowLayer], { radius });
+export function createKuwaharaShader(artboard, layer, flowLayer, radius) {
+    return createArtboardShader(artboard, KUWAHARA_SKSL, [layer, flowLayer], { radius });
 }

@@ -1,4 +1,4 @@
-import { createSheetShader, SHEET_SKSL } from '~/graphics/stylization/sheet';
+import { ARTBOARD_SKSL, createArtboardShader } from '~/graphics/stylization/artboard';
 
 import { renderBrushStrokes } from './brushStrokes';
 
@@ -32,7 +32,7 @@ const BRUSHES = [
     },
 ];
 
-const CANVAS_SKSL = `${SHEET_SKSL}
+const CANVAS_SKSL = `${ARTBOARD_SKSL}
 uniform shader paintLayer;
 
 const float THREAD_SPACING = 3.2;
@@ -58,6 +58,8 @@ half4 main(float2 position) {
 `;
 
 /** Creates the shader of an oil painting: three coats of lit, bristled strokes on canvas. */
-export function createOilShader(sheet, underpaintingLayer, flowLayer) {
-    return createSheetShader(sheet, CANVAS_SKSL, [renderBrushStrokes(sheet, underpaintingLayer, flowLayer, BRUSHES)]);
+export function createOilShader(artboard, underpaintingLayer, flowLayer) {
+    return createArtboardShader(artboard, CANVAS_SKSL, [
+        renderBrushStrokes(artboard, underpaintingLayer, flowLayer, BRUSHES),
+    ]);
 }

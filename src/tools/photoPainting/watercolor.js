@@ -1,7 +1,7 @@
+import { ARTBOARD_SKSL, blurLayer, createArtboardShader, renderLayer } from '~/graphics/stylization/artboard';
 import { CONTOUR_SKSL, renderContours } from '~/graphics/stylization/contours';
 import { normalizeExposure } from '~/graphics/stylization/exposure';
 import { FLOW_SKSL } from '~/graphics/stylization/flow';
-import { blurLayer, createSheetShader, renderLayer, SHEET_SKSL } from '~/graphics/stylization/sheet';
 
 import { createKuwaharaShader } from './kuwahara';
 
@@ -9,7 +9,7 @@ const SHAPE_RADIUS = 6;
 const LOCAL_CONTRAST = 0.6;
 const BLEED_BLUR_SIGMA = 11;
 
-const WATERCOLOR_SKSL = `${SHEET_SKSL}${FLOW_SKSL}${CONTOUR_SKSL}
+const WATERCOLOR_SKSL = `${ARTBOARD_SKSL}${FLOW_SKSL}${CONTOUR_SKSL}
 uniform shader shapeLayer;
 uniform shader bleedLayer;
 uniform shader flowLayer;
@@ -94,10 +94,10 @@ half4 main(float2 position) {
 `;
 
 /** Creates the shader of a watercolour: transparent washes with dark rims, backruns and granulation, over faint pencil. */
-export function createWatercolorShader(sheet, underpaintingLayer, flowLayer) {
-    const exposedLayer = normalizeExposure(sheet, underpaintingLayer, { localContrast: LOCAL_CONTRAST });
-    const shapeLayer = renderLayer(sheet, createKuwaharaShader(sheet, exposedLayer, flowLayer, SHAPE_RADIUS));
-    const bleedLayer = blurLayer(sheet, shapeLayer, BLEED_BLUR_SIGMA);
-    const contourLayer = renderContours(sheet, exposedLayer, flowLayer);
-    return createSheetShader(sheet, WATERCOLOR_SKSL, [shapeLayer, bleedLayer, flowLayer, contourLayer]);
+export function createWatercolorShader(artboard, underpaintingLayer, flowLayer) {
+    const exposedLayer = normalizeExposure(artboard, underpaintingLayer, { localContrast: LOCAL_CONTRAST });
+    const shapeLayer = renderLayer(artboard, createKuwaharaShader(artboard, exposedLayer, flowLayer, SHAPE_RADIUS));
+    const bleedLayer = blurLayer(artboard, shapeLayer, BLEED_BLUR_SIGMA);
+    const contourLayer = renderContours(artboard, exposedLayer, flowLayer);
+    return createArtboardShader(artboard, WATERCOLOR_SKSL, [shapeLayer, bleedLayer, flowLayer, contourLayer]);
 }

@@ -5,17 +5,17 @@ import { createRect } from '~/graphics/geometry';
 import { getCachedImage } from '~/graphics/passes';
 import { createPhotoShader, drawPhoto } from '~/graphics/photoPlacement';
 import { createImageShader, createShader, drawShader } from '~/graphics/shaders';
+import {
+    blurLayer,
+    createArtboard,
+    createArtboardShader,
+    renderArtboardImage,
+    renderLayer,
+    renderPhotoLayer,
+} from '~/graphics/stylization/artboard';
 import { renderContours } from '~/graphics/stylization/contours';
 import { normalizeExposure } from '~/graphics/stylization/exposure';
 import { renderFlow } from '~/graphics/stylization/flow';
-import {
-    blurLayer,
-    createSheet,
-    createSheetShader,
-    renderLayer,
-    renderPhotoLayer,
-    renderSheetImage,
-} from '~/graphics/stylization/sheet';
 import { getOption } from '~/tools/shared/getOption';
 import { MAX_STRENGTH } from '~/tools/shared/stylizedPhoto/strength';
 
@@ -69,13 +69,13 @@ half4 main(float2 position) {
 }
 `;
 
-function renderSketch(sheet, photo, styleId) {
-    const exposedLayer = normalizeExposure(sheet, renderPhotoLayer(sheet, photo), { localContrast: LOCAL_CONTRAST });
-    const photoLayer = renderLayer(sheet, createShader(SIMPLIFY_SKSL, {}, [exposedLayer]));
-    const softPhotoLayer = blurLayer(sheet, photoLayer, SOFT_PHOTO_BLUR_SIGMA);
-    const flowLayer = renderFlow(sheet, photoLayer);
-    const layers = [photoLayer, softPhotoLayer, flowLayer, renderContours(sheet, photoLayer, flowLayer)];
-    return renderSheetImage(sheet, createSheetShader(sheet, getOption(SKETCH_STYLES, styleId).sksl, layers));
+function renderSketch(artboard, photo, styleId) {
+    const exposedLayer = normalizeExposure(artboard, renderPhotoLayer(artboard, photo), { localContrast: LOCAL_CONTRAST });
+    const photoLayer = renderLayer(artboard, createShader(SIMPLIFY_SKSL, {}, [exposedLayer]));
+    const softPhotoLayer = blurLayer(artboard, photoLayer, SOFT_PHOTO_BLUR_SIGMA);
+    const flowLayer = renderFlow(artboard, photoLayer);
+    const layers = [photoLayer, softPhotoLayer, flowLayer, renderContours(artboard, photoLayer, flowLayer)];
+    return renderArtboardImage(artboard, createArtboardShader(artboard, getOption(SKETCH_STYLES, styleId).sksl, layers));
 }
 
 /** Draws the photo as a sketch. The sketch is cached per photo and style, so a change of strength costs one blend. */
@@ -85,7 +85,9 @@ export function drawPhotoSketch(canvas, { photos: [photo], params: { styleId, st
         drawPhoto(canvas, photo, rect);
         return;
     }
-    const sketch = getCachedImage(['sketch', photo, styleId], () => renderSketch(createSheet(outputSize), photo, styleId));
+    const sketch = getCachedImage(['sketch', photo, styleId], () =>
+        renderSketch(createArtboard(outputSize), photo, styleId),
+    );
     const children = [createPhotoShader(photo, rect), createImageShader(sketch, rect)];
     drawShader(canvas, createShader(STRENGTH_SKSL, { amount: strength / MAX_STRENGTH }, children), rect);
 }

@@ -1,9 +1,9 @@
+import { ARTBOARD_SKSL } from '~/graphics/stylization/artboard';
 import { CONTOUR_SKSL } from '~/graphics/stylization/contours';
 import { FLOW_SKSL } from '~/graphics/stylization/flow';
-import { SHEET_SKSL } from '~/graphics/stylization/sheet';
 
 /** The layers and functions that every sketch style starts with. */
-export const SKETCH_SKSL = `${SHEET_SKSL}${FLOW_SKSL}${CONTOUR_SKSL}
+export const SKETCH_SKSL = `${ARTBOARD_SKSL}${FLOW_SKSL}${CONTOUR_SKSL}
 uniform shader photoLayer;
 uniform shader softPhotoLayer;
 uniform shader flowLayer;

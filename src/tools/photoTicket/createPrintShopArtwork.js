@@ -2,7 +2,7 @@ import { createRect, limitSize, scaleSize } from '~/graphics/geometry';
 import { PRINT_DPI } from '~/graphics/outputFormats';
 import { renderPass } from '~/graphics/passes';
 import { createImageShader, drawShader } from '~/graphics/shaders';
-import { TICKET_LENGTH_INCHES } from '~/tickets/sheetLayout';
+import { TICKET_LENGTH_INCHES } from '~/tickets/pageLayout';
 import { getOption } from '~/tools/shared/getOption';
 
 import { photoTicketTool } from '.';

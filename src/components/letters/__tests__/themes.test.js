@@ -11,7 +11,7 @@ import { THEME_TITLES } from '../themeTitles';
 
 const WCAG_AA_CONTRAST_RATIO = 4.5;
 const ENVELOPE_SIZE = { width: 96, height: 64 };
-const SHEET_SIZE = { width: 180, height: 180 };
+const PAPER_SIZE = { width: 180, height: 180 };
 
 function renderDrawings(size, ...drawings) {
     return drawPixels(size, canvas => drawings.forEach(drawing => drawVectorDrawing(canvas, drawing, createRect(size))));
@@ -23,9 +23,9 @@ function renderEnvelope(envelopeId, paletteId) {
 
 function listColorsBehindText(themeIds) {
     const { marginXFraction, marginYFraction } = getPaperLayout(themeIds);
-    const [marginX, marginY] = [marginXFraction, marginYFraction].map(fraction => Math.round(fraction * SHEET_SIZE.width));
-    const pixels = renderDrawings(SHEET_SIZE, createPaperDrawing(themeIds, 1));
-    const { data } = cropPixels(pixels, insetRect(createRect(SHEET_SIZE), marginX, marginY));
+    const [marginX, marginY] = [marginXFraction, marginYFraction].map(fraction => Math.round(fraction * PAPER_SIZE.width));
+    const pixels = renderDrawings(PAPER_SIZE, createPaperDrawing(themeIds, 1));
+    const { data } = cropPixels(pixels, insetRect(createRect(PAPER_SIZE), marginX, marginY));
     const rgbaHexes = new Set(Buffer.from(data).toString('hex').match(/.{8}/g));
     return [...rgbaHexes].map(rgbaHex => `#${rgbaHex.slice(0, 6)}`);
 }
@@ -84,9 +84,11 @@ test('no two envelopes are similar at thumbnail size', () => {
 });
 
 test('no two papers are the same', () => {
-    const sheets = STATIONERY.map(({ id }) => renderDrawings(SHEET_SIZE, createPaperDrawing({ stationeryId: id }, 1)));
+    const renderedPapers = STATIONERY.map(({ id }) =>
+        renderDrawings(PAPER_SIZE, createPaperDrawing({ stationeryId: id }, 1)),
+    );
 
-    expect(getMinPairDifference(sheets)).toBeGreaterThan(0.1);
+    expect(getMinPairDifference(renderedPapers)).toBeGreaterThan(0.1);
 });
 
 test('every theme has its own title', () => {

@@ -24,11 +24,11 @@ function FailureRow({ label, error }) {
 }
 
 /** Names each of the `failures` of importAssets, with its reason. */
-export default function ImportFailureDialog({ failures, assetCount, canContinue, onAnswer }) {
+export default function ImportFailureDialog({ failures, assetCount, hasEnoughPhotos, onAnswer }) {
     const { t } = useLingui();
     const failureCount = failures.length;
     const title = assetCount === 1 ? t`That didn’t open` : t`${failureCount} of ${assetCount} photos didn’t open`;
-    const actions = <AppButton label={canContinue ? t`Continue with the rest` : t`OK`} onPress={onAnswer} />;
+    const actions = <AppButton label={hasEnoughPhotos ? t`Continue with the rest` : t`OK`} onPress={onAnswer} />;
 
     return (
         <AppDialog title={title} actions={actions} onDismiss={onAnswer}>

@@ -46,12 +46,12 @@ export function usePhotoImport() {
             onProgress: setProgress,
             signal,
         });
-        const canContinue = photos.length >= minCount;
+        const hasEnoughPhotos = photos.length >= minCount;
         setProgress(null);
         if (failures.length > 0 && !signal.aborted) {
-            await waitForAnswer(ImportFailureDialog, signal, { failures, assetCount: assets.length, canContinue });
+            await waitForAnswer(ImportFailureDialog, signal, { failures, assetCount: assets.length, hasEnoughPhotos });
         }
-        if (signal.aborted || !canContinue) {
+        if (signal.aborted || !hasEnoughPhotos) {
             await dispatch(deleteWorkingPhotos(photos));
             return null;
         }

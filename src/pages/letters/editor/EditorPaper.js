@@ -13,7 +13,7 @@ import { showErrorToast } from '~/global/toast';
 import PaperEditor from './dom/PaperEditor';
 import { useEditorLabels } from './useEditorLabels';
 
-// The sheet scrolls inside the document, so the web view itself must neither scroll nor inset its content.
+// The page scrolls inside the document, so the web view itself must neither scroll nor inset its content.
 const WEB_VIEW_OPTIONS = {
     automaticallyAdjustContentInsets: false,
     bounces: false,

@@ -31,7 +31,7 @@ const ELEVATION_PX = 22;
 const BACKGROUND_TINT_FRACTION = 0.45;
 
 function drawCard(canvas, { card, heading, headingFontSize, code }, { link, paletteId, codeColor, headingColor }) {
-    // The shadow starts under the sheet, so that it leaves no gap beside the deckled edge.
+    // The shadow starts under the paper, so that it leaves no gap beside the deckled edge.
     drawShadow(canvas, createRectPath(insetRect(card, ELEVATION_PX)), { elevation: ELEVATION_PX });
     drawVectorDrawing(canvas, createPaperDrawing({ paletteId }, card.width / card.height), card);
     drawText(canvas, t(QR_CARD_HEADING), heading, {

@@ -27,12 +27,12 @@ describe('the reader', () => {
 
     test('marks a page that continues below until its end is in view', async () => {
         await readLetter();
-        const sheet = screen.UNSAFE_getByType(FlatList);
-        fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 400 } } });
-        fireEvent(sheet, 'contentSizeChange', 300, 900);
+        const paragraphList = screen.UNSAFE_getByType(FlatList);
+        fireEvent(paragraphList, 'layout', { nativeEvent: { layout: { height: 400 } } });
+        fireEvent(paragraphList, 'contentSizeChange', 300, 900);
         expect(screen.getByTestId('more-text-mark')).toBeOnTheScreen();
 
-        fireEvent.scroll(sheet, { nativeEvent: { contentOffset: { y: 500 } } });
+        fireEvent.scroll(paragraphList, { nativeEvent: { contentOffset: { y: 500 } } });
 
         expect(screen.queryByTestId('more-text-mark')).toBeNull();
     });

@@ -20,7 +20,7 @@ import PrintOptions from '~/pages/shared/PrintOptions';
 import { joinDetails } from '~/pages/shared/recordDescriptions';
 import { creationCollection } from '~/store/reducers/collections';
 import { createPrintShopArtwork } from '~/tools/photoTicket/createPrintShopArtwork';
-import { encodeTicketSheets, layOutTickets } from '~/tools/photoTicket/encodeTicketSheets';
+import { encodeTicketPdf, layoutTickets } from '~/tools/photoTicket/encodeTicketPdf';
 
 const PAPER_OPTIONS = [
     { id: 'a4', title: 'A4' },
@@ -50,21 +50,21 @@ export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
 
     const shopArtwork = useMemo(() => createPrintShopArtwork(creations, isPrintShop), [creations, isPrintShop]);
 
-    async function exportSheets(sendFile) {
+    async function exportPdf(sendFile) {
         const fileName = createFileName(t`${title} tickets`, '.pdf');
         const options = { paperId, readFile: mediaStore.readFile, onProgress: setFraction, signal: createSignal() };
         const bytes = isPrintShop
             ? (await exportArtwork(shopArtwork, options)).bytes
-            : await encodeTicketSheets(creations, options);
+            : await encodeTicketPdf(creations, options);
         await cacheStore.saveFile(fileName, bytes);
         onDismiss();
         await sendFile(cacheStore.getFileUri(fileName));
     }
 
-    const [startExport, isExporting] = useAsyncAction('exportTicketSheets', exportSheets, MESSAGES_BY_CODE);
+    const [startExport, isExporting] = useAsyncAction('exportTicketPdf', exportPdf, MESSAGES_BY_CODE);
     const sharePdf = fileUri => sharing.shareFile(fileUri, OUTPUT_FORMATS.pdf.mimeType);
     const ticketCount = creations.length;
-    const pageCount = isPrintShop ? ticketCount : layOutTickets(creations, paperId).length;
+    const pageCount = isPrintShop ? ticketCount : layoutTickets(creations, paperId).length;
 
     if (isExporting) {
         return (

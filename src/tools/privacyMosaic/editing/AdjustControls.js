@@ -45,11 +45,11 @@ function SelectedRegionControls({ shape }) {
     const { updateSelectedRegion, deleteSelectedRegion } = createRegionActions(useEditor().session);
     const photo = useEditorState(state => state.photos[0]);
     const [isResizing, setIsResizing] = useState(false);
-    const canResize = shape !== 'brush';
+    const isResizable = shape !== 'brush';
 
     return (
         <View style={styles.buttons}>
-            {canResize && isResizing ? (
+            {isResizable && isResizing ? (
                 <IconButtonGroup
                     buttons={RESIZE_BUTTONS}
                     onPress={factors => updateSelectedRegion(region => scaleRegion(region, photo, factors))}
@@ -59,7 +59,7 @@ function SelectedRegionControls({ shape }) {
                     onMove={offset => updateSelectedRegion(region => moveRegion(region, getPhotoOffset(photo, offset)))}
                 />
             )}
-            {canResize && (
+            {isResizable && (
                 <ControlButton
                     icon="resize"
                     label={t`Resize`}

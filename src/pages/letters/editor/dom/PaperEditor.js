@@ -1,6 +1,6 @@
 'use dom';
 
-import '~/letters/dom/sheet.css';
+import '~/letters/dom/letterPage.css';
 import './paperEditor.css';
 
 import { useEffect, useRef } from 'react';
@@ -20,7 +20,7 @@ function createColorProperties(colors) {
 }
 
 /**
- * The sheet that a letter is written on, with its page and format controls. On a phone it runs in a web view, so its
+ * The paper that a letter is written on, with its page and format controls. On a phone it runs in a web view, so its
  * props are JSON and its callbacks are asynchronous. Text comes in through `loadPage`, never as a prop: props are sent
  * again on every render, and a web view that the system has reloaded starts from the first ones.
  */
@@ -42,12 +42,12 @@ export default function PaperEditor({
     onRemovePage,
 }) {
     const scrollerRef = useRef(null);
-    const sheetRef = useRef(null);
+    const pageRef = useRef(null);
     const { editor, loadedPage } = usePageEditor({ pageKey: page.key, labels, loadPage, onPageChange, onSizeLimit });
 
     useCaretVisibility(editor, scrollerRef);
 
-    useEffect(() => attachPaper(sheetRef.current, { paletteId, stationeryId }), [paletteId, stationeryId]);
+    useEffect(() => attachPaper(pageRef.current, { paletteId, stationeryId }), [paletteId, stationeryId]);
 
     useEffect(() => {
         document.documentElement.style.fontSize = `${100 * textScale}%`;
@@ -60,7 +60,7 @@ export default function PaperEditor({
     useEffect(() => {
         // React Native's Keyboard.dismiss does not reach a field inside a web view.
         if (!isActive) {
-            sheetRef.current.querySelector(':focus')?.blur();
+            pageRef.current.querySelector(':focus')?.blur();
         }
     }, [isActive]);
 
@@ -75,7 +75,7 @@ export default function PaperEditor({
                     onAddPage={onAddPage}
                     onRemovePage={onRemovePage}
                 />
-                <div ref={sheetRef} className="letter-sheet" translate="no">
+                <div ref={pageRef} className="letter-page" translate="no">
                     <div className="letter-content" hidden={!loadedPage}>
                         {loadedPage?.isFirst && (
                             <TitleInput

@@ -12,5 +12,5 @@ const FONT_FACES = [
     },
 ];
 
-/** The CSS that declares the font family of sheet.css. */
+/** The CSS that declares the font family of letterPage.css. */
 export const FONT_FACE_RULES = FONT_FACES.map(formatFontFaceRule).join('\n');

@@ -22,7 +22,7 @@
     overscroll-behavior: contain;
 }
 
-.paper-editor .letter-sheet {
+.paper-editor .letter-page {
     flex: 1 0 auto;
     width: min(100% - 24px, 640px);
     margin: 6px 0 20px;
@@ -37,7 +37,7 @@
     white-space: pre-wrap;
 }
 
-/* The text fills the sheet, so a tap anywhere below it puts the caret at its end. */
+/* The text fills the page, so a tap anywhere below it puts the caret at its end. */
 .body-field {
     display: flex;
     flex: 1;

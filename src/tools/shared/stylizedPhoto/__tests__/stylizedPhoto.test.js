@@ -1,8 +1,8 @@
 import { convertToRadians } from '~/graphics/geometry';
 import { runWithRenderTarget } from '~/graphics/passes';
 import { createShader, drawShader } from '~/graphics/shaders';
+import { createArtboard, renderPhotoLayer } from '~/graphics/stylization/artboard';
 import { FLOW_SKSL, renderFlow } from '~/graphics/stylization/flow';
-import { createSheet, renderPhotoLayer } from '~/graphics/stylization/sheet';
 import { photoPaintingTool } from '~/tools/photoPainting';
 import { photoSketchTool } from '~/tools/photoSketch';
 
@@ -76,12 +76,12 @@ describe.each(STYLE_IDS)('%s', styleId => {
     });
 });
 
-test('a preview and an export lay their strokes on a sheet of the same size', () => {
+test('a preview and an export lay their strokes on an artboard of the same size', () => {
     const outputSize = { width: 4096, height: 3072 };
 
-    const previewSheet = runWithRenderTarget({ pixelScale: 750 / 4096 }, () => createSheet(outputSize));
+    const previewArtboard = runWithRenderTarget({ pixelScale: 750 / 4096 }, () => createArtboard(outputSize));
 
-    expect(previewSheet.width).toBeCloseTo(createSheet(outputSize).width);
+    expect(previewArtboard.width).toBeCloseTo(createArtboard(outputSize).width);
 });
 
 test.each([30, 90, 135])('strokes follow stripes that run at %i degrees', expectedDegrees => {
@@ -93,10 +93,10 @@ test.each([30, 90, 135])('strokes follow stripes that run at %i degrees', expect
         }`;
     const angle = convertToRadians(expectedDegrees);
     const photo = createGrayPhoto(SIZE, (x, y) => 128 + 100 * Math.sin((y * Math.cos(angle) - x * Math.sin(angle)) / 2));
-    const sheet = { ...SIZE, pixelsPerUnit: 1 };
+    const artboard = { ...SIZE, pixelsPerUnit: 1 };
 
     const pixels = drawPixels(SIZE, canvas => {
-        const flowLayer = renderFlow(sheet, renderPhotoLayer(sheet, photo));
+        const flowLayer = renderFlow(artboard, renderPhotoLayer(artboard, photo));
         drawShader(canvas, createShader(DEGREES_SKSL, {}, [flowLayer]), CENTER_RECT);
     });
 

@@ -1,10 +1,10 @@
 /*
- * A sheet of letter paper, for the web reader and the editor. attachPaper sets the --letter-* properties.
+ * A page of a letter, for the web reader and the editor. attachPaper sets the --letter-* properties.
  *
- *   .letter-sheet > .letter-content > (.letter-title, .letter-body > p)
+ *   .letter-page > .letter-content > (.letter-title, .letter-body > p)
  */
 
-.letter-sheet {
+.letter-page {
     --letter-line-height: 1.875rem;
     position: relative;
     display: flex;

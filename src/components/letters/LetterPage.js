@@ -14,7 +14,7 @@ import LetterText from './LetterText';
 import Paper from './Paper';
 import RuledLines from './RuledLines';
 
-// The same sizes as dom/sheet.css.
+// The same sizes as dom/page.css.
 const BODY_FONT = { fontSize: 19, lineHeight: 30 };
 const TITLE_FONT = { fontSize: 30, lineHeight: 38 };
 const MAX_TITLE_FONT_SCALE = 1.5;
@@ -26,7 +26,7 @@ function scaleFont({ fontSize, lineHeight }, fontScale) {
 }
 
 /**
- * One page of `letter` on its paper. The text scrolls inside the sheet, because Android draws an SVG into a bitmap of
+ * One page of `letter` on its paper. The text scrolls inside the page, because Android draws an SVG into a bitmap of
  * its full size, and a long page would not fit in memory.
  */
 export default function LetterSheet({ letter, pageIndex, width, textScale }) {

@@ -7,7 +7,7 @@ import { decodeImage, encodeImage } from '~/graphics/images';
 import { renderImage } from '~/graphics/passes';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { drawImage } from '~/graphics/shaders';
-import { layOutSheets } from '~/tickets/sheetLayout';
+import { layOutSheets } from '~/tickets/pageLayout';
 
 import { getTicketFaceRect } from './drawPhotoTicket';
 
@@ -66,17 +66,17 @@ export async function encodeTicketSheets(creations, { paperId, readFile, onProgr
     const document = await PDFDocument.create({ updateMetadata: false });
     let ticketCount = 0;
 
-    for (const sheet of layOutTickets(creations, paperId)) {
-        const page = document.addPage([sheet.size.width, sheet.size.height]);
-        for (const cell of sheet.cells) {
+    for (const pageLayout of layOutTickets(creations, paperId)) {
+        const page = document.addPage([pageLayout.size.width, pageLayout.size.height]);
+        for (const cell of pageLayout.cells) {
             onProgress?.(ticketCount++ / creations.length);
             await yieldToEventLoop(signal);
             const fileBytes = await readFile(cell.ticket.creation.outputUri);
             await getGraphicsService().waitUntilGpuAvailable();
             const image = await document.embedJpg(runInResourceScope(() => encodeFace(fileBytes, cell)));
-            page.drawImage(image, { ...cell.rect, y: sheet.size.height - cell.rect.y - cell.rect.height });
+            page.drawImage(image, { ...cell.rect, y: pageLayout.size.height - cell.rect.y - cell.rect.height });
         }
-        for (const { grayLevel, ...line } of listPageCuts(sheet)) {
+        for (const { grayLevel, ...line } of listPageCuts(pageLayout)) {
             page.drawLine({ ...line, color: grayscale(grayLevel) });
         }
     }

@@ -8,20 +8,20 @@ import { wrapParagraph } from './wrapParagraph';
 
 // Every length is in points.
 
-const SHEET_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 export const TEXT_STYLES = { title: { fontSize: 28, lineHeight: 38 }, body: { fontSize: 15, lineHeight: 24 } };
 export const TITLE_SPACING = 12;
 
 const TAB_TEXT = '    ';
 
 /** Returns the `{ width, height }` of the paper in the phone's region. */
-export function getSheetSize() {
-    return SHEET_SIZES[getPaperSizeId()];
+export function getPaperSize() {
+    return PAPER_SIZES[getPaperSizeId()];
 }
 
-/** Returns the `{ x, y, width, height }` of the text on a sheet of the stationery of `themeIds`. */
+/** Returns the `{ x, y, width, height }` of the text on a printed page of the stationery of `themeIds`. */
 export function getTextArea(themeIds) {
-    const { width, height } = getSheetSize();
+    const { width, height } = getPaperSize();
     const { marginXFraction, marginYFraction } = getPaperLayout(themeIds);
     const [x, y] = [marginXFraction, marginYFraction].map(fraction => Math.round(fraction * width));
     return { x, y, width: width - 2 * x, height: height - 2 * y };
@@ -44,32 +44,32 @@ function createLines(paragraph, styleName, width) {
         direction,
         height: lineHeight + (styleName === 'title' && index === lines.length - 1 ? TITLE_SPACING : 0),
         isBlank: runs.every(run => run.text.trim() === ''),
-        // Neither the first nor the last line of a paragraph is alone on its sheet.
-        canStartSheet: index === 0 || (index > 1 && index < lines.length - 1),
+        // Neither the first nor the last line of a paragraph is alone on its printed page.
+        isBreakAllowed: index === 0 || (index > 1 && index < lines.length - 1),
     }));
 }
 
 function paginateLines(lines, maxHeight) {
-    const sheets = [];
-    let sheet = [];
+    const printedPages = [];
+    let pageLines = [];
     for (const line of lines.slice(0, lines.findLastIndex(({ isBlank }) => !isBlank) + 1)) {
-        const isSheetFull = sheet.reduce((sum, { height }) => sum + height, line.height) > maxHeight;
-        if (!isSheetFull) {
-            sheet.push(line);
+        const isPageFull = pageLines.reduce((sum, { height }) => sum + height, line.height) > maxHeight;
+        if (!isPageFull) {
+            pageLines.push(line);
         } else if (!line.isBlank) {
-            const breakIndex = [...sheet, line].findLastIndex(({ canStartSheet }) => canStartSheet);
-            sheets.push(sheet.slice(0, breakIndex));
-            sheet = [...sheet.slice(breakIndex), line];
+            const breakIndex = [...pageLines, line].findLastIndex(({ isBreakAllowed }) => isBreakAllowed);
+            printedPages.push(pageLines.slice(0, breakIndex));
+            pageLines = [...pageLines.slice(breakIndex), line];
         }
     }
-    return sheet.length > 0 ? [...sheets, sheet] : sheets;
+    return pageLines.length > 0 ? [...printedPages, pageLines] : printedPages;
 }
 
 /**
- * Returns the sheets of `letter`, each an array of lines. Every page with text starts a sheet and continues on as many as it
- * needs. Blank lines at a sheet break are dropped. Skia's fonts must be loaded.
+ * Returns the printed pages of `letter`, each an array of lines. Every page with text starts one and continues on as many
+ * as it needs. Blank lines at a page break are dropped. Skia's fonts must be loaded.
  */
-export function layoutSheets(letter) {
+export function layoutPrintedPages(letter) {
     const { width, height } = getTextArea(letter);
     const title = letter.title.trim();
     const titleLines = title === '' ? [] : createLines({ content: [{ text: title }] }, 'title', width);
