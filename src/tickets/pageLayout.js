@@ -13,7 +13,7 @@ function listGridEdges(pageLength, cellLength) {
     return Array.from({ length: cellCount + 1 }, (_, index) => start + index * cellLength);
 }
 
-function layOutEqualTickets(tickets, paperSize) {
+function layoutEqualTickets(tickets, paperSize) {
     const scale = TICKET_LENGTH_PT / Math.max(tickets[0].width, tickets[0].height);
     const [width, height] = [tickets[0].width * scale, tickets[0].height * scale];
     const size = width > height ? { width: paperSize.height, height: paperSize.width } : paperSize;
@@ -30,8 +30,8 @@ function layOutEqualTickets(tickets, paperSize) {
  * Returns the pages of `tickets`, each of which has a `width` and a `height`, as `{ size, columnEdges, rowEdges, cells }` in
  * points from the top left. Tickets on a page have one size and touch, so one cut separates two.
  */
-export function layOutSheets(tickets, paperId) {
+export function layoutTicketPages(tickets, paperId) {
     return groupItems(tickets, ({ width, height }) => `${width}x${height}`).flatMap(equalTickets =>
-        layOutEqualTickets(equalTickets, PAPER_SIZES_PT[paperId]),
+        layoutEqualTickets(equalTickets, PAPER_SIZES_PT[paperId]),
     );
 }

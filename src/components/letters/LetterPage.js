@@ -14,13 +14,13 @@ import LetterText from './LetterText';
 import Paper from './Paper';
 import RuledLines from './RuledLines';
 
-// The same sizes as dom/page.css.
+// The same sizes as dom/letterPage.css.
 const BODY_FONT = { fontSize: 19, lineHeight: 30 };
 const TITLE_FONT = { fontSize: 30, lineHeight: 38 };
 const MAX_TITLE_FONT_SCALE = 1.5;
 const FADE_HEIGHT = SPACING.md;
 
-// The scale is applied here, not by the platform, so that the rules know the line height to the pixel.
+// The scale is applied here, not by the platform, so that the rules use the exact line height.
 function scaleFont({ fontSize, lineHeight }, fontScale) {
     return { fontSize: fontSize * fontScale, lineHeight: PixelRatio.roundToNearestPixel(lineHeight * fontScale) };
 }
@@ -29,7 +29,7 @@ function scaleFont({ fontSize, lineHeight }, fontScale) {
  * One page of `letter` on its paper. The text scrolls inside the page, because Android draws an SVG into a bitmap of
  * its full size, and a long page would not fit in memory.
  */
-export default function LetterSheet({ letter, pageIndex, width, textScale }) {
+export default function LetterPage({ letter, pageIndex, width, textScale }) {
     const fontScale = useWindowDimensions().fontScale * textScale;
     const { hasMoreBelow, scrollProps } = useScrollOverflow(FADE_HEIGHT);
     const { colors } = resolveLetterTheme(letter).palette;

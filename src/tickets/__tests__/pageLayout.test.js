@@ -1,11 +1,11 @@
-import { layOutSheets } from '~/tickets/pageLayout';
+import { layoutTicketPages } from '../pageLayout';
 
 const TALL_TICKET = { width: 1080, height: 2320 };
 const WIDE_TICKET = { width: 2400, height: 1000 };
 const MIN_MARGIN_PT = 34;
 
 describe.each(['a4', 'letter'])('on %s paper', paperId => {
-    const pages = layOutSheets([...Array(7).fill(TALL_TICKET), ...Array(6).fill(WIDE_TICKET)], paperId);
+    const pages = layoutTicketPages([...Array(7).fill(TALL_TICKET), ...Array(6).fill(WIDE_TICKET)], paperId);
 
     test('a page contains six tickets of one size', () => {
         expect(pages.map(page => page.cells.length)).toEqual([6, 1, 6]);

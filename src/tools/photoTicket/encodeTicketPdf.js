@@ -7,7 +7,7 @@ import { decodeImage, encodeImage } from '~/graphics/images';
 import { renderImage } from '~/graphics/passes';
 import { runInResourceScope } from '~/graphics/resourceScope';
 import { drawImage } from '~/graphics/shaders';
-import { layOutSheets } from '~/tickets/pageLayout';
+import { layoutTicketPages } from '~/tickets/pageLayout';
 
 import { getTicketFaceRect } from './drawPhotoTicket';
 
@@ -17,9 +17,9 @@ const CUT_MARK = { gap: 4, length: 16, thickness: 0.5 };
 const CUT_LINE = { thickness: 0.25, grayLevel: 0.6 };
 
 /** Returns the pages on which the tickets of `creations` are printed. `paperId` is 'a4' or 'letter'. */
-export function layOutTickets(creations, paperId) {
+export function layoutTickets(creations, paperId) {
     const tickets = creations.map(creation => ({ ...getTicketFaceRect(creation), creation }));
-    return layOutSheets(tickets, paperId);
+    return layoutTicketPages(tickets, paperId);
 }
 
 function encodeFace(fileBytes, { ticket, rect }) {
@@ -60,13 +60,13 @@ function listPageCuts({ size, columnEdges, rowEdges }) {
 }
 
 /** Resolves with a PDF of the tickets of `creations`, with cut marks. It decodes one ticket at a time. */
-export async function encodeTicketSheets(creations, { paperId, readFile, onProgress, signal }) {
+export async function encodeTicketPdf(creations, { paperId, readFile, onProgress, signal }) {
     // Required here, so that the app does not evaluate this large library at launch.
     const { grayscale, PDFDocument } = require('@cantoo/pdf-lib');
     const document = await PDFDocument.create({ updateMetadata: false });
     let ticketCount = 0;
 
-    for (const pageLayout of layOutTickets(creations, paperId)) {
+    for (const pageLayout of layoutTickets(creations, paperId)) {
         const page = document.addPage([pageLayout.size.width, pageLayout.size.height]);
         for (const cell of pageLayout.cells) {
             onProgress?.(ticketCount++ / creations.length);
