@@ -45,7 +45,7 @@ function getTargetRect(frame, { fit }) {
 }
 
 /** Returns the share of the photo's subject that shows when the photo fills `frame`, or 1 if it has no subject. */
-export function getVisibleSubjectShare(photo, frame) {
+function getVisibleSubjectShare(photo, frame) {
     const subjectRect = getSubjectRect({ ...photo, crop: { fit: 'fill' } }, frame);
     return subjectRect ? getOverlapShare(subjectRect, getUncoveredRect(frame)) : 1;
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { logError } from '~/global/logger';
+import { parseJson } from '~/global/parseJson';
 
 import { createDeliveryRequest, DELIVERY_REQUEST_RECORD } from './deliveryRequestRecord';
 import { getRecordKey, writeRecords } from './records';
@@ -9,14 +10,6 @@ import { getRecordKey, writeRecords } from './records';
 const QUEUE_KEY_PATTERN = /^(quarantine:)?requestQueue:/;
 // A request has no nested object, so it can be parsed even when the JSON around it is damaged.
 const REQUEST_JSON_PATTERN = /\{[^{}]*\}/g;
-
-function parseJson(json) {
-    try {
-        return JSON.parse(json);
-    } catch {
-        return null;
-    }
-}
 
 function parseQueue([key, json]) {
     const requests = (json.match(REQUEST_JSON_PATTERN) ?? [])

@@ -1,13 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { drawClipped } from '~/graphics/canvasState';
 import { createLinearGradient, createPaint, createRadialGradient } from '~/graphics/paint';
-import { createRectPath } from '~/graphics/paths';
-import { trackResource } from '~/graphics/resourceScope';
-
-function parsePath(d) {
-    return trackResource(Skia.Path.MakeFromSVGString(d));
-}
+import { createRectPath, parseSvgPath } from '~/graphics/paths';
 
 function convertPoint([x, y]) {
     return { x, y };
@@ -46,7 +39,7 @@ function drawPattern(canvas, path, { tileSize, shapes }) {
 }
 
 function drawPathShape(canvas, { d, fill, stroke, strokeWidth, opacity }) {
-    const path = parsePath(d);
+    const path = parseSvgPath(d);
     if (fill?.type === 'pattern') {
         drawPattern(canvas, path, fill);
     } else if (fill) {
@@ -62,7 +55,7 @@ function drawGroup(canvas, { shapes, clip, offset = [0, 0] }) {
     canvas.save();
     canvas.translate(...offset);
     if (clip) {
-        drawClipped(canvas, parsePath(clip), drawShapes);
+        drawClipped(canvas, parseSvgPath(clip), drawShapes);
     } else {
         drawShapes();
     }

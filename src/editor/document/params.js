@@ -4,7 +4,7 @@ export function areValuesEqual(first, second) {
 }
 
 /** Returns the entries of `params` for which `predicate(name, value)` holds. */
-export function filterParams(params, predicate) {
+function filterParams(params, predicate) {
     return Object.fromEntries(Object.entries(params).filter(([name, value]) => predicate(name, value)));
 }
 
@@ -18,7 +18,7 @@ export function omitParams(params, names = []) {
     return filterParams(params, name => !names.includes(name));
 }
 
-/** Returns the entries of `params` whose value is another in `baseParams`. */
+/** Returns the entries of `params` whose value differs in `baseParams`. */
 export function diffParams(params, baseParams) {
     return filterParams(params, (name, value) => !areValuesEqual(value, baseParams[name]));
 }

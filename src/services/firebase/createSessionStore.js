@@ -1,19 +1,12 @@
 import { logError } from '~/global/logger';
+import { parseJson } from '~/global/parseJson';
 
 const USER_KEY = 'signedInUser';
-// Auth's own key holds colons, which the secure store refuses.
+// Auth's own key holds colons, which the secure store rejects.
 const SECRET_NAME = 'authSession';
 const AUTH_KEY_PREFIX = 'firebase:authUser:';
 // Auth fetches these again. With them a session can exceed 2,048 bytes, the most that every keychain accepts.
 const OMITTED_SESSION_FIELDS = ['accessToken', 'expirationTime', 'displayName', 'photoURL'];
-
-function parseJson(json) {
-    try {
-        return JSON.parse(json);
-    } catch {
-        return null;
-    }
-}
 
 function compactSession(sessionJson) {
     return JSON.stringify(parseJson(sessionJson), (name, value) =>
@@ -54,10 +47,10 @@ export function createSessionStore({ keyValueStore, secureStore, apiKey }) {
     }
 
     async function readSession(userId) {
-        const belongsToUser = sessionJson => parseJson(sessionJson)?.uid === userId;
+        const isUserSession = sessionJson => parseJson(sessionJson)?.uid === userId;
         const sessionJson = await secureStore.getSecret(SECRET_NAME);
         const version1Json = await keyValueStore.getItem(version1Key);
-        const userSessionJson = [sessionJson, version1Json].find(belongsToUser) ?? null;
+        const userSessionJson = [sessionJson, version1Json].find(isUserSession) ?? null;
         if (userSessionJson && version1Json) {
             await saveSession(userSessionJson);
         }

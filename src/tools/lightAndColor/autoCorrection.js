@@ -51,7 +51,7 @@ function computeLevels(colors) {
     };
 }
 
-// A black or white background says nothing about the subject's exposure, so only midtones count.
+// A black or white background does not indicate the subject's exposure, so only midtones count.
 function computeGamma(colors, { blackLevel, whiteLevel }) {
     const getTone = luma => (luma - blackLevel) / (whiteLevel - blackLevel);
     const midtones = colors.filter(({ luma }) => getTone(luma) > MIDTONES.min && getTone(luma) < MIDTONES.max);
@@ -70,8 +70,8 @@ function computeTemperature(colors) {
     return (NEUTRALS.strength * Math.log2(getMean(neutrals, 'blue') / getMean(neutrals, 'red'))) / RED_BLUE_STOPS_PER_STEP;
 }
 
-/** Returns the correction that spreads the tones of `rgbaPixels`, reduces their colour cast and revives dull colours. */
-export function computeAutoCorrection(rgbaPixels) {
+/** Returns the correction that spreads the tones of `rgbaPixels`, reduces their colour cast and raises low saturation. */
+function computeAutoCorrection(rgbaPixels) {
     const colors = listOpaqueColors(rgbaPixels);
     if (colors.length === 0) {
         return NEUTRAL_CORRECTION;

@@ -19,7 +19,7 @@ export function listMonthIndices({ startMonthIndex }) {
 }
 
 /** Returns whether the user has moved or replaced a photo. From then on, each photo lists its `monthIndices`. */
-export function hasAssignedMonths(photos) {
+function hasAssignedMonths(photos) {
     return photos.some(photo => photo.monthIndices);
 }
 
