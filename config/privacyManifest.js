@@ -1,6 +1,6 @@
 // Apple's reason codes. The app lists those of its libraries too, because a statically linked manifest can be missed.
 const API_REASONS_BY_CATEGORY = {
-    UserDefaults: ['CA92.1', '1C8F.1'], // The app's own preferences, and what its share extension hands over.
+    UserDefaults: ['CA92.1', '1C8F.1'], // The app's own preferences, and the data from its share extension.
     FileTimestamp: ['C617.1', '3B52.1'], // Files in the app's container, and files that the user picked.
     SystemBootTime: ['35F9.1'], // Elapsed time within the app.
     DiskSpace: ['E174.1'], // Whether a failed write lacked space.

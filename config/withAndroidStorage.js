@@ -38,7 +38,7 @@ function withBackupRuleReferences(config) {
 /**
  * Raises AsyncStorage's capacity and sets what reaches a new phone. Android skips an app's whole cloud backup above 25 MB,
  * so that takes the records alone, and only when it is end-to-end encrypted. A transfer adds the media directory. Secrets
- * and caches stay behind.
+ * and caches are excluded.
  */
 module.exports = function withAndroidStorage(config) {
     return withBackupRuleReferences(withBackupRuleFiles(withDatabaseSize(config)));

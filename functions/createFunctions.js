@@ -37,7 +37,7 @@ function createFunctions({ purchaseVerifier, purchaseSecrets, getAppLinkSettings
             createVerifyPurchaseHandler({ firestore, purchaseVerifier }),
         ),
         deleteAccount: onCall(DELETE_ACCOUNT_OPTIONS, createDeleteAccountHandler({ auth, firestore })),
-        // The phone may never call again after a deleteAccount call has stopped halfway.
+        // The phone may never call again after a deleteAccount call was interrupted.
         finishAccountDeletion: onDocumentCreated(
             { ...DELETE_ACCOUNT_OPTIONS, document: 'deletedAccounts/{uid}', retry: true },
             event => deleteAccountData({ auth, firestore }, event.params.uid),

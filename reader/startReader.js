@@ -35,7 +35,7 @@ function waitForOpen(letter) {
 
 async function showLetter(sharedLetter, link) {
     const letter = await waitForOpen(await decryptLetter(browserCrypto, sharedLetter, link.key));
-    // A failed count does not concern the recipient, who already has the letter.
+    // A failed count is ignored, because the letter is already decrypted.
     fetch(`${getLetterUrl(link.id)}/open`, { method: 'POST', keepalive: true }).catch(() => {});
     await playOpeningAnimation(letter.title);
     showView(createLetterView(letter, link));

@@ -7,7 +7,7 @@ import { createEnvelopeView } from './views/envelopeView';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-/** Resolves to the current page data of the letter, or to null when the server gives no answer about it. */
+/** Resolves to the current page data of the letter, or to null when the request fails. */
 async function fetchPageData(letterUrl) {
     const fetchJson = async signal => (await fetch(`${letterUrl}/data`, { signal })).json();
     const pageData = await runWithTimeout(fetchJson, REQUEST_TIMEOUT_MS).catch(() => null);

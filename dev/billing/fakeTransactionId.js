@@ -1,5 +1,5 @@
 // CommonJS, because the Functions emulator and Metro both load this file.
-// The fake store has no server, so its transaction id holds what the fake verifier must know.
+// The fake store has no server, so its transaction id encodes the fields that the fake verifier reads.
 const FAKE_TRANSACTION_ID_PATTERN = /^fake_([0-9a-f-]{36})_\d+$/;
 
 /** Returns a transaction id that records the buyer's `appAccountToken`. */

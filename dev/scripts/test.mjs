@@ -6,7 +6,7 @@ import { ensureEmulators } from './lib/emulators.mjs';
 import { ensurePreview } from './lib/metro.mjs';
 import { findChromium } from './lib/prerequisites.mjs';
 import { runProcess, runWithProcessCleanup } from './lib/processes.mjs';
-import { needsEmulators, needsPreview } from './lib/testServers.js';
+import { isEmulatorTest, isPreviewTest } from './lib/testServers.js';
 
 const jestArguments = process.argv.slice(2);
 // Rendering allocates many short-lived objects, and a larger young generation collects them less often.
@@ -37,13 +37,13 @@ async function preparePreview() {
 /** Runs the files that need no server while the servers start, then the rest. */
 async function runTests() {
     const testPaths = listTestPaths();
-    if (!testPaths.some(needsEmulators)) {
+    if (!testPaths.some(isEmulatorTest)) {
         return runTestStage('standalone');
     }
     const [standaloneExitCode] = await Promise.all([
-        testPaths.every(needsEmulators) ? 0 : runTestStage('standalone'),
+        testPaths.every(isEmulatorTest) ? 0 : runTestStage('standalone'),
         ensureEmulators(),
-        testPaths.some(needsPreview) && preparePreview(),
+        testPaths.some(isPreviewTest) && preparePreview(),
     ]);
     const serverExitCode = await runTestStage('servers');
     return standaloneExitCode || serverExitCode;

@@ -37,10 +37,10 @@ function assertRecentSignIn(token) {
 
 /**
  * Returns the handler of deleteAccount. Its optional data is `{ userId, requestId }`. A call that repeats an accepted
- * requestId needs no session, because a phone that missed the reply has none left.
+ * requestId needs no session, because a client that lost the response no longer has one.
  */
 function createDeleteAccountHandler({ auth, firestore }) {
-    // From this write on, the rules and verifyPurchase refuse the account, and a trigger retries its deletion.
+    // From this write on, the rules and verifyPurchase reject the account, and a trigger retries its deletion.
     async function markAccountDeleted(request, { marker, requestId }) {
         assertCallerIsUser(request, marker.id);
         if (!marker.exists) {

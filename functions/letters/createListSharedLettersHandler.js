@@ -38,7 +38,7 @@ function summarizeLetter(snapshot, nowMs) {
 
 /**
  * Returns the handler of listSharedLetters, which resolves to `{ serverTime, quotaResetsAt, nextPageToken, letters }` for
- * the caller's account. `quotaResetsAt` is null unless the rules refuse its creates, and `nextPageToken` on the last page.
+ * the caller's account. `quotaResetsAt` is null unless the rules deny its creates, and `nextPageToken` on the last page.
  */
 function createListSharedLettersHandler({ firestore }) {
     return async function listSharedLetters(request) {

@@ -18,7 +18,7 @@ function getCurrentUsage(snapshot, nowMs) {
     return { resetsAt, letterCount: 0, sizeBytes: 0, eventIds: [] };
 }
 
-/** Returns the used fraction of the nearer daily limit. From 1 upwards, the rules refuse a create. */
+/** Returns the used fraction of the nearer daily limit. From 1 upwards, the rules deny a create. */
 function getQuotaFraction({ letterCount, sizeBytes }) {
     return Math.max(letterCount / MAX_DAILY_LETTER_COUNT, sizeBytes / MAX_DAILY_SIZE_BYTES);
 }

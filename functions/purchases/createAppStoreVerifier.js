@@ -41,7 +41,7 @@ function createAppStoreVerifier({ productionUrl, sandboxUrl, getCredentials }) {
         return isUnknownTransaction(sandboxReply) ? productionReply : sandboxReply;
     }
 
-    /** Resolves to null unless `transactionId` is a purchase of this app's PRO product. Rejects when Apple gives no answer. */
+    /** Resolves to null unless `transactionId` is a purchase of this app's PRO product. Rejects without a response. */
     async function findTransaction(transactionId) {
         const credentials = getCredentials();
         const reply = await requestFromEitherEnvironment(transactionId, await createBearerToken(credentials));

@@ -19,7 +19,7 @@ function getSnapshotWithTimeout(reference) {
 }
 
 /**
- * Resolves to what a recipient may know of a letter: `{ ciphertext, nonce }` while it is active,
+ * Resolves to the fields that a recipient may read: `{ ciphertext, nonce }` while it is active,
  * `{ opensAt, serverTime, envelopeId, paletteId }` before its opening time, and otherwise `{ errorCode }`.
  */
 async function readLetter(firestore, letterId) {

@@ -7,7 +7,7 @@ import { MESSAGES } from '../messages';
 import { readPageData, showView } from '../page';
 
 const REQUEST_TIMEOUT_MS = 60_000;
-// The error codes of Firebase Auth's REST API. An unknown address gets the same sentence as a wrong password.
+// The error codes of Firebase Auth's REST API. An unknown address gets the same message as a wrong password.
 const MESSAGES_BY_ERROR_CODE = {
     EMAIL_NOT_FOUND: MESSAGES.wrongCredentials,
     INVALID_EMAIL: MESSAGES.wrongCredentials,

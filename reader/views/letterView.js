@@ -61,7 +61,7 @@ function createActions({ canKeep }, { id, key }) {
         createElement('a', { class: 'text-button', href: `deckle://l/${id}#k=${key}` }, [MESSAGES.openInApp]),
         createElement('p', {}, [MESSAGES.appHint]),
     ]);
-    // A letter without canKeep is from a sender who was not asked, and so has not declined.
+    // A letter without canKeep was sent without that option, so printing is allowed.
     if (canKeep !== false) {
         actions.prepend(createButton({ class: 'text-button' }, () => print(), [MESSAGES.print]));
     }

@@ -1,4 +1,4 @@
-/** An expected failure. `code` selects the sentence that the user sees; `message` is for programmers. */
+/** An expected failure. `code` selects the text that the user sees; `message` is for programmers. */
 export class AppError extends Error {
     constructor(code, message, options) {
         super(message, options);

@@ -14,7 +14,7 @@ export const LARGE_FONT_SCALE = 1.3;
 // The header has a fixed height, and a long word of a heading would be wider than a small phone.
 export const MAX_FONT_SCALES = { header: 1.3, heading: 1.5 };
 
-// A scan result is read at arm's length, so these stay saturated in both colour schemes.
+// A scan result must be legible at a distance, so these stay saturated in both colour schemes.
 export const SIGNAL_COLORS = {
     success: { background: '#15803D', foreground: '#FFFFFF' },
     warning: { background: '#FFC53D', foreground: '#241E1A' },

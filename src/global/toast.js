@@ -62,7 +62,7 @@ export function showErrorToast(message) {
     return presentToast('error', message, ERROR_DURATION_MS);
 }
 
-/** Hides the toast because the user has moved on. One with an action stays, so that Undo remains reachable. */
+/** Hides a toast whose context has ended. One with an action stays, so that Undo remains reachable. */
 export function dismissToast() {
     if (currentToast && !currentToast.action) {
         hideToast(currentToast);

@@ -55,7 +55,7 @@ function createPromiseCache(maxKeyCount) {
 }
 
 /**
- * Creates `(photo, frame, readFile)`, which resolves with `analyzePixels(rgbaPixels)` of the cropped photo. It remembers the
+ * Creates `(photo, frame, readFile)`, which resolves with `analyzePixels(rgbaPixels)` of the cropped photo. It caches the
  * last file and recent results, so that `deriveParams` can call it for every preview.
  */
 export function createCropAnalyzer(analyzePixels) {

@@ -1,4 +1,4 @@
-/** Returns `remainingMs` as `{ day, hour, minute, second }`. It rounds up, so all are 0 only once the time has come. */
+/** Returns `remainingMs` as `{ day, hour, minute, second }`. It rounds up, so all are 0 only when no time remains. */
 export function splitCountdown(remainingMs) {
     const secondCount = Math.max(0, Math.ceil(remainingMs / 1000));
     return {

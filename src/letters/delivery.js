@@ -37,7 +37,7 @@ export function startUpload(letter, upload) {
     return { ...letter, pendingSend: upload };
 }
 
-/** Forgets the upload, so that the next one gets a new key and nonce. */
+/** Discards the upload, so that the next one gets a new key and nonce. */
 export function abandonUpload(letter) {
     return { ...letter, pendingSend: null };
 }

@@ -20,7 +20,7 @@ async function runCountdown({ opensAt, serverTime }, { onTick, signal }) {
 
 /**
  * Resolves to the first of `initialData` and the results of `fetchData` that has no `opensAt`, or to null once `signal` is
- * aborted. `fetchData` resolves to null without an answer; `onTick(remainingMs)` then gets null too.
+ * aborted. `fetchData` resolves to null without a response; `onTick(remainingMs)` then gets null too.
  */
 export async function pollUntilOpen(initialData, { fetchData, onTick, signal }) {
     let data = initialData;

@@ -53,7 +53,7 @@ function getMinColorDistance({ red, green, blue }, otherColors) {
     return Math.min(...otherColors.map(other => Math.hypot(other.red - red, other.green - green, other.blue - blue)));
 }
 
-// Alone, smartcrop prefers busy branches to the bird on them. Colours that the photo's border lacks are rarely background.
+// Without a boost, smartcrop ranks texture above a plain subject. Colours that the border lacks are rarely background.
 function listBoosts(pixels) {
     const cells = listCells(pixels);
     const borderColors = cells.filter(cell => cell.isOnBorder).map(cell => cell.color);

@@ -14,7 +14,7 @@ const PHOTO_ERROR_MESSAGES = {
     'disk-full': msg`There isn’t enough storage to open that photo. Free up some space and try again.`,
 };
 
-/** Returns the sentence that tells the user why a photo could not be picked or imported. */
+/** Returns the error message for a photo that could not be picked or imported. */
 export function getPhotoErrorMessage(error) {
     return t(PHOTO_ERROR_MESSAGES[error.code] ?? msg`That photo couldn’t be opened. Try again, or choose another one.`);
 }

@@ -49,7 +49,7 @@ export function readPhotoHeader(bytes) {
     return { ...header, capturedOn: readExifCaptureDate(bytes) };
 }
 
-/** Creates the error for a file that a decoder refused. Its `header` tells a damaged photo from another kind of file. */
+/** Creates the error for a file that a decoder rejected. Its `header` distinguishes a corrupt photo from a non-image. */
 export function createDecodeError(header, cause) {
     return header
         ? new AppError('photo-undecodable', `decoding failed for header.type ${header.type}`, { cause })

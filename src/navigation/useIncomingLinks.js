@@ -5,7 +5,7 @@ import { useServices } from '~/global/ServicesContext';
 
 import { ROUTES } from './routes';
 
-// It also matches a link that is cut short, so that the reader can say so. Sign-in callbacks do not match.
+// It also matches a truncated link, so that the reader shows its error. Sign-in callbacks do not match.
 const LETTER_PATH_PATTERN = /\/l(\/|$)/;
 
 /**

@@ -8,7 +8,7 @@ import {
 
 const MAX_BLUR_INTENSITY = 1;
 
-/** Creates the control of the app's preview in the app switcher. Android hides it only by refusing screenshots too. */
+/** Creates the control of the app's preview in the app switcher. Android hides it only by blocking screenshots too. */
 export function createAppSwitcher() {
     return Platform.OS === 'ios'
         ? {

@@ -6,12 +6,12 @@ function getIsOnline({ isConnected, type }) {
 }
 
 function subscribeToConnectivity(listener) {
-    let wasOnline;
+    let isPreviousStateOnline;
     // NetInfo also reports the current state on subscription, and every change of signal strength.
     return addEventListener(state => {
         const isOnline = getIsOnline(state);
-        const hasChanged = wasOnline !== undefined && isOnline !== wasOnline;
-        wasOnline = isOnline;
+        const hasChanged = isPreviousStateOnline !== undefined && isOnline !== isPreviousStateOnline;
+        isPreviousStateOnline = isOnline;
         if (hasChanged) {
             listener(isOnline);
         }

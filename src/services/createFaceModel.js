@@ -17,7 +17,7 @@ export function createFaceModel() {
     const enqueueTask = createSerialQueue();
     let model = null;
 
-    // The interpreter has one input tensor and reuses its output buffers, so runs take turns and copy their results.
+    // The interpreter has one input tensor and reuses its output buffers, so runs are serialised and copy their results.
     async function runModel(input) {
         model ??= await loadModel();
         const outputBuffers = await model.run([input.buffer]);

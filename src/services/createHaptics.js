@@ -34,7 +34,7 @@ export function createHaptics() {
         ),
         playSuccess: createEffect(() => notificationAsync(NotificationFeedbackType.Success)),
         playError: createEffect(() => notificationAsync(NotificationFeedbackType.Error)),
-        // The error effect is too like the success effect to tell apart without looking.
+        // The error effect is too similar to the success effect to distinguish by touch.
         playAlarm: createEffect(async () => Vibration.vibrate(ALARM_PATTERNS_MS[Platform.OS])),
     };
 }

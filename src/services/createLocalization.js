@@ -13,7 +13,7 @@ function getPreferences() {
     };
 }
 
-/** Creates the service for the phone's language and region. They change in the system's settings, behind the app. */
+/** Creates the service for the phone's language and region. They change while the app is in the background. */
 export function createLocalization() {
     return { getPreferences, subscribeToPreferences: subscribeToForeground };
 }

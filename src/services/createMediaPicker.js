@@ -22,7 +22,7 @@ async function createAsset({ uri, fileName, width, height, fileSize, timestamp }
     const isUnavailable = fileSize === undefined;
     return {
         uri: isUnavailable ? uri : await movePickerCopy(uri),
-        // On iOS the library makes up a UUID as the name.
+        // On iOS the library generates a UUID as the name.
         fileName: Platform.OS === 'android' ? fileName : undefined,
         width,
         height,

@@ -8,7 +8,7 @@ import { decodeRecords, encodeRecords } from './backupRecords';
  * A backup file of version 1:
  *   "DECKLEBK" | version (1 byte) | salt (16) | nonce (12) | AES-256-GCM output and tag | SHA-256 of all before it (32)
  * The first four fields are the cipher's additional data. The key is PBKDF2-HMAC-SHA-256 of the NFKC passphrase. The
- * plaintext is described in backupRecords.js. The checksum only tells damage from a wrong passphrase.
+ * plaintext is described in backupRecords.js. The checksum only distinguishes corruption from a wrong passphrase.
  */
 const SIGNATURE = new TextEncoder().encode('DECKLEBK');
 const FORMAT_VERSION = 1;

@@ -4,7 +4,7 @@ import { createRecordSchema } from './schemas';
 
 /**
  * Exists while media files and their records may disagree. `creationIds` are the creations whose export or delete has
- * started and not finished, which tells their leftover files from those of a creation whose record was lost.
+ * started and not finished, which distinguishes their leftover files from those of a creation whose record was lost.
  * `fileNames` are the files that those exports add and those deletes remove.
  */
 export const PENDING_CLEANUP_RECORD = {

@@ -59,7 +59,7 @@ test('the envelope appears without a reload, and not before the opening time', a
     expect(Date.now()).toBeGreaterThanOrEqual(openingTimeMs);
 });
 
-test('only the right password increments openCount', async () => {
+test('only the correct password increments openCount', async () => {
     const { link, readOpenCount } = await sendLetter({ encryptionOptions: { password: 'blue door' } });
     const { user, services } = await openLink(link);
     const recordLetterOpen = jest.spyOn(services.sharedLetters, 'recordLetterOpen');

@@ -84,7 +84,7 @@ test('acceptance check 8: the link of a revoked letter shows that it is no longe
     expect(screen.getByText('The sender took it back.')).toBeOnTheScreen();
 });
 
-test('acceptance check 9: Send without a connection keeps the draft, and a toast says why', async () => {
+test('acceptance check 9: Send without a connection keeps the draft, and shows an error toast', async () => {
     const { user, services } = await renderLetters({ services: createTestServices(), letters: [createTestLetter()] });
     services.connectivity.setOnline(false);
     await pressControl(user, 'Spring');

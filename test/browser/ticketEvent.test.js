@@ -18,7 +18,7 @@ let browser;
 let hostPage;
 let tapCount;
 
-async function makeTickets(page) {
+async function createTickets(page) {
     await page.evaluate(() => {
         window.tapCount = 0;
         window.addEventListener('pointerdown', () => window.tapCount++, { capture: true });
@@ -63,7 +63,7 @@ beforeAll(async () => {
     browser = await launchBrowser();
     hostPage = await openPreview(browser, { reducedMotion: 'reduce' });
     await addLibraryPhotos(hostPage, (await drawPhotos(browser)).slice(0, 1));
-    tapCount = await makeTickets(hostPage);
+    tapCount = await createTickets(hostPage);
 }, 600_000);
 
 afterAll(() => browser.close());

@@ -41,7 +41,7 @@ test('the page shows the sender and the hint as text, and nothing of the letter'
     expect(await page.content()).not.toMatch(/Spring|garden/);
 });
 
-test('a wrong password counts no open, and the right one then counts one', async () => {
+test('a wrong password counts no open, and the correct one then counts one', async () => {
     await submitWrongPassword();
     expect(await letter.getOpenCount()).toBe(0);
 

@@ -4,7 +4,7 @@ const NO_SPACE_DESCRIPTION = 'Error Domain=NSCocoaErrorDomain Code=640 "The volu
 
 /**
  * Stands in for one process's RNCAsyncStorage.mm. `storage.entries` holds its files by name: the manifest, and one file per
- * long value. Like the original, it goes on after a failed write, and its memory keeps what it failed to write.
+ * long value. Like the original, it continues after a failed write, and its memory keeps what it failed to write.
  */
 export function createIosStorageModule(disk, storage) {
     const files = storage.entries;

@@ -72,7 +72,7 @@ export async function createSimulatedPhone(platform, baseServices = createTestSe
         setDiskFull(isDiskFull) {
             disk.freeBytes = isDiskFull ? 0 : FREE_DISK_BYTES;
         },
-        loseReservedSpace() {
+        deleteReservedSpace() {
             disk.files.delete(`${DocumentDirectoryPath}/reserved-space`);
         },
         killApp() {

@@ -18,7 +18,7 @@ export function scanCode(services, text) {
     return act(async () => services.camera.emitCode(text));
 }
 
-/** Waits for the result of a scan and returns its verdict, such as "Valid". */
+/** Waits for the result of a scan and returns its title, such as "Valid". */
 export async function findVerdict() {
     return (await screen.findByRole('heading', { name: /^(Valid|Code matches|Already used|Cancelled|Unknown|Invalid)$/ }))
         .props.children;

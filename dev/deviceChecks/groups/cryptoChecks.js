@@ -76,7 +76,7 @@ function checkRandomValues({ crypto }) {
 
 export const CRYPTO_CHECKS = [
     { title: 'A known letter decrypts', run: checkLetterVector },
-    { title: 'An altered letter is refused', run: checkAlteredTag },
+    { title: 'An altered letter is rejected', run: checkAlteredTag },
     { title: 'A new letter encrypts and decrypts', run: checkLetterRoundTrip },
     { title: 'SHA-256 letter id', run: checkLetterId },
     { title: 'HMAC ticket signature', run: checkTicketSignature },

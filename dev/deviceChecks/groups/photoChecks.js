@@ -12,7 +12,7 @@ const BLACK = [0, 0, 0];
 const WHITE = [255, 255, 255];
 // The Display P3 fixtures store (200, 80, 60). A red value near 200 means that the profile was ignored.
 const CONVERTED_RED = [216, 69, 50];
-// A colour that an 8-bit detour through Display P3 would shift by 8 levels.
+// A colour that an 8-bit round trip through Display P3 would shift by 8 levels.
 const SATURATED_CYAN = [15, 235, 255];
 
 function createImportCheck(base64, { size, topLeftColor, topRightColor }) {
@@ -28,7 +28,7 @@ function createImportCheck(base64, { size, topLeftColor, topRightColor }) {
         });
 }
 
-function createRefusalCheck(text, expectedCode) {
+function createRejectionCheck(text, expectedCode) {
     return services =>
         assertRejects(
             runWithPhotoBytes(services, new TextEncoder().encode(text), () => {}),
@@ -81,6 +81,6 @@ export const PHOTO_CHECKS = [
         run: createImportCheck(PHOTO_FILES.oversizedPng, { size: [4096, 8], topLeftColor: BLACK, topRightColor: WHITE }),
     },
     { title: 'A region decodes at full resolution', run: checkRegionDecoder },
-    { title: 'An empty file is refused', run: createRefusalCheck('', 'photo-empty') },
-    { title: 'A text file is refused', run: createRefusalCheck('Shopping list', 'photo-not-image') },
+    { title: 'An empty file is rejected', run: createRejectionCheck('', 'photo-empty') },
+    { title: 'A text file is rejected', run: createRejectionCheck('Shopping list', 'photo-not-image') },
 ];

@@ -7,8 +7,8 @@ import VIDEO_FILES from '../fixtures/videos.json';
 import { runWithFile, runWithVideo } from '../temporaryFiles';
 
 // Each clip is 6 s of H.264 or HEVC at 10 fps with a 90° rotation. Upright, the bottom half is white, and the grey
-// level of the top half rises by GREY_STEP with each frame, from 0 at every whole second.
-const GREY_STEP = 25;
+// level of the top half rises by GRAY_STEP with each frame, from 0 at every whole second.
+const GRAY_STEP = 25;
 const UPRIGHT_SIZE = [240, 320];
 const SELECTION = { segment: { startTime: 2, endTime: 4 }, stillTime: 2.3 };
 
@@ -24,7 +24,7 @@ function createClipCheck(base64, checkVideo) {
 function assertFrame(jpegBytes, frameIndexInSecond) {
     const { data, width, height } = runInResourceScope(() => readImagePixels(decodeImage(jpegBytes)));
     assertEqual('size', [width, height], UPRIGHT_SIZE);
-    assertClose('top and bottom grey', [data[0], data.at(-2)], [frameIndexInSecond * GREY_STEP, 255], GREY_STEP / 2);
+    assertClose('top and bottom grey', [data[0], data.at(-2)], [frameIndexInSecond * GRAY_STEP, 255], GRAY_STEP / 2);
 }
 
 async function checkKeyFrame(services, video) {

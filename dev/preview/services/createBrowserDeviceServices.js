@@ -43,7 +43,7 @@ function createBrowserPhotoLibrary() {
 function createBrowserClipboard() {
     const clipboard = createFakeClipboard();
 
-    // A browser can refuse clipboard access, as headless Chromium does. The text then stays within the page.
+    // A browser can deny clipboard access, as headless Chromium does. The text then stays within the page.
     return {
         ...clipboard,
         async copyText(text) {

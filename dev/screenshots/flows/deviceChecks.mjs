@@ -5,7 +5,7 @@ export async function captureFlow({ page, captureScreen }) {
     await pressControl(page, /^Device Checks/);
     await pressControl(page, 'Run Crypto');
     await pressControl(page, 'Run Photo import');
-    const lastPhotoCheck = page.getByRole('button', { name: /^A text file is refused, passed/ });
+    const lastPhotoCheck = page.getByRole('button', { name: /^A text file is rejected, passed/ });
     await lastPhotoCheck.evaluate(row => row.scrollIntoView({ block: 'center' }));
     await captureScreen('photo-import');
 

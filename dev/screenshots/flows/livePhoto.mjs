@@ -19,7 +19,7 @@ export async function captureFlow({ page, photos, captureScreen }) {
 
     await chooseVideo(page, await recordClip(page, photos[0], 0.5));
     await page.getByText('That video is too short').waitFor();
-    await captureScreen('refused');
+    await captureScreen('rejected');
 
     await chooseVideo(page, await recordClip(page, photos[0], 5, { syncIntervalSeconds: 3 }));
     await page.getByText('can only start at a mark').waitFor();

@@ -2,7 +2,7 @@ import { pressControl } from '../previewActions.mjs';
 import { SAMPLE_LETTER, startWithDrafts } from '../sampleDrafts.mjs';
 
 // Runs in the page. react-native-web derives AppState from the document's visibility.
-function leaveAndReturn() {
+function cycleAppState() {
     for (const value of ['hidden', 'visible']) {
         Object.defineProperty(document, 'visibilityState', { value, configurable: true });
         document.dispatchEvent(new Event('visibilitychange'));
@@ -28,7 +28,7 @@ export async function captureFlow({ page, captureScreen }) {
 
     await pressControl(page, SAMPLE_LETTER.title);
     await page.getByLabel('Title').fill('For my eyes only');
-    await page.evaluate(leaveAndReturn);
+    await page.evaluate(cycleAppState);
     await captureScreen('editor-locked');
     await pressControl(page, 'Unlock');
     await captureScreen('editor-unlocked');
@@ -40,7 +40,7 @@ export async function captureFlow({ page, captureScreen }) {
     await pressControl(page, 'Back');
 
     await page.evaluate(() => window.services.localAuthentication.setHasPasscode(false));
-    await page.evaluate(leaveAndReturn);
+    await page.evaluate(cycleAppState);
     await pressControl(page, 'Unlock');
     await captureScreen('no-passcode');
 }

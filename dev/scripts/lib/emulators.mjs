@@ -35,7 +35,7 @@ async function createTestLogin() {
         body: JSON.stringify(TEST_LOGIN),
     });
     if (!response.ok) {
-        throw new CommandError(`The Auth emulator refused the test login with status ${response.status}.`);
+        throw new CommandError(`The Auth emulator rejected the test login with status ${response.status}.`);
     }
 }
 

@@ -4,12 +4,12 @@ const path = require('node:path');
 const PREVIEW_TEST_PATTERN = /^test\/browser\//;
 const EMULATOR_TEST_PATTERN = /\.emulator\.|^functions\/|^test\/(acceptance|browser|rules)\//;
 
-function needsPreview(testPath) {
+function isPreviewTest(testPath) {
     return PREVIEW_TEST_PATTERN.test(path.relative(process.cwd(), testPath));
 }
 
-function needsEmulators(testPath) {
+function isEmulatorTest(testPath) {
     return EMULATOR_TEST_PATTERN.test(path.relative(process.cwd(), testPath));
 }
 
-module.exports = { needsEmulators, needsPreview };
+module.exports = { isEmulatorTest, isPreviewTest };

@@ -9,7 +9,7 @@ export function getLockableLabel(title, isLocked) {
     return isLocked ? t`${title}, needs PRO` : title;
 }
 
-/** Marks an item that needs PRO. The item's own label says so to screen readers. `isCompact` leaves only the lock. */
+/** Marks an item that needs PRO. The item's own label announces that to screen readers. `isCompact` leaves only the lock. */
 export default function LockBadge({ isCompact = false, style }) {
     const { colors, fonts } = useTheme();
 

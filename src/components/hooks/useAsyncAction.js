@@ -17,7 +17,7 @@ function findFailureMessage(error, messagesByCode = {}) {
     return messagesByCode[error.code] ?? COMMON_MESSAGES_BY_CODE[error.code] ?? DEFAULT_MESSAGE;
 }
 
-/** Returns the sentence for the code of `error`. `messagesByCode` adds to the common sentences. */
+/** Returns the error message for the code of `error`. `messagesByCode` adds to the common messages. */
 export function getFailureMessage(error, messagesByCode) {
     return translateText(findFailureMessage(error, messagesByCode));
 }

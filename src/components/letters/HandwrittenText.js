@@ -11,7 +11,7 @@ import { hasChineseLetters, splitChineseRuns } from '~/graphics/typography/chine
 function MixedRuns({ text, fontSize }) {
     const [isFontLoaded, setIsFontLoaded] = useState(false);
     useEffect(() => {
-        // Only Skia's copy of the font can be asked for its glyphs.
+        // Only Skia's copy of the font supports glyph queries.
         Promise.all([loadAsync(CHINESE_FONT_ASSETS), ensureFontsLoaded({ hasChinese: true })])
             .then(() => setIsFontLoaded(true))
             .catch(error => logError('loadChineseFont', error));

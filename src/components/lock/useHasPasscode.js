@@ -4,7 +4,7 @@ import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { subscribeToForeground } from '~/global/subscribeToForeground';
 
-/** Returns whether the phone has a passcode, or null until that is known. It asks again each time the app returns. */
+/** Returns whether the phone has a passcode, or null until that is known. It is read again on each foreground event. */
 export function useHasPasscode() {
     const { localAuthentication } = useServices();
     const [hasPasscode, setHasPasscode] = useState(null);

@@ -14,7 +14,7 @@ import StatusMessage from '~/components/status/StatusMessage';
 import { useServices } from '~/global/ServicesContext';
 import { SPACING } from '~/global/theme';
 
-const RESCAN_ABSENCE_MS = 2000;
+const SCAN_DEBOUNCE_MS = 2000;
 const VIEWFINDER_PATH =
     'M2 22V10a8 8 0 0 1 8 -8H22M78 2H90a8 8 0 0 1 8 8V22M98 78V90a8 8 0 0 1 -8 8H78M22 98H10a8 8 0 0 1 -8 -8V78';
 
@@ -36,17 +36,17 @@ function CameraPreview({ isPaused, onCodeScanned }) {
     const { colors } = useTheme();
     const isFocused = useIsFocused();
     const [isTorchOn, setIsTorchOn] = useState(false);
-    const lastSeenTimesRef = useRef(new Map());
+    const lastScanTimesRef = useRef(new Map());
 
-    // The camera reports a code on every frame. It counts again only after RESCAN_ABSENCE_MS out of view.
+    // The camera reports a code on every frame. It counts again only after SCAN_DEBOUNCE_MS out of view.
     function handleFrameCode(text) {
-        const lastSeenTimes = lastSeenTimesRef.current;
+        const lastScanTimes = lastScanTimesRef.current;
         const now = Date.now();
-        const isStillInView = now - (lastSeenTimes.get(text) ?? -Infinity) < RESCAN_ABSENCE_MS;
+        const isStillInView = now - (lastScanTimes.get(text) ?? -Infinity) < SCAN_DEBOUNCE_MS;
         if (isStillInView) {
-            lastSeenTimes.set(text, now);
+            lastScanTimes.set(text, now);
         } else if (!isPaused) {
-            lastSeenTimes.set(text, now);
+            lastScanTimes.set(text, now);
             onCodeScanned(text);
         }
     }

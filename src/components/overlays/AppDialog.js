@@ -8,7 +8,7 @@ import Overlay from './Overlay';
 
 /** A dialog that scrolls and stays above the keyboard. Render it while it is open. */
 export default function AppDialog({ title, actions, onDismiss, children }) {
-    // KeyboardAvoidingView does not know of a keyboard that opened before it mounted.
+    // KeyboardAvoidingView does not detect a keyboard that opened before it mounted.
     useLayoutEffect(() => Keyboard.dismiss(), []);
 
     return (

@@ -1,6 +1,6 @@
 import { msg, plural } from '@lingui/core/macro';
 
-/** By record kind: what RecordLoader says when the collection does not load, and when `count` records are unreadable. */
+/** By record kind: RecordLoader's messages when the collection does not load, and when `count` records are unreadable. */
 export const RECORD_MESSAGES = {
     creation: {
         failureTitle: msg`Your creations didn’t load`,

@@ -6,8 +6,8 @@ import { readZoom, writeZoom } from './sharedZoom';
 import { convertToFractions, getCenterRange, getContentRect, panZoom, scaleZoom } from './zoomGeometry';
 
 const DRAG_THRESHOLD = 4;
-// Two fingers never land together. A drag that is shorter than this when the second one lands was the start of a pinch.
-const ACCIDENTAL_DRAG_DISTANCE = 32;
+// Two touches never start together. A drag shorter than this when the second one starts is the start of a pinch.
+const TOUCH_SLOP = 32;
 const DOUBLE_TAP_SCALE = 2.5;
 const MIN_MOMENTUM_PT_PER_SECOND = 200;
 
@@ -65,7 +65,7 @@ function createPanGesture(area, { sharedDrag, interaction, reportZoom }) {
         })
         .onChange(event => {
             if (event.numberOfPointers > 1) {
-                finishDrag(sharedDrag.get().distance < ACCIDENTAL_DRAG_DISTANCE);
+                finishDrag(sharedDrag.get().distance < TOUCH_SLOP);
             }
             const { isActive, distance } = sharedDrag.get();
             if (isActive) {
@@ -115,7 +115,7 @@ function createTapGestures(area, { interaction, reportZoom }) {
             .withTestId('zoom-double-tap')
             .enabled(!isTapHandled)
             .numberOfTaps(2)
-            .maxDistance(ACCIDENTAL_DRAG_DISTANCE)
+            .maxDistance(TOUCH_SLOP)
             .onStart(event => {
                 const zoom = readZoom(sharedZoom);
                 writeZoom(sharedZoom, scaleZoom(layout, zoom, zoom.scale === 1 ? DOUBLE_TAP_SCALE : 1, event));

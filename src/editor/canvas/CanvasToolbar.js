@@ -60,7 +60,7 @@ function CompareButton() {
     );
 }
 
-/** History on the left, and ways to look at the artwork on the right. The Crop tab has its own Reset instead. */
+/** History controls on the left, and view controls on the right. The Crop tab has its own Reset instead. */
 export default function CanvasToolbar() {
     const { t } = useLingui();
     const editor = useEditor();

@@ -3,7 +3,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { translateText } from '~/global/locale';
 
-/** Returns the sentence for a `text` that exceeds the `maxLength` of one of a tool's `textFields`, or null. */
+/** Returns the error message for a `text` that exceeds the `maxLength` of one of a tool's `textFields`, or null. */
 export function findLengthError(text, { label, maxLength }) {
     const excessCount = countGraphemes(text) - maxLength;
     if (excessCount <= 0) {
@@ -13,7 +13,7 @@ export function findLengthError(text, { label, maxLength }) {
     return t`${plural(excessCount, { one: `${fieldName}: # character too many.`, other: `${fieldName}: # characters too many.` })}`;
 }
 
-/** Returns the sentence for the first of `textFields` whose parameter is too long or missing, or null. */
+/** Returns the error message for the first of `textFields` whose parameter is too long or missing, or null. */
 export function findTextError(textFields, params) {
     for (const [name, field] of Object.entries(textFields)) {
         const isMissing = field.isRequired && params[name].trim() === '';

@@ -105,7 +105,7 @@ function resetPhotos(photos) {
         .map(({ originalIndex, ...photo }) => removeCrop(photo));
 }
 
-function createFreshDefaults(tool, document, { defaultParams }, photos) {
+function recomputeDefaults(tool, document, { defaultParams }, photos) {
     const uniformParams = document.items.length > 1 ? pickParams(defaultParams, tool.uniformParamNames) : {};
     return { ...createItemDefaults(tool, photos), ...uniformParams };
 }
@@ -116,7 +116,7 @@ export function resetItem(tool, document, itemIndex) {
     const photos = resetPhotos(item.photos);
     const nextDocument = updateItem(setPhotos(tool, document, itemIndex, photos), itemIndex, {
         params: {},
-        defaultParams: createFreshDefaults(tool, document, item, photos),
+        defaultParams: recomputeDefaults(tool, document, item, photos),
     });
     return item.isDetached ? nextDocument : { ...nextDocument, params: {}, outputFormat: null };
 }
@@ -129,7 +129,7 @@ export function isItemEdited(tool, document, itemIndex) {
         (hasSharedEdits && !item.isDetached) ||
         Object.keys(item.params).length > 0 ||
         item.photos.some(photo => photo.crop || 'originalIndex' in photo) ||
-        Object.entries(createFreshDefaults(tool, document, item, item.photos)).some(
+        Object.entries(recomputeDefaults(tool, document, item, item.photos)).some(
             ([name, value]) => !areValuesEqual(value, item.defaultParams[name]),
         )
     );

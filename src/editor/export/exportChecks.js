@@ -1,6 +1,6 @@
 import { findTextError } from '~/editor/controls/textLimits';
 
-/** Returns the sentence that says why the artwork cannot be exported yet, or null. */
+/** Returns the error message that blocks the artwork's export, or null. */
 export function findExportError({ tool, photos, params }) {
     return findTextError(tool.textFields ?? {}, params) ?? tool.findExportError?.({ photos, params }) ?? null;
 }

@@ -25,7 +25,7 @@ test('a chosen language keeps the first weekday and the paper size of the region
     expect([getAppLocale(), getFirstWeekday(), getPaperSizeId()]).toEqual(['zh-Hans-US', 0, 'letter']);
 });
 
-test("a chosen language that the app does not have gives way to the phone's", () => {
+test("an unsupported chosen language falls back to the phone's", () => {
     activateLocale(CHINESE_PREFERENCES, 'cy');
 
     expect(getAppLocale()).toBe('zh-Hans-CN');

@@ -52,7 +52,7 @@ describe('resource scope', () => {
         expect(await countUndisposedObjects(() => runInResourceScope(() => Skia.Paint()))).toBe(1);
     });
 
-    test('rejects to track an object outside a scope', () => {
+    test('throws when an object is tracked outside a scope', () => {
         expect(() => createPaint()).toThrow('outside runInResourceScope');
     });
 });

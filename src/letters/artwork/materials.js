@@ -17,7 +17,7 @@ export const SHADE = '#1C0F05';
 
 const GRAIN_TILE_SIZE = 96;
 const SPECK_COUNT = 260;
-const FIBRE_COUNT = 12;
+const FIBER_COUNT = 12;
 const SHADOW_LAYER_COUNT = 4;
 
 /** Returns a gradient of light at `from` and shade at `to`. */
@@ -66,7 +66,7 @@ function createSpecksPath(seed) {
 }
 
 function createFibresPath(seed) {
-    return repeatPath(FIBRE_COUNT, index => {
+    return repeatPath(FIBER_COUNT, index => {
         const [x, y] = getTilePoint(index, seed);
         const turns = getNoise(index, seed + 2);
         const [controlX, controlY] = offsetPoint([0, 0], turns + 0.1, 2.5);

@@ -11,7 +11,7 @@ export function setPaletteProperties(element, themeIds) {
 }
 
 /**
- * Draws the paper of `themeIds` behind the content of `pageElement`, which has the class letter-page (letterPage.css), and
+ * Draws the paper of `themeIds` behind the content of `pageElement` (.letter-page in letterPage.css), and
  * redraws it when the element is resized. Returns a function that removes the paper.
  */
 export function attachPaper(pageElement, themeIds) {

@@ -1,6 +1,5 @@
 import { activateLocale } from '~/global/locale';
 import { initializeGraphics } from '~/graphics/graphicsService';
-import { layoutPrintedPages } from '~/media/letterPrint/layoutPrintedPages';
 
 import {
     createLetterContent,
@@ -13,6 +12,7 @@ import { AMERICAN_PREFERENCES } from '../../../test/services/createFakeLocalizat
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
 import { createTestGraphics } from '../../../test/services/createTestGraphics';
 import { createPrintDocument } from '../letterPrint/createPrintDocument';
+import { layoutPrintedPages } from '../letterPrint/layoutPrintedPages';
 
 const LINES_PER_PAGE = 30;
 const HARD_BREAK = { type: 'hardBreak' };

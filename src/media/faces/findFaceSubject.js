@@ -7,7 +7,7 @@ const MIN_CANDIDATE_LOGIT = -0.3;
 // Beside a head of this share of the photo's width, one view of the whole photo finds every other prominent head.
 const MIN_LARGE_HEAD_WIDTH = 0.25;
 const QUARTER_TILE_EDGE_RATIO = 0.56;
-// Smaller heads belong to passers-by.
+// Smaller heads are part of the background.
 const MIN_HEAD_WIDTH_RATIO = 0.4;
 
 function clampToPhoto({ x, y }) {

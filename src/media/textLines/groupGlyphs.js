@@ -9,7 +9,7 @@ function isElongated(box) {
     return getWidth(box) >= MIN_WORD_ASPECT_RATIO * getHeight(box);
 }
 
-function fitsOneLine(mainBox, box) {
+function isWithinLineHeight(mainBox, box) {
     const unionHeight = Math.max(mainBox.bottom, box.bottom) - Math.min(mainBox.top, box.top);
     return (
         unionHeight <= (box.isShape ? 1.55 * getHeight(mainBox) : 1.8 * Math.max(mainBox.maxGlyphHeight, box.maxGlyphHeight))
@@ -65,17 +65,20 @@ export function groupGlyphs(glyphs, imageHeight) {
     function mergeAdjacent(boxes, isAdjacent) {
         return mergeBoxes(boxes, imageHeight, (mainBox, box) => {
             const hasSameBackground = Math.abs(mainBox.backgroundLevel - box.backgroundLevel) <= MAX_BACKGROUND_DIFFERENCE;
-            return containsBox(mainBox, box) || (hasSameBackground && fitsOneLine(mainBox, box) && isAdjacent(mainBox, box));
+            return (
+                containsBox(mainBox, box) ||
+                (hasSameBackground && isWithinLineHeight(mainBox, box) && isAdjacent(mainBox, box))
+            );
         });
     }
 
     const phrases = mergeAdjacent(mergeAdjacent(glyphs, isAdjacentLetter), isAdjacentWord);
     // Beside an avatar, a whole word is as small as a mark is beside text.
     const maxCharacterHeight = 1.7 * getMedianHeight(phrases.filter(isElongated));
-    const canHaveMarks = box => isElongated(box) || getHeight(box) <= maxCharacterHeight;
+    const isMarkBase = box => isElongated(box) || getHeight(box) <= maxCharacterHeight;
 
     return mergeAdjacent(
         phrases,
-        (mainBox, box) => isAdjacentWord(mainBox, box) || (canHaveMarks(mainBox) && isAdjacentMark(mainBox, box)),
+        (mainBox, box) => isAdjacentWord(mainBox, box) || (isMarkBase(mainBox) && isAdjacentMark(mainBox, box)),
     );
 }

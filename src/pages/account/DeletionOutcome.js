@@ -9,7 +9,7 @@ import AppDialog from '~/components/overlays/AppDialog';
 import { showToast } from '~/global/toast';
 import { deletionOutcomeChanged, selectDeletionOutcome } from '~/store/reducers/account';
 
-/** Says how an account deletion ended, on whichever screen is open by then. */
+/** Shows the outcome of an account deletion, on whichever screen is open by then. */
 export default function DeletionOutcome() {
     const { t } = useLingui();
     const dispatch = useDispatch();

@@ -10,7 +10,7 @@ export const FIELD_ERRORS = {
     'wrong-credentials': { fieldName: 'password', message: msg`That email and password don’t match.` },
 };
 
-/** Sentences for the failures of an account request that typing cannot correct, by error code. */
+/** Messages for the failures of an account request that are not field errors, by error code. */
 export const ACCOUNT_ERROR_MESSAGES = {
     'account-deleted': msg`This account has been deleted, so you’ve been signed out.`,
     'account-disabled': msg`This account has been disabled.`,

@@ -24,7 +24,7 @@ function getSkippedMessage(skippedCount) {
     });
 }
 
-/** Says what a restore added, kept in two versions and skipped. */
+/** Lists what a restore added, kept in two versions and skipped. */
 export default function RestoreResult({ result: { restoredCount, copyCount, skippedCount }, onDismiss }) {
     const { t } = useLingui();
     return (

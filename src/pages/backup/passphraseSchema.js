@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import * as v from 'valibot';
 
 const MIN_PASSPHRASE_LENGTH = 10;
-// Whoever has the file can guess offline, so the limit is higher than a login would need.
+// The file allows an offline brute-force attack, so the limit is higher than a login would need.
 const MIN_GUESS_COUNT = 1e10;
 // zxcvbn takes seconds on a long run of symbols.
 const MAX_ESTIMATED_LENGTH = 40;

@@ -13,7 +13,7 @@ import { useBackListener } from '~/navigation/useBackListener';
 const KEEP_MESSAGE = msg`It isn’t in your Album yet. Keep it, and you can carry on next time.`;
 const SENSITIVE_KEEP_MESSAGE = msg`It isn’t in your Album yet. It holds an uncovered copy of your photo, so Deckle keeps it for one day and then deletes it.`;
 
-/** Asks whether to keep edited work when the user goes back. Untouched new work is discarded without a question. */
+/** Asks whether to keep edited work when the user goes back. Untouched new work is discarded without a confirmation. */
 export default function LeaveGuard({ autosave, isResumed }) {
     const { t } = useLingui();
     const navigation = useNavigation();

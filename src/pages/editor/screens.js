@@ -5,7 +5,7 @@ const EDITOR_OPTIONS = {
     title: '',
     // The swipe that goes back would take over a drag that starts near the canvas's edge.
     gestureEnabled: false,
-    // A long title gives way to the Export button.
+    // A long title shrinks to leave space for the Export button.
     headerTitleAlign: 'left',
     headerTitleContainerStyle: { flexShrink: 1 },
     headerRightContainerStyle: { flexBasis: 'auto', flexShrink: 0, paddingRight: SPACING.sm },

@@ -78,7 +78,7 @@ function DraftRow({ entry, onDiscard }) {
     );
 }
 
-/** The unfinished edits. It renders nothing until they are read, so Home's first frame does not wait for them. */
+/** The editor drafts. It renders nothing until they are read, so Home's first frame does not wait for them. */
 export default function DraftList() {
     const { t } = useLingui();
     const { entries, discardEntry } = useDraftEdits();

@@ -11,8 +11,8 @@ import { selectDeliveryRequest } from '~/store/reducers/letters';
 
 import { getFailureCause } from './deliveryMessages';
 
-// The screen under the dialog already says that a queued revoke waits for these.
-const EXPLAINED_ERROR_CODES = ['offline', 'wrong-account'];
+// The screen under the dialog already shows these as the cause of a queued revoke.
+const SUPPRESSED_ERROR_CODES = ['offline', 'wrong-account'];
 
 /** Asks before the link of `reference`, a `{ remoteId, ownerId }`, is revoked. */
 export default function RevokeDialog({ reference, message, onDismiss }) {
@@ -30,7 +30,7 @@ export default function RevokeDialog({ reference, message, onDismiss }) {
             const cause = getFailureCause(error);
             if (!selectDeliveryRequest(store.getState(), reference.remoteId)) {
                 showErrorToast(msg`${cause} The letter was not revoked, so please try again.`);
-            } else if (!EXPLAINED_ERROR_CODES.includes(error.code)) {
+            } else if (!SUPPRESSED_ERROR_CODES.includes(error.code)) {
                 showErrorToast(msg`${cause} Deckle will keep trying.`);
             }
         }

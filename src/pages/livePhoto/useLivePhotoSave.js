@@ -17,7 +17,7 @@ const MESSAGES_BY_CODE = {
 
 /**
  * Returns `{ startSave, cancelSave, isSaving, progress }`. `startSave({ video, segment, stillTime })` stores the live photo
- * in the Album before it asks the photo library, so a refusal there loses nothing.
+ * in the Album before it asks the photo library, so a failure there loses nothing.
  */
 export function useLivePhotoSave() {
     const dispatch = useDispatch();

@@ -9,7 +9,7 @@ import { closeVideo, openVideo } from '~/media/video/openVideo';
 import { getVideoErrorMessage } from './videoErrors';
 
 /**
- * Holds the open video and deletes its files when it is replaced or the screen closes. A refused video keeps the previous
+ * Holds the open video and deletes its files when it is replaced or the screen closes. A rejected video keeps the previous
  * one and calls `onError({ title, body })`.
  */
 export function usePickedVideo(onError) {

@@ -30,7 +30,7 @@ function PreviewStep({ note, action, children }) {
     );
 }
 
-// Answers as the server would, by the phone's clock.
+// Simulates the server's response, by the phone's clock.
 async function loadPreviewData({ opensAt, ...letter }, isWaitSkipped) {
     const isScheduled = !isWaitSkipped && Date.parse(opensAt) > Date.now();
     return isScheduled ? { ...letter, opensAt, serverTime: new Date().toISOString() } : letter;

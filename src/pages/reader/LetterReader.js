@@ -64,7 +64,7 @@ export default function LetterReader({ route }) {
         dispatch(loadReceivedLetters()).catch(error => logError('loadReceivedLetters', error));
     }, [dispatch]);
 
-    // A new key starts over, so that neither the header nor a late response of an earlier link is shown.
+    // A new key remounts it, so that neither the header nor a late response of an earlier link is shown.
     return (
         <ReaderScreen key={`${link} ${receivedAt} ${retryCount}`}>
             <ScreenHeader title={t`Letter`} />

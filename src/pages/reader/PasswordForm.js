@@ -25,7 +25,7 @@ export default function PasswordForm({ ref, hint, unlockLetter, onUnlock, onErro
 
     async function submitPassword({ password }) {
         try {
-            // Deriving the key takes a moment, and a reader who leaves meanwhile has not opened the letter.
+            // Key derivation is slow, and leaving the screen during it must not count as an open.
             onUnlock(await rejectOnAbort(unlockLetter(password), createSignal()));
         } catch (error) {
             if (error.code === 'wrong-password') {

@@ -61,7 +61,7 @@ const SERVER_ERROR = {
     icon: 'cloud-alert-outline',
 };
 
-/** Says why the letter `letterId` cannot be shown. It offers Retry where that can help, and the kept copy if there is one. */
+/** Shows the load error of the letter `letterId`. It offers Retry for a transient error, and any kept copy. */
 export default function ReaderError({ error, letterId, onRetry }) {
     const { t } = useLingui();
     const navigation = useNavigation();

@@ -17,7 +17,7 @@ import EnvelopeLayout from './EnvelopeLayout';
 const MESSAGES_BY_CODE = { 'no-viewer': msg`No calendar app on this phone can add the event.` };
 
 /**
- * The envelope of a letter before `schedule.opensAt`. `remainingMs` is null while the server does not answer. Without a
+ * The envelope of a letter before `schedule.opensAt`. `remainingMs` is null while the server does not respond. Without a
  * `link`, Add to Calendar is disabled.
  */
 export default function ScheduledLetter({ schedule, remainingMs, link }) {

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 
 import ConfirmDialog from '~/components/overlays/ConfirmDialog';
 
-/** Asks before an unfinished edit is discarded. */
+/** Asks before an editor draft is discarded. */
 export default function DiscardDraftDialog({ onConfirm, onDismiss }) {
     const { t } = useLingui();
     return (

@@ -40,7 +40,7 @@ export function createLibraryWriter(services, savedIds = new Set()) {
     async function addCreation(creation) {
         const isRepeat = attemptedIds.has(creation.id);
         attemptedIds.add(creation.id);
-        // After a refusal, Android would ask for the permission again with each file.
+        // After a denial, Android would ask for the permission again with each file.
         if (isRepeat || lastError?.code === 'permission-denied') {
             return;
         }

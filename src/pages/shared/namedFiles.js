@@ -11,7 +11,7 @@ function getFileTitle({ fileTitle, tool, createdAt }) {
 }
 
 /**
- * Creates `copyNamedFile(creation, fileName)`, which resolves with the URI of a copy that is named for a person. `fileName`
+ * Creates `copyNamedFile(creation, fileName)`, which resolves with the URI of a copy with a readable name. `fileName`
  * defaults to the creation's output. No two copies get the same name. It rejects with 'file-missing'.
  */
 export function createNamedFileCopier(mediaStore) {
@@ -22,7 +22,7 @@ export function createNamedFileCopier(mediaStore) {
         try {
             return await mediaStore.createNamedCopy(fileName, copyName);
         } catch (error) {
-            // Sharing is how work leaves a full phone, so it must not need free space.
+            // Sharing must work on a full disk, so it must not need free space.
             if (error.code === 'disk-full') {
                 return mediaStore.getFileUri(fileName);
             }

@@ -145,7 +145,7 @@ describe('a journal that version 1 left on iOS', () => {
         });
     });
 
-    test('gives its own space to the only copy of a value on a full disk', async () => {
+    test('is removed to free space for the only copy of a value on a full disk', async () => {
         await writeUnpaddedItems({ long: OLD_ITEMS.long, rollbackJournal: JSON.stringify([['long', OLD_ITEMS.long]]) });
         phone.storage.entries.delete('long');
         phone.setDiskFull(true);

@@ -84,7 +84,7 @@ describe('photo library', () => {
         expect(firstAsset).toMatchObject({ uri: 'content://download', capturedOn: null, width: 0, height: 0 });
     });
 
-    test('selecting more photos does not ask for videos', async () => {
+    test('selecting more photos does not request videos', async () => {
         await createPhotoLibrary().selectMorePhotos();
 
         expect(presentPermissionsPicker).toHaveBeenCalledWith(['photo']);
@@ -133,18 +133,18 @@ describe('photo library', () => {
 });
 
 describe('camera', () => {
-    const ASKABLE_DENIAL = { ...RESPONSES.denied, canAskAgain: true };
+    const RETRYABLE_DENIAL = { ...RESPONSES.denied, canAskAgain: true };
     const LINK = 'https://example.com/l/id#k=key';
 
     test('an expired one-time grant can be requested again', async () => {
-        Camera.getCameraPermissionsAsync.mockResolvedValue(ASKABLE_DENIAL);
+        Camera.getCameraPermissionsAsync.mockResolvedValue(RETRYABLE_DENIAL);
 
         expect(await createCamera().getPermission()).toBe('undetermined');
     });
 
     test('a permission that the user has just denied remains denied', async () => {
-        Camera.getCameraPermissionsAsync.mockResolvedValue(ASKABLE_DENIAL);
-        Camera.requestCameraPermissionsAsync.mockResolvedValue(ASKABLE_DENIAL);
+        Camera.getCameraPermissionsAsync.mockResolvedValue(RETRYABLE_DENIAL);
+        Camera.requestCameraPermissionsAsync.mockResolvedValue(RETRYABLE_DENIAL);
         const camera = createCamera();
 
         await camera.requestPermission();

@@ -6,7 +6,7 @@ import { AppError } from '~/errors/AppError';
 // Bytes reach native code as base64 strings. Chunks bound the memory that those copies take.
 const CHUNK_SIZE_BYTES = 3 * 1024 * 1024;
 
-// Both systems refuse writes before the reported free space reaches zero.
+// Both systems reject writes before the reported free space reaches zero.
 const RESERVED_SPACE_BYTES = 100 * 1024 * 1024;
 const DISK_FULL_PATTERN = /ENOSPC|SQLITE_FULL|disk is full|Code=640\b/;
 const FILE_SCHEME = 'file://';

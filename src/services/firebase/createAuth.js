@@ -76,7 +76,7 @@ export function createAuth({ auth, stagingAuth, onUserChanged }) {
         try {
             await reauthenticateWithCredential(auth.currentUser, createFirebaseCredential(credential));
         } catch (error) {
-            // An account that was deleted elsewhere fails like a wrong credential. A reload tells them apart, and signs it out.
+            // An account deleted elsewhere fails like a wrong credential. A reload distinguishes them, and signs it out.
             await auth.currentUser?.reload();
             throw error;
         }

@@ -48,7 +48,7 @@ export function createSharedLetters({ firestore, functions, readerUrl }) {
             if (snapshot.exists()) {
                 return;
             }
-            // A read that returns after the timeout must not lead to a commit: the caller was told that it failed.
+            // A read that returns after the timeout must not lead to a commit: the call has already rejected.
             if (abortSignal.aborted) {
                 throw new AppError('timeout', `read returned after REQUEST_TIMEOUT_MS ${REQUEST_TIMEOUT_MS}`);
             }

@@ -5,7 +5,7 @@ import { logError } from '~/global/logger';
 // multiGet compares each key with every earlier one, so its time is quadratic in the length of a call.
 const READ_CHUNK_LENGTH = 200;
 
-// iOS forgets a key whose file it failed to read, so null cannot be trusted to mean missing here.
+// iOS drops a key whose file it failed to read, so null cannot be trusted to mean missing here.
 async function retryRead(key) {
     const value = await AsyncStorage.getItem(key).catch(error => logError('retryRead', error));
     return [key, value ?? ''];

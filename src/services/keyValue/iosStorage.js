@@ -24,7 +24,7 @@ async function setItems(entries) {
     try {
         await writeEntries(entries.map(([key, value]) => [key, value.padEnd(MAX_INLINE_LENGTH + 1)]));
     } catch (error) {
-        // The native cache would go on serving the values that it failed to write.
+        // The native cache would continue to serve the values that it failed to write.
         await restoreEntries(previousEntries);
         throw error;
     }
@@ -51,7 +51,7 @@ async function rollBackJournal() {
         return;
     }
     const results = await restoreEntries(previousEntries);
-    // It goes after a failure too, or the next launch would undo newer writes. That frees the space for a second attempt.
+    // It is removed after a failure too, or the next launch would undo newer writes. That frees space for a retry.
     await removeItems([JOURNAL_KEY]);
     if (results.some(result => result.status === 'rejected')) {
         await restoreEntries(previousEntries);

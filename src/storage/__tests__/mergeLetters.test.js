@@ -92,13 +92,13 @@ describe('two copies with the same text', () => {
 });
 
 describe('a letter in Recently Deleted', () => {
-    test('leaves it, and stays revoked', () => {
+    test('is restored, and stays revoked', () => {
         const deletedLetter = { ...revokedLetter, deletedAt: LATER_TIME };
 
         expect(mergeLetters([deletedLetter], [sentLetter])).toEqual([{ ...revokedLetter, deletedAt: null }]);
     });
 
-    test('stays there when the backup has another text', () => {
+    test('stays deleted when the backup has another text', () => {
         expect(mergeLetters([{ ...editedDraft, deletedAt: LATER_TIME }], [draft])).toEqual([
             { ...draft, id: 'letter-copy1' },
         ]);
@@ -129,7 +129,7 @@ describe('for any letters', () => {
     }
 
     test('every text, link and revoke is kept', () => {
-        const listFacts = letters =>
+        const listInvariants = letters =>
             new Set(
                 letters.flatMap(({ id, title, remoteId, revoked }) =>
                     [id[0] + title, remoteId, revoked && `revoked ${remoteId}`].filter(Boolean),
@@ -137,8 +137,8 @@ describe('for any letters', () => {
             );
 
         expectProperty((localLetters, backupLetters) => {
-            expect(listFacts(applyRestore(localLetters, backupLetters))).toEqual(
-                listFacts([...localLetters, ...backupLetters]),
+            expect(listInvariants(applyRestore(localLetters, backupLetters))).toEqual(
+                listInvariants([...localLetters, ...backupLetters]),
             );
         });
     });

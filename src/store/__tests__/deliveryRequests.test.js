@@ -52,7 +52,7 @@ describe('a revoke', () => {
     });
 
     test.each([
-        ['refused', ({ server }) => (server.letters.get(letter.remoteId).ownerId = 'other-user')],
+        ['denied', ({ server }) => (server.letters.get(letter.remoteId).ownerId = 'other-user')],
         ['damaged', ({ keyValueStore }) => keyValueStore.items.set(`deliveryRequest:${letter.remoteId}`, '{"id":')],
     ])('that is %s does not block the next one', async (_, breakFirstRequest) => {
         const nextLetter = createSentLetter();

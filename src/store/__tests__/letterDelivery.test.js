@@ -138,7 +138,7 @@ test.each([-168, 168])("a 1-day link lasts 24 hours when the phone's clock is wr
     expect(getLifetimeHours()).toBe(24);
 });
 
-test('a send without an expiry or an opening time does not ask for the time', async () => {
+test('a send without an expiry or an opening time does not request the server time', async () => {
     const listSpy = jest.spyOn(device.services.sharedLetters, 'listSharedLetters');
 
     await sendDraft();
@@ -198,7 +198,7 @@ describe('a send that is cancelled during its upload', () => {
     });
 });
 
-describe('a refused send names its cause:', () => {
+describe('a rejected send names its cause:', () => {
     test('the quota, with the time at which it resets', async () => {
         const resetsAt = new Date(Date.now() + HOUR_MS).toISOString();
         device.server.usage.set(TEST_ACCOUNT.uid, { letterCount: 200, byteCount: 0, resetsAt });
@@ -250,7 +250,7 @@ describe('send options', () => {
         expect(JSON.stringify(getServerDocument())).not.toMatch(/Grandma|grandson|canKeep/);
     });
 
-    test('From is remembered after its letter is permanently deleted', async () => {
+    test('From persists after its letter is permanently deleted', async () => {
         await sendDraft({ from: ' Dad ' });
 
         await device.dispatch(deleteLetterPermanently(letterId));

@@ -15,7 +15,7 @@ import { runExclusively } from './runExclusively';
 import { saveLastFrom } from './settings';
 
 // The server has not accepted the request, and repeating it would not change that.
-const REFUSAL_CODES = ['recent-sign-in-required', 'session-expired', 'wrong-account'];
+const NON_RETRYABLE_ERROR_CODES = ['recent-sign-in-required', 'session-expired', 'wrong-account'];
 
 /** Signs out of the account `userId`, which the server has deleted, and removes its entitlement and its links. */
 export function removeDeletedAccount(userId) {
@@ -51,7 +51,7 @@ function finishDeletion(deletion) {
         try {
             await accountFunctions.deleteAccount({ userId: deletion.id, requestId: deletion.requestId });
         } catch (error) {
-            if (!REFUSAL_CODES.includes(error.code)) {
+            if (!NON_RETRYABLE_ERROR_CODES.includes(error.code)) {
                 throw error;
             }
             logError('deleteAccount', error);
@@ -79,7 +79,7 @@ export function finishAccountDeletions() {
 export function deleteAccount({ credential, shouldDeleteLocalLetters }) {
     return async (dispatch, getState, { auth, crypto, keyValueStore }) => {
         const userId = selectUser(getState())?.uid;
-        // Anyone who holds the phone can make an account, so its password does not cover the private letters.
+        // Anyone with the phone can create an account, so its password does not authorise deleting private letters.
         if (shouldDeleteLocalLetters) {
             await dispatch(unlockPrivate());
         }
@@ -96,7 +96,7 @@ export function deleteAccount({ credential, shouldDeleteLocalLetters }) {
             shouldDeleteLocalLetters,
             requestedAt: new Date().toISOString(),
         };
-        // Nor must a full disk. The intent then lasts only as long as the process.
+        // A full disk must not prevent it either. The intent then lasts only as long as the process.
         await writeRecords(keyValueStore, [{ recordType: ACCOUNT_DELETION_RECORD, record }]).catch(error =>
             logError('saveAccountDeletion', error),
         );

@@ -7,7 +7,7 @@ import { matchScannedText, matchTypedCode } from '~/tickets/verification';
 import { listRecords, updateRecords } from './collections';
 import { runExclusively } from './runExclusively';
 
-// An evening's tickets are still today's this long after midnight.
+// A ticket dated yesterday counts as today's for this long after midnight.
 const OVERNIGHT_GRACE_MS = 5 * 60 * 60 * 1000;
 
 /** Runs `thunk` with the stubs and door lists loaded, while nothing else changes an admission. */

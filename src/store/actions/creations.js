@@ -95,7 +95,7 @@ function listUnsharedFileNames(creations) {
     };
 }
 
-/** Permanently deletes creations with their ticket stubs, stamps, unfinished edits and files. It needs no free space. */
+/** Permanently deletes creations with their ticket stubs, stamps, editor drafts and files. It needs no free space. */
 export function deleteCreations(creationIds) {
     return async (dispatch, getState, { mediaStore }) => {
         await dispatch(listRecords(creationCollection));
@@ -111,7 +111,7 @@ export function deleteCreations(creationIds) {
                 if (error.code !== 'disk-full') {
                     throw error;
                 }
-                // The disk filled before the key-value store could reserve its space, so the files have to go first.
+                // The disk filled before the key-value store could reserve its space, so the files are deleted first.
                 await deleteFiles(mediaStore, fileNames);
                 await removeCreationRecords();
             }

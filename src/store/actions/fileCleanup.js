@@ -25,7 +25,7 @@ function clearPendingCleanup(keyValueStore) {
     return removeRecords(keyValueStore, [{ recordType: PENDING_CLEANUP_RECORD, id: PENDING_CLEANUP_ID }]);
 }
 
-/** Removes the ticket stubs, stamps and unfinished edits of creations. Each has its creation's id. */
+/** Removes the ticket stubs, stamps and editor drafts of creations. Each has its creation's id. */
 export function deleteLinkedRecords(creationIds) {
     return deleteRecords(LINKED_RECORD_TYPES.flatMap(recordType => creationIds.map(id => ({ recordType, id }))));
 }

@@ -39,8 +39,8 @@ export function saveDeliveryRequests(requests) {
 }
 
 function findAbandonedUpload(storedLetter, letter) {
-    const wasUploading = storedLetter && getDeliveryState(storedLetter) === 'uploading';
-    const upload = wasUploading ? getDocumentReference(storedLetter) : null;
+    const hasStoredUpload = storedLetter && getDeliveryState(storedLetter) === 'uploading';
+    const upload = hasStoredUpload ? getDocumentReference(storedLetter) : null;
     return upload?.remoteId === getDocumentReference(letter)?.remoteId ? null : upload;
 }
 

@@ -23,14 +23,14 @@ function saveLockChoice(keyValueStore, isEnabled) {
     return writeRecords(keyValueStore, [{ recordType: PRIVATE_LOCK_RECORD, record: { id: PRIVATE_LOCK_ID, isEnabled } }]);
 }
 
-/** Loads the lock, which no screen may precede. Private starts locked if the lock is on or its record is unreadable. */
+/** Loads the lock before any screen renders. Private starts locked if the lock is on or its record is unreadable. */
 export function loadPrivateLock() {
     return async (dispatch, getState, { keyValueStore }) => {
         dispatch(lockStateChanged(await readLockState(keyValueStore)));
     };
 }
 
-// Removing a passcode needs that passcode. Afterwards the phone can identify nobody, and the letters must still open.
+// Removing a passcode needs that passcode. Afterwards local authentication always fails, and the letters must still open.
 async function authenticateOwner(localAuthentication, promptMessage) {
     if (await localAuthentication.getHasPasscode()) {
         await localAuthentication.authenticateUser(promptMessage);
@@ -47,7 +47,7 @@ export function unlockPrivate() {
     };
 }
 
-/** Turns the lock on once the user has shown that they can open it. Rejects with 'passcode-not-set', or like unlockPrivate. */
+/** Turns the lock on after a successful authentication. Rejects with 'passcode-not-set', or like unlockPrivate. */
 export function enablePrivateLock() {
     return async (dispatch, getState, { keyValueStore, localAuthentication }) => {
         if (!(await localAuthentication.getHasPasscode())) {

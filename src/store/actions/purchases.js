@@ -82,7 +82,7 @@ export function syncEntitlement() {
         if (selectEntitlement(getState()) === previousEntitlement) {
             await dispatch(saveEntitlement({ userId, entitlement }));
         }
-        // The server learns of a refund only when it asks the store.
+        // The server detects a refund only when it queries the store.
         if (isVerificationDue(selectEntitlement(getState()))) {
             await dispatch(verifyPurchase(null));
         }
@@ -92,7 +92,7 @@ export function syncEntitlement() {
 /** Buys PRO. Resolves to 'purchased', 'already-owned', 'cancelled', 'pending', 'refunded' or 'unconfirmed'. */
 export function buyPro() {
     return async (dispatch, getState, { billing }) => {
-        // The server is asked first, so nobody pays twice, for a deleted account or while it is unreachable.
+        // This request prevents a payment when the account has PRO or is deleted, or the server is unreachable.
         const account = await dispatch(verifyPurchase(null));
         if (account.hasPro) {
             return 'already-owned';

@@ -17,7 +17,7 @@ export function loadReceivedLetters() {
     return dispatch => Promise.all(RECEIVED_COLLECTIONS.map(collection => dispatch(loadCollection(collection))));
 }
 
-// The lock keeps a late answer of the server from storing a link again after its removal.
+// The lock keeps a late response of the server from storing a link again after its removal.
 function runWithReceivedLock(thunk) {
     return runExclusively('receivedLetters', async dispatch => {
         await dispatch(listRecords(openedLetterCollection));

@@ -6,7 +6,7 @@ import { getCachedImage, renderPass } from '~/graphics/passes';
 import { drawImage, drawShader } from '~/graphics/shaders';
 
 const PASS_EDGE_PX = 1280;
-// A warm tint turns muddy brown when it is darkened, so the glow is mixed with night blue first.
+// A warm tint turns brown when it is darkened, so the glow is mixed with night blue first.
 const NIGHT = { color: '#28309A', amount: 0.5 };
 const GLOW_TONES = {
     inner: { lightness: 0.38, maxChroma: 0.075 },

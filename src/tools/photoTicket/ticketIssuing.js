@@ -35,7 +35,7 @@ export async function deriveTicketParams({ params, creationId, sourceCreation, s
     return { identity: deviceKey ? await createTicketIdentity(services.crypto, deviceKey.secret, fields) : null };
 }
 
-/** Returns the sentence that stops the export of an unsigned ticket, or null. */
+/** Returns the error message that blocks the export of an unsigned ticket, or null. */
 export function findSigningError({ params }) {
     return params.identity
         ? null

@@ -2,7 +2,7 @@ import { findNearestIndex } from '~/color/clustering';
 import { convertToDin99 } from '~/color/colorSpaces';
 import { sortPaletteByLightness } from '~/color/palette';
 
-// Runs from the darkest colour to the lightest through nearest neighbours, because a blend of distant colours is muddy.
+// Runs from the darkest colour to the lightest through nearest neighbours, because a blend of distant colours is dull.
 function listColorsInDefaultOrder(photo) {
     const unusedColors = sortPaletteByLightness(photo.palette).map(hex => ({ hex, ...convertToDin99(hex) }));
     const orderedColors = [unusedColors.shift()];

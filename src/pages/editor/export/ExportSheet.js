@@ -76,7 +76,7 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
     const [shouldReplaceSource, setShouldReplaceSource] = useState(Boolean(replaceChoice?.isReplaceDefault));
     const requestExport = destination => runIfUnlocked(proItem, () => startExport({ destination, shouldReplaceSource }));
     const isPdf = artwork.outputFormat === 'pdf';
-    // A batch with its own screen is handed out from there, and would only fill the photo library.
+    // A batch with its own screen is shared from there, so it is not saved to the photo library.
     const isAlbumOnly = isPdf || (itemCount > 1 && Boolean(tool.getBatchRoute));
     const title = itemCount === 1 ? t`Export` : t`Export all ${itemCount}`;
 

@@ -41,8 +41,8 @@ function returnToPreviousScreen(navigation) {
 
 /**
  * Returns `{ startExport, cancelExport, progress, failure, clearFailure }`. `startExport({ destination, shouldReplaceSource })`
- * saves each item to the Album before the `destination` ('photos', 'share', 'tool' or 'album') gets it, so a refusal there loses
- * nothing. `progress` is set during an export, and `failure` after an item of a batch has failed.
+ * saves each item to the Album before the `destination` ('photos', 'share', 'tool' or 'album') gets it, so a failure there
+ * loses nothing. `progress` is set during an export, and `failure` after an item of a batch has failed.
  */
 export function useExport(autosave) {
     const editor = useEditor();

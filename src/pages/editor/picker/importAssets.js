@@ -9,7 +9,7 @@ async function importAsset(services, asset, { isForRedaction, shouldKeepTranspar
 }
 
 /**
- * Imports `assets` in order and resolves with `{ photos, failures }`, so that one bad file does not cost the user a long
+ * Imports `assets` in order and resolves with `{ photos, failures }`, so that one bad file does not discard a long
  * selection. Each failure is `{ index, asset, error }`. After an abort, the remaining assets are only released.
  */
 export async function importAssets(services, assets, { maxImportCount, onProgress, signal, ...options }) {

@@ -8,7 +8,7 @@ import { selectUser } from '~/store/reducers/account';
 import { KEPT_COPY_WARNING } from '../deliveryMessages';
 import { getDisplayTitle, getSenderName } from '../letterLabels';
 
-/** Asks before a delete that Undo cannot take back: one that ends a link, or with `isPermanent`, one on a full disk. */
+/** Asks before a delete that Undo cannot revert: one that ends a link, or with `isPermanent`, one on a full disk. */
 export default function DeleteLetterDialog({ letter, isPermanent, onConfirm, onDismiss }) {
     const { t } = useLingui();
     const isOwner = useSelector(selectUser)?.uid === letter.ownerId;

@@ -22,7 +22,7 @@ const WEB_VIEW_OPTIONS = {
     scrollEnabled: false,
 };
 
-/** Connects the web view to the letter's form and the app's theme. While `isCovered`, it gives up the keyboard. */
+/** Connects the web view to the letter's form and the app's theme. While `isCovered`, it releases the focus. */
 export default function EditorPaper({ letterForm, pages, isCovered }) {
     const translateText = useTranslateText();
     const labels = useEditorLabels(pages.currentPage);

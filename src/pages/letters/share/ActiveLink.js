@@ -39,7 +39,7 @@ async function saveQrCard({ cacheStore, links, photoLibrary }, letter, link) {
     }
 }
 
-/** The working link of a sent letter, its QR code, and the ways to pass them on. */
+/** The working link of a sent letter, its QR code, and the actions that share them. */
 export default function ActiveLink({ letter }) {
     const { t } = useLingui();
     const services = useServices();

@@ -7,7 +7,7 @@ import { SPACING } from '~/global/theme';
 
 const ENVELOPE_WIDTH = 210;
 
-/** Stands in for a link that is no longer offered, and says why. */
+/** Replaces an inactive link with the reason for its state. */
 export default function InactiveLink({ letter, title, body }) {
     const translateText = useTranslateText();
     const { colors } = useTheme();

@@ -17,7 +17,7 @@ import { getFailureCause } from '../deliveryMessages';
 import { getSenderName } from '../letterLabels';
 import InactiveLink from './InactiveLink';
 
-/** Says that a letter's revoke has not reached the server, and offers what it is waiting for. */
+/** Shows that a letter's revoke is still queued, with the action that unblocks it. */
 export default function QueuedRevoke({ letter }) {
     const { t } = useLingui();
     const dispatch = useDispatch();

@@ -63,7 +63,7 @@ describe('a letter that is not kept', () => {
         expect(await findEnvelope()).toBeOnTheScreen();
     });
 
-    test('is removed immediately, and Undo brings it back', async () => {
+    test('is removed immediately, and Undo restores it', async () => {
         const { user } = await readLetterAndShowReceived();
 
         await pressControl(user, 'Remove the letter from Dad');

@@ -18,7 +18,7 @@ test('choosing a language translates Settings, which stays open', async () => {
     expect(screen.getByRole('radio', { name: '简体中文' })).toBeChecked();
 });
 
-test('the chosen language outlasts a restart', async () => {
+test('the chosen language persists across a restart', async () => {
     const { user, services } = await openSettings();
     await pressControl(user, '简体中文', 'radio');
     await screen.findByRole('heading', { name: '设置' });

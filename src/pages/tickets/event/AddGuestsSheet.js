@@ -28,7 +28,7 @@ export default function AddGuestsSheet({ templateCreation, onDismiss }) {
     const [guests, setGuests] = useState(null);
     const [madeCount, setMadeCount] = useState(0);
 
-    async function makeTickets(allGuests) {
+    async function createTickets(allGuests) {
         setGuests(allGuests);
         const options = { signal: createSignal(), onCreation: () => setMadeCount(count => count + 1) };
         await dispatch(addGuestTickets(templateCreation, allGuests.slice(madeCount), options));
@@ -37,13 +37,13 @@ export default function AddGuestsSheet({ templateCreation, onDismiss }) {
         onDismiss();
     }
 
-    const [startMaking, isMaking] = useAsyncAction('addGuestTickets', makeTickets, MESSAGES_BY_CODE);
+    const [startCreation, isCreating] = useAsyncAction('addGuestTickets', createTickets, MESSAGES_BY_CODE);
 
     if (!guests) {
-        return <GuestListSheet maxGuestCount={MAX_GUEST_COUNT} onSubmit={startMaking} onDismiss={onDismiss} />;
+        return <GuestListSheet maxGuestCount={MAX_GUEST_COUNT} onSubmit={startCreation} onDismiss={onDismiss} />;
     }
     const guestCount = guests.length;
-    if (isMaking) {
+    if (isCreating) {
         const ticketNumber = Math.min(madeCount + 1, guestCount);
         const label = t`Making ticket ${ticketNumber} of ${guestCount}…`;
         return <ProgressSheet title={t`Add guests`} label={label} fraction={madeCount / guestCount} onCancel={abortTask} />;
@@ -51,7 +51,7 @@ export default function AddGuestsSheet({ templateCreation, onDismiss }) {
     const actions = (
         <>
             <AppButton mode="tonal" label={t`Stop here`} onPress={onDismiss} />
-            <AppButton label={t`Make the rest`} onPress={() => startMaking(guests)} />
+            <AppButton label={t`Make the rest`} onPress={() => startCreation(guests)} />
         </>
     );
     return (

@@ -13,7 +13,7 @@ import { useDoorListImport } from '../useDoorListImport';
 
 const MESSAGES_BY_CODE = { 'file-too-large': msg`This event has too many tickets for one door list.` };
 
-/** Says that phones share check-ins only through door lists. */
+/** Explains that phones share check-ins only through door lists. */
 export function SyncNotice() {
     const { t } = useLingui();
     return (

@@ -55,7 +55,7 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
         await createStore(services).dispatch(softDeleteCreations([CREATION_ID]));
     }
 
-    // Runs the launch cleanup and Restore all, and checks that the creation is whole or gone. Returns its linked record.
+    // Runs the launch cleanup and Restore all, and expects a complete creation or none. Returns its linked record.
     async function readConsistentRecord(services) {
         const { dispatch, getState } = createStore(services);
         await dispatch(deleteUnreferencedFiles());
@@ -69,7 +69,7 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
         return collection.selectById(getState(), CREATION_ID);
     }
 
-    async function expectNothingLost(services) {
+    async function expectNoDataLoss(services) {
         expect(await readConsistentRecord(services)).toMatchObject(linkedCase.fields);
     }
 
@@ -93,21 +93,21 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
                     await dispatch(listRecords(collection));
                     await dispatch(renameRecord(collection, CREATION_ID, 'Renamed'));
                 },
-                verify: services => expectNothingLost(services),
+                verify: services => expectNoDataLoss(services),
             }));
 
         test('survives a move to Recently Deleted', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeCreation,
                 runTask: services => createStore(services).dispatch(softDeleteCreations([CREATION_ID])),
-                verify: services => expectNothingLost(services),
+                verify: services => expectNoDataLoss(services),
             }));
 
         test('survives a restore', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeDeletedCreation,
                 runTask: services => changeDeletedItems(services, restoreItems),
-                verify: services => expectNothingLost(services),
+                verify: services => expectNoDataLoss(services),
             }));
 
         test('is purged atomically, and the purge never rejects', () =>
@@ -125,7 +125,7 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
     test.each(['ios', 'android'])('is deleted on %s when the disk filled before any space was reserved', async platform => {
         const phone = await createSimulatedPhone(platform);
         await storeCreation(phone.services);
-        phone.loseReservedSpace();
+        phone.deleteReservedSpace();
         phone.setDiskFull(true);
 
         await createStore(phone.services).dispatch(deleteCreations([CREATION_ID]));

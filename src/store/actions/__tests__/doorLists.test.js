@@ -130,7 +130,7 @@ describe('merge', () => {
         expect((await door.scanTicket(stubs[0])).status).toBe('valid');
     });
 
-    test('it leaves a stub in Recently Deleted there', async () => {
+    test('it does not restore a stub from Recently Deleted', async () => {
         const { host, stubs, firstList } = await startPhones();
         await host.dispatch(softDeleteCreations([stubs[0].id]));
 
@@ -186,7 +186,7 @@ describe('a rejected file', () => {
 test.each([
     ['Restore', ({ door }) => door.dispatch(restoreItems(selectDeletedItems(door.store.getState())))],
     ['a second import', ({ door, firstList }) => door.importList(firstList)],
-])('a deleted door list verifies nothing until %s brings it back with its check-ins', async (_, restoreList) => {
+])('a deleted door list verifies nothing until %s restores it with its check-ins', async (_, restoreList) => {
     const phones = await startPhones();
     const { door, stubs } = phones;
     await door.scanTicket(stubs[0], WITH_CHECK_IN);

@@ -37,7 +37,7 @@ function selectHint(state) {
     return selectDragMode(state) === 'scroll' ? HINTS.scrolling : HINTS.drawing;
 }
 
-/** Covers the faces and the lines of text that were found. It never says that they are all that the photo holds. */
+/** Covers the faces and the lines of text that were found. It never presents the detection as complete. */
 export default function FindControls() {
     const { t } = useLingui();
     const { session } = useEditor();

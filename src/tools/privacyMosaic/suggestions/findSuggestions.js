@@ -33,7 +33,7 @@ function findLineRegions(photo, image) {
     const pixels = readImagePixels(resizeImage(image, maxEdgePx));
     const transform = invertTransform(createRectTransform(createRect(pixels)));
     const lines = findTextLines(pixels);
-    // Details of a drawing or a studio photo pass for short words, but not for a sentence.
+    // Details of a drawing or a studio photo can match as short words, but not as a sentence.
     if (!isScreenshot && !lines.some(line => line.width >= MIN_SENTENCE_ASPECT_RATIO * line.height)) {
         return [];
     }

@@ -9,12 +9,12 @@ import { listMonthIndices, listSlotPhotos } from './monthPhotos';
 export const CAPTION_FIELD = { label: msg`Caption`, maxLength: 60 };
 export const COVER_TITLE_FIELD = { label: msg`Cover title`, maxLength: 40 };
 
-/** Returns the sentence for too long a cover title, or null. Without a cover the title is hidden, and blocks nothing. */
+/** Returns the error message for too long a cover title, or null. Without a cover the title is not validated. */
 export function findCoverError({ params }) {
     return params.hasCover ? findLengthError(params.coverTitle, COVER_TITLE_FIELD) : null;
 }
 
-/** Returns the sentence for the first month that has no photo or too long a caption, or null. */
+/** Returns the error message for the first month that has no photo or too long a caption, or null. */
 export function findMonthError({ photos, params }) {
     const slotPhotos = listSlotPhotos({ photos, params });
     for (const monthIndex of listMonthIndices(params)) {

@@ -1,6 +1,6 @@
 import { useEffect, useId, useRef, useState } from 'react';
 
-// Far above MAX_TITLE_LENGTH, so that the user can shorten a long title. Only a very large paste is refused.
+// Far above MAX_TITLE_LENGTH, so that the user can shorten a long title. Only a very large paste is rejected.
 const MAX_INPUT_LENGTH = 2000;
 
 /** The title on the first page. It wraps like the reader's heading, and Return moves on to the text. */
@@ -10,13 +10,13 @@ export default function TitleInput({ label, initialTitle, errorMessage, submitCo
     const errorRef = useRef(null);
     const hasError = Boolean(errorMessage);
 
-    // Each refused Send or Keep private brings the error back into view.
+    // Each rejected Send or Keep private brings the error back into view.
     useEffect(() => {
         errorRef.current?.scrollIntoView({ block: 'end' });
     }, [hasError, submitCount]);
 
     function handleChange({ target, nativeEvent }) {
-        // An Android keyboard's keydown does not say which key it was, so Return is detected from the input.
+        // An Android keyboard's keydown does not identify the key, so Return is detected from the input.
         if (nativeEvent.inputType === 'insertLineBreak') {
             onSubmit();
         } else if (target.value.length > MAX_INPUT_LENGTH) {

@@ -26,7 +26,7 @@ function isDocumentTooComplex(doc) {
 }
 
 /**
- * Refuses an edit that takes the page past the command `setMaxSize(sizeBytes)` or past the readers' text limits, and emits
+ * Rejects an edit that takes the page past the command `setMaxSize(sizeBytes)` or past the readers' text limits, and emits
  * the event 'sizeLimit'.
  */
 const SizeLimit = Extension.create({
@@ -45,11 +45,11 @@ const SizeLimit = Extension.create({
         const filterTransaction = ({ doc, docChanged }, state) => {
             const sizeBytes = docChanged ? getSizeBytes(doc) : 0;
             const isTooLarge = sizeBytes > this.storage.maxSizeBytes && sizeBytes > getSizeBytes(state.doc);
-            const isRefused = isTooLarge || (docChanged && isDocumentTooComplex(doc) && !isDocumentTooComplex(state.doc));
-            if (isRefused) {
+            const isRejected = isTooLarge || (docChanged && isDocumentTooComplex(doc) && !isDocumentTooComplex(state.doc));
+            if (isRejected) {
                 this.editor.emit('sizeLimit');
             }
-            return !isRefused;
+            return !isRejected;
         };
         return [new Plugin({ filterTransaction })];
     },

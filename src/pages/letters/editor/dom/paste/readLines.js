@@ -160,6 +160,6 @@ function readChildren(parent, format) {
 
 /** Returns the lines of text that `root` shows, with its list markers, cell boundaries and link addresses as text. */
 export function readLines(root) {
-    // A ProseMirror editor, such as this one, marks its copies and keeps their white space without saying so in a style.
+    // A ProseMirror editor, such as this one, marks its copies and keeps their white space without a white-space style.
     return groupLines(readChildren(root, { isPreformatted: root.querySelector('[data-pm-slice]') !== null }));
 }
