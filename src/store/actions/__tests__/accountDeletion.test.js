@@ -11,7 +11,7 @@ import { deleteAccount, finishAccountDeletions } from '../accountDeletion';
 import { saveLetter } from '../letters';
 import { updateSettings } from '../settings';
 
-const OTHER_ACCOUNT = { uid: 'other-user', email: 'other@example.com', password: 'other-password' };
+const OTHER_ACCOUNT = { ...TEST_ACCOUNT, uid: 'other-user', email: 'other@example.com' };
 const OTHER_LETTER = createSentLetter({ title: 'Other', ownerId: OTHER_ACCOUNT.uid });
 const LETTERS = [createSentLetter(), createTestLetter({ status: 'private' }), OTHER_LETTER];
 
