@@ -83,9 +83,18 @@ async function captureSent({ page, captureScreen }) {
     await captureScreen('sent-offline');
 }
 
+async function captureSignedOut({ page, captureScreen }) {
+    await page.evaluate(() => window.services.auth.signOut());
+    await pressControl(page, OTHER_DRAFTS[0].title);
+    await pressControl(page, 'Share');
+    await page.getByRole('button', { name: 'Revoke' }).scrollIntoViewIfNeeded();
+    await captureScreen('share-signed-out');
+}
+
 export async function captureFlow(flow) {
     await pressControl(flow.page, 'Letters', 'radio');
     await startWithDrafts(flow.page);
     await captureOptions(flow);
     await captureSent(flow);
+    await captureSignedOut(flow);
 }
