@@ -16,13 +16,22 @@ import { countWeeks, listDayCells, listWeekdayColumns } from '~/tools/shared/cal
 const TITLE_ROW = { height: 80, fontSize: 34 };
 const DAY = { fontSize: 58, paddingX: 22, centerY: 54 };
 const DAY_LABEL = { left: 112, right: 8, height: 80, fontSize: 36 };
-const CELL_TEXT = { top: 92, right: 10, bottom: 8, fontSize: 38, lineHeight: 1, minRowHeight: 196 };
+const CELL_TEXT = { top: 92, right: 10, bottom: 8, fontSize: 38, lineHeight: 1 };
+// Rows grow until the most crowded day can be set at about 7 pt. The maximum leaves room for the photo.
+const DATED_ROW = { minHeight: 196, maxHeight: 290, lineHeight: 29, charactersPerLine: 20 };
 const CELL_RULE_WIDTH_PX = 2;
+
+// An estimate, because the layout is also needed outside a draw, where Skia cannot measure text.
+function estimateLineCount({ dateTitles }) {
+    return dateTitles.reduce((sum, title) => sum + Math.ceil(title.length / DATED_ROW.charactersPerLine), 0);
+}
 
 /** Returns the height at which the titles of the page's yearly dates fit their cells, or 0 when it has none. */
 export function getMinPlannerHeight({ monthStart, firstWeekday, days }) {
-    const hasDates = days.some(({ dateTitles }) => dateTitles.length > 0);
-    return hasDates ? TITLE_ROW.height + countWeeks(monthStart, firstWeekday) * CELL_TEXT.minRowHeight : 0;
+    const lineCount = Math.max(0, ...days.map(estimateLineCount));
+    const contentHeight = CELL_TEXT.top + lineCount * DATED_ROW.lineHeight + CELL_TEXT.bottom;
+    const rowHeight = Math.min(Math.max(contentHeight, DATED_ROW.minHeight), DATED_ROW.maxHeight);
+    return lineCount > 0 ? TITLE_ROW.height + countWeeks(monthStart, firstWeekday) * rowHeight : 0;
 }
 
 /** Returns the part of the planner's `rect` that the days fill. */
