@@ -37,6 +37,9 @@ export async function captureFlow({ page, photos, captureScreen }) {
 
     await pressControl(page, /^Instant Journal, /);
     await captureScreen('viewer');
+    await page.getByTestId('creation-image').dblclick({ delay: 40 });
+    await pressControl(page, 'Look left');
+    await captureScreen('viewer-zoomed');
     await pressControl(page, 'Back');
     await page.evaluate(deleteMediaFiles);
     await pressControl(page, /^Instant Journal, /);
