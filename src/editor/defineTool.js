@@ -75,7 +75,7 @@ const TOOL_SCHEMA = v.strictObject({
     deriveParams: OPTIONAL_FUNCTION_SCHEMA,
     // `({ photos, params })` returns the message that blocks the export, or null.
     findExportError: OPTIONAL_FUNCTION_SCHEMA,
-    // `(items)` returns the message that blocks the export of the whole batch, or null.
+    // `(item, items)` returns the message that blocks `item` in view of all the `items` of its batch, or null.
     findBatchError: OPTIONAL_FUNCTION_SCHEMA,
     // `({ creation, params, sourceCreation, services })` resolves with `[{ recordType, record }]` to store first.
     createRecords: OPTIONAL_FUNCTION_SCHEMA,

@@ -5,7 +5,8 @@ import { diffParams, omitParams, pickParams } from './params';
 /*
  * A document is { params, outputFormat, items }, and each item, { id, photos, params, defaultParams, isDetached }, becomes
  * the creation with its `id`. Both `params` hold only what the user has set: the document's for every item, and an item's
- * for itself. `defaultParams` holds the values that apply until then.
+ * for itself. `defaultParams` holds the values that apply until then. `isBatchChecked` marks an item that an interrupted
+ * export has left.
  */
 
 export const MAX_BATCH_PHOTO_COUNT = 30;
@@ -26,13 +27,14 @@ export function getDefaultOutputFormat(tool, { photos, params }) {
 }
 
 /** Returns the `{ id, photos, params, explicitParamNames, outputFormat }` with which an item of `document` is drawn. */
-export function resolveItem(tool, document, { id, photos, params: itemParams, defaultParams }) {
+export function resolveItem(tool, document, { id, photos, params: itemParams, defaultParams, isBatchChecked }) {
     const explicitParams = { ...document.params, ...itemParams };
     const params = { ...defaultParams, ...explicitParams };
     return {
         id,
         photos,
         params,
+        isBatchChecked,
         explicitParamNames: Object.keys(explicitParams),
         outputFormat: document.outputFormat ?? getDefaultOutputFormat(tool, { photos, params }),
     };

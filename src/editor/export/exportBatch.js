@@ -13,7 +13,8 @@ export async function findBlockedItem(requests, services) {
         const { tool, item } = request;
         // Deriving can analyse each photo, and only a tool's own check reads the result.
         const artwork = tool.findExportError ? (await resolveArtwork(request, services)).artwork : { tool, ...item };
-        const errorMessage = findExportError(artwork) ?? tool.findBatchError?.(item, items);
+        // What remains of an interrupted export was checked together with the items that have left the batch.
+        const errorMessage = findExportError(artwork) ?? (item.isBatchChecked ? null : tool.findBatchError?.(item, items));
         if (errorMessage) {
             return { itemIndex, errorMessage };
         }

@@ -79,7 +79,9 @@ export function createEditorSession({ tool, document: storedDocument, pageIndex,
     /** Removes some of the items, and clears the history, so that Undo cannot bring back one that has been exported. */
     function removeExportedItems(itemIds) {
         const { document } = store.getState();
-        const items = document.items.filter(item => !itemIds.includes(item.id));
+        const items = document.items
+            .filter(item => !itemIds.includes(item.id))
+            .map(item => ({ ...item, isBatchChecked: true }));
         store.dispatch(actions.documentReplaced({ ...document, items }));
     }
 

@@ -39,21 +39,35 @@ describe('Edit again', () => {
 });
 
 describe('a batch of two long screenshots in two parts each', () => {
-    async function findBlockedPart(coveredItemIndexes) {
+    async function openParts(coveredItemIndexes) {
         const bytes = createSolidPhoto({ width: 8, height: 5000, color: 'white' }).image.encodeToBytes();
         const importParts = () =>
             importForRedaction(services, { uri: services.fileSystem.addFile(bytes) }, { confirmSplit: () => true });
         const photos = [...(await importParts()), ...(await importParts())];
-        const { editor, session } = await openTestEditor(services, privacyMosaicTool, { photos });
+        const { editor, session, exportAll } = await openTestEditor(services, privacyMosaicTool, { photos });
         coveredItemIndexes.forEach(itemIndex => session.updateItem(itemIndex, { params: { regions: REGIONS } }));
-        return findBlockedItem(editor.listExportRequests(), services);
+        return { exportAll, findBlockedPart: () => findBlockedItem(editor.listExportRequests(), services) };
     }
 
     test('is blocked at the screenshot that has no cover', async () => {
-        expect(await findBlockedPart([1])).toMatchObject({ itemIndex: 2 });
+        const { findBlockedPart } = await openParts([1]);
+
+        expect(await findBlockedPart()).toMatchObject({ itemIndex: 2 });
     });
 
     test('can be exported with one covered part of each', async () => {
-        expect(await findBlockedPart([1, 2])).toBeNull();
+        const { findBlockedPart } = await openParts([1, 2]);
+
+        expect(await findBlockedPart()).toBeNull();
+    });
+
+    test('can be finished after an interruption that exported the only covered part of one', async () => {
+        const { exportAll, findBlockedPart } = await openParts([0, 2]);
+        const controller = new AbortController();
+
+        const exportPromise = exportAll({ signal: controller.signal, onCreation: () => controller.abort() });
+
+        await expect(exportPromise).rejects.toMatchObject({ code: 'cancelled' });
+        expect(await findBlockedPart()).toBeNull();
     });
 });
