@@ -1,11 +1,14 @@
+import { FillType } from '@shopify/react-native-skia';
+
 import { drawBlurredPath } from '~/graphics/cachedLayers';
 import { drawClipped, drawRotated } from '~/graphics/canvasState';
 import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
-import { isPatternResolved } from '~/graphics/fineDetail';
+import { getPixelSize, isPatternResolved } from '~/graphics/fineDetail';
 import { createRect, getRectCenter, insetRect } from '~/graphics/geometry';
 import { createPaperShader } from '~/graphics/materials/paper';
 import { drawRaisedCard } from '~/graphics/materials/shadows';
-import { createRectPath } from '~/graphics/paths';
+import { createPaint } from '~/graphics/paint';
+import { createPath, createRectPath } from '~/graphics/paths';
 import { createRowBelow } from '~/graphics/rectLayout';
 import { createShader, drawShader } from '~/graphics/shaders';
 
@@ -13,6 +16,7 @@ import { CAPTION_PADDING_PX, drawCaption } from './caption';
 import { createEmulsionShader, drawSheen } from './emulsion';
 
 const EMBOSS_PITCH_PX = 15;
+const FRAME_OVERLAP_DEVICE_PX = 6;
 const WINDOW_CORNER_RADIUS_PX = 6;
 
 const FRAME_SKSL = `${CONSTANTS_SKSL}
@@ -60,6 +64,16 @@ function createFrameShader({ captionRect }, { paperColor, roughness, embossDepth
     return createShader(FRAME_SKSL, uniforms, [createPaperShader({ color: paperColor, roughness })]);
 }
 
+// The paper is costly, so it leaves out the picture. The picture and the card's clip hide its aliased edges.
+function drawFrame(canvas, layout, stock) {
+    const overlap = FRAME_OVERLAP_DEVICE_PX * getPixelSize();
+    const [outerRect, holeRect] = [insetRect(layout.cardRect, -overlap), insetRect(layout.photoRect, overlap)];
+    const path = createPath(builder => builder.addRect(outerRect).addRect(holeRect).setFillType(FillType.EvenOdd));
+    const paint = createPaint({ shader: createFrameShader(layout, stock) });
+    paint.setAntiAlias(false);
+    canvas.drawPath(path, paint);
+}
+
 function drawPicture(canvas, photoRect, photo, { emulsion, recessDepth }) {
     const windowPath = createRectPath(photoRect, WINDOW_CORNER_RADIUS_PX);
 
@@ -77,7 +91,7 @@ export function drawInstantPrint(canvas, layout, stock, content) {
 
     drawRotated(canvas, tiltDegrees, getRectCenter(photoRect), () =>
         drawRaisedCard(canvas, stock.createOutline(cardRect), () => {
-            drawShader(canvas, createFrameShader(layout, stock), cardRect);
+            drawFrame(canvas, layout, stock);
             drawPicture(canvas, photoRect, content.photo, stock);
             drawCaption(canvas, captionRect, content, stock.inkColor);
         }),
