@@ -23,7 +23,7 @@ export default function DeletionOutcome() {
         }
     }, [dispatch, outcome]);
 
-    if (outcome !== 'refused') {
+    if (outcome !== 'rejected') {
         return null;
     }
     return (

@@ -6,7 +6,7 @@ import { SIGNAL_COLORS } from '~/global/theme';
 import { describeCheckIn } from './ticketDescriptions';
 
 const ACCEPTED = { colors: SIGNAL_COLORS.success, hapticName: 'playSuccess' };
-const DOUBTFUL = { colors: SIGNAL_COLORS.warning, hapticName: 'playError' };
+const LOW_CONFIDENCE = { colors: SIGNAL_COLORS.warning, hapticName: 'playError' };
 const REJECTED = { colors: SIGNAL_COLORS.error, hapticName: 'playAlarm' };
 
 const DESCRIPTIONS_BY_STATUS = {
@@ -31,7 +31,7 @@ const DESCRIPTIONS_BY_STATUS = {
         body: msg`This isn’t a Deckle ticket, or it has been altered.`,
     },
     unknown: {
-        ...DOUBTFUL,
+        ...LOW_CONFIDENCE,
         title: msg`Unknown`,
         icon: 'help-circle',
         body: msg`Its stub isn’t on this phone. If another phone made it, open that phone’s door list in Ticket Stubs.`,
@@ -49,11 +49,11 @@ export function describeVerification({ status, usedAt, otherDate, checkInError }
         const date = formatDisplayDate(otherDate, DATE_FORMATS.longWithWeekday);
         return {
             ...description,
-            ...DOUBTFUL,
+            ...LOW_CONFIDENCE,
             icon: 'calendar-alert',
             caveat: t`Not for today`,
             body: t`It is for ${date}.`,
         };
     }
-    return checkInError ? { ...description, ...DOUBTFUL, icon: 'alert', caveat: t`Check-in not saved` } : description;
+    return checkInError ? { ...description, ...LOW_CONFIDENCE, icon: 'alert', caveat: t`Check-in not saved` } : description;
 }

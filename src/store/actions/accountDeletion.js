@@ -55,7 +55,7 @@ function finishDeletion(deletion) {
                 throw error;
             }
             logError('deleteAccount', error);
-            await dispatch(settleDeletion(deletion, 'refused'));
+            await dispatch(settleDeletion(deletion, 'rejected'));
             return;
         }
         if (deletion.shouldDeleteLocalLetters) {

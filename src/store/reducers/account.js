@@ -27,7 +27,7 @@ export const accountSlice = createSlice({
         transactionSettled(state, { payload: transactionId }) {
             state.unconfirmedTransactionIds = state.unconfirmedTransactionIds.filter(id => id !== transactionId);
         },
-        /** The payload is 'deleted' or 'refused' until the user has been told, and then null. */
+        /** The payload is 'deleted' or 'rejected' until the user has been told, and then null. */
         deletionOutcomeChanged(state, { payload: deletionOutcome }) {
             state.deletionOutcome = deletionOutcome;
         },

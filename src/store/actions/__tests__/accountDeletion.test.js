@@ -99,7 +99,7 @@ describe('an unconfirmed deletion', () => {
 
         const device = await launchApp(services);
 
-        expect(selectDeletionOutcome(device.getState())).toBe('refused');
+        expect(selectDeletionOutcome(device.getState())).toBe('rejected');
         expect([server.accounts.size, device.listLetters().length]).toEqual([2, LETTERS.length]);
     });
 });
