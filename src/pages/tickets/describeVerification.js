@@ -5,33 +5,33 @@ import { SIGNAL_COLORS } from '~/global/theme';
 
 import { describeCheckIn } from './ticketDescriptions';
 
-const ACCEPTED = { colors: SIGNAL_COLORS.success, hapticName: 'playSuccess' };
-const LOW_CONFIDENCE = { colors: SIGNAL_COLORS.warning, hapticName: 'playError' };
-const REJECTED = { colors: SIGNAL_COLORS.error, hapticName: 'playAlarm' };
+const SUCCESS_FEEDBACK = { colors: SIGNAL_COLORS.success, hapticName: 'playSuccess' };
+const WARNING_FEEDBACK = { colors: SIGNAL_COLORS.warning, hapticName: 'playError' };
+const ERROR_FEEDBACK = { colors: SIGNAL_COLORS.error, hapticName: 'playAlarm' };
 
 const DESCRIPTIONS_BY_STATUS = {
-    valid: { ...ACCEPTED, title: msg`Valid`, icon: 'check-bold' },
+    valid: { ...SUCCESS_FEEDBACK, title: msg`Valid`, icon: 'check-bold' },
     codeMatches: {
-        ...ACCEPTED,
+        ...SUCCESS_FEEDBACK,
         title: msg`Code matches`,
         icon: 'check',
         body: msg`Scan the QR code to check its signature too.`,
     },
-    used: { ...REJECTED, title: msg`Already used`, icon: 'hand-back-left' },
+    used: { ...ERROR_FEEDBACK, title: msg`Already used`, icon: 'hand-back-left' },
     cancelled: {
-        ...REJECTED,
+        ...ERROR_FEEDBACK,
         title: msg({ message: 'Cancelled', context: 'ticket' }),
         icon: 'cancel',
         body: msg`This ticket no longer admits anyone.`,
     },
     invalid: {
-        ...REJECTED,
+        ...ERROR_FEEDBACK,
         title: msg`Invalid`,
         icon: 'close-octagon',
         body: msg`This isn’t a Deckle ticket, or it has been altered.`,
     },
     unknown: {
-        ...LOW_CONFIDENCE,
+        ...WARNING_FEEDBACK,
         title: msg`Unknown`,
         icon: 'help-circle',
         body: msg`Its stub isn’t on this phone. If another phone made it, open that phone’s door list in Ticket Stubs.`,
@@ -49,11 +49,13 @@ export function describeVerification({ status, usedAt, otherDate, checkInError }
         const date = formatDisplayDate(otherDate, DATE_FORMATS.longWithWeekday);
         return {
             ...description,
-            ...LOW_CONFIDENCE,
+            ...WARNING_FEEDBACK,
             icon: 'calendar-alert',
             caveat: t`Not for today`,
             body: t`It is for ${date}.`,
         };
     }
-    return checkInError ? { ...description, ...LOW_CONFIDENCE, icon: 'alert', caveat: t`Check-in not saved` } : description;
+    return checkInError
+        ? { ...description, ...WARNING_FEEDBACK, icon: 'alert', caveat: t`Check-in not saved` }
+        : description;
 }
