@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -9,6 +8,7 @@ import { Provider as StoreProvider, useDispatch, useSelector } from 'react-redux
 
 import { useAutoLock } from '~/components/lock/useAutoLock';
 import { FONT_ASSETS } from '~/global/fonts';
+import { i18n } from '~/global/i18n';
 import { logError } from '~/global/logger';
 import { ServicesContext } from '~/global/ServicesContext';
 import { initializeGraphics } from '~/graphics/graphicsService';

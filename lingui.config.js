@@ -13,4 +13,5 @@ module.exports = {
         },
     ],
     format: formatter({ origins: false, printPlaceholdersInComments: false }),
+    runtimeConfigModule: ['~/global/i18n', 'i18n'],
 };

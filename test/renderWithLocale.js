@@ -1,6 +1,7 @@
-import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { render } from '@testing-library/react-native';
+
+import { i18n } from '~/global/i18n';
 
 export function LocaleProvider({ children }) {
     return <I18nProvider i18n={i18n}>{children}</I18nProvider>;

@@ -1,9 +1,9 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { i18n, setupI18n } from '@lingui/core';
-
 import { LANGUAGES } from '~/locales/languages';
+
+import { i18n, LiteralValuesI18n } from './i18n';
 
 // A locale is the id of a language and the phone's region, as in en-US or zh-Hans-CN.
 
@@ -51,7 +51,10 @@ export function getI18n(locale = LEGACY_LOCALE) {
     if (!instancesByLocale.has(locale)) {
         const { id, load } = chooseLanguage([locale]);
         const [messages] = load();
-        instancesByLocale.set(locale, setupI18n({ locale: id, locales: [locale], messages: { [id]: messages } }));
+        instancesByLocale.set(
+            locale,
+            new LiteralValuesI18n({ locale: id, locales: [locale], messages: { [id]: messages } }),
+        );
     }
     return instancesByLocale.get(locale);
 }

@@ -1,4 +1,4 @@
-import { i18n } from '@lingui/core';
+import { i18n } from '~/global/i18n';
 
 const PRO_SUFFIX = 'Pro';
 
