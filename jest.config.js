@@ -41,8 +41,7 @@ function createNodeProject(displayName, testMatch) {
     return {
         displayName,
         testMatch,
-        testEnvironment: 'node',
-        setupFiles: ['<rootDir>/test/setup/disableKeepAlive.js'],
+        testEnvironment: '<rootDir>/test/setup/NodeEnvironment.js',
         moduleNameMapper: SOURCE_ALIAS,
         transform: { '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
     };
@@ -72,7 +71,6 @@ function createPhoneProject(displayName, preset, testMatch, { testPathIgnorePatt
         ],
         setupFiles: [
             '<rootDir>/test/setup/environment.js',
-            '<rootDir>/test/setup/disableKeepAlive.js',
             ...preset.setupFiles,
             '@shopify/react-native-skia/jestSetup.js',
             'react-native-gesture-handler/jestSetup.js',

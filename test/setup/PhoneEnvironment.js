@@ -1,6 +1,7 @@
 const { readFileSync } = require('node:fs');
 const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
-const { TestEnvironment } = require('jest-environment-node');
+
+const NodeEnvironment = require('./NodeEnvironment');
 
 // V8 reuses the machine code of a WebAssembly module while the module is referenced, so a worker compiles CanvasKit once.
 let compiledModule;
@@ -19,8 +20,8 @@ async function createCanvasKit() {
     return canvasKit;
 }
 
-/** Jest's Node environment with CanvasKit, on which Skia's mock draws. A file's timers and requests end with it. */
-class PhoneEnvironment extends TestEnvironment {
+/** NodeEnvironment with CanvasKit, on which Skia's mock draws. A file's timers and requests end with it. */
+class PhoneEnvironment extends NodeEnvironment {
     timers = [];
     isFinished = false;
 
@@ -53,7 +54,8 @@ class PhoneEnvironment extends TestEnvironment {
 
     // A background request that settled after the last test would run the app's code in a closed sandbox.
     dropLateResponses() {
-        this.global.fetch = (...args) => fetch(...args).finally(() => this.isFinished && new Promise(() => {}));
+        const sendRequest = this.global.fetch;
+        this.global.fetch = (...args) => sendRequest(...args).finally(() => this.isFinished && new Promise(() => {}));
     }
 
     trackTimers(functionName) {
