@@ -14,6 +14,7 @@ export default {
         { params: { sizeId: '7x5' } },
         { params: { isBackShown: false } },
         { params: { caption: 'The Hills' } },
+        { params: { hasStockCaption: true }, given: { params: { styleId: 'travelPoster', caption: '' } } },
         { params: { message: 'Rain all week.' } },
         { params: { address: 'Next door' } },
     ],

@@ -2,8 +2,8 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { observeResults } from './observeResults';
 
-// A canvas belongs to its surface, and effects and typefaces are kept for the life of the app.
-const UNOWNED_TYPE_NAMES = ['Canvas', 'RuntimeEffect', 'Typeface'];
+// A canvas belongs to its surface, and effects, typefaces and the font provider are kept for the life of the app.
+const UNOWNED_TYPE_NAMES = ['Canvas', 'FontMgr', 'RuntimeEffect', 'Typeface'];
 
 function isUndisposed(value) {
     return value?.ref?.isDeleted?.() === false && !UNOWNED_TYPE_NAMES.includes(value.__typename__);
