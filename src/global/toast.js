@@ -69,6 +69,12 @@ export function dismissToast() {
     }
 }
 
+// An Undo follows the user back, because a delete can close its screen. On a newly opened screen it would seem to undo an edit.
+function shouldKeepToast({ action, scopeId }, routes) {
+    const routeIndex = routes.findIndex(route => route.key === scopeId);
+    return routeIndex === routes.length - 1 || action?.shouldResume || (action && routeIndex === -1);
+}
+
 /** Dismisses each toast when the user leaves its screen in `navigationRef`. Returns the function that stops it. */
 export function bindToastsToScreens(navigationRef) {
     let dismissTimer;
@@ -76,7 +82,7 @@ export function bindToastsToScreens(navigationRef) {
 
     const unsubscribe = navigationRef.addListener('state', () => {
         const toast = currentToast;
-        if (toast?.scopeId && toast.scopeId !== getScopeId() && !toast.action) {
+        if (toast?.scopeId && !shouldKeepToast(toast, navigationRef.getRootState().routes)) {
             clearTimeout(dismissTimer);
             dismissTimer = setTimeout(hideToast, Math.max(0, toast.startTime + MIN_DURATION_MS - Date.now()), toast);
         }

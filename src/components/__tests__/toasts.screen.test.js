@@ -56,7 +56,7 @@ test('a toast stays on the screen to which its cause navigates', async () => {
     expect(screen.getByText('Done')).toBeOnTheScreen();
 });
 
-test('Undo stays reachable on another screen', async () => {
+test('Undo stays reachable after its screen closes', async () => {
     const onPress = jest.fn();
     const { user } = await renderApp();
     await pressControl(user, 'Settings');
@@ -66,6 +66,17 @@ test('Undo stays reachable on another screen', async () => {
     await pressControl(user, 'Undo');
 
     expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('Undo ends when another screen opens over its own', async () => {
+    const { user } = await renderApp();
+    await act(async () => showToast('Deleted', { label: 'Undo', onPress: jest.fn() }));
+    const hideSpy = jest.spyOn(Toast, 'hide');
+
+    await pressControl(user, 'Settings');
+
+    await waitFor(() => expect(screen.queryAllByText('Undo')).toHaveLength(0));
+    expect(hideSpy).toHaveBeenCalledTimes(1);
 });
 
 test('hiding a toast that has been replaced leaves the new one', async () => {
