@@ -52,6 +52,16 @@ test.each([
     expect(getPixel(pixels, 65, 32)[0] > 200).toBe(isDrawn);
 });
 
+test('the Emoji fill draws within an elongated box', () => {
+    const boxRect = { x: 10, y: 30, width: 100, height: 30 };
+    const regions = [createPixelRegion(boxRect)];
+
+    const pixels = renderMosaic(createSolidPhoto({ ...SIZE, color: 'blue' }), { styleId: 'emoji', regions });
+
+    const emojiBounds = findPixelBounds(pixels, ([red]) => red > 200);
+    expect(getOverlapShare(emojiBounds, boxRect)).toBe(1);
+});
+
 test.each([
     [1170, 2532, 16],
     [1170, 4096, 16],
