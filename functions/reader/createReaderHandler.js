@@ -54,13 +54,13 @@ function createReaderHandler({ firestore, getAppLinkSettings, getSiteSettings })
         if (DATA_PATH_PATTERN.test(request.path)) {
             response.json(pageData);
         } else {
-            await sendPage(request, response, { pageName: getLetterPageName(pageData), pageData });
+            sendPage(request, response, { pageName: getLetterPageName(pageData), pageData });
         }
     }
 
     function sendDeletionPage(request, response) {
         const { publisher, authUrl, apiKey, deleteAccountUrl } = getSiteSettings();
-        return sendPage(request, response, {
+        sendPage(request, response, {
             pageName: 'deleteAccount',
             pageData: { authUrl, apiKey, deleteAccountUrl },
             publisher,
@@ -77,9 +77,9 @@ function createReaderHandler({ firestore, getAppLinkSettings, getSiteSettings })
         } else if (request.path === '/.well-known/assetlinks.json') {
             response.json(createAndroidAssetLinks(getAppLinkSettings()));
         } else if (request.path === '/privacy') {
-            await sendPage(request, response, { pageName: 'privacy', publisher: getSiteSettings().publisher });
+            sendPage(request, response, { pageName: 'privacy', publisher: getSiteSettings().publisher });
         } else if (request.path === '/delete-account') {
-            await sendDeletionPage(request, response);
+            sendDeletionPage(request, response);
         } else if (request.path === '/privacy/' || request.path === '/delete-account/') {
             // The two pages link to each other with relative URLs.
             response.redirect(`..${request.path.slice(0, -1)}`);

@@ -1,4 +1,4 @@
-const { readdir, readFile } = require('node:fs/promises');
+const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const zlib = require('node:zlib');
 const escapeHtml = require('escape-html');
@@ -24,10 +24,11 @@ const COMPRESSORS = {
     gzip: body => zlib.gzipSync(body, GZIP_OPTIONS),
 };
 
-async function readPageTemplate(pageName, acceptedTags) {
+// Synchronous, so that concurrent requests do not each hold a ciphertext while they wait for the file.
+function readPageTemplate(pageName, acceptedTags) {
     const pageDirectory = path.join(GENERATED_DIRECTORY, pageName);
-    const languageIds = (await readdir(pageDirectory)).map(fileName => path.basename(fileName, '.json'));
-    return JSON.parse(await readFile(path.join(pageDirectory, `${chooseLanguage(acceptedTags, languageIds)}.json`), 'utf8'));
+    const languageIds = readdirSync(pageDirectory).map(fileName => path.basename(fileName, '.json'));
+    return JSON.parse(readFileSync(path.join(pageDirectory, `${chooseLanguage(acceptedTags, languageIds)}.json`), 'utf8'));
 }
 
 function fillPublisher(html, publisher) {
@@ -38,11 +39,8 @@ function fillPublisher(html, publisher) {
  * Sends a page of reader/build.mjs in the browser's language, with `pageData` inlined and its `{publisher.…}` placeholders
  * filled. Its script can connect only to `connectSources`. Cloud Functions does not compress responses, so this does.
  */
-async function sendPage(request, response, { pageName, pageData = null, publisher, connectSources = ["'self'"] }) {
-    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = await readPageTemplate(
-        pageName,
-        request.acceptsLanguages(),
-    );
+function sendPage(request, response, { pageName, pageData = null, publisher, connectSources = ["'self'"] }) {
+    const { htmlBeforeData, htmlAfterData, contentSecurityPolicy } = readPageTemplate(pageName, request.acceptsLanguages());
     // An escaped "<" cannot close the script element that holds the JSON.
     const json = JSON.stringify(pageData).replaceAll('<', '\\u003c');
     // Joined as strings, a large ciphertext would be copied at two bytes per character.
