@@ -44,8 +44,8 @@ function changeItems(items, createThunk) {
         }
 
         for (const collection of RECOVERABLE_COLLECTIONS) {
-            const thunk = () => changeCollection(collection);
-            await dispatch(collection === letterCollection ? runWithLetterLock(thunk) : thunk);
+            const applyChange = () => changeCollection(collection);
+            await dispatch(collection === letterCollection ? runWithLetterLock(applyChange) : applyChange);
         }
     };
 }
