@@ -9,17 +9,29 @@ import { drawPhoto } from '~/graphics/photoPlacement';
 import { getCrop } from '~/graphics/photoTransform';
 import { blendShaders, drawShader } from '~/graphics/shaders';
 import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
-import { drawSidePanel, getSidePanelCellsRect } from '~/tools/shared/calendars/sidePanel';
+import { drawSidePanel, getSidePanelCellsRect, isSidePanelLegible } from '~/tools/shared/calendars/sidePanel';
 
-import { drawWidePanel, getWidePanelCellsRect, getWidePanelHeight } from './widePanel';
+import { drawWidePanel, getWidePanelCellsRect, getWidePanelHeight, isWidePanelLegible } from './widePanel';
 
 const CORNER_RADIUS_PX = 96;
 const BLUR_SIGMA_PX = 42;
 // Past its end a photo repeats its edge, which a weaker blur would show as stripes.
 const EXTENDED_PHOTO_BLUR_SIGMA_PX = 150;
 const SIDE_PANE_WIDTH_PX = 1160;
-const SIDE_PANE = { paddingX: 100, paddingY: 70, getCellsRect: getSidePanelCellsRect, drawPanel: drawSidePanel };
-const WIDE_PANE = { paddingX: 130, paddingY: 60, getCellsRect: getWidePanelCellsRect, drawPanel: drawWidePanel };
+const SIDE_PANE = {
+    paddingX: 100,
+    paddingY: 70,
+    getCellsRect: getSidePanelCellsRect,
+    isLegible: isSidePanelLegible,
+    drawPanel: drawSidePanel,
+};
+const WIDE_PANE = {
+    paddingX: 130,
+    paddingY: 60,
+    getCellsRect: getWidePanelCellsRect,
+    isLegible: isWidePanelLegible,
+    drawPanel: drawWidePanel,
+};
 const FADE_LENGTH_PX = 220;
 
 function getPaneRect(pageSize, page, { isLandscape, alignment }) {
@@ -56,7 +68,7 @@ function drawPhotoFade(canvas, bleedRect, paneRect, { isLandscape, alignment, sh
 
 // `alignment` is 0 for a pane at the top or left of the page, and 1 for one at the bottom or right.
 function createGlassStyle({ id, title, isLandscape, alignment }) {
-    const { paddingX, paddingY, getCellsRect, drawPanel } = isLandscape ? SIDE_PANE : WIDE_PANE;
+    const { paddingX, paddingY, getCellsRect, isLegible, drawPanel } = isLandscape ? SIDE_PANE : WIDE_PANE;
     const placement = { isLandscape, alignment };
 
     function layoutPage(pageSize, page) {
@@ -91,6 +103,7 @@ function createGlassStyle({ id, title, isLandscape, alignment }) {
         isLandscape,
         getPhotoFrameRect: (pageSize, page) => layoutPage(pageSize, page).frame,
         getDayCellsRect: (pageSize, page) => getCellsRect(layoutPage(pageSize, page).contentRect, page),
+        isLegible,
         drawPage,
     };
 }

@@ -3,11 +3,11 @@ import { drawHairline } from '~/graphics/typography/hairline';
 import { drawCoverText } from '~/tools/shared/calendars/drawCoverText';
 import { drawMonthGrid, getGridCellsRect } from '~/tools/shared/calendars/drawMonthGrid';
 import { drawMonthHeading } from '~/tools/shared/calendars/monthHeading';
-import { drawFooter, getFooterHeight, RULE_OPACITY } from '~/tools/shared/calendars/panelFooter';
+import { drawFooter, getFooterHeight, isFooterLegible, RULE_OPACITY } from '~/tools/shared/calendars/panelFooter';
 
 const HEADING = { height: 270, fontSize: 176 };
 const GRID = { height: 834, heightWithLunarDates: 990, topGap: 16, overhang: 84, fontSize: 80, titleFontSize: 40 };
-const LIST_LAYOUT = { columnCount: 2, maxRowCount: 6 };
+const LIST_LAYOUT = { width: 1920, columnCount: 2, maxRowCount: 6, maxHeight: 730 };
 const COVER = { height: 560, fontSize: 190 };
 
 function getGridHeight({ hasLunarDates }) {
@@ -28,6 +28,11 @@ export function getWidePanelHeight(page) {
 /** Returns the part of a wide panel's `rect` that the days fill. */
 export function getWidePanelCellsRect(rect, page) {
     return getGridCellsRect(getGridRect(rect, page), page);
+}
+
+/** Returns whether a wide panel has room for the page's yearly dates. */
+export function isWidePanelLegible(page) {
+    return isFooterLegible(page, LIST_LAYOUT);
 }
 
 /** Fills the wide `rect` of a portrait page. */

@@ -11,7 +11,7 @@ import { getPhotoAccent } from '~/graphics/photoColors';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { createColumnAfter } from '~/graphics/rectLayout';
 import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
-import { drawSidePanel, getSidePanelCellsRect } from '~/tools/shared/calendars/sidePanel';
+import { drawSidePanel, getSidePanelCellsRect, isSidePanelLegible } from '~/tools/shared/calendars/sidePanel';
 
 import { getMonthTint } from './monthTint';
 
@@ -71,5 +71,6 @@ export const DESK_STYLE = {
     isLandscape: true,
     getPhotoFrameRect,
     getDayCellsRect,
+    isLegible: isSidePanelLegible,
     drawPage,
 };

@@ -12,32 +12,38 @@ import {
     removeWeekColumn,
 } from '~/tools/shared/calendars/drawMonthGrid';
 import { countWeeks, listDayCells, listWeekdayColumns } from '~/tools/shared/calendars/monthGrid';
+import { drawSmallPrint } from '~/tools/shared/calendars/smallPrint';
+
+import { countCellLines, drawNotes, getNotesHeight, listCellTexts } from './plannerNotes';
 
 const TITLE_ROW = { height: 80, fontSize: 34 };
 const DAY = { fontSize: 58, paddingX: 22, centerY: 54 };
 const DAY_LABEL = { left: 112, right: 8, height: 80, fontSize: 36 };
 const CELL_TEXT = { top: 92, right: 10, bottom: 8, fontSize: 38, lineHeight: 1 };
 // Rows grow until the most crowded day can be set at about 7 pt. The maximum leaves room for the photo.
-const DATED_ROW = { minHeight: 196, maxHeight: 290, lineHeight: 29, charactersPerLine: 20 };
+const DATED_ROW = { minHeight: 196, maxHeight: 290, lineHeight: 29, minLineHeight: 28, charactersPerLine: 20 };
 const CELL_RULE_WIDTH_PX = 2;
 
 // An estimate, because the layout is also needed outside a draw, where Skia cannot measure text.
-function estimateLineCount({ dateTitles }) {
-    return dateTitles.reduce((sum, title) => sum + Math.ceil(title.length / DATED_ROW.charactersPerLine), 0);
+function estimateCellTextHeight({ dateTitles }) {
+    const texts = listCellTexts(dateTitles);
+    const lineCount = texts.reduce((sum, text) => sum + Math.ceil(text.length / DATED_ROW.charactersPerLine), 0);
+    return Math.max(lineCount * DATED_ROW.lineHeight, countCellLines(texts) * DATED_ROW.minLineHeight);
 }
 
-/** Returns the height at which the titles of the page's yearly dates fit their cells, or 0 when it has none. */
-export function getMinPlannerHeight({ monthStart, firstWeekday, days }) {
-    const lineCount = Math.max(0, ...days.map(estimateLineCount));
-    const contentHeight = CELL_TEXT.top + lineCount * DATED_ROW.lineHeight + CELL_TEXT.bottom;
+/** Returns the height at which the page's yearly dates fit their cells and notes, or 0 when it has none. */
+export function getMinPlannerHeight(page) {
+    const textHeight = Math.max(0, ...page.days.map(estimateCellTextHeight));
+    const contentHeight = CELL_TEXT.top + textHeight + CELL_TEXT.bottom;
     const rowHeight = Math.min(Math.max(contentHeight, DATED_ROW.minHeight), DATED_ROW.maxHeight);
-    return lineCount > 0 ? TITLE_ROW.height + countWeeks(monthStart, firstWeekday) * rowHeight : 0;
+    const gridHeight = TITLE_ROW.height + countWeeks(page.monthStart, page.firstWeekday) * rowHeight;
+    return textHeight > 0 ? gridHeight + getNotesHeight(page) : 0;
 }
 
 /** Returns the part of the planner's `rect` that the days fill. */
 export function getPlannerCellsRect(rect, page) {
     const rowCount = countWeeks(page.monthStart, page.firstWeekday);
-    const rowHeight = Math.floor((rect.height - TITLE_ROW.height) / rowCount);
+    const rowHeight = Math.floor((rect.height - TITLE_ROW.height - getNotesHeight(page)) / rowCount);
     return { ...removeWeekColumn(rect, page), y: rect.y + TITLE_ROW.height, height: rowHeight * rowCount };
 }
 
@@ -74,18 +80,19 @@ function drawCellText(canvas, text, cellRect, style) {
         width: cellRect.width - DAY.paddingX - right,
         height: cellRect.height - top - bottom,
     };
-    drawText(canvas, text, rect, { fontSize, lineHeight, ...style });
+    drawSmallPrint(canvas, text, rect, { fontSize, lineHeight, ...style });
 }
 
 // A solar term goes under the day's number, or beside it when yearly dates need that space.
-function drawDayNotes(canvas, { rect, lunarLabel, termName, dateTitles }, colors) {
+function drawDayDetails(canvas, { rect, lunarLabel, termName, dateTitles }, colors) {
     const hasDates = dateTitles.length > 0;
     const label = [lunarLabel, hasDates && termName].filter(Boolean).join('\n');
     if (label) {
         drawDayLabel(canvas, label, rect, colors.ink);
     }
     if (hasDates) {
-        drawCellText(canvas, dateTitles.join('\n'), rect, { fontFamily: FONT_FAMILIES.letterBold, color: colors.accent });
+        const text = listCellTexts(dateTitles).join('\n');
+        drawCellText(canvas, text, rect, { fontFamily: FONT_FAMILIES.letterBold, color: colors.accent });
     } else if (termName) {
         drawCellText(canvas, termName, rect, { fontFamily: FONT_FAMILIES.letterItalic, color: colors.accent });
     }
@@ -113,7 +120,8 @@ export function drawPlanner(canvas, page, rect, colors) {
     }
     drawWeekColumn(canvas, page, { ...dayRows, x: rect.x, titleRect: titleRow }, colors.accent);
     for (const cell of listDayCells(page, cellsRect)) {
-        drawDayNotes(canvas, cell, colors);
+        drawDayDetails(canvas, cell, colors);
     }
     drawCellRules(canvas, cellsRect, columns, colors);
+    drawNotes(canvas, page, rect, colors.accent);
 }

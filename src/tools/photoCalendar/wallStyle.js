@@ -15,6 +15,7 @@ import { drawMonthHeading, drawMonthNumeral } from '~/tools/shared/calendars/mon
 import { getPrintableRect } from '~/tools/shared/calendars/printableRect';
 
 import { getMonthTint } from './monthTint';
+import { areNotesLegible } from './plannerNotes';
 import { drawPlanner, getMinPlannerHeight, getPlannerCellsRect } from './wallPlanner';
 
 // Room for a hole or a wire binding, in addition to the page's margin.
@@ -128,5 +129,6 @@ export const WALL_STYLE = {
     isLandscape: false,
     getPhotoFrameRect,
     getDayCellsRect,
+    isLegible: areNotesLegible,
     drawPage,
 };

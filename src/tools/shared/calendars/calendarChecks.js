@@ -3,6 +3,7 @@ import { msg, t } from '@lingui/core/macro';
 import { findLengthError } from '~/editor/controls/textLimits';
 import { getAppLocale } from '~/global/locale';
 
+import { getCalendarPage, listPageSlotIndices } from './calendarPage';
 import { formatMonthName } from './calendarText';
 import { listMonthIndices, listSlotPhotos } from './monthPhotos';
 
@@ -28,4 +29,16 @@ export function findMonthError({ photos, params }) {
         }
     }
     return null;
+}
+
+/** Returns the error message for the first month whose yearly dates `style` cannot print legibly, or null. */
+export function findLegibilityError({ photos, params }, style) {
+    const crowdedPage = listPageSlotIndices(params)
+        .map((_, pageIndex) => getCalendarPage({ photos, params, pageIndex }))
+        .find(page => !style.isLegible(page));
+    if (!crowdedPage) {
+        return null;
+    }
+    const month = formatMonthName(getAppLocale(), crowdedPage.slotIndex);
+    return t`${month} has too many dates to print clearly. Shorten or untick some in Dates.`;
 }

@@ -7,7 +7,7 @@ import { drawScaled } from '~/graphics/canvasState';
 import { convertToFractionRect, createRect } from '~/graphics/geometry';
 
 import { createPhotoRequest } from '../photoRequest';
-import { findCoverError, findMonthError } from './calendarChecks';
+import { findCoverError, findLegibilityError, findMonthError } from './calendarChecks';
 import { formatPageTitle, getCalendarPage, getStartDate, listPageSlotIndices } from './calendarPage';
 import { formatMonthRange, formatYearRange } from './calendarText';
 import CalendarControls from './controls/CalendarControls';
@@ -50,7 +50,7 @@ function getFileTitle(context) {
 
 /**
  * Creates a calendar tool from its own fields and its `styles`. Besides `id`, `title` and `isPro`, a style has
- * `isLandscape`, `getPhotoFrameRect(pageSize, page)`, `getDayCellsRect(pageSize, page)` and
+ * `isLandscape`, `getPhotoFrameRect(pageSize, page)`, `getDayCellsRect(pageSize, page)`, `isLegible(page)` and
  * `drawPage(canvas, page, pageSize, bleedRect)`.
  */
 export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
@@ -109,7 +109,8 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         loadInitialParams: loadYearlyDateParams,
         mapPickedPhotos: addFailedIndices,
         getDefaultOutputFormat: ({ params }) => (params.hasCover ? 'pdf' : 'jpeg'),
-        findExportError: context => findCoverError(context) ?? findMonthError(context),
+        findExportError: context =>
+            findCoverError(context) ?? findMonthError(context) ?? findLegibilityError(context, getLayout(context).style),
         getOutputSize: context => getLayout(context).outputSize,
         getPageCount: ({ params }) => listPageSlotIndices(params).length,
         getPageTitle,

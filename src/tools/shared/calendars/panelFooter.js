@@ -4,15 +4,17 @@ import { drawHairline } from '~/graphics/typography/hairline';
 import { drawText } from '~/graphics/typography/text';
 
 import { NOTE_STYLE } from './drawMonthGrid';
+import { drawSmallPrint, estimateSmallLineCount } from './smallPrint';
 
 /*
- * A grid without cells lists its yearly dates and solar terms in a footer, above the photo's caption. A `listLayout` is
- * { columnCount, maxRowCount }. A list that exceeds it takes one more column, and then smaller rows.
+ * A footer lists the yearly dates and solar terms that a grid does not hold, above the photo's caption. A `listLayout` is
+ * { width, columnCount, maxRowCount, maxHeight }, where `width` is that on the narrowest paper. A longer list takes one more
+ * column, then smaller rows, and then grows to `maxHeight` to keep its text at MIN_FONT_SIZE_PX.
  */
 
 export const RULE_OPACITY = 0.4;
 const RULE_GAP_PX = 28;
-const ENTRY = { height: 58, columnGap: 36, dayWidth: 70, dayFontSize: 38, fontSize: 45 };
+const ENTRY = { height: 58, minLineHeight: 28, columnGap: 36, dayWidth: 70, dayFontSize: 38, fontSize: 45 };
 const CAPTION = { height: 84, fontSize: 50 };
 
 function listEntries({ days }) {
@@ -22,15 +24,23 @@ function listEntries({ days }) {
     ]);
 }
 
-function layoutList(entryCount, { columnCount: minColumnCount, maxRowCount }) {
-    const columnCount = entryCount > minColumnCount * maxRowCount ? minColumnCount + 1 : minColumnCount;
-    const rowCount = Math.ceil(entryCount / columnCount);
-    return { columnCount, rowCount, height: Math.min(rowCount, maxRowCount) * ENTRY.height };
+function layoutList(entries, { width, columnCount: minColumnCount, maxRowCount, maxHeight }) {
+    const columnCount = entries.length > minColumnCount * maxRowCount ? minColumnCount + 1 : minColumnCount;
+    const rowCount = Math.ceil(entries.length / columnCount);
+    const textWidth = (width - (columnCount - 1) * ENTRY.columnGap) / columnCount - ENTRY.dayWidth;
+    const lineCount = Math.max(0, ...entries.map(({ text }) => estimateSmallLineCount(text, textWidth)));
+    const height = Math.max(Math.min(rowCount, maxRowCount) * ENTRY.height, rowCount * lineCount * ENTRY.minLineHeight);
+    return { columnCount, rowCount, height: Math.min(height, maxHeight), isLegible: height <= maxHeight };
+}
+
+/** Returns whether a page's footer holds its list at MIN_FONT_SIZE_PX or more. */
+export function isFooterLegible(page, listLayout) {
+    return layoutList(listEntries(page), listLayout).isLegible;
 }
 
 /** Returns the height of a page's footer, which is 0 when it has nothing to show. */
 export function getFooterHeight(page, listLayout) {
-    const contentHeight = layoutList(listEntries(page).length, listLayout).height + (page.caption ? CAPTION.height : 0);
+    const contentHeight = layoutList(listEntries(page), listLayout).height + (page.caption ? CAPTION.height : 0);
     return contentHeight > 0 ? contentHeight + 2 * RULE_GAP_PX : 0;
 }
 
@@ -39,7 +49,7 @@ function drawEntry(canvas, { day, text, fontFamily }, rect, color) {
     const textRect = createColumnAfter(dayRect, rect.width - ENTRY.dayWidth);
     const style = { ...NOTE_STYLE, color, align: 'left' };
     drawText(canvas, String(day), dayRect, { ...style, fontFamily: FONT_FAMILIES.heading, fontSize: ENTRY.dayFontSize });
-    drawText(canvas, text, textRect, { ...style, fontFamily, fontSize: ENTRY.fontSize });
+    drawSmallPrint(canvas, text, textRect, { ...style, fontFamily, fontSize: ENTRY.fontSize });
 }
 
 /** Draws a page's footer at the bottom of `panelRect`. */
@@ -49,7 +59,7 @@ export function drawFooter(canvas, page, panelRect, { listLayout, color }) {
         return;
     }
     const entries = listEntries(page);
-    const { columnCount, rowCount, height } = layoutList(entries.length, listLayout);
+    const { columnCount, rowCount, height } = layoutList(entries, listLayout);
     const ruleY = panelRect.y + panelRect.height - footerHeight + RULE_GAP_PX;
     const listRect = { ...panelRect, y: ruleY + RULE_GAP_PX, height };
     const entryRects = splitIntoColumns(listRect, columnCount, ENTRY.columnGap).flatMap(rect =>

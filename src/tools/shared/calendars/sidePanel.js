@@ -5,13 +5,13 @@ import { drawHairline } from '~/graphics/typography/hairline';
 import { drawCoverText } from './drawCoverText';
 import { drawMonthGrid, getGridCellsRect } from './drawMonthGrid';
 import { drawMonthHeading, drawMonthNumeral } from './monthHeading';
-import { drawFooter, getFooterHeight, RULE_OPACITY } from './panelFooter';
+import { drawFooter, getFooterHeight, isFooterLegible, RULE_OPACITY } from './panelFooter';
 
 const NUMERAL_SIZE_RANGE_PX = { min: 220, max: 520 };
 const HEADING = { height: 230, fontSize: 116 };
 // Days are centred in their columns, so the grid overhangs the text above it to look aligned with it.
 const GRID = { height: 1040, topGap: 12, overhang: 30, fontSize: 70, titleFontSize: 33 };
-const LIST_LAYOUT = { columnCount: 1, maxRowCount: 10 };
+const LIST_LAYOUT = { width: 960, columnCount: 1, maxRowCount: 10, maxHeight: 730 };
 const COVER_FONT_SIZE_PX = 170;
 
 // The month's number shrinks for a long footer. Where it would be too small, the grid takes its space.
@@ -31,6 +31,11 @@ function layoutPanel(rect, page) {
 /** Returns the part of a side panel's `rect` that the days fill. */
 export function getSidePanelCellsRect(rect, page) {
     return getGridCellsRect(layoutPanel(rect, page).gridRect, page);
+}
+
+/** Returns whether a side panel has room for the page's yearly dates. */
+export function isSidePanelLegible(page) {
+    return isFooterLegible(page, LIST_LAYOUT);
 }
 
 /** Fills the tall `rect` of a landscape page with the month's number, name, grid and footer, or with the cover's text. */
