@@ -46,6 +46,17 @@ test('an autosave does not copy the loaded records', async () => {
     expect(store.getState().records.letter.recordsById).toBe(recordsById);
 });
 
+test('concurrent loads of a collection read each record once', async () => {
+    const { services } = await createSimulatedPhone('android');
+    await storeLetters(services, [createTestLetter()]);
+    const multiGetSpy = jest.spyOn(storageBridge, 'multiGet');
+    const { dispatch } = createStore(services);
+
+    await Promise.all([dispatch(listRecords(letterCollection)), dispatch(listRecords(letterCollection))]);
+
+    expect(multiGetSpy).toHaveBeenCalledTimes(1);
+});
+
 test('a collection reflects hundreds of saves and removals', async () => {
     const { store, letters } = await openLetters('android', 300);
 

@@ -16,13 +16,15 @@ import {
     recordsSaved,
 } from '~/store/reducers/records';
 
-/** Reads a collection into the store unless it is there. A failure also sets its load status to 'failed'. */
+import { runExclusively } from './runExclusively';
+
+/** Reads a collection into the store once, also for concurrent callers. A failure sets its load status to 'failed'. */
 export function loadCollection(collection) {
-    return async (dispatch, getState, { keyValueStore }) => {
+    const { kind } = collection.recordType;
+    return runExclusively(`load:${kind}`, async (dispatch, getState, { keyValueStore }) => {
         if (collection.selectLoadStatus(getState()) === 'loaded') {
             return;
         }
-        const { kind } = collection.recordType;
         try {
             const { records, unreadableCount } = await readAllRecords(keyValueStore, collection.recordType);
             if (unreadableCount > 0) {
@@ -33,7 +35,7 @@ export function loadCollection(collection) {
             dispatch(collectionLoadFailed({ kind }));
             throw error;
         }
-    };
+    });
 }
 
 /** Resolves with the result of a collection's `selectAll`, loading it first. */
