@@ -17,34 +17,35 @@ function parseString(value, fieldName) {
     return value;
 }
 
-function parseArray(value, fieldName, parseItem) {
-    assertValid(Array.isArray(value), `${fieldName} to be an array`);
-    return value.map(parseItem);
+function isArrayOf(value, isItem) {
+    return Array.isArray(value) && value.every(isItem);
 }
 
-function parseMark(mark) {
-    assertValid(MARK_TYPES.includes(mark?.type), 'a mark of MARK_TYPES');
-    return { type: mark.type };
+function isMark(mark) {
+    return MARK_TYPES.includes(mark?.type);
 }
 
-function parseInlineNode(node) {
-    if (node?.type === 'hardBreak') {
-        return { type: 'hardBreak' };
+function isInlineNode(node) {
+    if (node?.type !== 'text') {
+        return node?.type === 'hardBreak';
     }
-    assertValid(node?.type === 'text' && node.text !== '', 'a hardBreak or a non-empty text node');
-    const marks = node.marks && { marks: parseArray(node.marks, 'marks', parseMark) };
-    return { type: 'text', text: parseString(node.text, 'text'), ...marks };
+    return typeof node.text === 'string' && node.text !== '' && (!node.marks || isArrayOf(node.marks, isMark));
 }
 
-function parseParagraph(node) {
-    assertValid(node?.type === 'paragraph', 'a paragraph node');
-    const content = node.content && { content: parseArray(node.content, 'content', parseInlineNode) };
-    return { type: 'paragraph', ...content };
+function isParagraph(node) {
+    return node?.type === 'paragraph' && (!node.content || isArrayOf(node.content, isInlineNode));
 }
 
-function parsePage(node) {
-    assertValid(node?.type === 'doc', 'a doc node');
-    return { type: 'doc', content: parseArray(node.content, 'content', parseParagraph) };
+function isPage(node) {
+    return node?.type === 'doc' && isArrayOf(node.content, isParagraph);
+}
+
+function copyInlineNode({ type, text, marks }) {
+    return type === 'text' ? { type, text, ...(marks && { marks: marks.map(mark => ({ type: mark.type })) }) } : { type };
+}
+
+function copyParagraph({ type, content }) {
+    return { type, ...(content && { content: content.map(copyInlineNode) }) };
 }
 
 function parseOptionalString(value, fieldName) {
@@ -63,11 +64,14 @@ function parseEnvelopeFields(value) {
     };
 }
 
-/** Returns a letter's pages in the wire format, or throws the code 'invalid-document'. */
-export function parsePages(value) {
-    const pages = parseArray(value, 'pages', parsePage);
-    assertValid(pages.length >= 1 && pages.length <= MAX_PAGE_COUNT, `1 to ${MAX_PAGE_COUNT} pages, not ${pages.length}`);
-    return pages;
+/** Returns whether `value` is 1 to MAX_PAGE_COUNT pages that hold only the wire format's nodes and marks. */
+export function arePagesValid(value) {
+    return isArrayOf(value, isPage) && value.length >= 1 && value.length <= MAX_PAGE_COUNT;
+}
+
+function parsePages(value) {
+    assertValid(arePagesValid(value), `pages to be 1 to ${MAX_PAGE_COUNT} doc nodes with known nodes and marks`);
+    return value.map(({ type, content }) => ({ type, content: content.map(copyParagraph) }));
 }
 
 /** Returns the wire-format fields of `value` and nothing else, or throws the code 'invalid-document'. */

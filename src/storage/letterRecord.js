@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parsePages } from '~/letters/document';
+import { arePagesValid } from '~/letters/document';
 
 import { createRecordSchema, TIMESTAMP_SCHEMA } from './schemas';
 
@@ -12,15 +12,6 @@ const PENDING_SEND_SCHEMA = v.object({
     ciphertext: v.string(),
     expiresAt: v.nullish(TIMESTAMP_SCHEMA),
 });
-
-function arePagesValid(pages) {
-    try {
-        parsePages(pages);
-        return true;
-    } catch {
-        return false;
-    }
-}
 
 function hasLinkIfSent({ status, remoteId, shareKey }) {
     return status !== 'sent' || Boolean(remoteId && shareKey);

@@ -10,6 +10,10 @@ test.each([
     ['2028-02-29T23:59:59.999Z', true],
     ['2027-03-01T12:00:00Z', true],
     ['2027-02-29T12:00:00.000Z', false],
+    ['2027-03-00T12:00:00.000Z', false],
+    ['2027-03-32T12:00:00.000Z', false],
+    ['2027-13-01T12:00:00.000Z', false],
+    ['2027-03-01T12:60:00.000Z', false],
     ['2027-03-01T25:00:00.000Z', false],
     ['2027-03-01T12:00:00+01:00', false],
     ['2027-03-01', false],
@@ -41,9 +45,13 @@ test('a sent letter whose account was deleted is valid', () => {
     expect(v.is(LETTER_RECORD.schema, createSentLetter({ ownerId: null, ownerEmail: null }))).toBe(true);
 });
 
-test.each([{ outputUri: '..' }, { sourceUris: [null] }, { photos: [{}] }, { width: 0 }])(
-    'a creation with %j is invalid',
-    fields => {
-        expect(v.is(CREATION_RECORD.schema, createTestCreation(fields))).toBe(false);
-    },
-);
+test.each([
+    { outputUri: '' },
+    { outputUri: '..' },
+    { outputUri: 'a/b' },
+    { sourceUris: [null] },
+    { photos: [{}] },
+    { width: 0 },
+])('a creation with %j is invalid', fields => {
+    expect(v.is(CREATION_RECORD.schema, createTestCreation(fields))).toBe(false);
+});
