@@ -1,3 +1,4 @@
+import { releaseImportedImages } from '~/graphics/importedImages';
 import { importPhoto } from '~/media/importPhoto';
 import { closeVideo, openVideo } from '~/media/video/openVideo';
 
@@ -12,9 +13,10 @@ export async function runWithFile({ cacheStore, crypto }, bytes, task, extension
     }
 }
 
-/** Imports `asset`, runs `task(photo)` and deletes the photo's files. */
+/** Imports `asset`, runs `task(photo)` on the photo's stored files and deletes them. */
 export async function runWithPhoto(services, asset, task) {
     const photo = await importPhoto(services, asset);
+    releaseImportedImages();
     try {
         return await task(photo);
     } finally {

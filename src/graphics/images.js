@@ -83,10 +83,18 @@ export function samplePixels(image, maxEdgePx) {
     return readImagePixels(sample);
 }
 
+/** Returns a new image with the pixels of `image` in main memory. Native Skia shares those of a raster image. */
+export function rasterizeImage(image) {
+    const rasterImage = image.makeNonTextureImage();
+    if (!rasterImage) {
+        throw new AppError('out-of-memory', `makeNonTextureImage failed for size ${image.width()} × ${image.height()}`);
+    }
+    return trackResource(rasterImage);
+}
+
 /** Encodes `image` as 'jpeg' or 'png', without metadata. */
 export function encodeImage(image, format) {
-    const rasterImage = image.makeNonTextureImage();
-    const bytes = rasterImage && trackResource(rasterImage).encodeToBytes(IMAGE_FORMATS[format], JPEG_QUALITY);
+    const bytes = rasterizeImage(image).encodeToBytes(IMAGE_FORMATS[format], JPEG_QUALITY);
     if (!bytes) {
         throw new AppError('out-of-memory', `encoding as ${format} failed for size ${image.width()} × ${image.height()}`);
     }

@@ -1,20 +1,25 @@
 import { getPhotoRequests, hasChineseText } from './artwork';
 import { ensureFontsLoaded, getGraphicsService } from './graphicsService';
 import { convertToSrgb, decodeImage, resizeImage } from './images';
+import { takeImportedImage } from './importedImages';
 import { MAX_PHOTO_EDGE_PX, PREVIEW_PHOTO_EDGE_PX } from './outputFormats';
 import { runWithRenderTarget } from './passes';
-import { runInResourceScope, untrackResource } from './resourceScope';
+import { runInResourceScope, trackResource, untrackResource } from './resourceScope';
 
 // A request is rounded up to one of these, so a size that follows a gesture does not decode on every frame.
 const DECODE_EDGES_PX = [PREVIEW_PHOTO_EDGE_PX / 4, PREVIEW_PHOTO_EDGE_PX / 2, PREVIEW_PHOTO_EDGE_PX];
 
-/** Decodes a file of an imported photo to an upright sRGB image. */
-export function decodePhotoFile(bytes, { hasColorProfile }) {
-    const image = decodeImage(bytes);
-    return hasColorProfile ? convertToSrgb(image) : image;
+/** Resolves with the upright image of `fileName`, a file of `photo`, in its own colour space. The caller disposes it. */
+export async function readPhotoImage(photo, fileName, readFile) {
+    const importedImage = takeImportedImage(photo, fileName);
+    if (importedImage) {
+        return importedImage;
+    }
+    const bytes = await readFile(fileName);
+    return runInResourceScope(() => untrackResource(decodeImage(bytes)));
 }
 
-/** Returns the photo's image from `imageCache`, or decodes it from the smaller file that satisfies `maxEdgePx`. */
+/** Returns the photo's sRGB image from `imageCache`, or decodes it from the smaller file that satisfies `maxEdgePx`. */
 export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, isOnScreen, isFullSizeOnScreen }) {
     const largestEdgePx = isOnScreen && !isFullSizeOnScreen ? PREVIEW_PHOTO_EDGE_PX : MAX_PHOTO_EDGE_PX;
     const edgePx = DECODE_EDGES_PX.find(candidateEdgePx => candidateEdgePx >= maxEdgePx) ?? largestEdgePx;
@@ -25,11 +30,16 @@ export async function loadPhotoImage(photo, maxEdgePx, { readFile, imageCache, i
     if (cachedImage) {
         return cachedImage;
     }
-    const bytes = await readFile(fileName);
-    await getGraphicsService().waitUntilGpuAvailable();
+    const fileImage = await readPhotoImage(photo, fileName, readFile);
     const hasColorProfile = photo.hasColorProfile && fileName === photo.fileName;
-    const decodeUntracked = () => untrackResource(resizeImage(decodePhotoFile(bytes, { hasColorProfile }), edgePx));
-    const image = runWithRenderTarget({ isOnScreen }, () => runInResourceScope(decodeUntracked));
+
+    function convertFileImage() {
+        trackResource(fileImage);
+        return untrackResource(resizeImage(hasColorProfile ? convertToSrgb(fileImage) : fileImage, edgePx));
+    }
+
+    await getGraphicsService().waitUntilGpuAvailable();
+    const image = runWithRenderTarget({ isOnScreen }, () => runInResourceScope(convertFileImage));
     return imageCache.addImage(key, image);
 }
 

@@ -8,10 +8,12 @@ import {
     decodeImage,
     encodeImage,
     getImageSize,
+    rasterizeImage,
     readImagePixels,
     resizeImage,
     samplePixels,
 } from '~/graphics/images';
+import { releaseImportedImages, retainImportedImages } from '~/graphics/importedImages';
 import { MAX_PHOTO_EDGE_PX, OUTPUT_FORMATS, PREVIEW_PHOTO_EDGE_PX } from '~/graphics/outputFormats';
 import { runInResourceScope, untrackResource } from '~/graphics/resourceScope';
 
@@ -33,35 +35,38 @@ function decodeSourceImage(bytes, header) {
     }
 }
 
+// A source is the full-size file's `bytes`, `format` and `hasColorProfile`, its raster `image`, and that image in sRGB.
+
 // A JPEG keeps its compressed data: encoding it again would take longer than the rest of the import, and lose detail.
 function copyJpegSource(sourceBytes, header) {
     const { bytes, hasColorProfile } = stripJpegMetadata(sourceBytes);
     const image = decodeSourceImage(bytes, header);
-    return { image: hasColorProfile ? convertToSrgb(image) : image, format: 'jpeg', bytes, hasColorProfile };
+    return { bytes, format: 'jpeg', hasColorProfile, image, srgbImage: hasColorProfile ? convertToSrgb(image) : image };
 }
 
 function transcodeSource(sourceBytes, header, { shouldKeepTransparency }) {
     const backgroundColor = shouldKeepTransparency ? 'transparent' : 'white';
     const format = ALPHA_IMAGE_TYPES.includes(header?.type) ? 'png' : 'jpeg';
-    const image = resizeImage(convertToSrgb(decodeSourceImage(sourceBytes, header), backgroundColor), MAX_PHOTO_EDGE_PX);
-    return { image, format, bytes: encodeImage(image, format), hasColorProfile: false };
+    const srgbImage = resizeImage(convertToSrgb(decodeSourceImage(sourceBytes, header), backgroundColor), MAX_PHOTO_EDGE_PX);
+    const image = rasterizeImage(srgbImage);
+    return { bytes: encodeImage(image, format), format, hasColorProfile: false, image, srgbImage };
 }
 
 function normalizePhoto(sourceBytes, options) {
     const header = readPhotoHeader(sourceBytes);
-    const isCopied = header?.type === 'jpg' && getLongEdge(header) <= MAX_PHOTO_EDGE_PX;
+    const createSource =
+        header?.type === 'jpg' && getLongEdge(header) <= MAX_PHOTO_EDGE_PX ? copyJpegSource : transcodeSource;
 
     return runInResourceScope(() => {
-        const { image, ...source } = isCopied
-            ? copyJpegSource(sourceBytes, header)
-            : transcodeSource(sourceBytes, header, options);
-        const previewImage = resizeImage(image, PREVIEW_PHOTO_EDGE_PX);
+        const { bytes, format, hasColorProfile, image, srgbImage } = createSource(sourceBytes, header, options);
+        const scaledImage = resizeImage(srgbImage, PREVIEW_PHOTO_EDGE_PX);
+        const previewImage = rasterizeImage(scaledImage);
+        const isSameFile = scaledImage === srgbImage && !hasColorProfile;
+        const palette = extractPalette(samplePixels(scaledImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT);
         return {
-            ...source,
-            size: getImageSize(image),
-            previewBytes: previewImage === image && !isCopied ? source.bytes : encodeImage(previewImage, source.format),
-            palette: extractPalette(samplePixels(previewImage, PALETTE_SAMPLE_EDGE_PX).data, PALETTE_COLOR_COUNT),
-            previewImage: untrackResource(previewImage),
+            fields: { ...getImageSize(image), hasColorProfile, palette },
+            files: { format, bytes, previewBytes: isSameFile ? bytes : encodeImage(previewImage, format) },
+            images: { image: untrackResource(image), previewImage: untrackResource(previewImage) },
         };
     });
 }
@@ -90,19 +95,16 @@ async function savePhotoFiles({ cacheStore, crypto }, { format, bytes, previewBy
 /** Normalises an asset's decoded `bytes`, writes the photo's two files to `cacheStore` and resolves with the photo. */
 export async function storePhoto(services, bytes, { capturedOn = null, shouldFindSubject = true, ...options }) {
     await getGraphicsService().waitUntilGpuAvailable();
-    const { size, hasColorProfile, palette, previewImage, ...files } = normalizePhoto(bytes, options);
+    releaseImportedImages();
+    const { fields, files, images } = normalizePhoto(bytes, options);
     try {
-        const subject = shouldFindSubject ? await findPhotoSubject(services, previewImage) : null;
-        return {
-            ...(await savePhotoFiles(services, files)),
-            ...size,
-            hasColorProfile,
-            capturedOn,
-            palette,
-            subject,
-        };
-    } finally {
-        previewImage.dispose();
+        const subject = shouldFindSubject ? await findPhotoSubject(services, images.previewImage) : null;
+        const photo = { ...(await savePhotoFiles(services, files)), ...fields, capturedOn, subject };
+        retainImportedImages(photo, images);
+        return photo;
+    } catch (error) {
+        Object.values(images).forEach(image => image.dispose());
+        throw error;
     }
 }
 

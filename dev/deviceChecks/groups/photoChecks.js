@@ -1,5 +1,6 @@
+import { createImageCache } from '~/graphics/createImageCache';
 import { decodeImage, readImagePixels } from '~/graphics/images';
-import { decodePhotoFile } from '~/graphics/photoLoading';
+import { loadPhotoImage } from '~/graphics/photoLoading';
 import { runInResourceScope } from '~/graphics/resourceScope';
 
 import { assertClose, assertEqual, assertRejects } from '../assertions';
@@ -15,11 +16,19 @@ const CONVERTED_RED = [216, 69, 50];
 // A colour that an 8-bit round trip through Display P3 would shift by 8 levels.
 const SATURATED_CYAN = [15, 235, 255];
 
+async function readPhotoPixels({ readFile }, photo) {
+    const imageCache = createImageCache();
+    try {
+        return readImagePixels(await loadPhotoImage(photo, Infinity, { readFile, imageCache }));
+    } finally {
+        imageCache.dispose();
+    }
+}
+
 function createImportCheck(base64, { size, topLeftColor, topRightColor }) {
     return services =>
         runWithPhotoBytes(services, services.crypto.decodeBase64(base64), async photo => {
-            const bytes = await services.cacheStore.readFile(photo.fileName);
-            const { data, width, height } = runInResourceScope(() => readImagePixels(decodePhotoFile(bytes, photo)));
+            const { data, width, height } = await readPhotoPixels(services.cacheStore, photo);
             const getColor = x => [...data.subarray(x * 4, x * 4 + 3)];
 
             assertEqual('size', [width, height], size);

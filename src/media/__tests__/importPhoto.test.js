@@ -3,9 +3,11 @@ import { imageSize } from 'image-size';
 
 import { createImageCache } from '~/graphics/createImageCache';
 import { getGraphicsService } from '~/graphics/graphicsService';
+import { releaseImportedImages } from '~/graphics/importedImages';
 import { loadPhotoImage } from '~/graphics/photoLoading';
 
 import PHOTO_FILES from '../../../dev/deviceChecks/fixtures/photos.json';
+import { countUndisposedObjects } from '../../../test/pixels/countUndisposedObjects';
 import { addExifOrientation, createOversizedFrameGif, createPngHeader } from '../../../test/pixels/imageFiles';
 import { findPixelBounds, getPixel } from '../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto, createTestPhoto } from '../../../test/pixels/photoFactories';
@@ -33,6 +35,14 @@ async function importFile(bytes, assetFields) {
 async function importPixels(bytes) {
     const { fileName } = await importFile(bytes);
     return decodePixels(await services.cacheStore.readFile(fileName));
+}
+
+async function loadPixels(photo, maxEdgePx) {
+    const imageCache = createImageCache();
+    const image = await loadPhotoImage(photo, maxEdgePx, { readFile: services.cacheStore.readFile, imageCache });
+    const pixels = readPixels({ image });
+    imageCache.dispose();
+    return pixels;
 }
 
 async function readStoredSize(fileName) {
@@ -146,9 +156,55 @@ test.each([
     const photo = await importFile(services.crypto.decodeBase64(PHOTO_FILES.displayP3Jpeg));
     const conversionSpy = jest.spyOn(getGraphicsService(), 'createSrgbShader').mockClear();
 
-    await loadPhotoImage(photo, maxEdgePx, { readFile: services.cacheStore.readFile, imageCache: createImageCache() });
+    await loadPixels(photo, maxEdgePx);
 
     expect(conversionSpy).toHaveBeenCalledTimes(count);
+});
+
+test('a small JPEG without a colour profile is not encoded again for its preview', async () => {
+    const { fileName, previewFileName } = await importFile(services.crypto.decodeBase64(PHOTO_FILES.rotatedJpeg));
+
+    expect(await services.cacheStore.readFile(previewFileName)).toEqual(await services.cacheStore.readFile(fileName));
+});
+
+describe('the images that import decoded', () => {
+    test('serve the first load of each file', async () => {
+        const photo = await importFile(SCENE_JPEG);
+        const readFile = jest.spyOn(services.cacheStore, 'readFile');
+
+        await loadPixels(photo, 1600);
+        await loadPixels(photo, Infinity);
+
+        expect(readFile).not.toHaveBeenCalled();
+    });
+
+    test('have the pixels that a later load decodes from the file', async () => {
+        const photo = await importFile(addExifOrientation(SCENE_JPEG, 6));
+
+        const firstPixels = await loadPixels(photo, Infinity);
+
+        expect(await loadPixels(photo, Infinity)).toEqual(firstPixels);
+    });
+
+    test('are disposed when another photo is loaded', async () => {
+        const undisposedCount = await countUndisposedObjects(async () => {
+            const firstPhoto = await importFile(SCENE_JPEG);
+            await importFile(SCENE_JPEG);
+            await loadPixels(firstPhoto, 1600);
+        });
+
+        expect(undisposedCount).toBe(0);
+    });
+
+    test('are disposed by releaseImportedImages', async () => {
+        expect(await countUndisposedObjects(() => importFile(SCENE_JPEG).then(releaseImportedImages))).toBe(0);
+    });
+
+    test('are disposed when the files cannot be saved', async () => {
+        services.cacheStore.setDiskFull(true);
+
+        expect(await countUndisposedObjects(() => expect(importFile(SCENE_JPEG)).rejects.toThrow())).toBe(0);
+    });
 });
 
 test("the picker's copy is deleted", async () => {

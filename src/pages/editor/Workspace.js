@@ -11,6 +11,7 @@ import { EditorProvider, useEditor } from '~/editor/session/editorContext';
 import { getScreenSizePx } from '~/editor/session/getScreenSizePx';
 import { useViewOverride } from '~/editor/session/useViewOverride';
 import { useServices } from '~/global/ServicesContext';
+import { releaseImportedImages } from '~/graphics/importedImages';
 import { useBackListener } from '~/navigation/useBackListener';
 
 import ExportHeader from './export/ExportHeader';
@@ -55,6 +56,7 @@ export default function Workspace({ tool, edit }) {
         return () => {
             stopAutosave();
             editor.renderer.dispose();
+            releaseImportedImages();
         };
     }, [autosave, editor]);
 

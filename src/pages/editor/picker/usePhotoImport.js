@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import ProgressSheet from '~/components/overlays/ProgressSheet';
 import { useServices } from '~/global/ServicesContext';
+import { releaseImportedImages } from '~/graphics/importedImages';
 import { deleteWorkingPhotos } from '~/store/actions/editorDrafts';
 
 import { importAssets } from './importAssets';
@@ -52,6 +53,7 @@ export function usePhotoImport() {
             await waitForAnswer(ImportFailureDialog, signal, { failures, assetCount: assets.length, hasEnoughPhotos });
         }
         if (signal.aborted || !hasEnoughPhotos) {
+            releaseImportedImages();
             await dispatch(deleteWorkingPhotos(photos));
             return null;
         }

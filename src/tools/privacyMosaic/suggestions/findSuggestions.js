@@ -2,8 +2,9 @@ import { assertNotAborted } from '~/errors/assertNotAborted';
 import { createRectTransform, invertTransform, mapRect } from '~/graphics/affineTransform';
 import { createRect, getLongEdge } from '~/graphics/geometry';
 import { getGraphicsService } from '~/graphics/graphicsService';
-import { decodeImage, readImagePixels, resizeImage, samplePixels } from '~/graphics/images';
-import { runInResourceScope, runWithResource } from '~/graphics/resourceScope';
+import { readImagePixels, resizeImage, samplePixels } from '~/graphics/images';
+import { readPhotoImage } from '~/graphics/photoLoading';
+import { runInResourceScope, runWithResource, trackResource } from '~/graphics/resourceScope';
 import { findHeads } from '~/media/faces/findHeads';
 import { findTextLines } from '~/media/findTextLines';
 
@@ -62,10 +63,12 @@ const FINDERS_BY_KIND = {
  * In a large photo, `onPartialResult` first receives those of the large faces.
  */
 export async function findSuggestions(kind, photo, { readFile, ...options }) {
-    const bytes = await readFile(photo.fileName);
-    assertNotAborted(options.signal);
-    return runWithResource(
-        () => decodeImage(bytes),
-        image => FINDERS_BY_KIND[kind]({ photo, image, ...options }),
-    );
+    const image = await readPhotoImage(photo, photo.fileName, readFile);
+
+    function findRegions() {
+        assertNotAborted(options.signal);
+        return FINDERS_BY_KIND[kind]({ photo, image, ...options });
+    }
+
+    return runWithResource(() => trackResource(image), findRegions);
 }
