@@ -198,7 +198,7 @@ describe('Glass Calendar', () => {
     describe.each(['bottom', 'left'])('%s pane', styleId => {
         test.each(listExtremePhotos())('text is legible on a %s photo', (_, photo) => {
             const renderCalendar = () =>
-                renderPixels(glassCalendarTool, { photos: [photo], params: { styleId, ...ALL_OPTIONS }, maxEdgePx: 160 });
+                renderPixels(glassCalendarTool, { photos: [photo], params: { styleId, ...ALL_OPTIONS }, maxEdgePx: 200 });
 
             expect(measureTextContrast(renderCalendar)).toBeGreaterThanOrEqual(MIN_CONTRAST);
         });
