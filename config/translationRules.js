@@ -60,7 +60,7 @@ const LOWER_CASE_TEXT_RESTRICTIONS = [
 // These hold identifiers, file formats, style sheets and programmers' errors.
 const FILES_WITHOUT_USER_TEXT = [
     'src/{errors,locales}/**',
-    'src/editor/defineTool.js',
+    'src/editor/toolSchema.js',
     'src/global/fonts.js',
     'src/letters/{calendarEvent,fontRuns}.js',
     'src/media/letterPrint/printStyles.js',

@@ -1,14 +1,12 @@
 import { msg } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
-
 import ColorRelationshipControls from './ColorRelationshipControls';
 import { drawColorRelationship } from './drawColorRelationship';
 import EyedropperOverlay from './EyedropperOverlay';
 import { getDefaultHex } from './harmonySets';
 import { getRelationshipLayout } from './relationshipLayout';
 
-export const colorRelationshipTool = defineTool({
+export const colorRelationshipTool = {
     id: 'colorRelationship',
     title: msg`Colour Relationship`,
     groupId: 'colorAndTime',
@@ -20,4 +18,4 @@ export const colorRelationshipTool = defineTool({
     drawArtwork: drawColorRelationship,
     Controls: ColorRelationshipControls,
     Overlay: EyedropperOverlay,
-});
+};

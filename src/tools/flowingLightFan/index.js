@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
 import { drawFlowingLightFan } from './drawFlowingLightFan';
@@ -17,7 +16,7 @@ function getPhotoRequests({ photos, outputFormat }) {
     );
 }
 
-export const flowingLightFanTool = defineTool({
+export const flowingLightFanTool = {
     id: 'flowingLightFan',
     title: msg`Flowing-Light Fan`,
     groupId: 'colorAndTime',
@@ -35,4 +34,4 @@ export const flowingLightFanTool = defineTool({
     drawArtwork: drawFlowingLightFan,
     Controls: FlowingLightFanControls,
     Overlay: FanDragOverlay,
-});
+};

@@ -1,6 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { DATE_FORMATS, formatDisplayDate } from '~/global/dates';
 import { createPhotoRequest } from '~/tools/shared/photoRequest';
 
@@ -30,7 +29,7 @@ function getPhotoFrame({ photos, selectedPhotoIndex }) {
     return tiles.find(tile => tile.photoIndex === selectedPhotoIndex);
 }
 
-export const glassArchiveTool = defineTool({
+export const glassArchiveTool = {
     id: 'glassArchive',
     title: msg`Glass Archive`,
     groupId: 'colorAndTime',
@@ -48,4 +47,4 @@ export const glassArchiveTool = defineTool({
     getPhotoFrame,
     drawArtwork: drawGlassArchive,
     Controls: GlassArchiveControls,
-});
+};

@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
 import { getSourceSize } from '~/graphics/outputFormats';
 
@@ -9,7 +8,7 @@ import { drawLightAndColor } from './drawLightAndColor';
 import LightAndColorControls from './LightAndColorControls';
 import { createNeutralCurve } from './toneCurve';
 
-export const lightAndColorTool = defineTool({
+export const lightAndColorTool = {
     id: 'lightAndColor',
     title: msg`Light & Colour`,
     groupId: 'colorAndTime',
@@ -34,4 +33,4 @@ export const lightAndColorTool = defineTool({
     getOutputSize: getSourceSize,
     drawArtwork: drawLightAndColor,
     Controls: LightAndColorControls,
-});
+};

@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
 import { loadCropPalette } from '~/tools/shared/colorCards/cropPalette';
 
@@ -14,7 +13,7 @@ async function derivePaletteParams({ photos, params, readFile }) {
     return { palette: params.heldPalette ?? (await loadCropPalette(photos[0], photoRect, readFile)) };
 }
 
-export const paletteCardTool = defineTool({
+export const paletteCardTool = {
     id: 'paletteCard',
     title: msg`Palette Card`,
     groupId: 'colorAndTime',
@@ -33,4 +32,4 @@ export const paletteCardTool = defineTool({
     drawArtwork: drawPaletteCard,
     Controls: PaletteCardControls,
     Overlay: SwatchOverlay,
-});
+};

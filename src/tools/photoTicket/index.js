@@ -1,6 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { formatIsoDate } from '~/global/dates';
 import { ROUTES } from '~/navigation/routes';
 import { getEventId } from '~/tickets/events';
@@ -15,7 +14,7 @@ function getItemTitle({ params, itemIndex }) {
     return params.guest.trim() || t`Ticket ${ticketNumber}`;
 }
 
-export const photoTicketTool = defineTool({
+export const photoTicketTool = {
     id: 'photoTicket',
     title: msg`Photo Ticket`,
     groupId: 'ticketsAndPost',
@@ -52,4 +51,4 @@ export const photoTicketTool = defineTool({
     getPhotoFrame: getTicketPhotoFrame,
     drawArtwork: drawPhotoTicket,
     Controls: PhotoTicketControls,
-});
+};

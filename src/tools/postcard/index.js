@@ -1,6 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { translateText } from '~/global/locale';
 import { getCroppedSize } from '~/graphics/photoTransform';
 
@@ -27,7 +26,7 @@ function getFileTitle({ params: { caption } }) {
     return caption.trim() ? t`Postcard – ${caption}` : null;
 }
 
-export const postcardTool = defineTool({
+export const postcardTool = {
     id: 'postcard',
     title: msg`Postcard`,
     groupId: 'ticketsAndPost',
@@ -52,4 +51,4 @@ export const postcardTool = defineTool({
     getPhotoFrame: getPostcardPhotoFrame,
     drawArtwork: drawPostcard,
     Controls: PostcardControls,
-});
+};

@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
 import { getSolarTermIndex } from '~/color/solarTerms';
-import { defineTool } from '~/editor/defineTool';
 import { formatIsoDate } from '~/global/dates';
 
 import { drawSolarTermColors } from './drawSolarTermColors';
@@ -17,7 +16,7 @@ function getPhotoFrame({ photos }) {
     return photos.length > 0 ? { photoIndex: 0, rect: getSolarTermLayout({ photos }).pictureRect } : null;
 }
 
-export const solarTermColorsTool = defineTool({
+export const solarTermColorsTool = {
     id: 'solarTermColors',
     title: msg`Solar-Term Colours`,
     groupId: 'colorAndTime',
@@ -30,4 +29,4 @@ export const solarTermColorsTool = defineTool({
     getPhotoFrame,
     drawArtwork: drawSolarTermColors,
     Controls: SolarTermControls,
-});
+};

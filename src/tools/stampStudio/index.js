@@ -1,6 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { MAX_BATCH_PHOTO_COUNT } from '~/editor/document/items';
 import { formatIsoDate } from '~/global/dates';
 import { logError } from '~/global/logger';
@@ -44,7 +43,7 @@ async function createStampRecords(context) {
     return [{ recordType: STAMP_RECORD, record }];
 }
 
-export const stampStudioTool = defineTool({
+export const stampStudioTool = {
     id: 'stampStudio',
     title: msg`Stamp Studio`,
     groupId: 'ticketsAndPost',
@@ -82,4 +81,4 @@ export const stampStudioTool = defineTool({
     getPhotoFrame: getStampPhotoFrame,
     drawArtwork: drawStampStudio,
     Controls: StampStudioControls,
-});
+};

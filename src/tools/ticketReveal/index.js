@@ -1,6 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { getLongEdge } from '~/graphics/geometry';
 
 import { drawTicketReveal, REVEAL_STYLES } from './drawTicketReveal';
@@ -9,7 +8,7 @@ import { getRevealFrameDelaysMs, POSTER_PROGRESS } from './revealTimeline';
 import ScratchOverlay from './ScratchOverlay';
 import TicketRevealControls from './TicketRevealControls';
 
-export const ticketRevealTool = defineTool({
+export const ticketRevealTool = {
     id: 'ticketReveal',
     title: msg`Ticket Reveal`,
     groupId: 'ticketsAndPost',
@@ -30,4 +29,4 @@ export const ticketRevealTool = defineTool({
     drawArtwork: drawTicketReveal,
     Controls: TicketRevealControls,
     Overlay: ScratchOverlay,
-});
+};

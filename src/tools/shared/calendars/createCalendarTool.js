@@ -1,6 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
 
-import { defineTool } from '~/editor/defineTool';
 import { getAppLocale, getFirstWeekday, getPaperSizeId } from '~/global/locale';
 import { createRectTransform, mapRect } from '~/graphics/affineTransform';
 import { drawScaled } from '~/graphics/canvasState';
@@ -95,7 +94,7 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         });
     }
 
-    return defineTool({
+    return {
         ...toolFields,
         groupId: 'colorAndTime',
         photoCount: { min: 1, max: MONTH_INDICES.length },
@@ -121,5 +120,5 @@ export function createCalendarTool({ getDefaultStyleId, ...toolFields }) {
         drawArtwork,
         Controls: CalendarControls,
         Overlay: DayTapOverlay,
-    });
+    };
 }

@@ -7,7 +7,6 @@ import { useViewOverride } from '~/editor/session/useViewOverride';
 
 import { selectShownPage } from '../calendarPage';
 import YearlyDateControls from '../yearlyDates/YearlyDateControls';
-import YearlyDateSheet from '../yearlyDates/YearlyDateSheet';
 import MonthControls from './MonthControls';
 import MonthPhotoControls from './MonthPhotoControls';
 import PageControls from './PageControls';
@@ -21,6 +20,12 @@ const TABS = [
     STYLE_TAB,
 ];
 
+// Launch evaluates every tool's controls, and this sheet would add the form and schema libraries.
+function LazyYearlyDateSheet({ yearlyDate }) {
+    const { default: YearlyDateSheet } = require('../yearlyDates/YearlyDateSheet');
+    return <YearlyDateSheet yearlyDate={yearlyDate} />;
+}
+
 /** The controls of Photo Calendar and Glass Calendar. */
 export default function CalendarControls() {
     const photoIndex = useEditorState(state => selectShownPage(state).photoIndex);
@@ -32,7 +37,7 @@ export default function CalendarControls() {
     return (
         <>
             <ControlTabs tabs={TABS} />
-            {editedDate && <YearlyDateSheet key={editedDate.id} yearlyDate={editedDate} />}
+            {editedDate && <LazyYearlyDateSheet key={editedDate.id} yearlyDate={editedDate} />}
         </>
     );
 }

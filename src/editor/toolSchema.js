@@ -116,11 +116,10 @@ function listViolations(tool) {
     ].filter(Boolean);
 }
 
-/** Returns `tool`, whose fields TOOL_SCHEMA describes. Throws a TypeError for a missing, mistyped or unknown field. */
-export function defineTool(tool) {
+/** Throws a TypeError for a missing, mistyped or unknown field. Tools are constants, so a test calls it and launch does not. */
+export function assertValidTool(tool) {
     const violations = listViolations(tool);
     if (violations.length > 0) {
         throw new TypeError(`tool ${tool.id} is invalid: ${violations.join('; ')}`);
     }
-    return tool;
 }
