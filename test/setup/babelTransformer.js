@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const babelJest = require('babel-jest');
 
@@ -10,13 +11,18 @@ const LAZY_IMPORTS = {
     presets: [['babel-preset-expo', { lazyImports: () => true }]],
 };
 
+// Lingui's macros read this file when Babel compiles the app's code, so it is part of that code's cache key.
+const LINGUI_CONFIG_SOURCE = readFileSync(require.resolve('../../lingui.config.js'), 'utf8');
+
 /** Creates babel-jest with a cache key that omits the project's settings, so that projects share compiled files. */
 function createTransformer({ hasLazyImports, ...babelOptions }) {
     const transformer = babelJest.createTransformer({ ...babelOptions, overrides: hasLazyImports ? [LAZY_IMPORTS] : [] });
     return {
         ...transformer,
-        getCacheKey: (source, filePath, options) =>
-            transformer.getCacheKey(source, filePath, { ...options, configString: '' }),
+        getCacheKey(source, filePath, options) {
+            const configString = filePath.includes('node_modules') ? '' : LINGUI_CONFIG_SOURCE;
+            return transformer.getCacheKey(source, filePath, { ...options, configString });
+        },
     };
 }
 
