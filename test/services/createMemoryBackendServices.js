@@ -48,7 +48,7 @@ function createAuthRequests(server, session) {
             return session.setUser(server.addAccount({ uid: randomUUID(), email, password }));
         },
         sendPasswordReset: () => {},
-        reauthenticate: authenticateUser,
+        reauthenticateUser: authenticateUser,
     };
 }
 

@@ -68,7 +68,7 @@ export function createAuth({ auth, stagingAuth, onUserChanged }) {
         });
     }
 
-    async function reauthenticate(credential) {
+    async function reauthenticateUser(credential) {
         await auth.authStateReady();
         if (!auth.currentUser) {
             throw new AppError('session-expired', 'auth.currentUser is null');
@@ -90,7 +90,7 @@ export function createAuth({ auth, stagingAuth, onUserChanged }) {
         signOut: () => setSessionUser(null),
         sendPasswordReset: email =>
             runAccountRequest(() => sendPasswordResetEmail(stagingAuth, email).catch(ignoreUnknownUser)),
-        reauthenticate: credential => runAccountRequest(() => reauthenticate(credential)),
+        reauthenticateUser: credential => runAccountRequest(() => reauthenticateUser(credential)),
         revokeAppleAuthorization: credential => runAccountRequest(() => revokeAppleAuthorization(auth, credential)),
     };
 }

@@ -2,7 +2,7 @@ import { AppError } from '~/errors/AppError';
 
 import { createSessionStore } from './createSessionStore';
 
-const AUTH_METHODS = ['signIn', 'signUp', 'sendPasswordReset', 'reauthenticate', 'revokeAppleAuthorization'];
+const AUTH_METHODS = ['signIn', 'signUp', 'sendPasswordReset', 'reauthenticateUser', 'revokeAppleAuthorization'];
 const ACCOUNT_FUNCTION_METHODS = ['getEntitlement', 'verifyPurchase', 'deleteAccount'];
 const SHARED_LETTER_METHODS = [
     'createSharedLetter',

@@ -84,7 +84,7 @@ export function deleteAccount({ credential, shouldDeleteLocalLetters }) {
             await dispatch(unlockPrivate());
         }
         // The server deletes an account only after a recent sign-in.
-        await auth.reauthenticate(credential);
+        await auth.reauthenticateUser(credential);
         if (credential.authorizationCode) {
             // An outage at Apple must not prevent the deletion.
             await auth.revokeAppleAuthorization(credential).catch(error => logError('revokeAppleAuthorization', error));

@@ -125,7 +125,7 @@ describe('sign-in', () => {
         const credential = await createFakeFederatedSignIn(randomUUID()).requestCredential(providerId);
 
         expect(await auth.signIn(credential)).toMatchObject({ providerIds: [providerId] });
-        await expect(auth.reauthenticate(credential)).resolves.toBeUndefined();
+        await expect(auth.reauthenticateUser(credential)).resolves.toBeUndefined();
     });
 
     test.each([
@@ -214,7 +214,7 @@ describe('account deletion', () => {
         await auth.signIn(account);
         await accountFunctions.deleteAccount();
 
-        await expect(auth.reauthenticate(account)).rejects.toMatchObject({ code: 'session-expired' });
+        await expect(auth.reauthenticateUser(account)).rejects.toMatchObject({ code: 'session-expired' });
         expect(await getCurrentUser(auth)).toBeNull();
     });
 
