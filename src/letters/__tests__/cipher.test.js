@@ -64,7 +64,7 @@ describe('wire format', () => {
         expect(await createSharedLetterId(crypto, { ownerId: 'owner', nonce: VECTOR.nonce })).toBe('2j9LUAkc2WeoxK1MzFR2fL');
     });
 
-    test('plain WebCrypto decrypts a letter to its wire-format fields alone', async () => {
+    test('plain WebCrypto decrypts a letter to only its wire-format fields', async () => {
         const content = createLetterContent();
         const { shareKey, nonce, ciphertext } = await encryptLetter(crypto, { ...content, id: 'local-id', status: 'draft' });
 
@@ -102,13 +102,13 @@ describe('encryptLetter', () => {
         expect(ciphertext).toHaveLength(524_288);
     });
 
-    test('text that no reader would show is rejected', async () => {
+    test('text over the complexity limits is rejected', async () => {
         await expect(encryptLetter(crypto, createLetterContent({ to: STACKED_MARKS }))).rejects.toMatchObject({
             code: 'text-too-complex',
         });
     });
 
-    test('one more byte is rejected', async () => {
+    test('a plaintext one byte over MAX_PLAINTEXT_SIZE_BYTES is rejected', async () => {
         const content = createContentOfSize(MAX_PLAINTEXT_SIZE_BYTES + 1);
 
         await expect(encryptLetter(crypto, content)).rejects.toMatchObject({ code: 'letter-too-large' });

@@ -25,7 +25,7 @@ test.each(['2020-01-01', '2040-01-01'])('counts down by the server time on a dev
     expect(await result).toBe(OPEN_DATA);
 });
 
-test('asks the server for the time after the device clock is set', async () => {
+test('requests the server time after the device clock is set', async () => {
     const { fetchData, onTick } = startPolling(600_000);
     fetchData.mockResolvedValueOnce(createSchedule(599_000));
 

@@ -52,7 +52,7 @@ test.each([
     ['a short value', 'null'],
     ['a letter without pages', createLine({ pages: [] })],
     ['a letter with an invalid time', createLine({ updatedAt: 'yesterday' })],
-    ['a letter that no row can hold', createLine({ pages: [createPage('a'.repeat(1_000_000))] })],
+    ['a letter over the record size limit', createLine({ pages: [createPage('a'.repeat(1_000_000))] })],
     ['a newer schemaVersion', createLine({ schemaVersion: 99 })],
     ['an unknown kind', createLine({ kind: 'entitlement' })],
 ])('a line with %s is skipped and counted', async (_, line) => {

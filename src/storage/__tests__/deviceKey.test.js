@@ -11,7 +11,7 @@ function loadAfterRestart(services) {
     return loadDeviceKey({ ...services, secureStore: { ...services.secureStore } });
 }
 
-test('an empty secure store gets a 256-bit key that survives a restart', async () => {
+test('an empty secure store gets a 256-bit key that persists across a restart', async () => {
     const services = createServices();
 
     const deviceKey = await loadDeviceKey(services);

@@ -29,13 +29,13 @@ describe('the backup file', () => {
         expect((await decryptBackup(crypto, bytes, PASSPHRASE)).recordsByKind.letter).toMatchObject(letters);
     });
 
-    test('opens with the passphrase in another Unicode form', async () => {
+    test('decrypts with the passphrase in another Unicode form', async () => {
         const { recordsByKind } = await decryptBackup(crypto, bytes, PASSPHRASE.normalize('NFD'));
 
         expect(recordsByKind.letter).toHaveLength(letters.length);
     });
 
-    test("opens with Node's own PBKDF2 and AES-GCM at the documented offsets", () => {
+    test("decrypts with Node's own PBKDF2 and AES-GCM at the documented offsets", () => {
         const key = pbkdf2Sync(PASSPHRASE, bytes.slice(9, 25), 600_000, 32, 'sha256');
         const decipher = createDecipheriv('aes-256-gcm', key, bytes.slice(25, 37));
         decipher.setAAD(bytes.slice(0, 37)).setAuthTag(bytes.slice(-48, -32));
@@ -51,8 +51,8 @@ describe('the backup file', () => {
 
     test.each([
         ['an empty file', 'not-a-backup', () => new Uint8Array()],
-        ['another kind of file', 'not-a-backup', () => new TextEncoder().encode('%PDF-1.7 and more')],
-        ['a file cut inside its header', 'backup-damaged', () => bytes.slice(0, 8)],
+        ['another file type', 'not-a-backup', () => new TextEncoder().encode('%PDF-1.7 and more')],
+        ['a file truncated inside its header', 'backup-damaged', () => bytes.slice(0, 8)],
         ['a file without its last byte', 'backup-damaged', () => bytes.slice(0, -1)],
         ['a changed byte', 'backup-damaged', () => replaceByte(60, bytes[60] ^ 1)],
         [

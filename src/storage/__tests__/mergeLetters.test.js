@@ -35,13 +35,13 @@ test.each([
     ['edited in the backup', draft, editedDraft],
     ['edited on the device', editedDraft, draft],
     [
-        'with a page added here and a later palette there',
+        'with a new page on the device and a newer palette in the backup',
         editedDraft,
         { ...draft, paletteId: 'sage', updatedAt: '2026-10-01T00:00:00.000Z' },
     ],
     ['with another addressee', draft, { ...draft, to: 'Anna' }],
-    ['sent here and edited there', sentLetter, editedDraft],
-    ['edited here and sent there', editedDraft, sentLetter],
+    ['sent on the device and edited in the backup', sentLetter, editedDraft],
+    ['edited on the device and sent in the backup', editedDraft, sentLetter],
     ['sent from both devices', sentLetter, createSentLetter({ id: 'letter', updatedAt: LATER_TIME })],
 ])('keeps both versions of a letter %s, once', (_, localLetter, backupLetter) => {
     const letters = mergeLetters([localLetter], [backupLetter]);
@@ -63,7 +63,7 @@ test('adds a version again after its copy was edited', () => {
     expect(mergeLetters([editedDraft, editedCopy], [draft])).toEqual([{ ...draft, id: 'letter-copy2' }]);
 });
 
-test('stores a letter beside a reserved id', () => {
+test('gives a copy id to a letter whose id is reserved', () => {
     expect(mergeLetters([], [draft], ['letter'])).toEqual([{ ...draft, id: 'letter-copy1' }]);
 });
 

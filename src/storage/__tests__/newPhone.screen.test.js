@@ -52,12 +52,12 @@ describe('letters', () => {
         expect(await listLetterTitles(user, 'Sent')).toEqual(['Spring']);
     });
 
-    test('a sent one opens, and its link can be revoked', async () => {
+    test('the link of a sent one can be revoked', async () => {
         const { user } = await renderLetters({ services });
         await openTab(user, 'Sent');
-
         await pressControl(user, 'Spring');
-        expect(await screen.findByText('The garden is in bloom.')).toBeOnTheScreen();
+        await screen.findByText('The garden is in bloom.');
+
         await pressControl(user, 'Share');
         await revokeShownLetter(user);
 
@@ -75,7 +75,7 @@ describe('tickets', () => {
         expect(await findVerdict()).toBe('Valid');
     });
 
-    test('a new one can be made, and both verify', async () => {
+    test('an old one and a new one both verify', async () => {
         const { user } = await openTool(photoTicketTool, { services });
         fillField('Title', 'Housewarming');
 

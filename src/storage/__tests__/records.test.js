@@ -62,7 +62,7 @@ test('reading leaves an unreadable record in storage', async () => {
     expect(await keyValueStore.getItem('note:bad')).toBe('{');
 });
 
-test('a record that could not be read back is rejected', async () => {
+test('a record that fails its schema is not written', async () => {
     const write = { recordType: NOTE_RECORD, record: { id: 'incomplete' } };
 
     await expect(writeRecords(createMemoryKeyValueStore(), [write])).rejects.toThrow('fails its schema at lines');

@@ -45,7 +45,7 @@ import { decodePixels } from '../../../test/pixels/renderPixels';
 import { TEST_ACCOUNT } from '../../../test/services/createMemoryBackendServices';
 import { createTestServices } from '../../../test/services/createTestServices';
 
-// The fixtures stand for data on users' phones. When one of these tests fails, add a migration; never edit a fixture.
+// The fixtures represent data on users' phones. When one of these tests fails, add a migration; never edit a fixture.
 
 const STORAGE_DIRECTORY = path.join(__dirname, '..');
 const BACKUP_PATH = path.join(__dirname, '../../../test/fixtures/version1/letters.deckle');
@@ -134,7 +134,7 @@ describe.each(CREATIONS.map(({ tool }) => tool).filter(toolId => toolId !== 'liv
         expect(tool.styles?.find(({ id }) => id === params.styleId)?.id).toBe(params.styleId);
     });
 
-    test('exports a picture after Edit again', async () => {
+    test('exports an image after Edit again', async () => {
         const { artwork, readFile } = await editAgain(toolId);
 
         const { bytes } = await exportArtwork({ ...artwork, outputFormat: 'jpeg' }, { readFile });
@@ -224,7 +224,7 @@ test('a backup file restores', async () => {
     ]);
 });
 
-test('the link of a sent letter opens its server document', async () => {
+test('the link of a sent letter decrypts its server document', async () => {
     services.server.letters.set(sentLetter.id, sentLetter.sharedLetter);
 
     expect(await store.dispatch(fetchReceivedLetter(sentLetter.link))).toEqual(sentLetter.content);

@@ -1,3 +1,5 @@
+import { setImmediate as waitForIdle } from 'node:timers/promises';
+
 import { encryptBackup } from '~/storage/letterBackup';
 import { sendDeliveryRequests, startDeliveryRetries } from '~/store/actions/deliveryRequests';
 import { restoreLetterBackup } from '~/store/actions/letterBackup';
@@ -94,6 +96,21 @@ describe('the delete of a sent letter', () => {
         await device.dispatch(deleteLetter(letter.id));
 
         expect(device.listRequests()).toMatchObject([{ type: 'delete' }]);
+    });
+
+    test('is sent when the connection returns', async () => {
+        const { dispatch, server, services } = await startLetterDevice([letter]);
+        const stopRetries = dispatch(startDeliveryRetries());
+        services.connectivity.setOnline(false);
+        await dispatch(deleteLetter(letter.id));
+        await waitForIdle();
+        const offlineLetterCount = server.letters.size;
+
+        services.connectivity.setOnline(true);
+        await waitForIdle();
+        stopRetries();
+
+        expect([offlineLetterCount, server.letters.size]).toEqual([1, 0]);
     });
 
     test('still invalidates its link after Undo, and the letter is restored as revoked', async () => {

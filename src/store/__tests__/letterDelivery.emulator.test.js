@@ -143,19 +143,26 @@ test('a letter that was read and then revoked has its final open count', async (
     expect(listLetters()).toMatchObject([{ revoked: true, openCount: 1, isOpenCountFinal: true }]);
 });
 
-test('a letter with an opening date is listed as scheduled, and a recipient gets only its date', async () => {
-    const { sharedLetters } = createEmulatorTestServices();
+test('a letter with an opening date is listed as scheduled', async () => {
     await sendDraft({ opensAt: FUTURE_TIME, expiryDays: 1 });
 
     await device.dispatch(refreshSentLetters());
 
     const [letter] = device.listLetters();
     expect(selectLinkStatus(device.getState(), letter)).toMatchObject({ isScheduled: true, isOpenCountKnown: true });
-    await expect(sharedLetters.getSharedLetter(letter.remoteId)).rejects.toMatchObject({ code: 'permission-denied' });
-    expect(await sharedLetters.getReaderData(letter.remoteId)).toMatchObject({ opensAt: FUTURE_TIME });
 });
 
-test('a second phone lists and revokes a link of the first, which then shows it as revoked', async () => {
+test('a recipient gets only the date of a scheduled letter', async () => {
+    const { sharedLetters } = createEmulatorTestServices();
+
+    await sendDraft({ opensAt: FUTURE_TIME });
+
+    const [{ remoteId }] = device.listLetters();
+    await expect(sharedLetters.getSharedLetter(remoteId)).rejects.toMatchObject({ code: 'permission-denied' });
+    expect(await sharedLetters.getReaderData(remoteId)).toMatchObject({ opensAt: FUTURE_TIME });
+});
+
+test('a link that a second phone revokes is listed as revoked on the first', async () => {
     await sendDraft();
     const secondDevice = await startSignedInDevice([]);
     await secondDevice.dispatch(refreshSentLetters());

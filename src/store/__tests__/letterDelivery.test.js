@@ -60,7 +60,7 @@ describe('an upload whose reply was lost', () => {
         expect(getServerDocument().nonce).not.toBe(firstUpload.nonce);
     }
 
-    test('survives an autosave that changes nothing', async () => {
+    test('persists across an autosave that changes nothing', async () => {
         const upload = await startUpload();
 
         await device.dispatch(saveLetter({ letterId, values: createLetterContent() }));
@@ -241,7 +241,7 @@ describe('send options', () => {
         await expect(sendDraft()).rejects.toMatchObject({ code: 'blank-password' });
     });
 
-    test('the names and canKeep are inside the ciphertext alone', async () => {
+    test('the names and canKeep are only inside the ciphertext', async () => {
         const options = { to: 'Grandma', from: 'Your grandson', canKeep: true };
 
         await sendDraft(options);
@@ -258,15 +258,20 @@ describe('send options', () => {
         expect(selectSettings(device.getState()).lastFrom).toBe('Dad');
     });
 
-    test('the password opens the letter, and is not stored on the phone', async () => {
-        const { crypto, keyValueStore } = device.services;
-
+    test('the password decrypts the letter, which has its hint', async () => {
         await sendDraft(PASSWORD_OPTIONS);
 
         const protectedLetter = await decryptServerDocument();
         expect(protectedLetter.passwordHint).toBe('Our first house');
-        expect(await decryptProtectedLetter(crypto, protectedLetter, 'blue door')).toEqual(createLetterContent());
-        expect([...keyValueStore.items.values()].join()).not.toContain('blue door');
+        expect(await decryptProtectedLetter(device.services.crypto, protectedLetter, 'blue door')).toEqual(
+            createLetterContent(),
+        );
+    });
+
+    test('the password is not stored on the phone', async () => {
+        await sendDraft(PASSWORD_OPTIONS);
+
+        expect([...device.services.keyValueStore.items.values()].join()).not.toContain('blue door');
     });
 
     test('an expiry counts from the opening date', async () => {

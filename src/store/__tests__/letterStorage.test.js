@@ -87,7 +87,7 @@ test('an autosave keeps the send options', async () => {
     expect(listLetters()).toMatchObject([{ title: 'Summer', ...options }]);
 });
 
-test('a new letter starts with initialNames, which do not overwrite a later choice', async () => {
+test('initialNames set only the names that the send options have not changed', async () => {
     const { dispatch, listLetters } = await startLetterDevice([]);
     const values = createLetterContent({ initialNames: { to: 'Grandma', from: 'Your grandson' } });
     await dispatch(saveLetter({ letterId, values }));

@@ -61,7 +61,7 @@ test.each([
     expect([...device.services.keyValueStore.items.values()]).toContain(NEWER_RECORD_JSON);
 });
 
-test('the backup of an unreadable letter is restored beside it, once', async () => {
+test('the backup of an unreadable letter is restored once, under another id', async () => {
     const device = await startWithUnreadableRecord('letter:draft');
 
     await restoreDraft(device);
@@ -70,7 +70,7 @@ test('the backup of an unreadable letter is restored beside it, once', async () 
     expect(device.listLetters().filter(letter => letter.title === 'Summer')).toHaveLength(1);
 });
 
-test('deleting all received letters removes an unreadable one, which can hold a key', async () => {
+test('deleting all received letters removes an unreadable one, which can contain a key', async () => {
     const { dispatch, services } = await startWithUnreadableRecord('openedLetter:received');
 
     await dispatch(deleteAllReceivedLetters(new Date().toISOString()));

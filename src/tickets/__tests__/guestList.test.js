@@ -13,7 +13,7 @@ function listNames(text) {
 
 test.each([
     ['a name a line', 'Ada Lovelace\nHopper, Grace\n李明'],
-    ['CRLF, empty rows and stray spaces', '\ufeff\r\n Ada\u00a0 Lovelace \r\n\r\nHopper, Grace\r\n\u3000李明\r\n'],
+    ['CRLF, empty rows and extra white space', '\ufeff\r\n Ada\u00a0 Lovelace \r\n\r\nHopper, Grace\r\n\u3000李明\r\n'],
     ['numbers', '1. Ada Lovelace\n2) Hopper, Grace\n3、李明'],
     ['numbers without punctuation', '1 Ada Lovelace\n2 Hopper, Grace\n3 李明'],
     ['numbers and tabs from a word processor', '1.\tAda Lovelace\n2.\tHopper, Grace\n3.\t李明'],
@@ -76,7 +76,7 @@ test.each([
     expect(listNames(text)).toEqual([expectedName]);
 });
 
-test('a line with more commas than a name holds is a list', () => {
+test('a line with more commas than a name can contain is a list', () => {
     expect(listNames('Ann, Bob, Cat, Dan, Eve')).toEqual(['Ann', 'Bob', 'Cat', 'Dan', 'Eve']);
 });
 

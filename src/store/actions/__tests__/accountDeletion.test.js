@@ -43,7 +43,7 @@ test("deleting local letters leaves another account's letter, and its link after
     expect([...server.letters.keys()]).toEqual([OTHER_LETTER.remoteId]);
 });
 
-test('deleting local letters removes the remembered From', async () => {
+test('deleting local letters removes lastFrom from the settings', async () => {
     const { dispatch, getState } = await startLetterDevice(LETTERS);
     await dispatch(updateSettings({ lastFrom: 'Dad' }));
 

@@ -85,7 +85,7 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
                 },
             }));
 
-        test('survives a rename', () =>
+        test('is intact after a rename', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeCreation,
                 async runTask(services) {
@@ -96,14 +96,14 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
                 verify: services => expectNoDataLoss(services),
             }));
 
-        test('survives a move to Recently Deleted', () =>
+        test('is intact after a move to Recently Deleted', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeCreation,
                 runTask: services => createStore(services).dispatch(softDeleteCreations([CREATION_ID])),
                 verify: services => expectNoDataLoss(services),
             }));
 
-        test('survives a restore', () =>
+        test('is intact after a restore', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeDeletedCreation,
                 runTask: services => changeDeletedItems(services, restoreItems),

@@ -118,7 +118,7 @@ describe('export', () => {
         expect(await saveStamp(services, 'first')).toMatchObject({ id: 'first' });
     });
 
-    test('keeps its sources when the creation that shares them is deleted meanwhile', async () => {
+    test('keeps its sources when the creation that shares them is deleted concurrently', async () => {
         const services = await createServicesWithCreation();
         const { saveFile } = services.mediaStore;
         services.mediaStore.saveFile = (...args) => new Promise(setImmediate).then(() => saveFile(...args));
@@ -256,7 +256,7 @@ describe('an editor draft', () => {
         });
     });
 
-    test('is not offered once its creation exists', async () => {
+    test('is not loaded once its creation exists', async () => {
         const services = await createServicesWithDraft();
         await saveStamp(services, 'first');
 

@@ -36,10 +36,15 @@ function advanceClock() {
 afterEach(() => jest.useRealTimers());
 
 describe('verification', () => {
-    test('a door list verifies a scanned ticket and its typed code', async () => {
+    test('a door list verifies a scanned ticket', async () => {
         const { door, stubs } = await startPhones();
 
         expect((await door.scanTicket(stubs[0])).status).toBe('valid');
+    });
+
+    test('a door list matches a typed code', async () => {
+        const { door, stubs } = await startPhones();
+
         expect((await door.dispatch(verifyTicket({ code: stubs[0].code }))).status).toBe('codeMatches');
     });
 
@@ -163,9 +168,9 @@ describe('merge', () => {
 describe('a rejected file', () => {
     test.each([
         ['is empty', 'not-a-door-list', () => ''],
-        ['is of another kind', 'not-a-door-list', () => '%PDF-1.7'],
+        ['is of another type', 'not-a-door-list', () => '%PDF-1.7'],
         ['is truncated', 'file-damaged', text => text.slice(0, -20)],
-        ['has one changed letter', 'file-damaged', text => text.replace('"Ada"', '"Adb"')],
+        ['has one changed character', 'file-damaged', text => text.replace('"Ada"', '"Adb"')],
         ['has a newer version', 'unsupported-version', text => text.replace(' 1 ', ' 2 ')],
     ])('that %s gives %s and stores nothing', async (_, code, editText) => {
         const { firstList } = await startPhones();
@@ -183,18 +188,30 @@ describe('a rejected file', () => {
     });
 });
 
-test.each([
-    ['Restore', ({ door }) => door.dispatch(restoreItems(selectDeletedItems(door.store.getState())))],
-    ['a second import', ({ door, firstList }) => door.importList(firstList)],
-])('a deleted door list verifies nothing until %s restores it with its check-ins', async (_, restoreList) => {
-    const phones = await startPhones();
-    const { door, stubs } = phones;
-    await door.scanTicket(stubs[0], WITH_CHECK_IN);
-    const [{ tickets }] = await door.listEvents();
+describe('a deleted door list', () => {
+    async function deleteListAfterCheckIn() {
+        const phones = await startPhones();
+        const { door, stubs } = phones;
+        await door.scanTicket(stubs[0], WITH_CHECK_IN);
+        const [{ tickets }] = await door.listEvents();
+        await door.dispatch(setDoorListDeleted(tickets[0].doorListId, true));
+        return phones;
+    }
 
-    await door.dispatch(setDoorListDeleted(tickets[0].doorListId, true));
-    expect((await door.scanTicket(stubs[0])).status).toBe('unknown');
+    test('verifies no ticket', async () => {
+        const { door, stubs } = await deleteListAfterCheckIn();
 
-    await restoreList(phones);
-    expect((await door.scanTicket(stubs[0])).status).toBe('used');
+        expect((await door.scanTicket(stubs[0])).status).toBe('unknown');
+    });
+
+    test.each([
+        ['Restore', ({ door }) => door.dispatch(restoreItems(selectDeletedItems(door.store.getState())))],
+        ['a second import', ({ door, firstList }) => door.importList(firstList)],
+    ])('is restored with its check-ins by %s', async (_, restoreList) => {
+        const phones = await deleteListAfterCheckIn();
+
+        await restoreList(phones);
+
+        expect((await phones.door.scanTicket(phones.stubs[0])).status).toBe('used');
+    });
 });

@@ -44,15 +44,21 @@ test('a backup file is named after the app and the date', async () => {
     expect(fileName).toMatch(/^Deckle Letters \d{4}-\d\d-\d\d\.deckle$/);
 });
 
-test('a restore keeps both versions of a letter, and a second restore adds nothing', async () => {
+test('a restore keeps both versions of a letter', async () => {
     const bytes = await createBackupBytes(await startLetterDevice([createDraft('letter', 'Erased')]));
     const device = await startLetterDevice([createDraft('letter', 'Current')]);
 
-    const firstResult = await device.dispatch(restoreLetterBackup({ bytes, passphrase }));
-    const secondResult = await device.dispatch(restoreLetterBackup({ bytes, passphrase }));
+    const result = await device.dispatch(restoreLetterBackup({ bytes, passphrase }));
 
     expect(describeLetters(device)).toEqual(['unsent: Current', 'unsent: Erased']);
-    expect([firstResult, secondResult]).toMatchObject([{ restoredCount: 1, copyCount: 1 }, { restoredCount: 0 }]);
+    expect(result).toMatchObject({ restoredCount: 1, copyCount: 1 });
+});
+
+test('a restore does not count a letter that the device already has', async () => {
+    const device = await startLetterDevice([createTestLetter()]);
+    const bytes = await createBackupBytes(device);
+
+    expect(await device.dispatch(restoreLetterBackup({ bytes, passphrase }))).toMatchObject({ restoredCount: 0 });
 });
 
 test('a queued revoke is sent by the device that restores the backup', async () => {

@@ -25,9 +25,14 @@ async function readLockStateAtLaunch(services) {
     return selectLockState(getState());
 }
 
-test('the selectors omit a private letter until the unlock', async () => {
-    const { dispatch, getState, listLetters } = await startLockedDevice();
+test('the selectors omit a private letter while it is locked', async () => {
+    const { getState, listLetters } = await startLockedDevice();
+
     expect([listLetters().length, selectLetterById(getState(), 'private')]).toEqual([1, undefined]);
+});
+
+test('the selectors include a private letter after the unlock', async () => {
+    const { dispatch, listLetters } = await startLockedDevice();
 
     await dispatch(unlockPrivate());
 

@@ -78,14 +78,20 @@ describe('a purchase', () => {
         expect(await device.services.billing.listUnfinishedTransactionIds()).toEqual([]);
     });
 
-    test('unlocks PRO on a full disk, and again after a restart', async () => {
+    test('unlocks PRO on a full disk', async () => {
         const device = await createDevice();
         const app = await launchApp(device);
         device.services.keyValueStore.setDiskFull(true);
 
         expect(await app.dispatch(buyPro())).toBe('purchased');
         expect(app.getHasPro()).toBe(true);
-        expect((await launchApp(device)).getHasPro()).toBe(true);
+    });
+
+    test('whose entitlement could not be stored unlocks PRO at the next launch', async () => {
+        const services = createTestServices({ isPro: true });
+        services.keyValueStore.setDiskFull(true);
+
+        expect((await launchApp({ user: TEST_ACCOUNT, services })).getHasPro()).toBe(true);
     });
 
     test('takes no payment while the server is unreachable', async () => {

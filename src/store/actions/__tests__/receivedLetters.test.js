@@ -172,16 +172,22 @@ describe('a backup', () => {
         return device.services.cacheStore.readFile(fileName);
     }
 
-    test('restores a kept letter on another device, and a second restore adds nothing', async () => {
+    test('restores a kept letter on another device', async () => {
         await receiveAndKeepLetter(device);
         const bytes = await createBackupBytes();
         const newDevice = startDevice();
 
-        const firstResult = await newDevice.dispatch(restoreLetterBackup({ bytes, passphrase }));
-        const secondResult = await newDevice.dispatch(restoreLetterBackup({ bytes, passphrase }));
+        const result = await newDevice.dispatch(restoreLetterBackup({ bytes, passphrase }));
 
         expect(newDevice.listReceived()).toMatchObject([{ ...CONTENT, plainText: 'The garden is in bloom.' }]);
-        expect([firstResult, secondResult]).toMatchObject([{ restoredCount: 1 }, { restoredCount: 0 }]);
+        expect(result).toMatchObject({ restoredCount: 1 });
+    });
+
+    test('does not count a kept letter that the device already has', async () => {
+        await receiveAndKeepLetter(device);
+        const bytes = await createBackupBytes();
+
+        expect(await device.dispatch(restoreLetterBackup({ bytes, passphrase }))).toMatchObject({ restoredCount: 0 });
     });
 
     test('restores a kept letter from Recently Deleted', async () => {
