@@ -2,9 +2,8 @@ import { mixColors, setLightness } from '~/color/tones';
 
 import { CONSTANTS_SKSL } from '../constantsSksl';
 import { getGrainContrast, isPatternResolved } from '../fineDetail';
-import { createRect } from '../geometry';
 import { NOISE_SKSL } from '../noise';
-import { createShader, drawShader, getColorUniform } from '../shaders';
+import { createShader, getColorUniform } from '../shaders';
 
 const THREAD_PITCH_PX = 7;
 const FLAX_COLOR = '#CCC7AE';
@@ -42,14 +41,13 @@ export function getDyedLinenColor(tintHex, lightness) {
     return setLightness(mixColors(FLAX_COLOR, dyeColor, DYE_SHARE), lightness);
 }
 
-/** Covers `size` with linen of `color`. */
-export function drawLinen(canvas, size, color) {
-    const shader = createShader(LINEN_SKSL, {
+/** Creates a shader of linen of `color`, lit across `size`. */
+export function createLinenShader(size, color) {
+    return createShader(LINEN_SKSL, {
         clothColor: getColorUniform(color),
         size: [size.width, size.height],
         threadPitch: THREAD_PITCH_PX,
         threadContrast: getGrainContrast(THREAD_PITCH_PX / 2),
         weaveContrast: isPatternResolved(THREAD_PITCH_PX) ? 1 : 0,
     });
-    drawShader(canvas, shader, createRect(size));
 }

@@ -1,8 +1,6 @@
-import { getCachedShader } from '../cachedLayers';
 import { getGrainContrast } from '../fineDetail';
 import { NOISE_SKSL } from '../noise';
 import { createPaint } from '../paint';
-import { getPathBounds } from '../paths';
 import { createShader, getColorUniform } from '../shaders';
 
 const PAPER_SKSL = `${NOISE_SKSL}
@@ -42,10 +40,4 @@ export function createPaperShader({ color, grainSize = 2, roughness = 1 }) {
 /** Fills `path` with paper. `paperOptions` are those of createPaperShader. */
 export function drawPaper(canvas, path, paperOptions) {
     canvas.drawPath(path, createPaint({ shader: createPaperShader(paperOptions) }));
-}
-
-/** Draws what drawPaper does, and reuses its pixels on screen. No drag may change `paperOptions` or the bounds of `path`. */
-export function drawCachedPaper(canvas, path, paperOptions) {
-    const shader = getCachedShader(['paper', paperOptions], getPathBounds(path), createPaperShader(paperOptions));
-    canvas.drawPath(path, createPaint({ shader }));
 }

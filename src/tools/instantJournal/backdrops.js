@@ -1,13 +1,11 @@
 import { msg } from '@lingui/core/macro';
 
 import { getPixelSize } from '~/graphics/fineDetail';
-import { createRect } from '~/graphics/geometry';
-import { drawLinen, getDyedLinenColor } from '~/graphics/materials/linen';
+import { createLinenShader, getDyedLinenColor } from '~/graphics/materials/linen';
 import { createPaperShader } from '~/graphics/materials/paper';
-import { createPaint } from '~/graphics/paint';
-import { createShader, drawShader } from '~/graphics/shaders';
+import { createShader } from '~/graphics/shaders';
 
-// A backdrop is `{ color, drawSurface(canvas, size, color) }`.
+// A backdrop is `{ color }`, with `createSurfaceShader(size, color)` if it has a texture.
 
 const JOURNAL_PAGE_SKSL = `
 uniform shader paper;
@@ -26,32 +24,33 @@ half4 main(float2 position) {
 }
 `;
 
-function drawJournalPage(canvas, size, color) {
+function createJournalPageShader(size, color) {
     const paper = createPaperShader({ color, grainSize: 2.5, roughness: 1.2 });
-    drawShader(canvas, createShader(JOURNAL_PAGE_SKSL, { pixelSize: getPixelSize() }, [paper]), createRect(size));
+    return createShader(JOURNAL_PAGE_SKSL, { pixelSize: getPixelSize() }, [paper]);
 }
 
-function drawPaperBackdrop(canvas, size, color) {
-    drawShader(canvas, createPaperShader({ color, grainSize: 3, roughness: 1.2 }), createRect(size));
-}
-
-function drawSolidColor(canvas, size, color) {
-    canvas.drawRect(createRect(size), createPaint({ color }));
+function createPlainPaperShader(size, color) {
+    return createPaperShader({ color, grainSize: 3, roughness: 1.2 });
 }
 
 /** Returns linen dyed in `tintHex` at an OKLab `lightness`. */
 export function createLinenBackdrop(tintHex, lightness) {
-    return { color: getDyedLinenColor(tintHex, lightness), drawSurface: drawLinen };
+    return { color: getDyedLinenColor(tintHex, lightness), createSurfaceShader: createLinenShader };
 }
 
-export const NO_BACKDROP = { id: 'none', title: msg`None`, icon: 'cancel', color: '#FFFFFF', drawSurface: () => {} };
-export const PAPER_BACKDROP = { id: 'paper', title: msg`Cream paper`, color: '#F1ECE1', drawSurface: drawPaperBackdrop };
+export const NO_BACKDROP = { id: 'none', title: msg`None`, icon: 'cancel', color: '#FFFFFF' };
+export const PAPER_BACKDROP = {
+    id: 'paper',
+    title: msg`Cream paper`,
+    color: '#F1ECE1',
+    createSurfaceShader: createPlainPaperShader,
+};
 export const JOURNAL_BACKDROP = {
     id: 'journal',
     title: msg`Dotted page`,
     icon: 'dots-grid',
     color: '#EADFC8',
-    drawSurface: drawJournalPage,
+    createSurfaceShader: createJournalPageShader,
 };
 
 /** The `backdropId` that stands for the backdrop of the chosen style. */
@@ -59,12 +58,12 @@ export const STYLE_BACKDROP_ID = 'style';
 
 export const BACKDROPS = [
     NO_BACKDROP,
-    { id: 'white', title: msg`White`, color: '#FFFFFF', drawSurface: drawSolidColor },
+    { id: 'white', title: msg`White`, color: '#FFFFFF' },
     PAPER_BACKDROP,
     JOURNAL_BACKDROP,
-    { id: 'kraft', title: msg`Kraft paper`, color: '#C29F72', drawSurface: drawPaperBackdrop },
-    { id: 'blush', title: msg`Blush linen`, color: '#DDB9B0', drawSurface: drawLinen },
-    { id: 'sage', title: msg`Sage linen`, color: '#A3B299', drawSurface: drawLinen },
-    { id: 'navy', title: msg`Navy linen`, color: '#2B3A55', drawSurface: drawLinen },
-    { id: 'charcoal', title: msg`Charcoal linen`, color: '#343230', drawSurface: drawLinen },
+    { id: 'kraft', title: msg`Kraft paper`, color: '#C29F72', createSurfaceShader: createPlainPaperShader },
+    { id: 'blush', title: msg`Blush linen`, color: '#DDB9B0', createSurfaceShader: createLinenShader },
+    { id: 'sage', title: msg`Sage linen`, color: '#A3B299', createSurfaceShader: createLinenShader },
+    { id: 'navy', title: msg`Navy linen`, color: '#2B3A55', createSurfaceShader: createLinenShader },
+    { id: 'charcoal', title: msg`Charcoal linen`, color: '#343230', createSurfaceShader: createLinenShader },
 ];

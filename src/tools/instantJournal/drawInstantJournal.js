@@ -1,10 +1,12 @@
 import { createRectTransform, mapRect } from '~/graphics/affineTransform';
 import { drawScaled } from '~/graphics/canvasState';
 import { createRect } from '~/graphics/geometry';
+import { fillAroundRects, getOccludedRect } from '~/graphics/occlusion';
+import { createPaint } from '~/graphics/paint';
 import { getOption } from '~/tools/shared/getOption';
 import { getShownDate } from '~/tools/shared/prints/printDate';
 
-import { BACKDROPS, STYLE_BACKDROP_ID } from './backdrops';
+import { BACKDROPS, NO_BACKDROP, STYLE_BACKDROP_ID } from './backdrops';
 import { FILM_STYLE } from './filmStyle';
 import { CLASSIC_STYLE, SQUARE_STYLE, WIDE_STYLE } from './linenStyles';
 import { arrangeScene } from './sceneLayout';
@@ -31,10 +33,15 @@ export function getBackdrop({ backdropId, styleId, tintHex }) {
         : getOption(BACKDROPS, backdropId);
 }
 
+function drawBackdrop(canvas, { sceneSize, photoRect, tiltDegrees }, { color, createSurfaceShader }) {
+    const paint = createPaint({ color, shader: createSurfaceShader?.(sceneSize, color) });
+    fillAroundRects(canvas, sceneSize, [getOccludedRect(photoRect, { tiltDegrees })], paint);
+}
+
 /** Draws the photo as a captioned print or film strip on its backdrop. */
 export function drawInstantJournal(canvas, { photos, params }) {
     const layout = getJournalLayout({ photos, params });
-    const { color: backdropColor, drawSurface } = getBackdrop(params);
+    const backdrop = getBackdrop(params);
     const { styleId, caption, tintHex, locale } = params;
     const content = {
         photo: photos[0],
@@ -42,11 +49,13 @@ export function drawInstantJournal(canvas, { photos, params }) {
         date: getShownDate(params),
         locale,
         tintHex,
-        backdropColor,
+        backdropColor: backdrop.color,
     };
 
     drawScaled(canvas, layout.sceneSize, createRect(layout.outputSize), () => {
-        drawSurface(canvas, layout.sceneSize, backdropColor);
+        if (backdrop !== NO_BACKDROP) {
+            drawBackdrop(canvas, layout, backdrop);
+        }
         getOption(JOURNAL_STYLES, styleId).drawPrint(canvas, layout, content);
     });
 }

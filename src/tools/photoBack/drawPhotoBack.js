@@ -2,8 +2,10 @@ import { msg } from '@lingui/core/macro';
 
 import { drawRotated, drawScaled } from '~/graphics/canvasState';
 import { createRect, getLongEdge, getRectCenter, insetRect } from '~/graphics/geometry';
-import { drawLinen, getDyedLinenColor } from '~/graphics/materials/linen';
+import { createLinenShader, getDyedLinenColor } from '~/graphics/materials/linen';
 import { drawRaisedCard } from '~/graphics/materials/shadows';
+import { fillAroundRects, getOccludedRect } from '~/graphics/occlusion';
+import { createPaint } from '~/graphics/paint';
 import { createRectPath } from '~/graphics/paths';
 import { drawPhoto } from '~/graphics/photoPlacement';
 import { getOption } from '~/tools/shared/getOption';
@@ -42,15 +44,20 @@ function drawBack(canvas, rect, { photos, params, bleedRect }) {
 function drawPair(canvas, context) {
     const [photo] = context.photos;
     const { cornerRadius, linenLightness } = getOption(BACK_STYLES, context.params.styleId);
+    const cards = getPairLayout(photo).rects.map((rect, sideIndex) => ({
+        ...SIDES[sideIndex],
+        rect,
+        tiltDegrees: getTiltDegrees(TILT_OFFSETS_PX[sideIndex], getLongEdge(rect)),
+    }));
+    const occludedRects = cards.map(({ rect, tiltDegrees }) => getOccludedRect(rect, { tiltDegrees, cornerRadius }));
+    const shader = createLinenShader(context.outputSize, getDyedLinenColor(context.params.tintHex, linenLightness));
 
-    drawLinen(canvas, context.outputSize, getDyedLinenColor(context.params.tintHex, linenLightness));
-    getPairLayout(photo).rects.forEach((rect, sideIndex) =>
-        drawRotated(canvas, getTiltDegrees(TILT_OFFSETS_PX[sideIndex], getLongEdge(rect)), getRectCenter(rect), () =>
-            drawRaisedCard(canvas, createRectPath(rect, cornerRadius), () =>
-                SIDES[sideIndex].drawSide(canvas, rect, context),
-            ),
-        ),
-    );
+    fillAroundRects(canvas, context.outputSize, occludedRects, createPaint({ shader }));
+    for (const { rect, tiltDegrees, drawSide } of cards) {
+        drawRotated(canvas, tiltDegrees, getRectCenter(rect), () =>
+            drawRaisedCard(canvas, createRectPath(rect, cornerRadius), () => drawSide(canvas, rect, context)),
+        );
+    }
 }
 
 /** Draws one side to the edges of a PDF page, both sides on a table, or the back alone. */

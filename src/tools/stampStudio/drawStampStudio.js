@@ -1,9 +1,12 @@
 import { msg } from '@lingui/core/macro';
 
 import { getI18n } from '~/global/locale';
-import { drawBlurredPath } from '~/graphics/cachedLayers';
+import { drawBlurredPath, getCachedShader } from '~/graphics/cachedLayers';
 import { drawClipped } from '~/graphics/canvasState';
-import { drawCachedPaper } from '~/graphics/materials/paper';
+import { createRect } from '~/graphics/geometry';
+import { createPaperShader } from '~/graphics/materials/paper';
+import { fillAroundRects } from '~/graphics/occlusion';
+import { createPaint } from '~/graphics/paint';
 import { getSubjectRect } from '~/graphics/photoTransform';
 import { getOption } from '~/tools/shared/getOption';
 
@@ -36,13 +39,19 @@ function getPrintedTexts({ inscription, denomination, locale }) {
     };
 }
 
+function drawStampPaper(canvas, { paperColor, listOccludedRects }, shape) {
+    const paper = createPaperShader({ color: paperColor, grainSize: 4 });
+    const shader = getCachedShader(['stampPaper', paperColor], createRect(shape), paper);
+    fillAroundRects(canvas, shape, listOccludedRects(shape), createPaint({ shader }));
+}
+
 /** Draws the stamp. Its perforations stay transparent, and the postmark ends at its edge. */
 export function drawStampStudio(canvas, { photos, params }) {
     const style = getOption(STAMP_STYLES, params.styleId);
     const shape = getStampShape(params);
     const outline = createStampOutline(shape, params.perforationSize);
 
-    drawCachedPaper(canvas, outline, { color: style.paperColor, grainSize: 4 });
+    drawClipped(canvas, outline, () => drawStampPaper(canvas, style, shape));
     style.drawDesign(canvas, { photo: photos[0], shape, texts: getPrintedTexts(params), inkId: params.inkId });
     drawClipped(canvas, outline, () => {
         drawBlurredPath(canvas, outline, [RIM_PAINT_OPTIONS]);

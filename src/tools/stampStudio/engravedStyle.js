@@ -153,6 +153,7 @@ export const ENGRAVED_STYLE = {
     isPro: true,
     paperColor: PAPER_COLOR,
     getPhotoRect,
+    listOccludedRects: () => [],
     drawDesign,
     drawCancellation,
 };

@@ -1,10 +1,9 @@
 import { CONSTANTS_SKSL } from '~/graphics/constantsSksl';
 import { NOISE_SKSL } from '~/graphics/noise';
+import { fillAroundRects } from '~/graphics/occlusion';
 import { createPaint } from '~/graphics/paint';
 import { getCachedImage, renderImage, renderShaderImage } from '~/graphics/passes';
 import { createPixelShader, createShader } from '~/graphics/shaders';
-
-import { subtractRects } from './subtractRects';
 
 // Samples this far apart skip a block's outermost pixels, into which JPEG blends the neighbouring block's colour.
 const SECURE_SAMPLE_SPACING_PX = 4;
@@ -100,7 +99,7 @@ export function renderSecureBlocks(mosaic) {
     const averages = renderBlockAverages(mosaic, SECURE_SAMPLE_SPACING_PX);
     const uncoveredBlocks = renderImage(mosaic.gridSize, canvas => {
         const paint = createPaint({ shader: createPixelShader(averages) });
-        subtractRects(mosaic.gridSize, mosaic.coveredCells).forEach(rect => canvas.drawRect(rect, paint));
+        fillAroundRects(canvas, mosaic.gridSize, mosaic.coveredCells, paint);
     });
     return renderShaderImage(mosaic.gridSize, createShader(SURROUNDINGS_SKSL, {}, [createPixelShader(uncoveredBlocks)]));
 }

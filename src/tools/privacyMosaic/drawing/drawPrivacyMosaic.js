@@ -3,6 +3,7 @@ import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import { createRectTransform } from '~/graphics/affineTransform';
 import { createRect, getLongEdge, insetRect, scaleSize } from '~/graphics/geometry';
 import { getImageSize } from '~/graphics/images';
+import { fillAroundRects, fillRects } from '~/graphics/occlusion';
 import { createPaint } from '~/graphics/paint';
 import { renderPass } from '~/graphics/passes';
 import { createPhotoShader, createSourceShader } from '~/graphics/photoPlacement';
@@ -14,7 +15,6 @@ import { isLossless } from '../photoKinds';
 import { renderClassicBlocks, renderSecureBlocks } from './blockColors';
 import { convertToCells, listCoveredRects } from './coveredRects';
 import { drawEmojis } from './drawEmojis';
-import { subtractRects } from './subtractRects';
 
 const SOLID_COLOR = '#161413';
 const BLOCK_SAMPLING = { filterMode: FilterMode.Nearest, mipmapMode: MipmapMode.None };
@@ -37,12 +37,6 @@ function createFillPaint(photo, { styleId, blockSizePx }, coveredRects) {
     return createPaint({ shader: createTransformedShader(blocks, gridTransform, BLOCK_SAMPLING) });
 }
 
-function fillRects(canvas, rects, paint) {
-    // Anti-aliased edges would leave a seam between adjacent rectangles.
-    paint.setAntiAlias(false);
-    rects.forEach(rect => canvas.drawRect(rect, paint));
-}
-
 // Draws in pixels of the photo's file. Skia skips a failed GPU operation without an error, so the photo is drawn around
 // the cover and never under it.
 function drawCoveredPhoto(canvas, photo, params) {
@@ -53,7 +47,7 @@ function drawCoveredPhoto(canvas, photo, params) {
     );
     const filledRects = coveredRects.map(rect => insetRect(rect, isLossless(photo) ? 0 : -COLOR_BLEED_PX));
 
-    fillRects(canvas, subtractRects(photo, filledRects), createPaint({ shader: createSourceShader(photo, photo) }));
+    fillAroundRects(canvas, photo, filledRects, createPaint({ shader: createSourceShader(photo, photo) }));
     fillRects(canvas, filledRects, createFillPaint(photo, params, coveredRects));
 }
 
