@@ -5,14 +5,8 @@ import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction
 import ToastHost from '~/components/overlays/ToastHost';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { AppError } from '~/errors/AppError';
-import { ServicesContext } from '~/global/ServicesContext';
 
-import { renderWithLocale } from '../../../test/renderWithLocale';
-import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
-
-function renderWithServices(element) {
-    renderWithLocale(<ServicesContext value={{ haptics: createFakeHaptics() }}>{element}</ServicesContext>);
-}
+import { renderWithServices } from '../../../test/renderWithServices';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -7,11 +7,10 @@ import ThemedRoot from '~/components/layout/ThemedRoot';
 import AppDialog from '~/components/overlays/AppDialog';
 import BottomSheet from '~/components/overlays/BottomSheet';
 import OverlayHost from '~/components/overlays/OverlayHost';
-import { ServicesContext } from '~/global/ServicesContext';
 import { updateSettings } from '~/store/actions/settings';
 import { createStore } from '~/store/createStore';
 
-import { renderWithLocale } from '../../../test/renderWithLocale';
+import { renderWithServices } from '../../../test/renderWithServices';
 import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
 
 jest.mock('@react-navigation/native', () => ({
@@ -22,14 +21,13 @@ jest.mock('@react-navigation/native', () => ({
 function renderThemed(element) {
     const services = createMemoryDeviceServices();
     const store = createStore(services);
-    renderWithLocale(
-        <ServicesContext value={services}>
-            <StoreProvider store={store}>
-                <ThemedRoot>
-                    <OverlayHost>{element}</OverlayHost>
-                </ThemedRoot>
-            </StoreProvider>
-        </ServicesContext>,
+    renderWithServices(
+        <StoreProvider store={store}>
+            <ThemedRoot>
+                <OverlayHost>{element}</OverlayHost>
+            </ThemedRoot>
+        </StoreProvider>,
+        services,
     );
     return store;
 }

@@ -4,10 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { ServicesContext } from '~/global/ServicesContext';
-
-import { renderWithLocale } from '../../../test/renderWithLocale';
-import { createMemoryDeviceServices } from '../../../test/services/createMemoryDeviceServices';
+import { renderWithServices } from '../../../test/renderWithServices';
 import AppDialog from '../overlays/AppDialog';
 import BottomSheet from '../overlays/BottomSheet';
 import OverlayHost from '../overlays/OverlayHost';
@@ -22,19 +19,17 @@ function renderOnScreen(overlay) {
             {overlay}
         </>
     );
-    renderWithLocale(
-        <ServicesContext value={createMemoryDeviceServices()}>
-            <PaperProvider>
-                <OverlayHost>
-                    <NavigationContainer ref={navigation}>
-                        <Stack.Navigator screenOptions={{ animation: 'none' }}>
-                            <Stack.Screen name="first">{renderFirstScreen}</Stack.Screen>
-                            <Stack.Screen name="second">{() => <Text>Second screen</Text>}</Stack.Screen>
-                        </Stack.Navigator>
-                    </NavigationContainer>
-                </OverlayHost>
-            </PaperProvider>
-        </ServicesContext>,
+    renderWithServices(
+        <PaperProvider>
+            <OverlayHost>
+                <NavigationContainer ref={navigation}>
+                    <Stack.Navigator screenOptions={{ animation: 'none' }}>
+                        <Stack.Screen name="first">{renderFirstScreen}</Stack.Screen>
+                        <Stack.Screen name="second">{() => <Text>Second screen</Text>}</Stack.Screen>
+                    </Stack.Navigator>
+                </NavigationContainer>
+            </OverlayHost>
+        </PaperProvider>,
     );
     return navigation;
 }
@@ -62,7 +57,7 @@ describe.each([
         expect(screen.queryByText('Revoke?', { includeHiddenElements: true })).toBeNull();
     });
 
-    test('returns with its screen', async () => {
+    test('is shown again when its screen regains focus', async () => {
         const navigation = renderOnScreen(<Modal title="Revoke?" />);
         act(() => navigation.navigate('second'));
         await screen.findByText('Second screen');

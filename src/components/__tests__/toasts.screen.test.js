@@ -11,13 +11,13 @@ import { privacyMosaicTool } from '~/tools/privacyMosaic';
 
 import { dragOnCanvas, openTool } from '../../../test/editor/editorActions';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { renderWithLocale } from '../../../test/renderWithLocale';
+import { renderWithServices } from '../../../test/renderWithServices';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('the area for toasts ends at the top of an anchor', () => {
     jest.spyOn(View.prototype, 'measure').mockImplementation(onMeasure => onMeasure(0, 0, 390, 80, 0, 700));
-    renderWithLocale(
+    renderWithServices(
         <ToastHost>
             <ToastAnchor testID="bar" />
         </ToastHost>,
@@ -31,7 +31,7 @@ test('the area for toasts ends at the top of an anchor', () => {
 test.each([
     ['opens another screen', 'Settings', 'button'],
     ['switches the mode', 'Letters', 'radio'],
-])('a toast ends when the user %s', async (description, name, role) => {
+])('a toast is dismissed when the user %s', async (description, name, role) => {
     const { user } = await renderApp();
     await act(async () => showErrorToast('That failed'));
     const hideSpy = jest.spyOn(Toast, 'hide');
@@ -68,7 +68,7 @@ test('Undo stays reachable after its screen closes', async () => {
     expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-test('Undo ends when another screen opens over its own', async () => {
+test('Undo is dismissed when another screen opens over its own', async () => {
     const { user } = await renderApp();
     await act(async () => showToast('Deleted', { label: 'Undo', onPress: jest.fn() }));
     const hideSpy = jest.spyOn(Toast, 'hide');
@@ -80,7 +80,7 @@ test('Undo ends when another screen opens over its own', async () => {
 });
 
 test('hiding a toast that has been replaced leaves the new one', async () => {
-    renderWithLocale(<ToastHost />);
+    renderWithServices(<ToastHost />);
     const hideFirstToast = await act(async () => showToast('First'));
     await act(async () => showToast('Second'));
 
@@ -89,7 +89,7 @@ test('hiding a toast that has been replaced leaves the new one', async () => {
     expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
-test('the reason that blocks an export ends with the next edit', async () => {
+test('the validation error of an export is dismissed by the next edit', async () => {
     const showSpy = jest.spyOn(Toast, 'show');
     const { user } = await openTool(privacyMosaicTool);
     await pressControl(user, 'Export');
@@ -108,8 +108,8 @@ describe('an action with shouldResume', () => {
         return onPress;
     }
 
-    test('shows again when the toast that replaced it ends', async () => {
-        await renderApp();
+    test('shows again when the toast that replaced it is dismissed', async () => {
+        renderWithServices(<ToastHost />);
         const onPress = await showUndoToast('Removed');
         const hideNewerToast = await act(async () => showErrorToast('That failed'));
 
@@ -119,8 +119,8 @@ describe('an action with shouldResume', () => {
         expect(onPress).toHaveBeenCalledTimes(1);
     });
 
-    test('is offered once for each of two removals, latest first', async () => {
-        await renderApp();
+    test('is shown once for each of two removals, latest first', async () => {
+        renderWithServices(<ToastHost />);
         await showUndoToast('First removed');
         await showUndoToast('Second removed');
 

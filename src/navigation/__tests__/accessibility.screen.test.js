@@ -71,7 +71,7 @@ async function createPopulatedServices() {
     return services;
 }
 
-test.each(Object.keys(ROUTES))('every control on the way to %s has a role and a label', async routeKey => {
+test.each(Object.keys(ROUTES))('every control on the path to %s has a role and a label', async routeKey => {
     const path = PATHS_BY_ROUTE[routeKey];
     const { user } = await renderApp({ services: await createPopulatedServices() });
     limitRenderSize(RENDER_EDGE_PX);

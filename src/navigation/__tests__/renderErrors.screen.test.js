@@ -29,7 +29,7 @@ test.each([
             <FailingContent />
         </AppDialog>,
     ],
-])('an error in %s leads to Settings', async (description, content) => {
+])('Settings can be opened after an error in %s', async (description, content) => {
     Album.mockReturnValue(content);
     const { user } = await renderApp();
 

@@ -4,10 +4,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import OverlayHost from '~/components/overlays/OverlayHost';
-import { ServicesContext } from '~/global/ServicesContext';
 
-import { LocaleProvider } from '../../../test/renderWithLocale';
-import { createFakeHaptics } from '../../../test/services/createFakeHaptics';
+import { renderWithServices } from '../../../test/renderWithServices';
 import { createDatePicker } from '../createDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -17,18 +15,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 beforeEach(() => jest.clearAllMocks());
-
-function DialogProviders({ children }) {
-    return (
-        <ServicesContext value={{ haptics: createFakeHaptics() }}>
-            <PaperProvider>
-                <LocaleProvider>
-                    <OverlayHost>{children}</OverlayHost>
-                </LocaleProvider>
-            </PaperProvider>
-        </ServicesContext>
-    );
-}
 
 function createPlatformPicker(platform) {
     const replacedProperty = jest.replaceProperty(Platform, 'OS', platform);
@@ -57,7 +43,13 @@ test("Android's dialog stays open across renders and confirms through the newest
 test("iOS's dialog confirms the local day that the wheels show", async () => {
     const onConfirm = jest.fn();
     const { DatePickerDialog } = createPlatformPicker('ios');
-    render(<DatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />, { wrapper: DialogProviders });
+    renderWithServices(
+        <PaperProvider>
+            <OverlayHost>
+                <DatePickerDialog isoDate="2027-03-01" onConfirm={onConfirm} />
+            </OverlayHost>
+        </PaperProvider>,
+    );
 
     fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(2027, 11, 31, 23, 59));
     fireEvent.press(await screen.findByRole('button', { name: 'Done' }));

@@ -11,7 +11,7 @@ import { createTestServices } from '../../../../test/services/createTestServices
 
 jest.mock('~/pages/letters/editor/dom/PaperEditor', () => require('../../../../test/letters/FakePaperEditor'));
 
-const OFFER_TITLE = 'Lock your private letters?';
+const PROMPT_TITLE = 'Lock your private letters?';
 const LETTERS = [createTestLetter({ id: 'diary', title: 'Diary', status: 'private' }), createTestLetter()];
 
 const waitUntilLocked = () => screen.findByRole('heading', { name: 'Private is locked' });
@@ -32,11 +32,11 @@ async function keepFirstLetterPrivate() {
     const { user, services } = await renderLetters({ letters: [createTestLetter()] });
     await pressControl(user, 'Spring');
     await pressControl(user, 'Keep private');
-    await screen.findByText(OFFER_TITLE);
+    await screen.findByText(PROMPT_TITLE);
     return { user, services };
 }
 
-describe('the offer at the first Keep private', () => {
+describe('the prompt at the first Keep private', () => {
     test('turns the lock on', async () => {
         const { user } = await keepFirstLetterPrivate();
 
@@ -51,7 +51,7 @@ describe('the offer at the first Keep private', () => {
 
         await pressControl(user, 'No, thanks');
 
-        await waitFor(() => expect(screen.queryByText(OFFER_TITLE)).toBeNull());
+        await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).toBeNull());
         expect(listRowTitles()).toEqual(['Spring']);
     });
 });
@@ -89,16 +89,26 @@ test('a lock removes private letters from search results behind another screen',
 });
 
 describe('a lock with a private letter open', () => {
-    test('covers the editor, and stores an edit that arrives after it', async () => {
+    async function lockOpenEditor() {
         const { user, services } = await renderUnlockedLetters();
         await pressControl(user, 'Diary');
         const titleInput = await screen.findByLabelText('Title');
-
         emitAppState('background');
         await waitUntilLocked();
-        titleInput.props.onChangeText('Late edit');
+        return { services, titleInput };
+    }
+
+    test('hides the editor', async () => {
+        await lockOpenEditor();
 
         expect(screen.queryByLabelText('Title')).toBeNull();
+    });
+
+    test('stores an edit that arrives after it', async () => {
+        const { services, titleInput } = await lockOpenEditor();
+
+        titleInput.props.onChangeText('Late edit');
+
         await waitFor(async () => expect(await services.keyValueStore.getItem('letter:diary')).toContain('Late edit'));
     });
 

@@ -60,7 +60,7 @@ describe('Sign in', () => {
         expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
     });
 
-    test('starts with the address of a failed attempt', async () => {
+    test('prefills the address of a failed attempt', async () => {
         const { user, services } = await openSettingsRow('Sign in');
         services.server.setFailureCode('offline');
         await signInThroughForm(user, TEST_ACCOUNT);
@@ -83,18 +83,25 @@ describe('Sign in', () => {
         expect(signInMock.mock.calls[0][1].aborted).toBe(true);
     });
 
-    test('creates an account once the password is long enough', async () => {
+    test('creates an account', async () => {
         const { user } = await openSettingsRow('Sign in');
         await pressControl(user, 'Create an account');
         await user.paste(screen.getByLabelText('Email'), "o'neill+letters@example.com");
-        await user.paste(screen.getByLabelText('Password'), '1234567');
-        await pressControl(user, 'Create account');
-        await screen.findByText('Use at least 8 characters.');
-
         await user.paste(screen.getByLabelText('Password'), '12345678');
+
         await pressControl(user, 'Create account');
 
         expect(await screen.findByText("o'neill+letters@example.com")).toBeOnTheScreen();
+    });
+
+    test('rejects a short password for a new account', async () => {
+        const { user } = await openSettingsRow('Sign in');
+        await pressControl(user, 'Create an account');
+        await user.paste(screen.getByLabelText('Password'), '1234567');
+
+        await pressControl(user, 'Create account');
+
+        expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
     });
 
     test('requests a password reset link', async () => {
@@ -168,7 +175,7 @@ describe('Support', () => {
             return { user, services };
         }
 
-        test('is shown in place of Buy after a restart', async () => {
+        test('replaces Buy after a restart', async () => {
             const { user, services } = await payWithoutConfirmation();
             services.connectivity.setOnline(false);
 
@@ -226,16 +233,28 @@ describe('Support', () => {
         expect(screen.getByRole('button', { name: BUY_BUTTON_NAME })).toBeOnTheScreen();
     });
 
-    test('offers only Restore where the store cannot sell', async () => {
-        const services = createTestServices({ isPro: true, isSignedIn: false });
-        services.billing.getStatus = async () => ({ isAvailable: false, displayPrice: null });
-        const { user } = await openSettingsRow(FREE_ROW_NAME, services);
-        await screen.findByText(/can’t be bought on this phone/);
-        expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+    describe('where billing is unavailable', () => {
+        async function openSupportWithoutBilling() {
+            const services = createTestServices({ isPro: true, isSignedIn: false });
+            services.billing.getStatus = async () => ({ isAvailable: false, displayPrice: null });
+            const { user } = await openSettingsRow(FREE_ROW_NAME, services);
+            await screen.findByText(/can’t be bought on this phone/);
+            return user;
+        }
 
-        await pressControl(user, 'Restore purchase');
-        await signInThroughForm(user, TEST_ACCOUNT);
+        test('has no Buy button', async () => {
+            await openSupportWithoutBilling();
 
-        expect(await screen.findByRole('button', { name: PRO_ROW_NAME })).toBeOnTheScreen();
+            expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+        });
+
+        test('restores PRO from the account', async () => {
+            const user = await openSupportWithoutBilling();
+
+            await pressControl(user, 'Restore purchase');
+            await signInThroughForm(user, TEST_ACCOUNT);
+
+            expect(await screen.findByRole('button', { name: PRO_ROW_NAME })).toBeOnTheScreen();
+        });
     });
 });

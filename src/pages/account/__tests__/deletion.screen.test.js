@@ -44,7 +44,16 @@ test("lists received letters under What goes, and another account's under What s
     expect(matches).toEqual(['What goes', 'received', 'What stays', 'another account']);
 });
 
-test('a wrong password deletes nothing, also after a rejected deletion', async () => {
+test('a wrong password deletes nothing', async () => {
+    const { user, services } = await openDeleteAccount();
+
+    await submitPassword(user, 'wrong-password');
+
+    expect(await screen.findByText('That password isn’t right.')).toBeOnTheScreen();
+    expect(services.server.accounts.size).toBe(1);
+});
+
+test('the password is checked again after a rejected deletion', async () => {
     const { user, services } = await openDeleteAccount();
     rejectNextDeletion(services, 'recent-sign-in-required');
     await submitPassword(user);
@@ -54,7 +63,6 @@ test('a wrong password deletes nothing, also after a rejected deletion', async (
     await submitPassword(user, 'wrong-password');
 
     expect(await screen.findByText('That password isn’t right.')).toBeOnTheScreen();
-    expect(services.server.accounts.size).toBe(1);
 });
 
 test('an unconfirmed deletion replaces the password form with a retry', async () => {

@@ -9,7 +9,7 @@ import StylePreview from '../StylePreview';
 
 jest.mock('~/tools/registry', () => jest.requireActual('../../../../test/editor/createTestRegistry').createTestRegistry());
 
-test('a locked style opens Support with the work in that style, and leaves the edit as it is', async () => {
+test('a locked style opens Support with a preview in that style, without changing styleId', async () => {
     const { user } = await openTool(TOOLS[0]);
     await dragSlider('Tint', 50);
     const expectedUri = await renderThumbnailUri(getEditor(), 900, { styleId: 'gold' });

@@ -211,13 +211,7 @@ describe('viewer', () => {
         return { user, getTransform: () => getAnimatedStyle(screen.getByTestId('zoomable')).transform };
     }
 
-    test('a double tap zooms in', async () => {
-        const { getTransform } = await openZoomedViewer();
-
-        await waitFor(() => expect(getTransform()).toContainEqual({ scale: 2.5 }));
-    });
-
-    test('a button pans a zoomed picture by a third of the view', async () => {
+    test('after a double tap zooms in, a button pans by a third of the view', async () => {
         const { user, getTransform } = await openZoomedViewer();
         await waitFor(() => expect(getTransform()).toContainEqual({ scale: 2.5 }));
 
@@ -227,16 +221,21 @@ describe('viewer', () => {
         expect(getTransform()).toContainEqual({ scale: 2.5 });
     });
 
-    test('a PDF can be shared but not saved to Photos', async () => {
+    test('a PDF is shared with its MIME type', async () => {
         const { user, services } = await openPdfViewer([encodeJpegPage('red')]);
 
         await pressControl(user, 'Share');
 
-        expect(screen.queryByLabelText('Save to Photos')).toBeNull();
         expect(services.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
     });
 
-    test('Next page shows the second page as the PDF holds it', async () => {
+    test('a PDF has no Save to Photos button', async () => {
+        await openPdfViewer([encodeJpegPage('red')]);
+
+        expect(screen.queryByLabelText('Save to Photos')).toBeNull();
+    });
+
+    test('Next page shows the JPEG of the second page of the PDF', async () => {
         const jpegPages = ['red', 'blue'].map(encodeJpegPage);
         const { user, services } = await openPdfViewer(jpegPages);
 
@@ -245,7 +244,7 @@ describe('viewer', () => {
         expect(getViewerImageProps().source).toBe(`data:image/jpeg;base64,${services.crypto.encodeBase64(jpegPages[1])}`);
     });
 
-    test('with Reduce Motion a GIF waits for Play', async () => {
+    test('with Reduce Motion a GIF starts only after Play', async () => {
         const { user } = await openViewer({ outputUri: 'card.gif', thumbnailUri: 'still.jpg' });
         expect(getViewerImageProps().source).toMatch(/still\.jpg$/);
 
@@ -254,7 +253,7 @@ describe('viewer', () => {
         expect(getViewerImageProps().source).toMatch(/card\.gif$/);
     });
 
-    test('a creation whose file is missing shows an error, and can be deleted', async () => {
+    test('a creation whose file is missing can be deleted', async () => {
         const { user, services } = await openAlbum([{}]);
         services.mediaStore.files.clear();
 

@@ -5,6 +5,7 @@ import { encryptBackup } from '~/storage/letterBackup';
 import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
 import { fillField, openTab, renderLetters, revokeShownLetter } from '../../../../test/letters/letterScreens';
 import { pressControl } from '../../../../test/renderApp';
+import { createNodeCrypto } from '../../../../test/services/createNodeCrypto';
 import { createTestServices } from '../../../../test/services/createTestServices';
 
 const PASSPHRASE = 'four quiet paper boats';
@@ -32,22 +33,28 @@ async function submitPassphrase(user, passphrase) {
     await pressControl(user, 'Restore');
 }
 
-// Holds the next key derivation. The returned function releases it and waits for the work that follows it.
+// Suspends the next key derivation. The returned function resumes it and waits for the work that follows it.
 function pauseKeyDerivation({ crypto: { subtle } }) {
     const deriveBits = subtle.deriveBits.bind(subtle);
     const spies = ['deriveBits', 'importKey', 'encrypt', 'decrypt', 'digest'].map(name => jest.spyOn(subtle, name));
-    let release;
-    const pause = new Promise(resolve => (release = resolve));
+    let resumeDerivation;
+    const pause = new Promise(resolve => (resumeDerivation = resolve));
     spies[0].mockImplementationOnce((...args) => pause.then(() => deriveBits(...args)));
 
     return async () => {
         await waitFor(() => expect(spies[0]).toHaveBeenCalled());
-        release();
+        resumeDerivation();
         for (const spy of spies) {
             await act(() => Promise.all(spy.mock.results.map(result => result.value)));
         }
     };
 }
+
+let backupBytes;
+
+beforeAll(async () => {
+    backupBytes = await encryptBackup(createNodeCrypto(), { letter: [createTestLetter()] }, PASSPHRASE);
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -105,24 +112,35 @@ test.each([
     expect(services.sharing.sharedFiles).toEqual([]);
 });
 
-test('a wrong passphrase changes nothing, and can be corrected', async () => {
-    const { user, services } = await openBackupScreen();
-    await chooseFile({ user, services }, await encryptBackup(services.crypto, { letter: [createTestLetter()] }, PASSPHRASE));
-    const expectedItems = new Map(services.keyValueStore.items);
+describe('a wrong passphrase', () => {
+    async function submitWrongPassphrase() {
+        const { user, services } = await openBackupScreen();
+        await chooseFile({ user, services }, backupBytes);
+        const expectedItems = new Map(services.keyValueStore.items);
+        await submitPassphrase(user, 'four quiet paper goats');
+        await screen.findByText('That passphrase doesn’t open this backup.');
+        return { user, services, expectedItems };
+    }
 
-    await submitPassphrase(user, 'four quiet paper goats');
-    await screen.findByText('That passphrase doesn’t open this backup.');
-    expect(services.keyValueStore.items).toEqual(expectedItems);
-    await submitPassphrase(user, PASSPHRASE);
+    test('changes nothing', async () => {
+        const { services, expectedItems } = await submitWrongPassphrase();
 
-    expect(await screen.findByText('1 letter restored')).toBeOnTheScreen();
+        expect(services.keyValueStore.items).toEqual(expectedItems);
+    });
+
+    test('can be corrected', async () => {
+        const { user } = await submitWrongPassphrase();
+
+        await submitPassphrase(user, PASSPHRASE);
+
+        expect(await screen.findByText('1 letter restored')).toBeOnTheScreen();
+    });
 });
 
 test('a truncated file is rejected before the passphrase prompt', async () => {
     const app = await openBackupScreen();
-    const bytes = await encryptBackup(app.services.crypto, { letter: [createTestLetter()] }, PASSPHRASE);
 
-    await chooseFile(app, bytes.slice(0, -20));
+    await chooseFile(app, backupBytes.slice(0, -20));
 
     expect(await screen.findByText('That backup is damaged or incomplete. Nothing was changed.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Passphrase')).not.toBeOnTheScreen();
@@ -142,7 +160,7 @@ test('Cancel during a backup enables the form immediately and opens no share she
 
 test('Cancel during a restore changes nothing', async () => {
     const { user, services } = await openBackupScreen();
-    await chooseFile({ user, services }, await encryptBackup(services.crypto, { letter: [createTestLetter()] }, PASSPHRASE));
+    await chooseFile({ user, services }, backupBytes);
     const expectedItems = new Map(services.keyValueStore.items);
     const finishKeyDerivation = pauseKeyDerivation(services);
     await submitPassphrase(user, PASSPHRASE);

@@ -30,7 +30,7 @@ async function openSmallTool(tool, photoCount = 1) {
     return { user, services };
 }
 
-async function continueIn(user, toolTitle) {
+async function continueInTool(user, toolTitle) {
     await pressControl(user, 'Continue in…');
     await screen.findByText(/^(Choose a tool|With both photos)$/);
     await pressControl(user, toolTitle);
@@ -41,7 +41,7 @@ test('a batch continues from the export sheet as a batch, without a copy in Phot
     const saveImageSpy = jest.spyOn(services.photoLibrary, 'saveImage');
 
     await pressControl(user, 'Export all');
-    await continueIn(user, 'Photo Backs');
+    await continueInTool(user, 'Photo Backs');
 
     await waitForEditor();
     expect(screen.getByLabelText('Photo Backs preview')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ test('a batch continues from the export sheet as a batch, without a copy in Phot
 test('Back from a continued creation returns to its viewer and leaves no working copy', async () => {
     const { user, services } = await openSmallTool(instantJournalTool);
     await saveCreation(user, services);
-    await continueIn(user, 'Photo Backs');
+    await continueInTool(user, 'Photo Backs');
     await waitForEditor();
 
     await pressControl(user, 'Back');
@@ -65,7 +65,7 @@ test('a stamp continues as the stamp of a postcard', async () => {
     const { user } = await openSmallTool(stampStudioTool);
     await pressControl(user, 'Export');
 
-    await continueIn(user, 'Postcard');
+    await continueInTool(user, 'Postcard');
     await choosePhotos(user, 1);
 
     expect(getEditorState().photos.map(photo => photo.role)).toEqual([undefined, 'stamp']);

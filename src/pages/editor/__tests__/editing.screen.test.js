@@ -37,13 +37,22 @@ function expectPreviewColor(expectedColor) {
 }
 
 describe('history', () => {
-    test('a slider drag is one undo step, and Redo repeats it', async () => {
+    test('a slider drag is one undo step', async () => {
         const { user } = await openWithColors('blue');
         await dragSlider('Tint', 30, 60, 100);
 
         await pressControl(user, 'Undo');
+
         await expectPreviewColor(BLUE);
+    });
+
+    test('Redo applies an undone step again', async () => {
+        const { user } = await openWithColors('blue');
+        await dragSlider('Tint', 100);
+        await runWithPreviewFrame(getEditor().session.undo);
+
         await pressControl(user, 'Redo');
+
         await expectPreviewColor(RED);
     });
 
@@ -57,7 +66,7 @@ describe('history', () => {
         await expectPreviewColor(BLUE);
     });
 
-    test('a run of typing is one undo step, which the field follows', async () => {
+    test('Undo reverts the text that was typed since the field gained focus', async () => {
         const { user } = await openTool(tool);
         await user.type(screen.getByLabelText('Caption'), 'ab');
         await user.type(screen.getByLabelText('Caption'), 'cd');
@@ -71,7 +80,7 @@ describe('history', () => {
 describe('a frame of a slider drag', () => {
     const moveSlider = value => runWithPreviewFrame(() => fireEvent(screen.getByLabelText('Tint'), 'valueChange', value));
 
-    test('reaches the track when the drag ends, so that Undo can move the thumb back', async () => {
+    test('sets the slider’s value when the drag ends, so that Undo can move the thumb back', async () => {
         await openTool(tool);
         fireEvent(screen.getByLabelText('Tint'), 'slidingStart', 0);
         await moveSlider(20);
@@ -120,7 +129,7 @@ describe('canvas', () => {
         await expectPreviewColor(RED);
     });
 
-    test('a pinch zooms around the point between the fingers', async () => {
+    test('a pinch zooms around its focal point', async () => {
         await openTool(tool);
         const { x, width } = getDrawnArtworkRect();
 
@@ -225,7 +234,7 @@ describe('a PRO style', () => {
         return user;
     }
 
-    test('is applied to the intact edit after a purchase', async () => {
+    test('is applied to the unchanged edit after a purchase', async () => {
         const user = await pressLockedStyle();
 
         await pressControl(user, /^Buy PRO/);

@@ -101,7 +101,7 @@ test('a file that is not an image shows an error, and nothing is saved', async (
     expect(services.cacheStore.files.size).toBe(0);
 });
 
-test('one unreadable file is named until the user continues with the rest of the selection', async () => {
+test('the rest of a selection opens after a prompt that names its unreadable file', async () => {
     const files = [createPhotoFile(0), { ...TEXT_FILE, fileName: 'notes.jpg' }, createPhotoFile(1)];
     const { user } = await openPicker(({ mediaPicker }) => mediaPicker.queuePhotos(files));
 
@@ -145,7 +145,7 @@ test('cancelling Browse keeps the selection in the picker', async () => {
     expect(screen.getByRole('button', { name: 'Use 1 photo' })).toBeEnabled();
 });
 
-test('an image from the Album can be the source, and a PDF is not offered', async () => {
+test('an image from the Album can be the source, unlike a PDF', async () => {
     const { user } = await openPicker(async services => {
         await storeTestCreation(services, { tool: 'tint' });
         await storeTestCreation(services, { tool: 'tint', outputUri: 'year.pdf' });

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDeliveryRequest, DELIVERY_REQUEST_RECORD } from '~/storage/deliveryRequestRecord';
+import { writeRecords } from '~/storage/records';
+
 import { emitAppState } from '../../../../test/emitAppState';
 import { createSentLetter, createServerDocument } from '../../../../test/letters/letterFactories';
 import { openTab, renderLetters, revokeShownLetter } from '../../../../test/letters/letterScreens';
@@ -17,6 +20,21 @@ test('Sent refreshes on return to the foreground', async () => {
     expect(await screen.findByText(/· Opened$/)).toBeOnTheScreen();
 });
 
+test.each([
+    ['pending', false, /Revoke pending, link still works$/],
+    ['complete', true, /Revoked$/],
+])('Sent shows a queued revoke as %s after a launch with isOnline %s', async (_, isOnline, expectedStatus) => {
+    const letter = createSentLetter();
+    const services = createTestServices({ isSignedIn: true });
+    services.connectivity.setOnline(isOnline);
+    const record = createDeliveryRequest('revoke', letter);
+    await writeRecords(services.keyValueStore, [{ recordType: DELIVERY_REQUEST_RECORD, record }]);
+
+    await renderLetters({ services, letters: [letter] });
+
+    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+});
+
 test('Sent shows the cause of a failed refresh, and does not mark a letter as unopened', async () => {
     const services = createTestServices({ isSignedIn: true });
     services.server.setFailureCode('server-error');
@@ -27,7 +45,7 @@ test('Sent shows the cause of a failed refresh, and does not mark a letter as un
     expect(screen.queryByText(/Not opened/)).not.toBeOnTheScreen();
 });
 
-test('Share offers Revoke for a link whose expiry has passed by the phone’s clock alone', async () => {
+test('Share shows Revoke for a link whose expiry has passed only by the phone’s clock', async () => {
     const services = createTestServices({ isSignedIn: true });
     services.connectivity.setOnline(false);
     const { user } = await renderLetters({
@@ -52,7 +70,7 @@ test('Share shows that the link of another account has not been checked', async 
     expect(await screen.findByText('Sign in as other@example.com to check that this link still works')).toBeOnTheScreen();
 });
 
-test('a link that was made on another phone is listed and can be revoked', async () => {
+test('a link that was made on another phone can be revoked', async () => {
     const { user, services } = await renderLetters();
     services.server.letters.set('remote', createServerDocument(createSentLetter({ openCount: 2 })));
     await openTab(user, 'Sent');
@@ -76,7 +94,7 @@ test('Undo restores a deleted sent letter as revoked', async () => {
     expect(services.server.letters.size).toBe(0);
 });
 
-test('on a full disk, Delete invalidates the link and offers a permanent delete', async () => {
+test('on a full disk, Delete invalidates the link and prompts for a permanent delete', async () => {
     const { user, services } = await renderLetters({ letters: [createSentLetter()] });
     services.keyValueStore.setDiskFull(true);
     await pressControl(user, 'Delete Spring');

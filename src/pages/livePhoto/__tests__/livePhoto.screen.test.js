@@ -89,7 +89,7 @@ test('a rejected second video keeps the first one open', async () => {
 test.each([
     ['the start handle snaps to a sync frame', -0.1, 1.2, { startTime: 1, endTime: 3 }],
     ['the end handle stops at 1 s', 3.1, 0.2, { startTime: 0, endTime: 1 }],
-    ['the selection moves it whole', 1.5, 5.6, { startTime: 4, endTime: 7 }],
+    ['the selection moves both ends', 1.5, 5.6, { startTime: 4, endTime: 7 }],
 ])('dragging %s', async (_, fromTime, toTime, expectedSegment) => {
     await openEditor();
 
@@ -98,7 +98,7 @@ test.each([
     await expectPlayerProps({ segment: expectedSegment });
 });
 
-test('the segment chosen with the buttons reaches the photo library', async () => {
+test('the segment chosen with the buttons is saved to the photo library', async () => {
     const app = await openEditor();
     await pressControl(app.user, 'Start later');
     await pressControl(app.user, 'Shorter');

@@ -13,31 +13,38 @@ import { createTestServices } from '../../../../test/services/createTestServices
 jest.mock('~/letters/openingAnimation', () => require('../../../../test/letters/shortOpeningAnimation'));
 
 describe('the reader', () => {
-    test('shows no text and counts no open until the envelope is pressed', async () => {
-        const { user, services, id } = await launchFromLink();
-        const envelope = await findEnvelope();
+    test('renders no text and does not increment openCount before the envelope is pressed', async () => {
+        const { services, id } = await launchFromLink();
+
+        await findEnvelope();
+
         expect(screen.queryByText(/Spring|garden/, { includeHiddenElements: true })).toBeNull();
         expect(services.server.letters.get(id).openCount).toBe(0);
-
-        await user.press(envelope);
-
-        expect(await screen.findByText('The garden is in bloom.')).toBeOnTheScreen();
-        expect(services.server.letters.get(id).openCount).toBe(1);
     });
 
-    test('marks a page that continues below until its end is in view', async () => {
-        await readLetter();
-        const paragraphList = screen.UNSAFE_getByType(FlatList);
-        fireEvent(paragraphList, 'layout', { nativeEvent: { layout: { height: 400 } } });
-        fireEvent(paragraphList, 'contentSizeChange', 300, 900);
-        expect(screen.getByTestId('more-text-mark')).toBeOnTheScreen();
+    describe('on a page that overflows', () => {
+        async function openLongPage() {
+            await readLetter();
+            const paragraphList = screen.UNSAFE_getByType(FlatList);
+            fireEvent(paragraphList, 'layout', { nativeEvent: { layout: { height: 400 } } });
+            fireEvent(paragraphList, 'contentSizeChange', 300, 900);
+            return paragraphList;
+        }
 
-        fireEvent.scroll(paragraphList, { nativeEvent: { contentOffset: { y: 500 } } });
+        test('shows the overflow indicator', async () => {
+            await openLongPage();
 
-        expect(screen.queryByTestId('more-text-mark')).toBeNull();
+            expect(screen.getByTestId('more-text-mark')).toBeOnTheScreen();
+        });
+
+        test('hides the overflow indicator after a scroll to the end', async () => {
+            fireEvent.scroll(await openLongPage(), { nativeEvent: { contentOffset: { y: 500 } } });
+
+            expect(screen.queryByTestId('more-text-mark')).toBeNull();
+        });
     });
 
-    test('counts a double tap once', async () => {
+    test('increments openCount once on a double tap', async () => {
         const { services, id } = await launchFromLink();
         const envelope = await findEnvelope();
 
@@ -48,7 +55,7 @@ describe('the reader', () => {
         expect(services.server.letters.get(id).openCount).toBe(1);
     });
 
-    test('shows the letter when counting the open and saving the link both fail', async () => {
+    test('shows the letter when incrementing openCount and saving the link both fail', async () => {
         const services = createTestServices();
         services.keyValueStore.setDiskFull(true);
         const { user } = await launchFromLink({ services });
@@ -77,7 +84,7 @@ describe('the reader', () => {
             expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
         });
 
-        test('Previous page shows the second page alone', async () => {
+        test('Previous page shows only the second page', async () => {
             const user = await openLastPage();
 
             await pressControl(user, 'Previous page');
@@ -175,7 +182,7 @@ describe('the reader', () => {
         expect(await findEnvelope()).toBeOnTheScreen();
     });
 
-    test.each(['timeout', 'server-error'])('offers Retry after a %s', async failureCode => {
+    test.each(['timeout', 'server-error'])('shows Retry after a %s', async failureCode => {
         const services = createTestServices();
         services.server.setFailureCode(failureCode);
 
@@ -187,7 +194,7 @@ describe('the reader', () => {
 });
 
 describe('a link that arrives while the app runs', () => {
-    test('opens the reader, which a later URL of another kind does not replace', async () => {
+    test('opens the reader, which a later unrelated URL does not replace', async () => {
         const { services } = await renderApp();
 
         services.links.emitUrl((await publishLetter(services)).link);

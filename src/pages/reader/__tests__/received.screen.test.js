@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { fetchReceivedLetter } from '~/store/actions/reader';
+import { createStore } from '~/store/createStore';
+
 import otherRecords from '../../../../test/fixtures/version1/otherRecords.json';
 import { createLetterContent, createPage } from '../../../../test/letters/contentFactories';
 import { createTestLetter, storeKeptLetter } from '../../../../test/letters/letterFactories';
@@ -20,9 +23,10 @@ jest.mock('~/pages/letters/editor/dom/PaperEditor', () => require('../../../../t
 
 const CONTENT = createLetterContent({ to: 'Grandma', from: 'Dad', canKeep: true });
 
-async function readLetterAndShowReceived() {
-    const { services } = await readLetter(CONTENT);
-    screen.unmount();
+async function showReceivedLink() {
+    const services = createTestServices();
+    const { link } = await publishLetter(services, { content: CONTENT });
+    await createStore(services).dispatch(fetchReceivedLetter(link));
     return showReceived(services);
 }
 
@@ -43,7 +47,7 @@ describe('Paste link', () => {
         expect(await findEnvelope()).toBeOnTheScreen();
     });
 
-    test('shows a field when no link is copied, and an error for other text', async () => {
+    test('without a copied link, shows an error for typed text that is not a link', async () => {
         const { user } = await showReceived();
         await pressControl(user, 'Paste link');
 
@@ -56,18 +60,25 @@ describe('Paste link', () => {
 
 describe('a letter that is not kept', () => {
     test('opens again after a restart', async () => {
-        const { user } = await readLetterAndShowReceived();
+        const { user } = await showReceivedLink();
 
         await pressControl(user, 'A letter from Dad');
 
         expect(await findEnvelope()).toBeOnTheScreen();
     });
 
-    test('is removed immediately, and Undo restores it', async () => {
-        const { user } = await readLetterAndShowReceived();
+    test('is removed without a confirmation', async () => {
+        const { user } = await showReceivedLink();
 
         await pressControl(user, 'Remove the letter from Dad');
+
         expect(await screen.findByText('Nothing received yet')).toBeOnTheScreen();
+    });
+
+    test('is restored by Undo', async () => {
+        const { user } = await showReceivedLink();
+        await pressControl(user, 'Remove the letter from Dad');
+
         await pressControl(user, 'Undo');
 
         expect(await screen.findByText('A letter from Dad')).toBeOnTheScreen();
@@ -85,7 +96,7 @@ describe('a letter that is not kept', () => {
 });
 
 describe('Keep', () => {
-    test.each([false, undefined])('is not offered, nor is printing, when canKeep is %s', async canKeep => {
+    test.each([false, undefined])('and Save or print are hidden when canKeep is %s', async canKeep => {
         await readLetter(createLetterContent({ canKeep }));
 
         expect(screen.getByRole('button', { name: 'Write back' })).toBeOnTheScreen();

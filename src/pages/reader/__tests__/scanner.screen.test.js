@@ -51,15 +51,27 @@ test('switches the torch on', async () => {
     expect(await screen.findByTestId('scanner-torch-on')).toBeOnTheScreen();
 });
 
-test('links to the settings when the camera is denied, and starts after access is granted there', async () => {
-    const services = createTestServices();
-    services.camera.setPermission('denied');
-    const { user } = await showScanner(services);
+describe('without camera permission', () => {
+    function showDeniedScanner() {
+        const services = createTestServices();
+        services.camera.setPermission('denied');
+        return showScanner(services);
+    }
 
-    await pressControl(user, 'Open Settings');
-    await waitFor(() => expect(services.links.openedUrls).toEqual(['app-settings:']));
-    services.camera.setPermission('granted');
-    emitAppState('active');
+    test('links to the system settings', async () => {
+        const { user, services } = await showDeniedScanner();
 
-    expect(await screen.findByRole('switch', { name: 'Torch' })).toBeOnTheScreen();
+        await pressControl(user, 'Open Settings');
+
+        await waitFor(() => expect(services.links.openedUrls).toEqual(['app-settings:']));
+    });
+
+    test('starts when the app returns with the permission granted', async () => {
+        const { services } = await showDeniedScanner();
+
+        services.camera.setPermission('granted');
+        emitAppState('active');
+
+        expect(await screen.findByRole('switch', { name: 'Torch' })).toBeOnTheScreen();
+    });
 });

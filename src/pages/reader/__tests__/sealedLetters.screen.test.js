@@ -100,11 +100,19 @@ describe('a letter with a password', () => {
         expect(screen.getByText('Hint: Our first house')).toBeOnTheScreen();
     });
 
-    test('a wrong password counts no open and can be retried', async () => {
+    test('a wrong password shows an error and does not increment openCount', async () => {
         const { user, services, id } = await launchFromLink({ encryptionOptions });
+
         await enterPassword(user, 'red door');
+
         expect(await screen.findByText('That is not the password. Try again.')).toBeOnTheScreen();
         expect(services.server.letters.get(id).openCount).toBe(0);
+    });
+
+    test('the correct password opens it after a wrong one', async () => {
+        const { user, services, id } = await launchFromLink({ encryptionOptions });
+        await enterPassword(user, 'red door');
+        await screen.findByText(/not the password/);
 
         await enterPassword(user, 'blue door ');
 

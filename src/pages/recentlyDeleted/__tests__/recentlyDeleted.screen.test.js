@@ -90,7 +90,7 @@ describe('Delete on a full disk', () => {
     });
 });
 
-test('items are listed newest first, with their days left', async () => {
+test('items are listed newest first, with their remaining days', async () => {
     await openWithDeletedLetters({ Winter: 29, Spring: 0 });
 
     const statuses = await screen.findAllByText(/ left$/);
@@ -141,7 +141,7 @@ describe('while Private is locked', () => {
         expect(screen.queryByText('Diary', { includeHiddenElements: true })).toBeNull();
     });
 
-    test('Delete all leaves it, and Unlock shows it', async () => {
+    test('Delete all does not purge a private letter', async () => {
         const user = await openWithLockedLetter();
 
         await pressControls(user, ['Delete all', 'Delete for good']);

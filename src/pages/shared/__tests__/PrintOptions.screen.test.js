@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { photoBackTool } from '~/tools/photoBack';
 
-import { renderWithLocale } from '../../../../test/renderWithLocale';
+import { renderWithServices } from '../../../../test/renderWithServices';
 import PrintOptions from '../PrintOptions';
 
 test('the notice names a small photo of the batch that is not on screen', async () => {
@@ -13,7 +13,7 @@ test('the notice names a small photo of the batch that is not on screen', async 
         outputFormat: 'pdf',
     }));
 
-    renderWithLocale(<PrintOptions artwork={artworks[0]} batchArtworks={artworks} onChange={jest.fn()} />);
+    renderWithServices(<PrintOptions artwork={artworks[0]} batchArtworks={artworks} onChange={jest.fn()} />);
 
     expect(await screen.findByText('Photo 2 will print below 150 dpi and can look blurred.')).toBeOnTheScreen();
 });

@@ -3,14 +3,14 @@ import { createNamedOutputs } from '../namedFiles';
 
 const CREATION = { tool: 'photoSketch', outputUri: 'deckle-1.jpg', createdAt: '2027-03-01T12:00:00' };
 
-async function createStoreWith(creations) {
+async function createStoreWithOutputs(creations) {
     const mediaStore = createMemoryMediaStore();
     await Promise.all(creations.map(({ outputUri }) => mediaStore.saveFile(outputUri, Uint8Array.of(1))));
     return mediaStore;
 }
 
 async function listCopyNames(creations) {
-    const uris = await createNamedOutputs(await createStoreWith(creations), creations);
+    const uris = await createNamedOutputs(await createStoreWithOutputs(creations), creations);
     return uris.map(uri => decodeURIComponent(uri.split('/').at(-1)));
 }
 
@@ -33,7 +33,7 @@ test('Motion Photos get distinct names that keep their suffix', async () => {
 });
 
 test('a full disk gives the stored file', async () => {
-    const mediaStore = await createStoreWith([CREATION]);
+    const mediaStore = await createStoreWithOutputs([CREATION]);
     mediaStore.setDiskFull(true);
 
     expect(await createNamedOutputs(mediaStore, [CREATION])).toEqual([mediaStore.getFileUri(CREATION.outputUri)]);

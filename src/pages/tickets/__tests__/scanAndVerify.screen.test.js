@@ -143,7 +143,7 @@ test('an incomplete typed code shows an error beside its field', async () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/12 letters and digits/);
 });
 
-test('without camera access, the screen offers Settings and a code can still be typed', async () => {
+test('a code can be typed without camera permission', async () => {
     const services = createTestServices();
     const stub = await storeTestTicket(services);
     services.camera.setPermission('denied');

@@ -52,15 +52,22 @@ describe.each([STUBS, STAMPS])('$title', list => {
         expect(await screen.findByRole('button', { name: /^夏天 🎉, .*1 Mar 2027/ })).toBeOnTheScreen();
     });
 
-    test('Share and Save export the full picture', async () => {
+    test('Share sends the full image', async () => {
         const { user, services, record } = await openRecord(list);
         const bytes = await services.mediaStore.readFile(`${record.creationId}.png`);
 
         await pressControl(user, 'Share');
+
+        await waitFor(() => expect(services.sharing).toMatchObject(list.getExpectedSharing(bytes)));
+    });
+
+    test('Save adds the full image to Photos', async () => {
+        const { user, services, record } = await openRecord(list);
+        const bytes = await services.mediaStore.readFile(`${record.creationId}.png`);
+
         await pressControl(user, 'Save to Photos');
 
         await screen.findByText('Saved to Photos');
-        expect(services.sharing).toMatchObject(list.getExpectedSharing(bytes));
         expect(services.photoLibrary.savedImages).toMatchObject([{ bytes }]);
     });
 
