@@ -17,7 +17,7 @@ import { createBrowserPhotoDecoder } from '../preview/services/createBrowserPhot
 import { createBrowserMediaPicker } from '../preview/services/createBrowserPickers';
 import { createEntryExporter } from './createEntryExporter';
 import { listEntries } from './galleryEntries';
-import { renderContactSheet } from './renderContactSheet';
+import { renderThumbnailGrid } from './renderThumbnailGrid';
 
 const SAMPLE_CAPTURE_DATE = '2026-06-14';
 
@@ -60,5 +60,5 @@ export function createGallery() {
         return { bytes, extension: OUTPUT_FORMATS.png.extension, thumbnailBytes: bytes };
     }
 
-    return { services, listEntries, readFile, importPhotoFile, exportEntry, previewEntry, renderContactSheet };
+    return { services, listEntries, readFile, importPhotoFile, exportEntry, previewEntry, renderThumbnailGrid };
 }

@@ -32,14 +32,14 @@ export async function dragOnCanvas(page, points) {
     await page.mouse.up();
 }
 
-/** Exports the open work with Save and waits for the viewer. */
+/** Exports the open document with Save and waits for the viewer. */
 export async function saveCreation(page) {
     await pressControl(page, 'Export');
     await pressControl(page, /^Save to .*Album$/);
     await page.getByRole('button', { name: 'Edit again' }).waitFor();
 }
 
-/** Leaves the editor and discards its edited work. */
+/** Closes the editor and discards its draft. */
 export async function discardEdit(page) {
     await pressControl(page, 'Back');
     await pressControl(page, 'Discard');

@@ -61,7 +61,7 @@ async function writeGallery(browser, { photoPaths, outputDirectory, toolIds, sty
         cells.push({ fileName, thumbnailBytes: output.thumbnailBytes });
         console.log(`${fileName} (${Math.round(performance.now() - startTimeMs)} ms)`);
     }
-    await writeFile(path.join(outputDirectory, 'contact-sheet.png'), await callGallery('renderContactSheet', cells));
+    await writeFile(path.join(outputDirectory, 'contact-sheet.png'), await callGallery('renderThumbnailGrid', cells));
 }
 
 async function runGallery() {

@@ -33,7 +33,7 @@ function isUnknownTransaction({ errorCode }) {
 function createAppStoreVerifier({ productionUrl, sandboxUrl, getCredentials }) {
     async function requestFromEitherEnvironment(transactionId, bearerToken) {
         const productionReply = await requestTransactionInfo(productionUrl, transactionId, bearerToken);
-        // App Review buys in the sandbox, and production answers 401 until the app's first release.
+        // App Review buys in the sandbox, and production returns 401 until the app's first release.
         if (productionReply.errorCode !== TRANSACTION_NOT_FOUND_ERROR_CODE && productionReply.status !== 401) {
             return productionReply;
         }

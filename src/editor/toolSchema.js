@@ -49,7 +49,7 @@ const TOOL_SCHEMA = v.strictObject({
     maxItemCount: v.optional(COUNT_SCHEMA),
     // The parameters that each item has for itself. A detached item has all of them.
     itemParamNames: v.optional(v.array(v.string())),
-    // The parameters that new work takes from the last export, if the user set them.
+    // The parameters that a new document takes from the last export, if the user set them.
     persistedParamNames: v.optional(v.array(v.string())),
     // Values for the parameters that a stored creation or draft lacks, so that it draws as before.
     legacyParams: v.optional(v.object({})),

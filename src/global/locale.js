@@ -41,7 +41,7 @@ export function activateLocale(preferences, languageId) {
     i18n.loadAndActivate({ locale: language.id, locales: [locale], messages });
 }
 
-/** Returns the locale of the app's screens, which new work stores as its `locale` parameter. */
+/** Returns the locale of the app's screens, which a new document stores as its `locale` parameter. */
 export function getAppLocale() {
     return i18n.locales[0];
 }

@@ -12,7 +12,7 @@ import {
 } from './schemas';
 
 /**
- * A saved piece of work. Each `…Uri` is a file name in the media store. Optional fields: `photos` (what Edit again
+ * An exported artwork. Each `…Uri` is a file name in the media store. Optional fields: `photos` (what Edit again
  * opens), `pageCount`, `fileTitle` (what a shared copy is named after) and `extraUris` (further output files by name, such as
  * a live photo's video).
  */

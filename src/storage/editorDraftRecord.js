@@ -19,7 +19,7 @@ function convertToDocument({ creationId, photos, params, ...draft }) {
 }
 
 /**
- * An edit that has not been exported. Its `id` is the tool's id for new work, or the id of the creation that is being
+ * An edit that has not been exported. Its `id` is the tool's id for a new document, or the id of the creation that is
  * edited again. An item's `id` is the id that its export gets, so an existing creation with that id marks it as finished.
  * A draft that `isSensitive` is deleted at `expiresAt`.
  */

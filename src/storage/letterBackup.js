@@ -60,13 +60,13 @@ export async function verifyBackup(crypto, bytes) {
     if (version > FORMAT_VERSION) {
         throw new AppError('backup-too-new', `version ${version} exceeds FORMAT_VERSION ${FORMAT_VERSION}`);
     }
-    const isIntact =
+    const hasValidChecksum =
         bytes.length > HEADER_SIZE_BYTES + CHECKSUM_SIZE_BYTES &&
         crypto.areBytesEqual(
             await computeChecksum(crypto, bytes.slice(0, -CHECKSUM_SIZE_BYTES)),
             bytes.slice(-CHECKSUM_SIZE_BYTES),
         );
-    if (!isIntact) {
+    if (!hasValidChecksum) {
         throw new AppError('backup-damaged', `checksum does not match the file of length ${bytes.length}`);
     }
 }

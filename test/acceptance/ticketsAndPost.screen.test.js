@@ -9,7 +9,7 @@ import { readQrCode } from '../pixels/readQrCode';
 import { decodePixels } from '../pixels/renderPixels';
 import { pressControl } from '../renderApp';
 import { createTestServices } from '../services/createTestServices';
-import { fillField, findVerdict, openScanner, scanCode } from '../tickets/ticketActions';
+import { fillField, findVerificationTitle, openScanner, scanCode } from '../tickets/ticketActions';
 
 const SCANNABLE_EDGE_PX = 800;
 
@@ -25,7 +25,7 @@ test('acceptance check 10: the QR code of a new ticket is Valid with a preview, 
 
     await scanCode(services, payload);
 
-    expect(await findVerdict()).toBe('Valid');
+    expect(await findVerificationTitle()).toBe('Valid');
     expect(screen.getByRole('img', { name: 'Picture of Midsummer' })).toBeOnTheScreen();
 
     await pressControl(user, 'Check another ticket');
@@ -34,7 +34,7 @@ test('acceptance check 10: the QR code of a new ticket is Valid with a preview, 
         payload.replace(/.(?=.$)/, character => (character === 'A' ? 'B' : 'A')),
     );
 
-    expect(await findVerdict()).toBe('Invalid');
+    expect(await findVerificationTitle()).toBe('Invalid');
     expect(screen.queryByRole('img', { name: 'Picture of Midsummer' })).not.toBeOnTheScreen();
 });
 

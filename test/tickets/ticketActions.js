@@ -19,7 +19,7 @@ export function scanCode(services, text) {
 }
 
 /** Waits for the result of a scan and returns its title, such as "Valid". */
-export async function findVerdict() {
+export async function findVerificationTitle() {
     return (await screen.findByRole('heading', { name: /^(Valid|Code matches|Already used|Cancelled|Unknown|Invalid)$/ }))
         .props.children;
 }

@@ -17,11 +17,11 @@ const LINK_TIMEOUT_MS = 10_000;
 // A check returns null when the tester cancels it.
 
 async function confirmWithTester(showDialog, question) {
-    const answer = await showDialog(onResult => <QuestionDialog question={question} onResult={onResult} />);
-    if (answer === false) {
+    const isConfirmed = await showDialog(onResult => <QuestionDialog question={question} onResult={onResult} />);
+    if (isConfirmed === false) {
         throw new Error(`The answer to "${question}" was no`);
     }
-    return answer && { detail: 'Confirmed' };
+    return isConfirmed && { detail: 'Confirmed' };
 }
 
 function runWithSampleFile(services, task) {

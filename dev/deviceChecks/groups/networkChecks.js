@@ -50,8 +50,8 @@ async function checkBilling({ billing }) {
 export const NETWORK_CHECKS = [
     { title: 'The phone is online', run: checkConnectivity },
     { title: 'The stored session loads', run: checkSession },
-    { title: 'The letter server answers', run: checkLetterLookup },
+    { title: 'The letter server responds', run: checkLetterLookup },
     { title: 'Sent letters are listed', run: checkLetterListing },
     { title: 'The account functions respond', run: checkAccountFunctions },
-    { title: 'Billing answers', run: checkBilling },
+    { title: 'Billing responds', run: checkBilling },
 ];

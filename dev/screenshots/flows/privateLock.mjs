@@ -15,7 +15,7 @@ export async function captureFlow({ page, captureScreen }) {
     await pressControl(page, SAMPLE_LETTER.title);
     await pressControl(page, 'Keep private');
     await page.getByText('Lock your private letters?').waitFor();
-    await captureScreen('offer');
+    await captureScreen('prompt');
 
     await pressControl(page, 'Turn on lock');
     await page.getByLabel('Search letters').fill('garden');

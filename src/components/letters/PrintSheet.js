@@ -11,7 +11,7 @@ import { printLetter, shareLetterPdf } from '~/store/actions/letterPrint';
 
 const MESSAGES_BY_CODE = { 'letter-empty': msg`Write something first, then save or print it.` };
 
-/** Offers `letter` as a PDF or on paper. Closing the sheet cancels a PDF that is still being rendered. */
+/** Shares `letter` as a PDF, or prints it. Closing the sheet cancels a PDF that is still being rendered. */
 export default function PrintSheet({ letter, onDismiss }) {
     const { t } = useLingui();
     const dispatch = useDispatch();

@@ -9,7 +9,7 @@ import { loadCollection } from '~/store/actions/collections';
 import LoadingIndicator from './LoadingIndicator';
 import StatusMessage from './StatusMessage';
 
-/** Loads `collections`, a stable array, and renders `children` once all are in the store. A failed load offers Retry. */
+/** Loads `collections`, a stable array, and renders `children` once all are in the store. A failed load shows Retry. */
 export default function CollectionLoader({ collections, failureTitle, children }) {
     const { t } = useLingui();
     const dispatch = useDispatch();

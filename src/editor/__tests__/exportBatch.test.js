@@ -84,7 +84,7 @@ test('a disk that fills during a batch loses no item', async () => {
     expect(listRemainingDates(session)).toEqual(DATES.slice(1));
 });
 
-// The first write is that of the draft, before which there is no work to resume.
+// The first write is that of the draft, before which there is no draft to resume.
 test('after a kill at any later write, the draft contains exactly the items that have no creation', async () => {
     let killIndex = 1;
     for (let isKilled = true; isKilled; killIndex++) {

@@ -23,24 +23,24 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-function openNewWork(tool = TOOL, store = undefined) {
+function openNewDocument(tool = TOOL, store = undefined) {
     return openTestEditor(services, tool, { photos: [createDatedPhoto(2001)], store });
 }
 
-async function exportWork(changes, store) {
-    const { session, exportAll } = await openNewWork(TOOL, store);
+async function exportDocument(changes, store) {
+    const { session, exportAll } = await openNewDocument(TOOL, store);
     session.updateDocument(changes);
     const [creation] = await exportAll();
     return creation;
 }
 
 async function getInitialParams() {
-    return (await openNewWork()).session.getState().params;
+    return (await openNewDocument()).session.getState().params;
 }
 
 describe('Edit again', () => {
     test('keeps the output format', async () => {
-        const sourceCreation = await exportWork({ outputFormat: 'png' });
+        const sourceCreation = await exportDocument({ outputFormat: 'png' });
 
         const { session } = await openTestEditor(services, TOOL, { sourceCreation });
 
@@ -48,7 +48,7 @@ describe('Edit again', () => {
     });
 
     test('keeps a default that the tool has since changed', async () => {
-        const sourceCreation = await exportWork({});
+        const sourceCreation = await exportDocument({});
         const laterTool = createBatchTool({ createDefaultParams: () => ({ styleId: 'wide', caption: '' }) });
 
         const { session } = await openTestEditor(services, laterTool, { sourceCreation });
@@ -60,7 +60,7 @@ describe('Edit again', () => {
         ['with', {}],
         ['without', { explicitParamNames: undefined }],
     ])('%s explicitParamNames, lets only unset values follow a replaced photo', async (_, fields) => {
-        const sourceCreation = { ...(await exportWork({ params: { ink: 'red' } })), ...fields };
+        const sourceCreation = { ...(await exportDocument({ params: { ink: 'red' } })), ...fields };
         const { session } = await openTestEditor(services, TOOL, { sourceCreation });
 
         session.updateDocument({ photos: [createDatedPhoto(2002)] });
@@ -71,7 +71,7 @@ describe('Edit again', () => {
 
 describe('the preset', () => {
     test('contains the style of the last export, but not its text or its date', async () => {
-        await exportWork({ params: { styleId: 'wide', caption: 'Hello', date: '1999-01-01' } });
+        await exportDocument({ params: { styleId: 'wide', caption: 'Hello', date: '1999-01-01' } });
 
         expect(await getInitialParams()).toMatchObject({ styleId: 'wide', caption: '', date: '2001-01-01' });
     });
@@ -80,14 +80,14 @@ describe('the preset', () => {
         const proStore = createStore(services);
         proStore.dispatch(userChanged({ uid: 'user' }));
         proStore.dispatch(entitlementChanged({ userId: 'user', entitlement: { pro: true } }));
-        await exportWork({ params: { styleId: 'gold', ink: 'red' } }, proStore);
+        await exportDocument({ params: { styleId: 'gold', ink: 'red' } }, proStore);
 
         expect(await getInitialParams()).toMatchObject({ styleId: 'plain', ink: 'red' });
     });
 
     test('is cleared by an export after Reset', async () => {
-        await exportWork({ params: { styleId: 'wide' } });
-        const { session, exportAll } = await openNewWork();
+        await exportDocument({ params: { styleId: 'wide' } });
+        const { session, exportAll } = await openNewDocument();
 
         session.resetDocument();
         await exportAll();
@@ -96,8 +96,8 @@ describe('the preset', () => {
     });
 
     test('is not replaced by the export of an old creation', async () => {
-        const sourceCreation = await exportWork({ params: { ink: 'red' } });
-        await exportWork({ params: { ink: 'blue' } });
+        const sourceCreation = await exportDocument({ params: { ink: 'red' } });
+        await exportDocument({ params: { ink: 'blue' } });
 
         await (await openTestEditor(services, TOOL, { sourceCreation })).exportAll();
 
@@ -106,7 +106,7 @@ describe('the preset', () => {
 });
 
 test('a draft keeps the output format', async () => {
-    const { session, keepDraft } = await openNewWork();
+    const { session, keepDraft } = await openNewDocument();
     session.updateDocument({ outputFormat: 'png' });
     await keepDraft();
 
@@ -115,7 +115,7 @@ test('a draft keeps the output format', async () => {
 
 test('a draft stores the photos and defaults that its items share once, and restores them', async () => {
     const tool = createBatchTool({ maxItemCount: 200, hasSharedPhotos: true, getItemTitle: () => 'Guest' });
-    const { session, keepDraft } = await openNewWork(tool);
+    const { session, keepDraft } = await openNewDocument(tool);
     session.spliceItems(1, 0, Array(199).fill({ params: { caption: 'Guest' } }));
 
     await keepDraft();
@@ -143,7 +143,7 @@ describe('the draft of a tool that discards its sources', () => {
         [23, 2],
         [25, 0],
     ])('has after %i hours %i working files', async (hourCount, expectedFileCount) => {
-        await (await openNewWork(redactingTool)).keepDraft();
+        await (await openNewDocument(redactingTool)).keepDraft();
         advanceClock(hourCount);
 
         await runLaunchCleanup();
@@ -152,7 +152,7 @@ describe('the draft of a tool that discards its sources', () => {
     });
 
     test('is the only kind that expires', async () => {
-        await (await openNewWork()).keepDraft();
+        await (await openNewDocument()).keepDraft();
         advanceClock(1000);
 
         await runLaunchCleanup();
@@ -161,7 +161,7 @@ describe('the draft of a tool that discards its sources', () => {
     });
 
     test('does not expire while its editor is open', async () => {
-        await (await openNewWork(redactingTool)).keepDraft();
+        await (await openNewDocument(redactingTool)).keepDraft();
         const { dispatch } = createStore(services);
         dispatch(lockEditorDraft(redactingTool.id));
         advanceClock(25);
@@ -185,7 +185,7 @@ describe('the draft of a tool that discards its sources', () => {
     });
 
     test('has the artwork as its thumbnail, not the photo', async () => {
-        const { session } = await openNewWork(redactingTool);
+        const { session } = await openNewDocument(redactingTool);
         session.updateParams({ caption: 'Hide' });
 
         const uri = await renderDraftThumbnail({ tool: redactingTool, edit: session.getState(), services, maxEdgePx: 8 });
@@ -194,7 +194,7 @@ describe('the draft of a tool that discards its sources', () => {
     });
 
     test('has no thumbnail while nothing is covered', async () => {
-        const edit = (await openNewWork(redactingTool)).session.getState();
+        const edit = (await openNewDocument(redactingTool)).session.getState();
 
         expect(await renderDraftThumbnail({ tool: redactingTool, edit, services, maxEdgePx: 8 })).toBeNull();
     });

@@ -17,7 +17,7 @@ function openCreation(params) {
 
 beforeEach(() => activateLocale({ ...BRITISH_PREFERENCES, languageTags: ['zh-Hans-CN'], regionCode: 'CN' }));
 
-test('new work has the locale of the app', () => {
+test('a new document has the locale of the app', () => {
     expect(getParams(openDocument(TOOL, createDocument({ id: 'first' })))).toEqual({ locale: 'zh-Hans-CN' });
 });
 

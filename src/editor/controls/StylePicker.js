@@ -58,7 +58,7 @@ function StyleOption({ toolStyle, thumbnailUri, thumbnailFit, size, isSelected, 
 }
 
 /**
- * The tool's styles as thumbnails of the user's own work, with the constant `thumbnailParams` over its parameters. A locked
+ * The tool's styles as thumbnails of the open artwork, with the constant `thumbnailParams` over its parameters. A locked
  * style opens Support and applies after a purchase.
  */
 export default function StylePicker({ thumbnailParams, thumbnailFit = 'cover' }) {

@@ -13,7 +13,7 @@ function selectThumbnailInputs({ photos, params, view }) {
     return { ...params, styleId: null, photos, pageIndex: view.pageIndex };
 }
 
-/** Returns a data URI of the user's work in each of the tool's styles, by style id, as they become ready. */
+/** Returns a data URI of the open artwork in each of the tool's styles, by style id, as they become ready. */
 export function useStyleThumbnails(paramOverrides) {
     const editor = useEditor();
     const [urisByStyleId, setUrisByStyleId] = useState({});

@@ -16,7 +16,7 @@ export function isPhotoBatchTool({ maxItemCount, hasSharedPhotos }) {
     return maxItemCount > 1 && !hasSharedPhotos;
 }
 
-/** Returns how many photos new work in `tool` can start with. */
+/** Returns how many photos a new document in `tool` can start with. */
 export function getMaxPhotoCount(tool) {
     return isPhotoBatchTool(tool) ? tool.maxItemCount : tool.photoCount.max;
 }
@@ -45,7 +45,7 @@ export function getChangedDefaults(tool, previousPhotos, photos) {
     return diffParams(tool.createDefaultParams({ photos }), tool.createDefaultParams({ photos: previousPhotos }));
 }
 
-/** Returns the defaults of new work: the tool's, and the `locale` in which its printed words and dates are drawn. */
+/** Returns the defaults of a new document: the tool's, and the `locale` in which its printed words and dates are drawn. */
 export function createItemDefaults(tool, photos) {
     return { locale: getAppLocale(), ...tool.createDefaultParams({ photos }) };
 }

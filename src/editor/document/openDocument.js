@@ -6,7 +6,7 @@ import { diffParams, omitParams, pickParams } from './params';
 
 const LEGACY_TEXT_PARAMS = { locale: LEGACY_LOCALE, hasLegacyTypography: true };
 
-/** Creates the document of new work, with one item. `params` are set as if the user had set them. */
+/** Creates a new document with one item. `params` are set as if the user had set them. */
 export function createDocument({ id, photos = [], params = {}, outputFormat = null }) {
     return { params, outputFormat, items: [{ id, photos, params: {} }] };
 }

@@ -59,7 +59,7 @@ export function exportEdit(editor, autosave, { onCreation, ...batchOptions } = {
             return onCreation?.(creation);
         }
 
-        // After a kill, the draft offers the items whose creations do not exist.
+        // After a kill, the draft resumes with the items whose creations do not exist.
         if (requests.length > 1) {
             await autosave.flushDraft();
         }

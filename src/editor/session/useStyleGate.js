@@ -13,7 +13,7 @@ import { renderThumbnailUri } from './renderThumbnailUri';
 const PREVIEW_EDGE_PX = 900;
 
 /**
- * Returns `applyStyle(toolStyle)`. A locked style opens Support, which shows the user's work in that style with
+ * Returns `applyStyle(toolStyle)`. A locked style opens Support, which shows the open artwork in that style with
  * `previewParams`, and applies after a purchase.
  */
 export function useStyleGate(previewParams) {
@@ -23,7 +23,7 @@ export function useStyleGate(previewParams) {
     const runIfUnlocked = useProGate();
     const setStyle = ({ id }) => editor.session.updateParams({ styleId: id });
 
-    const [offerStyle] = useAsyncAction('offerStyle', async toolStyle => {
+    const [previewLockedStyle] = useAsyncAction('previewLockedStyle', async toolStyle => {
         const preview = await renderThumbnailUri(editor, PREVIEW_EDGE_PX, { ...previewParams, styleId: toolStyle.id }).then(
             uri => ({ uri, title: translateText(toolStyle.title) }),
             error => logError('renderStylePreview', error),
@@ -33,5 +33,6 @@ export function useStyleGate(previewParams) {
         }
     });
 
-    return toolStyle => (selectIsItemLocked(store.getState(), toolStyle) ? offerStyle(toolStyle) : setStyle(toolStyle));
+    return toolStyle =>
+        selectIsItemLocked(store.getState(), toolStyle) ? previewLockedStyle(toolStyle) : setStyle(toolStyle);
 }

@@ -1,8 +1,8 @@
 import { CENTER_X, createEdgePath, createPointedFlap, ENVELOPE_SIZE, SIDE_SEAM_PANELS } from './envelopeGeometry';
-import { LINER_PATTERNS } from './liners';
+import { createDotsPattern, createFlowersPattern, createStripesPattern, createWavesPattern } from './liners';
 import { createLighting, createShadow, LIGHT, SHADE } from './materials';
 import { createCirclePath, createFlowerPath, createRectanglePath, formatPath, repeatPath } from './paths';
-import { createWaxSeal, EMBLEMS } from './waxSeal';
+import { createCrownEmblem, createFlowerEmblem, createHeartEmblem, createPlaneEmblem, createWaxSeal } from './waxSeal';
 
 const AIRMAIL_COLORS = { paper: '#F5F3EC', red: '#C43A32', blue: '#27508F' };
 const AIRMAIL_LETTERING =
@@ -18,12 +18,12 @@ export function createClassicDesign(colors) {
     return {
         paperColor: colors.envelope,
         getFlapDepth,
-        createLinerPattern: LINER_PATTERNS.dots,
+        createLinerPattern: createDotsPattern,
         flapShapes: [
             { d: createEmbossPath(11), stroke: LIGHT, strokeWidth: 0.9, opacity: 0.4 },
             { d: createEmbossPath(12), stroke: SHADE, strokeWidth: 0.7, opacity: 0.14 },
         ],
-        seal: createWaxSeal({ center: [CENTER_X, 139], color: colors.seal, emblemPath: EMBLEMS.heart() }),
+        seal: createWaxSeal({ center: [CENTER_X, 139], color: colors.seal, emblemPath: createHeartEmblem() }),
     };
 }
 
@@ -48,15 +48,15 @@ export function createAirmailDesign(colors) {
     const postmarkLines = createCirclePath([0, 0], 24) + createCirclePath([0, 0], 20) + cancellationLines;
     const postmark = [
         { d: postmarkLines, stroke: colors.liner, strokeWidth: 1.1, opacity: 0.55 },
-        { d: EMBLEMS.crown(), fill: colors.liner, opacity: 0.55 },
+        { d: createCrownEmblem(), fill: colors.liner, opacity: 0.55 },
     ];
     return {
         paperColor: AIRMAIL_COLORS.paper,
         getFlapDepth: createPointedFlap({ tipDepth: 122, shoulderDepth: 24, tipRadius: 30 }),
-        createLinerPattern: LINER_PATTERNS.waves,
+        createLinerPattern: createWavesPattern,
         pocketShapes: [...border, { offset: [24, 134], shapes: label }, { offset: [314, 142], shapes: postmark }],
         flapShapes: border,
-        seal: createWaxSeal({ center: [CENTER_X, 116], color: colors.seal, emblemPath: EMBLEMS.plane() }),
+        seal: createWaxSeal({ center: [CENTER_X, 116], color: colors.seal, emblemPath: createPlaneEmblem() }),
     };
 }
 
@@ -88,7 +88,7 @@ export function createKraftDesign(colors) {
         grainStrength: 2.8,
         panelPaths: SIDE_SEAM_PANELS,
         getFlapDepth: x => 104 - 92 * ((x - CENTER_X) / CENTER_X) ** 26,
-        createLinerPattern: LINER_PATTERNS.stripes,
+        createLinerPattern: createStripesPattern,
         seal: { intact: [...string, flapButton, pocketButton], flapFragment: [flapButton], pocketFragment: [pocketButton] },
     };
 }
@@ -111,11 +111,11 @@ export function createLaceDesign(colors) {
         paperColor: colors.envelope,
         getFlapDepth,
         getEdgeRelief: x => 9 * Math.abs(Math.sin((Math.PI * x) / SCALLOP_WIDTH)) ** 0.7,
-        createLinerPattern: LINER_PATTERNS.flowers,
+        createLinerPattern: createFlowersPattern,
         flapShapes: [
             { d: `${createEdgePath(x => getFlapDepth(x) - 26)}V240H0Z`, fill: LIGHT, opacity: 0.78 },
             { d: holesPath, fill: colors.liner, opacity: 0.55 },
         ],
-        seal: createWaxSeal({ center: [CENTER_X, 136], color: colors.seal, emblemPath: EMBLEMS.flower() }),
+        seal: createWaxSeal({ center: [CENTER_X, 136], color: colors.seal, emblemPath: createFlowerEmblem() }),
     };
 }

@@ -6,7 +6,7 @@ import {
     ENVELOPE_SIZE,
     SIDE_SEAM_PANELS,
 } from './envelopeGeometry';
-import { LINER_PATTERNS } from './liners';
+import { createLatticePattern, createLeavesPattern, createStarsPattern, createStripesPattern } from './liners';
 import { createGoldFoil, createShadow, LIGHT } from './materials';
 import {
     createCirclePath,
@@ -19,7 +19,7 @@ import {
     repeatPath,
 } from './paths';
 import { createBerrySprig, createDaisy, createLeafSprig } from './plants';
-import { createWaxSeal, EMBLEMS } from './waxSeal';
+import { createCrownEmblem, createFernEmblem, createMoonEmblem, createSunEmblem, createWaxSeal } from './waxSeal';
 
 const MEADOW_COLORS = { paper: '#F6F0E1', darkLeaf: '#55734F', paleLeaf: '#A3B58D', pollen: '#D9A431' };
 const NIGHT_SKY_COLOR = '#18213F';
@@ -67,7 +67,7 @@ function createMeadowPlant(index, colors) {
 /** Wild flowers along the bottom edge, and two sprigs under the seal. */
 export function createMeadowDesign(colors) {
     const center = [CENTER_X, 119];
-    const seal = createWaxSeal({ center, color: colors.seal, emblemPath: EMBLEMS.fern() });
+    const seal = createWaxSeal({ center, color: colors.seal, emblemPath: createFernEmblem() });
     const sprigs = [-1, 1].flatMap(side =>
         createLeafSprig({
             base: center,
@@ -83,7 +83,7 @@ export function createMeadowDesign(colors) {
     return {
         paperColor: MEADOW_COLORS.paper,
         getFlapDepth: createPointedFlap({ tipDepth: 125, shoulderDepth: 16, tipRadius: 60 }),
-        createLinerPattern: LINER_PATTERNS.leaves,
+        createLinerPattern: createLeavesPattern,
         pocketShapes: Array.from({ length: MEADOW_PLANT_COUNT }, (_, index) => createMeadowPlant(index, colors)).flat(),
         flapShapes: [{ d: createRectanglePath(ENVELOPE_SIZE), fill: colors.envelope, opacity: 0.4 }],
         seal: { ...seal, intact: [...sprigs, ...seal.intact] },
@@ -102,7 +102,7 @@ function createSilk(d, color) {
 /** Handmade paper with a torn square flap, wrapped in a silk ribbon. */
 export function createRibbonDesign(colors) {
     const getFlapDepth = x => 108 - 10 * ((x - CENTER_X) / CENTER_X) ** 8;
-    const seal = createWaxSeal({ center: [CENTER_X, 108], color: GOLD_WAX_COLOR, emblemPath: EMBLEMS.crown() });
+    const seal = createWaxSeal({ center: [CENTER_X, 108], color: GOLD_WAX_COLOR, emblemPath: createCrownEmblem() });
     const band = createSilk('M164 -4H196V244H164Z', colors.liner);
     const bow = [
         'M168 108C150 140 128 150 108 184L123 182L127 198C146 164 170 156 186 116Z',
@@ -118,7 +118,7 @@ export function createRibbonDesign(colors) {
         panelPaths: SIDE_SEAM_PANELS,
         getFlapDepth,
         getEdgeRelief: x => 8 * getEdgeNoise(x, 3),
-        createLinerPattern: LINER_PATTERNS.stripes,
+        createLinerPattern: createStripesPattern,
         pocketShapes: [{ clip: SIDE_SEAM_PANELS[1], shapes: band }],
         flapShapes: [{ d: fringePath, fill: LIGHT, opacity: 0.4 }, ...band],
         seal: { ...seal, intact: [...bow, createShadow(folds, { elevation: 0.6, opacity: 0.5 }), ...seal.intact] },
@@ -161,7 +161,7 @@ export function createDecoDesign(colors) {
         paperColor: colors.liner,
         linerColor: GOLD_WAX_COLOR,
         getFlapDepth,
-        createLinerPattern: LINER_PATTERNS.lattice,
+        createLinerPattern: createLatticePattern,
         pocketShapes: [
             { d: frame, stroke: foil, strokeWidth: 1.4 },
             { clip: frame, shapes: [{ d: fans, stroke: foil, strokeWidth: 0.8 }] },
@@ -174,7 +174,7 @@ export function createDecoDesign(colors) {
             { d: createEdgePath(x => getFlapDepth(x) - 14), stroke: foil, strokeWidth: 0.8 },
             { d: createEdgePath(x => getFlapDepth(x) - 7), stroke: foil, strokeWidth: 2.6 },
         ],
-        seal: createWaxSeal({ center, color: GOLD_WAX_COLOR, emblemPath: EMBLEMS.sun() }),
+        seal: createWaxSeal({ center, color: GOLD_WAX_COLOR, emblemPath: createSunEmblem() }),
     };
 }
 
@@ -223,7 +223,7 @@ export function createStarlightDesign(colors) {
         paperColor: NIGHT_SKY_COLOR,
         linerColor: colors.seal,
         getFlapDepth,
-        createLinerPattern: LINER_PATTERNS.stars,
+        createLinerPattern: createStarsPattern,
         pocketShapes: createNightSky(11, colors.seal),
         flapShapes: [
             ...createNightSky(24, colors.seal),
@@ -231,6 +231,6 @@ export function createStarlightDesign(colors) {
             { d: constellation.map(point => createCirclePath(point, 1.9)).join(''), fill: foil },
             { d: createEdgePath(getFlapDepth), stroke: foil, strokeWidth: 4 },
         ],
-        seal: createWaxSeal({ center: [CENTER_X, 134], color: colors.seal, emblemPath: EMBLEMS.moon() }),
+        seal: createWaxSeal({ center: [CENTER_X, 134], color: colors.seal, emblemPath: createMoonEmblem() }),
     };
 }

@@ -16,23 +16,48 @@ const OUTLINE_POINT_COUNT = 72;
 const BEAD_COUNT = 30;
 const CRACK_PATH = 'M-40 -4L-22 1L-15 -1L-8 6L-1 4L6 8L13 1L20 2L40 -6';
 
-/** Functions that return the path of a seal's emblem, centred on the origin. */
-export const EMBLEMS = {
-    heart: () => 'M0 10C-5 5.5 -10 2 -10 -3C-10 -9 -2.5 -10 0 -4.5C2.5 -10 10 -9 10 -3C10 2 5 5.5 0 10Z',
-    plane: () => 'M-12 -1L10 -9L-5 2ZM-3.5 3L10 -9L5 8ZM-3.5 4.5L-0.5 6.2L-3.5 9.5Z',
-    moon: () => 'M1 -10.5A10.5 10.5 0 1 0 9.5 4.5A8.7 8.7 0 0 1 1 -10.5Z',
-    flower: () => createFlowerPath(ORIGIN, { petalCount: 6, radius: 12.5 }),
-    sun: () => createStarPath(ORIGIN, { pointCount: 12, outerRadius: 13, innerRadius: 5.5 }),
-    crown: () => 'M-8 4L-10.5 -6L-4.5 -1.5L0 -10L4.5 -1.5L10.5 -6L8 4ZM-8 5.7H8V8H-8Z',
-    fern: () =>
+/** Returns the path of the heart emblem, centred on the origin. */
+export function createHeartEmblem() {
+    return 'M0 10C-5 5.5 -10 2 -10 -3C-10 -9 -2.5 -10 0 -4.5C2.5 -10 10 -9 10 -3C10 2 5 5.5 0 10Z';
+}
+
+/** Returns the path of the plane emblem, centred on the origin. */
+export function createPlaneEmblem() {
+    return 'M-12 -1L10 -9L-5 2ZM-3.5 3L10 -9L5 8ZM-3.5 4.5L-0.5 6.2L-3.5 9.5Z';
+}
+
+/** Returns the path of the moon emblem, centred on the origin. */
+export function createMoonEmblem() {
+    return 'M1 -10.5A10.5 10.5 0 1 0 9.5 4.5A8.7 8.7 0 0 1 1 -10.5Z';
+}
+
+/** Returns the path of the flower emblem, centred on the origin. */
+export function createFlowerEmblem() {
+    return createFlowerPath(ORIGIN, { petalCount: 6, radius: 12.5 });
+}
+
+/** Returns the path of the sun emblem, centred on the origin. */
+export function createSunEmblem() {
+    return createStarPath(ORIGIN, { pointCount: 12, outerRadius: 13, innerRadius: 5.5 });
+}
+
+/** Returns the path of the crown emblem, centred on the origin. */
+export function createCrownEmblem() {
+    return 'M-8 4L-10.5 -6L-4.5 -1.5L0 -10L4.5 -1.5L10.5 -6L8 4ZM-8 5.7H8V8H-8Z';
+}
+
+/** Returns the path of the fern emblem, centred on the origin. */
+export function createFernEmblem() {
+    return (
         repeatPath(7, index => {
             const side = index === 6 ? 0 : (-1) ** index;
             return createLeafPath([0, 8 - 4.2 * Math.floor(index / 2)], {
                 turns: side * 0.15 - 0.25,
                 length: 11.5 - index / 2,
             });
-        }) + 'M-0.6 -5H0.6V12.5H-0.6Z',
-};
+        }) + 'M-0.6 -5H0.6V12.5H-0.6Z'
+    );
+}
 
 function createRelief(d, color) {
     return [

@@ -59,7 +59,7 @@ test('rejects ten minutes at 30 fps as too long, not for its frame count', async
     await expect(openVideo(services, asset)).rejects.toMatchObject({ code: 'video-too-long' });
 });
 
-test('offers the sync frames of a video that has few', async () => {
+test('startTimes are the sync frames of a video that has few', async () => {
     expect((await openClip({ seconds: 10, syncIntervalSeconds: 8 })).timeline.startTimes).toEqual([0, 8]);
 });
 

@@ -26,7 +26,7 @@ export default function PurchasePanel({ hasPro }) {
     const { message, runningOperation, startOperation } = usePurchase();
     const isRunning = runningOperation !== null;
     const isUnconfirmed = useSelector(selectIsPurchaseUnconfirmed) && runningOperation !== 'buy';
-    const isOffered = !hasPro && !isUnconfirmed;
+    const isPurchasable = !hasPro && !isUnconfirmed;
     useAnnouncement(isUnconfirmed ? t(UNCONFIRMED_MESSAGE) : null);
 
     function getButtonProps(operation) {
@@ -46,10 +46,10 @@ export default function PurchasePanel({ hasPro }) {
                         <AppButton label={t`Try again now`} style={styles.mainButton} {...getButtonProps('confirm')} />
                     </>
                 )}
-                {isOffered && (message || !isAvailable) && (
+                {isPurchasable && (message || !isAvailable) && (
                     <Notice message={t(message ?? UNAVAILABLE_MESSAGE)} style={styles.notice} />
                 )}
-                {isOffered && isAvailable && (
+                {isPurchasable && isAvailable && (
                     <AppButton
                         label={displayPrice ? t`Buy PRO for ${displayPrice}` : t`Buy PRO`}
                         style={styles.mainButton}

@@ -59,7 +59,7 @@ export default function SignIn() {
                 autoCapitalize="none"
                 autoComplete="email"
                 autoCorrect={false}
-                // iOS offers saved passwords only beside a username field.
+                // iOS suggests saved passwords only beside a username field.
                 textContentType="username"
                 enterKeyHint={hasPassword ? 'next' : 'send'}
                 submitBehavior="submit"

@@ -7,7 +7,7 @@ import { SPACING } from '~/global/theme';
 
 const HEIGHT_FRACTION = 0.34;
 
-/** The user's own work, at `uri`, in the locked style `title` that led to Support. */
+/** The user's artwork, at `uri`, in the locked style `title` that led to Support. */
 export default function StylePreview({ uri, title }) {
     const { t } = useLingui();
     const { colors } = useTheme();

@@ -12,7 +12,7 @@ import PurchasePanel from './PurchasePanel';
 import StylePreview from './StylePreview';
 import SupportCollage from './SupportCollage';
 
-const OFFER_TEXT = {
+const UNOWNED_TEXT = {
     heading: msg`Pay once, keep it all`,
     body: msg`Deckle has no adverts and no subscription. One purchase supports it and unlocks PRO on every phone you sign in to.`,
 };
@@ -21,14 +21,14 @@ const OWNED_TEXT = {
     body: msg`Thank you for supporting Deckle. Everything below is unlocked on every phone you sign in to.`,
 };
 
-/** Offers PRO. `route.params.preview`, `{ uri, title }`, is the user's work in the locked style that led here. */
+/** The PRO purchase screen. `route.params.preview`, `{ uri, title }`, is the user's artwork in a locked style. */
 export default function Support({ route }) {
     const { t } = useLingui();
     const preview = route.params?.preview;
     const { colors } = useTheme();
     const { width } = useWindowDimensions();
     const hasPro = useSelector(selectHasPro);
-    const { heading, body } = hasPro ? OWNED_TEXT : OFFER_TEXT;
+    const { heading, body } = hasPro ? OWNED_TEXT : UNOWNED_TEXT;
 
     return (
         <View style={styles.screen}>

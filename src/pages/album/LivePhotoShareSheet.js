@@ -17,7 +17,7 @@ const TEXTS_BY_FORMAT = {
     },
 };
 
-/** Offers the two files of a live photo, because the system's share sheet takes one. */
+/** Lists the two files of a live photo, because the system's share sheet takes one. */
 export default function LivePhotoShareSheet({ onShareVideo, onSharePhoto, onDismiss }) {
     const { t } = useLingui();
     const { photoLabel, hint } = TEXTS_BY_FORMAT[useServices().photoLibrary.livePhotoFormat];

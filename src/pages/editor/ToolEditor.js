@@ -39,7 +39,7 @@ function LoadFailure({ error, onRetry }) {
     );
 }
 
-/** Opens the tool `toolId` for new work, on the imported `photos` if given, or with the creation `creationId` for Edit again. */
+/** Opens the tool `toolId` on a new document, with the imported `photos` if given, or on `creationId` for Edit again. */
 export default function ToolEditor({ route }) {
     const translateText = useTranslateText();
     const { toolId, creationId, photos, shouldResume } = route.params;
@@ -47,12 +47,16 @@ export default function ToolEditor({ route }) {
     const store = useStore();
     // It is read once, because an export that replaces the creation deletes it while the editor is still mounted.
     const sourceCreation = useMemo(() => creationCollection.selectById(store.getState(), creationId), [store, creationId]);
-    const { edit, isDraftOffered, error, reloadEdit, resumeDraft, discardDraft, addPhotos } = useEdit(tool, sourceCreation, {
-        initialPhotos: photos,
-        shouldResume,
-    });
+    const { edit, isResumePromptVisible, error, reloadEdit, resumeDraft, discardDraft, addPhotos } = useEdit(
+        tool,
+        sourceCreation,
+        {
+            initialPhotos: photos,
+            shouldResume,
+        },
+    );
 
-    if (!edit || isDraftOffered) {
+    if (!edit || isResumePromptVisible) {
         return (
             <>
                 <ScreenHeader title={translateText(tool.title)} />

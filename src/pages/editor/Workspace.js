@@ -14,8 +14,8 @@ import { useServices } from '~/global/ServicesContext';
 import { releaseImportedImages } from '~/graphics/importedImages';
 import { useBackListener } from '~/navigation/useBackListener';
 
+import ExitGuard from './ExitGuard';
 import ExportHeader from './export/ExportHeader';
-import LeaveGuard from './LeaveGuard';
 import PhotoPicker from './picker/PhotoPicker';
 
 // The picker covers the editor instead of replacing it, so the control that asked for photos is still mounted to get them.
@@ -73,7 +73,7 @@ export default function Workspace({ tool, edit }) {
             {pickRequest ? (
                 <PhotoPickerOverlay request={pickRequest} onClose={() => setPickRequest(null)} />
             ) : (
-                <LeaveGuard autosave={autosave} isResumed={edit.draft !== null} />
+                <ExitGuard autosave={autosave} isResumed={edit.draft !== null} />
             )}
         </EditorProvider>
     );

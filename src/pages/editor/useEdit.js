@@ -13,19 +13,23 @@ function addEditPhotos(tool, edit, photos, crypto) {
 }
 
 /**
- * Loads the `edit` that the editor opens with. New work starts with `initialPhotos`, if given. `isDraftOffered` holds until the
- * user resumes or discards a draft; with `shouldResume`, only for a draft that has lost photos.
+ * Loads the `edit` that the editor opens with. A new document starts with `initialPhotos`, if given.
+ * `isResumePromptVisible` is true until the user resumes or discards a draft; with `shouldResume`, only for a draft with
+ * missing photos.
  */
 export function useEdit(tool, sourceCreation, { initialPhotos, shouldResume }) {
     const dispatch = useDispatch();
     const { crypto } = useServices();
     const [request, setRequest] = useState({ photos: initialPhotos });
-    const [{ edit, isDraftOffered, error }, setResult] = useState({});
+    const [{ edit, isResumePromptVisible, error }, setResult] = useState({});
 
     useEffect(() => {
         function openEdit(loadedEdit) {
             if (loadedEdit.draft) {
-                setResult({ edit: loadedEdit, isDraftOffered: !shouldResume || loadedEdit.draft.missingPhotoCount > 0 });
+                setResult({
+                    edit: loadedEdit,
+                    isResumePromptVisible: !shouldResume || loadedEdit.draft.missingPhotoCount > 0,
+                });
             } else {
                 setResult({ edit: request.photos ? addEditPhotos(tool, loadedEdit, request.photos, crypto) : loadedEdit });
             }
@@ -53,7 +57,7 @@ export function useEdit(tool, sourceCreation, { initialPhotos, shouldResume }) {
 
     return {
         edit,
-        isDraftOffered,
+        isResumePromptVisible,
         error,
         reloadEdit: () => requestEdit(request.photos),
         discardDraft,

@@ -47,7 +47,7 @@ export default function PasswordForm({ ref, hint, unlockLetter, onUnlock, onErro
             <EnvelopeCaption>
                 <LetterSpans nodes={[{ text: hint ? t`Hint: ${hint}` : t`This letter needs a password` }]} />
             </EnvelopeCaption>
-            {/* AutoFill would offer the account's password, and then offer to replace it with the letter's. */}
+            {/* AutoFill would suggest the account's password, and then prompt to replace it with the letter's. */}
             <PasswordField
                 control={control}
                 autoComplete="off"

@@ -61,7 +61,7 @@ const SERVER_ERROR = {
     icon: 'cloud-alert-outline',
 };
 
-/** Shows the load error of the letter `letterId`. It offers Retry for a transient error, and any kept copy. */
+/** Shows the load error of the letter `letterId`. It has Retry for a transient error, and links to any kept copy. */
 export default function ReaderError({ error, letterId, onRetry }) {
     const { t } = useLingui();
     const navigation = useNavigation();

@@ -41,7 +41,7 @@ function describeDeletion(items) {
 
 /**
  * Returns `startDelete`, which moves creations to Recently Deleted with Undo on the toast, and a `deleteDialog` to render.
- * That is null unless the disk is too full for the move, when it offers a permanent delete.
+ * That is null unless the disk is too full for the move, when it prompts for a permanent delete.
  */
 export function useCreationDeletion(creationIds, onDeleted) {
     const { t } = useLingui();

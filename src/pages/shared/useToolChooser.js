@@ -5,7 +5,7 @@ import { ROUTES } from '~/navigation/routes';
 
 import { convertCreationToAsset } from './creationDetails';
 
-/** Returns `openToolChooser(creations)`, which offers the tools in which those images can be continued. */
+/** Returns `openToolChooser(creations)`, which lists the tools in which those images can be continued. */
 export function useToolChooser() {
     const navigation = useNavigation();
     const { mediaStore } = useServices();

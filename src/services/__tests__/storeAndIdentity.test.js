@@ -68,7 +68,7 @@ describe('federated sign-in', () => {
         ['android', ALL_CLIENT_IDS, ['google.com']],
         ['ios', { googleWeb: 'web-client' }, []],
         ['android', {}, []],
-    ])('on %s with %j offers %j', (platformName, clientIds, expectedProviderIds) => {
+    ])('on %s with %j has the providerIds %j', (platformName, clientIds, expectedProviderIds) => {
         jest.replaceProperty(Platform, 'OS', platformName);
 
         expect(createService(clientIds).providerIds).toEqual(expectedProviderIds);

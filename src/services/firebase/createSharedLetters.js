@@ -80,7 +80,7 @@ export function createSharedLetters({ firestore, functions, readerUrl }) {
             const response = await fetch(`${readerUrl}/l/${id}/data`, { signal: abortSignal });
             const data = await response.json();
             if (!response.ok) {
-                throw new AppError(data.errorCode ?? 'server-error', `serveReader answered with status ${response.status}`);
+                throw new AppError(data.errorCode ?? 'server-error', `serveReader returned status ${response.status}`);
             }
             return data;
         });
@@ -123,7 +123,7 @@ export function createSharedLetters({ firestore, functions, readerUrl }) {
         return runLetterRequest('recordLetterOpen', async abortSignal => {
             const response = await fetch(`${readerUrl}/l/${id}/open`, { method: 'POST', signal: abortSignal });
             if (!response.ok) {
-                throw new AppError('server-error', `serveReader answered with status ${response.status}`);
+                throw new AppError('server-error', `serveReader returned status ${response.status}`);
             }
         });
     }

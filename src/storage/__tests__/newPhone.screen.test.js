@@ -12,7 +12,7 @@ import { createSentLetter, createTestLetter, storeLetters } from '../../../test/
 import { listLetterTitles, openTab, renderLetters, revokeShownLetter } from '../../../test/letters/letterScreens';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/services/createTestServices';
-import { fillField, findVerdict, openScanner, scanCode } from '../../../test/tickets/ticketActions';
+import { fillField, findVerificationTitle, openScanner, scanCode } from '../../../test/tickets/ticketActions';
 import { storeTestTicket } from '../../../test/tickets/ticketFactories';
 
 const SENT_LETTER = createSentLetter();
@@ -72,7 +72,7 @@ describe('tickets', () => {
 
         await scanCode(services, createTicketPayload(oldStub));
 
-        expect(await findVerdict()).toBe('Valid');
+        expect(await findVerificationTitle()).toBe('Valid');
     });
 
     test('an old one and a new one both verify', async () => {

@@ -19,7 +19,7 @@ async function refreshLinkStatus({ dispatch, getState, listLetters }) {
     return { ...selectLinkStatus(getState(), letter), openCount: letter.openCount };
 }
 
-/** Runs `task` after the server has answered the next listing, and before the reply arrives. */
+/** Runs `task` after the server has read the next listing, and before its response arrives. */
 function runDuringListing({ services: { sharedLetters } }, task) {
     const { listSharedLetters } = sharedLetters;
     jest.spyOn(sharedLetters, 'listSharedLetters').mockImplementationOnce(query => listSharedLetters(query).finally(task));

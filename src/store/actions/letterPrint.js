@@ -11,7 +11,7 @@ async function createLetterPdf(printer, letter, signal) {
 }
 
 /**
- * Offers a PDF of `letter`, which needs only its title, pages and theme ids, in the share sheet. The file stays until the
+ * Opens a PDF of `letter`, which needs only its title, pages and theme ids, in the share sheet. The file stays until the
  * next launch, because the receiving app can read it after the sheet has closed.
  */
 export function shareLetterPdf(letter, { signal } = {}) {

@@ -67,7 +67,7 @@ export function disablePrivateLock() {
     };
 }
 
-/** Stores that the user wants no lock, so that it is not offered again. */
+/** Stores that the user has declined the lock, so that its prompt is not shown again. */
 export function declinePrivateLock() {
     return async (dispatch, getState, { keyValueStore }) => {
         await saveLockChoice(keyValueStore, false);

@@ -35,7 +35,7 @@ function joinNameParts(parts) {
 }
 
 // A row has more cells than its header when its name holds an unquoted comma.
-function mergeSurplusCells(row, header) {
+function mergeExcessCells(row, header) {
     const nameIndex = header.findIndex(isNameLabel);
     const endIndex = nameIndex + 1 + Math.max(0, row.length - header.length);
     return [...row.slice(0, nameIndex), row.slice(nameIndex, endIndex).filter(Boolean).join(', '), ...row.slice(endIndex)];
@@ -49,7 +49,7 @@ function readLabelledRows([header, ...rows], delimiter) {
 
     return rows
         .filter(row => row.join() !== header.join() && !row.some(cell => TOTAL_PATTERN.test(cell)))
-        .map(row => (delimiter === ',' && !isSeat(row[roles.indexOf('seat')] ?? '') ? mergeSurplusCells(row, header) : row))
+        .map(row => (delimiter === ',' && !isSeat(row[roles.indexOf('seat')] ?? '') ? mergeExcessCells(row, header) : row))
         .map(row => ({
             name: joinNameParts(nameIndexes.map(index => row[index] ?? '')),
             seat: row.filter((cell, index) => cell && roles[index] === 'seat').join(' / '),

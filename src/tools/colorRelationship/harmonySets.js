@@ -14,7 +14,7 @@ const HARMONIES = [
     { id: 'triadic', title: msg`Triadic`, description: msg`Three, evenly spaced` },
 ];
 
-/** Returns the colours that are offered as a base: the photo's palette, or a default set without a photo. */
+/** Returns the suggested base colours: the photo's palette, or a default set without a photo. */
 export function listSuggestedHexes(palette) {
     return palette ? sortPaletteByLightness(palette) : DEFAULT_HEXES;
 }

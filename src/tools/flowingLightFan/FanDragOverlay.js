@@ -16,7 +16,7 @@ export default function FanDragOverlay() {
     function spreadFan({ x }) {
         const spread = clamp(Math.abs(x - 0.5) / FULL_SPREAD_DISTANCE, SPREAD_RANGE.min, SPREAD_RANGE.max);
         session.updateParams({ spread: Number(spread.toFixed(SPREAD_DECIMAL_COUNT)) });
-        session.updateView({ previewParams: { heldPose: { openness: 1, lightPosition: x } } });
+        session.updateView({ previewParams: { dragPose: { openness: 1, lightPosition: x } } });
     }
 
     useCanvasGestures({ onDrag: spreadFan, onDragEnd: () => session.updateView({ previewParams: undefined }) });

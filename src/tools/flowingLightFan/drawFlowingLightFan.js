@@ -56,12 +56,12 @@ function drawCard(canvas, photos, layout, { cardIndex, openness, lightPosition }
     });
 }
 
-/** Draws one frame of the fan. While the user drags it, the preview's `params.heldPose` replaces the animation's pose. */
+/** Draws one frame of the fan. While the user drags it, the preview's `params.dragPose` replaces the animation's pose. */
 export function drawFlowingLightFan(canvas, context) {
     const { photos, params, outputSize, animationProgress } = context;
     const layout = getFanLayout(context);
     const { pivot, angles } = layout;
-    const pose = params.heldPose ?? getFanPose(animationProgress);
+    const pose = params.dragPose ?? getFanPose(animationProgress);
     const tint = getPhotoTint(photos);
     const outerToInnerIndices = [...angles.keys()].sort(
         (first, second) => Math.abs(angles[second]) - Math.abs(angles[first]),

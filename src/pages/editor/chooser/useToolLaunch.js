@@ -12,7 +12,7 @@ import { deleteWorkingPhotos, discardEditorDraft } from '~/store/actions/editorD
 import { usePhotoImport } from '../picker/usePhotoImport';
 import ReplaceDraftDialog from './ReplaceDraftDialog';
 
-// Two editors of new work in one tool would write the same draft, so an open one closes together with the chooser.
+// Two editors of new documents in one tool would write the same draft, so an open one closes with the chooser.
 function createEditorAction(state, chooserKey, params) {
     const isSameEditor = route =>
         route.name === ROUTES.toolEditor && route.params.toolId === params.toolId && !route.params.creationId;

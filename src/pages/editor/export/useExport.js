@@ -32,7 +32,7 @@ function showCreations(navigation, tool, creations) {
     }
 }
 
-// goBack would make LeaveGuard ask whether to keep the edit that has just been exported.
+// goBack would make ExitGuard ask whether to keep the edit that has just been exported.
 function returnToPreviousScreen(navigation) {
     navigation.dispatch(state =>
         CommonActions.reset({ ...state, index: state.index - 1, routes: state.routes.slice(0, -1) }),

@@ -26,7 +26,7 @@ function AlbumGrid({ toolId, creations, ...gridProps }) {
     return <CreationGrid creations={creations} {...gridProps} />;
 }
 
-/** Offers the Album's images as assets: all of them, or those made with `toolId`. */
+/** Lists the Album's images as assets: all of them, or those made with `toolId`. */
 export default function AlbumSource({ toolId, selectedIds, onPress }) {
     const { mediaStore } = useServices();
     const allCreations = useSelector(creationCollection.selectAll);

@@ -24,14 +24,14 @@ function FailureRow({ label, error }) {
 }
 
 /** Names each of the `failures` of importAssets, with its reason. */
-export default function ImportFailureDialog({ failures, assetCount, hasEnoughPhotos, onAnswer }) {
+export default function ImportFailureDialog({ failures, assetCount, hasMinPhotoCount, onResult }) {
     const { t } = useLingui();
     const failureCount = failures.length;
     const title = assetCount === 1 ? t`That didn’t open` : t`${failureCount} of ${assetCount} photos didn’t open`;
-    const actions = <AppButton label={hasEnoughPhotos ? t`Continue with the rest` : t`OK`} onPress={onAnswer} />;
+    const actions = <AppButton label={hasMinPhotoCount ? t`Continue with the rest` : t`OK`} onPress={onResult} />;
 
     return (
-        <AppDialog title={title} actions={actions} onDismiss={onAnswer}>
+        <AppDialog title={title} actions={actions} onDismiss={onResult}>
             {failures.map(failure => (
                 <FailureRow key={failure.index} label={getAssetLabel(failure, assetCount)} error={failure.error} />
             ))}

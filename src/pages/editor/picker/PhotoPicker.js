@@ -53,7 +53,7 @@ function ConfirmBar({ selectedCount, minCount, maxCount, onConfirm }) {
 
 /**
  * Picks `minCount` to `maxCount` photos from the library, the system's picker or the Album, imports them for `tool` and passes
- * them to `onPick`. With `albumToolId` it offers only that tool's creations, and keeps their transparency. With
+ * them to `onPick`. With `albumToolId` it lists only that tool's creations, and keeps their transparency. With
  * `isSingleByDefault` a tap picks one photo at once, until the user asks to select several. Splitting a long screenshot
  * gives up to `maxImportCount` photos.
  */

@@ -4,13 +4,13 @@ import { Text } from 'react-native-paper';
 import AppButton from '~/components/controls/AppButton';
 import AppDialog from '~/components/overlays/AppDialog';
 
-/** Offers to split a long screenshot. `onAnswer` receives whether to do so. */
-export default function SplitDialog({ onAnswer, onCancel }) {
+/** Prompts to split a long screenshot. `onResult` receives whether to do so. */
+export default function SplitDialog({ onResult, onCancel }) {
     const { t } = useLingui();
     const actions = (
         <>
-            <AppButton mode="tonal" label={t`Shrink it`} onPress={() => onAnswer(false)} />
-            <AppButton label={t`Split into parts`} onPress={() => onAnswer(true)} />
+            <AppButton mode="tonal" label={t`Shrink it`} onPress={() => onResult(false)} />
+            <AppButton label={t`Split into parts`} onPress={() => onResult(true)} />
         </>
     );
 

@@ -12,7 +12,7 @@ import { stampCollection } from '~/store/reducers/collections';
 
 export const STAMP_TOOL_ID = 'stampStudio';
 
-/** A CreationGrid of stamps, each over its name in the collection. When there is none, it offers to make one. */
+/** A CreationGrid of stamps, each over its name in the collection. Its empty state links to Stamp Studio. */
 export default function StampGrid({ creations, ...gridProps }) {
     const { t } = useLingui();
     const navigation = useNavigation();

@@ -31,10 +31,10 @@ export function usePhotoImport() {
     const [dialog, setDialog] = useState(null);
     const { createSignal, abortTask } = useAbortableTask();
 
-    function waitForAnswer(Dialog, signal, dialogProps) {
+    function waitForDialogResult(Dialog, signal, dialogProps) {
         return new Promise(resolve => {
             signal.addEventListener('abort', () => resolve(false));
-            setDialog(<Dialog {...dialogProps} onAnswer={resolve} onCancel={abortTask} />);
+            setDialog(<Dialog {...dialogProps} onResult={resolve} onCancel={abortTask} />);
         }).finally(() => setDialog(null));
     }
 
@@ -43,16 +43,20 @@ export function usePhotoImport() {
         const { photos, failures } = await importAssets(services, assets, {
             ...options,
             isForRedaction: tool.shouldDiscardSources,
-            confirmSplit: () => waitForAnswer(SplitDialog, signal),
+            confirmSplit: () => waitForDialogResult(SplitDialog, signal),
             onProgress: setProgress,
             signal,
         });
-        const hasEnoughPhotos = photos.length >= minCount;
+        const hasMinPhotoCount = photos.length >= minCount;
         setProgress(null);
         if (failures.length > 0 && !signal.aborted) {
-            await waitForAnswer(ImportFailureDialog, signal, { failures, assetCount: assets.length, hasEnoughPhotos });
+            await waitForDialogResult(ImportFailureDialog, signal, {
+                failures,
+                assetCount: assets.length,
+                hasMinPhotoCount,
+            });
         }
-        if (signal.aborted || !hasEnoughPhotos) {
+        if (signal.aborted || !hasMinPhotoCount) {
             releaseImportedImages();
             await dispatch(deleteWorkingPhotos(photos));
             return null;

@@ -11,21 +11,21 @@ import { RADII, SPACING } from '~/global/theme';
 import { declinePrivateLock, enablePrivateLock } from '~/store/actions/privateLock';
 import { privateLocked, selectLockState } from '~/store/reducers/privateLock';
 
-const OFFER_TEXT = Platform.select({
+const PROMPT_TEXT = Platform.select({
     ios: msg`Only your Face ID, Touch ID or passcode will open them.`,
     default: msg`Only your fingerprint, face or screen lock will open them.`,
 });
 
-function LockOffer() {
+function LockPrompt() {
     const { t } = useLingui();
     const { colors } = useTheme();
     const runLockAction = useLockAction();
 
     return (
-        <View style={[styles.offer, { backgroundColor: colors.surfaceVariant }]}>
+        <View style={[styles.prompt, { backgroundColor: colors.surfaceVariant }]}>
             <Text variant="titleMedium" role="heading">{t`Lock your private letters?`}</Text>
-            <Text variant="bodyMedium">{t(OFFER_TEXT)}</Text>
-            <View style={styles.offerActions}>
+            <Text variant="bodyMedium">{t(PROMPT_TEXT)}</Text>
+            <View style={styles.promptActions}>
                 <AppButton mode="text" label={t`No, thanks`} onPress={() => runLockAction(declinePrivateLock())} />
                 <AppButton label={t`Turn on lock`} onPress={() => runLockAction(enablePrivateLock())} />
             </View>
@@ -33,7 +33,7 @@ function LockOffer() {
     );
 }
 
-/** Heads the private letters: the offer of a lock until the user has chosen, and Lock now while they are unlocked. */
+/** The header of Private: the lock prompt until the user has chosen, and Lock now while they are unlocked. */
 export default function PrivateHeader() {
     const { t } = useLingui();
     const dispatch = useDispatch();
@@ -42,7 +42,7 @@ export default function PrivateHeader() {
     const hasPasscode = useHasPasscode();
 
     if (lockState !== 'unlocked') {
-        return lockState === 'unset' && hasPasscode ? <LockOffer /> : null;
+        return lockState === 'unset' && hasPasscode ? <LockPrompt /> : null;
     }
     return (
         <View style={styles.status}>
@@ -57,14 +57,14 @@ export default function PrivateHeader() {
 }
 
 const styles = StyleSheet.create({
-    offer: {
+    prompt: {
         gap: SPACING.xs,
         marginHorizontal: SPACING.lg,
         marginVertical: SPACING.sm,
         padding: SPACING.lg,
         borderRadius: RADII.md,
     },
-    offerActions: {
+    promptActions: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'flex-end',

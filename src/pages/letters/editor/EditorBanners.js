@@ -21,7 +21,7 @@ function Banner({ message, isError, children }) {
     );
 }
 
-/** Reports a failed autosave, and offers to undo a page's removal. Unlike toasts, neither has a timeout. */
+/** Reports a failed autosave, and shows Undo for a page's removal. Unlike toasts, neither has a timeout. */
 export default function EditorBanners({ autosave, pages }) {
     const { t } = useLingui();
     const failureMessage =

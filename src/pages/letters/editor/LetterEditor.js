@@ -29,7 +29,7 @@ import SendSheet from '../send/SendSheet';
 import { useSendFlow } from '../send/useSendFlow';
 import EditorBanners from './EditorBanners';
 import EditorPaper from './EditorPaper';
-import LockCover from './LockCover';
+import LockOverlay from './LockOverlay';
 import ThemeSheet from './ThemeSheet';
 import { useLetterForm } from './useLetterForm';
 import { usePages } from './usePages';
@@ -115,7 +115,7 @@ export default function LetterEditor({ navigation, route }) {
                     </View>
                 )}
             </ScreenHeader>
-            <LockCover isLocked={isLocked}>
+            <LockOverlay isLocked={isLocked}>
                 <EditorBanners autosave={autosave} pages={pages} />
                 <EditorPaper
                     letterForm={letterForm}
@@ -134,7 +134,7 @@ export default function LetterEditor({ navigation, route }) {
                         primaryAction={{ icon: 'send', label: t`Send`, onPress: sendFlow.startSend }}
                     />
                 )}
-            </LockCover>
+            </LockOverlay>
             {!isLocked && sheets}
             {autosave.isExitBlocked && (
                 <ConfirmDialog

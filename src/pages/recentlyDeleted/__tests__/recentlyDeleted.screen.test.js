@@ -9,7 +9,7 @@ import { createTestLetter } from '../../../../test/letters/letterFactories';
 import { listLetterTitles, renderLetters } from '../../../../test/letters/letterScreens';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
-import { findVerdict, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
+import { findVerificationTitle, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
 import { storeTestTicket } from '../../../../test/tickets/ticketFactories';
 
 async function pressControls(user, names) {
@@ -31,7 +31,7 @@ async function scanFromAlbum({ user, services, stub }) {
     await pressControl(user, 'Back');
     await openScanner(user);
     await scanCode(services, createTicketPayload(stub));
-    return findVerdict();
+    return findVerificationTitle();
 }
 
 async function openWithDeletedLetters(ageDaysByTitle) {

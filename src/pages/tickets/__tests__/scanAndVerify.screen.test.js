@@ -7,7 +7,7 @@ import { createTicketPayload } from '~/tickets/payload';
 import { publishLetter } from '../../../../test/letters/publishLetter';
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
-import { fillField, findVerdict, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
+import { fillField, findVerificationTitle, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
 import { storeTestEvent, storeTestTicket } from '../../../../test/tickets/ticketFactories';
 
 async function renderScanner(services) {
@@ -35,7 +35,7 @@ test("another device's ticket is Unknown", async () => {
 
     await scanCode(services, createTicketPayload(await storeTestTicket(createTestServices())));
 
-    expect(await findVerdict()).toBe('Unknown');
+    expect(await findVerificationTitle()).toBe('Unknown');
     expect(screen.queryByRole('button', { name: 'Check in' })).not.toBeOnTheScreen();
     expect(services.haptics.playedEffects.at(-1)).toBe('error');
 });
@@ -65,7 +65,7 @@ test('a checked-in ticket is Already used after a restart, in red, with its time
     await openScanner((await restartApp(services)).user);
     await scanCode(services, payload);
 
-    expect(await findVerdict()).toBe('Already used');
+    expect(await findVerificationTitle()).toBe('Already used');
     expect(screen.getByTestId('status-banner')).toHaveStyle({ backgroundColor: SIGNAL_COLORS.error.background });
     expect(screen.getByText(checkInText)).toBeOnTheScreen();
     expect(services.haptics.playedEffects.at(-1)).toBe('alarm');
@@ -88,7 +88,7 @@ test('a code typed in lower case with a space and a hyphen gives Code matches', 
 
     await submitTypedCode(user, formatTicketCode(stub.code).toLowerCase().replace('-', ' '));
 
-    expect(await findVerdict()).toBe('Code matches');
+    expect(await findVerificationTitle()).toBe('Code matches');
     expect(screen.getByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
     expect(screen.getByText('Seat A1')).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ test('the typed code of a checked-in ticket is Already used, with the alarm', as
 
     await submitTypedCode(user, stub.code);
 
-    expect(await findVerdict()).toBe('Already used');
+    expect(await findVerificationTitle()).toBe('Already used');
     expect(services.haptics.playedEffects.at(-1)).toBe('alarm');
 });
 
@@ -153,7 +153,7 @@ test('a code can be typed without camera permission', async () => {
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
     await submitTypedCode(user, stub.code);
 
-    expect(await findVerdict()).toBe('Code matches');
+    expect(await findVerificationTitle()).toBe('Code matches');
 });
 
 test("a letter's QR code opens the reader", async () => {
@@ -173,5 +173,5 @@ test('a ticket whose creation record is corrupt is still Valid', async () => {
 
     await scanCode(services, createTicketPayload(stub));
 
-    expect(await findVerdict()).toBe('Valid');
+    expect(await findVerificationTitle()).toBe('Valid');
 });

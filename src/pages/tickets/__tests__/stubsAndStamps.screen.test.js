@@ -4,7 +4,7 @@ import { createTicketPayload } from '~/tickets/payload';
 
 import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
-import { fillField, findVerdict, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
+import { fillField, findVerificationTitle, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
 import { storeTestStamp, storeTestTicket } from '../../../../test/tickets/ticketFactories';
 
 const STUBS = {
@@ -106,7 +106,7 @@ test("a renamed stub's printed ticket is still Valid", async () => {
 
     await scanCode(services, createTicketPayload(record));
 
-    expect(await findVerdict()).toBe('Valid');
+    expect(await findVerificationTitle()).toBe('Valid');
     expect(screen.getByRole('heading', { name: 'The best night' })).toBeOnTheScreen();
 });
 

@@ -20,7 +20,7 @@ const MESSAGES_BY_CODE = {
     'export-blocked': msg`These tickets can’t be signed, because the phone’s secure storage isn’t available. Try again.`,
 };
 
-/** Makes tickets for further guests in the design of `templateCreation`. After an interruption it offers the rest. */
+/** Makes tickets for further guests in the design of `templateCreation`. An interrupted run can be resumed. */
 export default function AddGuestsSheet({ templateCreation, onDismiss }) {
     const { t } = useLingui();
     const dispatch = useDispatch();

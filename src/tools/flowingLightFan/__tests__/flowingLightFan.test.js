@@ -95,7 +95,7 @@ test.each([1, 2, 3, 4, 5, 6, 7])('a fan of %i photos stays inside the picture at
 test('the light moves across the cards from left to right', () => {
     const photos = [createSolidPhoto({ color: 'black' })];
     const renderLumas = lightPosition =>
-        listLumas(renderFrame(0, { photos, params: { heldPose: { openness: 1, lightPosition } } }));
+        listLumas(renderFrame(0, { photos, params: { dragPose: { openness: 1, lightPosition } } }));
     const unlitLumas = renderLumas(1);
 
     const [leftX, middleX, rightX] = [0.3, 0.5, 0.7].map(lightPosition => {

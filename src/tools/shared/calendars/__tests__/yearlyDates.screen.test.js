@@ -45,7 +45,7 @@ test('a tapped day is stored by its lunar date', async () => {
     await expectDates(services, [{ title: 'Birthday', calendarSystem: 'lunar', month: 12, day: 6 }]);
 });
 
-test('a second tap on the day offers to edit its date', async () => {
+test('a second tap on the day lets its date be edited', async () => {
     const { user, services } = await addBirthday();
 
     await tapCanvas(JANUARY_13_POINT);

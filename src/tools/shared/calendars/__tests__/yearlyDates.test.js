@@ -11,7 +11,7 @@ import { createTestServices } from '../../../../../test/services/createTestServi
 import { getCalendarPage } from '../calendarPage';
 import { findDayAtPoint, getPageLayout } from '../pageLayout';
 import { findNextOccurrence, listOccurrences } from '../yearlyDates/occurrences';
-import { listOfferedDates } from '../yearlyDates/storedDates';
+import { listSelectableDates } from '../yearlyDates/storedDates';
 
 const BIRTHDAY = { id: 'birthday', title: 'Birthday', calendarSystem: 'solar', month: 2, day: 29, isLeapMonth: false };
 const FESTIVAL = { id: 'festival', title: 'Festival', calendarSystem: 'lunar', month: 12, day: 8, isLeapMonth: false };
@@ -56,7 +56,7 @@ test.each([
 test('a calendar lists its own copies and the other stored dates, in the order of its pages', () => {
     const records = [{ ...BIRTHDAY, title: 'Renamed' }, FESTIVAL];
 
-    expect(listOfferedDates(records, { year: 2027, startMonthIndex: 8, yearlyDates: [BIRTHDAY] })).toEqual([
+    expect(listSelectableDates(records, { year: 2027, startMonthIndex: 8, yearlyDates: [BIRTHDAY] })).toEqual([
         { yearlyDate: FESTIVAL, isIncluded: false, isStored: true },
         { yearlyDate: BIRTHDAY, isIncluded: true, isStored: false },
     ]);

@@ -15,7 +15,7 @@ import { yearlyDateCollection } from '~/store/reducers/collections';
 
 import { selectShownPage } from '../calendarPage';
 import { describeRecurrence } from './describeRecurrence';
-import { listOfferedDates } from './storedDates';
+import { listSelectableDates } from './storedDates';
 import { useYearlyDateActions } from './useYearlyDateActions';
 
 function YearlyDateRow({ yearlyDate, isIncluded, isStored }) {
@@ -70,7 +70,7 @@ export default function YearlyDateControls() {
                     onPress={() => openNewDate(formatIsoDate(selectShownPage(session.getState()).monthStart))}
                 />
             </View>
-            {listOfferedDates(records, params).map(({ yearlyDate, isIncluded, isStored }) => (
+            {listSelectableDates(records, params).map(({ yearlyDate, isIncluded, isStored }) => (
                 <YearlyDateRow key={yearlyDate.id} yearlyDate={yearlyDate} isIncluded={isIncluded} isStored={isStored} />
             ))}
         </RecordLoader>

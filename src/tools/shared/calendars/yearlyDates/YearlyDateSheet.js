@@ -38,7 +38,7 @@ function getEditLabel({ title }) {
     return msg`Edit ${title}`;
 }
 
-/** Edits or removes `yearlyDate`. One without an `id` is new, and the sheet then also offers the dates that its day has. */
+/** Edits or removes `yearlyDate`. One without an `id` is new, and the sheet then also lists the dates that its day has. */
 export default function YearlyDateSheet({ yearlyDate: { id, title, ...recurrence } }) {
     const { t } = useLingui();
     const { openDate, closeDate, saveDate, removeDate } = useYearlyDateActions();

@@ -20,7 +20,7 @@ export async function loadYearlyDateParams({ services }) {
  * Returns `{ yearlyDate, isIncluded, isStored }` for each of a calendar's copies and each other record, in the order of its
  * pages. A copy is not stored once its record has been changed or removed.
  */
-export function listOfferedDates(records, params) {
+export function listSelectableDates(records, params) {
     const storedDates = new Map(records.map(record => [record.id, copyYearlyDate(record)]));
     const includedDates = new Map(params.yearlyDates.map(copy => [copy.id, copy]));
 

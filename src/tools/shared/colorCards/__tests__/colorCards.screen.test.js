@@ -137,7 +137,7 @@ describe('Solar-Term Colours', () => {
         expect(screen.getByLabelText(`${englishName}, now`)).toBeChecked();
     });
 
-    test('choosing a term offers its colours for copying', async () => {
+    test('a colour of the chosen term can be copied', async () => {
         const { user, services } = await openTool(solarTermColorsTool);
 
         await pressControl(user, /^Cold Dew/, 'radio');

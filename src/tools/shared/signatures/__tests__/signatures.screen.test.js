@@ -76,7 +76,7 @@ test('a signature can be typed, placed and exported without a drag', async () =>
     });
 });
 
-test('after a restart, Bubble Stamp offers the signature that Custom Signature exported', async () => {
+test('after a restart, Bubble Stamp starts with the signature that Custom Signature exported', async () => {
     const { user, services } = await openTool(customSignatureTool);
     await drawLine(40);
     const { params } = await saveCreation(user, services);

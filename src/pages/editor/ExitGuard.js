@@ -13,8 +13,8 @@ import { useBackListener } from '~/navigation/useBackListener';
 const KEEP_MESSAGE = msg`It isn’t in your Album yet. Keep it, and you can carry on next time.`;
 const SENSITIVE_KEEP_MESSAGE = msg`It isn’t in your Album yet. It holds an uncovered copy of your photo, so Deckle keeps it for one day and then deletes it.`;
 
-/** Asks whether to keep edited work when the user goes back. Untouched new work is discarded without a confirmation. */
-export default function LeaveGuard({ autosave, isResumed }) {
+/** Prompts to keep an edited document when the user goes back. An unedited new one is discarded without a prompt. */
+export default function ExitGuard({ autosave, isResumed }) {
     const { t } = useLingui();
     const navigation = useNavigation();
     const { tool, session } = useEditor();
@@ -29,7 +29,7 @@ export default function LeaveGuard({ autosave, isResumed }) {
         }
     });
 
-    // A reset closes the editor from another screen. Edited work stays as its draft, and untouched work has none.
+    // A reset closes the editor from another screen. An edited document keeps its draft, and an unedited one has none.
     useEffect(
         () =>
             navigation.addListener('beforeRemove', event => {
@@ -40,7 +40,7 @@ export default function LeaveGuard({ autosave, isResumed }) {
         [navigation, session, autosave, isResumed],
     );
 
-    const [leaveEditor] = useAsyncAction('leaveEditor', async closeDraft => {
+    const [exitEditor] = useAsyncAction('exitEditor', async closeDraft => {
         await closeDraft();
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
@@ -51,8 +51,8 @@ export default function LeaveGuard({ autosave, isResumed }) {
     }
     const actions = (
         <>
-            <AppButton isDestructive mode="text" label={t`Discard`} onPress={() => leaveEditor(autosave.discardDraft)} />
-            <AppButton label={t`Keep for later`} onPress={() => leaveEditor(autosave.keepDraft)} />
+            <AppButton isDestructive mode="text" label={t`Discard`} onPress={() => exitEditor(autosave.discardDraft)} />
+            <AppButton label={t`Keep for later`} onPress={() => exitEditor(autosave.keepDraft)} />
         </>
     );
     return (

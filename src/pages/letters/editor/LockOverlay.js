@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import LockedMessage from '~/components/lock/LockedMessage';
 
 /** Covers `children` while `isLocked`. They stay mounted, because the web view's last edit can arrive after the lock. */
-export default function LockCover({ isLocked, children }) {
+export default function LockOverlay({ isLocked, children }) {
     const { colors } = useTheme();
 
     return (

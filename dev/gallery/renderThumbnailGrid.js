@@ -28,7 +28,7 @@ function drawCell(canvas, { fileName, thumbnailBytes }, x, y) {
 }
 
 /** Returns a PNG file with a labelled grid of `cells`, each `{ fileName, thumbnailBytes }`. */
-export function renderContactSheet(cells) {
+export function renderThumbnailGrid(cells) {
     const columnCount = Math.ceil(Math.sqrt(cells.length));
     const rowCount = Math.ceil(cells.length / columnCount);
     const size = { width: columnCount * CELL_SIZE.width + GAP_PX, height: rowCount * CELL_SIZE.height + GAP_PX };
