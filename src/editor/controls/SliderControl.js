@@ -1,17 +1,14 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLingui } from '@lingui/react/macro';
-import Slider from '@react-native-community/slider';
-import { Text, useTheme } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { clamp } from 'react-native-reanimated';
 
-import AppIconButton from '~/components/controls/AppIconButton';
+import SliderRow from '~/components/controls/SliderRow';
 import { useTranslateText } from '~/components/hooks/useTranslateText';
-import { selectIsDragging } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
-import { MIN_TARGET_SIZE, OPACITIES, SPACING } from '~/global/theme';
+import { useSettledState } from '~/editor/session/useSettledState';
 
-import ControlLabel from './ControlLabel';
 import { useBinding } from './useBinding';
 
 // The buttons cross the whole range in about this many presses.
@@ -29,57 +26,15 @@ function ValueLabel({ selectValue, formatValue }) {
     );
 }
 
-function SliderTrack({ label, min, max, step, selectValue, formatValue, isDisabled, onChange }) {
-    const { session } = useEditor();
-    const { colors } = useTheme();
-    // The track renders once after a drag, not on each frame. Under a finger the native thumb moves by itself.
-    const value = useEditorState(selectValue, (previous, next) => previous === next || selectIsDragging(session.getState()));
-    const dragStepRef = useRef(null);
-
-    function handleSlidingStart() {
-        dragStepRef.current = session.startDrag();
-    }
-
-    function handleValueChange(nextValue) {
-        // A screen reader changes the value without starting a drag.
-        dragStepRef.current ??= session.createStep();
-        dragStepRef.current.run(() => onChange(nextValue));
-    }
-
-    function handleSlidingComplete() {
-        dragStepRef.current = null;
-        session.endDrag();
-    }
-
-    return (
-        <Slider
-            tapToSeek
-            disabled={isDisabled}
-            accessibilityLabel={label}
-            accessibilityValue={{ text: formatValue(value) }}
-            minimumValue={min}
-            maximumValue={max}
-            step={step}
-            // The library treats 0 as no value.
-            value={value || Number.EPSILON}
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.outline}
-            thumbTintColor={colors.primary}
-            onSlidingStart={handleSlidingStart}
-            onValueChange={handleValueChange}
-            onSlidingComplete={handleSlidingComplete}
-            style={[styles.track, isDisabled && styles.disabled]}
-        />
-    );
-}
-
 /** A slider with its value and with buttons that do the same without a drag. A drag is one undo step. */
 export default function SliderControl({ label, min, max, step = 1, formatValue = String, isDisabled, ...bindingProps }) {
     const { t } = useLingui();
     const translateText = useTranslateText();
     const { session } = useEditor();
-    const { colors } = useTheme();
     const { selectValue, changeValue } = useBinding(bindingProps);
+    // Under a finger the native thumb moves by itself.
+    const settledValue = useSettledState(selectValue);
+    const dragStepRef = useRef(null);
     const buttonIncrement = step * Math.max(1, Math.round((max - min) / step / BUTTON_PRESS_COUNT));
     const noun = translateText(label).toLowerCase();
 
@@ -95,44 +50,42 @@ export default function SliderControl({ label, min, max, step = 1, formatValue =
         changeRoundedValue(selectValue(session.getState()) + direction * buttonIncrement);
     }
 
+    function handleSlidingStart() {
+        dragStepRef.current = session.startDrag();
+    }
+
+    function handleValueChange(value) {
+        // A screen reader changes the value without starting a drag.
+        dragStepRef.current ??= session.createStep();
+        dragStepRef.current.run(() => changeRoundedValue(value));
+    }
+
+    function handleSlidingComplete() {
+        dragStepRef.current = null;
+        session.endDrag();
+    }
+
     return (
-        <View style={styles.row}>
-            <View style={styles.caption}>
-                <ControlLabel text={label} />
-                <ValueLabel selectValue={selectValue} formatValue={formatValue} />
-            </View>
-            <AppIconButton
-                icon="minus"
-                label={t`Decrease ${noun}`}
-                color={colors.onSurfaceVariant}
-                isDisabled={isDisabled}
-                onPress={() => incrementValue(-1)}
-            />
-            <SliderTrack
-                label={translateText(label)}
-                min={min}
-                max={max}
-                step={step}
-                selectValue={selectValue}
-                formatValue={formatValue}
-                isDisabled={isDisabled}
-                onChange={changeRoundedValue}
-            />
-            <AppIconButton
-                icon="plus"
-                label={t`Increase ${noun}`}
-                color={colors.onSurfaceVariant}
-                isDisabled={isDisabled}
-                onPress={() => incrementValue(1)}
-            />
-        </View>
+        <SliderRow
+            label={translateText(label)}
+            // The library treats 0 as no value.
+            value={settledValue || Number.EPSILON}
+            valueText={formatValue(settledValue)}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            isDisabled={isDisabled}
+            decreaseButton={{ icon: 'minus', label: t`Decrease ${noun}`, onPress: () => incrementValue(-1) }}
+            increaseButton={{ icon: 'plus', label: t`Increase ${noun}`, onPress: () => incrementValue(1) }}
+            onSlidingStart={handleSlidingStart}
+            onValueChange={handleValueChange}
+            onSlidingComplete={handleSlidingComplete}
+        >
+            <ValueLabel selectValue={selectValue} formatValue={formatValue} />
+        </SliderRow>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
-    caption: { minWidth: '22%', maxWidth: '45%' },
     value: { fontVariant: ['tabular-nums'] },
-    disabled: { opacity: OPACITIES.disabled },
-    track: { flex: 1, height: MIN_TARGET_SIZE },
 });

@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-
+import SwitchRow from '~/components/controls/SwitchRow';
 import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { useEditorState } from '~/editor/session/editorContext';
-import { MIN_TARGET_SIZE, SPACING } from '~/global/theme';
 
 import ControlLabel from './ControlLabel';
 import { useBinding } from './useBinding';
@@ -15,18 +12,8 @@ export default function SwitchControl({ label, ...bindingProps }) {
     const isOn = useEditorState(selectValue);
 
     return (
-        <View style={styles.row}>
+        <SwitchRow label={translateText(label)} isOn={isOn} onChange={changeValue}>
             <ControlLabel text={label} />
-            <Switch
-                accessibilityLabel={translateText(label)}
-                value={isOn}
-                hitSlop={SPACING.md}
-                onValueChange={changeValue}
-            />
-        </View>
+        </SwitchRow>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TARGET_SIZE },
-});

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { Switch, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import SwitchRow from '~/components/controls/SwitchRow';
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import CodeScanner from '~/components/media/CodeScanner';
 import { useServices } from '~/global/ServicesContext';
@@ -36,12 +37,11 @@ function CheckInSwitch({ isOn }) {
     );
 
     return (
-        <View style={styles.switchRow}>
-            <Switch accessibilityLabel={t`Check in on scan`} value={isOn} hitSlop={SPACING.md} onValueChange={saveSetting} />
-            <Text aria-hidden variant="labelLarge" style={styles.switchLabel}>
+        <SwitchRow label={t`Check in on scan`} isOn={isOn} onChange={saveSetting} style={styles.switchRow}>
+            <Text variant="labelLarge" style={styles.switchLabel}>
                 {t`Check in on scan`}
             </Text>
-        </View>
+        </SwitchRow>
     );
 }
 
@@ -119,13 +119,6 @@ export default function ScanAndVerify() {
 
 const styles = StyleSheet.create({
     options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-    switchRow: {
-        flexGrow: 1,
-        flexBasis: 3 * MIN_TARGET_SIZE,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACING.sm,
-        minHeight: MIN_TARGET_SIZE,
-    },
+    switchRow: { flexGrow: 1, flexBasis: 3 * MIN_TARGET_SIZE, flexDirection: 'row-reverse' },
     switchLabel: { flex: 1 },
 });

@@ -1,18 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import { selectIsDragging } from '~/editor/session/createEditorSession';
-import { useEditor, useEditorState, useParam } from '~/editor/session/editorContext';
+import { useEditor, useParam } from '~/editor/session/editorContext';
+import { useSettledState } from '~/editor/session/useSettledState';
 import { logError } from '~/global/logger';
 
 import { loadCropPalette } from './cropPalette';
 
 /** Returns the palette inside the `photoRect` of a card's `getLayout`, as of the last finished gesture, if there is a photo. */
 export function useCropPalette(getLayout) {
-    const { session, readFile } = useEditor();
-    const photo = useEditorState(
-        state => state.photos[0],
-        (previous, next) => previous === next || selectIsDragging(session.getState()),
-    );
+    const { readFile } = useEditor();
+    const photo = useSettledState(state => state.photos[0]);
     const styleId = useParam('styleId');
     const [result, setResult] = useState(null);
 
