@@ -30,7 +30,7 @@ function GestureSurface({ contentSize, bounds, zoom, onZoomChange, interaction, 
         <>
             <GestureDetector gesture={gesture}>
                 <View collapsable={false} style={StyleSheet.absoluteFill}>
-                    {renderContent({ layout, sharedZoom })}
+                    {renderContent({ bounds, isFullWidth, sharedZoom })}
                     <Animated.View style={[StyleSheet.absoluteFill, overlayStyle]}>
                         {renderOverlay(contentRect)}
                     </Animated.View>
@@ -46,8 +46,8 @@ function GestureSurface({ contentSize, bounds, zoom, onZoomChange, interaction, 
 }
 
 /**
- * Fits content of `contentSize` and zooms it by pinch, drag and double tap. `renderContent({ layout, sharedZoom })` must
- * follow the shared values. `renderOverlay(contentRect)` follows `zoom`, which changes when a gesture ends, and is hidden
+ * Fits content of `contentSize` and zooms it by pinch, drag and double tap. `renderContent({ bounds, isFullWidth, sharedZoom })`
+ * must follow the shared values. `renderOverlay(contentRect)` follows `zoom`, which changes when a gesture ends, and is hidden
  * until then. `interaction` takes over the gestures that it handles, with points in fractions of the content.
  */
 export default function ZoomableArea({ contentSize, testID, ...surfaceProps }) {

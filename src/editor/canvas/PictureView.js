@@ -7,10 +7,10 @@ import { readZoom } from '~/components/zoom/sharedZoom';
 import { getContentRect } from '~/components/zoom/zoomGeometry';
 
 /** Shows a picture in a ZoomableArea. The UI thread redraws it when a shared value changes, without a React render. */
-export default memo(function PictureView({ sharedPicture, sharedSize, layout, sharedZoom }) {
+export default memo(function PictureView({ sharedPicture, sharedSize, bounds, isFullWidth, sharedZoom }) {
     const transform = useDerivedValue(() => {
         const contentSize = sharedSize.get();
-        const { x, y, width } = getContentRect({ ...layout, contentSize }, readZoom(sharedZoom));
+        const { x, y, width } = getContentRect({ contentSize, bounds, isFullWidth }, readZoom(sharedZoom));
         return [{ translateX: x }, { translateY: y }, { scale: width / contentSize.width }];
     });
 

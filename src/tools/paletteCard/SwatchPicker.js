@@ -14,7 +14,7 @@ export default function SwatchPicker() {
     const { t } = useLingui();
     const { session } = useEditor();
     const colors = useCardColors();
-    const pickedHex = useEditorState(selectPickedHex);
+    const isPicked = useEditorState(state => Boolean(selectPickedHex(state)));
     const [pressedIndex, setPressedIndex] = useState(0);
     const swatchIndex = Math.min(pressedIndex, colors.length - 1);
 
@@ -36,7 +36,7 @@ export default function SwatchPicker() {
                 mode="text"
                 icon="backup-restore"
                 label={t`Restore swatch`}
-                isDisabled={!pickedHex}
+                isDisabled={!isPicked}
                 onPress={() => setPickedHex(session, null)}
             />
         </>
