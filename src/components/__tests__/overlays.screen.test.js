@@ -1,13 +1,14 @@
 import { Text } from 'react-native';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { renderWithServices } from '../../../test/renderWithServices';
 import AppDialog from '../overlays/AppDialog';
 import BottomSheet from '../overlays/BottomSheet';
 import OverlayHost from '../overlays/OverlayHost';
+import ProgressSheet from '../overlays/ProgressSheet';
 
 const Stack = createStackNavigator();
 
@@ -78,4 +79,16 @@ test('a dialog inside a sheet hides the sheet from screen readers', async () => 
     await screen.findByText('Choose a date');
 
     expect(screen.queryByText('Send')).toBeNull();
+});
+
+test.each([
+    ['dismisses a BottomSheet', onClose => <BottomSheet title="Export" onDismiss={onClose} />, 1],
+    ['does not cancel a ProgressSheet', onClose => <ProgressSheet title="Export" fraction={0.5} onCancel={onClose} />, 0],
+])('a press on the backdrop %s', async (_, renderSheet, expectedCallCount) => {
+    const onClose = jest.fn();
+    renderOnScreen(renderSheet(onClose));
+
+    fireEvent.press(await screen.findByTestId('modal-backdrop'));
+
+    expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
 });

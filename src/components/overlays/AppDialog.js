@@ -1,10 +1,10 @@
 import { useLayoutEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
 
-import Overlay from './Overlay';
+import Overlay, { MODAL_THEME } from './Overlay';
 
 /** A dialog that scrolls and stays above the keyboard. Render it while it is open. */
 export default function AppDialog({ title, actions, onDismiss, children }) {
@@ -13,23 +13,18 @@ export default function AppDialog({ title, actions, onDismiss, children }) {
 
     return (
         <Overlay>
-            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-                <View style={styles.container}>
-                    <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-                        <Dialog.Title maxFontSizeMultiplier={MAX_FONT_SCALES.heading}>{title}</Dialog.Title>
-                        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                            {children}
-                        </ScrollView>
-                        <View style={styles.actions}>{actions}</View>
-                    </Dialog>
-                </View>
-            </KeyboardAvoidingView>
+            <Dialog visible theme={MODAL_THEME} onDismiss={onDismiss} style={styles.dialog}>
+                <Dialog.Title maxFontSizeMultiplier={MAX_FONT_SCALES.heading}>{title}</Dialog.Title>
+                <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                    {children}
+                </ScrollView>
+                <View style={styles.actions}>{actions}</View>
+            </Dialog>
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 1 },
     // On iOS, Paper wraps the dialog in a view of the dialog's own height, so a smaller percentage would cut its content.
     dialog: { flexShrink: 1, maxHeight: '100%', marginVertical: SPACING.lg, borderRadius: RADII.lg },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },

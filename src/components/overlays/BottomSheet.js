@@ -1,67 +1,80 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLingui } from '@lingui/react/macro';
 import { Modal, Text, useTheme } from 'react-native-paper';
+import { Easing, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppIconButton from '~/components/controls/AppIconButton';
-import { MAX_FONT_SCALES, RADII, SPACING } from '~/global/theme';
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
-import Overlay from './Overlay';
+import Overlay, { MODAL_THEME } from './Overlay';
 import ToastAnchor from './ToastAnchor';
 
-/** A panel over the bottom of the screen, above the keyboard. Render it while it is open. `footer` does not scroll. */
-export default function BottomSheet({ title, footer, onDismiss, children }) {
+const SLIDE_TRANSITION = {
+    entering: SlideInDown.duration(320).easing(Easing.bezier(0.05, 0.7, 0.1, 1)),
+    exiting: SlideOutDown.duration(220).easing(Easing.bezier(0.3, 0, 0.8, 0.15)),
+};
+
+/**
+ * A panel over the bottom of the screen, above the keyboard. Render it while it is open. `footer` does not scroll. With
+ * `isPersistent` it has no Close button and ignores a tap outside it, so only the system's Back calls `onDismiss`.
+ */
+export default function BottomSheet({ title, footer, hasBackdrop, isPersistent = false, onDismiss, children }) {
     const { t } = useLingui();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
 
     return (
-        <Overlay>
-            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-                <View style={styles.container}>
-                    <Modal
-                        visible
-                        onDismiss={onDismiss}
-                        style={styles.modal}
-                        contentContainerStyle={[
-                            styles.sheet,
-                            {
-                                backgroundColor: colors.surface,
-                                borderColor: colors.outlineVariant,
-                                paddingBottom: insets.bottom,
-                            },
-                        ]}
+        <Overlay transition={SLIDE_TRANSITION} hasBackdrop={hasBackdrop}>
+            <Modal
+                visible
+                dismissable={!isPersistent}
+                dismissableBackButton
+                theme={MODAL_THEME}
+                onDismiss={onDismiss}
+                style={styles.modal}
+                contentContainerStyle={[
+                    styles.sheet,
+                    {
+                        backgroundColor: colors.surface,
+                        borderColor: colors.outlineVariant,
+                        paddingBottom: insets.bottom,
+                    },
+                ]}
+            >
+                <ToastAnchor style={styles.anchor} />
+                <View style={styles.header}>
+                    <Text
+                        variant="titleLarge"
+                        maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+                        role="heading"
+                        style={styles.title}
                     >
-                        <ToastAnchor style={styles.anchor} />
-                        <View style={styles.header}>
-                            <Text
-                                variant="titleLarge"
-                                maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
-                                role="heading"
-                                style={styles.title}
-                            >
-                                {title}
-                            </Text>
-                            <AppIconButton icon="close" label={t`Close`} onPress={onDismiss} />
-                        </View>
-                        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                            {children}
-                        </ScrollView>
-                        {footer && <View style={styles.footer}>{footer}</View>}
-                    </Modal>
+                        {title}
+                    </Text>
+                    {!isPersistent && <AppIconButton icon="close" label={t`Close`} onPress={onDismiss} />}
                 </View>
-            </KeyboardAvoidingView>
+                <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                    {children}
+                </ScrollView>
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </Modal>
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 1 },
     modal: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
     // On iOS, Paper wraps the sheet in a view of the sheet's own height, so a smaller percentage would cut its content.
     sheet: { maxHeight: '100%', borderTopWidth: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
     anchor: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-    header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: MIN_TARGET_SIZE + 2 * SPACING.sm,
+        padding: SPACING.sm,
+        paddingLeft: SPACING.lg,
+    },
     title: { flex: 1 },
     footer: { padding: SPACING.lg, paddingTop: SPACING.xs },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

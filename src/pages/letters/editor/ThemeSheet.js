@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { ThemeProvider, useTheme } from 'react-native-paper';
 
 import SegmentedControl from '~/components/controls/SegmentedControl';
 import BottomSheet from '~/components/overlays/BottomSheet';
@@ -23,7 +22,6 @@ const PICKERS = [
 /** The envelope, palette and paper pickers. `onSelect` receives the field's name and the theme. */
 export default function ThemeSheet({ themeIds, onSelect, onDismiss }) {
     const { t } = useLingui();
-    const appTheme = useTheme();
     const { width, fontScale } = useWindowDimensions();
     const [fieldName, setFieldName] = useState(PICKERS[0].id);
     // The sheet keeps the height of its tallest picker, so that the switch does not move under the thumb.
@@ -31,37 +29,29 @@ export default function ThemeSheet({ themeIds, onSelect, onDismiss }) {
     const { title, themes } = PICKERS.find(picker => picker.id === fieldName);
     const columnCount = fontScale > LARGE_FONT_SCALE ? COLUMN_COUNT - 1 : COLUMN_COUNT;
     const optionWidth = Math.min(Math.floor((width - 2 * SPACING.lg) / columnCount), MAX_OPTION_WIDTH);
-    // Without a backdrop, the letter behind the sheet shows each choice in its true colours.
-    const sheetTheme = { ...appTheme, colors: { ...appTheme.colors, backdrop: 'transparent' } };
 
+    // Without a backdrop, the letter behind the sheet shows each choice in its true colours.
     return (
-        <ThemeProvider theme={sheetTheme}>
-            <BottomSheet title={t`Stationery`} onDismiss={onDismiss}>
-                <SegmentedControl
-                    label={t`Stationery part`}
-                    options={PICKERS}
-                    selectedId={fieldName}
-                    onSelect={setFieldName}
-                />
-                <View
-                    role="radiogroup"
-                    aria-label={t(title)}
-                    onLayout={event => setMinHeight(Math.floor(event.nativeEvent.layout.height))}
-                    style={[styles.grid, { minHeight }]}
-                >
-                    {themes.map(theme => (
-                        <ThemeOption
-                            key={theme.id}
-                            fieldName={fieldName}
-                            theme={theme}
-                            themeIds={themeIds}
-                            width={optionWidth}
-                            onPress={() => onSelect(fieldName, theme)}
-                        />
-                    ))}
-                </View>
-            </BottomSheet>
-        </ThemeProvider>
+        <BottomSheet title={t`Stationery`} hasBackdrop={false} onDismiss={onDismiss}>
+            <SegmentedControl label={t`Stationery part`} options={PICKERS} selectedId={fieldName} onSelect={setFieldName} />
+            <View
+                role="radiogroup"
+                aria-label={t(title)}
+                onLayout={event => setMinHeight(Math.floor(event.nativeEvent.layout.height))}
+                style={[styles.grid, { minHeight }]}
+            >
+                {themes.map(theme => (
+                    <ThemeOption
+                        key={theme.id}
+                        fieldName={fieldName}
+                        theme={theme}
+                        themeIds={themeIds}
+                        width={optionWidth}
+                        onPress={() => onSelect(fieldName, theme)}
+                    />
+                ))}
+            </View>
+        </BottomSheet>
     );
 }
 
