@@ -33,6 +33,8 @@ export async function chooseFiles(page, name, files) {
 /** Drags through `points`, which are fractions of the element `locator`, and leaves the pointer down. */
 export async function startDrag(page, locator, points) {
     const [firstPoint, ...laterPoints] = points;
+    // Unlike the mouse's own methods, hover waits until no DoubleTapGuard covers the element.
+    await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
     const movePointer = point => page.mouse.move(x + point.x * width, y + point.y * height, { steps: DRAG_STEP_COUNT });
 

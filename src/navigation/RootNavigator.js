@@ -7,6 +7,7 @@ import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import AppIconButton from '~/components/controls/AppIconButton';
+import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 import { useTranslateText } from '~/components/hooks/useTranslateText';
 import OverlayHost from '~/components/overlays/OverlayHost';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
@@ -64,6 +65,15 @@ function renderScreenLayout({ navigation, children }) {
     return <RenderErrorBoundary onOpenSettings={() => navigation.navigate(ROUTES.settings)}>{children}</RenderErrorBoundary>;
 }
 
+function renderStackLayout({ state, children }) {
+    return (
+        <>
+            {children}
+            <DoubleTapGuard key={state.routes[state.index].key} />
+        </>
+    );
+}
+
 function AppStack({ initialState }) {
     const translateText = useTranslateText();
     const theme = useTheme();
@@ -89,7 +99,7 @@ function AppStack({ initialState }) {
 
     return (
         <NavigationContainer ref={navigationRef} initialState={initialState} theme={createNavigationTheme(theme)}>
-            <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
+            <Stack.Navigator screenOptions={screenOptions} layout={renderStackLayout} screenLayout={renderScreenLayout}>
                 {[...APP_SCREENS, ...developerScreens].map(screen => (
                     <Stack.Screen
                         key={screen.name}

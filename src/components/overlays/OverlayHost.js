@@ -2,6 +2,8 @@ import { createContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
+
 /** The state `[overlayIds, setOverlayIds]`: the open overlays, from back to front. */
 export const OverlayStackContext = createContext(null);
 
@@ -17,6 +19,7 @@ export default function OverlayHost({ children }) {
                     {children}
                 </View>
             </Portal.Host>
+            <DoubleTapGuard key={overlayIds.at(-1)} />
         </OverlayStackContext>
     );
 }

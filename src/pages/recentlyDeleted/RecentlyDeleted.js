@@ -6,6 +6,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 import { reportFailure, useAsyncAction } from '~/components/hooks/useAsyncAction';
 import AppList from '~/components/layout/AppList';
 import BottomBar from '~/components/layout/BottomBar';
@@ -105,6 +106,7 @@ function DeletedItemList({ items }) {
                 }
                 contentContainerStyle={styles.list}
             />
+            <DoubleTapGuard key={items.length} />
             <BottomBar>
                 <ControlRow>
                     <AppButton mode="text" isDestructive label={t`Delete all`} onPress={() => requestPurge(items)} />

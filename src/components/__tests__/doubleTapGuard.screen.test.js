@@ -1,0 +1,56 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '../../../test/renderApp';
+import DoubleTapGuard from '../controls/DoubleTapGuard';
+import LetterRowList from '../letters/LetterRowList';
+import Overlay from '../overlays/Overlay';
+import OverlayHost from '../overlays/OverlayHost';
+
+function queryGuards() {
+    return screen.queryAllByTestId('double-tap-guard');
+}
+
+function advanceTime(durationMs) {
+    act(() => jest.advanceTimersByTime(durationMs));
+}
+
+describe('with fake timers', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    test.each([
+        [300, 1],
+        [400, 0],
+    ])('%i ms after it mounts, DoubleTapGuard renders %i views', (elapsedMs, expectedCount) => {
+        render(<DoubleTapGuard />);
+
+        advanceTime(elapsedMs);
+
+        expect(queryGuards()).toHaveLength(expectedCount);
+    });
+
+    const renderHost = isOpen => <OverlayHost>{isOpen && <Overlay />}</OverlayHost>;
+    const renderList = ids => <LetterRowList data={ids.map(id => ({ id }))} renderItem={() => null} />;
+
+    test.each([
+        ['an overlay opens', renderHost(false), renderHost(true)],
+        ['an overlay closes', renderHost(true), renderHost(false)],
+        ['a row leaves a list of letters', renderList(['a', 'b']), renderList(['b'])],
+    ])('a guard mounts when %s', (_, initialElement, nextElement) => {
+        render(initialElement);
+        advanceTime(1000);
+
+        screen.rerender(nextElement);
+
+        expect(queryGuards()).toHaveLength(1);
+    });
+});
+
+test('a guard mounts when another screen opens', async () => {
+    await renderApp();
+    await waitFor(() => expect(queryGuards()).toHaveLength(0));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
+
+    expect(queryGuards()).toHaveLength(1);
+});
