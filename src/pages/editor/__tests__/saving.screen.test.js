@@ -119,6 +119,18 @@ describe('export', () => {
         expect(services.mediaStore.files.size).toBe(0);
     });
 
+    test('an export that ends behind the reader of an incoming link opens its viewer after Back', async () => {
+        const { user, services } = await openTool(tool);
+        services.graphics.waitUntilGpuAvailable = async () => services.links.emitUrl('deckle://l/truncated');
+        await startExport(user);
+        await waitFor(() => expect(services.photoLibrary.savedImages).toHaveLength(1));
+        await screen.findByText('This link is incomplete');
+
+        await pressControl(user, 'Back');
+
+        expect(await screen.findByLabelText('Edit again')).toBeOnTheScreen();
+    });
+
     test('text over its limit is kept and blocks the export', async () => {
         const { user } = await openTool(tool);
         await user.type(screen.getByLabelText('Caption'), 'abcdefg');

@@ -13,6 +13,7 @@ import { logError } from '~/global/logger';
 import { useServices } from '~/global/ServicesContext';
 import { showErrorToast, showToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
+import { waitForFocus } from '~/navigation/waitForFocus';
 import { createLibraryWriter } from '~/pages/shared/createLibraryWriter';
 import { useCreationActions } from '~/pages/shared/useCreationActions';
 import { useToolChooser } from '~/pages/shared/useToolChooser';
@@ -76,6 +77,7 @@ export function useExport(autosave) {
         for (const creation of creations) {
             await libraryWriter?.addCreation(creation);
         }
+        await waitForFocus(navigation);
         services.haptics.playSuccess();
         if (shouldReturn) {
             returnToPreviousScreen(navigation);
