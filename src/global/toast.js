@@ -69,12 +69,6 @@ export function dismissToast() {
     }
 }
 
-// An Undo follows the user back, because a delete can close its screen. On a newly opened screen it would seem to undo an edit.
-function shouldKeepToast({ action, scopeId }, routes) {
-    const routeIndex = routes.findIndex(route => route.key === scopeId);
-    return routeIndex === routes.length - 1 || action?.shouldResume || (action && routeIndex === -1);
-}
-
 /** Dismisses each toast when the user leaves its screen in `navigationRef`. Returns the function that stops it. */
 export function bindToastsToScreens(navigationRef) {
     let dismissTimer;
@@ -82,7 +76,14 @@ export function bindToastsToScreens(navigationRef) {
 
     const unsubscribe = navigationRef.addListener('state', () => {
         const toast = currentToast;
-        if (toast?.scopeId && !shouldKeepToast(toast, navigationRef.getRootState().routes)) {
+        if (!toast?.scopeId || toast.scopeId === getScopeId() || toast.action?.shouldResume) {
+            return;
+        }
+        const isScreenClosed = !navigationRef.getRootState().routes.some(route => route.key === toast.scopeId);
+        // An Undo follows the user back, because a delete can close its screen. On a new screen it would seem to undo an edit.
+        if (toast.action && isScreenClosed) {
+            toast.scopeId = getScopeId();
+        } else {
             clearTimeout(dismissTimer);
             dismissTimer = setTimeout(hideToast, Math.max(0, toast.startTime + MIN_DURATION_MS - Date.now()), toast);
         }

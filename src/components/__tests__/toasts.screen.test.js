@@ -79,6 +79,19 @@ test('Undo is dismissed when another screen opens over its own', async () => {
     expect(hideSpy).toHaveBeenCalledTimes(1);
 });
 
+test('Undo that followed the user back is dismissed when another screen opens', async () => {
+    const { user } = await renderApp();
+    await pressControl(user, 'Your creations');
+    await act(async () => showToast('Deleted', { label: 'Undo', onPress: jest.fn() }));
+    const hideSpy = jest.spyOn(Toast, 'hide');
+    await pressControl(user, 'Back');
+
+    await pressControl(user, 'Your creations');
+
+    await waitFor(() => expect(screen.queryAllByText('Undo')).toHaveLength(0));
+    expect(hideSpy).toHaveBeenCalledTimes(1);
+});
+
 test('hiding a toast that has been replaced leaves the new one', async () => {
     renderWithServices(<ToastHost />);
     const hideFirstToast = await act(async () => showToast('First'));
