@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
 import { useFocusedSelector } from '~/components/hooks/useFocusedSelector';
+import { useIsShortScreen } from '~/components/layout/useIsShortScreen';
 import StationerySet from '~/components/letters/StationerySet';
 import LockedMessage from '~/components/lock/LockedMessage';
 import ToastAnchor from '~/components/overlays/ToastAnchor';
@@ -19,13 +20,13 @@ import PrivateHeader from './PrivateHeader';
 import SentHeader from './SentHeader';
 
 const ILLUSTRATION_WIDTHS = { compact: 96, regular: 220 };
-const COMPACT_SCREEN_HEIGHT = 700;
 const FLOATING_BUTTON_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
 
 /** The letters whose status is the route's name, or that tab's empty state. */
 export default function LetterTab({ navigation, route: { name: status } }) {
     const { t } = useLingui();
-    const { height, fontScale } = useWindowDimensions();
+    const { fontScale } = useWindowDimensions();
+    const isShortScreen = useIsShortScreen();
     const letters = useFocusedSelector(state => selectLettersByStatus(state, status));
     const isLocked = useSelector(selectIsPrivateLocked) && status === 'private';
     const { emptyTitle, emptyBody, illustration } = LETTER_TABS[status];
@@ -46,7 +47,7 @@ export default function LetterTab({ navigation, route: { name: status } }) {
         );
     }
     if (!hasLetters) {
-        const width = ILLUSTRATION_WIDTHS[height < COMPACT_SCREEN_HEIGHT ? 'compact' : 'regular'];
+        const width = ILLUSTRATION_WIDTHS[isShortScreen ? 'compact' : 'regular'];
         return (
             <>
                 {header}
