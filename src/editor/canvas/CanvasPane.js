@@ -62,11 +62,13 @@ export default function CanvasPane() {
     return (
         <View style={[styles.pane, { backgroundColor: colors.canvas }]}>
             {pageCount > 1 && !isKeyboardVisible && <PageStepper pageCount={pageCount} />}
-            <ArtworkCanvas />
+            <View style={styles.pane}>
+                <ArtworkCanvas />
+                <OriginalBadge />
+            </View>
             <ToastAnchor style={isKeyboardVisible && styles.hidden}>
                 <CanvasToolbar />
             </ToastAnchor>
-            <OriginalBadge />
         </View>
     );
 }
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
     badge: {
         position: 'absolute',
         top: SPACING.md,
-        alignSelf: 'center',
+        left: SPACING.md,
         overflow: 'hidden',
         paddingHorizontal: SPACING.md,
         paddingVertical: SPACING.xs,
