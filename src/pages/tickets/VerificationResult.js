@@ -139,10 +139,16 @@ export default function VerificationResult({ verification, onDismiss }) {
 
 const styles = StyleSheet.create({
     result: { minWidth: '100%', borderWidth: 2, borderRadius: RADII.lg, overflow: 'hidden' },
-    banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.lg, paddingLeft: SPACING.sm },
-    texts: { flex: 1, marginLeft: SPACING.sm },
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.sm,
+        paddingVertical: SPACING.lg,
+        paddingLeft: SPACING.sm,
+    },
+    texts: { flex: 1 },
     details: { gap: SPACING.sm, padding: SPACING.md },
-    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     preview: { borderRadius: RADII.md, overflow: 'hidden' },
     confirmation: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
 });
