@@ -28,3 +28,10 @@ export function restartApp(services) {
 export async function pressControl(user, name, role = 'button') {
     await user.press(await screen.findByRole(role, { name, disabled: false }));
 }
+
+/** Presses the buttons with the accessible `names`, in order. */
+export async function pressButtons(user, names) {
+    for (const name of names) {
+        await pressControl(user, name);
+    }
+}

@@ -81,7 +81,7 @@ describe('native projects', () => {
         ]);
     });
 
-    test('iOS explains only the permissions that the app uses', () => {
+    test('iOS has usage descriptions only for the permissions that the app uses', () => {
         const usageKeys = Object.keys(ios.infoPlist).filter(key => key.endsWith('UsageDescription'));
 
         expect(usageKeys.sort()).toEqual([

@@ -23,15 +23,12 @@ test.each(ENDPOINTS)('$name has an instance limit', ({ maxInstances }) => {
     expect(maxInstances).toBeGreaterThan(0);
 });
 
-test('countLetterUsage receives events of over 512 KB, and is retried', () => {
-    expect(deployedFunctions.countLetterUsage.__endpoint).toMatchObject({
-        platform: 'gcfv1',
-        eventTrigger: { retry: true },
-    });
+test('countLetterUsage is a 1st gen function, whose events can exceed 512 KB', () => {
+    expect(deployedFunctions.countLetterUsage.__endpoint.platform).toBe('gcfv1');
 });
 
-test('finishAccountDeletion is retried', () => {
-    expect(deployedFunctions.finishAccountDeletion.__endpoint.eventTrigger.retry).toBe(true);
+test.each(['countLetterUsage', 'finishAccountDeletion'])('%s is retried', name => {
+    expect(deployedFunctions[name].__endpoint.eventTrigger.retry).toBe(true);
 });
 
 test('only verifyPurchase can read a secret', () => {

@@ -36,11 +36,17 @@ describe.each(COLLECTIONS)('the collection %s', collectionName => {
         await assertFails(getDocs(collection(environment.clients[caller], collectionName)));
     });
 
-    test.each(CALLERS)('cannot be written by %s', async caller => {
-        const client = environment.clients[caller];
+    test.each(CALLERS)('denies a create to %s', async caller => {
+        const reference = doc(environment.clients[caller], collectionName, OTHER_USER_ID);
 
-        await assertFails(setDoc(doc(client, collectionName, OTHER_USER_ID), { ownerId: OTHER_USER_ID, pro: true }));
-        await assertFails(updateDoc(doc(client, collectionName, OWNER_ID), { pro: true }));
-        await assertFails(deleteDoc(doc(client, collectionName, OWNER_ID)));
+        await assertFails(setDoc(reference, { ownerId: OTHER_USER_ID, pro: true }));
+    });
+
+    test.each(CALLERS)('denies an update to %s', async caller => {
+        await assertFails(updateDoc(doc(environment.clients[caller], collectionName, OWNER_ID), { pro: true }));
+    });
+
+    test.each(CALLERS)('denies a delete to %s', async caller => {
+        await assertFails(deleteDoc(doc(environment.clients[caller], collectionName, OWNER_ID)));
     });
 });

@@ -27,6 +27,12 @@ const TOMORROW = Timestamp.fromMillis(Date.now() + DAY_MS);
 const NEXT_WEEK = Timestamp.fromMillis(Date.now() + 7 * DAY_MS);
 const YESTERDAY = Timestamp.fromMillis(Date.now() - DAY_MS);
 const REVOCATION = { revoked: true, ciphertext: '' };
+const LETTER_STATES = [
+    ['an active', {}],
+    ['a scheduled', { opensAt: TOMORROW }],
+    ['a revoked', REVOCATION],
+    ['an expired', { expiresAt: YESTERDAY }],
+];
 const NON_OWNERS = ['otherUser', 'signedOut'];
 const CALLERS = ['owner', ...NON_OWNERS];
 
@@ -227,12 +233,7 @@ describe('read', () => {
 });
 
 describe('update', () => {
-    test.each([
-        ['an active', {}],
-        ['a scheduled', { opensAt: TOMORROW }],
-        ['a revoked', REVOCATION],
-        ['an expired', { expiresAt: YESTERDAY }],
-    ])('lets the owner revoke %s letter', async (description, overrides) => {
+    test.each(LETTER_STATES)('lets the owner revoke %s letter', async (description, overrides) => {
         await assertSucceeds(updateDoc(getReference('owner', await seedLetter(overrides)), REVOCATION));
     });
 
@@ -270,12 +271,7 @@ describe('update', () => {
 });
 
 describe('delete', () => {
-    test.each([
-        ['an active', {}],
-        ['a scheduled', { opensAt: TOMORROW }],
-        ['a revoked', REVOCATION],
-        ['an expired', { expiresAt: YESTERDAY }],
-    ])('of %s letter is allowed for the owner', async (description, overrides) => {
+    test.each(LETTER_STATES)('of %s letter is allowed for the owner', async (description, overrides) => {
         await assertSucceeds(deleteDoc(getReference('owner', await seedLetter(overrides))));
     });
 

@@ -1,3 +1,10 @@
+/** The storage methods through which an export writes, as `methodNamesByService`. */
+export const STORAGE_WRITE_METHODS = {
+    keyValueStore: ['setItems', 'removeItems'],
+    mediaStore: ['saveFile', 'deleteFile'],
+    cacheStore: ['deleteFile'],
+};
+
 /** Returns `services` on the same state, where each call of a listed method runs `interceptCall(callIndex, runCall)`. */
 export function interceptCalls(services, methodNamesByService, interceptCall) {
     const interceptedServices = { ...services };

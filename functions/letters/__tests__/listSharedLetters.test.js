@@ -35,8 +35,14 @@ function listPage(data = null) {
     return listSharedLetters({ auth: { uid }, data });
 }
 
-test("lists only the caller's letters, without ciphertext or nonce", async () => {
+test("lists only the caller's letters", async () => {
     const [id] = await Promise.all([storeLetter(), storeLetter({ ownerId: 'other-uid' })]);
+
+    expect((await listPage()).letters).toMatchObject([{ id }]);
+});
+
+test('returns the metadata of a letter without its ciphertext or nonce', async () => {
+    const id = await storeLetter();
 
     expect((await listPage()).letters).toEqual([
         {
@@ -69,7 +75,7 @@ test('reports at most 1,000 opens', async () => {
     expect((await listPage()).letters).toMatchObject([{ openCount: 1000 }]);
 });
 
-test('two full pages hold each letter once, and the second is the last', async () => {
+test('pagination lists each letter once when the last page is full', async () => {
     const ids = await Promise.all(Array.from({ length: 4 }, () => storeLetter()));
 
     const firstPage = await listPage({ pageSize: 2 });

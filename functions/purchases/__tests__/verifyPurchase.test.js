@@ -144,7 +144,7 @@ describe('another account', () => {
         expect(await otherAccount.readIsPro()).toBe(true);
     });
 
-    test('cannot claim a restored copy of a purchase that was already inherited', async () => {
+    test('cannot claim a restored transaction of a purchase that a second account has claimed', async () => {
         const [buyer, secondAccount, thirdAccount] = [
             await createProAccount(),
             await createAccount(),
@@ -213,7 +213,7 @@ test("a deleted account's token creates no entitlement", async () => {
     expect(await account.readIsPro()).toBe(false);
 });
 
-test("a deleted account's token gets no appAccountToken to pay with", async () => {
+test("a deleted account's token gets no appAccountToken", async () => {
     const account = await createAccount();
     await account.deleteAccount();
 

@@ -52,11 +52,16 @@ describe('names', () => {
         expect(nameColors([hex])).toMatchObject([{ hex, name: { message: name } }]);
     });
 
-    test('two similar colours get different names, and equal colours the same name', () => {
-        const [first, second, third] = nameColors(['#008080', '#018181', '#008080']);
+    test('two similar colours get different names', () => {
+        const [first, second] = nameColors(['#008080', '#018181']);
 
         expect(second.name).not.toBe(first.name);
-        expect(third.name).toBe(first.name);
+    });
+
+    test('two equal colours get the same name', () => {
+        const [first, second] = nameColors(['#008080', '#008080']);
+
+        expect(second.name).toBe(first.name);
     });
 
     test('every three-digit hex colour is within 9 CIEDE2000 units of its name', () => {

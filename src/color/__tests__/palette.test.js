@@ -23,7 +23,7 @@ function listHexes(palette) {
     return palette.map(color => color.hex);
 }
 
-test('flat colours are returned exactly, heaviest first, weighted by their share of the pixels', () => {
+test('flat colours are returned with their pixel shares, in descending order', () => {
     const palette = extractFiveColors(createSolidPixels('#C83C28', 25), createSolidPixels('#1E5A96', 75));
 
     expect(palette).toEqual([

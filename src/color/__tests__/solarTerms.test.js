@@ -17,12 +17,12 @@ test.each([
     expect(SOLAR_TERMS[getSolarTermIndex(isoDate)].englishName).toBe(expectedName);
 });
 
-test("a term's dates move with the year", () => {
+test("a term's dates depend on the year", () => {
     expect(getSolarTermDates(0, '2024-08-01')).toEqual({ firstDate: '2024-02-04', lastDate: '2024-02-18' });
     expect(getSolarTermDates(0, '2025-08-01')).toEqual({ firstDate: '2025-02-03', lastDate: '2025-02-17' });
 });
 
-test('in the first days of January, Winter Solstice has the dates of the running term', () => {
+test('in the first days of January, Winter Solstice starts in the previous year', () => {
     const termIndex = getSolarTermIndex('2022-01-02');
 
     expect(getSolarTermDates(termIndex, '2022-01-02')).toEqual({ firstDate: '2021-12-21', lastDate: '2022-01-04' });
@@ -45,10 +45,15 @@ test('the first and last date of each term belong to that term', () => {
     });
 });
 
-test('each of the 24 terms has five colours and names of its own', () => {
-    const colors = SOLAR_TERMS.flatMap(term => term.colors);
-
+test('each of the 24 terms has five colours', () => {
     expect(SOLAR_TERMS.map(term => term.colors.length)).toEqual(Array(24).fill(5));
-    expect(new Set(colors.map(color => color.hex)).size).toBe(colors.length);
-    expect(new Set(colors.map(color => color.name.message)).size).toBe(colors.length);
+});
+
+test.each([
+    ['hex value', color => color.hex],
+    ['name', color => color.name.message],
+])('each colour has a unique %s', (_, getValue) => {
+    const values = SOLAR_TERMS.flatMap(term => term.colors).map(getValue);
+
+    expect(new Set(values).size).toBe(values.length);
 });

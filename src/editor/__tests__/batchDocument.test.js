@@ -21,16 +21,23 @@ function listValues(session, paramName) {
 }
 
 describe('a batch', () => {
-    test('applies a shared parameter to every item, and an item parameter to the one on screen', () => {
+    test('applies a shared parameter to every item', () => {
+        const session = createBatchSession(2001, 2002);
+
+        session.updateParams({ styleId: 'wide' });
+
+        expect(listValues(session, 'styleId')).toEqual(['wide', 'wide']);
+    });
+
+    test('applies an item parameter only to the item on screen', () => {
         const session = createBatchSession(2001, 2002);
 
         session.updateParams({ styleId: 'wide', caption: 'One' });
 
-        expect(listValues(session, 'styleId')).toEqual(['wide', 'wide']);
         expect(listValues(session, 'caption')).toEqual(['One', '']);
     });
 
-    test('shares a value that was only the default of the item on screen once it is set', () => {
+    test('shares a parameter that is set to the default of the item on screen', () => {
         const session = createBatchSession(2001, 2002);
 
         session.updateParams({ ink: '2001-01-01' });
@@ -38,14 +45,18 @@ describe('a batch', () => {
         expect(listValues(session, 'ink')).toEqual(['2001-01-01', '2001-01-01']);
     });
 
-    test('keeps a uniform default through a replace, an addition and a reset', () => {
+    test.each([
+        ['a replaced photo', session => session.updateDocument({ photos: [createDatedPhoto(2003)] })],
+        ['an added item', session => session.spliceItems(2, 0, [{ photos: [createDatedPhoto(2003)] }])],
+        ['a reset', session => session.resetDocument()],
+    ])('keeps a uniform default after %s', (_, applyEdit) => {
         const session = createBatchSession(2001, 2002);
+        session.showItem(1);
+        session.updateParams({ caption: 'Two' });
 
-        session.updateDocument({ photos: [createDatedPhoto(2003)] });
-        session.spliceItems(2, 0, [{ photos: [createDatedPhoto(2004)] }]);
-        session.resetDocument();
+        applyEdit(session);
 
-        expect(listValues(session, 'backdrop')).toEqual(Array(3).fill('2001-01-01'));
+        expect(new Set(listValues(session, 'backdrop'))).toEqual(new Set(['2001-01-01']));
     });
 
     test('isolates the edits of a detached item', () => {
@@ -87,15 +98,24 @@ describe('a batch', () => {
         expect(listValues(session, 'caption')).toEqual(['', 'Two']);
     });
 
-    test('replaces one item by several in one undo step', () => {
-        const session = createBatchSession(2001, 2002);
-        const parts = [2003, 2004].map(year => ({ photos: [createDatedPhoto(year)], params: { caption: 'Part' } }));
+    describe('with one item replaced by two', () => {
+        let session;
 
-        session.spliceItems(0, 1, parts);
-        expect(listValues(session, 'caption')).toEqual(['Part', 'Part', '']);
+        beforeEach(() => {
+            const parts = [2003, 2004].map(year => ({ photos: [createDatedPhoto(year)], params: { caption: 'Part' } }));
+            session = createBatchSession(2001, 2002);
+            session.spliceItems(0, 1, parts);
+        });
 
-        session.undo();
-        expect(listValues(session, 'date')).toEqual(['2001-01-01', '2002-01-01']);
+        test('has the new items at its index', () => {
+            expect(listValues(session, 'caption')).toEqual(['Part', 'Part', '']);
+        });
+
+        test('restores it in one undo step', () => {
+            session.undo();
+
+            expect(listValues(session, 'date')).toEqual(['2001-01-01', '2002-01-01']);
+        });
     });
 
     test('shows the previous item after the last one is removed', () => {
@@ -112,20 +132,29 @@ describe('a batch', () => {
         expect(() => session.spliceItems(1, 0, Array(30).fill({}))).toThrow(RangeError);
     });
 
-    test('with shared photos gives 200 items one crop and an id each', () => {
-        const tool = createBatchTool({ maxItemCount: 200, hasSharedPhotos: true, getItemTitle: () => 'Guest' });
-        const session = createTestSession(tool, { photos: [createDatedPhoto(2001)] });
-        const photos = [{ ...createDatedPhoto(2001), crop: { zoom: 2 } }];
-        session.spliceItems(1, 0, Array(199).fill({}));
+    describe('of 200 items with shared photos', () => {
+        let session;
 
-        session.updateDocument({ photos });
+        beforeEach(() => {
+            const tool = createBatchTool({ maxItemCount: 200, hasSharedPhotos: true, getItemTitle: () => 'Guest' });
+            session = createTestSession(tool, { photos: [createDatedPhoto(2001)] });
+            session.spliceItems(1, 0, Array(199).fill({}));
+        });
 
-        const { items } = session.getState().document;
-        expect(new Set(items.map(item => item.id)).size).toBe(200);
-        expect(new Set(items.map(item => item.photos))).toEqual(new Set([photos]));
+        test('has a unique id for each item', () => {
+            expect(new Set(session.getState().document.items.map(item => item.id)).size).toBe(200);
+        });
+
+        test('applies a crop to every item', () => {
+            const photos = [{ ...createDatedPhoto(2001), crop: { zoom: 2 } }];
+
+            session.updateDocument({ photos });
+
+            expect(new Set(session.getState().document.items.map(item => item.photos))).toEqual(new Set([photos]));
+        });
     });
 
-    test('keeps the text of an item whose lost photo is picked again', () => {
+    test('keeps the text of an item whose missing photo is picked again', () => {
         const items = [
             { id: 'kept', photos: [createDatedPhoto(2001)], params: {} },
             { id: 'lost', photos: [], params: { caption: 'Two' } },

@@ -9,16 +9,11 @@ import { createBatchTool, createDatedPhoto } from '../../../test/editor/createBa
 import { openTestEditor } from '../../../test/editor/openTestEditor';
 import { countUndisposedObjects } from '../../../test/pixels/countUndisposedObjects';
 import { createTestServices } from '../../../test/services/createTestServices';
-import { killAtCall } from '../../../test/services/interceptCalls';
+import { killAtCall, STORAGE_WRITE_METHODS } from '../../../test/services/interceptCalls';
 
 const TOOL = createBatchTool();
 const PHOTOS = [2001, 2002, 2003].map(createDatedPhoto);
 const DATES = PHOTOS.map(photo => photo.capturedOn);
-const WRITE_METHODS = {
-    keyValueStore: ['setItems', 'removeItems'],
-    mediaStore: ['saveFile', 'deleteFile'],
-    cacheStore: ['deleteFile'],
-};
 
 async function openBatch(services = createTestServices()) {
     return { ...(await openTestEditor(services, TOOL, { photos: PHOTOS })), services };
@@ -33,12 +28,19 @@ function listRemainingDates(session) {
     return session.getState().document.items.map(item => item.photos[0].capturedOn);
 }
 
-test('each item becomes a creation, and no draft or working copy remains', async () => {
+test('each item becomes a creation', async () => {
     const { services, exportAll } = await openBatch();
 
     await exportAll();
 
     expect(await listExportedDates(services)).toEqual(DATES);
+});
+
+test('a completed export deletes the draft with its working copies', async () => {
+    const { services, exportAll } = await openBatch();
+
+    await exportAll();
+
     expect(services.keyValueStore.items.has('unfinishedWork:print')).toBe(false);
     expect(services.cacheStore.files.size).toBe(0);
 });
@@ -50,17 +52,34 @@ test('a batch of 30 leaves no Skia object undisposed', async () => {
     expect(await countUndisposedObjects(() => exportAll())).toBe(0);
 });
 
-test('a failure keeps the finished creations and leaves the other items in the editor', async () => {
-    const { services, session, exportAll } = await openBatch();
-    session.updateParams({ styleId: 'wide' });
-    services.cacheStore.files.delete(PHOTOS[1].fileName);
+describe('after the second item fails', () => {
+    async function exportWithMissingPhoto() {
+        const { services, session, exportAll } = await openBatch();
+        session.updateParams({ styleId: 'wide' });
+        services.cacheStore.files.delete(PHOTOS[1].fileName);
+        await expect(exportAll()).rejects.toMatchObject({ code: 'file-missing' });
+        return { services, session };
+    }
 
-    await expect(exportAll()).rejects.toMatchObject({ code: 'file-missing' });
-    session.undo();
+    test('the first has a creation', async () => {
+        const { services } = await exportWithMissingPhoto();
 
-    expect(await listExportedDates(services)).toEqual(DATES.slice(0, 1));
-    expect(listRemainingDates(session)).toEqual(DATES.slice(1));
-    expect(services.cacheStore.files.has(PHOTOS[0].fileName)).toBe(false);
+        expect(await listExportedDates(services)).toEqual(DATES.slice(0, 1));
+    });
+
+    test('the working copy of the first is deleted', async () => {
+        const { services } = await exportWithMissingPhoto();
+
+        expect(services.cacheStore.files.has(PHOTOS[0].fileName)).toBe(false);
+    });
+
+    test('undo does not restore the first to the editor', async () => {
+        const { session } = await exportWithMissingPhoto();
+
+        session.undo();
+
+        expect(listRemainingDates(session)).toEqual(DATES.slice(1));
+    });
 });
 
 test('a cancelled export continues without a duplicate', async () => {
@@ -89,7 +108,7 @@ test('after a kill at any later write, the draft contains exactly the items that
     let killIndex = 1;
     for (let isKilled = true; isKilled; killIndex++) {
         const services = createTestServices();
-        isKilled = await killAtCall(services, WRITE_METHODS, killIndex, async killedServices =>
+        isKilled = await killAtCall(services, STORAGE_WRITE_METHODS, killIndex, async killedServices =>
             (await openBatch(killedServices)).exportAll(),
         );
         const { dispatch } = createStore(services);

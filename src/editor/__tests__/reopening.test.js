@@ -113,15 +113,24 @@ test('a draft keeps the output format', async () => {
     expect((await openTestEditor(services, TOOL)).session.getState().outputFormat).toBe('png');
 });
 
-test('a draft stores the photos and defaults that its items share once, and restores them', async () => {
+describe('the draft of 200 items with shared photos', () => {
     const tool = createBatchTool({ maxItemCount: 200, hasSharedPhotos: true, getItemTitle: () => 'Guest' });
-    const { session, keepDraft } = await openNewDocument(tool);
-    session.spliceItems(1, 0, Array(199).fill({ params: { caption: 'Guest' } }));
+    let expectedDocument;
 
-    await keepDraft();
+    beforeEach(async () => {
+        const { session, keepDraft } = await openNewDocument(tool);
+        session.spliceItems(1, 0, Array(199).fill({ params: { caption: 'Guest' } }));
+        await keepDraft();
+        expectedDocument = session.getState().document;
+    });
 
-    expect(services.keyValueStore.items.get('unfinishedWork:print').match(/2001\.png|plain/g)).toHaveLength(2);
-    expect((await openTestEditor(services, tool)).session.getState().document).toEqual(session.getState().document);
+    test('stores each shared value once', () => {
+        expect(services.keyValueStore.items.get('unfinishedWork:print').match(/2001\.png|plain/g)).toHaveLength(2);
+    });
+
+    test('restores the same document', async () => {
+        expect((await openTestEditor(services, tool)).session.getState().document).toEqual(expectedDocument);
+    });
 });
 
 describe('the draft of a tool that discards its sources', () => {
@@ -142,7 +151,7 @@ describe('the draft of a tool that discards its sources', () => {
     test.each([
         [23, 2],
         [25, 0],
-    ])('has after %i hours %i working files', async (hourCount, expectedFileCount) => {
+    ])('after %i hours has %i working files', async (hourCount, expectedFileCount) => {
         await (await openNewDocument(redactingTool)).keepDraft();
         advanceClock(hourCount);
 

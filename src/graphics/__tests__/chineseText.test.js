@@ -60,7 +60,7 @@ test.each([
     expect(drawArtwork).toHaveReturnedWith(isExpected);
 });
 
-test('a shared mark belongs to the Chinese that it touches, and otherwise to the Latin', () => {
+test('shared punctuation joins an adjacent Chinese run', () => {
     expect(splitChineseRuns('It’s “late”，“快走……”')).toEqual([
         { text: 'It’s “late”', isChinese: false },
         { text: '，“快走……”', isChinese: true },
@@ -83,7 +83,7 @@ test.each([
     expect(getChineseFace(FONT_FAMILIES.handwriting, text)).toMatchObject({ isHandwritten });
 });
 
-test('Chinese in a bold face has more ink than in a light one', () => {
+test('Chinese in a bold face covers more pixels than in a light one', () => {
     const getInkAmount = fontFamily => 255 - getMeanLuma(renderText('音乐会', { ...HEADING, fontFamily }));
 
     expect(getInkAmount(FONT_FAMILIES.heading)).toBeGreaterThan(1.3 * getInkAmount(FONT_FAMILIES.headingLight));

@@ -161,13 +161,16 @@ describe('paper', () => {
         return drawPixels(SIZE, canvas => canvas.drawPath(createDeckledPath(PAPER_RECT, { depth: 4, seed }), createPaint()));
     }
 
-    test('a deckled edge stays within its depth of the rectangle', () => {
+    test('a deckled edge stays inside the rectangle', () => {
         const overflow = drawPixels(SIZE, canvas => {
             const paperPath = createDeckledPath(PAPER_RECT, { depth: 4, seed: 1 });
             canvas.drawPath(combinePaths(paperPath, createRectPath(PAPER_RECT), PathOp.Difference), createPaint());
         });
 
         expect(findPixelBounds(overflow, isVisible)).toBeNull();
+    });
+
+    test('a deckled edge is inset by at most its depth', () => {
         expect(getMeanColor(cropPixels(drawDeckledPaper(1), { x: 16, y: 16, width: 32, height: 32 }))[3]).toBe(255);
     });
 
@@ -177,7 +180,7 @@ describe('paper', () => {
     });
 });
 
-test('createRandom spreads its values evenly over 0..1', () => {
+test('createRandom is uniform over 0..1', () => {
     const values = Array.from({ length: 4000 }, createRandom(7));
 
     const quarterShares = [0, 1, 2, 3].map(

@@ -89,21 +89,33 @@ describe('photo requests', () => {
         expect(readFile.mock.calls).toEqual([[photos[2].fileName]]);
     });
 
-    test('a PDF renders the pages of one photo together and keeps its page order', async () => {
-        const drawArtwork = jest.fn((canvas, { pageIndex }) => pageIndex);
-        const artwork = createArtwork({
-            photos: [gradientPhoto, createSolidPhoto({ color: 'red' })],
-            outputFormat: 'pdf',
-            getPageCount: () => 4,
-            getOutputSize: ({ pageIndex }) => ({ width: 10 + pageIndex, height: 10 }),
-            getPhotoRequests: ({ pageIndex }) => [{ photoIndex: pageIndex % 2 }],
-            drawArtwork,
+    describe('of a PDF whose pages alternate between two photos', () => {
+        function exportPdf(drawArtwork) {
+            return exportFile(
+                createArtwork({
+                    photos: [gradientPhoto, createSolidPhoto({ color: 'red' })],
+                    outputFormat: 'pdf',
+                    getPageCount: () => 4,
+                    getOutputSize: ({ pageIndex }) => ({ width: 10 + pageIndex, height: 10 }),
+                    getPhotoRequests: ({ pageIndex }) => [{ photoIndex: pageIndex % 2 }],
+                    drawArtwork,
+                }),
+            );
+        }
+
+        test('group the rendering by photo', async () => {
+            const renderedPageIndexes = [];
+
+            await exportPdf((canvas, { pageIndex }) => renderedPageIndexes.push(pageIndex));
+
+            expect(renderedPageIndexes).toEqual([0, 2, 1, 3]);
         });
 
-        const { pages } = readPdf((await exportFile(artwork)).bytes);
+        test('do not change the page order of the file', async () => {
+            const { bytes } = await exportPdf(() => {});
 
-        expect(drawArtwork.mock.results.map(result => result.value)).toEqual([0, 2, 1, 3]);
-        expect(pages.map(page => page.images[0].width)).toEqual([10, 11, 12, 13]);
+            expect(readPdf(bytes).pages.map(page => page.images[0].width)).toEqual([10, 11, 12, 13]);
+        });
     });
 
     test('a small request is scaled down from the preview copy', async () => {

@@ -18,11 +18,14 @@ const movingArtwork = createArtwork({
     drawArtwork: drawMovingSquare,
 });
 
-test('loops endlessly with the delays of the tool', async () => {
-    const gif = readGif((await exportFile(movingArtwork)).bytes);
+test('loops infinitely', async () => {
+    expect(readGif((await exportFile(movingArtwork)).bytes).loopCount).toBe(0);
+});
 
-    expect(gif).toMatchObject({ width: 128, height: 96, loopCount: 0 });
-    expect(gif.frames.map(frame => frame.delayMs)).toEqual([500, 80, 120]);
+test('has one frame of the output size for each delay of the tool', async () => {
+    const { frames } = readGif((await exportFile(movingArtwork)).bytes);
+
+    expect(frames).toMatchObject([500, 80, 120].map(delayMs => ({ width: 128, height: 96, delayMs })));
 });
 
 test('each frame shows its own progress and nothing of the frame before', async () => {
@@ -53,7 +56,7 @@ test('a change of one pixel keeps its colour', async () => {
     expect(red - green).toBeGreaterThan(240);
 });
 
-test('a gradient has no bands: local averages follow the source', async () => {
+test('a gradient has no banding', async () => {
     const { bytes } = await exportFile(createArtwork({ outputFormat: 'gif', getFrameDelaysMs: () => [100] }));
     const [frame] = readGif(bytes).frames;
     const blocks = Array.from({ length: 28 }, (_, index) => ({ x: 8 + index * 4, y: 44, width: 4, height: 8 }));
@@ -90,11 +93,18 @@ test('stops at the next frame when the signal is aborted', async () => {
     expect(onProgress).toHaveBeenCalledTimes(1);
 });
 
-test('reads the photo and renders a cached pass once for all frames', async () => {
-    const [readFile, onPass] = [jest.fn(readPhotoFile), jest.fn()];
+test('reads the photo once for all frames', async () => {
+    const readFile = jest.fn(readPhotoFile);
 
-    await exportFile(createCachedArtwork({ outputFormat: 'gif', onPass }), { readFile });
+    await exportFile(createCachedArtwork({ outputFormat: 'gif' }), { readFile });
 
     expect(readFile.mock.calls).toEqual([[gradientPhoto.fileName]]);
+});
+
+test('renders a cached pass once for all frames', async () => {
+    const onPass = jest.fn();
+
+    await exportFile(createCachedArtwork({ outputFormat: 'gif', onPass }));
+
     expect(onPass).toHaveBeenCalledTimes(1);
 });

@@ -20,14 +20,14 @@ function drawPane(photo) {
     });
 }
 
-test('glass blurs the detail behind it and leaves the photo around it sharp', () => {
+test('the photo is blurred only inside the pane', () => {
     const pixels = drawPane(createTestPhoto({ ...SIZE, getColor: x => (x % 8 < 4 ? [0, 0, 0] : [160, 160, 160]) }));
 
     expect(getLumaDeviation(cropPixels(pixels, FROSTED_RECT))).toBeLessThan(3);
     expect(getLumaDeviation(cropPixels(pixels, { ...createRect(SIZE), height: 10 }))).toBeGreaterThan(60);
 });
 
-test('each colour of the photo shows through the glass where it lies', () => {
+test('the pane keeps each colour of the photo at its position', () => {
     const pixels = drawPane(
         createTestPhoto({ ...SIZE, getColor: x => (x < SIZE.width / 2 ? [200, 30, 30] : [30, 30, 200]) }),
     );

@@ -19,7 +19,7 @@ beforeEach(() => {
 
 afterEach(() => renderer.dispose());
 
-test('records a picture that matches the export, and that outlives the renderer', async () => {
+test('a recorded picture matches the export after the renderer is disposed', async () => {
     const artwork = createCachedArtwork({});
     const { picture, outputSize } = await renderer.recordPreview(artwork, { maxEdgePx: 128 });
     await renderer.dispose();

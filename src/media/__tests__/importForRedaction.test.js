@@ -28,7 +28,7 @@ function importFile(bytes, options) {
 describe('a long screenshot', () => {
     const bytes = LONG_SCREENSHOT.image.encodeToBytes();
 
-    test('is split into parts that hold exactly its pixels', async () => {
+    test('is split into parts that contain exactly its pixels', async () => {
         const parts = await importFile(bytes);
 
         const files = await Promise.all(parts.map(part => services.cacheStore.readFile(part.fileName)));
@@ -37,7 +37,7 @@ describe('a long screenshot', () => {
         );
     });
 
-    test('is cut between lines', async () => {
+    test('is split between lines of text', async () => {
         const [first, second] = await importFile(bytes);
 
         expect(first.height % LINE_PITCH_PX).toBeGreaterThan(LINE_HEIGHT_PX);

@@ -64,7 +64,7 @@ describe.each(['pairedMovie', 'motionPhoto'])('the movie of format %s', format =
         expect(Math.atan2(matrix[1], matrix[0])).toBe(Math.PI / 2);
     });
 
-    test('keeps the sound', async () => {
+    test('keeps the audio track', async () => {
         const [audioTrack] = parseMovie((await createFiles(format)).movie.bytes).audioTracks;
 
         expect(audioTrack.samples_duration / audioTrack.timescale).toBeCloseTo(2.5, 1);
@@ -76,7 +76,7 @@ describe.each(['pairedMovie', 'motionPhoto'])('the movie of format %s', format =
         expect(parseMovie(movie.bytes)).toMatchObject({ audioTracks: [], videoTracks: [{ nb_samples: 75 }] });
     });
 
-    test('and its photo hold no location', async () => {
+    test('and its photo contain no location', async () => {
         const { photo, movie } = await createFiles(format);
 
         expect(decodeLatin1(await createTestClip())).toContain(CLIP_LOCATION);

@@ -77,17 +77,28 @@ describe('local authentication', () => {
     });
 });
 
-test.each([
+describe.each([
     ['ios', { isSecure: false, blurIntensity: 1 }],
     ['android', { isSecure: true, blurIntensity: 0 }],
-])('the app switcher preview on %s is hidden with %j until it is shown', async (platform, expectedWindowState) => {
+])('the app switcher on %s', (platform, expectedWindowState) => {
     const { getWindowState } = jest.requireMock('expo-screen-capture');
-    jest.replaceProperty(Platform, 'OS', platform);
-    const appSwitcher = createAppSwitcher();
+    let appSwitcher;
 
-    await appSwitcher.hidePreview();
-    expect(getWindowState()).toEqual(expectedWindowState);
-    await appSwitcher.showPreview();
+    beforeEach(async () => {
+        jest.replaceProperty(Platform, 'OS', platform);
+        appSwitcher = createAppSwitcher();
+        await appSwitcher.hidePreview();
+    });
 
-    expect(getWindowState()).toEqual({ isSecure: false, blurIntensity: 0 });
+    afterEach(() => appSwitcher.showPreview());
+
+    test('hidePreview protects the window', () => {
+        expect(getWindowState()).toEqual(expectedWindowState);
+    });
+
+    test('showPreview removes the protection', async () => {
+        await appSwitcher.showPreview();
+
+        expect(getWindowState()).toEqual({ isSecure: false, blurIntensity: 0 });
+    });
 });

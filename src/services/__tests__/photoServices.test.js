@@ -72,12 +72,18 @@ describe('media picker', () => {
         await expect(createPicker().pickVideo()).rejects.toMatchObject({ code: 'photo-unavailable' });
     });
 
-    test('only the first maxCount photos remain on disk, without the copies that Android does not report', async () => {
-        addPickerCopy('unreported');
-
+    test('the copies of photos beyond maxCount are deleted', async () => {
         const assets = await pickPhotos({ assets: [addPickerCopy('first'), addPickerCopy('second')] });
 
         expect([...disk.files]).toEqual([[convertUriToPath(assets[0].uri), Buffer.from('first')]]);
+    });
+
+    test('a copy that Android does not report is deleted', async () => {
+        addPickerCopy('unreported');
+
+        await pickPhotos({ assets: [addPickerCopy('first')] });
+
+        expect([...disk.files.values()].map(String)).toEqual(['first']);
     });
 
     test('releasing an asset deletes its copy', async () => {
@@ -176,13 +182,18 @@ describe('photo decoder', () => {
         expect(await decodePhoto({ uri: 'content://media/external/images/media/7' })).toEqual(png);
     });
 
-    test('a format that Skia lacks goes to the system decoder, although its name ends in .jpg', async () => {
+    test('the system decoder converts a HEIC file whose name ends in .jpg', async () => {
         expect(String(await decodeFile('\0\0\0\x18ftypheic'))).toBe('jpeg');
     });
 
-    test('an oversized PNG is downsampled while it is decoded, and stays a PNG', async () => {
-        expect(String(await decodeFile(OVERSIZED_PNG))).toBe('png');
+    test('an oversized photo is downsampled while it is decoded', async () => {
+        await decodeFile(OVERSIZED_PNG);
+
         expect(Image.loadAsync).toHaveBeenCalledWith('file:///photos/photo.jpg', { maxWidth: 4096, maxHeight: 4096 });
+    });
+
+    test('a downsampled PNG is encoded as PNG', async () => {
+        expect(String(await decodeFile(OVERSIZED_PNG))).toBe('png');
     });
 
     test('a region is cropped from the image at its full size, and encoded as PNG', async () => {
@@ -201,7 +212,7 @@ describe('photo decoder', () => {
         expect(String(await decodeFile(createOversizedFrameGif({ width: 15_000, height: 15_000 })))).toBe('png');
     });
 
-    test('a file over 64 MiB goes to the system decoder, whatever its size in pixels', async () => {
+    test('the system decoder converts a file over 64 MiB, whatever its size in pixels', async () => {
         const contents = Buffer.concat([createPngHeader({ width: 40, height: 30 })], 64 * 1024 * 1024 + 1);
 
         expect((await decodeFile(contents)).length).toBe('png'.length);

@@ -76,13 +76,20 @@ describe.each(['ios', 'android'])('media store on %s', platform => {
         await expect(store.createNamedCopy('a.jpg', 'Card.jpg')).rejects.toMatchObject({ code: 'disk-full' });
     });
 
-    test('deleteNamedCopy deletes a copy and never a stored file', async () => {
+    test('deleteNamedCopy deletes a copy', async () => {
         await store.saveFile('a.jpg', Uint8Array.of(1));
 
         await store.deleteNamedCopy(await store.createNamedCopy('a.jpg', 'Card.jpg'));
-        await store.deleteNamedCopy(store.getFileUri('a.jpg'));
 
         expect([...disk.files.keys()]).toEqual([`${MEDIA_DIRECTORY}/a.jpg`]);
+    });
+
+    test('deleteNamedCopy ignores the URI of a stored file', async () => {
+        await store.saveFile('a.jpg', Uint8Array.of(1));
+
+        await store.deleteNamedCopy(store.getFileUri('a.jpg'));
+
+        expect(await store.hasFile('a.jpg')).toBe(true);
     });
 
     test('a new install lists no file', async () => {

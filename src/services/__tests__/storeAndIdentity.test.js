@@ -50,12 +50,16 @@ describe('billing', () => {
         expect(listener).toHaveBeenCalledWith('42');
     });
 
-    test('on Android cannot buy and has nothing to restore', async () => {
+    test('is unavailable on Android', async () => {
         jest.replaceProperty(Platform, 'OS', 'android');
-        const billing = createBilling();
 
-        expect(await billing.getStatus()).toMatchObject({ isAvailable: false });
-        expect(await billing.restorePurchase()).toBeNull();
+        expect(await createBilling().getStatus()).toMatchObject({ isAvailable: false });
+    });
+
+    test('has no purchase to restore on Android', async () => {
+        jest.replaceProperty(Platform, 'OS', 'android');
+
+        expect(await createBilling().restorePurchase()).toBeNull();
     });
 });
 

@@ -150,12 +150,19 @@ describe('sharing', () => {
         await expect(createSharing().shareFile('file:///a.pdf', 'application/pdf')).resolves.toBeUndefined();
     });
 
-    test('several files go to one sheet, whose dismissal is not an error', async () => {
+    test('shareFiles passes every file in one native call', async () => {
         const fileUris = ['file:///a.jpg', 'file:///b.pdf'];
+        NativeModules.RNShare.open.mockResolvedValue({ success: true });
+
+        await createSharing().shareFiles(fileUris);
+
+        expect(NativeModules.RNShare.open.mock.calls).toMatchObject([[{ urls: fileUris }]]);
+    });
+
+    test('shareFiles resolves with false when the share sheet is dismissed', async () => {
         NativeModules.RNShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
 
-        expect(await createSharing().shareFiles(fileUris)).toBe(false);
-        expect(NativeModules.RNShare.open.mock.calls).toMatchObject([[{ urls: fileUris }]]);
+        expect(await createSharing().shareFiles(['file:///a.jpg'])).toBe(false);
     });
 
     test('an unreadable file is an error', async () => {
@@ -185,7 +192,7 @@ test('a failed haptic effect is logged and does not reject', async () => {
 test.each([
     ['ios', 3],
     ['android', 6],
-])('on %s, the three vibrations of the alarm take a pattern of %i durations', (platform, expectedLength) => {
+])('on %s, the alarm is a vibration pattern of %i durations', (platform, expectedLength) => {
     const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
     const replacedProperty = jest.replaceProperty(Platform, 'OS', platform);
 

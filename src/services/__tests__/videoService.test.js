@@ -92,9 +92,14 @@ test('the next launch deletes the thumbnails of a killed process', async () => {
 });
 
 describe('extractFrame', () => {
-    test('returns the frame that starts at the given time, and leaves no file', async () => {
+    test('returns the frame that starts at the given time', async () => {
         // 123 / 30 × 30 is slightly less than 123 in floating point.
         expect([...(await video.extractFrame(VIDEO_URI, 123 / 30))]).toEqual([123]);
+    });
+
+    test('deletes its temporary file', async () => {
+        await video.extractFrame(VIDEO_URI, 0);
+
         expect(disk.files.size).toBe(0);
     });
 
@@ -121,7 +126,7 @@ describe.each([
         expect(createThumbnail).toHaveBeenCalledWith(expect.objectContaining({ url: expectedUrl, timeStamp: 1500 }));
     });
 
-    test('are kept only at 320 px', async () => {
+    test('are stored only at 320 px', async () => {
         await video.createThumbnails(VIDEO_URI, [0, 1]);
 
         expect([...disk.files.values()].map(String)).toEqual(['320x180', '320x180']);

@@ -27,12 +27,24 @@ function listStatuses(payloads) {
 }
 
 describe('code', () => {
-    test('codes are distinct, 12 characters long and use the whole base32 alphabet', async () => {
-        const codes = await Promise.all(Array.from({ length: 200 }, () => createTicketCode(crypto, crypto.createUuid())));
+    describe('of 200 random ids', () => {
+        let codes;
 
-        expect(new Set(codes).size).toBe(200);
-        expect(codes.filter(code => code.length !== 12)).toEqual([]);
-        expect([...new Set(codes.join(''))].sort().join('')).toBe('234567ABCDEFGHIJKLMNOPQRSTUVWXYZ');
+        beforeAll(async () => {
+            codes = await Promise.all(Array.from({ length: 200 }, () => createTicketCode(crypto, crypto.createUuid())));
+        });
+
+        test('is distinct for each', () => {
+            expect(new Set(codes).size).toBe(200);
+        });
+
+        test('has 12 characters', () => {
+            expect(codes.filter(code => code.length !== 12)).toEqual([]);
+        });
+
+        test('uses the whole base32 alphabet', () => {
+            expect([...new Set(codes.join(''))].sort().join('')).toBe('234567ABCDEFGHIJKLMNOPQRSTUVWXYZ');
+        });
     });
 
     test('a code is printed in groups of four', () => {

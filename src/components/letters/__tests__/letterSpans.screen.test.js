@@ -22,11 +22,13 @@ test('emoji are drawn in a system font', () => {
     expect(screen.getByText('👍 🇬🇧')).toHaveStyle({ fontFamily: SYSTEM_FAMILY });
 });
 
-test("bold is the letter font's own face for Latin, and the system font's weight for Chinese", () => {
+test.each([
+    ['Hello', { fontFamily: FONT_FAMILIES.letterBold }],
+    ['你好', { fontFamily: SYSTEM_FAMILY, fontWeight: 'bold' }],
+])('the bold run %s has the style %j', (text, expectedStyle) => {
     renderText('Hello你好', 'bold');
 
-    expect(screen.getByText('Hello')).toHaveStyle({ fontFamily: FONT_FAMILIES.letterBold });
-    expect(screen.getByText('你好')).toHaveStyle({ fontFamily: SYSTEM_FAMILY, fontWeight: 'bold' });
+    expect(screen.getByText(text)).toHaveStyle(expectedStyle);
 });
 
 test('italic Chinese is slanted, and underlined on iOS, which cannot slant it', () => {

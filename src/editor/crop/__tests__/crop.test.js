@@ -9,7 +9,7 @@ import { flipCrop, MAX_CROP_ZOOM, moveCrop, reframeCrop, rotateCrop, zoomCrop } 
 const PHOTO = { width: 200, height: 100 };
 const FRAME = { rect: createRect({ width: 100, height: 100 }) };
 const PHOTO_POINT = { x: 0.45, y: 0.4 };
-const TURNED_CROP = { zoom: 3, quarterTurns: 1, straightenDegrees: 10, isFlipped: true };
+const ROTATED_CROP = { zoom: 3, quarterTurns: 1, straightenDegrees: 10, isFlipped: true };
 
 function locatePhotoPoint(crop) {
     return mapPoint(getPhotoTransform({ ...PHOTO, crop }, FRAME.rect), PHOTO_POINT);
@@ -20,7 +20,7 @@ function matchApproximately(values) {
 }
 
 describe('in a frame', () => {
-    test.each([{ zoom: 2 }, TURNED_CROP])('a photo with the crop %j follows a drag', crop => {
+    test.each([{ zoom: 2 }, ROTATED_CROP])('a photo with the crop %j follows a drag', crop => {
         const { x, y } = locatePhotoPoint(crop);
 
         const movedCrop = moveCrop({ ...PHOTO, crop }, FRAME, { x: 20, y: -8 });
@@ -49,10 +49,10 @@ describe('in a frame', () => {
         expect(getDrawnPhotoSize({ ...photo, crop }, FRAME.rect).width).toBeCloseTo(1.1 * width);
     });
 
-    test('a flip mirrors a turned photo from left to right', () => {
-        const { x, y } = locatePhotoPoint(TURNED_CROP);
+    test('a flip mirrors a rotated photo horizontally', () => {
+        const { x, y } = locatePhotoPoint(ROTATED_CROP);
 
-        const crop = flipCrop({ ...PHOTO, crop: TURNED_CROP }, FRAME);
+        const crop = flipCrop({ ...PHOTO, crop: ROTATED_CROP }, FRAME);
 
         expect(locatePhotoPoint(crop)).toEqual(matchApproximately({ x: 100 - x, y }));
     });
@@ -66,7 +66,7 @@ describe('with a box', () => {
         return mapRect(invertTransform(getPhotoTransform(photo, rect)), rect);
     }
 
-    test.each([undefined, TURNED_CROP])('with the crop %j, a handle moves only its own corner', startCrop => {
+    test.each([undefined, ROTATED_CROP])('with the crop %j, a handle moves only its own corner', startCrop => {
         const photo = { ...PHOTO, crop: startCrop };
         const { x, y, width, height } = getCropBox(photo).rect;
 

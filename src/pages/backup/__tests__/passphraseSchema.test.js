@@ -1,9 +1,12 @@
 import * as v from 'valibot';
 
+import { translateText } from '~/global/locale';
+
 import { NEW_PASSPHRASE_SCHEMA } from '../passphraseSchema';
 
-function isAccepted(passphrase) {
-    return v.is(NEW_PASSPHRASE_SCHEMA, { passphrase, confirmation: passphrase });
+function listErrorMessages(passphrase) {
+    const { issues = [] } = v.safeParse(NEW_PASSPHRASE_SCHEMA, { passphrase, confirmation: passphrase });
+    return issues.map(issue => translateText(issue.message));
 }
 
 test.each([
@@ -16,12 +19,12 @@ test.each([
     'decklebackup',
     '好'.repeat(12),
 ])('the guessable passphrase at index %# is rejected', passphrase => {
-    expect(isAccepted(passphrase)).toBe(false);
+    expect(listErrorMessages(passphrase)).toEqual([expect.stringContaining('too easy to guess')]);
 });
 
 test.each(['quiet paper boats', 'café by the harbour', 'wobkyn-3dizfa-Ryxqeh', '雨天猫咪爱吃蓝色面包'])(
     '%s is accepted',
     passphrase => {
-        expect(isAccepted(passphrase)).toBe(true);
+        expect(listErrorMessages(passphrase)).toEqual([]);
     },
 );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { translateText } from '~/global/locale';
 import { TILE_DESCRIPTIONS } from '~/tools/tileDescriptions';
@@ -21,6 +21,14 @@ test('each tile shows its description', async () => {
     for (const { id } of TILE_GROUPS.flatMap(group => group.tiles)) {
         expect(screen.getByText(translateText(TILE_DESCRIPTIONS[id]))).toBeOnTheScreen();
     }
+});
+
+test('a locked tile shows the PRO badge', async () => {
+    await renderApp();
+
+    const tile = screen.getByRole('button', { name: 'Glass Calendar, needs PRO' });
+
+    expect(within(tile).getByText('PRO', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('the mode persists across a restart', async () => {

@@ -202,16 +202,30 @@ describe('the editor', () => {
         });
     });
 
-    test('a locked theme applies only after a purchase', async () => {
-        const { user, services } = await openLetter();
-        await pressControl(user, 'Stationery');
-        await pressControl(user, 'Meadow, needs PRO', 'radio');
-        await screen.findByRole('button', { name: /^Buy PRO/ });
-        expect(readStoredLetters(services)).toMatchObject([{ envelopeId: 'classic' }]);
+    describe('a locked theme', () => {
+        async function selectLockedTheme() {
+            const app = await openLetter();
+            await pressControl(app.user, 'Stationery');
+            await pressControl(app.user, 'Meadow, needs PRO', 'radio');
+            await screen.findByRole('button', { name: /^Buy PRO/ });
+            return app;
+        }
 
-        await pressControl(user, /^Buy PRO/);
+        test('is saved after a purchase', async () => {
+            const { user, services } = await selectLockedTheme();
 
-        await waitFor(() => expect(readStoredLetters(services)).toMatchObject([{ envelopeId: 'meadow' }]));
+            await pressControl(user, /^Buy PRO/);
+
+            await waitFor(() => expect(readStoredLetters(services)).toMatchObject([{ envelopeId: 'meadow' }]));
+        });
+
+        test('is not applied when Support closes without a purchase', async () => {
+            const { user } = await selectLockedTheme();
+
+            await pressControl(user, 'Back');
+
+            expect(await screen.findByRole('radio', { name: 'Classic' })).toBeChecked();
+        });
     });
 
     test('a double tap on Edit a copy makes one draft, and the sent letter is unchanged', async () => {

@@ -7,23 +7,17 @@ import { createTicketPayload } from '~/tickets/payload';
 
 import { createTestLetter } from '../../../../test/letters/letterFactories';
 import { listLetterTitles, renderLetters } from '../../../../test/letters/letterScreens';
-import { pressControl, renderApp } from '../../../../test/renderApp';
+import { pressButtons, pressControl, renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { findVerificationTitle, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
 import { storeTestTicket } from '../../../../test/tickets/ticketFactories';
-
-async function pressControls(user, names) {
-    for (const name of names) {
-        await pressControl(user, name);
-    }
-}
 
 async function deleteTicket({ isDiskFull = false } = {}) {
     const services = createTestServices();
     const stub = await storeTestTicket(services);
     const { user } = await renderApp({ services });
     services.keyValueStore.setDiskFull(isDiskFull);
-    await pressControls(user, ['Album', /^Photo Ticket, /, 'Delete creation']);
+    await pressButtons(user, ['Album', /^Photo Ticket, /, 'Delete creation']);
     return { user, services, stub };
 }
 
@@ -53,7 +47,7 @@ test('a deleted ticket scans as Unknown', async () => {
 test('a restored ticket scans as Valid again', async () => {
     const app = await deleteTicket();
 
-    await pressControls(app.user, ['Recently Deleted', 'Midsummer', 'Restore']);
+    await pressButtons(app.user, ['Recently Deleted', 'Midsummer', 'Restore']);
     await screen.findByText('Nothing deleted');
     await pressControl(app.user, 'Back');
 
@@ -65,7 +59,7 @@ test('Delete now removes a ticket with its stub and files, on a full disk too', 
     await pressControl(user, 'Recently Deleted');
     services.keyValueStore.setDiskFull(true);
 
-    await pressControls(user, ['Midsummer', 'Delete now', 'Delete for good']);
+    await pressButtons(user, ['Midsummer', 'Delete now', 'Delete for good']);
 
     await screen.findByText('Deleted for good');
     expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual(['purgeSchedule:app']);
@@ -84,7 +78,7 @@ describe('Delete on a full disk', () => {
     test('changes nothing after Cancel', async () => {
         const app = await deleteTicket({ isDiskFull: true });
 
-        await pressControls(app.user, ['Cancel', 'Back']);
+        await pressButtons(app.user, ['Cancel', 'Back']);
 
         expect(await scanFromAlbum(app)).toBe('Valid');
     });
@@ -144,7 +138,7 @@ describe('while Private is locked', () => {
     test('Delete all does not purge a private letter', async () => {
         const user = await openWithLockedLetter();
 
-        await pressControls(user, ['Delete all', 'Delete for good']);
+        await pressButtons(user, ['Delete all', 'Delete for good']);
         await screen.findByText('Deleted for good');
         await pressControl(user, 'Unlock');
 

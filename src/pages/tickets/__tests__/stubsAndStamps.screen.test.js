@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTicketPayload } from '~/tickets/payload';
 
-import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
+import { pressButtons, pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { fillField, findVerificationTitle, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
 import { storeTestStamp, storeTestTicket } from '../../../../test/tickets/ticketFactories';
@@ -86,13 +86,9 @@ test('a delete in the Album and then Delete all leave no stub, stamp or file', a
     await storeTestStamp(services);
     const { user } = await renderApp({ services });
 
-    for (const name of ['Album', 'Select', 'Select all', 'Delete selected']) {
-        await pressControl(user, name);
-    }
+    await pressButtons(user, ['Album', 'Select', 'Select all', 'Delete selected']);
     await screen.findByText(/1 ticket stub.*1 stamp/);
-    for (const name of ['Recently Deleted', 'Delete all', 'Delete for good']) {
-        await pressControl(user, name);
-    }
+    await pressButtons(user, ['Recently Deleted', 'Delete all', 'Delete for good']);
 
     await expectEmptyStorage(services);
 });

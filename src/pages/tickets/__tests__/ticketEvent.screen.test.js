@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_DOOR_LIST_BYTES } from '~/storage/doorListFile';
 
-import { pressControl, renderApp } from '../../../../test/renderApp';
+import { pressButtons, pressControl, renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { fillField } from '../../../../test/tickets/ticketActions';
 import { storeTestEvent } from '../../../../test/tickets/ticketFactories';
@@ -39,9 +39,7 @@ test('a check-in from the search results shows in the full list', async () => {
 test('the guest count excludes a cancelled ticket', async () => {
     const { user } = await openEvent();
 
-    for (const name of [/^Ada, /, 'Cancel ticket', 'Close']) {
-        await pressControl(user, name);
-    }
+    await pressButtons(user, [/^Ada, /, 'Cancel ticket', 'Close']);
 
     expect(await screen.findByText('0 of 2 arrived')).toBeOnTheScreen();
 });
@@ -72,9 +70,7 @@ test('one Restore in Recently Deleted restores every ticket of a deleted event',
     await pressControl(user, 'Delete event');
     await screen.findByRole('heading', { name: 'Your wallet is empty' });
 
-    for (const name of ['Back', 'Album', 'Recently Deleted', 'Restore Reunion']) {
-        await pressControl(user, name);
-    }
+    await pressButtons(user, ['Back', 'Album', 'Recently Deleted', 'Restore Reunion']);
 
     expect(await screen.findByRole('heading', { name: 'Nothing deleted' })).toBeOnTheScreen();
 });

@@ -73,15 +73,21 @@ test('the first launch after a reinstall deletes the session that the keychain k
 });
 
 describe('on a locked phone', () => {
-    test('a launch reports the user, and the session loads after the unlock', async () => {
+    test('a launch reports the user', async () => {
         const stores = await createSignedInStores();
         stores.secureStore.setLocked(true);
-        const { user, loadSession } = await launchApp(stores);
+
+        expect((await launchApp(stores)).user).toEqual(USER);
+    });
+
+    test('a rejected loadSession succeeds after the unlock', async () => {
+        const stores = await createSignedInStores();
+        stores.secureStore.setLocked(true);
+        const { loadSession } = await launchApp(stores);
         await expect(loadSession()).rejects.toMatchObject({ code: 'secure-store-unavailable' });
 
         stores.secureStore.setLocked(false);
 
-        expect(user).toEqual(USER);
         expect(await loadSession()).toContain(refreshToken);
     });
 

@@ -7,7 +7,7 @@ import { createStore } from '~/store/createStore';
 import { createTestDraft } from '../../../../test/editor/createTestDraft';
 import { createScenePhoto } from '../../../../test/pixels/photoFactories';
 import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
-import { interceptCalls, killAtCall } from '../../../../test/services/interceptCalls';
+import { interceptCalls, killAtCall, STORAGE_WRITE_METHODS } from '../../../../test/services/interceptCalls';
 import { deleteCreations, saveCreation } from '../creations';
 import { discardEditorDraft, loadEditorDraft, saveEditorDraft } from '../editorDrafts';
 import { deleteUnreferencedFiles } from '../fileCleanup';
@@ -15,11 +15,6 @@ import { deleteUnreferencedFiles } from '../fileCleanup';
 const BYTES = createScenePhoto({ width: 4, height: 3 }).image.encodeToBytes();
 const PHOTO = { fileName: 'photo.jpg', previewFileName: 'photo-preview.jpg', width: 4, height: 3 };
 const DRAFT_ID = 'stampStudio';
-const WRITE_METHODS = {
-    keyValueStore: ['setItems', 'removeItems'],
-    mediaStore: ['saveFile', 'deleteFile'],
-    cacheStore: ['deleteFile'],
-};
 
 function runThunk(services, thunk) {
     return createStore(services).dispatch(thunk);
@@ -71,7 +66,7 @@ async function listStatesAfterKills(createServices, task) {
     const states = new Set();
     for (let killIndex = 0, isKilled = true; isKilled; killIndex++) {
         const services = await createServices();
-        isKilled = await killAtCall(services, WRITE_METHODS, killIndex, task);
+        isKilled = await killAtCall(services, STORAGE_WRITE_METHODS, killIndex, task);
         await runThunk(services, deleteUnreferencedFiles());
         states.add(JSON.stringify(listStoredNames(services)));
     }
@@ -99,7 +94,7 @@ describe('export', () => {
 
     test.each([0, 1, 2, 3, 4, 5, 6])('a disk that fills at write %i leaves no record and no file', async fullIndex => {
         const services = await createServicesWithDraft();
-        const fillingServices = interceptCalls(services, WRITE_METHODS, (writeIndex, runWrite) => {
+        const fillingServices = interceptCalls(services, STORAGE_WRITE_METHODS, (writeIndex, runWrite) => {
             [services.mediaStore, services.keyValueStore].forEach(store => store.setDiskFull(writeIndex >= fullIndex));
             return runWrite();
         });
@@ -184,7 +179,7 @@ describe('launch cleanup', () => {
         [`unfinishedWork:${DRAFT_ID}`, createServicesWithDraft],
     ])('deletes no file when %s cannot be read', async (key, createServices) => {
         const services = await createServices();
-        await killAtCall(services, WRITE_METHODS, 1, killedServices => saveStamp(killedServices, 'second'));
+        await killAtCall(services, STORAGE_WRITE_METHODS, 1, killedServices => saveStamp(killedServices, 'second'));
         services.keyValueStore.items.set(key, '{');
         const { mediaFileNames, cacheFileNames } = listStoredNames(services);
 
@@ -207,7 +202,7 @@ describe('launch cleanup', () => {
         const services = await createServicesWithDraft();
         let cleanup;
         const store = createStore(
-            interceptCalls(services, WRITE_METHODS, async (writeIndex, runWrite) => {
+            interceptCalls(services, STORAGE_WRITE_METHODS, async (writeIndex, runWrite) => {
                 await runWrite();
                 cleanup ??= services.mediaStore.files.size > 0 ? store.dispatch(deleteUnreferencedFiles()) : undefined;
                 await new Promise(setImmediate);
@@ -225,7 +220,7 @@ describe('launch cleanup', () => {
         const services = await createServicesWithCreation();
         const lostCreation = await readRecord(services.keyValueStore, CREATION_RECORD, 'first');
         services.keyValueStore.items.clear();
-        await killAtCall(services, WRITE_METHODS, 3, killedServices => saveStamp(killedServices, 'second'));
+        await killAtCall(services, STORAGE_WRITE_METHODS, 3, killedServices => saveStamp(killedServices, 'second'));
 
         await runThunk(services, deleteUnreferencedFiles());
 

@@ -16,12 +16,19 @@ function dragFromMiddle() {
     return dragOnCanvas(...[0.5, 0.6, 0.7].map(x => ({ x, y: 0.4 })));
 }
 
-test("a drag sets the fan's angle, and playback resumes when it ends", async () => {
+test('a drag sets the spread', async () => {
     await openFan();
 
     await dragFromMiddle();
 
     expect(screen.getByText('50%')).toBeOnTheScreen();
+});
+
+test('the end of a drag clears its previewParams', async () => {
+    await openFan();
+
+    await dragFromMiddle();
+
     expect(getEditorState().view.previewParams).toBeUndefined();
 });
 

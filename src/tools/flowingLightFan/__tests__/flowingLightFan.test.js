@@ -81,7 +81,7 @@ test('a greater spread opens the fan wider', () => {
     expect(wideWidth).toBeGreaterThan(narrowWidth * 1.4);
 });
 
-test.each([1, 2, 3, 4, 5, 6, 7])('a fan of %i photos stays inside the picture at any spread', photoCount => {
+test.each([1, 2, 3, 4, 5, 6, 7])('a fan of %i photos stays inside the output at any spread', photoCount => {
     for (const spread of [SPREAD_RANGE.min, 0.5, SPREAD_RANGE.max]) {
         const context = { photos: Array(photoCount).fill({}), params: { spread }, outputFormat: 'gif' };
         const outputSize = getFanOutputSize(context);
@@ -109,7 +109,7 @@ test('the light moves across the cards from left to right', () => {
     expect(rightX - middleX).toBeGreaterThan(0.2);
 });
 
-test.each(SPEEDS)('at speed %f every delay is one that browsers play as written', speed => {
+test.each(SPEEDS)('at speed %f every delay is a multiple of 10 ms and at least 20 ms', speed => {
     const delaysMs = flowingLightFanTool.getFrameDelaysMs({ params: { speed } });
 
     expect(delaysMs.filter(delayMs => delayMs % 10 !== 0 || delayMs < 20)).toEqual([]);

@@ -61,7 +61,7 @@ test('Date all gives one date to the photos that have none', async () => {
     expect(listCaptureDates()).toEqual(['1998-12-25', '2026-07-02', '1998-12-25']);
 });
 
-test('Remove takes a photo from the month on screen', async () => {
+test('Remove deletes the photo of the month on screen', async () => {
     const { user } = await openArchive(['2026-06-14', '2026-07-02', '2026-08-09']);
     await pressControl(user, 'Next page');
 

@@ -41,7 +41,7 @@ describe('a month of 1 to 60 photos of any shape', () => {
         fc.array(photoArbitrary, { minLength: 1, maxLength: 5 }),
     );
 
-    function expectOfEveryLayout(checkLayout) {
+    function assertLayoutProperty(checkLayout) {
         fc.assert(fc.property(photosArbitrary, photos => checkLayout(getArchiveLayout({ photos, pageIndex: 0 }), photos)));
     }
 
@@ -53,25 +53,40 @@ describe('a month of 1 to 60 photos of any shape', () => {
 
     const isInside = (rect, bounds) => getOverlapArea(rect, bounds) > rect.width * rect.height - 1;
 
-    test('has one tile per photo, and no two overlap', () => {
-        expectOfEveryLayout(({ tiles }, photos) => {
+    test('has one tile per photo', () => {
+        assertLayoutProperty(({ tiles }, photos) => {
             expect(tiles.map(tile => tile.photoIndex)).toEqual([...photos.keys()]);
+        });
+    });
+
+    test('has no overlapping tiles', () => {
+        assertLayoutProperty(({ tiles }) => {
             expect(
                 tiles.filter(tile => tiles.some(other => other !== tile && getOverlapArea(tile.rect, other.rect) > 0)),
             ).toEqual([]);
         });
     });
 
-    test('keeps its tiles on the card and the card on the page', () => {
-        expectOfEveryLayout(({ tiles, cardRect }) => {
+    test('has every tile inside the card', () => {
+        assertLayoutProperty(({ tiles, cardRect }) => {
             expect(tiles.filter(tile => !isInside(tile.rect, cardRect))).toEqual([]);
+        });
+    });
+
+    test('has the card inside the page', () => {
+        assertLayoutProperty(({ cardRect }) => {
             expect(isInside(cardRect, createRect(ARCHIVE_PAGE_SIZE))).toBe(true);
         });
     });
 
-    test('has space for its heading and no tile under the minimum size', () => {
-        expectOfEveryLayout(({ tiles, headingRect }) => {
+    test('has a heading at least 1400 px wide', () => {
+        assertLayoutProperty(({ headingRect }) => {
             expect(headingRect.width).toBeGreaterThanOrEqual(1400);
+        });
+    });
+
+    test('has only tiles longer than 120 px', () => {
+        assertLayoutProperty(({ tiles }) => {
             expect(Math.min(...tiles.map(tile => getLongEdge(tile.rect)))).toBeGreaterThan(120);
         });
     });
@@ -133,7 +148,7 @@ describe('sixty photos in one month', () => {
         expect(Math.max(...requests.map(request => request.maxEdgePx))).toBeLessThanOrEqual(500);
     });
 
-    test('are read once each, one at a time, from their small copies', async () => {
+    test('are read sequentially from their preview files', async () => {
         const events = [];
         async function readFile(fileName) {
             events.push(fileName);

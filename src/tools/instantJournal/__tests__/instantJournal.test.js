@@ -70,18 +70,25 @@ test('a caption just too long for one line wraps near its middle', () => {
     expect(findPixelBounds(pixels, color => color[3] > 128).width).toBeLessThan(0.65 * pixels.width);
 });
 
-test('a hidden date leaves no mark on the film or under it', () => {
+test('a hidden date changes no pixel of the film style', () => {
     const renderDate = date => renderJournal({ styleId: 'film', date, isDateShown: false });
 
     expect(findChangedBounds(renderDate('2026-06-14'), renderDate('1999-12-31'))).toBeNull();
 });
 
-test('the emulsion lifts black and keeps white below the paper', () => {
-    const pictureRect = insetRect(getRenderedRect('classic', 'photoRect'), 8);
-    const getPictureLuma = photo => getMeanLuma(cropPixels(renderJournal({ styleId: 'classic' }, photo), pictureRect));
+describe('the emulsion', () => {
+    function getPhotoLuma(color) {
+        const innerRect = insetRect(getRenderedRect('classic', 'photoRect'), 8);
+        return getMeanLuma(cropPixels(renderJournal({ styleId: 'classic' }, createSolidPhoto({ color })), innerRect));
+    }
 
-    expect(getPictureLuma(BLACK_PHOTO)).toBeGreaterThan(20);
-    expect(getPictureLuma(createSolidPhoto({ color: 'white' }))).toBeLessThan(240);
+    test('raises the luma of black', () => {
+        expect(getPhotoLuma('black')).toBeGreaterThan(20);
+    });
+
+    test('lowers the luma of white', () => {
+        expect(getPhotoLuma('white')).toBeLessThan(240);
+    });
 });
 
 test('the paper shows through the sprocket holes of the film', () => {

@@ -43,13 +43,13 @@ test('saturation -100 leaves only luma', () => {
 });
 
 describe('Auto', () => {
-    test('spreads the tones of an underexposed photo', async () => {
+    test('stretches an underexposed photo to the full tonal range', async () => {
         const levels = listLevels(await renderWithAuto(createGrayPhoto(RAMP_SIZE, x => 20 + x)));
 
         expect([levels[0], levels.at(-1)]).toEqual([0, 255]);
     });
 
-    test('barely changes a photo with a full tonal range', async () => {
+    test('changes a photo with a full tonal range by less than 5 levels', async () => {
         const levels = listLevels(await renderWithAuto(createGrayPhoto(RAMP_SIZE, x => 2 * x)));
 
         expect(Math.max(...levels.map((level, x) => Math.abs(level - 2 * x)))).toBeLessThan(5);

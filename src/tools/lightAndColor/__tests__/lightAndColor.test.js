@@ -88,8 +88,12 @@ describe('curves', () => {
         },
     );
 
-    test('a point stops before its neighbour and at the top of the graph', () => {
-        expect(moveCurvePoint(createNeutralCurve(), 1, { tone: 0.9, value: 3 })[1]).toEqual({ tone: 0.4, value: 1 });
+    test("a point's tone is clamped below its neighbour's", () => {
+        expect(moveCurvePoint(createNeutralCurve(), 1, { tone: 0.9, value: 0 })[1].tone).toBe(0.4);
+    });
+
+    test("a point's value is clamped to 1", () => {
+        expect(moveCurvePoint(createNeutralCurve(), 1, { tone: 0.25, value: 3 })[1].value).toBe(1);
     });
 
     test('an end point keeps its tone', () => {

@@ -7,9 +7,14 @@ import { createTicketSignature } from '~/tickets/signature';
 
 import { photoTicketTool } from '..';
 import { getEditor, openTool, saveCreation, waitForEditor } from '../../../../test/editor/editorActions';
-import { pressControl } from '../../../../test/renderApp';
+import { pressButtons, pressControl } from '../../../../test/renderApp';
 import { startTicketStore } from '../../../../test/tickets/startTicketStore';
 import { fillField } from '../../../../test/tickets/ticketActions';
+
+async function openGuestList(user) {
+    await pressControl(user, 'Guests', 'tab');
+    await pressControl(user, 'Add a guest list');
+}
 
 async function saveTicket(user, services) {
     const creation = await saveCreation(user, services);
@@ -30,7 +35,7 @@ test('the stub contains the trimmed fields, signed with the device key', async (
     expect(stub).toMatchObject({ title: 'Midsummer', date: '2027-03-01', seat: 'F12', venue: null, signature });
 });
 
-test('the preview carries the code and signature that are saved', async () => {
+test('the preview has the code and signature that are saved', async () => {
     const { user, services } = await openTool(photoTicketTool);
     fillField('Title', 'Midsummer');
     const { artwork } = await getEditor().resolveArtwork();
@@ -57,38 +62,44 @@ test.each([
     expect(await startTicketStore(services).listStates()).toEqual(expectedStates);
 });
 
-test('a quantity makes that many tickets, opens their event and saves none to Photos', async () => {
-    const { user, services } = await openTool(photoTicketTool, { maxRenderEdgePx: 48 });
-    fillField('Title', 'Midsummer');
-    await pressControl(user, 'Guests', 'tab');
-    await pressControl(user, 'Add a guest list');
-    await pressControl(user, 'By quantity', 'radio');
-    fillField('Number of tickets', '3');
-
-    for (const name of ['Add 3 tickets', 'Export all', 'Save to Album']) {
-        await pressControl(user, name);
+describe('the export of a quantity of 3', () => {
+    async function exportThreeTickets() {
+        const { user, services } = await openTool(photoTicketTool, { maxRenderEdgePx: 48 });
+        fillField('Title', 'Midsummer');
+        await openGuestList(user);
+        await pressControl(user, 'By quantity', 'radio');
+        fillField('Number of tickets', '3');
+        await pressButtons(user, ['Add 3 tickets', 'Export all', 'Save to Album']);
+        return { services, arrivalsText: await screen.findByText(/ arrived$/) };
     }
 
-    expect(await screen.findByText('0 of 3 arrived')).toBeOnTheScreen();
-    expect(services.photoLibrary.savedImages).toEqual([]);
+    test('opens an event of 3 tickets', async () => {
+        const { arrivalsText } = await exportThreeTickets();
+
+        expect(arrivalsText).toHaveTextContent('0 of 3 arrived');
+    });
+
+    test('saves no ticket to Photos', async () => {
+        const { services } = await exportThreeTickets();
+
+        expect(services.photoLibrary.savedImages).toEqual([]);
+    });
 });
 
-test('a pasted list fills its field, and survives a cancelled discard', async () => {
+test('a pasted list is kept when its discard is cancelled', async () => {
     const { user, services } = await openTool(photoTicketTool);
     await services.clipboard.copyText('1. Hopper, Grace');
+    await openGuestList(user);
+    await pressControl(user, 'Paste');
+    await screen.findByDisplayValue('1. Hopper, Grace');
 
-    for (const [name, role] of [['Guests', 'tab'], ['Add a guest list'], ['Paste']]) {
-        await pressControl(user, name, role);
-    }
-    expect(await screen.findByDisplayValue('1. Hopper, Grace')).toBeOnTheScreen();
-    await pressControl(user, 'Close');
-    await pressControl(user, 'Cancel');
+    await pressButtons(user, ['Close', 'Cancel']);
 
     expect(await screen.findByDisplayValue('1. Hopper, Grace')).toBeOnTheScreen();
     expect(screen.getByText('Hopper, Grace')).toBeOnTheScreen();
 });
 
-test('a secure store that throws blocks the export until it works again', async () => {
+test('the export is blocked only while the secure store is locked', async () => {
     const { user, services } = await openTool(photoTicketTool);
     services.secureStore.setLocked(true);
     fillField('Title', 'Midsummer');
@@ -100,7 +111,7 @@ test('a secure store that throws blocks the export until it works again', async 
     expect((await saveTicket(user, services)).title).toBe('Midsummer');
 });
 
-test('an empty title is an error only after the field has been visited', async () => {
+test('an empty title is an error only after its field loses focus', async () => {
     await openTool(photoTicketTool);
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 

@@ -54,10 +54,15 @@ async function listTickets() {
 }
 
 describe('Edit again', () => {
-    test('with a new seat keeps the code, and the event keeps one ticket', async () => {
+    test('with a new seat keeps the identity', async () => {
         const { creations } = await editAgain(session => session.updateParams({ seat: 'B2' }));
 
         expect(creations[0].params.identity).toEqual(sourceCreation.params.identity);
+    });
+
+    test("with a new seat updates the event's only ticket", async () => {
+        await editAgain(session => session.updateParams({ seat: 'B2' }));
+
         expect(await listTickets()).toMatchObject([{ guest: 'Ada', seat: 'B2' }]);
     });
 
@@ -109,13 +114,18 @@ describe('Edit again', () => {
     });
 });
 
-test('guests who are added later join the event in its design', async () => {
+test('addGuestTickets adds its guests to the event of the template', async () => {
+    await phone.dispatch(addGuestTickets(sourceCreation, GUESTS));
+
+    const [event] = await phone.listEvents();
+    expect(event.tickets).toMatchObject([{ guest: 'Ada' }, { guest: 'Grace', seat: 'B1' }, { guest: 'Alan', seat: null }]);
+});
+
+test('addGuestTickets copies the photos and params of the template', async () => {
     const onCreation = jest.fn();
 
     await phone.dispatch(addGuestTickets(sourceCreation, GUESTS, { onCreation }));
 
-    const [event] = await phone.listEvents();
-    expect(event.tickets).toMatchObject([{ guest: 'Ada' }, { guest: 'Grace', seat: 'B1' }, { guest: 'Alan', seat: null }]);
     expect(onCreation.mock.lastCall[0]).toMatchObject({
         photos: sourceCreation.photos,
         params: { styleId: 'boardingPass', time: '19:30' },
@@ -130,7 +140,7 @@ test('a batch reads its photo once', async () => {
     expect(readFile).toHaveBeenCalledTimes(1);
 });
 
-test('a print shop gets one page for each ticket', async () => {
+test('a print-shop PDF has one page for each ticket', async () => {
     const creations = [sourceCreation];
     await phone.dispatch(addGuestTickets(sourceCreation, GUESTS, { onCreation: creation => creations.push(creation) }));
     // A page must be larger than its bleed.

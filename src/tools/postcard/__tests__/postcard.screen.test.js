@@ -26,7 +26,7 @@ async function chooseStamp(user, name) {
     await screen.findByRole('button', { name: 'Change stamp' });
 }
 
-test('a stamp from Stamp Studio goes on a postcard as its own copy, with open perforations', async () => {
+test('a postcard stores a transparent copy of a stamp from Stamp Studio', async () => {
     const { user, services } = await openTool(stampStudioTool);
     const stampCreation = await saveCreation(user, services);
     await pressControl(user, 'Back');
@@ -52,7 +52,7 @@ test('Remove stamp keeps the front photo', async () => {
     expect(getEditorState().photos).toEqual(expectedPhotos);
 });
 
-test('Make a stamp returns to the open postcard, which can then use it', async () => {
+test('a stamp from Make a stamp can be added to the open postcard', async () => {
     const { user } = await openTool(postcardTool);
     await openTab(user, 'Stamp');
     await pressControl(user, 'Choose a stamp');

@@ -20,7 +20,7 @@ test('three of the six styles need PRO', () => {
     expect(postcardTool.styles.map(style => style.isPro)).toEqual([false, false, false, true, true, true]);
 });
 
-test('the picture has the photo in its upper half', () => {
+test('the output has the photo in its upper half', () => {
     const pixels = renderPixels(postcardTool, { ...RENDER_OPTIONS, photos: [createSolidPhoto({ color: 'magenta' })] });
     const bounds = findPixelBounds(pixels, isMagenta);
 
@@ -28,14 +28,24 @@ test('the picture has the photo in its upper half', () => {
     expect(bounds.width).toBeGreaterThan(0.8 * pixels.width);
 });
 
-test('a stamp keeps its proportions at the top right of the back', () => {
-    const stamp = createSolidPhoto({ color: 'magenta', width: 80, height: 40, role: 'stamp' });
-    const pixels = renderPixels(postcardTool, { ...BACK_PAGE, photos: [createScenePhoto(), stamp] });
-    const bounds = findPixelBounds(pixels, isMagenta);
+describe('a stamp', () => {
+    let pixels;
+    let bounds;
 
-    expect(bounds.x).toBeGreaterThan(0.7 * pixels.width);
-    expect(bounds.y + bounds.height).toBeLessThan(0.42 * pixels.height);
-    expect(bounds.width / bounds.height).toBeCloseTo(2, 0);
+    beforeAll(() => {
+        const stamp = createSolidPhoto({ color: 'magenta', width: 80, height: 40, role: 'stamp' });
+        pixels = renderPixels(postcardTool, { ...BACK_PAGE, photos: [createScenePhoto(), stamp] });
+        bounds = findPixelBounds(pixels, isMagenta);
+    });
+
+    test('is at the top right of the back', () => {
+        expect(bounds.x).toBeGreaterThan(0.7 * pixels.width);
+        expect(bounds.y + bounds.height).toBeLessThan(0.42 * pixels.height);
+    });
+
+    test('keeps its aspect ratio', () => {
+        expect(bounds.width / bounds.height).toBeCloseTo(2, 0);
+    });
 });
 
 test.each(postcardTool.styles)('the front of the $id style shows the photo', ({ id }) => {

@@ -21,7 +21,7 @@ test('pixels away from the regions are unchanged', () => {
     expect(cropPixels(pixels, lowerRect)).toEqual(cropPixels(readPixels(photo), lowerRect));
 });
 
-test('a cover stays on its pixels when the photo is turned and flipped', () => {
+test('a cover stays on its pixels when the photo is rotated and flipped', () => {
     const getColor = (x, y) => (isInRect(SECRET_RECT, x, y) ? [255, 0, 0] : [255, 255, 255]);
     const photo = createTestPhoto({ ...SIZE, getColor, crop: { quarterTurns: 1, isFlipped: true, zoom: 1.2 } });
 

@@ -41,7 +41,7 @@ test('Reverse reverses the colours', async () => {
     expect(listColorNames()).toEqual(['White', 'Teal', 'Black']);
 });
 
-test('a dragged colour takes the position under the finger', async () => {
+test('a dragged colour moves to the index where the drag ends', async () => {
     await openColorOrder();
     const layoutEvent = { nativeEvent: { layout: { width: 300 } } };
     await runWithPreviewFrame(() => fireEvent(screen.getByLabelText('Colour order'), 'layout', layoutEvent));

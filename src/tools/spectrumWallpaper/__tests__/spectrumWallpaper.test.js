@@ -51,7 +51,7 @@ test('colorOrder sets the colours from top to bottom', () => {
     expect(getRoundedColor(cropRow(pixels, 254))).toEqual([20, 40, 200]);
 });
 
-test('the default order starts dark and keeps similar hues together', () => {
+test('the default order is a nearest-neighbour path from the darkest colour', () => {
     const photos = [createPalettePhoto(['#FF9966', '#669977', '#B85540', '#3E473C', '#486648'])];
 
     const hexes = listWallpaperColors({ photos, params: spectrumWallpaperTool.createDefaultParams() });
@@ -59,11 +59,14 @@ test('the default order starts dark and keeps similar hues together', () => {
     expect(hexes).toEqual(['#3E473C', '#486648', '#669977', '#B85540', '#FF9966']);
 });
 
-test('grain adds texture and keeps the brightness', () => {
-    const pixels = renderWallpaper(['#808080'], { grain: 100 });
+test('grain adds texture', () => {
+    const [flatDeviation, grainDeviation] = [0, 100].map(grain => getLumaDeviation(renderWallpaper(['#808080'], { grain })));
 
-    expect(getLumaDeviation(pixels)).toBeGreaterThan(2 * getLumaDeviation(renderWallpaper(['#808080'])));
-    expect(getMeanLuma(pixels)).toBeCloseTo(128, 0);
+    expect(grainDeviation).toBeGreaterThan(2 * flatDeviation);
+});
+
+test('grain keeps the mean luma', () => {
+    expect(getMeanLuma(renderWallpaper(['#808080'], { grain: 100 }))).toBeCloseTo(128, 0);
 });
 
 describe.each(spectrumWallpaperTool.styles)('$id', ({ id: styleId }) => {

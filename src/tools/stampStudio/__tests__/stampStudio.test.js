@@ -54,7 +54,7 @@ describe('perforation', () => {
         expect(countTopHoles(renderStamp({ perforationSize: 10 }))).toBe(10);
     });
 
-    test('a postmark over the edge leaves the holes open', () => {
+    test('a postmark over the edge leaves the holes transparent', () => {
         expect(countTopHoles(renderStamp({ postmarkX: 0.6, postmarkY: 0 }))).toBe(17);
     });
 
@@ -116,7 +116,7 @@ describe('engraving', () => {
     });
 });
 
-test('the collection gets the value and postmark date, named after the inscription', async () => {
+test('createRecords converts the params to a stamp record', async () => {
     const { params } = createTestArtwork(stampStudioTool, {
         params: { inscription: ' Tulips ', denomination: '85p ', postmarkDate: '2027-03-01' },
     });

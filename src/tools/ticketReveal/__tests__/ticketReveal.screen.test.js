@@ -15,15 +15,26 @@ function expectPreviewProgress(expectedProgress) {
     return waitFor(() => expect(getEditorState().view.animationProgress).toBeCloseTo(expectedProgress));
 }
 
-test('a short drag scratches along its path with haptics, and the preview pauses there', async () => {
-    const { services } = await openTool(ticketRevealTool);
-    await expectPreviewProgress(0);
+describe('a short drag', () => {
+    let services;
 
-    await dragOnCanvas({ x: 0.2, y: 0.4 }, { x: 0.6, y: 0.7 });
+    beforeEach(async () => {
+        ({ services } = await openTool(ticketRevealTool));
+        await expectPreviewProgress(0);
+        await dragOnCanvas({ x: 0.2, y: 0.4 }, { x: 0.6, y: 0.7 });
+    });
 
-    await expectPreviewProgress(SCRATCHED_PROGRESS);
-    expect(getEditorState().params.strokes[0].at(-1)).toEqual({ x: expect.closeTo(0.6), y: expect.closeTo(0.7) });
-    expect(services.haptics.playedEffects.at(-1)).toBe('selection');
+    test('adds a stroke along its path', () => {
+        expect(getEditorState().params.strokes[0].at(-1)).toEqual({ x: expect.closeTo(0.6), y: expect.closeTo(0.7) });
+    });
+
+    test('pauses the preview at SCRATCHED_PROGRESS', async () => {
+        await expectPreviewProgress(SCRATCHED_PROGRESS);
+    });
+
+    test('plays the selection haptic', () => {
+        expect(services.haptics.playedEffects.at(-1)).toBe('selection');
+    });
 });
 
 test('a drag over most of the foil clears it with one success haptic', async () => {
@@ -35,25 +46,24 @@ test('a drag over most of the foil clears it with one success haptic', async () 
     expect(services.haptics.playedEffects.filter(effect => effect === 'success')).toHaveLength(1);
 });
 
-test('one Undo restores the foil that a drag cleared', async () => {
+test.each(['Undo', 'Cover again'])('one press of %s restores the foil that a drag cleared', async buttonName => {
     const { user } = await openTool(ticketRevealTool);
+    await openTab(user, 'Scratch');
     await dragOnCanvas(...WHOLE_CARD_ZIGZAG);
     await expectPreviewProgress(CLEARED_PROGRESS);
 
-    await pressControl(user, 'Undo');
+    await pressControl(user, buttonName);
 
     await expectPreviewProgress(0);
 });
 
-test('buttons uncover and cover the picture without a drag', async () => {
+test('Scratch for me clears the foil without a drag', async () => {
     const { user } = await openTool(ticketRevealTool);
     await openTab(user, 'Scratch');
 
     await pressControl(user, 'Scratch for me');
-    await expectPreviewProgress(CLEARED_PROGRESS);
 
-    await pressControl(user, 'Cover again');
-    await expectPreviewProgress(0);
+    await expectPreviewProgress(CLEARED_PROGRESS);
 });
 
 test('Export requires a hidden picture', async () => {

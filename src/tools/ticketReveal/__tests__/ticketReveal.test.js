@@ -42,7 +42,7 @@ test('the last frame has no foil left', () => {
     expect(getUncoveredRatio(renderFrame((FRAME_COUNT - 1) / FRAME_COUNT))).toBeGreaterThan(0.98);
 });
 
-test('a stroke uncovers its own track and nothing else', () => {
+test('a stroke removes the foil only along its path', () => {
     const pixels = renderFrame(SCRATCHED_PROGRESS, {
         strokes: [
             [
@@ -76,7 +76,7 @@ test('the foil counts as cleared once about 60 % of the picture shows', () => {
     expect(getUncoveredRatio(renderFrame(SCRATCHED_PROGRESS, { strokes }))).toBeCloseTo(0.6, 1);
 });
 
-test('scratching one track many times does not clear the foil', () => {
+test('repeating one path does not clear the foil', () => {
     const stroke = Array.from({ length: 100 }, (_, index) => ({ x: index % 2, y: 0.5 }));
 
     expect(isFoilCleared([stroke], layout)).toBe(false);

@@ -90,18 +90,18 @@ describe('pages', () => {
 });
 
 describe.each([glassCalendarTool, photoCalendarTool])('$title', tool => {
-    test("a PDF page is the same picture as that month's image", () => {
+    function renderEighthPage(outputFormat) {
         const photos = ['red', 'lime', 'blue'].map(color => createSolidPhoto({ color }));
-        const expectedPixels = renderPixels(tool, { photos, pageIndex: 7, maxEdgePx: 96 });
+        return renderPixels(tool, { photos, outputFormat, pageIndex: 7, maxEdgePx: 96 });
+    }
 
-        const pixels = renderPixels(tool, {
-            photos,
-            outputFormat: 'pdf',
-            pageIndex: 7,
-            maxEdgePx: 96,
-        });
+    test("a PDF page has the pixels of that month's JPEG", () => {
+        expect(renderEighthPage('pdf')).toEqual(renderEighthPage('jpeg'));
+    });
 
-        expect(pixels).toEqual(expectedPixels);
+    test("a page shows its month's photo", () => {
+        const pixels = renderEighthPage('pdf');
+
         expect(getPixel(pixels, pixels.width * 0.7, pixels.height * 0.3)).toEqual([0, 255, 0, 255]);
     });
 
@@ -173,7 +173,7 @@ describe('Photo Calendar', () => {
         );
     });
 
-    test('Wall gives an upright photo an upright frame', () => {
+    test('Wall gives a portrait photo a portrait frame', () => {
         const artwork = createTestArtwork(photoCalendarTool, { photos: [createScenePhoto({ width: 30, height: 40 })] });
 
         const { rect } = photoCalendarTool.getPhotoFrame(artwork);

@@ -69,7 +69,7 @@ test.each([SUNDAY, MONDAY, SATURDAY])('the weekend is Saturday and Sunday with f
 test.each([
     [MONDAY, ['......#', '#######', '#######', '#######', '#######', '##.....']],
     [SUNDAY, ['#######', '#######', '#######', '#######', '###....']],
-])('August 2027 with firstWeekday %i has ink in the cells of its days only', (firstWeekday, expectedRows) => {
+])('August 2027 with firstWeekday %i draws only in the cells of its days', (firstWeekday, expectedRows) => {
     const cellSize = { width: 30, height: 30 };
     const size = { width: 7 * cellSize.width, height: (expectedRows.length + 1) * cellSize.height };
     const page = { monthStart: new Date(2027, 7), firstWeekday };

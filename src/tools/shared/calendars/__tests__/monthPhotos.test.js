@@ -29,7 +29,7 @@ test.each([0, 8])('fewer than twelve undated photos repeat in order from startMo
     expect(formatPages(createPhotos('abcde'), { startMonthIndex })).toBe('abcdeabcdeab');
 });
 
-test('photos go to the months in which they were taken, whichever month is first', () => {
+test('photos are assigned to their capture months for any startMonthIndex', () => {
     const photos = createPhotos('lkjihgfedcba', [12, 11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1]);
 
     expect(formatPages(photos, { startMonthIndex: 8 })).toBe('ijklabcdefgh');
@@ -64,7 +64,7 @@ test('a new photo changes only its own month', () => {
     expect(formatPages(assignPhotos(createPhotos('abc'), { 4: { fileName: 'X' } }))).toBe('abcaXcabcabc');
 });
 
-test('a photo that loses its only month is dropped', () => {
+test('a photo that no month uses is removed', () => {
     const photos = assignPhotos(createPhotos('abcdefghijkl'), { 0: { fileName: 'X' } });
 
     expect(photos.map(photo => photo.fileName).join('')).toBe('Xbcdefghijkl');

@@ -30,7 +30,7 @@ test.each([
     expect(listOccurrences(recurrence, year)).toEqual(expectedIsoDates);
 });
 
-test('the next occurrence can lie beyond the calendar', () => {
+test('the next occurrence can be after the last month of the calendar', () => {
     expect(findNextOccurrence(FESTIVAL, new Date(2023, 0))).toBe('2024-01-18');
 });
 
@@ -97,7 +97,7 @@ describe('with a stored date', () => {
         expect(await listCalendarDates(photoCalendarTool, { sourceCreation })).toEqual([BIRTHDAY]);
     });
 
-    test('a creation without the parameter gains none', async () => {
+    test('a creation without yearlyDates opens with an empty list', async () => {
         const creation = await exportCalendar();
         const { yearlyDates, ...params } = creation.params;
 

@@ -60,24 +60,31 @@ describe('Palette Card', () => {
             );
         });
 
-        test.each([
+        describe.each([
             [3000, 4000],
             [4000, 1000],
             [1, 4096],
             [4096, 1],
-        ])('frames a %i by %i photo inside a card of 2048 to 4096 px', (width, height) => {
+        ])('with a %i × %i photo', (width, height) => {
             const artwork = createTestArtwork(paletteCardTool, {
                 photos: [{ width, height, palette: [] }],
                 params: { styleId },
             });
 
-            const size = paletteCardTool.getOutputSize(artwork);
-            const { rect } = paletteCardTool.getPhotoFrame(artwork);
+            test('has a long edge from 2048 to 4096 px', () => {
+                const longEdgePx = getLongEdge(paletteCardTool.getOutputSize(artwork));
 
-            expect(getLongEdge(size)).toBeGreaterThanOrEqual(2048);
-            expect(getLongEdge(size)).toBeLessThanOrEqual(4096);
-            expect(rect.x + rect.width).toBeLessThan(size.width);
-            expect(rect.y + rect.height).toBeLessThan(size.height);
+                expect(longEdgePx).toBeGreaterThanOrEqual(2048);
+                expect(longEdgePx).toBeLessThanOrEqual(4096);
+            });
+
+            test("contains the photo's frame", () => {
+                const size = paletteCardTool.getOutputSize(artwork);
+                const { rect } = paletteCardTool.getPhotoFrame(artwork);
+
+                expect(rect.x + rect.width).toBeLessThan(size.width);
+                expect(rect.y + rect.height).toBeLessThan(size.height);
+            });
         });
     });
 

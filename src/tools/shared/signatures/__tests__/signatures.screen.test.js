@@ -42,7 +42,7 @@ test('Undo removes the last stroke only', async () => {
     expect(getEditorState().params.strokes).toEqual(firstStrokes);
 });
 
-test('a finger that leaves the pad draws along its edge', async () => {
+test('a stroke is clamped to the pad', async () => {
     await openTool(customSignatureTool);
 
     await drawStroke({ x: 150, y: 75 }, { x: 900, y: -400 });

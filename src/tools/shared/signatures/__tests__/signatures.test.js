@@ -141,7 +141,7 @@ describe('Bubble Stamp', () => {
         expect(barBounds.width / 16).toBeCloseTo(1.5, 0.5);
     });
 
-    test('splits a grey edge into red on one side and blue on the other', () => {
+    test('adds chromatic aberration to a grey edge', () => {
         const getColor = x => Array(3).fill(Math.floor(x / 10) % 2 === 0 ? 0 : 110);
         const pixels = renderBubble(createTestPhoto({ width: 256, height: 256, getColor }), { size: 0.9 });
 
@@ -152,15 +152,27 @@ describe('Bubble Stamp', () => {
         expect(Math.min(...fringes)).toBeLessThan(-20);
     });
 
-    test('casts a shadow with a bright caustic in it, away from the light', () => {
-        const pixels = renderBubble(createGrayPhoto(PHOTO_SIZE, () => 100));
+    describe('on a grey of 100', () => {
+        let pixels;
 
-        expect(getPixel(pixels, 72, 97)[0]).toBeLessThan(90);
-        expect(getPixel(pixels, 103, 91)[0]).toBeGreaterThan(130);
-        expect(getPixel(pixels, 52, 23)[0]).toBe(100);
+        beforeAll(() => {
+            pixels = renderBubble(createGrayPhoto(PHOTO_SIZE, () => 100));
+        });
+
+        test('casts a shadow', () => {
+            expect(getPixel(pixels, 72, 97)[0]).toBeLessThan(90);
+        });
+
+        test('has a caustic at its bottom right', () => {
+            expect(getPixel(pixels, 103, 91)[0]).toBeGreaterThan(130);
+        });
+
+        test('does not change the photo beyond its top left', () => {
+            expect(getPixel(pixels, 52, 23)[0]).toBe(100);
+        });
     });
 
-    test('shows on a black photo by its highlight', () => {
+    test('has a highlight at its top left on a black photo', () => {
         const highlightBounds = findPixelBounds(renderBubble(BLACK_PHOTO), ([red]) => red > 200);
 
         expect(highlightBounds.x).toBeLessThan(80);

@@ -76,7 +76,7 @@ describe.each(STYLE_IDS)('%s', styleId => {
     });
 });
 
-test('a preview and an export lay their strokes on an artboard of the same size', () => {
+test('the artboard has the same size in a preview and an export', () => {
     const outputSize = { width: 4096, height: 3072 };
 
     const previewArtboard = runWithRenderTarget({ pixelScale: 750 / 4096 }, () => createArtboard(outputSize));
@@ -104,7 +104,7 @@ test.each([30, 90, 135])('strokes follow stripes that run at %i degrees', expect
 });
 
 describe('Photo Sketch', () => {
-    test('Pencil leaves white as bare paper and builds darker tones in order', () => {
+    test('Pencil maps white, grey and black to decreasing lumas', () => {
         const [white, grey, black] = ['white', 'grey', 'black'].map(color => getMeanLuma(renderFlatColor('pencil', color)));
 
         expect(white).toBeGreaterThan(240);
@@ -124,7 +124,7 @@ describe('Photo Sketch', () => {
         expect(getColumnLuma(pixels, 30, 10) - getColumnLuma(pixels, 8, 10)).toBeGreaterThan(60);
     });
 
-    test('Ink outlines the boundary of two light areas and leaves both bare', () => {
+    test('Ink draws only the boundary of two light areas', () => {
         const pixels = renderGrayLevels('ink', x => (x < 24 ? 215 : 255));
 
         expect(getColumnLuma(pixels, 23, 1)).toBeLessThan(100);
@@ -149,20 +149,30 @@ describe('Photo Sketch', () => {
 });
 
 describe('Photo Painting', () => {
-    test.each(['oil', 'watercolor', 'gouache'])('%s keeps the hue of a flat colour and gives it texture', styleId => {
-        const pixels = renderFlatColor(styleId, '#c05030');
+    describe.each(['oil', 'watercolor', 'gouache'])('%s on a flat colour', styleId => {
+        let pixels;
 
-        const [red, green, blue] = getMeanColor(pixels);
-        expect(red).toBeGreaterThan(green + 50);
-        expect(green).toBeGreaterThan(blue);
-        expect(getLumaDeviation(pixels)).toBeGreaterThan(1);
+        beforeAll(() => {
+            pixels = renderFlatColor(styleId, '#c05030');
+        });
+
+        test('keeps its hue', () => {
+            const [red, green, blue] = getMeanColor(pixels);
+
+            expect(red).toBeGreaterThan(green + 50);
+            expect(green).toBeGreaterThan(blue);
+        });
+
+        test('adds texture', () => {
+            expect(getLumaDeviation(pixels)).toBeGreaterThan(1);
+        });
     });
 
-    test('Watercolour leaves a highlight as bare paper', () => {
+    test('Watercolour does not darken a highlight', () => {
         expect(getMeanLuma(renderFlatColor('watercolor', '#fcfcfc'))).toBeGreaterThan(243);
     });
 
-    test('Gouache has no deep black', () => {
+    test('Gouache raises the luma of black', () => {
         expect(Math.min(...listLumas(renderFlatColor('gouache', 'black')))).toBeGreaterThan(25);
     });
 });
