@@ -9,12 +9,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import AppIconButton from '~/components/controls/AppIconButton';
 import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 import { useTranslateText } from '~/components/hooks/useTranslateText';
+import AccountDeletionOutcome from '~/components/overlays/AccountDeletionOutcome';
 import OverlayHost from '~/components/overlays/OverlayHost';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { useServices } from '~/global/ServicesContext';
 import { createNavigationTheme, SPACING } from '~/global/theme';
 import { bindToastsToScreens } from '~/global/toast';
-import DeletionOutcome from '~/pages/account/DeletionOutcome';
 import { ACCOUNT_SCREENS } from '~/pages/account/screens';
 import { ALBUM_SCREENS } from '~/pages/album/screens';
 import { BACKUP_SCREENS } from '~/pages/backup/screens';
@@ -123,7 +123,7 @@ export default function RootNavigator() {
         >
             <OverlayHost>
                 <AppStack initialState={initialState} />
-                <DeletionOutcome />
+                <AccountDeletionOutcome />
             </OverlayHost>
         </RenderErrorBoundary>
     );

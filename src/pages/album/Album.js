@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
+import RecentlyDeletedButton from '~/components/controls/RecentlyDeletedButton';
 import { useSelection } from '~/components/hooks/useSelection';
 import ScreenHeader from '~/components/layout/ScreenHeader';
 import RecordLoader from '~/components/status/RecordLoader';
@@ -12,7 +13,6 @@ import StatusMessage from '~/components/status/StatusMessage';
 import { logError } from '~/global/logger';
 import { ROUTES } from '~/navigation/routes';
 import CreationGrid from '~/pages/shared/CreationGrid';
-import RecentlyDeletedButton from '~/pages/shared/RecentlyDeletedButton';
 import { recoverLostCreations } from '~/store/actions/fileCleanup';
 import { updateSettings } from '~/store/actions/settings';
 import { creationCollection } from '~/store/reducers/collections';

@@ -5,10 +5,10 @@ import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 
 import AppButton from '~/components/controls/AppButton';
+import DiscardDraftDialog from '~/components/overlays/DiscardDraftDialog';
 import StatusMessage from '~/components/status/StatusMessage';
 import { useDraftThumbnail } from '~/editor/session/DraftThumbnail';
 import { formatDisplayTime } from '~/global/dates';
-import DiscardDraftDialog from '~/pages/shared/DiscardDraftDialog';
 
 const THUMBNAIL_EDGE_PX = 640;
 

@@ -10,13 +10,13 @@ import AppButton from '~/components/controls/AppButton';
 import AppIconButton from '~/components/controls/AppIconButton';
 import Touchable from '~/components/controls/Touchable';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
+import DiscardDraftDialog from '~/components/overlays/DiscardDraftDialog';
 import DraftThumbnail from '~/editor/session/DraftThumbnail';
 import { formatDisplayTime } from '~/global/dates';
 import { translateText } from '~/global/locale';
 import { RADII, SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { useProGate } from '~/navigation/useProGate';
-import DiscardDraftDialog from '~/pages/shared/DiscardDraftDialog';
 import { listRecords } from '~/store/actions/collections';
 import { creationCollection } from '~/store/reducers/collections';
 

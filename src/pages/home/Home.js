@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppIconButton from '~/components/controls/AppIconButton';
+import RecentlyDeletedButton from '~/components/controls/RecentlyDeletedButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
 import RenderErrorBoundary from '~/components/status/RenderErrorBoundary';
 import { logError } from '~/global/logger';
 import { SPACING } from '~/global/theme';
 import { dismissToast } from '~/global/toast';
 import { ROUTES } from '~/navigation/routes';
-import RecentlyDeletedButton from '~/pages/shared/RecentlyDeletedButton';
 import { updateSettings } from '~/store/actions/settings';
 import { selectSettings } from '~/store/reducers/settings';
 

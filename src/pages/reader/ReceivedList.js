@@ -5,13 +5,13 @@ import { useSelector } from 'react-redux';
 
 import { useLetterSearch } from '~/components/hooks/useLetterSearch';
 import LetterRowList from '~/components/letters/LetterRowList';
+import ReceivedRow from '~/components/letters/ReceivedRow';
 import SearchField from '~/components/letters/SearchField';
 import SearchSummary from '~/components/letters/SearchSummary';
 import StationerySet from '~/components/letters/StationerySet';
+import { useReceivedRemoval } from '~/components/letters/useReceivedRemoval';
 import StatusMessage from '~/components/status/StatusMessage';
 import { SPACING } from '~/global/theme';
-import ReceivedRow from '~/pages/shared/ReceivedRow';
-import { useReceivedRemoval } from '~/pages/shared/useReceivedRemoval';
 import { selectReceivedLetters } from '~/store/reducers/receivedLetters';
 
 const ILLUSTRATION_THEME_IDS = { envelopeId: 'meadow', paletteId: 'sage', stationeryId: 'botanical' };

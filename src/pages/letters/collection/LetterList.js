@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import LetterRowList from '~/components/letters/LetterRowList';
+import ReceivedRow from '~/components/letters/ReceivedRow';
+import { useReceivedRemoval } from '~/components/letters/useReceivedRemoval';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
-import ReceivedRow from '~/pages/shared/ReceivedRow';
-import { useReceivedRemoval } from '~/pages/shared/useReceivedRemoval';
 import { isReceivedLetter } from '~/store/reducers/receivedLetters';
 
 import DeleteLetterDialog from './DeleteLetterDialog';

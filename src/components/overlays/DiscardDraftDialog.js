@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
-import ConfirmDialog from '~/components/overlays/ConfirmDialog';
+import ConfirmDialog from './ConfirmDialog';
 
 /** Asks before an editor draft is discarded. */
 export default function DiscardDraftDialog({ onConfirm, onDismiss }) {

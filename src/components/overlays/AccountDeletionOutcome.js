@@ -5,12 +5,13 @@ import { Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/controls/AppButton';
-import AppDialog from '~/components/overlays/AppDialog';
 import { showToast } from '~/global/toast';
 import { deletionOutcomeChanged, selectDeletionOutcome } from '~/store/reducers/account';
 
+import AppDialog from './AppDialog';
+
 /** Shows the outcome of an account deletion, on whichever screen is open by then. */
-export default function DeletionOutcome() {
+export default function AccountDeletionOutcome() {
     const { t } = useLingui();
     const dispatch = useDispatch();
     const outcome = useSelector(selectDeletionOutcome);

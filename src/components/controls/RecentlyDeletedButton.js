@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 
-import AppIconButton from '~/components/controls/AppIconButton';
 import { ROUTES } from '~/navigation/routes';
+
+import AppIconButton from './AppIconButton';
 
 export default function RecentlyDeletedButton() {
     const { t } = useLingui();

@@ -3,12 +3,13 @@ import { msg, t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
 import { useNavigation } from '@react-navigation/native';
 
-import { formatOpeningTime } from '~/components/letters/formatOpeningTime';
-import LetterSummaryRow from '~/components/letters/LetterSummaryRow';
 import { formatDisplayDate, formatDisplayTime } from '~/global/dates';
 import { OPACITIES } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
 import { isKeptLetter } from '~/store/reducers/receivedLetters';
+
+import { formatOpeningTime } from './formatOpeningTime';
+import LetterSummaryRow from './LetterSummaryRow';
 
 const END_REASON_LABELS = { revoked: msg`Taken back`, expired: msg`Expired`, 'not-found': msg`No longer available` };
 
