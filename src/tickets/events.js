@@ -11,20 +11,27 @@ export function getEventId({ date, title }) {
     return `${date}|${title}`;
 }
 
-/** Returns the lists of `items` that have the same `getKey(item)`. */
-export function groupItems(items, getKey) {
+function groupByKey(items, getKey) {
     const groupsByKey = new Map();
     for (const item of items) {
-        const group = groupsByKey.get(getKey(item)) ?? [];
+        const key = getKey(item);
+        const group = groupsByKey.get(key) ?? [];
         group.push(item);
-        groupsByKey.set(getKey(item), group);
+        groupsByKey.set(key, group);
     }
-    return [...groupsByKey.values()];
+    return groupsByKey;
+}
+
+/** Returns the lists of `items` that have the same `getKey(item)`. */
+export function groupItems(items, getKey) {
+    return [...groupByKey(items, getKey).values()];
 }
 
 /** Returns a copy of `items` in ascending order of the string `getKey(item)`, whatever the locale. */
 export function sortItems(items, getKey) {
-    return [...items].sort((first, second) => (getKey(first) > getKey(second)) - (getKey(first) < getKey(second)));
+    // Sorting the keys needs no comparator, which an interpreter would call n log n times.
+    const groupsByKey = groupByKey(items, getKey);
+    return [...groupsByKey.keys()].sort().flatMap(key => groupsByKey.get(key));
 }
 
 /** Returns the newest of one ticket's `stubs` that is not deleted, or undefined. Edit again adds a stub with the same code. */

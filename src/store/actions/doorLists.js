@@ -58,7 +58,8 @@ export function importDoorList(bytes) {
         const entries = mergeDoorListEntries([...tickets, ...(doorList?.tickets ?? [])]);
         const entriesByHash = new Map(entries.map(entry => [entry.payloadHash, entry]));
         const issuedHashes = await Promise.all(stubs.map(stub => hashTicketPayload(crypto, stub)));
-        const importedEntries = entries.filter(entry => !issuedHashes.includes(entry.payloadHash));
+        const issuedHashSet = new Set(issuedHashes);
+        const importedEntries = entries.filter(entry => !issuedHashSet.has(entry.payloadHash));
         const writes = stubs.flatMap((stub, index) => listStubWrites(stub, entriesByHash.get(issuedHashes[index])));
 
         if (importedEntries.length > 0) {
