@@ -95,6 +95,11 @@ ol.ol1 {list-style-type: decimal}
         expectedLines: ['<strong>Mon</strong> | 10 | <mark>5</mark>', 'Tue |  | two lines'],
     },
     {
+        source: 'a page with selector lists',
+        html: '<style>p.a, span.b {font-weight:bold} p.c, p > span {font-style:italic}</style><p class="x a">1</p><p class="b">2<span>3</span></p>',
+        expectedLines: ['<strong>1</strong>', '2<em>3</em>'],
+    },
+    {
         source: 'Excel',
         html: `<html><head><style><!-- td {font-weight:400; white-space:nowrap;} .xl65 {font-weight:700;} --></style></head><body>
 <table><!--StartFragment-->

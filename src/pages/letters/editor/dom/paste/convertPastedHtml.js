@@ -1,19 +1,7 @@
+import { inlineStyleSheets } from './inlineStyleSheets';
 import { isBlankLine, readLines } from './readLines';
 
 const TAGS_BY_FORMAT = { isBold: 'strong', isItalic: 'em', isHighlighted: 'mark' };
-
-// Word, Excel and Apple's apps format text through classes. Each rule goes before the later ones and the element's own.
-function inlineStyleSheets(fragment) {
-    const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync([...fragment.querySelectorAll('style')].map(style => style.textContent).join('\n'));
-    const styleRules = [...styleSheet.cssRules].filter(rule => rule instanceof CSSStyleRule);
-
-    for (const { selectorText, style } of styleRules.reverse()) {
-        for (const element of fragment.querySelectorAll(selectorText)) {
-            element.setAttribute('style', `${style.cssText} ${element.getAttribute('style') ?? ''}`);
-        }
-    }
-}
 
 function createElement(tag, children) {
     const element = document.createElement(tag);
