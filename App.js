@@ -36,8 +36,8 @@ function AppContent() {
     const isReady = areSettingsLoaded && isLockLoaded && (areFontsLoaded || Boolean(fontError));
 
     useEffect(() => {
-        dispatch(loadSettings());
-        dispatch(loadPrivateLock());
+        dispatch(loadSettings()).catch(error => logError('loadSettings', error));
+        dispatch(loadPrivateLock()).catch(error => logError('loadPrivateLock', error));
         dispatch(deleteUnreferencedFiles()).catch(error => logError('deleteUnreferencedFiles', error));
     }, [dispatch]);
     useEffect(() => dispatch(startLocaleSync()), [dispatch]);

@@ -12,7 +12,8 @@ import { storeLetters } from './letterFactories';
 export async function startLetterStore(services) {
     const { dispatch, getState } = createStore(services);
     dispatch(userChanged(await new Promise(resolve => services.auth.subscribeToUser(resolve))));
-    await dispatch(sendDeliveryRequests());
+    // As at launch, a request that fails stays stored and does not prevent the start.
+    await Promise.allSettled([dispatch(sendDeliveryRequests())]);
     await dispatch(loadCollection(letterCollection));
 
     return {

@@ -33,7 +33,7 @@ export function startAccountSync() {
             if (!user) {
                 syncWithServer();
             } else if (user.uid !== previousUser?.uid) {
-                await dispatch(loadEntitlement(user.uid));
+                await runInBackground(loadEntitlement(user.uid));
                 syncWithServer();
             }
         }

@@ -49,6 +49,7 @@ export function sendDeliveryRequest(request) {
         await dispatch(assertDeliveryAvailable());
         const sendRequest = request.type === 'revoke' ? sharedLetters.revokeSharedLetter : sharedLetters.deleteSharedLetter;
         await sendRequest(request.id);
+        // The link has ended even when the disk is full. The request then stays stored, and is completed by a retry.
         await dispatch(completeRequest(request)).catch(error => logError('completeRequest', error));
     };
 }
@@ -67,20 +68,24 @@ export function queueDeliveryRequest(request) {
     };
 }
 
-/** Sends the signed-in account's stored requests. One that fails is logged and stays stored. */
+/** Sends the signed-in account's stored requests, and rejects with the first failure. A failed request stays stored. */
 export function sendDeliveryRequests() {
     return runExclusively('deliveryRequests', async (dispatch, getState) => {
         const requests = await dispatch(runWithLetterLock(() => selectOwnDeliveryRequests(getState())));
+        let firstError;
 
         for (const request of requests) {
             try {
                 await dispatch(sendDeliveryRequest(request));
             } catch (error) {
-                logError(`${request.type} shared letter`, error);
+                firstError ??= error;
                 if (CONNECTION_ERROR_CODES.includes(error.code)) {
-                    return;
+                    break;
                 }
             }
+        }
+        if (firstError) {
+            throw firstError;
         }
     });
 }

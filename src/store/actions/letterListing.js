@@ -35,7 +35,8 @@ function applyListing(letterIds, { linksById, serverTime }) {
 function refreshAccountLetters(ownerId) {
     return async (dispatch, getState, { sharedLetters }) => {
         await dispatch(assertDeliveryAvailable());
-        await dispatch(sendDeliveryRequests());
+        // A request that the server denies must not hide the state of every link.
+        await dispatch(sendDeliveryRequests()).catch(error => logError('sendDeliveryRequests', error));
         // A letter that is sent after this point can be missing from the listing although its link works.
         const letters = await dispatch(listStoredLetters());
         const letterIds = letters.filter(letter => letter.ownerId === ownerId).map(letter => letter.id);

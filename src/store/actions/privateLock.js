@@ -1,32 +1,31 @@
 import { t } from '@lingui/core/macro';
 
 import { AppError } from '~/errors/AppError';
-import { logError } from '~/global/logger';
 import { PRIVATE_LOCK_ID, PRIVATE_LOCK_RECORD } from '~/storage/privateLockRecord';
 import { readRecord, writeRecords } from '~/storage/records';
 import { lockStateChanged, selectIsPrivateLocked } from '~/store/reducers/privateLock';
 
-async function readLockState(keyValueStore) {
-    try {
-        const record = await readRecord(keyValueStore, PRIVATE_LOCK_RECORD, PRIVATE_LOCK_ID);
-        if (!record) {
-            return 'unset';
-        }
-        return record.isEnabled ? 'locked' : 'off';
-    } catch (error) {
-        logError('readLockState', error);
-        return 'locked';
+function getInitialLockState(record) {
+    if (!record) {
+        return 'unset';
     }
+    return record.isEnabled ? 'locked' : 'off';
 }
 
 function saveLockChoice(keyValueStore, isEnabled) {
     return writeRecords(keyValueStore, [{ recordType: PRIVATE_LOCK_RECORD, record: { id: PRIVATE_LOCK_ID, isEnabled } }]);
 }
 
-/** Loads the lock before any screen renders. Private starts locked if the lock is on or its record is unreadable. */
+/** Loads the lock before any screen renders. When its record cannot be read, it locks Private before it rejects. */
 export function loadPrivateLock() {
     return async (dispatch, getState, { keyValueStore }) => {
-        dispatch(lockStateChanged(await readLockState(keyValueStore)));
+        try {
+            const record = await readRecord(keyValueStore, PRIVATE_LOCK_RECORD, PRIVATE_LOCK_ID);
+            dispatch(lockStateChanged(getInitialLockState(record)));
+        } catch (error) {
+            dispatch(lockStateChanged('locked'));
+            throw error;
+        }
     };
 }
 

@@ -22,7 +22,8 @@ function verifyPurchase(transactionId) {
         }
         try {
             const { entitlement, isRefunded, appAccountToken } = await accountFunctions.verifyPurchase(transactionId);
-            await dispatch(saveEntitlement({ userId, entitlement }));
+            // The server holds the entitlement too, so a purchase succeeds on a full disk.
+            await dispatch(saveEntitlement({ userId, entitlement })).catch(error => logError('saveEntitlement', error));
             return { hasPro: entitlement?.pro === true, isRefunded, appAccountToken };
         } catch (error) {
             if (error.code === 'account-deleted') {
@@ -63,19 +64,8 @@ function isVerificationDue(entitlement) {
     return entitlement?.pro === true && Date.now() - Date.parse(entitlement.verifiedAt) > VERIFICATION_INTERVAL_MS;
 }
 
-/** Reads the store's unfinished transactions. Online, it submits them and refreshes the entitlement. */
-export function syncEntitlement() {
-    return async (dispatch, getState, { accountFunctions, billing, connectivity }) => {
-        const userId = selectUser(getState())?.uid;
-        if (!userId) {
-            return;
-        }
-        dispatch(transactionsReceived(await billing.listUnfinishedTransactionIds()));
-        if (!(await connectivity.getIsOnline())) {
-            return;
-        }
-        await dispatch(confirmPurchase()).catch(error => logError('confirmPurchase', error));
-
+function refreshEntitlement(userId) {
+    return async (dispatch, getState, { accountFunctions }) => {
         const previousEntitlement = selectEntitlement(getState());
         const entitlement = await accountFunctions.getEntitlement(userId);
         // A purchase that was verified during the read is newer than its result.
@@ -85,6 +75,25 @@ export function syncEntitlement() {
         // The server detects a refund only when it queries the store.
         if (isVerificationDue(selectEntitlement(getState()))) {
             await dispatch(verifyPurchase(null));
+        }
+    };
+}
+
+/** Reads the store's unfinished transactions. Online, it submits them and refreshes the entitlement. */
+export function syncEntitlement() {
+    return async (dispatch, getState, { billing, connectivity }) => {
+        const userId = selectUser(getState())?.uid;
+        if (!userId) {
+            return;
+        }
+        dispatch(transactionsReceived(await billing.listUnfinishedTransactionIds()));
+        if (!(await connectivity.getIsOnline())) {
+            return;
+        }
+        try {
+            await dispatch(confirmPurchase());
+        } finally {
+            await dispatch(refreshEntitlement(userId));
         }
     };
 }

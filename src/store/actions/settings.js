@@ -1,5 +1,4 @@
 import { activateLocale } from '~/global/locale';
-import { logError } from '~/global/logger';
 import { readOrQuarantineRecord } from '~/storage/quarantine';
 import { writeRecords } from '~/storage/records';
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '~/storage/settingsRecord';
@@ -20,13 +19,16 @@ export function startLocaleSync() {
         );
 }
 
-/** Loads the stored settings. The app starts with the defaults when they cannot be read. */
+/** Loads the stored settings. When they cannot be read, it applies the defaults before it rejects. */
 export function loadSettings() {
     return async (dispatch, getState, { keyValueStore }) => {
-        const storedSettings = await readOrQuarantineRecord(keyValueStore, SETTINGS_RECORD, DEFAULT_SETTINGS.id).catch(
-            error => logError('loadSettings', error),
-        );
-        dispatch(applySettings(storedSettings ?? DEFAULT_SETTINGS));
+        try {
+            const storedSettings = await readOrQuarantineRecord(keyValueStore, SETTINGS_RECORD, DEFAULT_SETTINGS.id);
+            dispatch(applySettings(storedSettings ?? DEFAULT_SETTINGS));
+        } catch (error) {
+            dispatch(applySettings(DEFAULT_SETTINGS));
+            throw error;
+        }
     };
 }
 

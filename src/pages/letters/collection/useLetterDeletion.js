@@ -29,7 +29,7 @@ export function useLetterDeletion() {
     }
 
     async function endLink(letter) {
-        await dispatch(sendDeliveryRequests());
+        await dispatch(sendDeliveryRequests()).catch(error => logError('sendDeliveryRequests', error));
 
         const state = store.getState();
         if (selectDeliveryState(state, letter) === 'revoking' && !selectLetterById(state, letter.id)) {
@@ -58,7 +58,7 @@ export function useLetterDeletion() {
         } else {
             showUndoToast(msg`Moved to Recently Deleted`, letter.id);
         }
-        endLink(letter).catch(error => logError('sendDeliveryRequests', error));
+        endLink(letter);
     });
 
     return {

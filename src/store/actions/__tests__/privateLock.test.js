@@ -21,7 +21,7 @@ async function startLockedDevice() {
 
 async function readLockStateAtLaunch(services) {
     const { dispatch, getState } = await startLetterStore(services);
-    await dispatch(loadPrivateLock());
+    await Promise.allSettled([dispatch(loadPrivateLock())]);
     return selectLockState(getState());
 }
 

@@ -46,8 +46,8 @@ async function createDevice({ account, billing } = {}) {
 async function launchApp({ user, services }) {
     const store = createStore(services);
     store.dispatch(userChanged(user));
-    await store.dispatch(loadEntitlement(user.uid));
-    // The app only logs a failed sync.
+    // The app only logs a failed load or sync.
+    await Promise.allSettled([store.dispatch(loadEntitlement(user.uid))]);
     await Promise.allSettled([store.dispatch(syncEntitlement())]);
     return { dispatch: store.dispatch, getHasPro: () => selectHasPro(store.getState()) };
 }
