@@ -4,6 +4,7 @@ import { logError } from '~/global/logger';
 import { parseJson } from '~/global/parseJson';
 
 import { createDeliveryRequest, DELIVERY_REQUEST_RECORD } from './deliveryRequestRecord';
+import { getIndexedStore } from './keyIndex';
 import { getRecordKey, writeRecords } from './records';
 
 // Version 1 kept all requests in one record, and moved a damaged one to a quarantine key.
@@ -27,9 +28,9 @@ async function replaceQueue(keyValueStore, { key, json, requests, isDamaged }) {
     );
     if (isDamaged) {
         // It becomes an unreadable request, which is kept, counted and reported like any other.
-        await keyValueStore.setItems([[getRecordKey(DELIVERY_REQUEST_RECORD, key), json]]);
+        await getIndexedStore(keyValueStore).setItems([[getRecordKey(DELIVERY_REQUEST_RECORD, key), json]]);
     }
-    await keyValueStore.removeItems([key]);
+    await getIndexedStore(keyValueStore).removeItems([key]);
 }
 
 /**
@@ -37,7 +38,7 @@ async function replaceQueue(keyValueStore, { key, json, requests, isDamaged }) {
  * cannot be replaced, as on a full disk, stays for the next launch.
  */
 export async function migrateRequestQueues(keyValueStore) {
-    const keys = (await keyValueStore.listKeys()).filter(key => QUEUE_KEY_PATTERN.test(key));
+    const keys = (await getIndexedStore(keyValueStore).listKeys()).filter(key => QUEUE_KEY_PATTERN.test(key));
     // Sorted by key, the quarantined queues come first, so a newer request replaces an older one.
     const entries = await keyValueStore.getItems(keys.sort());
     // After an interrupted removal, iOS still lists the key.

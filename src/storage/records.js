@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 import { AppError } from '~/errors/AppError';
 
+import { getIndexedStore, isIndexedKey } from './keyIndex';
+
 /*
  * A record is a JSON object under the key `<kind>:<id>`. A record type describes one kind:
  *   kind        the key's prefix
@@ -14,10 +16,14 @@ export function getRecordKey(recordType, id) {
     return `${recordType.kind}:${id}`;
 }
 
+function getStoreOfType(keyValueStore, recordType) {
+    return isIndexedKey(getRecordKey(recordType, '')) ? getIndexedStore(keyValueStore) : keyValueStore;
+}
+
 /** Resolves with the key of every record of a type, the unreadable ones included. */
 export async function listRecordKeys(keyValueStore, recordType) {
     const keyPrefix = getRecordKey(recordType, '');
-    return (await keyValueStore.listKeys()).filter(key => key.startsWith(keyPrefix));
+    return (await getStoreOfType(keyValueStore, recordType).listKeys()).filter(key => key.startsWith(keyPrefix));
 }
 
 /** Returns the schemaVersion at which records of a type are written. */
@@ -113,13 +119,14 @@ function createEntry({ recordType, record }) {
  */
 export async function writeRecords(keyValueStore, writes) {
     for (const group of groupByRecordType(writes)) {
-        await keyValueStore.setItems(group.map(createEntry));
+        await getStoreOfType(keyValueStore, group[0].recordType).setItems(group.map(createEntry));
     }
 }
 
 /** Removes `removals`, a list of `{ recordType, id }`, in the order and batches of writeRecords. It needs no free space. */
 export async function removeRecords(keyValueStore, removals) {
     for (const group of groupByRecordType(removals)) {
-        await keyValueStore.removeItems(group.map(({ recordType, id }) => getRecordKey(recordType, id)));
+        const keys = group.map(({ recordType, id }) => getRecordKey(recordType, id));
+        await getStoreOfType(keyValueStore, group[0].recordType).removeItems(keys);
     }
 }

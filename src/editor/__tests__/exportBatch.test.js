@@ -103,9 +103,9 @@ test('a disk that fills during a batch loses no item', async () => {
     expect(listRemainingDates(session)).toEqual(DATES.slice(1));
 });
 
-// The first write is that of the draft, before which there is no draft to resume.
+// The first three writes are those of the key index and the draft, before which there is no draft to resume.
 test('after a kill at any later write, the draft contains exactly the items that have no creation', async () => {
-    let killIndex = 1;
+    let killIndex = 3;
     for (let isKilled = true; isKilled; killIndex++) {
         const services = createTestServices();
         isKilled = await killAtCall(services, STORAGE_WRITE_METHODS, killIndex, async killedServices =>

@@ -40,6 +40,7 @@ import sentLetter from '../../../test/fixtures/version1/sentLetter.json';
 import ticket from '../../../test/fixtures/version1/ticket.json';
 import yearlyDates from '../../../test/fixtures/version1/yearlyDates.json';
 import { startLetterStore } from '../../../test/letters/startLetterStore';
+import { listDataKeys } from '../../../test/listDataKeys';
 import { createScenePhoto } from '../../../test/pixels/photoFactories';
 import { decodePixels } from '../../../test/pixels/renderPixels';
 import { TEST_ACCOUNT } from '../../../test/services/createMemoryBackendServices';
@@ -114,7 +115,7 @@ test.each(RECORD_TYPES)('the record kind $kind has a fixture, and it is readable
 test('after launch, every stored kind has a record type', async () => {
     await startLetterStore(services);
 
-    const storedKinds = (await services.keyValueStore.listKeys()).map(key => key.split(':')[0]);
+    const storedKinds = listDataKeys(services.keyValueStore).map(key => key.split(':')[0]);
 
     expect(RECORD_TYPES.map(({ kind }) => kind)).toEqual(expect.arrayContaining(storedKinds));
 });

@@ -16,6 +16,7 @@ import { deliveryRequestCollection } from '~/store/reducers/collections';
 import requestQueues from '../../../test/fixtures/version1/requestQueues.json';
 import { createSentLetter, createTestLetter, storeLetters } from '../../../test/letters/letterFactories';
 import { startLetterDevice, startLetterStore } from '../../../test/letters/startLetterStore';
+import { listDataKeys } from '../../../test/listDataKeys';
 import { TEST_ACCOUNT } from '../../../test/services/createMemoryBackendServices';
 import { createTestServices } from '../../../test/services/createTestServices';
 
@@ -143,7 +144,7 @@ describe('the delete of a sent letter', () => {
 
         await dispatch(deleteLetterPermanently(letter.id));
 
-        expect([server.letters.size, services.keyValueStore.items.size]).toEqual([0, 0]);
+        expect([server.letters.size, listDataKeys(services.keyValueStore).length]).toEqual([0, 0]);
     });
 });
 
@@ -219,6 +220,6 @@ describe('after an account is deleted', () => {
         await dispatch(deleteAllLetters(TEST_ACCOUNT.uid, new Date().toISOString()));
 
         expect(listLetters()).toMatchObject([otherLetter]);
-        expect([...services.keyValueStore.items.keys()]).toEqual([`letter:${otherLetter.id}`]);
+        expect(listDataKeys(services.keyValueStore)).toEqual([`letter:${otherLetter.id}`]);
     });
 });

@@ -3,7 +3,7 @@ import { deleteRecords, listRecords, saveRecords } from '~/store/actions/collect
 import { recoverLostCreations } from '~/store/actions/fileCleanup';
 import { saveLetter } from '~/store/actions/letters';
 import { createStore } from '~/store/createStore';
-import { creationCollection, letterCollection } from '~/store/reducers/collections';
+import { creationCollection, deliveryRequestCollection, letterCollection } from '~/store/reducers/collections';
 
 import { createTestLetter, storeLetters } from '../../../test/letters/letterFactories';
 import { createSimulatedPhone } from '../../../test/phone/createSimulatedPhone';
@@ -15,6 +15,8 @@ async function openLetters(platform, letterCount) {
     const letters = Array.from({ length: letterCount }, () => createTestLetter());
     await storeLetters(phone.services, letters);
     const store = createStore(phone.services);
+    // Launch loads the requests, which writes the key index once.
+    await store.dispatch(listRecords(deliveryRequestCollection));
     await store.dispatch(listRecords(letterCollection));
     const runAutosave = () =>
         store.dispatch(saveLetter({ letterId: letters[0].id, values: { ...letters[0], title: 'Edited' } }));

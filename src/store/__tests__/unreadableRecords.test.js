@@ -10,6 +10,7 @@ import { createSignatureRecords, loadLastSignature } from '~/tools/shared/signat
 import { createTestDraft } from '../../../test/editor/createTestDraft';
 import { createSentLetter, createTestLetter, storeLetters } from '../../../test/letters/letterFactories';
 import { startLetterStore } from '../../../test/letters/startLetterStore';
+import { listDataKeys } from '../../../test/listDataKeys';
 import { createTestServices } from '../../../test/services/createTestServices';
 
 const NEWER_RECORD_JSON = '{"id":"newer","schemaVersion":999}';
@@ -75,5 +76,5 @@ test('deleting all received letters removes an unreadable one, which can contain
 
     await dispatch(deleteAllReceivedLetters(new Date().toISOString()));
 
-    expect([...services.keyValueStore.items.keys()]).toEqual(['letter:sent']);
+    expect(listDataKeys(services.keyValueStore)).toEqual(['letter:sent']);
 });

@@ -1,3 +1,4 @@
+import { setImmediate as waitForIdle } from 'node:timers/promises';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CREATION_RECORD } from '~/storage/creationRecord';
@@ -17,6 +18,7 @@ import {
     waitForEditor,
 } from '../../../../test/editor/editorActions';
 import { emitAppState } from '../../../../test/emitAppState';
+import { listDataKeys } from '../../../../test/listDataKeys';
 import { getPixel } from '../../../../test/pixels/measurePixels';
 import { createScenePhoto, createSolidPhoto } from '../../../../test/pixels/photoFactories';
 import { decodePixels } from '../../../../test/pixels/renderPixels';
@@ -213,6 +215,7 @@ describe('a draft', () => {
         await dragSlider('Tint', 40);
 
         emitAppState('background');
+        await waitForIdle();
 
         expect(services.keyValueStore.items.get('unfinishedWork:tint')).toContain('"tint":40');
     });
@@ -259,7 +262,7 @@ describe('a draft', () => {
         await pressControl(user, 'Back');
 
         expect(await screen.findByLabelText('Mode')).toBeOnTheScreen();
-        expect([...services.cacheStore.files.keys(), ...services.keyValueStore.items.keys()]).toEqual([]);
+        expect([...services.cacheStore.files.keys(), ...listDataKeys(services.keyValueStore)]).toEqual([]);
     });
 
     test('a failed autosave shows an error', async () => {

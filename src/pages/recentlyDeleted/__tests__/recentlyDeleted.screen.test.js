@@ -7,6 +7,7 @@ import { createTicketPayload } from '~/tickets/payload';
 
 import { createTestLetter } from '../../../../test/letters/letterFactories';
 import { listLetterTitles, renderLetters } from '../../../../test/letters/letterScreens';
+import { listDataKeys } from '../../../../test/listDataKeys';
 import { pressButtons, pressControl, renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { findVerificationTitle, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
@@ -62,7 +63,7 @@ test('Delete now removes a ticket with its stub and files, on a full disk too', 
     await pressButtons(user, ['Midsummer', 'Delete now', 'Delete for good']);
 
     await screen.findByText('Deleted for good');
-    expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual(['purgeSchedule:app']);
+    expect([...listDataKeys(services.keyValueStore), ...services.mediaStore.files.keys()]).toEqual(['purgeSchedule:app']);
 });
 
 describe('Delete on a full disk', () => {
@@ -72,7 +73,7 @@ describe('Delete on a full disk', () => {
         await pressControl(user, 'Delete for good');
 
         await screen.findByText('Deleted for good');
-        expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual([]);
+        expect([...listDataKeys(services.keyValueStore), ...services.mediaStore.files.keys()]).toEqual([]);
     });
 
     test('changes nothing after Cancel', async () => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTicketPayload } from '~/tickets/payload';
 
+import { listDataKeys } from '../../../../test/listDataKeys';
 import { pressButtons, pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { fillField, findVerificationTitle, openScanner, scanCode } from '../../../../test/tickets/ticketActions';
@@ -38,7 +39,7 @@ async function submitName(user, name) {
 }
 
 async function expectEmptyStorage({ keyValueStore, mediaStore }) {
-    await waitFor(() => expect([...keyValueStore.items.keys(), ...mediaStore.files.keys()]).toEqual(['purgeSchedule:app']));
+    await waitFor(() => expect([...listDataKeys(keyValueStore), ...mediaStore.files.keys()]).toEqual(['purgeSchedule:app']));
 }
 
 describe.each([STUBS, STAMPS])('$title', list => {

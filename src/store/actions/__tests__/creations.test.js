@@ -1,10 +1,12 @@
 import { CREATION_RECORD, listOutputFileNames } from '~/storage/creationRecord';
 import { listPhotoFileNames } from '~/storage/editorDraftRecord';
+import { getIndexedStore } from '~/storage/keyIndex';
 import { readRecord } from '~/storage/records';
 import { STAMP_RECORD } from '~/storage/stampRecord';
 import { createStore } from '~/store/createStore';
 
 import { createTestDraft } from '../../../../test/editor/createTestDraft';
+import { listDataKeys } from '../../../../test/listDataKeys';
 import { createScenePhoto } from '../../../../test/pixels/photoFactories';
 import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
 import { interceptCalls, killAtCall, STORAGE_WRITE_METHODS } from '../../../../test/services/interceptCalls';
@@ -55,10 +57,8 @@ async function createServicesWithCreation() {
 }
 
 function listStoredNames({ keyValueStore, mediaStore, cacheStore }) {
-    const [keys, mediaFileNames, cacheFileNames] = [keyValueStore.items, mediaStore.files, cacheStore.files].map(map =>
-        [...map.keys()].sort(),
-    );
-    return { keys, mediaFileNames, cacheFileNames };
+    const [mediaFileNames, cacheFileNames] = [mediaStore, cacheStore].map(({ files }) => [...files.keys()].sort());
+    return { keys: listDataKeys(keyValueStore).sort(), mediaFileNames, cacheFileNames };
 }
 
 // Returns the distinct states that the next launch leaves, over a kill at each write of `task`.
@@ -191,7 +191,7 @@ describe('launch cleanup', () => {
     test('deletes the working copies of an exported draft although another draft cannot be read', async () => {
         const services = await createServicesWithDraft();
         await saveStamp(services, 'first');
-        services.keyValueStore.items.set('unfinishedWork:postcard', '{');
+        await getIndexedStore(services.keyValueStore).setItems([['unfinishedWork:postcard', '{']]);
 
         await runThunk(services, deleteUnreferencedFiles());
 

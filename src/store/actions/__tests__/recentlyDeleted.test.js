@@ -5,6 +5,7 @@ import { creationCollection, ticketStubCollection } from '~/store/reducers/colle
 import { lockStateChanged } from '~/store/reducers/privateLock';
 
 import { createTestLetter } from '../../../../test/letters/letterFactories';
+import { listDataKeys } from '../../../../test/listDataKeys';
 import { loadDeletedItems } from '../../../../test/loadDeletedItems';
 import { createMemoryDeviceServices } from '../../../../test/services/createMemoryDeviceServices';
 import { storeTestTicket } from '../../../../test/tickets/ticketFactories';
@@ -79,7 +80,7 @@ test('a restore after a purge writes no record', async () => {
 
     await Promise.all([dispatch(purgeItems(items)), dispatch(restoreItems(items))]);
 
-    expect([...services.keyValueStore.items.keys()]).toEqual(['purgeSchedule:app']);
+    expect(listDataKeys(services.keyValueStore)).toEqual(['purgeSchedule:app']);
 });
 
 test('recovery does not treat the file of a deleted creation as orphaned', async () => {
@@ -111,7 +112,7 @@ describe('the purge at launch', () => {
 
         await launchDaily(1, 31);
 
-        expect([...services.keyValueStore.items.keys(), ...services.mediaStore.files.keys()]).toEqual([]);
+        expect([...listDataKeys(services.keyValueStore), ...services.mediaStore.files.keys()]).toEqual([]);
     });
 
     test('retains each item for 30 days after its own deletion', async () => {
