@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { writeRecords } from '~/storage/records';
 
@@ -27,6 +27,15 @@ export function restartApp(services) {
 /** Waits for the control with the accessible `name` and presses it. */
 export async function pressControl(user, name, role = 'button') {
     await user.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** Presses the button `name` twice before React renders again. */
+export async function pressButtonTwice(name) {
+    const button = await screen.findByRole('button', { name });
+    act(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
 }
 
 /** Presses the buttons with the accessible `names`, in order. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '~/storage/settingsRecord';
 
@@ -67,11 +67,4 @@ export async function openLetter(letter = createTestLetter(), services = undefin
     const app = await renderLetters({ letters: [letter], services });
     await pressControl(app.user, letter.title || 'Untitled');
     return app;
-}
-
-/** Presses the button `name` twice before React renders again. */
-export async function pressTwice(name) {
-    const button = await screen.findByRole('button', { name });
-    fireEvent.press(button);
-    fireEvent.press(button);
 }

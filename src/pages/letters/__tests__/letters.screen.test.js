@@ -8,11 +8,10 @@ import {
     listLetterTitles,
     listRowTitles,
     openLetter,
-    pressTwice,
     readStoredLetters,
     renderLetters,
 } from '../../../../test/letters/letterScreens';
-import { pressControl } from '../../../../test/renderApp';
+import { pressButtonTwice, pressControl } from '../../../../test/renderApp';
 
 jest.mock('../editor/dom/PaperEditor', () => require('../../../../test/letters/FakePaperEditor'));
 
@@ -231,7 +230,7 @@ describe('the editor', () => {
     test('a double tap on Edit a copy makes one draft, and the sent letter is unchanged', async () => {
         const { user } = await openLetter(createSentLetter());
 
-        await pressTwice('Edit a copy');
+        await pressButtonTwice('Edit a copy');
         await fillField(user, 'Title', 'Summer');
         await pressControl(user, 'Back');
 

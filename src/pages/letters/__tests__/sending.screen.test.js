@@ -8,12 +8,11 @@ import {
     findShownLink,
     listLetterTitles,
     openLetter,
-    pressTwice,
     readStoredLetters,
     revokeShownLetter,
 } from '../../../../test/letters/letterScreens';
 import { decodePixels } from '../../../../test/pixels/renderPixels';
-import { pressControl } from '../../../../test/renderApp';
+import { pressButtonTwice, pressControl } from '../../../../test/renderApp';
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
 import { createTestServices } from '../../../../test/services/createTestServices';
 import { signInThroughForm } from '../../../../test/signInThroughForm';
@@ -26,7 +25,7 @@ describe('sending', () => {
         const createSpy = jest.spyOn(services.sharedLetters, 'createSharedLetter');
         await pressControl(user, 'Send');
 
-        await pressTwice('Seal and send');
+        await pressButtonTwice('Seal and send');
 
         await findShownLink();
         expect(createSpy).toHaveBeenCalledTimes(1);
@@ -120,10 +119,10 @@ describe('the Share screen', () => {
         expect(services.clipboard.copiedTexts).toEqual([expectedLink]);
     });
 
-    test('Save QR saves one card whose code is the link, and leaves no copy in the cache', async () => {
-        const { services } = await openShare(createSentLetter({ envelopeId: 'airmail', paletteId: 'midnight' }));
+    test("Save QR stores a card with the link's code only in Photos", async () => {
+        const { user, services } = await openShare(createSentLetter({ envelopeId: 'airmail', paletteId: 'midnight' }));
 
-        await pressTwice('Save QR');
+        await pressControl(user, 'Save QR');
         await screen.findByText('QR card saved to Photos');
 
         const cards = services.photoLibrary.savedImages.map(image => decodePixels(image.bytes));

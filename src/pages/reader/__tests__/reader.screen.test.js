@@ -7,7 +7,7 @@ import { parseLetterLink } from '~/letters/link';
 import { createLetterContent, createPage, MARKUP_TEXTS } from '../../../../test/letters/contentFactories';
 import { publishLetter } from '../../../../test/letters/publishLetter';
 import { findEnvelope, launchFromLink, readLetter } from '../../../../test/letters/readerScreens';
-import { pressControl, renderApp, restartApp } from '../../../../test/renderApp';
+import { pressButtonTwice, pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services/createTestServices';
 
 jest.mock('~/letters/openingAnimation', () => require('../../../../test/letters/shortOpeningAnimation'));
@@ -46,10 +46,8 @@ describe('the reader', () => {
 
     test('increments openCount once on a double tap', async () => {
         const { services, id } = await launchFromLink();
-        const envelope = await findEnvelope();
 
-        fireEvent.press(envelope);
-        fireEvent.press(envelope);
+        await pressButtonTwice('Open the letter');
 
         await screen.findByRole('heading', { name: 'Spring' });
         expect(services.server.letters.get(id).openCount).toBe(1);
