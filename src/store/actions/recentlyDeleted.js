@@ -1,15 +1,13 @@
-import { shallowEqual } from 'react-redux';
-
 import { logError } from '~/global/logger';
 import { subscribeToForeground } from '~/global/subscribeToForeground';
 import {
     createScheduleWrite,
-    getDueAt,
-    isPurgeDue,
-    isRecordExpired,
+    getFirstPurgeTimeMs,
+    getPurgeTimeMs,
     PURGE_SCHEDULE_ID,
     PURGE_SCHEDULE_RECORD,
     readPurgeSchedule,
+    RETENTION_MS,
 } from '~/storage/purgeScheduleRecord';
 import { creationCollection, letterCollection, stampCollection, ticketStubCollection } from '~/store/reducers/collections';
 import { RECOVERABLE_COLLECTIONS, selectStoredDeletedItems } from '~/store/reducers/recentlyDeleted';
@@ -74,37 +72,41 @@ export function purgeItems(items) {
 }
 
 // The letter lock keeps a letter's delete from relying on the schedule while it is being removed.
-function scheduleNextPurge(schedule) {
+function scheduleNextPurge() {
     return runWithLetterLock((dispatch, getState) => {
         const items = selectStoredDeletedItems(getState());
         if (items.length === 0) {
             return dispatch(deleteRecords([{ recordType: PURGE_SCHEDULE_RECORD, id: PURGE_SCHEDULE_ID }]));
         }
-        return dispatch(saveRecords([createScheduleWrite(schedule, getDueAt(items))]));
+        return dispatch(saveRecords([createScheduleWrite(Math.min(getFirstPurgeTimeMs(items), Date.now() + RETENTION_MS))]));
     });
 }
 
-function saveClockSample(schedule) {
-    const write = createScheduleWrite(schedule);
-    return saveRecords(shallowEqual(write.record.clockSamples, schedule.clockSamples) ? [] : [write]);
-}
-
-/** Permanently deletes the items that have expired, and samples the clock for those that remain. */
+/**
+ * Permanently deletes the items that are older than RETENTION_MS. A purge that is overdue by as much again may come from a
+ * wrong clock, so it is postponed once, which leaves time to correct the clock or to restore the items.
+ */
 export function purgeExpiredItems() {
     return runExclusively(LOCK_NAME, async (dispatch, getState, { keyValueStore }) => {
         const schedule = await readPurgeSchedule(keyValueStore);
         if (!schedule) {
             return;
         }
-        if (!isPurgeDue(schedule)) {
-            await dispatch(saveClockSample(schedule));
+        const nowMs = Date.now();
+        const remainingMs = Date.parse(schedule.dueAt) - nowMs;
+        // More than RETENTION_MS remains only after the clock has moved back. The schedule is then made again.
+        if (remainingMs > 0 && remainingMs <= RETENTION_MS) {
+            return;
+        }
+        if (remainingMs < -RETENTION_MS && !schedule.isPostponed) {
+            await dispatch(saveRecords([createScheduleWrite(nowMs + RETENTION_MS, { isPostponed: true })]));
             return;
         }
 
         await Promise.all(RECOVERABLE_COLLECTIONS.map(collection => dispatch(listRecords(collection))));
-        const expiredItems = selectStoredDeletedItems(getState()).filter(item => isRecordExpired(item, schedule));
+        const expiredItems = selectStoredDeletedItems(getState()).filter(item => getPurgeTimeMs(item) <= nowMs);
         await dispatch(changeItems(expiredItems, purgeRecords));
-        await dispatch(scheduleNextPurge(schedule));
+        await dispatch(scheduleNextPurge());
     });
 }
 
