@@ -31,9 +31,9 @@ function runWithFault(phone, fault, faultStepIndex, runTask) {
  *   createServices()           optional: the phone's `baseServices`
  *   setUp(services)            prepares the phone, and resolves with a `context`
  *   runTask(services, context)
- *   verify(services, { hasSucceeded, error, context })  runs after a restart, with free space again
+ *   verifyState(services, { hasSucceeded, error, context })  runs after a restart, with free space again
  */
-export async function injectFaultAtEachStep({ platform, fault }, { createServices, setUp, runTask, verify }) {
+export async function injectFaultAtEachStep({ platform, fault }, { createServices, setUp, runTask, verifyState }) {
     for (let faultStepIndex = 0; ; faultStepIndex++) {
         const phone = await createSimulatedPhone(platform, createServices?.());
         const context = await setUp?.(phone.services);
@@ -44,7 +44,7 @@ export async function injectFaultAtEachStep({ platform, fault }, { createService
         phone.killApp();
         phone.setDiskFull(false);
         try {
-            await verify(await phone.restartApp(), { ...outcome, context });
+            await verifyState(await phone.restartApp(), { ...outcome, context });
         } catch (error) {
             error.message = `${fault} at faultStepIndex ${faultStepIndex}: ${error.message}`;
             throw error;

@@ -11,7 +11,7 @@ import { isKeptLetter } from '~/store/reducers/receivedLetters';
 
 /**
  * Returns `startRemoval(letter)`, which takes a letter out of Received with Undo on the toast, and a `removalDialog` to
- * render. That is null unless the disk is too full for Recently Deleted, when it offers a permanent delete.
+ * render. That is null unless the disk is too full for Recently Deleted, when it prompts for a permanent delete.
  */
 export function useReceivedRemoval() {
     const { t } = useLingui();

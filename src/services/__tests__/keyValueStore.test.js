@@ -28,7 +28,7 @@ describe.each(FAULT_CASES)('a $fault on $platform', faultCase => {
         injectFaultAtEachStep(faultCase, {
             setUp: () => writeUnpaddedItems(OLD_ITEMS),
             runTask: services => writeItems(services, NEW_ITEMS),
-            async verify(services, { hasSucceeded }) {
+            async verifyState(services, { hasSucceeded }) {
                 const items = await readAllItems(services);
                 for (const [key, newValue] of Object.entries(NEW_ITEMS)) {
                     expect(hasSucceeded ? [newValue] : [OLD_ITEMS[key], newValue]).toContain(items[key]);

@@ -108,7 +108,7 @@ test.each(FAULT_CASES)('a $fault on $platform never hides a stored record', asyn
             await writeRequest(keyValueStore, 'second');
             await removeRequest(keyValueStore, 'first');
         },
-        async verify({ keyValueStore }) {
+        async verifyState({ keyValueStore }) {
             const records = await Promise.all(['first', 'second'].map(id => readRecord(keyValueStore, recordType, id)));
 
             expect(await listRequestIds(keyValueStore)).toEqual(records.filter(Boolean).map(record => record.id));

@@ -34,7 +34,7 @@ describe.each(FAULT_CASES)('on $platform, a $fault at any step', faultCase => {
                 return device;
             },
             runTask: (services, device) => runTask(device),
-            async verify(services, { hasSucceeded }) {
+            async verifyState(services, { hasSucceeded }) {
                 const state = describeState(await startLetterStore(services), services.server);
                 expect(hasSucceeded ? expectedStates.slice(-1) : expectedStates).toContain(state);
             },
@@ -68,7 +68,7 @@ describe.each(FAULT_CASES)('on $platform, a $fault at any step', faultCase => {
         await injectFaultAtEachStep(faultCase, {
             setUp: services => startLetterDevice([createTestLetter({ id: letterId })], services),
             runTask: (services, { dispatch }) => dispatch(sendLetter({ letterId })),
-            async verify(services) {
+            async verifyState(services) {
                 const { dispatch, listLetters } = await startLetterStore(services);
                 await dispatch(sendLetter({ letterId }));
 
@@ -90,7 +90,7 @@ describe.each(FAULT_CASES)('on $platform, a $fault at any step', faultCase => {
         await injectFaultAtEachStep(faultCase, {
             setUp: services => startLetterDevice([letter], services),
             runTask: (services, { dispatch }) => dispatch(revokeLink(letter)),
-            async verify(services, { hasSucceeded }) {
+            async verifyState(services, { hasSucceeded }) {
                 const state = describeState(await startLetterStore(services), services.server);
                 const initialStates = hasSucceeded ? [] : ['active Spring, working link'];
                 expect([...initialStates, ...unrecordedStates, 'revoked Spring, revoked link']).toContain(state);
@@ -118,7 +118,7 @@ describe.each(FAULT_CASES)('on $platform, a $fault at any step', faultCase => {
                 await keyValueStore.setItems(Object.entries(requestQueues));
             },
             runTask: startLetterStore,
-            async verify(services) {
+            async verifyState(services) {
                 expect((await startLetterStore(services)).listRequests()).toHaveLength(4);
             },
         });

@@ -8,7 +8,7 @@ import ColorValues from '~/tools/shared/colorCards/ColorValues';
 
 import { suggestTitle } from './cardContent';
 import SwatchPicker from './SwatchPicker';
-import { useCardColors, useHeldPalette } from './useCardColors';
+import { useCardColors, useFrozenPalette } from './useCardColors';
 
 function PhotoColorValues() {
     return <ColorValues namedColors={useCardColors()} />;
@@ -29,7 +29,7 @@ const TABS = [
 
 /** The controls of Palette Card. */
 export default function PaletteCardControls() {
-    useHeldPalette();
+    useFrozenPalette();
 
     return <ControlTabs tabs={TABS} />;
 }

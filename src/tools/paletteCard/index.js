@@ -7,10 +7,10 @@ import { drawPaletteCard, getPaletteCardLayout, PALETTE_CARD_STYLES } from './dr
 import PaletteCardControls from './PaletteCardControls';
 import SwatchOverlay from './SwatchOverlay';
 
-// During a drag, the preview's `params.heldPalette` saves the extraction.
+// During a drag, the preview's `params.frozenPalette` saves the extraction.
 async function derivePaletteParams({ photos, params, readFile }) {
     const { photoRect } = getPaletteCardLayout({ photos, params });
-    return { palette: params.heldPalette ?? (await loadCropPalette(photos[0], photoRect, readFile)) };
+    return { palette: params.frozenPalette ?? (await loadCropPalette(photos[0], photoRect, readFile)) };
 }
 
 export const paletteCardTool = {

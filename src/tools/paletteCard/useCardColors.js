@@ -20,12 +20,12 @@ export function useCardColors() {
 }
 
 /** Keeps the preview's colours while the crop is dragged, because extracting them takes longer than a frame. */
-export function useHeldPalette() {
-    const heldPalette = useCropPalette(getPaletteCardLayout);
+export function useFrozenPalette() {
+    const frozenPalette = useCropPalette(getPaletteCardLayout);
     const isDragging = useEditorState(selectIsDragging);
 
     useViewOverride(
         'previewParams',
-        useMemo(() => (isDragging ? { heldPalette } : undefined), [isDragging, heldPalette]),
+        useMemo(() => (isDragging ? { frozenPalette } : undefined), [isDragging, frozenPalette]),
     );
 }

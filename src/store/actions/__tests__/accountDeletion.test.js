@@ -110,7 +110,7 @@ test.each(FAULT_CASES)(
         await injectFaultAtEachStep(faultCase, {
             setUp: services => startLetterDevice(LETTERS, services),
             runTask: (services, device) => device.dispatch(deleteWithLocalLetters),
-            async verify(services) {
+            async verifyState(services) {
                 const device = await launchApp(services);
 
                 const state = [

@@ -78,7 +78,7 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
             injectFaultAtEachStep(faultCase, {
                 setUp: storeWorkingPhoto,
                 runTask: services => exportCreation(services, linkedCase),
-                async verify(services, { hasSucceeded }) {
+                async verifyState(services, { hasSucceeded }) {
                     expect(await services.cacheStore.hasFile(PHOTO.fileName)).toBe(true);
                     const record = await readConsistentRecord(services);
                     expect(hasSucceeded && !record).toBe(false);
@@ -93,28 +93,28 @@ describe.each(LINKED_CASES)('a creation with a $collection.recordType.kind', lin
                     await dispatch(listRecords(collection));
                     await dispatch(renameRecord(collection, CREATION_ID, 'Renamed'));
                 },
-                verify: services => expectNoDataLoss(services),
+                verifyState: services => expectNoDataLoss(services),
             }));
 
         test('is intact after a move to Recently Deleted', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeCreation,
                 runTask: services => createStore(services).dispatch(softDeleteCreations([CREATION_ID])),
-                verify: services => expectNoDataLoss(services),
+                verifyState: services => expectNoDataLoss(services),
             }));
 
         test('is intact after a restore', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeDeletedCreation,
                 runTask: services => changeDeletedItems(services, restoreItems),
-                verify: services => expectNoDataLoss(services),
+                verifyState: services => expectNoDataLoss(services),
             }));
 
         test('is purged atomically, and the purge never rejects', () =>
             injectFaultAtEachStep(faultCase, {
                 setUp: storeDeletedCreation,
                 runTask: services => changeDeletedItems(services, purgeItems),
-                async verify(services, { hasSucceeded, error }) {
+                async verifyState(services, { hasSucceeded, error }) {
                     const record = await readConsistentRecord(services);
                     expect(error).toBeUndefined();
                     expect(hasSucceeded && Boolean(record)).toBe(false);

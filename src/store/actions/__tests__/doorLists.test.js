@@ -155,7 +155,7 @@ describe('merge', () => {
                 return startTicketStore(door.services).exportList();
             },
             runTask: (services, bytes) => startTicketStore(services).importList(bytes),
-            async verify(services, { context: bytes }) {
+            async verifyState(services, { context: bytes }) {
                 const host = startTicketStore(services);
                 expect((await host.listStates())[0]).toBe('checkedIn');
                 await host.importList(bytes);

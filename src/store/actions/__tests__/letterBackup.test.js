@@ -102,7 +102,7 @@ test.each(FAULT_CASES)(
             createServices: createOfflineServices,
             setUp: services => startLetterDevice(localLetters, services),
             runTask: (services, device) => device.dispatch(restoreLetterBackup({ bytes, passphrase })),
-            async verify(services) {
+            async verifyState(services) {
                 const device = await startLetterStore(services);
                 const keptLetters = ['unsent: Current', expect.stringMatching(/^(unsent|revoking): Sent$/)];
                 expect(describeLetters(device)).toEqual(expect.arrayContaining(keptLetters));

@@ -156,7 +156,7 @@ test.each(FAULT_CASES)('a $fault on $platform during a removal does not lose the
     injectFaultAtEachStep(faultCase, {
         setUp: services => receiveAndKeepLetter(startDevice(services)),
         runTask: (services, id) => startDevice(services).dispatch(removeReceivedLetter(id)),
-        async verify(services) {
+        async verifyState(services) {
             const restartedDevice = startDevice(services);
             await restartedDevice.dispatch(loadReceivedLetters());
             expect(restartedDevice.listKeptRecords()).toMatchObject([CONTENT]);
