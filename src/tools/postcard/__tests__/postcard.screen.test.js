@@ -66,6 +66,18 @@ test('a stamp from Make a stamp can be added to the open postcard', async () => 
     expect(await screen.findByRole('button', { name: 'Change stamp' })).toBeOnTheScreen();
 });
 
+test('the picker shows Make a stamp beside existing stamps', async () => {
+    const services = createTestServices();
+    await storeTestStamp(services, { name: 'Tulips' });
+    const { user } = await openTool(postcardTool, { services });
+    await openTab(user, 'Stamp');
+
+    await pressControl(user, 'Choose a stamp');
+
+    await screen.findByRole('button', { name: 'Tulips' });
+    expect(screen.getByRole('button', { name: 'Make a stamp' })).toBeOnTheScreen();
+});
+
 describe('the export sheet of a PDF', () => {
     async function openPdfSheet() {
         const { user, services } = await openTool(postcardTool);
