@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
+import CoverableView from '~/components/overlays/CoverableView';
 import ToastAnchor from '~/components/overlays/ToastAnchor';
 import ToastHost from '~/components/overlays/ToastHost';
 import { showErrorToast, showToast } from '~/global/toast';
@@ -26,17 +27,22 @@ function runDueTimers() {
     return act(() => new Promise(resolve => setTimeout(resolve)));
 }
 
-test('the area for toasts ends at the top of an anchor', () => {
+test.each([
+    ['ends at the top of an anchor', false, 700],
+    ['ignores an anchor in a covered view', true, undefined],
+])('the area for toasts %s', (_, isCovered, expectedMaxHeight) => {
     jest.spyOn(View.prototype, 'measure').mockImplementation(onMeasure => onMeasure(0, 0, 390, 80, 0, 700));
     renderWithServices(
         <ToastHost>
-            <ToastAnchor testID="bar" />
+            <CoverableView isCovered={isCovered}>
+                <ToastAnchor testID="bar" />
+            </CoverableView>
         </ToastHost>,
     );
 
-    fireEvent(screen.getByTestId('bar'), 'layout');
+    fireEvent(screen.getByTestId('bar', { includeHiddenElements: true }), 'layout');
 
-    expect(screen.UNSAFE_getByType(Toast).parent).toHaveStyle({ maxHeight: 700 });
+    expect(screen.UNSAFE_getByType(Toast).parent).toHaveStyle({ maxHeight: expectedMaxHeight });
 });
 
 test.each([

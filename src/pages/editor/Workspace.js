@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import KeyboardScreen from '~/components/layout/KeyboardScreen';
+import CoverableView from '~/components/overlays/CoverableView';
 import CanvasPane from '~/editor/canvas/CanvasPane';
 import Filmstrip from '~/editor/controls/Filmstrip';
 import { createDraftAutosave } from '~/editor/session/createDraftAutosave';
@@ -62,13 +63,13 @@ export default function Workspace({ tool, edit }) {
 
     return (
         <EditorProvider editor={editor}>
-            <View aria-hidden={pickRequest !== null} style={styles.workspace}>
+            <CoverableView isCovered={pickRequest !== null} style={styles.workspace}>
                 <KeyboardScreen>
                     <CanvasPane />
                     <Filmstrip />
                     <tool.Controls />
                 </KeyboardScreen>
-            </View>
+            </CoverableView>
             <ExportHeader autosave={autosave} isHidden={pickRequest !== null} />
             {pickRequest ? (
                 <PhotoPickerOverlay request={pickRequest} onClose={() => setPickRequest(null)} />

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import AppButton from '~/components/controls/AppButton';
 import SearchField from '~/components/letters/SearchField';
+import CoverableView from '~/components/overlays/CoverableView';
 import RecordLoader from '~/components/status/RecordLoader';
 import { SPACING } from '~/global/theme';
 import { ROUTES } from '~/navigation/routes';
@@ -38,9 +39,9 @@ export default function LetterCollection() {
             <RecordLoader collection={letterCollection}>
                 {query !== '' && <SearchResults query={query} />}
                 {/* The tabs stay mounted during a search, so that the same one is open after it. */}
-                <View aria-hidden={query !== ''} style={query === '' ? styles.tabs : styles.hiddenTabs}>
+                <CoverableView isCovered={query !== ''} style={query === '' ? styles.tabs : styles.hiddenTabs}>
                     <CollectionTabs />
-                </View>
+                </CoverableView>
             </RecordLoader>
         </>
     );

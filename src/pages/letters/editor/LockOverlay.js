@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import LockedMessage from '~/components/lock/LockedMessage';
+import CoverableView from '~/components/overlays/CoverableView';
 
 /** Covers `children` while `isLocked`. They stay mounted, because the web view's last edit can arrive after the lock. */
 export default function LockOverlay({ isLocked, children }) {
@@ -9,9 +10,9 @@ export default function LockOverlay({ isLocked, children }) {
 
     return (
         <View style={styles.content}>
-            <View aria-hidden={isLocked} collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
+            <CoverableView isCovered={isLocked} style={[styles.content, isLocked && styles.hidden]}>
                 {children}
-            </View>
+            </CoverableView>
             {isLocked && (
                 <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
                     <LockedMessage />
