@@ -30,7 +30,7 @@ function TabButton({ tab, isSelected, onPress }) {
             <View style={[styles.tabIcon, isSelected && { backgroundColor: colors.primaryContainer }]}>
                 <Icon source={tab.icon} size={ICON_SIZES.md} color={color} />
             </View>
-            <Text variant="labelSmall" style={{ color }}>
+            <Text variant="labelSmall" style={[styles.tabTitle, { color }]}>
                 {translateText(tab.title)}
             </Text>
         </Touchable>
@@ -116,7 +116,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.lg,
         paddingVertical: SPACING.xs,
     },
-    tabs: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-    tab: { flexGrow: 1, alignItems: 'center', padding: SPACING.xs },
+    tabs: { flexGrow: 1 },
+    tab: { flexGrow: 1, alignItems: 'center', paddingVertical: SPACING.xs },
+    // Any wider, and seven tabs would not fit 320 pt.
+    tabTitle: { marginHorizontal: SPACING.xs / 2 },
     tabIcon: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADII.full, overflow: 'hidden' },
 });

@@ -23,7 +23,13 @@ const TABS = [
         content: <DrawControls />,
     },
     { id: ADJUST_TAB_ID, title: msg`Adjust`, icon: 'arrow-all', content: <AdjustControls /> },
-    { id: 'fill', title: msg({ message: 'Fill', context: 'mosaic' }), icon: 'checkerboard', content: <FillControls /> },
+    {
+        id: 'fill',
+        title: msg({ message: 'Fill', context: 'mosaic' }),
+        icon: 'checkerboard',
+        content: <FillControls />,
+        shouldFitContent: true,
+    },
     CROP_TAB,
     PHOTOS_TAB,
 ];
