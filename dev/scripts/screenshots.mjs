@@ -18,6 +18,7 @@ const OPTIONS = {
     width: { type: 'string', default: '390' },
     locale: { type: 'string', default: DEFAULT_LOCALE },
     scale: { type: 'string', default: '2' },
+    animate: { type: 'boolean' },
 };
 
 async function listFlowNames() {
@@ -46,7 +47,7 @@ async function readOptions() {
         contextOptions: {
             viewport: { width: Number(values.width), height: HEIGHTS_BY_WIDTH[values.width] },
             deviceScaleFactor: Number(values.scale),
-            reducedMotion: 'reduce',
+            reducedMotion: values.animate ? 'no-preference' : 'reduce',
         },
     };
 }
