@@ -5,6 +5,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
 
 import AppIconButton from '~/components/controls/AppIconButton';
 import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
@@ -27,6 +28,7 @@ import { READER_SCREENS } from '~/pages/reader/screens';
 import { RECENTLY_DELETED_SCREENS } from '~/pages/recentlyDeleted/screens';
 import { SETTINGS_SCREENS } from '~/pages/settings/screens';
 import { TICKET_SCREENS } from '~/pages/tickets/screens';
+import { selectLockState } from '~/store/reducers/privateLock';
 
 import { ROUTES } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
@@ -115,13 +117,15 @@ function AppStack({ initialState }) {
 /** Each screen has its own error boundary. The outer one catches the errors of headers, dialogs and sheets. */
 export default function RootNavigator() {
     const [initialState, setInitialState] = useState();
+    // The lock closes overlays in the background, and their exit animation would show a private letter on return.
+    const shouldAnimateExit = useSelector(state => selectLockState(state) !== 'unlocked');
 
     return (
         <RenderErrorBoundary
             onRetry={() => setInitialState(undefined)}
             onOpenSettings={() => setInitialState(SETTINGS_STATE)}
         >
-            <OverlayHost>
+            <OverlayHost shouldAnimateExit={shouldAnimateExit}>
                 <AppStack initialState={initialState} />
                 <AccountDeletionOutcome />
             </OverlayHost>

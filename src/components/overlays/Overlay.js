@@ -14,8 +14,9 @@ const FADE_TRANSITION = { entering: FadeIn.duration(180), exiting: FadeOut.durat
 function StackedOverlay({ transition = FADE_TRANSITION, hasBackdrop = true, children }) {
     const { colors } = useTheme();
     const overlayId = useId();
-    const [overlayIds, setOverlayIds] = use(OverlayStackContext);
+    const { overlayIds, setOverlayIds, shouldAnimateExit } = use(OverlayStackContext);
     const isCovered = overlayIds.slice(0, -1).includes(overlayId);
+    const getAnimations = ({ entering, exiting }) => (shouldAnimateExit ? { entering, exiting } : { entering });
 
     useLayoutEffect(() => {
         setOverlayIds(ids => [...ids, overlayId]);
@@ -26,11 +27,16 @@ function StackedOverlay({ transition = FADE_TRANSITION, hasBackdrop = true, chil
         <Portal>
             {hasBackdrop && (
                 <Animated.View
-                    {...FADE_TRANSITION}
+                    {...getAnimations(FADE_TRANSITION)}
                     style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
                 />
             )}
-            <Animated.View aria-hidden={isCovered} collapsable={false} {...transition} style={StyleSheet.absoluteFill}>
+            <Animated.View
+                aria-hidden={isCovered}
+                collapsable={false}
+                {...getAnimations(transition)}
+                style={StyleSheet.absoluteFill}
+            >
                 <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                     <View style={styles.fill}>{children}</View>
                 </KeyboardAvoidingView>

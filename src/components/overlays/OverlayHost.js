@@ -4,16 +4,15 @@ import { Portal } from 'react-native-paper';
 
 import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 
-/** The state `[overlayIds, setOverlayIds]`: the open overlays, from back to front. */
+/** Holds `{ overlayIds, setOverlayIds, shouldAnimateExit }`. `overlayIds` lists the open overlays from back to front. */
 export const OverlayStackContext = createContext(null);
 
 /** Draws each Overlay above `children`, and hides `children` from screen readers while one is open. */
-export default function OverlayHost({ children }) {
-    const overlayStack = useState([]);
-    const [overlayIds] = overlayStack;
+export default function OverlayHost({ shouldAnimateExit, children }) {
+    const [overlayIds, setOverlayIds] = useState([]);
 
     return (
-        <OverlayStackContext value={overlayStack}>
+        <OverlayStackContext value={{ overlayIds, setOverlayIds, shouldAnimateExit }}>
             <Portal.Host>
                 <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
                     {children}

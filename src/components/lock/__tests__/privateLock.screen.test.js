@@ -56,6 +56,20 @@ describe('the prompt at the first Keep private', () => {
     });
 });
 
+test.each([
+    ['has an exit animation without the lock', () => renderLetters({ letters: LETTERS }), true],
+    ['has no exit animation while Private is unlocked', renderUnlockedLetters, false],
+])('a sheet %s', async (_, startApp, isAnimationExpected) => {
+    const { user } = await startApp();
+    await openTab(user, 'Private');
+    await pressControl(user, 'Diary');
+
+    await pressControl(user, 'Save or print');
+    await screen.findByRole('button', { name: 'Save as PDF' });
+
+    expect(screen.UNSAFE_root.findAll(node => node.props.exiting).length > 0).toBe(isAnimationExpected);
+});
+
 test("the state 'inactive' does not lock", async () => {
     const { user } = await renderUnlockedLetters();
 
