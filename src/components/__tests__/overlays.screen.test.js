@@ -92,3 +92,12 @@ test.each([
 
     expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
 });
+
+test("VoiceOver's escape cancels a ProgressSheet", async () => {
+    const onCancel = jest.fn();
+    renderOnScreen(<ProgressSheet title="Export" fraction={0.5} onCancel={onCancel} />);
+
+    fireEvent(await screen.findByTestId('modal'), 'accessibilityEscape');
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+});

@@ -5,6 +5,7 @@ import { Easing, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppIconButton from '~/components/controls/AppIconButton';
+import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADII, SPACING } from '~/global/theme';
 
 import Overlay, { MODAL_THEME } from './Overlay';
@@ -16,10 +17,10 @@ const SLIDE_TRANSITION = {
 };
 
 /**
- * A panel over the bottom of the screen, above the keyboard. Render it while it is open. `footer` does not scroll. With
- * `isPersistent` it has no Close button and ignores a tap outside it, so only the system's Back calls `onDismiss`.
+ * A panel over the bottom of the screen, above the keyboard. Render it while it is open. `footer` does not scroll. While
+ * `isBusy` it has no Close button and ignores a tap outside it, so only Android's Back and VoiceOver's escape call `onDismiss`.
  */
-export default function BottomSheet({ title, footer, hasBackdrop, isPersistent = false, onDismiss, children }) {
+export default function BottomSheet({ title, footer, hasBackdrop, isBusy = false, onDismiss, children }) {
     const { t } = useLingui();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
@@ -28,7 +29,7 @@ export default function BottomSheet({ title, footer, hasBackdrop, isPersistent =
         <Overlay transition={SLIDE_TRANSITION} hasBackdrop={hasBackdrop}>
             <Modal
                 visible
-                dismissable={!isPersistent}
+                dismissable={!isBusy}
                 dismissableBackButton
                 theme={MODAL_THEME}
                 onDismiss={onDismiss}
@@ -52,12 +53,13 @@ export default function BottomSheet({ title, footer, hasBackdrop, isPersistent =
                     >
                         {title}
                     </Text>
-                    {!isPersistent && <AppIconButton icon="close" label={t`Close`} onPress={onDismiss} />}
+                    {!isBusy && <AppIconButton icon="close" label={t`Close`} onPress={onDismiss} />}
                 </View>
                 <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                     {children}
                 </ScrollView>
                 {footer && <View style={styles.footer}>{footer}</View>}
+                <DoubleTapGuard key={isBusy} />
             </Modal>
         </Overlay>
     );

@@ -1,45 +1,12 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useLingui } from '@lingui/react/macro';
-import { Text, useTheme } from 'react-native-paper';
-
-import AppButton from '~/components/controls/AppButton';
-import { RADII, SPACING } from '~/global/theme';
+import TaskProgress from '~/components/status/TaskProgress';
 
 import BottomSheet from './BottomSheet';
 
-/** Covers the screen while a task runs, and shows its `fraction` from 0 to 1. Cancel and the system's Back cancel it. */
+/** Covers the screen while a task runs. A sheet that starts the task shows TaskProgress itself, so that it stays in place. */
 export default function ProgressSheet({ title, label, fraction, onCancel }) {
-    const { t } = useLingui();
-    const { colors } = useTheme();
-    const percent = Math.round(fraction * 100);
-
     return (
-        <BottomSheet isPersistent title={title} onDismiss={onCancel}>
-            <View style={styles.caption}>
-                {/* The native spinner keeps turning while one step blocks the JavaScript thread. */}
-                <ActivityIndicator aria-hidden color={colors.primary} />
-                <Text variant="bodyLarge" style={styles.label}>
-                    {label}
-                </Text>
-            </View>
-            <View
-                accessible
-                role="progressbar"
-                aria-label={label}
-                aria-valuemin={0}
-                aria-valuemax={100}
-                aria-valuenow={percent}
-                style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
-            >
-                <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
-            </View>
-            <AppButton mode="tonal" label={t`Cancel`} onPress={onCancel} />
+        <BottomSheet isBusy title={title} onDismiss={onCancel}>
+            <TaskProgress label={label} fraction={fraction} onCancel={onCancel} />
         </BottomSheet>
     );
 }
-
-const styles = StyleSheet.create({
-    caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-    label: { flex: 1 },
-    bar: { height: SPACING.xs, borderRadius: RADII.full },
-});

@@ -8,8 +8,8 @@ import { shallowEqual, useSelector } from 'react-redux';
 import AppButton from '~/components/controls/AppButton';
 import SegmentedControl from '~/components/controls/SegmentedControl';
 import BottomSheet from '~/components/overlays/BottomSheet';
-import ProgressSheet from '~/components/overlays/ProgressSheet';
 import Notice from '~/components/status/Notice';
+import TaskProgress from '~/components/status/TaskProgress';
 import { isProArtwork } from '~/editor/export/exportChecks';
 import { getReplaceChoice } from '~/editor/export/replaceChoice';
 import { selectItemCount } from '~/editor/session/createEditorSession';
@@ -52,12 +52,12 @@ function FormatPicker({ artwork, pageIndex, itemCount, onSelect }) {
     );
 }
 
-function ExportProgress({ title, progress: { itemIndex, itemCount, fraction }, onCancel }) {
+function ExportProgress({ progress: { itemIndex, itemCount, fraction }, onCancel }) {
     const { t } = useLingui();
     const fileNumber = itemIndex + 1;
     const label = itemCount === 1 ? t`Making your file…` : t`Making file ${fileNumber} of ${itemCount}…`;
 
-    return <ProgressSheet title={title} label={label} fraction={fraction} onCancel={onCancel} />;
+    return <TaskProgress label={label} fraction={fraction} onCancel={onCancel} />;
 }
 
 /** Chooses the format and the destination, then shows the export's progress. Every export is also saved to the Album. */
@@ -83,7 +83,11 @@ export default function ExportSheet({ startExport, cancelExport, progress, onDis
     useViewOverride('isCovered', true);
 
     if (progress) {
-        return <ExportProgress title={title} progress={progress} onCancel={cancelExport} />;
+        return (
+            <BottomSheet isBusy title={title} onDismiss={cancelExport}>
+                <ExportProgress progress={progress} onCancel={cancelExport} />
+            </BottomSheet>
+        );
     }
     return (
         <BottomSheet title={title} onDismiss={onDismiss}>

@@ -8,7 +8,7 @@ import SegmentedControl from '~/components/controls/SegmentedControl';
 import { useAbortableTask } from '~/components/hooks/useAbortableTask';
 import { useAsyncAction } from '~/components/hooks/useAsyncAction';
 import BottomSheet from '~/components/overlays/BottomSheet';
-import ProgressSheet from '~/components/overlays/ProgressSheet';
+import TaskProgress from '~/components/status/TaskProgress';
 import ControlHint from '~/editor/controls/ControlHint';
 import { createFileName } from '~/global/fileNames';
 import { getPaperSizeId } from '~/global/locale';
@@ -68,12 +68,9 @@ export default function PrintTicketsSheet({ title, tickets, onDismiss }) {
 
     if (isExporting) {
         return (
-            <ProgressSheet
-                title={t`Print tickets`}
-                label={t`Laying out the pages…`}
-                fraction={fraction}
-                onCancel={abortTask}
-            />
+            <BottomSheet isBusy title={t`Print tickets`} onDismiss={abortTask}>
+                <TaskProgress label={t`Laying out the pages…`} fraction={fraction} onCancel={abortTask} />
+            </BottomSheet>
         );
     }
     return (
