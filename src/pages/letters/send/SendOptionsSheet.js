@@ -134,7 +134,7 @@ export default function SendOptionsSheet({ control, onDone, onDismiss }) {
     };
 
     return (
-        <BottomSheet title={t`Send options`} footer={<AppButton label={t`Done`} onPress={onDone} />} onDismiss={onDismiss}>
+        <BottomSheet title={t`Send options`} onDismiss={onDismiss}>
             <View style={styles.fieldRow}>
                 <FormTextField name="to" label={t({ message: 'To', context: 'letter' })} {...nameProps} />
                 <FormTextField name="from" label={t({ message: 'From', context: 'letter' })} {...nameProps} />
@@ -144,6 +144,7 @@ export default function SendOptionsSheet({ control, onDone, onDismiss }) {
             <PasswordOption control={control} />
             <Divider />
             <KeepOption control={control} />
+            <AppButton label={t`Done`} onPress={onDone} />
         </BottomSheet>
     );
 }
