@@ -33,15 +33,21 @@ const PLATFORM_SCREEN_TESTS = [
 
 const CORE_COUNT = availableParallelism();
 const EXTRA_WORKER_COUNT = Math.min(2, CORE_COUNT - 1);
+// A global is slow to look up from Jest's sandbox. React and the pixel loops use these the most.
+const INJECTED_GLOBALS = ['Array', 'Error', 'Float32Array', 'Map', 'Math', 'Number', 'Object', 'Set', 'Uint8Array'];
 const PURE_DIRECTORIES = ['color', 'letters', 'tickets'];
+// Without these, Jest lists every file of node_modules at each start.
+const ROOTS = ['config', 'dev', 'functions', 'src', 'test'].map(directory => `<rootDir>/${directory}`);
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const SOURCE_ALIAS = { '^~/(.*)$': '<rootDir>/src/$1' };
 
 function createNodeProject(displayName, testMatch) {
     return {
         displayName,
+        roots: ROOTS,
         testMatch,
         testEnvironment: '<rootDir>/test/setup/NodeEnvironment.js',
+        sandboxInjectedGlobals: INJECTED_GLOBALS,
         moduleNameMapper: SOURCE_ALIAS,
         transform: { '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
     };
@@ -49,17 +55,19 @@ function createNodeProject(displayName, testMatch) {
 
 function createPhoneProject(displayName, preset, testMatch, { testPathIgnorePatterns = [], hasLazyImports = false } = {}) {
     const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
-    const transformer = ['<rootDir>/test/setup/babelTransformer.js', { ...babelOptions, hasLazyImports }];
+    // Metro names the engine too. Without it, Babel compiles classes, destructuring and async functions to slower helpers.
+    const caller = { ...babelOptions.caller, engine: 'hermes' };
+    const transformer = ['<rootDir>/test/setup/babelTransformer.js', { ...babelOptions, caller, hasLazyImports }];
     return {
         // Projects with one id share their caches, so Babel compiles each file once per platform.
         id: `deckle-${preset.haste.defaultPlatform}`,
         displayName,
+        roots: ROOTS,
         testMatch,
         testPathIgnorePatterns: ['/node_modules/', ...testPathIgnorePatterns],
         testEnvironment: '<rootDir>/test/setup/PhoneEnvironment.js',
         testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-        // A global is slow to look up from Jest's sandbox, and pixel loops use this one.
-        sandboxInjectedGlobals: ['Math'],
+        sandboxInjectedGlobals: INJECTED_GLOBALS,
         resolver: 'react-native-worklets/jest/resolver.js',
         haste: preset.haste,
         moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
@@ -81,12 +89,13 @@ function createPhoneProject(displayName, preset, testMatch, { testPathIgnorePatt
 
 function createScreenProject(displayName, preset, testMatch) {
     const project = createPhoneProject(displayName, preset, testMatch);
-    return { ...project, setupFilesAfterEnv: [...project.setupFilesAfterEnv, '<rootDir>/test/setup/screenTests.js'] };
+    const setupPaths = ['<rootDir>/test/setup/renderOverhead.js', '<rootDir>/test/setup/screenTests.js'];
+    return { ...project, setupFilesAfterEnv: [...project.setupFilesAfterEnv, ...setupPaths] };
 }
 
 module.exports = {
-    // A screen test is idle for the 130 ms of each press, so extra workers fill the cores. Chromium fills them itself.
-    maxWorkers: CORE_COUNT + (process.env.TEST_STAGE === 'standalone' ? EXTRA_WORKER_COUNT : 0),
+    // A screen test is idle for the 130 ms of each press, so extra workers fill the cores.
+    maxWorkers: CORE_COUNT + EXTRA_WORKER_COUNT,
     testTimeout: 180_000,
     testSequencer: '<rootDir>/test/setup/LongestFirstSequencer.js',
     projects: [

@@ -1,4 +1,7 @@
 import { spawnSync } from 'node:child_process';
+import { mkdtemp, rmdir } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
 
 import { openPreview, runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
@@ -22,11 +25,6 @@ function listTestPaths() {
     return JSON.parse(stdout);
 }
 
-function runTestStage(stageName) {
-    const env = { NODE_OPTIONS, TEST_STAGE: stageName };
-    return runProcess('jest', ['--filter=./dev/scripts/lib/filterTestStage.js', ...jestArguments], { env });
-}
-
 // Metro builds a bundle on its first request, which takes longer than a test's timeout.
 async function preparePreview() {
     findChromium();
@@ -34,19 +32,26 @@ async function preparePreview() {
     await runWithBrowser(openPreview);
 }
 
-/** Runs the files that need no server while the servers start, then the rest. */
+async function startServers(testPaths, lockPath) {
+    try {
+        await Promise.all([
+            testPaths.some(isEmulatorTest) && ensureEmulators(),
+            testPaths.some(isPreviewTest) && preparePreview(),
+        ]);
+    } finally {
+        await rmdir(lockPath);
+    }
+}
+
+/** Runs Jest while the servers start. A file that needs them waits until `lockPath` is deleted. */
 async function runTests() {
     const testPaths = listTestPaths();
-    if (!testPaths.some(isEmulatorTest)) {
-        return runTestStage('standalone');
-    }
-    const [standaloneExitCode] = await Promise.all([
-        testPaths.every(isEmulatorTest) ? 0 : runTestStage('standalone'),
-        ensureEmulators(),
-        testPaths.some(isPreviewTest) && preparePreview(),
+    const lockPath = await mkdtemp(path.join(os.tmpdir(), 'deckle-server-startup-'));
+    const [exitCode] = await Promise.all([
+        runProcess('jest', jestArguments, { env: { NODE_OPTIONS, SERVER_STARTUP_LOCK_PATH: lockPath } }),
+        startServers(testPaths, lockPath),
     ]);
-    const serverExitCode = await runTestStage('servers');
-    return standaloneExitCode || serverExitCode;
+    return exitCode;
 }
 
 runCommand(() => runWithProcessCleanup(runTests));

@@ -1,11 +1,21 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
-// In descending order of duration: the suites over every tool, browser tests and screen tests.
-const LONG_FILE_PATTERNS = [/src\/tools\/__tests__\//, /test\/browser\//, /\.screen\.test\.js$/];
+const { isEmulatorTest, isPreviewTest } = require('../../dev/scripts/lib/testServers');
+
+const isScreenTest = testPath => testPath.endsWith('.screen.test.js');
+
+// The long kinds of file. The first two need no server, so they run while the servers start.
+const RANK_PREDICATES = [
+    testPath => testPath.includes('/src/tools/__tests__/'),
+    testPath => isScreenTest(testPath) && !isEmulatorTest(testPath),
+    isPreviewTest,
+    isScreenTest,
+    testPath => testPath.includes('/src/tools/'),
+];
 
 function getRank({ path }) {
-    const index = LONG_FILE_PATTERNS.findIndex(pattern => pattern.test(path));
-    return index === -1 ? LONG_FILE_PATTERNS.length : index;
+    const index = RANK_PREDICATES.findIndex(isMatch => isMatch(path));
+    return index === -1 ? RANK_PREDICATES.length : index;
 }
 
 /** Starts the longest kinds of file first. Without cached durations Jest orders by file size, and these files are small. */

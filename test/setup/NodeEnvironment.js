@@ -1,5 +1,7 @@
 const { TestEnvironment } = require('jest-environment-node');
 
+const { isEmulatorTest, waitForServers } = require('../../dev/scripts/lib/testServers');
+
 // An emulator closes a connection after 5 s of idleness. A worker that was busy for that long would still reuse it.
 function fetchWithoutKeepAlive(url, options) {
     const headers = new Headers(options?.headers);
@@ -7,11 +9,19 @@ function fetchWithoutKeepAlive(url, options) {
     return fetch(url, { ...options, headers });
 }
 
-/** Jest's Node environment, in which each fetch opens its own connection. */
+/** Jest's Node environment, in which each fetch opens its own connection and a file waits for the servers that it needs. */
 class NodeEnvironment extends TestEnvironment {
+    constructor(config, context) {
+        super(config, context);
+        this.testPath = context.testPath;
+    }
+
     async setup() {
         await super.setup();
         this.global.fetch = fetchWithoutKeepAlive;
+        if (isEmulatorTest(this.testPath)) {
+            await waitForServers();
+        }
     }
 }
 

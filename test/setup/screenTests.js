@@ -17,9 +17,3 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
         default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
     };
 });
-
-// React Native's preset makes this a jest.fn, which would record each of React's calls, several per rendered component.
-performance.now = Date.now;
-
-// React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 15;

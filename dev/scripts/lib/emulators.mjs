@@ -52,6 +52,8 @@ export async function startEmulators({ shouldPrintLog = false } = {}) {
         XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         FUNCTIONS_EMULATOR_PARALLEL: '6',
+        // The Firestore emulator gets too few requests for Java's optimizing compiler to save the time that it takes.
+        JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
     };
     const child = startProcess(firebasePath, [...args, '--project', PROJECT_ID], { env, output: 'pipe' });
 
