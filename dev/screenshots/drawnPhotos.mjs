@@ -95,11 +95,11 @@ function createLandscapeSvg({ sky, cloud, ridges, trees }, seed) {
     </svg>`;
 }
 
-/** Draws the landscapes of LANDSCAPE_NAMES in `browser` and returns their JPEG bytes. */
-export async function drawPhotos(browser) {
+/** Draws the first `photoCount` landscapes of LANDSCAPE_NAMES in `browser` and returns their JPEG bytes. */
+export async function drawPhotos(browser, photoCount = LANDSCAPE_NAMES.length) {
     const page = await browser.newPage({ viewport: { width: WIDTH, height: HEIGHT } });
     const photos = [];
-    for (const [seed, landscape] of Object.values(LANDSCAPES).entries()) {
+    for (const [seed, landscape] of Object.values(LANDSCAPES).slice(0, photoCount).entries()) {
         await page.setContent(`<body style="margin: 0">${createLandscapeSvg(landscape, seed)}</body>`);
         photos.push(await page.screenshot({ type: 'jpeg', quality: 92, timeout: 0 }));
     }

@@ -33,10 +33,10 @@ async function decodeForComparison({ bytes }) {
         async ({ fileBytes, width, height }) => {
             const resizeOptions = { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' };
             const context = new OffscreenCanvas(width, height).getContext('2d');
-            context.drawImage(await createImageBitmap(new Blob([Uint8Array.from(fileBytes)]), resizeOptions), 0, 0);
+            context.drawImage(await createImageBitmap(new Blob([fileBytes]), resizeOptions), 0, 0);
             return context.getImageData(0, 0, width, height).data;
         },
-        { fileBytes: [...bytes], ...COMPARISON_SIZE },
+        { fileBytes: new Uint8Array(bytes), ...COMPARISON_SIZE },
     );
     return { data, ...COMPARISON_SIZE };
 }
@@ -86,12 +86,21 @@ test('the gallery command exits 1 with the user’s message for a rejected photo
 });
 
 // The CPU is too slow to render these tools at the size of a real preview, so this comparison needs the GPU.
-test.each(['photoSketch', 'photoPainting'])('a phone-sized preview of %s has the strokes of its export', async toolId => {
-    const { callGallery, importPhoto } = await openGallery(browser);
-    const request = { entry: { toolId }, photos: [await importPhoto(photoPath)], maxEdgePx: PHONE_PREVIEW_EDGE_PX };
+describe('a phone-sized preview', () => {
+    let gallery;
+    let photo;
 
-    const previewPixels = await decodeForComparison(await callGallery('previewEntry', request));
-    const exportPixels = await decodeForComparison(await callGallery('exportEntry', request));
+    beforeAll(async () => {
+        gallery = await openGallery(browser);
+        photo = await gallery.importPhoto(photoPath);
+    });
 
-    expect(getMeanDifference(previewPixels, exportPixels)).toBeLessThan(PREVIEW_TOLERANCE);
+    test.each(['photoSketch', 'photoPainting'])('of %s has the strokes of its export', async toolId => {
+        const request = { entry: { toolId }, photos: [photo], maxEdgePx: PHONE_PREVIEW_EDGE_PX };
+
+        const previewPixels = await decodeForComparison(await gallery.callGallery('previewEntry', request));
+        const exportPixels = await decodeForComparison(await gallery.callGallery('exportEntry', request));
+
+        expect(getMeanDifference(previewPixels, exportPixels)).toBeLessThan(PREVIEW_TOLERANCE);
+    });
 });

@@ -17,7 +17,7 @@ let photo;
 beforeAll(async () => {
     browser = await launchBrowser();
     gallery = await openGallery(browser);
-    const [photoBytes] = await drawPhotos(browser);
+    const [photoBytes] = await drawPhotos(browser, 1);
     ({ photo } = await gallery.callGallery('importPhotoFile', new Uint8Array(photoBytes)));
 }, 300_000);
 
@@ -43,7 +43,7 @@ test.each(['cinema', 'boardingPass', 'concert'])('a %s ticket scans at 1080 px a
     const { bytes, params } = await exportSample({ toolId: 'photoTicket', params: { styleId } });
     const page = await browser.newPage();
 
-    const pixels = await page.evaluate(recompressPicture, { bytes, ...CHAT_COMPRESSION });
+    const pixels = await page.evaluate(recompressPicture, { bytes: new Uint8Array(bytes), ...CHAT_COMPRESSION });
 
     expect(readQrCode(pixels)).toBe(createTicketPayload(params.identity));
 });

@@ -9,7 +9,7 @@ let page;
 beforeAll(async () => {
     browser = await launchBrowser();
     page = await openPreview(browser, { reducedMotion: 'reduce' });
-    await addLibraryPhotos(page, (await drawPhotos(browser)).slice(0, 1));
+    await addLibraryPhotos(page, await drawPhotos(browser, 1));
 }, 300_000);
 
 afterAll(() => browser.close());

@@ -8,12 +8,20 @@ export const DEFAULT_LOCALE = 'en-GB';
 const OFFLINE_FLAGS = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--no-first-run'];
 // Only WebGL needs the software GPU. Chromium's CPU compositor draws the rest of a page faster.
 const SOFTWARE_GPU_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'];
+const DISABLED_FEATURES = [
+    // Each new page would also render the address bar's pop-ups, which costs more than most pages do.
+    ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+    // This list replaces Playwright's, so it repeats the features that send requests or that interfere with automation.
+    ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+    ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'PaintHolding'],
+];
 const ACTION_TIMEOUT_MS = 60_000;
 const NAVIGATION_TIMEOUT_MS = 300_000;
 
 /** Launches headless Chromium with WebGL on the software GPU and no background requests. */
 export function launchBrowser() {
-    return chromium.launch({ executablePath: findChromium(), args: [...OFFLINE_FLAGS, ...SOFTWARE_GPU_FLAGS] });
+    const args = [...OFFLINE_FLAGS, ...SOFTWARE_GPU_FLAGS, `--disable-features=${DISABLED_FEATURES.join(',')}`];
+    return chromium.launch({ executablePath: findChromium(), args });
 }
 
 /** Runs `task(browser)` in a new Chromium, and closes it afterwards. */
