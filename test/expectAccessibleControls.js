@@ -7,27 +7,30 @@ function isControl({ type, props }) {
     return typeof type === 'string' && (NATIVE_CONTROL_TYPES.includes(type) || Boolean(props.onClick ?? props.onPress));
 }
 
-function getSpokenText(node) {
+function getSpokenText(node, isHidden) {
     if (typeof node === 'string') {
         return node;
     }
-    return isHiddenFromAccessibility(node) ? '' : node.children.map(getSpokenText).join('');
+    return isHidden(node) ? '' : node.children.map(child => getSpokenText(child, isHidden)).join('');
 }
 
-function describeControl(control) {
+function describeControl(control, isHidden) {
     const { type, props } = control;
     return {
         role: props.role ?? props.accessibilityRole ?? NATIVE_CONTROL_TYPES.find(nativeType => nativeType === type),
-        label: props['aria-label'] ?? props.accessibilityLabel ?? getSpokenText(control),
+        label: props['aria-label'] ?? props.accessibilityLabel ?? getSpokenText(control, isHidden),
         testID: props.testID,
     };
 }
 
 /** Asserts that the screen has controls, and that each has a role and a label with a letter or a digit in it. */
 export function expectAccessibleControls() {
+    // Controls share most of their ancestors, and the cache checks each one once.
+    const cache = new WeakMap();
+    const isHidden = node => isHiddenFromAccessibility(node, { cache });
     const controls = screen.UNSAFE_root.findAll(isControl)
-        .filter(control => !isHiddenFromAccessibility(control))
-        .map(describeControl);
+        .filter(control => !isHidden(control))
+        .map(control => describeControl(control, isHidden));
 
     expect(controls).not.toHaveLength(0);
     expect(controls.filter(({ role, label }) => !role || !/[\p{L}\p{N}]/u.test(label))).toEqual([]);

@@ -14,7 +14,7 @@ import { pressControl, renderApp } from '../renderApp';
 import { createTestServices } from '../services/createTestServices';
 import { limitRenderSize } from './limitRenderSize';
 
-const DEFAULT_RENDER_EDGE_PX = 160;
+const DEFAULT_RENDER_EDGE_PX = 32;
 const CANVAS_LAYOUT = { x: 0, y: 0, width: 390, height: 440 };
 
 /** Returns the open editor. */
@@ -105,7 +105,7 @@ export function getDrawnArtworkRect() {
 }
 
 /** Returns the pixels of the artwork as the canvas shows it, scaled down to `maxEdgePx`. */
-export function readPreviewPixels(maxEdgePx = DEFAULT_RENDER_EDGE_PX) {
+export function readPreviewPixels(maxEdgePx) {
     const { sharedPicture, sharedSize } = findCanvasProps('sharedPicture');
     const size = limitSize(getDrawnArtworkRect(), maxEdgePx);
     return drawPixels(size, canvas => {

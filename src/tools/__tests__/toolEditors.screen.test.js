@@ -10,8 +10,6 @@ import { pressControl } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/services/createTestServices';
 import { TOOLS } from '../registry';
 
-const RENDER_EDGE_PX = 32;
-
 // A tool whose photo is optional opens without the picker.
 async function ensurePhoto(user) {
     const { session, pickPhotos } = getEditor();
@@ -24,20 +22,35 @@ async function ensurePhoto(user) {
     }
 }
 
-test.each(TOOLS.map(tool => [getI18n()._(tool.title), tool]))(
-    '%s opens from Home, labels the controls of each tab and exports to the Album',
-    async (title, tool) => {
-        const { photos, params } = loadToolSample(tool);
-        const services = createTestServices({ isSignedIn: true, isPro: true });
-        const previousLogEntries = getLogEntries();
-        const { user } = await openTool(tool, { photos, services, maxRenderEdgePx: RENDER_EDGE_PX });
-        await ensurePhoto(user);
-        await runWithPreviewFrame(() => getEditor().session.updateParams(params));
+async function openSample(tool) {
+    const { photos, params } = loadToolSample(tool);
+    const app = await openTool(tool, { photos, services: createTestServices({ isSignedIn: true, isPro: true }) });
+    await ensurePhoto(app.user);
+    await runWithPreviewFrame(() => getEditor().session.updateParams(params));
+    return app;
+}
+
+describe.each(TOOLS.map(tool => [getI18n()._(tool.title), tool]))('%s', (title, tool) => {
+    let previousLogEntries;
+
+    beforeEach(() => {
+        previousLogEntries = getLogEntries();
+    });
+
+    test('labels the controls of each tab', async () => {
+        const { user } = await openSample(tool);
 
         for (const tab of screen.getAllByRole('tab')) {
             await user.press(tab);
             expectAccessibleControls();
         }
+
+        expect(getLogEntries()).toEqual(previousLogEntries);
+    });
+
+    test('exports to the Album', async () => {
+        const { user, services } = await openSample(tool);
+
         const creation = await saveCreation(user, services);
         await pressControl(user, 'Back');
         await pressControl(user, 'Album');
@@ -45,5 +58,5 @@ test.each(TOOLS.map(tool => [getI18n()._(tool.title), tool]))(
         expect(await screen.findByLabelText(new RegExp(`^${title}, \\d`))).toBeOnTheScreen();
         expect(await services.mediaStore.hasFile(creation.outputUri)).toBe(true);
         expect(getLogEntries()).toEqual(previousLogEntries);
-    },
-);
+    });
+});

@@ -16,7 +16,9 @@ import { createTestArtwork, decodePixels, drawPixels } from '../../../test/pixel
 import { createTestServices } from '../../../test/services/createTestServices';
 import { TOOLS } from '../registry';
 
-const FILE_EDGE_PX = 64;
+// Files that differ at this size also differ at any larger one.
+const FILE_EDGE_PX = 32;
+const REPEATED_EXPORT_EDGE_PX = 64;
 const COMPARED_EXPORT_EDGE_PX = 192;
 const PREVIEW_EDGE_PX = 96;
 const GIF_FRAME_COUNT = 5;
@@ -56,12 +58,6 @@ describe.each(TOOLS.map(tool => [tool.id, tool]))('%s', (toolId, tool) => {
     const { photos, params: sampleParams, changes = [] } = loadToolSample(tool);
     const createArtwork = ({ params, outputFormat } = {}) =>
         createTestArtwork(tool, { photos, params: { ...sampleParams, ...params }, outputFormat });
-    let sampleHash;
-
-    beforeAll(async () => {
-        limitRenderSize(FILE_EDGE_PX);
-        sampleHash = await hashExportedFile(createArtwork());
-    });
 
     test('its sample changes every parameter', () => {
         const changedNames = ['styleId', ...changes.flatMap(change => Object.keys(change.params))];
@@ -70,6 +66,7 @@ describe.each(TOOLS.map(tool => [tool.id, tool]))('%s', (toolId, tool) => {
     });
 
     test('each parameter changes the exported file', async () => {
+        const sampleHash = await hashExportedFile(createArtwork());
         const ineffectiveChanges = [];
         for (const { params, given } of changes) {
             const baseHash = given ? await hashExportedFile(createArtwork(given), given.pageIndex) : sampleHash;
@@ -83,7 +80,10 @@ describe.each(TOOLS.map(tool => [tool.id, tool]))('%s', (toolId, tool) => {
     });
 
     test('a second export has the same bytes', async () => {
-        expect(await hashExportedFile(createArtwork())).toBe(sampleHash);
+        limitRenderSize(REPEATED_EXPORT_EDGE_PX);
+        const firstHash = await hashExportedFile(createArtwork());
+
+        expect(await hashExportedFile(createArtwork())).toBe(firstHash);
     });
 
     test('the preview matches the scaled-down export', async () => {

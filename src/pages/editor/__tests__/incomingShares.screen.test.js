@@ -15,7 +15,7 @@ const FILE_COUNT_PER_PHOTO = 2;
 
 async function launchWithShare(files) {
     const services = createTestServices();
-    limitRenderSize(48);
+    limitRenderSize(32);
     services.incomingShares.sharePhotos(files);
     const { user } = await renderApp({ services });
     await screen.findByText('Shared to Deckle');
@@ -23,7 +23,7 @@ async function launchWithShare(files) {
 }
 
 async function shareOverEditor(files, editedParams) {
-    const { user, services } = await openTool(instantJournalTool, { maxRenderEdgePx: 48 });
+    const { user, services } = await openTool(instantJournalTool);
     if (editedParams) {
         act(() => getEditor().session.updateParams(editedParams));
         await waitFor(async () =>

@@ -1,3 +1,4 @@
+import * as keyDerivation from '~/letters/keyDerivation';
 import { createDeliveryRequest } from '~/storage/deliveryRequestRecord';
 import { encryptBackup } from '~/storage/letterBackup';
 import { selectDeliveryState } from '~/store/reducers/letters';
@@ -14,6 +15,15 @@ import { deleteLetter } from '../letterDeletion';
 import { refreshSentLetters } from '../letterListing';
 
 const passphrase = 'four quiet paper boats';
+
+// The fault tests restore one file at every step, and each derivation of its key takes 600,000 iterations.
+beforeAll(() => {
+    const { deriveKeyBytes } = keyDerivation;
+    const keysByInput = {};
+    jest.spyOn(keyDerivation, 'deriveKeyBytes').mockImplementation(
+        (crypto, secret, salt) => (keysByInput[`${secret}:${salt}`] ??= deriveKeyBytes(crypto, secret, salt)),
+    );
+});
 
 async function createBackupBytes({ dispatch, services }) {
     const { fileName } = await dispatch(createLetterBackup({ passphrase }));

@@ -8,7 +8,6 @@ import { createTestServices } from '../../../../test/services/createTestServices
 function openFan() {
     return openTool(flowingLightFanTool, {
         services: createTestServices({ isSignedIn: true, isPro: true }),
-        maxRenderEdgePx: 32,
     });
 }
 

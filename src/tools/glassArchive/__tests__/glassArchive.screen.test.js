@@ -16,7 +16,6 @@ function openArchive(captureDates) {
     return openTool(glassArchiveTool, {
         photos,
         services: createTestServices({ isSignedIn: true, isPro: true }),
-        maxRenderEdgePx: 32,
     });
 }
 

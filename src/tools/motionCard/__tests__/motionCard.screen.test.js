@@ -9,7 +9,7 @@ import { pressControl } from '../../../../test/renderApp';
 // Tests run with Reduce Motion, so the preview starts paused.
 test('a paused preview shows the frame that is tapped', async () => {
     const photos = ['blue', 'red'].map(color => createSolidPhoto({ color }));
-    const { user } = await openTool(motionCardTool, { photos, maxRenderEdgePx: 32 });
+    const { user } = await openTool(motionCardTool, { photos });
     await openTab(user, 'Frames');
 
     await pressControl(user, 'Photo 2', 'radio');

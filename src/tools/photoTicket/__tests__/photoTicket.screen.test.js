@@ -64,7 +64,7 @@ test.each([
 
 describe('the export of a quantity of 3', () => {
     async function exportThreeTickets() {
-        const { user, services } = await openTool(photoTicketTool, { maxRenderEdgePx: 48 });
+        const { user, services } = await openTool(photoTicketTool);
         fillField('Title', 'Midsummer');
         await openGuestList(user);
         await pressControl(user, 'By quantity', 'radio');

@@ -12,6 +12,7 @@ import {
     saveCreation,
     tapCanvas,
 } from '../../../../test/editor/editorActions';
+import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
 import { getPixel } from '../../../../test/pixels/measurePixels';
 import { decodePixels } from '../../../../test/pixels/renderPixels';
 import { pressControl } from '../../../../test/renderApp';
@@ -28,7 +29,10 @@ async function chooseStamp(user, name) {
 
 test('a postcard stores a transparent copy of a stamp from Stamp Studio', async () => {
     const { user, services } = await openTool(stampStudioTool);
+    // The corner pixel must lie inside a perforation.
+    limitRenderSize(160);
     const stampCreation = await saveCreation(user, services);
+    limitRenderSize(32);
     await pressControl(user, 'Back');
     await pressControl(user, 'Postcard');
     await choosePhotos(user, 1);
@@ -96,6 +100,8 @@ describe('the export sheet of a PDF', () => {
 
     test('shares a print-shop file that is named after the caption', async () => {
         const { user, services } = await openPdfSheet();
+        // A page must be larger than its bleed.
+        limitRenderSize(160);
 
         fireEvent(screen.getByRole('switch', { name: 'For a print shop' }), 'valueChange', true);
         await pressControl(user, 'Share or print');

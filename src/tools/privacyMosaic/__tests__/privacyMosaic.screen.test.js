@@ -16,6 +16,7 @@ import {
     tapCanvas,
     waitForEditor,
 } from '../../../../test/editor/editorActions';
+import { limitRenderSize } from '../../../../test/editor/limitRenderSize';
 import { addExifOrientation } from '../../../../test/pixels/imageFiles';
 import { findPixelBounds, getMeanDifference } from '../../../../test/pixels/measurePixels';
 import { createTestPhoto } from '../../../../test/pixels/photoFactories';
@@ -23,6 +24,7 @@ import { decodePixels } from '../../../../test/pixels/renderPixels';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { getPointBounds } from '../regions';
 
+const RENDER_EDGE_PX = 160;
 const TOP_LEFT = { x: 0.2, y: 0.2 };
 const CENTER = { x: 0.5, y: 0.5 };
 
@@ -32,7 +34,7 @@ function listRegionBounds() {
 }
 
 async function openWithRectangle(options) {
-    const app = await openTool(privacyMosaicTool, options);
+    const app = await openTool(privacyMosaicTool, { maxRenderEdgePx: RENDER_EDGE_PX, ...options });
     await dragOnCanvas(TOP_LEFT, CENTER);
     return app;
 }
@@ -135,6 +137,7 @@ describe('regions', () => {
                 height: 144,
                 getColor: (x, y) => (x < 12 && y < 12 ? [255, 0, 0] : [255, 255, 255]),
             });
+            limitRenderSize(RENDER_EDGE_PX);
             const { user, services } = await renderApp();
             services.photoLibrary.addPhoto({
                 bytes: addExifOrientation(image.encodeToBytes(ImageFormat.JPEG, 95), orientation),

@@ -104,7 +104,10 @@ describe('faces', () => {
 });
 
 test('the PNG export differs from a screenshot only in the tapped line', async () => {
-    const { user, services } = await openTool(privacyMosaicTool, { photos: [createScreenshotPhoto(140)] });
+    const { user, services } = await openTool(privacyMosaicTool, {
+        photos: [createScreenshotPhoto(140)],
+        maxRenderEdgePx: 160,
+    });
     await screen.findByLabelText('Cover 3 lines');
 
     await tapCanvas({ x: 0.5, y: 0.5 });

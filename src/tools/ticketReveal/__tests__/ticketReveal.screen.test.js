@@ -77,7 +77,7 @@ test('Export requires a hidden picture', async () => {
 test('a saved ticket exports as a GIF with long first and last frames', async () => {
     const services = createTestServices();
     await storeTestTicket(services);
-    const { user } = await openTool(ticketRevealTool, { services, maxRenderEdgePx: 64 });
+    const { user } = await openTool(ticketRevealTool, { services });
     await pressControl(user, 'A saved ticket');
     await pressControl(user, /^Photo Ticket, /);
     await screen.findByRole('button', { name: 'Scratch for me' });

@@ -17,7 +17,7 @@ import { loadYearlyDateParams } from '../yearlyDates/storedDates';
 const JANUARY_13_POINT = { x: 0.37, y: 0.8 };
 
 async function startBirthday() {
-    const app = await openTool(photoCalendarTool, { maxRenderEdgePx: 32 });
+    const app = await openTool(photoCalendarTool);
     await runWithPreviewFrame(() => getEditor().session.updateParams({ year: 2027, startMonthIndex: 0 }));
     await tapCanvas(JANUARY_13_POINT);
     await app.user.paste(await screen.findByLabelText('Name'), 'Birthday');

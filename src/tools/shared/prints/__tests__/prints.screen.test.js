@@ -12,7 +12,7 @@ const FULL_CAPTION = `${'a'.repeat(59)}👨‍👩‍👧‍👦`;
 const PHOTOS = ['2019-03-02', '2024-08-30'].map(capturedOn => createScenePhoto({ capturedOn }));
 
 function openPrintTool(tool, photos = PHOTOS) {
-    return openTool(tool, { photos, maxRenderEdgePx: 32 });
+    return openTool(tool, { photos });
 }
 
 async function replacePhoto(user) {

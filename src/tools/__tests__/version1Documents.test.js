@@ -48,11 +48,11 @@ async function openDraft({ tool: toolId, photos, params, updatedAt }) {
 describe.each([
     ['creation', openCreation],
     ['draft', openDraft],
-])('a version 1 %s', (_, openWork) => {
+])('a version 1 %s', (_, openDocument) => {
     test.each(CREATIONS)('of $tool opens with its photos, parameters and page', async creation => {
         const { photos, params } = creation;
 
-        const { editor, session } = await openWork(creation);
+        const { editor, session } = await openDocument(creation);
 
         expect(session.getState()).toMatchObject({ photos, params, view: { pageIndex: params.monthIndex ?? 0 } });
         expect(await findBlockedItem(editor.listExportRequests(), phone.services)).toBeNull();
