@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { showToast } from '~/global/toast';
+
 import { renderApp } from '../../../test/renderApp';
 import DoubleTapGuard from '../controls/DoubleTapGuard';
 import LetterRowList from '../letters/LetterRowList';
@@ -51,6 +53,16 @@ test('a guard mounts when another screen opens', async () => {
     await waitFor(() => expect(queryGuards()).toHaveLength(0));
 
     fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
+
+    expect(queryGuards()).toHaveLength(1);
+});
+
+test("a guard mounts when a toast's action is pressed", async () => {
+    await renderApp();
+    act(() => showToast('Deleted', { label: 'Undo', onPress: () => {} }));
+    await waitFor(() => expect(queryGuards()).toHaveLength(0));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
     expect(queryGuards()).toHaveLength(1);
 });

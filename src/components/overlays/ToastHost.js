@@ -4,6 +4,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 import Touchable from '~/components/controls/Touchable';
 import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
@@ -11,15 +12,10 @@ import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 // Room for a toast of four lines above a sheet of any height.
 const MIN_AREA_HEIGHT = 120;
 
-function ToastCard({ icon, message, action }) {
+function ToastCard({ icon, message, action, onAction }) {
     const translateText = useTranslateText();
     const { colors } = useTheme();
     const textStyle = { color: colors.inverseOnSurface };
-
-    function handleAction() {
-        Toast.hide();
-        action.onPress();
-    }
 
     return (
         <View
@@ -34,7 +30,7 @@ function ToastCard({ icon, message, action }) {
                 {translateText(message)}
             </Text>
             {action && (
-                <Touchable onPress={handleAction} style={styles.action}>
+                <Touchable onPress={() => onAction(action)} style={styles.action}>
                     <Text variant="labelLarge" style={[styles.actionLabel, textStyle]}>
                         {translateText(action.label)}
                     </Text>
@@ -44,15 +40,6 @@ function ToastCard({ icon, message, action }) {
     );
 }
 
-function renderToast(icon, { isVisible, text1, props }) {
-    return isVisible ? <ToastCard icon={icon} message={text1} action={props.action} /> : null;
-}
-
-const TOAST_CONFIG = {
-    info: toast => renderToast('information-outline', toast),
-    error: toast => renderToast('alert-circle-outline', toast),
-};
-
 /** Sets the list of `{ id, top }` that holds each visible ToastAnchor, in points from the top of the screen. */
 export const ToastAnchorContext = createContext(null);
 
@@ -60,17 +47,32 @@ export const ToastAnchorContext = createContext(null);
 export default function ToastHost({ children }) {
     const insets = useSafeAreaInsets();
     const [anchors, setAnchors] = useState([]);
+    const [actionPressCount, setActionPressCount] = useState(0);
     const anchorTop = Math.min(...anchors.map(anchor => anchor.top));
     const maxHeight = anchors.length > 0 ? Math.max(anchorTop, insets.top + MIN_AREA_HEIGHT) : undefined;
+
+    function handleAction(action) {
+        setActionPressCount(count => count + 1);
+        Toast.hide();
+        action.onPress();
+    }
+
+    function renderToast(icon, { isVisible, text1, props }) {
+        return isVisible ? <ToastCard icon={icon} message={text1} action={props.action} onAction={handleAction} /> : null;
+    }
 
     return (
         <ToastAnchorContext value={setAnchors}>
             {children}
+            <DoubleTapGuard key={actionPressCount} />
             <KeyboardAvoidingView behavior="padding" style={styles.layer}>
                 <View style={[styles.area, { maxHeight, marginBottom: insets.bottom }]}>
                     <Toast
                         type="info"
-                        config={TOAST_CONFIG}
+                        config={{
+                            info: toast => renderToast('information-outline', toast),
+                            error: toast => renderToast('alert-circle-outline', toast),
+                        }}
                         position="bottom"
                         bottomOffset={SPACING.md}
                         avoidKeyboard={false}
