@@ -1,7 +1,8 @@
 import { convertToBase64Url } from '~/letters/link';
 
 function decodeBase64(text) {
-    return Uint8Array.from(atob(text), character => character.charCodeAt(0));
+    const binary = atob(text);
+    return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
 }
 
 /** The part of the app's crypto service that decryptLetter uses. `subtle` is undefined outside a secure context. */

@@ -37,7 +37,7 @@ async function showLetter(sharedLetter, link) {
     const letter = await waitForOpen(await decryptLetter(browserCrypto, sharedLetter, link.key));
     // A failed count is ignored, because the letter is already decrypted.
     fetch(`${getLetterUrl(link.id)}/open`, { method: 'POST', keepalive: true }).catch(() => {});
-    await playOpeningAnimation(letter.title);
+    await playOpeningAnimation(letter);
     showView(createLetterView(letter, link));
     scrollTo(0, 0);
     document.querySelector('h1').focus({ preventScroll: true });

@@ -21,6 +21,7 @@
     height: 100%;
 }
 
+.sealed,
 .interior {
     box-shadow:
         0 1px 3px rgb(28 15 5 / 24%),

@@ -1,5 +1,5 @@
 import { createAddressLabel } from '~/letters/artwork/addressLabel';
-import { createEnvelopeLayers, ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
+import { createEnvelopeDrawing, createEnvelopeLayers, ENVELOPE_ASPECT_RATIO } from '~/letters/artwork/envelope';
 import { createPaperDrawing } from '~/letters/artwork/paper';
 import { setPaletteProperties } from '~/letters/dom/attachPaper';
 import { createSvgElement } from '~/letters/dom/createSvgElement';
@@ -34,15 +34,7 @@ function createAddressLine({ text, ...properties }) {
 
 /** Returns the sealed envelope of `letter` above the element `caption`. With `onClick`, a button covers the envelope. */
 export function createEnvelopeView(letter, { caption, onClick }) {
-    const layers = createEnvelopeLayers(letter);
-    const envelope = createElement('div', { class: 'envelope' }, [
-        createLayer('open-flap', layers.openFlap),
-        createLayer('interior', layers.interior),
-        createLayer('card', createPaperDrawing(letter, ENVELOPE_ASPECT_RATIO)),
-        createLayer('pocket', layers.pocket),
-        createLayer('closed-flap', layers.closedFlap),
-        createLayer('seal', layers.seal),
-    ]);
+    const envelope = createElement('div', { class: 'envelope' }, [createLayer('sealed', createEnvelopeDrawing(letter))]);
     const toLine = letter.to && formatMessage(MESSAGES.to, { name: letter.to });
     const fromLine = letter.from && formatMessage(MESSAGES.from, { name: letter.from });
     // The label is laid out for an envelope 1 wide, and envelope.css multiplies its lengths by the real width.
@@ -64,11 +56,27 @@ export function createEnvelopeView(letter, { caption, onClick }) {
     return view;
 }
 
-/** Opens the envelope that is on the page, with `title` on its card. Resolves when the animation has ended. */
-export function playOpeningAnimation(title) {
+function createOpeningLayers(letter) {
+    const layers = createEnvelopeLayers(letter);
+    const card = createLayer('card', createPaperDrawing(letter, ENVELOPE_ASPECT_RATIO));
+    card.dataset.title = letter.title;
+    return [
+        createLayer('open-flap', layers.openFlap),
+        createLayer('interior', layers.interior),
+        card,
+        createLayer('pocket', layers.pocket),
+        createLayer('closed-flap', layers.closedFlap),
+        createLayer('seal', layers.seal),
+    ];
+}
+
+/** Opens the envelope of `letter` that is on the page. Resolves when the animation ends, or at once under Reduce Motion. */
+export async function playOpeningAnimation(letter) {
+    if (matchMedia('(prefers-reduced-motion)').matches) {
+        return;
+    }
     const view = document.querySelector('.envelope-view');
-    view.querySelector('.card').dataset.title = title;
+    view.querySelector('.sealed').replaceWith(...createOpeningLayers(letter));
     view.classList.add('is-opening');
-    // Under Reduce Motion the style sheet starts no animation, so this resolves at once.
-    return Promise.allSettled(view.getAnimations({ subtree: true }).map(animation => animation.finished));
+    await Promise.allSettled(view.getAnimations({ subtree: true }).map(animation => animation.finished));
 }

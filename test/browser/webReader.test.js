@@ -42,6 +42,24 @@ describe('opening', () => {
         expect(await getOpenCount()).toBe(1);
     });
 
+    test('a click animates the seal, the flap and a card with the title', async () => {
+        await page.emulateMedia({ reducedMotion: 'no-preference' });
+        await visitLetter();
+
+        const animatedLayers = await page.getByRole('button', { name: 'Open the letter' }).evaluate(button => {
+            button.click();
+            const layers = [...document.querySelectorAll('.layer')].filter(layer => layer.getAnimations().length > 0);
+            return layers.map(layer => ({ name: layer.classList[1], title: layer.dataset.title }));
+        });
+
+        expect(animatedLayers).toEqual([
+            { name: 'open-flap' },
+            { name: 'card', title: 'Spring' },
+            { name: 'closed-flap' },
+            { name: 'seal' },
+        ]);
+    });
+
     test('a letter in wire format 1 opens', async () => {
         const { id, link, sharedLetter, content } = VERSION_1_LETTER;
         await firestore.doc(`sharedLetters/${id}`).set(sharedLetter);

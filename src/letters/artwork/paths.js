@@ -1,8 +1,12 @@
 const FULL_TURN_RADIANS = 2 * Math.PI;
 
+function roundCoordinate(value) {
+    return Math.round(value * 100) / 100;
+}
+
 /** A template tag for SVG path data that rounds each interpolated number to two decimals. */
 export function formatPath(strings, ...numbers) {
-    return String.raw({ raw: strings }, ...numbers.map(number => Math.round(number * 100) / 100));
+    return numbers.reduce((path, number, index) => path + roundCoordinate(number) + strings[index + 1], strings[0]);
 }
 
 /** Concatenates the path data that `createPath(index)` returns for each index below `count`. */
@@ -33,7 +37,7 @@ export function offsetPoint([x, y], turns, distance) {
 
 /** Returns an open path through `points`. */
 export function createPolylinePath(points) {
-    return `M${points.map(([x, y]) => formatPath`${x} ${y}`).join('L')}`;
+    return `M${points.map(point => `${roundCoordinate(point[0])} ${roundCoordinate(point[1])}`).join('L')}`;
 }
 
 /** Returns a circle around `[x, y]`. */
