@@ -65,13 +65,14 @@
     position: absolute;
     inset: calc(var(--envelope-width) * var(--y)) 0 auto;
     color: var(--color);
-    font-family: Caveat, 'Ma Shan Zheng', 'Kaiti SC', KaiTi, serif;
+    /* Chinese uses the device's fonts. A web font is megabytes whole, and requests for its slices would reveal the names. */
+    font-family: Caveat, 'Kaiti SC', KaiTi, serif;
     font-size: calc(var(--envelope-width) * var(--fontSize));
     line-height: calc(var(--envelope-width) * var(--height));
     white-space: nowrap;
 }
 
-/* Ma Shan Zheng has simplified characters only. */
+/* Those Kai fonts have the glyph forms of Simplified Chinese. */
 .address-line:is(:lang(ja), :lang(zh-Hant)) {
     font-family: Caveat, serif;
 }

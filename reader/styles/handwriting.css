@@ -19,12 +19,3 @@
     src: url('@fontsource/caveat/files/caveat-cyrillic-500-normal.woff2');
     unicode-range: U+0400-045F, U+0490-0491;
 }
-
-/* One file for all characters: requests for subsets would tell the server which characters the names have. */
-@font-face {
-    font-family: 'Ma Shan Zheng';
-    font-display: swap;
-    src: url('@fontsource/ma-shan-zheng/files/ma-shan-zheng-chinese-simplified-400-normal.woff2');
-    size-adjust: 82%;
-    unicode-range: U+4E00-9FFF;
-}

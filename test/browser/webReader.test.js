@@ -122,6 +122,16 @@ describe('opening', () => {
         }
     });
 
+    test('an envelope with Chinese names requests only Latin fonts', async () => {
+        const fontNames = [];
+        page.on('request', request => fontNames.push(...(request.url().match(/(?<=fonts\/)\D+(?=-)/) ?? [])));
+
+        await visitLetter(createLetterContent({ to: '王小明', from: '奶奶' }));
+        await page.evaluate('document.fonts.ready');
+
+        expect(new Set(fontNames)).toEqual(new Set(['eb-garamond-latin', 'caveat-latin']));
+    });
+
     test('nothing violates the content security policy or throws', async () => {
         const errorMessages = [];
         page.on('console', message => errorMessages.push(message.text()));
