@@ -14,6 +14,20 @@
     display: none;
 }
 
+/* Inline, so that copied text has no line feed between blocks. The padding keeps overhanging glyphs from being clipped. */
+@media screen {
+    .text-block {
+        display: inline-block;
+        width: 100%;
+        margin: 0 -0.5em;
+        padding: 0 0.5em;
+        vertical-align: top;
+        content-visibility: auto;
+        /* An upper estimate, because a jump to the page's end stops short when blocks grow. */
+        contain-intrinsic-height: auto calc(250 * var(--letter-line-height));
+    }
+}
+
 @media screen and (min-width: 40rem) {
     .letter-view .letter-page {
         --letter-line-height: calc(2.25rem * var(--text-scale, 1));

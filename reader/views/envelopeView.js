@@ -4,6 +4,7 @@ import { createPaperDrawing } from '~/letters/artwork/paper';
 import { setPaletteProperties } from '~/letters/dom/attachPaper';
 import { createSvgElement } from '~/letters/dom/createSvgElement';
 import { OPENING_GEOMETRY, OPENING_STEPS } from '~/letters/openingAnimation';
+import { getFirstBlockText } from '~/letters/textBlocks';
 
 import { createButton, createElement } from '../createElement';
 import { formatMessage, MESSAGES } from '../messages';
@@ -35,8 +36,9 @@ function createAddressLine({ text, ...properties }) {
 /** Returns the sealed envelope of `letter` above the element `caption`. With `onClick`, a button covers the envelope. */
 export function createEnvelopeView(letter, { caption, onClick }) {
     const envelope = createElement('div', { class: 'envelope' }, [createLayer('sealed', createEnvelopeDrawing(letter))]);
-    const toLine = letter.to && formatMessage(MESSAGES.to, { name: letter.to });
-    const fromLine = letter.from && formatMessage(MESSAGES.from, { name: letter.from });
+    // A line is laid out at once, so it shows one block. That is ample for the app's names of up to 40 graphemes.
+    const toLine = letter.to && formatMessage(MESSAGES.to, { name: getFirstBlockText(letter.to) });
+    const fromLine = letter.from && formatMessage(MESSAGES.from, { name: getFirstBlockText(letter.from) });
     // The label is laid out for an envelope 1 wide, and envelope.css multiplies its lengths by the real width.
     const label = createAddressLabel({ toLine, fromLine, paletteId: letter.paletteId }, 1);
     if (label) {
@@ -59,7 +61,7 @@ export function createEnvelopeView(letter, { caption, onClick }) {
 function createOpeningLayers(letter) {
     const layers = createEnvelopeLayers(letter);
     const card = createLayer('card', createPaperDrawing(letter, ENVELOPE_ASPECT_RATIO));
-    card.dataset.title = letter.title;
+    card.dataset.title = getFirstBlockText(letter.title);
     return [
         createLayer('open-flap', layers.openFlap),
         createLayer('interior', layers.interior),

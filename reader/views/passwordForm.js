@@ -1,5 +1,6 @@
 import { createButton, createElement } from '../createElement';
 import { formatMessage, MESSAGES } from '../messages';
+import { createTextContent } from './letterText';
 
 // A masked input also turns input methods off, so a Chinese password can be typed only while it is shown.
 function createVisibilityButton(input) {
@@ -31,7 +32,7 @@ export function createPasswordForm(passwordHint, { onSubmit, onError }) {
         createElement(
             'p',
             { translate: 'no' },
-            passwordHint ? [formatMessage(MESSAGES.passwordHint, { hint: passwordHint })] : [],
+            passwordHint ? createTextContent(formatMessage(MESSAGES.passwordHint, { hint: passwordHint })) : [],
         ),
         createElement('div', { class: 'field' }, [input, createVisibilityButton(input)]),
         errorText,
