@@ -37,7 +37,7 @@ function postOpen(id) {
 }
 
 async function readPageData(response) {
-    return JSON.parse(/type="application\/json">(.*?)<\/script>/.exec(await response.text())[1]);
+    return JSON.parse(/id="page-data" type="application\/json">(.*?)<\/script>/.exec(await response.text())[1]);
 }
 
 describe('the page', () => {
