@@ -9,6 +9,8 @@ import { getFirstBlockText } from '~/letters/textBlocks';
 import { createButton, createElement } from '../createElement';
 import { formatMessage, MESSAGES } from '../messages';
 
+const KANA_OR_HAN_RUN_PATTERN = /([\u3040-\u9FFF]+)/;
+
 function createLayer(className, drawing) {
     return createElement('span', { class: `layer ${className}` }, [createSvgElement(drawing)]);
 }
@@ -28,7 +30,11 @@ function setAnimationProperties(element) {
 }
 
 function createAddressLine({ text, ...properties }) {
-    const line = createElement('span', { class: 'address-line', translate: 'no' }, [text]);
+    // The matches, at odd indices, fill their em square. At Caveat's size they would touch the label's border.
+    const runs = text
+        .split(KANA_OR_HAN_RUN_PATTERN)
+        .map((run, index) => (index % 2 === 1 ? createElement('small', {}, [run]) : run));
+    const line = createElement('span', { class: 'address-line', translate: 'no' }, runs);
     setProperties(line, properties);
     return line;
 }
