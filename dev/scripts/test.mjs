@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { mkdtemp, rmdir } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -12,8 +13,16 @@ import { runProcess, runWithProcessCleanup } from './lib/processes.mjs';
 import { isEmulatorTest, isPreviewTest } from './lib/testServers.js';
 
 const jestArguments = process.argv.slice(2);
-// Rendering allocates many short-lived objects, and a larger young generation collects them less often.
-const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+const JEST_PATH = createRequire(import.meta.url).resolve('jest/bin/jest');
+// Jest's workers inherit these.
+const V8_FLAGS = [
+    // Rendering allocates many short-lived objects, and a larger young generation collects them less often.
+    '--max-semi-space-size=64',
+    // Frees a finished file's sandbox at the next collection. A smaller heap also lets a worker exit within Jest's 500 ms.
+    '--retain-maps-for-n-gc=0',
+    // Optimized code lasts for one file, which is too short for inlining to save the time that it takes to compile.
+    '--no-turbo-inlining',
+];
 
 function listTestPaths() {
     const { status, stdout, stderr } = spawnSync('jest', ['--listTests', '--json=true', ...jestArguments], {
@@ -47,8 +56,9 @@ async function startServers(testPaths, lockPath) {
 async function runTests() {
     const testPaths = listTestPaths();
     const lockPath = await mkdtemp(path.join(os.tmpdir(), 'deckle-server-startup-'));
+    const env = { SERVER_STARTUP_LOCK_PATH: lockPath };
     const [exitCode] = await Promise.all([
-        runProcess('jest', jestArguments, { env: { NODE_OPTIONS, SERVER_STARTUP_LOCK_PATH: lockPath } }),
+        runProcess(process.execPath, [...V8_FLAGS, JEST_PATH, ...jestArguments], { env }),
         startServers(testPaths, lockPath),
     ]);
     return exitCode;

@@ -1,21 +1,12 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
-const { isEmulatorTest, isPreviewTest } = require('../../dev/scripts/lib/testServers');
-
-const isScreenTest = testPath => testPath.endsWith('.screen.test.js');
-
-// The long kinds of file. The first two need no server, so they run while the servers start.
-const RANK_PREDICATES = [
-    testPath => testPath.includes('/src/tools/__tests__/'),
-    testPath => isScreenTest(testPath) && !isEmulatorTest(testPath),
-    isPreviewTest,
-    isScreenTest,
-    testPath => testPath.includes('/src/tools/'),
-];
+// The suites over every tool need no server, so they run while the servers start. The other long files share one rank,
+// so that those that are often idle run beside those that fill a core.
+const LONG_FILE_PATTERNS = [/src\/tools\/__tests__\//, /src\/tools\/|test\/browser\/|\.screen\.test\.js$/];
 
 function getRank({ path }) {
-    const index = RANK_PREDICATES.findIndex(isMatch => isMatch(path));
-    return index === -1 ? RANK_PREDICATES.length : index;
+    const index = LONG_FILE_PATTERNS.findIndex(pattern => pattern.test(path));
+    return index === -1 ? LONG_FILE_PATTERNS.length : index;
 }
 
 /** Starts the longest kinds of file first. Without cached durations Jest orders by file size, and these files are small. */

@@ -3,10 +3,12 @@ const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 
 const NodeEnvironment = require('./NodeEnvironment');
 
+const MAX_CANVASKIT_MEMORY_BYTES = 200 * 1024 * 1024;
+
 // V8 reuses the machine code of a WebAssembly module while the module is referenced, so a worker compiles CanvasKit once.
 let compiledModule;
-// CanvasKit never frees what a test leaves undisposed, so only an instance that no file has used passes to the next file.
-let unusedCanvasKit;
+// The 128 MB of a new instance start a full garbage collection, so a worker's files share one.
+let sharedCanvasKit;
 
 async function createCanvasKit() {
     compiledModule ??= await WebAssembly.compile(readFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')));
@@ -20,6 +22,14 @@ async function createCanvasKit() {
     return canvasKit;
 }
 
+// CanvasKit never frees what a test leaves undisposed, so an instance is replaced once its memory has grown.
+async function getCanvasKit() {
+    if (!sharedCanvasKit || sharedCanvasKit.HEAPU8.length > MAX_CANVASKIT_MEMORY_BYTES) {
+        sharedCanvasKit = await createCanvasKit();
+    }
+    return sharedCanvasKit;
+}
+
 /** NodeEnvironment with CanvasKit, on which Skia's mock draws. A file's timers and requests end with it. */
 class PhoneEnvironment extends NodeEnvironment {
     timers = [];
@@ -27,7 +37,7 @@ class PhoneEnvironment extends NodeEnvironment {
 
     async setup() {
         await super.setup();
-        await this.provideCanvasKit();
+        this.global.CanvasKit = await getCanvasKit();
         this.trackTimers('setTimeout');
         this.trackTimers('setInterval');
         this.dropLateResponses();
@@ -40,16 +50,6 @@ class PhoneEnvironment extends NodeEnvironment {
     async teardown() {
         this.timers.forEach(timer => clearTimeout(timer.deref()));
         await super.teardown();
-    }
-
-    async provideCanvasKit() {
-        const canvasKit = (unusedCanvasKit ??= await createCanvasKit());
-        Object.defineProperty(this.global, 'CanvasKit', {
-            get() {
-                unusedCanvasKit = undefined;
-                return canvasKit;
-            },
-        });
     }
 
     // A background request that settled after the last test would run the app's code in a closed sandbox.

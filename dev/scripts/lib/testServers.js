@@ -1,4 +1,4 @@
-// CommonJS, because Jest requires its environment and its sequencer, which import this file.
+// CommonJS, because Jest requires its environment, which imports this file.
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { setTimeout } = require('node:timers/promises');

@@ -55,7 +55,7 @@ test.each([
 
     await pressControl(user, name, role);
 
-    await waitFor(() => expect(screen.queryAllByText('That failed')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryByText('That failed')).not.toBeOnTheScreen());
     // The library's own timeout does not call hide.
     expect(hideSpy).toHaveBeenCalledTimes(1);
 });
@@ -96,7 +96,7 @@ test('Undo is dismissed when another screen opens over its own', async () => {
 
     await pressControl(user, 'Settings');
 
-    await waitFor(() => expect(screen.queryAllByText('Undo')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryByText('Undo')).not.toBeOnTheScreen());
     expect(hideSpy).toHaveBeenCalledTimes(1);
 });
 
@@ -109,7 +109,7 @@ test('Undo that followed the user back is dismissed when another screen opens', 
 
     await pressControl(user, 'Your creations');
 
-    await waitFor(() => expect(screen.queryAllByText('Undo')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryByText('Undo')).not.toBeOnTheScreen());
     expect(hideSpy).toHaveBeenCalledTimes(1);
 });
 

@@ -51,7 +51,7 @@ describe('the prompt at the first Keep private', () => {
 
         await pressControl(user, 'No, thanks');
 
-        await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).toBeNull());
+        await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen());
         expect(listRowTitles()).toEqual(['Spring']);
     });
 });
@@ -99,7 +99,7 @@ test('a lock removes private letters from search results behind another screen',
 
     emitAppState('background');
 
-    await waitFor(() => expect(screen.queryAllByText('Diary', { includeHiddenElements: true })).toHaveLength(0));
+    await waitFor(() => expect(screen.queryByText('Diary', { includeHiddenElements: true })).not.toBeOnTheScreen());
 });
 
 describe('a lock with a private letter open', () => {

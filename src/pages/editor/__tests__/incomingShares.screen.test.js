@@ -38,7 +38,9 @@ async function shareOverEditor(files, editedParams) {
 }
 
 async function waitForNewEditor() {
-    await waitFor(() => expect(screen.queryByText('Shared to Deckle', { includeHiddenElements: true })).toBeNull());
+    await waitFor(() =>
+        expect(screen.queryByText('Shared to Deckle', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
     await waitForEditor();
 }
 

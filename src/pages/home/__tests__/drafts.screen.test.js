@@ -66,7 +66,7 @@ test('discarding a draft from Home deletes its working copies', async () => {
     await pressControl(user, 'Discard Privacy Mosaic');
     await pressControl(user, 'Discard');
 
-    await waitFor(() => expect(screen.queryByText('Unfinished', { includeHiddenElements: true })).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Unfinished', { includeHiddenElements: true })).not.toBeOnTheScreen());
     expect(services.cacheStore.files.size).toBe(0);
 });
 

@@ -15,7 +15,7 @@ async function openSentLetterPrintSheet() {
 }
 
 function waitForSheetToClose() {
-    return waitFor(() => expect(screen.queryByRole('button', { name: 'Save as PDF' })).toBeNull());
+    return waitFor(() => expect(screen.queryByRole('button', { name: 'Save as PDF' })).not.toBeOnTheScreen());
 }
 
 test('a sent letter is shared as a PDF, which the receiving app can still read after the share sheet', async () => {
