@@ -1,9 +1,10 @@
 import { getParagraphText } from './document';
+import { getTextDirection } from './textDirection';
 
-// A browser's line breaking and bidirectional layout can take quadratic time in a block's length, in UTF-16 code units.
+// Line breaking and bidirectional layout can take quadratic time in a block's length, in UTF-16 code units.
 export const MAX_BLOCK_LENGTH = 5000;
-// Each distinct character can cost a search of the device's fonts.
-export const MAX_DISTINCT_CHARACTER_COUNT = 500;
+// Each distinct character can cost a search of the device's fonts. The limit leaves room for long Chinese paragraphs.
+export const MAX_DISTINCT_CHARACTER_COUNT = 1200;
 
 // A block ends after its last line feed, or else after white space, before a letter, before an emoji or anywhere.
 const BLOCK_PATTERN = /^(?:.*\n|.*\s|.+(?=\p{L})|.*[^\u200D](?=\p{Extended_Pictographic})|.+(?=.))/su;
@@ -58,6 +59,19 @@ export function groupParagraphs(paragraphs) {
 /** Returns a paragraph's inline `nodes` as one list per block. A text node is divided where a block ends. */
 export function splitInlineNodes(nodes, maxLength) {
     return listBlockSlices(nodes, node => node.text ?? '\n', maxLength).map(slices =>
-        slices.map(({ node, start, end }) => ({ ...node, text: node.text?.slice(start, end) })),
+        slices.map(({ node, start, end }) => (node.text ? { ...node, text: node.text.slice(start, end) } : node)),
     );
+}
+
+function removeFinalHardBreak(nodes) {
+    return nodes.at(-1).type === 'hardBreak' ? nodes.slice(0, -1) : nodes;
+}
+
+/** Returns a paragraph as one or more blocks of `{ content, direction }`, each of which is laid out as a paragraph. */
+export function splitParagraph(paragraph) {
+    const direction = getTextDirection(getParagraphText(paragraph));
+    const nodeLists = splitInlineNodes(paragraph.content ?? []);
+    // The next block starts on a new line, so a hard break before it would add an empty one.
+    const contents = [...nodeLists.slice(0, -1).map(removeFinalHardBreak), nodeLists.at(-1) ?? []];
+    return contents.map(content => ({ content, direction }));
 }

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { FlatList, PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Icon } from 'react-native-paper';
@@ -6,6 +7,8 @@ import { useScrollOverflow } from '~/components/layout/useScrollOverflow';
 import { FONT_FAMILIES } from '~/global/fonts';
 import { ICON_SIZES, SPACING } from '~/global/theme';
 import { getPaperLayout } from '~/letters/artwork/paper';
+import { splitParagraph } from '~/letters/textBlocks';
+import { getTextDirection } from '~/letters/textDirection';
 import { resolveLetterTheme } from '~/letters/themes';
 
 import LetterParagraph from './LetterParagraph';
@@ -32,6 +35,8 @@ function scaleFont({ fontSize, lineHeight }, fontScale) {
 export default function LetterPage({ letter, pageIndex, width, textScale }) {
     const fontScale = useWindowDimensions().fontScale * textScale;
     const { hasMoreBelow, scrollProps } = useScrollOverflow(FADE_HEIGHT);
+    const page = letter.pages[pageIndex];
+    const blocks = useMemo(() => page.content.flatMap(splitParagraph), [page]);
     const { colors } = resolveLetterTheme(letter).palette;
     const { marginXFraction, marginYFraction, isRuled } = getPaperLayout(letter);
     const font = scaleFont(BODY_FONT, fontScale);
@@ -41,7 +46,11 @@ export default function LetterPage({ letter, pageIndex, width, textScale }) {
     const transparentPaper = `${colors.paper}00`;
 
     const title = (
-        <LetterText role="heading" plainText={letter.title} style={[styles.title, titleFont, { color: colors.accent }]}>
+        <LetterText
+            role="heading"
+            direction={getTextDirection(letter.title)}
+            style={[styles.title, titleFont, { color: colors.accent }]}
+        >
             <LetterSpans nodes={[{ text: letter.title }]} />
         </LetterText>
     );
@@ -51,10 +60,8 @@ export default function LetterPage({ letter, pageIndex, width, textScale }) {
             <View style={[styles.fill, { marginVertical: width * marginYFraction - FADE_HEIGHT }]}>
                 <FlatList
                     {...scrollProps}
-                    data={letter.pages[pageIndex].content}
-                    renderItem={({ item }) => (
-                        <LetterParagraph paragraph={item} colors={colors} font={font} isRuled={isRuled} />
-                    )}
+                    data={blocks}
+                    renderItem={({ item }) => <LetterParagraph block={item} colors={colors} font={font} isRuled={isRuled} />}
                     // Android cannot select text in a view that was detached and attached again.
                     removeClippedSubviews={false}
                     contentContainerStyle={[styles.content, { paddingHorizontal: marginX }]}

@@ -4,7 +4,7 @@ import { getLetterFontFamily } from '~/global/fonts';
 import { hasMark } from '~/letters/document';
 import { splitFontRuns } from '~/letters/fontRuns';
 
-// Each run is a native text node, and alternating scripts could produce 100,000 of them.
+// Each run is a native text node, and alternating scripts could produce one per character.
 const MAX_RUN_COUNT = 2000;
 const LETTER_PATTERN = /\p{L}/u;
 

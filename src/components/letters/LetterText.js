@@ -1,10 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { isRightToLeft } from '~/letters/textDirection';
-
-/** A selectable block of letter text, aligned by the direction of `plainText`. Its `style` includes the font scale. */
-export default function LetterText({ plainText, style, ...textProps }) {
-    const directionStyle = isRightToLeft(plainText) ? styles.rightToLeft : styles.leftToRight;
+/** A selectable block of letter text, aligned by `direction`, 'ltr' or 'rtl'. Its `style` includes the font scale. */
+export default function LetterText({ direction, style, ...textProps }) {
+    const directionStyle = direction === 'rtl' ? styles.rightToLeft : styles.leftToRight;
 
     return <Text selectable allowFontScaling={false} style={[directionStyle, style]} {...textProps} />;
 }

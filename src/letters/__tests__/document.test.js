@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { letterContentArbitrary, PROPERTY_OPTIONS } from '../../../test/letters/contentArbitraries';
 import { createLetterContent, createPage, createParagraph, createText } from '../../../test/letters/contentFactories';
 import { createEmptyPage, getPlainText, parseLetterContent } from '../document';
-import { isRightToLeft } from '../textDirection';
+import { getTextDirection } from '../textDirection';
 import { findPagesError, findTitleError } from '../validation';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
@@ -87,14 +87,14 @@ test('getPlainText joins marked runs, and separates breaks, paragraphs and pages
 });
 
 test.each([
-    ['مرحبا, friend', true],
-    ['1. «שלום»', true],
-    ['🌷 שלום', true],
-    ['Hello, مرحبا', false],
-    ['你好 שלום', false],
-    ['123', false],
-])('isRightToLeft("%s") is %s', (text, expected) => {
-    expect(isRightToLeft(text)).toBe(expected);
+    ['مرحبا, friend', 'rtl'],
+    ['1. «שלום»', 'rtl'],
+    ['🌷 שלום', 'rtl'],
+    ['Hello, مرحبا', 'ltr'],
+    ['你好 שלום', 'ltr'],
+    ['123', 'ltr'],
+])('getTextDirection("%s") is %s', (text, expected) => {
+    expect(getTextDirection(text)).toBe(expected);
 });
 
 describe('validation', () => {

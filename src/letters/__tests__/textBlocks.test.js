@@ -5,6 +5,7 @@ import {
     MAX_BLOCK_LENGTH,
     MAX_DISTINCT_CHARACTER_COUNT,
     splitInlineNodes,
+    splitParagraph,
 } from '../textBlocks';
 
 const HARD_BREAK = { type: 'hardBreak' };
@@ -69,5 +70,25 @@ describe('splitInlineNodes', () => {
         const nodes = [createText('One'), HARD_BREAK, createText(FULL_BLOCK_TEXT)];
 
         expect(splitInlineNodes(nodes)).toEqual([nodes.slice(0, 2), nodes.slice(2)]);
+    });
+});
+
+describe('splitParagraph', () => {
+    test('returns one block for an empty paragraph', () => {
+        expect(splitParagraph(createParagraph())).toEqual([{ content: [], direction: 'ltr' }]);
+    });
+
+    test("gives every block the paragraph's direction", () => {
+        const blocks = splitParagraph(createParagraph(`שלום ${FULL_BLOCK_TEXT}`));
+
+        expect(blocks.map(block => block.direction)).toEqual(['rtl', 'rtl']);
+    });
+
+    test('removes only the hard break between two blocks', () => {
+        const longText = createText('a'.repeat(0.6 * MAX_BLOCK_LENGTH));
+
+        const blocks = splitParagraph(createParagraph(longText, HARD_BREAK, longText, HARD_BREAK));
+
+        expect(blocks.map(block => block.content)).toStrictEqual([[longText], [longText, HARD_BREAK]]);
     });
 });

@@ -1,8 +1,8 @@
 import { getPaperSizeId } from '~/global/locale';
 import { getPaperLayout } from '~/letters/artwork/paper';
-import { getParagraphText, hasMark } from '~/letters/document';
+import { hasMark } from '~/letters/document';
 import { splitFontRuns } from '~/letters/fontRuns';
-import { isRightToLeft } from '~/letters/textDirection';
+import { splitParagraph } from '~/letters/textBlocks';
 
 import { wrapParagraph } from './wrapParagraph';
 
@@ -27,10 +27,9 @@ export function getTextArea(themeIds) {
     return { x, y, width: width - 2 * x, height: height - 2 * y };
 }
 
-function createLines(paragraph, styleName, width) {
+function createBlockLines({ content, direction }, styleName, width) {
     const { fontSize, lineHeight } = TEXT_STYLES[styleName];
-    const direction = isRightToLeft(getParagraphText(paragraph)) ? 'rtl' : 'ltr';
-    const paragraphRuns = splitFontRuns(paragraph.content ?? []).map(run => ({
+    const paragraphRuns = splitFontRuns(content).map(run => ({
         text: run.text.replaceAll('\t', TAB_TEXT),
         isFallback: run.isFallback,
         isBold: hasMark(run, 'bold'),
@@ -47,6 +46,10 @@ function createLines(paragraph, styleName, width) {
         // Neither the first nor the last line of a paragraph is alone on its printed page.
         isBreakAllowed: index === 0 || (index > 1 && index < lines.length - 1),
     }));
+}
+
+function createLines(paragraph, styleName, width) {
+    return splitParagraph(paragraph).flatMap(block => createBlockLines(block, styleName, width));
 }
 
 function paginateLines(lines, maxHeight) {
