@@ -17,3 +17,5 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
         default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
     };
 });
+
+jest.mock('~/graphics/noise', () => require('../pixels/sawtoothNoise'));

@@ -10,6 +10,8 @@ import { photoTicketTool } from '../photoTicket';
 import { TOOLS } from '../registry';
 import { stampStudioTool } from '../stampStudio';
 
+jest.mock('~/graphics/noise', () => require('../../../test/pixels/sawtoothNoise'));
+
 const RENDER_EDGE_PX = 16;
 // Names, codes, the French of every air mail label, and the Latin words of the Chinese samples.
 const UNTRANSLATED_PATTERN = /Deckle( CHROME)?|RGB|HSL|#\w{6}|(\w{4}-){2}\w{4}|par avion|Anna|Jazz/gi;

@@ -10,6 +10,8 @@ import { cropPixels, getMeanDifference, getPixel } from '../../../test/pixels/me
 import { createTestArtwork, drawPixels } from '../../../test/pixels/renderPixels';
 import { TOOLS } from '../registry';
 
+jest.mock('~/graphics/noise', () => require('../../../test/pixels/sawtoothNoise'));
+
 const BLEED_SAMPLE_COUNT = 2;
 const SCALE = BLEED_SAMPLE_COUNT / BLEED_PX;
 const MAX_PAGE_COUNT = 2;

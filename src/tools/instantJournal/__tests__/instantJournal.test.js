@@ -9,6 +9,8 @@ import { drawCaption } from '../caption';
 import { getJournalLayout, JOURNAL_STYLES } from '../drawInstantJournal';
 import { drawWashiTape } from '../washiTape';
 
+jest.mock('~/graphics/noise', () => require('../../../../test/pixels/sawtoothNoise'));
+
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 const BLACK_PHOTO = createSolidPhoto({ color: 'black' });
 const RENDER_EDGE_PX = 128;

@@ -12,6 +12,8 @@ import { getPairLayout, MIN_NOTES_FONT_SIZE } from '../backLayout';
 import { BACK_STYLES } from '../drawPhotoBack';
 import { listRulePositions } from '../rulePositions';
 
+jest.mock('~/graphics/noise', () => require('../../../../test/pixels/sawtoothNoise'));
+
 const PHOTO = createGradientPhoto({ width: 96, height: 64 });
 const DATES = ['2026-06-14', '1999-12-31'];
 

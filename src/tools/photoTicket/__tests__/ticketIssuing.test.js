@@ -11,6 +11,8 @@ import { addGuestTickets } from '../addGuestTickets';
 import { createPrintShopArtwork } from '../createPrintShopArtwork';
 import { addGuestItems } from '../guests/guestItems';
 
+jest.mock('~/graphics/noise', () => require('../../../../test/pixels/sawtoothNoise'));
+
 const PHOTO = {
     fileName: 'photo.png',
     previewFileName: 'preview.png',

@@ -9,6 +9,8 @@ import { findPixelBounds, getMeanDifference } from '../../../../test/pixels/meas
 import { createScenePhoto, createSolidPhoto } from '../../../../test/pixels/photoFactories';
 import { createTestArtwork, renderPixels } from '../../../../test/pixels/renderPixels';
 
+jest.mock('~/graphics/noise', () => require('../../../../test/pixels/sawtoothNoise'));
+
 const RENDER_OPTIONS = { maxEdgePx: 120 };
 const BACK_PAGE = { ...RENDER_OPTIONS, outputFormat: 'pdf', pageIndex: 1 };
 
