@@ -1,18 +1,36 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
-// The suites over every tool need no server, so they run while the servers start. The other long files share one rank,
-// so that those that are often idle run beside those that fill a core.
-const LONG_FILE_PATTERNS = [/src\/tools\/__tests__\//, /src\/tools\/|test\/browser\/|\.screen\.test\.js$/];
+// Without cached durations Jest orders by file size, and these long files are small.
+const LONG_FILE_PATTERNS = [/src\/tools\/__tests__\//, /src\/tools\/|test\/browser\/(ticket|gallery)/];
+// Screen tests and browser tests are often idle, and the other files each fill a core.
+const GROUP_PATTERNS = [/\.screen\.test\.js$/, /test\/browser\//, /./];
 
 function getRank({ path }) {
     const index = LONG_FILE_PATTERNS.findIndex(pattern => pattern.test(path));
     return index === -1 ? LONG_FILE_PATTERNS.length : index;
 }
 
-/** Starts the longest kinds of file first. Without cached durations Jest orders by file size, and these files are small. */
+function getGroupIndex({ path }) {
+    return GROUP_PATTERNS.findIndex(pattern => pattern.test(path));
+}
+
+function sumDurations(tests) {
+    return tests.reduce((sum, { duration = 1 }) => sum + duration, 0);
+}
+
+// Pairs each test with the fraction of the total duration of `tests` that precedes it.
+function addStartFractions(tests) {
+    return tests.map((test, index) => ({ test, startFraction: sumDurations(tests.slice(0, index)) / sumDurations(tests) }));
+}
+
+/** Starts the longest files of each group first, and spreads each group evenly over the run. */
 class LongestFirstSequencer extends Sequencer {
     sort(tests) {
-        return super.sort(tests).sort((first, second) => getRank(first) - getRank(second));
+        const sortedTests = super.sort(tests).sort((first, second) => getRank(first) - getRank(second));
+        return GROUP_PATTERNS.map((_, groupIndex) => sortedTests.filter(test => getGroupIndex(test) === groupIndex))
+            .flatMap(addStartFractions)
+            .sort((first, second) => first.startFraction - second.startFraction)
+            .map(({ test }) => test);
     }
 }
 

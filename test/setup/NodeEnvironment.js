@@ -2,6 +2,9 @@ const { TestEnvironment } = require('jest-environment-node');
 
 const { isEmulatorTest, waitForServers } = require('../../dev/scripts/lib/testServers');
 
+// Jest gives a worker 500 ms to exit. Once nothing keeps the worker alive, this skips V8's slow disposal of its heap.
+process.once('beforeExit', () => process.exit());
+
 // An emulator closes a connection after 5 s of idleness. A worker that was busy for that long would still reuse it.
 function fetchWithoutKeepAlive(url, options) {
     const headers = new Headers(options?.headers);
