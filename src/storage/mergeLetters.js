@@ -12,10 +12,16 @@ function createVersionKey(scopeId, { title, to, from, pages }) {
 // Finds the letter that holds the same version as another: the same text under the same link, or of the same original.
 function createVersionIndex() {
     const lettersByKey = new Map();
+    const addedIds = new Set();
 
     return {
         addLetter(letter) {
-            lettersByKey.set(createVersionKey(getOriginalId(letter), letter), letter);
+            const textKey = createVersionKey(getOriginalId(letter), letter);
+            // An updated letter does not displace another with its text, which the rest of the backup must still find.
+            if (!addedIds.has(letter.id) || lettersByKey.get(textKey).id === letter.id) {
+                lettersByKey.set(textKey, letter);
+            }
+            addedIds.add(letter.id);
             if (letter.status === 'sent') {
                 lettersByKey.set(createVersionKey(letter.remoteId, letter), letter);
             }

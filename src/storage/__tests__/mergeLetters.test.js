@@ -105,6 +105,13 @@ describe('a letter in Recently Deleted', () => {
     });
 });
 
+test('a draft becomes private although a sent copy of its text is revoked first', () => {
+    const sentCopy = { ...sentLetter, id: 'letter-copy1' };
+    const backupLetters = [{ ...sentCopy, revoked: true }, privateLetter];
+
+    expect(mergeLetters([sentCopy, draft], backupLetters)).toEqual(backupLetters);
+});
+
 describe('for any letters', () => {
     const letterArbitrary = fc
         .record({
