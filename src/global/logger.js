@@ -19,9 +19,11 @@ export function logWarning(message) {
     appendEntry('warning', message);
 }
 
-/** Adds the failure of the operation `operationName` to the in-memory log. */
+/** Adds the failure of the operation `operationName` to the in-memory log. A cancellation is not a failure. */
 export function logError(operationName, error) {
-    appendEntry('error', `${operationName}: ${error.code ?? error.name}: ${error.message}`);
+    if (error.code !== 'cancelled') {
+        appendEntry('error', `${operationName}: ${error.code ?? error.name}: ${error.message}`);
+    }
 }
 
 /** Returns the log's entries, oldest first. The array is replaced on each change. */

@@ -1,3 +1,5 @@
+import { AppError } from '~/errors/AppError';
+
 import { getLogEntries, logError, logWarning, MAX_LOG_ENTRY_COUNT } from '../logger';
 
 const getLastMessage = () => getLogEntries().at(-1).message;
@@ -11,6 +13,14 @@ test.each([
     logError('send', new Error(`failed for ${secret} twice`));
 
     expect(getLastMessage()).toBe('send: Error: failed for [redacted] twice');
+});
+
+test('a cancellation is not logged', () => {
+    const previousEntries = getLogEntries();
+
+    logError('recordPreview', new AppError('cancelled', 'the preview renderer is disposed'));
+
+    expect(getLogEntries()).toEqual(previousEntries);
 });
 
 test('a long action type is not redacted', () => {
