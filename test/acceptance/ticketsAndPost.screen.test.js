@@ -19,7 +19,7 @@ test('acceptance check 10: the QR code of a new ticket is Valid with a preview, 
     limitRenderSize(SCANNABLE_EDGE_PX);
     await saveCreation(user, services);
     await screen.findByText('Saved to Photos');
-    const payload = readQrCode(decodePixels(services.photoLibrary.savedImages[0].bytes));
+    const payload = await readQrCode(decodePixels(services.photoLibrary.savedImages[0].bytes));
     await pressControl(user, 'Back');
     await openScanner(user);
 

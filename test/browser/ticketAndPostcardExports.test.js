@@ -45,7 +45,7 @@ test.each(['cinema', 'boardingPass', 'concert'])('a %s ticket scans at 1080 px a
 
     const pixels = await page.evaluate(recompressPicture, { bytes: new Uint8Array(bytes), ...CHAT_COMPRESSION });
 
-    expect(readQrCode(pixels)).toBe(createTicketPayload(params.identity));
+    expect(await readQrCode(pixels)).toBe(createTicketPayload(params.identity));
 });
 
 test("a postcard's PDF has a front and a back of 6 × 4 inches at 300 dpi", async () => {

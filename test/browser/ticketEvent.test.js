@@ -35,9 +35,11 @@ async function createTickets(page) {
 async function readPrintedPayloads(page) {
     await pressControl(page, 'Print');
     const filePath = await downloadFile(page, 'Share PDF');
-    return layoutTicketPages(Array(GUEST_COUNT).fill(CINEMA_TICKET_SIZE), 'a4').flatMap(({ cells }, pageIndex) =>
-        cells.map(({ rect }) => readQrCode(rasterizePdfRect(filePath, { pageIndex, rect, dpi: 150 }))),
+    const pages = layoutTicketPages(Array(GUEST_COUNT).fill(CINEMA_TICKET_SIZE), 'a4');
+    const ticketImages = pages.flatMap(({ cells }, pageIndex) =>
+        cells.map(({ rect }) => rasterizePdfRect(filePath, { pageIndex, rect, dpi: 150 })),
     );
+    return Promise.all(ticketImages.map(readQrCode));
 }
 
 async function checkInGuests(page, guests) {

@@ -1,6 +1,6 @@
-import decodeQrCode from 'jsqr';
-
-/** Returns the text of the QR code in `pixels`, as jsQR reads it, or null. */
-export function readQrCode({ data, width, height }) {
-    return decodeQrCode(new Uint8ClampedArray(data), width, height)?.data ?? null;
+/** Resolves with the text of the QR code in `pixels`, as ZXing reads it, or with null. NodeEnvironment provides ZXing. */
+export async function readQrCode({ data, width, height }) {
+    const imageData = { data: new Uint8ClampedArray(data), width, height };
+    const [barcode] = await globalThis.readBarcodes(imageData, { formats: ['QRCode'] });
+    return barcode?.text ?? null;
 }

@@ -1,6 +1,7 @@
 const { TestEnvironment } = require('jest-environment-node');
 
 const { isEmulatorTest, waitForServers } = require('../../dev/scripts/lib/testServers');
+const { readBarcodes } = require('./zxing');
 
 // Jest gives a worker 500 ms to exit. Once nothing keeps the worker alive, this skips V8's slow disposal of its heap.
 process.once('beforeExit', () => process.exit());
@@ -22,6 +23,7 @@ class NodeEnvironment extends TestEnvironment {
     async setup() {
         await super.setup();
         this.global.fetch = fetchWithoutKeepAlive;
+        this.global.readBarcodes = readBarcodes;
         if (isEmulatorTest(this.testPath)) {
             await waitForServers();
         }

@@ -1,17 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import decodeQrCode from 'jsqr';
 import { Button, Portal } from 'react-native-paper';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 import { createFakeCamera } from '../../../test/services/createFakeCamera';
 import { selectFiles } from './browserFiles';
 
-async function readQrCode(file) {
-    const bitmap = await createImageBitmap(file);
-    const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d');
-    context.drawImage(bitmap, 0, 0);
-    const { data, width, height } = context.getImageData(0, 0, bitmap.width, bitmap.height);
-    return decodeQrCode(data, width, height)?.data;
-}
+// By default, the library downloads its WebAssembly from a CDN.
+prepareZXingModule({ overrides: { locateFile: fileName => `/${fileName}` } });
 
 /** Creates a camera that scans an image file in place of a live picture. */
 export function createBrowserCamera() {
@@ -22,9 +17,9 @@ export function createBrowserCamera() {
         if (!file) {
             return;
         }
-        const text = await readQrCode(file);
-        if (text) {
-            camera.emitCode(text);
+        const [barcode] = await readBarcodes(file, { formats: ['QRCode'] });
+        if (barcode) {
+            camera.emitCode(barcode.text);
         } else {
             window.alert('There is no QR code in that image.');
         }

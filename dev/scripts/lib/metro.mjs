@@ -11,6 +11,7 @@ const WEBASSEMBLY_PATHS = [
     'canvaskit-wasm/bin/full/canvaskit.wasm',
     '@litertjs/core/wasm/litert_wasm_compat_internal.js',
     '@litertjs/core/wasm/litert_wasm_compat_internal.wasm',
+    'zxing-wasm/reader/zxing_reader.wasm',
 ].map(specifier => createRequire(import.meta.url).resolve(specifier));
 const STATUS_TIMEOUT_MS = 30_000;
 

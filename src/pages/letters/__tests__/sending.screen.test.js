@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import jsQR from 'jsqr';
 import QRCode from 'react-native-qrcode-svg';
 
 import { createSentLetter, createTestLetter } from '../../../../test/letters/letterFactories';
@@ -11,6 +10,7 @@ import {
     readStoredLetters,
     revokeShownLetter,
 } from '../../../../test/letters/letterScreens';
+import { readQrCode } from '../../../../test/pixels/readQrCode';
 import { decodePixels } from '../../../../test/pixels/renderPixels';
 import { pressButtonTwice, pressControl } from '../../../../test/renderApp';
 import { TEST_ACCOUNT } from '../../../../test/services/createMemoryBackendServices';
@@ -126,7 +126,7 @@ describe('the Share screen', () => {
         await screen.findByText('QR card saved to Photos');
 
         const cards = services.photoLibrary.savedImages.map(image => decodePixels(image.bytes));
-        expect(cards.map(({ data, width, height }) => jsQR(data, width, height)?.data)).toEqual([await findShownLink()]);
+        expect(await Promise.all(cards.map(readQrCode))).toEqual([await findShownLink()]);
         expect(await services.cacheStore.listFiles()).toEqual([]);
     });
 
