@@ -58,9 +58,11 @@ export async function startEmulators({ shouldPrintLog = false } = {}) {
     const child = startProcess(firebasePath, [...args, '--project', PROJECT_ID], { env, output: 'pipe' });
 
     let startupLog = '';
+    // The CLI's startup output continues after READY_MESSAGE, and is complete once the CLI has answered a request.
+    let isStarting = true;
     for (const stream of [child.stdout, child.stderr]) {
         stream.on('data', chunk => {
-            if (!startupLog.includes(READY_MESSAGE)) {
+            if (isStarting) {
                 startupLog += chunk;
             } else if (shouldPrintLog) {
                 process.stdout.write(chunk);
@@ -74,6 +76,7 @@ export async function startEmulators({ shouldPrintLog = false } = {}) {
         throw error;
     }
     await createTestLogin();
+    isStarting = false;
     return child;
 }
 
