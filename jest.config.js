@@ -39,7 +39,6 @@ const PURE_DIRECTORIES = ['color', 'letters', 'tickets'];
 // Without these, Jest lists every file of node_modules at each start.
 const ROOTS = ['config', 'dev', 'functions', 'src', 'test'].map(directory => `<rootDir>/${directory}`);
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
-const SOURCE_ALIAS = { '^~/(.*)$': '<rootDir>/src/$1' };
 
 function createNodeProject(displayName, testMatch) {
     return {
@@ -48,16 +47,16 @@ function createNodeProject(displayName, testMatch) {
         testMatch,
         testEnvironment: '<rootDir>/test/setup/NodeEnvironment.js',
         sandboxInjectedGlobals: INJECTED_GLOBALS,
-        moduleNameMapper: SOURCE_ALIAS,
+        moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
         transform: { '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
     };
 }
 
-function createPhoneProject(displayName, preset, testMatch, { testPathIgnorePatterns = [], hasLazyImports = false } = {}) {
+function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatterns = []) {
     const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
     // Metro names the engine too. Without it, Babel compiles classes, destructuring and async functions to slower helpers.
     const caller = { ...babelOptions.caller, engine: 'hermes' };
-    const transformer = ['<rootDir>/test/setup/babelTransformer.js', { ...babelOptions, caller, hasLazyImports }];
+    const transformer = ['<rootDir>/test/setup/babelTransformer.js', { ...babelOptions, caller }];
     return {
         // Projects with one id share their caches, so Babel compiles each file once per platform.
         id: `deckle-${preset.haste.defaultPlatform}`,
@@ -68,10 +67,11 @@ function createPhoneProject(displayName, preset, testMatch, { testPathIgnorePatt
         testEnvironment: '<rootDir>/test/setup/PhoneEnvironment.js',
         testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
         sandboxInjectedGlobals: INJECTED_GLOBALS,
-        resolver: 'react-native-worklets/jest/resolver.js',
+        resolver: '<rootDir>/test/setup/resolver.js',
         haste: preset.haste,
-        moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
-        moduleNameMapper: { ...SOURCE_ALIAS, ...preset.moduleNameMapper },
+        // `haste` adds the platform's variants. The preset's list has them too, which would triple each lookup.
+        moduleFileExtensions: ['js', 'ts', 'tsx', 'json'],
+        moduleNameMapper: { '\\.(ttf|png|jpg|webp)$': '<rootDir>/test/setup/assetId.js' },
         transform: { ...preset.transform, [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
         transformIgnorePatterns: [
             `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`,
@@ -102,14 +102,12 @@ module.exports = {
     testSequencer: '<rootDir>/test/setup/LongestFirstSequencer.js',
     projects: [
         createNodeProject('pure', [`<rootDir>/src/{${PURE_DIRECTORIES}}/**/*.test.js`, '<rootDir>/config/**/*.test.js']),
-        createPhoneProject('logic', iosPreset, ['<rootDir>/{src,dev,test}/**/*.test.js'], {
-            testPathIgnorePatterns: [
-                '\\.screen\\.test\\.js$',
-                `<rootDir>/src/(${PURE_DIRECTORIES.join('|')})/`,
-                '<rootDir>/test/(rules|browser)/',
-            ],
-            hasLazyImports: true,
-        }),
+        createPhoneProject(
+            'logic',
+            iosPreset,
+            ['<rootDir>/{src,dev,test}/**/*.test.js'],
+            ['\\.screen\\.test\\.js$', `<rootDir>/src/(${PURE_DIRECTORIES.join('|')})/`, '<rootDir>/test/(rules|browser)/'],
+        ),
         createScreenProject('ios', iosPreset, ['<rootDir>/{src,dev,test}/**/*.screen.test.js']),
         createScreenProject('android', androidPreset, [
             '<rootDir>/test/acceptance/*.screen.test.js',

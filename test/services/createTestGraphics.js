@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { Skia } from '@shopify/react-native-skia';
 
 import { CHINESE_HANDWRITING_FAMILY, FONT_FAMILIES } from '~/global/fonts';
@@ -7,6 +8,7 @@ import { createPixelShader } from '~/graphics/shaders';
 import { createCanvasKitFonts } from '../../dev/preview/services/createCanvasKitFonts';
 
 // Jest replaces a required asset with a number, so the font files are read by path.
+const FONT_DIRECTORY = path.resolve(__dirname, '../../node_modules/@expo-google-fonts');
 const FONT_PATHS = {
     [FONT_FAMILIES.heading]: 'fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
     [FONT_FAMILIES.headingLight]: 'fraunces/300Light/Fraunces_300Light.ttf',
@@ -28,8 +30,9 @@ const FONT_PATHS = {
     NotoSerifSCBold: 'noto-serif-sc/800ExtraBold/NotoSerifSC_800ExtraBold.ttf',
 };
 
-function readFont(fontFamily) {
-    return new Uint8Array(readFileSync(require.resolve(`@expo-google-fonts/${FONT_PATHS[fontFamily]}`)));
+/** Returns the bytes of the file of `fontFamily`. */
+export function readFont(fontFamily) {
+    return new Uint8Array(readFileSync(path.join(FONT_DIRECTORY, FONT_PATHS[fontFamily])));
 }
 
 // CanvasKit never frees a registered font, so the services of one test file share theirs.

@@ -1,29 +1,34 @@
-const { readFileSync } = require('node:fs');
 const path = require('node:path');
+const createCacheKeyFunction = require('@jest/create-cache-key-function').default;
 const babelJest = require('babel-jest');
 
-// Test files and services keep their import order, because a library's mock can install a native module when it loads.
-const LAZY_FILE_PATTERN = /^(src\/(?!services\/|.*__tests__)|test\/services\/)/;
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const CONFIG_PATHS = ['babel.config.js', 'lingui.config.js', 'package-lock.json', __filename].map(fileName =>
+    path.resolve(ROOT_DIRECTORY, fileName),
+);
 
-// A module loads at its first use, so a test loads only the tools and libraries that it runs.
-const LAZY_IMPORTS = {
-    test: filePath => LAZY_FILE_PATTERN.test(path.relative(process.cwd(), filePath)),
-    presets: [['babel-preset-expo', { lazyImports: () => true }]],
-};
+const LAZY_FILE_PATTERNS = [
+    // Test files and services keep their import order, because a library's mock can install a native module when it loads.
+    /^src\/(?!services\/|.*__tests__)/,
+    /^test\/services\//,
+    /^node_modules\/(@react-navigation|@shopify|react-native-(paper|reanimated|screens|svg|toast-message))\//,
+];
 
-// Lingui's macros read this file when Babel compiles the app's code, so it is part of that code's cache key.
-const LINGUI_CONFIG_SOURCE = readFileSync(require.resolve('../../lingui.config.js'), 'utf8');
+function isLazyFile(filePath) {
+    return LAZY_FILE_PATTERNS.some(pattern => pattern.test(path.relative(ROOT_DIRECTORY, filePath)));
+}
 
-/** Creates babel-jest with a cache key that omits the project's settings, so that projects share compiled files. */
-function createTransformer({ hasLazyImports, ...babelOptions }) {
-    const transformer = babelJest.createTransformer({ ...babelOptions, overrides: hasLazyImports ? [LAZY_IMPORTS] : [] });
-    return {
-        ...transformer,
-        getCacheKey(source, filePath, options) {
-            const configString = filePath.includes('node_modules') ? '' : LINGUI_CONFIG_SOURCE;
-            return transformer.getCacheKey(source, filePath, { ...options, configString });
-        },
-    };
+const OVERRIDES = [
+    // A module loads at its first use, so a test loads only the screens, tools and libraries that it runs.
+    { test: isLazyFile, presets: [['babel-preset-expo', { lazyImports: () => true }]] },
+    // Jest parses the source map of each file in a stack trace, and jest-expo takes a trace for each native module.
+    { test: /node_modules/, sourceMaps: false },
+];
+
+/** Creates babel-jest with a cache key that projects share, and that does not load Babel's configuration for each file. */
+function createTransformer(babelOptions) {
+    const { canInstrument, process } = babelJest.createTransformer({ ...babelOptions, overrides: OVERRIDES });
+    return { canInstrument, process, getCacheKey: createCacheKeyFunction(CONFIG_PATHS, [JSON.stringify(babelOptions)]) };
 }
 
 module.exports = { createTransformer };

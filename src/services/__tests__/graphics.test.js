@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { AppState } from 'react-native';
 import { Skia } from '@shopify/react-native-skia';
 
@@ -10,6 +9,7 @@ import { runInResourceScope } from '~/graphics/resourceScope';
 
 import { getPixel } from '../../../test/pixels/measurePixels';
 import { createSolidPhoto } from '../../../test/pixels/photoFactories';
+import { readFont } from '../../../test/services/createTestGraphics';
 import { createGraphics } from '../createGraphics';
 
 jest.mock('expo-asset', () => ({
@@ -34,7 +34,7 @@ test('converts the values of a Display P3 surface to sRGB', () => {
 });
 
 test('registers every bundled font', async () => {
-    const fontBytes = readFileSync(require.resolve('@expo-google-fonts/caveat/500Medium/Caveat_500Medium.ttf'));
+    const fontBytes = readFont(FONT_FAMILIES.handwriting);
     jest.spyOn(Skia.Data, 'fromURI').mockResolvedValue(Skia.Data.fromBytes(fontBytes));
     const graphics = createGraphics();
 
