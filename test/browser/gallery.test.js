@@ -6,11 +6,9 @@ import path from 'node:path';
 import { launchBrowser } from '../../dev/scripts/lib/browser.mjs';
 import { openGallery } from '../../dev/scripts/lib/galleryPage.mjs';
 import { getMeanDifference } from '../pixels/measurePixels';
+import { drawScenePhoto } from './drawScenePhoto';
 
 const SCRIPT_PATH = path.join(__dirname, '../../dev/scripts/gallery.mjs');
-const PHOTO_SIZE = { width: 1000, height: 750 };
-const SCENE_CSS = `radial-gradient(circle at 70% 30%, #f49630 12%, transparent 12.2%),
-    radial-gradient(ellipse at 20% 100%, #1e2c3a 20%, #4a803e 45%, transparent 45.2%), linear-gradient(#6eaae8, #f4e8d8)`;
 const PHONE_PREVIEW_EDGE_PX = 640;
 const COMPARISON_SIZE = { width: 320, height: 240 };
 // The mean difference per channel, out of 255, that paper grain finer than a preview pixel accounts for.
@@ -43,11 +41,10 @@ async function decodeForComparison({ bytes }) {
 
 beforeAll(async () => {
     directory = await mkdtemp(path.join(os.tmpdir(), 'deckle-gallery-'));
-    photoPath = path.join(directory, 'scene.png');
+    photoPath = path.join(directory, 'scene.jpg');
     browser = await launchBrowser();
-    scratchPage = await browser.newPage({ viewport: PHOTO_SIZE });
-    await scratchPage.setContent(`<html style="height: 100%; background: ${SCENE_CSS}"></html>`);
-    await scratchPage.screenshot({ path: photoPath });
+    scratchPage = await browser.newPage();
+    await writeFile(photoPath, await drawScenePhoto(browser));
 });
 
 afterAll(async () => {
@@ -60,18 +57,18 @@ test('the gallery command writes a file per style and a contact sheet', async ()
         '--photo',
         photoPath,
         '--tool',
-        'photoSketch',
+        'paletteCard',
         '--style',
-        'ink',
+        'swatches',
         '--style',
-        'charcoal',
+        'strip',
     );
 
     expect(status).toBe(0);
     expect(await readdir(path.join(directory, 'output'))).toEqual([
         'contact-sheet.png',
-        'photoSketch-charcoal.jpg',
-        'photoSketch-ink.jpg',
+        'paletteCard-strip.jpg',
+        'paletteCard-swatches.jpg',
     ]);
 });
 

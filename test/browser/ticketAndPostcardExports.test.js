@@ -1,10 +1,10 @@
 import { createTicketPayload } from '~/tickets/payload';
 
-import { drawPhotos } from '../../dev/screenshots/drawnPhotos.mjs';
 import { launchBrowser } from '../../dev/scripts/lib/browser.mjs';
 import { openGallery } from '../../dev/scripts/lib/galleryPage.mjs';
 import { readPdf } from '../pixels/readPdf';
-import { readQrCode } from '../pixels/readQrCode';
+import { readQrCodeFile } from '../pixels/readQrCode';
+import { drawScenePhoto } from './drawScenePhoto';
 
 // These tests need full-size exports, which take a minute each on CanvasKit's CPU backend.
 
@@ -17,7 +17,7 @@ let photo;
 beforeAll(async () => {
     browser = await launchBrowser();
     gallery = await openGallery(browser);
-    const [photoBytes] = await drawPhotos(browser, 1);
+    const photoBytes = await drawScenePhoto(browser);
     ({ photo } = await gallery.callGallery('importPhotoFile', new Uint8Array(photoBytes)));
 }, 300_000);
 
@@ -35,17 +35,17 @@ async function recompressPicture({ bytes, longEdgePx, quality }) {
     const context = new OffscreenCanvas(width, height).getContext('2d');
 
     context.drawImage(bitmap, 0, 0, width, height);
-    context.drawImage(await createImageBitmap(await context.canvas.convertToBlob({ type: 'image/jpeg', quality })), 0, 0);
-    return { data: context.getImageData(0, 0, width, height).data, width, height };
+    const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
+    return new Uint8Array(await jpeg.arrayBuffer());
 }
 
 test.each(['cinema', 'boardingPass', 'concert'])('a %s ticket scans at 1080 px and JPEG quality 60', async styleId => {
     const { bytes, params } = await exportSample({ toolId: 'photoTicket', params: { styleId } });
     const page = await browser.newPage();
 
-    const pixels = await page.evaluate(recompressPicture, { bytes: new Uint8Array(bytes), ...CHAT_COMPRESSION });
+    const jpegBytes = await page.evaluate(recompressPicture, { bytes: new Uint8Array(bytes), ...CHAT_COMPRESSION });
 
-    expect(await readQrCode(pixels)).toBe(createTicketPayload(params.identity));
+    expect(await readQrCodeFile(jpegBytes)).toBe(createTicketPayload(params.identity));
 });
 
 test("a postcard's PDF has a front and a back of 6 × 4 inches at 300 dpi", async () => {

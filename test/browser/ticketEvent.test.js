@@ -1,11 +1,11 @@
-import { drawPhotos } from '../../dev/screenshots/drawnPhotos.mjs';
 import { openTool } from '../../dev/screenshots/editorActions.mjs';
 import { addLibraryPhotos, chooseFiles, pressControl } from '../../dev/screenshots/previewActions.mjs';
 import { downloadFile, emitScannedCode, exportTickets, pasteGuestList } from '../../dev/screenshots/ticketActions.mjs';
 import { launchBrowser, openPreview } from '../../dev/scripts/lib/browser.mjs';
 import { layoutTicketPages } from '../../src/tickets/pageLayout';
-import { rasterizePdfRect } from '../pixels/rasterizePdf';
+import { rasterizePdfRects } from '../pixels/rasterizePdf';
 import { readQrCode } from '../pixels/readQrCode';
+import { drawScenePhoto } from './drawScenePhoto';
 
 const GUEST_COUNT = 30;
 const GUEST_NAMES = Array.from({ length: GUEST_COUNT }, (_, index) => `Guest ${index + 1}, Jr.`);
@@ -37,7 +37,7 @@ async function readPrintedPayloads(page) {
     const filePath = await downloadFile(page, 'Share PDF');
     const pages = layoutTicketPages(Array(GUEST_COUNT).fill(CINEMA_TICKET_SIZE), 'a4');
     const ticketImages = pages.flatMap(({ cells }, pageIndex) =>
-        cells.map(({ rect }) => rasterizePdfRect(filePath, { pageIndex, rect, dpi: 150 })),
+        rasterizePdfRects(filePath, { pageIndex, rects: cells.map(cell => cell.rect), dpi: 150 }),
     );
     return Promise.all(ticketImages.map(readQrCode));
 }
@@ -65,7 +65,7 @@ async function mergeDoorList(page, filePath) {
 beforeAll(async () => {
     browser = await launchBrowser();
     hostPage = await openPreview(browser, { reducedMotion: 'reduce' });
-    await addLibraryPhotos(hostPage, await drawPhotos(browser, 1));
+    await addLibraryPhotos(hostPage, [await drawScenePhoto(browser)]);
     tapCount = await createTickets(hostPage);
     payloads = await readPrintedPayloads(hostPage);
 }, 600_000);

@@ -1,7 +1,7 @@
-import { drawPhotos } from '../../dev/screenshots/drawnPhotos.mjs';
 import { openTool, saveCreation } from '../../dev/screenshots/editorActions.mjs';
 import { addLibraryPhotos, chooseFiles, pressControl } from '../../dev/screenshots/previewActions.mjs';
 import { launchBrowser, openPreview } from '../../dev/scripts/lib/browser.mjs';
+import { drawScenePhoto } from './drawScenePhoto';
 
 let browser;
 let page;
@@ -9,7 +9,7 @@ let page;
 beforeAll(async () => {
     browser = await launchBrowser();
     page = await openPreview(browser, { reducedMotion: 'reduce' });
-    await addLibraryPhotos(page, await drawPhotos(browser, 1));
+    await addLibraryPhotos(page, [await drawScenePhoto(browser)]);
 }, 300_000);
 
 afterAll(() => browser.close());

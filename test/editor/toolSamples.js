@@ -2,6 +2,20 @@ import { createGradientPhoto, createScenePhoto, createSolidPhoto } from '../pixe
 
 const DEFAULT_PHOTO_SIZE = { width: 192, height: 144 };
 
+// Extracting a photo's palette is slow, so the tools of one test file share their photos.
+const photosBySize = new Map();
+
+function getSamplePhotos(sceneSize) {
+    if (!photosBySize.has(sceneSize)) {
+        photosBySize.set(sceneSize, [
+            createScenePhoto({ ...sceneSize, capturedOn: '2026-06-14' }),
+            createGradientPhoto({ capturedOn: '2026-06-20' }),
+            createSolidPhoto({ color: '#7A3F7D', capturedOn: '2026-07-02' }),
+        ]);
+    }
+    return photosBySize.get(sceneSize);
+}
+
 /**
  * Returns a tool's sample from dev/samples, with one to three different `photos`. Each of its `changes` is `{ params }`, with
  * an optional `given` state in which they have an effect. `listChanges(photos)` replaces changes that depend on a photo.
@@ -9,11 +23,7 @@ const DEFAULT_PHOTO_SIZE = { width: 192, height: 144 };
 export function loadToolSample(tool) {
     const sample = jest.requireActual(`../../dev/samples/${tool.id}`).default;
     const photoCount = Math.max(1, sample.testPhotoCount ?? sample.photoCount ?? tool.photoCount.min);
-    const photos = [
-        createScenePhoto({ ...DEFAULT_PHOTO_SIZE, ...sample.testPhotoSize, capturedOn: '2026-06-14' }),
-        createGradientPhoto({ capturedOn: '2026-06-20' }),
-        createSolidPhoto({ color: '#7A3F7D', capturedOn: '2026-07-02' }),
-    ];
+    const photos = getSamplePhotos(sample.testPhotoSize ?? DEFAULT_PHOTO_SIZE);
     return { changes: sample.listChanges?.(photos), ...sample, photos: photos.slice(0, photoCount) };
 }
 

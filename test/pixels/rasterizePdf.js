@@ -1,17 +1,26 @@
 import { execFileSync } from 'node:child_process';
 
+import { cropPixels } from './measurePixels';
+
 const MAX_OUTPUT_BYTES = 100_000_000;
 const PGM_HEADER_PATTERN = /^P5\s(\d+) (\d+)\s255\s/;
 
-/** Renders `rect`, in points from the top left of a PDF page, with Poppler, and returns its grey RGBA pixels. */
-export function rasterizePdfRect(filePath, { pageIndex, rect, dpi }) {
-    const [x, y, W, H] = [rect.x, rect.y, rect.width, rect.height].map(points => Math.round((points * dpi) / 72));
-    const options = { r: dpi, f: pageIndex + 1, l: pageIndex + 1, x, y, W, H };
-    const args = Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
-    const pgm = execFileSync('pdftoppm', ['-gray', ...args, filePath], { maxBuffer: MAX_OUTPUT_BYTES });
+function rasterizePage(filePath, pageIndex, dpi) {
+    const pageNumber = String(pageIndex + 1);
+    const args = ['-gray', '-r', String(dpi), '-f', pageNumber, '-l', pageNumber, filePath];
+    const pgm = execFileSync('pdftoppm', args, { maxBuffer: MAX_OUTPUT_BYTES });
 
     const [header, width, height] = PGM_HEADER_PATTERN.exec(pgm.toString('latin1', 0, 32));
     const data = new Uint8Array(4 * width * height).fill(255);
     pgm.subarray(header.length).forEach((level, index) => data.fill(level, 4 * index, 4 * index + 3));
     return { data, width: Number(width), height: Number(height) };
+}
+
+/** Renders a PDF page with Poppler, and returns the grey RGBA pixels of each of `rects`, in points from its top left. */
+export function rasterizePdfRects(filePath, { pageIndex, rects, dpi }) {
+    const pagePixels = rasterizePage(filePath, pageIndex, dpi);
+    return rects.map(rect => {
+        const [x, y, width, height] = [rect.x, rect.y, rect.width, rect.height].map(points => (points * dpi) / 72);
+        return cropPixels(pagePixels, { x, y, width, height });
+    });
 }

@@ -8,8 +8,8 @@ import LetterRowList from '../letters/LetterRowList';
 import Overlay from '../overlays/Overlay';
 import OverlayHost from '../overlays/OverlayHost';
 
-function queryGuards() {
-    return screen.queryAllByTestId('double-tap-guard');
+function countGuards() {
+    return screen.queryAllByTestId('double-tap-guard').length;
 }
 
 function advanceTime(durationMs) {
@@ -28,7 +28,7 @@ describe('with fake timers', () => {
 
         advanceTime(elapsedMs);
 
-        expect(queryGuards()).toHaveLength(expectedCount);
+        expect(countGuards()).toBe(expectedCount);
     });
 
     const renderHost = isOpen => <OverlayHost>{isOpen && <Overlay />}</OverlayHost>;
@@ -44,25 +44,25 @@ describe('with fake timers', () => {
 
         screen.rerender(nextElement);
 
-        expect(queryGuards()).toHaveLength(1);
+        expect(countGuards()).toBe(1);
     });
 });
 
 test('a guard mounts when another screen opens', async () => {
     await renderApp();
-    await waitFor(() => expect(queryGuards()).toHaveLength(0));
+    await waitFor(() => expect(countGuards()).toBe(0));
 
     fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
 
-    expect(queryGuards()).toHaveLength(1);
+    expect(countGuards()).toBe(1);
 });
 
 test("a guard mounts when a toast's action is pressed", async () => {
     await renderApp();
     act(() => showToast('Deleted', { label: 'Undo', onPress: () => {} }));
-    await waitFor(() => expect(queryGuards()).toHaveLength(0));
+    await waitFor(() => expect(countGuards()).toBe(0));
 
     fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
-    expect(queryGuards()).toHaveLength(1);
+    expect(countGuards()).toBe(1);
 });
