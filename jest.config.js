@@ -109,10 +109,7 @@ module.exports = {
             ['\\.screen\\.test\\.js$', `<rootDir>/src/(${PURE_DIRECTORIES.join('|')})/`, '<rootDir>/test/(rules|browser)/'],
         ),
         createScreenProject('ios', iosPreset, ['<rootDir>/{src,dev,test}/**/*.screen.test.js']),
-        createScreenProject('android', androidPreset, [
-            '<rootDir>/test/acceptance/*.screen.test.js',
-            `<rootDir>/src/**/{${PLATFORM_SCREEN_TESTS}}.screen.test.js`,
-        ]),
+        createScreenProject('android', androidPreset, [`<rootDir>/src/**/{${PLATFORM_SCREEN_TESTS}}.screen.test.js`]),
         createNodeProject('server', ['<rootDir>/test/rules/**/*.test.js', '<rootDir>/functions/**/*.test.js']),
         createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.js']),
     ],

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import { writeRecords } from '~/storage/records';
 
 import App from '../App';
+import { createNodeMock } from './createNodeMock';
 import { createTestServices } from './services/createTestServices';
 
 /**
@@ -13,7 +14,7 @@ export async function renderApp({ services = createTestServices(), records = [] 
     if (records.length > 0) {
         await writeRecords(services.keyValueStore, records);
     }
-    render(<App services={services} />);
+    render(<App services={services} />, { createNodeMock });
     await screen.findByLabelText(/^(Mode|模式)$/, { includeHiddenElements: true });
     return { user: userEvent.setup(), services };
 }

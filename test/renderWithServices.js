@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import { i18n } from '~/global/i18n';
 import { ServicesContext } from '~/global/ServicesContext';
 
+import { createNodeMock } from './createNodeMock';
 import { createFakeHaptics } from './services/createFakeHaptics';
 
 /** Renders a component with the locale and `services`, without the rest of the app. Every control needs haptics. */
@@ -16,5 +17,5 @@ export function renderWithServices(element, services = { haptics: createFakeHapt
         );
     }
 
-    return render(element, { wrapper: Providers });
+    return render(element, { wrapper: Providers, createNodeMock });
 }

@@ -33,3 +33,7 @@ jest.mock('react-native', () => {
         get: (reactNative, name) => (exportsByName[name] ??= reactNative[name]),
     });
 });
+
+// The preset wraps each of these host elements in a class that only passes its props on.
+jest.mock('react-native/Libraries/Components/View/View', () => ({ __esModule: true, default: 'View' }));
+jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));

@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { showToast } from '~/global/toast';
 
 import { renderApp } from '../../../test/renderApp';
+import { renderWithServices } from '../../../test/renderWithServices';
 import DoubleTapGuard from '../controls/DoubleTapGuard';
 import LetterRowList from '../letters/LetterRowList';
 import Overlay from '../overlays/Overlay';
@@ -24,7 +25,7 @@ describe('with fake timers', () => {
         [300, 1],
         [400, 0],
     ])('%i ms after it mounts, DoubleTapGuard renders %i views', (elapsedMs, expectedCount) => {
-        render(<DoubleTapGuard />);
+        renderWithServices(<DoubleTapGuard />);
 
         advanceTime(elapsedMs);
 
@@ -39,7 +40,7 @@ describe('with fake timers', () => {
         ['an overlay closes', renderHost(true), renderHost(false)],
         ['a row leaves a list of letters', renderList(['a', 'b']), renderList(['b'])],
     ])('a guard mounts when %s', (_, initialElement, nextElement) => {
-        render(initialElement);
+        renderWithServices(initialElement);
         advanceTime(1000);
 
         screen.rerender(nextElement);

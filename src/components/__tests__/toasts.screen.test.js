@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import MockNativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
@@ -31,7 +31,7 @@ test.each([
     ['ends at the top of an anchor', false, 700],
     ['ignores an anchor in a covered view', true, undefined],
 ])('the area for toasts %s', (_, isCovered, expectedMaxHeight) => {
-    jest.spyOn(View.prototype, 'measure').mockImplementation(onMeasure => onMeasure(0, 0, 390, 80, 0, 700));
+    jest.spyOn(MockNativeMethods, 'measure').mockImplementation(onMeasure => onMeasure(0, 0, 390, 80, 0, 700));
     renderWithServices(
         <ToastHost>
             <CoverableView isCovered={isCovered}>
