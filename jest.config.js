@@ -97,7 +97,7 @@ module.exports = {
     // A screen test is idle for the 130 ms of each press, so extra workers fill the cores.
     maxWorkers: CORE_COUNT + EXTRA_WORKER_COUNT,
     // Restarts a worker whose heap Babel has grown. It would be slow to collect, and too slow to exit for Jest.
-    workerIdleMemoryLimit: '1GB',
+    workerIdleMemoryLimit: '1500MB',
     testTimeout: 180_000,
     testSequencer: '<rootDir>/test/setup/LongestFirstSequencer.js',
     projects: [

@@ -3,27 +3,27 @@
 // React Native's preset makes this a jest.fn, which would record each of React's calls.
 performance.now = Date.now;
 
-// React captures a stack trace for each element that it creates. Errors that a component or a test throws keep theirs.
-function mockOmitStackTrace(createElement) {
-    return (...args) => {
+// React's development build captures a stack trace for each element. Errors that a component or a test throws keep theirs.
+jest.mock('react', () => {
+    const react = jest.requireActual('react');
+    function createElement(...args) {
         const { stackTraceLimit } = Error;
         Error.stackTraceLimit = 0;
         try {
-            return createElement(...args);
+            return react.createElement(...args);
         } finally {
             Error.stackTraceLimit = stackTraceLimit;
         }
-    };
-}
-
-jest.mock('react', () => {
-    const react = jest.requireActual('react');
-    return { ...react, createElement: mockOmitStackTrace(react.createElement) };
+    }
+    return { ...react, createElement };
 });
 
+// JSX creates its elements as in a release. Its one check, for a missing key, is also a rule of ESLint.
 jest.mock('react/jsx-runtime', () => {
+    const replacedProperty = jest.replaceProperty(process.env, 'NODE_ENV', 'production');
     const runtime = jest.requireActual('react/jsx-runtime');
-    return { ...runtime, jsx: mockOmitStackTrace(runtime.jsx), jsxs: mockOmitStackTrace(runtime.jsxs) };
+    replacedProperty.restore();
+    return runtime;
 });
 
 // Each export is a getter that calls `require`, and Jest resolves the path again on every call.

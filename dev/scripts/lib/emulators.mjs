@@ -51,7 +51,7 @@ export async function startEmulators({ shouldPrintLog = false } = {}) {
     const env = {
         XDG_CONFIG_HOME: CLI_CONFIG_DIRECTORY,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-        FUNCTIONS_EMULATOR_PARALLEL: '6',
+        FUNCTIONS_EMULATOR_PARALLEL: '3',
         // The Firestore emulator gets too few requests for Java's optimizing compiler to save the time that it takes.
         JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
     };
