@@ -2,12 +2,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { showToast } from '~/global/toast';
 
-import { renderApp } from '../../../test/renderApp';
+import { addLibraryPhotos, choosePhotos, openTab } from '../../../test/editor/editorActions';
+import { limitRenderSize } from '../../../test/editor/limitRenderSize';
+import { createScenePhoto } from '../../../test/pixels/photoFactories';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { renderWithServices } from '../../../test/renderWithServices';
 import DoubleTapGuard from '../controls/DoubleTapGuard';
 import LetterRowList from '../letters/LetterRowList';
 import Overlay from '../overlays/Overlay';
 import OverlayHost from '../overlays/OverlayHost';
+
+const PHOTO_COUNT = 3;
+const RENDER_EDGE_PX = 16;
 
 function countGuards() {
     return screen.queryAllByTestId('double-tap-guard').length;
@@ -64,6 +70,23 @@ test("a guard mounts when a toast's action is pressed", async () => {
     await waitFor(() => expect(countGuards()).toBe(0));
 
     fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+    expect(countGuards()).toBe(1);
+});
+
+test.each([
+    ['a batch', 'Instant Journal', 'Photo'],
+    ['a sequence', 'Motion Card', 'Frames'],
+])('a guard mounts when a photo is removed from %s', async (_, toolTitle, tabTitle) => {
+    const { user, services } = await renderApp();
+    addLibraryPhotos(services, Array(PHOTO_COUNT).fill(createScenePhoto()));
+    limitRenderSize(RENDER_EDGE_PX);
+    await pressControl(user, toolTitle);
+    await choosePhotos(user, PHOTO_COUNT);
+    await openTab(user, tabTitle);
+    await waitFor(() => expect(countGuards()).toBe(0));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
 
     expect(countGuards()).toBe(1);
 });

@@ -3,10 +3,12 @@ import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 import Touchable from '~/components/controls/Touchable';
 import { useTranslateText } from '~/components/hooks/useTranslateText';
 import { useIsKeyboardVisible } from '~/components/layout/useIsKeyboardVisible';
 import ToastAnchor from '~/components/overlays/ToastAnchor';
+import { selectItemCount } from '~/editor/session/createEditorSession';
 import { useEditor, useEditorState } from '~/editor/session/editorContext';
 import { ICON_SIZES, RADII, SPACING } from '~/global/theme';
 
@@ -62,6 +64,13 @@ function TabContent({ isKeyboardVisible, children }) {
     );
 }
 
+// Remove stays under the finger, and then acts on the next photo or guest.
+function RemovalGuard() {
+    const itemCount = useEditorState(selectItemCount);
+    const photoCount = useEditorState(state => state.photos.length);
+    return <DoubleTapGuard key={`${itemCount} ${photoCount}`} />;
+}
+
 /**
  * The panel under the canvas. Each of `tabs` is `{ id, title, icon, content }`, and only one content is mounted. A tab that
  * `isTall` gets the tall panel, and one that `shouldFitContent` gets as much of it as it needs.
@@ -83,6 +92,7 @@ export default function ControlTabs({ tabs }) {
                 <TabContent key={selectedTab.id} isKeyboardVisible={isKeyboardVisible}>
                     {selectedTab.content}
                 </TabContent>
+                <RemovalGuard />
             </View>
             {!isKeyboardVisible && (
                 <View style={[styles.section, { paddingBottom: insets.bottom, borderColor: colors.surfaceVariant }]}>
