@@ -1,7 +1,7 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
 // Without cached durations Jest orders by file size, and these long files are small.
-const LONG_FILE_PATTERNS = [/src\/tools\/__tests__\//, /src\/tools\/|test\/browser\/(ticket|gallery)/];
+const LONG_FILE_PATTERNS = [/src\/tools\/__tests__\//, /src\/tools\/|test\/browser\/(ticket|gallery|fullSize)/];
 // Screen tests and browser tests are often idle, and the other files each fill a core.
 const GROUP_PATTERNS = [/\.screen\.test\.js$/, /test\/browser\//, /./];
 

@@ -24,13 +24,13 @@ export async function startPhoneBundler({ host, isLan }) {
 }
 
 /** Starts the server of the browser preview. */
-export async function startPreview({ output } = {}) {
+export async function startPreview({ env, output } = {}) {
     await assertPortsFree({ preview: PORTS.preview });
     for (const filePath of WEBASSEMBLY_PATHS) {
         await copyFile(filePath, path.join(PREVIEW_DIRECTORY, 'public', path.basename(filePath)));
     }
     const args = ['start', 'dev/preview', '--web', '--port', String(PORTS.preview), '--localhost'];
-    const child = startProcess('expo', args, { env: { BROWSER: 'none' }, output });
+    const child = startProcess('expo', args, { env: { BROWSER: 'none', ...env }, output });
     await waitUntilReady('The preview server', child, isPreviewRunning);
     return child;
 }
@@ -47,6 +47,7 @@ async function isPreviewRunning() {
 /** Starts the preview server unless `npm run dev` already serves this checkout. */
 export async function ensurePreview() {
     if (!(await isPreviewRunning())) {
-        await startPreview({ output: 'ignore' });
+        // With CI set, Metro does not watch the repository's files, which a single command has no use for.
+        await startPreview({ env: { CI: '1' }, output: 'ignore' });
     }
 }
