@@ -3,9 +3,8 @@ const createCacheKeyFunction = require('@jest/create-cache-key-function').defaul
 const babelJest = require('babel-jest');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const CONFIG_PATHS = ['babel.config.js', 'lingui.config.js', 'package-lock.json', __filename].map(fileName =>
-    path.resolve(ROOT_DIRECTORY, fileName),
-);
+const CONFIG_FILES = ['babel.config.js', 'lingui.config.js', 'package-lock.json', 'test/setup/babelTransformer.js'];
+const CONFIG_PATHS = CONFIG_FILES.map(filePath => path.join(ROOT_DIRECTORY, filePath));
 
 const LAZY_FILE_PATTERNS = [
     // Test files and services keep their import order, because a library's mock can install a native module when it loads.
