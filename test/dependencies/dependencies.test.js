@@ -12,8 +12,8 @@ const FIREBASE_OPTIONS = { apiKey: 'demo', projectId: 'demo-dependencies', appId
 
 // Every request gets `responseBody`, so nothing leaves the process.
 async function loadFirebase(moduleName, responseBody, status = 200) {
-    const fetch = async () => ({ ok: status === 200, status, json: async () => responseBody });
-    const sdk = await loadWithPhoneGlobals(['firebase/app', moduleName], { fetch });
+    const fetchResponse = async () => ({ ok: status === 200, status, json: async () => responseBody });
+    const sdk = await loadWithPhoneGlobals(['firebase/app', moduleName], { fetch: fetchResponse });
     return { sdk, app: sdk.initializeApp(FIREBASE_OPTIONS) };
 }
 

@@ -6,14 +6,15 @@ const DEFAULT_PHOTO_SIZE = { width: 192, height: 144 };
 const photosBySize = new Map();
 
 function getSamplePhotos(sceneSize) {
-    if (!photosBySize.has(sceneSize)) {
-        photosBySize.set(sceneSize, [
+    const sizeKey = `${sceneSize.width}x${sceneSize.height}`;
+    if (!photosBySize.has(sizeKey)) {
+        photosBySize.set(sizeKey, [
             createScenePhoto({ ...sceneSize, capturedOn: '2026-06-14' }),
             createGradientPhoto({ capturedOn: '2026-06-20' }),
             createSolidPhoto({ color: '#7A3F7D', capturedOn: '2026-07-02' }),
         ]);
     }
-    return photosBySize.get(sceneSize);
+    return photosBySize.get(sizeKey);
 }
 
 /**

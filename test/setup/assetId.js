@@ -1,2 +1,2 @@
-// Stands for every font and picture. The preset's transformer has the same result, but reads each file as text first.
+// Replaces every font and image with an asset id, because Jest reads a file as text before it runs a transformer.
 module.exports = 1;

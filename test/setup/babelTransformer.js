@@ -26,8 +26,8 @@ const OVERRIDES = [
 
 /** Creates babel-jest with a cache key that projects share, and that does not load Babel's configuration for each file. */
 function createTransformer(babelOptions) {
-    const { canInstrument, process } = babelJest.createTransformer({ ...babelOptions, overrides: OVERRIDES });
-    return { canInstrument, process, getCacheKey: createCacheKeyFunction(CONFIG_PATHS, [JSON.stringify(babelOptions)]) };
+    const transformer = babelJest.createTransformer({ ...babelOptions, overrides: OVERRIDES });
+    return { ...transformer, getCacheKey: createCacheKeyFunction(CONFIG_PATHS, [JSON.stringify(babelOptions)]) };
 }
 
 module.exports = { createTransformer };

@@ -18,7 +18,7 @@ jest.mock('react', () => {
     return { ...react, createElement };
 });
 
-// JSX creates its elements as in a release. Its one check, for a missing key, is also a rule of ESLint.
+// The production JSX runtime neither freezes props nor warns of a missing key. ESLint's react/jsx-key checks keys.
 jest.mock('react/jsx-runtime', () => {
     const replacedProperty = jest.replaceProperty(process.env, 'NODE_ENV', 'production');
     const runtime = jest.requireActual('react/jsx-runtime');

@@ -47,7 +47,7 @@ async function isPreviewRunning() {
 /** Starts the preview server unless `npm run dev` already serves this checkout. */
 export async function ensurePreview() {
     if (!(await isPreviewRunning())) {
-        // With CI set, Metro does not watch the repository's files, which a single command has no use for.
+        // CI=1 disables Metro's file watcher, which is slow to start. This server stops when its command exits.
         await startPreview({ env: { CI: '1' }, output: 'ignore' });
     }
 }

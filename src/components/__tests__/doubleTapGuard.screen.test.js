@@ -1,8 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { showToast } from '~/global/toast';
+import { photoTicketTool } from '~/tools/photoTicket';
+import { addGuestItems } from '~/tools/photoTicket/guests/guestItems';
 
-import { addLibraryPhotos, choosePhotos, openTab } from '../../../test/editor/editorActions';
+import {
+    addLibraryPhotos,
+    choosePhotos,
+    getEditor,
+    openTab,
+    openTool,
+    runWithPreviewFrame,
+} from '../../../test/editor/editorActions';
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
 import { createScenePhoto } from '../../../test/pixels/photoFactories';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -87,6 +96,18 @@ test.each([
     await waitFor(() => expect(countGuards()).toBe(0));
 
     fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+    expect(countGuards()).toBe(1);
+});
+
+test('a guard mounts when a guest is removed', async () => {
+    const { user } = await openTool(photoTicketTool);
+    const guests = ['A1', 'A2', 'A3'].map(seat => ({ name: `Guest ${seat}`, seat }));
+    await runWithPreviewFrame(() => addGuestItems(getEditor().session, guests));
+    await openTab(user, 'Guests');
+    await waitFor(() => expect(countGuards()).toBe(0));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Remove guest' }));
 
     expect(countGuards()).toBe(1);
 });

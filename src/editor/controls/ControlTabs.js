@@ -64,7 +64,7 @@ function TabContent({ isKeyboardVisible, children }) {
     );
 }
 
-// Remove stays under the finger, and then acts on the next photo or guest.
+// A Remove button keeps its position after a removal, so a second tap would remove the next item or photo.
 function RemovalGuard() {
     const itemCount = useEditorState(selectItemCount);
     const photoCount = useEditorState(state => state.photos.length);
