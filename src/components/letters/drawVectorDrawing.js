@@ -29,17 +29,18 @@ function convertPaint(paint) {
 
 function drawPattern(canvas, path, { tileSize, shapes }) {
     const { x, y, width, height } = path.getBounds();
+    // A tile's paths are long, so they are parsed once for all tiles.
+    const parsedShapes = shapes.map(shape => ({ ...shape, path: parseSvgPath(shape.d) }));
     drawClipped(canvas, path, () => {
         for (let tileY = 0; tileY < y + height; tileY += tileSize) {
             for (let tileX = 0; tileX < x + width; tileX += tileSize) {
-                drawGroup(canvas, { offset: [tileX, tileY], shapes });
+                drawGroup(canvas, { offset: [tileX, tileY], shapes: parsedShapes });
             }
         }
     });
 }
 
-function drawPathShape(canvas, { d, fill, stroke, strokeWidth, opacity }) {
-    const path = parseSvgPath(d);
+function drawPathShape(canvas, { d, path = parseSvgPath(d), fill, stroke, strokeWidth, opacity }) {
     if (fill?.type === 'pattern') {
         drawPattern(canvas, path, fill);
     } else if (fill) {
