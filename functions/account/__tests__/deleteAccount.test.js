@@ -169,7 +169,9 @@ test('the trigger completes an interrupted deletion without a second call', asyn
         .collection('sharedLetters')
         .add({ ownerId: uid, ciphertext: 'AAAA', createdAt: new Date() });
     const request = { auth: { uid, token: { auth_time: Date.now() / 1000 } } };
-    jest.spyOn(clients.firestore, 'batch').mockImplementation(throwTermination);
+    // The handler stops right after it marks the account. A later step would race with the trigger.
+    const getCollection = clients.firestore.collection.bind(clients.firestore);
+    jest.spyOn(clients.firestore, 'collection').mockImplementationOnce(getCollection).mockImplementation(throwTermination);
     await expect(createDeleteAccountHandler(clients)(request)).rejects.toThrow('instance terminated');
 
     while ((await clients.auth.getUsers([{ uid }])).users.length > 0) {
