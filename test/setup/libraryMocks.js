@@ -8,10 +8,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // The test device has Reduce Motion on, so no test waits for a transition.
-jest.mock('react-native-reanimated', () => ({
-    __esModule: true,
-    ...jest.requireActual('react-native-reanimated'),
-    useReducedMotion: () => true,
-}));
+jest.mock('react-native-reanimated', () =>
+    // A spread would load the module of every export.
+    Object.create(jest.requireActual('react-native-reanimated'), { useReducedMotion: { value: () => true } }),
+);
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], loadAsync: async () => {} }));

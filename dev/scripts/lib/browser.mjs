@@ -11,6 +11,8 @@ const SOFTWARE_GPU_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftsha
 const DISABLED_FEATURES = [
     // Each new page would also render the address bar's pop-ups, which costs more than most pages do.
     ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+    // Each new page would also start a second renderer process, which it never uses.
+    'SpareRendererForSitePerProcess',
     // This list replaces Playwright's, so it repeats the features that send requests or that interfere with automation.
     ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
     ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'PaintHolding'],
