@@ -32,7 +32,7 @@ const PLATFORM_SCREEN_TESTS = [
 ];
 
 const CORE_COUNT = availableParallelism();
-const EXTRA_WORKER_COUNT = Math.min(2, CORE_COUNT - 1);
+const EXTRA_WORKER_COUNT = Math.min(4, CORE_COUNT);
 // A global is slow to look up from Jest's sandbox. React and the pixel loops use these the most.
 const INJECTED_GLOBALS = ['Array', 'Error', 'Float32Array', 'Map', 'Math', 'Number', 'Object', 'Set', 'Uint8Array'];
 const PURE_DIRECTORIES = ['color', 'letters', 'tickets'];
@@ -58,8 +58,6 @@ function createPhoneProject(displayName, preset, testMatch, testPathIgnorePatter
     const caller = { ...babelOptions.caller, engine: 'hermes' };
     const transformer = ['<rootDir>/test/setup/babelTransformer.js', { ...babelOptions, caller }];
     return {
-        // Projects with one id share their caches, so Babel compiles each file once per platform.
-        id: `deckle-${preset.haste.defaultPlatform}`,
         displayName,
         roots: ROOTS,
         testMatch,

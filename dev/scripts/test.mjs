@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import os from 'node:os';
 import path from 'node:path';
 
+import { isBabelCacheEmpty } from '../../test/setup/babelCache.js';
 import { openPreview, runWithBrowser } from './lib/browser.mjs';
 import { CommandError, runCommand } from './lib/command.mjs';
 import { ensureEmulators } from './lib/emulators.mjs';
@@ -13,7 +14,10 @@ import { runProcess, runWithProcessCleanup } from './lib/processes.mjs';
 import { isEmulatorTest, isPreviewTest } from './lib/testServers.js';
 
 const jestArguments = process.argv.slice(2);
-const JEST_PATH = createRequire(import.meta.url).resolve('jest/bin/jest');
+const require = createRequire(import.meta.url);
+const JEST_PATH = require.resolve('jest/bin/jest');
+// A short file that loads the modules that most tests share: React Native, Skia, the app and its editor.
+const WARM_UP_TEST_PATH = require.resolve('../../src/pages/editor/__tests__/crop.screen.test.js');
 // Jest's workers inherit these.
 const V8_FLAGS = [
     // Rendering allocates many short-lived objects, and a larger young generation collects them less often.
@@ -52,15 +56,20 @@ async function startServers(testPaths, lockPath) {
     }
 }
 
+async function runJest(env) {
+    // Workers that start together would each compile the same modules. The full run repeats this file and reports it.
+    if (jestArguments.length === 0 && isBabelCacheEmpty()) {
+        await runProcess(process.execPath, [JEST_PATH, WARM_UP_TEST_PATH], { output: 'ignore' });
+    }
+    return runProcess(process.execPath, [...V8_FLAGS, JEST_PATH, ...jestArguments], { env });
+}
+
 /** Runs Jest while the servers start. A file that needs them waits until `lockPath` is deleted. */
 async function runTests() {
     const testPaths = listTestPaths();
     const lockPath = await mkdtemp(path.join(os.tmpdir(), 'deckle-server-startup-'));
     const env = { SERVER_STARTUP_LOCK_PATH: lockPath };
-    const [exitCode] = await Promise.all([
-        runProcess(process.execPath, [...V8_FLAGS, JEST_PATH, ...jestArguments], { env }),
-        startServers(testPaths, lockPath),
-    ]);
+    const [exitCode] = await Promise.all([runJest(env), startServers(testPaths, lockPath)]);
     return exitCode;
 }
 

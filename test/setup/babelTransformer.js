@@ -2,9 +2,11 @@ const path = require('node:path');
 const createCacheKeyFunction = require('@jest/create-cache-key-function').default;
 const babelJest = require('babel-jest');
 
+const { compileOnce, CONFIG_HASH } = require('./babelCache');
+
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const CONFIG_FILES = ['babel.config.js', 'lingui.config.js', 'package-lock.json', 'test/setup/babelTransformer.js'];
-const CONFIG_PATHS = CONFIG_FILES.map(filePath => path.join(ROOT_DIRECTORY, filePath));
+// Babel can inline the platform only for these names, so any other file compiles to the same code for iOS and Android.
+const PLATFORM_NAME_PATTERN = /EXPO_OS|Platform/;
 
 const LAZY_FILE_PATTERNS = [
     // Test files and services keep their import order, because a library's mock can install a native module when it loads.
@@ -24,10 +26,24 @@ const OVERRIDES = [
     { test: /node_modules/, sourceMaps: false },
 ];
 
-/** Creates babel-jest with a cache key that projects share, and that does not load Babel's configuration for each file. */
+/** Creates babel-jest with a cache that all projects share, and whose keys do not need Babel's configuration loaded. */
 function createTransformer(babelOptions) {
     const transformer = babelJest.createTransformer({ ...babelOptions, overrides: OVERRIDES });
-    return { ...transformer, getCacheKey: createCacheKeyFunction(CONFIG_PATHS, [JSON.stringify(babelOptions)]) };
+    const getPlatformKey = createCacheKeyFunction([], [CONFIG_HASH, babelOptions.caller.platform]);
+    const getSharedKey = createCacheKeyFunction([], [CONFIG_HASH]);
+
+    function getCacheKey(source, filePath, options) {
+        const getKey = PLATFORM_NAME_PATTERN.test(source) ? getPlatformKey : getSharedKey;
+        return getKey(source, filePath, options);
+    }
+
+    // Jest calls this for a file that is not in the project's own cache.
+    function transformFile(source, filePath, options) {
+        const compile = () => transformer.process(source, filePath, options);
+        return options.config.cache ? compileOnce(getCacheKey(source, filePath, options), compile) : compile();
+    }
+
+    return { canInstrument: true, getCacheKey, process: transformFile };
 }
 
 module.exports = { createTransformer };
