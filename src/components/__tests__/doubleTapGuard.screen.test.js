@@ -13,6 +13,9 @@ import {
     runWithPreviewFrame,
 } from '../../../test/editor/editorActions';
 import { limitRenderSize } from '../../../test/editor/limitRenderSize';
+import { createPage } from '../../../test/letters/contentFactories';
+import { createTestLetter } from '../../../test/letters/letterFactories';
+import { openLetter } from '../../../test/letters/letterScreens';
 import { createScenePhoto } from '../../../test/pixels/photoFactories';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { renderWithServices } from '../../../test/renderWithServices';
@@ -20,6 +23,8 @@ import DoubleTapGuard from '../controls/DoubleTapGuard';
 import LetterRowList from '../letters/LetterRowList';
 import Overlay from '../overlays/Overlay';
 import OverlayHost from '../overlays/OverlayHost';
+
+jest.mock('~/pages/letters/editor/dom/PaperEditor', () => require('../../../test/letters/FakePaperEditor'));
 
 const PHOTO_COUNT = 3;
 const RENDER_EDGE_PX = 16;
@@ -108,6 +113,15 @@ test('a guard mounts when a guest is removed', async () => {
     await waitFor(() => expect(countGuards()).toBe(0));
 
     fireEvent.press(screen.getByRole('button', { name: 'Remove guest' }));
+
+    expect(countGuards()).toBe(1);
+});
+
+test('a guard mounts when a page of a letter is removed', async () => {
+    await openLetter(createTestLetter({ pages: [createPage(''), createPage('Two'), createPage('Three')] }));
+    await waitFor(() => expect(countGuards()).toBe(0));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Remove page' }));
 
     expect(countGuards()).toBe(1);
 });

@@ -4,6 +4,7 @@ import { msg } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 
+import DoubleTapGuard from '~/components/controls/DoubleTapGuard';
 import { useTranslateText } from '~/components/hooks/useTranslateText';
 import ToastAnchor from '~/components/overlays/ToastAnchor';
 import { waitForForeground } from '~/global/subscribeToForeground';
@@ -62,6 +63,8 @@ export default function EditorPaper({ letterForm, pages, isCovered }) {
                 onAddPage={pages.addPage}
                 onRemovePage={pages.removePage}
             />
+            {/* Remove page stays under the finger, and then acts on the next page. */}
+            <DoubleTapGuard key={pages.currentPage.count} />
             <ToastAnchor style={styles.formatToolbar} />
         </View>
     );

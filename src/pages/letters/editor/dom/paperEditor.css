@@ -5,6 +5,7 @@
     --interface-font: 500 0.875rem/1.3 system-ui, sans-serif;
     position: absolute;
     inset: 0;
+    isolation: isolate;
     display: flex;
     flex-direction: column;
     background: var(--canvas);
