@@ -3,6 +3,8 @@ import which from 'which';
 import { CommandError } from './command.mjs';
 
 const CHROMIUM_COMMANDS = [
+    // It opens a page without the browser's own interface, which is faster.
+    'chromium-headless-shell',
     'chromium',
     'chromium-browser',
     'google-chrome',
