@@ -59,7 +59,7 @@ async function startServers(testPaths, lockPath) {
 async function runJest(env) {
     // Workers that start together would each compile the same modules. The full run repeats this file and reports it.
     if (jestArguments.length === 0 && isBabelCacheEmpty()) {
-        await runProcess(process.execPath, [JEST_PATH, WARM_UP_TEST_PATH], { output: 'ignore' });
+        await runProcess(process.execPath, [...V8_FLAGS, JEST_PATH, WARM_UP_TEST_PATH], { output: 'ignore' });
     }
     return runProcess(process.execPath, [...V8_FLAGS, JEST_PATH, ...jestArguments], { env });
 }

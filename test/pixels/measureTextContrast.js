@@ -31,7 +31,7 @@ export function measureTextContrast(render) {
         return textModule.layoutText(text, rect, style);
     });
     const backgroundColors = listPixels(render())
-        .filter((pixel, index) => String(pixel) !== String(pixelsWithText[index]))
+        .filter((pixel, index) => pixel.some((value, channel) => value !== pixelsWithText[index][channel]))
         .map(pixel => formatHex(convertBytesToRgb(...pixel)));
     drawTextSpy.mockRestore();
 

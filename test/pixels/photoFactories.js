@@ -14,7 +14,10 @@ const imagesByFileName = new Map();
 export function createTestPhoto({ width = DEFAULT_SIZE.width, height = DEFAULT_SIZE.height, getColor, ...fields }) {
     const data = new Uint8Array(width * height * 4).fill(255);
     for (let index = 0; index < width * height; index++) {
-        data.set(getColor(index % width, Math.floor(index / width)), index * 4);
+        const color = getColor(index % width, Math.floor(index / width));
+        for (let channel = 0; channel < color.length; channel++) {
+            data[index * 4 + channel] = color[channel];
+        }
     }
     const imageInfo = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
     const photo = {
