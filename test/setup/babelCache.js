@@ -29,16 +29,16 @@ function isBabelCacheEmpty() {
     return !existsSync(CACHE_DIRECTORY);
 }
 
-/** Returns the result that any project has stored under `cacheKey`, or else stores and returns that of `compile`. */
-function compileOnce(cacheKey, compile) {
+/** Returns the result that any project has stored under `cacheKey`, or else stores and returns that of `runBabel`. */
+function getCompiledFile(cacheKey, runBabel) {
     const cachePath = path.join(CACHE_DIRECTORY, `${cacheKey}.json`);
     if (existsSync(cachePath)) {
         return JSON.parse(readFileSync(cachePath, 'utf8'));
     }
-    const result = compile();
+    const result = runBabel();
     mkdirSync(CACHE_DIRECTORY, { recursive: true });
     writeFileAtomic.sync(cachePath, JSON.stringify(result), { fsync: false });
     return result;
 }
 
-module.exports = { compileOnce, CONFIG_HASH, isBabelCacheEmpty };
+module.exports = { CONFIG_HASH, getCompiledFile, isBabelCacheEmpty };

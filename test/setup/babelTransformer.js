@@ -2,7 +2,7 @@ const path = require('node:path');
 const createCacheKeyFunction = require('@jest/create-cache-key-function').default;
 const babelJest = require('babel-jest');
 
-const { compileOnce, CONFIG_HASH } = require('./babelCache');
+const { CONFIG_HASH, getCompiledFile } = require('./babelCache');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 // Babel can inline the platform only for these names, so any other file compiles to the same code for iOS and Android.
@@ -39,8 +39,8 @@ function createTransformer(babelOptions) {
 
     // Jest calls this for a file that is not in the project's own cache.
     function transformFile(source, filePath, options) {
-        const compile = () => transformer.process(source, filePath, options);
-        return options.config.cache ? compileOnce(getCacheKey(source, filePath, options), compile) : compile();
+        const runBabel = () => transformer.process(source, filePath, options);
+        return options.config.cache ? getCompiledFile(getCacheKey(source, filePath, options), runBabel) : runBabel();
     }
 
     return { canInstrument: true, getCacheKey, process: transformFile };

@@ -6,7 +6,7 @@ import { formatPath, getNoise, offsetPoint, repeatPath } from './paths';
  *   path:  { d, fill?, stroke?, strokeWidth?, opacity? }
  *   group: { shapes, clip? (path data), offset? ([x, y]) }
  *   paint: a colour, { type: 'linear', from, to, stops }, { type: 'radial', center, radius, stops }
- *          or { type: 'pattern', tileSize, shapes }; a stop is [offset, colour, opacity]
+ *          or { type: 'pattern', tileSize, shapes (paths only) }; a stop is [offset, colour, opacity]
  *
  * It uses no SVG filter, because react-native-svg implements few of them natively. Light and shade are translucent
  * white and black, so that they suit every palette.

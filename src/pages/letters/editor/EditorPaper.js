@@ -63,7 +63,7 @@ export default function EditorPaper({ letterForm, pages, isCovered }) {
                 onAddPage={pages.addPage}
                 onRemovePage={pages.removePage}
             />
-            {/* Remove page stays under the finger, and then acts on the next page. */}
+            {/* The page buttons keep their position, so a second tap would remove or add another page. */}
             <DoubleTapGuard key={pages.currentPage.count} />
             <ToastAnchor style={styles.formatToolbar} />
         </View>

@@ -5,6 +5,7 @@
     --interface-font: 500 0.875rem/1.3 system-ui, sans-serif;
     position: absolute;
     inset: 0;
+    /* Where this is not in a web view, the page bar's z-index would put it above DoubleTapGuard. */
     isolation: isolate;
     display: flex;
     flex-direction: column;
